@@ -1,0 +1,46 @@
+import { buildRecord, getKeys } from '@/lib/engine/records';
+import type { InputDefinition, InputDefinitions, InputValues } from './inputDefinition';
+
+/** An input with its stored value and the default that applies while that value is null. */
+export interface InputEntry {
+  definition: InputDefinition;
+  value: number | null;
+  defaultValue: number;
+}
+
+/** An editable entry: the props of a `NumberField`. */
+export interface InputBinding extends InputEntry {
+  onChange: (value: number | null) => void;
+}
+
+export interface InputGroup {
+  title: string;
+  bindings: readonly InputBinding[];
+}
+
+export function listInputEntries<Key extends string>(
+  definitions: InputDefinitions<Key>,
+  values: InputValues<NoInfer<Key>>,
+  defaults: Record<NoInfer<Key>, number>,
+): InputEntry[] {
+  return getKeys(definitions).map((key) => ({
+    definition: definitions[key],
+    value: values[key],
+    defaultValue: defaults[key],
+  }));
+}
+
+/** Returns one binding per definition. An edit calls `onPatch` with the changed key only. */
+export function bindInputs<Key extends string>(
+  definitions: InputDefinitions<Key>,
+  values: InputValues<NoInfer<Key>>,
+  defaults: Record<NoInfer<Key>, number>,
+  onPatch: (patch: Partial<InputValues<NoInfer<Key>>>) => void,
+): Record<Key, InputBinding> {
+  return buildRecord(getKeys(definitions), (key) => ({
+    definition: definitions[key],
+    value: values[key],
+    defaultValue: defaults[key],
+    onChange: (value) => onPatch(buildRecord([key], () => value)),
+  }));
+}

@@ -1,0 +1,28 @@
+import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+import type { InputEntry } from '@/lib/inputs/inputEntries';
+import type { ReportSection } from './report';
+
+/** Returns the entered value with its own precision, or the default with that of the definition. */
+export function formatInputEntry({ definition, value, defaultValue }: InputEntry): string {
+  return value === null ? formatNumber(defaultValue, definition.decimals) : formatEnteredNumber(value);
+}
+
+/** Returns a table of `entries` that says which were entered and which are defaults. */
+export function buildInputsSection(title: string, entries: readonly InputEntry[]): ReportSection {
+  return {
+    kind: 'table',
+    title,
+    columns: [
+      { label: 'Input', weight: 3 },
+      { label: 'Value', isNumeric: true },
+      { label: 'Unit' },
+      { label: 'Source' },
+    ],
+    rows: entries.map((entry) => [
+      entry.definition.label,
+      formatInputEntry(entry),
+      entry.definition.unit,
+      entry.value === null ? 'Typical value' : 'Entered',
+    ]),
+  };
+}

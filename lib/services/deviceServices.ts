@@ -1,0 +1,77 @@
+import type { ComponentType } from 'react';
+
+/** A file in the app's cache directory. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface FileService {
+  createFile: (name: string, mimeType: string, bytes: Uint8Array) => Promise<LocalFile>;
+  shareFile: (file: LocalFile) => Promise<void>;
+  /** Copies `file` to a directory that the user picks. Resolves to false when the user cancels. */
+  saveFile: (file: LocalFile) => Promise<boolean>;
+  shareText: (text: string) => Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+}
+
+export interface PdfViewProps {
+  file: LocalFile;
+  onError: () => void;
+}
+
+export interface PrintService {
+  createPdf: (name: string, html: string) => Promise<LocalFile>;
+  printPdf: (file: LocalFile) => Promise<void>;
+  PdfView: ComponentType<PdfViewProps>;
+}
+
+export interface HapticsService {
+  playFeedback: (kind: 'success' | 'warning' | 'error') => void;
+}
+
+export interface ClipboardService {
+  readText: () => Promise<string>;
+  writeText: (text: string) => Promise<void>;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface ScheduledNotification {
+  id: string;
+  title: string;
+  body: string;
+  at: Date;
+}
+
+export interface NotificationService {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  /** Replaces any scheduled notification with the same id. */
+  scheduleNotification: (notification: ScheduledNotification) => Promise<void>;
+  cancelAllNotifications: () => Promise<void>;
+  openSettings: () => Promise<void>;
+}
+
+export interface SpeechService {
+  hasVoice: () => Promise<boolean>;
+  speakText: (text: string) => Promise<'done' | 'stopped' | 'failed'>;
+  stopSpeech: () => Promise<void>;
+}
+
+/** The picker is open while it is mounted. */
+export interface DateTimePickerProps {
+  title: string;
+  mode: 'date' | 'time';
+  value: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}

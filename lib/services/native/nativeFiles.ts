@@ -1,0 +1,44 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { FileService } from '@/lib/services/deviceServices';
+import { hasErrorCode } from './hasErrorCode';
+
+/** The directory picker rejects on cancellation, with one code on Android and another on iOS. */
+const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+export const nativeFiles: FileService = {
+  async createFile(name, mimeType, bytes) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(bytes);
+    return { uri: file.uri, name, mimeType };
+  },
+
+  shareFile: (file) => shareAsync(file.uri, { mimeType: file.mimeType, dialogTitle: file.name }),
+
+  async saveFile(file) {
+    try {
+      const directory = await Directory.pickDirectoryAsync();
+      const bytes = await new File(file.uri).bytes();
+      directory.createFile(file.name, file.mimeType).write(bytes);
+      return true;
+    } catch (error) {
+      if (hasErrorCode(error, PICKER_CANCELLED_CODES)) return false;
+      throw error;
+    }
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  async pickFile() {
+    const result = await getDocumentAsync({ copyToCacheDirectory: true });
+    if (result.canceled) return null;
+    const [{ name, uri }] = result.assets;
+    const file = new File(uri);
+    return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  },
+};

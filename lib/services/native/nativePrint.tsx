@@ -1,0 +1,41 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import type { ReactElement } from 'react';
+import Pdf from 'react-native-pdf';
+import { A4_PAGE_PT } from '@/lib/reports/pageLayout';
+import type { PdfViewProps, PrintService } from '@/lib/services/deviceServices';
+import { hasErrorCode } from './hasErrorCode';
+
+/** iOS rejects with this code when the user closes the print dialog. */
+const PRINT_CANCELLED_CODES = ['ERR_PRINT_INCOMPLETE'];
+
+function NativePdfView({ file, onError }: PdfViewProps): ReactElement {
+  return (
+    <Pdf
+      source={{ uri: file.uri }}
+      trustAllCerts={false}
+      fitPolicy={0}
+      onError={onError}
+      style={{ flex: 1, backgroundColor: 'transparent' }}
+    />
+  );
+}
+
+export const nativePrint: PrintService = {
+  async createPdf(name, html) {
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE_PT });
+    const namedFile = new File(Paths.cache, name);
+    await new File(uri).move(namedFile, { overwrite: true });
+    return { uri: namedFile.uri, name, mimeType: 'application/pdf' };
+  },
+
+  async printPdf(file) {
+    try {
+      await printAsync({ uri: file.uri });
+    } catch (error) {
+      if (!hasErrorCode(error, PRINT_CANCELLED_CODES)) throw error;
+    }
+  },
+
+  PdfView: NativePdfView,
+};

@@ -1,0 +1,44 @@
+import { Database, type SqlConnection } from './database';
+import { INITIAL_MIGRATION } from './migrations/001-initial';
+
+/** Entry n − 1 upgrades format version n − 1 to n. A released entry never changes. */
+const MIGRATIONS: readonly string[] = [INITIAL_MIGRATION];
+
+export const FORMAT_VERSION = MIGRATIONS.length;
+
+export class NewerDatabaseError extends Error {
+  constructor(storedVersion: number) {
+    super(`Database format version ${storedVersion} is newer than supported version ${FORMAT_VERSION}.`);
+  }
+}
+
+async function readFormatVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  return row.user_version;
+}
+
+/**
+ * Upgrades `database` to `targetVersion` in one transaction.
+ * Throws `NewerDatabaseError`, and writes nothing, when a later release created it.
+ */
+export async function migrateDatabase(database: Database, targetVersion = FORMAT_VERSION): Promise<void> {
+  const storedVersion = await database.read(readFormatVersion);
+  if (storedVersion > FORMAT_VERSION) throw new NewerDatabaseError(storedVersion);
+  if (storedVersion >= targetVersion) return;
+  await database.write(async (connection) => {
+    for (const migration of MIGRATIONS.slice(storedVersion, targetVersion))
+      await connection.execAsync(migration);
+    await connection.execAsync(`PRAGMA user_version = ${targetVersion}`);
+  });
+}
+
+/** Enables foreign keys on `connection` and migrates it to `targetVersion`. */
+export async function prepareDatabase(
+  connection: SqlConnection,
+  targetVersion = FORMAT_VERSION,
+): Promise<Database> {
+  await connection.execAsync('PRAGMA foreign_keys = ON');
+  const database = new Database(connection);
+  await migrateDatabase(database, targetVersion);
+  return database;
+}

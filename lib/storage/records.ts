@@ -1,0 +1,120 @@
+import type { z } from 'zod';
+import type { SqlConnection, SqlValue } from './database';
+
+export interface StoredRecord {
+  id: string;
+}
+
+export interface Table<Item extends StoredRecord> {
+  name: string;
+  schema: z.ZodType<Item>;
+  /** Column name by field name, for the fields that are stored as foreign keys instead of JSON. */
+  foreignKeys?: Record<string, string>;
+}
+
+export const FURNACE_FOREIGN_KEY = { furnaceId: 'furnace_id' };
+
+export interface RecordList<Item> {
+  records: Item[];
+  unreadableCount: number;
+}
+
+type Row = { id: string; data: string } & Record<string, SqlValue>;
+
+export class UnreadableRecordError extends Error {
+  constructor(tableName: string, count: number) {
+    super(`Table ${tableName} has ${count} record(s) that do not match its schema.`);
+  }
+}
+
+function parseRow<Item extends StoredRecord>(table: Table<Item>, row: Row): Item | null {
+  const links = Object.entries(table.foreignKeys ?? {}).map(([field, column]) => [field, row[column]]);
+  try {
+    return table.schema.parse({ ...JSON.parse(row.data), ...Object.fromEntries(links), id: row.id });
+  } catch {
+    return null;
+  }
+}
+
+/** Validates `record` and returns its values by column name, without `id`. */
+function serializeRecord<Item extends StoredRecord>(
+  table: Table<Item>,
+  record: Item,
+): Record<string, SqlValue> {
+  const columns: Record<string, SqlValue> = {};
+  const data: Record<string, unknown> = {};
+  for (const [field, value] of Object.entries(table.schema.parse(record))) {
+    const column = table.foreignKeys?.[field];
+    if (column) columns[column] = value;
+    else if (field !== 'id') data[field] = value;
+  }
+  return { ...columns, data: JSON.stringify(data) };
+}
+
+/**
+ * Returns the readable records that `clause` selects and counts the others, which stay untouched.
+ * `clause` is constant SQL such as `WHERE furnace_id = ? ORDER BY at`; values go in `parameters`.
+ */
+export async function listReadableRecords<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  clause = '',
+  parameters: SqlValue[] = [],
+): Promise<RecordList<Item>> {
+  const columns = ['id', 'data', ...Object.values(table.foreignKeys ?? {})].join(', ');
+  const rows = await connection.getAllAsync<Row>(
+    `SELECT ${columns} FROM ${table.name} ${clause}`,
+    parameters,
+  );
+  const records = rows.map((row) => parseRow(table, row)).filter((record) => record !== null);
+  return { records, unreadableCount: rows.length - records.length };
+}
+
+/**
+ * Like `listReadableRecords`, but throws `UnreadableRecordError` on an unreadable record.
+ * Calculations use it, because a result from an incomplete list would be wrong.
+ */
+export async function listRecords<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  clause = '',
+  parameters: SqlValue[] = [],
+): Promise<Item[]> {
+  const { records, unreadableCount } = await listReadableRecords(connection, table, clause, parameters);
+  if (unreadableCount > 0) throw new UnreadableRecordError(table.name, unreadableCount);
+  return records;
+}
+
+export async function findRecord<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  id: string,
+): Promise<Item | null> {
+  const records = await listRecords(connection, table, 'WHERE id = ?', [id]);
+  return records.at(0) ?? null;
+}
+
+/** Inserts `record`, or replaces the fields of the record with its id. */
+export async function saveRecord<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  record: NoInfer<Item>,
+): Promise<void> {
+  const values = serializeRecord(table, record);
+  const columns = Object.keys(values);
+  const placeholders = columns.map(() => '?').join(', ');
+  const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
+  await connection.runAsync(
+    `INSERT INTO ${table.name} (id, ${columns.join(', ')}) VALUES (?, ${placeholders})
+     ON CONFLICT (id) DO UPDATE SET ${assignments}`,
+    [record.id, ...Object.values(values)],
+  );
+}
+
+export async function deleteRecord<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  id: string,
+): Promise<void> {
+  await connection.runAsync(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import type { SqlConnection } from '@/lib/storage/database';
+import { findRecord, saveRecord, type Table } from '@/lib/storage/records';
+
+const PREFERENCES_ID = 'preferences';
+
+const preferencesSchema = z.object({
+  id: z.literal(PREFERENCES_ID),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  selectedFurnaceId: z.string().nullable().default(null),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const PREFERENCES_TABLE: Table<Preferences> = { name: 'settings', schema: preferencesSchema };
+
+export async function readPreferences(connection: SqlConnection): Promise<Preferences> {
+  const preferences = await findRecord(connection, PREFERENCES_TABLE, PREFERENCES_ID);
+  return preferences ?? preferencesSchema.parse({ id: PREFERENCES_ID });
+}
+
+export async function updatePreferences(
+  connection: SqlConnection,
+  patch: Partial<Preferences>,
+): Promise<void> {
+  await saveRecord(connection, PREFERENCES_TABLE, { ...(await readPreferences(connection)), ...patch });
+}
