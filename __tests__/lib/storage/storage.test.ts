@@ -1,0 +1,83 @@
+import { countRows, createTestDatabase } from '@/__tests__/support/createTestDatabase';
+import { addFurnace, createSampleFurnace, duplicateFurnace } from '@/lib/features/furnace/createFurnace';
+import { createRecipe } from '@/lib/features/recipes/recipes';
+import { NewerDatabaseError, prepareDatabase } from '@/lib/storage/migrateDatabase';
+import { deleteRecord, saveRecord, UnreadableRecordError } from '@/lib/storage/records';
+import { findFurnaceBurden } from '@/lib/storage/tables/burdens';
+import { FURNACES_TABLE, listFurnaces } from '@/lib/storage/tables/furnaces';
+import { RECIPES_TABLE } from '@/lib/storage/tables/recipes';
+
+const sample = createSampleFurnace();
+let connection;
+let database;
+
+beforeEach(async () => {
+  ({ connection, database } = await createTestDatabase());
+  await addFurnace(connection, sample);
+  await saveRecord(connection, RECIPES_TABLE, createRecipe(sample, 'Monday').value);
+});
+
+it('reads back the stored materials in order', async () => {
+  expect((await findFurnaceBurden(connection, sample.furnace.id)).materials).toEqual(sample.materials);
+});
+
+it('stores SQL syntax in a name as text', async () => {
+  const name = "'); DROP TABLE furnaces; --";
+
+  await saveRecord(connection, FURNACES_TABLE, { ...sample.furnace, name });
+
+  expect((await listFurnaces(connection)).records[0].name).toBe(name);
+});
+
+it('keeps owned records when their furnace is updated', async () => {
+  await saveRecord(connection, FURNACES_TABLE, { ...sample.furnace, name: 'Renamed' });
+
+  expect(await countRows(connection, 'materials')).toBe(7);
+});
+
+it.each(['burdens', 'materials', 'recipes'])('cascades a furnace deletion to %s', async (tableName) => {
+  await deleteRecord(connection, FURNACES_TABLE, sample.furnace.id);
+
+  expect(await countRows(connection, tableName)).toBe(0);
+});
+
+it('gives a duplicate its own materials', async () => {
+  await duplicateFurnace(connection, sample);
+  await deleteRecord(connection, FURNACES_TABLE, sample.furnace.id);
+
+  expect(await countRows(connection, 'materials')).toBe(7);
+});
+
+it('rolls back a failed write before the next read', async () => {
+  const failedWrite = database.write(async () => {
+    await deleteRecord(connection, FURNACES_TABLE, sample.furnace.id);
+    throw new Error('Injected failure.');
+  });
+  const [, read] = await Promise.allSettled([failedWrite, database.read(listFurnaces)]);
+
+  expect(read.value.records).toHaveLength(1);
+});
+
+it('refuses to store a non-finite number', async () => {
+  await expect(
+    saveRecord(connection, FURNACES_TABLE, { ...sample.furnace, hearthDiameterM: NaN }),
+  ).rejects.toThrow(/hearthDiameterM/);
+});
+
+it('counts an unreadable record in a list', async () => {
+  await connection.runAsync(`INSERT INTO furnaces (id, data) VALUES ('broken', '{"name":5}')`, []);
+
+  expect(await listFurnaces(connection)).toEqual({ records: [sample.furnace], unreadableCount: 1 });
+});
+
+it('refuses a burden with an unreadable material', async () => {
+  await connection.runAsync(`UPDATE materials SET data = '{}' WHERE id = ?`, [sample.materials[0].id]);
+
+  await expect(findFurnaceBurden(connection, sample.furnace.id)).rejects.toThrow(UnreadableRecordError);
+});
+
+it('refuses a database with a newer format version', async () => {
+  await connection.execAsync('PRAGMA user_version = 99');
+
+  await expect(prepareDatabase(connection)).rejects.toThrow(NewerDatabaseError);
+});

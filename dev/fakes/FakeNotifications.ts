@@ -1,0 +1,28 @@
+import type {
+  NotificationPermission,
+  NotificationService,
+  ScheduledNotification,
+} from '@/lib/services/deviceServices';
+import { readFakeOption } from './readFakeOption';
+
+/** Records scheduled notifications and presents none. */
+export class FakeNotifications implements NotificationService {
+  permission: NotificationPermission = 'undetermined';
+  readonly scheduled = new Map<string, ScheduledNotification>();
+
+  getPermission = async (): Promise<NotificationPermission> =>
+    readFakeOption('notificationPermission') === 'denied' ? 'denied' : this.permission;
+
+  requestPermission = async (): Promise<NotificationPermission> => {
+    if (this.permission === 'undetermined') this.permission = 'granted';
+    return this.getPermission();
+  };
+
+  scheduleNotification = async (notification: ScheduledNotification): Promise<void> => {
+    this.scheduled.set(notification.id, notification);
+  };
+
+  cancelAllNotifications = async (): Promise<void> => this.scheduled.clear();
+
+  openSettings = async (): Promise<void> => {};
+}

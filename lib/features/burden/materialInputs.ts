@@ -1,0 +1,106 @@
+import type { MaterialType } from '@/lib/engine/burden/materials';
+import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { MaterialInputKey } from '@/lib/storage/tables/materials';
+
+export const MATERIAL_TYPE_LABELS: Record<MaterialType, string> = {
+  sinter: 'Sinter',
+  pellet: 'Pellet',
+  ore: 'Lump ore',
+  coke: 'Coke',
+  limestone: 'Limestone',
+  dolomite: 'Dolomite',
+  quartzite: 'Quartzite',
+  other: 'Other',
+};
+
+const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2, defaultValue: 'Depends on the material type' };
+const LABORATORY = 'The laboratory analysis, on a dry basis.';
+const LABORATORY_OXIDE = `${LABORATORY} For coke, enter it as per cent of the coke, not of its ash.`;
+
+export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
+  fe: {
+    ...PERCENTAGE,
+    label: 'Fe',
+    aliases: ['TFe', 'Fe total', 'Total Fe', 'Total iron'],
+    help: {
+      meaning: 'Total iron in the material, as the element. It is not FeO or Fe₂O₃.',
+      source: LABORATORY,
+      effect: 'Hot metal per charge, and so every rate per tonne.',
+    },
+  },
+  sio2: {
+    ...PERCENTAGE,
+    label: 'SiO₂',
+    aliases: ['Silica'],
+    help: {
+      meaning: 'Silica, the main acid oxide of the material.',
+      source: LABORATORY_OXIDE,
+      effect: 'More silica lowers basicity and makes more slag.',
+    },
+  },
+  al2o3: {
+    ...PERCENTAGE,
+    label: 'Al₂O₃',
+    aliases: ['Alumina'],
+    help: {
+      meaning: 'Alumina in the material. All of it ends in the slag.',
+      source: LABORATORY_OXIDE,
+      effect: 'More alumina makes the slag thicker and harder to drain.',
+    },
+  },
+  cao: {
+    ...PERCENTAGE,
+    label: 'CaO',
+    help: {
+      meaning: 'Lime, the main basic oxide of the material.',
+      source: LABORATORY_OXIDE,
+      effect: 'More lime raises basicity, which removes more sulphur.',
+    },
+  },
+  mgo: {
+    ...PERCENTAGE,
+    label: 'MgO',
+    aliases: ['Magnesia'],
+    help: {
+      meaning: 'Magnesia in the material.',
+      source: LABORATORY_OXIDE,
+      effect: 'Up to about 10 % in the slag, it keeps a high-alumina slag fluid.',
+    },
+  },
+  c: {
+    ...PERCENTAGE,
+    label: 'C',
+    aliases: ['Carbon', 'Fixed carbon', 'FC'],
+    help: {
+      meaning: 'Carbon that burns as fuel. Leave out the carbon in the carbonate of a flux.',
+      source: LABORATORY,
+      effect: 'The heat and carbon balances. It does not change the slag.',
+    },
+  },
+  moisture: {
+    ...PERCENTAGE,
+    label: 'Moisture',
+    max: 50,
+    decimals: 1,
+    aliases: ['Total moisture', 'TM'],
+    help: {
+      meaning: 'Free water, as per cent of the weight on the scale.',
+      source: 'The moisture gauge or a dried stockhouse sample.',
+      effect: 'The dry weight that enters the furnace. Wet coke brings less fuel per charge.',
+    },
+  },
+  chargeKg: {
+    label: 'Charge weight',
+    unit: 'kg',
+    min: 1,
+    max: 500_000,
+    decimals: 0,
+    defaultValue: 'Scaled to the furnace volume',
+    aliases: ['Charge', 'Weight', 'Quantity'],
+    help: {
+      meaning: 'The wet weight of the material in one charge. To charge none, switch the material out.',
+      source: 'The stockhouse set point.',
+      effect: 'Every result of the burden.',
+    },
+  },
+};

@@ -1,0 +1,120 @@
+import { calculateBurden, type BurdenResult } from '@/lib/engine/burden/calculateBurden';
+import { roundToStep } from '@/lib/engine/math/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
+import { calculateSlagProperties } from '@/lib/engine/slag/calculateSlagProperties';
+import { resolveSlagBands } from '@/lib/features/burden/bandInputs';
+import burdenDefaults from '@/lib/features/burden/burdenDefaults.json';
+import { formatChange, listSummaryFigures } from '@/lib/features/burden/burdenFigures';
+import { BURDEN_FAILURE_MESSAGES, evaluateBurden } from '@/lib/features/burden/evaluateBurden';
+import { buildBurdenInputs, type NamedBurdenInputs } from '@/lib/features/burden/resolveBurdenInputs';
+import { buildSlagChecks, type SlagChecks } from '@/lib/features/burden/slagChecks';
+import { formatDateTime } from '@/lib/inputs/formatDate';
+import { appendUnit } from '@/lib/inputs/formatNumber';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { GUIDANCE_NOTE, type Figure } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
+import type { Recipe } from '@/lib/storage/tables/recipes';
+import { isWeightChanged, listWeightChanges, type WeightChange } from './weightChanges';
+
+export const SCALE_STEP_INPUT = {
+  label: 'Scale step',
+  unit: 'kg',
+  min: 1,
+  max: 500,
+  decimals: 0,
+  isInteger: true,
+  defaultValue: burdenDefaults.scaleStepKg,
+  help: {
+    meaning: 'The smallest change of weight that the stockhouse scales can be set to.',
+    source: 'The weigh hopper controller.',
+    effect:
+      'The weights in a stockhouse instruction are rounded to it, and the slag is recalculated from them.',
+  },
+} satisfies InputDefinition;
+
+/** Which side of the comparison the stockhouse changes to. */
+export type ChangeTarget = 'current' | 'recipe';
+
+export interface StockhouseInstruction {
+  scaleStepKg: number;
+  changes: WeightChange[];
+  oldResult: BurdenResult;
+  /** The result and checks of the new weights. */
+  result: BurdenResult;
+  checks: SlagChecks;
+}
+
+function roundWeights(inputs: NamedBurdenInputs, stepKg: number): NamedBurdenInputs {
+  return {
+    ...inputs,
+    materials: inputs.materials.map((material) => ({
+      ...material,
+      chargeKg: roundToStep(material.chargeKg, stepKg),
+    })),
+  };
+}
+
+/** Compares `recipe` with the current burden, both rounded to the scale step. A failure holds the message for the user. */
+export function buildStockhouseInstruction(
+  current: FurnaceBurden,
+  recipe: Recipe,
+  target: ChangeTarget,
+): Result<StockhouseInstruction, string> {
+  const evaluation = evaluateBurden(current);
+  if (!evaluation.isOk) return evaluation;
+  const scaleStepKg = current.burden.scaleStepKg ?? SCALE_STEP_INPUT.defaultValue;
+  const currentInputs = roundWeights(evaluation.value.inputs, scaleStepKg);
+  const recipeInputs = roundWeights(
+    buildBurdenInputs(recipe.resolved.inputs, recipe.resolved.materials),
+    scaleStepKg,
+  );
+  const [oldInputs, newInputs] =
+    target === 'current' ? [recipeInputs, currentInputs] : [currentInputs, recipeInputs];
+
+  const oldBalance = calculateBurden(oldInputs);
+  if (!oldBalance.isOk) return createFailure(BURDEN_FAILURE_MESSAGES[oldBalance.error]);
+  const newBalance = calculateBurden(newInputs);
+  if (!newBalance.isOk) return createFailure(BURDEN_FAILURE_MESSAGES[newBalance.error]);
+
+  return createSuccess({
+    scaleStepKg,
+    changes: listWeightChanges(oldInputs.materials, newInputs.materials),
+    oldResult: oldBalance.value,
+    result: newBalance.value,
+    checks: buildSlagChecks(
+      calculateSlagProperties(newBalance.value.slagPct),
+      resolveSlagBands(current.burden),
+    ),
+  });
+}
+
+function formatWeightLine(change: WeightChange): string {
+  const [oldText, newText, differenceText] = formatChange(change.oldKg, change.newKg, 0);
+  return isWeightChanged(change)
+    ? `${change.name}: ${oldText} → ${newText} (${differenceText})`
+    : `${change.name}: ${newText} (no change)`;
+}
+
+function formatFigureLine({ label, value, unit = '', status }: Figure): string {
+  return `${label} ${appendUnit(value, unit)}${status ? ` (${status.label.toLowerCase()})` : ''}`;
+}
+
+/** Returns `instruction` as plain text for a messaging app. */
+export function formatStockhouseInstruction(
+  instruction: StockhouseInstruction,
+  furnaceName: string,
+  createdAt: Date,
+): string {
+  return [
+    `Stockhouse instruction: ${furnaceName}`,
+    formatDateTime(createdAt),
+    '',
+    `Wet kg per charge, old → new (change), rounded to ${instruction.scaleStepKg} kg`,
+    ...instruction.changes.map(formatWeightLine),
+    '',
+    'Calculated with the new weights',
+    ...listSummaryFigures(instruction).map(formatFigureLine),
+    '',
+    GUIDANCE_NOTE,
+  ].join('\n');
+}
