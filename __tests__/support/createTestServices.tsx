@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
+import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
+
+/** Returns fake services whose app database is `connection`. Each function is a jest mock. */
+export function createTestServices(connection) {
+  return {
+    openConnection: async (fileName) => (fileName === ':memory:' ? openSqlJsConnection() : connection),
+    files: {
+      createFile: jest.fn(async (name, mimeType) => ({ uri: `file:///cache/${name}`, name, mimeType })),
+      shareFile: jest.fn(async () => {}),
+      saveFile: jest.fn(async () => true),
+      shareText: jest.fn(async () => {}),
+      pickFile: jest.fn(async () => null),
+    },
+    print: {
+      createPdf: jest.fn(async (name) => ({
+        uri: `file:///cache/${name}`,
+        name,
+        mimeType: 'application/pdf',
+      })),
+      printPdf: jest.fn(async () => {}),
+      PdfView: () => <View testID="pdf-view" />,
+    },
+    haptics: { playFeedback: jest.fn() },
+    clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn(async () => {}) },
+    notifications: new FakeNotifications(),
+    speech: {
+      hasVoice: jest.fn(async () => true),
+      speakText: jest.fn(() => new Promise(() => {})),
+      stopSpeech: jest.fn(async () => {}),
+    },
+    // Pick a value with `fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date)`.
+    DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+  };
+}

@@ -1,0 +1,60 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { AppProviders } from '@/components/providers/AppProviders';
+import { createStartingBurden } from '@/lib/features/burden/createBurden';
+import { addFurnace, createFurnace } from '@/lib/features/furnace/createFurnace';
+import { createTestDatabase } from './createTestDatabase';
+import { createTestServices } from './createTestServices';
+
+/** Advances the fake clock, and lets database operations and renders finish. */
+export async function advanceTime(durationMs = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/**
+ * Renders the whole app at `initialUrl` on a new database.
+ * `seed(connection)` fills the database first, and `services` replaces some of the fakes.
+ */
+export async function renderApp(initialUrl, { seed = async (_connection) => {}, services = {} } = {}) {
+  const { connection } = await createTestDatabase();
+  await seed(connection);
+  const allServices = { ...createTestServices(connection), ...services };
+  renderRouter('app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={allServices}>{children}</AppProviders>,
+  });
+  await advanceTime();
+  return { connection, services: allServices };
+}
+
+/** Returns an unsaved 2,200 m³ furnace "BF 2" with the default burden. */
+export function createTestFurnace(fields = {}) {
+  return createStartingBurden(createFurnace({ name: 'BF 2', innerVolumeM3: 2200, ...fields }));
+}
+
+/** Stores `furnaceBurden` and renders `/furnace/<id>/<toolPath>`. */
+export async function renderFurnaceTool(
+  toolPath,
+  { furnaceBurden = createTestFurnace(), seed = async (_connection) => {}, services = {} } = {},
+) {
+  const furnaceId = furnaceBurden.furnace.id;
+  const app = await renderApp(`/furnace/${furnaceId}/${toolPath}`, {
+    services,
+    async seed(connection) {
+      await addFurnace(connection, furnaceBurden);
+      await seed(connection);
+    },
+  });
+  return { ...app, furnaceId };
+}
+
+/** Presses the last match, which is the one in a sheet when a sheet is open. */
+export async function pressButton(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await advanceTime();
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}

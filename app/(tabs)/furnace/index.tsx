@@ -1,0 +1,1 @@
+export { FurnaceTabScreen as default } from '@/components/furnace/FurnaceTabScreen';

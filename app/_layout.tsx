@@ -1,0 +1,41 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { FieldToolbar } from '@/components/forms/FieldToolbar';
+import { AppStack } from '@/components/navigation/AppStack';
+import { ThemeProvider } from '@/components/providers/ThemeProvider';
+import { ReportProvider } from '@/components/reports/ReportProvider';
+import { DatabaseProvider } from '@/components/storage/DatabaseProvider';
+import { WriteFailureProvider } from '@/components/storage/WriteFailureProvider';
+import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
+import { ToastProvider } from '@/components/ui/ToastProvider';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <FatalErrorScreen
+      icon={TriangleAlert}
+      title="Something went wrong"
+      message="Your saved work is not affected."
+      onRetry={() => void retry()}
+    />
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <DatabaseProvider>
+      <ThemeProvider>
+        <WriteFailureProvider>
+          <ToastProvider>
+            <ReportProvider>
+              <AppStack />
+              <FieldToolbar />
+            </ReportProvider>
+          </ToastProvider>
+        </WriteFailureProvider>
+      </ThemeProvider>
+    </DatabaseProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { NewFurnaceScreen as default } from '@/components/furnace/NewFurnaceScreen';

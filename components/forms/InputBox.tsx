@@ -1,0 +1,97 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Layout';
+import { useColors, useThemeName } from '@/components/ui/theme';
+import { FONT_FAMILIES, RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '@/lib/design/tokens';
+
+interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
+  isInvalid?: boolean;
+  isDashed?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The bordered text input inside every field. */
+export function InputBox({
+  isInvalid,
+  isDashed,
+  leading,
+  trailing,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const colors = useColors();
+  const themeName = useThemeName();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.inputBorder;
+  const borderColor = isInvalid ? colors.danger : validBorderColor;
+  return (
+    <Row
+      gap="xs"
+      style={[
+        inputStyles.box,
+        {
+          backgroundColor: colors.surface,
+          borderColor,
+          borderStyle: isDashed && !isFocused ? 'dashed' : 'solid',
+        },
+        isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
+      ]}
+    >
+      {leading}
+      <TextInput
+        keyboardAppearance={themeName}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textDefaultValue}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          { color: colors.text },
+          !inputProps.value && styles.empty,
+          inputProps.multiline && styles.multiline,
+        ]}
+        {...inputProps}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+export function FieldError({ message }: { message: string | null | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <AppText role="alert" variant="caption" color="danger">
+      {message}
+    </AppText>
+  );
+}
+
+export const inputStyles = StyleSheet.create({
+  box: {
+    minHeight: TOUCH_TARGET.regular,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.input,
+  },
+});
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: TEXT_VARIANTS.input.fontFamily,
+    fontSize: TEXT_VARIANTS.input.fontSize,
+    fontVariant: ['tabular-nums'],
+  },
+  empty: { fontFamily: FONT_FAMILIES.regular },
+  multiline: { ...TEXT_VARIANTS.body, minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+});

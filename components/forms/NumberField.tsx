@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/lib/design/tokens';
+import { formatNumber } from '@/lib/inputs/formatNumber';
+import type { InputBinding } from '@/lib/inputs/inputEntries';
+import { FieldLabel } from './FieldLabel';
+import { FieldError } from './InputBox';
+import { NumberInput } from './NumberInput';
+import { useNumberDraft } from './useNumberDraft';
+
+export interface NumberFieldProps extends Omit<InputBinding, 'defaultValue'> {
+  /** Null for a measurement, which has no default. */
+  defaultValue: number | null;
+  /** Replaces `definition.label`. */
+  label?: string;
+  /** Replaces the label for screen readers where several fields share one. */
+  accessibilityLabel?: string;
+}
+
+/** Extends one line of caption text to a 48 dp target, mostly downward and away from the input. */
+const RESET_HIT_SLOP = { top: 6, bottom: 24, left: 12, right: 12 };
+
+/** A labelled number input. While empty, it shows `defaultValue` in grey inside a dashed border. */
+export function NumberField({
+  defaultValue,
+  label: customLabel,
+  accessibilityLabel,
+  ...binding
+}: NumberFieldProps): ReactElement {
+  const { definition } = binding;
+  const label = customLabel ?? definition.label;
+  const fieldName = accessibilityLabel ?? label;
+  const draft = useNumberDraft(binding, fieldName);
+  return (
+    <Column gap="xs">
+      <FieldLabel definition={definition} label={label} />
+      <NumberInput
+        definition={definition}
+        draft={draft}
+        accessibilityLabel={fieldName}
+        defaultValue={defaultValue}
+      />
+      <FieldError message={draft.errorMessage} />
+    </Column>
+  );
+}
+
+/** A field for a calculated value, passed as `defaultValue`. A typed override is marked and can be reset. */
+export function OverrideField(props: NumberFieldProps): ReactElement {
+  const { definition, value, defaultValue, onChange } = props;
+  const fieldName = props.accessibilityLabel ?? props.label ?? definition.label;
+  return (
+    <Column gap="xs">
+      <NumberField {...props} />
+      {value === null ? (
+        <AppText variant="caption" color="textSecondary">
+          Calculated
+        </AppText>
+      ) : (
+        <Row justify="space-between" shouldWrap style={styles.status}>
+          <AppText variant="caption">Entered</AppText>
+          <Touchable
+            aria-label={`Reset ${fieldName}`}
+            hitSlop={RESET_HIT_SLOP}
+            onPress={() => onChange(null)}
+          >
+            <AppText variant="captionStrong" color="primary">
+              {defaultValue === null
+                ? 'Reset'
+                : `Reset to ${formatNumber(defaultValue, definition.decimals)}`}
+            </AppText>
+          </Touchable>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { columnGap: SPACING.sm },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { formatFieldText } from '@/lib/inputs/formatNumber';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { InputBox } from './InputBox';
+import type { NumberDraft } from './useNumberDraft';
+
+/** The decimal pad has no minus key. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const MAX_TEXT_LENGTH = 24;
+
+interface NumberInputProps {
+  definition: InputDefinition;
+  draft: NumberDraft;
+  accessibilityLabel: string;
+  /** Shown in grey while the text is empty. Null for a measurement, which has no default. */
+  defaultValue: number | null;
+}
+
+/** The input box of a number field, without its label and error. */
+export function NumberInput({
+  definition,
+  draft,
+  accessibilityLabel,
+  defaultValue,
+}: NumberInputProps): ReactElement {
+  return (
+    <InputBox
+      aria-label={accessibilityLabel}
+      accessibilityHint={definition.unit}
+      value={draft.text}
+      onChangeText={draft.changeText}
+      onBlur={draft.finishEdit}
+      placeholder={defaultValue === null ? undefined : formatFieldText(defaultValue, definition.decimals)}
+      keyboardType={definition.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      maxLength={MAX_TEXT_LENGTH}
+      autoCorrect={false}
+      selectTextOnFocus
+      isInvalid={draft.errorMessage !== null}
+      isDashed={draft.text === '' && defaultValue !== null}
+      trailing={
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {definition.unit}
+        </AppText>
+      }
+    />
+  );
+}

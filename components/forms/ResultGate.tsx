@@ -1,0 +1,44 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { useInvalidFieldLabels } from './FormScope';
+
+/**
+ * Withholds the results in `children` while a field of the screen is invalid. They keep their size,
+ * so that the field being typed in does not move. `children` must not contain a field.
+ */
+export function ResultGate({ children }: PropsWithChildren): ReactElement {
+  const invalidLabels = useInvalidFieldLabels();
+  const isWithheld = invalidLabels.length > 0;
+  return (
+    <View>
+      <Column gap="md" aria-hidden={isWithheld} style={isWithheld && styles.hidden}>
+        {children}
+      </Column>
+      {isWithheld && (
+        <Card style={[StyleSheet.absoluteFill, styles.cover]}>
+          <Row gap="md" justify="center">
+            <IconTile icon={PencilLine} />
+            <Column style={styles.message}>
+              <AppText variant="bodyStrong">Results on hold</AppText>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+              >{`Correct ${invalidLabels.join(', ')} to see them.`}</AppText>
+            </Column>
+          </Row>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  message: { flexShrink: 1 },
+  cover: { justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,74 @@
+import { notifyManager } from '@tanstack/react-query';
+import { useCallback, useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
+import { useDatabase } from '@/components/storage/DatabaseProvider';
+import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
+import { useWriteFailures } from '@/components/storage/WriteFailureProvider';
+import type { SqlConnection } from '@/lib/storage/database';
+
+/** Other screens refresh after this pause in typing, instead of on every keystroke. */
+const REFRESH_DELAY_MS = 600;
+
+export type UpdateValue<Value> = (getNextValue: (current: Value) => Value) => void;
+
+/**
+ * Returns the edited form of `storedValue` and a stable function that changes it. Each change renders
+ * at once and is written at once with `saveValue`, so nothing is pending when the app goes to the
+ * background. After a failed write the edit stays on screen and a banner offers a retry.
+ */
+export function useAutosave<Value extends object>(
+  storedValue: Value,
+  saveValue: (connection: SqlConnection, value: NoInfer<Value>) => Promise<void>,
+): [Value, UpdateValue<Value>] {
+  const database = useDatabase();
+  const invalidateQueries = useInvalidateDatabaseQueries();
+  const { reportFailure, clearFailure } = useWriteFailures();
+  const sourceId = useId();
+  const [draft, setDraft] = useState<Value | null>(null);
+  const [savedDraft, setSavedDraft] = useState<Value | null>(null);
+  const value = draft ?? storedValue;
+
+  const latest = useRef({ value, saveValue, hasDraft: false });
+  useLayoutEffect(() => {
+    latest.current = { value, saveValue, hasDraft: draft !== null };
+  });
+
+  const updateValue = useCallback<UpdateValue<Value>>(
+    (getNextValue) => {
+      const nextValue = getNextValue(latest.current.value);
+      latest.current = { ...latest.current, value: nextValue, hasDraft: true };
+      setDraft(nextValue);
+
+      async function writeValue(): Promise<void> {
+        try {
+          await database.write((connection) => latest.current.saveValue(connection, nextValue));
+          clearFailure(sourceId);
+          setTimeout(() => {
+            if (latest.current.value === nextValue) setSavedDraft(nextValue);
+          }, REFRESH_DELAY_MS);
+        } catch {
+          reportFailure({ sourceId, retryWrite: () => void writeValue().then(invalidateQueries) });
+        }
+      }
+      void writeValue();
+    },
+    [database, sourceId, reportFailure, clearFailure, invalidateQueries],
+  );
+
+  // Once the queries hold the saved draft, `storedValue` takes over again. `notifyManager.schedule`
+  // runs after the query observers have been notified.
+  useEffect(() => {
+    if (savedDraft === null) return;
+    const discardDraft = (): void => setDraft((current) => (current === savedDraft ? null : current));
+    void invalidateQueries().then(() => notifyManager.schedule(discardDraft));
+  }, [savedDraft, invalidateQueries]);
+
+  // The screen underneath must not wait for the delay.
+  useEffect(
+    () => () => {
+      if (latest.current.hasDraft) void invalidateQueries();
+    },
+    [invalidateQueries],
+  );
+
+  return [value, updateValue];
+}

@@ -1,0 +1,66 @@
+import { useId, useLayoutEffect, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useStableCallback } from '@/components/ui/useStableCallback';
+import { formatFieldText } from '@/lib/inputs/formatNumber';
+import type { InputBinding } from '@/lib/inputs/inputEntries';
+import { validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
+import type { DraftTexts } from './FormScope';
+
+interface Edit {
+  /** The value before the user started typing. */
+  initialValue: number | null;
+  /** The value last passed to `onChange`. */
+  value: number | null;
+}
+
+export interface NumberDraft {
+  text: string;
+  errorMessage: string | null;
+  changeText: (text: string) => void;
+  finishEdit: () => void;
+}
+
+/**
+ * Keeps the typed text of a number field, which is never rewritten, and passes valid values to
+ * `onChange`. Invalid text restores the value from before the edit, so that a prefix such as the
+ * "1.2" of "1.2.3" is not stored. `onChange` must update `value` synchronously and unchanged; any
+ * other change of `value` discards the draft.
+ */
+export function useNumberDraft(
+  { definition, value, onChange }: Omit<InputBinding, 'defaultValue'>,
+  label: string,
+): NumberDraft {
+  const name = useId();
+  const { setValue, setError, clearErrors } = useFormContext<DraftTexts>();
+  const typedText = useWatch<DraftTexts>({ name, exact: true }) ?? '';
+  const [edit, setEdit] = useState<Edit | null>(null);
+  if (edit && edit.value !== value) setEdit(null);
+
+  const storedText = value === null ? '' : formatFieldText(value);
+  const storedValidation = value === null ? null : validateInputValue(definition, value);
+  const validation = edit ? validateInputText(definition, typedText) : storedValidation;
+  const errorMessage = validation && !validation.isOk ? validation.error : null;
+  const isInvalid = errorMessage !== null;
+
+  useLayoutEffect(() => {
+    if (!isInvalid) return;
+    setError(name, { message: label });
+    return () => clearErrors(name);
+  }, [isInvalid, name, label, setError, clearErrors]);
+
+  // Stable handlers let a field skip rendering while the user types in another one.
+  const changeText = useStableCallback((text: string) => {
+    const initialValue = edit ? edit.initialValue : value;
+    const result = validateInputText(definition, text);
+    const nextValue = result.isOk ? result.value : initialValue;
+    setValue(name, text);
+    setEdit({ initialValue, value: nextValue });
+    if (nextValue !== value) onChange(nextValue);
+  });
+
+  const finishEdit = useStableCallback(() => {
+    if (edit) setEdit({ initialValue: value, value });
+  });
+
+  return { text: edit ? typedText : storedText, errorMessage, changeText, finishEdit };
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { Notice } from '@/components/ui/Notice';
+import { CollapsibleCard } from '@/components/ui/Section';
+import { buildProfileDrawing } from '@/lib/features/furnace/buildProfileDrawing';
+import { findProfileConflict } from '@/lib/features/furnace/findProfileConflict';
+import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
+import { PROFILE_METHOD_NOTES } from '@/lib/features/furnace/profileMethod';
+import { getFurnaceDefaults, resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import { bindInputs } from '@/lib/inputs/inputEntries';
+import type { Furnace } from '@/lib/storage/tables/furnaces';
+
+const TOP_TYPE_CHOICES = [
+  { value: 'bellless', label: 'Bell-less top' },
+  { value: 'bell', label: 'Bell top' },
+] as const;
+
+interface FurnaceFieldsProps {
+  furnace: Furnace;
+  onPatch: (patch: Partial<Furnace>) => void;
+}
+
+/** The inputs of a furnace, except its name, and the scale drawing that follows them. */
+export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactElement {
+  const fields = bindInputs(FURNACE_INPUTS, furnace, getFurnaceDefaults(furnace), onPatch);
+  const profile = resolveFurnaceProfile(furnace);
+  const conflict = findProfileConflict(profile);
+  return (
+    <>
+      <FieldGrid>
+        <NumberField {...fields.workingVolumeM3} />
+        <NumberField {...fields.innerVolumeM3} />
+      </FieldGrid>
+      <AppText variant="caption" color="textSecondary">
+        Enter either one. Working volume runs from the tuyeres to the stockline, inner volume from the
+        taphole.
+      </AppText>
+      <FieldGrid>
+        <NumberField {...fields.hearthDiameterM} />
+        <NumberField {...fields.ratedOutputTpd} />
+        <NumberField {...fields.tuyereCount} />
+        <NumberField {...fields.tapholeCount} />
+      </FieldGrid>
+      <SegmentedControl
+        label="Top type"
+        choices={TOP_TYPE_CHOICES}
+        value={furnace.topType}
+        onChange={(topType) => onPatch({ topType })}
+      />
+      <CollapsibleCard title="More dimensions" summary="Profile, hearth and rated blast">
+        <FieldGrid>
+          <NumberField {...fields.bellyDiameterM} />
+          <NumberField {...fields.throatDiameterM} />
+          <NumberField {...fields.hearthHeightM} />
+          <NumberField {...fields.boshHeightM} />
+          <NumberField {...fields.bellyHeightM} />
+          <NumberField {...fields.throatHeightM} />
+          <NumberField {...fields.tapholeToTuyereM} />
+          <NumberField {...fields.sumpDepthM} />
+          <NumberField {...fields.hearthPorosity} />
+          <NumberField {...fields.ratedBlastNm3min} />
+        </FieldGrid>
+      </CollapsibleCard>
+      {conflict ? (
+        <Notice tone="red" title="Not saved yet" text={conflict} />
+      ) : (
+        <ResultGate>
+          <Card>
+            <Chart buildDrawing={(width) => buildProfileDrawing(profile, width)} />
+            <ResultFooter
+              inputGroups={[{ title: 'Furnace', bindings: Object.values(fields) }]}
+              methodNotes={PROFILE_METHOD_NOTES}
+            />
+          </Card>
+        </ResultGate>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { IconButton, TextButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChoiceChips } from '@/components/ui/Choices';
+import { Screen } from '@/components/ui/Screen';
+import { listFurnaces, type Furnace } from '@/lib/storage/tables/furnaces';
+import { readPreferences, updatePreferences } from '@/lib/storage/tables/preferences';
+import { FurnaceIdentity } from './FurnaceIdentity';
+import { FurnaceTools } from './FurnaceTools';
+import { NoFurnaceState } from './NoFurnaceState';
+
+const TITLE = 'Furnace';
+
+function SelectedFurnace({
+  furnaces,
+  selectedId,
+}: {
+  furnaces: Furnace[];
+  selectedId: string | null;
+}): ReactElement {
+  const writeDatabase = useDatabaseWrite();
+  const furnace = furnaces.find(({ id }) => id === selectedId) ?? furnaces[0];
+  return (
+    <>
+      {furnaces.length > 1 && (
+        <ChoiceChips
+          label="Furnace"
+          isScrollable
+          choices={furnaces.map(({ id, name }) => ({ value: id, label: name }))}
+          value={furnace.id}
+          onChange={(selectedFurnaceId) =>
+            void writeDatabase((connection) => updatePreferences(connection, { selectedFurnaceId }))
+          }
+        />
+      )}
+      <Card>
+        <FurnaceIdentity furnace={furnace}>
+          <TextButton
+            label="Setup"
+            accessibilityLabel="Furnace setup"
+            onPress={() => router.push(`/furnace/${furnace.id}/setup`)}
+          />
+        </FurnaceIdentity>
+      </Card>
+      <FurnaceTools key={furnace.id} furnaceId={furnace.id} />
+    </>
+  );
+}
+
+export function FurnaceTabScreen(): ReactElement {
+  const query = useDatabaseQuery(['furnaceSelection'], async (connection) => ({
+    furnaces: await listFurnaces(connection),
+    selectedId: (await readPreferences(connection)).selectedFurnaceId,
+  }));
+  return (
+    <QueryScreen title={TITLE} isTabRoot query={query}>
+      {({ furnaces, selectedId }) => (
+        <Screen
+          title={TITLE}
+          isTabRoot
+          actions={<IconButton label="Add furnace" icon={Plus} onPress={() => router.push('/new-furnace')} />}
+        >
+          <UnreadableNotice count={furnaces.unreadableCount} />
+          {furnaces.records.length === 0 ? (
+            <NoFurnaceState />
+          ) : (
+            <SelectedFurnace furnaces={furnaces.records} selectedId={selectedId} />
+          )}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { BurdenTools } from '@/components/burden/BurdenTools';
+import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useFurnaceBurden } from './FurnaceRoute';
+
+/** The tool sections of the Furnace tab. */
+export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement {
+  const { data: furnaceBurden, isError } = useFurnaceBurden(furnaceId);
+  if (isError) return <UnreadableNotice count={1} />;
+  if (!furnaceBurden) return <LoadingState />;
+  return <BurdenTools furnaceBurden={furnaceBurden} />;
+}

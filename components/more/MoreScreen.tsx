@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import BookA from 'lucide-react-native/icons/book-a';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useThemePreference } from '@/components/providers/ThemeProvider';
+import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { ListCard } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { updatePreferences } from '@/lib/storage/tables/preferences';
+
+const THEME_CHOICES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function MoreScreen(): ReactElement {
+  const writeDatabase = useDatabaseWrite();
+  const themePreference = useThemePreference();
+  return (
+    <Screen title="More" isTabRoot>
+      <ListCard>
+        <ListRow
+          icon={BookA}
+          title="Glossary"
+          subtitle="Every input in plain words"
+          onPress={() => router.push('/more/glossary')}
+        />
+        <ListRow
+          icon={Info}
+          title="About and disclaimer"
+          subtitle="How far to trust the numbers"
+          onPress={() => router.push('/more/about')}
+        />
+      </ListCard>
+      <Section title="Appearance">
+        <SegmentedControl
+          label="Theme"
+          choices={THEME_CHOICES}
+          value={themePreference}
+          onChange={(theme) => void writeDatabase((connection) => updatePreferences(connection, { theme }))}
+        />
+      </Section>
+    </Screen>
+  );
+}

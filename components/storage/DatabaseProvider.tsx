@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import { createContext, type PropsWithChildren, type ReactElement } from 'react';
+import { useServices } from '@/components/providers/ServicesContext';
+import { useRequiredContext } from '@/components/providers/useRequiredContext';
+import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
+import type { Database } from '@/lib/storage/database';
+import { NewerDatabaseError, prepareDatabase } from '@/lib/storage/migrateDatabase';
+
+const DATABASE_FILE_NAME = 'ironstave.db';
+
+const DatabaseContext = createContext<Database | null>(null);
+
+export function useDatabase(): Database {
+  return useRequiredContext(DatabaseContext, 'DatabaseProvider');
+}
+
+/** Opens and migrates the database before it renders `children`. */
+export function DatabaseProvider({ children }: PropsWithChildren): ReactElement | null {
+  const { openConnection } = useServices();
+  const {
+    data: database,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['openDatabase'],
+    queryFn: async () => prepareDatabase(await openConnection(DATABASE_FILE_NAME)),
+    staleTime: 'static',
+  });
+
+  if (error instanceof NewerDatabaseError) {
+    return (
+      <FatalErrorScreen
+        icon={DatabaseZap}
+        title="Update Ironstave to open your work"
+        message="Your data was saved by a newer version of the app. It has not been changed."
+      />
+    );
+  }
+  if (error) {
+    return (
+      <FatalErrorScreen
+        icon={DatabaseZap}
+        title="Your saved work could not be opened"
+        message="Nothing has been changed or deleted. Free some storage on this phone, then try again."
+        onRetry={() => void refetch()}
+      />
+    );
+  }
+  return database ? <DatabaseContext value={database}>{children}</DatabaseContext> : null;
+}

@@ -1,0 +1,67 @@
+import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRequiredContext } from '@/components/providers/useRequiredContext';
+import { Notice } from '@/components/ui/Notice';
+import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
+
+interface WriteFailure {
+  /** Identifies the hook that wrote. Its next write replaces or clears the failure. */
+  sourceId: string;
+  /** Present for an autosave. A failed user action is repeated from its own button. */
+  retryWrite?: () => void;
+}
+
+interface WriteFailures {
+  reportFailure: (failure: WriteFailure) => void;
+  clearFailure: (sourceId: string) => void;
+}
+
+const WriteFailureContext = createContext<WriteFailures | null>(null);
+
+export function useWriteFailures(): WriteFailures {
+  return useRequiredContext(WriteFailureContext, 'WriteFailureProvider');
+}
+
+function removeFailure(failures: WriteFailure[], sourceId: string): WriteFailure[] {
+  return failures.length === 0 ? failures : failures.filter((failure) => failure.sourceId !== sourceId);
+}
+
+/** Shows a banner over every screen until each failed write is retried or dismissed. */
+export function WriteFailureProvider({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [failures, setFailures] = useState<WriteFailure[]>([]);
+  const actions = useMemo<WriteFailures>(
+    () => ({
+      reportFailure: (failure) =>
+        setFailures((current) => [...removeFailure(current, failure.sourceId), failure]),
+      clearFailure: (sourceId) => setFailures((current) => removeFailure(current, sourceId)),
+    }),
+    [],
+  );
+  const failure = failures.at(0);
+
+  return (
+    <WriteFailureContext value={actions}>
+      {children}
+      {failure && (
+        <View role="alert" style={[styles.banner, { top: insets.top + TOUCH_TARGET.large }]}>
+          <Notice
+            tone="red"
+            title="Your last change is not saved"
+            text="Free some storage on this phone, then try again."
+            action={
+              failure.retryWrite
+                ? { label: 'Retry', onPress: failure.retryWrite }
+                : { label: 'Dismiss', onPress: () => actions.clearFailure(failure.sourceId) }
+            }
+          />
+        </View>
+      )}
+    </WriteFailureContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+});

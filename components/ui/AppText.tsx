@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { TEXT_VARIANTS, type ColorName } from '@/lib/design/tokens';
+import { useColors } from './theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.text, styles[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SPACING } from '@/lib/design/tokens';
+import type { Figure } from '@/lib/reports/report';
+import { AppText } from './AppText';
+import { Column, Row } from './Layout';
+import { StatusChip } from './StatusChip';
+
+type FigureSize = 'headline' | 'result' | 'title';
+
+/** A number followed by its unit in smaller grey text. */
+export function Quantity({
+  value,
+  unit,
+  size = 'title',
+}: Pick<Figure, 'value' | 'unit'> & { size?: FigureSize }): ReactElement {
+  return (
+    <Row align="baseline" shouldWrap style={styles.quantity}>
+      <AppText variant={size}>{value}</AppText>
+      {unit ? (
+        <AppText variant={size === 'headline' ? 'body' : 'caption'} color="textSecondary">
+          {unit}
+        </AppText>
+      ) : null}
+    </Row>
+  );
+}
+
+/** A labelled result. Its accessible name is "label: value unit". */
+export function FigureView({
+  label,
+  value,
+  unit,
+  note,
+  status,
+  size = 'result',
+}: Figure & { size?: FigureSize }): ReactElement {
+  return (
+    <Column>
+      <Column accessible role="group" aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <Quantity value={value} unit={unit} size={size} />
+      </Column>
+      {note ? (
+        <AppText variant="caption" color="textSecondary">
+          {note}
+        </AppText>
+      ) : null}
+      {status && <StatusChip {...status} subject={label} isPlain />}
+    </Column>
+  );
+}
+
+interface FigureRowProps {
+  figures: readonly Figure[];
+  /** Default: one per figure, up to three. Large text reduces it. */
+  columnCount?: number;
+  size?: FigureSize;
+}
+
+export function FigureRow({ figures, columnCount, size }: FigureRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const unscaledColumnCount = columnCount ?? Math.min(figures.length, 3);
+  const scaledColumnCount = Math.max(1, Math.round(unscaledColumnCount / Math.max(1, fontScale)));
+  return (
+    <Row align="flex-start" shouldWrap style={styles.grid}>
+      {figures.map((figure) => (
+        <Column
+          key={figure.label}
+          style={[styles.cell, { width: `${Math.floor(100 / scaledColumnCount)}%` }]}
+        >
+          <FigureView {...figure} size={size} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { columnGap: 3 },
+  grid: { rowGap: SPACING.md, marginRight: -SPACING.sm },
+  cell: { paddingRight: SPACING.xs },
+});

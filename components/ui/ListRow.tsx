@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, TOUCH_TARGET, type Tone } from '@/lib/design/tokens';
+import { AppText } from './AppText';
+import { Icon, IconTile } from './Icon';
+import { Column } from './Layout';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  /** A figure or chip. It replaces the chevron, and must not be pressable when the row is. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  role?: 'button' | 'checkbox' | 'radio';
+  isChecked?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  onPress,
+  role,
+  isChecked,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      {icon && <IconTile icon={icon} tone={iconTone} />}
+      <Column shouldFill>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing || (onPress && <Icon icon={ChevronRight} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: TOUCH_TARGET.large,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

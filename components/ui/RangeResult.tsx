@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, TONE_COLORS } from '@/lib/design/tokens';
+import { clampValue } from '@/lib/engine/math/arithmetic';
+import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+import { describeRangeCheck, type RangeCheck } from '@/lib/reports/rangeCheck';
+import { AppText } from './AppText';
+import { Quantity } from './Figures';
+import { Column, Row } from './Layout';
+import { StatusChip } from './StatusChip';
+import { useColors } from './theme';
+
+/** Limits closer than this share one label, because two would overlap. */
+const MIN_LABEL_DISTANCE_PCT = 16;
+const LABEL_WIDTH = 120;
+
+function RangeBar({ check }: { check: RangeCheck }): ReactElement {
+  const colors = useColors();
+  const [scaleMin, scaleMax] = check.scale;
+  const { greenMin, greenMax } = check.band;
+  const { tone } = describeRangeCheck(check).status;
+  const getOffsetPct = (value: number): number =>
+    clampValue((100 * (value - scaleMin)) / (scaleMax - scaleMin), 0, 100);
+  const startPct = getOffsetPct(greenMin ?? scaleMin);
+  const endPct = getOffsetPct(greenMax ?? scaleMax);
+  const limits = [greenMin, greenMax].filter((limit) => limit !== undefined);
+  const formatLimit = (limit: number): string =>
+    Number.isInteger(limit) && check.decimals >= 2 ? formatNumber(limit, 1) : formatEnteredNumber(limit);
+  const labels =
+    limits.length === 2 && endPct - startPct < MIN_LABEL_DISTANCE_PCT
+      ? [{ offsetPct: (startPct + endPct) / 2, text: limits.map(formatLimit).join('–') }]
+      : limits.map((limit) => ({ offsetPct: getOffsetPct(limit), text: formatLimit(limit) }));
+  const markerColor = tone === 'green' ? colors.text : colors[TONE_COLORS[tone].foreground];
+
+  return (
+    <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      <View
+        style={[
+          styles.band,
+          { left: `${startPct}%`, right: `${100 - endPct}%`, backgroundColor: colors.rangeBand },
+        ]}
+      />
+      <View
+        style={[styles.marker, { left: `${getOffsetPct(check.value)}%`, backgroundColor: markerColor }]}
+      />
+      {labels.map(({ offsetPct, text }) => (
+        <AppText
+          key={text}
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.label, { left: `${offsetPct}%` }]}
+        >
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/** A value with its status chip and a bar that shows its position against the green band. */
+export function RangeResult({ check }: { check: RangeCheck }): ReactElement {
+  const { label, value, unit, note, status } = describeRangeCheck(check);
+  return (
+    <Column gap="sm">
+      <Row justify="space-between" shouldWrap style={styles.heading}>
+        <Row gap="sm" align="baseline" style={styles.title}>
+          <AppText variant="bodyStrong">{label}</AppText>
+          {note ? (
+            <AppText variant="caption" color="primary">
+              {note}
+            </AppText>
+          ) : null}
+        </Row>
+        <Row gap="sm">
+          <Quantity value={value} unit={unit} />
+          <StatusChip {...status} subject={label} />
+        </Row>
+      </Row>
+      <RangeBar check={check} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { columnGap: SPACING.sm },
+  title: { maxWidth: '100%' },
+  track: { height: 6, borderRadius: 3, marginBottom: 18 },
+  band: { position: 'absolute', height: 6, borderRadius: 3 },
+  marker: { position: 'absolute', top: -5, width: 5, height: 16, marginLeft: -2.5, borderRadius: 2.5 },
+  label: { position: 'absolute', top: 10, width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2, fontSize: 12 },
+});

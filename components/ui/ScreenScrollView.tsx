@@ -1,0 +1,42 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SPACING } from '@/lib/design/tokens';
+import type { Figure } from '@/lib/reports/report';
+import { Column } from './Layout';
+import { PinnedSummary } from './PinnedSummary';
+
+/** The scroll offset at which the first figures of the result card leave the screen. */
+const SUMMARY_SCROLL_OFFSET = 56;
+/** Keeps the focused field and its error message above the keyboard toolbar. */
+const KEYBOARD_CLEARANCE = 104;
+
+export function ScreenScrollView({
+  summary,
+  children,
+}: PropsWithChildren<{ summary?: readonly Figure[] }>): ReactElement {
+  const [isScrolled, setIsScrolled] = useState(false);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        testID="screen-content"
+        tabIndex={0}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.container}
+        scrollEventThrottle={32}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SUMMARY_SCROLL_OFFSET)}
+      >
+        <Column gap="md" style={styles.content}>
+          {children}
+        </Column>
+      </KeyboardAwareScrollView>
+      {summary && isScrolled && <PinnedSummary figures={summary} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/lib/design/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { useColors } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay visible below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. iOS cannot present one sheet while another is
+ * closing, so a flow with several steps changes the content of a single `Sheet`.
+ */
+export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: colors.scrim }]}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={{ flexGrow: 1, height: insets.top + SPACING.xxl }}
+        />
+        <View style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <AppText variant="title" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            <IconButton label="Close" icon={X} onPress={onClose} />
+          </Row>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  panel: { flexShrink: 1, borderTopLeftRadius: SPACING.xl, borderTopRightRadius: SPACING.xl },
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,19 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useServices } from '@/components/providers/ServicesContext';
+import type { Status } from '@/lib/engine/status';
+
+const FEEDBACK_KINDS = { green: 'success', amber: 'warning', red: 'error' } as const;
+
+/** Plays haptic feedback when `status` changes on the focused screen. Null means no result. */
+export function useStatusFeedback(status: Status | null): void {
+  const { haptics } = useServices();
+  const navigation = useNavigation();
+  const previousStatus = useRef(status);
+
+  useEffect(() => {
+    if (status === null || status === previousStatus.current) return;
+    previousStatus.current = status;
+    if (navigation.isFocused()) haptics.playFeedback(FEEDBACK_KINDS[status]);
+  }, [status, haptics, navigation]);
+}
