@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FakeBilling } from '@/dev/fakes/FakeBilling';
 import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 
@@ -6,6 +7,7 @@ import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 export function createTestServices(connection) {
   return {
     openConnection: async (fileName) => (fileName === ':memory:' ? openSqlJsConnection() : connection),
+    billing: new FakeBilling(),
     files: {
       createFile: jest.fn(async (name, mimeType) => ({ uri: `file:///cache/${name}`, name, mimeType })),
       shareFile: jest.fn(async () => {}),

@@ -1,4 +1,5 @@
 import { NativeDateTimePicker } from '@/components/forms/NativeDateTimePicker';
+import { NativeBilling } from '@/lib/services/native/NativeBilling';
 import { nativeClipboard } from '@/lib/services/native/nativeClipboard';
 import { nativeFiles } from '@/lib/services/native/nativeFiles';
 import { nativeHaptics } from '@/lib/services/native/nativeHaptics';
@@ -10,6 +11,7 @@ import type { Services } from '@/lib/services/services';
 
 export const nativeServices: Services = {
   openConnection: openSqliteConnection,
+  billing: new NativeBilling(),
   files: nativeFiles,
   print: nativePrint,
   haptics: nativeHaptics,

@@ -1,3 +1,4 @@
+import { FakeBilling } from '@/dev/fakes/FakeBilling';
 import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
 import { nativeClipboard } from '@/lib/services/native/nativeClipboard';
 import { nativeSpeech } from '@/lib/services/native/nativeSpeech';
@@ -9,6 +10,7 @@ import { browserPrint } from './browserPrint';
 
 export const browserServices: Services = {
   openConnection: openSqliteConnection,
+  billing: new FakeBilling(),
   files: browserFiles,
   print: browserPrint,
   haptics: { playFeedback: () => {} },

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { SqlConnection } from '@/lib/storage/database';
+import type { Billing } from './billing';
 import type {
   ClipboardService,
   DateTimePickerProps,
@@ -14,6 +15,7 @@ import type {
 export interface Services {
   /** Opens the database file `fileName`, or a new in-memory database for ":memory:". */
   openConnection: (fileName: string) => Promise<SqlConnection>;
+  billing: Billing;
   files: FileService;
   print: PrintService;
   haptics: HapticsService;
