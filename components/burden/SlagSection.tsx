@@ -34,7 +34,7 @@ export function SlagSection({
         ))}
       </FieldGrid>
       {evaluation && (
-        <ResultGate>
+        <ResultGate isSecondary>
           <Card>
             {evaluation.checks.mgoToAl2o3 && <RangeResult check={evaluation.checks.mgoToAl2o3} />}
             {evaluation.checks.liquidus && <RangeResult check={evaluation.checks.liquidus} />}

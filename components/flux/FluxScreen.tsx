@@ -132,7 +132,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
       <FluxStock editor={editor} />
       {proposal && (
         <Section title="Before and after">
-          <ResultGate>
+          <ResultGate isSecondary>
             <DataTable
               {...buildResultChangeTable(proposal.currentResult, proposal.proposedEvaluation.result)}
             />

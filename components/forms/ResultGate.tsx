@@ -3,21 +3,27 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { useInvalidFieldLabels } from './FormScope';
+
+interface ResultGateProps {
+  /** Renders `children` after the headline results, for details that would otherwise delay them. */
+  isSecondary?: boolean;
+}
 
 /**
  * Withholds the results in `children` while a field of the screen is invalid. They keep their size,
  * so that the field being typed in does not move. `children` must not contain a field.
  */
-export function ResultGate({ children }: PropsWithChildren): ReactElement {
+export function ResultGate({ isSecondary, children }: PropsWithChildren<ResultGateProps>): ReactElement {
   const invalidLabels = useInvalidFieldLabels();
   const isWithheld = invalidLabels.length > 0;
   return (
     <View>
       <Column gap="md" aria-hidden={isWithheld} style={isWithheld && styles.hidden}>
-        {children}
+        {isSecondary ? <Deferred>{children}</Deferred> : children}
       </Column>
       {isWithheld && (
         <Card style={[StyleSheet.absoluteFill, styles.cover]}>

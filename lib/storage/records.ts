@@ -27,6 +27,11 @@ export class UnreadableRecordError extends Error {
   }
 }
 
+/** Returns the stored columns of `table` other than `id`. */
+function listValueColumns(table: Table<StoredRecord>): string[] {
+  return ['data', ...Object.values(table.foreignKeys ?? {})];
+}
+
 function parseRow<Item extends StoredRecord>(table: Table<Item>, row: Row): Item | null {
   const links = Object.entries(table.foreignKeys ?? {}).map(([field, column]) => [field, row[column]]);
   try {
@@ -36,7 +41,7 @@ function parseRow<Item extends StoredRecord>(table: Table<Item>, row: Row): Item
   }
 }
 
-/** Validates `record` and returns its values by column name, without `id`. */
+/** Validates `record` and returns its values by column name. */
 function serializeRecord<Item extends StoredRecord>(
   table: Table<Item>,
   record: Item,
@@ -48,7 +53,7 @@ function serializeRecord<Item extends StoredRecord>(
     if (column) columns[column] = value;
     else if (field !== 'id') data[field] = value;
   }
-  return { ...columns, data: JSON.stringify(data) };
+  return { ...columns, id: record.id, data: JSON.stringify(data) };
 }
 
 /**
@@ -61,7 +66,7 @@ export async function listReadableRecords<Item extends StoredRecord>(
   clause = '',
   parameters: SqlValue[] = [],
 ): Promise<RecordList<Item>> {
-  const columns = ['id', 'data', ...Object.values(table.foreignKeys ?? {})].join(', ');
+  const columns = ['id', ...listValueColumns(table)].join(', ');
   const rows = await connection.getAllAsync<Row>(
     `SELECT ${columns} FROM ${table.name} ${clause}`,
     parameters,
@@ -94,21 +99,30 @@ export async function findRecord<Item extends StoredRecord>(
   return records.at(0) ?? null;
 }
 
-/** Inserts `record`, or replaces the fields of the record with its id. */
-export async function saveRecord<Item extends StoredRecord>(
+/** Inserts each of `records`, or replaces the fields of the record with its id, in one statement. */
+export async function saveRecords<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  records: readonly NoInfer<Item>[],
+): Promise<void> {
+  const columns = listValueColumns(table);
+  const selections = columns.map((column) => `value ->> '${column}'`).join(', ');
+  const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
+  // SQLite needs a WHERE clause between SELECT and ON CONFLICT.
+  await connection.runAsync(
+    `INSERT INTO ${table.name} (id, ${columns.join(', ')})
+     SELECT value ->> 'id', ${selections} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${assignments}`,
+    [JSON.stringify(records.map((record) => serializeRecord(table, record)))],
+  );
+}
+
+export function saveRecord<Item extends StoredRecord>(
   connection: SqlConnection,
   table: Table<Item>,
   record: NoInfer<Item>,
 ): Promise<void> {
-  const values = serializeRecord(table, record);
-  const columns = Object.keys(values);
-  const placeholders = columns.map(() => '?').join(', ');
-  const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
-  await connection.runAsync(
-    `INSERT INTO ${table.name} (id, ${columns.join(', ')}) VALUES (?, ${placeholders})
-     ON CONFLICT (id) DO UPDATE SET ${assignments}`,
-    [record.id, ...Object.values(values)],
-  );
+  return saveRecords(connection, table, [record]);
 }
 
 export async function deleteRecord<Item extends StoredRecord>(

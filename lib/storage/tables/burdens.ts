@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { SLAG_OXIDES } from '@/lib/engine/slag/slagOxides';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
-import { findRecord, FURNACE_FOREIGN_KEY, listRecords, saveRecord, type Table } from '@/lib/storage/records';
+import {
+  findRecord,
+  FURNACE_FOREIGN_KEY,
+  listRecords,
+  saveRecord,
+  saveRecords,
+  type Table,
+} from '@/lib/storage/records';
 import { FURNACES_TABLE, type Furnace } from './furnaces';
 import { MATERIALS_TABLE, type Material } from './materials';
 
@@ -93,7 +100,7 @@ export async function saveBurden(
     'DELETE FROM materials WHERE furnace_id = ? AND id NOT IN (SELECT value FROM json_each(?))',
     [burden.furnaceId, JSON.stringify(materialIds)],
   );
-  for (const material of materials) await saveRecord(connection, MATERIALS_TABLE, material);
+  await saveRecords(connection, MATERIALS_TABLE, materials);
 }
 
 export async function saveFurnaceBurden(
