@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { FieldToolbar } from '@/components/forms/FieldToolbar';
+import { ImportProvider } from '@/components/import/ImportProvider';
 import { AppStack } from '@/components/navigation/AppStack';
 import { ThemeProvider } from '@/components/providers/ThemeProvider';
 import { ReportProvider } from '@/components/reports/ReportProvider';
@@ -30,7 +31,9 @@ export default function RootLayout(): ReactElement {
         <WriteFailureProvider>
           <ToastProvider>
             <ReportProvider>
-              <AppStack />
+              <ImportProvider>
+                <AppStack />
+              </ImportProvider>
               <FieldToolbar />
             </ReportProvider>
           </ToastProvider>

@@ -27,6 +27,8 @@ export function useAutosave<Value extends object>(
   const [savedDraft, setSavedDraft] = useState<Value | null>(null);
   const value = draft ?? storedValue;
 
+  // A write is skipped once a later edit supersedes it, so the edits of one event form one transaction.
+  const lastEdit = useRef(value);
   const latest = useRef({ value, saveValue, hasDraft: false });
   useLayoutEffect(() => {
     latest.current = { value, saveValue, hasDraft: draft !== null };
@@ -36,14 +38,18 @@ export function useAutosave<Value extends object>(
     (getNextValue) => {
       const nextValue = getNextValue(latest.current.value);
       latest.current = { ...latest.current, value: nextValue, hasDraft: true };
+      lastEdit.current = nextValue;
       setDraft(nextValue);
 
       async function writeValue(): Promise<void> {
         try {
-          await database.write((connection) => latest.current.saveValue(connection, nextValue));
+          await database.write(async (connection) => {
+            if (lastEdit.current === nextValue) await latest.current.saveValue(connection, nextValue);
+          });
+          if (lastEdit.current !== nextValue) return;
           clearFailure(sourceId);
           setTimeout(() => {
-            if (latest.current.value === nextValue) setSavedDraft(nextValue);
+            if (lastEdit.current === nextValue) setSavedDraft(nextValue);
           }, REFRESH_DELAY_MS);
         } catch {
           reportFailure({ sourceId, retryWrite: () => void writeValue().then(invalidateQueries) });
