@@ -1,0 +1,3 @@
+export function convertToRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}
