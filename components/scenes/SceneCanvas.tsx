@@ -1,0 +1,46 @@
+import { Canvas, useFrame, useThree } from '@react-three/fiber';
+import { Suspense, useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import type { PerspectiveCamera } from 'three';
+import type { CameraPose } from '@/lib/scenes/cameraPose';
+import { placeCamera } from './placeCamera';
+import { IsPlayingContext } from './useSceneFrame';
+
+/** Scenes render on the JavaScript thread, so they animate at 30 frames a second to leave it time for input. */
+const FRAME_INTERVAL_MS = 33;
+
+interface SceneCanvasProps {
+  pose: CameraPose;
+  isPlaying: boolean;
+}
+
+/** Places the camera, and requests a frame for each camera change and animation step. */
+function FrameScheduler({ pose, isPlaying }: SceneCanvasProps): null {
+  const invalidate = useThree((state) => state.invalidate);
+  useFrame(({ camera, size }) => placeCamera(camera as PerspectiveCamera, pose, size));
+  useEffect(() => invalidate(), [pose, invalidate]);
+  useEffect(() => {
+    if (!isPlaying) return;
+    const intervalId = setInterval(() => invalidate(), FRAME_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isPlaying, invalidate]);
+  return null;
+}
+
+/** The GL surface with a sky light, a warm key light and a cool rim light. */
+export default function SceneCanvas({
+  pose,
+  isPlaying,
+  children,
+}: PropsWithChildren<SceneCanvasProps>): ReactElement {
+  return (
+    <Canvas flat frameloop="demand">
+      <FrameScheduler pose={pose} isPlaying={isPlaying} />
+      <hemisphereLight args={['#E4ECFA', '#3A332E', 1.5]} />
+      <directionalLight args={['#FFF1DE', 2.3]} position={[-5, 7, 6]} />
+      <directionalLight args={['#86B4FF', 1.7]} position={[8, 3, -3]} />
+      <IsPlayingContext value={isPlaying}>
+        <Suspense>{children}</Suspense>
+      </IsPlayingContext>
+    </Canvas>
+  );
+}

@@ -1,0 +1,36 @@
+import { Vector3, type PerspectiveCamera } from 'three';
+import { convertToRadians } from '@/lib/engine/math/angles';
+import {
+  FIELD_OF_VIEW_DEG,
+  getCameraDistance,
+  type CameraPose,
+  type ViewportSize,
+} from '@/lib/scenes/cameraPose';
+
+/** Clipping planes as multiples of the camera distance. Android's 16-bit depth buffer needs them tight. */
+const NEAR_PLANE_RATIO = 0.25;
+const FAR_PLANE_RATIO = 6;
+
+export function placeCamera(camera: PerspectiveCamera, pose: CameraPose, size: ViewportSize): void {
+  const distanceM = getCameraDistance(pose, size);
+  const target = new Vector3(...pose.target);
+  camera.position
+    .setFromSphericalCoords(
+      distanceM,
+      convertToRadians(90 - pose.elevationDeg),
+      convertToRadians(pose.azimuthDeg),
+    )
+    .add(target);
+  camera.lookAt(target);
+  camera.fov = FIELD_OF_VIEW_DEG;
+  camera.near = NEAR_PLANE_RATIO * distanceM;
+  camera.far = FAR_PLANE_RATIO * distanceM;
+  camera.setViewOffset(
+    size.width,
+    size.height,
+    (pose.leftShift ?? 0) * size.width,
+    0,
+    size.width,
+    size.height,
+  );
+}

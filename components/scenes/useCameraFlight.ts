@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  applyAdjustment,
+  combineAdjustments,
+  interpolatePose,
+  NO_ADJUSTMENT,
+  type CameraAdjustment,
+  type CameraPose,
+} from '@/lib/scenes/cameraPose';
+
+export interface SceneCamera {
+  /** The pose on screen, including the user's adjustment and any flight in progress. */
+  pose: CameraPose;
+  adjustment: CameraAdjustment;
+  adjustCamera: (change: Partial<CameraAdjustment>) => void;
+  resetCamera: () => void;
+}
+
+interface Flight {
+  poseKey: string | undefined;
+  startPose: CameraPose;
+  progress: number;
+}
+
+/**
+ * Returns the camera for `targetPose`. When `poseKey` changes, it discards the user's adjustment and
+ * moves to the new pose in `durationMs`. Any other change of `targetPose` applies at once.
+ */
+export function useCameraFlight(
+  targetPose: CameraPose,
+  poseKey: string | undefined,
+  durationMs: number,
+): SceneCamera {
+  const [adjustment, setAdjustment] = useState(NO_ADJUSTMENT);
+  const [endPose, setEndPose] = useState(targetPose);
+  const [flight, setFlight] = useState<Flight>({ poseKey, startPose: targetPose, progress: 1 });
+
+  const easedProgress = (1 - Math.cos(Math.PI * flight.progress)) / 2;
+  const pose = applyAdjustment(interpolatePose(flight.startPose, endPose, easedProgress), adjustment);
+  if (targetPose !== endPose) setEndPose(targetPose);
+  if (poseKey !== flight.poseKey) {
+    setFlight({ poseKey, startPose: pose, progress: durationMs > 0 ? 0 : 1 });
+    setAdjustment(NO_ADJUSTMENT);
+  }
+
+  const advanceFlight = useEffectEvent((elapsedMs: number) =>
+    setFlight({ ...flight, progress: elapsedMs < durationMs ? elapsedMs / durationMs : 1 }),
+  );
+  const isFlying = flight.progress < 1;
+  useEffect(() => {
+    if (!isFlying) return;
+    const startTime = performance.now();
+    let frameId = requestAnimationFrame(function handleFrame() {
+      frameId = requestAnimationFrame(handleFrame);
+      advanceFlight(performance.now() - startTime);
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [isFlying, poseKey]);
+
+  return {
+    pose,
+    adjustment,
+    adjustCamera: (change) => setAdjustment((current) => combineAdjustments(targetPose, current, change)),
+    resetCamera: () => setAdjustment(NO_ADJUSTMENT),
+  };
+}

@@ -1,0 +1,104 @@
+import { estimateTextWidth, type Point } from '@/lib/charts/drawing';
+import { clampValue } from '@/lib/engine/math/arithmetic';
+import {
+  getAzimuthDifference,
+  projectPosition,
+  type CameraPose,
+  type Position,
+  type ViewportSize,
+} from './cameraPose';
+
+export interface SceneLabel {
+  id: string;
+  title: string;
+  /** A second line. Only the `column` layout shows it. */
+  detail?: string;
+  anchor: Position;
+  /** For an anchor inside a cutaway: the azimuth that the opening faces. The label is hidden from behind. */
+  facingDeg?: number;
+}
+
+/** `pins` places each label next to its anchor; `column` stacks them at the right edge. */
+export type LabelLayout = 'pins' | 'column';
+
+export interface PlacedLabel {
+  label: SceneLabel;
+  anchorPoint: Point;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+type ProjectedLabel = Pick<PlacedLabel, 'label' | 'anchorPoint'>;
+
+export const PIN_FONT_SIZE = 12;
+const PIN_HEIGHT = 22;
+const PIN_PADDING = 12;
+const PIN_GAP = 3;
+/** Candidate offsets of a pin from its anchor, in rows, in order of preference. */
+const PIN_ROW_OFFSETS = [-1, -2, 1, -3, 2, -4, 3, -5, 4];
+const COLUMN_ROW_HEIGHT = 48;
+const COLUMN_WIDTH = 112;
+/** Clears the caption and the pause button. */
+const COLUMN_TOP = 48;
+const EDGE_MARGIN = 6;
+const MAX_FACING_DIFFERENCE_DEG = 70;
+
+function isOverlapping(first: PlacedLabel, second: PlacedLabel): boolean {
+  return (
+    first.left < second.left + second.width + PIN_GAP &&
+    second.left < first.left + first.width + PIN_GAP &&
+    Math.abs(first.top - second.top) < first.height + 1
+  );
+}
+
+/** A pin with no free position is omitted, so earlier labels have priority. */
+function placePins(labels: ProjectedLabel[], size: ViewportSize, fontScale: number): PlacedLabel[] {
+  const placedLabels: PlacedLabel[] = [];
+  const height = PIN_HEIGHT * fontScale;
+  for (const { label, anchorPoint } of labels) {
+    const width = estimateTextWidth(label.title, PIN_FONT_SIZE * fontScale) + PIN_PADDING;
+    const left = clampValue(anchorPoint.x - width / 2, EDGE_MARGIN, size.width - width - EDGE_MARGIN);
+    const placement = PIN_ROW_OFFSETS.map((rowOffset) => {
+      const top = anchorPoint.y - height / 2 + rowOffset * (height + PIN_GAP);
+      return { label, anchorPoint, left, top, width, height };
+    })
+      .filter(({ top }) => top >= EDGE_MARGIN && top + height <= size.height - EDGE_MARGIN)
+      .find((candidate) => !placedLabels.some((placed) => isOverlapping(placed, candidate)));
+    if (placement) placedLabels.push(placement);
+  }
+  return placedLabels;
+}
+
+/** Each row starts level with its anchor, and moves only as far as its neighbors and the edges require. */
+function placeColumn(labels: ProjectedLabel[], size: ViewportSize, fontScale: number): PlacedLabel[] {
+  const sortedLabels = [...labels].sort((first, second) => first.anchorPoint.y - second.anchorPoint.y);
+  const height = Math.min(COLUMN_ROW_HEIGHT, (size.height - COLUMN_TOP) / labels.length);
+  const width = COLUMN_WIDTH * fontScale;
+  let minTop = COLUMN_TOP;
+  return sortedLabels.map((projected, index) => {
+    const maxTop = size.height - (labels.length - index) * height;
+    const top = clampValue(projected.anchorPoint.y, minTop, maxTop);
+    minTop = top + height;
+    return { ...projected, left: size.width - width - 2 * EDGE_MARGIN, top, width, height };
+  });
+}
+
+/** Returns non-overlapping boxes for the `labels` whose anchors are in view from `pose`. */
+export function layOutLabels(
+  labels: readonly SceneLabel[],
+  layout: LabelLayout,
+  pose: CameraPose,
+  size: ViewportSize,
+  fontScale = 1,
+): PlacedLabel[] {
+  const projectedLabels = labels.flatMap((label) => {
+    const anchorPoint = projectPosition(label.anchor, pose, size);
+    const differenceDeg = getAzimuthDifference(label.facingDeg ?? pose.azimuthDeg, pose.azimuthDeg);
+    return anchorPoint && Math.abs(differenceDeg) <= MAX_FACING_DIFFERENCE_DEG
+      ? [{ label, anchorPoint }]
+      : [];
+  });
+  return (layout === 'pins' ? placePins : placeColumn)(projectedLabels, size, fontScale);
+}
