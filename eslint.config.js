@@ -34,6 +34,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  // The JSX props of three's objects are not DOM properties; tsc checks them.
+  { files: ['components/scenes/**'], rules: { 'react/no-unknown-property': 'off' } },
   restrictImports(['index.ts', 'app/**'], NON_APP_MODULES),
   restrictImports(['components/**'], [...NON_APP_MODULES, '@/app/*']),
   restrictImports(['lib/**'], [...NON_APP_MODULES, ...UI_MODULES, '@/lib/features/*']),
