@@ -1,0 +1,54 @@
+import type { Hearth } from './liquidHeight';
+
+export interface HearthParameters extends Hearth {
+  tapholeToTuyereM: number;
+  tapholeCount: number;
+  /** The slag layer that a dry cast leaves. */
+  residualSlagM: number;
+  slagKgPerThm: number;
+  drillTimeMin: number;
+}
+
+/** A constant outflow through one taphole. `endMs` is in the future for a running cast. */
+export interface Outflow {
+  startMs: number;
+  endMs: number;
+  massT: number;
+}
+
+/** The total mass tapped between the preceding dry cast and `atMs`. It replaces the outflows of that interval. */
+export interface TappedTotal {
+  atMs: number;
+  massT: number;
+}
+
+export interface LiquidEvents {
+  outflows: readonly Outflow[];
+  tappedTotal: TappedTotal | null;
+}
+
+export interface RateChange {
+  atMs: number;
+  productionTph: number;
+}
+
+/** Times are epoch milliseconds. */
+export interface HearthEvents {
+  /** The ends of the casts that were confirmed as dry. */
+  dryTimesMs: readonly number[];
+  /** Applies before the first of `rateChanges`. */
+  initialProductionTph: number;
+  /** In ascending order of time. */
+  rateChanges: readonly RateChange[];
+  iron: LiquidEvents;
+  slag: LiquidEvents;
+}
+
+export function getProductionRate(events: HearthEvents, atMs: number): number {
+  const rateChange = events.rateChanges.filter((change) => change.atMs <= atMs).at(-1);
+  return rateChange ? rateChange.productionTph : events.initialProductionTph;
+}
+
+export function listActiveOutflows({ outflows }: LiquidEvents, atMs: number): Outflow[] {
+  return outflows.filter(({ startMs, endMs }) => startMs <= atMs && atMs < endMs);
+}

@@ -1,0 +1,47 @@
+import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/engine/constants';
+import { estimateCastingPractice } from '@/lib/engine/hearth/estimateCastingPractice';
+import type { HearthParameters } from '@/lib/engine/hearth/hearthEvents';
+import { roundToDecimals } from '@/lib/engine/math/arithmetic';
+import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
+import type { ShiftSettings } from '@/lib/storage/tables/shiftSettings';
+import { HEARTH_SETTING_INPUTS } from './hearthInputs';
+
+/** Applies while the burden has no result. */
+const DEFAULT_SLAG_KG_PER_THM = 350;
+
+type SettingValues = Record<keyof typeof HEARTH_SETTING_INPUTS, number>;
+
+export interface HearthSettings extends HearthParameters, SettingValues {
+  defaultProductionTph: number;
+  /** Rounded as they are displayed. */
+  defaults: SettingValues;
+}
+
+export function resolveHearthSettings(furnaceBurden: FurnaceBurden, settings: ShiftSettings): HearthSettings {
+  const profile = resolveFurnaceProfile(furnaceBurden.furnace);
+  const practice = estimateCastingPractice(profile.innerVolumeM3);
+  const burden = evaluateBurden(furnaceBurden);
+  const slagKgPerThm = burden.isOk ? Math.round(burden.value.result.slagKgPerThm) : DEFAULT_SLAG_KG_PER_THM;
+  const ironFlowTPerMin = roundToDecimals(practice.ironFlowTPerMin, 1);
+  const slagTPerThm = (settings.slagKgPerThm ?? slagKgPerThm) / KG_PER_TONNE;
+  const defaults = {
+    slagKgPerThm,
+    residualSlagM: roundToDecimals(practice.residualSlagM, 2),
+    ironFlowTPerMin,
+    slagFlowTPerMin: roundToDecimals((settings.ironFlowTPerMin ?? ironFlowTPerMin) * slagTPerThm, 2),
+    drillTimeMin: HEARTH_SETTING_INPUTS.drillTimeMin.defaultValue,
+    maxCastMin: practice.maxCastMin,
+  };
+  return {
+    ...resolveInputs(settings, defaults),
+    diameterM: profile.hearthDiameterM,
+    porosity: profile.hearthPorosity,
+    tapholeToTuyereM: profile.tapholeToTuyereM,
+    tapholeCount: profile.tapholeCount,
+    defaultProductionTph: Math.round(profile.ratedOutputTpd / HOURS_PER_DAY),
+    defaults,
+  };
+}

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import type { Table } from '@/lib/storage/records';
+
+/** A plant's own steps for the action plan whose id is `id`. */
+const actionPlanEditSchema = z.object({
+  id: z.string(),
+  steps: z.array(z.object({ id: z.string(), text: z.string() })),
+});
+
+export type ActionPlanEdit = z.infer<typeof actionPlanEditSchema>;
+
+export const ACTION_PLAN_EDITS_TABLE: Table<ActionPlanEdit> = {
+  name: 'action_plan_edits',
+  schema: actionPlanEditSchema,
+};

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import type { SqlConnection } from '@/lib/storage/database';
+import { timestampSchema } from '@/lib/storage/fieldSchemas';
+import type { LogSelection } from '@/lib/storage/listLogPage';
+import { FURNACE_FOREIGN_KEY, listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
+
+/** One run of an action plan. It keeps the title and steps that it started with. */
+const incidentSchema = z.object({
+  id: z.string(),
+  furnaceId: z.string().nullable(),
+  actionPlanId: z.string(),
+  title: z.string(),
+  steps: z.array(z.object({ text: z.string(), doneAt: timestampSchema.nullable() })),
+  note: z.string(),
+  startedAt: timestampSchema,
+  closedAt: timestampSchema.nullable(),
+});
+
+export type Incident = z.infer<typeof incidentSchema>;
+
+export const INCIDENTS_TABLE: Table<Incident> = {
+  name: 'incidents',
+  schema: incidentSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+};
+
+export const CLOSED_INCIDENTS: LogSelection<Incident> = {
+  table: INCIDENTS_TABLE,
+  timeColumn: 'closed_at',
+  filter: 'closed_at IS NOT NULL',
+  parameters: [],
+};
+
+export function listOpenIncidents(connection: SqlConnection): Promise<RecordList<Incident>> {
+  return listReadableRecords(
+    connection,
+    INCIDENTS_TABLE,
+    'INDEXED BY incidents_by_closing WHERE closed_at IS NULL ORDER BY started_at DESC',
+  );
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { SqlConnection } from '@/lib/storage/database';
+import { createInputsSchema } from '@/lib/storage/fieldSchemas';
+import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/storage/records';
+
+export const shiftSettingsSchema = createInputsSchema([
+  'slagKgPerThm',
+  'residualSlagM',
+  'ironFlowTPerMin',
+  'slagFlowTPerMin',
+  'drillTimeMin',
+  'maxCastMin',
+  'alertLeadMin',
+  'targetLengthM',
+]).extend({
+  id: z.string(),
+  furnaceId: z.string(),
+  /** The local time at which one of the day's shifts starts, in minutes after midnight. */
+  shiftStartMinute: z.int().default(360),
+  shiftLengthH: z.literal([8, 12]).default(8),
+});
+
+export type ShiftSettings = z.infer<typeof shiftSettingsSchema>;
+
+export const SHIFT_SETTINGS_TABLE: Table<ShiftSettings> = {
+  name: 'shift_settings',
+  schema: shiftSettingsSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+};
+
+export async function readShiftSettings(
+  connection: SqlConnection,
+  furnaceId: string,
+): Promise<ShiftSettings> {
+  const settings = await findRecord(connection, SHIFT_SETTINGS_TABLE, furnaceId);
+  return settings ?? shiftSettingsSchema.parse({ id: furnaceId, furnaceId });
+}
+
+export function saveShiftSettings(connection: SqlConnection, settings: ShiftSettings): Promise<void> {
+  return saveRecord(connection, SHIFT_SETTINGS_TABLE, settings);
+}
