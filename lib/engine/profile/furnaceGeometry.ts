@@ -1,6 +1,6 @@
 import { clampValue, sumBy } from '@/lib/engine/math/arithmetic';
 import { calculateFrustumVolume } from '@/lib/engine/math/geometry';
-import { interpolateLinear } from '@/lib/engine/math/interpolation';
+import { interpolateLinear, interpolateTable } from '@/lib/engine/math/interpolation';
 
 /** Inner dimensions. Elevations are measured upward from the taphole. */
 export interface FurnaceGeometry {
@@ -68,4 +68,30 @@ export function solveStackHeight(
   const otherVolumeM3 = calculateVolumeBelow({ ...geometry, stackHeightM: 0 }, Infinity);
   const stackVolumePerM = calculateFrustumVolume(geometry.bellyDiameterM, geometry.throatDiameterM, 1);
   return (innerVolumeM3 - otherVolumeM3) / stackVolumePerM;
+}
+
+/** Returns the inner diameter in metres at `elevationM`. Below the taphole it is that of the hearth. */
+export function calculateDiameterAt(geometry: FurnaceGeometry, elevationM: number): number {
+  const diameters = getFurnaceSections(geometry).map(
+    (section) => [section.bottomElevationM, section.bottomDiameterM] as const,
+  );
+  return interpolateTable(diameters, elevationM);
+}
+
+/**
+ * Returns the elevation in metres below which the furnace holds `volumeM3`: the inverse of
+ * `calculateVolumeBelow`. A negative volume lies in the sump, and an excess gives the stockline.
+ */
+export function solveElevation(geometry: FurnaceGeometry, volumeM3: number): number {
+  let remainingM3 = volumeM3;
+  for (const { bottomElevationM, heightM, bottomDiameterM, topDiameterM } of getFurnaceSections(geometry)) {
+    const sectionVolumeM3 = calculateFrustumVolume(bottomDiameterM, topDiameterM, heightM);
+    if (remainingM3 <= sectionVolumeM3) {
+      const volumeFraction = remainingM3 / sectionVolumeM3;
+      const diameterM = Math.cbrt(interpolateLinear(bottomDiameterM ** 3, topDiameterM ** 3, volumeFraction));
+      return bottomElevationM + remainingM3 / calculateFrustumVolume(bottomDiameterM, diameterM, 1);
+    }
+    remainingM3 -= sectionVolumeM3;
+  }
+  return calculateInnerHeight(geometry);
 }

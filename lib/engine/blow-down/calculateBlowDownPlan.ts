@@ -1,0 +1,61 @@
+import { sumBy } from '@/lib/engine/math/arithmetic';
+import { calculateFilling, type Filling, type FillingFailure } from '@/lib/engine/planning/calculateFilling';
+import { findRecipeFailure } from '@/lib/engine/planning/chargeRecipe';
+import { estimateOreReduction } from '@/lib/engine/planning/stopBurden';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
+import type { BlowDownInputs } from './blowDownInputs';
+import { calculateSalamander, type Salamander } from './calculateSalamander';
+import { calculateLightCharge, type LightCharge } from './lightCharge';
+import { planDescent, type DescentFailure, type DescentPlan } from './planDescent';
+import { planRestart, type Restart } from './planRestart';
+import { planShutdown, type Shutdown } from './planShutdown';
+import { selectStrategy } from './selectStrategy';
+import { calculateStockVolume, calculateZoneDepths } from './stockColumn';
+
+export interface StopPlan extends Shutdown {
+  method: 'stop';
+  charge: LightCharge;
+  restart: Restart;
+}
+
+export interface BankPlan extends Shutdown {
+  method: 'bank';
+  filling: Filling;
+}
+
+export type BlowDownResult = (DescentPlan | StopPlan | BankPlan) & { salamander: Salamander | null };
+export type BlowDownFailure = DescentFailure | FillingFailure;
+
+/** The stop burden fills the furnace down to the top of the bosh at blast off. */
+function planStop(inputs: BlowDownInputs): Result<StopPlan, BlowDownFailure> {
+  const volumeM3 = calculateStockVolume(inputs, calculateZoneDepths(inputs.basis.profile).belly);
+  const charge = calculateLightCharge(inputs, estimateOreReduction(inputs.values.stopHours), volumeM3);
+  const recipeFailure = findRecipeFailure([charge.recipe]);
+  if (recipeFailure) return createFailure(recipeFailure);
+  const shutdown = planShutdown(inputs, volumeM3);
+  if (!shutdown) return createFailure({ code: 'blastTooLow' });
+  return createSuccess({ ...shutdown, method: 'stop', charge, restart: planRestart(inputs) });
+}
+
+/** The coke blank of the banking burden reaches the tuyeres at blast off. */
+function planBank(inputs: BlowDownInputs): Result<BankPlan, BlowDownFailure> {
+  const filling = calculateFilling(inputs, { purpose: 'banked', stopDays: inputs.values.outageDays });
+  if (!filling.isOk) return filling;
+  const volumeM3 = sumBy(filling.value.layers, (layer) => (layer.chargeCount > 0 ? layer.volumeM3 : 0));
+  const shutdown = planShutdown(inputs, volumeM3);
+  if (!shutdown) return createFailure({ code: 'blastTooLow' });
+  return createSuccess({ ...shutdown, method: 'bank', filling: filling.value });
+}
+
+const PLANNERS = { descent: planDescent, stop: planStop, bank: planBank };
+
+/** Returns the burden, the hourly set points and the casts for the strategy of the plan's purpose. */
+export function calculateBlowDownPlan(inputs: BlowDownInputs): Result<BlowDownResult, BlowDownFailure> {
+  const { method, shouldTapSalamander } = selectStrategy(inputs);
+  const plan = PLANNERS[method](inputs);
+  if (!plan.isOk) return plan;
+  return createSuccess({
+    ...plan.value,
+    salamander: shouldTapSalamander ? calculateSalamander(inputs) : null,
+  });
+}

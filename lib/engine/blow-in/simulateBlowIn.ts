@@ -1,0 +1,122 @@
+import { HEARTH_AMBER_FRACTION } from '@/lib/engine/hearth/liquidHeight';
+import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
+import { invertTable } from '@/lib/engine/math/invertTable';
+import { calculateCarbonRate } from '@/lib/engine/planning/blastCarbon';
+import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
+import type { BlowInInputs } from './blowInInputs';
+import { planBlowInHour, type BlowInHour } from './planBlowInHour';
+import type { ProductionCurve } from './productionCurve';
+
+export const MAX_BLOW_IN_HOURS = 240;
+export const MIN_FIRST_CAST_H = 2;
+
+export interface SimulatedCast {
+  castNumber: number;
+  timeH: Overridable;
+  /** Made since the previous cast. */
+  ironT: number;
+  slagT: number;
+  /** The top of the slag at the opening, as a fraction of taphole to tuyere. */
+  levelFraction: number;
+  /** Burnt since light-up. */
+  carbonT: number;
+}
+
+export interface BlowInSimulation {
+  hours: BlowInHour[];
+  casts: SimulatedCast[];
+  firstSlagH: number;
+  firstOreH: number;
+}
+
+export type SimulationFailure =
+  | { code: 'blastTooLow' }
+  | { code: 'tooManyOpenTuyeres'; hour: number }
+  | { code: 'castOutOfOrder'; castNumber: number };
+
+/**
+ * Returns the time at which the cast after `previous` is due, or Infinity when that lies beyond
+ * `carbonByTime`. A cast is due at the amber hearth level at the latest.
+ */
+function findDueTime(
+  { basis, values }: BlowInInputs,
+  curve: ProductionCurve,
+  carbonByTime: InterpolationTable,
+  previous: SimulatedCast | undefined,
+): number {
+  const burntCarbonT = carbonByTime[carbonByTime.length - 1][1];
+  function findTime(table: InterpolationTable, value: number): number {
+    const carbonT = invertTable(table, value);
+    return carbonT <= burntCarbonT ? invertTable(carbonByTime, carbonT) : Infinity;
+  }
+
+  const castLevelFraction = previous ? interpolateTable(curve.levelFraction, previous.carbonT) : 0;
+  const amberTimeH = findTime(curve.levelFraction, castLevelFraction + HEARTH_AMBER_FRACTION);
+  if (previous) return Math.min(previous.timeH.value + values.castIntervalH, amberTimeH);
+  const ironTimeH = findTime(curve.ironT, values.firstCastIronTPerM3 * basis.profile.innerVolumeM3);
+  return Math.max(MIN_FIRST_CAST_H, Math.min(ironTimeH, amberTimeH));
+}
+
+/** Steps hour by hour until ore has reached the tuyeres and `castCount` casts are made. */
+export function simulateBlowIn(
+  inputs: BlowInInputs,
+  curve: ProductionCurve,
+): Result<BlowInSimulation, SimulationFailure> {
+  const { basis, values, overrides } = inputs;
+  const hours: BlowInHour[] = [];
+  const casts: SimulatedCast[] = [];
+  const carbonByTime: [number, number][] = [[0, 0]];
+  const planCastTime = (index: number): Overridable =>
+    applyOverride(
+      overrides,
+      { quantity: 'castTimeH', target: index + 1 },
+      findDueTime(inputs, curve, carbonByTime, casts[index - 1]),
+    );
+
+  function appendCast(timeH: Overridable): void {
+    const carbonT = interpolateTable(carbonByTime, timeH.value);
+    const previousCarbonT = casts.at(-1)?.carbonT ?? 0;
+    const getIncrease = (table: InterpolationTable): number =>
+      interpolateTable(table, carbonT) - interpolateTable(table, previousCarbonT);
+    casts.push({
+      castNumber: casts.length + 1,
+      timeH,
+      ironT: getIncrease(curve.ironT),
+      slagT: getIncrease(curve.slagT),
+      levelFraction: getIncrease(curve.levelFraction),
+      carbonT,
+    });
+  }
+
+  let burntCarbonT = 0;
+  let recentCount = 0;
+  while (hours.length < MAX_BLOW_IN_HOURS) {
+    const current = planBlowInHour(inputs, hours.at(-1), { totalCount: casts.length, recentCount });
+    if (current.openTuyereCount.value > basis.profile.tuyereCount)
+      return createFailure({ code: 'tooManyOpenTuyeres', hour: current.hour });
+    hours.push(current);
+    burntCarbonT += calculateCarbonRate(current.blastNm3min.value, values);
+    carbonByTime.push([hours.length, burntCarbonT]);
+
+    for (recentCount = 0; casts.length < values.castCount; recentCount += 1) {
+      const timeH = planCastTime(casts.length);
+      if (timeH.value >= hours.length) break;
+      if (timeH.value <= (casts.at(-1)?.timeH.value ?? 0))
+        return createFailure({ code: 'castOutOfOrder', castNumber: casts.length + 1 });
+      appendCast(timeH);
+    }
+
+    if (casts.length < values.castCount || burntCarbonT < curve.firstOreCarbonT) continue;
+    // An overridden first cast can be made before its calculated time is known.
+    const firstCastTimeH = planCastTime(0);
+    if (firstCastTimeH.calculatedValue === Infinity) continue;
+    return createSuccess({
+      hours,
+      casts: [{ ...casts[0], timeH: firstCastTimeH }, ...casts.slice(1)],
+      firstSlagH: invertTable(carbonByTime, curve.firstSlagCarbonT),
+      firstOreH: invertTable(carbonByTime, curve.firstOreCarbonT),
+    });
+  }
+  return createFailure({ code: 'blastTooLow' });
+}

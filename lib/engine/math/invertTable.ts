@@ -1,0 +1,9 @@
+import { interpolateTable, type InterpolationTable } from './interpolation';
+
+/** Returns the smallest x at which the non-decreasing `table` reaches `y`, or its last x if it never does. */
+export function invertTable(table: InterpolationTable, y: number): number {
+  return interpolateTable(
+    table.map((point) => [point[1], point[0]]),
+    y,
+  );
+}
