@@ -1,0 +1,86 @@
+import type { ChargeMaterial, MaterialType } from '@/lib/engine/burden/materials';
+import { calculateTuyereVelocity } from '@/lib/engine/heat-balance/blastFormulas';
+import {
+  convertToTonnesPerMinute,
+  MM_PER_M,
+  type BlowingSetup,
+} from '@/lib/engine/heat-balance/calculateBlastRates';
+import type { HeatBalanceMaterial } from '@/lib/engine/heat-balance/calculateFurnaceFeed';
+import type { HeatBalanceInputs } from '@/lib/engine/heat-balance/calculateHeatBalance';
+import type { HeatBalanceConditions } from '@/lib/engine/heat-balance/conditions';
+import { calculateCircleArea } from '@/lib/engine/math/geometry';
+import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
+import type { FurnaceProfile } from '@/lib/engine/profile/estimateFurnaceProfile';
+import { resolveBurdenInputs } from '@/lib/features/burden/resolveBurdenInputs';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { BlastInputKey, BlastSettings } from '@/lib/storage/tables/blastSettings';
+import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
+import blastDefaults from './blastDefaults.json';
+
+export const DEFAULT_HEAT_BALANCE_CONDITIONS: HeatBalanceConditions = blastDefaults.conditions;
+
+/** Gauge pressure by inner volume in m³. Evidence level: practice. */
+const BLAST_PRESSURE_KPA: InterpolationTable = [
+  [250, 150],
+  [1000, 280],
+  [4000, 420],
+];
+
+export type OreInputKey = 'feo' | 'boundWater';
+
+export interface BlastInputs extends HeatBalanceInputs {
+  conditions: HeatBalanceConditions & BlowingSetup;
+}
+
+export function getOreDefaults(type: MaterialType): Record<OreInputKey, number> {
+  return {
+    feo: type === 'sinter' ? blastDefaults.sinterFeoPct : 0,
+    boundWater: type === 'ore' ? blastDefaults.lumpOreBoundWaterPct : 0,
+  };
+}
+
+/** Returns `material` with the default FeO and bound water of its type. */
+export function addOreDefaults(material: ChargeMaterial): HeatBalanceMaterial {
+  return { ...material, ...getOreDefaults(material.type) };
+}
+
+/** Sizes the tuyeres for the rated output under default conditions, so that velocity responds to every edit. */
+function estimateTuyereDiameterMm(profile: FurnaceProfile, blastPressureKpa: number): number {
+  const { velocityMPerS, blastNm3PerThm } = blastDefaults.tuyereSizing;
+  const velocityAtOneMeter = calculateTuyereVelocity(
+    blastNm3PerThm * convertToTonnesPerMinute(profile.ratedOutputTpd),
+    profile.tuyereCount * calculateCircleArea(1),
+    { blastTemperatureC: DEFAULT_HEAT_BALANCE_CONDITIONS.blastTemperatureC, blastPressureKpa },
+  );
+  return Math.round(MM_PER_M * Math.sqrt(velocityAtOneMeter / velocityMPerS));
+}
+
+export function getBlastDefaults(profile: FurnaceProfile): Record<BlastInputKey, number> {
+  const blastPressureKpa = Math.round(interpolateTable(BLAST_PRESSURE_KPA, profile.innerVolumeM3));
+  return {
+    ...DEFAULT_HEAT_BALANCE_CONDITIONS,
+    outputTpd: profile.ratedOutputTpd,
+    blastPressureKpa,
+    tuyereDiameterMm: estimateTuyereDiameterMm(profile, blastPressureKpa),
+    openTuyereCount: profile.tuyereCount,
+  };
+}
+
+/** Returns the complete inputs of a furnace's heat balance. A baseline supplies the model parameters. */
+export function resolveBlastInputs(furnaceBurden: FurnaceBurden, settings: BlastSettings): BlastInputs {
+  const profile = resolveFurnaceProfile(furnaceBurden.furnace);
+  const burden = resolveBurdenInputs(furnaceBurden);
+  const materials = burden.materials.map((material, index) => ({
+    ...material,
+    ...resolveInputs(furnaceBurden.materials[index], getOreDefaults(material.type)),
+  }));
+  return {
+    burden: { ...burden, materials },
+    conditions: {
+      ...resolveInputs(settings.inputs, getBlastDefaults(profile)),
+      ...settings.baseline?.parameters,
+      hearthDiameterM: profile.hearthDiameterM,
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import type { SqlConnection } from '@/lib/storage/database';
+import { createInputsSchema, createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
+import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/storage/records';
+
+/** The blast inputs that a calibration period has its own values for. */
+export const OPERATING_KEYS = [
+  'outputTpd',
+  'blastTemperatureC',
+  'blastHumidityGPerNm3',
+  'oxygenEnrichmentPct',
+  'hotMetalTemperatureC',
+] as const;
+
+export const MODEL_PARAMETER_KEYS = [
+  'shaftEfficiencyPct',
+  'lowerHeatLossMjPerThm',
+  'upperHeatLossMjPerThm',
+] as const;
+
+const blastInputsSchema = createInputsSchema([
+  ...OPERATING_KEYS,
+  ...MODEL_PARAMETER_KEYS,
+  'blastPressureKpa',
+  'tuyereDiameterMm',
+  'openTuyereCount',
+  'oxygenPurityPct',
+  'coalHPct',
+  'coalNPct',
+  'coalOPct',
+  'coalAshPct',
+  'coalMoisturePct',
+  'cokeHPct',
+  'cokeNPct',
+]);
+
+export const PERIOD_CONDITION_KEYS = [...OPERATING_KEYS, 'coalKgPerThm', 'hotMetalSiPct'] as const;
+export type PeriodConditionKey = (typeof PERIOD_CONDITION_KEYS)[number];
+
+const CALIBRATION_KEYS = [
+  ...PERIOD_CONDITION_KEYS,
+  'cokeKgPerThm',
+  'coUtilizationPct',
+  'airNm3min',
+  'topGasTemperatureC',
+] as const;
+export type CalibrationKey = (typeof CALIBRATION_KEYS)[number];
+
+/** A historical record: later edits to the burden or the blast do not change it. */
+const baselineSchema = z.object({
+  createdAt: timestampSchema,
+  parameters: createNumbersSchema(MODEL_PARAMETER_KEYS),
+  operation: createNumbersSchema([
+    ...CALIBRATION_KEYS,
+    'fuelKgPerThm',
+    'slagKgPerThm',
+    'fluxKgPerThm',
+    'flameTemperatureC',
+  ]),
+});
+
+const blastSettingsSchema = z.object({
+  id: z.string(),
+  furnaceId: z.string(),
+  inputs: blastInputsSchema.prefault({}),
+  bands: createInputsSchema([
+    'flameMinC',
+    'flameMaxC',
+    'topGasMinC',
+    'topGasMaxC',
+    'velocityMinMPerS',
+    'velocityMaxMPerS',
+    'utilizationMinPct',
+    'boshGasIndexMaxMPerMin',
+  ]).prefault({}),
+  /** The calibration form. It affects results only through `baseline`. */
+  measuredPeriod: createInputsSchema(CALIBRATION_KEYS).prefault({}),
+  baseline: baselineSchema.nullable().default(null),
+});
+
+export type BlastSettings = z.infer<typeof blastSettingsSchema>;
+export type BlastInputKey = keyof BlastSettings['inputs'];
+export type BlastBandKey = keyof BlastSettings['bands'];
+export type Baseline = z.infer<typeof baselineSchema>;
+
+export const BLAST_SETTINGS_TABLE: Table<BlastSettings> = {
+  name: 'blast_settings',
+  schema: blastSettingsSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+};
+
+export function createBlastSettings(furnaceId: string): BlastSettings {
+  return blastSettingsSchema.parse({ id: furnaceId, furnaceId });
+}
+
+/** Returns the stored settings, or empty ones for a furnace that has none yet. */
+export async function readBlastSettings(
+  connection: SqlConnection,
+  furnaceId: string,
+): Promise<BlastSettings> {
+  return (await findRecord(connection, BLAST_SETTINGS_TABLE, furnaceId)) ?? createBlastSettings(furnaceId);
+}
+
+export function saveBlastSettings(connection: SqlConnection, settings: BlastSettings): Promise<void> {
+  return saveRecord(connection, BLAST_SETTINGS_TABLE, settings);
+}
