@@ -38,7 +38,7 @@ const SLAG_ADVICE: Record<keyof SlagChecks, { low?: string; high: string }> = {
 const ALUMINA_DILUTION_ADVICE =
   'MgO is low for this much alumina, but more dolomite would raise the liquidus. Dilute the alumina instead.';
 
-function listSlagAdvice(checks: SlagChecks): Advice[] {
+export function listSlagAdvice(checks: SlagChecks): Advice[] {
   return getKeys(checks).flatMap((key) => {
     const check = checks[key];
     if (!check) return [];

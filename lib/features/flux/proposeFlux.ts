@@ -33,7 +33,7 @@ const AL2O3_MESSAGE =
 const EXCESSIVE_FLUX_MESSAGE =
   'These targets need more flux than a charge can hold. Move them closer to the current slag.';
 
-const UNREACHABLE_MESSAGES: Record<FluxFailure['target'], Record<FluxFailure['position'], string>> = {
+export const UNREACHABLE_MESSAGES: Record<FluxFailure['target'], Record<FluxFailure['position'], string>> = {
   b2: {
     low: 'B2 stays below its target. Put limestone or dolomite in stock, or lower the target.',
     high: 'B2 stays above its target. Put quartzite in stock, charge less basic sinter, or raise the target.',
