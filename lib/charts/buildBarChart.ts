@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { estimateTextWidth, type Drawing, type Paint, type Shape } from './drawing';
+import { estimateTextWidth, truncateText, type Drawing, type Paint, type Shape } from './drawing';
 
 export interface ChartBar {
   label: string;
@@ -12,11 +12,6 @@ export interface ChartBar {
 const ROW_HEIGHT = 38;
 const BAR_HEIGHT = 8;
 const FONT_SIZE = 13;
-
-function truncateText(text: string, maxWidth: number): string {
-  const fittingLength = Math.floor((text.length * maxWidth) / estimateTextWidth(text, FONT_SIZE - 1));
-  return fittingLength >= text.length ? text : `${text.slice(0, Math.max(0, fittingLength - 1))}…`;
-}
 
 /** Lays out one labelled horizontal bar per entry of `bars`. Negative values extend left of zero. */
 export function buildBarChart(bars: readonly ChartBar[], width: number): Drawing {

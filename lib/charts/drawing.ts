@@ -55,6 +55,14 @@ export function estimateTextWidth(text: string, fontSize = DEFAULT_FONT_SIZE): n
   return fontSize * (wideCount + 0.75 * capitalCount + 0.57 * (text.length - wideCount - capitalCount));
 }
 
+/** Shortens `text` with an ellipsis when its estimated width exceeds `maxWidth`. */
+export function truncateText(text: string, maxWidth: number, fontSize = DEFAULT_FONT_SIZE): string {
+  const width = estimateTextWidth(text, fontSize);
+  if (width <= maxWidth) return text;
+  const fittingLength = Math.floor((text.length * maxWidth) / width);
+  return `${text.slice(0, Math.max(0, fittingLength - 1))}…`;
+}
+
 /** Returns SVG path data for the line through `points`. */
 export function buildPolylinePath(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join('L')}`;
