@@ -13,9 +13,10 @@ import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/int
 import type { FurnaceProfile } from '@/lib/engine/profile/estimateFurnaceProfile';
 import { resolveBurdenInputs } from '@/lib/features/burden/resolveBurdenInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import type { InputValues } from '@/lib/inputs/inputDefinition';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { BlastInputKey, BlastSettings } from '@/lib/storage/tables/blastSettings';
-import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
+import type { BurdenInputKey, FurnaceBurden } from '@/lib/storage/tables/burdens';
 import blastDefaults from './blastDefaults.json';
 
 export const DEFAULT_HEAT_BALANCE_CONDITIONS: HeatBalanceConditions = blastDefaults.conditions;
@@ -67,10 +68,18 @@ export function getBlastDefaults(profile: FurnaceProfile): Record<BlastInputKey,
   };
 }
 
-/** Returns the complete inputs of a furnace's heat balance. A baseline supplies the model parameters. */
-export function resolveBlastInputs(furnaceBurden: FurnaceBurden, settings: BlastSettings): BlastInputs {
+/**
+ * Returns the complete inputs of a furnace's heat balance, with `changes` in place of the stored
+ * values. A baseline supplies the model parameters.
+ */
+export function resolveBlastInputs(
+  furnaceBurden: FurnaceBurden,
+  settings: BlastSettings,
+  changes: Partial<InputValues<BlastInputKey | BurdenInputKey>> = {},
+): BlastInputs {
   const profile = resolveFurnaceProfile(furnaceBurden.furnace);
-  const burden = resolveBurdenInputs(furnaceBurden);
+  const inputs = { ...furnaceBurden.burden.inputs, ...changes };
+  const burden = resolveBurdenInputs({ ...furnaceBurden, burden: { ...furnaceBurden.burden, inputs } });
   const materials = burden.materials.map((material, index) => ({
     ...material,
     ...resolveInputs(furnaceBurden.materials[index], getOreDefaults(material.type)),
@@ -78,7 +87,7 @@ export function resolveBlastInputs(furnaceBurden: FurnaceBurden, settings: Blast
   return {
     burden: { ...burden, materials },
     conditions: {
-      ...resolveInputs(settings.inputs, getBlastDefaults(profile)),
+      ...resolveInputs({ ...settings.inputs, ...changes }, getBlastDefaults(profile)),
       ...settings.baseline?.parameters,
       hearthDiameterM: profile.hearthDiameterM,
     },

@@ -46,6 +46,8 @@ const CALIBRATION_KEYS = [
 ] as const;
 export type CalibrationKey = (typeof CALIBRATION_KEYS)[number];
 
+export const measuredPeriodSchema = createInputsSchema(CALIBRATION_KEYS);
+
 /** A historical record: later edits to the burden or the blast do not change it. */
 const baselineSchema = z.object({
   createdAt: timestampSchema,
@@ -74,7 +76,7 @@ const blastSettingsSchema = z.object({
     'boshGasIndexMaxMPerMin',
   ]).prefault({}),
   /** The calibration form. It affects results only through `baseline`. */
-  measuredPeriod: createInputsSchema(CALIBRATION_KEYS).prefault({}),
+  measuredPeriod: measuredPeriodSchema.prefault({}),
   baseline: baselineSchema.nullable().default(null),
 });
 

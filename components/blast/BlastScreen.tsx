@@ -1,0 +1,160 @@
+import { router } from 'expo-router';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { ResultGate } from '@/components/forms/ResultGate';
+import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
+import { ReportButton } from '@/components/reports/ReportButton';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Card, Divider, ListCard } from '@/components/ui/Card';
+import { DataTable } from '@/components/ui/DataTable';
+import { FigureRow } from '@/components/ui/Figures';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { RangeResult } from '@/components/ui/RangeResult';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import { listBlastAdvice } from '@/lib/features/blast/blastAdvice';
+import {
+  buildBaselineTable,
+  listBlastSummaryFigures,
+  listFuelFigures,
+} from '@/lib/features/blast/blastFigures';
+import { BLAST_METHOD_NOTES } from '@/lib/features/blast/blastMethod';
+import { buildBlastReport } from '@/lib/features/blast/buildBlastReport';
+import { evaluateBlast, type BlastEvaluation } from '@/lib/features/blast/evaluateBlast';
+import { formatDate } from '@/lib/inputs/formatDate';
+import type { InputGroup } from '@/lib/inputs/inputEntries';
+import type { BlastSettings } from '@/lib/storage/tables/blastSettings';
+import { BlastDetails } from './BlastDetails';
+import { BlastSetupFields } from './BlastSetupFields';
+import { useBlastEditor } from './useBlastEditor';
+import { useBlastSettings } from './useBlastSettings';
+
+const TITLE = 'Blast and fuel';
+
+function BlastResults({
+  evaluation,
+  inputGroups,
+}: {
+  evaluation: BlastEvaluation;
+  inputGroups: InputGroup[];
+}): ReactElement {
+  const { checks } = evaluation;
+  return (
+    <>
+      <Card>
+        <FigureRow figures={listFuelFigures(evaluation)} />
+        <Divider />
+        <RangeResult check={checks.flame} />
+        <RangeResult check={checks.topGas} />
+        <RangeResult check={checks.utilization} />
+        <ResultFooter inputGroups={inputGroups} methodNotes={BLAST_METHOD_NOTES} />
+      </Card>
+      {listBlastAdvice(evaluation).map((advice, index) => (
+        <Notice key={index} {...advice} />
+      ))}
+    </>
+  );
+}
+
+function BaselineChange({ evaluation }: { evaluation: BlastEvaluation }): ReactElement | null {
+  if (!evaluation.baseline) return null;
+  const table = buildBaselineTable(evaluation.baseline, evaluation);
+  return (
+    <Section title="Change from the baseline">
+      <ResultGate isSecondary>
+        {table.rows.length > 0 ? (
+          <DataTable {...table} />
+        ) : (
+          <Notice
+            tone="neutral"
+            text="This is the calibrated period. Change the coal, the blast or the burden to see what follows."
+          />
+        )}
+      </ResultGate>
+    </Section>
+  );
+}
+
+function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElement {
+  const editor = useBlastEditor(props.furnaceBurden, props.settings);
+  const { furnaceBurden, settings, fields, burdenFields } = editor;
+  const { furnace } = furnaceBurden;
+  const { baseline } = settings;
+  const outcome = evaluateBlast(furnaceBurden, settings);
+  const evaluation = outcome.isOk ? outcome.value : null;
+  useStatusFeedback(evaluation && evaluation.status);
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={furnace.name}
+      summary={evaluation ? listBlastSummaryFigures(evaluation) : undefined}
+      actions={
+        <ReportButton
+          buildReport={evaluation && (() => buildBlastReport(furnaceBurden, settings, evaluation))}
+        />
+      }
+    >
+      <ResultGate>
+        {outcome.isOk ? (
+          <BlastResults evaluation={outcome.value} inputGroups={editor.inputGroups} />
+        ) : (
+          <Notice tone="red" {...outcome.error} />
+        )}
+      </ResultGate>
+      <ListCard>
+        <ListRow
+          icon={Crosshair}
+          iconTone={baseline ? 'green' : 'info'}
+          title={baseline ? 'Calibrated to your furnace' : 'Calibrate to my furnace'}
+          subtitle={
+            baseline
+              ? `Baseline set on ${formatDate(baseline.createdAt)}`
+              : 'Until then, this is a typical furnace'
+          }
+          onPress={() => router.push(`/furnace/${furnace.id}/calibration`)}
+        />
+      </ListCard>
+      <Section title="Operating point">
+        <FieldGrid>
+          <NumberField {...fields.outputTpd} />
+          <NumberField {...burdenFields.coalKgPerThm} />
+          <NumberField {...fields.blastTemperatureC} />
+          <NumberField {...fields.oxygenEnrichmentPct} />
+          <NumberField {...fields.blastHumidityGPerNm3} />
+          <NumberField {...burdenFields.hotMetalSiPct} />
+        </FieldGrid>
+        <AppText variant="caption" color="textSecondary">
+          Injected coal and silicon are shared with the burden, and change there too.
+        </AppText>
+      </Section>
+      {evaluation && <BaselineChange evaluation={evaluation} />}
+      <BlastDetails furnaceBurden={furnaceBurden} settings={settings} evaluation={evaluation} />
+      <BlastSetupFields editor={editor} />
+      <ListCard>
+        <ListRow
+          icon={Layers}
+          title="Change the burden"
+          subtitle="Weights, analyses and dust"
+          onPress={() => router.push(`/furnace/${furnace.id}/burden`)}
+        />
+      </ListCard>
+    </Screen>
+  );
+}
+
+export function BlastScreen({ furnaceBurden }: FurnaceProps): ReactElement {
+  const query = useBlastSettings(furnaceBurden.furnace.id);
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(settings) => <BlastForm furnaceBurden={furnaceBurden} settings={settings} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,160 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState, type ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField, type NumberFieldProps } from '@/components/forms/NumberField';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useAutosave } from '@/components/forms/useAutosave';
+import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { PeriodPickerSheet } from '@/components/periods/PeriodPickerSheet';
+import { useOperatingPeriods } from '@/components/periods/useOperatingPeriods';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import {
+  MEASUREMENT_INPUTS,
+  PERIOD_CONDITION_INPUTS,
+  type MeasurementKey,
+} from '@/lib/features/blast/calibrationInputs';
+import {
+  applyCalibration,
+  getPeriodConditionDefaults,
+  proposeCalibration,
+} from '@/lib/features/blast/proposeCalibration';
+import { bindInputs } from '@/lib/inputs/inputEntries';
+import {
+  measuredPeriodSchema,
+  saveBlastSettings,
+  type BlastSettings,
+} from '@/lib/storage/tables/blastSettings';
+import { CalibrationResults } from './CalibrationResults';
+import { useBlastSettings } from './useBlastSettings';
+
+const TITLE = 'Calibration';
+
+function CalibrationForm({
+  furnaceBurden,
+  storedSettings,
+}: FurnaceProps & { storedSettings: BlastSettings }): ReactElement {
+  const { furnace } = furnaceBurden;
+  const [settings, updateSettings] = useAutosave(storedSettings, saveBlastSettings);
+  const savedPeriods = useOperatingPeriods(furnace.id).data?.records ?? [];
+  const [openSheet, setOpenSheet] = useState<'periods' | 'removal' | null>(null);
+  const { measuredPeriod, baseline } = settings;
+  const outcome = proposeCalibration(furnaceBurden, settings);
+
+  const patchPeriod = (patch: Partial<BlastSettings['measuredPeriod']>): void =>
+    updateSettings((current) => ({ ...current, measuredPeriod: { ...current.measuredPeriod, ...patch } }));
+  const fields = bindInputs(
+    PERIOD_CONDITION_INPUTS,
+    measuredPeriod,
+    getPeriodConditionDefaults(furnaceBurden, settings),
+    patchPeriod,
+  );
+  const bindMeasurement = (key: MeasurementKey): NumberFieldProps => ({
+    definition: MEASUREMENT_INPUTS[key],
+    value: measuredPeriod[key],
+    defaultValue: null,
+    onChange: (value) => patchPeriod({ [key]: value }),
+  });
+
+  function setBaseline(): void {
+    if (!outcome?.isOk) return;
+    const createdAt = new Date().toISOString();
+    updateSettings((current) => applyCalibration(current, outcome.value, createdAt));
+    navigateBack();
+  }
+
+  function removeBaseline(): void {
+    updateSettings((current) => ({ ...current, baseline: null }));
+    setOpenSheet(null);
+    navigateBack();
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={furnace.name}
+      footer={
+        <SubmitButton
+          label={baseline ? 'Replace the baseline' : 'Set as baseline'}
+          shouldFill
+          isDisabled={!outcome?.isOk}
+          onPress={setBaseline}
+        />
+      }
+    >
+      <ResultGate>
+        <CalibrationResults
+          outcome={outcome}
+          measuredPeriod={measuredPeriod}
+          conditionBindings={Object.values(fields)}
+        />
+      </ResultGate>
+      <Section title="Measured in one steady period">
+        <FieldGrid>
+          <NumberField {...bindMeasurement('cokeKgPerThm')} />
+          <NumberField {...bindMeasurement('coUtilizationPct')} />
+          <NumberField {...bindMeasurement('topGasTemperatureC')} />
+          <NumberField {...bindMeasurement('airNm3min')} />
+        </FieldGrid>
+      </Section>
+      <Section title="Conditions in that period">
+        <AppText variant="caption" color="textSecondary">
+          Grey values are the current ones. The burden is taken as it stands now, so first reopen that
+          period’s recipe if it differed.
+        </AppText>
+        <FieldGrid>
+          <NumberField {...fields.outputTpd} />
+          <NumberField {...fields.coalKgPerThm} />
+          <NumberField {...fields.blastTemperatureC} />
+          <NumberField {...fields.oxygenEnrichmentPct} />
+          <NumberField {...fields.blastHumidityGPerNm3} />
+          <NumberField {...fields.hotMetalSiPct} />
+          <NumberField {...fields.hotMetalTemperatureC} />
+        </FieldGrid>
+      </Section>
+      {savedPeriods.length > 0 && (
+        <Button
+          label="Load a saved period"
+          icon={FolderOpen}
+          variant="secondary"
+          onPress={() => setOpenSheet('periods')}
+        />
+      )}
+      {baseline && (
+        <Button label="Remove calibration" variant="danger" onPress={() => setOpenSheet('removal')} />
+      )}
+      {openSheet === 'periods' && (
+        <PeriodPickerSheet
+          periods={savedPeriods}
+          hasUnsavedValues={Object.values(measuredPeriod).some((value) => value !== null)}
+          onSelect={(period) => patchPeriod(measuredPeriodSchema.parse(period.values))}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'removal' && (
+        <ConfirmSheet
+          title="Remove the calibration?"
+          message="The baseline is deleted, with its fitted efficiency and heat losses. The measurements on this screen stay."
+          confirmLabel="Remove"
+          onConfirm={removeBaseline}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function CalibrationScreen({ furnaceBurden }: FurnaceProps): ReactElement {
+  const query = useBlastSettings(furnaceBurden.furnace.id);
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(settings) => <CalibrationForm furnaceBurden={furnaceBurden} storedSettings={settings} />}
+    </QueryScreen>
+  );
+}

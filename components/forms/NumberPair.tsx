@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Column, Row } from '@/components/ui/Layout';
+import { FieldError } from './InputBox';
+import type { NumberFieldProps } from './NumberField';
+import { NumberInput } from './NumberInput';
+import { useNumberDraft } from './useNumberDraft';
+
+export type NumberCellProps = Omit<NumberFieldProps, 'label'> & { accessibilityLabel: string };
+
+function NumberCell({ accessibilityLabel, defaultValue, ...binding }: NumberCellProps): ReactElement {
+  const draft = useNumberDraft(binding, accessibilityLabel);
+  return (
+    <Column gap="xs" shouldFill>
+      <NumberInput
+        definition={binding.definition}
+        draft={draft}
+        accessibilityLabel={accessibilityLabel}
+        defaultValue={defaultValue}
+      />
+      <FieldError message={draft.errorMessage} />
+    </Column>
+  );
+}
+
+/** Two number inputs that stay side by side at any width, under a label that the caller supplies. */
+export function NumberPair({ left, right }: { left: NumberCellProps; right: NumberCellProps }): ReactElement {
+  return (
+    <Row gap="md" align="flex-start">
+      <NumberCell {...left} />
+      <NumberCell {...right} />
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { buildLineChart } from '@/lib/charts/buildLineChart';
+import type { Drawing } from '@/lib/charts/drawing';
+import type { RistLine } from '@/lib/engine/heat-balance/calculateRistLine';
+import { formatNumber } from '@/lib/inputs/formatNumber';
+
+/** `shaft` is the part from x = 1, where the gap to W is visible. `furnace` starts at the tuyeres. */
+export type RistExtent = 'shaft' | 'furnace';
+
+export const RIST_EXPLANATION =
+  'The slope of the line is the reducing gas used per unit of iron, so a flatter line means less fuel. It cannot cross the corner W, and the gap to W is what better gas distribution could still save.';
+
+/** Wustite is stable up to about this degree of gas oxidation in the reserve zone. */
+const WUSTITE_FIELD_END_X = 1.7;
+
+export function buildRistDiagram(line: RistLine, extent: RistExtent, width: number): Drawing {
+  const { tuyeres, directReduction, top, wustiteEquilibrium } = line;
+  const formatTick = (value: number): string => formatNumber(value, 1);
+  return buildLineChart(
+    {
+      description: `Rist diagram. The operating line has a slope of ${formatNumber(line.slope, 2)} and ends at a top gas oxidation of ${formatNumber(top.x, 2)}.`,
+      xAxis: { label: 'Gas, (O + H₂) ÷ (C + H₂)', formatTick },
+      yAxis: { label: 'Burden, (O + H₂) ÷ Fe', formatTick },
+      plotHeight: 210,
+      series: [
+        {
+          label: 'Equilibrium limit, corner W',
+          color: 'ore',
+          isFilled: true,
+          points: [
+            { x: wustiteEquilibrium.x, y: 0 },
+            wustiteEquilibrium,
+            { x: WUSTITE_FIELD_END_X, y: wustiteEquilibrium.y },
+          ],
+        },
+        { color: 'ore', hasDots: true, points: [wustiteEquilibrium] },
+        {
+          label: 'Operating line',
+          hasDots: true,
+          points: extent === 'shaft' ? [directReduction, top] : [tuyeres, directReduction, top],
+        },
+      ],
+    },
+    width,
+  );
+}
