@@ -1,5 +1,5 @@
 import type { InputDefinitions, InputValues } from '@/lib/inputs/inputDefinition';
-import type { InputGroup } from '@/lib/inputs/inputEntries';
+import type { InputBinding, InputGroup } from '@/lib/inputs/inputEntries';
 import type { Advice, Figure } from '@/lib/reports/report';
 
 export interface MaterialTypeOption<Type = string> {
@@ -40,10 +40,17 @@ export interface BlendTarget extends MaterialSchema {
   listOutcomeFigures: (changes: readonly BlendMaterial[]) => Figure[];
 }
 
+export interface FormChange {
+  binding: InputBinding;
+  value: number | null;
+}
+
 export interface FormTarget {
   kind: 'form';
   title: string;
   groups: readonly InputGroup[];
+  /** Returns the message for `changes` that contradict each other or the stored inputs, or null. */
+  findConflict?: (changes: readonly FormChange[]) => string | null;
 }
 
 /** What an import fills: a snapshot of the screen that started it. */

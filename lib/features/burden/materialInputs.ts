@@ -21,7 +21,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   fe: {
     ...PERCENTAGE,
     label: 'Fe',
-    aliases: ['TFe', 'Fe total', 'Total Fe', 'Total iron'],
+    aliases: ['TFe', 'Fe(T)', 'Fe tot', 'Fe total', 'Total Fe', 'Iron', 'Total iron', 'Iron total', '全铁'],
     help: {
       meaning: 'Total iron in the material, as the element. It is not FeO or Fe₂O₃.',
       source: LABORATORY,
@@ -31,7 +31,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   sio2: {
     ...PERCENTAGE,
     label: 'SiO₂',
-    aliases: ['Silica'],
+    aliases: ['Silica', 'Silicon dioxide', '二氧化硅'],
     help: {
       meaning: 'Silica, the main acid oxide of the material.',
       source: LABORATORY_OXIDE,
@@ -41,7 +41,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   al2o3: {
     ...PERCENTAGE,
     label: 'Al₂O₃',
-    aliases: ['Alumina'],
+    aliases: ['Alumina', 'Aluminium oxide', 'Aluminum oxide', '氧化铝', '三氧化二铝'],
     help: {
       meaning: 'Alumina in the material. All of it ends in the slag.',
       source: LABORATORY_OXIDE,
@@ -51,6 +51,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   cao: {
     ...PERCENTAGE,
     label: 'CaO',
+    aliases: ['Calcium oxide', 'Lime (CaO)', '氧化钙'],
     help: {
       meaning: 'Lime, the main basic oxide of the material.',
       source: LABORATORY_OXIDE,
@@ -60,7 +61,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   mgo: {
     ...PERCENTAGE,
     label: 'MgO',
-    aliases: ['Magnesia'],
+    aliases: ['Magnesia', 'Magnesium oxide', '氧化镁'],
     help: {
       meaning: 'Magnesia in the material.',
       source: LABORATORY_OXIDE,
@@ -70,7 +71,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   c: {
     ...PERCENTAGE,
     label: 'C',
-    aliases: ['Carbon', 'Fixed carbon', 'FC'],
+    aliases: ['Carbon', 'Fixed carbon', 'Fixed C', 'FC', 'C fix', '固定碳'],
     help: {
       meaning: 'Carbon that burns as fuel. Leave out the carbon in the carbonate of a flux.',
       source: LABORATORY,
@@ -82,7 +83,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
     label: 'Moisture',
     max: 50,
     decimals: 1,
-    aliases: ['Total moisture', 'TM'],
+    aliases: ['Total moisture', 'Free moisture', 'Moisture (H₂O)', 'Moist', 'TM', '水分', '全水分'],
     help: {
       meaning: 'Free water, as per cent of the weight on the scale.',
       source: 'The moisture gauge or a dried stockhouse sample.',
@@ -96,7 +97,17 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
     max: 500_000,
     decimals: 0,
     defaultValue: 'Scaled to the furnace volume',
-    aliases: ['Charge', 'Weight', 'Quantity'],
+    aliases: [
+      'Charge',
+      'Weight',
+      'Wet weight',
+      'Batch weight',
+      'Weight per charge',
+      'Charge wt',
+      'Quantity',
+      'Qty',
+      '批重',
+    ],
     help: {
       meaning: 'The wet weight of the material in one charge. To charge none, switch the material out.',
       source: 'The stockhouse set point.',

@@ -1,0 +1,28 @@
+import type { MaterialType } from '@/lib/engine/burden/materials';
+import { getKeys } from '@/lib/engine/records';
+import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from '@/lib/features/burden/materialInputs';
+import type { MaterialSchema } from '@/lib/import/importTarget';
+import type { MaterialInputKey } from '@/lib/storage/tables/materials';
+
+/** In order of precedence: "Iron ore pellets" are pellets, and "Limestone lump" is limestone. */
+const TYPE_KEYWORDS: Record<MaterialType, string[]> = {
+  pellet: ['pellet', '球团矿', '球团'],
+  sinter: ['sinter', 'sintered ore', '烧结矿', '烧结'],
+  coke: ['coke', '焦炭', '焦丁'],
+  dolomite: ['dolomite', 'dolo', 'dolostone', '白云石'],
+  limestone: ['limestone', 'lime stone', 'l stone', '石灰石'],
+  quartzite: ['quartzite', 'quartz', '硅石'],
+  ore: ['ore', 'lump', 'CLO', 'ROM', 'hematite', 'haematite', '块矿'],
+  other: ['manganese ore', 'Mn ore', 'Ti ore', 'sinter feed', 'pellet feed'],
+};
+
+export const BURDEN_SCHEMA: MaterialSchema<MaterialInputKey, MaterialType> = {
+  // In a file, a weight of 0 switches the material out of the charge.
+  definitions: { ...MATERIAL_INPUTS, chargeKg: { ...MATERIAL_INPUTS.chargeKg, min: 0 } },
+  weightKey: 'chargeKg',
+  types: getKeys(TYPE_KEYWORDS).map((type) => ({
+    value: type,
+    label: MATERIAL_TYPE_LABELS[type],
+    keywords: TYPE_KEYWORDS[type],
+  })),
+};

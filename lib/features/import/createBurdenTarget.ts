@@ -1,0 +1,76 @@
+import { ANALYSIS_KEYS } from '@/lib/engine/burden/materials';
+import { listSlagFigures } from '@/lib/features/burden/burdenFigures';
+import { checkAnalysis } from '@/lib/features/burden/checkAnalysis';
+import { createMaterial } from '@/lib/features/burden/createBurden';
+import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
+import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from '@/lib/features/burden/materialInputs';
+import { getMaterialDefaults } from '@/lib/features/burden/resolveBurdenInputs';
+import type { BlendTarget } from '@/lib/import/importTarget';
+import { createBlendTarget } from '@/lib/import/materials/createBlendTarget';
+import { formatQuantity } from '@/lib/inputs/formatNumber';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { describeRange } from '@/lib/inputs/validateInput';
+import type { Advice } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
+import type { Furnace } from '@/lib/storage/tables/furnaces';
+import type { Material } from '@/lib/storage/tables/materials';
+import { BURDEN_SCHEMA } from './burdenSchema';
+
+/** A value this many percentage points from the default suggests a wrong column, scale or type. */
+const MAX_DEVIATION_PCT = 20;
+
+function checkMaterial(material: Material, furnace: Furnace): Advice | null {
+  const { name, type, chargeKg } = material;
+  if (chargeKg !== null && chargeKg > 0 && chargeKg < MATERIAL_INPUTS.chargeKg.min)
+    return { tone: 'red', text: `The weight must be 0, or ${describeRange(MATERIAL_INPUTS.chargeKg)}.` };
+  const defaults = getMaterialDefaults(type, furnace);
+  const values = resolveInputs(material, defaults);
+  const advice = checkAnalysis(name, values);
+  const unusualKey = ANALYSIS_KEYS.find((key) => Math.abs(values[key] - defaults[key]) > MAX_DEVIATION_PCT);
+  if (advice || !unusualKey || type === 'other') return advice;
+  return {
+    tone: 'amber',
+    text: `${MATERIAL_TYPE_LABELS[type]} usually has about ${formatQuantity(defaults[unusualKey], 0, '%')} ${MATERIAL_INPUTS[unusualKey].label}. Check the value and the type.`,
+  };
+}
+
+function describeChargeChange(row: Material, storedMaterial: Material | undefined): Advice | null {
+  const isCharged = row.chargeKg !== 0;
+  if (!storedMaterial)
+    return isCharged
+      ? null
+      : { tone: 'neutral', text: 'It has no weight, so it is added switched out of the charge.' };
+  if (isCharged === storedMaterial.isCharged) return null;
+  return { tone: 'neutral', text: `This weight switches it ${isCharged ? 'into' : 'out of'} the charge.` };
+}
+
+/**
+ * Returns the import target for a burden. The import sees a material that is out of the charge as 0 kg.
+ * A new material starts out of the charge, so a file without weights never adds weight to it.
+ */
+export function createBurdenTarget(
+  furnaceBurden: FurnaceBurden,
+  onChange: (materials: Material[]) => void,
+): BlendTarget {
+  const { furnace, materials } = furnaceBurden;
+  const findStoredMaterial = (row: Material): Material | undefined =>
+    materials.find(({ id }) => id === row.id);
+
+  function restoreChargeFlag(row: Material): Material {
+    if (row.chargeKg !== 0) return { ...row, isCharged: true };
+    return { ...row, isCharged: false, chargeKg: findStoredMaterial(row)?.chargeKg ?? null };
+  }
+
+  return createBlendTarget({
+    ...BURDEN_SCHEMA,
+    title: `${furnace.name} burden`,
+    rows: materials.map((material) => (material.isCharged ? material : { ...material, chargeKg: 0 })),
+    createRow: (name, type) => ({ ...createMaterial(furnace.id, type), name, chargeKg: 0 }),
+    onChange: (rows) => onChange(rows.map(restoreChargeFlag)),
+    checkRow: (row) => checkMaterial(row, furnace) ?? describeChargeChange(row, findStoredMaterial(row)),
+    listFigures(rows) {
+      const outcome = evaluateBurden({ ...furnaceBurden, materials: rows.map(restoreChargeFlag) });
+      return outcome.isOk ? listSlagFigures(outcome.value.checks) : [];
+    },
+  });
+}

@@ -1,0 +1,125 @@
+import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
+import { getCellText, type Cell } from './cells';
+import { normalizeLabel, type LabelMatch } from './createLabelMatcher';
+import { isIronOxide } from './ironOxides';
+import { isNumberCell } from './parseNumberCell';
+import { findUnitFactor } from './units';
+
+/** A labeled series of cells: a column of a material table, or a row of a form. */
+export interface SourceColumn extends LabelMatch {
+  /** The same in every file with the same headers. */
+  id: string;
+  label: string;
+  cells: readonly Cell[];
+}
+
+export interface MappedColumn extends SourceColumn {
+  /** The field that it fills, or null. */
+  key: string | null;
+}
+
+/** The field key by column id, as the user set it. Null leaves the column out. */
+export type ColumnMapping = Record<string, string | null>;
+
+/** Something that the file leaves open. Apply waits until it has an answer. */
+export interface Question {
+  id: string;
+  text: string;
+  choices: { value: string; label: string }[];
+}
+
+/** The chosen value by question id. */
+export type Answers = Partial<Record<string, string>>;
+
+export interface ReadingChoices {
+  mapping: ColumnMapping;
+  answers: Answers;
+}
+
+const TIE_QUESTION_PREFIX = 'column:';
+
+export function assignColumnIds<Column extends { label: string }>(
+  columns: readonly Column[],
+): (Column & { id: string })[] {
+  const counts = new Map<string, number>();
+  return columns.map((column) => {
+    const name = normalizeLabel(column.label);
+    counts.set(name, (counts.get(name) ?? 0) + 1);
+    return { ...column, id: `${name}#${counts.get(name)}` };
+  });
+}
+
+/** Returns the text that identifies tables with the same headers. */
+export function getHeaderSignature(columns: readonly Pick<SourceColumn, 'id'>[]): string {
+  return columns.map((column) => column.id).join(' ');
+}
+
+/** Returns whether `column` may fill the field `key`: its unit converts, and it is no iron oxide for Fe. */
+export function canMapColumn(
+  column: SourceColumn,
+  key: string,
+  definitions: InputDefinitions<string>,
+): boolean {
+  if (!Object.hasOwn(definitions, key) || (key === 'fe' && column.keys.some(isIronOxide))) return false;
+  return findUnitFactor(column.unit, definitions[key].unit) !== null;
+}
+
+/** Gives each field at most one column. The user's mapping comes first; a tie becomes a question. */
+export function mapColumns(
+  sourceColumns: readonly SourceColumn[],
+  definitions: InputDefinitions<string>,
+  { mapping, answers }: ReadingChoices,
+): { columns: MappedColumn[]; questions: Question[] } {
+  const keysByColumnId = new Map<string | undefined, string>();
+  const questions: Question[] = [];
+  const getDetectedKey = (column: SourceColumn): string | null => {
+    const keys = column.keys.filter((key) => canMapColumn(column, key, definitions));
+    return keys.length === 1 && !(column.id in mapping) ? keys[0] : null;
+  };
+  const detectedKeys = sourceColumns.map(getDetectedKey);
+
+  for (const [key, { label }] of Object.entries(definitions)) {
+    const chosen = sourceColumns.find(
+      (column) => mapping[column.id] === key && canMapColumn(column, key, definitions),
+    );
+    const detected = sourceColumns.filter((_, index) => detectedKeys[index] === key);
+    const filled = detected.filter((column) => column.cells.some(isNumberCell));
+    if (chosen || filled.length <= 1) {
+      keysByColumnId.set((chosen ?? filled.at(0) ?? detected.at(0))?.id, key);
+      continue;
+    }
+    const id = TIE_QUESTION_PREFIX + key;
+    const choices = filled.map((column) => ({
+      value: column.id,
+      label: `${column.label}: ${getCellText(column.cells.find(isNumberCell))}`,
+    }));
+    questions.push({ id, text: `The file gives ${label} more than once. Which one applies?`, choices });
+    keysByColumnId.set(filled.find((column) => column.id === answers[id])?.id, key);
+  }
+  return {
+    columns: sourceColumns.map((column) => ({ ...column, key: keysByColumnId.get(column.id) ?? null })),
+    questions,
+  };
+}
+
+export function isAnswered(question: Question, answers: Answers): boolean {
+  return question.choices.some((choice) => choice.value === answers[question.id]);
+}
+
+/** Returns `mapping` with `columnId` as the only column that the user assigned to `key`. */
+export function assignColumn(mapping: ColumnMapping, columnId: string, key: string | null): ColumnMapping {
+  const entries = Object.entries(mapping).map(([id, assignedKey]) => [
+    id,
+    assignedKey === key ? null : assignedKey,
+  ]);
+  return { ...Object.fromEntries(entries), [columnId]: key };
+}
+
+/** Returns the mapping to remember: the user's assignments, and the columns chosen in a tie. */
+export function getMappingWithAnswers({ mapping, answers }: ReadingChoices): ColumnMapping {
+  const answeredEntries = Object.entries(answers)
+    .filter(([questionId]) => questionId.startsWith(TIE_QUESTION_PREFIX))
+    .map(([questionId, columnId]) => [columnId, questionId.slice(TIE_QUESTION_PREFIX.length)] as const)
+    .filter(([, key]) => !Object.values(mapping).includes(key));
+  return { ...Object.fromEntries(answeredEntries), ...mapping };
+}

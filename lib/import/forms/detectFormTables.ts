@@ -1,0 +1,112 @@
+import {
+  getCellText,
+  isEmptyRow,
+  listColumnIndexes,
+  transposeRows,
+  type CellRow,
+  type SourceTable,
+} from '@/lib/import/cells';
+import { assignColumnIds, type SourceColumn } from '@/lib/import/columnMapping';
+import { createLabelMatcher, normalizeLabel, type LabelMatcher } from '@/lib/import/createLabelMatcher';
+import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
+import type { FormField } from './formFields';
+
+export interface FormTable {
+  /** The sheet or file that it is in. */
+  name: string;
+  /** One per labeled row. Its `cells` are those to the right of the label. */
+  columns: SourceColumn[];
+  /** The heading above each of those cells, or ''. */
+  headings: string[];
+}
+
+/** Splits a typed line such as "Hearth diameter: 10.5 m" into its label and value. */
+function splitLabeledValue(row: CellRow): CellRow {
+  const texts = new Set(row.map(getCellText).filter(Boolean));
+  const match = texts.size === 1 ? /^([^:=]+)[:=](.+)$/.exec([...texts][0]) : null;
+  return match ? [match[1], match[2].trim()] : row;
+}
+
+/** Returns the labeled rows of the columns from `labelIndex` up to `endIndex`. */
+function listEntries(
+  rows: readonly CellRow[],
+  labelIndex: number,
+  endIndex: number | undefined,
+  fields: readonly FormField[],
+  matchLabel: LabelMatcher,
+): Omit<SourceColumn, 'id'>[] {
+  const groupsByKey = new Map(fields.map((field) => [field.key, normalizeLabel(field.groupTitle)]));
+  const groups = new Set(groupsByKey.values());
+  let group: string | undefined;
+  return rows.flatMap((row) => {
+    const label = row[labelIndex] ?? '';
+    const cells = row.slice(labelIndex + 1, endIndex);
+    const { keys, unit } = matchLabel(label);
+    const isEntry = keys.length > 0 || (isTextCell(label) && cells.some(isNumberCell));
+    // A group title stands to the left of its labels or on a row above them.
+    const titles = row
+      .slice(0, isEntry ? labelIndex : labelIndex + 1)
+      .map((cell) => normalizeLabel(getCellText(cell)));
+    group = titles.find((title) => groups.has(title)) ?? group;
+    if (!isEntry) return [];
+    const groupKeys = keys.filter((key) => groupsByKey.get(key) === group);
+    return { label: getCellText(label), keys: groupKeys.length > 0 ? groupKeys : keys, unit, cells };
+  });
+}
+
+function buildTable(
+  name: string,
+  rows: readonly CellRow[],
+  fields: readonly FormField[],
+  matchLabel: LabelMatcher,
+): FormTable {
+  const hasLabel = (row: CellRow, index: number): boolean => matchLabel(row[index] ?? '').keys.length > 0;
+  // Of two adjacent columns of labels, the first holds group titles.
+  const labelIndexes = listColumnIndexes(rows)
+    .filter((index) => rows.some((row) => hasLabel(row, index)))
+    .filter((index, position, indexes) => indexes[position + 1] !== index + 1);
+  if (labelIndexes.length === 0) return { name, columns: [], headings: [] };
+  const entries = labelIndexes.flatMap((index, position) =>
+    listEntries(rows, index, labelIndexes[position + 1], fields, matchLabel),
+  );
+  const headingRows = rows
+    .slice(
+      0,
+      rows.findIndex((row) => hasLabel(row, labelIndexes[0])),
+    )
+    .map((row) => row.slice(labelIndexes[0] + 1, labelIndexes[1]))
+    .filter((cells) => cells.some(isTextCell) && !cells.some(isNumberCell));
+  return { name, columns: assignColumnIds(entries), headings: (headingRows.at(-1) ?? []).map(getCellText) };
+}
+
+/** Counts the recognized labels. One with a value counts more than any number without. */
+function scoreTable({ columns }: FormTable): number {
+  const recognized = columns.filter((column) => column.keys.length > 0);
+  return (
+    recognized.filter((column) => column.cells.some(isNumberCell)).length +
+    recognized.length / (recognized.length + 1)
+  );
+}
+
+/** Returns the tables of labels and values that name any of `fields`, best first. Labels may run across. */
+export function detectFormTables(sources: readonly SourceTable[], fields: readonly FormField[]): FormTable[] {
+  const matchLabel = createLabelMatcher(
+    Object.fromEntries(
+      fields.map(({ key, groupTitle, definition }) => [
+        key,
+        { ...definition, aliases: [...(definition.aliases ?? []), `${groupTitle} ${definition.label}`] },
+      ]),
+    ),
+  );
+  const compareScores = (first: FormTable, second: FormTable): number =>
+    scoreTable(second) - scoreTable(first);
+  return sources
+    .map((source) => {
+      const rows = source.rows.filter((row) => !isEmptyRow(row)).map(splitLabeledValue);
+      return [rows, transposeRows(rows)]
+        .map((layout) => buildTable(source.name, layout, fields, matchLabel))
+        .sort(compareScores)[0];
+    })
+    .filter((table) => scoreTable(table) > 0)
+    .sort(compareScores);
+}

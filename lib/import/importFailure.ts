@@ -1,0 +1,66 @@
+import { formatNumber } from '@/lib/inputs/formatNumber';
+
+export const BYTES_PER_MB = 1024 * 1024;
+export const IMPORT_LIMITS = { fileMb: 10, unpackedMb: 50, rowCount: 5000, pageCount: 30 };
+
+const NO_TABLE = 'No recognisable table found';
+const TOO_LARGE = 'This file is too large';
+const COPY_TABLE = 'Copy the table that you need into a new file, or paste it.';
+
+export const IMPORT_FAILURES = {
+  noTable: {
+    title: NO_TABLE,
+    message: 'None of the headings or labels that this screen uses were found. The template shows them.',
+  },
+  unreadable: {
+    title: NO_TABLE,
+    message: 'The file is damaged or of another kind. Save it again as xlsx, csv, PDF or docx.',
+  },
+  unclosedQuote: {
+    title: NO_TABLE,
+    message:
+      'A cell opens a quotation mark (") that is never closed, so the rows after it run together. Remove the mark, or save the table as xlsx.',
+  },
+  scannedPdf: {
+    title: NO_TABLE,
+    message:
+      'This PDF is a scan: a picture, from which numbers cannot be read reliably. Ask the laboratory for the spreadsheet or the original PDF.',
+  },
+  passwordProtected: {
+    title: NO_TABLE,
+    message:
+      'This file is protected by a password. Open it, save or print a copy without the password, and import the copy.',
+  },
+  legacyWord: {
+    title: NO_TABLE,
+    message:
+      'This is an older Word file (.doc), which cannot be read. Save it as .docx, or copy the table and paste it.',
+  },
+  empty: {
+    title: NO_TABLE,
+    message: 'There is nothing to read. Choose another file, or copy a table and paste it.',
+  },
+  unavailable: {
+    title: 'That could not be opened',
+    message: 'If the file is in online storage, download it to this phone first. Then try again.',
+  },
+  fileSizeLimit: { title: TOO_LARGE, message: `The limit is ${IMPORT_LIMITS.fileMb} MB. ${COPY_TABLE}` },
+  unpackedSizeLimit: {
+    title: TOO_LARGE,
+    message: `The limit is ${IMPORT_LIMITS.unpackedMb} MB once unpacked. ${COPY_TABLE}`,
+  },
+  rowLimit: {
+    title: TOO_LARGE,
+    message: `The limit is ${formatNumber(IMPORT_LIMITS.rowCount, 0)} rows in a table. ${COPY_TABLE}`,
+  },
+  pageLimit: {
+    title: TOO_LARGE,
+    message: `The limit is ${IMPORT_LIMITS.pageCount} pages. Print only the pages that you need to a new PDF.`,
+  },
+};
+
+export type ImportFailure = keyof typeof IMPORT_FAILURES;
+
+export function isOverFileLimit(sizeBytes: number): boolean {
+  return sizeBytes > IMPORT_LIMITS.fileMb * BYTES_PER_MB;
+}

@@ -1,0 +1,111 @@
+import { getCellText, getColumnCells, listColumnIndexes, type CellRow } from '@/lib/import/cells';
+import type { SourceColumn } from '@/lib/import/columnMapping';
+import type { LabelMatch, LabelMatcher } from '@/lib/import/createLabelMatcher';
+import { isTextCell, parseNumberCell } from '@/lib/import/parseNumberCell';
+import { isKnownUnit } from '@/lib/import/units';
+import { isUnitRow, scanRow, type TableRegion, type Vocabulary } from './findTableRegions';
+import { matchesWords } from './materialWords';
+
+export type TableColumn = Omit<SourceColumn, 'id'>;
+
+export interface TableColumns {
+  nameColumn?: TableColumn;
+  typeColumn?: TableColumn;
+  valueColumns: TableColumn[];
+}
+
+/** The rows that are enough to tell which column holds the names. */
+const NAME_SAMPLE_SIZE = 50;
+
+/** Matches the longest run of a column's header `parts` that the other parts do not contradict. */
+function matchHeaderParts(
+  parts: readonly string[],
+  matchLabel: LabelMatcher,
+): LabelMatch & { usedParts: readonly string[] } {
+  for (let length = parts.length; length >= 1; length -= 1) {
+    for (let start = parts.length - length; start >= 0; start -= 1) {
+      const usedParts = parts.slice(start, start + length);
+      const match = matchLabel(usedParts.join(' '));
+      const isContradicted = parts.some(
+        (part) => !usedParts.includes(part) && (matchesWords(part, 'qualifier') || /^\/|\/$/.test(part)),
+      );
+      if (match.keys.length > 0 && !isContradicted) return { ...match, usedParts };
+    }
+  }
+  return { keys: [], unit: null, usedParts: parts };
+}
+
+function buildColumn(
+  region: TableRegion,
+  index: number,
+  unitRow: CellRow,
+  matchLabel: LabelMatcher,
+): TableColumn {
+  const listParts = (rows: readonly CellRow[]): string[] => [
+    ...new Set(
+      getColumnCells(rows, index)
+        .filter((cell) => parseNumberCell(cell).kind !== 'blank')
+        .map(getCellText),
+    ),
+  ];
+  const ownParts = listParts(region.headerRows);
+  const parts = listParts([region.groupRow, ...region.headerRows]);
+  const { keys, unit, usedParts } = matchHeaderParts(parts, matchLabel);
+  const otherParts = keys.length > 0 ? parts.filter((part) => !usedParts.includes(part)) : parts;
+  // Whatever a row of units holds is a unit, so an unknown one is refused and not ignored.
+  const isUnit = (part: string): boolean =>
+    isKnownUnit(part) || (keys.length > 0 && part === getCellText(unitRow[index]));
+  const needsGroup = ownParts.every(isKnownUnit) || matchesWords(region.groupRow[index], 'qualifier');
+  return {
+    label: (needsGroup ? parts : ownParts).join(' '),
+    keys,
+    unit:
+      unit ??
+      otherParts.find(isUnit) ??
+      otherParts.map((part) => matchLabel(part).unit).find(Boolean) ??
+      null,
+    cells: region.bodyRows.map((row) => row.cells[index] ?? ''),
+  };
+}
+
+/** Prefers a header such as "Material", then the most material names, then any column of sample labels. */
+function findNameColumn(columns: readonly TableColumn[], { findType }: Vocabulary): TableColumn | undefined {
+  const firstFieldIndex = columns.findIndex((column) => column.keys.length > 0);
+  const otherColumns = columns.filter((column) => column.keys.length === 0);
+  const leadingColumns = columns.slice(0, Math.max(0, firstFieldIndex)).reverse();
+  // Distinct names are counted, because a merged title repeats in every cell.
+  const candidates = leadingColumns.length > 0 ? leadingColumns : otherColumns;
+  const typeCounts = candidates.map(
+    ({ cells }) => new Set(cells.slice(0, NAME_SAMPLE_SIZE).filter(findType)).size,
+  );
+  const maxTypeCount = Math.max(...typeCounts);
+  return (
+    otherColumns.find((column) => matchesWords(column.label, 'nameHeader')) ??
+    (maxTypeCount > 1 ? candidates[typeCounts.indexOf(maxTypeCount)] : undefined) ??
+    leadingColumns.find((column) =>
+      column.cells.some((cell) => matchesWords(cell, 'valueLabel') || findType(cell)),
+    ) ??
+    leadingColumns.find((column) => matchesWords(column.label, 'sampleHeader')) ??
+    candidates.find((column) => column.cells.some(isTextCell))
+  );
+}
+
+/** Joins the header rows of `region` into one label per column, and finds the name and type columns. */
+export function buildColumns(region: TableRegion, vocabulary: Vocabulary): TableColumns {
+  const unitRow =
+    region.headerRows
+      .slice(1)
+      .reverse()
+      .find((row) => isUnitRow(scanRow(row))) ?? [];
+  const columns = listColumnIndexes([region.groupRow, ...region.headerRows]).map((index) =>
+    buildColumn(region, index, unitRow, vocabulary.matchLabel),
+  );
+  const typeColumn = columns.find((column) => matchesWords(column.label, 'typeHeader'));
+  const otherColumns = columns.filter((column) => column !== typeColumn);
+  const nameColumn = findNameColumn(otherColumns, vocabulary);
+  return {
+    nameColumn: nameColumn ?? typeColumn,
+    typeColumn: nameColumn && typeColumn,
+    valueColumns: otherColumns.filter((column) => column !== nameColumn && column.label !== ''),
+  };
+}

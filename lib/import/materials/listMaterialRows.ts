@@ -1,0 +1,133 @@
+import { getCellText } from '@/lib/import/cells';
+import type { MaterialTypeOption } from '@/lib/import/importTarget';
+import { formatCount } from '@/lib/inputs/formatNumber';
+import { MAX_NAME_LENGTH } from '@/lib/inputs/names';
+import type { Advice } from '@/lib/reports/report';
+import type { TableColumns } from './buildColumns';
+import type { ScannedRow } from './findTableRegions';
+import { matchesWords, normalizeWords, WORD_PATTERNS, type TypeFinder } from './materialWords';
+
+export interface MaterialRow {
+  /** The index of its cell in each column. */
+  cellIndex: number;
+  name: string;
+  type?: string;
+  /** Whether a type column gives `type`, which is otherwise inferred from the name. */
+  isTypeStated: boolean;
+  /** False for a sample that an average replaces, and for an unnamed row among named ones. */
+  isSuggested: boolean;
+  findings: Advice[];
+}
+
+interface LabeledRow {
+  cellIndex: number;
+  name: string;
+  type?: MaterialTypeOption;
+  isTypeStated: boolean;
+  /** The type in the nearest subheading above it. */
+  sectionType?: MaterialTypeOption;
+  isAverage: boolean;
+}
+
+interface RowContext {
+  findType: TypeFinder;
+  /** The type that the title, sheet name or file name mentions. */
+  titleType?: MaterialTypeOption;
+  hasWeights: boolean;
+}
+
+const AVERAGE_WORDS_PATTERN = new RegExp(`[(\\s-]*(${WORD_PATTERNS.average.source})[.)]*( of)?`, 'i');
+const SAMPLE_WORDS_PATTERN = /\b([a-d] shift|shift [a-d]|shift|sample( [a-z]\b)?|lot|no)\b/g;
+
+/** Drops notes, totals, statistics and furnace products, and reads subheadings. */
+function labelRows(
+  bodyRows: readonly ScannedRow[],
+  columns: TableColumns,
+  findType: TypeFinder,
+): LabeledRow[] {
+  let sectionType: MaterialTypeOption | undefined;
+  return bodyRows.flatMap(({ texts, numberCount }, cellIndex) => {
+    const name = getCellText(columns.nameColumn?.cells[cellIndex]);
+    const statedType = findType(columns.typeColumn?.cells[cellIndex]);
+    if (statedType) return { cellIndex, name, type: statedType, isTypeStated: true, isAverage: false };
+    const type = findType(name);
+    // "Total" and "Average" are also written under the date or the serial number.
+    const labels = [...new Set([name, texts[0]])].map(normalizeWords);
+    const hasLabel = (pattern: RegExp): boolean => labels.some((label) => pattern.test(label));
+    if (hasLabel(WORD_PATTERNS.note)) return [];
+    if (numberCount === 0 && texts.length === 1) sectionType = findType(texts[0]);
+    if (numberCount === 0 && (texts.length <= 1 || !type)) return [];
+    if (hasLabel(WORD_PATTERNS.summary) || hasLabel(WORD_PATTERNS.product)) return [];
+    const isAverage =
+      hasLabel(WORD_PATTERNS.average) || /^(average|avg|mean)$/.test(normalizeWords(texts[1]));
+    return { cellIndex, name, type, isTypeStated: false, sectionType, isAverage };
+  });
+}
+
+/** Returns the words that name the material of `row`, or '' for a date, sample number or "Result". */
+function getMaterialWords({ name, type }: LabeledRow): string {
+  if (!type && (name.length <= 1 || /\d/.test(name) || matchesWords(name, 'valueLabel'))) return '';
+  return normalizeWords(name.replace(AVERAGE_WORDS_PATTERN, '')).replace(SAMPLE_WORDS_PATTERN, '').trim();
+}
+
+/** Returns the rows of `precedingRows` that `average` summarizes, or null if it spans several materials. */
+function findSamples(
+  average: LabeledRow,
+  precedingRows: readonly LabeledRow[],
+  hasWeights: boolean,
+): LabeledRow[] | null {
+  if (average.type)
+    return precedingRows.filter((row) => ['', getMaterialWords(average)].includes(getMaterialWords(row)));
+  const materialCount = new Set(precedingRows.map(getMaterialWords).filter(Boolean)).size;
+  return precedingRows.length > 0 && materialCount <= 1 && !hasWeights ? [...precedingRows] : null;
+}
+
+/** Names the rows of a table. Samples with an average below them give way to that average. */
+export function listMaterialRows(
+  bodyRows: readonly ScannedRow[],
+  columns: TableColumns,
+  { findType, titleType, hasWeights }: RowContext,
+): MaterialRow[] {
+  const labeledRows = labelRows(bodyRows, columns, findType);
+  const hasNames = labeledRows.some((row) => row.isTypeStated || getMaterialWords(row) !== '');
+  const materialRows = new Map<LabeledRow, MaterialRow>();
+
+  function addRow(row: LabeledRow, note?: string): void {
+    const headingType = hasNames ? undefined : (row.sectionType ?? titleType);
+    const name = headingType?.label ?? (row.name || `Row ${row.cellIndex + 1}`);
+    const notes = [
+      note,
+      headingType && `${row.name ? `“${row.name}” in the file; n` : 'N'}amed from its heading.`,
+    ];
+    materialRows.set(row, {
+      cellIndex: row.cellIndex,
+      name: name.slice(0, MAX_NAME_LENGTH),
+      type: (row.type ?? headingType)?.value,
+      isTypeStated: row.isTypeStated,
+      isSuggested: row.name !== '' || !hasNames,
+      findings: notes.flatMap((text) => (text ? { tone: 'neutral', text } : [])),
+    });
+  }
+
+  let precedingRows: LabeledRow[] = [];
+  for (const row of labeledRows) {
+    if (!row.isAverage || labeledRows.length === 1) {
+      addRow(row);
+      precedingRows.push(row);
+      continue;
+    }
+    const samples = findSamples(row, precedingRows, hasWeights);
+    precedingRows = [];
+    if (!samples) continue;
+    for (const sample of samples) Object.assign(materialRows.get(sample) ?? {}, { isSuggested: false });
+    const namedRow = [row, ...samples].find((candidate) => getMaterialWords(candidate) !== '');
+    const isNumbered =
+      namedRow !== row && samples.some((sample) => sample.name !== '' && sample.name !== namedRow?.name);
+    const name = namedRow?.name.replace(isNumbered ? /[\s#-]*\d.*$/ : AVERAGE_WORDS_PATTERN, '').trim();
+    addRow(
+      { ...row, name: name || row.name || 'Average', type: namedRow?.type },
+      samples.length > 0 ? `The file’s average of ${formatCount(samples.length, 'sample')}.` : undefined,
+    );
+  }
+  return [...materialRows.values()];
+}

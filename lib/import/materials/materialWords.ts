@@ -1,0 +1,58 @@
+import { getCellText, type Cell } from '@/lib/import/cells';
+import type { MaterialTypeOption } from '@/lib/import/importTarget';
+import { normalizeSearchText } from '@/lib/inputs/searchText';
+
+/** Each pattern is tested against the result of `normalizeWords`. */
+export const WORD_PATTERNS = {
+  nameHeader:
+    /^(name|description|commodity|product|particulars|(\S+ )?materials?( name| description)?|name of material)$|名称|^(原料|物料|品名|品种)$/,
+  sampleHeader: /^(samples?|item|components?|parameters?|elements?|constituents?|lot|date|shift)\b/,
+  typeHeader: /^((material )?type|category|类型|类别)$/,
+  unitLabel: /^(units?|uom|单位)$/,
+  /** The heading of the only column of values, as on a certificate. */
+  valueLabel:
+    /^((test|observed|measured|actual) )?(results?|values?|actual|content|assay|analysis|wt|percent(age)?|数值|结果|含量)$/,
+  average: /\b((weighted|wt|wtd|daily|monthly) )?(averages?|avg|mean)\b|平均值?/,
+  summary:
+    /\b(total|totals|subtotal|sum|min|max|minimum|maximum|median|range|count|std|stdev|sd|deviation|variance|spec|specification|limits?|target|tolerance|uncertainty|method|lod|loq)\b|合计|总计|小计|最大|最小|标准/,
+  note: /^(notes?|remarks?|comments?|page)\b|^(备注|注)/,
+  /** A furnace product. A charged slag has a name such as "LD slag", which does not match. */
+  product:
+    /^((table|bf|blast furnace|expected|calculated|final|analysis of|composition of) )*(slag|hot ?metal|pig iron|hm)\b|^(炉渣|铁水|生铁)/,
+  /** Above or below a field's name in a header, these make it another quantity. */
+  qualifier:
+    /\b(metallic|met|combined|bound|inherent|free|slag|hot metal|ash|min|max|minimum|maximum|spec|specification|limits?|target|sd|std|previous|yesterday|ratio)\b/,
+};
+
+/** Returns the words of `cell` in lower case, without digits, accents or punctuation. */
+export function normalizeWords(cell: Cell | undefined): string {
+  if (typeof cell !== 'string' || /^[\d\s.,-]*$/.test(cell)) return '';
+  return normalizeSearchText(getCellText(cell))
+    .replace(/[^\p{L}\p{M}]+/gu, ' ')
+    .trim();
+}
+
+export function matchesWords(cell: Cell | undefined, patternName: keyof typeof WORD_PATTERNS): boolean {
+  const words = normalizeWords(cell);
+  return words !== '' && WORD_PATTERNS[patternName].test(words);
+}
+
+export type TypeFinder = (name: Cell | undefined) => MaterialTypeOption | undefined;
+
+/** Returns a function that finds the type in a name. A phrase such as "manganese ore" beats one word. */
+export function createTypeFinder(types: readonly MaterialTypeOption[] = []): TypeFinder {
+  const typesByLabel = new Map(types.map((type) => [normalizeWords(type.label), type]));
+  const keywords = types
+    .flatMap((type) => type.keywords.map((keyword) => ({ type, words: normalizeWords(keyword) })))
+    .sort((first, second) => Number(second.words.includes(' ')) - Number(first.words.includes(' ')))
+    // Chinese has no word boundaries.
+    .map(({ type, words }) => ({
+      type,
+      pattern: new RegExp(/^[a-z ]+$/.test(words) ? `\\b${words}s?\\b` : words),
+    }));
+  return (name) => {
+    const words = normalizeWords(name);
+    if (words === '') return undefined;
+    return typesByLabel.get(words) ?? keywords.find(({ pattern }) => pattern.test(words))?.type;
+  };
+}

@@ -1,0 +1,135 @@
+import type { SourceTable } from '@/lib/import/cells';
+import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
+import type { PdfCell, PdfLine } from './buildPdfLines';
+
+/** Titles and headers, followed by the lines that share their columns. It can span pages. */
+interface Block {
+  headLines: PdfLine[];
+  bodyLines: PdfLine[];
+}
+
+interface Column {
+  left: number;
+  right: number;
+  dataCells: PdfCell[];
+  hasHeader: boolean;
+}
+
+/** Fewer text cells than this are a note or a page footer. */
+const MIN_HEADER_CELL_COUNT = 3;
+const ALIGNMENT_TOLERANCE_PT = 0.5;
+const MAX_TITLE_COUNT = 8;
+
+function splitBlocks(lines: readonly PdfLine[]): Block[] {
+  const blocks: Block[] = [{ headLines: [], bodyLines: [] }];
+  let textLines: PdfLine[] = [];
+  for (const line of lines) {
+    if (!line.isData) {
+      textLines.push(line);
+      continue;
+    }
+    const block = blocks[blocks.length - 1];
+    const minCellCount = Math.min(MIN_HEADER_CELL_COUNT, line.cells.length);
+    const hasHeader = textLines.some(
+      ({ cells }) => cells.filter((cell) => isTextCell(cell.text)).length >= minCellCount,
+    );
+    if (hasHeader) blocks.push({ headLines: textLines, bodyLines: [line] });
+    else block.bodyLines.push(...textLines, line);
+    textLines = [];
+  }
+  blocks[blocks.length - 1].bodyLines.push(...textLines);
+  return blocks;
+}
+
+/** Returns the width that `cell` shares with `column`, which is negative for the gap between them. */
+function measureOverlap(column: Column, cell: PdfCell): number {
+  return Math.min(column.right, cell.right) - Math.max(column.left, cell.left);
+}
+
+/** Widens the one column that `cell` overlaps, or starts a column. A cell across several returns null. */
+function addCell(columns: Column[], cell: PdfCell): Column | null {
+  const overlapped = columns.filter((column) => measureOverlap(column, cell) > 0);
+  if (overlapped.length > 1) return null;
+  const column = overlapped.at(0) ?? { left: cell.left, right: cell.right, dataCells: [], hasHeader: false };
+  if (overlapped.length === 0) columns.push(column);
+  column.left = Math.min(column.left, cell.left);
+  column.right = Math.max(column.right, cell.right);
+  return column;
+}
+
+function hasLeftAlignedNumbers({ dataCells }: Column): boolean {
+  const isAligned = (edge: 'left' | 'right'): boolean =>
+    dataCells.every((cell) => Math.abs(cell[edge] - dataCells[0][edge]) < ALIGNMENT_TOLERANCE_PT);
+  return isAligned('left') && !isAligned('right') && dataCells.every((cell) => isNumberCell(cell.text));
+}
+
+/**
+ * In a wide column, a header and its values overlap only if they have the same alignment. Values
+ * without a header take the header without values on their left, or on their right when left-aligned.
+ */
+function pairHeadersWithValues(columns: readonly Column[]): Column[] {
+  const isLeftAligned = columns.some((column) => !column.hasHeader && hasLeftAlignedNumbers(column));
+  const pairedHeaders = new Set<Column>();
+  columns.forEach((column, index) => {
+    if (column.hasHeader) return;
+    const isText = !column.dataCells.some((cell) => isNumberCell(cell.text));
+    const offsets = isLeftAligned ? [1] : isText && index === 0 ? [] : [-1];
+    const header = offsets
+      .map((offset) => columns[index + offset])
+      .find((neighbor) => neighbor?.dataCells.length === 0 && !pairedHeaders.has(neighbor));
+    if (!header) return;
+    pairedHeaders.add(header);
+    column.left = Math.min(column.left, header.left);
+    column.right = Math.max(column.right, header.right);
+  });
+  return columns.filter((column) => !pairedHeaders.has(column));
+}
+
+function findColumns({ headLines, bodyLines }: Block): Column[] {
+  const sortFullestFirst = (lines: readonly PdfLine[]): PdfLine[] =>
+    [...lines].sort((first, second) => second.cells.length - first.cells.length);
+  const columns: Column[] = [];
+  for (const cell of sortFullestFirst([...headLines].reverse()).at(0)?.cells ?? []) {
+    columns.push({ left: cell.left, right: cell.right, dataCells: [], hasHeader: true });
+  }
+  for (const line of sortFullestFirst(bodyLines.filter(({ isData }) => isData))) {
+    for (const cell of line.cells) addCell(columns, cell)?.dataCells.push(cell);
+  }
+  return pairHeadersWithValues(columns.sort((first, second) => first.left - second.left));
+}
+
+/** Assigns cells by position, because a blank cell has no text. A heading repeats over its columns. */
+function buildRow({ cells, isData }: PdfLine, columns: readonly Column[]): string[] {
+  if (columns.length === 0) return cells.map((cell) => cell.text);
+  const row = columns.map(() => '');
+  for (const cell of cells) {
+    const overlaps = columns.map((column) => measureOverlap(column, cell));
+    const nearestIndex = overlaps.indexOf(Math.max(...overlaps));
+    overlaps.forEach((overlap, index) => {
+      if (index !== nearestIndex && (isData || overlap <= 0 || isNumberCell(cell.text))) return;
+      // Two numbers in one column must not read as one number with a thousands space.
+      const separator = isNumberCell(row[index]) && isNumberCell(cell.text) ? ' / ' : ' ';
+      row[index] = row[index] === '' ? cell.text : row[index] + separator + cell.text;
+    });
+  }
+  return row;
+}
+
+/** Arranges the lines of a whole PDF as one table per header. */
+export function buildPdfTables(lines: readonly PdfLine[], name: string): SourceTable[] {
+  let startIndex = 0;
+  return splitBlocks(lines).map((block) => {
+    const columns = findColumns(block);
+    const precedingLines = lines.slice(Math.max(0, startIndex - MAX_TITLE_COUNT), startIndex);
+    const blockLines = [...block.headLines, ...block.bodyLines];
+    startIndex += blockLines.length;
+    return {
+      name,
+      // A number alone on its line is a page number.
+      rows: blockLines
+        .filter(({ cells }) => cells.length > 1 || !isNumberCell(cells[0].text))
+        .map((line) => buildRow(line, columns)),
+      titles: precedingLines.reverse().map(({ cells }) => cells.map((cell) => cell.text).join(' ')),
+    };
+  });
+}

@@ -1,0 +1,75 @@
+import mammoth from 'mammoth';
+import { createSuccess } from '@/lib/engine/result';
+import { convertToSuperscript, type SourceTable } from '@/lib/import/cells';
+import { isNumberCell } from '@/lib/import/parseNumberCell';
+import type { ParseResult } from '@/lib/import/findFileTables';
+
+/** The fields of mammoth's document elements that this parser reads. */
+interface WordElement {
+  type: string;
+  children?: WordElement[];
+  value?: string;
+  colSpan?: number;
+  rowSpan?: number;
+  verticalAlignment?: string;
+  isStrikethrough?: boolean;
+}
+
+const MAX_TITLE_COUNT = 8;
+
+function getElementText(element: WordElement): string {
+  if (element.type === 'tab') return '\t';
+  if (element.type === 'break') return '\n';
+  if (element.isStrikethrough) return '';
+  const text = element.value ?? (element.children ?? []).map(getElementText).join('');
+  if (element.verticalAlignment === 'superscript') return convertToSuperscript(text);
+  return element.type === 'paragraph' ? `${text}\n` : text;
+}
+
+/** Repeats a merged cell down its rows and, unless it is a number, across its columns. */
+function readTableRows({ children: rowElements = [] }: WordElement): string[][] {
+  const rows = rowElements.map((): string[] => []);
+  rowElements.forEach(({ children: cells = [] }, rowIndex) => {
+    let columnIndex = 0;
+    for (const cell of cells) {
+      const { rowSpan = 1, colSpan = 1 } = cell;
+      const text = getElementText(cell).trim();
+      while (rows[rowIndex][columnIndex] !== undefined) columnIndex += 1;
+      for (const row of rows.slice(rowIndex, rowIndex + rowSpan)) {
+        for (let offset = 0; offset < colSpan; offset += 1)
+          row[columnIndex + offset] = offset > 0 && isNumberCell(text) ? '' : text;
+      }
+    }
+  });
+  return rows.map((row) => Array.from(row, (text) => text ?? ''));
+}
+
+async function readBodyElements(bytes: Uint8Array): Promise<WordElement[]> {
+  let elements: WordElement[] = [];
+  const arrayBuffer = new Uint8Array(bytes).buffer;
+  // mammoth's app build reads `arrayBuffer`, and its Node build reads `buffer`.
+  const input = { arrayBuffer, buffer: arrayBuffer };
+  await mammoth.convertToHtml(input, {
+    transformDocument(document: WordElement) {
+      elements = document.children ?? [];
+      return { ...document, children: [] };
+    },
+  });
+  return elements;
+}
+
+/** Reads each table of a docx file, and then its paragraphs as tab-separated rows. */
+export async function parseWordDocument(bytes: Uint8Array, name: string): Promise<ParseResult> {
+  const tables: SourceTable[] = [];
+  const paragraphRows: string[][] = [];
+  let titles: string[] = [];
+  for (const element of await readBodyElements(bytes)) {
+    const text = getElementText(element).trimEnd();
+    if (text === '') continue;
+    if (element.type === 'table')
+      tables.push({ name, rows: readTableRows(element), titles, isCounted: true });
+    else paragraphRows.push(...text.split('\n').map((line) => line.split('\t')));
+    titles = [text, ...titles].slice(0, MAX_TITLE_COUNT);
+  }
+  return createSuccess([...tables, { name, rows: paragraphRows, isCounted: true }]);
+}

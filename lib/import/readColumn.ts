@@ -1,0 +1,102 @@
+import { appendUnit, formatEnteredNumber, formatFieldText } from '@/lib/inputs/formatNumber';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import type { AmbiguousDecimal } from '@/lib/inputs/parseDecimalInput';
+import { describeRange, validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
+import { getCellText, type Cell } from './cells';
+import type { Answers, Question, SourceColumn } from './columnMapping';
+import { parseNumberCell } from './parseNumberCell';
+import { findUnitFactor, scaleValue } from './units';
+
+/** `value` is in the field's unit and range, and null for a blank. `pending` waits for an answer. */
+export type Reading =
+  | { kind: 'value'; value: number | null; note?: string }
+  | { kind: 'pending' }
+  | { kind: 'invalid'; message: string };
+
+/** A larger "less than" value is a specification, and not a detection limit. */
+const MAX_DETECTION_LIMIT_PCT = 0.5;
+
+/** Returns the only reading of `number` that `definition` allows, or null when the user must choose. */
+function resolveByRange(
+  number: AmbiguousDecimal,
+  definition: InputDefinition,
+  factor: number,
+): number | null {
+  const { decimalValue, groupedValue, separator } = number;
+  const range = {
+    ...definition,
+    min: definition.min / factor,
+    max: definition.max / factor,
+    isInteger: false,
+  };
+  const validCount = [decimalValue, groupedValue].filter(
+    (value) => validateInputValue(range, value).isOk,
+  ).length;
+  if (validCount === 0) return decimalValue;
+  const typedReading = validateInputText(range, decimalValue.toFixed(3).replace('.', separator));
+  return validCount === 1 && typedReading.isOk ? typedReading.value : null;
+}
+
+function checkValue(value: number, cell: Cell, definition: InputDefinition): Reading {
+  if (validateInputValue(definition, value).isOk) return { kind: 'value', value };
+  const quantity = appendUnit(formatEnteredNumber(value), definition.unit);
+  const rule = `${definition.isInteger ? 'a whole number from ' : ''}${describeRange(definition)}`;
+  return {
+    kind: 'invalid',
+    message: `${definition.label} “${getCellText(cell)}” reads as ${quantity}. It must be ${rule}.`,
+  };
+}
+
+/** Reads each cell of `column` as a value of `definition`, converting its unit and checking its range. */
+export function readColumn(
+  column: SourceColumn,
+  definition: InputDefinition,
+  answers: Answers,
+): { readings: Reading[]; questions: Question[] } {
+  const { label } = definition;
+  const questions = new Map<string, Question>();
+
+  function resolveAmbiguity(number: AmbiguousDecimal, cell: Cell, factor: number): number | null {
+    const id = `number:${column.id}:${number.separator}`;
+    const rangeReading = resolveByRange(number, definition, factor);
+    if (rangeReading === null && !questions.has(id)) {
+      questions.set(id, {
+        id,
+        text: `“${getCellText(cell)}” in ${column.label} can be read two ways. Which is it?`,
+        choices: [
+          { value: 'grouped', label: formatFieldText(number.groupedValue) },
+          { value: 'decimal', label: formatFieldText(number.decimalValue) },
+        ],
+      });
+    }
+    if (answers[id] === undefined) return rangeReading;
+    return answers[id] === 'grouped' ? number.groupedValue : number.decimalValue;
+  }
+
+  function readCell(cell: Cell): Reading {
+    const reject = (reason: string): Reading => ({
+      kind: 'invalid',
+      message: `${label} “${getCellText(cell).slice(0, 40)}” ${reason}.`,
+    });
+    const parsed = parseNumberCell(cell);
+    if (parsed.kind === 'blank') return { kind: 'value', value: null };
+    if (parsed.kind === 'text') return reject('is not a single number');
+    const unit = parsed.unit ?? column.unit;
+    const factor = findUnitFactor(unit, definition.unit);
+    if (factor === null)
+      return reject(`is in ${unit}, which does not convert to ${definition.unit || 'a plain number'}`);
+    const number =
+      typeof parsed.value === 'number' ? parsed.value : resolveAmbiguity(parsed.value, cell, factor);
+    if (number === null) return { kind: 'pending' };
+    const value = scaleValue(number, factor);
+    if (!parsed.isUpperLimit) return checkValue(value, cell, definition);
+    if (definition.unit !== '%' || value > MAX_DETECTION_LIMIT_PCT) return reject('is a limit, not a result');
+    const reading = checkValue(value / 2, cell, definition);
+    return reading.kind === 'value'
+      ? { ...reading, note: `${label} “${getCellText(cell)}” is taken as half that limit.` }
+      : reading;
+  }
+
+  const readings = column.cells.map(readCell);
+  return { readings, questions: [...questions.values()] };
+}
