@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { NumberRow } from '@/components/forms/NumberRow';
+import { ImportButton } from '@/components/import/ImportButton';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,6 +13,7 @@ import { createMaterial } from '@/lib/features/burden/createBurden';
 import { describeMaterial } from '@/lib/features/burden/describeMaterial';
 import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from '@/lib/features/burden/materialInputs';
 import { getMaterialDefaults, resolveMaterial } from '@/lib/features/burden/resolveBurdenInputs';
+import { createBurdenTarget } from '@/lib/features/import/createBurdenTarget';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
 import type { Material } from '@/lib/storage/tables/materials';
 import type { BurdenEditor } from './useBurdenEditor';
@@ -54,6 +56,10 @@ export function MaterialList({ editor }: { editor: BurdenEditor }): ReactElement
   const { furnace, materials } = editor.furnaceBurden;
   const [isChoosingType, setIsChoosingType] = useState(false);
 
+  function replaceMaterials(nextMaterials: Material[]): void {
+    editor.updateBurden((current) => ({ ...current, materials: nextMaterials }));
+  }
+
   function addMaterial(type: MaterialType): void {
     const material = createMaterial(furnace.id, type, materials);
     editor.updateBurden((current) => ({ ...current, materials: [...current.materials, material] }));
@@ -65,7 +71,13 @@ export function MaterialList({ editor }: { editor: BurdenEditor }): ReactElement
     <Section
       title="Materials"
       trailing={
-        <TextButton label="Add" accessibilityLabel="Add material" onPress={() => setIsChoosingType(true)} />
+        <>
+          <ImportButton
+            title="materials"
+            createTarget={() => createBurdenTarget(editor.furnaceBurden, replaceMaterials)}
+          />
+          <TextButton label="Add" accessibilityLabel="Add material" onPress={() => setIsChoosingType(true)} />
+        </>
       }
     >
       <ListCard>

@@ -4,16 +4,19 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
+import { FormImportButton } from '@/components/import/FormImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard } from '@/components/ui/Section';
+import { buildRecord, getKeys } from '@/lib/engine/records';
 import { buildProfileDrawing } from '@/lib/features/furnace/buildProfileDrawing';
 import { findProfileConflict } from '@/lib/features/furnace/findProfileConflict';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
 import { PROFILE_METHOD_NOTES } from '@/lib/features/furnace/profileMethod';
 import { getFurnaceDefaults, resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import type { FormChange } from '@/lib/import/importTarget';
 import { bindInputs } from '@/lib/inputs/inputEntries';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
 
@@ -27,9 +30,18 @@ interface FurnaceFieldsProps {
   onPatch: (patch: Partial<Furnace>) => void;
 }
 
+function findImportConflict(furnace: Furnace, changes: readonly FormChange[]): string | null {
+  const inputs = buildRecord(getKeys(FURNACE_INPUTS), (key) => {
+    const change = changes.find(({ binding }) => binding.definition === FURNACE_INPUTS[key]);
+    return change ? change.value : furnace[key];
+  });
+  return findProfileConflict(resolveFurnaceProfile({ ...furnace, ...inputs }));
+}
+
 /** The inputs of a furnace, except its name, and the scale drawing that follows them. */
 export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactElement {
   const fields = bindInputs(FURNACE_INPUTS, furnace, getFurnaceDefaults(furnace), onPatch);
+  const inputGroups = [{ title: 'Furnace', bindings: Object.values(fields) }];
   const profile = resolveFurnaceProfile(furnace);
   const conflict = findProfileConflict(profile);
   return (
@@ -68,16 +80,19 @@ export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactEl
           <NumberField {...fields.ratedBlastNm3min} />
         </FieldGrid>
       </CollapsibleCard>
+      <FormImportButton
+        title="Furnace dimensions"
+        variant="row"
+        groups={inputGroups}
+        findConflict={(changes) => findImportConflict(furnace, changes)}
+      />
       {conflict ? (
         <Notice tone="red" title="Not saved yet" text={conflict} />
       ) : (
         <ResultGate>
           <Card>
             <Chart buildDrawing={(width) => buildProfileDrawing(profile, width)} />
-            <ResultFooter
-              inputGroups={[{ title: 'Furnace', bindings: Object.values(fields) }]}
-              methodNotes={PROFILE_METHOD_NOTES}
-            />
+            <ResultFooter inputGroups={inputGroups} methodNotes={PROFILE_METHOD_NOTES} />
           </Card>
         </ResultGate>
       )}

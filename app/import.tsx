@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { ImportScreen } from '@/components/import/ImportScreen';
+import { PremiumGuard } from '@/components/premium/PremiumGuard';
+
+export default function ImportRoute(): ReactElement {
+  return (
+    <PremiumGuard title="Import">
+      <ImportScreen />
+    </PremiumGuard>
+  );
+}

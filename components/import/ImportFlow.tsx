@@ -1,0 +1,40 @@
+import { Fragment, type ReactElement } from 'react';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import type { ImportTarget } from '@/lib/import/importTarget';
+import { listImportMappings, type ImportMapping } from '@/lib/storage/tables/importMappings';
+import { SourceScreen } from './SourceScreen';
+import { useTableReader, type ParseFile } from './useTableReader';
+
+/** A file that has been read, and the table of it that the preview shows. */
+export interface PreviewSource<Table> {
+  fileName: string;
+  tables: readonly Table[];
+  tableIndex: number;
+  savedMappings: readonly ImportMapping[];
+  selectTable: (tableIndex: number) => void;
+  closeFile: () => void;
+}
+
+interface ImportFlowProps<Table> {
+  target: ImportTarget;
+  parseFile: ParseFile<Table>;
+  children: (source: PreviewSource<Table>) => ReactElement;
+}
+
+/** Asks for a file, then renders the preview in `children`, with fresh state for each table. */
+export function ImportFlow<Table>({ target, parseFile, children }: ImportFlowProps<Table>): ReactElement {
+  const reader = useTableReader(parseFile);
+  const mappingsQuery = useDatabaseQuery(['importMappings'], listImportMappings);
+  const { state, selectTable, resetReader } = reader;
+  if (state.status !== 'read') return <SourceScreen target={target} reader={reader} />;
+  return (
+    <QueryScreen title="Import" query={mappingsQuery}>
+      {(savedMappings) => (
+        <Fragment key={state.tableIndex}>
+          {children({ ...state, savedMappings, selectTable, closeFile: resetReader })}
+        </Fragment>
+      )}
+    </QueryScreen>
+  );
+}

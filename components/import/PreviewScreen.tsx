@@ -1,0 +1,153 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { useServices } from '@/components/providers/ServicesContext';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useToast } from '@/components/ui/ToastProvider';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { isAnswered, type Question } from '@/lib/import/columnMapping';
+import { formatCount, formatNumber } from '@/lib/inputs/formatNumber';
+import { QuestionCard } from './QuestionCard';
+import type { ChoiceEditor } from './useReadingChoices';
+
+interface PreviewScreenProps<Item> {
+  targetTitle: string;
+  /** What a row is, in the singular and in lower case. */
+  itemName: string;
+  sourceCard: ReactNode;
+  /** The effect of the import on the results, shown before and after Apply. */
+  outcomeCard?: ReactNode;
+  questions: readonly Question[];
+  editor: ChoiceEditor;
+  rows: readonly Item[];
+  renderRow: (row: Item) => ReactElement;
+  selectedCount: number;
+  changedCount: number;
+  /** Why the selection cannot be applied, or null. */
+  conflict: string | null;
+  onApply: () => void;
+  onUndo: () => void;
+}
+
+/** The second step of an import: the rows to check, then Apply, then Undo or Done. */
+export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenProps<Item>): ReactElement {
+  const { targetTitle, itemName, outcomeCard, questions, editor, rows, changedCount, conflict } = props;
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const [isApplied, setIsApplied] = useState(false);
+  const { answers } = editor.choices;
+  const openCount = questions.filter((question) => !isAnswered(question, answers)).length;
+  const changedItems = formatCount(changedCount, itemName);
+
+  function applyImport(): void {
+    props.onApply();
+    editor.saveMapping();
+    haptics.playFeedback('success');
+    setIsApplied(true);
+  }
+
+  function undoImport(): void {
+    props.onUndo();
+    showToast({ text: 'Import undone. Your earlier values are back.' });
+    setIsApplied(false);
+  }
+
+  function describeBlocker(): string | null {
+    if (openCount > 0)
+      return `Answer ${openCount === 1 ? 'the question' : `${openCount} questions`} at the top first.`;
+    if (conflict) return 'Resolve the problem at the top first.';
+    if (props.selectedCount === 0) return 'Nothing is selected.';
+    return changedCount === 0 ? 'The file matches your current values.' : null;
+  }
+
+  if (isApplied) {
+    return (
+      <Screen
+        title="Import"
+        subtitle={targetTitle}
+        footer={
+          <>
+            <Button label="Undo" icon={Undo} variant="secondary" onPress={undoImport} />
+            <Button label="Done" shouldFill onPress={navigateBack} />
+          </>
+        }
+      >
+        <EmptyState
+          icon={CircleCheck}
+          tone="green"
+          title={`${changedItems} imported`}
+          message="Undo puts back every value as it was."
+        >
+          {outcomeCard}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const blocker = describeBlocker();
+  return (
+    <Screen
+      title="Check the import"
+      subtitle={targetTitle}
+      isScrollable={false}
+      footer={
+        <Column gap="sm" shouldFill>
+          {blocker && (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {blocker}
+            </AppText>
+          )}
+          <Button
+            label={blocker ? 'Apply' : `Apply ${changedItems}`}
+            isDisabled={blocker !== null}
+            onPress={applyImport}
+          />
+        </Column>
+      }
+    >
+      <VirtualList
+        items={rows}
+        renderRow={props.renderRow}
+        header={
+          <>
+            {props.sourceCard}
+            {questions.map((question) => (
+              <QuestionCard
+                key={question.id}
+                question={question}
+                answers={answers}
+                onAnswer={editor.answerQuestion}
+              />
+            ))}
+            {conflict && <Notice tone="red" title="This cannot be applied" text={conflict} />}
+            {!blocker && outcomeCard}
+            <Row gap="md" justify="space-between" align="baseline">
+              <AppText variant="section" role="heading" aria-level={2}>
+                In the file
+              </AppText>
+              <AppText variant="caption" color="textSecondary">
+                {formatNumber(props.selectedCount, 0)} of {formatNumber(rows.length, 0)} selected
+              </AppText>
+            </Row>
+          </>
+        }
+        emptyState={
+          <Notice
+            tone="neutral"
+            text={
+              openCount > 0
+                ? 'The values appear once you have answered.'
+                : 'This table has no values yet. Fill it in and import it again, or match its columns.'
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
