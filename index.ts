@@ -1,7 +1,22 @@
 import '@/lib/polyfills/startupPolyfills';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import appConfig from '@/app.json';
 import { AppRoot } from '@/components/AppRoot';
+import { PremiumAd } from '@/components/premium/PremiumAd';
 import { nativeServices } from '@/components/providers/nativeServices';
+import { NativeBilling } from '@/lib/services/native/NativeBilling';
+import type { Services } from '@/lib/services/services';
 
-registerRootComponent(() => createElement(AppRoot, { services: nativeServices }));
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_BASE_URL;
+if (!apiBaseUrl) throw new Error('EXPO_PUBLIC_API_BASE_URL was not set when this bundle was built.');
+
+const services: Services = {
+  ...nativeServices,
+  apiBaseUrl,
+  appVersion: appConfig.expo.version,
+  billing: new NativeBilling(),
+  AdSlot: PremiumAd,
+};
+
+registerRootComponent(() => createElement(AppRoot, { services }));

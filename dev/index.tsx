@@ -1,20 +1,47 @@
 import '@expo/metro-runtime';
 import '@/lib/polyfills/startupPolyfills';
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import appConfig from '@/app.json';
 import { AppRoot } from '@/components/AppRoot';
-import type { Services } from '@/lib/services/services';
+import { PremiumAd } from '@/components/premium/PremiumAd';
+import type { PlatformServices, Services } from '@/lib/services/services';
 import { browserServices } from './browser/browserServices';
+import { FakeAdSlot } from './fakes/FakeAdSlot';
+import { FakeBilling } from './fakes/FakeBilling';
+import { offlineNetwork } from './fakes/offlineNetwork';
+import { readFakeOption } from './fakes/readFakeOption';
+import { DEV_SERVER_PORT } from './server/devServerPort';
 
 /** A phone keeps its native services. The import is dynamic because a browser bundle cannot contain them. */
-async function loadPlatformServices(): Promise<Services> {
+async function loadPlatformServices(): Promise<PlatformServices> {
   return Platform.OS === 'web'
     ? browserServices
     : (await import('@/components/providers/nativeServices')).nativeServices;
 }
 
-const servicesPromise = loadPlatformServices();
+/** Returns the address of the development server on the Metro host. An exported preview has none. */
+function getDevServerUrl(): string | null {
+  if (process.env.NODE_ENV !== 'development') return null;
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? location.host}`);
+  return `http://${hostname}:${DEV_SERVER_PORT}`;
+}
+
+async function loadServices(): Promise<Services> {
+  const platformServices = await loadPlatformServices();
+  const apiBaseUrl = readFakeOption('apiBaseUrl') ?? getDevServerUrl();
+  return {
+    ...platformServices,
+    ...(apiBaseUrl ? { apiBaseUrl } : { apiBaseUrl: '', network: offlineNetwork }),
+    appVersion: appConfig.expo.version,
+    billing: new FakeBilling(process.env.EXPO_PUBLIC_PURCHASE_OUTCOME),
+    AdSlot: readFakeOption('adSlot') === 'production' ? PremiumAd : FakeAdSlot,
+  };
+}
+
+const servicesPromise = loadServices();
 
 function DevRoot(): ReactElement {
   return <AppRoot services={use(servicesPromise)} />;

@@ -1,13 +1,21 @@
 import { View } from 'react-native';
+import { FakeAdSlot } from '@/dev/fakes/FakeAdSlot';
 import { FakeBilling } from '@/dev/fakes/FakeBilling';
 import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
+import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
+import { offlineNetwork } from '@/dev/fakes/offlineNetwork';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 
 /** Returns fake services whose app database is `connection`. Each function is a jest mock. */
 export function createTestServices(connection) {
   return {
     openConnection: async (fileName) => (fileName === ':memory:' ? openSqlJsConnection() : connection),
+    apiBaseUrl: 'https://api.example.test',
+    appVersion: '1.9.0',
+    network: offlineNetwork,
+    secrets: new FakeSecretStore(),
     billing: new FakeBilling(),
+    AdSlot: FakeAdSlot,
     files: {
       createFile: jest.fn(async (name, mimeType) => ({ uri: `file:///cache/${name}`, name, mimeType })),
       shareFile: jest.fn(async () => {}),

@@ -1,17 +1,19 @@
 import { NativeDateTimePicker } from '@/components/forms/NativeDateTimePicker';
-import { NativeBilling } from '@/lib/services/native/NativeBilling';
 import { nativeClipboard } from '@/lib/services/native/nativeClipboard';
 import { nativeFiles } from '@/lib/services/native/nativeFiles';
 import { nativeHaptics } from '@/lib/services/native/nativeHaptics';
+import { nativeNetwork } from '@/lib/services/native/nativeNetwork';
 import { nativeNotifications } from '@/lib/services/native/nativeNotifications';
 import { nativePrint } from '@/lib/services/native/nativePrint';
+import { nativeSecrets } from '@/lib/services/native/nativeSecrets';
 import { nativeSpeech } from '@/lib/services/native/nativeSpeech';
 import { openSqliteConnection } from '@/lib/services/native/openSqliteConnection';
-import type { Services } from '@/lib/services/services';
+import type { PlatformServices } from '@/lib/services/services';
 
-export const nativeServices: Services = {
+export const nativeServices: PlatformServices = {
   openConnection: openSqliteConnection,
-  billing: new NativeBilling(),
+  network: nativeNetwork,
+  secrets: nativeSecrets,
   files: nativeFiles,
   print: nativePrint,
   haptics: nativeHaptics,

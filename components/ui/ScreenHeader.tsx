@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SuggestButton } from '@/components/feedback/SuggestButton';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
 import { AppText } from './AppText';
@@ -12,7 +13,7 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** The first screen of a tab has a large title and no back button. */
   isTabRoot?: boolean;
-  /** `IconButton`s at the right edge. */
+  /** `IconButton`s before the Suggest button. */
   actions?: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export function ScreenHeader({ title, subtitle, isTabRoot, actions }: ScreenHead
         ) : null}
       </Column>
       {actions}
+      <SuggestButton />
     </Row>
   );
 }

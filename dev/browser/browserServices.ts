@@ -1,16 +1,25 @@
-import { FakeBilling } from '@/dev/fakes/FakeBilling';
 import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
 import { nativeClipboard } from '@/lib/services/native/nativeClipboard';
 import { nativeSpeech } from '@/lib/services/native/nativeSpeech';
 import { openSqliteConnection } from '@/lib/services/native/openSqliteConnection';
-import type { Services } from '@/lib/services/services';
+import type { PlatformServices } from '@/lib/services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { browserPrint } from './browserPrint';
 
-export const browserServices: Services = {
+export const browserServices: PlatformServices = {
   openConnection: openSqliteConnection,
-  billing: new FakeBilling(),
+  network: {
+    fetch: (url, request) => fetch(url, request),
+    onReconnect(listener) {
+      window.addEventListener('online', listener);
+      return () => window.removeEventListener('online', listener);
+    },
+  },
+  secrets: {
+    readSecret: async (name) => localStorage.getItem(name),
+    writeSecret: async (name, value) => localStorage.setItem(name, value),
+  },
   files: browserFiles,
   print: browserPrint,
   haptics: { playFeedback: () => {} },

@@ -16,7 +16,8 @@ export class FakeBilling implements Billing {
   private readonly listeners = new Set<(purchase: StorePurchase) => void>();
 
   constructor(
-    private readonly outcome: PurchaseResult['outcome'] | 'unavailable' = 'success',
+    /** One of success, cancel, pending, error and unavailable. */
+    private readonly outcome: string = 'success',
     private purchases: StorePurchase[] = [],
   ) {}
 

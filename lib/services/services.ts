@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HttpFetch } from '@/lib/api/ApiClient';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { Billing } from './billing';
 import type {
@@ -11,11 +12,23 @@ import type {
   SpeechService,
 } from './deviceServices';
 
-/** Everything that the app needs from its platform. Each entry point builds one for `AppRoot`. */
-export interface Services {
+export interface NetworkService {
+  fetch: HttpFetch;
+  /** Calls `listener` each time the connection returns. Returns the unsubscribe function. */
+  onReconnect: (listener: () => void) => () => void;
+}
+
+export interface SecretStore {
+  readSecret: (name: string) => Promise<string | null>;
+  writeSecret: (name: string, value: string) => Promise<void>;
+}
+
+/** The services that the operating system provides. */
+export interface PlatformServices {
   /** Opens the database file `fileName`, or a new in-memory database for ":memory:". */
   openConnection: (fileName: string) => Promise<SqlConnection>;
-  billing: Billing;
+  network: NetworkService;
+  secrets: SecretStore;
   files: FileService;
   print: PrintService;
   haptics: HapticsService;
@@ -23,4 +36,13 @@ export interface Services {
   notifications: NotificationService;
   speech: SpeechService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+/** Everything that the app needs from outside. Each entry point builds one for `AppRoot`. */
+export interface Services extends PlatformServices {
+  /** The server's address, without a trailing slash. */
+  apiBaseUrl: string;
+  appVersion: string;
+  billing: Billing;
+  AdSlot: ComponentType;
 }

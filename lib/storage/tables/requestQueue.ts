@@ -20,7 +20,9 @@ const queuedRequestSchema = z.object({
   /** Null after a permanent failure: the request then waits for the user. */
   nextAttemptAt: timestampSchema.nullable(),
   /** The result of the last attempt, or null before the first one ends. */
-  failure: z.enum(['unreachable', 'refused', 'conflict', 'tooLarge', 'missingCode', 'localError']).nullable(),
+  failure: z
+    .enum(['unreachable', 'undecided', 'refused', 'conflict', 'tooLarge', 'missingCode', 'localError'])
+    .nullable(),
 });
 
 export type RequestPayload = z.infer<typeof payloadSchema>;

@@ -1,0 +1,1 @@
+export { DesktopRequestScreen as default } from '@/components/feedback/DesktopRequestScreen';

@@ -1,0 +1,26 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useServices } from '@/components/providers/ServicesContext';
+import { ListRow } from '@/components/ui/ListRow';
+import { createBackupFile } from '@/lib/backup/createBackup';
+import { createFileName } from '@/lib/reports/createFileName';
+import { useBackupAction } from './useBackupAction';
+
+export function ExportBackupRow(): ReactElement {
+  const { files } = useServices();
+  const { mutate: exportFile, isPending } = useBackupAction('The file was not exported.', async (context) => {
+    const fileName = createFileName('Backup', new Date(), 'ironstave');
+    const archive = await createBackupFile(context);
+    await files.shareFile(await files.createFile(fileName, 'application/octet-stream', archive));
+  });
+  return (
+    <ListRow
+      icon={FileLock}
+      title="Export a backup file"
+      subtitle="Works offline. Your recovery code opens it."
+      trailing={isPending && <ActivityIndicator aria-label="Exporting" />}
+      onPress={isPending ? undefined : exportFile}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { PendingRequestCard } from './PendingRequestCard';
+import { useQueuedRequests } from './useQueuedRequests';
+
+const TITLE = 'Waiting to send';
+
+export function PendingRequestsScreen(): ReactElement {
+  const query = useQueuedRequests();
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(requests) => (
+        <Screen title={TITLE}>
+          {requests.length === 0 ? (
+            <EmptyState
+              icon={CircleCheck}
+              tone="green"
+              title="Nothing is waiting"
+              message="Backups, suggestions and requests made offline wait here until they are sent."
+            />
+          ) : (
+            <AppText color="textSecondary">
+              These are saved on this phone and go out when it is online.
+            </AppText>
+          )}
+          {requests.map((request) => (
+            <PendingRequestCard key={request.id} request={request} />
+          ))}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { getRequestStatus } from '@/lib/features/requests/describeRequest';
+import { useQueuedRequest } from './useQueuedRequests';
+
+interface SubmissionResultProps {
+  requestId: string;
+  sentTitle: string;
+  sentMessage: string;
+  onDone: () => void;
+}
+
+/** Follows a submitted form through the queue. */
+export function SubmissionResult({
+  requestId,
+  sentTitle,
+  sentMessage,
+  onDone,
+}: SubmissionResultProps): ReactElement {
+  const request = useQueuedRequest(requestId);
+  const doneButton = <Button label="Done" variant="secondary" onPress={onDone} />;
+  if (!request) {
+    return (
+      <EmptyState icon={CircleCheck} tone="green" title={sentTitle} message={sentMessage}>
+        {doneButton}
+      </EmptyState>
+    );
+  }
+  const { tone, label } = getRequestStatus(request);
+  return (
+    <EmptyState
+      icon={request.failure ? CloudOff : Send}
+      tone={tone}
+      title={label}
+      message={
+        request.nextAttemptAt
+          ? 'It is saved on this phone and goes out by itself. You need not wait.'
+          : 'It is kept in More, under Waiting to send. Update the app, then try again from there.'
+      }
+    >
+      {doneButton}
+    </EmptyState>
+  );
+}

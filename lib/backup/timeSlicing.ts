@@ -1,0 +1,24 @@
+/** Half a frame at 60 Hz. */
+const TIME_SLICE_MS = 8;
+
+/** Maps `items` in order, and yields to the event loop after each `TIME_SLICE_MS` of work. */
+export async function mapInTimeSlices<Item, Value>(
+  items: Iterable<Item>,
+  mapItem: (item: Item, index: number) => Value,
+): Promise<Value[]> {
+  const values: Value[] = [];
+  let sliceStartTime = performance.now();
+  for (const item of items) {
+    values.push(mapItem(item, values.length));
+    if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    sliceStartTime = performance.now();
+  }
+  return values;
+}
+
+/** Yields consecutive views of `bytes`, each of at most `chunkBytes`. */
+export function* splitChunks(bytes: Uint8Array, chunkBytes: number): Generator<Uint8Array> {
+  for (let offset = 0; offset < bytes.length; offset += chunkBytes)
+    yield bytes.subarray(offset, offset + chunkBytes);
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import type { SqlConnection } from '@/lib/storage/database';
+import { timestampSchema } from '@/lib/storage/fieldSchemas';
+import { listReadableRecords, saveRecord, type RecordList, type Table } from '@/lib/storage/records';
+import { enqueueRequest } from './requestQueue';
+
+const RECENT_SUGGESTION_COUNT = 20;
+
+const storedSuggestionSchema = z.object({
+  id: z.string(),
+  screen: z.string(),
+  text: z.string(),
+  createdAt: timestampSchema,
+  /** Null while the suggestion is queued. */
+  sentAt: timestampSchema.nullable(),
+});
+
+export type Suggestion = z.infer<typeof storedSuggestionSchema>;
+
+export const SUGGESTIONS_TABLE: Table<Suggestion> = { name: 'suggestions', schema: storedSuggestionSchema };
+
+/** Stores `suggestion` and queues it under its own id. */
+export async function enqueueSuggestion(connection: SqlConnection, suggestion: Suggestion): Promise<void> {
+  await saveRecord(connection, SUGGESTIONS_TABLE, suggestion);
+  await enqueueRequest(connection, suggestion.id, { kind: 'suggestion', body: suggestion });
+}
+
+/** Queues every unsent suggestion. A backup holds the suggestions but not the queue. */
+export async function enqueueUnsentSuggestions(connection: SqlConnection): Promise<void> {
+  const { records } = await listReadableRecords(connection, SUGGESTIONS_TABLE);
+  for (const suggestion of records) if (!suggestion.sentAt) await enqueueSuggestion(connection, suggestion);
+}
+
+export function listRecentSuggestions(connection: SqlConnection): Promise<RecordList<Suggestion>> {
+  return listReadableRecords(connection, SUGGESTIONS_TABLE, 'ORDER BY created_at DESC LIMIT ?', [
+    RECENT_SUGGESTION_COUNT,
+  ]);
+}
