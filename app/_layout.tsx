@@ -6,6 +6,7 @@ import { ImportProvider } from '@/components/import/ImportProvider';
 import { AppStack } from '@/components/navigation/AppStack';
 import { ThemeProvider } from '@/components/providers/ThemeProvider';
 import { ReportProvider } from '@/components/reports/ReportProvider';
+import { BackgroundTasks } from '@/components/requests/BackgroundTasks';
 import { DatabaseProvider } from '@/components/storage/DatabaseProvider';
 import { WriteFailureProvider } from '@/components/storage/WriteFailureProvider';
 import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactElement {
                 <AppStack />
               </ImportProvider>
               <FieldToolbar />
+              <BackgroundTasks />
             </ReportProvider>
           </ToastProvider>
         </WriteFailureProvider>

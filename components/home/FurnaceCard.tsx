@@ -1,21 +1,48 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FurnaceIdentity } from '@/components/furnace/FurnaceIdentity';
-import { useFurnaceBurden } from '@/components/furnace/FurnaceRoute';
+import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/FurnaceRoute';
+import { useHearthStatus } from '@/components/hearth/useHearthStatus';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
+import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
 import { formatNumber } from '@/lib/inputs/formatNumber';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/preferences';
 
+function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
+  const hearth = useHearthStatus(furnaceBurden);
+  const outcome = evaluateBurden(furnaceBurden);
+  const burden = outcome.isOk ? outcome.value : null;
+  return (
+    <>
+      <FurnaceIdentity furnace={furnaceBurden.furnace}>
+        {hearth && <StatusChip {...hearth.statusLabel} subject="Hearth" />}
+      </FurnaceIdentity>
+      <Divider />
+      <FigureRow
+        figures={[
+          hearth?.level
+            ? { label: 'Hearth level', value: formatNumber(hearth.level.levelPct, 0), unit: '%' }
+            : {
+                label: 'Slag rate',
+                value: formatNumber(burden && burden.result.slagKgPerThm, 0),
+                unit: 'kg/t',
+              },
+          { label: 'Slag B2', value: formatNumber(burden && burden.slag.b2, 2) },
+          { label: 'Coke rate', value: formatNumber(burden && burden.result.cokeKgPerThm, 0), unit: 'kg/t' },
+        ]}
+      />
+    </>
+  );
+}
+
 export function FurnaceCard({ furnace }: { furnace: Furnace }): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const { data: furnaceBurden } = useFurnaceBurden(furnace.id);
-  const outcome = furnaceBurden && evaluateBurden(furnaceBurden);
-  const burden = outcome?.isOk ? outcome.value : null;
 
   async function openFurnace(): Promise<void> {
     await writeDatabase((connection) => updatePreferences(connection, { selectedFurnaceId: furnace.id }));
@@ -25,23 +52,11 @@ export function FurnaceCard({ furnace }: { furnace: Furnace }): ReactElement {
   return (
     <Touchable onPress={() => void openFurnace()}>
       <Card>
-        <FurnaceIdentity furnace={furnace} />
-        <Divider />
-        <FigureRow
-          figures={[
-            {
-              label: 'Slag rate',
-              value: formatNumber(burden && burden.result.slagKgPerThm, 0),
-              unit: 'kg/t',
-            },
-            { label: 'Slag B2', value: formatNumber(burden && burden.slag.b2, 2) },
-            {
-              label: 'Coke rate',
-              value: formatNumber(burden && burden.result.cokeKgPerThm, 0),
-              unit: 'kg/t',
-            },
-          ]}
-        />
+        {furnaceBurden ? (
+          <FurnaceOverview furnaceBurden={furnaceBurden} />
+        ) : (
+          <FurnaceIdentity furnace={furnace} />
+        )}
       </Card>
     </Touchable>
   );

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { updatePreferences } from '@/lib/storage/tables/preferences';
+import { ServiceSections } from './ServiceSections';
 
 const THEME_CHOICES = [
   { value: 'system', label: 'System' },
@@ -36,6 +37,7 @@ export function MoreScreen(): ReactElement {
           onPress={() => router.push('/more/about')}
         />
       </ListCard>
+      <ServiceSections />
       <Section title="Appearance">
         <SegmentedControl
           label="Theme"
