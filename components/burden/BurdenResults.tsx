@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BurdenCostRow } from '@/components/cost/BurdenCostRow';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
@@ -25,6 +26,7 @@ export function BurdenResults({
     <>
       <Card>
         <FigureRow figures={listHeadlineFigures(result)} />
+        <BurdenCostRow furnaceBurden={editor.furnaceBurden} evaluation={evaluation} />
         <Divider />
         <RangeResult check={checks.b2} />
         <RangeResult check={checks.al2o3} />

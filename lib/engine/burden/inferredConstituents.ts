@@ -7,7 +7,7 @@ function calculateRemainderPct(analysis: Analysis): number {
   return Math.max(0, 100 - sumBy(ANALYSIS_KEYS, (key) => analysis[key]));
 }
 
-export function isCarbonateType(type: MaterialType): boolean {
+function isCarbonateType(type: MaterialType): boolean {
   return type === 'limestone' || type === 'dolomite';
 }
 

@@ -152,6 +152,6 @@ export function calculateLowerZone(
   return { ...flows, heatInMj, heatOutMj, heatSurplusMj: sumHeats(heatInMj) - sumHeats(heatOutMj) };
 }
 
-export function sumHeats(heatsMj: Record<string, number>): number {
+function sumHeats(heatsMj: Record<string, number>): number {
   return sumBy(Object.values(heatsMj), (heatMj) => heatMj);
 }

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
+
+it('shows the change from the baseline after a calibration', async () => {
+  await renderFurnaceTool('blast');
+  await pressButton(/Calibrate to my furnace/);
+  await fillField('Coke rate', '395');
+  await fillField('CO utilisation', '47');
+  await pressButton('Set as baseline');
+  await advanceTime(1000);
+
+  await fillField('Injected coal', '160');
+
+  expect(screen.getByText('−9 on 395')).toBeOnTheScreen();
+});
+
+it('names the likely input of a point with no physical solution', async () => {
+  await renderFurnaceTool('blast');
+
+  await fillField('Oxygen enrichment', '20');
+
+  expect(screen.getByText(/The likely input is Oxygen enrichment/)).toBeOnTheScreen();
+});
+
+it('draws the Rist diagram', async () => {
+  await renderFurnaceTool('blast');
+
+  await pressButton('Rist', 'radio');
+
+  expect(await screen.findByLabelText(/^Rist diagram.*slope of 2.23/)).toBeOnTheScreen();
+});
