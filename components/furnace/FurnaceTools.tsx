@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FuelTools } from '@/components/blast/FuelTools';
 import { BurdenTools } from '@/components/burden/BurdenTools';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -9,5 +10,10 @@ export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement
   const { data: furnaceBurden, isError } = useFurnaceBurden(furnaceId);
   if (isError) return <UnreadableNotice count={1} />;
   if (!furnaceBurden) return <LoadingState />;
-  return <BurdenTools furnaceBurden={furnaceBurden} />;
+  return (
+    <>
+      <BurdenTools furnaceBurden={furnaceBurden} />
+      <FuelTools furnaceBurden={furnaceBurden} />
+    </>
+  );
 }
