@@ -1,14 +1,19 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactElement } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/components/providers/ServicesContext';
 import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { useColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { useNow } from '@/components/ui/useNow';
+import { useStableCallback } from '@/components/ui/useStableCallback';
 import { SPACING } from '@/lib/design/tokens';
+import { findNearestOccurrence, formatRelativeDay } from '@/lib/inputs/clockTime';
 import { formatDate, formatTime } from '@/lib/inputs/formatDate';
 import { FieldError, inputStyles } from './InputBox';
 
@@ -19,68 +24,121 @@ const PICKER_MODES = {
 
 type PickerMode = keyof typeof PICKER_MODES;
 
-interface DateTimeFieldProps {
+interface PickerFieldProps<Value> {
   label: string;
-  /** One button per mode. Their accessible names are "<label> date" and "<label> time". */
-  modes: readonly PickerMode[];
-  value: Date | null;
-  onChange: (value: Date) => void;
+  value: Value | null;
+  onChange: (value: Value) => void;
   errorMessage?: string | null;
 }
 
-/** A date, a time or both, chosen with the platform's picker. */
-export function DateTimeField({
+/** Its accessible name is "<label> date" or "<label> time". `caption` replaces the icon. */
+function PickerButton({
   label,
-  modes,
+  mode,
   value,
   onChange,
   errorMessage,
-}: DateTimeFieldProps): ReactElement {
+  caption,
+}: PickerFieldProps<Date> & { mode: PickerMode; caption?: string }): ReactElement {
   const colors = useColors();
   const { DateTimePicker } = useServices();
-  const [picker, setPicker] = useState<{ mode: PickerMode; value: Date } | null>(null);
+  const [pickerValue, setPickerValue] = useState<Date | null>(null);
+  const text = value ? PICKER_MODES[mode].formatValue(value) : `Set ${mode}`;
 
-  function confirmValue(pickedValue: Date): void {
-    setPicker(null);
+  // The Android picker keeps the callback of its first render.
+  const confirmValue = useStableCallback((pickedValue: Date) => {
+    setPickerValue(null);
     onChange(pickedValue);
-  }
+  });
 
+  return (
+    <>
+      <Touchable
+        aria-label={`${label} ${mode}`}
+        accessibilityHint={caption ? `${text} ${caption}` : text}
+        onPress={() => setPickerValue(value ?? new Date())}
+        style={[
+          inputStyles.box,
+          styles.button,
+          { backgroundColor: colors.surface, borderColor: errorMessage ? colors.danger : colors.inputBorder },
+        ]}
+      >
+        <AppText variant="input" color={value ? 'text' : 'primary'}>
+          {text}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {caption}
+          </AppText>
+        ) : (
+          <Icon icon={PICKER_MODES[mode].icon} size={16} />
+        )}
+      </Touchable>
+      {pickerValue && (
+        <DateTimePicker
+          title={label}
+          mode={mode}
+          value={pickerValue}
+          onConfirm={confirmValue}
+          onCancel={() => setPickerValue(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function PickerFieldFrame({
+  label,
+  errorMessage,
+  children,
+}: PropsWithChildren<{ label: string; errorMessage?: string | null }>): ReactElement {
   return (
     <Column gap="xs">
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
       <Row gap="md" shouldWrap>
-        {modes.map((mode) => {
-          const text = value ? PICKER_MODES[mode].formatValue(value) : `Set ${mode}`;
-          return (
-            <Touchable
-              key={mode}
-              aria-label={`${label} ${mode}`}
-              accessibilityHint={text}
-              onPress={() => setPicker({ mode, value: value ?? new Date() })}
-              style={[
-                inputStyles.box,
-                styles.button,
-                {
-                  backgroundColor: colors.surface,
-                  borderColor: errorMessage ? colors.danger : colors.inputBorder,
-                },
-              ]}
-            >
-              <AppText variant="input" color={value ? 'text' : 'textDefaultValue'}>
-                {text}
-              </AppText>
-              <Icon icon={PICKER_MODES[mode].icon} size={16} />
-            </Touchable>
-          );
-        })}
+        {children}
       </Row>
       <FieldError message={errorMessage} />
-      {picker && (
-        <DateTimePicker title={label} {...picker} onConfirm={confirmValue} onCancel={() => setPicker(null)} />
-      )}
     </Column>
+  );
+}
+
+/** A date, a time or both, chosen with the platform's picker. It shows one button per entry of `modes`. */
+export function DateTimeField({
+  modes,
+  ...field
+}: PickerFieldProps<Date> & { modes: readonly PickerMode[] }): ReactElement {
+  return (
+    <PickerFieldFrame label={field.label} errorMessage={field.errorMessage}>
+      {modes.map((mode) => (
+        <PickerButton key={mode} mode={mode} {...field} />
+      ))}
+    </PickerFieldFrame>
+  );
+}
+
+interface TimeFieldProps extends PickerFieldProps<number> {
+  /** A picked time of day resolves to its occurrence nearest to this time. Default: now. */
+  referenceMs?: number;
+  onClear?: () => void;
+}
+
+/** A time in epoch milliseconds that is picked without a date, so that 23:50 picked at 00:10 is yesterday. */
+export function TimeField({ value, onChange, referenceMs, onClear, ...field }: TimeFieldProps): ReactElement {
+  const nowMs = useNow();
+  return (
+    <PickerFieldFrame {...field}>
+      <PickerButton
+        {...field}
+        mode="time"
+        value={value === null ? null : new Date(value)}
+        caption={value === null ? undefined : formatRelativeDay(value, nowMs)}
+        onChange={(time) => onChange(findNearestOccurrence(time, referenceMs ?? nowMs))}
+      />
+      {onClear && value !== null && <IconButton label={`Clear ${field.label}`} icon={X} onPress={onClear} />}
+    </PickerFieldFrame>
   );
 }
 

@@ -1,0 +1,1 @@
+export { ActionPlanListScreen as default } from '@/components/action-plans/ActionPlanListScreen';

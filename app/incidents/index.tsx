@@ -1,0 +1,1 @@
+export { IncidentHistoryScreen as default } from '@/components/action-plans/IncidentHistoryScreen';

@@ -1,0 +1,72 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Confirmation } from '@/components/ui/ConfirmSheet';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { FormScope } from './FormScope';
+import { FieldError } from './InputBox';
+import { SubmitButton } from './SubmitButton';
+
+interface EntrySheetProps {
+  title: string;
+  hasUnsavedInput: boolean;
+  /** The sheet covers the app's failure banner, so it reports a failed write itself. */
+  hasWriteFailed: boolean;
+  onClose: () => void;
+  onSave?: () => void;
+  onDelete?: () => void;
+}
+
+/** A sheet with the form of one log entry. It asks before it discards input or deletes the entry. */
+export function EntrySheet({
+  title,
+  hasUnsavedInput,
+  hasWriteFailed,
+  onClose,
+  onSave,
+  onDelete,
+  children,
+}: PropsWithChildren<EntrySheetProps>): ReactElement {
+  const [confirmation, setConfirmation] = useState<{
+    message: string;
+    confirmLabel: string;
+    onConfirm: () => void;
+  } | null>(null);
+
+  function requestClose(): void {
+    if (hasUnsavedInput)
+      setConfirmation({ message: 'This entry is not saved.', confirmLabel: 'Discard', onConfirm: onClose });
+    else onClose();
+  }
+
+  function requestDeletion(onConfirm: () => void): void {
+    setConfirmation({
+      message: 'This entry is removed from the log. This cannot be undone.',
+      confirmLabel: 'Delete',
+      onConfirm,
+    });
+  }
+
+  const buttons = onSave && (
+    <Row gap="sm" align="stretch">
+      {onDelete && (
+        <Button label="Delete" variant="danger" size="large" onPress={() => requestDeletion(onDelete)} />
+      )}
+      <SubmitButton label="Save" size="large" shouldFill onPress={onSave} />
+    </Row>
+  );
+  const footer = (confirmation || buttons || hasWriteFailed) && (
+    <>
+      {hasWriteFailed && <FieldError message="Not saved. Free some storage on this phone, then try again." />}
+      {confirmation ? <Confirmation {...confirmation} onClose={() => setConfirmation(null)} /> : buttons}
+    </>
+  );
+
+  return (
+    <FormScope>
+      <Sheet title={title} onClose={requestClose} footer={footer}>
+        {children}
+      </Sheet>
+    </FormScope>
+  );
+}

@@ -1,0 +1,38 @@
+export type ActionPlanId =
+  | 'emergency-blast-off'
+  | 'gas-leak'
+  | 'power-failure'
+  | 'blower-trip'
+  | 'tuyere-water-leak'
+  | 'tuyere-burn-through'
+  | 'cooling-water-failure'
+  | 'stave-leak'
+  | 'hearth-breakout'
+  | 'hearth-hot-spot'
+  | 'taphole-will-not-open'
+  | 'taphole-will-not-close'
+  | 'cooling-furnace'
+  | 'chilled-hearth'
+  | 'hanging'
+  | 'slip'
+  | 'channelling'
+  | 'scaffold'
+  | 'high-top-temperature';
+
+/** The response to one critical situation. Evidence level: practice. */
+export interface ActionPlan {
+  id: ActionPlanId;
+  title: string;
+  /** The main danger to people, which heads the safety note. */
+  hazard: string;
+  safetyNote: string;
+  signs: readonly string[];
+  /** Other words that a user may search for. */
+  keywords: string;
+  /** In the order in which they must be done. */
+  steps: readonly string[];
+  prohibitions: readonly string[];
+  linkedPlanIds: readonly ActionPlanId[];
+  /** Whether `/scenarios/<id>` shows the situation in 3D. */
+  hasScenario?: boolean;
+}

@@ -1,0 +1,56 @@
+import { formatDuration } from '@/lib/inputs/clockTime';
+import { formatDate, formatDateTime, formatTime } from '@/lib/inputs/formatDate';
+import { GUIDANCE_NOTE, type Figure, type Report, type ReportSection } from '@/lib/reports/report';
+import type { Incident } from '@/lib/storage/tables/incidents';
+import type { ActionPlan } from './actionPlan';
+
+function buildStepsSection(steps: Incident['steps']): ReportSection {
+  return {
+    kind: 'checklist',
+    title: 'Steps',
+    items: steps.map(({ text, doneAt }, index) => ({
+      text: `${index + 1}. ${text}${doneAt ? ` (${formatDateTime(doneAt)})` : ''}`,
+      done: doneAt !== null,
+    })),
+  };
+}
+
+export function buildActionPlanReport(
+  plan: ActionPlan,
+  steps: Incident['steps'],
+  furnaceName?: string,
+): Report {
+  return {
+    title: plan.title,
+    subject: furnaceName ? `Action plan · ${furnaceName}` : 'Action plan',
+    sections: [
+      {
+        kind: 'advice',
+        title: 'Safety',
+        items: [{ tone: 'red', text: `${plan.hazard} ${plan.safetyNote} ${GUIDANCE_NOTE}` }],
+      },
+      { kind: 'text', title: 'Signs', paragraphs: plan.signs },
+      buildStepsSection(steps),
+      { kind: 'advice', title: 'Never', items: plan.prohibitions.map((text) => ({ tone: 'red', text })) },
+    ],
+  };
+}
+
+export function listIncidentFigures({ startedAt, closedAt }: Incident): Figure[] {
+  const started = { label: 'Started', value: formatTime(startedAt), note: formatDate(startedAt) };
+  if (!closedAt) return [started];
+  const duration = formatDuration(Date.parse(closedAt) - Date.parse(startedAt));
+  return [started, { label: 'Closed', value: formatTime(closedAt), note: `After ${duration}` }];
+}
+
+export function buildIncidentReport(incident: Incident, furnaceName?: string): Report {
+  return {
+    title: incident.title,
+    subject: furnaceName ? `Incident · ${furnaceName}` : 'Incident',
+    sections: [
+      { kind: 'figures', title: 'Times', figures: listIncidentFigures(incident) },
+      buildStepsSection(incident.steps),
+      { kind: 'text', title: 'Note', paragraphs: incident.note.split('\n').filter(Boolean) },
+    ],
+  };
+}
