@@ -39,6 +39,10 @@ export function calculateZoneDepths(profile: FurnaceProfile): Record<DescentZone
   };
 }
 
+export function findZone(zoneDepthsM: Record<DescentZone, number>, depthM: number): DescentZone {
+  return DESCENT_ZONES.find((zone) => depthM <= zoneDepthsM[zone]) ?? 'bosh';
+}
+
 /** Returns the volume in m³ of the stock between its normal level and `depthM`. */
 export function calculateStockVolume({ basis, values }: BlowDownInputs, depthM: number): number {
   const getVolumeBelowM3 = (levelDepthM: number): number =>
@@ -75,7 +79,7 @@ export function buildStockColumn(
 
   const volumeByCarbon = tabulateByCarbon('volumeM3PerT');
   return {
-    getZone: (depthM) => DESCENT_ZONES.find((zone) => depthM <= zoneDepthsM[zone]) ?? 'bosh',
+    getZone: (depthM) => findZone(zoneDepthsM, depthM),
     getDepth: (carbonT) =>
       innerHeightM - solveElevation(profile, stockVolumeM3 - interpolateTable(volumeByCarbon, carbonT)),
     getCarbonAbove: (depthM) => invertTable(volumeByCarbon, calculateStockVolume(inputs, depthM)),

@@ -1,77 +1,33 @@
-import { buildPolygonPath, type Drawing, type Point, type Shape } from '@/lib/charts/drawing';
+import type { Drawing, Shape } from '@/lib/charts/drawing';
 import type { FurnaceProfile } from '@/lib/engine/profile/estimateFurnaceProfile';
-import {
-  calculateInnerHeight,
-  getFurnaceSections,
-  type FurnaceSection,
-} from '@/lib/engine/profile/furnaceGeometry';
+import { calculateInnerHeight, getFurnaceSections } from '@/lib/engine/profile/furnaceGeometry';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
+import { buildFurnaceOutline, type FurnaceOutline } from './furnaceOutline';
 
 const HEIGHT = 232;
-const WALL_THICKNESS = 7;
-const MARGIN = 10;
+const LABEL_COLUMNS_WIDTH = 184;
+const LEADER_GAP = 10;
 const SECTION_LABELS = { hearth: 'Hearth', bosh: 'Bosh', belly: 'Belly', stack: 'Stack', throat: 'Throat' };
 const MIN_LABEL_SPACING = 15;
 
-interface Projection {
-  width: number;
-  getX: (radiusM: number) => number;
-  getY: (elevationM: number) => number;
-}
-
-/** Returns the closed outline that has `rightEdge` and its mirror image. */
-function buildMirroredPath(rightEdge: Point[], width: number): string {
-  return buildPolygonPath([...rightEdge, ...rightEdge.map(({ x, y }) => ({ x: width - x, y })).reverse()]);
-}
-
-function buildBodyShapes(
-  profile: FurnaceProfile,
-  sections: FurnaceSection[],
-  { width, getX, getY }: Projection,
-): Shape[] {
-  const hearthX = getX(profile.hearthDiameterM / 2);
-  const bottom = { x: hearthX, y: getY(-profile.sumpDepthM) };
-  const wall = sections.map((section) => ({
-    x: getX(section.topDiameterM / 2),
-    y: getY(section.bottomElevationM + section.heightM),
-  }));
-  const shell = [{ ...bottom, y: bottom.y + WALL_THICKNESS }, ...wall].map(({ x, y }) => ({
-    x: x + WALL_THICKNESS,
-    y,
-  }));
-  const tuyereY = getY(profile.tapholeToTuyereM);
-  const tuyere = { kind: 'line', y1: tuyereY, y2: tuyereY, stroke: 'steel', strokeWidth: 3.5 } as const;
-  return [
-    { kind: 'path', d: buildMirroredPath(shell, width), fill: 'shell' },
-    {
-      kind: 'path',
-      d: buildMirroredPath([bottom, ...wall], width),
-      fill: 'surfaceMuted',
-      stroke: 'surfaceMuted',
-    },
-    {
-      kind: 'path',
-      d: buildMirroredPath([bottom, { x: hearthX, y: getY(0) }], width),
-      fill: 'hotMetalGradient',
-    },
-    { ...tuyere, x1: hearthX - 3, x2: hearthX + 12 },
-    { ...tuyere, x1: width - hearthX + 3, x2: width - hearthX - 12 },
-  ];
-}
-
 /** Heights are labelled at the left, and the diameters of the cylindrical sections at the right. */
-function buildLabelShapes(sections: FurnaceSection[], { width, getX, getY }: Projection): Shape[] {
+function buildLabelShapes(
+  profile: FurnaceProfile,
+  { getY, getRadius }: FurnaceOutline,
+  width: number,
+): Shape[] {
   const shapes: Shape[] = [];
   let labelY = Infinity;
-  for (const { name, bottomElevationM, heightM, bottomDiameterM } of sections) {
+  for (const { name, bottomElevationM, heightM, bottomDiameterM } of getFurnaceSections(profile)) {
     const bottomY = getY(bottomElevationM);
+    const radius = getRadius(bottomElevationM);
     labelY = Math.min(getY(bottomElevationM + heightM / 2) + 4, labelY - MIN_LABEL_SPACING);
     shapes.push(
       {
         kind: 'line',
         x1: 90,
         y1: bottomY,
-        x2: Math.max(90, getX(-bottomDiameterM / 2) - MARGIN),
+        x2: Math.max(90, width / 2 - radius - LEADER_GAP),
         y2: bottomY,
         stroke: 'rangeBand',
       },
@@ -79,7 +35,7 @@ function buildLabelShapes(sections: FurnaceSection[], { width, getX, getY }: Pro
       { kind: 'text', x: 82, y: labelY, text: formatQuantity(heightM, 1, 'm'), color: 'text', anchor: 'end' },
     );
     if (name === 'bosh' || name === 'stack') continue;
-    const leaderX = getX(bottomDiameterM / 2) + MARGIN + 4;
+    const leaderX = width / 2 + radius + LEADER_GAP + 4;
     shapes.push(
       {
         kind: 'line',
@@ -105,22 +61,20 @@ function buildLabelShapes(sections: FurnaceSection[], { width, getX, getY }: Pro
 
 /** Returns a dimensioned section of `profile`, with one scale for both axes. */
 export function buildProfileDrawing(profile: FurnaceProfile, width: number): Drawing {
-  const innerHeightM = calculateInnerHeight(profile);
-  const pixelsPerM = Math.min(
-    (HEIGHT - 2 * MARGIN) / (innerHeightM + profile.sumpDepthM),
-    (width - 184) / profile.bellyDiameterM,
-  );
-  const topY = (HEIGHT - (innerHeightM + profile.sumpDepthM) * pixelsPerM) / 2;
-  const projection: Projection = {
-    width,
-    getX: (radiusM) => width / 2 + radiusM * pixelsPerM,
-    getY: (elevationM) => topY + (innerHeightM - elevationM) * pixelsPerM,
-  };
-  const sections = getFurnaceSections(profile);
+  const outline = buildFurnaceOutline(profile, {
+    centerX: width / 2,
+    maxWidth: width - LABEL_COLUMNS_WIDTH,
+    height: HEIGHT,
+  });
   return {
     width,
     height: HEIGHT,
-    description: `Scale drawing of the furnace, ${formatQuantity(innerHeightM, 1, 'm')} from taphole to stockline`,
-    shapes: [...buildBodyShapes(profile, sections, projection), ...buildLabelShapes(sections, projection)],
+    description: `Scale drawing of the furnace, ${formatQuantity(calculateInnerHeight(profile), 1, 'm')} from taphole to stockline`,
+    shapes: [
+      ...outline.bodyShapes,
+      { kind: 'path', d: outline.buildBandPath(-profile.sumpDepthM, 0), fill: 'hotMetalGradient' },
+      ...outline.tuyereShapes,
+      ...buildLabelShapes(profile, outline, width),
+    ],
   };
 }

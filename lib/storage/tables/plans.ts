@@ -12,6 +12,8 @@ import { materialSchema } from './materials';
 export const SAFETY_SYSTEMS = ['analyser', 'purge', 'spray'] as const;
 export const GAS_READING_KEYS = ['hydrogenPct', 'oxygenPct', 'topTempC'] as const;
 
+export type GasReadingKey = (typeof GAS_READING_KEYS)[number];
+
 const overrideSchema = z.object({
   quantity: z.enum(OVERRIDE_QUANTITIES),
   target: z.union([z.string(), z.number()]).nullable(),

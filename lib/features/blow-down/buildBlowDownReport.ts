@@ -1,0 +1,132 @@
+import type { BlowDownValues } from '@/lib/engine/blow-down/blowDownInputs';
+import type { BlowDownResult } from '@/lib/engine/blow-down/calculateBlowDownPlan';
+import { selectStrategy } from '@/lib/engine/blow-down/selectStrategy';
+import { listSlagFigures } from '@/lib/features/burden/burdenFigures';
+import type { PlanBasis } from '@/lib/features/plans/planBasis';
+import { checkRecipeSlag } from '@/lib/features/plans/planChecks';
+import {
+  buildTimelineSection,
+  describeReportSubject,
+  listChartSections,
+  listClosingSections,
+  listFillingSections,
+  listNumericColumns,
+  listSummarySections,
+} from '@/lib/features/plans/planReportSections';
+import { formatPlanTime } from '@/lib/features/plans/planTime';
+import { formatDateTime } from '@/lib/inputs/formatDate';
+import { formatCount, formatNumber, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
+import { buildInputsSection } from '@/lib/reports/buildInputsSection';
+import { buildMethodSection } from '@/lib/reports/methodNote';
+import type { Report, ReportSection } from '@/lib/reports/report';
+import { GAS_READING_KEYS, type BlowDownPlan } from '@/lib/storage/tables/plans';
+import { listBlowDownCharts } from './blowDownCharts';
+import {
+  BLOW_DOWN_METHOD_NOTES,
+  buildStrategyTable,
+  DESCENT_SAFETY_NOTE,
+  PURPOSES,
+  SALAMANDER_SAFETY_NOTE,
+} from './blowDownContent';
+import { listBlowDownInputKeys } from './blowDownDefaults';
+import { buildChargeTable, listDescentTotals, listSalamanderFigures } from './blowDownFigures';
+import { BLOW_DOWN_INPUTS } from './blowDownInputs';
+import { buildBlowDownTimeline } from './blowDownTimeline';
+import type { BlowDownEvaluation } from './evaluateBlowDownPlan';
+import { buildLimitTable, describeMeasurement, GAS_LABELS, sortReadings } from './gasLimits';
+
+function listBurdenSections(
+  result: BlowDownResult,
+  basis: PlanBasis,
+  values: BlowDownValues,
+): ReportSection[] {
+  if (result.method === 'bank') return listFillingSections(result.filling, 'banked', basis, values);
+  const { charge } = result;
+  const checks = checkRecipeSlag(charge.recipe, values);
+  return [
+    {
+      kind: 'table',
+      title: `Burden and fuel, ${formatCount(charge.chargeCount, 'charge')}`,
+      ...buildChargeTable(charge, values.cokePerChargeT, basis),
+    },
+    { kind: 'figures', title: 'Slag checks', figures: checks ? listSlagFigures(checks) : [] },
+  ];
+}
+
+function listTappingSections(
+  { casts, salamander }: BlowDownResult,
+  originAt: string | null,
+): ReportSection[] {
+  return [
+    {
+      kind: 'table',
+      title: 'Tapping plan',
+      columns: [
+        { label: 'Cast', weight: 0.7 },
+        { label: 'Open', weight: 2.3 },
+        { label: 'Dry', weight: 2.3 },
+        ...listNumericColumns(['Iron, t', 'Slag, t', 'Ladles', 'Level, %']),
+      ],
+      rows: casts.map((cast, index) => [
+        String(index + 1),
+        formatPlanTime(originAt, cast.openH),
+        formatPlanTime(originAt, cast.closeH),
+        ...[cast.ironT, cast.slagT, cast.ladleCount, 100 * cast.levelFraction].map((value) =>
+          formatNumber(value, 0),
+        ),
+      ]),
+    },
+    { kind: 'figures', title: 'Salamander', figures: salamander ? listSalamanderFigures(salamander) : [] },
+  ];
+}
+
+export function buildBlowDownReport(
+  plan: BlowDownPlan,
+  basis: PlanBasis,
+  evaluation: BlowDownEvaluation,
+  result: BlowDownResult,
+): Report {
+  const { values, defaults, gasBands, headlineFigures } = evaluation;
+  const safetyNotes = [
+    ...(result.method === 'descent' ? [DESCENT_SAFETY_NOTE] : []),
+    ...(result.salamander ? [SALAMANDER_SAFETY_NOTE] : []),
+  ];
+  return {
+    title: plan.name,
+    subject: describeReportSubject(plan, basis, evaluation),
+    sections: [
+      ...listSummarySections(PURPOSES[plan.purpose].title, headlineFigures, evaluation),
+      { kind: 'advice', title: 'Safety', items: safetyNotes.map((text) => ({ tone: 'info', text })) },
+      { kind: 'table', title: 'Strategy', ...buildStrategyTable(selectStrategy(plan)) },
+      ...listBurdenSections(result, basis, values),
+      ...listChartSections(listBlowDownCharts(result, basis, values)),
+      buildTimelineSection(buildBlowDownTimeline({ ...plan, values }, result), plan.scheduledAt),
+      {
+        kind: 'figures',
+        title: 'Totals at blast off',
+        figures: result.method === 'descent' ? listDescentTotals(result) : [],
+      },
+      { kind: 'table', title: 'Top gas limits', ...buildLimitTable(values, gasBands) },
+      {
+        kind: 'table',
+        title: 'Top gas readings',
+        columns: [{ label: 'Time' }, ...GAS_READING_KEYS.map((key) => ({ label: GAS_LABELS[key] }))],
+        rows: sortReadings(plan.gasReadings).map((reading) => [
+          formatDateTime(reading.at),
+          ...GAS_READING_KEYS.map((key) => describeMeasurement(reading, key, gasBands) ?? MISSING_VALUE_TEXT),
+        ]),
+      },
+      ...listTappingSections(result, plan.scheduledAt),
+      ...listClosingSections(plan, basis, evaluation),
+      buildInputsSection(
+        'Inputs',
+        listBlowDownInputKeys(plan).map((key) => ({
+          definition: BLOW_DOWN_INPUTS[key],
+          value: plan.inputs[key],
+          defaultValue: defaults[key],
+        })),
+      ),
+      buildMethodSection(BLOW_DOWN_METHOD_NOTES[result.method]),
+    ],
+  };
+}

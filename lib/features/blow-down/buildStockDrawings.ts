@@ -1,0 +1,103 @@
+import type { Drawing, Shape } from '@/lib/charts/drawing';
+import type { StopPlan } from '@/lib/engine/blow-down/calculateBlowDownPlan';
+import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
+import { calculateZoneDepths, findZone } from '@/lib/engine/blow-down/stockColumn';
+import type { FurnaceProfile } from '@/lib/engine/profile/estimateFurnaceProfile';
+import { calculateInnerHeight } from '@/lib/engine/profile/furnaceGeometry';
+import type { FurnaceOutline } from '@/lib/features/furnace/furnaceOutline';
+import { buildAnnotatedSection, type Callout } from '@/lib/features/plans/buildAnnotatedSection';
+import { buildStripedBand } from '@/lib/features/plans/buildStripedBand';
+import type { PlanBasis } from '@/lib/features/plans/planBasis';
+import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import { ZONE_LABELS } from './blowDownInputs';
+
+const MAX_HOUR_CALLOUT_COUNT = 6;
+
+function buildSumpShape(outline: FurnaceOutline, profile: FurnaceProfile): Shape {
+  return { kind: 'path', d: outline.buildBandPath(-profile.sumpDepthM, 0), fill: 'hotMetalGradient' };
+}
+
+/** Returns a scale section with one band for each hour's descent, and the bed that remains at blast off. */
+export function buildDescentDrawing(plan: DescentPlan, profile: FurnaceProfile, width: number): Drawing {
+  const { hours, durationH, targetDepthM } = plan;
+  const innerHeightM = calculateInnerHeight(profile);
+  const zoneDepthsM = calculateZoneDepths(profile);
+  const targetElevationM = innerHeightM - targetDepthM.value;
+  const stride = Math.ceil(hours.length / MAX_HOUR_CALLOUT_COUNT);
+  const hourCallouts = hours
+    .filter(({ hour }) => hour % stride === 0)
+    .map(({ hour, depthM }): Callout => ({
+      elevationM: innerHeightM - depthM,
+      title: `${formatQuantity(hour, 0, 'h')} · ${formatQuantity(depthM, 1, 'm')}`,
+      detail: hour === 0 ? 'Last charge' : ZONE_LABELS[findZone(zoneDepthsM, depthM)],
+    }));
+  const endText = `${formatQuantity(durationH, 1, 'h')} · ${formatQuantity(targetDepthM.value, 1, 'm')}`;
+  return buildAnnotatedSection(
+    {
+      profile,
+      description: `Stock level by hour on a scale section, ending at ${endText}`,
+      callouts: [
+        { elevationM: targetElevationM, title: endText, detail: 'Blast off', isHighlighted: true },
+        ...hourCallouts.reverse(),
+      ],
+      buildContent: (outline) => [
+        ...hours.map(({ depthM }, index): Shape => ({
+          kind: 'path',
+          d: outline.buildBandPath(
+            innerHeightM - (hours.at(index + 1)?.depthM ?? targetDepthM.value),
+            innerHeightM - depthM,
+          ),
+          fill: 'ore',
+          stroke: 'surface',
+          opacity: 0.3 + (0.65 * index) / hours.length,
+        })),
+        buildSumpShape(outline, profile),
+        ...buildStripedBand(outline, { bottomElevationM: 0, topElevationM: targetElevationM }),
+      ],
+    },
+    width,
+  );
+}
+
+/** Returns a scale section of what a stopped furnace holds at blast off. */
+export function buildStopDrawing(
+  { charge }: StopPlan,
+  { profile, normalResult }: PlanBasis,
+  stocklineDepthM: number,
+  width: number,
+): Drawing {
+  const boshTopM = profile.hearthHeightM + profile.boshHeightM;
+  const bands = [
+    { title: 'Hearth coke', bottomElevationM: 0, topElevationM: profile.tapholeToTuyereM, oreRatio: 0 },
+    {
+      title: 'Normal burden',
+      bottomElevationM: profile.tapholeToTuyereM,
+      topElevationM: boshTopM,
+      oreRatio: normalResult.oreKgPerThm / normalResult.cokeKgPerThm,
+    },
+    {
+      title: 'Stop burden',
+      bottomElevationM: boshTopM,
+      topElevationM: calculateInnerHeight(profile) - stocklineDepthM,
+      oreRatio: charge.oreRatio,
+    },
+  ];
+  return buildAnnotatedSection(
+    {
+      profile,
+      description: 'The furnace at blast off, with the stop burden from the stockline down to the bosh',
+      callouts: bands.map(({ title, bottomElevationM, topElevationM, oreRatio }) => ({
+        title,
+        elevationM: (bottomElevationM + topElevationM) / 2,
+        detail: oreRatio > 0 ? `Ore/coke ${formatNumber(oreRatio, 2)}` : 'Cast dry',
+      })),
+      buildContent: (outline) => [
+        buildSumpShape(outline, profile),
+        ...bands.flatMap((band) =>
+          buildStripedBand(outline, { ...band, stripe: { color: 'ore', massRatio: band.oreRatio } }),
+        ),
+      ],
+    },
+    width,
+  );
+}

@@ -1,0 +1,177 @@
+import type { BlowDownInputs } from '@/lib/engine/blow-down/blowDownInputs';
+import { selectStrategy } from '@/lib/engine/blow-down/selectStrategy';
+import { BAG_FILTER_MAX_TEMP_C } from '@/lib/engine/blow-down/simulateDescent';
+import { roundToDecimals } from '@/lib/engine/math/arithmetic';
+import { classifyValue, type Band, type Classification } from '@/lib/engine/status';
+import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import { describeClassification } from '@/lib/reports/rangeCheck';
+import type { Advice, Figure, StatusLabel, TableData } from '@/lib/reports/report';
+import type { Furnace } from '@/lib/storage/tables/furnaces';
+import {
+  GAS_READING_KEYS,
+  type BlowDownPlan,
+  type GasReading,
+  type GasReadingKey,
+} from '@/lib/storage/tables/plans';
+import { formatTime } from '@/lib/inputs/formatDate';
+import { GAS_READING_INPUTS } from './blowDownInputs';
+
+export type GasBands = Record<GasReadingKey, Band>;
+
+export const GAS_LABELS: Record<GasReadingKey, string> = {
+  hydrogenPct: 'H₂',
+  oxygenPct: 'O₂',
+  topTempC: 'Top',
+};
+export const SAFETY_SYSTEM_LABELS = { analyser: 'Gas analyser', purge: 'Purge', spray: 'Top spray' };
+
+// Evidence level of every limit: practice.
+const HYDROGEN_VENT_PCT = 12;
+const HYDROGEN_STOP_PCT = 15;
+const OXYGEN_STOP_PCT = 1;
+const TOP_TEMP_BANDS = {
+  bellless: { amberMin: 200, greenMin: 300, greenMax: 350, amberMax: 400 },
+  bell: { amberMin: 200, greenMin: 350, greenMax: 450, amberMax: 500 },
+};
+
+const CONTROLLED_STOP =
+  'shut the sprays, open the bleeders, isolate from the network, purge and make a controlled stop';
+const RESPONSES = {
+  hydrogenWarning: 'Check for leaks, check the sprays, and leave the gas network by plant procedure.',
+  hydrogenVent: 'Vent the gas, and cut spray and blast together.',
+  hydrogenStop: `Now ${CONTROLLED_STOP}.`,
+  oxygenWarning:
+    'This is an explosion warning, not a sign of completion. Confirm it, raise the purge and reduce the blast.',
+  oxygenStop: `If it is confirmed, ${CONTROLLED_STOP}.`,
+  topHigh: 'Reduce the blast, and raise the spray if H₂ allows.',
+  topLow: 'Reduce the spray.',
+  topTooLow: 'Water is reaching the bed: cut the spray now.',
+  systemLost: `Reduce the blast. Unless it returns at once, ${CONTROLLED_STOP}.`,
+};
+
+/** Returns a band in which a displayed value of `warningPct` is amber and one of `redPct` is red. */
+function createLimitBand(key: GasReadingKey, warningPct: number, redPct: number): Band {
+  const halfDigit = 0.5 * 10 ** -GAS_READING_INPUTS[key].decimals;
+  return { greenMax: warningPct - halfDigit, amberMax: redPct - halfDigit };
+}
+
+/** A full furnace is not sprayed and has a cool top, so its top temperature has no lower limit. */
+export function getGasBands(inputs: BlowDownInputs, topType: Furnace['topType']): GasBands {
+  const { greenMax, amberMax } = TOP_TEMP_BANDS[topType];
+  return {
+    hydrogenPct: createLimitBand('hydrogenPct', inputs.values.hydrogenWarningPct, HYDROGEN_VENT_PCT),
+    oxygenPct: createLimitBand('oxygenPct', inputs.values.oxygenWarningPct, OXYGEN_STOP_PCT),
+    topTempC: selectStrategy(inputs).method === 'descent' ? TOP_TEMP_BANDS[topType] : { greenMax, amberMax },
+  };
+}
+
+function classifyMeasurement(key: GasReadingKey, value: number, bands: GasBands): Classification {
+  return classifyValue(value, GAS_READING_INPUTS[key].decimals, bands[key]);
+}
+
+/** Returns a label such as "H₂ 6.4 %" in the color of its status, or null when `reading` omits `key`. */
+export function describeMeasurement(
+  reading: GasReading,
+  key: GasReadingKey,
+  bands: GasBands,
+): StatusLabel | null {
+  const value = reading[key];
+  if (value === null) return null;
+  const { decimals, unit } = GAS_READING_INPUTS[key];
+  return {
+    tone: classifyMeasurement(key, value, bands).status,
+    label: `${GAS_LABELS[key]} ${formatQuantity(value, decimals, unit)}`,
+  };
+}
+
+/** Returns `readings`, the latest first. Of two with the same time, the one entered later comes first. */
+export function sortReadings(readings: readonly GasReading[]): GasReading[] {
+  return [...readings].sort((first, second) => Date.parse(first.at) - Date.parse(second.at)).reverse();
+}
+
+/** A reading that omits `key` leaves the earlier measurement of it in force. */
+function findLatestMeasurement(
+  readings: readonly GasReading[],
+  key: GasReadingKey,
+): { at: string; value: number } | null {
+  for (const { at, [key]: value } of sortReadings(readings)) if (value !== null) return { at, value };
+  return null;
+}
+
+function selectResponse(key: GasReadingKey, value: number, { status, position }: Classification): string {
+  switch (key) {
+    case 'hydrogenPct':
+      if (status === 'amber') return RESPONSES.hydrogenWarning;
+      return roundToDecimals(value, 1) >= HYDROGEN_STOP_PCT ? RESPONSES.hydrogenStop : RESPONSES.hydrogenVent;
+    case 'oxygenPct':
+      return status === 'amber' ? RESPONSES.oxygenWarning : RESPONSES.oxygenStop;
+    case 'topTempC':
+      if (position === 'high') return RESPONSES.topHigh;
+      return status === 'amber' ? RESPONSES.topLow : RESPONSES.topTooLow;
+  }
+}
+
+/** Returns the response to each lost system and to each latest measurement outside its green band. */
+export function listGasAdvice(
+  { gasReadings, lostSystems, options }: BlowDownPlan,
+  bands: GasBands,
+): Advice[] {
+  const advice = lostSystems.map((system): Advice => ({
+    tone: 'red',
+    text: `${SAFETY_SYSTEM_LABELS[system]} lost. ${RESPONSES.systemLost}`,
+  }));
+  for (const key of GAS_READING_KEYS) {
+    const value = findLatestMeasurement(gasReadings, key)?.value;
+    if (value === undefined) continue;
+    const { label, decimals, unit } = GAS_READING_INPUTS[key];
+    const measurement = `${label} is ${formatQuantity(value, decimals, unit)}.`;
+    const classification = classifyMeasurement(key, value, bands);
+    if (classification.status !== 'green')
+      advice.push({
+        tone: classification.status,
+        text: `${measurement} ${selectResponse(key, value, classification)}`,
+      });
+    if (key === 'topTempC' && options.hasBagFilter && value > BAG_FILTER_MAX_TEMP_C)
+      advice.push({
+        tone: 'amber',
+        text: `${measurement} The bag filter takes ${BAG_FILTER_MAX_TEMP_C} °C at most: cool the gas or keep the filter isolated.`,
+      });
+  }
+  return advice;
+}
+
+/** Returns the latest measurement of each quantity, with its time and status. */
+export function listGasFigures(readings: readonly GasReading[], bands: GasBands): Figure[] {
+  return GAS_READING_KEYS.map((key) => {
+    const { decimals, unit } = GAS_READING_INPUTS[key];
+    const latest = findLatestMeasurement(readings, key);
+    return {
+      label: GAS_LABELS[key],
+      value: formatNumber(latest && latest.value, decimals),
+      unit,
+      note: latest ? `at ${formatTime(latest.at)}` : 'No reading',
+      status: latest ? describeClassification(classifyMeasurement(key, latest.value, bands)) : undefined,
+    };
+  });
+}
+
+export function buildLimitTable(values: BlowDownInputs['values'], { topTempC }: GasBands): TableData {
+  const lowTopRows =
+    topTempC.amberMin === undefined ? [] : [[`Top under ${topTempC.amberMin}\u00A0°C`, RESPONSES.topTooLow]];
+  return {
+    columns: [{ label: 'Limit' }, { label: 'Response', weight: 2.4 }],
+    rows: [
+      [`H₂ ${values.hydrogenWarningPct} %`, RESPONSES.hydrogenWarning],
+      [`H₂ ${HYDROGEN_VENT_PCT} %`, RESPONSES.hydrogenVent],
+      [`H₂ ${HYDROGEN_STOP_PCT} %`, RESPONSES.hydrogenStop],
+      [`O₂ ${values.oxygenWarningPct} %`, RESPONSES.oxygenWarning],
+      [`O₂ ${OXYGEN_STOP_PCT} %`, RESPONSES.oxygenStop],
+      [
+        `Top over ${topTempC.greenMax}\u00A0°C`,
+        `${RESPONSES.topHigh} Never pass ${topTempC.amberMax}\u00A0°C.`,
+      ],
+      ...lowTopRows,
+      ['Analyser, purge or spray lost', RESPONSES.systemLost],
+    ],
+  };
+}

@@ -1,0 +1,98 @@
+import type { BlowInInputs } from '@/lib/engine/blow-in/blowInInputs';
+import type { BlowInCast, BlowInResult } from '@/lib/engine/blow-in/calculateBlowInPlan';
+import type { BlowInHour } from '@/lib/engine/blow-in/planBlowInHour';
+import { planHourActions, type TimelineAction, type TimelineEntry } from '@/lib/features/plans/timelineEntry';
+import { formatCount, formatEnteredNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import { describeDestination } from './blowInFigures';
+
+type TimelineInputs = Pick<BlowInInputs, 'purpose' | 'values'>;
+
+const MIN_COAL_BLAST_TEMP_C = 950;
+
+function describeGasCondition({ values }: TimelineInputs): string {
+  return `Only with O₂ below ${formatEnteredNumber(values.gasOxygenLimitPct)}\u00A0% and a passed gas test.`;
+}
+
+function describeTuyereCondition({ purpose }: TimelineInputs): string {
+  return purpose === 'new'
+    ? 'Only after a dry, hot cast.'
+    : 'Only after a dry, hot cast, and next to a working tuyere.';
+}
+
+/** Returns the three steps that wait for a condition, whatever the hour. */
+export function listHoldPoints(inputs: TimelineInputs, { days }: BlowInResult): Required<TimelineAction>[] {
+  const { gasConnectionH, tuyeresPerCast } = inputs.values;
+  const coalDay = days.find((day) => day.coalKgPerThm >= 1)?.day;
+  const coalTiming = coalDay
+    ? `Expected from day ${coalDay}.`
+    : `Not planned in the first ${days.length} days.`;
+  return [
+    { title: 'Connect the gas', detail: `${describeGasCondition(inputs)} Test from hour ${gasConnectionH}.` },
+    {
+      title: 'Open tuyeres',
+      detail: `${describeTuyereCondition(inputs)} At most ${tuyeresPerCast} per cast.`,
+    },
+    {
+      title: 'Start coal',
+      detail: `Only with blast above ${MIN_COAL_BLAST_TEMP_C}\u00A0°C, bright tuyeres and regular, dry casts. ${coalTiming}`,
+    },
+  ];
+}
+
+function describeCast(cast: BlowInCast): TimelineAction {
+  return {
+    title: `${cast.castNumber === 1 ? 'First cast' : `Cast ${cast.castNumber}`} at ${formatQuantity(cast.timeH.value, 1, 'h')}`,
+    detail: `Up to ${formatQuantity(cast.ironT, 0, 't')} of iron. ${describeDestination(cast)}.`,
+  };
+}
+
+function listEvents(
+  inputs: TimelineInputs,
+  result: BlowInResult,
+  current: BlowInHour,
+  previous: BlowInHour,
+): TimelineAction[] {
+  const isInHour = (timeH: number): boolean => Math.floor(timeH) === current.hour;
+  const openedCount = current.openTuyereCount.value - previous.openTuyereCount.value;
+  const events: TimelineAction[] = [];
+  if (current.hour === 0) {
+    const title = `Blast on, ${formatCount(current.openTuyereCount.value, 'tuyere')} open`;
+    events.push({ title, detail: 'Bleeders open, purge on, gas system isolated.' });
+  }
+  if (isInHour(inputs.values.gasConnectionH) && current.blastNm3min.value > 0)
+    events.push({ title: 'Connect the gas if it passes', detail: describeGasCondition(inputs) });
+  if (openedCount > 0)
+    events.push({
+      title: `Open ${formatCount(openedCount, 'tuyere')} if ready`,
+      detail: describeTuyereCondition(inputs),
+    });
+  if (openedCount < 0)
+    events.push({ title: `Plug ${formatCount(-openedCount, 'tuyere')}`, detail: 'Only with the blast off.' });
+  if (isInHour(result.firstSlagH))
+    events.push({
+      title: 'First slag forms',
+      detail: 'Have the cast house ready. Watch the tuyeres for slag.',
+    });
+  if (isInHour(result.firstOreH) && result.firstOreH > 0)
+    events.push({ title: 'Ore reaches the tuyeres', detail: 'Hold the blast back if its pressure climbs.' });
+  return [...events, ...result.casts.filter((cast) => isInHour(cast.timeH.value)).map(describeCast)];
+}
+
+export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult): TimelineEntry[] {
+  return result.hours.map((current, index) => {
+    const { hour, blastNm3min, blastTempC, openTuyereCount } = current;
+    const previous = result.hours[Math.max(0, index - 1)];
+    return {
+      ...planHourActions(
+        listEvents(inputs, result, current, previous),
+        previous.blastNm3min.value,
+        blastNm3min.value,
+      ),
+      id: String(hour),
+      hour,
+      timeH: hour,
+      conditions: `${formatQuantity(blastTempC.value, 0, '°C')} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
+      setPoints: { blastNm3min, blastTempC, openTuyereCount },
+    };
+  });
+}

@@ -1,0 +1,72 @@
+import type { BlowInInputKey, BlowInPurpose, BlowInValues } from '@/lib/engine/blow-in/blowInInputs';
+import { calculateBlowInPlan, type BlowInResult } from '@/lib/engine/blow-in/calculateBlowInPlan';
+import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
+import { getKeys } from '@/lib/engine/records';
+import { getSharedDefaults } from '@/lib/features/plans/getSharedDefaults';
+import type { PlanBasis } from '@/lib/features/plans/planBasis';
+import planDefaults from '@/lib/features/plans/planDefaults.json';
+import { describeFailedPlan, type PlanEvaluation } from '@/lib/features/plans/planEvaluation';
+import { listChecklistItems } from '@/lib/features/plans/planState';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { BlowInPlan } from '@/lib/storage/tables/plans';
+import { describeBlowInFailure, listBlowInFindings } from './blowInAdvice';
+import { listBlowInChecks } from './blowInContent';
+import { listBlowInHeadlines } from './blowInFigures';
+import { BLOW_IN_INPUTS } from './blowInInputs';
+
+export type BlowInEvaluation = PlanEvaluation<BlowInResult, BlowInInputKey>;
+
+// Fractions of rated blast; the table is indexed by inner volume in m³. Evidence level: derived.
+const INITIAL_BLAST_FRACTION: InterpolationTable = [
+  [1000, 0.4],
+  [2800, 0.25],
+];
+const HOURLY_RISE_FRACTION = 0.01;
+const MAX_BLAST_FRACTION = 0.85;
+
+const UNUSED_KEYS: Record<BlowInPurpose, BlowInInputKey[]> = {
+  new: ['bankedDays', 'stopDays', 'coalReplacementRatio', 'cokeAllowancePct'],
+  banked: ['stopDays', 'woodVolumePct', 'coalReplacementRatio'],
+  longStop: ['bankedDays', 'woodVolumePct', 'blankVolumePct', 'fluxedBlankVolumePct'],
+};
+
+/** Returns the inputs that a plan with `purpose` reads. */
+export function listBlowInInputKeys(purpose: BlowInPurpose): BlowInInputKey[] {
+  return getKeys(BLOW_IN_INPUTS).filter((key) => !UNUSED_KEYS[purpose].includes(key));
+}
+
+function getBlowInDefaults(purpose: BlowInPurpose, basis: PlanBasis): BlowInValues {
+  const { innerVolumeM3, ratedBlastNm3min, tuyereCount } = basis.profile;
+  const { pluggedFraction, ...purposeDefaults } = planDefaults.blowInByPurpose[purpose];
+  return {
+    ...getSharedDefaults(basis),
+    ...planDefaults.fillingSlag,
+    ...planDefaults.blowIn,
+    ...purposeDefaults,
+    initialBlastNm3min: Math.round(
+      ratedBlastNm3min * interpolateTable(INITIAL_BLAST_FRACTION, innerVolumeM3),
+    ),
+    blastRiseNm3min: Math.round(ratedBlastNm3min * HOURLY_RISE_FRACTION),
+    maxBlastNm3min: Math.round(ratedBlastNm3min * MAX_BLAST_FRACTION),
+    pluggedTuyereCount: Math.round(tuyereCount * pluggedFraction),
+    maxCoalKgPerThm: Math.round(basis.burden.coalKgPerThm),
+  };
+}
+
+/** Resolves, calculates and checks `plan`. */
+export function evaluateBlowInPlan(plan: BlowInPlan, basis: PlanBasis): BlowInEvaluation {
+  const { purpose, overrides } = plan;
+  const defaults = getBlowInDefaults(purpose, basis);
+  const values = resolveInputs(plan.inputs, defaults);
+  const resolved = { defaults, values, checklist: listChecklistItems(plan, listBlowInChecks(purpose)) };
+
+  const inputs = { purpose, basis, values, overrides };
+  const outcome = calculateBlowInPlan(inputs);
+  if (!outcome.isOk) return { ...resolved, ...describeFailedPlan(describeBlowInFailure(outcome.error)) };
+  return {
+    ...resolved,
+    outcome,
+    findings: listBlowInFindings(inputs, outcome.value),
+    headlineFigures: listBlowInHeadlines(outcome.value),
+  };
+}

@@ -1,0 +1,69 @@
+import { isFluxType } from '@/lib/engine/burden/materials';
+import type { PlanningBasis } from '@/lib/engine/planning/planningInputs';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
+import { checkAnalysis } from '@/lib/features/burden/checkAnalysis';
+import { clearSlagOverrides, evaluateBurden } from '@/lib/features/burden/evaluateBurden';
+import {
+  resolveMaterial,
+  type NamedBurdenInputs,
+  type NamedMaterial,
+} from '@/lib/features/burden/resolveBurdenInputs';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import { resolveHearthSettings, type HearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
+import type { SqlConnection } from '@/lib/storage/database';
+import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/burdens';
+import type { Baseline, Plan } from '@/lib/storage/tables/plans';
+import { readShiftSettings, type ShiftSettings } from '@/lib/storage/tables/shiftSettings';
+
+/** What is stored about the furnace of a plan. */
+export interface PlanFurnace extends FurnaceBurden {
+  shiftSettings: ShiftSettings;
+}
+
+export interface PlanBasis extends PlanningBasis {
+  furnaceBurden: FurnaceBurden;
+  burden: NamedBurdenInputs;
+  availableFluxes: readonly NamedMaterial[];
+  hearth: HearthSettings;
+}
+
+export async function findPlanFurnace(
+  connection: SqlConnection,
+  furnaceId: string,
+): Promise<PlanFurnace | null> {
+  const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
+  return furnaceBurden && { ...furnaceBurden, shiftSettings: await readShiftSettings(connection, furnaceId) };
+}
+
+export function getBaseline(plan: Plan): Baseline | null {
+  return plan.kind === 'blowIn' ? plan.baseline : null;
+}
+
+/**
+ * Resolves the furnace that a plan is calculated for: the one stored in `baseline` once the plan has
+ * started, and otherwise today's. A failure holds the message for the user.
+ */
+export function resolvePlanBasis(furnace: PlanFurnace, baseline: Baseline | null): Result<PlanBasis, string> {
+  const furnaceBurden = baseline?.furnaceBurden ?? furnace;
+  const evaluation = evaluateBurden(clearSlagOverrides(furnaceBurden));
+  if (!evaluation.isOk) return evaluation;
+  const { inputs: burden, result: normalResult } = evaluation.value;
+  if (normalResult.cokeKgPerThm === 0 || normalResult.oreKgPerThm === 0)
+    return createFailure('A plan needs coke, and sinter, pellet or lump ore, in the furnace’s charge.');
+
+  const availableFluxes = furnaceBurden.materials
+    .filter((material) => isFluxType(material.type) && material.isInStock)
+    .map((material) => resolveMaterial(material, furnaceBurden.furnace));
+  for (const flux of availableFluxes) {
+    const finding = checkAnalysis(flux.name, flux);
+    if (finding?.tone === 'red') return createFailure(finding.text);
+  }
+  return createSuccess({
+    furnaceBurden,
+    profile: resolveFurnaceProfile(furnaceBurden.furnace),
+    burden,
+    normalResult,
+    availableFluxes,
+    hearth: resolveHearthSettings(furnaceBurden, furnace.shiftSettings),
+  });
+}

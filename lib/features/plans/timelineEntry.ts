@@ -1,0 +1,68 @@
+import { roundToDecimals } from '@/lib/engine/math/arithmetic';
+import type { Overridable, OverrideQuantity } from '@/lib/engine/planning/overrides';
+import { getKeys } from '@/lib/engine/records';
+import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+
+export interface TimelineAction {
+  title: string;
+  /** What must be true first, or how it is done. */
+  detail?: string;
+}
+
+/** One row of a timeline. */
+export interface TimelineEntry {
+  id: string;
+  timeH: number;
+  actions: TimelineAction[];
+  /** Whether the hour holds an event, as opposed to a routine step of the blast. */
+  isMilestone: boolean;
+  /** The other conditions of the hour, such as its temperature and open tuyeres. */
+  conditions: string;
+  /** Null for an event inside an hour. */
+  blastNm3min: number | null;
+  /** The override target of `setPoints`. */
+  hour: number;
+  setPoints: Partial<Record<OverrideQuantity, Overridable>>;
+}
+
+export function hasOverride({ setPoints }: Pick<TimelineEntry, 'setPoints'>): boolean {
+  return getKeys(setPoints).some((quantity) => setPoints[quantity]?.isOverridden);
+}
+
+/** Returns "4" for a full hour and "16.3" for any other time. */
+export function formatTimelineHour(timeH: number): string {
+  return formatEnteredNumber(roundToDecimals(timeH, 1));
+}
+
+/** Returns the value for a report, with an asterisk when the user has entered it. */
+export function formatOverridable({ value, isOverridden }: Overridable, decimals: number): string {
+  return (isOverridden ? '*' : '') + formatNumber(value, decimals);
+}
+
+export function describeActions(actions: readonly TimelineAction[]): string {
+  return actions.map(({ title, detail }) => (detail ? `${title}. ${detail}` : `${title}.`)).join(' ');
+}
+
+function describeBlastStep(previousNm3min: number, blastNm3min: number): TimelineAction {
+  const change = Math.round(blastNm3min) - Math.round(previousNm3min);
+  if (blastNm3min === 0) return { title: 'Blast off by plant procedure' };
+  if (previousNm3min === 0) return { title: 'Blast on by plant procedure' };
+  if (change === 0) return { title: 'Hold the blast' };
+  return { title: change > 0 ? 'Raise blast if descent is even' : 'Reduce the blast' };
+}
+
+/** Returns the `events` of an hour, or its routine blast step. A stop and its end are always stated. */
+export function planHourActions(
+  events: TimelineAction[],
+  previousNm3min: number,
+  blastNm3min: number,
+): Pick<TimelineEntry, 'actions' | 'isMilestone' | 'blastNm3min'> {
+  const isStopOrStart = blastNm3min === 0 || previousNm3min === 0;
+  const blastActions =
+    isStopOrStart || events.length === 0 ? [describeBlastStep(previousNm3min, blastNm3min)] : [];
+  return {
+    actions: [...blastActions, ...events],
+    isMilestone: isStopOrStart || events.length > 0,
+    blastNm3min,
+  };
+}
