@@ -1,0 +1,79 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import fastify, {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { VersionInfo } from '@/lib/api/schemas';
+import { adminRoutes } from './admin/adminRoutes';
+import { backupRoutes } from './backups/backupRoutes';
+import type { Config } from './config';
+import { openDatabase } from './database/openDatabase';
+import { LOG_SERIALIZERS } from './logSerializers';
+import { startMailWorker } from './mail/mailWorker';
+import { entitlementRoutes } from './stores/entitlementRoutes';
+import type { StoreVerifiers } from './stores/storeVerifier';
+import { submissionRoutes } from './submissions/submissionRoutes';
+
+/** The limit for every route except the backup upload. */
+const MAX_BODY_BYTES = 32_000;
+/** Longer than the app's timeout for the largest backup. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
+interface ServerOptions {
+  config: Config;
+  verifiers: StoreVerifiers;
+  /** Default: standard output. */
+  logStream?: { write: (line: string) => void };
+}
+
+/** The message of an unexpected error can hold query parameters, so the response omits it. */
+function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  if (error.statusCode && error.statusCode < 500)
+    return reply.code(error.statusCode).send({ message: error.message });
+  request.log.error({ err: error }, 'request failed');
+  return reply.code(500).send({ message: 'Internal server error.' });
+}
+
+/** Migrates the database, starts the mail worker and returns a server that is not yet listening. */
+export async function buildServer({ config, verifiers, logStream }: ServerOptions): Promise<FastifyInstance> {
+  const server = fastify({
+    logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+  });
+  const database = await openDatabase(config.DATABASE_URL, server.log);
+  const stopMailWorker = startMailWorker(database, config, server.log);
+  server.addHook('onClose', async () => {
+    await stopMailWorker();
+    await database.$client.end();
+  });
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setErrorHandler(handleError);
+  // The default handler logs the URL, which can hold a device id.
+  server.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Route not found.' }));
+  await server.register(helmet);
+  await server.register(rateLimit, { max: config.REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+
+  server.get('/health', { config: { rateLimit: false } }, (_request, reply) =>
+    database.$client.query('SELECT 1').then(
+      () => ({ status: 'ok' }),
+      () => reply.code(503).send({ status: 'database unavailable' }),
+    ),
+  );
+  server.get('/version', (): VersionInfo => ({
+    latest: config.LATEST_VERSION,
+    minSupported: config.MIN_SUPPORTED_VERSION,
+    storeUrls: { ios: config.APP_STORE_URL, android: config.PLAY_STORE_URL },
+  }));
+  server.register(backupRoutes, { database });
+  server.register(submissionRoutes, { database, config });
+  server.register(entitlementRoutes, { verifiers });
+  server.register(adminRoutes, { database, config });
+  return server;
+}

@@ -1,0 +1,8 @@
+import type { FastifyInstance } from 'fastify';
+import type { Config } from './config';
+
+/** Starts listening and returns the address. On SIGINT or SIGTERM, open requests finish before the exit. */
+export function runServer(server: FastifyInstance, config: Config): Promise<string> {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  return server.listen({ host: config.HOST, port: config.PORT });
+}

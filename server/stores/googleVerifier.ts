@@ -1,0 +1,32 @@
+import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
+import { PREMIUM_PRODUCT_ID } from '@/lib/api/schemas';
+import { APPLICATION_ID, type StoreVerifier } from './storeVerifier';
+
+const REQUEST_TIMEOUT_MS = 8000;
+/** An invalid or expired token. A 401, 403 or 404 can mean a misconfigured server, which must not lock a buyer out. */
+const INVALID_TOKEN_STATUSES = [400, 410];
+
+export function createGoogleVerifier(publisher: androidpublisher_v3.Androidpublisher): StoreVerifier {
+  return async (token) => {
+    const { status, data: purchase } = await publisher.purchases.productsv2.getproductpurchasev2(
+      { packageName: APPLICATION_ID, token },
+      {
+        timeout: REQUEST_TIMEOUT_MS,
+        retry: false,
+        validateStatus: (httpStatus) => httpStatus === 200 || INVALID_TOKEN_STATUSES.includes(httpStatus),
+      },
+    );
+    if (INVALID_TOKEN_STATUSES.includes(status)) return 'refused';
+    const isPremium = purchase.productLineItem?.some(({ productId }) => productId === PREMIUM_PRODUCT_ID);
+    switch (purchase.purchaseStateContext?.purchaseState) {
+      case 'PURCHASED':
+        return isPremium ? 'granted' : 'refused';
+      case 'PENDING':
+        return isPremium ? 'pending' : 'refused';
+      case 'CANCELLED':
+        return 'refused';
+      default:
+        throw new Error('Google Play returned an unknown purchaseState.');
+    }
+  };
+}
