@@ -84,19 +84,24 @@ export function listRingLandings(top: FurnaceTop): RingLanding[] {
   );
 }
 
+/** Returns the landing radius of `angleDeg` as a fraction of the throat radius. Above 1, it hits the wall. */
+export function calculateLandingFraction(geometry: ChuteGeometry, angleDeg: number): number {
+  const trajectory = calculateChuteTrajectory(geometry, angleDeg, geometry.stocklineDepthM);
+  return calculateLandingRadius(trajectory) / (geometry.throatDiameterM / 2);
+}
+
 /** Returns the chute angle, to 0.5°, that lands nearest to `radiusFraction` of the throat radius. */
 export function solveChuteAngle(geometry: ChuteGeometry, radiusFraction: number): number {
-  const getErrorM = (angleDeg: number): number =>
-    calculateLandingRadius(calculateChuteTrajectory(geometry, angleDeg, geometry.stocklineDepthM)) -
-    (radiusFraction * geometry.throatDiameterM) / 2;
+  const getError = (angleDeg: number): number =>
+    calculateLandingFraction(geometry, angleDeg) - radiusFraction;
   let lowerStep = 0;
   let upperStep = MAX_ANGLE_DEG / ANGLE_STEP_DEG;
   while (upperStep - lowerStep > 1) {
     const middleStep = Math.floor((lowerStep + upperStep) / 2);
-    if (getErrorM(middleStep * ANGLE_STEP_DEG) < 0) lowerStep = middleStep;
+    if (getError(middleStep * ANGLE_STEP_DEG) < 0) lowerStep = middleStep;
     else upperStep = middleStep;
   }
   const lowerDeg = lowerStep * ANGLE_STEP_DEG;
   const upperDeg = upperStep * ANGLE_STEP_DEG;
-  return Math.abs(getErrorM(lowerDeg)) < Math.abs(getErrorM(upperDeg)) ? lowerDeg : upperDeg;
+  return Math.abs(getError(lowerDeg)) < Math.abs(getError(upperDeg)) ? lowerDeg : upperDeg;
 }

@@ -24,8 +24,12 @@ export interface BurdenDistribution {
   oreThicknessM: number[];
   /** The top of the ore layer, relative to its mean height. */
   surfaceM: number[];
+  /** The surface after each ring that has turns, charged on `surfaceM`, in charging order. */
+  ringSurfacesM: number[][];
   /** The descent of the stock per charge. */
   chargeThicknessM: number;
+  /** The number of charges simulated to reach the steady surface. */
+  chargeCount: number;
 }
 
 export type DistributionFailure = 'noCoke' | 'noOre' | 'noCokeTurns' | 'noOreTurns';
@@ -77,18 +81,20 @@ function solveApexHeight(ridge: Ridge, surfaceM: number[], areasM2: number[]): n
   return apexM;
 }
 
-/** Returns the surface after `ridges` are charged on `baseM`, and updates the apex of each ridge. */
-function depositBatch(ridges: Ridge[], baseM: number[], areasM2: number[]): number[] {
-  const surfaceM = baseM.slice();
+/** Returns the surface after each of `ridges` is charged on `baseM`, and updates the apex of each. */
+function depositRidges(ridges: Ridge[], baseM: number[], areasM2: number[]): number[][] {
+  const surfacesM: number[][] = [];
   for (const ridge of ridges) {
+    const surfaceM = (surfacesM.at(-1) ?? baseM).slice();
     ridge.apexM = solveApexHeight(ridge, surfaceM, areasM2);
     const { apexM, dropsM } = ridge;
     for (let cell = 0; cell < CELL_COUNT; cell += 1) {
       const heightM = apexM - dropsM[cell];
       if (heightM > surfaceM[cell]) surfaceM[cell] = heightM;
     }
+    surfacesM.push(surfaceM);
   }
-  return surfaceM;
+  return surfacesM;
 }
 
 /**
@@ -111,15 +117,18 @@ export function simulateBurdenDistribution(
   const cellWidthM = throatRadiusM / CELL_COUNT;
   const radiiM = Array.from({ length: CELL_COUNT }, (_, cell) => (cell + 0.5) * cellWidthM);
   const areasM2 = radiiM.map((radiusM) => 2 * Math.PI * radiusM * cellWidthM);
-  const cokeRidges = createRidges(cokeLandings, batches.coke, radiiM);
-  const oreRidges = createRidges(oreLandings, batches.ore, radiiM);
+  const ridges = [
+    ...createRidges(cokeLandings, batches.coke, radiiM),
+    ...createRidges(oreLandings, batches.ore, radiiM),
+  ];
   const chargeThicknessM =
     (batches.coke.volumeM3 + batches.ore.volumeM3) / calculateCircleArea(top.throatDiameterM);
 
   let baseM = radiiM.map(() => 0);
   for (let chargeCount = 1; ; chargeCount += 1) {
-    const cokeTopM = depositBatch(cokeRidges, baseM, areasM2);
-    const oreTopM = depositBatch(oreRidges, cokeTopM, areasM2);
+    const ringSurfacesM = depositRidges(ridges, baseM, areasM2);
+    const cokeTopM = ringSurfacesM[cokeLandings.length - 1];
+    const oreTopM = ringSurfacesM[ridges.length - 1];
     const surfaceM = oreTopM.map((heightM) => heightM - chargeThicknessM);
     const isSteady = surfaceM.every(
       (heightM, cell) => Math.abs(heightM - baseM[cell]) < SURFACE_TOLERANCE * chargeThicknessM,
@@ -133,7 +142,9 @@ export function simulateBurdenDistribution(
         cokeThicknessM,
         oreThicknessM,
         surfaceM,
+        ringSurfacesM,
         chargeThicknessM,
+        chargeCount,
       });
     }
     baseM = surfaceM;

@@ -1,0 +1,58 @@
+import { sumBy } from '@/lib/engine/math/arithmetic';
+import { buildRecord } from '@/lib/engine/records';
+import { classifyValue } from '@/lib/engine/status';
+import type { Batches } from './batches';
+import {
+  calculatePermeability,
+  RADIAL_ZONES,
+  type Permeability,
+  type RadialZone,
+} from './calculatePermeability';
+import type { BelllessTop, ChargingRing } from './ringLandings';
+import { simulateBurdenDistribution } from './simulateBurdenDistribution';
+
+export const INDEX_DECIMALS = 1;
+/** Added to each missed target, so that a miss by rounding alone has a positive deviation. */
+const MISS_PENALTY_MM = 0.05;
+
+/** Limits of the permeability index in mm. */
+export type ZoneTargets = Record<RadialZone, { min: number; max: number }>;
+
+export interface MatrixProblem {
+  top: BelllessTop;
+  batches: Batches;
+  targets: ZoneTargets;
+}
+
+export interface MatrixAssessment {
+  rings: readonly ChargingRing[];
+  permeability: Permeability;
+  /** The distance of each zone's index from its target. It is 0 when the displayed index is in range. */
+  deviationsMm: Record<RadialZone, number>;
+  totalDeviationMm: number;
+  /** The number of ridges that the simulation solved: a measure of its run time. */
+  ridgeCount: number;
+}
+
+/** Simulates `rings` in place of the rings of `problem.top`. Returns null when they give no layers. */
+export function assessMatrix(
+  { top, batches, targets }: MatrixProblem,
+  rings: readonly ChargingRing[],
+): MatrixAssessment | null {
+  const distribution = simulateBurdenDistribution({ ...top, rings }, batches);
+  if (!distribution.isOk) return null;
+  const permeability = calculatePermeability(distribution.value, batches);
+  const deviationsMm = buildRecord(RADIAL_ZONES, (zone) => {
+    const { indexMm } = permeability[zone];
+    const { min, max } = targets[zone];
+    const { position } = classifyValue(indexMm, INDEX_DECIMALS, { greenMin: min, greenMax: max });
+    return position === 'within' ? 0 : MISS_PENALTY_MM + Math.max(0, min - indexMm, indexMm - max);
+  });
+  return {
+    rings,
+    permeability,
+    deviationsMm,
+    totalDeviationMm: sumBy(RADIAL_ZONES, (zone) => deviationsMm[zone]),
+    ridgeCount: distribution.value.chargeCount * distribution.value.ringSurfacesM.length,
+  };
+}

@@ -1,0 +1,52 @@
+import { assessMatrix, type MatrixAssessment, type MatrixProblem } from './assessMatrix';
+import { BATCH_MATERIALS } from './batches';
+import type { RadialZone } from './calculatePermeability';
+import { applyMatrixEdit, listCenterCokeEdits, type MatrixEdit } from './matrixEdits';
+import { calculateLandingFraction } from './ringLandings';
+
+/** The landing radius, as a fraction of the throat radius, at which a ring most affects each zone. */
+const ZONE_RADIUS_FRACTIONS: Record<RadialZone, number> = { centre: 0, middle: 0.7, wall: 1 };
+
+type TurnEdit = Exclude<MatrixEdit, { kind: 'angle' }>;
+
+export interface ZoneCorrection {
+  edit: TurnEdit;
+  assessment: MatrixAssessment;
+}
+
+/** For each batch, changes the ring nearest to `zone` by one turn in the direction that the zone needs. */
+function listTurnEdits({ top, batches }: MatrixProblem, zone: RadialZone, isIndexLow: boolean): TurnEdit[] {
+  const coarserMaterial = batches.coke.sizeMm >= batches.ore.sizeMm ? 'coke' : 'ore';
+  const getDistance = (ringIndex: number): number =>
+    Math.abs(calculateLandingFraction(top, top.rings[ringIndex].angleDeg) - ZONE_RADIUS_FRACTIONS[zone]);
+  return BATCH_MATERIALS.map((material) => {
+    const turnChange = (material === coarserMaterial) === isIndexLow ? 1 : -1;
+    const [ringIndex] = top.rings
+      .flatMap((ring, index) => (ring.material === material && ring.turns + turnChange >= 0 ? [index] : []))
+      .sort((first, second) => getDistance(first) - getDistance(second));
+    return { kind: 'turns', ringIndex, turnChange };
+  });
+}
+
+/** Returns a change of one ring that improves `zone` and the matrix as a whole in simulation, or null. */
+export function findZoneCorrection(
+  problem: MatrixProblem,
+  current: MatrixAssessment,
+  zone: RadialZone,
+): ZoneCorrection | null {
+  const { top, targets } = problem;
+  const isIndexLow = current.permeability[zone].indexMm < (targets[zone].min + targets[zone].max) / 2;
+  const edits = listTurnEdits(problem, zone, isIndexLow);
+  if (zone === 'centre' && isIndexLow) edits.push(...listCenterCokeEdits(top, top.rings));
+  const corrections = edits.flatMap((edit) => {
+    const rings = applyMatrixEdit(top, top.rings, edit);
+    const assessment = rings && assessMatrix(problem, rings);
+    const isImprovement =
+      assessment &&
+      assessment.deviationsMm[zone] < current.deviationsMm[zone] &&
+      assessment.totalDeviationMm < current.totalDeviationMm;
+    return isImprovement ? [{ edit, assessment }] : [];
+  });
+  corrections.sort((first, second) => first.assessment.totalDeviationMm - second.assessment.totalDeviationMm);
+  return corrections.at(0) ?? null;
+}
