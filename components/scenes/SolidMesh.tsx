@@ -1,6 +1,7 @@
 import type { ThreeElements } from '@react-three/fiber';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { DoubleSide, type BufferGeometry } from 'three';
+import { useDisposal } from './useDisposal';
 
 type SolidMeshProps = Omit<ThreeElements['mesh'], 'geometry'> & {
   /** A geometry with vertex colors. It is disposed when replaced or unmounted. */
@@ -11,7 +12,7 @@ type SolidMeshProps = Omit<ThreeElements['mesh'], 'geometry'> & {
 
 /** Draws `geometry` in one draw call. */
 export function SolidMesh({ geometry, finish = 'matte', ...meshProps }: SolidMeshProps): ReactElement {
-  useEffect(() => () => geometry.dispose(), [geometry]);
+  useDisposal(geometry);
   return (
     <mesh geometry={geometry} {...meshProps}>
       {finish === 'matte' && <meshLambertMaterial vertexColors side={DoubleSide} />}

@@ -1,0 +1,45 @@
+import { lazy, useState, type ReactElement } from 'react';
+import { SceneViewport, type SceneViewportProps } from '@/components/scenes/SceneViewport';
+import type { BatchMaterial } from '@/lib/engine/charging/batches';
+import { getChargingPose, listRingLabels } from '@/lib/features/charging/chargingCamera';
+import { describeLanding } from '@/lib/features/charging/describeCharging';
+import { CHARGING_FAILURE_MESSAGES, type ChargingEvaluation } from '@/lib/features/charging/evaluateCharging';
+import { getChargeProgress, listActiveLandings } from '@/lib/scenes/chargingSequence';
+
+const ChargingScene = lazy(() => import('@/components/scenes/charging/ChargingScene'));
+
+interface ChargingViewProps extends Partial<SceneViewportProps> {
+  charging: ChargingEvaluation;
+  /** The batch with which the animation starts. A change restarts it. */
+  startMaterial?: BatchMaterial;
+}
+
+/** The furnace top in cutaway, with the ring being charged as its caption. */
+export function ChargingView({
+  charging,
+  startMaterial = 'ore',
+  ...viewportProps
+}: ChargingViewProps): ReactElement {
+  const [ringIndex, setRingIndex] = useState<number | null>(null);
+  const { distribution } = charging;
+  const landings = listActiveLandings(charging.landings);
+  const landing = landings.at(ringIndex ?? getChargeProgress(landings, startMaterial, 0).ringIndex);
+  return (
+    <SceneViewport
+      description="Cutaway of the furnace top, with the falling stream and the coke and ore layers"
+      height={290}
+      pose={getChargingPose(charging)}
+      isAnimated={distribution.isOk}
+      caption={
+        distribution.isOk
+          ? landing && describeLanding(landing)
+          : CHARGING_FAILURE_MESSAGES[distribution.error].title
+      }
+      labels={landing && listRingLabels(charging, landing.material)}
+      selectedLabelId={landing && String(landing.ringNumber)}
+      {...viewportProps}
+    >
+      <ChargingScene charging={charging} startMaterial={startMaterial} onRingChange={setRingIndex} />
+    </SceneViewport>
+  );
+}

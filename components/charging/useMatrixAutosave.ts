@@ -1,0 +1,15 @@
+import { useAutosave } from '@/components/forms/useAutosave';
+import type { UpdateMatrix } from '@/lib/features/charging/editMatrix';
+import { saveRecord } from '@/lib/storage/records';
+import {
+  CHARGING_MATRICES_TABLE,
+  type ChargingMatrix,
+  type MatrixSettings,
+} from '@/lib/storage/tables/chargingMatrices';
+
+/** Returns the edited settings of `storedMatrix`, and a function that changes and saves them. */
+export function useMatrixAutosave(storedMatrix: ChargingMatrix): [MatrixSettings, UpdateMatrix] {
+  return useAutosave<MatrixSettings>(storedMatrix, (connection, settings) =>
+    saveRecord(connection, CHARGING_MATRICES_TABLE, { ...storedMatrix, ...settings }),
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { SCENARIOS } from '@/lib/features/interior/scenarios';
+import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
+
+export function ScenarioCard({
+  scenarioId,
+  furnaceId,
+}: {
+  scenarioId: ScenarioId;
+  furnaceId: string | null;
+}): ReactElement {
+  const { title, explanation, signs } = SCENARIOS[scenarioId];
+  const furnaceQuery = furnaceId ? `?furnaceId=${furnaceId}` : '';
+  return (
+    <Card>
+      <Column gap="xs">
+        <AppText variant="section" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{explanation}</AppText>
+      </Column>
+      <Button
+        label="Open the action plan"
+        icon={ListChecks}
+        onPress={() => router.navigate(`/action-plans/${scenarioId}${furnaceQuery}`)}
+      />
+      <AppText variant="button">How to recognise it</AppText>
+      {signs.map((sign) => (
+        <Row key={sign} gap="md">
+          <Icon icon={Eye} size={18} />
+          <AppText>{sign}</AppText>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { readChargingRecords } from '@/components/charging/MatrixRoute';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { SCENARIO_IDS } from '@/lib/scenes/scenarioLayout';
+import { readPreferences } from '@/lib/storage/tables/preferences';
+import { InteriorScreen } from './InteriorScreen';
+import { SampleScenarioScreen } from './SampleScenarioScreen';
+
+/** Shows the route's scenario in its `furnaceId`, else in the selected furnace, else in the sample furnace. */
+export function ScenarioScreen(): ReactElement {
+  const parameters = useLocalSearchParams<{ scenarioId: string; furnaceId?: string }>();
+  const query = useDatabaseQuery(['scenarioFurnace', parameters.furnaceId], async (connection) => {
+    const furnaceId = parameters.furnaceId ?? (await readPreferences(connection)).selectedFurnaceId;
+    return { records: furnaceId === null ? null : await readChargingRecords(connection, furnaceId) };
+  });
+  const scenarioId = SCENARIO_IDS.find((id) => id === parameters.scenarioId);
+  if (!scenarioId) return <Redirect href="/+not-found" />;
+  return (
+    <QueryScreen key={scenarioId} title="Furnace interior" query={query}>
+      {({ records }) =>
+        records ? (
+          <InteriorScreen {...records} initialScenarioId={scenarioId} />
+        ) : (
+          <SampleScenarioScreen scenarioId={scenarioId} />
+        )
+      }
+    </QueryScreen>
+  );
+}

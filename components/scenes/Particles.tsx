@@ -1,0 +1,76 @@
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { Matrix4, type BufferGeometry, type InstancedMesh } from 'three';
+import { getNoise } from '@/lib/scenes/getNoise';
+import { useSceneFrame } from './useSceneFrame';
+
+interface Particle {
+  x: number;
+  y: number;
+  z?: number;
+  /** The radius in metres. */
+  size: number;
+  /** The ratio of height to width. */
+  stretch?: number;
+}
+
+/** Constant pseudo-random numbers in [0, 1) that make one particle differ from the others. */
+export type ParticleSeeds = readonly [number, number, number];
+
+export interface ParticleMotion {
+  count: number;
+  lifetimeS: number;
+  /** `age` runs from 0 to 1 over `lifetimeS`, and then repeats. */
+  getParticle: (age: number, seeds: ParticleSeeds, timeS: number) => Particle;
+}
+
+interface ParticlesProps {
+  motion: ParticleMotion;
+  /** One particle, of radius 1. */
+  geometry: BufferGeometry;
+  renderOrder?: number;
+}
+
+/** Draws a stream of particles in one draw call. `children` is their material. */
+export function Particles({
+  motion,
+  geometry,
+  renderOrder = 0,
+  children,
+}: PropsWithChildren<ParticlesProps>): ReactElement {
+  const meshRef = useRef<InstancedMesh>(null);
+  const { count, lifetimeS, getParticle } = motion;
+  const allSeeds = Array.from({ length: count }, (_, index): ParticleSeeds => [
+    getNoise(index, 0),
+    getNoise(index, 1),
+    getNoise(index, 2),
+  ]);
+
+  useSceneFrame((timeS) => {
+    const mesh = meshRef.current;
+    if (!mesh) return;
+    const matrix = new Matrix4();
+    allSeeds.forEach((seeds, index) => {
+      const {
+        x,
+        y,
+        z = 0,
+        size,
+        stretch = 1,
+      } = getParticle((timeS / lifetimeS + index / count) % 1, seeds, timeS);
+      mesh.setMatrixAt(index, matrix.makeScale(size, size * stretch, size).setPosition(x, y, z));
+    });
+    mesh.instanceMatrix.needsUpdate = true;
+  });
+
+  return (
+    <instancedMesh
+      key={count}
+      ref={meshRef}
+      args={[geometry, undefined, count]}
+      frustumCulled={false}
+      renderOrder={renderOrder}
+    >
+      {children}
+    </instancedMesh>
+  );
+}

@@ -1,0 +1,47 @@
+import { useMemo, type ReactElement } from 'react';
+import { DoubleSide, type BufferGeometry } from 'three';
+import { createColorRamp, createGrid } from '@/components/scenes/geometry/grids';
+import { createLumpTexture } from '@/components/scenes/geometry/textures';
+import { useDisposal } from '@/components/scenes/useDisposal';
+import { getPolarPosition } from '@/lib/scenes/cameraPose';
+import type { StockState } from '@/lib/scenes/chargingSequence';
+import { createCellCurve, getInnerRadius, type VesselLayout } from '@/lib/scenes/vesselLayout';
+import { BURDEN_COLORS, LUMP_FRACTIONS } from './buildBurdenSection';
+import { SOLID_ARC } from './buildVessel';
+
+const COVERAGE_RAMP = createColorRamp([0, '#5A6472'], [1, BURDEN_COLORS.ore]);
+const RING_COUNT = 30;
+const SEGMENT_COUNT = 20;
+
+function buildStockSurface(layout: VesselLayout, stock: StockState): BufferGeometry {
+  const getSurfaceY = createCellCurve(stock.surfaceM, layout.stockY);
+  const getOreCoverage = createCellCurve(stock.oreCoverage);
+  const rings = Array.from({ length: RING_COUNT + 1 }, (_, index) => {
+    const fraction = index / RING_COUNT;
+    const y = getSurfaceY(fraction);
+    // The outermost ring reaches into the lining, whose facets differ from those of the surface.
+    const radiusM = getInnerRadius(layout, y) * (index === RING_COUNT ? 1.01 : fraction);
+    return { y, radiusM, color: COVERAGE_RAMP(getOreCoverage(fraction)) };
+  });
+  const geometry = createGrid(SEGMENT_COUNT, RING_COUNT, (turn, fraction) => {
+    const { y, radiusM, color } = rings[Math.round(fraction * RING_COUNT)];
+    const [x, , z] = getPolarPosition(radiusM, y, SOLID_ARC.startDeg + turn * SOLID_ARC.lengthDeg);
+    return { x, y, z, color, lumpUv: [x, -z] };
+  });
+  geometry.computeVertexNormals();
+  return geometry;
+}
+
+/** The top of the burden, colored by the material that lies on it. */
+export function StockSurface({ layout, stock }: { layout: VesselLayout; stock: StockState }): ReactElement {
+  const lumpSizeM = LUMP_FRACTIONS.coke * layout.throatRadiusM;
+  const lumpTexture = useMemo(() => createLumpTexture(lumpSizeM), [lumpSizeM]);
+  const geometry = useMemo(() => buildStockSurface(layout, stock), [layout, stock]);
+  useDisposal(lumpTexture);
+  useDisposal(geometry);
+  return (
+    <mesh geometry={geometry} frustumCulled={false}>
+      <meshLambertMaterial vertexColors side={DoubleSide} map={lumpTexture} />
+    </mesh>
+  );
+}

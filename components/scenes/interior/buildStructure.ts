@@ -1,0 +1,126 @@
+import type { BufferGeometry } from 'three';
+import { buildShell, buildShellRing, buildTopPart, SOLID_ARC } from '@/components/scenes/cutaway/buildVessel';
+import {
+  createBox,
+  createCylinder,
+  createLathe,
+  createPipe,
+  mergeParts,
+  type OutlinePoint,
+} from '@/components/scenes/geometry/solids';
+import { convertToRadians } from '@/lib/engine/math/angles';
+import { getPolarPosition, type Position } from '@/lib/scenes/cameraPose';
+import { getBleederPoint } from '@/lib/scenes/scenarioLayout';
+import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { FACE_AZIMUTHS_DEG, getOuterRadius, getStackY, type VesselLayout } from '@/lib/scenes/vesselLayout';
+
+// prettier-ignore
+const HOPPER_OUTLINE: OutlinePoint[] = [[0.1, 0.42], [0.36, 0.8], [0.36, 1.14], [0.29, 1.26], [0.14, 1.33], [0.14, 1.4], [0, 1.4]];
+// prettier-ignore
+const BELL_HOPPER_OUTLINE: OutlinePoint[] = [[0.16, 0.3], [0.32, 0.42], [0.32, 0.85], [0.62, 1.3], [0.62, 1.38], [0.56, 1.38], [0.2, 0.9]];
+/** As fractions of the stack height. */
+const PLATFORM_LEVELS = [0.3, 0.65, 1];
+const FLOOR_COLOR = '#262E39';
+
+function buildHoppers(layout: VesselLayout): BufferGeometry[] {
+  const { throatRadiusM, neckY } = layout;
+  if (layout.top.topType === 'bell')
+    return [buildTopPart(layout, BELL_HOPPER_OUTLINE, SCENE_COLORS.shellSteel)];
+  return [-0.45 * throatRadiusM, 0.45 * throatRadiusM].flatMap((x) => [
+    buildTopPart(layout, HOPPER_OUTLINE, SCENE_COLORS.inputBorder).translate(x, 0, 0),
+    createCylinder(
+      [0, neckY + 0.22 * throatRadiusM, 0],
+      [x, neckY + 0.48 * throatRadiusM, 0],
+      0.095 * throatRadiusM,
+      SCENE_COLORS.darkSteel,
+    ),
+  ]);
+}
+
+/** Returns a pair of gas uptakes that join under a bleeder valve. `direction` is 1 at the right and −1 at the left. */
+function buildUptakes(layout: VesselLayout, direction: number): BufferGeometry[] {
+  const { throatRadiusM, neckY, zeroLevelY } = layout;
+  const pipeRadiusM = 0.15 * throatRadiusM;
+  const bleeder = getBleederPoint(layout);
+  const getRiserPoint = (depth: number): Position =>
+    getPolarPosition(bleeder.x, bleeder.y - depth * throatRadiusM, direction * FACE_AZIMUTHS_DEG.right);
+  const offtakeY = (zeroLevelY + neckY) / 2;
+  const uptakes = [92, 150].map((azimuthDeg) =>
+    createPipe(
+      [
+        getPolarPosition(
+          getOuterRadius(layout, offtakeY) - 0.4 * pipeRadiusM,
+          offtakeY,
+          direction * azimuthDeg,
+        ),
+        getPolarPosition(0.95 * bleeder.x, neckY - 0.05 * throatRadiusM, direction * azimuthDeg),
+        getPolarPosition(bleeder.x, neckY + 0.45 * throatRadiusM, direction * (0.8 * azimuthDeg + 12)),
+        getRiserPoint(0.5),
+        getRiserPoint(0.2),
+      ],
+      pipeRadiusM,
+      SCENE_COLORS.shellSteel,
+    ),
+  );
+  return [
+    ...uptakes,
+    createCylinder(getRiserPoint(0.26), getRiserPoint(0.16), 1.3 * pipeRadiusM, SCENE_COLORS.darkSteel),
+    createCylinder(getRiserPoint(0.16), getRiserPoint(0), pipeRadiusM, SCENE_COLORS.inputBorder, {
+      endRadiusM: 0.6 * pipeRadiusM,
+    }),
+  ];
+}
+
+/** The tapholes are spread over the part of the shell that remains. The first lies in the left face. */
+function buildTapholes(layout: VesselLayout): BufferGeometry[] {
+  const { tapholeCount } = layout.profile;
+  const sizeM = 0.2 * layout.hearthRadiusM;
+  const shellRadiusM = getOuterRadius(layout, 0);
+  const runnerZ = shellRadiusM + 1.1 * sizeM;
+  return Array.from({ length: tapholeCount }, (_, index) =>
+    mergeParts([
+      createBox(
+        [0, -0.7 * sizeM, shellRadiusM + 0.1 * sizeM],
+        [1.3 * sizeM, 1.6 * sizeM, 0.3 * sizeM],
+        SCENE_COLORS.darkSteel,
+      ),
+      createBox([0, -0.7 * sizeM, runnerZ], [sizeM, 0.55 * sizeM, 2.2 * sizeM], SCENE_COLORS.lining),
+      createBox([0, -0.2 * sizeM, runnerZ], [0.5 * sizeM, 0.12 * sizeM, 2.1 * sizeM], SCENE_COLORS.hotMetal),
+      createBox(
+        [0, layout.baseY, runnerZ + 0.5 * sizeM],
+        [0.6 * sizeM, -layout.baseY - 0.7 * sizeM, 0.5 * sizeM],
+        SCENE_COLORS.darkSteel,
+      ),
+    ]).rotateY(
+      convertToRadians(FACE_AZIMUTHS_DEG.left - (index * SOLID_ARC.lengthDeg) / (tapholeCount - 0.75)),
+    ),
+  );
+}
+
+/** Returns the shell with its platforms, top equipment, tapholes and floor. */
+export function buildStructure(layout: VesselLayout): BufferGeometry {
+  const { bellyRadiusM, baseY } = layout;
+  const floorRadiusM = 1.85 * bellyRadiusM;
+  const floorOutline: OutlinePoint[] = [
+    [floorRadiusM, baseY - 0.09 * bellyRadiusM],
+    [floorRadiusM, baseY],
+    [0, baseY],
+  ];
+  return mergeParts([
+    buildShell(layout, baseY),
+    createLathe(floorOutline, FLOOR_COLOR, { startDeg: 0, lengthDeg: 360, segmentCount: 64 }),
+    ...PLATFORM_LEVELS.map((level) =>
+      buildShellRing(
+        layout,
+        getStackY(layout, level),
+        0.13 * bellyRadiusM,
+        0.03 * bellyRadiusM,
+        SCENE_COLORS.inputBorder,
+      ),
+    ),
+    ...buildHoppers(layout),
+    ...buildUptakes(layout, 1),
+    ...buildUptakes(layout, -1),
+    ...buildTapholes(layout),
+  ]);
+}

@@ -1,0 +1,54 @@
+import { buildLineChart } from '@/lib/charts/buildLineChart';
+import type { Drawing } from '@/lib/charts/drawing';
+import { getZoneBounds, RADIAL_ZONES } from '@/lib/engine/charging/calculatePermeability';
+import type { BurdenDistribution } from '@/lib/engine/charging/simulateBurdenDistribution';
+import { formatQuantity } from '@/lib/inputs/formatNumber';
+import { formatOreCokeRatio, getOreCokeRatio, listOreCokeFigures, ZONE_LABELS } from './describeCharging';
+import type { ChargingEvaluation } from './evaluateCharging';
+
+export function buildOreCokeChart(
+  charging: ChargingEvaluation,
+  distribution: BurdenDistribution,
+  width: number,
+): Drawing {
+  const { radiiM, oreThicknessM, cokeThicknessM, throatRadiusM } = distribution;
+  const points = radiiM.map((x, cell) => ({
+    x,
+    y: getOreCokeRatio(charging, oreThicknessM[cell], cokeThicknessM[cell]),
+  }));
+  const zoneRadiiM = RADIAL_ZONES.map(getZoneBounds).map(
+    ([start, end]) => (throatRadiusM * (start + end)) / 2,
+  );
+  const chargeRatio = getOreCokeRatio(
+    charging,
+    charging.batches.ore.volumeM3,
+    charging.batches.coke.volumeM3,
+  );
+  const zoneRatios = listOreCokeFigures(charging).map(({ label, value }) => `${label} ${value}`);
+  return buildLineChart(
+    {
+      description: `Ore to coke ratio by radius: ${zoneRatios.join(', ')}`,
+      xAxis: {
+        label: `Radius, 0 to ${formatQuantity(throatRadiusM, 2, 'm')}`,
+        domain: [0, throatRadiusM],
+        ticks: zoneRadiiM,
+        formatTick: (radiusM) => ZONE_LABELS[RADIAL_ZONES[zoneRadiiM.indexOf(radiusM)]],
+      },
+      yAxis: {
+        label: 'O/C, t of ore per t of coke',
+        formatTick: (ratio) => formatOreCokeRatio(ratio, Number.isInteger(ratio) ? 0 : 2),
+      },
+      series: [{ points, curve: 'smooth', isFilled: true }],
+      markers: [
+        {
+          axis: 'y',
+          value: chargeRatio,
+          label: `Charge ${formatOreCokeRatio(chargeRatio)}`,
+          color: 'textSecondary',
+        },
+      ],
+      plotHeight: 84,
+    },
+    width,
+  );
+}

@@ -1,0 +1,76 @@
+import type { Batches } from '@/lib/engine/charging/batches';
+import { listRingLandings, type FurnaceTop, type RingLanding } from '@/lib/engine/charging/ringLandings';
+import {
+  simulateBurdenDistribution,
+  type BurdenDistribution,
+  type DistributionFailure,
+} from '@/lib/engine/charging/simulateBurdenDistribution';
+import type { FurnaceProfile } from '@/lib/engine/profile/estimateFurnaceProfile';
+import { createFailure, type Result } from '@/lib/engine/result';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
+import type { MatrixSettings } from '@/lib/storage/tables/chargingMatrices';
+import { resolveBatches, resolveFurnaceTop } from './resolveCharging';
+
+export type ChargingFailure = DistributionFailure | 'bellTooWide';
+
+export interface ChargingEvaluation {
+  profile: FurnaceProfile;
+  top: FurnaceTop;
+  batches: Batches;
+  /** Available even when `distribution` is a failure. */
+  landings: RingLanding[];
+  distribution: Result<BurdenDistribution, ChargingFailure>;
+}
+
+export const CHARGING_FAILURE_MESSAGES: Record<ChargingFailure, { title: string; text: string }> = {
+  noCoke: {
+    title: 'No coke in the charge',
+    text: 'The layers come from the burden. Add coke to it, or switch it back in.',
+  },
+  noOre: {
+    title: 'No ore in the charge',
+    text: 'The layers come from the burden. Add sinter, pellet or lump ore to it, or switch one back in.',
+  },
+  noCokeTurns: {
+    title: 'The coke has no turns',
+    text: 'Give at least one coke ring a turn, or start from a preset.',
+  },
+  noOreTurns: {
+    title: 'The ore has no turns',
+    text: 'Give at least one ore ring a turn, or start from a preset.',
+  },
+  bellTooWide: {
+    title: 'The bell does not fit',
+    text: 'The bell must be narrower than the throat. Check both diameters.',
+  },
+};
+
+/** Resolves `settings` and simulates the layers that `batches` form. */
+export function evaluateCharging(
+  settings: MatrixSettings,
+  topType: FurnaceTop['topType'],
+  profile: FurnaceProfile,
+  batches: Batches,
+): ChargingEvaluation {
+  const top = resolveFurnaceTop(settings, topType, profile.throatDiameterM);
+  const isBellTooWide = top.topType === 'bell' && top.bellDiameterM >= top.throatDiameterM;
+  const distribution = isBellTooWide
+    ? createFailure('bellTooWide')
+    : simulateBurdenDistribution(top, batches);
+  return { profile, top, batches, landings: listRingLandings(top), distribution };
+}
+
+/** Evaluates `settings` with the furnace's own profile and current burden. */
+export function evaluateFurnaceCharging(
+  furnaceBurden: FurnaceBurden,
+  settings: MatrixSettings,
+): ChargingEvaluation {
+  const { furnace } = furnaceBurden;
+  return evaluateCharging(
+    settings,
+    furnace.topType,
+    resolveFurnaceProfile(furnace),
+    resolveBatches(furnaceBurden),
+  );
+}

@@ -1,0 +1,50 @@
+import type { Point } from '@/lib/charts/drawing';
+import { getKeys } from '@/lib/engine/records';
+import { getPolarPosition, type CameraPose } from '@/lib/scenes/cameraPose';
+import { createInteriorLayout, type InteriorModel } from '@/lib/scenes/interiorLayout';
+import type { SceneLabel } from '@/lib/scenes/layOutLabels';
+import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
+import { createVesselLayout, FACE_AZIMUTHS_DEG, getStackY, type FaceSide } from '@/lib/scenes/vesselLayout';
+import type { InteriorEvaluation } from './evaluateInterior';
+import { INTERIOR_ZONES } from './interiorZones';
+import { SCENARIOS, type InteriorFocus } from './scenarios';
+
+/** The azimuth from which each face is seen best without the other one hiding it. */
+const FACING_AZIMUTHS_DEG: Record<FaceSide, number> = { left: 15, right: -15 };
+
+export function getInteriorPose({ profile, top }: InteriorModel, focus: InteriorFocus): CameraPose {
+  const layout = createVesselLayout(profile, top);
+  const { baseY, summitY, neckY, bellyRadiusM } = layout;
+  const [bottomY, topY, widthInRadii] = {
+    furnace: [baseY - 0.75 * bellyRadiusM, summitY + 0.4 * bellyRadiusM, 3.5],
+    top: [getStackY(layout, 0.1), summitY + 1.3 * bellyRadiusM, 2.8],
+    stack: [profile.hearthHeightM, neckY + 0.4 * bellyRadiusM, 2.8],
+    hearth: [baseY - 0.7 * bellyRadiusM, getStackY(layout, 0.2), 3.9],
+  }[focus];
+  return {
+    target: [0, (bottomY + topY) / 2, 0],
+    azimuthDeg: focus === 'furnace' ? 9 : -6,
+    elevationDeg: 12,
+    widthM: widthInRadii * bellyRadiusM,
+    heightM: topY - bottomY,
+  };
+}
+
+function getAnchorProps({ x, y }: Point, side: FaceSide = 'right'): Pick<SceneLabel, 'anchor' | 'facingDeg'> {
+  return { anchor: getPolarPosition(x, y, FACE_AZIMUTHS_DEG[side]), facingDeg: FACING_AZIMUTHS_DEG[side] };
+}
+
+/** Returns one label per zone. Its id is an `InteriorZoneId`. */
+export function listZoneLabels(interior: InteriorEvaluation): SceneLabel[] {
+  const layout = createInteriorLayout(interior.model);
+  return getKeys(INTERIOR_ZONES).map((id) => {
+    const { title, getDetail, getAnchor } = INTERIOR_ZONES[id];
+    return { id, title, detail: getDetail(interior), ...getAnchorProps(getAnchor(layout)) };
+  });
+}
+
+export function listScenarioLabels(model: InteriorModel, scenarioId: ScenarioId): SceneLabel[] {
+  return SCENARIOS[scenarioId]
+    .listCallouts(createInteriorLayout(model))
+    .map(({ title, point, side }) => ({ id: title, title, ...getAnchorProps(point, side) }));
+}
