@@ -15,13 +15,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/components/ui/useNow';
 import { MS_PER_HOUR } from '@/lib/engine/constants';
-import { findActionPlan } from '@/lib/features/action-plans/actionPlans';
 import { buildActionPlanReport } from '@/lib/features/action-plans/buildActionPlanReport';
 import { hasEditedSteps } from '@/lib/features/action-plans/planSteps';
 import { formatAge, formatRelativeTime } from '@/lib/inputs/clockTime';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import type { ActionPlanProps } from './ActionPlanRoute';
-import { ActionPlanRow } from './ActionPlanRow';
+import { ActionPlanLinks } from './ActionPlanRow';
 import { CloseIncidentButton } from './CloseIncidentButton';
 import { StatementList } from './StatementList';
 import { StepList } from './StepList';
@@ -39,7 +38,6 @@ export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
     plan,
     steps.map((step) => step.text),
   );
-  const linkedPlans = plan.linkedPlanIds.flatMap((id) => findActionPlan(id) ?? []);
 
   return (
     <Screen
@@ -83,11 +81,7 @@ export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
       )}
       <StatementList title="Never" statements={plan.prohibitions} icon={Ban} iconColor="danger" />
       <Section title="Linked plans">
-        <ListCard>
-          {linkedPlans.map((linkedPlan) => (
-            <ActionPlanRow key={linkedPlan.id} plan={linkedPlan} furnaceId={furnaceId} />
-          ))}
-        </ListCard>
+        <ActionPlanLinks actionPlanIds={plan.linkedPlanIds} furnaceId={furnaceId} />
       </Section>
       <ListCard>
         {plan.hasScenario && (

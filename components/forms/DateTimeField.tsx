@@ -29,6 +29,8 @@ interface PickerFieldProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
   errorMessage?: string | null;
+  /** Adds a "Clear <label>" button while a value is set. */
+  onClear?: () => void;
 }
 
 /** Its accessible name is "<label> date" or "<label> time". `caption` replaces the icon. */
@@ -87,11 +89,13 @@ function PickerButton({
   );
 }
 
-function PickerFieldFrame({
+function PickerFieldFrame<Value>({
   label,
+  value,
   errorMessage,
+  onClear,
   children,
-}: PropsWithChildren<{ label: string; errorMessage?: string | null }>): ReactElement {
+}: PropsWithChildren<PickerFieldProps<Value>>): ReactElement {
   return (
     <Column gap="xs">
       <AppText variant="caption" color="textSecondary">
@@ -99,6 +103,7 @@ function PickerFieldFrame({
       </AppText>
       <Row gap="md" shouldWrap>
         {children}
+        {onClear && value !== null && <IconButton label={`Clear ${label}`} icon={X} onPress={onClear} />}
       </Row>
       <FieldError message={errorMessage} />
     </Column>
@@ -111,7 +116,7 @@ export function DateTimeField({
   ...field
 }: PickerFieldProps<Date> & { modes: readonly PickerMode[] }): ReactElement {
   return (
-    <PickerFieldFrame label={field.label} errorMessage={field.errorMessage}>
+    <PickerFieldFrame {...field}>
       {modes.map((mode) => (
         <PickerButton key={mode} mode={mode} {...field} />
       ))}
@@ -122,11 +127,11 @@ export function DateTimeField({
 interface TimeFieldProps extends PickerFieldProps<number> {
   /** A picked time of day resolves to its occurrence nearest to this time. Default: now. */
   referenceMs?: number;
-  onClear?: () => void;
 }
 
 /** A time in epoch milliseconds that is picked without a date, so that 23:50 picked at 00:10 is yesterday. */
-export function TimeField({ value, onChange, referenceMs, onClear, ...field }: TimeFieldProps): ReactElement {
+export function TimeField({ referenceMs, ...field }: TimeFieldProps): ReactElement {
+  const { value, onChange } = field;
   const nowMs = useNow();
   return (
     <PickerFieldFrame {...field}>
@@ -137,7 +142,6 @@ export function TimeField({ value, onChange, referenceMs, onClear, ...field }: T
         caption={value === null ? undefined : formatRelativeDay(value, nowMs)}
         onChange={(time) => onChange(findNearestOccurrence(time, referenceMs ?? nowMs))}
       />
-      {onClear && value !== null && <IconButton label={`Clear ${field.label}`} icon={X} onPress={onClear} />}
     </PickerFieldFrame>
   );
 }

@@ -12,6 +12,8 @@ interface EntrySheetProps {
   hasUnsavedInput: boolean;
   /** The sheet covers the app's failure banner, so it reports a failed write itself. */
   hasWriteFailed: boolean;
+  /** Disables Save for an error that no number field holds. */
+  isInvalid?: boolean;
   onClose: () => void;
   onSave?: () => void;
   onDelete?: () => void;
@@ -22,6 +24,7 @@ export function EntrySheet({
   title,
   hasUnsavedInput,
   hasWriteFailed,
+  isInvalid,
   onClose,
   onSave,
   onDelete,
@@ -52,7 +55,7 @@ export function EntrySheet({
       {onDelete && (
         <Button label="Delete" variant="danger" size="large" onPress={() => requestDeletion(onDelete)} />
       )}
-      <SubmitButton label="Save" size="large" shouldFill onPress={onSave} />
+      <SubmitButton label="Save" size="large" shouldFill isDisabled={isInvalid} onPress={onSave} />
     </Row>
   );
   const footer = (confirmation || buttons || hasWriteFailed) && (

@@ -1,9 +1,13 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { Section } from '@/components/ui/Section';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { SPACING } from '@/lib/design/tokens';
 import type { StoredRecord } from '@/lib/storage/records';
 import { UnreadableNotice } from './UnreadableNotice';
 import type { PagedLog } from './usePagedLog';
@@ -13,6 +17,9 @@ interface LogListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
+  /** A section heading between `header` and the rows. */
+  title?: string;
+  titleAction?: ReactNode;
 }
 
 /** A `VirtualList` of `log` with its loading and error states. It loads the next page near its end. */
@@ -21,6 +28,8 @@ export function LogList<Item extends StoredRecord>({
   renderRow,
   emptyState,
   header,
+  title,
+  titleAction,
 }: LogListProps<Item>): ReactElement {
   const unreadableCount = log.data?.unreadableCount ?? 0;
   const errorState = (
@@ -44,6 +53,11 @@ export function LogList<Item extends StoredRecord>({
           <>
             <UnreadableNotice count={unreadableCount} />
             {header}
+            {title && (
+              <Column style={styles.title}>
+                <Section title={title} trailing={titleAction} />
+              </Column>
+            )}
           </>
         )
       }
@@ -51,3 +65,7 @@ export function LogList<Item extends StoredRecord>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginBottom: -SPACING.md },
+});

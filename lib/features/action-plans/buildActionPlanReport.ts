@@ -4,10 +4,10 @@ import { GUIDANCE_NOTE, type Figure, type Report, type ReportSection } from '@/l
 import type { Incident } from '@/lib/storage/tables/incidents';
 import type { ActionPlan } from './actionPlan';
 
-function buildStepsSection(steps: Incident['steps']): ReportSection {
+export function buildStepsSection(steps: Incident['steps'], title = 'Steps'): ReportSection {
   return {
     kind: 'checklist',
-    title: 'Steps',
+    title,
     items: steps.map(({ text, doneAt }, index) => ({
       text: `${index + 1}. ${text}${doneAt ? ` (${formatDateTime(doneAt)})` : ''}`,
       done: doneAt !== null,

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import type { SqlConnection } from '@/lib/storage/database';
 import { timestampSchema } from '@/lib/storage/fieldSchemas';
 import type { LogSelection } from '@/lib/storage/listLogPage';
-import { FURNACE_FOREIGN_KEY, listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
+import {
+  FURNACE_FOREIGN_KEY,
+  listReadableRecords,
+  listRecords,
+  type RecordList,
+  type Table,
+} from '@/lib/storage/records';
 
 /** One run of an action plan. It keeps the title and steps that it started with. */
 const incidentSchema = z.object({
@@ -36,5 +42,21 @@ export function listOpenIncidents(connection: SqlConnection): Promise<RecordList
     connection,
     INCIDENTS_TABLE,
     'INDEXED BY incidents_by_closing WHERE closed_at IS NULL ORDER BY started_at DESC',
+  );
+}
+
+/** Returns the incidents of `furnaceId` that were open at any time from `start` to `end`, oldest first. */
+export function listOverlappingIncidents(
+  connection: SqlConnection,
+  furnaceId: string,
+  start: string,
+  end: string,
+): Promise<Incident[]> {
+  return listRecords(
+    connection,
+    INCIDENTS_TABLE,
+    `WHERE id IN (SELECT id FROM incidents WHERE closed_at IS NULL UNION ALL SELECT id FROM incidents WHERE closed_at >= ?)
+       AND furnace_id = ? AND started_at < ? ORDER BY started_at`,
+    [start, furnaceId, end],
   );
 }

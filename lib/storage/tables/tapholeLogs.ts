@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { SHORT_RUN_LENGTH } from '@/lib/engine/tapholes/classifyTaphole';
+import type { SqlConnection } from '@/lib/storage/database';
 import { timestampSchema } from '@/lib/storage/fieldSchemas';
 import type { LogSelection } from '@/lib/storage/listLogPage';
-import { FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
+import { FURNACE_FOREIGN_KEY, listRecords, type Table } from '@/lib/storage/records';
 
 const tapholeLogSchema = z.object({
   id: z.string(),
@@ -30,4 +32,28 @@ export function selectTapholeLogs(furnaceId: string, tapholeNo: number): LogSele
     filter: 'furnace_id = ? AND taphole_no = ?',
     parameters: [furnaceId, tapholeNo],
   };
+}
+
+/** Returns, for each of `tapholeNumbers`, the checks before `until` that decide its condition, newest first. */
+export function listLatestTapholeLogs(
+  connection: SqlConnection,
+  furnaceId: string,
+  tapholeNumbers: readonly number[],
+  until: string,
+): Promise<TapholeLog[][]> {
+  const clause = `WHERE furnace_id = ? AND taphole_no = ? AND at < ? ORDER BY at DESC, id DESC LIMIT ${SHORT_RUN_LENGTH}`;
+  return Promise.all(
+    tapholeNumbers.map((tapholeNo) =>
+      listRecords(connection, TAPHOLE_LOGS_TABLE, clause, [furnaceId, tapholeNo, until]),
+    ),
+  );
+}
+
+/** It exceeds the furnace's taphole count after that count was reduced. */
+export async function findHighestTapholeNo(connection: SqlConnection, furnaceId: string): Promise<number> {
+  const [row] = await connection.getAllAsync<{ tapholeNo: number | null }>(
+    'SELECT max(taphole_no) AS tapholeNo FROM taphole_logs WHERE furnace_id = ?',
+    [furnaceId],
+  );
+  return row.tapholeNo ?? 1;
 }

@@ -1,0 +1,112 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useState, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { HearthHeadline } from '@/components/hearth/HearthHeadline';
+import type { HearthProps } from '@/components/hearth/HearthRoute';
+import { useHearthEditor } from '@/components/hearth/useHearthEditor';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { LogList } from '@/components/storage/LogList';
+import { usePagedLog } from '@/components/storage/usePagedLog';
+import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { MS_PER_HOUR } from '@/lib/engine/constants';
+import { createCast, formatCastDuration, formatCastWeights, getCastLabel } from '@/lib/features/casts/casts';
+import { buildLevelChart } from '@/lib/features/hearth/buildLevelChart';
+import type { HearthEvaluation } from '@/lib/features/hearth/evaluateHearth';
+import { describeHearth } from '@/lib/features/hearth/hearthAdvice';
+import { HEARTH_METHOD_NOTES } from '@/lib/features/hearth/hearthMethod';
+import { formatRelativeDay } from '@/lib/inputs/clockTime';
+import { formatTime } from '@/lib/inputs/formatDate';
+import { selectCasts, type Cast } from '@/lib/storage/tables/casts';
+import { CastControls } from './CastControls';
+import { CastSheet } from './CastSheet';
+import { LadleCard } from './LadleCard';
+
+const CHART_HISTORY_MS = 12 * MS_PER_HOUR;
+const CHART_PROJECTION_MS = 2 * MS_PER_HOUR;
+
+function CastRow({
+  cast,
+  evaluation,
+  onPress,
+}: {
+  cast: Cast;
+  evaluation: HearthEvaluation;
+  onPress: () => void;
+}): ReactElement {
+  const { settings, nowMs } = evaluation;
+  const { iron, slag } = formatCastWeights(cast, settings);
+  const summary = `Taphole ${cast.tapholeNo} · ${formatCastDuration(cast, nowMs)} · ${formatRelativeDay(cast.openedAt, nowMs)}`;
+  return (
+    <ListRow
+      title={`${formatTime(cast.openedAt)} to ${cast.closedAt ? formatTime(cast.closedAt) : 'now'}`}
+      subtitle={cast.closedAt ? `${summary}\nIron ${iron} · slag ${slag}` : summary}
+      trailing={<StatusChip {...getCastLabel(cast)} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function CastLogScreen(props: HearthProps): ReactElement {
+  const { furnace } = props.furnaceBurden;
+  const { evaluation, inputGroups } = useHearthEditor(props);
+  const { level, settings, nowMs } = evaluation;
+  const casts = usePagedLog(selectCasts(furnace.id));
+  const [edit, setEdit] = useState<{ initialCast: Cast; isNew: boolean } | null>(null);
+  const chartInterval = { startMs: nowMs - CHART_HISTORY_MS, endMs: nowMs + CHART_PROJECTION_MS };
+
+  const header = (
+    <>
+      <Card>
+        <HearthHeadline evaluation={evaluation} />
+        {level && (
+          <Chart
+            buildDrawing={(width) => buildLevelChart(level, settings.tapholeToTuyereM, chartInterval, width)}
+          />
+        )}
+        <AppText color={evaluation.status === 'red' ? 'danger' : 'textSecondary'}>
+          {describeHearth(evaluation)}
+        </AppText>
+        <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
+      </Card>
+      <CastControls furnaceId={furnace.id} casts={props.log.casts} settings={settings} />
+      <LadleCard state={props.log.state} evaluation={evaluation} />
+    </>
+  );
+
+  return (
+    <Screen title="Cast log" subtitle={furnace.name} isScrollable={false}>
+      <LogList
+        log={casts}
+        header={header}
+        title="Casts"
+        titleAction={
+          <TextButton
+            label="Add a cast"
+            onPress={() => setEdit({ initialCast: createCast(furnace.id, 1, nowMs), isNew: true })}
+          />
+        }
+        renderRow={(cast) => (
+          <CastRow
+            cast={cast}
+            evaluation={evaluation}
+            onPress={() => setEdit({ initialCast: cast, isNew: false })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Timer}
+            title="No casts yet"
+            message="Tap once when a taphole opens, when slag starts and when it closes. Times and weights can be corrected later."
+          />
+        }
+      />
+      {edit && <CastSheet {...edit} settings={settings} onClose={() => setEdit(null)} />}
+    </Screen>
+  );
+}

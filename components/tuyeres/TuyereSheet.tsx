@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { TimeField } from '@/components/forms/DateTimeField';
+import { EntrySheet } from '@/components/forms/EntrySheet';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { useInvalidFieldLabels } from '@/components/forms/FormScope';
+import { FieldError } from '@/components/forms/InputBox';
+import { NoteField } from '@/components/forms/NoteField';
+import { NumberField } from '@/components/forms/NumberField';
+import { useEntryWrite } from '@/components/forms/useEntryWrite';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { useNow } from '@/components/ui/useNow';
+import {
+  OBSERVATION_STATUSES,
+  TUYERE_OBSERVATIONS,
+  type TuyereObservation,
+} from '@/lib/engine/tuyeres/classifyTuyeres';
+import { OBSERVATION_LABELS, type TuyereState } from '@/lib/features/tuyeres/evaluateTuyeres';
+import { TUYERE_NUMBER_INPUT } from '@/lib/features/tuyeres/tuyereInputs';
+import { createTuyereLog, findTuyereNumberError } from '@/lib/features/tuyeres/tuyereRound';
+import { findFutureTimeError, formatAge } from '@/lib/inputs/clockTime';
+import { saveRecord } from '@/lib/storage/records';
+import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/tuyereLogs';
+import { OBSERVATION_ICONS } from './observationIcons';
+import { TileGrid, ToneTile } from './ToneTile';
+
+const OBSERVATION_CAPTIONS: Record<TuyereObservation, string> = {
+  bright: 'Active raceway',
+  dark: 'Dull or lazy',
+  blocked: 'No blast passing',
+  flooded: 'Slag or iron in it',
+  leaking: 'Water suspected',
+  plugged: 'On purpose',
+};
+
+function ObservationTiles({
+  isDisabled,
+  onSelect,
+}: {
+  isDisabled: boolean;
+  onSelect: (observation: TuyereObservation) => void;
+}): ReactElement {
+  const hasInvalidField = useInvalidFieldLabels().length > 0;
+  return (
+    <TileGrid>
+      {TUYERE_OBSERVATIONS.map((observation) => (
+        <ToneTile
+          key={observation}
+          label={OBSERVATION_LABELS[observation]}
+          caption={OBSERVATION_CAPTIONS[observation]}
+          icon={OBSERVATION_ICONS[observation]}
+          tone={OBSERVATION_STATUSES[observation] ?? 'neutral'}
+          columnCount={2}
+          isDisabled={isDisabled || hasInvalidField}
+          onPress={() => onSelect(observation)}
+        />
+      ))}
+    </TileGrid>
+  );
+}
+
+interface TuyereSheetProps {
+  furnaceId: string;
+  tuyeres: readonly TuyereState[];
+  initialTuyereNo: number;
+  onOpenHistory: (tuyereNo: number) => void;
+  onClose: () => void;
+}
+
+/** Records an observation with one tap. The number, time and note are optional corrections. */
+export function TuyereSheet({
+  furnaceId,
+  tuyeres,
+  initialTuyereNo,
+  onOpenHistory,
+  onClose,
+}: TuyereSheetProps): ReactElement {
+  const nowMs = useNow();
+  const { hasWriteFailed, writeEntry } = useEntryWrite(onClose);
+  const [tuyereNo, setTuyereNo] = useState<number | null>(initialTuyereNo);
+  const [pickedTimeMs, setPickedTimeMs] = useState<number | null>(null);
+  const [note, setNote] = useState('');
+  const numberError = findTuyereNumberError(tuyereNo, tuyeres.length);
+  const timeError = findFutureTimeError(pickedTimeMs ?? nowMs, nowMs);
+  const latestLog = tuyeres.find((tuyere) => tuyere.tuyereNo === tuyereNo)?.log;
+
+  function saveObservation(observation: TuyereObservation): void {
+    if (tuyereNo === null) return;
+    const log = createTuyereLog({ furnaceId, tuyereNo, observation, note: note.trim() }, pickedTimeMs);
+    writeEntry((connection) => saveRecord(connection, TUYERE_LOGS_TABLE, log));
+  }
+
+  return (
+    <EntrySheet
+      title={`Tuyere ${tuyereNo ?? ''}`}
+      hasUnsavedInput={note !== ''}
+      hasWriteFailed={hasWriteFailed}
+      onClose={onClose}
+    >
+      {latestLog && (
+        <ListCard>
+          <ListRow
+            title={`History of tuyere ${latestLog.tuyereNo}`}
+            subtitle={`${OBSERVATION_LABELS[latestLog.observation]}, ${formatAge(latestLog.at, nowMs)}`}
+            onPress={note === '' ? () => onOpenHistory(latestLog.tuyereNo) : undefined}
+          />
+        </ListCard>
+      )}
+      <FieldGrid>
+        <NumberField
+          definition={TUYERE_NUMBER_INPUT}
+          value={tuyereNo}
+          defaultValue={null}
+          onChange={setTuyereNo}
+        />
+        <TimeField
+          label="Seen at"
+          value={pickedTimeMs ?? nowMs}
+          onChange={setPickedTimeMs}
+          errorMessage={timeError}
+        />
+      </FieldGrid>
+      <FieldError message={numberError} />
+      <NoteField value={note} onChange={setNote} />
+      <ObservationTiles isDisabled={numberError !== null || timeError !== null} onSelect={saveObservation} />
+    </EntrySheet>
+  );
+}

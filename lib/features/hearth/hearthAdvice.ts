@@ -1,0 +1,76 @@
+import { MS_PER_MINUTE } from '@/lib/engine/constants';
+import type { HearthLevel } from '@/lib/engine/hearth/calculateHearthLevel';
+import type { CastClock } from '@/lib/engine/hearth/castClocks';
+import { formatAge, formatDuration, formatRelativeTime } from '@/lib/inputs/clockTime';
+import { formatQuantity } from '@/lib/inputs/formatNumber';
+import type { HearthEvaluation } from './evaluateHearth';
+
+const REDUCE_BLAST_ADVICE =
+  'Cut oxygen, coal and blast in steps, and watch the tuyeres. Never drop pressure suddenly on a full hearth.';
+const RESTART_ADVICE = 'Set when the last cast ended dry, or log the next dry cast.';
+
+function describeUnknownLevel({ unknownReason, lastEntryMs, status, nowMs }: HearthEvaluation): string {
+  if (lastEntryMs === null) return `The level is counted from a dry hearth. ${RESTART_ADVICE}`;
+  if (unknownReason === 'stale')
+    return `The last entry was ${formatAge(lastEntryMs, nowMs)}. If the furnace has been on blast with no cast since, treat the hearth as full. ${RESTART_ADVICE}`;
+  if (unknownReason === 'futureEntry')
+    return `An entry is dated ${formatRelativeTime(lastEntryMs, nowMs)}, which is later than this phone’s clock. Correct the clock or the entry.`;
+  const clockAdvice =
+    status === 'red' ? 'The time without iron or slag is past its red limit: tap now. ' : '';
+  return `${clockAdvice}No recent cast is confirmed as dry, so the hearth may be full. ${RESTART_ADVICE}`;
+}
+
+function describeClockLimit({ kind, startMs }: CastClock, { status, isCasting, atMs }: HearthLevel): string {
+  const duration = formatDuration(atMs - startMs);
+  const cause =
+    kind === 'closed' ? `No taphole has been open for ${duration}.` : `No slag has run for ${duration}.`;
+  const taphole = isCasting ? 'a second taphole' : 'a taphole';
+  return status === 'red'
+    ? `${cause} Open ${taphole} at once. ${REDUCE_BLAST_ADVICE}`
+    : `${cause} Start drilling ${taphole} now.`;
+}
+
+function describeCasting({ status, isRising, isSlagRunning }: HearthLevel, tapholeCount: number): string {
+  if (status === 'red') return `Keep casting. ${REDUCE_BLAST_ADVICE}`;
+  if (isSlagRunning && !isRising)
+    return 'Iron and slag are running. Keep the taphole open until it blows dry.';
+  const cause = isSlagRunning
+    ? 'The furnace is making liquid faster than it drains.'
+    : 'Only iron is running, so the slag is still building up.';
+  if (status === 'green') return cause;
+  return `${cause} ${tapholeCount > 1 ? 'Open a second taphole, or reduce' : 'Reduce'} the blast in steps.`;
+}
+
+function describeClosedHearth({ status, statusTimes, atMs }: HearthLevel, drillTimeMin: number): string {
+  if (status === 'red') return `Open a taphole at once. ${REDUCE_BLAST_ADVICE}`;
+  const drillStartMs = (statusTimes.amberAtMs ?? atMs) - drillTimeMin * MS_PER_MINUTE;
+  if (drillStartMs > atMs)
+    return `Start drilling by ${formatRelativeTime(drillStartMs, atMs)} to be open before amber.`;
+  return `Start drilling now: opening takes about ${formatQuantity(drillTimeMin, 0, 'min')}. If it is delayed, reduce the blast.`;
+}
+
+/** Returns the tapping advice for `evaluation`. */
+export function describeHearth(evaluation: HearthEvaluation): string {
+  const { level, settings, overdueCasts } = evaluation;
+  if (!level) return describeUnknownLevel(evaluation);
+  const notes = overdueCasts.map(
+    ({ tapholeNo }) =>
+      `Taphole ${tapholeNo} is past the longest usual cast and counts as closed until you confirm it.`,
+  );
+  if (level.limitingClock) notes.push(describeClockLimit(level.limitingClock, level));
+  else if (level.isCasting) notes.push(describeCasting(level, settings.tapholeCount));
+  else notes.push(describeClosedHearth(level, settings.drillTimeMin));
+  return notes.join(' ');
+}
+
+/** Returns a warning when a typed tapped mass exceeds what the furnace has made since the last dry cast. */
+export function findTappedMassWarning({ level, events }: HearthEvaluation): string | null {
+  if (!level) return null;
+  const excess = [
+    { name: 'iron', enteredT: events.iron.tappedTotal?.massT ?? 0, countedT: level.ironTappedT },
+    { name: 'slag', enteredT: events.slag.tappedTotal?.massT ?? 0, countedT: level.slagTappedT },
+  ].find(({ enteredT, countedT }) => Math.round(enteredT - countedT) > 0);
+  return excess
+    ? `That is more ${excess.name} than the furnace made, so only ${formatQuantity(excess.countedT, 0, 't')} is counted. Check the weight, the production rate and the cast time.`
+    : null;
+}

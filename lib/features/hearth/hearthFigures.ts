@@ -1,0 +1,42 @@
+import { MS_PER_MINUTE } from '@/lib/engine/constants';
+import { PROJECTION_HOURS, type HearthLevel } from '@/lib/engine/hearth/calculateHearthLevel';
+import { formatAge, formatDuration } from '@/lib/inputs/clockTime';
+import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
+import type { Figure } from '@/lib/reports/report';
+import type { HearthEvaluation } from './evaluateHearth';
+
+/** A draining hearth has no time to the danger level, so it shows the time that closing now would leave. */
+function getCountdownFigure({ isCasting, isRising, levelTimes, redIfClosedAtMs, atMs }: HearthLevel): Figure {
+  if (levelTimes.redAtMs === atMs) return { label: 'Danger level', value: 'Reached' };
+  const isDraining = isCasting && !isRising;
+  const label = isDraining ? 'If closed now, danger in' : 'Danger level in';
+  const redAtMs = isDraining ? redIfClosedAtMs : levelTimes.redAtMs;
+  if (redAtMs === null) return { label, value: `${PROJECTION_HOURS}+`, unit: 'h' };
+  return { label, value: formatNumber(Math.floor((redAtMs - atMs) / MS_PER_MINUTE), 0), unit: 'min' };
+}
+
+export function getHeadlineFigure({ level, unknownReason, lastEntryMs, nowMs }: HearthEvaluation): Figure {
+  if (level) return getCountdownFigure(level);
+  if (unknownReason === 'stale' && lastEntryMs !== null)
+    return { label: 'Last entry', value: formatDuration(nowMs - lastEntryMs), unit: 'ago' };
+  return { label: 'Danger level in', value: MISSING_VALUE_TEXT };
+}
+
+export function listLevelFigures({ level, statusLabel }: HearthEvaluation): Figure[] {
+  return [
+    {
+      label: 'Hearth level',
+      value: formatNumber(level && level.levelPct, 0),
+      unit: '%',
+      status: statusLabel,
+    },
+    { label: 'Iron', value: formatNumber(level && level.ironLevelM, 2), unit: 'm' },
+    { label: 'Slag', value: formatNumber(level && level.slagLayerM, 2), unit: 'm' },
+  ];
+}
+
+/** Returns one line for a list row. */
+export function summarizeLevel({ level, lastEntryMs, nowMs }: HearthEvaluation): string {
+  if (level) return `${formatQuantity(level.levelPct, 0, '%')} of tuyere height`;
+  return lastEntryMs === null ? 'Iron, slag and time left' : `Last entry ${formatAge(lastEntryMs, nowMs)}`;
+}
