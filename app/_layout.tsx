@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { FieldToolbar } from '@/components/forms/FieldToolbar';
+import { HearthAlertScheduler } from '@/components/hearth/HearthAlertScheduler';
 import { ImportProvider } from '@/components/import/ImportProvider';
 import { AppStack } from '@/components/navigation/AppStack';
 import { ThemeProvider } from '@/components/providers/ThemeProvider';
@@ -37,6 +38,7 @@ export default function RootLayout(): ReactElement {
               </ImportProvider>
               <FieldToolbar />
               <BackgroundTasks />
+              <HearthAlertScheduler />
             </ReportProvider>
           </ToastProvider>
         </WriteFailureProvider>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FuelTools } from '@/components/blast/FuelTools';
 import { BurdenTools } from '@/components/burden/BurdenTools';
 import { SceneTools } from '@/components/scenes/SceneTools';
+import { ShiftTools } from '@/components/shift/ShiftTools';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useFurnaceBurden } from './FurnaceRoute';
@@ -13,6 +14,7 @@ export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement
   if (!furnaceBurden) return <LoadingState />;
   return (
     <>
+      <ShiftTools furnaceBurden={furnaceBurden} />
       <BurdenTools furnaceBurden={furnaceBurden} />
       <SceneTools furnaceBurden={furnaceBurden} />
       <FuelTools furnaceBurden={furnaceBurden} />

@@ -1,39 +1,56 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ActionPlansCard } from '@/components/action-plans/ActionPlansCard';
 import { BackupAlert } from '@/components/backup/BackupAlert';
 import { NoFurnaceState } from '@/components/furnace/NoFurnaceState';
 import { AdBanner } from '@/components/premium/AdBanner';
-import { QueryScreen } from '@/components/storage/QueryScreen';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { TextButton } from '@/components/ui/Button';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { UpdateBanner } from '@/components/update/UpdateBanner';
 import { listFurnaces } from '@/lib/storage/tables/furnaces';
 import { FurnaceCard } from './FurnaceCard';
 
-const TITLE = 'Ironstave';
+/** It shows its own loading and error states, so that the action plans below it are always reachable. */
+function FurnaceList(): ReactElement {
+  const { data: furnaces, isError, refetch } = useDatabaseQuery(['furnaces'], listFurnaces);
+  if (isError) {
+    return (
+      <Notice
+        tone="red"
+        title="Your furnaces could not be read"
+        text="Nothing has been changed or deleted."
+        action={{ label: 'Try again', onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (!furnaces) return <LoadingState />;
+  return (
+    <>
+      <UnreadableNotice count={furnaces.unreadableCount} />
+      {furnaces.records.length === 0 && (
+        <NoFurnaceState>
+          <TextButton label="Restore from backup" onPress={() => router.push('/restore')} />
+        </NoFurnaceState>
+      )}
+      {furnaces.records.map((furnace) => (
+        <FurnaceCard key={furnace.id} furnace={furnace} />
+      ))}
+    </>
+  );
+}
 
 export function HomeScreen(): ReactElement {
-  const query = useDatabaseQuery(['furnaces'], listFurnaces);
   return (
-    <QueryScreen title={TITLE} isTabRoot query={query}>
-      {({ records: furnaces, unreadableCount }) => (
-        <Screen title={TITLE} isTabRoot>
-          <UpdateBanner />
-          <BackupAlert />
-          <UnreadableNotice count={unreadableCount} />
-          {furnaces.length === 0 && (
-            <NoFurnaceState>
-              <TextButton label="Restore from backup" onPress={() => router.push('/restore')} />
-            </NoFurnaceState>
-          )}
-          {furnaces.map((furnace) => (
-            <FurnaceCard key={furnace.id} furnace={furnace} />
-          ))}
-          <AdBanner />
-        </Screen>
-      )}
-    </QueryScreen>
+    <Screen title="Ironstave" isTabRoot>
+      <UpdateBanner />
+      <BackupAlert />
+      <FurnaceList />
+      <ActionPlansCard />
+      <AdBanner />
+    </Screen>
   );
 }
