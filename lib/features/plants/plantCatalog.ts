@@ -8,7 +8,7 @@ interface PlantDescription {
   productName: string;
   blendTitle: string;
   caseName: string;
-  /** The first is the type of an imported material whose name matches no other. */
+  /** From general to specific. An imported material whose name matches none takes the first. */
   blendTypes: readonly PlantMaterialType[];
   additiveTypes: readonly PlantMaterialType[];
 }
@@ -76,4 +76,20 @@ export const PLANT_MATERIAL_LABELS: Record<PlantMaterialType, string> = {
   semiHardCoal: 'Semi-hard coal',
   semiSoftCoal: 'Semi-soft coal',
   lowVolatileCoal: 'Low-volatile coal',
+};
+
+/** Words in an imported material's name that identify its type. */
+export const PLANT_MATERIAL_KEYWORDS: Partial<Record<PlantMaterialType, readonly string[]>> = {
+  oreFines: ['fines', 'ore'],
+  hematite: ['hematite', 'haematite', 'pellet feed', 'concentrate'],
+  magnetite: ['magnetite'],
+  sinterFines: ['sinter fines', 'return'],
+  millScale: ['scale'],
+  flueDust: ['flue', 'sludge', 'gcp'],
+  steelSlag: ['slag'],
+  burntLime: ['burnt', 'quicklime', 'calcined'],
+  hardCoal: ['hard', 'hcc', 'prime'],
+  semiHardCoal: ['semi hard', 'shcc', 'medium'],
+  semiSoftCoal: ['soft', 'sscc'],
+  lowVolatileCoal: ['low volatile', 'low vol'],
 };

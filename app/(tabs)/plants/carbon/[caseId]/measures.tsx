@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { CarbonCaseRoute } from '@/components/carbon/CarbonCaseRoute';
+import { MeasuresScreen } from '@/components/carbon/MeasuresScreen';
+
+export default function MeasuresRoute(): ReactElement {
+  return <CarbonCaseRoute title="Where to cut first" screen={MeasuresScreen} />;
+}

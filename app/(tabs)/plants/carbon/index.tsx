@@ -1,0 +1,1 @@
+export { CarbonSectionScreen as default } from '@/components/carbon/CarbonSectionScreen';

@@ -1,0 +1,1 @@
+export { NewCarbonCaseScreen as default } from '@/components/carbon/NewCarbonCaseScreen';

@@ -1,0 +1,1 @@
+export { PlantsTabScreen as default } from '@/components/plants/PlantsTabScreen';

@@ -1,0 +1,140 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Ship from 'lucide-react-native/icons/ship';
+import type { ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { TextField } from '@/components/forms/TextField';
+import { ListCard } from '@/components/ui/Card';
+import { CollapsibleCard, Section } from '@/components/ui/Section';
+import type { CbamGood } from '@/lib/engine/carbon/calculateCbamGoods';
+import { getKeys } from '@/lib/engine/records';
+import {
+  CBAM_INPUTS,
+  describeLegalSource,
+  getCbamDefaults,
+  LEGAL_INPUTS,
+  LEGAL_KEYS_BY_GOOD,
+  LOCATION_INPUTS,
+} from '@/lib/features/cbam/cbamInputs';
+import {
+  CBAM_COUNTRIES,
+  changeCountry,
+  getLegalDefaults,
+  getLegalOverrides,
+} from '@/lib/features/cbam/legalFigures';
+import { bindInputs } from '@/lib/inputs/inputEntries';
+import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import type { CarbonCase } from '@/lib/storage/tables/carbonCases';
+import { ChoiceRow } from './ChoiceRow';
+import { ReportingYearRow } from './ReportingYearRow';
+import { SourcedField } from './SourcedField';
+import type { CarbonEditorProps } from './useCarbonEditor';
+
+type CbamSettings = CarbonCase['cbam'];
+
+const COUNTRY_CHOICES = CBAM_COUNTRIES.map((country) => ({ value: country, label: country }));
+const MAX_TEXT_LENGTH = 200;
+
+export function CbamFields({ editor, good }: CarbonEditorProps & { good: CbamGood }): ReactElement {
+  const { carbonCase, updateCase } = editor;
+  const { cbam, year } = carbonCase;
+
+  const patchCbam = (getPatch: (current: CbamSettings) => Partial<CbamSettings>): void =>
+    updateCase((current) => ({ ...current, cbam: { ...current.cbam, ...getPatch(current.cbam) } }));
+  const patchInputs = (patch: Partial<CbamSettings['inputs']>): void =>
+    patchCbam(({ inputs }) => ({ inputs: { ...inputs, ...patch } }));
+
+  const fields = bindInputs(CBAM_INPUTS, cbam.inputs, getCbamDefaults(carbonCase), patchInputs);
+  const legalFields = bindInputs(
+    LEGAL_INPUTS,
+    getLegalOverrides(cbam, year),
+    getLegalDefaults(cbam, year),
+    (patch) =>
+      patchCbam((current) => ({
+        overridesByYear: {
+          ...current.overridesByYear,
+          [year]: { ...getLegalOverrides(current, year), ...patch },
+        },
+      })),
+  );
+
+  return (
+    <>
+      <ListCard>
+        <ChoiceRow
+          icon={Globe}
+          title="Country"
+          choices={COUNTRY_CHOICES}
+          value={cbam.country}
+          onChange={(country) => patchCbam((current) => changeCountry(current, country))}
+        />
+        <ReportingYearRow editor={editor} />
+      </ListCard>
+      <FieldGrid>
+        <NumberField {...fields.shipmentT} />
+        <NumberField {...fields.certificatePriceEur} />
+        <NumberField {...fields.paidEurPerT} />
+      </FieldGrid>
+      {good.process.precursors.some(({ origin }) => origin === 'bought') && (
+        <Section title="Bought sinter and pellets">
+          <ListCard>
+            <ChoiceRow
+              icon={Ship}
+              title="Supplier’s country"
+              choices={COUNTRY_CHOICES}
+              value={cbam.supplierCountry ?? cbam.country}
+              onChange={(supplierCountry) => patchCbam(() => ({ supplierCountry }))}
+            />
+          </ListCard>
+          <FieldGrid>
+            {[fields.supplierDirectSee, fields.supplierIndirectSee].map((field) => (
+              <SourcedField
+                key={field.definition.label}
+                {...field}
+                source={field.value === null ? 'CBAM default value' : 'Entered'}
+              />
+            ))}
+          </FieldGrid>
+        </Section>
+      )}
+      <CollapsibleCard
+        title="Operator and installation"
+        summary={[cbam.operator, cbam.installation].filter(Boolean).join(' · ') || 'For the working paper'}
+      >
+        <TextField
+          label="Operator"
+          value={cbam.operator}
+          maxLength={MAX_TEXT_LENGTH}
+          onChangeText={(operator) => patchCbam(() => ({ operator }))}
+        />
+        <TextField
+          label="Installation"
+          value={cbam.installation}
+          maxLength={MAX_TEXT_LENGTH}
+          onChangeText={(installation) => patchCbam(() => ({ installation }))}
+        />
+        <FieldGrid>
+          {getKeys(LOCATION_INPUTS).map((key) => (
+            <NumberField
+              key={key}
+              definition={LOCATION_INPUTS[key]}
+              value={cbam.inputs[key]}
+              defaultValue={null}
+              onChange={(value) => patchInputs({ [key]: value })}
+            />
+          ))}
+        </FieldGrid>
+      </CollapsibleCard>
+      <CollapsibleCard
+        title={`Legal figures for ${year}`}
+        summary={`CBAM factor ${formatInputEntry(legalFields.cbamFactorPct)} % · mark-up ${formatInputEntry(legalFields.markupPct)} %`}
+      >
+        <FieldGrid key={year}>
+          {LEGAL_KEYS_BY_GOOD[good.key].map((key) => (
+            <SourcedField key={key} {...legalFields[key]} source={describeLegalSource(cbam, year, key)} />
+          ))}
+        </FieldGrid>
+      </CollapsibleCard>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { OutcomeGate } from '@/components/forms/OutcomeGate';
+import { ReportButton } from '@/components/reports/ReportButton';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { Screen } from '@/components/ui/Screen';
+import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import { buildFootprintReport } from '@/lib/features/carbon/buildFootprintReport';
+import { SCOPE_CHOICES, SCOPE_DESCRIPTIONS } from '@/lib/features/carbon/carbonPlants';
+import { evaluateFootprint } from '@/lib/features/carbon/evaluateFootprint';
+import { getPlantOutput } from '@/lib/features/carbon/resolveCarbonCase';
+import { summarizeFootprint } from '@/lib/features/carbon/summarizeFootprint';
+import type { CarbonCaseProps } from './CarbonCaseRoute';
+import { FootprintCard } from './FootprintCard';
+import { LinkedUpdateNotice } from './LinkedUpdateNotice';
+import { NextSteps } from './NextSteps';
+import { QuantityFields } from './QuantityFields';
+import { SupplyFields, SupplyOriginControl } from './SupplyFields';
+import { useCarbonEditor } from './useCarbonEditor';
+import { useModelSource } from './useModelSource';
+
+export function FootprintScreen(props: CarbonCaseProps): ReactElement {
+  const editor = useCarbonEditor(props.carbonCase);
+  const { name, year, plant: caseScope, furnaceId } = editor.carbonCase;
+  const { data: modelSource } = useModelSource(furnaceId);
+  const isRoute = caseScope === 'route';
+  const [scope, setScope] = useState(isRoute && getPlantOutput(editor, 'bf') === 0 ? 'bf' : caseScope);
+  const supplyPlant = isRoute && scope !== 'route' && scope !== 'bf' ? scope : null;
+
+  const outcome = evaluateFootprint(editor.site);
+  const footprint = outcome.isOk ? outcome.value : null;
+  const summary = footprint && summarizeFootprint(footprint, scope);
+  const caseSummary = footprint && summarizeFootprint(footprint, caseScope);
+  useStatusFeedback(caseSummary && (caseSummary.advice.length > 0 ? 'amber' : 'green'));
+
+  const pinnedFigures = summary &&
+    caseSummary && [
+      { ...summary.total, label: SCOPE_DESCRIPTIONS[scope].shortTitle },
+      summary.parts[0],
+      scope === caseScope ? summary.parts[1] : { ...caseSummary.total, label: 'Route' },
+    ];
+
+  return (
+    <Screen
+      title="Carbon footprint"
+      subtitle={`${name} · ${year}`}
+      contentKey={scope}
+      summary={pinnedFigures ?? undefined}
+      toolbar={
+        isRoute && (
+          <SegmentedControl label="Plant" choices={SCOPE_CHOICES} value={scope} onChange={setScope} />
+        )
+      }
+      actions={
+        <ReportButton
+          buildReport={footprint && (() => buildFootprintReport(editor, footprint, modelSource))}
+        />
+      }
+    >
+      <LinkedUpdateNotice editor={editor} />
+      {supplyPlant && <SupplyOriginControl editor={editor} plant={supplyPlant} />}
+      {(summary || !outcome.isOk) && (
+        <OutcomeGate outcome={outcome}>
+          {() => summary && <FootprintCard editor={editor} summary={summary} />}
+        </OutcomeGate>
+      )}
+      {supplyPlant && <SupplyFields editor={editor} plant={supplyPlant} />}
+      {!supplyPlant && scope !== 'route' && <QuantityFields editor={editor} plant={scope} />}
+      {scope === caseScope && (
+        <NextSteps editor={editor} hasResult={outcome.isOk} modelSource={modelSource} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { TextButton } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { Quantity } from '@/components/ui/Figures';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import type { ModelSource } from '@/lib/features/carbon/createFurnaceModel';
+import {
+  describeMeasureAmount,
+  describeMeasureEffect,
+  formatFootprintChange,
+} from '@/lib/features/carbon/measureFigures';
+import { MEASURE_INPUTS } from '@/lib/features/carbon/measureInputs';
+import { rankMeasures } from '@/lib/features/carbon/rankMeasures';
+import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { ReportingYearRow } from './ReportingYearRow';
+import type { CarbonEditorProps } from './useCarbonEditor';
+
+const PREVIEW_MEASURE_COUNT = 3;
+
+function TopMeasures({
+  editor,
+  modelSource,
+}: CarbonEditorProps & { modelSource: ModelSource }): ReactElement | null {
+  const ranking = rankMeasures(editor, modelSource);
+  if (!ranking.isOk) return <Notice tone="amber" title="No reduction measures" text={ranking.error} />;
+  const { measures } = ranking.value;
+  if (measures.length === 0) return null;
+
+  const openMeasures = (): void => router.push(`/plants/carbon/${editor.carbonCase.id}/measures`);
+  return (
+    <Section
+      title="Where to cut first"
+      trailing={<TextButton label="See all" accessibilityLabel="See all measures" onPress={openMeasures} />}
+    >
+      <ListCard>
+        {measures.slice(0, PREVIEW_MEASURE_COUNT).map((measure) => (
+          <ListRow
+            key={measure.key}
+            title={MEASURE_INPUTS[measure.key].title}
+            subtitle={`${describeMeasureAmount(measure)} · ${describeMeasureEffect(measure)[0]}`}
+            trailing={<Quantity value={formatFootprintChange(measure.effect)} unit="kg/t" />}
+            onPress={openMeasures}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+interface NextStepsProps extends CarbonEditorProps {
+  hasResult: boolean;
+  /** Undefined while it loads. */
+  modelSource: ModelSource | undefined;
+}
+
+/** The best reduction measures, and the ways to CBAM and the settings of the whole case. */
+export function NextSteps({ editor, hasResult, modelSource }: NextStepsProps): ReactElement {
+  const { carbonCase, factorFields } = editor;
+  const casePath = `/plants/carbon/${carbonCase.id}`;
+  return (
+    <>
+      {hasResult && modelSource && (
+        <ResultGate isSecondary>
+          <TopMeasures editor={editor} modelSource={modelSource} />
+        </ResultGate>
+      )}
+      {carbonCase.plant !== 'coke' && (
+        <SubmitButton
+          label="CBAM report"
+          icon={FileText}
+          isDisabled={!hasResult}
+          onPress={() => router.push(`${casePath}/cbam`)}
+        />
+      )}
+      <ListCard>
+        <ListRow
+          icon={SlidersHorizontal}
+          title="Emission factors"
+          subtitle={`Grid ${formatInputEntry(factorFields.gridTco2PerMwh)} t/MWh · coke ${formatInputEntry(factorFields.cokeCarbonPct)} % C`}
+          onPress={() => router.push(`${casePath}/factors`)}
+        />
+        <ReportingYearRow editor={editor} />
+      </ListCard>
+    </>
+  );
+}

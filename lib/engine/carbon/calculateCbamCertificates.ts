@@ -1,0 +1,41 @@
+export interface CertificateInputs {
+  shipmentT: number;
+  /** Embedded tonnes of CO2 per tonne. For a default value it includes the mark-up. */
+  see: number;
+  benchmarkTco2PerT: number;
+  /** It is 0 with default values, whose benchmark already covers the precursors. */
+  precursorTPerT: number;
+  precursorBenchmarkTco2PerT: number;
+  cbamFactorPct: number;
+  /** Positive. */
+  certificatePriceEur: number;
+  /** Carbon price paid in the country of origin, per tonne of the good. */
+  paidEurPerT: number;
+}
+
+export interface CbamCertificates {
+  see: number;
+  freeAllocationPerT: number;
+  certificatesPerT: number;
+  costEurPerT: number;
+  certificateCount: number;
+  costEur: number;
+}
+
+/** Returns what the importer surrenders: max(0, tonnes × (SEE − free allocation) − reduction for a price paid). */
+export function calculateCbamCertificates(inputs: CertificateInputs): CbamCertificates {
+  const { see, shipmentT, certificatePriceEur } = inputs;
+  const benchmarkTco2PerT =
+    inputs.benchmarkTco2PerT + inputs.precursorTPerT * inputs.precursorBenchmarkTco2PerT;
+  const freeAllocationPerT = (inputs.cbamFactorPct / 100) * benchmarkTco2PerT;
+  const certificatesPerT = Math.max(0, see - freeAllocationPerT - inputs.paidEurPerT / certificatePriceEur);
+  const costEurPerT = certificatesPerT * certificatePriceEur;
+  return {
+    see,
+    freeAllocationPerT,
+    certificatesPerT,
+    costEurPerT,
+    certificateCount: certificatesPerT * shipmentT,
+    costEur: costEurPerT * shipmentT,
+  };
+}

@@ -1,0 +1,103 @@
+import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/carbon/calculateCbamGoods';
+import { calculateSupplies } from '@/lib/engine/carbon/calculateSupplies';
+import {
+  FACTOR_KEYS,
+  GAS_KEYS,
+  listSitePlants,
+  SUPPLY_PLANTS,
+  type CarbonPlant,
+  type FactorKey,
+  type GasKey,
+  type QuantityKey,
+} from '@/lib/engine/carbon/carbonSite';
+import { getCarbonFactorKey, listPlantStreams } from '@/lib/engine/carbon/carbonStreams';
+import { listQuantityKeys } from './carbonPlants';
+import { FACTOR_INPUTS } from './factorInputs';
+import type { ResolvedCarbonCase } from './resolveCarbonCase';
+
+/** The result that a list of inputs is for. */
+export type CarbonBoundary = 'footprint' | CbamGoodKey;
+
+interface UsedInputs {
+  quantities: { plant: CarbonPlant; keys: QuantityKey[] }[];
+  factorKeys: FactorKey[];
+}
+
+const FOOTPRINT_ONLY_KEYS: readonly (QuantityKey | FactorKey)[] = [
+  'gasMade',
+  'slagSold',
+  'otherCredit',
+  'ownPowerPct',
+  'cokeOvenGasTco2PerTj',
+  'furnaceGasTco2PerTj',
+  'cokeBoughtTco2PerT',
+  'sinterBoughtTco2PerT',
+  'pelletBoughtTco2PerT',
+];
+
+/** Returns the non-zero quantities that the result of `boundary` depends on, and the factors that they use. */
+export function listUsedInputs({ site }: ResolvedCarbonCase, boundary: CarbonBoundary): UsedInputs {
+  const isFootprint = boundary === 'footprint';
+  const isCounted = (key: QuantityKey | FactorKey): boolean =>
+    isFootprint || !FOOTPRINT_ONLY_KEYS.includes(key);
+  const plants = listSitePlants(site).filter(
+    ([plant]) => isFootprint || [...PLANTS_BY_GOOD[boundary], ...PLANTS_BY_GOOD.sinteredOre].includes(plant),
+  );
+
+  const factorKeys = new Set<FactorKey | null>();
+  const quantities = plants.map(([plant, totals]) => {
+    const keys = listQuantityKeys(plant).filter(
+      (key) => totals[key] > 0 && isCounted(key) && (isFootprint || plant !== 'bf' || key !== 'electricity'),
+    );
+    const ownGas: GasKey = plant === 'coke' ? 'cokeOvenGas' : 'furnaceGas';
+    for (const { key } of listPlantStreams(plant, totals, site.factors))
+      factorKeys.add(getCarbonFactorKey(plant, key));
+    for (const gas of GAS_KEYS.filter(
+      (key) => totals[key] > 0 || (key === ownGas && totals.gasExported > 0),
+    )) {
+      factorKeys.add(`${gas}MjPerNm3`).add(`${gas}Tco2PerTj`);
+    }
+    if (keys.includes('electricity')) factorKeys.add('gridTco2PerMwh');
+    if (keys.includes('slagSold')) factorKeys.add('slagCreditTco2PerT');
+    if (keys.includes('charcoal')) factorKeys.add('charcoalBiomassPct');
+    return { plant, keys };
+  });
+
+  if (site.factors.ownPowerPct > 0) factorKeys.add('ownPowerPct');
+  if (site.scope === 'route') {
+    const supplies = calculateSupplies(site.plants);
+    for (const plant of SUPPLY_PLANTS)
+      if (supplies[plant].boughtT > 0) factorKeys.add(`${plant}BoughtTco2PerT`);
+  }
+  return { quantities, factorKeys: FACTOR_KEYS.filter((key) => factorKeys.has(key) && isCounted(key)) };
+}
+
+/** Returns how many inputs behind the result of `boundary` are defaults. A result with any is an estimate. */
+export function countDefaultInputs(resolved: ResolvedCarbonCase, boundary: CarbonBoundary): number {
+  const { inputs, factors } = resolved.carbonCase;
+  const { quantities, factorKeys } = listUsedInputs(resolved, boundary);
+  const values = [
+    ...quantities.flatMap(({ plant, keys }) => keys.map((key) => inputs[plant][key])),
+    ...factorKeys.map((key) => factors[key]),
+  ];
+  return values.filter((value) => value === null).length;
+}
+
+const LINKED_SOURCE = 'From saved work';
+
+export function describeQuantitySource(
+  { carbonCase }: ResolvedCarbonCase,
+  plant: CarbonPlant,
+  key: QuantityKey,
+): string {
+  if (carbonCase.inputs[plant][key] !== null) return 'Entered';
+  if (key === 'product' && carbonCase.plant === 'route' && plant !== 'bf') return 'Furnace demand';
+  return carbonCase.linkedValues.rates[plant]?.[key] === undefined ? 'Typical value' : LINKED_SOURCE;
+}
+
+export function describeFactorSource({ carbonCase }: ResolvedCarbonCase, key: FactorKey): string {
+  if (carbonCase.factors[key] !== null) return 'Entered';
+  return carbonCase.linkedValues.factors[key] === undefined
+    ? FACTOR_INPUTS[key].defaultSource
+    : LINKED_SOURCE;
+}

@@ -1,0 +1,93 @@
+import type { CarbonFootprint } from '@/lib/engine/carbon/calculateCarbonFootprint';
+import {
+  calculateCbamCertificates,
+  type CbamCertificates,
+} from '@/lib/engine/carbon/calculateCbamCertificates';
+import { calculateCbamGoods, type CbamGood, type CbamGoodKey } from '@/lib/engine/carbon/calculateCbamGoods';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
+import { evaluateFootprint } from '@/lib/features/carbon/evaluateFootprint';
+import type { ResolvedCarbonCase } from '@/lib/features/carbon/resolveCarbonCase';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { SHIPMENT_DEFAULTS } from './cbamInputs';
+import { addMarkup, CBAM_YEARS, resolveLegalFigures, resolveSupplierSee } from './legalFigures';
+
+export const CBAM_GOODS = {
+  pigIron: {
+    label: 'Pig iron',
+    cnCode: '7201',
+    benchmarkKey: 'pigIronBenchmark',
+    defaultBenchmarkKey: 'pigIronDefaultBenchmark',
+    defaultSeeKey: 'pigIronDefaultSee',
+  },
+  sinteredOre: {
+    label: 'Sintered ore',
+    cnCode: '2601 12 00',
+    benchmarkKey: 'sinteredOreBenchmark',
+    defaultBenchmarkKey: 'sinteredOreBenchmark',
+    defaultSeeKey: 'sinteredOreDefaultSee',
+  },
+} as const;
+
+export interface CbamYear {
+  year: number;
+  /** Its emissions vary by year only through the mark-up on bought precursors. */
+  good: CbamGood;
+  onActualData: CbamCertificates;
+  onDefaultValues: CbamCertificates;
+}
+
+export interface CbamEvaluation extends CbamYear {
+  /** The same operation under the rules of each year. */
+  years: CbamYear[];
+  footprint: CarbonFootprint;
+}
+
+function evaluateYear(
+  { carbonCase: { cbam }, site }: ResolvedCarbonCase,
+  goodKey: CbamGoodKey,
+  year: number,
+): CbamYear | null {
+  const good = calculateCbamGoods(site, resolveSupplierSee(cbam, year)).find(({ key }) => key === goodKey);
+  if (!good) return null;
+
+  const { benchmarkKey, defaultBenchmarkKey, defaultSeeKey } = CBAM_GOODS[goodKey];
+  const figures = resolveLegalFigures(cbam, year);
+  const commonInputs = {
+    ...resolveInputs(cbam.inputs, SHIPMENT_DEFAULTS),
+    cbamFactorPct: figures.cbamFactorPct,
+    precursorBenchmarkTco2PerT: figures.sinteredOreBenchmark,
+  };
+  return {
+    year,
+    good,
+    onActualData: calculateCbamCertificates({
+      ...commonInputs,
+      see: good.emissions.totalSee,
+      benchmarkTco2PerT: figures[benchmarkKey],
+      precursorTPerT: good.emissions.precursorTPerT,
+    }),
+    onDefaultValues: calculateCbamCertificates({
+      ...commonInputs,
+      see: addMarkup(figures[defaultSeeKey], figures),
+      benchmarkTco2PerT: figures[defaultBenchmarkKey],
+      precursorTPerT: 0,
+      paidEurPerT: 0,
+    }),
+  };
+}
+
+/** Returns the emissions and cost of `goodKey` in the case's year and in every year. A failure holds the message for the user. */
+export function evaluateCbam(
+  resolved: ResolvedCarbonCase,
+  goodKey: CbamGoodKey,
+): Result<CbamEvaluation, string> {
+  const footprint = evaluateFootprint(resolved.site);
+  if (!footprint.isOk) return footprint;
+  const years = CBAM_YEARS.flatMap((year) => evaluateYear(resolved, goodKey, year) ?? []);
+  const reportingYear = years.find(({ year }) => year === resolved.carbonCase.year);
+  if (!reportingYear)
+    return createFailure(
+      'This case makes no CBAM good. Coke is outside CBAM: its carbon counts where it burns.',
+    );
+  return createSuccess({ ...reportingYear, years, footprint: footprint.value });
+}
