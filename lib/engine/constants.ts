@@ -1,4 +1,6 @@
 export const KG_PER_TONNE = 1000;
+export const MJ_PER_GJ = 1000;
+export const MM_PER_M = 1000;
 export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
 export const MS_PER_MINUTE = 60_000;
