@@ -20,7 +20,7 @@ module.exports = {
       transform: {
         '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
       },
-      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}|cookie)/)`],
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}|cookie|@fastify/cookie)/)`],
       moduleNameMapper,
     },
     {
