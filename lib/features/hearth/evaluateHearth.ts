@@ -31,6 +31,12 @@ const UNKNOWN_LABELS: Record<UnknownReason, string> = {
   futureEntry: 'Check the clock',
 };
 
+/** A typed tapped mass that exceeds production, of which only `countedT` is subtracted. */
+interface TappedExcess {
+  liquid: 'iron' | 'slag';
+  countedT: number;
+}
+
 interface HearthContext {
   nowMs: number;
   settings: HearthSettings;
@@ -46,6 +52,7 @@ export type HearthEvaluation = HearthContext & {
   status: Status | null;
   statusLabel: StatusLabel;
   statusTimes: LimitTimes;
+  tappedExcess: TappedExcess | null;
 } & ({ level: HearthLevel; unknownReason: null } | { level: null; unknownReason: UnknownReason });
 
 /** Returns the dry casts in the balance window from which the log runs to `nowMs` without a gap. */
@@ -73,7 +80,17 @@ function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownR
   const statusTimes = getEarliestLimitTimes(isActive ? listCastClocks(events, settings.tapholeCount) : []);
   const status = isActive ? getWorstStatus(['amber', classifyLimitTimes(statusTimes, nowMs)]) : null;
   const statusLabel: StatusLabel = { tone: status ?? 'neutral', label: UNKNOWN_LABELS[unknownReason] };
-  return { ...context, level: null, unknownReason, status, statusLabel, statusTimes };
+  return { ...context, level: null, unknownReason, status, statusLabel, statusTimes, tappedExcess: null };
+}
+
+function findTappedExcess(events: HearthEvents, { history }: HearthLevel): TappedExcess | null {
+  for (const liquid of ['iron', 'slag'] as const) {
+    const total = events[liquid].tappedTotal;
+    const countedT = history.filter((sample) => sample.atMs === total?.atMs).at(-1)?.[`${liquid}TappedT`];
+    if (total && countedT !== undefined && Math.round(total.massT - countedT) > 0)
+      return { liquid, countedT };
+  }
+  return null;
 }
 
 function getLevelLabel({ isCasting, status, limitingClock }: HearthLevel): string {
@@ -106,14 +123,18 @@ export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: 
     );
 
   const level = calculateHearthLevel(settings, { ...context.events, dryTimesMs }, nowMs);
-  const needsConfirmation = level.status === 'green' && context.overdueCasts.length > 0;
+  const tappedExcess = findTappedExcess(context.events, level);
+  const needsConfirmation =
+    level.status === 'green' && (tappedExcess !== null || context.overdueCasts.length > 0);
+  const confirmationLabel = tappedExcess ? 'Check tonnes' : 'Still casting?';
   const status = needsConfirmation ? 'amber' : level.status;
   return {
     ...context,
     level,
     unknownReason: null,
     status,
-    statusLabel: { tone: status, label: needsConfirmation ? 'Still casting?' : getLevelLabel(level) },
+    statusLabel: { tone: status, label: needsConfirmation ? confirmationLabel : getLevelLabel(level) },
     statusTimes: level.statusTimes,
+    tappedExcess,
   };
 }

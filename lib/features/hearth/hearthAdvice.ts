@@ -64,13 +64,7 @@ export function describeHearth(evaluation: HearthEvaluation): string {
 }
 
 /** Returns a warning when a typed tapped mass exceeds what the furnace has made since the last dry cast. */
-export function findTappedMassWarning({ level, events }: HearthEvaluation): string | null {
-  if (!level) return null;
-  const excess = [
-    { name: 'iron', enteredT: events.iron.tappedTotal?.massT ?? 0, countedT: level.ironTappedT },
-    { name: 'slag', enteredT: events.slag.tappedTotal?.massT ?? 0, countedT: level.slagTappedT },
-  ].find(({ enteredT, countedT }) => Math.round(enteredT - countedT) > 0);
-  return excess
-    ? `That is more ${excess.name} than the furnace made, so only ${formatQuantity(excess.countedT, 0, 't')} is counted. Check the weight, the production rate and the cast time.`
-    : null;
+export function findTappedMassWarning({ tappedExcess }: HearthEvaluation): string | null {
+  if (!tappedExcess) return null;
+  return `That is more ${tappedExcess.liquid} than the furnace made, so only ${formatQuantity(tappedExcess.countedT, 0, 't')} is counted. Check the weight, the production rate and the cast time.`;
 }

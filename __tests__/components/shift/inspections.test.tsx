@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+import { createTestFurnace, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
+import { saveRecord } from '@/lib/storage/records';
+import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/tapholeLogs';
+import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/tuyereLogs';
+
+const furnaceBurden = createTestFurnace({ tuyereCount: 12, tapholeCount: 1 });
+const entry = { id: 'entry', furnaceId: furnaceBurden.furnace.id, note: '', at: '2020-01-01T12:00:00.000Z' };
+
+it('links a leak found after a bright round to its action plan', async () => {
+  await renderFurnaceTool('tuyeres', { furnaceBurden });
+  await pressButton('All bright');
+  await pressButton('Tuyere 7: bright');
+  await pressButton('Leaking');
+
+  await pressButton(/^Tuyere water leak/);
+
+  expect(await screen.findByText('Water on hot metal can explode.')).toBeOnTheScreen();
+});
+
+it('names the tuyere count when a number exceeds it', async () => {
+  await renderFurnaceTool('tuyeres', { furnaceBurden });
+  await pressButton('Tuyere 7: unchecked');
+
+  await fillField('Tuyere number', '13');
+
+  expect(screen.getByText('There is no tuyere 13: this furnace has 12 tuyeres.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Dark' })).toBeDisabled();
+});
+
+it('keeps the history of a tuyere beyond a reduced count', async () => {
+  const seed = (connection) =>
+    saveRecord(connection, TUYERE_LOGS_TABLE, { ...entry, tuyereNo: 14, observation: 'dark' });
+
+  await renderFurnaceTool('tuyeres/history', { furnaceBurden, seed });
+
+  expect(await screen.findByText('Tuyere 14 · Dark')).toBeOnTheScreen();
+});
+
+it('keeps the history of a taphole beyond a reduced count', async () => {
+  const seed = (connection) =>
+    saveRecord(connection, TAPHOLE_LOGS_TABLE, {
+      ...entry,
+      tapholeNo: 2,
+      lengthM: 3,
+      drillTimeMin: 8,
+      targetLengthM: 3,
+    });
+  await renderFurnaceTool('tapholes', { furnaceBurden, seed });
+
+  await pressButton('Taphole 2', 'radio');
+
+  expect(await screen.findByText(/3\.00\sm in 8\smin/)).toBeOnTheScreen();
+});
+
+it('shows the condition of a new taphole check', async () => {
+  await renderFurnaceTool('tapholes', { furnaceBurden });
+  await pressButton('New check');
+  await fillField('Taphole length', '2.3');
+  await fillField('Drill time', '10');
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Taphole: Too short, red')).toBeOnTheScreen();
+});
+
+it('asks before it discards a typed check', async () => {
+  await renderFurnaceTool('tapholes', { furnaceBurden });
+  await pressButton('New check');
+  await fillField('Taphole length', '2.3');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('This entry is not saved.')).toBeOnTheScreen();
+});
+
+it('shares the handover as text with its note', async () => {
+  const { services } = await renderFurnaceTool('handover', { furnaceBurden });
+  await fillField('Note for the next shift', 'Ladle 14 is out.');
+
+  await pressButton('Send text');
+
+  expect(services.files.shareText).toHaveBeenCalledWith(expect.stringContaining('Ladle 14 is out.'));
+});
+
+it('keeps a note with its own shift', async () => {
+  await renderFurnaceTool('handover', { furnaceBurden });
+  await fillField('Note for the next shift', 'Ladle 14 is out.');
+
+  await pressButton('Previous shift');
+  expect(await screen.findByLabelText('Note for the next shift')).toHaveDisplayValue('');
+  await pressButton('Next shift');
+  expect(await screen.findByLabelText('Note for the next shift')).toHaveDisplayValue('Ladle 14 is out.');
+});

@@ -1,0 +1,225 @@
+import fc from 'fast-check';
+import { createInputsArbitrary, listNonFinitePaths } from '@/__tests__/support/inputArbitraries';
+import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import {
+  createHearthLog,
+  createTestCast,
+  DRY_CAST,
+  evaluateLog,
+  getTimeMs,
+  getTimestamp,
+  LARGE_FURNACE,
+  SMALL_FURNACE,
+} from '@/__tests__/support/shiftRecords';
+import { getLadleAdvice } from '@/lib/features/casts/ladleAdvice';
+import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
+import { buildHearthDrawing } from '@/lib/features/hearth/buildHearthDrawing';
+import { buildLevelChart } from '@/lib/features/hearth/buildLevelChart';
+import { describeHearth, findTappedMassWarning } from '@/lib/features/hearth/hearthAdvice';
+import {
+  findLastCastEndError,
+  setLastCastEnd,
+  setProductionRate,
+  setTappedMass,
+} from '@/lib/features/hearth/hearthEntries';
+import { getHeadlineFigure } from '@/lib/features/hearth/hearthFigures';
+import { HEARTH_SETTING_INPUTS, READING_INPUTS } from '@/lib/features/hearth/hearthInputs';
+
+const enterRate = (productionTph, time) => (log) => setProductionRate(log, productionTph, getTimeMs(time));
+const enterCastEnd = (castEnd, time) => (log) =>
+  setLastCastEnd(log, getTimeMs(castEnd), evaluateLog(log, getTimeMs(time)).level !== null, getTimeMs(time));
+const enterTapped = (massT, time) => (log) => setTappedMass(log, 'ironTapped', massT, getTimeMs(time));
+
+function applyEdits(edits, initialLog = createHearthLog()) {
+  return edits.reduce((log, edit) => ({ ...log, ...edit(log) }), initialLog);
+}
+
+function getStoredIronT(log, time, day = 10) {
+  const { level, settings } = evaluateLog(log, getTimeMs(time, day));
+  return Math.round(level.ironLevelM * 7 * settings.porosity * (Math.PI / 4) * settings.diameterM ** 2);
+}
+
+describe('typed readings', () => {
+  it.each([
+    ['before', [enterRate(80, '14:00'), enterCastEnd('13:00', '14:00')]],
+    ['after', [enterCastEnd('13:00', '14:00'), enterRate(80, '14:00')]],
+  ])('applies a rate typed just %s the last cast end from that cast', (_, edits) => {
+    expect(getStoredIronT(applyEdits(edits), '14:00')).toBe(80);
+  });
+
+  it('does not lower the level when the rate is cut later', () => {
+    const log = applyEdits([enterCastEnd('13:00', '13:00'), enterRate(80, '13:00'), enterRate(20, '14:00')]);
+
+    expect(getStoredIronT(log, '14:30')).toBe(90);
+  });
+
+  it('does not backdate a reduced rate that is typed with the last cast end', () => {
+    const log = applyEdits([enterRate(80, '12:00'), enterCastEnd('13:00', '14:00'), enterRate(20, '14:00')]);
+
+    expect(getStoredIronT(log, '14:00')).toBe(80);
+  });
+
+  it('stores the digits of one number as one rate', () => {
+    const log = applyEdits([enterRate(8, '14:00:00'), enterRate(80, '14:00:02')]);
+
+    expect(log.rates.map((rate) => rate.productionTph)).toEqual([80]);
+  });
+
+  it('keeps a tapped mass that was typed before the first cast end', () => {
+    expect(
+      getStoredIronT(applyEdits([enterTapped(25, '14:00'), enterCastEnd('13:00', '14:00')]), '14:00'),
+    ).toBe(35);
+  });
+
+  it('clears a tapped mass at a new cast end', () => {
+    const log = applyEdits([
+      enterCastEnd('12:00', '12:00'),
+      enterTapped(50, '13:30'),
+      enterCastEnd('13:00', '14:00'),
+    ]);
+
+    expect(getStoredIronT(log, '14:00')).toBe(60);
+  });
+
+  it('warns of a tapped mass above production', () => {
+    const log = applyEdits([enterCastEnd('13:00', '14:00'), enterTapped(500, '14:00')]);
+
+    expect(findTappedMassWarning(evaluateLog(log, getTimeMs('14:00')))).toMatch(/only 60\st is counted/);
+  });
+
+  it('is not green on a tapped mass above production', () => {
+    const log = applyEdits([enterCastEnd('13:00', '14:00'), enterTapped(500, '14:00')]);
+
+    expect(evaluateLog(log, getTimeMs('14:00')).status).toBe('amber');
+  });
+
+  it('counts across midnight', () => {
+    expect(getStoredIronT(applyEdits([enterCastEnd('23:30', '23:45')]), '00:30', 11)).toBe(60);
+  });
+
+  it('is red, not stale, for a cast end of 6 h ago that is typed now', () => {
+    expect(evaluateLog(applyEdits([enterCastEnd('08:00', '14:00')]), getTimeMs('14:00')).status).toBe('red');
+  });
+
+  it.each([
+    ['14:30', [], /is in the future/],
+    ['11:30', [DRY_CAST], /later dry cast, closed at 12:00/],
+    ['13:30', [createTestCast({ opened: '13:00' })], /Taphole 1 is still open/],
+  ])(
+    'rejects a last cast end of %s that contradicts the clock or the log',
+    (time, casts, expectedMessage) => {
+      expect(findLastCastEndError(createHearthLog({ casts }), getTimeMs(time), getTimeMs('14:00'))).toMatch(
+        expectedMessage,
+      );
+    },
+  );
+});
+
+describe('cast log', () => {
+  const settings = { ironFlowTPerMin: 2 };
+  const createLog = (castFields) =>
+    createHearthLog({ settings, casts: [DRY_CAST, createTestCast(castFields)] });
+
+  it('estimates an unweighed cast as flow × duration', () => {
+    expect(getStoredIronT(createLog({ opened: '13:00', closed: '13:30' }), '13:30')).toBe(90 - 60);
+  });
+
+  it('replaces the estimate with an entered weight', () => {
+    expect(getStoredIronT(createLog({ opened: '13:00', closed: '13:30', ironT: 40 }), '13:30')).toBe(90 - 40);
+  });
+
+  it('stops draining through an open cast after the longest usual cast', () => {
+    expect(getStoredIronT(createLog({ opened: '12:30', slag: '12:35' }), '14:20')).toBe(30);
+  });
+
+  it('is amber while an overdue cast is unconfirmed', () => {
+    const { statusLabel } = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:51'));
+
+    expect(statusLabel).toEqual({ tone: 'amber', label: 'Still casting?' });
+  });
+
+  it('resumes a long cast that is confirmed', () => {
+    const log = createLog({ opened: '12:30', slag: '12:35', confirmedAt: getTimestamp('14:00') });
+
+    expect(evaluateLog(log, getTimeMs('14:10')).statusLabel).toEqual({ tone: 'green', label: 'Casting' });
+  });
+
+  it('advises a second taphole after 60 min without slag', () => {
+    const log = createHearthLog({ casts: [DRY_CAST, createTestCast({ opened: '12:05' })] });
+
+    expect(describeHearth(evaluateLog(log, getTimeMs('13:00'), LARGE_FURNACE))).toMatch(
+      /No slag has run for 1\sh.*second taphole/,
+    );
+  });
+});
+
+describe('unknown levels', () => {
+  it.each([
+    ['empty', [], '14:00', 'neutral'],
+    ['stale', [DRY_CAST], '16:01', 'neutral'],
+    ['noDryCast', [createTestCast({ opened: '13:55' })], '14:00', 'amber'],
+    ['noDryCast', [DRY_CAST, createTestCast({ opened: '20:00' })], '20:05', 'amber'],
+    ['noDryCast', [createTestCast({ opened: '11:00', closed: '12:00' })], '13:30', 'red'],
+    ['futureEntry', [DRY_CAST], '11:30', 'amber'],
+  ])('reports %s without a level (case %#)', (unknownReason, casts, time, tone) => {
+    expect(evaluateLog(createHearthLog({ casts }), getTimeMs(time))).toMatchObject({
+      level: null,
+      unknownReason,
+      statusLabel: { tone },
+    });
+  });
+
+  it('says how old a stale reading is', () => {
+    expect(describeHearth(evaluateLog(createHearthLog({ casts: [DRY_CAST] }), getTimeMs('17:20')))).toMatch(
+      /5\sh 20\smin ago/,
+    );
+  });
+
+  it('stays stale after a rate edit', () => {
+    const log = applyEdits([enterRate(70, '20:00')], createHearthLog({ casts: [DRY_CAST] }));
+
+    expect(evaluateLog(log, getTimeMs('20:00')).unknownReason).toBe('stale');
+  });
+});
+
+it('returns only finite numbers across the input ranges', () => {
+  const arbitraries = [FURNACE_INPUTS, HEARTH_SETTING_INPUTS, READING_INPUTS].map(createInputsArbitrary);
+  fc.assert(
+    fc.property(
+      fc.nat(240),
+      ...arbitraries,
+      (minutes, furnaceInputs, settings, { productionTph, tappedT }) => {
+        const casts = [
+          DRY_CAST,
+          createTestCast({ opened: '12:10', closed: '12:10', ironT: 5 }),
+          createTestCast({ opened: '12:20', slag: '12:30' }),
+        ];
+        const log = applyEdits(
+          [enterRate(productionTph, '12:15'), enterTapped(tappedT, '12:30')],
+          createHearthLog({ casts, settings }),
+        );
+        const nowMs = getTimeMs('12:30') + minutes * 60_000;
+        const evaluation = evaluateLog(log, nowMs, {
+          ...SMALL_FURNACE,
+          furnace: { ...SMALL_FURNACE.furnace, ...furnaceInputs },
+        });
+        const {
+          level,
+          settings: { tapholeToTuyereM },
+        } = evaluation;
+        const interval = { startMs: getTimeMs('12:05'), endMs: getTimeMs('18:00') };
+        const outputs = [
+          evaluation,
+          getHeadlineFigure(evaluation),
+          getLadleAdvice(evaluation, nowMs),
+          buildHearthDrawing(level, tapholeToTuyereM, 320),
+          buildLevelChart(level, tapholeToTuyereM, interval, 320),
+        ];
+
+        expect(listNonFinitePaths(outputs)).toEqual([]);
+        expect(JSON.stringify(outputs)).not.toMatch(/NaN|Infinity/);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});

@@ -1,0 +1,51 @@
+import { createStartingBurden } from '@/lib/features/burden/createBurden';
+import { createCast } from '@/lib/features/casts/casts';
+import { createFurnace } from '@/lib/features/furnace/createFurnace';
+import { evaluateHearth } from '@/lib/features/hearth/evaluateHearth';
+import { resolveHearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
+import { shiftSettingsSchema } from '@/lib/storage/tables/shiftSettings';
+import { shiftStateSchema } from '@/lib/storage/tables/shiftStates';
+
+/** One taphole, 60 t/h by default, and an 80 min longest cast. */
+export const SMALL_FURNACE = createStartingBurden(
+  createFurnace({ name: 'BF 1', innerVolumeM3: 650, ratedOutputTpd: 1440 }),
+);
+/** Four tapholes, 375 t/h by default, and a 160 min longest cast. */
+export const LARGE_FURNACE = createStartingBurden(createFurnace({ name: 'BF 5', innerVolumeM3: 4000 }));
+
+const furnaceId = SMALL_FURNACE.furnace.id;
+
+/** Returns the local `time` ("13:20" or "13:20:05") on `day` of March 2027. */
+export function getTimeMs(time, day = 10) {
+  return new Date(`2027-03-${day}T${time}`).getTime();
+}
+
+export function getTimestamp(time, day = 10) {
+  return new Date(getTimeMs(time, day)).toISOString();
+}
+
+/** `opened`, `slag` and `closed` are times of day. */
+export function createTestCast({ opened, slag = null, closed = null, day = 10, ...fields }) {
+  return {
+    ...createCast(furnaceId, 1, getTimeMs(opened, day)),
+    slagStartedAt: slag && getTimestamp(slag, day),
+    closedAt: closed && getTimestamp(closed, day),
+    ...fields,
+  };
+}
+
+export const DRY_CAST = createTestCast({ opened: '11:00', slag: '11:15', closed: '12:00', isDry: true });
+
+export function createHearthLog({ casts = [], rates = [], state = {}, settings = {} } = {}) {
+  const owner = { id: furnaceId, furnaceId };
+  return {
+    casts,
+    rates,
+    state: shiftStateSchema.parse({ ...owner, ...state }),
+    settings: shiftSettingsSchema.parse({ ...owner, ...settings }),
+  };
+}
+
+export function evaluateLog(log, nowMs, furnaceBurden = SMALL_FURNACE) {
+  return evaluateHearth(log, resolveHearthSettings(furnaceBurden, log.settings), nowMs);
+}
