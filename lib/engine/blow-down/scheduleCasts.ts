@@ -85,7 +85,7 @@ export function scheduleCasts(
       closeH,
       ironT,
       slagT: getMadeT(production.slagT, closeH),
-      ladleCount: Math.ceil(ironT / values.ladleCapacityT),
+      ladleCount: Math.ceil(Math.round(ironT) / values.ladleCapacityT),
       levelFraction: values.residualSlagM / profile.tapholeToTuyereM + getLevelRise(openH),
     });
   }

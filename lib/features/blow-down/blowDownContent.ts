@@ -26,12 +26,6 @@ export const COOLING_TEXTS: Record<BlowDownStrategy['cooling'], string> = {
   none: 'None',
 };
 
-export const ORIGIN_LABELS: Record<BlowDownStrategy['method'], string> = {
-  descent: 'Last charge',
-  stop: 'Blast off',
-  bank: 'Blast off',
-};
-
 export const DESCENT_SAFETY_NOTE =
   'Purge with steam or nitrogen throughout. Shut and isolate the sprays before any blast off. Nobody goes on the top.';
 

@@ -1,4 +1,4 @@
-import type { BlowDownResult } from '@/lib/engine/blow-down/calculateBlowDownPlan';
+import type { BlowDownResult, StopPlan } from '@/lib/engine/blow-down/calculateBlowDownPlan';
 import type { Salamander } from '@/lib/engine/blow-down/calculateSalamander';
 import type { LightCharge } from '@/lib/engine/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
@@ -59,6 +59,15 @@ export function listBlowDownHeadlines(result: BlowDownResult, originAt: string |
     start,
     { label: 'Coke rate', value: formatNumber(cokeKgPerThm.value, 0), unit: 'kg/t', note: 'no coal' },
   ];
+}
+
+export function describeChargingStart(
+  { method, charge, leadTimeH }: DescentPlan | StopPlan,
+  originAt: string | null,
+): string {
+  const clockText = originAt === null ? '' : ` on ${formatClockTime(originAt, -leadTimeH)},`;
+  const origin = method === 'descent' ? 'the last charge' : 'blast off';
+  return `Start this burden${clockText} ${formatQuantity(leadTimeH, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
 }
 
 export function listDescentTotals({ blastVolumeNm3, sprayWaterT }: DescentPlan): Figure[] {

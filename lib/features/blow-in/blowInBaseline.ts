@@ -1,6 +1,7 @@
 import { BLOW_IN_INPUT_KEYS, type BlowInValues } from '@/lib/engine/blow-in/blowInInputs';
 import type { BlowInResult } from '@/lib/engine/blow-in/calculateBlowInPlan';
 import { forecastBlowIn, type BlowInForecast } from '@/lib/engine/blow-in/forecastBlowIn';
+import { MS_PER_HOUR } from '@/lib/engine/constants';
 import { findOverrideValue } from '@/lib/engine/planning/overrides';
 import { getMaterialDefaults, resolveBurdenValues } from '@/lib/features/burden/resolveBurdenInputs';
 import { getFurnaceDefaults } from '@/lib/features/furnace/resolveFurnaceProfile';
@@ -13,6 +14,8 @@ import type { Figure } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
 import type { Baseline, BlowInPlan } from '@/lib/storage/tables/plans';
 import { buildBlowInTimeline } from './blowInTimeline';
+
+const SPARE_LOG_HOUR_COUNT = 3;
 
 export const EDITED_SINCE_LIGHT_UP_TEXT =
   'The plan has been edited since light-up. The forecast still compares with the plan that was stored then.';
@@ -108,4 +111,24 @@ export function listForecastFigures(
     describeTime('First cast, plan', predictions.firstCastH),
     describeTime('First cast, forecast', forecast.firstCastH),
   ];
+}
+
+export function listPinnedForecast(
+  baseline: Baseline,
+  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
+): Figure[] {
+  return listForecastFigures(baseline, forecastFromBaseline(baseline, actualBlastNm3min)).slice(-2);
+}
+
+/** Returns the hours to offer for entry: the elapsed ones within the plan, and a few after the last entry. */
+export function countLogHours(
+  baseline: Baseline,
+  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
+  nowMs: number,
+): number {
+  const elapsedHourCount = Math.ceil((nowMs - Date.parse(baseline.lightUpAt)) / MS_PER_HOUR);
+  return Math.max(
+    Math.min(elapsedHourCount, baseline.timeline.length),
+    actualBlastNm3min.length + SPARE_LOG_HOUR_COUNT,
+  );
 }

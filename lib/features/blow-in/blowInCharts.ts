@@ -47,6 +47,20 @@ export function listTimelineCharts({ hours, firstSlagH, firstCastH }: BlowInResu
   ];
 }
 
+export function buildCastChart({ casts }: BlowInResult): PlanChart {
+  const listPoints = (key: 'ironT' | 'slagT'): Point[] =>
+    casts.map((cast) => ({ x: cast.timeH.value, y: cast[key] }));
+  return createPlanChart('Casts', 'Iron and slag by cast', {
+    description: 'Iron and slag in each of the first casts',
+    xAxis: { label: TIME_LABEL },
+    yAxis: { label: 'Per cast, t' },
+    series: [
+      { label: 'Iron', points: listPoints('ironT'), color: 'hotMetal', hasDots: true, isFilled: true },
+      { label: 'Slag', points: listPoints('slagT'), color: 'slag', hasDots: true },
+    ],
+  });
+}
+
 export function listRampCharts(days: readonly RampDay[], ratedOutputTpd: number): PlanChart[] {
   const listPoints = (getValue: (day: RampDay) => number): Point[] =>
     days.map((day) => ({ x: day.day, y: getValue(day) }));

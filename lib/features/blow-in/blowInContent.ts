@@ -53,6 +53,16 @@ export function listBlowInChecks(purpose: BlowInPurpose): string[] {
   return [...PREPARATION_CHECKS[purpose], ...COMMON_CHECKS];
 }
 
+/** Time constants in days. */
+export const RAMP_PACES = [
+  { value: 1.5, label: 'Fast' },
+  { value: 3, label: 'Normal' },
+  { value: 15, label: 'New works' },
+];
+
+export const LOW_STOCK_NOTE =
+  'This distribution holds at the set stockline. Lower layers fall further and land nearer the wall, so check the stream while filling.';
+
 export const SUMP_NOTE =
   'Tonnes are what the furnace makes. Size pits and ladles for them, but expect less iron at first: some stays below the taphole. Never granulate the first slag.';
 

@@ -1,4 +1,6 @@
 import type { BlowInResult } from '@/lib/engine/blow-in/calculateBlowInPlan';
+import { listMatrixSections } from '@/lib/features/charging/buildChargingReport';
+import { LAYER_LABELS, listFilledLayers } from '@/lib/features/plans/describeFilling';
 import type { PlanBasis } from '@/lib/features/plans/planBasis';
 import {
   buildTimelineSection,
@@ -24,8 +26,9 @@ import {
   isEditedSinceLightUp,
   listForecastFigures,
 } from './blowInBaseline';
+import { evaluateLayerCharging } from './blowInCharging';
 import { buildForecastChart, listRampCharts, listTimelineCharts } from './blowInCharts';
-import { BLOW_IN_METHOD_NOTES, START_TYPES, SUMP_NOTE } from './blowInContent';
+import { BLOW_IN_METHOD_NOTES, LOW_STOCK_NOTE, START_TYPES, SUMP_NOTE } from './blowInContent';
 import { describeDestination, listPredictionFigures } from './blowInFigures';
 import { BLOW_IN_INPUTS } from './blowInInputs';
 import { buildBlowInTimeline, listHoldPoints } from './blowInTimeline';
@@ -57,6 +60,23 @@ function listLogSections(plan: BlowInPlan, { values }: BlowInEvaluation): Report
           formatNumber(blastNm3min, 0),
         ]),
     },
+  ];
+}
+
+function listDistributionSections(
+  plan: BlowInPlan,
+  basis: PlanBasis,
+  { filling }: BlowInResult,
+): ReportSection[] {
+  const layers = listFilledLayers(filling);
+  const topLayer = layers[layers.length - 1];
+  return [
+    {
+      kind: 'text',
+      title: `Distribution of ${LAYER_LABELS[topLayer.id].toLowerCase()}`,
+      paragraphs: [LOW_STOCK_NOTE],
+    },
+    ...listMatrixSections(evaluateLayerCharging(plan.matrix, topLayer, basis)),
   ];
 }
 
@@ -127,6 +147,7 @@ export function buildBlowInReport(
         evaluation,
       ),
       ...listFillingSections(result.filling, plan.purpose, basis, values),
+      ...listDistributionSections(plan, basis, result),
       ...listChartSections(listTimelineCharts(result)),
       {
         kind: 'advice',

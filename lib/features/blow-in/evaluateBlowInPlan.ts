@@ -10,6 +10,7 @@ import { listChecklistItems } from '@/lib/features/plans/planState';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { BlowInPlan } from '@/lib/storage/tables/plans';
 import { describeBlowInFailure, listBlowInFindings } from './blowInAdvice';
+import { listMatrixAdvice } from './blowInCharging';
 import { listBlowInChecks } from './blowInContent';
 import { listBlowInHeadlines } from './blowInFigures';
 import { BLOW_IN_INPUTS } from './blowInInputs';
@@ -53,8 +54,12 @@ function getBlowInDefaults(purpose: BlowInPurpose, basis: PlanBasis): BlowInValu
   };
 }
 
-/** Resolves, calculates and checks `plan`. */
-export function evaluateBlowInPlan(plan: BlowInPlan, basis: PlanBasis): BlowInEvaluation {
+/** Resolves, calculates and checks `plan`. A caller can pass `matrixAdvice` to reuse it between edits. */
+export function evaluateBlowInPlan(
+  plan: BlowInPlan,
+  basis: PlanBasis,
+  matrixAdvice = listMatrixAdvice(plan.matrix, basis),
+): BlowInEvaluation {
   const { purpose, overrides } = plan;
   const defaults = getBlowInDefaults(purpose, basis);
   const values = resolveInputs(plan.inputs, defaults);
@@ -66,7 +71,7 @@ export function evaluateBlowInPlan(plan: BlowInPlan, basis: PlanBasis): BlowInEv
   return {
     ...resolved,
     outcome,
-    findings: listBlowInFindings(inputs, outcome.value),
+    findings: { ...listBlowInFindings(inputs, outcome.value), matrix: matrixAdvice },
     headlineFigures: listBlowInHeadlines(outcome.value),
   };
 }

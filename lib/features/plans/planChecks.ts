@@ -10,13 +10,13 @@ import { BAND_DEFAULTS, findBandConflict } from '@/lib/features/burden/bandInput
 import { listSlagAdvice } from '@/lib/features/burden/burdenAdvice';
 import { buildSlagChecks, getSlagStatus, type SlagChecks } from '@/lib/features/burden/slagChecks';
 import { UNREACHABLE_MESSAGES } from '@/lib/features/flux/proposeFlux';
-import { formatQuantity } from '@/lib/inputs/formatNumber';
+import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import type { RangeCheck } from '@/lib/reports/rangeCheck';
 import type { Advice, StatusLabel } from '@/lib/reports/report';
 import { LAYER_LABELS, listFilledLayers } from './describeFilling';
 import { adviseOnCheck } from './planSteps';
 
-const SLAG_STATUS_LABELS = { green: 'Slag OK', amber: 'Check slag', red: 'Fix slag' };
+const SLAG_STATUS_LABELS = { green: 'OK', amber: 'Check', red: 'Invalid' };
 const NEW_LINING_COKE_RATIO = { min: 2, max: 3.6 };
 /** A filling with less than this fraction of its usual coke ratio is red. */
 const MIN_COKE_FRACTION = 0.85;
@@ -32,9 +32,13 @@ function isFluxedLayer(layer: FillingLayer): boolean {
   return layer.id === 'fluxedBlank' || layer.recipe.oreRatio > 0;
 }
 
-/** Returns null for an unfluxed layer, whose ash is fluxed by the layers above it. */
+/** Returns null for an empty layer and for an unfluxed one, whose ash is fluxed by the layers above it. */
 export function checkLayerSlag(layer: FillingLayer, values: PlanningValues): SlagChecks | null {
-  return isFluxedLayer(layer) ? checkRecipeSlag(layer.recipe, values) : null;
+  return isFluxedLayer(layer) && layer.volumeM3 > 0 ? checkRecipeSlag(layer.recipe, values) : null;
+}
+
+export function describeSlag({ b2, al2o3, mgo }: SlagChecks): string {
+  return `B2\u00A0${formatNumber(b2.value, 2)} · Al₂O₃\u00A0${formatNumber(al2o3.value, 1)} · MgO\u00A0${formatQuantity(mgo.value, 1, '%')}`;
 }
 
 export function describeSlagStatus(recipe: ChargeRecipe, checks: SlagChecks): StatusLabel {
@@ -89,7 +93,11 @@ export function checkFilling(
       ...ratio,
       label: 'Slag rate',
       value: filling.slagRatio,
-      band: purpose === 'new' ? { greenMin: 0.6, greenMax: 1 } : { greenMin: 0.4, greenMax: 0.7 },
+      // A long bank holds as much coke, and so as much ash, as a new lining.
+      band: {
+        greenMin: purpose === 'new' ? 0.6 : 0.4,
+        greenMax: greenMin >= NEW_LINING_COKE_RATIO.min ? 1 : 0.7,
+      },
       scale: [0.1, 1.4],
     },
   };

@@ -24,16 +24,21 @@ export function openStep<Item extends Plan>(plan: Item, stepId: StepId): Item {
   return { ...plan, step: stepIds.indexOf(stepId) + 1, state };
 }
 
-/** Applies `changes`. A done plan returns to ready, and a default name follows the purpose. */
+/** Returns a done plan to ready, as every edit does. */
+export function reopenPlan<Item extends Plan>(plan: Item): Item {
+  return plan.state === 'done' ? { ...plan, state: 'ready' } : plan;
+}
+
+/** Applies `changes`. A default name follows the purpose. */
 export function editPlan<Item extends Plan>(plan: Item, changes: Partial<Item>): Item {
-  const edited: Item = { ...plan, ...changes, state: plan.state === 'done' ? 'ready' : plan.state };
+  const edited: Item = { ...reopenPlan(plan), ...changes };
   return plan.name === getDefaultPlanName(plan) ? { ...edited, name: getDefaultPlanName(edited) } : edited;
 }
 
 /** Replaces the calculated value at `key` with `value`. Null resets it. */
 export function setOverride<Item extends Plan>(plan: Item, key: OverrideKey, value: number | null): Item {
   const others = plan.overrides.filter((override) => !isSameOverrideKey(override, key));
-  return { ...editPlan(plan, {}), overrides: value === null ? others : [...others, { ...key, value }] };
+  return { ...reopenPlan(plan), overrides: value === null ? others : [...others, { ...key, value }] };
 }
 
 /** Returns `standardTexts` with their ticks, followed by the user's own items. */

@@ -36,6 +36,11 @@ export function getStepId({ kind, step }: Plan): StepId {
   return PLAN_STEPS[kind][step - 1];
 }
 
+/** Returns the message of `failure`, with the step on which to correct it unless that is `openStepId`. */
+export function describeFailure({ stepId, text }: PlanFailure, openStepId: StepId): string {
+  return stepId === openStepId ? text : `${text} See the step “${STEP_TITLES[stepId]}”.`;
+}
+
 export function getFindingsStatus(findings: readonly Advice[] = []): Status {
   return getWorstStatus(findings.map(({ tone }) => (tone === 'red' || tone === 'amber' ? tone : 'green')));
 }

@@ -1,16 +1,22 @@
 import { format } from 'date-fns/format';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/engine/constants';
 import { roundToStep } from '@/lib/engine/math/arithmetic';
+import { formatTime } from '@/lib/inputs/formatDate';
 import { appendUnit, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 
 /** Returns the epoch milliseconds `timeH` after `originAt`, to the nearest minute. */
-export function addPlanHours(originAt: string, timeH: number): number {
+function addPlanHours(originAt: string, timeH: number): number {
   return Date.parse(originAt) + roundToStep(timeH * MS_PER_HOUR, MS_PER_MINUTE);
 }
 
 /** Returns a text such as "12 Oct 03:20", or undefined for a plan without a clock time. */
 export function formatClockTime(originAt: string | null, timeH: number): string | undefined {
   return originAt === null ? undefined : format(addPlanHours(originAt, timeH), 'd MMM HH:mm');
+}
+
+/** Like `formatClockTime`, without the date. */
+export function formatTimeOfDay(originAt: string | null, timeH: number): string | undefined {
+  return originAt === null ? undefined : formatTime(addPlanHours(originAt, timeH));
 }
 
 /** Returns "21.4 h", followed by the clock time in brackets when the plan has one. */

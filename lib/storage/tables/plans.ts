@@ -6,12 +6,14 @@ import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import { FURNACE_FOREIGN_KEY, listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
 import { burdenSchema } from './burdens';
+import { matrixSettingsSchema } from './chargingMatrices';
 import { FURNACES_TABLE } from './furnaces';
 import { materialSchema } from './materials';
 
 export const SAFETY_SYSTEMS = ['analyser', 'purge', 'spray'] as const;
 export const GAS_READING_KEYS = ['hydrogenPct', 'oxygenPct', 'topTempC'] as const;
 
+export type SafetySystem = (typeof SAFETY_SYSTEMS)[number];
 export type GasReadingKey = (typeof GAS_READING_KEYS)[number];
 
 const overrideSchema = z.object({
@@ -61,6 +63,7 @@ const blowInPlanSchema = basePlanSchema.extend({
   kind: z.literal('blowIn'),
   purpose: z.enum(BLOW_IN_PURPOSES).default('new'),
   inputs: createInputsSchema(BLOW_IN_INPUT_KEYS).prefault({}),
+  matrix: matrixSettingsSchema.prefault({}),
   baseline: baselineSchema.nullable().default(null),
   /** Indexed by hour since light-up. Null is an hour without an entry, and 0 a stop. */
   actualBlastNm3min: z.array(z.number().nullable()).default([]),

@@ -1,0 +1,1 @@
+export { AllPlansScreen as default } from '@/components/plans/AllPlansScreen';

@@ -1,0 +1,45 @@
+import { usePlanEditor, type PlanEditor } from '@/components/plans/usePlanEditor';
+import type { Wizard } from '@/components/plans/wizard';
+import type { BlowDownInputKey, BlowDownOptions } from '@/lib/engine/blow-down/blowDownInputs';
+import type { BlowDownResult } from '@/lib/engine/blow-down/calculateBlowDownPlan';
+import { selectStrategy, type BlowDownStrategy } from '@/lib/engine/blow-down/selectStrategy';
+import { BLOW_DOWN_METHOD_NOTES } from '@/lib/features/blow-down/blowDownContent';
+import { listBlowDownInputKeys } from '@/lib/features/blow-down/blowDownDefaults';
+import { BLOW_DOWN_INPUTS } from '@/lib/features/blow-down/blowDownInputs';
+import { evaluateBlowDownPlan, type BlowDownEvaluation } from '@/lib/features/blow-down/evaluateBlowDownPlan';
+import type { PlanBasis } from '@/lib/features/plans/planBasis';
+import { bindInputs, type InputBinding } from '@/lib/inputs/inputEntries';
+import type { BlowDownPlan } from '@/lib/storage/tables/plans';
+
+export interface BlowDownWizard extends Wizard {
+  plan: BlowDownPlan;
+  editor: PlanEditor<BlowDownPlan>;
+  evaluation: BlowDownEvaluation;
+  strategy: BlowDownStrategy;
+  result: BlowDownResult | undefined;
+  fields: Record<BlowDownInputKey, InputBinding>;
+  patchOptions: (patch: Partial<BlowDownOptions>) => void;
+}
+
+export interface BlowDownStepProps {
+  wizard: BlowDownWizard;
+}
+
+export function useBlowDownWizard(storedPlan: BlowDownPlan, basis: PlanBasis): BlowDownWizard {
+  const [plan, editor] = usePlanEditor(storedPlan);
+  const evaluation = evaluateBlowDownPlan(plan, basis);
+  const fields = bindInputs(BLOW_DOWN_INPUTS, plan.inputs, evaluation.defaults, editor.patchInputs);
+  const strategy = selectStrategy(plan);
+  return {
+    plan,
+    editor,
+    basis,
+    evaluation,
+    strategy,
+    fields,
+    result: evaluation.outcome.isOk ? evaluation.outcome.value : undefined,
+    inputGroups: [{ title: 'Blow-down', bindings: listBlowDownInputKeys(plan).map((key) => fields[key]) }],
+    methodNotes: BLOW_DOWN_METHOD_NOTES[strategy.method],
+    patchOptions: (patch) => editor.editPlan((current) => ({ options: { ...current.options, ...patch } })),
+  };
+}

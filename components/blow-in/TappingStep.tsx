@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { OverrideSheet } from '@/components/plans/OverrideSheet';
+import { PlanOverrideField } from '@/components/plans/PlanOverrideField';
+import { ScheduleRow, ScheduleText } from '@/components/plans/ScheduleRow';
+import { ScheduleSection } from '@/components/plans/ScheduleSection';
+import { StepResults } from '@/components/plans/StepResults';
+import { Divider } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { RangeResult } from '@/components/ui/RangeResult';
+import { CollapsibleCard } from '@/components/ui/Section';
+import type { BlowInCast } from '@/lib/engine/blow-in/calculateBlowInPlan';
+import { getLightUpTime } from '@/lib/features/blow-in/blowInBaseline';
+import { buildCastChart } from '@/lib/features/blow-in/blowInCharts';
+import { SUMP_NOTE } from '@/lib/features/blow-in/blowInContent';
+import { describeDestination } from '@/lib/features/blow-in/blowInFigures';
+import { checkHearthLevel } from '@/lib/features/plans/planChecks';
+import { formatTimeOfDay } from '@/lib/features/plans/planTime';
+import { formatQuantity } from '@/lib/inputs/formatNumber';
+import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import type { BlowInStepProps } from './useBlowInWizard';
+
+function describeCast({ slagT, siPct, tempC }: BlowInCast): string {
+  return `Slag ${formatQuantity(slagT, 0, 't')} · Si\u00A0${formatQuantity(siPct, 1, '%')} · ${formatQuantity(tempC, 0, '°C')}`;
+}
+
+export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
+  const { plan, fields, result } = wizard;
+  const [castNumber, setCastNumber] = useState<number | null>(null);
+  return (
+    <>
+      <StepResults wizard={wizard}>
+        <Divider />
+        {result && <Chart buildDrawing={buildCastChart(result).buildDrawing} />}
+        {result && <RangeResult check={checkHearthLevel(result.casts)} />}
+      </StepResults>
+      <FieldGrid>
+        <NumberField {...fields.castIntervalH} />
+        <NumberField {...fields.ladleCapacityT} />
+        <NumberField {...fields.pitCastCount} />
+        <NumberField {...fields.steelPlantSiPct} />
+      </FieldGrid>
+      <CollapsibleCard
+        title="First cast and number of casts"
+        summary={`${formatInputEntry(fields.firstCastIronTPerM3)} t/m³ · ${formatInputEntry(fields.castCount)} casts`}
+      >
+        <FieldGrid>
+          <NumberField {...fields.firstCastIronTPerM3} />
+          <NumberField {...fields.castCount} />
+        </FieldGrid>
+      </CollapsibleCard>
+      {result && (
+        <ScheduleSection title="First casts" caption="Iron · tap to move">
+          {result.casts.map((cast) => (
+            <ScheduleRow
+              key={cast.castNumber}
+              label={formatQuantity(cast.timeH.value, 1, 'h')}
+              clockTime={formatTimeOfDay(getLightUpTime(plan), cast.timeH.value)}
+              value={formatQuantity(cast.ironT, 0, 't')}
+              isOverridden={cast.timeH.isOverridden}
+              onPress={() => setCastNumber(cast.castNumber)}
+            >
+              <ScheduleText
+                title={`${cast.castNumber}. ${describeDestination(cast)}`}
+                detail={describeCast(cast)}
+              />
+            </ScheduleRow>
+          ))}
+        </ScheduleSection>
+      )}
+      <Notice tone="neutral" text={SUMP_NOTE} />
+      {castNumber !== null && (
+        <OverrideSheet wizard={wizard} title={`Cast ${castNumber}`} onClose={() => setCastNumber(null)}>
+          <PlanOverrideField
+            wizard={wizard}
+            quantity="castTimeH"
+            target={castNumber}
+            result={result?.casts.at(castNumber - 1)?.timeH}
+          />
+        </OverrideSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { Card, Divider } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Figures';
+import { ListRow } from '@/components/ui/ListRow';
+import { RangeResult } from '@/components/ui/RangeResult';
+import { Section } from '@/components/ui/Section';
+import { StatusChip } from '@/components/ui/StatusChip';
+import type { Filling, FillingCase } from '@/lib/engine/planning/calculateFilling';
+import type { FillingLayer, LayerId } from '@/lib/engine/planning/fillingLayers';
+import { buildFillingDrawing } from '@/lib/features/plans/buildFillingDrawing';
+import {
+  describeChargeWeights,
+  describeLayerContent,
+  formatChargeNumbers,
+  LAYER_LABELS,
+  listFilledLayers,
+  listFillingFigures,
+} from '@/lib/features/plans/describeFilling';
+import {
+  checkFilling,
+  checkLayerSlag,
+  describeSlag,
+  describeSlagStatus,
+} from '@/lib/features/plans/planChecks';
+import { LayerSheet } from './LayerSheet';
+import { ScheduleRow, ScheduleText } from './ScheduleRow';
+import { ScheduleSection } from './ScheduleSection';
+import { StepResults } from './StepResults';
+import type { WizardProps } from './wizard';
+
+interface LayerRowProps extends WizardProps {
+  layer: FillingLayer;
+  onSelect: (layerId: LayerId) => void;
+}
+
+function LayerRow({ wizard, layer, onSelect }: LayerRowProps): ReactElement {
+  const checks = checkLayerSlag(layer, wizard.evaluation.values);
+  const isOverridden = wizard.plan.overrides.some(({ target }) => target === layer.id);
+  const content = describeLayerContent(layer);
+  return (
+    <ListRow
+      title={isOverridden ? `${LAYER_LABELS[layer.id]} (entered)` : LAYER_LABELS[layer.id]}
+      subtitle={checks ? `${content}\n${describeSlag(checks)}` : content}
+      trailing={checks && <StatusChip {...describeSlagStatus(layer.recipe, checks)} />}
+      onPress={layer.id === 'wood' ? undefined : () => onSelect(layer.id)}
+    />
+  );
+}
+
+interface FillingViewProps extends WizardProps {
+  /** Absent while the plan has no result. */
+  filling: Filling | undefined;
+  purpose: FillingCase['purpose'];
+}
+
+/** A filling on its scale section, followed by the fields in `children`, its layers and its charge sheet. */
+export function FillingView({
+  wizard,
+  filling,
+  purpose,
+  children,
+}: PropsWithChildren<FillingViewProps>): ReactElement {
+  const { basis } = wizard;
+  const [selectedLayerId, setSelectedLayerId] = useState<LayerId | null>(null);
+  return (
+    <>
+      <StepResults wizard={wizard}>
+        <Divider />
+        {filling && <Chart buildDrawing={(width) => buildFillingDrawing(filling, basis.profile, width)} />}
+      </StepResults>
+      {children}
+      {filling && (
+        <>
+          <Section title="Whole filling">
+            <ResultGate isSecondary>
+              <Card>
+                <FigureRow figures={listFillingFigures(filling)} columnCount={4} size="title" />
+                {Object.values(checkFilling(filling, purpose) ?? {}).map((check) => (
+                  <RangeResult key={check.label} check={check} />
+                ))}
+              </Card>
+            </ResultGate>
+          </Section>
+          <ScheduleSection title="Layers" caption="Top first · tap to change">
+            {[...filling.layers].reverse().map((layer) => (
+              <LayerRow key={layer.id} wizard={wizard} layer={layer} onSelect={setSelectedLayerId} />
+            ))}
+          </ScheduleSection>
+          <ScheduleSection title="Charge sheet" caption="Wet kg in each charge">
+            {listFilledLayers(filling)
+              .filter((layer) => layer.chargeCount > 0)
+              .map((layer) => (
+                <ScheduleRow key={layer.id} label={formatChargeNumbers(layer)}>
+                  <ScheduleText title={LAYER_LABELS[layer.id]} detail={describeChargeWeights(layer, basis)} />
+                </ScheduleRow>
+              ))}
+          </ScheduleSection>
+        </>
+      )}
+      {selectedLayerId && (
+        <LayerSheet
+          wizard={wizard}
+          layerId={selectedLayerId}
+          filling={filling}
+          onClose={() => setSelectedLayerId(null)}
+        />
+      )}
+    </>
+  );
+}

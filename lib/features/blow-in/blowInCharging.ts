@@ -1,0 +1,38 @@
+import { BULK_PROPERTIES, calculateBatches } from '@/lib/engine/charging/batches';
+import type { FillingLayer } from '@/lib/engine/planning/fillingLayers';
+import { listWallWarnings } from '@/lib/features/charging/describeCharging';
+import {
+  CHARGING_FAILURE_MESSAGES,
+  evaluateCharging,
+  evaluateFurnaceCharging,
+  type ChargingEvaluation,
+} from '@/lib/features/charging/evaluateCharging';
+import { listChargeMaterials } from '@/lib/features/plans/describeFilling';
+import type { PlanBasis } from '@/lib/features/plans/planBasis';
+import type { Advice } from '@/lib/reports/report';
+import type { MatrixSettings } from '@/lib/storage/tables/chargingMatrices';
+
+/** Returns the findings of `matrix`. They depend on its rings only, not on the filling. */
+export function listMatrixAdvice(matrix: MatrixSettings, basis: PlanBasis): Advice[] {
+  const charging = evaluateFurnaceCharging(basis.furnaceBurden, matrix);
+  if (charging.distribution.isOk) return listWallWarnings(charging);
+  const { title, text } = CHARGING_FAILURE_MESSAGES[charging.distribution.error];
+  return [{ tone: 'red', text: `${title}. ${text}` }];
+}
+
+/** Distributes one charge of `layer` with `matrix`. */
+export function evaluateLayerCharging(
+  matrix: MatrixSettings,
+  layer: FillingLayer,
+  basis: PlanBasis,
+): ChargingEvaluation {
+  const { furnace, materials } = basis.furnaceBurden;
+  const batches = calculateBatches(
+    listChargeMaterials(layer, basis).map(({ id, type, chargeKg }) => ({
+      type,
+      chargeKg,
+      sizeIndex: materials.find((material) => material.id === id)?.sizeIndex ?? BULK_PROPERTIES[type].sizeMm,
+    })),
+  );
+  return evaluateCharging(matrix, furnace.topType, basis.profile, batches);
+}
