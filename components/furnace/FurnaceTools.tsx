@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FuelTools } from '@/components/blast/FuelTools';
 import { BurdenTools } from '@/components/burden/BurdenTools';
+import { PlannerTools } from '@/components/plans/PlannerTools';
 import { SceneTools } from '@/components/scenes/SceneTools';
 import { ShiftTools } from '@/components/shift/ShiftTools';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
@@ -18,6 +19,7 @@ export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement
       <BurdenTools furnaceBurden={furnaceBurden} />
       <SceneTools furnaceBurden={furnaceBurden} />
       <FuelTools furnaceBurden={furnaceBurden} />
+      <PlannerTools furnaceBurden={furnaceBurden} />
     </>
   );
 }

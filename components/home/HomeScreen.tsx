@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionPlansCard } from '@/components/action-plans/ActionPlansCard';
 import { BackupAlert } from '@/components/backup/BackupAlert';
 import { NoFurnaceState } from '@/components/furnace/NoFurnaceState';
+import { RecentPlans } from '@/components/plans/RecentPlans';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactElement {
       <BackupAlert />
       <FurnaceList />
       <ActionPlansCard />
+      <RecentPlans />
       <AdBanner />
     </Screen>
   );
