@@ -32,7 +32,7 @@ function FormRowView({
     <>
       <RowCheckbox
         title={label}
-        subtitle={sourceText}
+        subtitle={`File: ${sourceText}`}
         isChecked={isSelected}
         isDisabled={reading.kind !== 'value'}
         onChange={onSelect}

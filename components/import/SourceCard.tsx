@@ -5,9 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { Sheet } from '@/components/ui/Sheet';
-import type { MappedColumn } from '@/lib/import/columnMapping';
+import { listMappingWarnings, type MappedColumn } from '@/lib/import/columnMapping';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import { formatNameList } from '@/lib/import/preview';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
@@ -80,6 +81,9 @@ export function SourceCard<Item extends { name: string }>({
           />
         )}
       </ListCard>
+      {listMappingWarnings(columns, definitions).map((text, index) => (
+        <Notice key={index} tone="amber" text={text} />
+      ))}
       {openSheet === 'tables' && (
         <Sheet title="Choose a table" onClose={closeSheet}>
           <ListCard>

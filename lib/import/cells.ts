@@ -24,7 +24,7 @@ export type ProgressListener = (progress: ReadProgress) => Promise<void>;
 /** Returns the text of `cell` on one line, without invisible characters. */
 export function getCellText(cell: Cell | undefined): string {
   return String(cell ?? '')
-    .replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(/[\0\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }

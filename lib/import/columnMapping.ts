@@ -123,3 +123,21 @@ export function getMappingWithAnswers({ mapping, answers }: ReadingChoices): Col
     .filter(([, key]) => !Object.values(mapping).includes(key));
   return { ...Object.fromEntries(answeredEntries), ...mapping };
 }
+
+/** Explains each column that names a field and still fills none. */
+export function listMappingWarnings(
+  columns: readonly MappedColumn[],
+  definitions: InputDefinitions<string>,
+): string[] {
+  return columns.flatMap((column) => {
+    const keys = column.keys.filter((key) => Object.hasOwn(definitions, key));
+    if (column.key !== null || keys.length === 0 || !column.cells.some(isNumberCell)) return [];
+    const mappableCount = keys.filter((key) => canMapColumn(column, key, definitions)).length;
+    if (mappableCount > 1)
+      return `“${column.label}” is left out, because it could be ${mappableCount} different inputs. Match it above.`;
+    const unit = definitions[keys[0]].unit || 'a plain number';
+    return mappableCount === 0
+      ? `“${column.label}” is left out, because ${column.unit} does not convert to ${unit}.`
+      : [];
+  });
+}

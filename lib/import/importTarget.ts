@@ -35,7 +35,7 @@ export interface BlendTarget extends MaterialSchema {
   /** Each change holds only the values that it sets. An empty list restores the original materials. */
   applyChanges: (changes: readonly BlendMaterial[]) => void;
   /** Checks the material that results from `change`. Red advice excludes it from the import. */
-  checkChange: (change: BlendMaterial) => Advice | null;
+  checkChange: (change: BlendMaterial) => Advice[];
   /** Returns the headline results that `changes` would give. */
   listOutcomeFigures: (changes: readonly BlendMaterial[]) => Figure[];
 }

@@ -18,7 +18,7 @@ const MAX_NUMBER_LENGTH = 48;
 const PLAIN_NUMBER_PATTERN = /^\d{1,15}([.,]\d\d?)?$/;
 /** "ND" is blank, because it means "not determined" as often as "not detected". */
 const BLANK_PATTERN =
-  /^([-‐‑‒–—―−_/\\.*?]*|x|#?n[./ ]?[adr]\.?|null|none|nan|not (analy[sz]ed|applicable|available|determined|reported|tested))$/i;
+  /^([-‐‑‒–—―−_/\\.*?]*|x|n[./ ]?[adr]\.?|null|none|not (analy[sz]ed|applicable|available|determined|reported|tested))$/i;
 const ZERO_PATTERN = /^(nil|tr\.?|traces?|bdl|not detected|< ?(lod|loq|dl))$/i;
 const FOOTNOTE_PATTERN = /([\d%]) ?[*†‡⁰¹²³⁴-⁹]+\)?$/;
 /** How spreadsheets force a value to text: '5.41 and ="5.41". */

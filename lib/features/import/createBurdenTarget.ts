@@ -1,10 +1,10 @@
-import { ANALYSIS_KEYS } from '@/lib/engine/burden/materials';
+import { ANALYSIS_KEYS, isFluxType } from '@/lib/engine/burden/materials';
 import { listSlagFigures } from '@/lib/features/burden/burdenFigures';
 import { checkAnalysis } from '@/lib/features/burden/checkAnalysis';
 import { createMaterial } from '@/lib/features/burden/createBurden';
 import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
 import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from '@/lib/features/burden/materialInputs';
-import { getMaterialDefaults } from '@/lib/features/burden/resolveBurdenInputs';
+import { getMaterialDefaults, resolveMaterial } from '@/lib/features/burden/resolveBurdenInputs';
 import type { BlendTarget } from '@/lib/import/importTarget';
 import { createBlendTarget } from '@/lib/import/materials/createBlendTarget';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
@@ -18,11 +18,11 @@ import { BURDEN_SCHEMA } from './burdenSchema';
 
 /** A value this many percentage points from the default suggests a wrong column, scale or type. */
 const MAX_DEVIATION_PCT = 20;
+/** A larger change suggests the weight of a sample or a delivery. Flux weights do vary this much. */
+const MAX_WEIGHT_RATIO = 5;
 
-function checkMaterial(material: Material, furnace: Furnace): Advice | null {
-  const { name, type, chargeKg } = material;
-  if (chargeKg !== null && chargeKg > 0 && chargeKg < MATERIAL_INPUTS.chargeKg.min)
-    return { tone: 'red', text: `The weight must be 0, or ${describeRange(MATERIAL_INPUTS.chargeKg)}.` };
+function checkChemistry(material: Material, furnace: Furnace): Advice | null {
+  const { name, type } = material;
   const defaults = getMaterialDefaults(type, furnace);
   const values = resolveInputs(material, defaults);
   const advice = checkAnalysis(name, values);
@@ -34,14 +34,32 @@ function checkMaterial(material: Material, furnace: Furnace): Advice | null {
   };
 }
 
-function describeChargeChange(row: Material, storedMaterial: Material | undefined): Advice | null {
-  const isCharged = row.chargeKg !== 0;
+/** Explains what the weight of `row` does to the charge, and warns of one that may be in another unit. */
+function checkWeight(
+  { chargeKg }: Material,
+  storedMaterial: Material | undefined,
+  furnace: Furnace,
+): Advice | null {
+  if (chargeKg === null) return null;
+  if (chargeKg > 0 && chargeKg < MATERIAL_INPUTS.chargeKg.min)
+    return { tone: 'red', text: `The weight must be 0, or ${describeRange(MATERIAL_INPUTS.chargeKg)}.` };
   if (!storedMaterial)
-    return isCharged
+    return chargeKg > 0
       ? null
       : { tone: 'neutral', text: 'It has no weight, so it is added switched out of the charge.' };
-  if (isCharged === storedMaterial.isCharged) return null;
-  return { tone: 'neutral', text: `This weight switches it ${isCharged ? 'into' : 'out of'} the charge.` };
+  const oldKg = resolveMaterial(storedMaterial, furnace).chargeKg;
+  if (oldKg === chargeKg) return null;
+  if (oldKg === 0 || chargeKg === 0)
+    return {
+      tone: 'neutral',
+      text: `This weight switches it ${chargeKg > 0 ? 'into' : 'out of'} the charge.`,
+    };
+  if (isFluxType(storedMaterial.type) || Math.max(chargeKg / oldKg, oldKg / chargeKg) <= MAX_WEIGHT_RATIO)
+    return null;
+  return {
+    tone: 'amber',
+    text: `You now charge ${formatQuantity(oldKg, 0, 'kg')}. Check that this is the weight of one charge.`,
+  };
 }
 
 /**
@@ -67,7 +85,10 @@ export function createBurdenTarget(
     rows: materials.map((material) => (material.isCharged ? material : { ...material, chargeKg: 0 })),
     createRow: (name, type) => ({ ...createMaterial(furnace.id, type), name, chargeKg: 0 }),
     onChange: (rows) => onChange(rows.map(restoreChargeFlag)),
-    checkRow: (row) => checkMaterial(row, furnace) ?? describeChargeChange(row, findStoredMaterial(row)),
+    checkRow: (row) =>
+      [checkChemistry(row, furnace), checkWeight(row, findStoredMaterial(row), furnace)].filter(
+        (advice) => advice !== null,
+      ),
     listFigures(rows) {
       const outcome = evaluateBurden({ ...furnaceBurden, materials: rows.map(restoreChargeFlag) });
       return outcome.isOk ? listSlagFigures(outcome.value.checks) : [];

@@ -9,6 +9,7 @@ import {
 import { assignColumnIds, type SourceColumn } from '@/lib/import/columnMapping';
 import { createLabelMatcher, normalizeLabel, type LabelMatcher } from '@/lib/import/createLabelMatcher';
 import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
+import { matchesWords } from '@/lib/import/wordPatterns';
 import type { FormField } from './formFields';
 
 export interface FormTable {
@@ -54,17 +55,27 @@ function listEntries(
   });
 }
 
+/** Joins the cells of a row that is longer than its headings, so that an unquoted "10,5" is not read as 10. */
+function rejectShiftedCells(cells: CellRow, headings: readonly string[]): CellRow {
+  if (headings.length === 0 || cells.length <= headings.length || cells.filter(isNumberCell).length < 2)
+    return cells;
+  return headings.map((heading) => (matchesWords(heading, 'unitLabel') ? '' : cells.join(' | ')));
+}
+
 function buildTable(
-  name: string,
+  { name, isCounted }: SourceTable,
   rows: readonly CellRow[],
   fields: readonly FormField[],
   matchLabel: LabelMatcher,
 ): FormTable {
   const hasLabel = (row: CellRow, index: number): boolean => matchLabel(row[index] ?? '').keys.length > 0;
-  // Of two adjacent columns of labels, the first holds group titles.
-  const labelIndexes = listColumnIndexes(rows)
-    .filter((index) => rows.some((row) => hasLabel(row, index)))
-    .filter((index, position, indexes) => indexes[position + 1] !== index + 1);
+  const labelCounts = listColumnIndexes(rows).map(
+    (index) => new Set(rows.filter((row) => hasLabel(row, index)).map((row) => row[index])).size,
+  );
+  // Of two adjacent columns with labels, the one with fewer holds group titles or symbols.
+  const labelIndexes = labelCounts.flatMap((count, index) =>
+    count >= (labelCounts[index - 1] ?? 0) && count > (labelCounts[index + 1] ?? 0) ? index : [],
+  );
   if (labelIndexes.length === 0) return { name, columns: [], headings: [] };
   const entries = labelIndexes.flatMap((index, position) =>
     listEntries(rows, index, labelIndexes[position + 1], fields, matchLabel),
@@ -76,7 +87,11 @@ function buildTable(
     )
     .map((row) => row.slice(labelIndexes[0] + 1, labelIndexes[1]))
     .filter((cells) => cells.some(isTextCell) && !cells.some(isNumberCell));
-  return { name, columns: assignColumnIds(entries), headings: (headingRows.at(-1) ?? []).map(getCellText) };
+  const headings = (headingRows.at(-1) ?? []).map(getCellText);
+  const checkedEntries = isCounted
+    ? entries.map((entry) => ({ ...entry, cells: rejectShiftedCells(entry.cells, headings) }))
+    : entries;
+  return { name, columns: assignColumnIds(checkedEntries), headings };
 }
 
 /** Counts the recognized labels. One with a value counts more than any number without. */
@@ -104,7 +119,7 @@ export function detectFormTables(sources: readonly SourceTable[], fields: readon
     .map((source) => {
       const rows = source.rows.filter((row) => !isEmptyRow(row)).map(splitLabeledValue);
       return [rows, transposeRows(rows)]
-        .map((layout) => buildTable(source.name, layout, fields, matchLabel))
+        .map((layout) => buildTable(source, layout, fields, matchLabel))
         .sort(compareScores)[0];
     })
     .filter((table) => scoreTable(table) > 0)

@@ -6,10 +6,11 @@ import {
   type ReadingChoices,
   type SourceColumn,
 } from '@/lib/import/columnMapping';
-import { matchesWords } from '@/lib/import/materials/materialWords';
 import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
 import { readColumn, type Reading } from '@/lib/import/readColumn';
 import { isKnownUnit } from '@/lib/import/units';
+import { matchesWords } from '@/lib/import/wordPatterns';
+import { appendUnit } from '@/lib/inputs/formatNumber';
 import type { FormTable } from './detectFormTables';
 import { getFormDefinitions, type FormField } from './formFields';
 
@@ -17,7 +18,7 @@ export interface FormRow {
   id: string;
   field: FormField;
   reading: Reading;
-  /** The label, value and unit as the file has them. */
+  /** The value and unit as the file has them. */
   sourceText: string;
 }
 
@@ -57,7 +58,7 @@ function askValueIndex({ columns, headings }: FormTable, indexes: readonly numbe
 
 /** A short word beside the value is its unit even if unknown, so that it is refused and not ignored. */
 function findUnit(
-  { cells }: SourceColumn,
+  { cells, unit }: SourceColumn,
   valueIndex: number,
   headings: readonly string[],
 ): Cell | undefined {
@@ -70,7 +71,7 @@ function findUnit(
   ]
     .filter(isTextCell)
     .map(getCellText);
-  return neighbors.find(isKnownUnit) ?? neighbors.find((text) => /^\S{1,4}$|^\S+\/\S+$/.test(text));
+  return neighbors.find(isKnownUnit) ?? unit ?? neighbors.find((text) => /^\S{1,4}$|^\S+\/\S+$/.test(text));
 }
 
 /** Reads the value beside each label of `table`, in the order of `fields`. */
@@ -97,7 +98,8 @@ export function readForm(
     if (!column) return [];
     const result = readColumn(column, field.definition, choices.answers);
     questions.push(...result.questions);
-    const sourceText = `${column.label} ${getCellText(column.cells[0])} ${column.unit ?? ''}`.trim();
+    const valueText = getCellText(column.cells[0]) || 'blank';
+    const sourceText = /\d$/.test(valueText) ? appendUnit(valueText, column.unit ?? '') : valueText;
     return { id: field.key, field, reading: result.readings[0], sourceText };
   });
   return { columns, questions: [...valueQuestions, ...questions], rows };

@@ -52,14 +52,13 @@ function buildRow(
     type: edit?.type ?? detectedType ?? target.types?.at(-1)?.value,
     values: collectValues(readings, target.weightKey),
   };
-  const advice = target.checkChange(change);
-  const rowFindings = advice ? [...material.findings, advice] : material.findings;
+  const rowFindings = [...material.findings, ...target.checkChange(change)];
   const findings = [...rowFindings, ...Object.values(readings).flatMap(listReadingFindings)];
   return {
     id: String(material.cellIndex),
     nameInFile: material.name,
     storedMaterial,
-    destinationKey: change.id ?? `new:${normalizeName(change.name)}`,
+    destinationKey: change.id ?? `${change.type}:${normalizeName(change.name)}`,
     change,
     readings,
     findings,

@@ -3,8 +3,8 @@ import type { SourceColumn } from '@/lib/import/columnMapping';
 import type { LabelMatch, LabelMatcher } from '@/lib/import/createLabelMatcher';
 import { isTextCell, parseNumberCell } from '@/lib/import/parseNumberCell';
 import { isKnownUnit } from '@/lib/import/units';
+import { matchesWords } from '@/lib/import/wordPatterns';
 import { isUnitRow, scanRow, type TableRegion, type Vocabulary } from './findTableRegions';
-import { matchesWords } from './materialWords';
 
 export type TableColumn = Omit<SourceColumn, 'id'>;
 

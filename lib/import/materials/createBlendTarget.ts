@@ -17,7 +17,7 @@ export interface BlendOptions<Key extends string, Row extends BlendRecord<Key>> 
   onChange: (rows: NoInfer<Row>[]) => void;
   maxRowCount?: number;
   /** Red advice excludes the row from the import. */
-  checkRow?: (row: NoInfer<Row>) => Advice | null;
+  checkRow?: (row: NoInfer<Row>) => Advice | Advice[] | null;
   /** Returns the headline results of a list of rows, which the preview shows before and after. */
   listFigures?: (rows: NoInfer<Row>[]) => Figure[];
 }
@@ -58,7 +58,7 @@ export function createBlendTarget<Key extends string, Row extends BlendRecord<Ke
     })),
     maxMaterialCount: options.maxRowCount ?? DEFAULT_MAX_ROW_COUNT,
     applyChanges: (changes) => onChange(mergeChanges(changes)),
-    checkChange: (change) => checkRow?.(buildRow(change)) ?? null,
+    checkChange: (change) => [checkRow?.(buildRow(change)) ?? []].flat(),
     listOutcomeFigures: (changes) => listFigures?.(mergeChanges(changes)) ?? [],
   };
 }

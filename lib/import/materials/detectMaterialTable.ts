@@ -4,23 +4,30 @@ import { createLabelMatcher } from '@/lib/import/createLabelMatcher';
 import type { MaterialSchema } from '@/lib/import/importTarget';
 import { IRON_OXIDES } from '@/lib/import/ironOxides';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
-import type { Advice } from '@/lib/reports/report';
+import { matchesWords } from '@/lib/import/wordPatterns';
 import { buildColumns, type TableColumn } from './buildColumns';
+import { createCellCountCheck } from './createCellCountCheck';
+import { createTypeFinder } from './createTypeFinder';
+import { findColumnSections } from './findColumnSections';
 import {
   findTableRegions,
   scanRow,
-  splitAtHeadings,
+  type ScannedRow,
   type TableRegion,
   type Vocabulary,
 } from './findTableRegions';
 import { listMaterialRows, type MaterialRow } from './listMaterialRows';
-import { createTypeFinder, matchesWords } from './materialWords';
 
 export interface MaterialTable {
   /** The sheet or file that it is in. */
   name: string;
   columns: SourceColumn[];
   rows: MaterialRow[];
+}
+
+interface SourceContext extends Vocabulary {
+  source: SourceTable;
+  weightKey: string;
 }
 
 const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } };
@@ -33,103 +40,57 @@ function resolveWaterColumn(columns: readonly TableColumn[]): readonly TableColu
   );
 }
 
-/** Returns a function that reports a row whose cells may have shifted, as after an unquoted "46,000". */
-function createCellCountCheck({ headerRows, bodyRows }: TableRegion): (cells: CellRow) => Advice[] {
-  const headerCount = Math.max(...headerRows.map((row) => row.length));
-  const dataRows = bodyRows.filter((row) => row.numberCount > 0);
-  const hasTrailingSeparators = dataRows.every(
-    ({ cells }) => cells.length === dataRows[0].cells.length && isEmptyRow(cells.slice(headerCount)),
-  );
-  return (cells) => {
-    if (cells.length > headerCount && !hasTrailingSeparators) {
-      const text = `This row has ${cells.length} cells under ${headerCount} headings, so its values may be in the wrong columns. A comma inside a number or a name does this. Correct the file.`;
-      return [{ tone: 'red', text }];
-    }
-    const text = `This row has ${cells.length} cells under ${headerCount} headings. Check that each value is in its place.`;
-    return cells.length < headerCount && !headerRows.every((row) => isEmptyRow(row.slice(cells.length)))
-      ? [{ tone: 'amber', text }]
-      : [];
-  };
-}
-
-function buildTable(
-  region: TableRegion,
-  source: SourceTable,
-  schema: MaterialSchema,
-  vocabulary: Vocabulary,
-): MaterialTable[] {
-  const { findType } = vocabulary;
-  const tableColumns = buildColumns(region, vocabulary);
+/** Returns the table in `region`, or none for the analysis of a furnace product. */
+function buildTable(region: TableRegion, context: SourceContext): MaterialTable[] {
+  const { source, findType, weightKey } = context;
+  const tableColumns = buildColumns(region, context);
   const columns = assignColumnIds(resolveWaterColumn(tableColumns.valueColumns));
   const titles = [...region.titles, ...(source.titles ?? [])];
   const nameHeader = tableColumns.nameColumn?.label;
-  const isProductTable = [nameHeader, titles[0], source.name].some((title) => matchesWords(title, 'product'));
+  const isProductTable = [nameHeader, ...titles.slice(0, 2), source.name].some((title) =>
+    matchesWords(title, 'product'),
+  );
   const rows = listMaterialRows(region.bodyRows, tableColumns, {
     findType,
-    titleType: isProductTable ? undefined : [nameHeader, ...titles].map(findType).find(Boolean),
-    hasWeights: columns.some((column) => column.keys.includes(schema.weightKey)),
+    titleType: isProductTable ? undefined : findType([nameHeader, ...titles].find(findType)),
+    hasWeights: columns.some((column) => column.keys.includes(weightKey)),
   });
   if (isProductTable && rows.every((row) => row.type === undefined)) return [];
   // A template that has no values yet is still a table.
-  if (rows.length === 0 && !matchesWords(nameHeader, 'nameHeader')) return [];
-  if (source.isCounted) {
-    const checkCellCount = createCellCountCheck(region);
-    for (const row of rows) row.findings.push(...checkCellCount(region.bodyRows[row.cellIndex].cells));
-  }
-  return [{ name: source.name, columns, rows }];
+  const isTable = columns.length > 0 && (rows.length > 0 || matchesWords(nameHeader, 'nameHeader'));
+  return isTable ? [{ name: source.name, columns, rows }] : [];
 }
 
-/** Finds the tables that have their fields down a column and one material in each further column. */
-function findTransposedTables(
-  section: TableRegion['bodyRows'],
-  source: SourceTable,
-  schema: MaterialSchema,
-  vocabulary: Vocabulary,
-): MaterialTable[] {
-  const firstFieldIndex = section.findIndex(
-    (row) => row.numberCount > 0 && row.texts.some((text) => vocabulary.matchLabel(text).keys.length > 0),
-  );
-  if (firstFieldIndex < 0) return [];
-  // The names are in the nearest row without values, or else in the row above the first field.
-  const textRowIndex = section
-    .slice(0, firstFieldIndex)
-    .map((row) => row.numberCount === 0)
-    .lastIndexOf(true);
-  const startIndex = Math.max(0, textRowIndex);
-  const titles = section
-    .slice(0, startIndex + 1)
-    .reverse()
-    .map((row) => row.texts.join(' '));
-  const rows = section.slice(startIndex);
-  const checkCellCount = createCellCountCheck({
-    titles,
-    groupRow: [],
-    headerRows: rows.slice(0, Math.max(1, firstFieldIndex - startIndex)).map((row) => row.cells),
-    bodyRows: rows,
+/** Finds the tables that have a row for each material. */
+function findRowTables(rows: readonly ScannedRow[], context: SourceContext): MaterialTable[] {
+  return findTableRegions(rows, context).flatMap((region) => {
+    const tables = buildTable(region, context);
+    if (!context.source.isCounted) return tables;
+    const checkCellCount = createCellCountCheck(region.headerRows, region.bodyRows);
+    for (const row of tables.flatMap((table) => table.rows))
+      row.findings.push(...checkCellCount(region.bodyRows[row.cellIndex]));
+    return tables;
   });
-  const shiftedRow =
-    source.isCounted && rows[0].cells.length > 1
-      ? rows
-          .flatMap((row) => (row.numberCount > 0 ? checkCellCount(row.cells) : []))
-          .find((finding) => finding.tone === 'red')
-      : undefined;
-  const transposedSource = {
-    ...source,
-    isCounted: false,
-    titles: [
-      ...titles.filter((title) => matchesWords(title, 'product')),
-      ...titles,
-      ...(source.titles ?? []),
-    ],
-  };
-  return findTableRegions(transposeRows(rows.map((row) => row.cells)).map(scanRow), vocabulary)
-    .flatMap((region) => buildTable(region, transposedSource, schema, vocabulary))
-    .map((table) => ({
-      ...table,
-      // Titles and notes turn into columns without values.
-      columns: table.columns.filter((column) => column.keys.length > 0 || column.cells.some(isNumberCell)),
-      rows: table.rows.map((row) => (shiftedRow ? { ...row, findings: [...row.findings, shiftedRow] } : row)),
-    }));
+}
+
+/** Finds the tables that have a column for each material, by transposing them. */
+function findColumnTables(rows: readonly ScannedRow[], context: SourceContext): MaterialTable[] {
+  return findColumnSections(rows, context).flatMap((section) => {
+    const transposedRows = transposeRows(section.rows.map((row) => row.cells)).map(scanRow);
+    const tables = findTableRegions(transposedRows, context)
+      .flatMap((region) => buildTable({ ...region, titles: section.titles }, context))
+      // Notes have become columns without values.
+      .map((table) => ({
+        ...table,
+        columns: table.columns.filter(({ keys, cells }) => keys.length > 0 || cells.some(isNumberCell)),
+      }));
+    if (!context.source.isCounted) return tables;
+    const [firstRow, ...otherRows] = section.rows.filter((row) => row.cells.length > 1);
+    const checkCellCount = createCellCountCheck([firstRow.cells], otherRows);
+    const findings = otherRows.filter((row) => row.numberCount > 0).flatMap(checkCellCount);
+    for (const row of tables.flatMap((table) => table.rows)) row.findings.push(...findings);
+    return tables;
+  });
 }
 
 /** Joins consecutive tables that repeat one header, as on each page of a PDF. */
@@ -178,16 +139,10 @@ export function detectMaterialTable(
   };
   const tables = sources.flatMap((source) => {
     const rows = source.rows.map(scanRow).filter((row) => row.texts.length + row.numberCount > 0);
-    return [
-      ...findTableRegions(rows, vocabulary).flatMap((region) =>
-        buildTable(region, source, schema, vocabulary),
-      ),
-      ...splitAtHeadings(rows, vocabulary).flatMap((section) =>
-        findTransposedTables(section, source, schema, vocabulary),
-      ),
-    ];
+    const context = { ...vocabulary, source, weightKey: schema.weightKey };
+    return [...findRowTables(rows, context), ...findColumnTables(rows, context)];
   });
-  return joinRepeatedTables(tables.filter((table) => table.columns.length > 0))
+  return joinRepeatedTables(tables)
     .map((table) => ({ table, score: scoreTable(table) }))
     .sort((first, second) => second.score - first.score)
     .filter(({ table }, index) => index === 0 || table.rows.length > 0)

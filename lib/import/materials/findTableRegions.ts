@@ -2,7 +2,8 @@ import { getCellText, isEmptyCell, type CellRow } from '@/lib/import/cells';
 import type { LabelMatcher } from '@/lib/import/createLabelMatcher';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import { isKnownUnit } from '@/lib/import/units';
-import { matchesWords, type TypeFinder } from './materialWords';
+import { matchesWords } from '@/lib/import/wordPatterns';
+import type { TypeFinder } from './createTypeFinder';
 
 export interface Vocabulary {
   matchLabel: LabelMatcher;
@@ -65,7 +66,7 @@ function continuesHeader(row: ScannedRow, vocabulary: Vocabulary): boolean {
   return namesField || isUnitRow(row) || hasHeadings(row, vocabulary);
 }
 
-function isProductTitle({ texts, numberCount }: ScannedRow): boolean {
+export function isProductTitle({ texts, numberCount }: ScannedRow): boolean {
   return numberCount === 0 && matchesWords(texts[0], 'product');
 }
 
@@ -108,41 +109,4 @@ export function findTableRegions(rows: readonly ScannedRow[], vocabulary: Vocabu
     });
   }
   return regions;
-}
-
-/** Splits `rows` where a table with its fields down a column ends and the heading of another begins. */
-export function splitAtHeadings(
-  rows: readonly ScannedRow[],
-  { matchLabel, findType }: Vocabulary,
-): ScannedRow[][] {
-  const sections: ScannedRow[][] = [[]];
-  let hasNumbers = false;
-  for (const row of rows) {
-    const { texts, numberCount } = row;
-    const isHeading =
-      numberCount === 0 &&
-      (texts.length > 1 || isProductTitle(row) || findType(texts[0]) !== undefined) &&
-      texts.every((text) => matchLabel(text).keys.length === 0);
-    if (isHeading && hasNumbers) sections.push([]);
-    hasNumbers = numberCount > 0 || (hasNumbers && !isHeading);
-    sections[sections.length - 1].push(row);
-  }
-  return joinContinuedSections(sections, matchLabel);
-}
-
-/** A section that repeats no field and is no furnace product follows a row of text such as sizes. */
-function joinContinuedSections(sections: readonly ScannedRow[][], matchLabel: LabelMatcher): ScannedRow[][] {
-  const tables: { rows: ScannedRow[]; keys: Set<string> }[] = [];
-  for (const rows of sections) {
-    const keys = rows.flatMap((row) => row.texts.flatMap((text) => matchLabel(text).keys));
-    const table = tables.at(-1);
-    const isValueRow = rows[0]?.texts.slice(1).some((text) => /^[\d<>+-]/.test(text));
-    if (table && (table.keys.size === 0 || (isValueRow && !keys.some((key) => table.keys.has(key))))) {
-      table.rows.push(...rows);
-      keys.forEach((key) => table.keys.add(key));
-    } else {
-      tables.push({ rows: [...rows], keys: new Set(keys) });
-    }
-  }
-  return tables.filter((table) => table.keys.size > 0).map((table) => table.rows);
 }

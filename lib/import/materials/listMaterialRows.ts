@@ -1,11 +1,12 @@
 import { getCellText } from '@/lib/import/cells';
 import type { MaterialTypeOption } from '@/lib/import/importTarget';
+import { matchesWords, normalizeWords, WORD_PATTERNS } from '@/lib/import/wordPatterns';
 import { formatCount } from '@/lib/inputs/formatNumber';
 import { MAX_NAME_LENGTH } from '@/lib/inputs/names';
 import type { Advice } from '@/lib/reports/report';
 import type { TableColumns } from './buildColumns';
+import type { TypeFinder } from './createTypeFinder';
 import type { ScannedRow } from './findTableRegions';
-import { matchesWords, normalizeWords, WORD_PATTERNS, type TypeFinder } from './materialWords';
 
 export interface MaterialRow {
   /** The index of its cell in each column. */
@@ -14,7 +15,7 @@ export interface MaterialRow {
   type?: string;
   /** Whether a type column gives `type`, which is otherwise inferred from the name. */
   isTypeStated: boolean;
-  /** False for a sample that an average replaces, and for an unnamed row among named ones. */
+  /** False for a sample that an average replaces, a statistic, and an unnamed row among named ones. */
   isSuggested: boolean;
   findings: Advice[];
 }
@@ -26,7 +27,9 @@ interface LabeledRow {
   isTypeStated: boolean;
   /** The type in the nearest subheading above it. */
   sectionType?: MaterialTypeOption;
-  isAverage: boolean;
+  isAverage?: boolean;
+  /** Whether it names a material and also a statistic, as "Sinter max" does. */
+  isSummary?: boolean;
 }
 
 interface RowContext {
@@ -49,7 +52,7 @@ function labelRows(
   return bodyRows.flatMap(({ texts, numberCount }, cellIndex) => {
     const name = getCellText(columns.nameColumn?.cells[cellIndex]);
     const statedType = findType(columns.typeColumn?.cells[cellIndex]);
-    if (statedType) return { cellIndex, name, type: statedType, isTypeStated: true, isAverage: false };
+    if (statedType) return { cellIndex, name, type: statedType, isTypeStated: true };
     const type = findType(name);
     // "Total" and "Average" are also written under the date or the serial number.
     const labels = [...new Set([name, texts[0]])].map(normalizeWords);
@@ -57,10 +60,11 @@ function labelRows(
     if (hasLabel(WORD_PATTERNS.note)) return [];
     if (numberCount === 0 && texts.length === 1) sectionType = findType(texts[0]);
     if (numberCount === 0 && (texts.length <= 1 || !type)) return [];
-    if (hasLabel(WORD_PATTERNS.summary) || hasLabel(WORD_PATTERNS.product)) return [];
+    const isSummary = hasLabel(WORD_PATTERNS.summary);
+    if ((isSummary && !type) || hasLabel(WORD_PATTERNS.product)) return [];
     const isAverage =
       hasLabel(WORD_PATTERNS.average) || /^(average|avg|mean)$/.test(normalizeWords(texts[1]));
-    return { cellIndex, name, type, isTypeStated: false, sectionType, isAverage };
+    return { cellIndex, name, type, isTypeStated: false, sectionType, isAverage, isSummary };
   });
 }
 
@@ -104,7 +108,7 @@ export function listMaterialRows(
       name: name.slice(0, MAX_NAME_LENGTH),
       type: (row.type ?? headingType)?.value,
       isTypeStated: row.isTypeStated,
-      isSuggested: row.name !== '' || !hasNames,
+      isSuggested: !row.isSummary && (row.name !== '' || !hasNames),
       findings: notes.flatMap((text) => (text ? { tone: 'neutral', text } : [])),
     });
   }
@@ -113,7 +117,7 @@ export function listMaterialRows(
   for (const row of labeledRows) {
     if (!row.isAverage || labeledRows.length === 1) {
       addRow(row);
-      precedingRows.push(row);
+      if (!row.isSummary) precedingRows.push(row);
       continue;
     }
     const samples = findSamples(row, precedingRows, hasWeights);

@@ -7,10 +7,15 @@ export function normalizeName(name: string): string {
   return normalizeSearchText(name).replace(/[\s_.,:()#-]/g, '') || name;
 }
 
+function isUntouched({ values }: BlendMaterial): boolean {
+  return Object.values(values).every((value) => value === null || value === 0);
+}
+
 /**
  * Returns the stored material that each of `rows` updates, or undefined for a new one. Equal names
- * match first. Materials of one type then match if either is named only by that type, as "CLO" and
- * "Lump ore" are; "Pellet A" never replaces "Pellet B".
+ * match first. A row named only by its type, such as "CLO", then matches the only material of that
+ * type. Any other row can fill only an untouched starting material, so "Nut coke" never replaces an
+ * entered coke analysis.
  */
 export function matchMaterials(
   rows: readonly MaterialRow[],
@@ -37,7 +42,7 @@ export function matchMaterials(
     const isOnlyCandidate = candidates.length === 1 && (typeLabels.has(name) || typeKeywords.has(name));
     const match = isOnlyCandidate
       ? candidates[0]
-      : candidates.find((material) => typeLabels.has(normalizeName(material.name)));
+      : candidates.find((material) => typeLabels.has(normalizeName(material.name)) && isUntouched(material));
     if (!match) return;
     unmatchedMaterials.delete(match);
     typeMatchesByName.set(name, match);

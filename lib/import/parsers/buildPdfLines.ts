@@ -100,17 +100,20 @@ function joinWords(words: readonly Word[], size: number, hasSpaceGlyphs: boolean
   return cells;
 }
 
+/** Lines belong to one row if they interleave, or if `lower` continues `upper` in lower case. */
+function isWrapped(upper: PdfLine, lower: PdfLine): boolean {
+  const maxDistance = /^[a-z(]/.test(lower.cells[0].text) ? LINE_WRAP_DISTANCE : CENTERED_WRAP_DISTANCE;
+  return lower.y - upper.y < maxDistance * lower.size;
+}
+
 /** Moves the lines of a wrapped name into the row of values that they belong to. */
 function joinWrappedLines(lines: readonly PdfLine[]): PdfLine[] {
   const joinedLines: PdfLine[] = [];
   lines.forEach((line, index) => {
-    const isNear = (other: PdfLine | undefined, distance: number): boolean =>
-      line.cells.length === 1 && other?.isData === true && Math.abs(other.y - line.y) < distance * line.size;
     const [above, below] = [lines[index - 1], lines[index + 1]];
-    const isContinuation = /^[a-z(]/.test(line.cells[0].text);
-    if (isNear(below, CENTERED_WRAP_DISTANCE)) below.cells.unshift(...line.cells);
-    else if (isNear(above, isContinuation ? LINE_WRAP_DISTANCE : CENTERED_WRAP_DISTANCE))
-      above.cells.push(...line.cells);
+    const isFragment = line.cells.length === 1;
+    if (isFragment && below?.isData && isWrapped(line, below)) below.cells.unshift(...line.cells);
+    else if (isFragment && above?.isData && isWrapped(above, line)) above.cells.push(...line.cells);
     else joinedLines.push(line);
   });
   return joinedLines;

@@ -29,7 +29,7 @@ function splitBlocks(lines: readonly PdfLine[]): Block[] {
       continue;
     }
     const block = blocks[blocks.length - 1];
-    const minCellCount = Math.min(MIN_HEADER_CELL_COUNT, line.cells.length);
+    const minCellCount = Math.min(MIN_HEADER_CELL_COUNT, Math.max(line.cells.length, block.headLines.at(-1)?.cells.length ?? 0));
     const hasHeader = textLines.some(
       ({ cells }) => cells.filter((cell) => isTextCell(cell.text)).length >= minCellCount,
     );
@@ -46,43 +46,74 @@ function measureOverlap(column: Column, cell: PdfCell): number {
   return Math.min(column.right, cell.right) - Math.max(column.left, cell.left);
 }
 
+function widenColumn(column: Column, { left, right }: Column | PdfCell): void {
+  column.left = Math.min(column.left, left);
+  column.right = Math.max(column.right, right);
+}
+
 /** Widens the one column that `cell` overlaps, or starts a column. A cell across several returns null. */
 function addCell(columns: Column[], cell: PdfCell): Column | null {
   const overlapped = columns.filter((column) => measureOverlap(column, cell) > 0);
   if (overlapped.length > 1) return null;
   const column = overlapped.at(0) ?? { left: cell.left, right: cell.right, dataCells: [], hasHeader: false };
   if (overlapped.length === 0) columns.push(column);
-  column.left = Math.min(column.left, cell.left);
-  column.right = Math.max(column.right, cell.right);
+  widenColumn(column, cell);
   return column;
 }
 
-function hasLeftAlignedNumbers({ dataCells }: Column): boolean {
-  const isAligned = (edge: 'left' | 'right'): boolean =>
-    dataCells.every((cell) => Math.abs(cell[edge] - dataCells[0][edge]) < ALIGNMENT_TOLERANCE_PT);
-  return isAligned('left') && !isAligned('right') && dataCells.every((cell) => isNumberCell(cell.text));
+function isAlignedOnlyAt({ dataCells }: Column, edge: 'left' | 'right'): boolean {
+  const isAligned = (side: typeof edge): boolean =>
+    dataCells.every((cell) => Math.abs(cell[side] - dataCells[0][side]) < ALIGNMENT_TOLERANCE_PT);
+  return isAligned(edge) && !isAligned(edge === 'left' ? 'right' : 'left');
+}
+
+/** Returns the neighbor of `column` at `offset` if it is a header without values. */
+function findFreeHeader(columns: readonly Column[], column: Column, offset: number): Column | undefined {
+  const neighbor: Column | undefined = columns[columns.indexOf(column) + offset];
+  return neighbor?.dataCells.length === 0 ? neighbor : undefined;
+}
+
+/** Widens each of `valueColumns` over its free headers at `offsets`, and returns the remaining columns. */
+function joinHeaders(
+  columns: readonly Column[],
+  valueColumns: readonly Column[],
+  offsets: number[],
+): Column[] {
+  const joinedHeaders = new Set<Column>();
+  for (const column of valueColumns) {
+    for (const header of offsets.flatMap((offset) => findFreeHeader(columns, column, offset) ?? [])) {
+      joinedHeaders.add(header);
+      widenColumn(column, header);
+    }
+  }
+  return columns.filter((column) => !joinedHeaders.has(column));
 }
 
 /**
- * In a wide column, a header and its values overlap only if they have the same alignment. Values
- * without a header take the header without values on their left, or on their right when left-aligned.
+ * Returns on which side of `valueColumns` their headers are. When nothing tells, it returns both
+ * sides: the joined headers then match no field, and the user maps the column.
  */
-function pairHeadersWithValues(columns: readonly Column[]): Column[] {
-  const isLeftAligned = columns.some((column) => !column.hasHeader && hasLeftAlignedNumbers(column));
-  const pairedHeaders = new Set<Column>();
-  columns.forEach((column, index) => {
-    if (column.hasHeader) return;
-    const isText = !column.dataCells.some((cell) => isNumberCell(cell.text));
-    const offsets = isLeftAligned ? [1] : isText && index === 0 ? [] : [-1];
-    const header = offsets
-      .map((offset) => columns[index + offset])
-      .find((neighbor) => neighbor?.dataCells.length === 0 && !pairedHeaders.has(neighbor));
-    if (!header) return;
-    pairedHeaders.add(header);
-    column.left = Math.min(column.left, header.left);
-    column.right = Math.max(column.right, header.right);
-  });
-  return columns.filter((column) => !pairedHeaders.has(column));
+function selectHeaderOffsets(columns: readonly Column[], valueColumns: readonly Column[]): number[] {
+  if (valueColumns.some((column) => isAlignedOnlyAt(column, 'right'))) return [-1];
+  if (valueColumns.some((column) => isAlignedOnlyAt(column, 'left'))) return [1];
+  const offsets = [-1, 1].filter((offset) =>
+    valueColumns.every((column) => findFreeHeader(columns, column, offset)),
+  );
+  return offsets.length === 1 ? offsets : [-1, 1];
+}
+
+/** In a wide column, a header and its values overlap only if they have the same alignment. */
+function pairHeadersWithValues(allColumns: readonly Column[]): Column[] {
+  const unheadedColumns = allColumns.filter((column) => !column.hasHeader);
+  // Names are aligned left, and the first column can have its header only on its right.
+  const leadingColumns = unheadedColumns.filter(
+    (column) =>
+      column === allColumns[0] ||
+      column.dataCells.every((cell) => /^\p{L}/u.test(cell.text) && isTextCell(cell.text)),
+  );
+  const columns = joinHeaders(allColumns, leadingColumns, [1]);
+  const valueColumns = unheadedColumns.filter((column) => !leadingColumns.includes(column));
+  return joinHeaders(columns, valueColumns, selectHeaderOffsets(columns, valueColumns));
 }
 
 function findColumns({ headLines, bodyLines }: Block): Column[] {

@@ -9,6 +9,8 @@ import type { ParseResult } from '@/lib/import/findFileTables';
 /** The comma is last, because it also occurs inside numbers and titles. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 10_000;
+/** The start of a typed line such as "Inner volume: 2,200", whose comma belongs to the number. */
+const LABELED_VALUE_PATTERN = /\D[:=]\s*\d+$/;
 
 /**
  * Returns the first delimiter that isolates at least half as many numbers as the best one.
@@ -33,13 +35,8 @@ export function parseDelimitedText(text: string, name: string): ParseResult {
     newline: '\n',
     step({ data: row, errors }, parser) {
       hasUnclosedQuote ||= errors.length > 0 && row.some((cell) => cell.trim().includes('\n'));
-      // The comma in a typed line such as "Inner volume: 2,200" belongs to the number.
-      const isLabeledValue =
-        delimiter === ',' &&
-        /\p{L}.*[:=]\s*\d+$/u.test(row[0]) &&
-        /^\d/.test(row[1]) &&
-        !/\d:\d/.test(row[0]);
-      if (!isEmptyRow(row)) rows.push(isLabeledValue ? [row.join(delimiter)] : row);
+      const isOneCell = delimiter === ',' && row.length <= 3 && LABELED_VALUE_PATTERN.test(row[0]);
+      if (!isEmptyRow(row)) rows.push(isOneCell ? [row.join(delimiter)] : row);
       if (rows.length > IMPORT_LIMITS.rowCount) parser.abort();
     },
   });
