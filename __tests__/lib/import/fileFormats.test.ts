@@ -137,20 +137,16 @@ describe('a refused file', () => {
     ['passwordProtected', 'password.pdf', () => readFixture('password.pdf')],
     ['pageLimit', '31-pages.pdf', () => writePdf(Array(31).fill(''))],
     ['fileSizeLimit', 'large.csv', () => new Uint8Array(10 * 1024 * 1024 + 1)],
-    ['unpackedSizeLimit', 'packed.xlsx', createOversizedArchive],
+    [
+      'unpackedSizeLimit',
+      'packed.xlsx',
+      () => zipSync({ 'xl/workbook.xml': new Uint8Array(51 * 1024 * 1024) }, { level: 1 }),
+    ],
     ['rowLimit', 'long.csv', () => 'Sinter,55\n'.repeat(5001)],
     ['rowLimit', 'long.xlsx', () => writeTableFile(Array(5300).fill([1]), 'xlsx')],
   ])('fails with %s for %s', async (error, fileName, createContent) => {
     expect(await parseMaterialFile(encodeContent(createContent()), fileName)).toEqual({ isOk: false, error });
   });
-
-  /** Returns an archive whose directory declares 51 MB of content. */
-  function createOversizedArchive() {
-    const archive = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(10) }));
-    const uncompressedSizeOffset = archive.indexOf('PK\x01\x02') + 24;
-    archive.writeUInt32LE(51 * 1024 * 1024, uncompressedSizeOffset);
-    return new Uint8Array(archive);
-  }
 });
 
 it('accepts a table of exactly 5,000 rows', async () => {

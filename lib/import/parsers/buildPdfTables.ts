@@ -29,7 +29,10 @@ function splitBlocks(lines: readonly PdfLine[]): Block[] {
       continue;
     }
     const block = blocks[blocks.length - 1];
-    const minCellCount = Math.min(MIN_HEADER_CELL_COUNT, Math.max(line.cells.length, block.headLines.at(-1)?.cells.length ?? 0));
+    const minCellCount = Math.min(
+      MIN_HEADER_CELL_COUNT,
+      Math.max(line.cells.length, block.headLines.at(-1)?.cells.length ?? 0),
+    );
     const hasHeader = textLines.some(
       ({ cells }) => cells.filter((cell) => isTextCell(cell.text)).length >= minCellCount,
     );
