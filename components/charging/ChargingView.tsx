@@ -20,10 +20,11 @@ export function ChargingView({
   startMaterial = 'ore',
   ...viewportProps
 }: ChargingViewProps): ReactElement {
-  const [ringIndex, setRingIndex] = useState<number | null>(null);
+  const [playedRingIndex, setPlayedRingIndex] = useState<number | null>(null);
   const { distribution } = charging;
   const landings = listActiveLandings(charging.landings);
-  const landing = landings.at(ringIndex ?? getChargeProgress(landings, startMaterial, 0).ringIndex);
+  const ringIndex = playedRingIndex ?? getChargeProgress(landings, startMaterial, 0).ringIndex;
+  const landing = landings.at(ringIndex);
   return (
     <SceneViewport
       description="Cutaway of the furnace top, with the falling stream and the coke and ore layers"
@@ -35,11 +36,11 @@ export function ChargingView({
           ? landing && describeLanding(landing)
           : CHARGING_FAILURE_MESSAGES[distribution.error].title
       }
-      labels={landing && listRingLabels(charging, landing.material)}
+      labels={landing && listRingLabels(charging, ringIndex)}
       selectedLabelId={landing && String(landing.ringNumber)}
       {...viewportProps}
     >
-      <ChargingScene charging={charging} startMaterial={startMaterial} onRingChange={setRingIndex} />
+      <ChargingScene charging={charging} startMaterial={startMaterial} onRingChange={setPlayedRingIndex} />
     </SceneViewport>
   );
 }

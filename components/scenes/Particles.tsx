@@ -28,6 +28,8 @@ interface ParticlesProps {
   /** One particle, of radius 1. */
   geometry: BufferGeometry;
   renderOrder?: number;
+  /** Streams with different values have different particles. */
+  firstSeedIndex?: number;
 }
 
 /** Draws a stream of particles in one draw call. `children` is their material. */
@@ -35,14 +37,15 @@ export function Particles({
   motion,
   geometry,
   renderOrder = 0,
+  firstSeedIndex = 0,
   children,
 }: PropsWithChildren<ParticlesProps>): ReactElement {
   const meshRef = useRef<InstancedMesh>(null);
   const { count, lifetimeS, getParticle } = motion;
   const allSeeds = Array.from({ length: count }, (_, index): ParticleSeeds => [
-    getNoise(index, 0),
-    getNoise(index, 1),
-    getNoise(index, 2),
+    getNoise(firstSeedIndex + index, 0),
+    getNoise(firstSeedIndex + index, 1),
+    getNoise(firstSeedIndex + index, 2),
   ]);
 
   useSceneFrame((timeS) => {

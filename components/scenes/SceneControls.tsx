@@ -1,7 +1,7 @@
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
-import Redo from 'lucide-react-native/icons/redo';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scan from 'lucide-react-native/icons/scan';
-import Undo from 'lucide-react-native/icons/undo';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
@@ -23,12 +23,12 @@ export function SceneControls({ camera }: { camera: SceneCamera }): ReactElement
     <Row style={styles.bar}>
       <IconButton
         label="Rotate left"
-        icon={Undo}
+        icon={RotateCw}
         onPress={() => adjustCamera({ azimuthDeg: ROTATION_STEP_DEG })}
       />
       <IconButton
         label="Rotate right"
-        icon={Redo}
+        icon={RotateCcw}
         onPress={() => adjustCamera({ azimuthDeg: -ROTATION_STEP_DEG })}
       />
       <IconButton

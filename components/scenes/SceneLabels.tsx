@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { buildPolylinePath } from '@/lib/charts/drawing';
+import { buildPolylinePath, type Point } from '@/lib/charts/drawing';
 import { DARK_COLORS, RADIUS, TOUCH_TARGET } from '@/lib/design/tokens';
+import { clampValue } from '@/lib/engine/math/arithmetic';
 import type { CameraPose, ViewportSize } from '@/lib/scenes/cameraPose';
 import {
   layOutLabels,
@@ -24,15 +25,19 @@ export interface SceneLabelOptions {
   onSelectLabel?: (labelId: string) => void;
 }
 
-function buildLeaderPath(
-  { anchorPoint, left, top, width, height }: PlacedLabel,
-  layout: LabelLayout,
-): string {
+/** Returns the point of a pin's rounded outline that is nearest to its anchor. */
+function getNearestPinPoint({ anchorPoint, left, top, width, height }: PlacedLabel): Point {
+  const radius = height / 2;
+  const x = clampValue(anchorPoint.x, left + radius, left + width - radius);
+  const y = top + radius;
+  const directionRad = Math.atan2(anchorPoint.y - y, anchorPoint.x - x);
+  return { x: x + radius * Math.cos(directionRad), y: y + radius * Math.sin(directionRad) };
+}
+
+function buildLeaderPath(placedLabel: PlacedLabel, layout: LabelLayout): string {
+  const { anchorPoint, left, top, width } = placedLabel;
   if (layout === 'pins') {
-    return buildPolylinePath([
-      anchorPoint,
-      { x: anchorPoint.x, y: top < anchorPoint.y ? top + height : top },
-    ]);
+    return buildPolylinePath([anchorPoint, getNearestPinPoint(placedLabel)]);
   }
   return buildPolylinePath([
     anchorPoint,

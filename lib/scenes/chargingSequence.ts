@@ -76,3 +76,10 @@ export function getStockState(
     descent: descentM / distribution.chargeThicknessM,
   };
 }
+
+/** Returns the highest that the surface gets while ring `ringIndex` is charged. Ring markers lie on it. */
+export function getMarkerSurface(distribution: BurdenDistribution, ringIndex: number): number[] {
+  const start = getStockState(distribution, { ringIndex, ringFraction: 0 });
+  const end = getStockState(distribution, { ringIndex, ringFraction: 1 });
+  return start.surfaceM.map((heightM, cell) => Math.max(heightM, end.surfaceM[cell]));
+}

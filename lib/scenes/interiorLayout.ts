@@ -39,7 +39,7 @@ export interface InteriorLayout extends VesselLayout {
 }
 
 /** The thickness of the cohesive zone as a fraction of the stack height. */
-const COHESIVE_THICKNESS = { axis: 0.2, wall: 0.15 };
+const COHESIVE_THICKNESS = { axis: 0.26, wall: 0.13 };
 /** Limits the raceway, as a fraction of the hearth radius, so that a deadman remains. */
 const MAX_RACEWAY_FRACTION = 0.55;
 
@@ -51,7 +51,8 @@ export function createInteriorLayout(model: InteriorModel): InteriorLayout {
   const meltingYByRelativeHeight = [
     [-0.7, lowestMeltingY],
     [0, vessel.stackBottomY - 0.6 * profile.bellyHeightM],
-    [2, getStackY(vessel, 0.42)],
+    [0.7, getStackY(vessel, 0.22)],
+    [2, getStackY(vessel, 0.4)],
   ] as const;
   const getMeltingY = createCellCurve(
     model.cohesiveZone.relativeHeights.map((height) => interpolateTable(meltingYByRelativeHeight, height)),

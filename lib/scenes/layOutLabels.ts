@@ -14,6 +14,8 @@ export interface SceneLabel {
   /** A second line. Only the `column` layout shows it. */
   detail?: string;
   anchor: Position;
+  /** Centers a pin here, clear of what it names. Without it, or out of view, the pin is next to its anchor. */
+  pinPosition?: Position;
   /** For an anchor inside a cutaway: the azimuth that the opening faces. The label is hidden from behind. */
   facingDeg?: number;
 }
@@ -30,11 +32,11 @@ export interface PlacedLabel {
   height: number;
 }
 
-type ProjectedLabel = Pick<PlacedLabel, 'label' | 'anchorPoint'>;
+type ProjectedLabel = Pick<PlacedLabel, 'label' | 'anchorPoint'> & { pinPoint?: Point | null };
 
 export const PIN_FONT_SIZE = 12;
 const PIN_HEIGHT = 22;
-const PIN_PADDING = 12;
+const PIN_PADDING = 10;
 const PIN_GAP = 3;
 /** Candidate offsets of a pin from its anchor, in rows, in order of preference. */
 const PIN_ROW_OFFSETS = [-1, -2, 1, -3, 2, -4, 3, -5, 4];
@@ -57,13 +59,16 @@ function isOverlapping(first: PlacedLabel, second: PlacedLabel): boolean {
 function placePins(labels: ProjectedLabel[], size: ViewportSize, fontScale: number): PlacedLabel[] {
   const placedLabels: PlacedLabel[] = [];
   const height = PIN_HEIGHT * fontScale;
-  for (const { label, anchorPoint } of labels) {
+  for (const { label, anchorPoint, pinPoint } of labels) {
+    const origin = pinPoint ?? anchorPoint;
+    const rowOffsets = pinPoint ? [0, ...PIN_ROW_OFFSETS] : PIN_ROW_OFFSETS;
     const width = estimateTextWidth(label.title, PIN_FONT_SIZE * fontScale) + PIN_PADDING;
-    const left = clampValue(anchorPoint.x - width / 2, EDGE_MARGIN, size.width - width - EDGE_MARGIN);
-    const placement = PIN_ROW_OFFSETS.map((rowOffset) => {
-      const top = anchorPoint.y - height / 2 + rowOffset * (height + PIN_GAP);
-      return { label, anchorPoint, left, top, width, height };
-    })
+    const left = clampValue(origin.x - width / 2, EDGE_MARGIN, size.width - width - EDGE_MARGIN);
+    const placement = rowOffsets
+      .map((rowOffset) => {
+        const top = origin.y - height / 2 + rowOffset * (height + PIN_GAP);
+        return { label, anchorPoint, left, top, width, height };
+      })
       .filter(({ top }) => top >= EDGE_MARGIN && top + height <= size.height - EDGE_MARGIN)
       .find((candidate) => !placedLabels.some((placed) => isOverlapping(placed, candidate)));
     if (placement) placedLabels.push(placement);
@@ -95,9 +100,10 @@ export function layOutLabels(
 ): PlacedLabel[] {
   const projectedLabels = labels.flatMap((label) => {
     const anchorPoint = projectPosition(label.anchor, pose, size);
+    const pinPoint = label.pinPosition && projectPosition(label.pinPosition, pose, size);
     const differenceDeg = getAzimuthDifference(label.facingDeg ?? pose.azimuthDeg, pose.azimuthDeg);
     return anchorPoint && Math.abs(differenceDeg) <= MAX_FACING_DIFFERENCE_DEG
-      ? [{ label, anchorPoint }]
+      ? [{ label, anchorPoint, pinPoint }]
       : [];
   });
   return (layout === 'pins' ? placePins : placeColumn)(projectedLabels, size, fontScale);

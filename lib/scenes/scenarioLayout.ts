@@ -53,7 +53,7 @@ export function getScaffoldPoint(layout: VesselLayout, along: number): Point {
 export function getJetPoint(layout: VesselLayout, along: number): Point {
   const breachY = -0.35 * layout.profile.sumpDepthM;
   return {
-    x: getOuterRadius(layout, breachY) + 0.55 * layout.hearthRadiusM * along,
+    x: getOuterRadius(layout, breachY) + 0.44 * layout.hearthRadiusM * along,
     y: interpolateLinear(breachY, layout.baseY, along ** 2),
   };
 }

@@ -55,7 +55,10 @@ function Charge({
   useEffect(() => onRingChange?.(ringIndex), [ringIndex, onRingChange]);
 
   const landing = landings[ringIndex];
-  const batchLandings = landings.filter(({ material }) => material === landing.material);
+  const ringMarkers = useMemo(
+    () => buildRingMarkers(layout, distribution, landings, ringIndex),
+    [layout, distribution, landings, ringIndex],
+  );
   const stock = getStockState(distribution, { ringIndex, ringFraction });
   const getSurfaceY = createCellCurve(stock.surfaceM, layout.stockY);
   const bottomY = getTopViewBottomY(layout);
@@ -71,7 +74,7 @@ function Charge({
     <>
       <SectionFaces layers={[...burdenLayers, buildWallSection(layout, bottomY)]} />
       <StockSurface layout={layout} stock={stock} />
-      <SolidMesh geometry={buildRingMarkers(layout, batchLandings, landing, getSurfaceY)} finish="unlit" />
+      <SolidMesh geometry={ringMarkers} finish="unlit" />
       <Distributor layout={layout} stream={{ landing, getSurfaceY }} />
     </>
   );

@@ -3,6 +3,7 @@ import { SOLID_ARC } from '@/components/scenes/cutaway/buildVessel';
 import { createCylinder, createLathe, mergeParts, type Arc } from '@/components/scenes/geometry/solids';
 import type { ParticleMotion } from '@/components/scenes/Particles';
 import type { RingLanding } from '@/lib/engine/charging/ringLandings';
+import type { BurdenDistribution } from '@/lib/engine/charging/simulateBurdenDistribution';
 import {
   BELL_ANGLE_FROM_VERTICAL_DEG,
   calculateFallTime,
@@ -11,8 +12,9 @@ import {
 } from '@/lib/engine/charging/trajectory';
 import { convertToRadians } from '@/lib/engine/math/angles';
 import { getPolarPosition } from '@/lib/scenes/cameraPose';
+import { getMarkerSurface } from '@/lib/scenes/chargingSequence';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import type { RadialCurve, VesselLayout } from '@/lib/scenes/vesselLayout';
+import { createCellCurve, type RadialCurve, type VesselLayout } from '@/lib/scenes/vesselLayout';
 
 /** The trough is open toward +x, which faces up once the chute is tilted. */
 const TROUGH_ARC: Arc = { startDeg: 165, lengthDeg: 210, segmentCount: 12 };
@@ -41,7 +43,7 @@ export function buildChute(lengthM: number): BufferGeometry {
         [radiusM, -lengthM],
         [radiusM, 0],
       ],
-      SCENE_COLORS.brightSteel,
+      SCENE_COLORS.text,
       TROUGH_ARC,
     ),
     createCylinder([0, 0, -1.5 * radiusM], [0, 0, 1.5 * radiusM], 0.8 * radiusM, SCENE_COLORS.shellSteel),
@@ -140,19 +142,22 @@ export function createBellStream(
   };
 }
 
-/** Returns a circle on the stock for each of `landings`. That of `activeLanding` is brighter. */
+/** Returns a circle on the stock for each ring in the batch of `landings[ringIndex]`, which is highlighted. */
 export function buildRingMarkers(
-  { throatRadiusM }: VesselLayout,
+  { throatRadiusM, stockY }: VesselLayout,
+  distribution: BurdenDistribution,
   landings: readonly RingLanding[],
-  activeLanding: RingLanding,
-  getSurfaceY: RadialCurve,
+  ringIndex: number,
 ): BufferGeometry {
-  const markers = landings.map((landing) => {
+  const getSurfaceY = createCellCurve(getMarkerSurface(distribution, ringIndex), stockY);
+  const activeLanding = landings[ringIndex];
+  const batchLandings = landings.filter(({ material }) => material === activeLanding.material);
+  const markers = batchLandings.map((landing) => {
     const isActive = landing === activeLanding;
-    const halfWidthM = (isActive ? 0.009 : 0.006) * throatRadiusM;
+    const halfWidthM = (isActive ? 0.015 : 0.005) * throatRadiusM;
     const radiusM = Math.min(landing.radiusM, 0.985 * throatRadiusM);
     const y = getSurfaceY(radiusM / throatRadiusM) + 0.01 * throatRadiusM;
-    const clearColor = isActive ? SCENE_COLORS.text : SCENE_COLORS.primary;
+    const clearColor = isActive ? SCENE_COLORS.primary : SCENE_COLORS.text;
     return createLathe(
       [
         [radiusM + halfWidthM, y],

@@ -95,8 +95,13 @@ function ParticleLayer({ layer, renderOrder }: LayerProps<SectionParticles>): Re
     [],
   );
   useDisposal(dotGeometry);
-  return renderOnFaces(layer, () => (
-    <Particles motion={layer} geometry={dotGeometry} renderOrder={renderOrder}>
+  return renderOnFaces(layer, (side) => (
+    <Particles
+      firstSeedIndex={side === 'left' ? layer.count : 0}
+      motion={layer}
+      geometry={dotGeometry}
+      renderOrder={renderOrder}
+    >
       <meshBasicMaterial {...LAYER_MATERIAL} color={layer.color} opacity={layer.opacity ?? 1} />
     </Particles>
   ));

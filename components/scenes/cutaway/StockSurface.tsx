@@ -6,10 +6,11 @@ import { useDisposal } from '@/components/scenes/useDisposal';
 import { getPolarPosition } from '@/lib/scenes/cameraPose';
 import type { StockState } from '@/lib/scenes/chargingSequence';
 import { createCellCurve, getInnerRadius, type VesselLayout } from '@/lib/scenes/vesselLayout';
-import { BURDEN_COLORS, LUMP_FRACTIONS } from './buildBurdenSection';
+import { LUMP_FRACTIONS } from './buildBurdenSection';
 import { SOLID_ARC } from './buildVessel';
 
-const COVERAGE_RAMP = createColorRamp([0, '#5A6472'], [1, BURDEN_COLORS.ore]);
+/** Lighter than the section faces, so that the edge of the cut stays visible. */
+const COVERAGE_RAMP = createColorRamp([0, '#6E7989'], [1, '#EE9566']);
 const RING_COUNT = 30;
 const SEGMENT_COUNT = 20;
 

@@ -16,9 +16,9 @@ import {
 import type { SectionShape, ShapeState } from './sectionLayers';
 
 /** Coke and ore before the lump texture darkens them to about their token colors. */
-export const BURDEN_COLORS = { coke: '#48515D', ore: '#D2744A' };
+export const BURDEN_COLORS = { coke: '#434C58', ore: '#D4734A' };
 /** Drawn lump sizes as fractions of the throat radius. Lumps to scale would be smaller than a pixel. */
-export const LUMP_FRACTIONS = { coke: 0.06, ore: 0.03 };
+export const LUMP_FRACTIONS = { coke: 0.052, ore: 0.026 };
 
 const COLUMN_COUNT = 30;
 const ROW_HEIGHT_FRACTION = 0.3;

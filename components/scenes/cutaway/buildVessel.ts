@@ -20,7 +20,9 @@ export const SOLID_ARC: Arc = {
 
 export const LINING_RAMP = createColorRamp([0, '#A8937A'], [1, '#756A5E']);
 const SHELL_RAMP = createColorRamp([0, '#77879B'], [1, '#8FA0B5']);
-const INNER_WALL_COLOR = '#333A45';
+const INNER_WALL_COLOR = '#414A58';
+/** The cone faces away from the lights, so it needs a lighter color to match the wall. */
+const INNER_CONE_COLOR = '#6B7A92';
 const SHELL_THICKNESS_FRACTION = 0.024;
 
 function listWallElevations(layout: VesselLayout, bottomY: number): number[] {
@@ -60,6 +62,7 @@ export function buildTopPart(
 /** Returns the shell above `bottomY`, with its stiffening rings, its inner face and the gearbox on its neck. */
 export function buildShell(layout: VesselLayout, bottomY: number): BufferGeometry {
   const elevations = listWallElevations(layout, bottomY);
+  const innerOutline = elevations.map((y): OutlinePoint => [getInnerRadius(layout, y), y]);
   const ringSpacingM = Math.max(0.36 * layout.bellyRadiusM, layout.stockY / 20);
   const ringCount = Math.floor((layout.zeroLevelY - bottomY) / ringSpacingM) + 1;
   const rings = Array.from({ length: ringCount }, (_, index) =>
@@ -79,11 +82,8 @@ export function buildShell(layout: VesselLayout, bottomY: number): BufferGeometr
       SCENE_COLORS.shellSteel,
       SOLID_ARC,
     ),
-    createLathe(
-      elevations.map((y) => [getInnerRadius(layout, y), y]),
-      INNER_WALL_COLOR,
-      SOLID_ARC,
-    ),
+    createLathe(innerOutline.slice(0, -1), INNER_WALL_COLOR, SOLID_ARC),
+    createLathe(innerOutline.slice(-2), INNER_CONE_COLOR, SOLID_ARC),
     buildTopPart(layout, gearboxOutline, SCENE_COLORS.shellSteel),
     ...rings,
   ]);

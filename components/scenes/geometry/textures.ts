@@ -5,7 +5,7 @@ import { createCellCurve } from '@/lib/scenes/vesselLayout';
 const LUMP_TEXTURE_SIZE = 128;
 const LUMPS_PER_TILE = 10;
 const LUMP_SPACING = LUMP_TEXTURE_SIZE / LUMPS_PER_TILE;
-const GAP_BRIGHTNESS = 0.42;
+const GAP_BRIGHTNESS = 0.62;
 const MASK_WIDTH = 256;
 const MASK_HEIGHT = 64;
 
@@ -34,7 +34,7 @@ function paintLump(pixels: Uint32Array, index: number): void {
   const radius = (0.5 + 0.22 * getNoise(index, 2)) * LUMP_SPACING;
   const cosine = Math.cos(Math.PI * getNoise(index, 3)) / radius;
   const sine = Math.sin(Math.PI * getNoise(index, 3)) / radius;
-  const brightness = 0.66 + 0.2 * getNoise(index, 4);
+  const brightness = 0.8 + 0.15 * getNoise(index, 4);
   const extent = Math.ceil(radius);
   for (let y = -extent; y <= extent; y += 1) {
     for (let x = -extent; x <= extent; x += 1) {
@@ -42,7 +42,7 @@ function paintLump(pixels: Uint32Array, index: number): void {
       if (distance > 1) continue;
       const offset =
         ((centerY + y) % LUMP_TEXTURE_SIZE) * LUMP_TEXTURE_SIZE + ((centerX + x) % LUMP_TEXTURE_SIZE);
-      pixels[offset] = packGray(Math.min(1, brightness + (0.24 * y) / radius - 0.14 * distance));
+      pixels[offset] = packGray(Math.min(1, brightness + (0.17 * y) / radius - 0.1 * distance));
     }
   }
 }

@@ -13,6 +13,7 @@ import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
 import { buildBlastSection } from './buildBlastSystem';
 import { buildHearthLayers, buildRaceway, buildTapholeSection } from './buildHearthLayers';
 import { buildShaftLayers, createDrips, createRisingGas } from './buildShaftLayers';
+import { buildRunnerIron } from './buildStructure';
 
 const EFFECT_BUILDERS: Record<ScenarioId, (layout: InteriorLayout) => ScenarioEffect> = {
   hanging: buildHangingEffect,
@@ -30,7 +31,9 @@ interface Interior extends Pick<ScenarioEffect, 'getStockDropM' | 'spill'> {
 
 /** Returns the contents of the furnace in `scenarioId`, or in normal operation when it is null. */
 export function buildInterior(layout: InteriorLayout, scenarioId: ScenarioId | null): Interior {
-  const effect = scenarioId ? EFFECT_BUILDERS[scenarioId](layout) : {};
+  const effect: ScenarioEffect = scenarioId
+    ? EFFECT_BUILDERS[scenarioId](layout)
+    : { spill: buildRunnerIron(layout) };
   const {
     innerLayers = [],
     outerLayers = [],

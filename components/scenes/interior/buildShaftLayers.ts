@@ -18,14 +18,14 @@ import type { RadialCurve } from '@/lib/scenes/vesselLayout';
 const CHARGE_DURATION_S = 4;
 
 const LUMPY_COKE_RAMP = createColorRamp([0, BURDEN_COLORS.coke], [0.55, '#47434A'], [1, '#5C2B1D']);
-const LUMPY_ORE_RAMP = createColorRamp([0, '#BE6B47'], [0.5, '#D8692F'], [1, '#FF7D24']);
+const LUMPY_ORE_RAMP = createColorRamp([0, BURDEN_COLORS.ore], [0.5, '#E26C30'], [1, '#FF7D24']);
 const COKE_SLIT_RAMP = createColorRamp([0, '#5C2B1D'], [0.7, '#7A2610'], [1, '#A9300B']);
-const COHESIVE_ORE_RAMP = createColorRamp([0, '#FF9A3A'], [0.25, '#FFC455'], [1, '#FFEDB0']);
+const COHESIVE_ORE_RAMP = createColorRamp([0, '#FFA63E'], [0.25, '#FFC850'], [1, '#FFE9A0']);
 const DRIPPING_RAMP = createColorRamp([0, '#A9300B'], [0.3, '#E2490C'], [0.75, '#FF8420'], [1, '#F2660F']);
 const HEAT_GLOW_RAMP = createColorRamp(
   [0, '#D8400A', 0],
-  [0.25, '#E8520C', 0.4],
-  [0.75, '#FF9226', 0.62],
+  [0.25, '#F0580C', 0.45],
+  [0.75, '#FFA030', 0.72],
   [1, '#FF7A18', 0.5],
 );
 

@@ -20,6 +20,7 @@ const HOPPER_OUTLINE: OutlinePoint[] = [[0.1, 0.42], [0.36, 0.8], [0.36, 1.14], 
 const BELL_HOPPER_OUTLINE: OutlinePoint[] = [[0.16, 0.3], [0.32, 0.42], [0.32, 0.85], [0.62, 1.3], [0.62, 1.38], [0.56, 1.38], [0.2, 0.9]];
 /** As fractions of the stack height. */
 const PLATFORM_LEVELS = [0.3, 0.65, 1];
+const RUNNER_WIDTH_FRACTION = 0.2;
 const FLOOR_COLOR = '#262E39';
 
 function buildHoppers(layout: VesselLayout): BufferGeometry[] {
@@ -74,7 +75,7 @@ function buildUptakes(layout: VesselLayout, direction: number): BufferGeometry[]
 /** The tapholes are spread over the part of the shell that remains. The first lies in the left face. */
 function buildTapholes(layout: VesselLayout): BufferGeometry[] {
   const { tapholeCount } = layout.profile;
-  const sizeM = 0.2 * layout.hearthRadiusM;
+  const sizeM = RUNNER_WIDTH_FRACTION * layout.hearthRadiusM;
   const shellRadiusM = getOuterRadius(layout, 0);
   const runnerZ = shellRadiusM + 1.1 * sizeM;
   return Array.from({ length: tapholeCount }, (_, index) =>
@@ -85,7 +86,7 @@ function buildTapholes(layout: VesselLayout): BufferGeometry[] {
         SCENE_COLORS.darkSteel,
       ),
       createBox([0, -0.7 * sizeM, runnerZ], [sizeM, 0.55 * sizeM, 2.2 * sizeM], SCENE_COLORS.lining),
-      createBox([0, -0.2 * sizeM, runnerZ], [0.5 * sizeM, 0.12 * sizeM, 2.1 * sizeM], SCENE_COLORS.hotMetal),
+      createBox([0, -0.2 * sizeM, runnerZ], [0.5 * sizeM, 0.12 * sizeM, 2.1 * sizeM], SCENE_COLORS.coke),
       createBox(
         [0, layout.baseY, runnerZ + 0.5 * sizeM],
         [0.6 * sizeM, -layout.baseY - 0.7 * sizeM, 0.5 * sizeM],
@@ -94,6 +95,15 @@ function buildTapholes(layout: VesselLayout): BufferGeometry[] {
     ]).rotateY(
       convertToRadians(FACE_AZIMUTHS_DEG.left - (index * SOLID_ARC.lengthDeg) / (tapholeCount - 0.75)),
     ),
+  );
+}
+
+/** Returns the iron that runs from the first taphole. */
+export function buildRunnerIron(layout: VesselLayout): BufferGeometry {
+  const sizeM = RUNNER_WIDTH_FRACTION * layout.hearthRadiusM;
+  const base: Position = [0, -0.14 * sizeM, getOuterRadius(layout, 0) + 1.15 * sizeM];
+  return createBox(base, [0.58 * sizeM, 0.14 * sizeM, 2.2 * sizeM], SCENE_COLORS.hotMetalBright).rotateY(
+    convertToRadians(FACE_AZIMUTHS_DEG.left),
   );
 }
 
@@ -113,7 +123,7 @@ export function buildStructure(layout: VesselLayout): BufferGeometry {
       buildShellRing(
         layout,
         getStackY(layout, level),
-        0.13 * bellyRadiusM,
+        0.09 * bellyRadiusM,
         0.03 * bellyRadiusM,
         SCENE_COLORS.inputBorder,
       ),

@@ -14,7 +14,7 @@ import { getArchY, getBleederPoint, getSectionPoint } from '@/lib/scenes/scenari
 import type { ScenarioEffect } from './scenarioEffect';
 
 const COLD_COKE_RAMP = createColorRamp([0, BURDEN_COLORS.coke], [1, '#454852']);
-const COLD_ORE_RAMP = createColorRamp([0, '#BE6B47'], [1, '#C96A3C']);
+const COLD_ORE_RAMP = createColorRamp([0, BURDEN_COLORS.ore], [1, '#DA6F3C']);
 const VOID_RAMP = createColorRamp([0, '#05070A'], [0.75, '#0D0909'], [1, '#4A1A0C']);
 const BRIDGE_RAMP = createColorRamp([0, '#FF5A4A', 0], [0.6, '#FF5A4A', 0.75], [1, '#FFD9C9']);
 const ARROW_RAMP = createColorRamp([0, '#FFFFFF', 0.25], [0.4, '#FFFFFF']);

@@ -1,6 +1,7 @@
+import type { BufferGeometry } from 'three';
 import { buildBand } from '@/components/scenes/cutaway/buildBurdenSection';
 import type { SectionLayer, SectionParticles } from '@/components/scenes/cutaway/sectionLayers';
-import { createColorRamp, createEllipse, createRibbon } from '@/components/scenes/geometry/grids';
+import { createColorRamp, createEllipse, createGrid, createRibbon } from '@/components/scenes/geometry/grids';
 import { mergeParts } from '@/components/scenes/geometry/solids';
 import { MOLTEN_RAMP } from '@/components/scenes/interior/buildHearthLayers';
 import type { Point } from '@/lib/charts/drawing';
@@ -12,10 +13,16 @@ import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
 import { FACE_AZIMUTHS_DEG, getOuterRadius } from '@/lib/scenes/vesselLayout';
 import type { ScenarioEffect } from './scenarioEffect';
 
-const CHILL_RAMP = createColorRamp([0, '#1E2734', 0], [0.35, '#222B3A', 0.62], [1, '#1F2C40', 0.9]);
+const CHILL_RAMP = createColorRamp([0, '#1E2734', 0], [0.35, '#2E2430', 0.6], [1, '#1F2C40', 0.9]);
 const FROZEN_RAMP = createColorRamp([0, '#D5E4F5'], [0.2, '#8BA0BA'], [0.75, '#4C5A70'], [1, '#5E3632']);
 const EMBER_RAMP = createColorRamp([0, '#FF6A2A'], [0.4, '#B5260E', 0.8], [1, '#7A1A0C', 0]);
 const QUENCH_RAMP = createColorRamp([0, '#0C1B2E'], [0.6, '#16283F', 0.92], [1, '#1E2734', 0]);
+const POOL_RAMP = createColorRamp(
+  [0, '#FFF4CF'],
+  [0.5, SCENE_COLORS.hotMetalBright],
+  [0.87, SCENE_COLORS.hotMetal],
+  [1, '#8A1F08'],
+);
 const HOT_SPOT_RAMP = createColorRamp([0, '#FF3B14'], [0.5, '#E8260C', 0.65], [1, '#C81E0A', 0]);
 
 /** Returns soft puffs that rise from `source` by `heightM` and drift sideways by `driftM`. */
@@ -156,6 +163,23 @@ function createJetParticles(layout: InteriorLayout): SectionLayer[] {
   ];
 }
 
+/** Returns a lobed pool of iron on the floor, which spreads from `impact` toward the front. */
+function buildPool(impact: Point, hearthRadiusM: number): BufferGeometry {
+  const pool = createGrid(72, 8, (turn, distance) => {
+    const angleRad = 2 * Math.PI * turn;
+    const reachM =
+      hearthRadiusM * distance * (1 + 0.13 * Math.sin(5 * angleRad) + 0.08 * Math.cos(8 * angleRad));
+    const z = 0.3 * hearthRadiusM + 0.75 * reachM * Math.sin(angleRad);
+    return {
+      x: impact.x - 0.3 * z + 0.28 * reachM * Math.cos(angleRad),
+      y: impact.y + 0.02 * hearthRadiusM,
+      z,
+      color: POOL_RAMP(distance),
+    };
+  });
+  return pool.rotateY(convertToRadians(FACE_AZIMUTHS_DEG.right - 90));
+}
+
 export function buildBreakoutEffect(layout: InteriorLayout): ScenarioEffect {
   const { hearthRadiusM } = layout;
   const breach = getJetPoint(layout, 0);
@@ -187,14 +211,6 @@ export function buildBreakoutEffect(layout: InteriorLayout): ScenarioEffect {
       { id: 'jet', side: 'right', geometry: mergeParts([erosion, jet]) },
       ...createJetParticles(layout),
     ],
-    spill: createEllipse(
-      { x: 0.97 * impact.x, y: -0.12 * hearthRadiusM },
-      0.3 * hearthRadiusM,
-      0.72 * hearthRadiusM,
-      MOLTEN_RAMP,
-    )
-      .rotateX(-Math.PI / 2)
-      .rotateY(convertToRadians(FACE_AZIMUTHS_DEG.right - 90))
-      .translate(0, impact.y + 0.02 * hearthRadiusM, 0),
+    spill: buildPool(impact, hearthRadiusM),
   };
 }

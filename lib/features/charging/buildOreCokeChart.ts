@@ -24,6 +24,7 @@ export function buildOreCokeChart(
     charging.batches.ore.volumeM3,
     charging.batches.coke.volumeM3,
   );
+  const middleTick = Math.ceil(Math.max(1, ...points.map((point) => point.y)) / 2);
   const zoneRatios = listOreCokeFigures(charging).map(({ label, value }) => `${label} ${value}`);
   return buildLineChart(
     {
@@ -36,7 +37,9 @@ export function buildOreCokeChart(
       },
       yAxis: {
         label: 'O/C, t of ore per t of coke',
-        formatTick: (ratio) => formatOreCokeRatio(ratio, Number.isInteger(ratio) ? 0 : 2),
+        domain: [0, 2 * middleTick],
+        ticks: [0, middleTick, 2 * middleTick],
+        formatTick: (ratio) => formatOreCokeRatio(ratio, 0),
       },
       series: [{ points, curve: 'smooth', isFilled: true }],
       markers: [

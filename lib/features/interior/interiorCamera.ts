@@ -4,7 +4,13 @@ import { getPolarPosition, type CameraPose } from '@/lib/scenes/cameraPose';
 import { createInteriorLayout, type InteriorModel } from '@/lib/scenes/interiorLayout';
 import type { SceneLabel } from '@/lib/scenes/layOutLabels';
 import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
-import { createVesselLayout, FACE_AZIMUTHS_DEG, getStackY, type FaceSide } from '@/lib/scenes/vesselLayout';
+import {
+  createVesselLayout,
+  FACE_AZIMUTHS_DEG,
+  getOuterRadius,
+  getStackY,
+  type FaceSide,
+} from '@/lib/scenes/vesselLayout';
 import type { InteriorEvaluation } from './evaluateInterior';
 import { INTERIOR_ZONES } from './interiorZones';
 import { SCENARIOS, type InteriorFocus } from './scenarios';
@@ -16,10 +22,10 @@ export function getInteriorPose({ profile, top }: InteriorModel, focus: Interior
   const layout = createVesselLayout(profile, top);
   const { baseY, summitY, neckY, bellyRadiusM } = layout;
   const [bottomY, topY, widthInRadii] = {
-    furnace: [baseY - 0.75 * bellyRadiusM, summitY + 0.4 * bellyRadiusM, 3.5],
+    furnace: [baseY - 0.7 * bellyRadiusM, summitY + 0.35 * bellyRadiusM, 3.5],
     top: [getStackY(layout, 0.1), summitY + 1.3 * bellyRadiusM, 2.8],
     stack: [profile.hearthHeightM, neckY + 0.4 * bellyRadiusM, 2.8],
-    hearth: [baseY - 0.7 * bellyRadiusM, getStackY(layout, 0.2), 3.9],
+    hearth: [baseY - 1.3 * bellyRadiusM, layout.stackBottomY + 1.9 * bellyRadiusM, 3.8],
   }[focus];
   return {
     target: [0, (bottomY + topY) / 2, 0],
@@ -43,8 +49,20 @@ export function listZoneLabels(interior: InteriorEvaluation): SceneLabel[] {
   });
 }
 
+/** Pins stand clear of the furnace: under the floor in the hearth view, and otherwise beside the shell. */
 export function listScenarioLabels(model: InteriorModel, scenarioId: ScenarioId): SceneLabel[] {
-  return SCENARIOS[scenarioId]
-    .listCallouts(createInteriorLayout(model))
-    .map(({ title, point, side }) => ({ id: title, title, ...getAnchorProps(point, side) }));
+  const layout = createInteriorLayout(model);
+  const { focus, listCallouts } = SCENARIOS[scenarioId];
+  return listCallouts(layout).map(({ title, point, side }) => {
+    const pinPoint =
+      focus === 'hearth'
+        ? { x: 1.5 * point.x, y: layout.baseY - 0.85 * layout.bellyRadiusM }
+        : { x: Math.max(point.x, getOuterRadius(layout, point.y)) + 0.75 * layout.bellyRadiusM, y: point.y };
+    return {
+      id: title,
+      title,
+      ...getAnchorProps(point, side),
+      pinPosition: getAnchorProps(pinPoint, side).anchor,
+    };
+  });
 }

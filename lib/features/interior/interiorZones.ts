@@ -53,7 +53,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
     tool: MATRIX_TOOL,
     getDetail: () => '1,150–1,400 °C',
     getAnchor: (layout) =>
-      getSectionPoint(layout, 0.36, (layout.getSofteningY(0.36) + layout.getMeltingY(0.36)) / 2),
+      getSectionPoint(layout, 0.46, (layout.getSofteningY(0.46) + layout.getMeltingY(0.46)) / 2),
   },
   dripping: {
     title: 'Dripping zone',
@@ -63,7 +63,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
     tool: { label: 'Open the burden', path: 'burden' },
     getDetail: () => 'Above 1,400 °C',
     getAnchor: (layout) =>
-      getSectionPoint(layout, 0.14, (2 * layout.getMeltingY(0.14) + layout.deadmanApexY) / 3),
+      getSectionPoint(layout, 0.14, (layout.getMeltingY(0.14) + 3 * layout.deadmanApexY) / 4),
   },
   deadman: {
     title: 'Deadman',

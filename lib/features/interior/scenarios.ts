@@ -30,13 +30,9 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     signs: ['Stock rods stand still', 'Blast pressure rises and blast flow falls', 'Top gas gets hotter'],
     focus: 'stack',
     listCallouts: (layout) => [
-      { title: 'Bridge', point: getSectionPoint(layout, 0.85, getArchY(layout, 0.85)) },
-      {
-        title: 'Stock stands still',
-        point: getSectionPoint(layout, 0.7, layout.getSurfaceY(0.7)),
-        side: 'left',
-      },
-      { title: 'Still sinking', point: getSectionPoint(layout, 0.85, layout.getSofteningY(0.85)) },
+      { title: 'Bridge', point: getSectionPoint(layout, 0.7, getArchY(layout, 0.7)) },
+      { title: 'No descent', point: getSectionPoint(layout, 0.7, layout.getSurfaceY(0.7)), side: 'left' },
+      { title: 'Void', point: getSectionPoint(layout, 0.62, getArchY(layout, 1)), side: 'left' },
     ],
   },
   slip: {
@@ -50,11 +46,8 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     ],
     focus: 'top',
     listCallouts: (layout) => [
-      { title: 'Bleeders lift', point: { x: 0, y: getBleederPoint(layout).y - 0.2 * layout.throatRadiusM } },
-      {
-        title: 'Burden falls',
-        point: getSectionPoint(layout, 1, getArchY(layout, 1) - layout.throatRadiusM),
-      },
+      { title: 'Bleeder', point: getBleederPoint(layout) },
+      { title: 'Burden falls', point: getSectionPoint(layout, 0.85, getArchY(layout, 0)), side: 'left' },
     ],
   },
   channelling: {
@@ -68,8 +61,8 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     ],
     focus: 'stack',
     listCallouts: (layout) => [
-      { title: 'Gas channel', point: getChannelPoint(layout, 0.5) },
-      { title: 'Starved of gas', point: getChannelPoint(layout, 0.7), side: 'left' },
+      { title: 'Channel', point: getChannelPoint(layout, 0.62) },
+      { title: 'Little gas', point: getChannelPoint(layout, 0.75), side: 'left' },
     ],
   },
   'chilled-hearth': {
@@ -83,15 +76,9 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     ],
     focus: 'hearth',
     listCallouts: (layout) => [
-      {
-        title: 'Frozen slag and iron',
-        point: getSectionPoint(layout, 0.2, -0.5 * layout.profile.sumpDepthM),
-      },
-      {
-        title: 'Dull tuyeres',
-        point: getSectionPoint(layout, 0.88, layout.tuyereY + 0.3 * layout.racewayDepthM),
-      },
-      { title: 'Taphole blocked', point: getSectionPoint(layout, 1.15, 0), side: 'left' },
+      { title: 'Frozen mass', point: getSectionPoint(layout, 0, -0.5 * layout.profile.sumpDepthM) },
+      { title: 'Dull tuyere', point: getSectionPoint(layout, 1, layout.tuyereY) },
+      { title: 'No flow', point: getSectionPoint(layout, 1.12, 0), side: 'left' },
     ],
   },
   scaffold: {
@@ -105,11 +92,8 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     ],
     focus: 'stack',
     listCallouts: (layout) => [
-      { title: 'Scaffold', point: getSectionPoint(layout, 0.92, getScaffoldPoint(layout, 0.45).y) },
-      {
-        title: 'Stagnant burden',
-        point: getSectionPoint(layout, 0.82, layout.getSurfaceY(0.82) - 0.1 * layout.throatRadiusM),
-      },
+      { title: 'Scaffold', point: getSectionPoint(layout, 0.85, getScaffoldPoint(layout, 0.8).y) },
+      { title: 'Held up', point: getSectionPoint(layout, 0.82, layout.stockY - layout.throatRadiusM) },
     ],
   },
   'tuyere-water-leak': {
@@ -123,14 +107,13 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     ],
     focus: 'hearth',
     listCallouts: (layout) => [
-      { title: 'Leak', point: getSectionPoint(layout, 1.08, layout.tuyereY) },
       {
-        title: 'Steam and hydrogen',
-        point: getSectionPoint(layout, 0.65, layout.tuyereY + 1.2 * layout.hearthRadiusM),
+        title: 'Water in the hearth',
+        point: getSectionPoint(layout, 0.75, layout.tuyereY - 0.6 * layout.hearthRadiusM),
       },
       {
         title: 'Healthy raceway',
-        point: getSectionPoint(layout, 0.8, layout.tuyereY + 0.7 * layout.racewayDepthM),
+        point: getSectionPoint(layout, 0.82, layout.tuyereY - 0.5 * layout.racewayDepthM),
         side: 'left',
       },
     ],
@@ -148,7 +131,7 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     listCallouts: (layout) => [
       {
         title: 'Worn lining',
-        point: getSectionPoint(layout, 1.08, getJetPoint(layout, 0).y + 0.25 * layout.hearthRadiusM),
+        point: getSectionPoint(layout, 1.08, getJetPoint(layout, 0).y - 0.15 * layout.hearthRadiusM),
       },
     ],
   },

@@ -1,0 +1,31 @@
+import { openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { test } from '@/dev/playwright/appTest';
+import { SCENARIOS } from '@/lib/features/interior/scenarios';
+import { SCENARIO_IDS } from '@/lib/scenes/scenarioLayout';
+import { captureAngles, captureMoments, captureScene } from './captureScene';
+import { captureScreen } from './captureScreen';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test.describe('at phone resolution', () => {
+  test.use({ deviceScaleFactor: 2 });
+
+  test('interior', async ({ page }) => {
+    await openSampleFurnace(page);
+    await pressButton(page, /^Furnace interior/);
+    await captureScene(page, 'interior/scene');
+    await captureAngles(page, 'interior/scene');
+    await pressButton(page, /^Cohesive zone/);
+    await captureScreen(page, 'interior/zone');
+  });
+});
+
+test('scenarios without a furnace', async ({ page }) => {
+  await page.goto('/scenarios/hanging');
+  for (const scenarioId of SCENARIO_IDS) {
+    await page.getByRole('radio', { name: SCENARIOS[scenarioId].title, exact: true }).click();
+    await captureScene(page, `scenarios/${scenarioId}`);
+    await captureMoments(page, `scenarios/${scenarioId}`, [1500, 1800]);
+  }
+  await captureScreen(page, 'scenarios/screen');
+});
