@@ -1,22 +1,21 @@
 import { DARK_COLORS } from '@/lib/design/tokens';
+import type { Position } from '@/lib/scenes/cameraPose';
 
-/** Metres. The y axis points up, and the default camera looks from positive x and z. */
-export type Position = readonly [x: number, y: number, z: number];
 export type Size = readonly [width: number, height: number, depth: number];
 export type Profile = readonly (readonly [radius: number, y: number])[];
 
 export const PART_COLORS = {
   ground: '#252E3A',
-  plot: '#394453',
+  plot: '#424E5F',
   road: '#1A2029',
   ballast: '#4A4540',
   grass: '#23402F',
   tree: '#3D7550',
   concrete: '#A3A8AC',
-  cladding: '#B9C4D1',
+  cladding: '#CBD5E1',
   roof: '#4273B3',
-  steel: '#8696AB',
-  darkSteel: '#4F5E73',
+  steel: '#97A7BC',
+  darkSteel: '#62738B',
   machine: '#E2B33C',
   white: '#E6EAEF',
   red: '#C4483E',
@@ -63,7 +62,13 @@ export function createRod(color: PartColor, from: Position, to: Position, radius
   return { kind: 'rod', color, from, to, radius };
 }
 
-export function createBeam(color: PartColor, from: Position, to: Position, width: number, height = width): Part {
+export function createBeam(
+  color: PartColor,
+  from: Position,
+  to: Position,
+  width: number,
+  height = width,
+): Part {
   return { kind: 'beam', color, from, to, width, height };
 }
 
@@ -76,14 +81,23 @@ export function createCone(color: PartColor, base: Position, radius: number, hei
 }
 
 /** An annular wall of rectangular section, centered on `radius`. */
-export function createRing(color: PartColor, base: Position, radius: number, width: number, height: number): Part {
+export function createRing(
+  color: PartColor,
+  base: Position,
+  radius: number,
+  width: number,
+  height: number,
+): Part {
   const [inner, outer] = [radius - width / 2, radius + width / 2];
   return createLathe(color, base, [outer, 0], [outer, height], [inner, height], [inner, 0]);
 }
 
 /** Returns the profile of a hemisphere of `radius` whose equator is at `y`. */
 export function createDomeProfile(radius: number, y: number): Profile {
-  return distributeEvenly(5, 0, Math.PI / 2).map((angle) => [radius * Math.cos(angle), y + radius * Math.sin(angle)]);
+  return distributeEvenly(5, 0, Math.PI / 2).map((angle) => [
+    radius * Math.cos(angle),
+    y + radius * Math.sin(angle),
+  ]);
 }
 
 /** Returns `count` values from `first` to `last`, or their mean when `count` is 1. */

@@ -1,0 +1,30 @@
+import { lazy, type ReactElement } from 'react';
+import { SceneViewport, type SceneViewportProps } from '@/components/scenes/SceneViewport';
+import type { FacilitySize } from '@/lib/engine/project/facilityTypes';
+import { FACILITY_LABELS } from '@/lib/features/projects/facilityLabels';
+import { frameFacility } from './frameFacility';
+
+const FacilityScene = lazy(() => import('./FacilityScene'));
+
+const PICTURE_HEIGHT = 330;
+
+/** The labelled block view of one unit of a facility. */
+export function FacilityView({
+  type,
+  count,
+  size,
+  ...viewportProps
+}: FacilitySize & Partial<SceneViewportProps>): ReactElement {
+  const { pose, labels } = frameFacility({ type, count, size });
+  return (
+    <SceneViewport
+      description={`${FACILITY_LABELS[type].name} in 3D: ${labels.map((label) => label.title).join(', ')}`}
+      height={PICTURE_HEIGHT}
+      pose={pose}
+      labels={labels}
+      {...viewportProps}
+    >
+      <FacilityScene type={type} count={count} size={size} />
+    </SceneViewport>
+  );
+}

@@ -1,0 +1,25 @@
+import type { FacilitySize } from '@/lib/engine/project/facilityTypes';
+import { buildPartGeometry, type FinishGeometry } from './buildPartGeometry';
+import { buildFacilityModel } from './models/buildFacilityModel';
+import { createBox } from './parts';
+import { buildTruck } from './structures';
+
+const SEGMENT_COUNT = 24;
+const ROAD_WIDTH_M = 6;
+
+/** Returns one unit of `facility` in metres, on a plate with a road and a truck of true size. */
+export function buildFacilityGeometry(facility: FacilitySize): FinishGeometry[] {
+  const { parts, bounds, metersPerUnit } = buildFacilityModel(facility);
+  const model = buildPartGeometry(parts, SEGMENT_COUNT);
+  for (const { geometry } of model) geometry.scale(metersPerUnit, metersPerUnit, metersPerUnit);
+
+  const [widthM, , depthM] = bounds.map((length) => length * metersPerUnit);
+  const thicknessM = widthM / 60;
+  const roadZ = (depthM + ROAD_WIDTH_M) / 2;
+  const surroundings = [
+    createBox('plot', [0, -thicknessM, 0], [widthM, thicknessM, depthM]),
+    createBox('ground', [0, -thicknessM, roadZ], [widthM, thicknessM, ROAD_WIDTH_M]),
+    ...buildTruck([0.1 * widthM, 0, roadZ]),
+  ];
+  return [...model, ...buildPartGeometry(surroundings, SEGMENT_COUNT)];
+}

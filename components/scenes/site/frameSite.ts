@@ -1,0 +1,53 @@
+import type { SiteLayout, SitePlot } from '@/lib/engine/project/calculateSiteLayout';
+import type { FacilityType } from '@/lib/engine/project/facilityTypes';
+import { FACILITY_LABELS } from '@/lib/features/projects/facilityLabels';
+import type { CameraPose, Position } from '@/lib/scenes/cameraPose';
+import type { SceneLabel } from '@/lib/scenes/layOutLabels';
+import { fitPose, listCorners } from './fitPose';
+import { getCenter, placeModels } from './placeModels';
+
+const ORIGIN: Position = [0, 0, 0];
+const SITE_VIEW = { azimuthDeg: 0, elevationDeg: 50 };
+const PLOT_VIEW = { azimuthDeg: 20, elevationDeg: 42 };
+
+/** Returns the pose that shows the plot of `focusedType`, or the whole site when there is no such plot. */
+export function getSitePose(layout: SiteLayout, focusedType: FacilityType | null): CameraPose {
+  const plot = layout.plots.find(({ type }) => type === focusedType);
+  if (!plot) return fitPose(SITE_VIEW, ORIGIN, listCorners(ORIGIN, layout.widthM, layout.depthM));
+  const { model, scale } = placeModels(layout, plot);
+  const center = getCenter(layout, plot);
+  return fitPose(PLOT_VIEW, center, [
+    ...listCorners(center, plot.width, plot.depth),
+    getCenter(layout, plot, scale * model.bounds[1]),
+  ]);
+}
+
+/** Returns a position on the site's boundary. A plot in the middle of a row is pinned behind its neighbor. */
+function getPinPosition(layout: SiteLayout, plot: SitePlot): Position {
+  const [x, , z] = getCenter(layout, plot);
+  const edgeX = layout.widthM / 2;
+  switch (plot.type) {
+    case 'sinterPlant':
+    case 'stoves':
+    case 'gasCleaning':
+      return [-edgeX, 0, z];
+    case 'pelletPlant':
+      return [-edgeX, 0, z - 0.7 * plot.depth];
+    case 'blastFurnace':
+      return [edgeX, 0, z - plot.depth];
+    case 'powerPlant':
+      return [x, 0, 0.45 * layout.depthM];
+    default:
+      return [edgeX, 0, z];
+  }
+}
+
+/** Returns one label per plot, with the facility type as its id. */
+export function listSiteLabels(layout: SiteLayout): SceneLabel[] {
+  return layout.plots.map((plot) => ({
+    id: plot.type,
+    title: FACILITY_LABELS[plot.type].shortName,
+    anchor: getCenter(layout, plot),
+    pinPosition: getPinPosition(layout, plot),
+  }));
+}
