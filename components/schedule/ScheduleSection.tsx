@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { useToast } from '@/components/ui/ToastProvider';
+import { buildGanttSections } from '@/lib/features/schedule/buildGanttSections';
+import { patchTaskEdit } from '@/lib/features/schedule/editTasks';
+import { resolveTasks } from '@/lib/features/schedule/resolveTasks';
+import { MAX_TASK_COUNT } from '@/lib/features/schedule/taskInputs';
+import { createId } from '@/lib/storage/createId';
+import { GanttChart, GanttLegend } from './GanttChart';
+import type { ScheduleEditor } from './scheduleEditor';
+import { TaskSheet } from './TaskSheet';
+
+/** The Gantt charts, or without dates a plain list through which the cause can be corrected. */
+function TaskOverview({
+  editor: { source, schedule, options },
+  onSelectTask,
+}: {
+  editor: ScheduleEditor;
+  onSelectTask: (id: string) => void;
+}): ReactElement {
+  if (!schedule.isOk) {
+    return (
+      <>
+        <Notice tone="red" title="No schedule" text={schedule.error} />
+        <ListCard>
+          {resolveTasks(source).map(({ id, name }) => (
+            <ListRow key={id} title={name} onPress={() => onSelectTask(id)} />
+          ))}
+        </ListCard>
+      </>
+    );
+  }
+  if (schedule.value.tasks.length === 0) {
+    return <AppText color="textSecondary">No tasks. Add one, or reset to the starting list.</AppText>;
+  }
+  return (
+    <>
+      <GanttLegend hasProgress={options.hasCostAndProgress} />
+      {buildGanttSections(schedule.value, options).map((section) => (
+        <GanttChart key={section.title} section={section} onSelectTask={onSelectTask} />
+      ))}
+    </>
+  );
+}
+
+export function ScheduleSection({ editor }: { editor: ScheduleEditor }): ReactElement {
+  const showToast = useToast();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isResetting, setIsResetting] = useState(false);
+  const tasks = resolveTasks(editor.source);
+  const selectedTask = tasks.find(({ id }) => id === selectedId);
+
+  function addTask(): void {
+    if (tasks.length >= MAX_TASK_COUNT) {
+      showToast({ text: `A schedule holds up to ${MAX_TASK_COUNT} tasks. Delete one first.` });
+      return;
+    }
+    const id = createId();
+    editor.updateEdits((edits) => patchTaskEdit(edits, id, { isCustom: true }));
+    setSelectedId(id);
+  }
+
+  function resetTasks(): void {
+    setIsResetting(false);
+    editor.updateEdits(() => []);
+  }
+
+  return (
+    <Section
+      title="Tasks"
+      trailing={
+        <>
+          {editor.source.edits.length > 0 && (
+            <TextButton label="Reset" accessibilityLabel="Reset tasks" onPress={() => setIsResetting(true)} />
+          )}
+          <TextButton label="Add task" onPress={addTask} />
+        </>
+      }
+    >
+      <ResultGate isSecondary>
+        <TaskOverview editor={editor} onSelectTask={setSelectedId} />
+      </ResultGate>
+      {selectedTask && <TaskSheet editor={editor} task={selectedTask} onClose={() => setSelectedId(null)} />}
+      {isResetting && (
+        <ConfirmSheet
+          title="Reset all tasks?"
+          message="The starting task list returns. Tasks that you added, and everything that you entered in a task, are deleted."
+          confirmLabel="Reset"
+          onConfirm={resetTasks}
+          onClose={() => setIsResetting(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { FormScope } from '@/components/forms/FormScope';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { NameField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { Confirmation } from '@/components/ui/ConfirmSheet';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { PHASE_LABELS } from '@/lib/features/schedule/buildGanttSections';
+import { patchTaskEdit, type TaskChange, type TaskPatch } from '@/lib/features/schedule/editTasks';
+import type { Task } from '@/lib/features/schedule/resolveTasks';
+import type { ScheduleEditor } from './scheduleEditor';
+import { TaskDateFields, TaskNumberFields, TaskPredecessorList } from './TaskFields';
+
+interface TaskSheetProps {
+  editor: ScheduleEditor;
+  task: Task;
+  onClose: () => void;
+}
+
+/** Autosaves the edits of `task`. A change that would break the schedule is refused with its reason. */
+export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactElement {
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  function patchTask(patch: TaskPatch): void {
+    setErrorMessage(null);
+    editor.updateEdits((edits) => patchTaskEdit(edits, task.id, patch));
+  }
+
+  function applyChange(change: TaskChange): void {
+    if (change.isOk) patchTask(change.value);
+    else setErrorMessage(change.error);
+  }
+
+  function deleteTask(): void {
+    onClose();
+    patchTask({ isDeleted: true });
+  }
+
+  const fieldProps = { editor, task, onChange: applyChange };
+  const footer = (
+    <>
+      {errorMessage ? (
+        <Column role="alert">
+          <Notice tone="red" title="Not changed" text={errorMessage} />
+        </Column>
+      ) : null}
+      <Row gap="sm">
+        <Button label="Delete" variant="danger" onPress={() => setIsDeleting(true)} />
+        <SubmitButton label="Done" shouldFill onPress={onClose} />
+      </Row>
+    </>
+  );
+  return (
+    <FormScope>
+      <Sheet
+        title={isDeleting ? `Delete ${task.name}?` : 'Edit task'}
+        onClose={onClose}
+        footer={!isDeleting && footer}
+      >
+        {isDeleting ? (
+          <Confirmation
+            message="Tasks that wait for it will wait for the tasks before it."
+            confirmLabel="Delete task"
+            onConfirm={deleteTask}
+            onClose={() => setIsDeleting(false)}
+          />
+        ) : (
+          <>
+            <NameField label="Task name" value={task.name} onChange={(name) => patchTask({ task: name })} />
+            <SegmentedControl
+              label="Phase"
+              choices={editor.options.phases.map((value) => ({ value, label: PHASE_LABELS[value] }))}
+              value={task.phase}
+              onChange={(phase) => patchTask({ phase })}
+            />
+            <TaskNumberFields {...fieldProps} />
+            <TaskDateFields {...fieldProps} />
+            <TaskPredecessorList {...fieldProps} />
+          </>
+        )}
+      </Sheet>
+    </FormScope>
+  );
+}
