@@ -6,8 +6,8 @@ import {
   type HeatBalanceResult,
 } from '@/lib/engine/heat-balance/calculateHeatBalance';
 import { NM3_PER_KMOL, REACTION_HEAT_MJ_PER_KMOL } from '@/lib/engine/heat-balance/thermochemistry';
-import { clampValue } from '@/lib/engine/math/arithmetic';
-import { createSuccess, type Result } from '@/lib/engine/result';
+import { clampValue, sumBy } from '@/lib/engine/math/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { calculateSupplies } from './calculateSupplies';
 import type { CarbonSite, PlantQuantities } from './carbonSite';
 
@@ -90,6 +90,7 @@ function changeFurnace(
   furnace: PlantQuantities,
   amounts: MeasureAmounts,
   response: FurnaceResponse,
+  minGasExportKnm3: number,
 ): PlantQuantities {
   const convertToTotal = (ratePerThm: number): number => (ratePerThm * furnace.product) / KG_PER_TONNE;
   const oreFraction = 1 - amounts.scrapKgPerThm / KG_PER_TONNE;
@@ -98,14 +99,14 @@ function changeFurnace(
     fuelT > 0 ? 1 - convertToTotal(COKE_SAVED_PER_SCRAP * amounts.scrapKgPerThm) / fuelT : 1;
   return {
     ...furnace,
-    coke: Math.max(0, furnace.coke - convertToTotal(response.savedCokeKg)),
+    coke: furnace.coke - convertToTotal(response.savedCokeKg),
     injectedCoal: furnace.injectedCoal + convertToTotal(amounts.extraCoalKgPerThm),
     scrap: furnace.scrap + convertToTotal(amounts.scrapKgPerThm),
     sinter: furnace.sinter * oreFraction,
     pellet: furnace.pellet * oreFraction,
     gasExported: clampValue(
       furnace.gasExported * gasFraction + convertToTotal(response.extraGasNm3),
-      0,
+      minGasExportKnm3,
       furnace.gasMade,
     ),
     electricity: Math.max(0, furnace.electricity - convertToTotal(amounts.turbineKwhPerThm)),
@@ -140,7 +141,11 @@ export function applyMeasures(
   };
 
   const plants = { ...site.plants };
-  if (plants.bf) plants.bf = changeFurnace(plants.bf, amounts, response);
+  if (plants.bf) {
+    const internalGasKnm3 = sumBy(Object.values(plants), (quantities) => quantities.furnaceGas);
+    plants.bf = changeFurnace(plants.bf, amounts, response, internalGasKnm3);
+    if (plants.bf.coke < 0) return createFailure('cokeBelowCarburization');
+  }
   if (plants.sinter) {
     const savedBreezeT = (amounts.breezeCutKgPerT * plants.sinter.product) / KG_PER_TONNE;
     plants.sinter = { ...plants.sinter, coke: Math.max(0, plants.sinter.coke - savedBreezeT) };

@@ -1,4 +1,5 @@
 import { calculateDryMass, type MaterialType } from '@/lib/engine/burden/materials';
+import type { CarbonFactors, PlantQuantities } from '@/lib/engine/carbon/carbonSite';
 import { KG_PER_TONNE } from '@/lib/engine/constants';
 import { roundToDecimals, sumBy } from '@/lib/engine/math/arithmetic';
 import { buildRecord, getKeys } from '@/lib/engine/records';
@@ -25,19 +26,13 @@ const FURNACE_DAYS_PER_YEAR = 350;
 const ASH_FREE_COKING_COAL_CARBON_FRACTION = 0.88;
 const MJ_PER_GJ = 1000;
 
-/** A later plant's factors replace an earlier one's, and the burden's replace them all. */
-const PLANT_PRECEDENCE = ['pellet', 'sinter', 'coke'] as const;
-
 export interface LinkedSources {
   furnaceBurden: FurnaceBurden | null;
   /** At most one per plant. */
   plantCases: PlantCase[];
 }
 
-type SourceValues = Result<
-  { rates: NonNullable<LinkedValues['rates']['bf']>; factors: LinkedValues['factors'] },
-  string
->;
+type SourceValues = Result<{ rates: Partial<PlantQuantities>; factors: Partial<CarbonFactors> }, string>;
 
 function readBurdenValues(furnaceBurden: FurnaceBurden): SourceValues {
   const evaluation = evaluateBurden(furnaceBurden);
@@ -131,13 +126,12 @@ function readCokeValues(plantCase: PlantCase): SourceValues {
   });
 }
 
-/** Rounds `values` to the displayed precision, in the key order of `definitions`. */
+/** Rounds `values` to the displayed precision of `definitions`. */
 function roundValues<Key extends string>(
   values: Partial<Record<Key, number>>,
   definitions: InputDefinitions<Key>,
 ): Record<Key, number> {
-  const keys = getKeys(definitions).filter((key) => values[key] !== undefined);
-  return buildRecord(keys, (key) => roundToDecimals(values[key] ?? 0, definitions[key].decimals));
+  return buildRecord(getKeys(values), (key) => roundToDecimals(values[key] ?? 0, definitions[key].decimals));
 }
 
 /** Returns the rates and carbon contents that `sources` give. A failure names a source that has no result. */
@@ -150,13 +144,11 @@ export function deriveLinkedValues({
   const cokeValues = cokeCase && readCokeValues(cokeCase);
   const gasFactors = { ...carbonDefaults.factors, ...(cokeValues?.isOk && cokeValues.value.factors) };
   const entries = [
-    ...PLANT_PRECEDENCE.flatMap((plant) => plantCases.filter((plantCase) => plantCase.plant === plant)).map(
-      (plantCase) => ({
-        plant: plantCase.plant,
-        name: plantCase.name,
-        values: readers[plantCase.plant](plantCase, gasFactors.cokeOvenGasMjPerNm3),
-      }),
-    ),
+    ...plantCases.map((plantCase) => ({
+      plant: plantCase.plant,
+      name: plantCase.name,
+      values: readers[plantCase.plant](plantCase, gasFactors.cokeOvenGasMjPerNm3),
+    })),
     ...(furnaceBurden
       ? [{ plant: 'bf', name: furnaceBurden.furnace.name, values: readBurdenValues(furnaceBurden) } as const]
       : []),
@@ -166,7 +158,7 @@ export function deriveLinkedValues({
   for (const { plant, name, values } of entries) {
     if (!values.isOk) return createFailure(`${name} has no result. ${values.error}`);
     linkedValues.rates[plant] = roundValues(values.value.rates, RATE_INPUTS);
-    Object.assign(linkedValues.factors, roundValues(values.value.factors, FACTOR_INPUTS));
+    linkedValues.factors[plant] = roundValues(values.value.factors, FACTOR_INPUTS);
   }
   return createSuccess(linkedValues);
 }
@@ -197,9 +189,11 @@ export function findLinkedUpdate(stored: LinkedValues, sources: LinkedSources): 
   const current = deriveLinkedValues(sources);
   if (!current.isOk) return null;
   const { rates, factors } = current.value;
-  const isChanged =
-    hasChangedValue(stored.factors, factors) ||
-    getKeys(rates).some((plant) => hasChangedValue(stored.rates[plant], rates[plant]));
+  const isChanged = getKeys(rates).some(
+    (plant) =>
+      hasChangedValue(stored.rates[plant], rates[plant]) ||
+      hasChangedValue(stored.factors[plant], factors[plant]),
+  );
   return isChanged
     ? { rates: { ...stored.rates, ...rates }, factors: { ...stored.factors, ...factors } }
     : null;

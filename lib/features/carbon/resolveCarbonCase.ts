@@ -42,8 +42,10 @@ function getQuantityDefaults(
   const knownRates: Partial<PlantQuantities> =
     carbonCase.defaultsSource === 'zero' ? {} : { ...bundledRates, ...carbonCase.linkedValues.rates[plant] };
   const rates = buildRecord(QUANTITY_KEYS, (key) => knownRates[key] ?? 0);
-  if (carbonCase.plant === 'route' && plant !== 'bf')
-    rates.product = calculateSupplies(consumers)[plant].demandT;
+  if (carbonCase.plant === 'route' && plant !== 'bf') {
+    rates.product =
+      carbonCase.linkedValues.rates[plant]?.product ?? calculateSupplies(consumers)[plant].demandT;
+  }
   return carbonCase.basis === 'total'
     ? convertToTotals(rates, carbonCase.inputs[plant].product ?? rates.product)
     : rates;
@@ -57,8 +59,13 @@ function isOperating(carbonCase: CarbonCase, plant: CarbonPlant, defaultOutputT:
   return carbonCase.inputs[plant].product !== null || defaultOutputT > 0;
 }
 
+/** Where two sources give the same factor, the one that handles more of the material takes precedence. */
+export function mergeLinkedFactors({ linkedValues: { factors } }: CarbonCase): Partial<CarbonFactors> {
+  return { ...factors.pellet, ...factors.sinter, ...factors.coke, ...factors.bf };
+}
+
 function getFactorDefaults(carbonCase: CarbonCase, furnace: PlantQuantities | undefined): CarbonFactors {
-  const defaults = { ...carbonDefaults.factors, ...carbonCase.linkedValues.factors };
+  const defaults = { ...carbonDefaults.factors, ...mergeLinkedFactors(carbonCase) };
   const hasReductant = furnace !== undefined && furnace.coke + furnace.injectedCoal + furnace.charcoal > 0;
   return hasReductant ? defaults : { ...defaults, hotMetalCarbonPct: 0 };
 }

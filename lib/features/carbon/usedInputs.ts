@@ -13,7 +13,7 @@ import {
 import { getCarbonFactorKey, listPlantStreams } from '@/lib/engine/carbon/carbonStreams';
 import { listQuantityKeys } from './carbonPlants';
 import { FACTOR_INPUTS } from './factorInputs';
-import type { ResolvedCarbonCase } from './resolveCarbonCase';
+import { mergeLinkedFactors, type ResolvedCarbonCase } from './resolveCarbonCase';
 
 /** The result that a list of inputs is for. */
 export type CarbonBoundary = 'footprint' | CbamGoodKey;
@@ -91,13 +91,13 @@ export function describeQuantitySource(
   key: QuantityKey,
 ): string {
   if (carbonCase.inputs[plant][key] !== null) return 'Entered';
-  if (key === 'product' && carbonCase.plant === 'route' && plant !== 'bf') return 'Furnace demand';
-  return carbonCase.linkedValues.rates[plant]?.[key] === undefined ? 'Typical value' : LINKED_SOURCE;
+  if (carbonCase.linkedValues.rates[plant]?.[key] !== undefined) return LINKED_SOURCE;
+  return key === 'product' && carbonCase.plant === 'route' && plant !== 'bf'
+    ? 'Furnace demand'
+    : 'Typical value';
 }
 
 export function describeFactorSource({ carbonCase }: ResolvedCarbonCase, key: FactorKey): string {
   if (carbonCase.factors[key] !== null) return 'Entered';
-  return carbonCase.linkedValues.factors[key] === undefined
-    ? FACTOR_INPUTS[key].defaultSource
-    : LINKED_SOURCE;
+  return mergeLinkedFactors(carbonCase)[key] === undefined ? FACTOR_INPUTS[key].defaultSource : LINKED_SOURCE;
 }

@@ -47,7 +47,7 @@ const cbamSchema = z.object({
 const linkedValuesSchema = z.object({
   /** Per tonne of product, except `product`, which is tonnes per year. */
   rates: z.partialRecord(z.enum(CARBON_PLANTS), z.partialRecord(z.enum(QUANTITY_KEYS), z.number())),
-  factors: z.partialRecord(z.enum(FACTOR_KEYS), z.number()),
+  factors: z.partialRecord(z.enum(CARBON_PLANTS), z.partialRecord(z.enum(FACTOR_KEYS), z.number())),
 });
 
 export type LinkedValues = z.infer<typeof linkedValuesSchema>;

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
+import { createTestFurnace, fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
+import { addFurnace } from '@/lib/features/furnace/createFurnace';
+import { saveCarbonCase } from '@/lib/storage/tables/carbonCases';
+
+function renderCarbonCase(subpath = '') {
+  const { carbonCase } = resolveTestCase();
+  return renderApp(`/plants/carbon/${carbonCase.id}${subpath}`, {
+    seed: (connection) => saveCarbonCase(connection, carbonCase),
+  });
+}
+
+it('starts a case from the saved burden', async () => {
+  const furnaceBurden = createTestFurnace();
+  furnaceBurden.burden.inputs.coalKgPerThm = 175;
+  await renderApp('/plants/carbon/new', { seed: (connection) => addFurnace(connection, furnaceBurden) });
+  await pressButton('Furnace', 'radio');
+  await pressButton(/^My saved work/, 'radio');
+
+  await pressButton('Create case');
+
+  expect(await screen.findByLabelText('Injected coal')).toHaveProp('placeholder', '175');
+});
+
+it('shows bought coke among the route’s contributors', async () => {
+  await renderCarbonCase();
+  await pressButton('Coke', 'radio');
+  await pressButton('All bought', 'radio');
+
+  await pressButton('Route', 'radio');
+
+  expect(screen.getByLabelText(/Bought coke 0\.12/)).toBeOnTheScreen();
+});
+
+it('names zero output as the cause of no result', async () => {
+  await renderCarbonCase();
+  await pressButton('Sinter', 'radio');
+
+  await fillField('Output', '0');
+
+  expect(screen.getByText(/^Sinter plant: output is zero/)).toBeOnTheScreen();
+});
+
+it('updates a measure’s effect with its amount', async () => {
+  await renderCarbonCase('/measures');
+
+  await fillField('Turbine power', '60');
+
+  expect(screen.getByLabelText('CO₂, alone: −43 kg/t')).toBeOnTheScreen();
+});
+
+it('stops marking the CBAM figure as an estimate once its typical values are confirmed', async () => {
+  await renderCarbonCase('/cbam');
+  expect(await screen.findByText('Estimate')).toBeOnTheScreen();
+
+  await pressButton(/Uses defaults/);
+  await pressButton('Confirm all');
+
+  expect(screen.queryByText('Estimate')).not.toBeOnTheScreen();
+});
+
+it('shares the working paper as a spreadsheet', async () => {
+  const { services } = await renderCarbonCase('/cbam');
+
+  await pressButton('Working paper spreadsheet');
+
+  expect(services.files.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ name: expect.stringMatching(/^CBAM-Route-Pig-iron-2026.*\.xlsx$/) }),
+  );
+});
