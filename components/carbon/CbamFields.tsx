@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/Card';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import type { CbamGood } from '@/lib/engine/carbon/calculateCbamGoods';
 import { getKeys } from '@/lib/engine/records';
+import { describeFactorSource } from '@/lib/features/carbon/usedInputs';
 import {
   CBAM_INPUTS,
   describeLegalSource,
@@ -74,6 +75,10 @@ export function CbamFields({ editor, good }: CarbonEditorProps & { good: CbamGoo
         <NumberField {...fields.shipmentT} />
         <NumberField {...fields.certificatePriceEur} />
         <NumberField {...fields.paidEurPerT} />
+        <SourcedField
+          {...editor.factorFields.gridTco2PerMwh}
+          source={describeFactorSource(editor, 'gridTco2PerMwh')}
+        />
       </FieldGrid>
       {good.process.precursors.some(({ origin }) => origin === 'bought') && (
         <Section title="Bought sinter and pellets">

@@ -72,6 +72,9 @@ export function CbamScreen(props: CarbonCaseProps): ReactElement {
     >
       <ResultGate>
         <CbamCard editor={editor} evaluation={evaluation} />
+        {evaluation.advice.map((advice) => (
+          <Notice key={advice.text} {...advice} />
+        ))}
       </ResultGate>
       <CbamFields editor={editor} good={evaluation.good} />
       <ResultGate isSecondary>

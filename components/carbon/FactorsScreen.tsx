@@ -34,7 +34,7 @@ export function FactorsScreen(props: CarbonCaseProps): ReactElement {
           <Card>
             <HeadlineFigure {...summary.total} note={summary.boundary} />
             <ResultFooter
-              inputGroups={editor.listInputGroups('footprint')}
+              inputGroups={editor.listInputGroups(editor.site.scope)}
               methodNotes={FOOTPRINT_METHOD_NOTES}
             />
           </Card>

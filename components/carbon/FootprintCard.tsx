@@ -17,7 +17,7 @@ export function FootprintCard({
   summary,
 }: CarbonEditorProps & { summary: FootprintSummary }): ReactElement {
   const noteParts = [
-    ...(countDefaultInputs(editor, 'footprint') > 0 ? ['Estimate'] : []),
+    ...(countDefaultInputs(editor, summary.scope) > 0 ? ['Estimate'] : []),
     ...summary.parts.map(({ label, value }) => `${label}\u00A0${value}`),
   ];
   return (
@@ -33,7 +33,7 @@ export function FootprintCard({
           {summary.boundary}
         </AppText>
         <ResultFooter
-          inputGroups={editor.listInputGroups('footprint')}
+          inputGroups={editor.listInputGroups(summary.scope)}
           methodNotes={FOOTPRINT_METHOD_NOTES}
         />
       </Card>

@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { SegmentedControl } from '@/components/ui/Choices';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import { getMainPlant } from '@/lib/engine/carbon/carbonSite';
 import { buildFootprintReport } from '@/lib/features/carbon/buildFootprintReport';
 import { SCOPE_CHOICES, SCOPE_DESCRIPTIONS } from '@/lib/features/carbon/carbonPlants';
 import { evaluateFootprint } from '@/lib/features/carbon/evaluateFootprint';
@@ -20,10 +22,12 @@ import { useModelSource } from './useModelSource';
 
 export function FootprintScreen(props: CarbonCaseProps): ReactElement {
   const editor = useCarbonEditor(props.carbonCase);
-  const { name, year, plant: caseScope, furnaceId } = editor.carbonCase;
+  const { name, year, plant: caseScope, furnaceId, inputs } = editor.carbonCase;
   const { data: modelSource } = useModelSource(furnaceId);
   const isRoute = caseScope === 'route';
-  const [scope, setScope] = useState(isRoute && getPlantOutput(editor, 'bf') === 0 ? 'bf' : caseScope);
+  const mainPlant = getMainPlant(caseScope);
+  const isAwaitingOutput = inputs[mainPlant].product === null && getPlantOutput(editor, mainPlant) === 0;
+  const [scope, setScope] = useState(isAwaitingOutput ? mainPlant : caseScope);
   const supplyPlant = isRoute && scope !== 'route' && scope !== 'bf' ? scope : null;
 
   const outcome = evaluateFootprint(editor.site);
@@ -58,12 +62,21 @@ export function FootprintScreen(props: CarbonCaseProps): ReactElement {
     >
       <LinkedUpdateNotice editor={editor} />
       {supplyPlant && <SupplyOriginControl editor={editor} plant={supplyPlant} />}
-      {(summary || !outcome.isOk) && (
+      {isAwaitingOutput && (
+        <Notice
+          tone="info"
+          title="Start with the output"
+          text={`Enter the tonnes of ${SCOPE_DESCRIPTIONS[caseScope].productName} made, then what went in. Zero output gives no figure per tonne.`}
+        />
+      )}
+      {!isAwaitingOutput && (summary || !outcome.isOk) && (
         <OutcomeGate outcome={outcome}>
           {() => summary && <FootprintCard editor={editor} summary={summary} />}
         </OutcomeGate>
       )}
-      {supplyPlant && <SupplyFields editor={editor} plant={supplyPlant} />}
+      {supplyPlant && (
+        <SupplyFields editor={editor} plant={supplyPlant} route={footprint && footprint.route} />
+      )}
       {!supplyPlant && scope !== 'route' && <QuantityFields editor={editor} plant={scope} />}
       {scope === caseScope && (
         <NextSteps editor={editor} hasResult={outcome.isOk} modelSource={modelSource} />

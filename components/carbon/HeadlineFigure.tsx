@@ -8,7 +8,7 @@ import type { Figure } from '@/lib/reports/report';
 /** The one large figure of a card, with its status at the top right. */
 export function HeadlineFigure({ status, note, ...figure }: Figure): ReactElement {
   return (
-    <Column>
+    <Column gap="xs">
       <Row gap="xs" justify="space-between" align="flex-start" shouldWrap>
         <FigureView {...figure} size="headline" />
         {status && <StatusChip {...status} subject={figure.label} />}

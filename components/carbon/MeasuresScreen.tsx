@@ -49,7 +49,7 @@ function RankingCard({ editor, ranking }: CarbonEditorProps & { ranking: Measure
       <Deferred>
         <Chart buildDrawing={(width) => buildBarChart(listMeasureBars(ranking, excludedMeasures), width)} />
       </Deferred>
-      <ResultFooter inputGroups={editor.listInputGroups('footprint')} methodNotes={MEASURE_METHOD_NOTES} />
+      <ResultFooter inputGroups={editor.listInputGroups(plant)} methodNotes={MEASURE_METHOD_NOTES} />
     </Card>
   );
 }

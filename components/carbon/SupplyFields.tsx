@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { FigureRow } from '@/components/ui/Figures';
+import type { RouteFootprint } from '@/lib/engine/carbon/calculateCarbonFootprint';
 import { calculateSupplies } from '@/lib/engine/carbon/calculateSupplies';
 import type { SupplyPlant } from '@/lib/engine/carbon/carbonSite';
-import { SCOPE_DESCRIPTIONS } from '@/lib/features/carbon/carbonPlants';
+import { INTENSITY_UNIT, SCOPE_DESCRIPTIONS } from '@/lib/features/carbon/carbonPlants';
 import { formatNumber } from '@/lib/inputs/formatNumber';
 import { FactorGrid } from './FactorGrid';
+import { HeadlineFigure } from './HeadlineFigure';
 import { QuantityFields } from './QuantityFields';
 import type { CarbonEditorProps } from './useCarbonEditor';
 
@@ -38,18 +40,35 @@ export function SupplyOriginControl({
 }
 
 /** The inputs of a plant that feeds the furnace, and how much of its product is bought. */
-export function SupplyFields({ editor, plant }: SupplyProps): ReactElement {
+export function SupplyFields({
+  editor,
+  plant,
+  route,
+}: SupplyProps & { route: RouteFootprint | null }): ReactElement {
   const { demandT, ownT, boughtT } = calculateSupplies(editor.site.plants)[plant];
   const isBought = editor.carbonCase.boughtPlants.includes(plant);
+  const { productName } = SCOPE_DESCRIPTIONS[plant];
+  const boughtTco2PerT = route?.contributions.find(({ key }) => key === `${plant}Bought`)?.tco2PerT ?? 0;
   const decimals = demandT > 0 && demandT < 100 ? 2 : 0;
   return (
     <>
       {!isBought && <QuantityFields editor={editor} plant={plant} />}
       <ResultGate>
         <Card>
-          <AppText variant="button">{`The route’s ${SCOPE_DESCRIPTIONS[plant].productName}`}</AppText>
+          {isBought && route && (
+            <>
+              <HeadlineFigure
+                label={`Bought ${productName}, per tonne of hot metal`}
+                value={formatNumber(boughtTco2PerT, 2)}
+                unit={INTENSITY_UNIT}
+                note={`of the route’s ${formatNumber(route.totalTco2PerT, 2)}`}
+              />
+              <Divider />
+            </>
+          )}
+          <AppText variant="button">{`The route’s ${productName}`}</AppText>
           <FigureRow
-            size={isBought ? 'result' : 'title'}
+            size="title"
             figures={[
               { label: 'From this site', value: formatNumber(ownT, decimals), unit: 't' },
               { label: 'Bought', value: formatNumber(boughtT, decimals), unit: 't' },

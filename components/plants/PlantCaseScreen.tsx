@@ -48,6 +48,11 @@ export function PlantCaseScreen(props: PlantCaseProps): ReactElement {
       </OutcomeGate>
       <BlendList editor={editor} />
       <PlantFields plantCase={plantCase} patchInputs={editor.patchInputs} />
+      {results && (
+        <ResultGate isSecondary>
+          <PlantDetails results={results} />
+        </ResultGate>
+      )}
       {additives.length > 0 && (
         <Section title="Flux and additive analyses">
           <ListCard>
@@ -56,11 +61,6 @@ export function PlantCaseScreen(props: PlantCaseProps): ReactElement {
             ))}
           </ListCard>
         </Section>
-      )}
-      {results && (
-        <ResultGate isSecondary>
-          <PlantDetails results={results} />
-        </ResultGate>
       )}
     </Screen>
   );

@@ -55,10 +55,13 @@ export function PlantOverview({
   );
 }
 
-/** The checks, the product analysis and the balance table. */
+/** The balance table, the checks and the remaining figures. */
 export function PlantDetails({ results }: { results: PlantResults }): ReactElement {
   return (
     <>
+      <Section title={results.balanceTitle}>
+        <DataTable {...results.balanceTable} />
+      </Section>
       <Section title="Checks">
         <Card>
           {results.checks.map((check) => (
@@ -75,9 +78,6 @@ export function PlantDetails({ results }: { results: PlantResults }): ReactEleme
         <Card>
           <FigureRow figures={results.operatingFigures} size="title" />
         </Card>
-      </Section>
-      <Section title={results.balanceTitle}>
-        <DataTable {...results.balanceTable} />
       </Section>
     </>
   );

@@ -19,3 +19,9 @@ export async function openNewCarbonCase(page: Page): Promise<void> {
   await pressButton(page, 'Carbon and CBAM');
   await pressButton(page, 'New case');
 }
+
+/** Submits the form for a new route case and waits for its screen. */
+export async function createRouteCase(page: Page): Promise<void> {
+  await pressButton(page, 'Create case');
+  await page.getByRole('radiogroup', { name: 'Plant', exact: true }).waitFor();
+}

@@ -1,12 +1,17 @@
 import { fillField, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
-import { addPlantCase, openNewCarbonCase, selectChoice } from '@/dev/playwright/plantActions';
+import {
+  addPlantCase,
+  createRouteCase,
+  openNewCarbonCase,
+  selectChoice,
+} from '@/dev/playwright/plantActions';
 import { captureReport, captureScreen } from './captureScreen';
 
 test('carbon footprint', async ({ page }) => {
   await page.goto('/');
   await openNewCarbonCase(page);
-  await pressButton(page, 'Create case');
+  await createRouteCase(page);
   await captureScreen(page, 'carbon/route');
   await selectChoice(page, 'Coke');
   await selectChoice(page, 'Totals');
@@ -35,8 +40,7 @@ test('carbon case from saved work, and CBAM', async ({ page }) => {
   await openNewCarbonCase(page);
   await selectChoice(page, /^My saved work/);
   await captureScreen(page, 'carbon/new');
-  await pressButton(page, 'Create case');
-  await page.getByRole('button', { name: 'CBAM report' }).waitFor();
+  await createRouteCase(page);
   await selectChoice(page, 'Pellet');
   await selectChoice(page, 'All bought');
   await captureScreen(page, 'carbon/bought');
@@ -60,7 +64,7 @@ test('empty carbon case', async ({ page }) => {
   await page.goto('/');
   await openNewCarbonCase(page);
   await selectChoice(page, /^An empty case/);
-  await pressButton(page, 'Create case');
+  await createRouteCase(page);
   await captureScreen(page, 'carbon/empty');
   await pressButton(page, 'Back');
   await captureScreen(page, 'carbon/section');

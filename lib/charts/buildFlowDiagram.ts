@@ -171,7 +171,7 @@ function buildRibbonShapes(links: readonly FlowLink[], boxes: readonly Box[]): S
       `v${laneLength}H${bottomRight}V${target.y}`,
       `C${bottomRight},${middle} ${topRight},${middle} ${topRight},${top}Z`,
     ].join('');
-    return { kind: 'path', d, fill: link.color, opacity: 0.85 };
+    return { kind: 'path', d, fill: link.color };
   });
 }
 

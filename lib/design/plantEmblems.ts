@@ -57,15 +57,18 @@ const PILE_PELLETS = [
   [120, 77],
   [133, 77],
 ];
-const DISC_PELLETS = [
-  [29, 44, 2],
-  [31, 56, 3],
-  [38, 66, 3.5],
-  [48, 73, 4],
-  [60, 73, 4.5],
-  [71, 66, 5],
-  [35, 34, 1.5],
-];
+/** Green balls grow as they roll outward from the center of the disc. */
+const DISC_BALLS = Array.from({ length: 16 }, (_, index): Shape => {
+  const angleRad = 2.9 * Math.sqrt(index + 1) + 1;
+  const distance = 5 + 1.45 * index;
+  return {
+    kind: 'circle',
+    x: 54 + distance * Math.cos(angleRad),
+    y: 50 - distance * Math.sin(angleRad),
+    radius: 1.8 + 0.18 * index,
+    fill: 'ore',
+  };
+});
 
 const PELLET_EMBLEM: Drawing = {
   ...SIZE,
@@ -74,9 +77,7 @@ const PELLET_EMBLEM: Drawing = {
     { kind: 'path', d: 'M30,106L42,80M78,106L66,80M92,44L118,54', stroke: 'steel', strokeWidth: 6 },
     { kind: 'circle', x: 54, y: 50, radius: 44, fill: 'shell' },
     { kind: 'circle', x: 54, y: 50, radius: 35, stroke: 'steel', strokeWidth: 3 },
-    { kind: 'path', d: 'M54,50L70,28', stroke: 'steel', strokeWidth: 4 },
-    { kind: 'circle', x: 54, y: 50, radius: 6, fill: 'steel' },
-    ...DISC_PELLETS.map(([x, y, radius]): Shape => ({ kind: 'circle', x, y, radius, fill: 'ore' })),
+    ...DISC_BALLS,
     ...PILE_PELLETS.map(([x, y]): Shape => ({ kind: 'circle', x, y, radius: 6, fill: 'ore' })),
     { kind: 'circle', x: 126.5, y: 66, radius: 6, fill: 'hotMetalGradient' },
     GROUND,

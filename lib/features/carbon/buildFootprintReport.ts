@@ -53,7 +53,7 @@ export function buildFootprintReport(
     return summary ? [{ ...summary, ...SCOPE_DESCRIPTIONS[scope], boundary: summary.boundary }] : [];
   });
   const [main] = summaries;
-  const estimate = describeEstimate(resolved, 'footprint');
+  const estimate = describeEstimate(resolved, resolved.site.scope);
   return {
     title: estimate ? 'Carbon footprint (estimate)' : 'Carbon footprint',
     subject: `${name} · ${year}`,
@@ -77,7 +77,7 @@ export function buildFootprintReport(
         rows: summaries.map(({ title, total, boundary }) => [title, total.value, total.status, boundary]),
       },
       ...(ranking ? [buildMeasuresSection(resolved, ranking)] : []),
-      ...buildInputTables(resolved, 'footprint').map(formatNumericTable),
+      ...buildInputTables(resolved, resolved.site.scope).map(formatNumericTable),
       buildMethodSection([...FOOTPRINT_METHOD_NOTES, ...(ranking ? MEASURE_METHOD_NOTES : [])]),
     ],
   };

@@ -19,8 +19,7 @@ export const SCOPE_DESCRIPTIONS: Record<CarbonSite['scope'], ScopeDescription> =
     title: 'Route to hot metal',
     productName: 'hot metal',
     plausibleRange: [1.6, 2.6],
-    boundary:
-      'Coke, sinter, pellets and the furnace, with their electricity and all their gas. Mining and transport are outside.',
+    boundary: 'Covers the four plants, their power and all their gas, but not mining or transport.',
   },
   sinter: {
     shortTitle: 'Sinter',

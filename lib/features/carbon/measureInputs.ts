@@ -112,7 +112,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
   },
   dryQuenchingPct: {
     title: 'Quench coke dry',
-    label: 'Coke newly dry-quenched',
+    label: 'Share of coke',
     unit: '%',
     min: 0,
     max: 100,
@@ -126,7 +126,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
   },
   coolerRecoveryPct: {
     title: 'Recover sinter cooler heat',
-    label: 'Sinter with new heat recovery',
+    label: 'Share of sinter',
     unit: '%',
     min: 0,
     max: 100,
@@ -169,7 +169,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
   },
   cleanPowerPct: {
     title: 'Buy renewable power',
-    label: 'Power switched to renewables',
+    label: 'Share of power',
     unit: '%',
     min: 0,
     max: 100,

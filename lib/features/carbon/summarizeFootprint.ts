@@ -12,6 +12,7 @@ type Scope = CarbonSite['scope'];
 
 /** What the screen and the report show for the route or for one plant. */
 export interface FootprintSummary {
+  scope: Scope;
   total: Figure & { status: StatusLabel };
   /** Direct and electricity, then suppliers and the result after credits where there are any. */
   parts: Figure[];
@@ -71,6 +72,7 @@ function buildSummary<Key extends string>(
   if (supplierTco2PerT >= MIN_CHARTED_TCO2_PER_T) parts.push(createFigure('Suppliers', supplierTco2PerT));
   if (creditTco2PerT > 0) parts.push(createFigure('After credits', totalTco2PerT - creditTco2PerT));
   return {
+    scope,
     total: { ...createFigure(`Per tonne of ${productName}`, totalTco2PerT), status },
     parts,
     bars: footprint.contributions
@@ -103,7 +105,7 @@ export function summarizeFootprint(footprint: CarbonFootprint, scope: Scope): Fo
   const { exportedGasTco2PerT } = footprint.route;
   const gasNote =
     exportedGasTco2PerT > 0
-      ? ` Other users release ${formatNumber(exportedGasTco2PerT, 2)} of it from the gas they receive.`
+      ? ` ${formatNumber(exportedGasTco2PerT, 2)} of it leaves in gas for other users.`
       : '';
   const plantAdvice = CARBON_PLANTS.flatMap((plant) => summarizeFootprint(footprint, plant)?.advice ?? []);
   return { ...summary, boundary: summary.boundary + gasNote, advice: [...summary.advice, ...plantAdvice] };

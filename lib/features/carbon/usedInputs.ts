@@ -1,11 +1,13 @@
 import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/carbon/calculateCbamGoods';
 import { calculateSupplies } from '@/lib/engine/carbon/calculateSupplies';
 import {
+  CARBON_PLANTS,
   FACTOR_KEYS,
   GAS_KEYS,
   listSitePlants,
   SUPPLY_PLANTS,
   type CarbonPlant,
+  type CarbonSite,
   type FactorKey,
   type GasKey,
   type QuantityKey,
@@ -15,8 +17,8 @@ import { listQuantityKeys } from './carbonPlants';
 import { FACTOR_INPUTS } from './factorInputs';
 import { mergeLinkedFactors, type ResolvedCarbonCase } from './resolveCarbonCase';
 
-/** The result that a list of inputs is for. */
-export type CarbonBoundary = 'footprint' | CbamGoodKey;
+/** The footprint of the route or of one plant, or the embedded emissions of a CBAM good. */
+export type CarbonBoundary = CarbonSite['scope'] | CbamGoodKey;
 
 interface UsedInputs {
   quantities: { plant: CarbonPlant; keys: QuantityKey[] }[];
@@ -35,20 +37,29 @@ const FOOTPRINT_ONLY_KEYS: readonly (QuantityKey | FactorKey)[] = [
   'pelletBoughtTco2PerT',
 ];
 
+export function listBoundaryPlants(boundary: CarbonBoundary): readonly CarbonPlant[] {
+  switch (boundary) {
+    case 'route':
+      return CARBON_PLANTS;
+    case 'pigIron':
+      return [...PLANTS_BY_GOOD.pigIron, ...PLANTS_BY_GOOD.sinteredOre];
+    case 'sinteredOre':
+      return PLANTS_BY_GOOD.sinteredOre;
+    default:
+      return [boundary];
+  }
+}
+
 /** Returns the non-zero quantities that the result of `boundary` depends on, and the factors that they use. */
 export function listUsedInputs({ site }: ResolvedCarbonCase, boundary: CarbonBoundary): UsedInputs {
-  const isFootprint = boundary === 'footprint';
+  const isFootprint = !(boundary in PLANTS_BY_GOOD);
   const isCounted = (key: QuantityKey | FactorKey): boolean =>
     isFootprint || !FOOTPRINT_ONLY_KEYS.includes(key);
-  const plants = listSitePlants(site).filter(
-    ([plant]) => isFootprint || [...PLANTS_BY_GOOD[boundary], ...PLANTS_BY_GOOD.sinteredOre].includes(plant),
-  );
+  const plants = listSitePlants(site).filter(([plant]) => listBoundaryPlants(boundary).includes(plant));
 
   const factorKeys = new Set<FactorKey | null>();
   const quantities = plants.map(([plant, totals]) => {
-    const keys = listQuantityKeys(plant).filter(
-      (key) => totals[key] > 0 && isCounted(key) && (isFootprint || plant !== 'bf' || key !== 'electricity'),
-    );
+    const keys = listQuantityKeys(plant).filter((key) => totals[key] > 0 && isCounted(key));
     const ownGas: GasKey = plant === 'coke' ? 'cokeOvenGas' : 'furnaceGas';
     for (const { key } of listPlantStreams(plant, totals, site.factors))
       factorKeys.add(getCarbonFactorKey(plant, key));
@@ -64,7 +75,7 @@ export function listUsedInputs({ site }: ResolvedCarbonCase, boundary: CarbonBou
   });
 
   if (site.factors.ownPowerPct > 0) factorKeys.add('ownPowerPct');
-  if (site.scope === 'route') {
+  if (boundary === 'route') {
     const supplies = calculateSupplies(site.plants);
     for (const plant of SUPPLY_PLANTS)
       if (supplies[plant].boughtT > 0) factorKeys.add(`${plant}BoughtTco2PerT`);

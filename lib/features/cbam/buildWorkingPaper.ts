@@ -65,7 +65,11 @@ function buildWorkingPaper(resolved: ResolvedCarbonCase, evaluation: CbamEvaluat
   return {
     title: estimate ? 'CBAM working paper (estimate)' : 'CBAM working paper',
     subject: `${carbonCase.name} · ${CBAM_GOODS[good.key].label} · ${carbonCase.year}`,
-    notices: [...(estimate ? [estimate] : []), { tone: 'info', text: WORKING_PAPER_NOTE }],
+    notices: [
+      ...(estimate ? [estimate] : []),
+      ...evaluation.advice,
+      { tone: 'info', text: WORKING_PAPER_NOTE },
+    ],
     summaryTables: [
       buildInstallationTable(carbonCase, good),
       buildEmissionsTable(good),

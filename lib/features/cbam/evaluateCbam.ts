@@ -7,7 +7,10 @@ import { calculateCbamGoods, type CbamGood, type CbamGoodKey } from '@/lib/engin
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { evaluateFootprint } from '@/lib/features/carbon/evaluateFootprint';
 import type { ResolvedCarbonCase } from '@/lib/features/carbon/resolveCarbonCase';
+import { summarizeFootprint } from '@/lib/features/carbon/summarizeFootprint';
+import { listBoundaryPlants } from '@/lib/features/carbon/usedInputs';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { Advice } from '@/lib/reports/report';
 import { SHIPMENT_DEFAULTS } from './cbamInputs';
 import { addMarkup, CBAM_YEARS, resolveLegalFigures, resolveSupplierSee } from './legalFigures';
 
@@ -40,6 +43,8 @@ export interface CbamEvaluation extends CbamYear {
   /** The same operation under the rules of each year. */
   years: CbamYear[];
   footprint: CarbonFootprint;
+  /** Warnings for the plants inside the CBAM boundary whose results are implausible. */
+  advice: Advice[];
 }
 
 function evaluateYear(
@@ -89,5 +94,8 @@ export function evaluateCbam(
     return createFailure(
       'This case makes no CBAM good. Coke is outside CBAM: its carbon counts where it burns.',
     );
-  return createSuccess({ ...reportingYear, years, footprint: footprint.value });
+  const advice = listBoundaryPlants(goodKey).flatMap(
+    (plant) => summarizeFootprint(footprint.value, plant)?.advice ?? [],
+  );
+  return createSuccess({ ...reportingYear, years, footprint: footprint.value, advice });
 }

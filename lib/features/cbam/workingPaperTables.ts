@@ -149,7 +149,7 @@ export function buildPrecursorsTable({ cbam }: CarbonCase, { process }: CbamGood
     ],
     rows: process.precursors.map((precursor) => [
       precursor.origin === 'own' ? 'This installation' : `Bought: ${cbam.supplierCountry ?? cbam.country}`,
-      precursor.defaultValueSee > 0 ? 'CBAM default value' : 'Actual',
+      precursor.defaultValueSee > 0 ? 'CBAM default value' : 'Producer’s figures',
       createNumberCell(precursor.massT, 1),
       createNumberCell(precursor.massT / process.outputT, 4),
       createNumberCell(precursor.directSee, SEE_DECIMALS),

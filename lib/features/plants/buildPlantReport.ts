@@ -56,14 +56,14 @@ export function buildPlantReport(plantCase: PlantCase, results: PlantResults): R
         title: 'Results',
         figures: [...results.headlineFigures, ...results.operatingFigures],
       },
-      { kind: 'figures', title: 'Checks', figures: results.checks.map(describeRangeCheck) },
-      { kind: 'advice', title: 'Advice', items: listPlantAdvice(results) },
-      { kind: 'figures', title: 'Product analysis, dry', figures: results.productFigures },
       {
         kind: 'chart',
         title: flowDiagram.title,
         buildDrawing: (width) => buildFlowDiagram(flowDiagram, width),
       },
+      { kind: 'figures', title: 'Checks', figures: results.checks.map(describeRangeCheck) },
+      { kind: 'advice', title: 'Advice', items: listPlantAdvice(results) },
+      { kind: 'figures', title: 'Product analysis, dry', figures: results.productFigures },
       { kind: 'table', title: results.balanceTitle, ...results.balanceTable },
       buildMaterialsSection(plantCase),
       buildInputsSection(

@@ -82,7 +82,7 @@ export function evaluatePlantCase(plantCase: PlantCase): Result<PlantResults, st
   }
 }
 
-/** Returns the headline figures in one line, such as "Output 9,240 t/d · Fe 55.5 % · B2 1.90". */
+/** Returns the headline figures in one line, such as "Daily output 9,240 t · Fe 55.5 % · B2 1.90". */
 export function describePlantCase(plantCase: PlantCase): string {
   const outcome = evaluatePlantCase(plantCase);
   if (!outcome.isOk) return 'No result: open it to see why';

@@ -141,7 +141,7 @@ export function buildMixFlow(flow: MixFlow): FlowDiagram {
       [{ id: 'machine', label: flow.machineLabel, valueText: flow.machineText, kind: 'process' }],
       [
         createNode('product', flow.productLabel, KG_PER_TONNE, 'product'),
-        createNode('loss', 'Lost to gas', lossKg),
+        createNode('loss', 'Firing loss', lossKg),
       ],
     ],
     links: [

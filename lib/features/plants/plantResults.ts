@@ -62,7 +62,7 @@ export function formatDailyTonnes(massTpd: number): string {
 }
 
 export function describeDailyOutput(outputTpd: number): Figure {
-  return { label: 'Output', value: formatNumber(outputTpd, 0), unit: 't/d' };
+  return { label: 'Daily output', value: formatNumber(outputTpd, 0), unit: 't' };
 }
 
 export function describeAnnualOutput(outputTpy: number): Figure {

@@ -105,6 +105,12 @@ it('explains the difference from the footprint step by step', () => {
   expect(steps.slice(0, 3).map((step) => step.tco2PerT)).toEqual([-0.179, -0.117, -0.07]);
 });
 
+it('warns when the furnace behind pig iron is implausible', () => {
+  expect(evaluateCbam(resolveTestCase({ inputs: { bf: { coke: 700 } } }), 'pigIron').value.advice).toEqual([
+    { tone: 'amber', text: expect.stringMatching(/^Blast furnace/) },
+  ]);
+});
+
 it('says that a coke case has no CBAM good', () => {
   expect(evaluateCbam(resolveTestCase({ plant: 'coke' }), 'sinteredOre').error).toMatch(
     /Coke is outside CBAM/,
