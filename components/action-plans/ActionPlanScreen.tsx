@@ -89,7 +89,9 @@ export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
             icon={Box}
             title="See it in 3D"
             subtitle="What happens inside the furnace"
-            onPress={() => router.push(`/scenarios/${plan.id}`)}
+            onPress={() =>
+              router.push({ pathname: `/scenarios/${plan.id}`, params: furnaceId ? { furnaceId } : {} })
+            }
           />
         )}
         <ListRow

@@ -17,8 +17,12 @@ import {
 } from '@/lib/engine/tuyeres/classifyTuyeres';
 import { OBSERVATION_LABELS, type TuyereState } from '@/lib/features/tuyeres/evaluateTuyeres';
 import { TUYERE_NUMBER_INPUT } from '@/lib/features/tuyeres/tuyereInputs';
-import { createTuyereLog, findTuyereNumberError } from '@/lib/features/tuyeres/tuyereRound';
-import { findFutureTimeError, formatAge } from '@/lib/inputs/clockTime';
+import {
+  createTuyereLog,
+  findObservationTimeError,
+  findTuyereNumberError,
+} from '@/lib/features/tuyeres/tuyereRound';
+import { formatAge } from '@/lib/inputs/clockTime';
 import { saveRecord } from '@/lib/storage/records';
 import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/tuyereLogs';
 import { OBSERVATION_ICONS } from './observationIcons';
@@ -81,8 +85,8 @@ export function TuyereSheet({
   const [pickedTimeMs, setPickedTimeMs] = useState<number | null>(null);
   const [note, setNote] = useState('');
   const numberError = findTuyereNumberError(tuyereNo, tuyeres.length);
-  const timeError = findFutureTimeError(pickedTimeMs ?? nowMs, nowMs);
-  const latestLog = tuyeres.find((tuyere) => tuyere.tuyereNo === tuyereNo)?.log;
+  const latestLog = tuyeres.find((tuyere) => tuyere.tuyereNo === tuyereNo)?.log ?? null;
+  const timeError = findObservationTimeError(pickedTimeMs ?? nowMs, latestLog, nowMs);
 
   function saveObservation(observation: TuyereObservation): void {
     if (tuyereNo === null) return;

@@ -28,3 +28,6 @@ export const browserServices: PlatformServices = {
   speech: nativeSpeech,
   DateTimePicker: BrowserDateTimePicker,
 };
+
+// The log benchmark fills the preview's database through this global.
+Object.assign(globalThis, { openPreviewConnection: openSqliteConnection });

@@ -7,10 +7,10 @@ import {
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import {
   getProductionRate,
-  listActiveOutflows,
   type HearthEvents,
   type HearthParameters,
   type LiquidEvents,
+  type Outflow,
 } from './hearthEvents';
 import { calculateLiquidHeight } from './liquidHeight';
 
@@ -37,13 +37,19 @@ export interface HearthSample {
 
 const EMPTY_INVENTORY: Inventory = { producedT: 0, storedT: 0 };
 
-function getFlowRates(liquid: LiquidEvents, inflowTph: number, atMs: number): FlowRates {
-  return {
-    inflowTPerMs: inflowTph / MS_PER_HOUR,
-    outflowTPerMs: sumBy(
-      listActiveOutflows(liquid, atMs),
-      (flow) => flow.massT / (flow.endMs - flow.startMs),
-    ),
+/**
+ * Returns a function that gives the total outflow of `liquid` in t/ms. Its `atMs` must never
+ * decrease, which keeps the simulation linear in the number of casts.
+ */
+function createOutflowSweep(liquid: LiquidEvents): (atMs: number) => number {
+  const pendingOutflows = [...liquid.outflows].sort((first, second) => first.startMs - second.startMs);
+  let activeOutflows: Outflow[] = [];
+  let nextIndex = 0;
+  return (atMs) => {
+    for (; nextIndex < pendingOutflows.length && pendingOutflows[nextIndex].startMs <= atMs; nextIndex += 1)
+      activeOutflows.push(pendingOutflows[nextIndex]);
+    activeOutflows = activeOutflows.filter((outflow) => outflow.endMs > atMs);
+    return sumBy(activeOutflows, (outflow) => outflow.massT / (outflow.endMs - outflow.startMs));
   };
 }
 
@@ -106,15 +112,20 @@ export function simulateHearth(
   const stepTimesMs = [...new Set([...listEventTimes(events), ...sampleTimesMs])]
     .filter((timeMs) => timeMs > startMs && timeMs <= endMs)
     .sort((first, second) => first - second);
+  const getIronOutflow = createOutflowSweep(events.iron);
+  const getSlagOutflow = createOutflowSweep(events.slag);
   let iron = EMPTY_INVENTORY;
   let slag = EMPTY_INVENTORY;
   let fromMs = startMs;
   const samples = [createSample(hearth, startMs, iron, slag)];
 
   for (const toMs of stepTimesMs) {
-    const productionTph = getProductionRate(events, fromMs);
-    const ironRates = getFlowRates(events.iron, productionTph, fromMs);
-    const slagRates = getFlowRates(events.slag, (productionTph * hearth.slagKgPerThm) / KG_PER_TONNE, fromMs);
+    const productionTPerMs = getProductionRate(events, fromMs) / MS_PER_HOUR;
+    const ironRates = { inflowTPerMs: productionTPerMs, outflowTPerMs: getIronOutflow(fromMs) };
+    const slagRates = {
+      inflowTPerMs: (productionTPerMs * hearth.slagKgPerThm) / KG_PER_TONNE,
+      outflowTPerMs: getSlagOutflow(fromMs),
+    };
     const emptyTimesMs = [getDrainDuration(iron, ironRates), getDrainDuration(slag, slagRates)]
       .map((durationMs) => fromMs + durationMs)
       .filter((timeMs) => timeMs > fromMs && timeMs < toMs)

@@ -5,6 +5,8 @@ import { formatAge, formatDuration, formatRelativeTime } from '@/lib/inputs/cloc
 import { formatQuantity } from '@/lib/inputs/formatNumber';
 import type { HearthEvaluation } from './evaluateHearth';
 
+/** A rate below this fraction of rated output is repeated in the advice: left in by mistake, it hides a full hearth. */
+const REDUCED_PRODUCTION_FRACTION = 0.85;
 const REDUCE_BLAST_ADVICE =
   'Cut oxygen, coal and blast in steps, and watch the tuyeres. Never drop pressure suddenly on a full hearth.';
 const RESTART_ADVICE = 'Set when the last cast ended dry, or log the next dry cast.';
@@ -60,6 +62,10 @@ export function describeHearth(evaluation: HearthEvaluation): string {
   if (level.limitingClock) notes.push(describeClockLimit(level.limitingClock, level));
   else if (level.isCasting) notes.push(describeCasting(level, settings.tapholeCount));
   else notes.push(describeClosedHearth(level, settings.drillTimeMin));
+  if (level.productionTph < REDUCED_PRODUCTION_FRACTION * settings.defaultProductionTph)
+    notes.push(
+      `This assumes that production is still down at ${formatQuantity(level.productionTph, 0, 't/h')}.`,
+    );
   return notes.join(' ');
 }
 

@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '@/lib/engine/constants';
 import type { TuyereObservation } from '@/lib/engine/tuyeres/classifyTuyeres';
-import { toIsoString } from '@/lib/inputs/clockTime';
+import { findFutureTimeError, floorToMinute, formatRelativeTime, toIsoString } from '@/lib/inputs/clockTime';
 import { formatCount } from '@/lib/inputs/formatNumber';
 import { createId } from '@/lib/storage/createId';
 import type { TuyereLog } from '@/lib/storage/tables/tuyereLogs';
@@ -41,4 +41,14 @@ export function findTuyereNumberError(tuyereNo: number | null, tuyereCount: numb
   return tuyereNo > tuyereCount
     ? `There is no tuyere ${tuyereNo}: this furnace has ${formatCount(tuyereCount, 'tuyere')}.`
     : null;
+}
+
+/** Rejects a time before `latestLog`, because the plan view would not show the new observation. */
+export function findObservationTimeError(
+  atMs: number,
+  latestLog: TuyereLog | null,
+  nowMs: number,
+): string | null {
+  if (!latestLog || floorToMinute(latestLog.at) <= atMs) return findFutureTimeError(atMs, nowMs);
+  return `This tuyere has a later observation, at ${formatRelativeTime(latestLog.at, nowMs)}. Use a later time, or delete that one.`;
 }

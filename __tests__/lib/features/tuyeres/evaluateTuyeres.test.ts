@@ -2,7 +2,7 @@ import { getTimeMs, getTimestamp } from '@/__tests__/support/shiftRecords';
 import { findTuyereAt } from '@/lib/features/tuyeres/buildTuyereDrawing';
 import { evaluateTuyeres } from '@/lib/features/tuyeres/evaluateTuyeres';
 import { listTuyereAdvice } from '@/lib/features/tuyeres/tuyereAdvice';
-import { createBrightRound } from '@/lib/features/tuyeres/tuyereRound';
+import { createBrightRound, findObservationTimeError } from '@/lib/features/tuyeres/tuyereRound';
 
 /** Evaluates 12 tuyeres that were seen at 12:00, bright except for `observationByNumber`. */
 function evaluateRound(observationByNumber, time = '12:00', tuyereCount = 12) {
@@ -45,6 +45,15 @@ it('leaves leaking, flooded and plugged tuyeres out of a bright round', () => {
   const { tuyeres } = evaluateRound({ 1: 'leaking', 2: 'flooded', 3: 'plugged', 4: 'dark' }, '12:00', 5);
 
   expect(createBrightRound('furnace', tuyeres).map((log) => log.tuyereNo)).toEqual([4, 5]);
+});
+
+it.each([
+  ['11:55', /later observation, at 12:00/],
+  ['12:30', /in the future/],
+])('rejects an observation dated %s at 12:10', (time, expectedMessage) => {
+  expect(
+    findObservationTimeError(getTimeMs(time), { at: getTimestamp('12:00') }, getTimeMs('12:10')),
+  ).toMatch(expectedMessage);
 });
 
 it('links flooding to the plans for a full and a chilled hearth', () => {
