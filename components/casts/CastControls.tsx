@@ -23,6 +23,7 @@ interface OpenCastCardProps {
 function OpenCastCard({ cast, settings, actions }: OpenCastCardProps): ReactElement {
   const nowMs = useNow();
   const isOverdue = isCastOverdue(cast, settings, nowMs);
+  const slagText = cast.slagStartedAt ? ` · slag ${formatRelativeTime(cast.slagStartedAt, nowMs)}` : '';
   const getLabels = (label: string): { label: string; accessibilityLabel: string } => ({
     label,
     accessibilityLabel: `${label}, taphole ${cast.tapholeNo}`,
@@ -35,9 +36,9 @@ function OpenCastCard({ cast, settings, actions }: OpenCastCardProps): ReactElem
           <AppText
             variant="caption"
             color="textSecondary"
-          >{`Opened at ${formatRelativeTime(cast.openedAt, nowMs)}`}</AppText>
+          >{`Opened ${formatRelativeTime(cast.openedAt, nowMs)}${slagText}`}</AppText>
         </Column>
-        <StatusChip tone={isOverdue ? 'amber' : 'info'} label={`Open ${formatCastDuration(cast, nowMs)}`} />
+        <StatusChip tone={isOverdue ? 'amber' : 'info'} label={formatCastDuration(cast, nowMs)} />
       </Row>
       <Column gap="sm">
         <Button
@@ -93,6 +94,9 @@ export function CastControls({ furnaceId, casts, settings }: CastControlsProps):
   const isOpen = (tapholeNo: number): boolean => openCasts.some((cast) => cast.tapholeNo === tapholeNo);
   return (
     <>
+      {openCasts.map((cast) => (
+        <OpenCastCard key={cast.id} cast={cast} settings={settings} actions={actions} />
+      ))}
       {settings.tapholeCount === 1 && !isOpen(1) && (
         <Button label="Taphole opened" size="large" onPress={() => actions.openTaphole(1)} />
       )}
@@ -115,9 +119,6 @@ export function CastControls({ furnaceId, casts, settings }: CastControlsProps):
           </Row>
         </Column>
       )}
-      {openCasts.map((cast) => (
-        <OpenCastCard key={cast.id} cast={cast} settings={settings} actions={actions} />
-      ))}
     </>
   );
 }

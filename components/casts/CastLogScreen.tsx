@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { HearthHeadline } from '@/components/hearth/HearthHeadline';
 import type { HearthProps } from '@/components/hearth/HearthRoute';
+import { LastCastEndField } from '@/components/hearth/LastCastEndField';
 import { useHearthEditor } from '@/components/hearth/useHearthEditor';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { LogList } from '@/components/storage/LogList';
@@ -15,7 +16,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { MS_PER_HOUR } from '@/lib/engine/constants';
-import { createCast, formatCastDuration, formatCastWeights, getCastLabel } from '@/lib/features/casts/casts';
+import { createCast, formatCastDuration, getCastLabel } from '@/lib/features/casts/casts';
+import { formatCastWeight } from '@/lib/features/casts/castWeights';
 import { buildLevelChart } from '@/lib/features/hearth/buildLevelChart';
 import type { HearthEvaluation } from '@/lib/features/hearth/evaluateHearth';
 import { describeHearth } from '@/lib/features/hearth/hearthAdvice';
@@ -39,13 +41,13 @@ function CastRow({
   evaluation: HearthEvaluation;
   onPress: () => void;
 }): ReactElement {
-  const { settings, nowMs } = evaluation;
-  const { iron, slag } = formatCastWeights(cast, settings);
+  const { nowMs } = evaluation;
+  const weights = `Iron ${formatCastWeight(cast, 'iron', evaluation)} · slag ${formatCastWeight(cast, 'slag', evaluation)}`;
   const summary = `Taphole ${cast.tapholeNo} · ${formatCastDuration(cast, nowMs)} · ${formatRelativeDay(cast.openedAt, nowMs)}`;
   return (
     <ListRow
       title={`${formatTime(cast.openedAt)} to ${cast.closedAt ? formatTime(cast.closedAt) : 'now'}`}
-      subtitle={cast.closedAt ? `${summary}\nIron ${iron} · slag ${slag}` : summary}
+      subtitle={cast.closedAt ? `${summary}\n${weights}` : summary}
       trailing={<StatusChip {...getCastLabel(cast)} />}
       onPress={onPress}
     />
@@ -54,7 +56,8 @@ function CastRow({
 
 export function CastLogScreen(props: HearthProps): ReactElement {
   const { furnace } = props.furnaceBurden;
-  const { evaluation, inputGroups } = useHearthEditor(props);
+  const editor = useHearthEditor(props);
+  const { evaluation, inputGroups } = editor;
   const { level, settings, nowMs } = evaluation;
   const casts = usePagedLog(selectCasts(furnace.id));
   const [edit, setEdit] = useState<{ initialCast: Cast; isNew: boolean } | null>(null);
@@ -72,6 +75,7 @@ export function CastLogScreen(props: HearthProps): ReactElement {
         <AppText color={evaluation.status === 'red' ? 'danger' : 'textSecondary'}>
           {describeHearth(evaluation)}
         </AppText>
+        {!level && <LastCastEndField editor={editor} />}
         <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
       </Card>
       <CastControls furnaceId={furnace.id} casts={props.log.casts} settings={settings} />
@@ -106,7 +110,7 @@ export function CastLogScreen(props: HearthProps): ReactElement {
           />
         }
       />
-      {edit && <CastSheet {...edit} settings={settings} onClose={() => setEdit(null)} />}
+      {edit && <CastSheet {...edit} log={editor.log} settings={settings} onClose={() => setEdit(null)} />}
     </Screen>
   );
 }

@@ -9,8 +9,9 @@ import { TapholeSelector } from '@/components/tapholes/TapholeSelector';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { useNow } from '@/components/ui/useNow';
 import { CAST_INPUTS } from '@/lib/features/casts/castInputs';
-import { getCastOutflows } from '@/lib/features/casts/castOutflows';
 import { findCastError, saveCast, type CastError } from '@/lib/features/casts/casts';
+import { estimateDraftWeights } from '@/lib/features/casts/castWeights';
+import type { HearthLog } from '@/lib/features/hearth/hearthLog';
 import type { HearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
 import { floorToMinute, toIsoString } from '@/lib/inputs/clockTime';
 import { bindInputs } from '@/lib/inputs/inputEntries';
@@ -29,11 +30,12 @@ const LATER_TIME_FIELDS = [
 interface CastSheetProps {
   initialCast: Cast;
   isNew: boolean;
+  log: HearthLog;
   settings: HearthSettings;
   onClose: () => void;
 }
 
-export function CastSheet({ initialCast, isNew, settings, onClose }: CastSheetProps): ReactElement {
+export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSheetProps): ReactElement {
   const nowMs = useNow();
   const { hasWriteFailed, writeEntry } = useEntryWrite(onClose);
   const [cast, setCast] = useState(initialCast);
@@ -45,9 +47,7 @@ export function CastSheet({ initialCast, isNew, settings, onClose }: CastSheetPr
   const getErrorMessage = (field: CastError['field']): string | null =>
     error?.field === field ? error.message : null;
   const patchCast = (patch: Partial<Cast>): void => setCast((current) => ({ ...current, ...patch }));
-  const { iron, slag } = getCastOutflows({ ...cast, ironT: null, slagT: null }, settings);
-  const estimates = { ironT: Math.max(0, iron.massT), slagT: Math.max(0, slag?.massT ?? 0) };
-  const fields = bindInputs(CAST_INPUTS, cast, estimates, patchCast);
+  const fields = bindInputs(CAST_INPUTS, cast, estimateDraftWeights(cast, log, settings, nowMs), patchCast);
 
   return (
     <EntrySheet

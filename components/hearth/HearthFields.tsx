@@ -1,41 +1,27 @@
-import { useState, type ReactElement } from 'react';
-import { TimeField } from '@/components/forms/DateTimeField';
+import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FieldError } from '@/components/forms/InputBox';
 import { NumberField } from '@/components/forms/NumberField';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { findTappedMassWarning } from '@/lib/features/hearth/hearthAdvice';
-import { findLastCastEndError } from '@/lib/features/hearth/hearthEntries';
 import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { LastCastEndField } from './LastCastEndField';
 import { RateChangeNotice } from './RateChangeNotice';
 import type { HearthEditor } from './useHearthEditor';
 
 export function ReadingFields({ editor }: { editor: HearthEditor }): ReactElement {
   const { log, evaluation, fields } = editor;
-  const { lastDryMs, nowMs } = evaluation;
-  const [rejection, setRejection] = useState<{ message: string; lastDryMs: number | null } | null>(null);
   const tappedMassWarning = findTappedMassWarning(evaluation);
   const hasTappedMass =
     Boolean(fields.tappedT.value ?? fields.tappedT.defaultValue) || fields.slagTappedT.value !== null;
-
-  function changeLastCastEnd(atMs: number): void {
-    const message = findLastCastEndError(log, atMs, nowMs);
-    setRejection(message ? { message, lastDryMs } : null);
-    if (!message) editor.changeLastCastEnd(atMs);
-  }
 
   return (
     <>
       <FieldGrid>
         <NumberField {...fields.productionTph} />
         <NumberField {...fields.tappedT} />
-        <TimeField
-          label="Last cast ended dry"
-          value={lastDryMs}
-          onChange={changeLastCastEnd}
-          errorMessage={rejection?.lastDryMs === lastDryMs ? rejection.message : null}
-        />
+        <LastCastEndField editor={editor} />
         {hasTappedMass && <NumberField {...fields.slagTappedT} />}
         <NumberField {...fields.hearthPorosity} />
       </FieldGrid>

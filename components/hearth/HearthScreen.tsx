@@ -28,7 +28,7 @@ import { HearthHeadline } from './HearthHeadline';
 import type { HearthProps } from './HearthRoute';
 import { useHearthEditor, type HearthEditor } from './useHearthEditor';
 
-function HearthResults({ editor, furnaceId }: { editor: HearthEditor; furnaceId: string }): ReactElement {
+function HearthResults({ editor }: { editor: HearthEditor }): ReactElement {
   const { evaluation, conflict, inputGroups } = editor;
   if (conflict) return <Notice tone="red" title="No result" text={conflict} />;
   return (
@@ -42,14 +42,6 @@ function HearthResults({ editor, furnaceId }: { editor: HearthEditor; furnaceId:
       <AppText color={evaluation.status === 'red' ? 'danger' : 'textSecondary'}>
         {describeHearth(evaluation)}
       </AppText>
-      {evaluation.status === 'red' && (
-        <Button
-          label="Cannot tap? Open the plan"
-          icon={Siren}
-          variant="danger"
-          onPress={() => openActionPlan('taphole-will-not-open', furnaceId)}
-        />
-      )}
       <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
     </Card>
   );
@@ -98,10 +90,18 @@ export function HearthScreen(props: HearthProps): ReactElement {
     >
       {isAlertEnabled && <AlertPermissionNotice />}
       <ResultGate>
-        <HearthResults editor={editor} furnaceId={furnaceId} />
+        <HearthResults editor={editor} />
       </ResultGate>
-      <ReadingFields editor={editor} />
       <CastControls furnaceId={furnaceId} casts={props.log.casts} settings={evaluation.settings} />
+      {evaluation.status === 'red' && (
+        <Button
+          label="Cannot tap? Open the plan"
+          icon={Siren}
+          variant="danger"
+          onPress={() => openActionPlan('taphole-will-not-open', furnaceId)}
+        />
+      )}
+      <ReadingFields editor={editor} />
       <HearthSettingFields fields={editor.fields} conflict={conflict} />
       <HearthLinks furnaceId={furnaceId} />
       <DiscardGuard

@@ -9,6 +9,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { useEntryWrite } from '@/components/forms/useEntryWrite';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { CollapsibleCard } from '@/components/ui/Section';
 import { useNow } from '@/components/ui/useNow';
 import {
   OBSERVATION_STATUSES,
@@ -110,22 +111,19 @@ export function TuyereSheet({
           />
         </ListCard>
       )}
-      <FieldGrid>
-        <NumberField
-          definition={TUYERE_NUMBER_INPUT}
-          value={tuyereNo}
-          defaultValue={null}
-          onChange={setTuyereNo}
-        />
-        <TimeField
-          label="Seen at"
-          value={pickedTimeMs ?? nowMs}
-          onChange={setPickedTimeMs}
-          errorMessage={timeError}
-        />
-      </FieldGrid>
-      <FieldError message={numberError} />
-      <NoteField value={note} onChange={setNote} />
+      <CollapsibleCard title="Note, time or number">
+        <FieldGrid>
+          <NumberField
+            definition={TUYERE_NUMBER_INPUT}
+            value={tuyereNo}
+            defaultValue={null}
+            onChange={setTuyereNo}
+          />
+          <TimeField label="Seen at" value={pickedTimeMs ?? nowMs} onChange={setPickedTimeMs} />
+        </FieldGrid>
+        <NoteField value={note} onChange={setNote} />
+      </CollapsibleCard>
+      <FieldError message={numberError ?? timeError} />
       <ObservationTiles isDisabled={numberError !== null || timeError !== null} onSelect={saveObservation} />
     </EntrySheet>
   );

@@ -40,6 +40,7 @@ test('hearth level', async ({ page }) => {
   await captureScreen(page, 'hearth/green');
   await pressButton(page, /^Hearth alerts/);
   await page.getByRole('switch').click();
+  await page.getByText('Next alerts').waitFor();
   await captureScreen(page, 'hearth/alerts');
   await pressButton(page, 'Back');
   await setClock(page, '14:06');
@@ -94,6 +95,7 @@ test('cast log and handover', async ({ page }) => {
     ['13:10', 'red'],
   ]) {
     await setClock(page, time);
+    await page.mouse.wheel(0, -2000);
     await captureScreen(page, `casts/${state}`);
   }
   await setClock(page, '12:25');

@@ -23,6 +23,7 @@ async function checkTaphole(page: Page, time: string, lengthM: string, drillTime
   await fillField(page, 'Taphole length', lengthM);
   await fillField(page, 'Drill time', drillTimeMin);
   await pressButton(page, 'Save');
+  await getButton(page, 'Save').waitFor({ state: 'hidden' });
 }
 
 test.beforeEach(async ({ page }) => {
@@ -34,6 +35,7 @@ test('tuyere watch', async ({ page }) => {
   await pressButton(page, /^Tuyere watch/);
   await captureScreen(page, 'tuyeres/empty');
   await pressButton(page, 'All bright');
+  await getButton(page, 'Undo').waitFor();
   await captureScreen(page, 'tuyeres/green');
   await observeTuyere(page, 20, 'Plugged');
   await observeTuyere(page, 5, 'Dark');
@@ -44,6 +46,10 @@ test('tuyere watch', async ({ page }) => {
   await captureScreen(page, 'tuyeres/red');
   await page.getByTestId('tuyere-plan-view').click({ position: { x: 290, y: 162 } });
   await captureScreen(page, 'tuyeres/sheet');
+  await pressButton(page, 'Note, time or number');
+  await fillField(page, 'Tuyere number', '31');
+  await captureScreen(page, 'tuyeres/sheet-error');
+  await fillField(page, 'Tuyere number', '8');
   await pressButton(page, /^History of tuyere 8/);
   await captureScreen(page, 'tuyeres/history');
 });

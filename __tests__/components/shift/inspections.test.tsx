@@ -21,6 +21,7 @@ it('links a leak found after a bright round to its action plan', async () => {
 it('names the tuyere count when a number exceeds it', async () => {
   await renderFurnaceTool('tuyeres', { furnaceBurden });
   await pressButton('Tuyere 7: unchecked');
+  await pressButton('Note, time or number');
 
   await fillField('Tuyere number', '13');
 

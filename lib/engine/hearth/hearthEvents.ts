@@ -52,3 +52,8 @@ export function getProductionRate(events: HearthEvents, atMs: number): number {
 export function listActiveOutflows({ outflows }: LiquidEvents, atMs: number): Outflow[] {
   return outflows.filter(({ startMs, endMs }) => startMs <= atMs && atMs < endMs);
 }
+
+/** Returns the rate of `outflow` in t/ms. */
+export function getOutflowRate({ startMs, endMs, massT }: Outflow): number {
+  return massT / (endMs - startMs);
+}

@@ -6,6 +6,7 @@ import {
 } from '@/lib/engine/constants';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import {
+  getOutflowRate,
   getProductionRate,
   type HearthEvents,
   type HearthParameters,
@@ -31,6 +32,9 @@ export interface HearthSample {
   slagLayerM: number;
   /** The top of the slag, above the taphole. */
   topLevelM: number;
+  ironStoredT: number;
+  slagStoredT: number;
+  /** Since the last dry cast. */
   ironTappedT: number;
   slagTappedT: number;
 }
@@ -49,7 +53,7 @@ function createOutflowSweep(liquid: LiquidEvents): (atMs: number) => number {
     for (; nextIndex < pendingOutflows.length && pendingOutflows[nextIndex].startMs <= atMs; nextIndex += 1)
       activeOutflows.push(pendingOutflows[nextIndex]);
     activeOutflows = activeOutflows.filter((outflow) => outflow.endMs > atMs);
-    return sumBy(activeOutflows, (outflow) => outflow.massT / (outflow.endMs - outflow.startMs));
+    return sumBy(activeOutflows, getOutflowRate);
   };
 }
 
@@ -84,6 +88,8 @@ function createSample(
     ironLevelM,
     slagLayerM,
     topLevelM: ironLevelM + slagLayerM,
+    ironStoredT: iron.storedT,
+    slagStoredT: slag.storedT,
     ironTappedT: iron.producedT - iron.storedT,
     slagTappedT: slag.producedT - slag.storedT,
   };

@@ -5,14 +5,11 @@ import {
   formatRelativeTime,
   toIsoString,
 } from '@/lib/inputs/clockTime';
-import { formatQuantity } from '@/lib/inputs/formatNumber';
-import type { HearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
 import type { StatusLabel } from '@/lib/reports/report';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
 import { saveRecord } from '@/lib/storage/records';
 import { CASTS_TABLE, findOverlappingCast, type Cast } from '@/lib/storage/tables/casts';
-import { getCastOutflows } from './castOutflows';
 
 export interface CastError {
   field: 'openedAt' | 'slagStartedAt' | 'closedAt';
@@ -89,14 +86,6 @@ export function getCastLabel({ closedAt, isDry }: Cast): StatusLabel {
 
 export function formatCastDuration({ openedAt, closedAt }: Cast, nowMs: number): string {
   return formatDuration((closedAt ? Date.parse(closedAt) : nowMs) - Date.parse(openedAt));
-}
-
-/** Returns the weights of a closed cast, such as "412 t", or "≈ 412 t" for an estimate. */
-export function formatCastWeights(cast: Cast, settings: HearthSettings): { iron: string; slag: string } {
-  const { iron, slag } = getCastOutflows(cast, settings);
-  const formatWeight = (massT: number, enteredT: number | null): string =>
-    `${enteredT === null ? '≈\u00A0' : ''}${formatQuantity(massT, 0, 't')}`;
-  return { iron: formatWeight(iron.massT, cast.ironT), slag: formatWeight(slag?.massT ?? 0, cast.slagT) };
 }
 
 /** Returns which tapholes are open, or when the last one closed. */

@@ -1,7 +1,8 @@
 import { OBSERVATION_STATUSES } from '@/lib/engine/tuyeres/classifyTuyeres';
 import { buildStepsSection } from '@/lib/features/action-plans/buildActionPlanReport';
 import { describeProgress } from '@/lib/features/action-plans/incidents';
-import { formatCastWeights, getCastLabel } from '@/lib/features/casts/casts';
+import { getCastLabel } from '@/lib/features/casts/casts';
+import { formatCastWeight } from '@/lib/features/casts/castWeights';
 import { buildLevelChart } from '@/lib/features/hearth/buildLevelChart';
 import { describeHearth } from '@/lib/features/hearth/hearthAdvice';
 import { getHeadlineFigure, listLevelFigures } from '@/lib/features/hearth/hearthFigures';
@@ -80,11 +81,13 @@ function buildCastSections(summary: ShiftSummary): ReportSection[] {
   if (summary.casts.length === 0)
     return [{ kind: 'advice', title: 'Casts', items: [{ tone: 'neutral', text: 'None recorded.' }] }];
   const rows = summary.casts.map((cast) => {
-    const { iron, slag } = formatCastWeights(cast, summary.hearth.settings);
+    const weights = (['iron', 'slag'] as const).map((liquid) =>
+      cast.closedAt ? formatCastWeight(cast, liquid, summary.hearth) : MISSING_VALUE_TEXT,
+    );
     return [
       String(cast.tapholeNo),
       ...[cast.openedAt, cast.slagStartedAt, cast.closedAt].map(formatOptionalTime),
-      ...(cast.closedAt ? [iron, slag] : [MISSING_VALUE_TEXT, MISSING_VALUE_TEXT]),
+      ...weights,
       getCastLabel(cast),
     ];
   });

@@ -1,5 +1,5 @@
 import { sumBy } from '@/lib/engine/math/arithmetic';
-import { getCastOutflows } from '@/lib/features/casts/castOutflows';
+import { getCastWeight } from '@/lib/features/casts/castWeights';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/hearth/evaluateHearth';
 import { truncateHearthLog } from '@/lib/features/hearth/hearthLog';
@@ -74,7 +74,7 @@ export function listCastTotals({ casts, hearth }: ShiftSummary): Figure[] {
   const getMassFigure = (label: string, liquid: 'iron' | 'slag'): Figure => ({
     label,
     value: formatNumber(
-      sumBy(closedCasts, (cast) => getCastOutflows(cast, hearth.settings)[liquid]?.massT ?? 0),
+      sumBy(closedCasts, (cast) => getCastWeight(cast, liquid, hearth)),
       0,
     ),
     unit: 't',

@@ -1,7 +1,7 @@
 import { buildPolygonPath, buildPolylinePath, type Drawing, type Shape } from '@/lib/charts/drawing';
 import type { HearthLevel } from '@/lib/engine/hearth/calculateHearthLevel';
 import { HEARTH_AMBER_FRACTION, HEARTH_RED_FRACTION } from '@/lib/engine/hearth/liquidHeight';
-import { clampValue } from '@/lib/engine/math/arithmetic';
+import { clampValue, roundToDecimals } from '@/lib/engine/math/arithmetic';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
 
 const HEIGHT = 212;
@@ -175,13 +175,14 @@ function buildScaleShapes(level: HearthLevel | null, tuyereHeightM: number, righ
   ];
   if (labelY > RED_Y)
     shapes.push({ kind: 'path', d: buildPolylinePath(leader), stroke: 'steel', strokeWidth: 1.5 });
+  const displayedTotalM = roundToDecimals(level.ironLevelM, 2) + roundToDecimals(level.slagLayerM, 2);
   const color = labelY > RED_Y ? 'text' : 'danger';
   return [
     ...shapes,
     {
       ...label,
       y: labelY + 6,
-      text: formatQuantity(level.topLevelM, 2, 'm'),
+      text: formatQuantity(displayedTotalM, 2, 'm'),
       color,
       isBold: true,
       fontSize: 18,

@@ -42,9 +42,12 @@ export function buildLevelChart(
 
   const stepHours = Math.ceil(((endMs - startMs) / MS_PER_HOUR) * (MIN_TICK_SPACING / width));
   const history = { points: listVisiblePoints(level.history), isFilled: true };
+  const projectedPoints = listVisiblePoints(level.projection);
+  // The projection ends at the top of the chart, where a flat line would suggest that the level stops rising.
+  const overflowIndex = projectedPoints.findIndex(({ y }) => y === MAX_LEVEL_PCT);
   const projection = {
     label: 'If nothing more is logged',
-    points: listVisiblePoints(level.projection),
+    points: overflowIndex > 0 ? projectedPoints.slice(0, overflowIndex + 1) : projectedPoints,
     isDashed: true,
   };
   const hasProjection = endMs > level.atMs;

@@ -12,7 +12,8 @@ function getCountdownFigure({ isCasting, isRising, levelTimes, redIfClosedAtMs, 
   const label = isDraining ? 'If closed now, danger in' : 'Danger level in';
   const redAtMs = isDraining ? redIfClosedAtMs : levelTimes.redAtMs;
   if (redAtMs === null) return { label, value: `${PROJECTION_HOURS}+`, unit: 'h' };
-  return { label, value: formatNumber(Math.floor((redAtMs - atMs) / MS_PER_MINUTE), 0), unit: 'min' };
+  const minutes = Math.floor((redAtMs - atMs) / MS_PER_MINUTE);
+  return { label, value: minutes === 0 ? '<1' : formatNumber(minutes, 0), unit: 'min' };
 }
 
 export function getHeadlineFigure({ level, unknownReason, lastEntryMs, nowMs }: HearthEvaluation): Figure {
@@ -25,7 +26,7 @@ export function getHeadlineFigure({ level, unknownReason, lastEntryMs, nowMs }: 
 export function listLevelFigures({ level, statusLabel }: HearthEvaluation): Figure[] {
   return [
     {
-      label: 'Hearth level',
+      label: 'Level',
       value: formatNumber(level && level.levelPct, 0),
       unit: '%',
       status: statusLabel,

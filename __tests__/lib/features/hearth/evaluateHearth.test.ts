@@ -11,6 +11,8 @@ import {
   LARGE_FURNACE,
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
+import { sumBy } from '@/lib/engine/math/arithmetic';
+import { getCastWeight } from '@/lib/features/casts/castWeights';
 import { getLadleAdvice } from '@/lib/features/casts/ladleAdvice';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
 import { buildHearthDrawing } from '@/lib/features/hearth/buildHearthDrawing';
@@ -124,6 +126,26 @@ describe('cast log', () => {
     expect(getStoredIronT(createLog({ opened: '13:00', closed: '13:30' }), '13:30')).toBe(90 - 60);
   });
 
+  it.each([
+    ['runs empty', [{ opened: '12:10', closed: '13:30', isDry: true }]],
+    ['is dry before the estimate is', [{ opened: '13:20', closed: '13:30', isDry: true }]],
+    [
+      'has overlapping casts',
+      [
+        { opened: '12:30', closed: '13:10', tapholeNo: 2 },
+        { opened: '13:00', closed: '13:30', isDry: true },
+      ],
+    ],
+  ])('estimates weights that add up to production when the hearth %s', (_, castFields) => {
+    const casts = castFields.map(createTestCast);
+    const evaluation = evaluateLog(
+      createHearthLog({ settings, casts: [DRY_CAST, ...casts] }),
+      getTimeMs('14:00'),
+    );
+
+    expect(sumBy(casts, (cast) => getCastWeight(cast, 'iron', evaluation))).toBeCloseTo(90);
+  });
+
   it('replaces the estimate with an entered weight', () => {
     expect(getStoredIronT(createLog({ opened: '13:00', closed: '13:30', ironT: 40 }), '13:30')).toBe(90 - 40);
   });
@@ -211,6 +233,10 @@ it('returns only finite numbers across the input ranges', () => {
         const outputs = [
           evaluation,
           getHeadlineFigure(evaluation),
+          casts.map((cast) => [
+            getCastWeight(cast, 'iron', evaluation),
+            getCastWeight(cast, 'slag', evaluation),
+          ]),
           getLadleAdvice(evaluation, nowMs),
           buildHearthDrawing(level, tapholeToTuyereM, 320),
           buildLevelChart(level, tapholeToTuyereM, interval, 320),
