@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { appendUnit, formatEnteredNumber } from './formatNumber';
 import type { InputDefinition } from './inputDefinition';
@@ -15,8 +14,9 @@ function describeRule(definition: InputDefinition): string {
 
 /** Checks `value` against the range of `definition`. A failure holds the message for the user. */
 export function validateInputValue(definition: InputDefinition, value: number): Result<number, string> {
-  const schema = (definition.isInteger ? z.int() : z.number()).min(definition.min).max(definition.max);
-  return schema.safeParse(value).success ? createSuccess(value) : createFailure(describeRule(definition));
+  const { min, max, isInteger } = definition;
+  const isValid = value >= min && value <= max && (!isInteger || Number.isInteger(value));
+  return isValid ? createSuccess(value) : createFailure(describeRule(definition));
 }
 
 /**
