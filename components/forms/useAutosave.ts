@@ -1,7 +1,7 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, replaceEqualDeep, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
-import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
+import { DATABASE_QUERY_KEY, useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
 import { useWriteFailures } from '@/components/storage/WriteFailureProvider';
 import type { SqlConnection } from '@/lib/storage/database';
 
@@ -20,6 +20,7 @@ export function useAutosave<Value extends object>(
   saveValue: (connection: SqlConnection, value: NoInfer<Value>) => Promise<void>,
 ): [Value, UpdateValue<Value>] {
   const database = useDatabase();
+  const queryClient = useQueryClient();
   const invalidateQueries = useInvalidateDatabaseQueries();
   const { reportFailure, clearFailure } = useWriteFailures();
   const sourceId = useId();
@@ -29,15 +30,15 @@ export function useAutosave<Value extends object>(
 
   // A write is skipped once a later edit supersedes it, so the edits of one event form one transaction.
   const lastEdit = useRef(value);
-  const latest = useRef({ value, saveValue, hasDraft: false });
+  const latest = useRef({ value, storedValue, saveValue });
   useLayoutEffect(() => {
-    latest.current = { value, saveValue, hasDraft: draft !== null };
+    latest.current = { value, storedValue, saveValue };
   });
 
   const updateValue = useCallback<UpdateValue<Value>>(
     (getNextValue) => {
       const nextValue = getNextValue(latest.current.value);
-      latest.current = { ...latest.current, value: nextValue, hasDraft: true };
+      latest.current = { ...latest.current, value: nextValue };
       lastEdit.current = nextValue;
       setDraft(nextValue);
 
@@ -68,12 +69,18 @@ export function useAutosave<Value extends object>(
     void invalidateQueries().then(() => notifyManager.schedule(discardDraft));
   }, [savedDraft, invalidateQueries]);
 
-  // The screen underneath must not wait for the delay.
+  // The screen underneath may edit the same record before its refetch returns, so it gets the draft at once.
   useEffect(
     () => () => {
-      if (latest.current.hasDraft) void invalidateQueries();
+      const { value: lastValue, storedValue: lastStoredValue } = latest.current;
+      if (lastValue === lastStoredValue) return;
+      queryClient.setQueriesData({ queryKey: [DATABASE_QUERY_KEY] }, (data) => {
+        const isSameRecord = replaceEqualDeep(lastStoredValue, data) === lastStoredValue;
+        return isSameRecord ? lastValue : undefined;
+      });
+      void invalidateQueries();
     },
-    [invalidateQueries],
+    [queryClient, invalidateQueries],
   );
 
   return [value, updateValue];

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useId } from 'react';
 import type { DatabaseOperation } from '@/lib/storage/database';
 import { useDatabase } from './DatabaseProvider';
 
@@ -12,7 +12,13 @@ export function useDatabaseQuery<Value>(
   operation: DatabaseOperation<Value>,
 ): UseQueryResult<Value> {
   const database = useDatabase();
-  return useQuery({ queryKey: [DATABASE_QUERY_KEY, ...queryKey], queryFn: () => database.read(operation) });
+  // Each caller has its own query. A new screen then starts from a read that follows every earlier
+  // write, and never edits a cached record that lacks the previous screen's last change.
+  const callerId = useId();
+  return useQuery({
+    queryKey: [DATABASE_QUERY_KEY, ...queryKey, callerId],
+    queryFn: () => database.read(operation),
+  });
 }
 
 export function useInvalidateDatabaseQueries(): () => Promise<void> {

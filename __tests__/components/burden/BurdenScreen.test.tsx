@@ -67,6 +67,44 @@ it('shows a material edit after navigating back', async () => {
   expect(await screen.findByLabelText('Slag Al₂O₃: High, amber')).toBeOnTheScreen();
 });
 
+describe('while the database is slow', () => {
+  function delayNextTransaction() {
+    const executeSql = app.connection.execAsync;
+    jest.spyOn(app.connection, 'execAsync').mockImplementationOnce(async (sql) => {
+      await new Promise((resolve) => setTimeout(resolve, 2000));
+      await executeSql(sql);
+    });
+  }
+
+  async function readSinter() {
+    await advanceTime(3000);
+    return (await findFurnaceBurden(app.connection, app.furnaceId)).materials[0];
+  }
+
+  it('keeps an edit when the next screen edits the same record', async () => {
+    await screen.findByLabelText('Sinter weight');
+    delayNextTransaction();
+    await fillField('Sinter weight', '47000');
+
+    await pressButton('Edit Sinter');
+    await fillField('Fe', '56');
+
+    expect(await readSinter()).toMatchObject({ chargeKg: 47_000, fe: 56 });
+  });
+
+  it('keeps an edit when the previous screen edits the same record', async () => {
+    await pressButton('Edit Sinter');
+    await screen.findByLabelText('Fe');
+    delayNextTransaction();
+    await fillField('Fe', '56');
+
+    await pressButton('Back');
+    await fillField('Sinter weight', '47000');
+
+    expect(await readSinter()).toMatchObject({ chargeKg: 47_000, fe: 56 });
+  });
+});
+
 describe('after a failed write', () => {
   beforeEach(async () => {
     await screen.findByLabelText('Sinter weight');
