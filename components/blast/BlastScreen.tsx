@@ -4,6 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
+import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
@@ -47,19 +48,27 @@ function BlastResults({
 }): ReactElement {
   const { checks } = evaluation;
   return (
-    <>
-      <Card>
-        <FigureRow figures={listFuelFigures(evaluation)} />
-        <Divider />
-        <RangeResult check={checks.flame} />
-        <RangeResult check={checks.topGas} />
-        <RangeResult check={checks.utilization} />
-        <ResultFooter inputGroups={inputGroups} methodNotes={BLAST_METHOD_NOTES} />
-      </Card>
-      {listBlastAdvice(evaluation).map((advice, index) => (
-        <Notice key={index} {...advice} />
+    <Card>
+      <FigureRow figures={listFuelFigures(evaluation)} />
+      <Divider />
+      <RangeResult check={checks.flame} />
+      <RangeResult check={checks.topGas} />
+      <RangeResult check={checks.utilization} />
+      <ResultFooter inputGroups={inputGroups} methodNotes={BLAST_METHOD_NOTES} />
+    </Card>
+  );
+}
+
+/** It follows the fields, so that advice which comes and goes does not move the one being typed in. */
+function BlastAdvice({ evaluation }: { evaluation: BlastEvaluation }): ReactElement | null {
+  const advice = listBlastAdvice(evaluation);
+  if (advice.length === 0) return null;
+  return (
+    <ResultGate isSecondary>
+      {advice.map((item, index) => (
+        <Notice key={index} {...item} />
       ))}
-    </>
+    </ResultGate>
   );
 }
 
@@ -102,13 +111,9 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
         />
       }
     >
-      <ResultGate>
-        {outcome.isOk ? (
-          <BlastResults evaluation={outcome.value} inputGroups={editor.inputGroups} />
-        ) : (
-          <Notice tone="red" {...outcome.error} />
-        )}
-      </ResultGate>
+      <OutcomeGate outcome={outcome}>
+        {(value) => <BlastResults evaluation={value} inputGroups={editor.inputGroups} />}
+      </OutcomeGate>
       <ListCard>
         <ListRow
           icon={Crosshair}
@@ -135,6 +140,7 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
           Injected coal and silicon are shared with the burden, and change there too.
         </AppText>
       </Section>
+      {evaluation && <BlastAdvice evaluation={evaluation} />}
       {evaluation && <BaselineChange evaluation={evaluation} />}
       <BlastDetails furnaceBurden={furnaceBurden} settings={settings} evaluation={evaluation} />
       <BlastSetupFields editor={editor} />

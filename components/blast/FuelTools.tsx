@@ -21,7 +21,7 @@ import { useBlastSettings } from './useBlastSettings';
 function describeBlast(furnaceBurden: FurnaceBurden, settings: BlastSettings | undefined): string {
   if (!settings) return 'Coke rate, flame and top gas';
   const outcome = evaluateBlast(furnaceBurden, settings);
-  if (!outcome.isOk) return outcome.error.title;
+  if (!outcome.isOk) return 'An input needs correcting';
   const { fuelKgPerThm, flameTemperatureC } = outcome.value.result;
   return `Fuel ${formatQuantity(fuelKgPerThm, 0, 'kg/t')} · flame ${formatQuantity(flameTemperatureC, 0, '°C')}`;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SlagSummaryCard } from '@/components/burden/SlagSummaryCard';
 import { Chart } from '@/components/charts/DrawingView';
+import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
@@ -13,47 +14,39 @@ import { Section } from '@/components/ui/Section';
 import { createSuccess, type Result } from '@/lib/engine/result';
 import { buildResultChangeTable } from '@/lib/features/burden/burdenFigures';
 import { buildShareChart } from '@/lib/features/cost/buildShareChart';
-import { listCostAdvice, listExclusionAdvice } from '@/lib/features/cost/costAdvice';
+import { listCostAdvice } from '@/lib/features/cost/costAdvice';
 import { listCostFigures, listSavingFigures } from '@/lib/features/cost/costFigures';
 import { COST_METHOD_NOTES } from '@/lib/features/cost/costMethod';
 import { buildBindingLimitTable } from '@/lib/features/cost/describeLimits';
-import type { CostFailure, CostProposal } from '@/lib/features/cost/proposeLeastCost';
+import type { CostProposal } from '@/lib/features/cost/proposeLeastCost';
 import { buildWeightChangeTable } from '@/lib/features/recipes/weightChanges';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
 
-const FAILURE_TITLES: Record<CostFailure['kind'], string> = {
-  invalidInput: 'No result',
-  infeasible: 'No charge meets every limit',
-};
-
 interface CostSummaryProps extends FurnaceProps {
-  outcome: Result<CostProposal, CostFailure>;
+  outcome: Result<CostProposal, string>;
   inputGroups: InputGroup[];
 }
 
 export function CostSummary({ furnaceBurden, outcome, inputGroups }: CostSummaryProps): ReactElement {
-  const advice = outcome.isOk
-    ? listCostAdvice(furnaceBurden, outcome.value)
-    : listExclusionAdvice(furnaceBurden);
   return (
-    <ResultGate>
-      {outcome.isOk ? (
-        <Card>
-          <FigureRow figures={listSavingFigures(outcome.value)} />
-          <FigureRow figures={listCostFigures(outcome.value)} size="title" />
-          <Divider />
-          <Deferred>
-            <Chart buildDrawing={(width) => buildShareChart(outcome.value, width)} />
-          </Deferred>
-          <ResultFooter inputGroups={inputGroups} methodNotes={COST_METHOD_NOTES} />
-        </Card>
-      ) : (
-        <Notice tone="red" title={FAILURE_TITLES[outcome.error.kind]} text={outcome.error.text} />
+    <OutcomeGate outcome={outcome}>
+      {(proposal) => (
+        <>
+          <Card>
+            <FigureRow figures={listSavingFigures(proposal)} />
+            <FigureRow figures={listCostFigures(proposal)} size="title" />
+            <Divider />
+            <Deferred>
+              <Chart buildDrawing={(width) => buildShareChart(proposal, width)} />
+            </Deferred>
+            <ResultFooter inputGroups={inputGroups} methodNotes={COST_METHOD_NOTES} />
+          </Card>
+          {listCostAdvice(furnaceBurden, proposal).map((advice, index) => (
+            <Notice key={index} {...advice} />
+          ))}
+        </>
       )}
-      {advice.map((item, index) => (
-        <Notice key={index} {...item} />
-      ))}
-    </ResultGate>
+    </OutcomeGate>
   );
 }
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useBurdenEditor, type BurdenEditor } from '@/components/burden/useBurdenEditor';
 import { Chart } from '@/components/charts/DrawingView';
@@ -7,7 +8,6 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAutosave } from '@/components/forms/useAutosave';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
@@ -73,7 +73,7 @@ const PriceRow = memo(function PriceRow({
   return (
     <NumberRow
       title={material.name}
-      subtitle={material.isCharged ? undefined : 'Not charged. Price it to make it an option.'}
+      subtitle={material.isCharged ? undefined : 'Not charged, so optional'}
       accessibilityLabel={`${material.name} price`}
       definition={PRICE_INPUT}
       value={material.pricePerT}
@@ -103,7 +103,14 @@ function PricesForm(props: FurnaceProps & { settings: CostSettings }): ReactElem
       title={TITLE}
       subtitle={furnaceBurden.furnace.name}
       summary={[figure]}
-      footer={<SubmitButton label="Done" shouldFill onPress={navigateBack} />}
+      footer={
+        <SubmitButton
+          label="See the cheapest charge"
+          shouldFill
+          isDisabled={!cost}
+          onPress={() => router.dismissTo(`/furnace/${settings.furnaceId}/least-cost`)}
+        />
+      }
     >
       <ResultGate>
         {evaluation.isOk ? (

@@ -57,6 +57,7 @@ function ComparisonForm({
   );
   const result = evaluateComparison(comparison);
   const figures = listComparisonFigures(result);
+  const advice = result ? listComparisonAdvice(comparison, result) : [];
 
   return (
     <Screen
@@ -87,10 +88,15 @@ function ComparisonForm({
             methodNotes={COMPARISON_METHOD_NOTES}
           />
         </Card>
-        {result &&
-          listComparisonAdvice(comparison, result).map((advice, index) => <Notice key={index} {...advice} />)}
       </ResultGate>
       <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
+      {advice.length > 0 && (
+        <ResultGate isSecondary>
+          {advice.map((item, index) => (
+            <Notice key={index} {...item} />
+          ))}
+        </ResultGate>
+      )}
       <CollapsibleCard title="Coke coefficients" summary="Use your plant’s own correction factors">
         <FieldGrid>
           {CAUSES.map((cause) => (

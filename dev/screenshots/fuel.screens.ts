@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillField, openFurnaceTool, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { fillField, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { fillPeriods, fillPrices } from '@/dev/playwright/fuelActions';
 import { captureReport, captureScreen } from './captureScreen';
@@ -11,7 +11,7 @@ function selectChoice(page: Page, name: string): Promise<void> {
 test.beforeEach(({ page }) => openSampleFurnace(page));
 
 test('blast', async ({ page }) => {
-  await openFurnaceTool(page, 'blast');
+  await pressButton(page, /^Blast and fuel/);
   await captureScreen(page, 'fuel/blast');
   await selectChoice(page, 'Heat');
   await captureScreen(page, 'fuel/heat');
@@ -33,7 +33,7 @@ test('blast', async ({ page }) => {
 });
 
 test('calibration', async ({ page }) => {
-  await openFurnaceTool(page, 'blast');
+  await pressButton(page, /^Blast and fuel/);
   await pressButton(page, /^Calibrate to my furnace/);
   await captureScreen(page, 'fuel/calibration-empty');
   await fillField(page, 'Coke rate', '395');
@@ -52,13 +52,14 @@ test('calibration', async ({ page }) => {
 });
 
 test('least cost', async ({ page }) => {
-  await openFurnaceTool(page, 'least-cost');
+  await pressButton(page, /^Least-cost burden/);
   await captureScreen(page, 'fuel/cost-empty');
   await pressButton(page, 'Enter prices');
   await captureScreen(page, 'fuel/prices-empty');
   await fillPrices(page);
   await captureScreen(page, 'fuel/prices');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'See the cheapest charge');
+  await page.getByText('Cheapest in limits').waitFor();
   await captureScreen(page, 'fuel/cost');
   await pressButton(page, 'Share limits');
   await fillField(page, 'Slag rate ceiling', '300');
@@ -76,7 +77,7 @@ test('least cost with large prices and a long name', async ({ page }) => {
   await captureScreen(page, 'fuel/currency');
   await selectChoice(page, 'VND');
   await captureScreen(page, 'fuel/prices-large');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'See the cheapest charge');
   await pressButton(page, 'Back');
   await captureScreen(page, 'fuel/tools');
   await pressButton(page, /^Burden and charge/);
@@ -91,7 +92,7 @@ test('least cost with large prices and a long name', async ({ page }) => {
 });
 
 test('period comparison', async ({ page }) => {
-  await openFurnaceTool(page, 'comparison');
+  await pressButton(page, /^Compare periods/);
   await captureScreen(page, 'fuel/comparison-empty');
   await pressButton(page, /^Saved periods/);
   await captureScreen(page, 'fuel/periods-empty');

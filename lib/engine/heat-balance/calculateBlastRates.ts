@@ -1,4 +1,4 @@
-import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/lib/engine/constants';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR, MM_PER_M } from '@/lib/engine/constants';
 import { calculateCircleArea } from '@/lib/engine/math/geometry';
 import {
   calculateBlastEnergy,
@@ -7,8 +7,6 @@ import {
   estimateRacewayDepth,
 } from './blastFormulas';
 import type { HeatBalanceInputs, HeatBalanceResult } from './calculateHeatBalance';
-
-export const MM_PER_M = 1000;
 
 export interface BlowingSetup {
   outputTpd: number;

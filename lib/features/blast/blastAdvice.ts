@@ -3,6 +3,7 @@ import { getKeys } from '@/lib/engine/records';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
 import { classifyRangeCheck } from '@/lib/reports/rangeCheck';
 import type { Advice } from '@/lib/reports/report';
+import type { Baseline } from '@/lib/storage/tables/blastSettings';
 import type { BlastChecks } from './blastChecks';
 import type { BlastEvaluation } from './evaluateBlast';
 
@@ -61,35 +62,51 @@ function listValidityAdvice({ inputs: { burden, conditions }, result }: BlastEva
   if (flameC < FLAME_FORMULA_RANGE_C.min || flameC > FLAME_FORMULA_RANGE_C.max) {
     advice.push({
       tone: 'neutral',
-      text: 'The flame formula holds from 1,900 to 2,300 °C. Outside that, read it as a direction only.',
+      text: 'The flame formula holds from 1,900 to 2,300\u00A0°C. Outside that, read it as a direction only.',
     });
   }
   return advice;
 }
 
-/** Only a calibrated balance gives a charge weight, because the typical losses can be far from those of a furnace. */
-function listCokeGapAdvice({ inputs, result, massBalance, baseline }: BlastEvaluation): Advice[] {
+/** It gives no charge weight, because the default heat losses can be far from those of a furnace. */
+function listUncalibratedAdvice({ result, massBalance }: BlastEvaluation): Advice[] {
   const gapKgPerThm = Math.round(result.cokeKgPerThm) - Math.round(massBalance.cokeKgPerThm);
   if (Math.abs(gapKgPerThm) < MIN_COKE_GAP_KG_PER_THM) return [];
-  const gapText = `The balance needs ${formatQuantity(Math.abs(gapKgPerThm), 0, 'kg/t')} ${gapKgPerThm > 0 ? 'more' : 'less'} coke than the ${formatQuantity(massBalance.cokeKgPerThm, 0, 'kg/t')} in the burden.`;
-  if (!baseline) return [{ tone: 'info', text: `${gapText} Calibrate before you act on that.` }];
-
-  const chargedKg = sumBy(inputs.burden.materials, (material) =>
-    material.type === 'coke' ? material.chargeKg : 0,
-  );
-  const requiredKg = roundToStep((chargedKg * result.cokeKgPerThm) / massBalance.cokeKgPerThm, 10);
+  const gapText = `${formatQuantity(Math.abs(gapKgPerThm), 0, 'kg/t')} ${gapKgPerThm > 0 ? 'more' : 'less'}`;
+  const chargedText = formatQuantity(massBalance.cokeKgPerThm, 0, 'kg/t');
   return [
     {
       tone: 'info',
-      text: `${gapText} That is about ${formatQuantity(requiredKg, 0, 'kg')} of wet coke per charge in place of ${formatQuantity(chargedKg, 0, 'kg')}.`,
+      text: `The balance needs ${gapText} coke than the ${chargedText} in the burden. Calibrate before you act on that.`,
     },
   ];
 }
 
-export function listBlastAdvice(evaluation: BlastEvaluation): Advice[] {
+/**
+ * It gives a change in weight and not a weight, because a reported coke rate and the rate of the
+ * burden often differ by a constant accounting error.
+ */
+function listCalibratedAdvice(
+  { inputs, result, massBalance }: BlastEvaluation,
+  baseline: Baseline,
+): Advice[] {
+  const chargedKg = sumBy(inputs.burden.materials, (material) =>
+    material.type === 'coke' ? material.chargeKg : 0,
+  );
+  const changeKgPerThm = result.cokeKgPerThm - baseline.operation.cokeKgPerThm;
+  const changeKg = roundToStep((chargedKg * changeKgPerThm) / massBalance.cokeKgPerThm, 10);
+  if (changeKg === 0) return [];
+  const changeText = `${formatQuantity(Math.abs(changeKg), 0, 'kg')} ${changeKg > 0 ? 'more' : 'less'}`;
   return [
-    ...listCheckAdvice(evaluation.checks),
+    { tone: 'info', text: `A charge of this size needs about ${changeText} wet coke than at the baseline.` },
+  ];
+}
+
+export function listBlastAdvice(evaluation: BlastEvaluation): Advice[] {
+  const { checks, baseline } = evaluation;
+  return [
+    ...listCheckAdvice(checks),
     ...listValidityAdvice(evaluation),
-    ...listCokeGapAdvice(evaluation),
+    ...(baseline ? listCalibratedAdvice(evaluation, baseline) : listUncalibratedAdvice(evaluation)),
   ];
 }

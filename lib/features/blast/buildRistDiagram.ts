@@ -1,5 +1,5 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
-import type { Drawing } from '@/lib/charts/drawing';
+import type { Drawing, Shape } from '@/lib/charts/drawing';
 import type { RistLine } from '@/lib/engine/heat-balance/calculateRistLine';
 import { formatNumber } from '@/lib/inputs/formatNumber';
 
@@ -12,10 +12,21 @@ export const RIST_EXPLANATION =
 /** Wustite is stable up to about this degree of gas oxidation in the reserve zone. */
 const WUSTITE_FIELD_END_X = 1.7;
 
+const EQUILIBRIUM_COLOR = 'ore';
+
+/** Returns the letter W beside the only dot of the equilibrium limit in `shapes`. */
+function buildCornerLabels(shapes: readonly Shape[]): Shape[] {
+  return shapes.flatMap((shape): Shape[] =>
+    shape.kind === 'circle' && shape.fill === EQUILIBRIUM_COLOR
+      ? [{ kind: 'text', x: shape.x + 6, y: shape.y + 16, text: 'W', color: 'text', isBold: true }]
+      : [],
+  );
+}
+
 export function buildRistDiagram(line: RistLine, extent: RistExtent, width: number): Drawing {
   const { tuyeres, directReduction, top, wustiteEquilibrium } = line;
   const formatTick = (value: number): string => formatNumber(value, 1);
-  return buildLineChart(
+  const chart = buildLineChart(
     {
       description: `Rist diagram. The operating line has a slope of ${formatNumber(line.slope, 2)} and ends at a top gas oxidation of ${formatNumber(top.x, 2)}.`,
       xAxis: { label: 'Gas, (O + H₂) ÷ (C + H₂)', formatTick },
@@ -24,15 +35,15 @@ export function buildRistDiagram(line: RistLine, extent: RistExtent, width: numb
       series: [
         {
           label: 'Equilibrium limit, corner W',
-          color: 'ore',
+          color: EQUILIBRIUM_COLOR,
           isFilled: true,
           points: [
-            { x: wustiteEquilibrium.x, y: 0 },
+            { x: wustiteEquilibrium.x, y: extent === 'shaft' ? 0 : tuyeres.y },
             wustiteEquilibrium,
             { x: WUSTITE_FIELD_END_X, y: wustiteEquilibrium.y },
           ],
         },
-        { color: 'ore', hasDots: true, points: [wustiteEquilibrium] },
+        { color: EQUILIBRIUM_COLOR, hasDots: true, points: [wustiteEquilibrium] },
         {
           label: 'Operating line',
           hasDots: true,
@@ -42,4 +53,5 @@ export function buildRistDiagram(line: RistLine, extent: RistExtent, width: numb
     },
     width,
   );
+  return { ...chart, shapes: [...chart.shapes, ...buildCornerLabels(chart.shapes)] };
 }

@@ -60,5 +60,6 @@ export function describeBlastFailure(
   settings: BlastSettings,
 ): string {
   const likelyInput = describeLikelyInput(furnaceBurden, settings);
-  return likelyInput ? `${likelyInput} ${FAILURE_MESSAGES[failure]}` : FAILURE_MESSAGES[failure];
+  const paragraphs = [`This point has no physical solution. ${FAILURE_MESSAGES[failure]}`, likelyInput];
+  return paragraphs.filter((paragraph) => paragraph !== null).join('\n\n');
 }

@@ -24,32 +24,24 @@ export interface BlastEvaluation {
   status: Status;
 }
 
-/** Resolves, calculates and checks the blast of a furnace. A failure holds the notice for the user. */
+/** Resolves, calculates and checks the blast of a furnace. A failure holds the message for the user. */
 export function evaluateBlast(
   furnaceBurden: FurnaceBurden,
   settings: BlastSettings,
-): Result<BlastEvaluation, { title: string; text: string }> {
+): Result<BlastEvaluation, string> {
   const burden = evaluateBurden(furnaceBurden);
-  if (!burden.isOk) return createFailure({ title: 'The burden needs correcting', text: burden.error });
+  if (!burden.isOk) return burden;
   const bands = resolveInputs(settings.bands, BLAST_BAND_DEFAULTS);
   const bandConflict = findBlastBandConflict(bands);
-  if (bandConflict) return createFailure({ title: 'No result', text: bandConflict });
+  if (bandConflict) return createFailure(bandConflict);
 
   const inputs = resolveBlastInputs(furnaceBurden, settings);
   const { tuyereCount } = resolveFurnaceProfile(furnaceBurden.furnace);
   if (inputs.conditions.openTuyereCount > tuyereCount) {
-    return createFailure({
-      title: 'No result',
-      text: `Open tuyeres cannot exceed the ${tuyereCount} tuyeres of this furnace.`,
-    });
+    return createFailure(`Open tuyeres cannot exceed the ${tuyereCount} tuyeres of this furnace.`);
   }
   const blast = calculateBlast(inputs);
-  if (!blast.isOk) {
-    return createFailure({
-      title: 'No physical solution',
-      text: describeBlastFailure(blast.error, furnaceBurden, settings),
-    });
-  }
+  if (!blast.isOk) return createFailure(describeBlastFailure(blast.error, furnaceBurden, settings));
 
   const checks = buildBlastChecks(blast.value, bands);
   return createSuccess({

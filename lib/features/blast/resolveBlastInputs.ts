@@ -1,10 +1,7 @@
 import type { ChargeMaterial, MaterialType } from '@/lib/engine/burden/materials';
+import { MM_PER_M } from '@/lib/engine/constants';
 import { calculateTuyereVelocity } from '@/lib/engine/heat-balance/blastFormulas';
-import {
-  convertToTonnesPerMinute,
-  MM_PER_M,
-  type BlowingSetup,
-} from '@/lib/engine/heat-balance/calculateBlastRates';
+import { convertToTonnesPerMinute, type BlowingSetup } from '@/lib/engine/heat-balance/calculateBlastRates';
 import type { HeatBalanceMaterial } from '@/lib/engine/heat-balance/calculateFurnaceFeed';
 import type { HeatBalanceInputs } from '@/lib/engine/heat-balance/calculateHeatBalance';
 import type { HeatBalanceConditions } from '@/lib/engine/heat-balance/conditions';

@@ -3,18 +3,8 @@ import { appendUnit } from '@/lib/inputs/formatNumber';
 import type { Advice } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
 import { calculateSavingPerThm } from './costFigures';
+import { describeExclusions } from './describeLimits';
 import type { CostProposal } from './proposeLeastCost';
-import { isCandidate } from './resolveCostProblem';
-
-export function listExclusionAdvice({ materials }: FurnaceBurden): Advice[] {
-  const exclusions = materials.flatMap((material) => {
-    const reason = material.pricePerT === null ? 'no price' : 'out of stock';
-    return isCandidate(material) ? [] : [`${material.name} (${reason})`];
-  });
-  return exclusions.length > 0
-    ? [{ tone: 'neutral', text: `Not considered: ${exclusions.join(', ')}.` }]
-    : [];
-}
 
 /** Reports the slag properties that are not limits of the optimizer and that the new slag has out of range. */
 function listSlagPropertyAdvice({ proposed: { checks } }: CostProposal): Advice[] {
@@ -51,10 +41,8 @@ export function listCostAdvice(furnaceBurden: FurnaceBurden, proposal: CostPropo
       text: 'This uses the calculated slag, not the slag analysis that you entered. Apply clears that analysis.',
     });
   }
-  return [
-    ...advice,
-    ...listSlagPropertyAdvice(proposal),
-    ...proposal.proposed.analysisWarnings,
-    ...listExclusionAdvice(furnaceBurden),
-  ];
+  advice.push(...listSlagPropertyAdvice(proposal), ...proposal.proposed.analysisWarnings);
+  const exclusionText = describeExclusions(furnaceBurden.materials);
+  if (exclusionText) advice.push({ tone: 'neutral', text: exclusionText });
+  return advice;
 }

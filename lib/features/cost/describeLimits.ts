@@ -3,7 +3,8 @@ import type { BurdenLimit, SlagQuantity } from '@/lib/engine/cost/ratioConstrain
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
 import type { TableData } from '@/lib/reports/report';
-import type { NamedCandidate } from './resolveCostProblem';
+import type { Material } from '@/lib/storage/tables/materials';
+import { isCandidate, type NamedCandidate } from './resolveCostProblem';
 
 interface LimitFormat {
   label: string;
@@ -74,7 +75,16 @@ export function describeRelaxations(
   candidates: readonly NamedCandidate[],
 ): string {
   if (relaxations.length === 0)
-    return 'Relaxing a limit does not help. Check the material analyses and the coke corrections.';
-  const opening = relaxations.length === 1 ? 'One change is enough.' : 'These changes together are enough.';
+    return 'No charge balances, whatever the limits. Check the material analyses and the coke corrections.';
+  const opening = `No charge meets every limit. ${relaxations.length === 1 ? 'This change is' : 'These changes together are'} enough:\n`;
   return [opening, ...relaxations.map((relaxation) => describeRelaxation(relaxation, candidates))].join('\n');
+}
+
+/** Names the materials that the optimizer may not charge, or returns null when there are none. */
+export function describeExclusions(materials: readonly Material[]): string | null {
+  const exclusions = materials.flatMap((material) => {
+    const reason = material.pricePerT === null ? 'no price' : 'out of stock';
+    return isCandidate(material) ? [] : [`${material.name} (${reason})`];
+  });
+  return exclusions.length > 0 ? `Not considered: ${exclusions.join(', ')}.` : null;
 }

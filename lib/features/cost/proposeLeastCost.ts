@@ -15,7 +15,7 @@ import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
 import type { CostSettings } from '@/lib/storage/tables/costSettings';
 import type { Material } from '@/lib/storage/tables/materials';
 import { calculateBurdenCost, listUnpricedNames, type BurdenCost } from './burdenCost';
-import { describeRelaxations } from './describeLimits';
+import { describeExclusions, describeRelaxations } from './describeLimits';
 import { resolveCostProblem, type NamedCostProblem } from './resolveCostProblem';
 
 export interface CostProposal {
@@ -35,18 +35,9 @@ export interface CostProposal {
   isAlreadyCheapest: boolean;
 }
 
-export interface CostFailure {
-  kind: 'invalidInput' | 'infeasible';
-  text: string;
-}
-
 /** A weight change below this fraction of the whole charge comes from rounding to whole kilograms. */
 const NEGLIGIBLE_CHANGE_FRACTION = 1e-4;
 const NEGLIGIBLE_CHANGE_KG = 2;
-
-function createInputFailure(text: string): Result<never, CostFailure> {
-  return createFailure({ kind: 'invalidInput', text });
-}
 
 function findProblemError({ burden, candidates }: NamedCostProblem): string | null {
   const charged = burden.materials.filter((material) => material.chargeKg > 0);
@@ -83,38 +74,38 @@ function areChangesNegligible(changes: readonly WeightChange[]): boolean {
 
 /**
  * Finds the cheapest charge for a furnace. It works on the calculated slag, because an entered
- * analysis belongs to the old charge.
+ * analysis belongs to the old charge. A failure holds the message for the user.
  */
 export function proposeLeastCost(
   furnaceBurden: FurnaceBurden,
   settings: CostSettings,
-): Result<CostProposal, CostFailure> {
+): Result<CostProposal, string> {
   const currentBurden = clearSlagOverrides(furnaceBurden);
   const current = evaluateBurden(currentBurden);
-  if (!current.isOk) return createInputFailure(current.error);
+  if (!current.isOk) return createFailure(current.error);
   const currentCost = calculateBurdenCost(currentBurden, settings, current.value);
   if (!currentCost)
-    return createInputFailure(`Enter a price for ${listUnpricedNames(currentBurden, settings).join(', ')}.`);
+    return createFailure(`Enter a price for ${listUnpricedNames(currentBurden, settings).join(', ')}.`);
   const problem = resolveCostProblem(currentBurden, settings, current.value);
   const problemError = findProblemError(problem);
-  if (problemError) return createInputFailure(problemError);
+  if (problemError) return createFailure(problemError);
 
   const optimum = optimizeBurdenCost(problem);
-  if (!optimum.isOk)
-    return createFailure({
-      kind: 'infeasible',
-      text: describeRelaxations(optimum.error, problem.candidates),
-    });
+  if (!optimum.isOk) {
+    const messages = [
+      describeRelaxations(optimum.error, problem.candidates),
+      describeExclusions(currentBurden.materials),
+    ];
+    return createFailure(messages.filter((message) => message !== null).join('\n\n'));
+  }
   if (Object.values(optimum.value.chargeKg).some((chargeKg) => chargeKg > MATERIAL_INPUTS.chargeKg.max)) {
-    return createInputFailure(
-      'These limits lead to a weight that no charge can hold. Lower the maximum shares.',
-    );
+    return createFailure('These limits lead to a weight that no charge can hold. Lower the maximum shares.');
   }
 
   const materials = currentBurden.materials.map((material) => applyOptimum(material, optimum.value, problem));
   const proposedBurden = { ...currentBurden, materials };
   const proposed = evaluateBurden(proposedBurden);
-  if (!proposed.isOk) return createInputFailure(proposed.error);
+  if (!proposed.isOk) return createFailure(proposed.error);
   const proposedCost = calculateBurdenCost(proposedBurden, settings, proposed.value);
   if (!proposedCost) throw new Error('proposedBurden charges a material whose pricePerT is null.');
 

@@ -3,7 +3,6 @@ import { EXAMPLE_A } from '@/__tests__/fixtures/burdenExamples';
 import { PRICE_BY_TYPE } from '@/__tests__/fixtures/fuelExamples';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { calculateBurden } from '@/lib/engine/burden/calculateBurden';
-import { isOreType } from '@/lib/engine/burden/materials';
 import { calculateSharePct } from '@/lib/engine/cost/burdenShares';
 import { optimizeBurdenCost } from '@/lib/engine/cost/optimizeBurdenCost';
 import { sumBy } from '@/lib/engine/math/arithmetic';

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { patchMaterials } from '@/__tests__/fixtures/fuelExamples';
 import { createInputsArbitrary, listNonFinitePaths } from '@/__tests__/support/inputArbitraries';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import { listBlastAdvice } from '@/lib/features/blast/blastAdvice';
 import { buildBaselineTable } from '@/lib/features/blast/blastFigures';
 import { MEASUREMENT_INPUTS, PERIOD_CONDITION_INPUTS } from '@/lib/features/blast/calibrationInputs';
 import { evaluateBlast } from '@/lib/features/blast/evaluateBlast';
@@ -54,6 +55,16 @@ it('predicts about 9 kg less coke at 10 kg more coal than the period had', () =>
   const settings = calibrateSample({ ...MEASUREMENTS, coalKgPerThm: 140 });
 
   expect(evaluateBlast(sample, settings).value.result.cokeKgPerThm).toBeCloseTo(395 - 9, 0);
+});
+
+it('advises no change of coke at a baseline whose coke rate differs from the burden', () => {
+  expect(listBlastAdvice(evaluateBlast(sample, calibrateSample(MEASUREMENTS)).value)).toEqual([]);
+});
+
+it('converts 9 kg/t of dry coke to 380 kg of wet coke in a charge of 40.27 t', () => {
+  const settings = calibrateSample({ ...MEASUREMENTS, coalKgPerThm: 140 });
+
+  expect(listBlastAdvice(evaluateBlast(sample, settings).value).at(-1).text).toMatch(/380\skg less wet coke/);
 });
 
 it('shows the change that follows from a new burden', () => {
