@@ -47,11 +47,6 @@ export async function buildServer({ config, verifiers, logStream }: ServerOption
     trustProxy: config.TRUSTED_PROXIES,
   });
   const database = await openDatabase(config.DATABASE_URL, server.log);
-  const stopMailWorker = startMailWorker(database, config, server.log);
-  server.addHook('onClose', async () => {
-    await stopMailWorker();
-    await database.$client.end();
-  });
 
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(handleError);
@@ -71,9 +66,15 @@ export async function buildServer({ config, verifiers, logStream }: ServerOption
     minSupported: config.MIN_SUPPORTED_VERSION,
     storeUrls: { ios: config.APP_STORE_URL, android: config.PLAY_STORE_URL },
   }));
-  server.register(backupRoutes, { database });
-  server.register(submissionRoutes, { database, config });
-  server.register(entitlementRoutes, { verifiers });
-  server.register(adminRoutes, { database, config });
+  await server.register(backupRoutes, { database });
+  await server.register(submissionRoutes, { database, config });
+  await server.register(entitlementRoutes, { verifiers });
+  await server.register(adminRoutes, { database, config });
+
+  const stopMailWorker = startMailWorker(database, config, server.log);
+  server.addHook('onClose', async () => {
+    await stopMailWorker();
+    await database.$client.end();
+  });
   return server;
 }

@@ -17,7 +17,11 @@ export function createGoogleVerifier(publisher: androidpublisher_v3.Androidpubli
       },
     );
     if (INVALID_TOKEN_STATUSES.includes(status)) return 'refused';
-    const isPremium = purchase.productLineItem?.some(({ productId }) => productId === PREMIUM_PRODUCT_ID);
+    // A refundable quantity of 0 means that the whole line item has been refunded.
+    const isPremium = purchase.productLineItem?.some(
+      ({ productId, productOfferDetails }) =>
+        productId === PREMIUM_PRODUCT_ID && productOfferDetails?.refundableQuantity !== 0,
+    );
     switch (purchase.purchaseStateContext?.purchaseState) {
       case 'PURCHASED':
         return isPremium ? 'granted' : 'refused';

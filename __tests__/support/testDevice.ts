@@ -1,0 +1,62 @@
+import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
+import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
+import { ApiClient } from '@/lib/api/ApiClient';
+import { attemptRequest } from '@/lib/api/attemptRequest';
+import { enqueueManualBackup } from '@/lib/backup/createBackup';
+import { findRecoveryCode } from '@/lib/backup/recoveryCodeStore';
+import { applyRestore, openOnlineSource, prepareRestore } from '@/lib/backup/restoreBackup';
+import { INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
+import { createStartingBurden } from '@/lib/features/burden/createBurden';
+import { addFurnace, createFurnace } from '@/lib/features/furnace/createFurnace';
+import { sendQueuedRequest } from '@/lib/features/requests/queuedRequests';
+import { listQueuedRequests } from '@/lib/storage/tables/requestQueue';
+import { createTestDatabase } from './createTestDatabase';
+import { FakeApiServer } from './FakeApiServer';
+
+/** Returns the `BackupContext` of a fresh installation, with its `connection` and `server`. */
+export async function createTestDevice(server = new FakeApiServer()) {
+  return {
+    ...(await createTestDatabase()),
+    server,
+    api: new ApiClient('https://api.example.test', server.fetch),
+    secrets: new FakeSecretStore(),
+    openConnection: () => openSqlJsConnection(),
+  };
+}
+
+export function addNamedFurnace(connection, name) {
+  return addFurnace(connection, createStartingBurden(createFurnace({ name })));
+}
+
+/** Attempts each queued request once, and returns those that remain. */
+export async function flushQueue(device) {
+  for (const { id } of await listQueuedRequests(device.connection))
+    await attemptRequest(device.database, id, (request) => sendQueuedRequest(device, request));
+  return listQueuedRequests(device.connection);
+}
+
+/** Attempts a manual backup, and returns the requests that remain queued. */
+export async function runBackup(device) {
+  await enqueueManualBackup(device);
+  return flushQueue(device);
+}
+
+/** Returns a device that has backed up the furnace "BF 2", with its `recoveryCode`. */
+export async function createBackedUpDevice(server = new FakeApiServer()) {
+  const device = await createTestDevice(server);
+  await addNamedFurnace(device.connection, 'BF 2');
+  await runBackup(device);
+  return { ...device, recoveryCode: await findRecoveryCode(device) };
+}
+
+export async function runOnlineRestore(device, recoveryCode) {
+  await applyRestore(device, await prepareRestore(device, await openOnlineSource(device, recoveryCode)));
+}
+
+/** Returns the rows of `tableNames` by table name. */
+export async function dumpTables({ connection }, tableNames = INCLUDED_TABLE_NAMES) {
+  const rowsByTable = {};
+  for (const name of tableNames)
+    rowsByTable[name] = await connection.getAllAsync(`SELECT * FROM ${name} ORDER BY id`, []);
+  return rowsByTable;
+}
