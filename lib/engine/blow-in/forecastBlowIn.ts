@@ -19,34 +19,36 @@ export interface BlowInForecast {
   firstCastH: number;
 }
 
+function accumulateBlast(hourlyNm3min: readonly number[]): InterpolationTable {
+  const volumes: [number, number][] = [[0, 0]];
+  for (const [hour, blastNm3min] of hourlyNm3min.entries())
+    volumes.push([hour + 1, volumes[hour][1] + blastNm3min * MINUTES_PER_HOUR]);
+  return volumes;
+}
+
 /**
  * Moves each planned event to the time at which the cumulative blast reaches the volume planned for
- * it. `actualBlastNm3min` is indexed by hour. An hour without an entry resumes the plan from the
- * cumulative blast reached, so a stop of two hours delays every later event by two hours.
+ * it. `actualBlastNm3min` is indexed by hour. An hour without an entry resumes the planned ramp from
+ * the cumulative blast reached, so a stop of two hours delays every later event by two hours. A
+ * planned stop keeps its hour.
  */
 export function forecastBlowIn(
   plan: PlannedBlowIn,
   actualBlastNm3min: readonly (number | null)[],
 ): BlowInForecast {
-  const plannedVolumes: [number, number][] = [[0, 0]];
-  for (const [hour, blastNm3min] of plan.blastNm3min.entries())
-    plannedVolumes.push([hour + 1, plannedVolumes[hour][1] + blastNm3min * MINUTES_PER_HOUR]);
-
+  const plannedVolumes = accumulateBlast(plan.blastNm3min);
+  const rampVolumes = accumulateBlast(plan.blastNm3min.filter((blastNm3min) => blastNm3min > 0));
   const loggedHourCount = actualBlastNm3min.map((blast) => blast !== null).lastIndexOf(true) + 1;
+
   const forecastVolumes: [number, number][] = [[0, 0]];
-  let volumeNm3 = 0;
-  let planTimeH = 0;
-  for (let hour = 0; hour < loggedHourCount || planTimeH < plan.blastNm3min.length; hour += 1) {
-    const actualNm3min = actualBlastNm3min[hour] ?? null;
-    if (actualNm3min === null) {
-      planTimeH += 1;
-      volumeNm3 = Math.max(volumeNm3, interpolateTable(plannedVolumes, planTimeH));
-    } else {
-      volumeNm3 += actualNm3min * MINUTES_PER_HOUR;
-      const isPlannedStop = plan.blastNm3min[Math.floor(planTimeH)] === 0;
-      planTimeH = Math.max(isPlannedStop ? planTimeH + 1 : planTimeH, invertTable(plannedVolumes, volumeNm3));
-    }
-    forecastVolumes.push([hour + 1, volumeNm3]);
+  for (let hour = 0; hour < loggedHourCount + plan.blastNm3min.length; hour += 1) {
+    const startNm3 = forecastVolumes[hour][1];
+    const fixedNm3min = actualBlastNm3min[hour] ?? (plan.blastNm3min[hour] === 0 ? 0 : null);
+    const endNm3 =
+      fixedNm3min === null
+        ? Math.max(startNm3, interpolateTable(rampVolumes, invertTable(rampVolumes, startNm3) + 1))
+        : startNm3 + fixedNm3min * MINUTES_PER_HOUR;
+    forecastVolumes.push([hour + 1, endNm3]);
   }
 
   const forecastTime = (plannedH: number): number =>

@@ -27,7 +27,10 @@ export function listHoldPoints(inputs: TimelineInputs, { days }: BlowInResult): 
     ? `Expected from day ${coalDay}.`
     : `Not planned in the first ${days.length} days.`;
   return [
-    { title: 'Connect the gas', detail: `${describeGasCondition(inputs)} Test from hour ${gasConnectionH}.` },
+    {
+      title: 'Connect the gas',
+      detail: `${describeGasCondition(inputs)} Test after ${gasConnectionH}\u00A0h on blast.`,
+    },
     {
       title: 'Open tuyeres',
       detail: `${describeTuyereCondition(inputs)} At most ${tuyeresPerCast} per cast.`,
@@ -51,6 +54,7 @@ function listEvents(
   result: BlowInResult,
   current: BlowInHour,
   previous: BlowInHour,
+  isGasTestDue: boolean,
 ): TimelineAction[] {
   const isInHour = (timeH: number): boolean => Math.floor(timeH) === current.hour;
   const openedCount = current.openTuyereCount.value - previous.openTuyereCount.value;
@@ -59,7 +63,7 @@ function listEvents(
     const title = `Blast on, ${formatCount(current.openTuyereCount.value, 'tuyere')} open`;
     events.push({ title, detail: 'Bleeders open, purge on, gas system isolated.' });
   }
-  if (isInHour(inputs.values.gasConnectionH) && current.blastNm3min.value > 0)
+  if (isGasTestDue)
     events.push({ title: 'Connect the gas if it passes', detail: describeGasCondition(inputs) });
   if (openedCount > 0)
     events.push({
@@ -79,12 +83,15 @@ function listEvents(
 }
 
 export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult): TimelineEntry[] {
+  const gasTestHour = result.hours
+    .filter((entry) => entry.blastNm3min.value > 0)
+    .at(inputs.values.gasConnectionH);
   return result.hours.map((current, index) => {
     const { hour, blastNm3min, blastTempC, openTuyereCount } = current;
     const previous = result.hours[Math.max(0, index - 1)];
     return {
       ...planHourActions(
-        listEvents(inputs, result, current, previous),
+        listEvents(inputs, result, current, previous, current === gasTestHour),
         previous.blastNm3min.value,
         blastNm3min.value,
       ),

@@ -51,7 +51,7 @@ function describeBlastStep(previousNm3min: number, blastNm3min: number): Timelin
   return { title: change > 0 ? 'Raise blast if descent is even' : 'Reduce the blast' };
 }
 
-/** Returns the `events` of an hour, or its routine blast step. A stop and its end are always stated. */
+/** Returns the `events` of an hour, or its routine blast step. Blast off follows them; blast on precedes them. */
 export function planHourActions(
   events: TimelineAction[],
   previousNm3min: number,
@@ -61,7 +61,7 @@ export function planHourActions(
   const blastActions =
     isStopOrStart || events.length === 0 ? [describeBlastStep(previousNm3min, blastNm3min)] : [];
   return {
-    actions: [...blastActions, ...events],
+    actions: blastNm3min === 0 ? [...events, ...blastActions] : [...blastActions, ...events],
     isMilestone: isStopOrStart || events.length > 0,
     blastNm3min,
   };

@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test';
+import { addFurnace, fillField, openSampleFurnace, openTab, pressButton } from '@/dev/playwright/appActions';
+import { test } from '@/dev/playwright/appTest';
+import { pickTime } from '@/dev/playwright/clockActions';
+import { chooseOption, chooseStep, startPlan } from '@/dev/playwright/planActions';
+import { unlockPremium } from '@/dev/playwright/unlockPremium';
+import { waitForScene } from './captureScene';
+import { captureReport, captureScreen } from './captureScreen';
+
+async function captureSteps(page: Page, prefix: string, titles: string[]): Promise<void> {
+  for (const title of titles) {
+    await chooseStep(page, title);
+    await captureScreen(page, `plans/${prefix}-${title.toLowerCase()}`);
+  }
+}
+
+async function capturePlanReport(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Report');
+  await captureReport(page, `plans/${name}`);
+  await pressButton(page, 'Back');
+}
+
+test.beforeEach(async ({ page }) => {
+  test.slow();
+  await openSampleFurnace(page);
+  await unlockPremium(page);
+});
+
+test('blow-in steps', async ({ page }) => {
+  await startPlan(page, 'Blow-in');
+  await pickTime(page, 'Planned light-up', '18:00');
+  await captureScreen(page, 'plans/in-start');
+  await captureSteps(page, 'in', ['Inputs', 'Filling', 'Timeline', 'Tapping', 'Prediction']);
+  await chooseStep(page, 'Checklist');
+  await fillField(page, 'Your own item', 'Night laboratory staffed for gas samples');
+  await pressButton(page, 'Add to checklist');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'plans/in-checklist');
+  await capturePlanReport(page, 'blow-in');
+  await chooseStep(page, 'Distribution');
+  await waitForScene(page);
+  await captureScreen(page, 'plans/in-distribution');
+});
+
+test('blow-in states on a large furnace', async ({ page }) => {
+  await addFurnace(page, {
+    'Furnace name': 'Blast furnace number 4, eastern works',
+    'Working volume': '5100',
+  });
+  await startPlan(page, 'Blow-in');
+  await chooseOption(page, 'Banked');
+  await chooseStep(page, 'Filling');
+  await pressButton(page, /^Lean burden 2/);
+  await fillField(page, 'Quartzite', '20');
+  await captureScreen(page, 'plans/layer');
+  await pressButton(page, 'Done');
+  await pressButton(page, /choose a step/);
+  await captureScreen(page, 'plans/steps');
+  await pressButton(page, /^Timeline/);
+  await fillField(page, 'Coke blank', '9000');
+  await captureScreen(page, 'plans/impossible');
+  await fillField(page, 'Coke blank', '');
+  await chooseOption(page, 'Actual');
+  await captureScreen(page, 'plans/light-up');
+  await pressButton(page, 'The blast came on now');
+  for (const [hour, text] of ['2100', '2150', '0', '1800', '2200', '2350'].entries())
+    await fillField(page, `Actual blast, hour ${hour}`, text);
+  await captureScreen(page, 'plans/forecast');
+  await capturePlanReport(page, 'blow-in-started');
+});
+
+test('blow-down steps', async ({ page }) => {
+  await startPlan(page, 'Blow-down');
+  await captureScreen(page, 'plans/down-purpose');
+  await captureSteps(page, 'down', ['Burden', 'Tapping', 'Checklist', 'Timeline']);
+  await chooseOption(page, 'Gas readings');
+  await pressButton(page, 'Add a reading');
+  await fillField(page, 'Measured H₂', '12.4');
+  await fillField(page, 'Measured O₂', '0.2');
+  await fillField(page, 'Measured top', '372');
+  await captureScreen(page, 'plans/gas-reading');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'plans/gas-log');
+  await capturePlanReport(page, 'blow-down');
+});
+
+test('stops and lists', async ({ page }) => {
+  await pressButton(page, /^Blow-in planner/);
+  await captureScreen(page, 'plans/list-empty');
+  await pressButton(page, 'Back');
+  await startPlan(page, 'Blow-down');
+  await chooseOption(page, 'Stack repair');
+  await captureSteps(page, 'stack', ['Timeline', 'Purpose']);
+  await chooseOption(page, 'Long stoppage');
+  await captureSteps(page, 'bank', ['Burden']);
+  await chooseStep(page, 'Purpose');
+  await chooseOption(page, 'Tuyere repair');
+  await pickTime(page, 'Planned blast off', '06:00');
+  await captureSteps(page, 'stop', ['Timeline']);
+  await capturePlanReport(page, 'stop');
+  await chooseStep(page, 'Checklist');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Options for Planned stop');
+  await pressButton(page, 'Duplicate');
+  await pressButton(page, 'Options for Planned stop copy');
+  await pressButton(page, 'Rename');
+  await fillField(page, 'Name', 'March stop for tuyeres 4, 11 and 12 and the chute change');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'plans/list');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'plans/home');
+  await pressButton(page, 'See all plans');
+  await captureScreen(page, 'plans/all');
+});
