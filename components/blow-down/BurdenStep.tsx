@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
+import { BasisNotice } from '@/components/plans/BasisNotice';
 import { BurdenFieldGroups } from '@/components/plans/BurdenFieldGroups';
 import { FillingView } from '@/components/plans/FillingView';
 import { PlanOverrideField } from '@/components/plans/PlanOverrideField';
@@ -86,6 +87,7 @@ export function BurdenStep({ wizard }: BlowDownStepProps): ReactElement {
         <LightBurden wizard={wizard} />
       )}
       <BurdenFieldGroups fields={wizard.fields} />
+      <BasisNotice wizard={wizard} />
     </>
   );
 }

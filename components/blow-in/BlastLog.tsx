@@ -79,12 +79,6 @@ function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }
       {isEditedSinceLightUp(baseline, plan, evaluation.values) && (
         <Notice tone="info" text={EDITED_SINCE_LIGHT_UP_TEXT} />
       )}
-      <ActualBlastList
-        baseline={baseline}
-        actualBlastNm3min={plan.actualBlastNm3min}
-        nowMs={nowMs}
-        onUpdate={editor.updateLog}
-      />
       <DateTimeField
         label={LIGHT_UP_LABEL}
         modes={['date', 'time']}
@@ -96,6 +90,12 @@ function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }
             baseline: { ...baseline, lightUpAt: time.toISOString() },
           }))
         }
+      />
+      <ActualBlastList
+        baseline={baseline}
+        actualBlastNm3min={plan.actualBlastNm3min}
+        nowMs={nowMs}
+        onUpdate={editor.updateLog}
       />
       <Button label="Clear the light-up" variant="danger" onPress={() => setIsClearing(true)} />
       {isClearing && (

@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { FormImportButton } from '@/components/import/FormImportButton';
+import { BasisNotice } from '@/components/plans/BasisNotice';
 import { BurdenFieldGroups, CombustionFieldGroup } from '@/components/plans/BurdenFieldGroups';
 import { StepResults } from '@/components/plans/StepResults';
-import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
-import { describeFurnace } from '@/lib/features/furnace/describeFurnace';
 import { formatInputEntry } from '@/lib/reports/buildInputsSection';
 import type { BlowInStepProps } from './useBlowInWizard';
 
 export function InputsStep({ wizard }: BlowInStepProps): ReactElement {
-  const { plan, fields, inputGroups } = wizard;
-  const { furnace } = wizard.basis.furnaceBurden;
-  const source = plan.baseline ? 'as they were at light-up' : 'and follow its setup and burden';
+  const { fields, inputGroups } = wizard;
   return (
     <>
       <StepResults wizard={wizard} />
@@ -52,10 +49,7 @@ export function InputsStep({ wizard }: BlowInStepProps): ReactElement {
       </Section>
       <Section title="Burden">
         <BurdenFieldGroups fields={fields} />
-        <Notice
-          tone="neutral"
-          text={`The profile and materials are those of ${furnace.name} (${describeFurnace(furnace)}) ${source}.`}
-        />
+        <BasisNotice wizard={wizard} />
       </Section>
     </>
   );

@@ -10,22 +10,15 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import type { Filling, FillingCase } from '@/lib/engine/planning/calculateFilling';
 import type { FillingLayer, LayerId } from '@/lib/engine/planning/fillingLayers';
 import { buildFillingDrawing } from '@/lib/features/plans/buildFillingDrawing';
-import {
-  describeChargeWeights,
-  describeLayerContent,
-  formatChargeNumbers,
-  LAYER_LABELS,
-  listFilledLayers,
-  listFillingFigures,
-} from '@/lib/features/plans/describeFilling';
+import { describeLayerContent, LAYER_LABELS, listFillingFigures } from '@/lib/features/plans/describeFilling';
 import {
   checkFilling,
   checkLayerSlag,
   describeSlag,
   describeSlagStatus,
 } from '@/lib/features/plans/planChecks';
+import { ChargeSheet } from './ChargeSheet';
 import { LayerSheet } from './LayerSheet';
-import { ScheduleRow, ScheduleText } from './ScheduleRow';
 import { ScheduleSection } from './ScheduleSection';
 import { StepResults } from './StepResults';
 import type { WizardProps } from './wizard';
@@ -88,15 +81,7 @@ export function FillingView({
               <LayerRow key={layer.id} wizard={wizard} layer={layer} onSelect={setSelectedLayerId} />
             ))}
           </ScheduleSection>
-          <ScheduleSection title="Charge sheet" caption="Wet kg in each charge">
-            {listFilledLayers(filling)
-              .filter((layer) => layer.chargeCount > 0)
-              .map((layer) => (
-                <ScheduleRow key={layer.id} label={formatChargeNumbers(layer)}>
-                  <ScheduleText title={LAYER_LABELS[layer.id]} detail={describeChargeWeights(layer, basis)} />
-                </ScheduleRow>
-              ))}
-          </ScheduleSection>
+          <ChargeSheet filling={filling} basis={basis} />
         </>
       )}
       {selectedLayerId && (

@@ -1,12 +1,15 @@
 import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR } from '@/lib/engine/constants';
 import { HEARTH_AMBER_FRACTION } from '@/lib/engine/hearth/liquidHeight';
+import { roundToDecimals } from '@/lib/engine/math/arithmetic';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
 import { calculateLevelFraction } from '@/lib/engine/planning/hearthLevel';
 import type { PlanningBasis } from '@/lib/engine/planning/planningInputs';
 import type { BlowDownInputs, BlowDownValues } from './blowDownInputs';
 
 const MIN_CAST_DURATION_H = 0.5;
-/** A cast is skipped while the liquid made since the last one is below this fraction of taphole to tuyere. */
+/** Allows, in the default interval, for the extra coke ash and flux per tonne of iron in a light burden. */
+const LIGHT_BURDEN_LIQUID_FACTOR = 1.15;
+/** Every second cast is skipped while the level rises by less than this fraction of taphole to tuyere. */
 const MIN_CAST_LEVEL_FRACTION = 0.1;
 
 /** Indexed by inner volume in m³. Evidence level: practice. */
@@ -50,15 +53,20 @@ export function estimateCastInterval(
 ): number {
   const { innerVolumeM3, ratedOutputTpd } = basis.profile;
   const usualIntervalH = HOURS_PER_DAY / interpolateTable(CASTS_PER_DAY, innerVolumeM3);
-  const closedFraction = 1 - ratedOutputTpd / (HOURS_PER_DAY * MINUTES_PER_HOUR * ironFlowTPerMin);
-  if (closedFraction <= 0) return usualIntervalH;
-  const maxClosedH = calculateLevelMargin(basis, residualSlagM) / calculateRatedLevelRise(basis);
-  return Math.min(usualIntervalH, maxClosedH / closedFraction);
+  const ratedOpenFraction = ratedOutputTpd / (HOURS_PER_DAY * MINUTES_PER_HOUR * ironFlowTPerMin);
+  // A lower output also shortens the casts, so the level peaks when the taphole is open half the time.
+  const worstOutputFraction = Math.min(1, 0.5 / ratedOpenFraction);
+  const closedFraction = 1 - worstOutputFraction * ratedOpenFraction;
+  const levelRisePerH = LIGHT_BURDEN_LIQUID_FACTOR * worstOutputFraction * calculateRatedLevelRise(basis);
+  return Math.min(
+    usualIntervalH,
+    calculateLevelMargin(basis, residualSlagM) / (levelRisePerH * closedFraction),
+  );
 }
 
 /**
- * Returns the casts that drain `production` from a dry hearth at `startH`. They close one interval
- * apart, and the last one at blast off, `endH`.
+ * Returns the casts that drain `production` from a dry hearth at `startH`. They close at equal
+ * intervals of at most `castIntervalH`, and the last one at blast off, `endH`.
  */
 export function scheduleCasts(
   { basis, values }: BlowDownInputs,
@@ -68,15 +76,17 @@ export function scheduleCasts(
 ): BlowDownCast[] {
   const { profile } = basis;
   const casts: BlowDownCast[] = [];
-  for (let index = Math.ceil((endH - startH) / values.castIntervalH) - 1; index >= 0; index -= 1) {
+  const castCount = Math.max(1, Math.ceil(roundToDecimals((endH - startH) / values.castIntervalH, 6)));
+  const intervalH = (endH - startH) / castCount;
+  for (let index = castCount - 1; index >= 0; index -= 1) {
     const dryH = casts.at(-1)?.closeH ?? startH;
     const getMadeT = (table: InterpolationTable, timeH: number): number =>
       interpolateTable(table, timeH) - interpolateTable(table, dryH);
     const getLevelRise = (timeH: number): number =>
       calculateLevelFraction(getMadeT(production.ironT, timeH), getMadeT(production.slagT, timeH), profile);
 
-    const closeH = endH - index * values.castIntervalH;
-    if (index > 0 && getLevelRise(closeH) < MIN_CAST_LEVEL_FRACTION) continue;
+    const closeH = endH - index * intervalH;
+    if (index % 2 === 1 && getLevelRise(closeH) < MIN_CAST_LEVEL_FRACTION) continue;
     const ironT = getMadeT(production.ironT, closeH);
     const durationH = Math.max(MIN_CAST_DURATION_H, ironT / values.ironFlowTPerMin / MINUTES_PER_HOUR);
     const openH = Math.max(dryH, closeH - durationH);
@@ -85,7 +95,7 @@ export function scheduleCasts(
       closeH,
       ironT,
       slagT: getMadeT(production.slagT, closeH),
-      ladleCount: Math.ceil(Math.round(ironT) / values.ladleCapacityT),
+      ladleCount: Math.max(1, Math.ceil(ironT / values.ladleCapacityT)),
       levelFraction: values.residualSlagM / profile.tapholeToTuyereM + getLevelRise(openH),
     });
   }

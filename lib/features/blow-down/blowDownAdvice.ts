@@ -24,6 +24,7 @@ const USUAL_OUTAGE_DAYS = {
 const BANKING_DAYS = { greenMin: 10, greenMax: 90 };
 const MAX_DAYS_WITH_SALAMANDER = 20;
 const MIN_CLEARANCE_M = 1;
+const MAX_BED_ABOVE_TUYERES_M = 2;
 const DESCENT_REDUCTION_PCT = { greenMin: 10, greenMax: 25 };
 const SILICON_PCT = { greenMin: 0.7, greenMax: 1.2 };
 
@@ -42,24 +43,27 @@ function listPurposeAdvice({ purpose, values }: BlowDownInputs, result: BlowDown
   const band = USUAL_OUTAGE_DAYS[purpose];
   const text = `This work usually takes ${band.greenMin} to ${band.greenMax} days. Check the outage.`;
   const advice = adviseOnCheck({ ...outage, band }, { low: text, high: text });
-  if (purpose !== 'stack' || result.method !== 'descent') return advice;
-
-  if (!result.salamander && values.outageDays > MAX_DAYS_WITH_SALAMANDER)
+  if (purpose === 'stack' && !result.salamander && values.outageDays > MAX_DAYS_WITH_SALAMANDER)
     advice.push({
       tone: 'amber',
       text: 'The iron in the sump will freeze in an outage this long. Plan to tap the salamander.',
     });
-  return [
-    ...advice,
-    ...adviseOnCheck(
-      {
-        value: result.targetDepthM.value - values.damageDepthM,
-        decimals: 1,
-        band: { greenMin: MIN_CLEARANCE_M },
-      },
-      { low: 'The stock would not clear the damage. End 1 to 2 m below its lowest point.' },
-    ),
-  ];
+  return advice;
+}
+
+function listTargetLevelAdvice({ purpose, values }: BlowDownInputs, { targetDepthM }: DescentPlan): Advice[] {
+  const isStackRepair = purpose === 'stack';
+  const minDepthM = isStackRepair
+    ? values.damageDepthM + MIN_CLEARANCE_M
+    : targetDepthM.calculatedValue - MAX_BED_ABOVE_TUYERES_M;
+  return adviseOnCheck(
+    { value: targetDepthM.value, decimals: 1, band: { greenMin: roundToDecimals(minDepthM, 1) } },
+    {
+      low: isStackRepair
+        ? 'The stock would not clear the damage. End 1 to 2 m below its lowest point.'
+        : 'The stock ends well above the tuyeres, and the rest must be dug out. Reset the target level.',
+    },
+  );
 }
 
 function listChargeAdvice(
@@ -170,7 +174,10 @@ export function listBlowDownFindings(
   topTempBand: Band,
 ): StepFindings {
   return {
-    purpose: listPurposeAdvice(inputs, result),
+    purpose: [
+      ...listPurposeAdvice(inputs, result),
+      ...(result.method === 'descent' ? listTargetLevelAdvice(inputs, result) : []),
+    ],
     burden:
       result.method === 'bank'
         ? listFillingAdvice(result.filling, 'banked', inputs.values, inputs.basis.profile)

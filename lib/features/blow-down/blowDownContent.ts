@@ -57,7 +57,7 @@ const STOP_BURDEN_NOTE: MethodNote = {
 const CAST_NOTE: MethodNote = {
   title: 'Casts',
   evidence: 'derived',
-  text: 'Casts close one interval apart, the last at blast off, and each is taken to end dry. The level is the residual slag plus the iron and slag made while the taphole is closed.',
+  text: 'Casts are evenly spaced within the cast interval, the last closes at blast off, and each is taken to end dry. Every second one is left out once little iron is made. The level is the residual slag plus the iron and slag made while the taphole is closed.',
 };
 
 export const BLOW_DOWN_METHOD_NOTES: Record<BlowDownStrategy['method'], readonly MethodNote[]> = {

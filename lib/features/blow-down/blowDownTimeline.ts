@@ -4,7 +4,7 @@ import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
 import { selectStrategy } from '@/lib/engine/blow-down/selectStrategy';
 import type { DescentHour } from '@/lib/engine/blow-down/simulateDescent';
 import { planHourActions, type TimelineAction, type TimelineEntry } from '@/lib/features/plans/timelineEntry';
-import { formatCount, formatQuantity } from '@/lib/inputs/formatNumber';
+import { formatCount, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import { COOLING_TEXTS } from './blowDownContent';
 import { ZONE_LABELS } from './blowDownInputs';
 
@@ -41,7 +41,7 @@ function listDescentEvents(current: DescentHour, previous: DescentHour | undefin
     });
   else if (current.zone !== previous.zone)
     events.push({
-      title: `Level enters the ${ZONE_LABELS[current.zone].toLowerCase()}`,
+      title: `Level will enter the ${ZONE_LABELS[current.zone].toLowerCase()}`,
       detail: 'Measure the level. Set blast and spray together.',
     });
   if (current.blastNm3min.value === 0) events.push({ title: 'Shut and isolate the sprays first' });
@@ -56,6 +56,15 @@ function describeDescentHour({ depthM, topTempC, sprayTph, gasRoute }: DescentHo
     `spray\u00A0${formatQuantity(sprayTph.value, 0, 't/h')}`,
     GAS_ROUTE_TEXTS[gasRoute],
   ].join(' · ');
+}
+
+function listDescentCells({ depthM, topTempC, sprayTph, gasRoute }: DescentHour): Record<string, string> {
+  return {
+    'Level, m': formatNumber(depthM, 1),
+    'Top, °C': formatNumber(topTempC, 0),
+    'Spray, t/h': formatNumber(sprayTph.value, 0),
+    'Gas to': gasRoute === 'network' ? 'network' : 'vent',
+  };
 }
 
 function listDescentEntries(inputs: TimelineInputs, plan: DescentPlan): TimelineEntry[] {
@@ -73,6 +82,7 @@ function listDescentEntries(inputs: TimelineInputs, plan: DescentPlan): Timeline
       hour,
       timeH: hour,
       conditions: describeDescentHour(current),
+      reportCells: listDescentCells(current),
       setPoints: { blastNm3min, sprayTph },
     };
   });

@@ -11,7 +11,15 @@ import type { PlanBasis } from '@/lib/features/plans/planBasis';
 import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import { ZONE_LABELS } from './blowDownInputs';
 
-const MAX_HOUR_CALLOUT_COUNT = 6;
+const MAX_HOUR_CALLOUT_COUNT = 9;
+
+/** Returns the first hour in each equal part of the depth, because the level falls fastest at first. */
+function selectCalloutHours({ hours, targetDepthM }: DescentPlan): DescentPlan['hours'] {
+  const partIndexes = hours.map(({ depthM }) =>
+    Math.floor((MAX_HOUR_CALLOUT_COUNT * depthM) / targetDepthM.value),
+  );
+  return hours.filter((_, index) => partIndexes[index] !== partIndexes[index - 1]);
+}
 
 function buildSumpShape(outline: FurnaceOutline, profile: FurnaceProfile): Shape {
   return { kind: 'path', d: outline.buildBandPath(-profile.sumpDepthM, 0), fill: 'hotMetalGradient' };
@@ -23,14 +31,11 @@ export function buildDescentDrawing(plan: DescentPlan, profile: FurnaceProfile, 
   const innerHeightM = calculateInnerHeight(profile);
   const zoneDepthsM = calculateZoneDepths(profile);
   const targetElevationM = innerHeightM - targetDepthM.value;
-  const stride = Math.ceil(hours.length / MAX_HOUR_CALLOUT_COUNT);
-  const hourCallouts = hours
-    .filter(({ hour }) => hour % stride === 0)
-    .map(({ hour, depthM }): Callout => ({
-      elevationM: innerHeightM - depthM,
-      title: `${formatQuantity(hour, 0, 'h')} · ${formatQuantity(depthM, 1, 'm')}`,
-      detail: hour === 0 ? 'Last charge' : ZONE_LABELS[findZone(zoneDepthsM, depthM)],
-    }));
+  const hourCallouts = selectCalloutHours(plan).map(({ hour, depthM }): Callout => ({
+    elevationM: innerHeightM - depthM,
+    title: `${formatQuantity(hour, 0, 'h')} · ${formatQuantity(depthM, 1, 'm')}`,
+    detail: hour === 0 ? 'Last charge' : ZONE_LABELS[findZone(zoneDepthsM, depthM)],
+  }));
   const endText = `${formatQuantity(durationH, 1, 'h')} · ${formatQuantity(targetDepthM.value, 1, 'm')}`;
   return buildAnnotatedSection(
     {

@@ -45,7 +45,7 @@ const RESPONSES = {
   oxygenStop: `If it is confirmed, ${CONTROLLED_STOP}.`,
   topHigh: 'Reduce the blast, and raise the spray if H₂ allows.',
   topLow: 'Reduce the spray.',
-  topTooLow: 'Water is reaching the bed: cut the spray now.',
+  topTooLow: 'Water is reaching the bed if the sprays are on: cut them now.',
   systemLost: `Reduce the blast. Unless it returns at once, ${CONTROLLED_STOP}.`,
 };
 

@@ -34,6 +34,7 @@ const BANDS_BY_PURPOSE = {
 };
 const GAS_OXYGEN_BAND = { greenMax: 1, amberMax: 1 };
 const TUYERES_PER_CAST_BAND = { greenMax: 2 };
+export const MIN_COAL_BLAST_TEMP_C = 950;
 export const SILICON_TOLERANCE_PCT = 1;
 
 function listInputAdvice({ purpose, basis, values }: BlowInInputs): Advice[] {
@@ -125,6 +126,16 @@ function listPredictionAdvice({ purpose, values }: BlowInInputs, result: BlowInR
       { value: result.firstTempC.value, decimals: 0, band: BANDS_BY_PURPOSE[purpose].firstTempC },
       {
         low: 'The first iron is cold enough to freeze in the runners. Add coke blank or raise the blast temperature.',
+      },
+    ),
+    ...adviseOnCheck(
+      {
+        value: values.maxBlastTempC,
+        decimals: 0,
+        band: values.maxCoalKgPerThm > 0 ? { greenMin: MIN_COAL_BLAST_TEMP_C } : {},
+      },
+      {
+        low: `Coal needs blast above ${MIN_COAL_BLAST_TEMP_C} °C. Raise the highest temperature, or set the highest coal rate to 0.`,
       },
     ),
     ...adviseOnCheck(

@@ -12,6 +12,8 @@ import {
 
 const TIME_LABEL = 'Hours after light-up';
 const DAY_AXIS = { label: 'Days from the first cast', ticks: [1, 4, 7, 10, 14] };
+/** Leaves room for the label above the rated output line. */
+const OUTPUT_AXIS_FACTOR = 1.15;
 const NM3_PER_MILLION = 1e6;
 /** How far the forecast chart continues past the later of the planned and the forecast first cast. */
 const FORECAST_MARGIN_H = 4;
@@ -64,11 +66,12 @@ export function buildCastChart({ casts }: BlowInResult): PlanChart {
 export function listRampCharts(days: readonly RampDay[], ratedOutputTpd: number): PlanChart[] {
   const listPoints = (getValue: (day: RampDay) => number): Point[] =>
     days.map((day) => ({ x: day.day, y: getValue(day) }));
+  const highestOutputT = Math.max(ratedOutputTpd, ...days.map((day) => day.outputT.value));
   return [
     createPlanChart('Production', 'Production by day', {
       description: `Hot metal by day, from ${Math.round(days[0].outputT.value)} t on day 1`,
       xAxis: DAY_AXIS,
-      yAxis: { label: 'Hot metal, t/d' },
+      yAxis: { label: 'Hot metal, t/d', domain: [0, OUTPUT_AXIS_FACTOR * highestOutputT] },
       series: [
         { points: listPoints((day) => day.outputT.value), color: 'hotMetal', isFilled: true, hasDots: true },
       ],

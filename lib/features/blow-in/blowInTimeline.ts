@@ -2,12 +2,11 @@ import type { BlowInInputs } from '@/lib/engine/blow-in/blowInInputs';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/blow-in/calculateBlowInPlan';
 import type { BlowInHour } from '@/lib/engine/blow-in/planBlowInHour';
 import { planHourActions, type TimelineAction, type TimelineEntry } from '@/lib/features/plans/timelineEntry';
-import { formatCount, formatEnteredNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import { formatCount, formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import { MIN_COAL_BLAST_TEMP_C } from './blowInAdvice';
 import { describeDestination } from './blowInFigures';
 
 type TimelineInputs = Pick<BlowInInputs, 'purpose' | 'values'>;
-
-const MIN_COAL_BLAST_TEMP_C = 950;
 
 function describeGasCondition({ values }: TimelineInputs): string {
   return `Only with O₂ below ${formatEnteredNumber(values.gasOxygenLimitPct)}\u00A0% and a passed gas test.`;
@@ -99,6 +98,10 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
       hour,
       timeH: hour,
       conditions: `${formatQuantity(blastTempC.value, 0, '°C')} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
+      reportCells: {
+        'Blast, °C': formatNumber(blastTempC.value, 0),
+        'Open tuyeres': formatNumber(openTuyereCount.value, 0),
+      },
       setPoints: { blastNm3min, blastTempC, openTuyereCount },
     };
   });

@@ -4,8 +4,8 @@ import { isFluxType } from '@/lib/engine/burden/materials';
 import type { Filling } from '@/lib/engine/planning/calculateFilling';
 import type { FillingLayer, LayerId } from '@/lib/engine/planning/fillingLayers';
 import type { NamedMaterial } from '@/lib/features/burden/resolveBurdenInputs';
-import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
-import type { Figure } from '@/lib/reports/report';
+import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import type { Figure, TableData } from '@/lib/reports/report';
 import type { PlanBasis } from './planBasis';
 
 export const LAYER_LABELS: Record<LayerId, string> = {
@@ -24,9 +24,12 @@ export function listFilledLayers(filling: Filling): FillingLayer[] {
   return filling.layers.filter((layer) => layer.volumeM3 > 0);
 }
 
+export function listChargedLayers(filling: Filling): FillingLayer[] {
+  return filling.layers.filter((layer) => layer.chargeCount > 0);
+}
+
 /** Returns "21–34" for the numbers of the layer's charges. */
 export function formatChargeNumbers({ firstChargeNumber, chargeCount }: FillingLayer): string {
-  if (chargeCount === 0) return MISSING_VALUE_TEXT;
   return chargeCount === 1
     ? String(firstChargeNumber)
     : `${firstChargeNumber}–${firstChargeNumber + chargeCount - 1}`;
@@ -53,26 +56,30 @@ export function listChargeMaterials(layer: FillingLayer, basis: PlanBasis): Name
     .filter((material) => material.chargeKg > 0);
 }
 
-/** Returns the wet tonnes of each material in the charges of `filling`. */
-export function listMaterialTotals(filling: Filling, basis: PlanBasis): { name: string; massT: number }[] {
-  const layerMasses = filling.layers.map(
-    (layer) =>
-      new Map(
-        listChargeMaterials(layer, basis).map(({ id, chargeKg }) => [id, chargeKg * layer.chargeCount]),
-      ),
-  );
-  return basis.burden.materials
-    .map(({ id, name }) => ({
-      name,
-      massT: sumBy(layerMasses, (masses) => masses.get(id) ?? 0) / KG_PER_TONNE,
-    }))
-    .filter((total) => total.massT > 0);
-}
-
-export function describeChargeWeights(layer: FillingLayer, basis: PlanBasis): string {
-  return listChargeMaterials(layer, basis)
-    .map((material) => `${material.name}\u00A0${formatNumber(material.chargeKg, 0)}`)
-    .join(' · ');
+/** Returns one column of wet kg per charge for each layer, and the wet tonnes of each material in all. */
+export function buildChargeSheetTable(filling: Filling, basis: PlanBasis): TableData {
+  const charges = listChargedLayers(filling).map((layer) => ({
+    layer,
+    weightsKg: new Map(listChargeMaterials(layer, basis).map(({ id, chargeKg }) => [id, chargeKg])),
+  }));
+  const materialRows = basis.burden.materials
+    .filter(({ id }) => charges.some(({ weightsKg }) => weightsKg.has(id)))
+    .map(({ id, name }) => {
+      const totalKg = sumBy(charges, ({ layer, weightsKg }) => layer.chargeCount * (weightsKg.get(id) ?? 0));
+      return [
+        name,
+        ...charges.map(({ weightsKg }) => formatNumber(weightsKg.get(id) ?? null, 0)),
+        formatNumber(totalKg / KG_PER_TONNE, 0),
+      ];
+    });
+  return {
+    columns: [
+      { label: 'Material', weight: 1.4 },
+      ...charges.map(({ layer }) => ({ label: LAYER_LABELS[layer.id], isNumeric: true })),
+      { label: 'In all, t', isNumeric: true },
+    ],
+    rows: [['Charges', ...charges.map(({ layer }) => formatChargeNumbers(layer)), ''], ...materialRows],
+  };
 }
 
 export function listFillingFigures(filling: Filling): Figure[] {

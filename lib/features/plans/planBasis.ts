@@ -8,10 +8,12 @@ import {
   type NamedBurdenInputs,
   type NamedMaterial,
 } from '@/lib/features/burden/resolveBurdenInputs';
+import { describeFurnace } from '@/lib/features/furnace/describeFurnace';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
 import { resolveHearthSettings, type HearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
 import type { SqlConnection } from '@/lib/storage/database';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/burdens';
+import { MATERIAL_INPUT_KEYS } from '@/lib/storage/tables/materials';
 import type { Baseline, Plan } from '@/lib/storage/tables/plans';
 import { readShiftSettings, type ShiftSettings } from '@/lib/storage/tables/shiftSettings';
 
@@ -66,4 +68,11 @@ export function resolvePlanBasis(furnace: PlanFurnace, baseline: Baseline | null
     availableFluxes,
     hearth: resolveHearthSettings(furnaceBurden, furnace.shiftSettings),
   });
+}
+
+export function describeBasis(plan: Plan, { furnaceBurden: { furnace, materials } }: PlanBasis): string {
+  const source = `The profile and materials are those of ${furnace.name} (${describeFurnace(furnace)})`;
+  if (getBaseline(plan)) return `${source} at light-up.`;
+  const hasDefaults = materials.some((material) => MATERIAL_INPUT_KEYS.some((key) => material[key] === null));
+  return hasDefaults ? `${source}. Some of its analyses or weights are still typical values.` : `${source}.`;
 }

@@ -6,16 +6,9 @@ import { describeRangeCheck } from '@/lib/reports/rangeCheck';
 import type { Figure, ReportSection, TableData } from '@/lib/reports/report';
 import type { Plan } from '@/lib/storage/tables/plans';
 import { buildFillingDrawing } from './buildFillingDrawing';
-import {
-  describeChargeWeights,
-  formatChargeNumbers,
-  LAYER_LABELS,
-  listFilledLayers,
-  listFillingFigures,
-  listMaterialTotals,
-} from './describeFilling';
+import { buildChargeSheetTable, LAYER_LABELS, listFilledLayers, listFillingFigures } from './describeFilling';
 import { describeOverride } from './describeOverride';
-import type { PlanBasis } from './planBasis';
+import { describeBasis, type PlanBasis } from './planBasis';
 import type { PlanChart } from './planCharts';
 import { checkFilling, checkLayerSlag, describeSlagStatus } from './planChecks';
 import type { PlanEvaluation } from './planEvaluation';
@@ -106,55 +99,32 @@ export function listFillingSections(
       ],
       rows: layers.map((layer) => buildLayerRow(layer, values)),
     },
-    {
-      kind: 'table',
-      title: 'Charge sheet',
-      columns: [
-        { label: 'Charges' },
-        { label: 'Layer', weight: 1.5 },
-        { label: 'Wet kg in each charge', weight: 6 },
-      ],
-      rows: layers
-        .filter((layer) => layer.chargeCount > 0)
-        .map((layer) => [
-          formatChargeNumbers(layer),
-          LAYER_LABELS[layer.id],
-          describeChargeWeights(layer, basis),
-        ]),
-    },
-    {
-      kind: 'figures',
-      title: 'Materials to have in stock, wet',
-      figures: listMaterialTotals(filling, basis).map(({ name, massT }) => ({
-        label: name,
-        value: formatNumber(massT, 0),
-        unit: 't',
-      })),
-    },
+    { kind: 'table', title: 'Charge sheet, wet kg in each charge', ...buildChargeSheetTable(filling, basis) },
   ];
 }
 
-/** The last column is empty, for the control room's own entries. */
+/** The last column is empty, for the control room's own entries. So is the clock of a plan without one. */
 export function buildTimelineSection(
   entries: readonly TimelineEntry[],
   originAt: string | null,
 ): ReportSection {
+  const conditionLabels = [...new Set(entries.flatMap((entry) => Object.keys(entry.reportCells ?? {})))];
   return {
     kind: 'table',
     title: 'Timeline (* entered)',
     columns: [
-      { label: 'Hour', isNumeric: true, weight: 0.8 },
-      { label: 'Clock', weight: 1.6 },
-      { label: 'Nm³/min', isNumeric: true, weight: 1.15 },
-      { label: 'Conditions', weight: 2.4 },
-      { label: 'Action', weight: 3.8 },
-      { label: 'Actual', weight: 0.95 },
+      { label: 'Hour', isNumeric: true, weight: 0.85 },
+      { label: 'Clock', weight: originAt === null ? 1 : 1.65 },
+      { label: 'Blast, Nm³/min', isNumeric: true, weight: 1.2 },
+      ...conditionLabels.map((label) => ({ label, isNumeric: true, weight: 1.15 })),
+      { label: 'Action', weight: 7 - conditionLabels.length },
+      { label: 'Actual' },
     ],
     rows: entries.map((entry) => [
       (hasOverride(entry) ? '*' : '') + formatTimelineHour(entry.timeH),
       formatClockTime(originAt, entry.timeH) ?? '',
       formatNumber(entry.blastNm3min, 0),
-      entry.conditions,
+      ...conditionLabels.map((label) => entry.reportCells?.[label] ?? ''),
       describeActions(entry.actions),
       '',
     ]),
@@ -168,6 +138,7 @@ export function listClosingSections(
 ): ReportSection[] {
   return [
     { kind: 'checklist', title: 'Checklist', items: checklist },
+    { kind: 'text', title: 'Furnace and materials', paragraphs: [describeBasis(plan, basis)] },
     {
       kind: 'table',
       title: 'Entered in place of calculated values',

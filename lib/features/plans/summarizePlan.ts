@@ -18,5 +18,5 @@ export function summarizePlan(plan: Plan, furnace: PlanFurnace): { state: Plan['
     ready: `${checklist.filter((item) => item.done).length} of ${checklist.length} checks`,
     done: formatDate(plan.updatedAt),
   };
-  return { state: plan.state, progress: progressByState[plan.state] };
+  return { state: plan.state, progress: progressByState[plan.state].replaceAll(' ', '\u00A0') };
 }

@@ -18,6 +18,8 @@ export interface TimelineEntry {
   isMilestone: boolean;
   /** The other conditions of the hour, such as its temperature and open tuyeres. */
   conditions: string;
+  /** The same conditions by column label, for the report's table. */
+  reportCells?: Record<string, string>;
   /** Null for an event inside an hour. */
   blastNm3min: number | null;
   /** The override target of `setPoints`. */

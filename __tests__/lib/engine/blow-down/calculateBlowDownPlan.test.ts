@@ -54,6 +54,14 @@ describe('a descent', () => {
     expect(hours[0].gasRoute).toBe('bleeders');
   });
 
+  it('keeps casting at least every second interval after the ore has melted', () => {
+    const { casts } = evaluateBlowDown({ inputs: { castIntervalH: 2 } }).result;
+
+    const gapsH = casts.slice(1).map((cast, index) => cast.closeH - casts[index].closeH);
+
+    expect(Math.max(...gapsH)).toBeLessThanOrEqual(4);
+  });
+
   it('closes its last cast at blast off', () => {
     const { casts, durationH } = evaluateBlowDown().result;
 
