@@ -26,11 +26,10 @@ const ROW_INSET = 4 * SPACING.lg;
 
 function describeDestination({ row: { change, storedMaterial, nameInFile }, target }: RowProps): string {
   const typeLabel = target.types?.find(({ value }) => value === change.type)?.label;
-  const action = storedMaterial ? `Updates ${storedMaterial.name}` : 'New material';
+  const storedName = storedMaterial?.name === nameInFile ? 'yours' : `“${storedMaterial?.name}”`;
+  const action = storedMaterial ? `Updates ${storedName}` : 'New material';
   const isRenamed = change.name !== (storedMaterial?.name ?? nameInFile);
-  return [isRenamed ? `${action} as ${change.name}` : action, typeLabel && `Type: ${typeLabel.toLowerCase()}`]
-    .filter(Boolean)
-    .join(' · ');
+  return [typeLabel, isRenamed ? `${action}, named “${change.name}”` : action].filter(Boolean).join(' · ');
 }
 
 function RowDetails({ row, target }: RowProps): ReactElement {
@@ -43,7 +42,7 @@ function RowDetails({ row, target }: RowProps): ReactElement {
           <Column
             key={definition.label}
             accessible
-            style={[styles.value, { width: `${Math.floor(100 / columnCount)}%` }]}
+            style={[styles.value, { minWidth: `${Math.floor(100 / columnCount)}%` }]}
           >
             <AppText variant="caption" color="textSecondary">
               {definition.label}
@@ -79,5 +78,5 @@ const styles = StyleSheet.create({
   heading: { paddingRight: SPACING.xs },
   details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   values: { rowGap: SPACING.md, marginRight: -SPACING.md },
-  value: { paddingRight: SPACING.xs },
+  value: { maxWidth: '100%', paddingRight: SPACING.sm },
 });

@@ -11,6 +11,7 @@ import { canMapColumn, type MappedColumn } from '@/lib/import/columnMapping';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { describeRange } from '@/lib/inputs/validateInput';
+import type { StatusLabel } from '@/lib/reports/report';
 
 interface MappingSheetProps {
   title: string;
@@ -28,6 +29,16 @@ function listExamples({ cells }: MappedColumn): string {
     .slice(0, EXAMPLE_COUNT)
     .map(getCellText)
     .join(' · ');
+}
+
+function describeMapping(
+  { key, isIronSource }: MappedColumn,
+  definitions: InputDefinitions<string>,
+): StatusLabel {
+  if (key !== null) return { tone: 'info', label: definitions[key].label };
+  return isIronSource
+    ? { tone: 'info', label: 'Converted to Fe' }
+    : { tone: 'neutral', label: 'Not matched' };
 }
 
 /** Lists the columns, unmatched ones first, and then the fields that a chosen column can fill. */
@@ -91,11 +102,7 @@ export function MappingSheet({
             subtitle={listExamples(column)}
             trailing={
               <View style={styles.chip}>
-                {column.key === null ? (
-                  <StatusChip tone="neutral" label="Not matched" />
-                ) : (
-                  <StatusChip tone="info" label={definitions[column.key].label} />
-                )}
+                <StatusChip {...describeMapping(column, definitions)} />
               </View>
             }
             onPress={() => setEditedColumn(column)}

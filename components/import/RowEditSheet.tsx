@@ -63,7 +63,7 @@ export function RowEditSheet({ row, target, onSave, onClose }: RowEditSheetProps
         onChangeText={(name) => setEdit({ ...edit, name })}
         errorMessage={parsedName.error?.issues[0].message}
       />
-      {target.types && (
+      {target.types && edit.materialId === null && (
         <Column gap="sm">
           <AppText variant="caption" color="textSecondary">
             Type

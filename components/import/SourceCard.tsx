@@ -42,7 +42,9 @@ export function SourceCard<Item extends { name: string }>({
   const listedColumns = columns.filter(
     ({ key, cells }) => key !== null || cells.some((cell) => parseNumberCell(cell).kind !== 'blank'),
   );
-  const unmappedLabels = listedColumns.filter(({ key }) => key === null).map(({ label }) => label);
+  const unmappedLabels = listedColumns
+    .filter(({ key, isIronSource }) => key === null && !isIronSource)
+    .map(({ label }) => label);
   const mappingNotes = [
     editor.isRemembered && 'As you matched them last time.',
     unmappedLabels.length > 0 && `Not matched: ${formatNameList(unmappedLabels)}`,

@@ -16,6 +16,8 @@ export interface SourceColumn extends LabelMatch {
 export interface MappedColumn extends SourceColumn {
   /** The field that it fills, or null. */
   key: string | null;
+  /** Whether it is an iron oxide from which Fe is calculated. */
+  isIronSource?: boolean;
 }
 
 /** The field key by column id, as the user set it. Null leaves the column out. */

@@ -12,18 +12,25 @@ const QUANTITIES: Record<string, number>[] = [
     't mt ton tons tonne tonnes t/charge t/ch t/batch tonnes/charge t/批 吨': 1000,
     'lb lbs': 0.45359237,
     g: 0.001,
+    kt: 1e6,
+    megatonne: 1e9,
   },
   { 'kg/t kg/thm kg/tonne': 1, 't/t t/thm': 1000 },
   { 'm metre metres meter meters mtr': 1, cm: 0.01, mm: 0.001, 'ft feet': 0.3048 },
   { 'm2 sqm': 1 },
   { 'm3 cum': 1, 'ft3 cuft': 0.028316846592 },
   { 't/d t/day tpd thm/d thm/day tonnes/day': 1, 't/h t/hr t/hour tph': 24 },
-  { 't/y t/a t/yr t/year tpa': 1, 'kt/y ktpa': 1000, 'mt/y mtpa': 1e6 },
+  { 't/y t/a t/yr t/year tpa': 1, 'kt/y ktpa': 1000, 'megatonne/y megatonne/a mtpa': 1e6 },
   { 'nm3/min m3/min': 60, 'nm3/h nm3/hr m3/h m3/hr': 1 },
   { 'min mins minutes': 1, 'h hr hrs hour hours': 60, 'd day days': 1440 },
   { '°c degc': 1 },
   { '°f degf': 1 },
   { kpa: 1, bar: 100, mpa: 1000, 'kg/cm2': 98.0665 },
+  { nm3: 1, knm3: 1000 },
+  { 'nm3/t nm3/thm': 1 },
+  { kwh: 1, mwh: 1000, gwh: 1e6 },
+  { 'kwh/t kwh/thm': 1, 'mwh/t': 1000 },
+  { 't/mwh tco2/mwh kg/kwh kgco2/kwh': 1 },
   { 'mj/t': 1, 'gj/t': 1000 },
 ];
 const COUNT_UNITS = ['no', 'nos', 'pcs'];
@@ -38,7 +45,8 @@ const UNITS = new Map(
 
 /** Folds case, brackets, spacing and superscripts, so that "(Nm³ per min)" equals "nm3/min". */
 export function normalizeUnit(text: string): string {
-  return normalizeSearchText(text.replace('º', '°'))
+  // "Mt" is a million tonnes, but "MT" is one metric tonne.
+  return normalizeSearchText(text.replace('º', '°').replace(/\bMt\b/, 'megatonne'))
     .replace(/[\s_]per[\s_](?!cent)/g, '/')
     .replace(/[\s_.,:^()[\]-]/g, '');
 }

@@ -93,6 +93,12 @@ describe('iron oxides', () => {
     ]);
   });
 
+  it('give no Fe from a column that the user leaves out', async () => {
+    const [record] = await readRecords('Material;Fe2O3;SiO2\nSinter;70;5', { mapping: { 'fe2o3#1': null } });
+
+    expect(record).not.toHaveProperty('fe');
+  });
+
   it('give no Fe from FeO alone, even when the mapping says so', async () => {
     const [record] = await readRecords('Material;FeO;SiO2\nSinter;9;5', { mapping: { 'feo#1': 'fe' } });
 

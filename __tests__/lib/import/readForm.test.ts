@@ -58,6 +58,7 @@ it.each([
   ['Rated output;200;tph', 4800],
   ['Hearth porosity;30%', 0.3],
   ['Tuyeres;30;Nos.', 30],
+  ['Item;Rate (t/h)\nRated output;200', 4800],
   ['Tuyeres;30.5', 'invalid'],
   ['Hearth diameter;10500', 'invalid'],
   ['Input,Value\nHearth diameter,10,5', 'invalid'],

@@ -57,6 +57,8 @@ it.each([
   ['Charge kg', '12.500', 'pending'],
   ['Charge kg', '600.000', 'pending'],
   ['Charge', '46', 'pending'],
+  ['Charge (MT)', '46', 46000],
+  ['Charge (Mt)', '46', 'invalid'],
 ])('reads the weight under "%s" of "%s" as %s', async (header, text, expected) => {
   expect(await readCell(header, text)).toBe(expected);
 });

@@ -16,9 +16,14 @@ const TYPE_KEYWORDS: Record<MaterialType, string[]> = {
   other: ['manganese ore', 'Mn ore', 'Ti ore', 'sinter feed', 'pellet feed'],
 };
 
+const WEIGHT = MATERIAL_INPUTS.chargeKg;
+
 export const BURDEN_SCHEMA: MaterialSchema<MaterialInputKey, MaterialType> = {
-  // In a file, a weight of 0 switches the material out of the charge.
-  definitions: { ...MATERIAL_INPUTS, chargeKg: { ...MATERIAL_INPUTS.chargeKg, min: 0 } },
+  definitions: {
+    ...MATERIAL_INPUTS,
+    // In a file, a weight of 0 switches the material out of the charge.
+    chargeKg: { ...WEIGHT, label: 'Weight', aliases: [WEIGHT.label, ...(WEIGHT.aliases ?? [])], min: 0 },
+  },
   weightKey: 'chargeKg',
   types: getKeys(TYPE_KEYWORDS).map((type) => ({
     value: type,

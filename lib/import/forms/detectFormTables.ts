@@ -9,6 +9,7 @@ import {
 import { assignColumnIds, type SourceColumn } from '@/lib/import/columnMapping';
 import { createLabelMatcher, normalizeLabel, type LabelMatcher } from '@/lib/import/createLabelMatcher';
 import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
+import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
 import type { FormField } from './formFields';
 
@@ -19,6 +20,8 @@ export interface FormTable {
   columns: SourceColumn[];
   /** The heading above each of those cells, or ''. */
   headings: string[];
+  /** The unit that each heading states. */
+  headingUnits: (string | null)[];
 }
 
 /** Splits a typed line such as "Hearth diameter: 10.5 m" into its label and value. */
@@ -76,7 +79,7 @@ function buildTable(
   const labelIndexes = labelCounts.flatMap((count, index) =>
     count >= (labelCounts[index - 1] ?? 0) && count > (labelCounts[index + 1] ?? 0) ? index : [],
   );
-  if (labelIndexes.length === 0) return { name, columns: [], headings: [] };
+  if (labelIndexes.length === 0) return { name, columns: [], headings: [], headingUnits: [] };
   const entries = labelIndexes.flatMap((index, position) =>
     listEntries(rows, index, labelIndexes[position + 1], fields, matchLabel),
   );
@@ -91,7 +94,8 @@ function buildTable(
   const checkedEntries = isCounted
     ? entries.map((entry) => ({ ...entry, cells: rejectShiftedCells(entry.cells, headings) }))
     : entries;
-  return { name, columns: assignColumnIds(checkedEntries), headings };
+  const headingUnits = headings.map((heading) => (isKnownUnit(heading) ? heading : matchLabel(heading).unit));
+  return { name, columns: assignColumnIds(checkedEntries), headings, headingUnits };
 }
 
 /** Counts the recognized labels. One with a value counts more than any number without. */

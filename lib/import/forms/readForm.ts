@@ -90,7 +90,9 @@ export function readForm(
   const entries = table.columns.map((column) => ({
     ...column,
     cells: [column.cells[valueIndex] ?? ''],
-    unit: getCellText(findUnit(column, valueIndex, table.headings)) || column.unit,
+    unit:
+      getCellText(findUnit(column, valueIndex, table.headings)) ||
+      (column.unit ?? table.headingUnits[valueIndex] ?? null),
   }));
   const { columns, questions } = mapColumns(entries, getFormDefinitions(fields), choices);
   const rows = fields.flatMap((field) => {

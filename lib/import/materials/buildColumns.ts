@@ -1,7 +1,7 @@
 import { getCellText, getColumnCells, listColumnIndexes, type CellRow } from '@/lib/import/cells';
 import type { SourceColumn } from '@/lib/import/columnMapping';
 import type { LabelMatch, LabelMatcher } from '@/lib/import/createLabelMatcher';
-import { isTextCell, parseNumberCell } from '@/lib/import/parseNumberCell';
+import { isNumberCell, isTextCell, parseNumberCell } from '@/lib/import/parseNumberCell';
 import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
 import { isUnitRow, scanRow, type TableRegion, type Vocabulary } from './findTableRegions';
@@ -106,6 +106,8 @@ export function buildColumns(region: TableRegion, vocabulary: Vocabulary): Table
   return {
     nameColumn: nameColumn ?? typeColumn,
     typeColumn: nameColumn && typeColumn,
-    valueColumns: otherColumns.filter((column) => column !== nameColumn && column.label !== ''),
+    valueColumns: otherColumns
+      .filter((column) => column !== nameColumn && (column.label !== '' || column.cells.some(isNumberCell)))
+      .map((column) => ({ ...column, label: column.label || 'No heading' })),
   };
 }

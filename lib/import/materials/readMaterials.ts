@@ -6,6 +6,7 @@ import {
   isAnswered,
   mapColumns,
   type Answers,
+  type ColumnMapping,
   type MappedColumn,
   type Question,
   type ReadingChoices,
@@ -43,14 +44,21 @@ interface UnitQuestion extends Question {
   fields: readonly Field[];
 }
 
-function listFields(columns: readonly MappedColumn[], { definitions }: MaterialSchema): Field[] {
+/** Pure magnetite, with all its iron expressed as Fe₂O₃, is 103.5 %. */
+const MAX_IRON_OXIDE_PCT = 104;
+
+function listFields(
+  columns: readonly MappedColumn[],
+  { definitions }: MaterialSchema,
+  mapping: ColumnMapping,
+): Field[] {
   const fields = columns.flatMap((column) =>
     column.key === null ? [] : { key: column.key, definition: definitions[column.key], column },
   );
   if (!definitions.fe) return fields;
   const oxideFields = getKeys(IRON_OXIDES).flatMap((key) => {
-    const oxideColumns = columns.filter((column) => column.keys.includes(key));
-    const definition = { ...definitions.fe, label: IRON_OXIDES[key].label, min: 0, max: 105 };
+    const oxideColumns = columns.filter((column) => column.keys.includes(key) && mapping[column.id] !== null);
+    const definition = { ...definitions.fe, label: IRON_OXIDES[key].label, min: 0, max: MAX_IRON_OXIDE_PCT };
     return oxideColumns.length === 1 ? { key, definition, column: oxideColumns[0] } : [];
   });
   return [...fields, ...oxideFields];
@@ -166,7 +174,7 @@ export function readMaterials(
     cells: table.rows.map((row) => column.cells[row.cellIndex]),
   }));
   const { columns, questions } = mapColumns(materialColumns, schema.definitions, choices);
-  const fields = listFields(columns, schema);
+  const fields = listFields(columns, schema, choices.mapping);
   const unitQuestions = [...askWeightUnit(fields, schema.weightKey, answers), ...askPercentScale(fields)];
 
   const fieldReadings = fields.map((field): Reading[] => {
@@ -178,6 +186,7 @@ export function readMaterials(
     return result.readings.map((reading) => (isBlank(reading) ? reading : { kind: 'pending' }));
   });
 
+  let hasDerivedIron = false;
   const materials = table.rows.map((row, rowIndex) => {
     const readings: Record<string, Reading> = {};
     const oxideReadings: Record<string, Reading> = {};
@@ -185,10 +194,15 @@ export function readMaterials(
       (isIronOxide(key) ? oxideReadings : readings)[key] = fieldReadings[fieldIndex][rowIndex];
     });
     const derivedIron = isBlank(readings.fe) ? deriveIron(oxideReadings, schema.definitions.fe) : undefined;
+    hasDerivedIron ||= derivedIron !== undefined;
     return { ...row, readings: derivedIron ? { ...readings, fe: derivedIron } : readings };
   });
+  const oxideColumns = fields.filter(({ key }) => isIronOxide(key)).map(({ column }) => column);
   return {
-    columns,
+    columns: columns.map((column) => ({
+      ...column,
+      isIronSource: hasDerivedIron && oxideColumns.includes(column),
+    })),
     questions: [...questions, ...unitQuestions],
     materials: materials.filter((material) => !isPlaceholder(material)),
   };
