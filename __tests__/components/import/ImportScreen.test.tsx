@@ -51,6 +51,14 @@ async function applyWithEachWriteFailing(readData) {
   return outcomes;
 }
 
+// @exodus/bytes takes a global Buffer, which Hermes lacks, to mean that TextDecoder is Node's and not Expo's.
+beforeAll(() => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+});
+
 it('shows a free user the lock', async () => {
   await renderFurnaceTool('burden');
 
