@@ -5,6 +5,7 @@ import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SelectionRows';
 import { updateBackupMeta, type BackupMeta } from '@/lib/storage/tables/backupMeta';
@@ -14,17 +15,27 @@ import { DeleteBackupRow } from './DeleteBackupRow';
 import { ExportBackupRow } from './ExportBackupRow';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 
+const TITLE = 'Backup and restore';
+
+/** It does not use `QueryScreen`, because Restore must stay reachable when the metadata is unreadable. */
 export function BackupScreen(): ReactElement {
   const writeDatabase = useDatabaseWrite();
-  const { data: meta = null, isError } = useBackupMeta();
+  const { data: meta = null, isError, isPending } = useBackupMeta();
   const recoveryCode = useRecoveryCode();
 
   function patchMeta(patch: Partial<BackupMeta>): void {
     void writeDatabase((connection) => updateBackupMeta(connection, patch));
   }
 
+  if (isPending) {
+    return (
+      <Screen title={TITLE}>
+        <LoadingState />
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Backup and restore">
+    <Screen title={TITLE}>
       {isError && <UnreadableNotice count={1} />}
       <BackupStatusCard meta={meta} recoveryCode={recoveryCode} />
       {meta && recoveryCode && (

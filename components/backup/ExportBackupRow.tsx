@@ -18,7 +18,7 @@ export function ExportBackupRow(): ReactElement {
     <ListRow
       icon={FileLock}
       title="Export a backup file"
-      subtitle="Works offline. Your recovery code opens it."
+      subtitle="Opens only with your recovery code"
       trailing={isPending && <ActivityIndicator aria-label="Exporting" />}
       onPress={isPending ? undefined : exportFile}
     />

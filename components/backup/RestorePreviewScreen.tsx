@@ -60,7 +60,7 @@ export function RestorePreviewScreen({ source, onChangeSource }: RestorePreviewS
       {error && (
         <Notice
           tone="red"
-          title="Nothing on this phone has changed"
+          title="Nothing was changed"
           text={describeBackupError(error)}
           action={{ label: 'Try again', onPress: () => void refetch() }}
         />

@@ -15,8 +15,12 @@ import { listRecentSuggestions, type Suggestion } from '@/lib/storage/tables/sug
 import { SuggestionFields } from './SuggestionFields';
 import { useSuggestionForm } from './useSuggestionForm';
 
+function RequestStatusChip({ requestId }: { requestId: string }): ReactElement | null {
+  const request = useQueuedRequest(requestId);
+  return request ? <StatusChip {...getRequestStatus(request)} /> : null;
+}
+
 function SuggestionCard({ suggestion }: { suggestion: Suggestion }): ReactElement {
-  const request = useQueuedRequest(suggestion.id);
   return (
     <Card>
       <AppText>{suggestion.text}</AppText>
@@ -27,7 +31,7 @@ function SuggestionCard({ suggestion }: { suggestion: Suggestion }): ReactElemen
         {suggestion.sentAt ? (
           <StatusChip tone="green" label="Sent" />
         ) : (
-          request && <StatusChip {...getRequestStatus(request)} />
+          <RequestStatusChip requestId={suggestion.id} />
         )}
       </Row>
     </Card>

@@ -13,7 +13,7 @@ export function PremiumAd(): ReactElement {
         icon={TrendingUp}
         iconTone="info"
         title="Plan your next blow-in"
-        subtitle="Premium adds planners, projects and import"
+        subtitle="With Ironstave Premium"
         trailing={<StatusChip tone="neutral" label="Ad" />}
         onPress={() => router.push('/premium')}
       />

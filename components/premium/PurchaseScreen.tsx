@@ -97,7 +97,7 @@ export function PurchaseScreen(screenProps: PurchaseScreenProps): ReactElement {
       }
     >
       {noticeKey && <Notice {...NOTICES[noticeKey]} />}
-      <PremiumHero icon={Lock} title="Ironstave Premium" message="Pay once and keep it. No subscription." />
+      <PremiumHero icon={Lock} title="Ironstave Premium" message="Pay once. No subscription." />
       <PremiumBenefits />
       <AppText variant="caption" color="textSecondary" align="center">
         Burden, shift tools, action plans and 3D views stay free.

@@ -4,8 +4,9 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { getRequestStatus } from '@/lib/features/requests/describeRequest';
-import { useQueuedRequest } from './useQueuedRequests';
+import { useQueuedRequests } from './useQueuedRequests';
 
 interface SubmissionResultProps {
   requestId: string;
@@ -21,7 +22,9 @@ export function SubmissionResult({
   sentMessage,
   onDone,
 }: SubmissionResultProps): ReactElement {
-  const request = useQueuedRequest(requestId);
+  const { data: requests } = useQueuedRequests();
+  if (!requests) return <LoadingState />;
+  const request = requests.find(({ id }) => id === requestId);
   const doneButton = <Button label="Done" variant="secondary" onPress={onDone} />;
   if (!request) {
     return (

@@ -29,8 +29,8 @@ test('backup and restore', async ({ page, context, server }) => {
   await context.setOffline(false);
   await pressButton(page, 'I have saved it');
   await page.getByText('Last backup').waitFor();
-  await pressButton(page, 'Back up now');
   await captureScreen(page, 'backup/done');
+  await Promise.all([page.waitForResponse('**/backup/*'), pressButton(page, 'Back up now')]);
   await pressButton(page, /^Delete the online copy/);
   await captureScreen(page, 'backup/delete');
   await pressButton(page, 'Cancel');
@@ -51,7 +51,7 @@ test('backup and restore', async ({ page, context, server }) => {
   await captureScreen(page, 'backup/restore-confirm');
   await pressButton(page, 'Cancel');
   await page.getByRole('radio', { name: /Earlier/ }).click();
-  await page.getByText('Nothing on this phone has changed').waitFor();
+  await page.getByText('Nothing was changed').waitFor();
   await captureScreen(page, 'backup/restore-damaged');
   await page.goto('/');
   await page.getByText('Backup has stopped').waitFor();

@@ -23,7 +23,8 @@ test('suggestions, desktop request and the queue', async ({ page, context, serve
   await captureScreen(page, 'services/desktop-invalid');
   await sendDesktopRequest(page);
   await captureScreen(page, 'services/desktop-offline');
-  await pressButton(page, 'Done');
+  // The last "Done" belongs to the keyboard toolbar.
+  await getButton(page, 'Done').first().click();
   await captureScreen(page, 'services/more');
   await pressButton(page, /^Waiting to send/);
   await captureScreen(page, 'services/pending');

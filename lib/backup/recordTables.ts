@@ -2,6 +2,7 @@ import type { StoredRecord, Table } from '@/lib/storage/records';
 import { ACTION_PLAN_EDITS_TABLE } from '@/lib/storage/tables/actionPlanEdits';
 import { BLAST_SETTINGS_TABLE } from '@/lib/storage/tables/blastSettings';
 import { BURDENS_TABLE } from '@/lib/storage/tables/burdens';
+import { CARBON_CASES_TABLE } from '@/lib/storage/tables/carbonCases';
 import { CASTS_TABLE } from '@/lib/storage/tables/casts';
 import { CHARGING_MATRICES_TABLE } from '@/lib/storage/tables/chargingMatrices';
 import { COST_SETTINGS_TABLE } from '@/lib/storage/tables/costSettings';
@@ -17,7 +18,9 @@ import { PLANS_TABLE } from '@/lib/storage/tables/plans';
 import { PLANT_CASES_TABLE } from '@/lib/storage/tables/plantCases';
 import { PREFERENCES_TABLE } from '@/lib/storage/tables/preferences';
 import { PRODUCTION_RATES_TABLE } from '@/lib/storage/tables/productionRates';
+import { PROJECTS_TABLE } from '@/lib/storage/tables/projects';
 import { RECIPES_TABLE } from '@/lib/storage/tables/recipes';
+import { REPAIR_PLANS_TABLE } from '@/lib/storage/tables/repairPlans';
 import { SHIFT_NOTES_TABLE } from '@/lib/storage/tables/shiftNotes';
 import { SHIFT_SETTINGS_TABLE } from '@/lib/storage/tables/shiftSettings';
 import { SHIFT_STATES_TABLE } from '@/lib/storage/tables/shiftStates';
@@ -30,6 +33,7 @@ export const RECORD_TABLES: readonly Table<StoredRecord>[] = [
   ACTION_PLAN_EDITS_TABLE,
   BLAST_SETTINGS_TABLE,
   BURDENS_TABLE,
+  CARBON_CASES_TABLE,
   CASTS_TABLE,
   CHARGING_MATRICES_TABLE,
   COST_SETTINGS_TABLE,
@@ -45,7 +49,9 @@ export const RECORD_TABLES: readonly Table<StoredRecord>[] = [
   PLANT_CASES_TABLE,
   PREFERENCES_TABLE,
   PRODUCTION_RATES_TABLE,
+  PROJECTS_TABLE,
   RECIPES_TABLE,
+  REPAIR_PLANS_TABLE,
   SHIFT_NOTES_TABLE,
   SHIFT_SETTINGS_TABLE,
   SHIFT_STATES_TABLE,

@@ -53,6 +53,14 @@ describe('backup', () => {
     expect([...network.revisionsByDeviceId.keys()]).toEqual([deviceId]);
   });
 
+  it('reminds on Home of a recovery code that is not saved', async () => {
+    await renderAfterFirstBackup();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('A new phone needs it to open your backup.')).toBeOnTheScreen();
+  });
+
   it('shares a backup file', async () => {
     const { services } = await renderApp('/backup');
 

@@ -7,6 +7,21 @@ import { FAKE_PURCHASE, FakeBilling } from '@/dev/fakes/FakeBilling';
 
 const BUY_BUTTON = 'Unlock Premium · $49.99';
 
+it.each([
+  '/projects',
+  '/projects/new',
+  '/projects/any',
+  '/projects/repairs/new',
+  '/projects/repairs/any',
+  '/furnace/any/plans',
+  '/plans/any',
+  '/import',
+])('locks the deep link %s', async (url) => {
+  await renderApp(url);
+
+  expect(await screen.findByRole('button', { name: BUY_BUTTON })).toBeOnTheScreen();
+});
+
 it('unlocks at once after a purchase, with the server unreachable', async () => {
   await renderApp('/premium');
 
