@@ -18,10 +18,10 @@ import { DataTable } from '@/components/ui/DataTable';
 import { ItemMenu } from '@/components/ui/ItemMenu';
 import { Screen } from '@/components/ui/Screen';
 import { buildResultChangeTable } from '@/lib/features/burden/burdenFigures';
+import { SCALE_STEP_INPUT } from '@/lib/features/recipes/recipeInputs';
 import {
   buildStockhouseInstruction,
   formatStockhouseInstruction,
-  SCALE_STEP_INPUT,
   type ChangeTarget,
 } from '@/lib/features/recipes/stockhouseInstruction';
 import { buildWeightChangeTable } from '@/lib/features/recipes/weightChanges';

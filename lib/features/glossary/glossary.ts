@@ -1,41 +1,60 @@
-import { BAND_INPUTS } from '@/lib/features/burden/bandInputs';
-import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/burden/burdenInputs';
-import { MATERIAL_INPUTS } from '@/lib/features/burden/materialInputs';
-import { FLUX_TARGET_INPUTS } from '@/lib/features/flux/fluxInputs';
-import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
-import { SCALE_STEP_INPUT } from '@/lib/features/recipes/stockhouseInstruction';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { matchesQuery, normalizeSearchText } from '@/lib/inputs/searchText';
+import { INPUTS_BY_TOPIC } from './inputTopics';
+import ironmakingTerms from './ironmakingTerms.json';
+
+const TERMS_TOPIC = 'Terms';
+
+export const GLOSSARY_TOPICS = [TERMS_TOPIC, ...Object.keys(INPUTS_BY_TOPIC)];
 
 export interface GlossaryEntry {
   id: string;
   topic: string;
-  definition: InputDefinition;
-  searchText: string;
+  label: string;
+  meaning: string;
+  /** Null for a term that is not an input. */
+  definition: InputDefinition | null;
+  normalizedLabel: string;
+  normalizedText: string;
 }
 
-const DEFINITIONS_BY_TOPIC: Record<string, InputDefinition[]> = {
-  Furnace: Object.values(FURNACE_INPUTS),
-  Materials: Object.values(MATERIAL_INPUTS),
-  Burden: [...Object.values(BURDEN_INPUTS), SCALE_STEP_INPUT],
-  Slag: [...Object.values(SLAG_OVERRIDE_INPUTS), ...Object.values(BAND_INPUTS)],
-  Flux: Object.values(FLUX_TARGET_INPUTS),
-};
-
-function createEntry(topic: string, definition: InputDefinition): GlossaryEntry {
-  const { label, aliases = [], help } = definition;
+function createEntry(
+  topic: string,
+  label: string,
+  meaning: string,
+  definition: InputDefinition | null,
+): GlossaryEntry {
+  const normalizedText = normalizeSearchText(
+    [label, topic, meaning, ...(definition?.aliases ?? [])].join(' '),
+  );
   return {
     id: `${topic}/${label}`,
     topic,
+    label,
+    meaning,
     definition,
-    searchText: normalizeSearchText([label, topic, ...aliases, help.meaning].join(' ')),
+    normalizedLabel: normalizeSearchText(label),
+    normalizedText,
   };
 }
 
-const ENTRIES = Object.entries(DEFINITIONS_BY_TOPIC).flatMap(([topic, definitions]) =>
-  definitions.map((definition) => createEntry(topic, definition)),
-);
+/** Returns the terms of the field, followed by every input. */
+export function buildGlossary(): GlossaryEntry[] {
+  return [
+    ...Object.entries(ironmakingTerms).map(([term, meaning]) =>
+      createEntry(TERMS_TOPIC, term, meaning, null),
+    ),
+    ...Object.entries(INPUTS_BY_TOPIC).flatMap(([topic, definitions]) =>
+      definitions.map((definition) =>
+        createEntry(topic, definition.label, definition.help.meaning, definition),
+      ),
+    ),
+  ];
+}
 
-export function searchGlossary(query: string): GlossaryEntry[] {
-  return ENTRIES.filter((entry) => matchesQuery(entry.searchText, query));
+/** Returns the `entries` that contain every word of `query`, with matches in the label first. */
+export function searchGlossary(entries: readonly GlossaryEntry[], query: string): GlossaryEntry[] {
+  const matches = entries.filter((entry) => matchesQuery(entry.normalizedText, query));
+  const labelMatches = new Set(matches.filter((entry) => matchesQuery(entry.normalizedLabel, query)));
+  return [...labelMatches, ...matches.filter((entry) => !labelMatches.has(entry))];
 }

@@ -3,34 +3,17 @@ import { roundToStep } from '@/lib/engine/math/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { calculateSlagProperties } from '@/lib/engine/slag/calculateSlagProperties';
 import { resolveSlagBands } from '@/lib/features/burden/bandInputs';
-import burdenDefaults from '@/lib/features/burden/burdenDefaults.json';
 import { formatChange, listSummaryFigures } from '@/lib/features/burden/burdenFigures';
 import { BURDEN_FAILURE_MESSAGES, evaluateBurden } from '@/lib/features/burden/evaluateBurden';
 import { buildBurdenInputs, type NamedBurdenInputs } from '@/lib/features/burden/resolveBurdenInputs';
 import { buildSlagChecks, type SlagChecks } from '@/lib/features/burden/slagChecks';
 import { formatDateTime } from '@/lib/inputs/formatDate';
 import { appendUnit } from '@/lib/inputs/formatNumber';
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { GUIDANCE_NOTE, type Figure } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
 import type { Recipe } from '@/lib/storage/tables/recipes';
+import { SCALE_STEP_INPUT } from './recipeInputs';
 import { isWeightChanged, listWeightChanges, type WeightChange } from './weightChanges';
-
-export const SCALE_STEP_INPUT = {
-  label: 'Scale step',
-  unit: 'kg',
-  min: 1,
-  max: 500,
-  decimals: 0,
-  isInteger: true,
-  defaultValue: burdenDefaults.scaleStepKg,
-  help: {
-    meaning: 'The smallest change of weight that the stockhouse scales can be set to.',
-    source: 'The weigh hopper controller.',
-    effect:
-      'The weights in a stockhouse instruction are rounded to it, and the slag is recalculated from them.',
-  },
-} satisfies InputDefinition;
 
 /** Which side of the comparison the stockhouse changes to. */
 export type ChangeTarget = 'current' | 'recipe';
