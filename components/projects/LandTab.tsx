@@ -9,6 +9,7 @@ import { SiteView } from '@/components/scenes/site/SiteView';
 import { Card, Divider } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { FigureRow, FigureView } from '@/components/ui/Figures';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useDebouncedValue } from '@/components/ui/useDebouncedValue';
 import type { SiteLayout } from '@/lib/engine/project/calculateSiteLayout';
@@ -26,11 +27,8 @@ const SCENE_DELAY_MS = 700;
 function SiteExplorer({ layout: currentLayout }: { layout: SiteLayout }): ReactElement {
   const layout = useDebouncedValue(currentLayout, SCENE_DELAY_MS);
   const [selectedType, setSelectedType] = useState<string | null>(null);
-  const plot = layout.plots.find(({ type }) => type === selectedType);
-  const focusedType = plot?.type ?? null;
-  const caption = plot
-    ? `${FACILITY_LABELS[plot.type].name} · ${formatDimensions(plot.width, plot.depth)}`
-    : formatDimensions(layout.widthM, layout.depthM);
+  const focusedType = layout.plots.find(({ type }) => type === selectedType)?.type ?? null;
+  const caption = focusedType ? undefined : formatDimensions(layout.widthM, layout.depthM);
   return (
     <>
       <SiteView layout={layout} focusedType={focusedType} caption={caption} />
@@ -74,6 +72,7 @@ export function LandTab(editor: StudyEditor): ReactElement {
         <OverrideField {...bindTotal(editor, 'landHa')} />
         <NumberField {...siteFactor} />
       </FieldGrid>
+      {!layout.isOk && <Notice tone="red" text={layout.error} />}
       <Section title="Area by unit">
         <FacilityValueGrid {...editor} valueKey="areaHa" />
       </Section>

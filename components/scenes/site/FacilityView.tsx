@@ -1,4 +1,5 @@
 import { lazy, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { SceneViewport, type SceneViewportProps } from '@/components/scenes/SceneViewport';
 import type { FacilitySize } from '@/lib/engine/project/facilityTypes';
 import { FACILITY_LABELS } from '@/lib/features/projects/facilityLabels';
@@ -6,7 +7,7 @@ import { frameFacility } from './frameFacility';
 
 const FacilityScene = lazy(() => import('./FacilityScene'));
 
-const PICTURE_HEIGHT = 330;
+const MAX_PICTURE_HEIGHT = 330;
 
 /** The labelled block view of one unit of a facility. */
 export function FacilityView({
@@ -16,10 +17,11 @@ export function FacilityView({
   ...viewportProps
 }: FacilitySize & Partial<SceneViewportProps>): ReactElement {
   const { pose, labels } = frameFacility({ type, count, size });
+  const { width } = useWindowDimensions();
   return (
     <SceneViewport
       description={`${FACILITY_LABELS[type].name} in 3D: ${labels.map((label) => label.title).join(', ')}`}
-      height={PICTURE_HEIGHT}
+      height={Math.min(MAX_PICTURE_HEIGHT, 0.85 * width)}
       pose={pose}
       labels={labels}
       {...viewportProps}

@@ -1,4 +1,5 @@
 import { lazy, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { SceneViewport, type SceneViewportProps } from '@/components/scenes/SceneViewport';
 import type { SiteLayout } from '@/lib/engine/project/calculateSiteLayout';
 import type { FacilityType } from '@/lib/engine/project/facilityTypes';
@@ -7,7 +8,7 @@ import { getSitePose, listSiteLabels } from './frameSite';
 
 const SiteScene = lazy(() => import('./SiteScene'));
 
-const PICTURE_HEIGHT = 390;
+const MAX_PICTURE_HEIGHT = 390;
 
 interface SiteViewProps extends Partial<SceneViewportProps> {
   layout: SiteLayout;
@@ -16,13 +17,14 @@ interface SiteViewProps extends Partial<SceneViewportProps> {
 }
 
 export function SiteView({ layout, focusedType, ...viewportProps }: SiteViewProps): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <SceneViewport
       description={describeSiteLayout(layout)}
-      height={PICTURE_HEIGHT}
+      height={Math.min(MAX_PICTURE_HEIGHT, width)}
       pose={getSitePose(layout, focusedType)}
       poseKey={focusedType ?? 'site'}
-      labels={focusedType ? [] : listSiteLabels(layout)}
+      labels={listSiteLabels(layout, focusedType)}
       {...viewportProps}
     >
       <SiteScene layout={layout} />

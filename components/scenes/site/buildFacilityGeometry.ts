@@ -1,5 +1,5 @@
 import type { FacilitySize } from '@/lib/engine/project/facilityTypes';
-import { buildPartGeometry, type FinishGeometry } from './buildPartGeometry';
+import { buildPartGeometry, type PartMesh } from './buildPartGeometry';
 import { buildFacilityModel } from './models/buildFacilityModel';
 import { createBox } from './parts';
 import { buildTruck } from './structures';
@@ -8,10 +8,9 @@ const SEGMENT_COUNT = 24;
 const ROAD_WIDTH_M = 6;
 
 /** Returns one unit of `facility` in metres, on a plate with a road and a truck of true size. */
-export function buildFacilityGeometry(facility: FacilitySize): FinishGeometry[] {
+export function buildFacilityGeometry(facility: FacilitySize): PartMesh[] {
   const { parts, bounds, metersPerUnit } = buildFacilityModel(facility);
-  const model = buildPartGeometry(parts, SEGMENT_COUNT);
-  for (const { geometry } of model) geometry.scale(metersPerUnit, metersPerUnit, metersPerUnit);
+  const model = buildPartGeometry(parts, SEGMENT_COUNT).map((mesh) => ({ ...mesh, scale: metersPerUnit }));
 
   const [widthM, , depthM] = bounds.map((length) => length * metersPerUnit);
   const thicknessM = widthM / 60;

@@ -1,75 +1,67 @@
-import {
-  BoxGeometry,
-  CylinderGeometry,
-  LatheGeometry,
-  Matrix4,
-  Vector2,
-  Vector3,
-  type BufferGeometry,
-} from 'three';
-import { mergeParts, paintGeometry } from '@/components/scenes/geometry/solids';
-import { PART_COLORS, type Part, type PartColor, type Profile } from './parts';
+import { BufferAttribute, BufferGeometry, Color } from 'three';
+import type { Position } from '@/lib/scenes/cameraPose';
+import { PART_COLORS, type Part, type PartColor } from './parts';
+import { tessellatePart, type MeshArrays } from './tessellatePart';
 
 const UNLIT_COLORS: readonly PartColor[] = ['hotMetal', 'hotMetalBright'];
-/** A profile that turns by more than this has a sharp edge there. */
-const CREASE_ANGLE_RAD = 0.9;
-const UP = new Vector3(0, 1, 0);
 
-/** A group of parts takes one draw call for each finish. A finish without parts is absent. */
-export interface FinishGeometry {
+/** The props of a `SolidMesh`. */
+export interface PartMesh {
   finish: 'matte' | 'unlit';
   geometry: BufferGeometry;
+  scale?: Position | number;
+  rotation?: Position;
 }
 
-/** Repeats each sharp corner, so that `LatheGeometry` does not average the normals across it. */
-function creaseProfile(profile: Profile): Vector2[] {
-  const points = profile.map((point) => new Vector2(...point));
-  return points.flatMap((point, index) => {
-    if (index === 0 || index === points.length - 1) return [point];
-    const turnRad = point
-      .clone()
-      .sub(points[index - 1])
-      .angleTo(points[index + 1].clone().sub(point));
-    return turnRad > CREASE_ANGLE_RAD ? [point, point] : [point];
-  });
+function repeatAttribute(values: readonly number[], copyCount: number): BufferAttribute {
+  const array = new Float32Array(values.length * copyCount);
+  for (let copyIndex = 0; copyIndex < copyCount; copyIndex += 1) array.set(values, copyIndex * values.length);
+  return new BufferAttribute(array, 3);
 }
 
-/** Collapses the top face of a box to a line. */
-function createRidgeGeometry({ size, hipLength }: Extract<Part, { kind: 'ridge' }>): BufferGeometry {
-  const geometry = new BoxGeometry(...size);
-  const positions = geometry.getAttribute('position');
-  for (let index = 0; index < positions.count; index += 1) {
-    if (positions.getY(index) < 0) continue;
-    positions.setX(index, Math.sign(positions.getX(index)) * (size[0] / 2 - hipLength));
-    positions.setZ(index, 0);
+function createGeometry(
+  parts: readonly Part[],
+  segmentCount: number,
+  offsets: readonly Position[],
+): BufferGeometry {
+  const mesh: MeshArrays = { positions: [], normals: [], indexes: [] };
+  const colors: number[] = [];
+  for (const part of parts) {
+    tessellatePart(mesh, part, segmentCount);
+    const { r, g, b } = new Color(PART_COLORS[part.color]);
+    while (colors.length < mesh.positions.length) colors.push(r, g, b);
   }
-  geometry.computeVertexNormals();
-  return geometry;
-}
 
-function createGeometry(part: Part, segmentCount: number): BufferGeometry {
-  if (part.kind === 'lathe')
-    return new LatheGeometry(creaseProfile(part.profile), segmentCount).translate(...part.base);
-  if (part.kind === 'box' || part.kind === 'ridge') {
-    const [x, y, z] = part.base;
-    const geometry = part.kind === 'box' ? new BoxGeometry(...part.size) : createRidgeGeometry(part);
-    return geometry.translate(x, y + part.size[1] / 2, z);
+  const positions = new Float32Array(mesh.positions.length * offsets.length);
+  const indexes = new Uint32Array(mesh.indexes.length * offsets.length);
+  for (const [copyIndex, offset] of offsets.entries()) {
+    const start = copyIndex * mesh.positions.length;
+    positions.set(
+      mesh.positions.map((value, index) => value + offset[index % 3]),
+      start,
+    );
+    indexes.set(
+      mesh.indexes.map((vertex) => vertex + start / 3),
+      copyIndex * mesh.indexes.length,
+    );
   }
-  const [from, to] = [new Vector3(...part.from), new Vector3(...part.to)];
-  const length = from.distanceTo(to);
-  const placement = new Matrix4().lookAt(from, to, UP).setPosition(from.lerp(to, 0.5));
-  if (part.kind === 'beam') return new BoxGeometry(part.width, part.height, length).applyMatrix4(placement);
-  return new CylinderGeometry(part.radius, part.radius, length, segmentCount).applyMatrix4(
-    placement.multiply(new Matrix4().makeRotationX(Math.PI / 2)),
-  );
+  return new BufferGeometry()
+    .setAttribute('position', new BufferAttribute(positions, 3))
+    .setAttribute('normal', repeatAttribute(mesh.normals, offsets.length))
+    .setAttribute('color', repeatAttribute(colors, offsets.length))
+    .setIndex(new BufferAttribute(indexes, 1));
 }
 
-/** Merges `parts` by finish. Round parts get `segmentCount` facets. */
-export function buildPartGeometry(parts: readonly Part[], segmentCount: number): FinishGeometry[] {
+/** Returns one mesh for each finish that `parts` use. It holds a copy of them at each of `offsets`. */
+export function buildPartGeometry(
+  parts: readonly Part[],
+  segmentCount: number,
+  offsets: readonly Position[] = [[0, 0, 0]],
+): PartMesh[] {
   return (['matte', 'unlit'] as const).flatMap((finish) => {
-    const geometries = parts
-      .filter((part) => UNLIT_COLORS.includes(part.color) === (finish === 'unlit'))
-      .map((part) => paintGeometry(createGeometry(part, segmentCount), PART_COLORS[part.color]));
-    return geometries.length > 0 ? [{ finish, geometry: mergeParts(geometries) }] : [];
+    const finishParts = parts.filter((part) => UNLIT_COLORS.includes(part.color) === (finish === 'unlit'));
+    return finishParts.length > 0
+      ? [{ finish, geometry: createGeometry(finishParts, segmentCount, offsets) }]
+      : [];
   });
 }

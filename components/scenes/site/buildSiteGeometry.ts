@@ -1,6 +1,6 @@
-import { mergeParts } from '@/components/scenes/geometry/solids';
 import type { SiteLayout, SitePlot } from '@/lib/engine/project/calculateSiteLayout';
-import { buildPartGeometry, type FinishGeometry } from './buildPartGeometry';
+import type { Position } from '@/lib/scenes/cameraPose';
+import { buildPartGeometry, type PartMesh } from './buildPartGeometry';
 import { buildSiteGround } from './buildSiteGround';
 import type { Part } from './parts';
 import { placeModels } from './placeModels';
@@ -28,21 +28,25 @@ function measureThickness(part: Part): number {
   }
 }
 
-function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): FinishGeometry[] {
+function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): PartMesh[] {
   const { model, centers, isRotated, scale, lengthScale } = placeModels(layout, plot);
   const [{ segmentCount, minThickness }] = DETAIL_LEVELS.filter(
     (level) => centers.length <= level.maxModelCount,
   );
   const parts = model.parts.filter((part) => measureThickness(part) >= minThickness);
-  return buildPartGeometry(parts, segmentCount).map(({ finish, geometry }) => {
-    geometry.scale(lengthScale, scale, scale);
-    if (isRotated) geometry.rotateY(Math.PI / 2);
-    return { finish, geometry: mergeParts(centers.map((center) => geometry.clone().translate(...center))) };
-  });
+  // Offsets are in the model's own coordinates, to which the mesh applies its scale and rotation.
+  const offsets = centers.map(([x, , z]): Position =>
+    isRotated ? [-z / lengthScale, 0, x / scale] : [x / lengthScale, 0, z / scale],
+  );
+  return buildPartGeometry(parts, segmentCount, offsets).map((mesh) => ({
+    ...mesh,
+    scale: [lengthScale, scale, scale],
+    rotation: [0, isRotated ? Math.PI / 2 : 0, 0],
+  }));
 }
 
 /** Returns the ground of `layout` and the models on its plots, in metres from the center of the site. */
-export function buildSiteGeometry(layout: SiteLayout): FinishGeometry[] {
+export function buildSiteGeometry(layout: SiteLayout): PartMesh[] {
   return [
     ...buildPartGeometry(buildSiteGround(layout), TREE_SEGMENT_COUNT),
     ...layout.plots.flatMap((plot) => buildPlotGeometry(layout, plot)),

@@ -1,5 +1,6 @@
 import type { SiteLayout, SitePlot } from '@/lib/engine/project/calculateSiteLayout';
 import type { FacilityType } from '@/lib/engine/project/facilityTypes';
+import { formatDimensions } from '@/lib/features/projects/buildSitePlan';
 import { FACILITY_LABELS } from '@/lib/features/projects/facilityLabels';
 import type { CameraPose, Position } from '@/lib/scenes/cameraPose';
 import type { SceneLabel } from '@/lib/scenes/layOutLabels';
@@ -22,10 +23,10 @@ export function getSitePose(layout: SiteLayout, focusedType: FacilityType | null
   ]);
 }
 
-/** Returns a position on the site's boundary. A plot in the middle of a row is pinned behind its neighbor. */
+/** Returns a position in the green belt. A plot in the middle of a row is pinned behind its neighbor. */
 function getPinPosition(layout: SiteLayout, plot: SitePlot): Position {
   const [x, , z] = getCenter(layout, plot);
-  const edgeX = layout.widthM / 2;
+  const edgeX = 0.44 * layout.widthM;
   switch (plot.type) {
     case 'sinterPlant':
     case 'stoves':
@@ -42,8 +43,15 @@ function getPinPosition(layout: SiteLayout, plot: SitePlot): Position {
   }
 }
 
-/** Returns one label per plot, with the facility type as its id. */
-export function listSiteLabels(layout: SiteLayout): SceneLabel[] {
+/** Returns the name and dimensions of the plot of `focusedType`, or without one a label for every plot. */
+export function listSiteLabels(layout: SiteLayout, focusedType: FacilityType | null): SceneLabel[] {
+  const focusedPlot = layout.plots.find(({ type }) => type === focusedType);
+  if (focusedPlot) {
+    const { type, width, depth } = focusedPlot;
+    const [x, , z] = getCenter(layout, focusedPlot);
+    const title = `${FACILITY_LABELS[type].name} · ${formatDimensions(width, depth)}`;
+    return [{ id: type, title, anchor: [x, 0, z + 0.4 * depth], pinPosition: [x, 0, z + 0.65 * depth] }];
+  }
   return layout.plots.map((plot) => ({
     id: plot.type,
     title: FACILITY_LABELS[plot.type].shortName,

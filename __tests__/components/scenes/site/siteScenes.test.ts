@@ -1,4 +1,4 @@
-import { Box3 } from 'three';
+import { Box3, Matrix4, Vector3 } from 'three';
 import { evaluateTestProject } from '@/__tests__/support/projectBuilders';
 import { buildFacilityGeometry } from '@/components/scenes/site/buildFacilityGeometry';
 import { buildPartGeometry } from '@/components/scenes/site/buildPartGeometry';
@@ -6,6 +6,7 @@ import { buildSiteGeometry } from '@/components/scenes/site/buildSiteGeometry';
 import { frameFacility } from '@/components/scenes/site/frameFacility';
 import { getSitePose, listSiteLabels } from '@/components/scenes/site/frameSite';
 import { buildFacilityModel } from '@/components/scenes/site/models/buildFacilityModel';
+import { createBeam, createBox, createCone, createRidge, createRod } from '@/components/scenes/site/parts';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import { FACILITY_TYPES } from '@/lib/engine/project/facilityTypes';
 import { layOutLabels } from '@/lib/scenes/layOutLabels';
@@ -22,11 +23,35 @@ function countTriangles(meshes) {
 }
 
 function measureBounds(meshes) {
-  return meshes.reduce(
-    (bounds, { geometry }) => bounds.union(new Box3().setFromBufferAttribute(geometry.attributes.position)),
-    new Box3(),
+  const boxes = meshes.map(({ geometry, scale = 1 }) =>
+    new Box3()
+      .setFromBufferAttribute(geometry.attributes.position)
+      .applyMatrix4(new Matrix4().makeScale(scale, scale, scale)),
   );
+  return boxes.reduce((bounds, box) => bounds.union(box));
 }
+
+/** Sums signed tetrahedra, so the result is the true volume only for a closed surface that faces outward. */
+function measureVolume({ geometry: { index, attributes } }) {
+  let volume = 0;
+  for (let start = 0; start < index.count; start += 3) {
+    const [first, second, third] = [0, 1, 2].map((corner) =>
+      new Vector3().fromBufferAttribute(attributes.position, index.getX(start + corner)),
+    );
+    volume += first.dot(second.cross(third)) / 6;
+  }
+  return volume;
+}
+
+it.each([
+  ['box', createBox('steel', [1, 2, 3], [2, 3, 4]), 24],
+  ['ridge', createRidge('steel', [1, 2, 3], [2, 3, 4]), 12],
+  ['beam', createBeam('steel', [1, 1, 1], [4, 5, 1], 2, 3), 30],
+  ['rod', createRod('steel', [1, 1, 1], [1, 4, 5], 1), 10],
+  ['cone', createCone('steel', [0, 0, 0], 1, 3), 2],
+])('tessellates a four-sided %s to its volume', (_name, part, expectedVolume) => {
+  expect(measureVolume(buildPartGeometry([part], 4)[0])).toBeCloseTo(expectedVolume);
+});
 
 describe.each(getLayout().plots)('the $type model', (facility) => {
   it('stays inside its footprint', () => {
@@ -48,7 +73,7 @@ describe.each(getLayout().plots)('the $type model', (facility) => {
   it('shows every label on a small phone', () => {
     const { pose, labels } = frameFacility(facility);
 
-    expect(layOutLabels(labels, 'pins', pose, { width: SMALL_PHONE_WIDTH, height: 330 })).toHaveLength(
+    expect(layOutLabels(labels, 'pins', pose, { width: SMALL_PHONE_WIDTH, height: 272 })).toHaveLength(
       labels.length,
     );
   });
@@ -68,9 +93,9 @@ it('labels every plot of the site on a small phone', () => {
   const layout = getLayout();
 
   expect(
-    layOutLabels(listSiteLabels(layout), 'pins', getSitePose(layout, null), {
+    layOutLabels(listSiteLabels(layout, null), 'pins', getSitePose(layout, null), {
       width: SMALL_PHONE_WIDTH,
-      height: 390,
+      height: 320,
     }),
   ).toHaveLength(10);
 });

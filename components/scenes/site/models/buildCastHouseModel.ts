@@ -53,7 +53,7 @@ function buildTorpedoCar(x: number, z: number): Part[] {
 /** The roof covers the rear bay only, so that the runners are visible. */
 function buildHall(): Part[] {
   return [
-    createBox('concrete', [-26, 0, -6], [60, FLOOR_Y, 46]),
+    createBox('steel', [-26, 0, -6], [60, FLOOR_Y, 46]),
     createBox('cladding', [-26, FLOOR_Y, -28], [59, 18, 1]),
     createRidge('roof', [-26, 26, -25], [62, 2.4, 11]),
     ...[-55, 3].flatMap((x) => [
@@ -102,7 +102,7 @@ export function buildCastHouseModel({ size }: FacilitySize): FacilityModel {
     labels: [
       { title: 'Iron runner', position: [-28, 9, 3] },
       { title: 'Torpedo car', position: [-42, 4, 25.6] },
-      { title: 'Slag runner', position: [-4, 9, -1.2] },
+      { title: 'Furnace', position: [-28, 36, -16] },
       { title: 'Granulation', position: [20, 30, -9] },
       { title: 'Slag sand', position: [49, 6, -7] },
       { title: 'Pig casting', position: [40, 6, 22] },

@@ -2,7 +2,6 @@ import {
   createBox,
   createCylinder,
   createLathe,
-  createRing,
   createRod,
   distributeEvenly,
   listDirections,

@@ -68,7 +68,7 @@ export function buildYardModel({ count, size }: FacilitySize): FacilityModel {
       { title: 'Stacker-reclaimer', position: [6, 22, getBedZ(0) - 17] },
       ...materials.slice(0, 3).map((material, index) => ({
         title: BED_LABELS[material],
-        position: [56, 8, getBedZ(index)] as const,
+        position: [material === 'flux' ? 30 : 60, 8, getBedZ(index)] as const,
       })),
     ],
     bounds: [162, 25, depth],
