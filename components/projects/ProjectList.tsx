@@ -13,8 +13,6 @@ import type { RecordList } from '@/lib/storage/records';
 import { PROJECTS_TABLE, saveProject, type Project } from '@/lib/storage/tables/projects';
 import { RecordRow } from './RecordRow';
 
-const ROW_FIGURE_COUNT = 3;
-
 function ProjectRow({ project }: { project: Project }): ReactElement {
   const outcome = evaluateProject(project);
   return (
@@ -27,7 +25,7 @@ function ProjectRow({ project }: { project: Project }): ReactElement {
       deleteMessage="Its inputs, the values that you typed over and its schedule are deleted."
     >
       {outcome.isOk ? (
-        <FigureRow figures={listSummaryFigures(outcome.value).slice(0, ROW_FIGURE_COUNT)} size="title" />
+        <FigureRow figures={listSummaryFigures(outcome.value)} size="title" />
       ) : (
         <StatusChip tone="red" label="Inputs need correcting" isPlain />
       )}

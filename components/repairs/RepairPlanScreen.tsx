@@ -33,12 +33,13 @@ import { RepairDateFields } from './RepairDateFields';
 import { RepairResults } from './RepairResults';
 import { useLinkTargets } from './useLinkTargets';
 
-type ViewId = 'schedule' | 'costs';
+type ViewId = 'schedule' | 'costs' | 'links';
 
 const VIEW_CHOICES: Choice<ViewId>[] = [
   { value: 'schedule', label: 'Schedule' },
-  { value: 'costs', label: 'Costs and output' },
+  { value: 'costs', label: 'Costs' },
 ];
+const FURNACE_VIEW_CHOICES: Choice<ViewId>[] = [...VIEW_CHOICES, { value: 'links', label: 'Furnace' }];
 
 function RepairPlanEditor({ storedPlan }: { storedPlan: RepairPlan }): ReactElement {
   const [plan, updatePlan] = useAutosave(storedPlan, saveRepairPlan);
@@ -68,8 +69,13 @@ function RepairPlanEditor({ storedPlan }: { storedPlan: RepairPlan }): ReactElem
       }
     >
       {schedule && <RepairResults evaluation={evaluation} schedule={schedule} inputGroups={inputGroups} />}
-      <SegmentedControl label="View" choices={VIEW_CHOICES} value={viewId} onChange={setViewId} />
-      {viewId === 'schedule' ? (
+      <SegmentedControl
+        label="View"
+        choices={plan.unit === 'blastFurnace' ? FURNACE_VIEW_CHOICES : VIEW_CHOICES}
+        value={viewId}
+        onChange={setViewId}
+      />
+      {viewId === 'schedule' && (
         <>
           {schedule && <RepairDateFields schedule={schedule} updatePlan={updatePlan} />}
           <ScheduleSection
@@ -82,11 +88,12 @@ function RepairPlanEditor({ storedPlan }: { storedPlan: RepairPlan }): ReactElem
                 updatePlan((current) => ({ ...current, tasks: getNextEdits(current.tasks) })),
             }}
           />
-          {plan.unit === 'blastFurnace' && targets && (
-            <FurnaceLinksSection repairPlan={plan} targets={targets} updatePlan={updatePlan} />
-          )}
         </>
-      ) : (
+      )}
+      {viewId === 'links' && targets && (
+        <FurnaceLinksSection repairPlan={plan} targets={targets} updatePlan={updatePlan} />
+      )}
+      {viewId === 'costs' && (
         <>
           <FieldGrid>
             <NumberField {...fields.capacityMtpa} />

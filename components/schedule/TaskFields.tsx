@@ -12,6 +12,7 @@ import { createSuccess } from '@/lib/engine/result';
 import {
   moveTaskEnd,
   moveTaskStart,
+  resetPredecessors,
   togglePredecessor,
   type TaskChange,
 } from '@/lib/features/schedule/editTasks';
@@ -107,6 +108,13 @@ export function TaskPredecessorList({ editor: { source }, task, onChange }: Task
         }
         onPress={() => setIsExpanded(!isExpanded)}
       />
+      {task.edit?.predecessorIds && !task.edit.isCustom && (
+        <TextButton
+          label="Reset to the starting links"
+          isSmall
+          onPress={() => onChange(resetPredecessors(source, task))}
+        />
+      )}
       {isExpanded &&
         otherTasks.map(({ id, name }) => (
           <CheckboxRow

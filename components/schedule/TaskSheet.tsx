@@ -9,7 +9,12 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { PHASE_LABELS } from '@/lib/features/schedule/buildGanttSections';
-import { patchTaskEdit, type TaskChange, type TaskPatch } from '@/lib/features/schedule/editTasks';
+import {
+  moveTaskToPhase,
+  patchTaskEdit,
+  type TaskChange,
+  type TaskPatch,
+} from '@/lib/features/schedule/editTasks';
 import type { Task } from '@/lib/features/schedule/resolveTasks';
 import type { ScheduleEditor } from './scheduleEditor';
 import { TaskDateFields, TaskNumberFields, TaskPredecessorList } from './TaskFields';
@@ -75,7 +80,7 @@ export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactEleme
               label="Phase"
               choices={editor.options.phases.map((value) => ({ value, label: PHASE_LABELS[value] }))}
               value={task.phase}
-              onChange={(phase) => patchTask({ phase })}
+              onChange={(phase) => patchTask(moveTaskToPhase(editor.source, task, phase))}
             />
             <TaskNumberFields {...fieldProps} />
             <TaskDateFields {...fieldProps} />

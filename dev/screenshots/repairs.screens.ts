@@ -19,10 +19,12 @@ test('repair plans', async ({ page }) => {
   await fillField(page, 'Task progress', '40');
   await captureScreen(page, 'repairs/task');
   await pressButton(page, 'Done');
+  await captureScreen(page, 'repairs/schedule');
+  await selectRadio(page, 'Furnace');
   await pressButton(page, /^Blow-down plan/);
   await pressButton(page, 'Create and link');
-  await captureScreen(page, 'repairs/schedule');
-  await selectRadio(page, 'Costs and output');
+  await captureScreen(page, 'repairs/links');
+  await selectRadio(page, 'Costs');
   await captureScreen(page, 'repairs/costs');
   await pressButton(page, 'Report');
   await captureReport(page, 'repairs/report');
@@ -33,7 +35,7 @@ test('repair plans', async ({ page }) => {
   await selectRadio(page, /^Rebuild/);
   await fillField(page, 'Name', 'Battery 3 cold rebuild with new pushing emission control');
   await pressButton(page, 'Create repair plan');
-  await page.getByText('Costs and output').waitFor();
+  await page.getByText('Outage start').waitFor();
   await pressButton(page, 'Back');
   await captureScreen(page, 'repairs/list');
 });

@@ -76,6 +76,7 @@ it('plans backward from the outage date', async () => {
 it('creates, links and opens a blow-down plan', async () => {
   const { connection } = await renderRepairs();
 
+  await pressButton('Furnace', 'radio');
   await pressButton(/^Blow-down plan/);
   await pressButton('Create and link');
   await pressButton(/^Blow-down plan/);

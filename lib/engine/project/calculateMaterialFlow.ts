@@ -13,7 +13,7 @@ import {
 export const FURNACE_COKE_PCT = 90;
 
 /** The annual demand in kt below which a material is bought by default. Evidence level: practice. */
-export const MIN_PLANT_OUTPUT_KT: Record<Intermediate, number> = { sinter: 200, pellet: 600, coke: 200 };
+const MIN_PLANT_OUTPUT_KT: Record<Intermediate, number> = { sinter: 200, pellet: 600, coke: 200 };
 
 export interface MaterialFlow {
   annualKt: Record<FlowKey, DerivedValue>;

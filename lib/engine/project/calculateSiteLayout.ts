@@ -2,7 +2,7 @@ import { sumBy } from '@/lib/engine/math/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { FacilitySize, FacilityType } from './facilityTypes';
 
-export const M2_PER_HECTARE = 10_000;
+const M2_PER_HECTARE = 10_000;
 
 /** Plot rows from the receiving sidings to the dispatch sidings, each from left to right. */
 const PLOT_ROWS: readonly (readonly FacilityType[])[] = [

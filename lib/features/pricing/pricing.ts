@@ -20,7 +20,7 @@ export interface Pricing extends CurrencyChoice, Record<PriceKey, number> {
   priceFactor: number;
 }
 
-export function getMoneyUnit(currency: Currency): MoneyUnit {
+function getMoneyUnit(currency: Currency): MoneyUnit {
   return MONEY_UNITS[currency] ?? 'million';
 }
 

@@ -86,14 +86,13 @@ export function listLandUseFigures(layout: SiteLayout, siteAreaHa: number): Figu
   });
 }
 
-/** Returns the headline figures in their short form, most important first. */
+/** Returns the headline figures in their short form. */
 export function listSummaryFigures(study: Study): Figure[] {
-  const { budget, land, duration, people } = buildStudyFigures(study);
+  const { budget, land, duration } = buildStudyFigures(study);
   return [
     { label: formatMoneyUnit(study.pricing.currency), value: budget.value },
     { ...land, note: undefined },
     duration,
-    people,
   ];
 }
 

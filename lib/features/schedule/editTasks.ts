@@ -1,8 +1,8 @@
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { describeRange } from '@/lib/inputs/validateInput';
-import { taskEditSchema, type TaskEdit } from '@/lib/storage/planningSchemas';
+import { taskEditSchema, type TaskEdit, type TaskPhase } from '@/lib/storage/planningSchemas';
 import { evaluateSchedule, type DatedSchedule, type TimedTask } from './evaluateSchedule';
-import type { ScheduleSource, Task } from './resolveTasks';
+import { resolveTasks, type ScheduleSource, type Task } from './resolveTasks';
 import { formatIsoDate, formatScheduleDay, getScheduleDay } from './scheduleDates';
 import { TASK_INPUTS } from './taskInputs';
 
@@ -28,6 +28,22 @@ export function togglePredecessor(source: ScheduleSource, task: Task, predecesso
   return task.predecessorIds.includes(predecessorId)
     ? createSuccess({ predecessorIds: task.predecessorIds.filter((id) => id !== predecessorId) })
     : validatePatch(source, task.id, { predecessorIds: [...task.predecessorIds, predecessorId] });
+}
+
+export function resetPredecessors(source: ScheduleSource, task: Task): TaskChange {
+  return validatePatch(source, task.id, { predecessorIds: null });
+}
+
+/**
+ * Moves `task` to `phase`. A task without predecessors would stay on day 0 and stretch that phase back
+ * to it, so it is linked to the first task of the phase, or to the last task of all if the phase is empty.
+ */
+export function moveTaskToPhase(source: ScheduleSource, task: Task, phase: TaskPhase): TaskPatch {
+  const otherTasks = resolveTasks(source).filter(({ id }) => id !== task.id);
+  const predecessor = otherTasks.find((other) => other.phase === phase) ?? otherTasks.at(-1);
+  if (!predecessor || phase === task.phase || task.predecessorIds.length > 0) return { phase };
+  const linkedChange = validatePatch(source, task.id, { phase, predecessorIds: [predecessor.id] });
+  return linkedChange.isOk ? linkedChange.value : { phase };
 }
 
 /** Sets the duration of `task` so that `endDate` is its last day. */

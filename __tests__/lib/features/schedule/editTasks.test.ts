@@ -2,6 +2,7 @@ import { buildGanttSections } from '@/lib/features/schedule/buildGanttSections';
 import {
   moveTaskEnd,
   moveTaskStart,
+  moveTaskToPhase,
   patchTaskEdit,
   togglePredecessor,
 } from '@/lib/features/schedule/editTasks';
@@ -63,6 +64,17 @@ it('schedules a custom task', () => {
   expect(
     evaluatePatch('own', { isCustom: true, durationDays: 4, predecessorIds: ['build'] }).durationDays,
   ).toBe(34);
+});
+
+it('links a new task to the start of the outage when it joins that phase', () => {
+  const source = { ...SOURCE, edits: patchTaskEdit([], 'own', { isCustom: true }) };
+  const task = evaluateSchedule(source).value.tasks.at(-1);
+
+  expect(moveTaskToPhase(source, task, 'outage')).toEqual({ phase: 'outage', predecessorIds: ['wreck'] });
+});
+
+it('changes the phase without a link that would close a cycle', () => {
+  expect(moveTaskToPhase(SOURCE, ORDER, 'outage')).toEqual({ phase: 'outage' });
 });
 
 it('ignores the edit of a task that left the template', () => {
