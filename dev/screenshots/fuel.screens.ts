@@ -93,6 +93,7 @@ test('least cost with large prices and a long name', async ({ page }) => {
 
 test('period comparison', async ({ page }) => {
   await pressButton(page, /^Compare periods/);
+  await page.getByText(/^Why did the coke rate change/).waitFor();
   await captureScreen(page, 'fuel/comparison-empty');
   await pressButton(page, /^Saved periods/);
   await captureScreen(page, 'fuel/periods-empty');

@@ -1,14 +1,16 @@
 import { equalTo, lessEq, solve, type Constraint } from 'yalps';
+import { isOreType } from '@/lib/engine/burden/materials';
 import { KG_PER_TONNE } from '@/lib/engine/constants';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
-import { calculateContributions, type Contribution, type CostProblem } from './costProblem';
+import { calculateContributions, type CostProblem } from './costProblem';
 import {
   calculateExcess,
   calculateRatio,
   listRatioConstraints,
   type BurdenLimit,
   type RatioConstraint,
+  type Unknown,
 } from './ratioConstraints';
 
 export interface CostOptimum {
@@ -22,16 +24,16 @@ export interface LimitRelaxation {
   requiredBound: number;
 }
 
-/** Its unknowns are the wet tonnes of each candidate per tonne of hot metal. */
-interface LinearModel {
-  contributions: Contribution[];
-  constraints: RatioConstraint[];
-  netCarbonKgPerThm: number;
-}
-
-/** A row is the objective, one of the two equations, or the index of a constraint. */
-type RowKey = 'objective' | 'hotMetal' | 'netCarbon' | number;
+/** A row is the objective, an equation, or the index of a ratio constraint. */
+type RowKey = 'objective' | 'hotMetal' | 'netCarbon' | 'oreTotal' | 'cokeTotal' | number;
 type Column = [RowKey, number][];
+
+/** The program without its objective. Its unknowns are wet tonnes per tonne of hot metal. */
+interface LinearModel {
+  constraints: RatioConstraint[];
+  rows: [RowKey, Constraint][];
+  columns: Map<Unknown, Column>;
+}
 
 const SOLVER_PRECISION = 1e-10;
 const RATIO_TOLERANCE = 1e-5;
@@ -48,47 +50,76 @@ const UNIT_EXCESS: Record<BurdenLimit['quantity'], number> = {
   share: 1.65,
 };
 
-/** Returns the weight of each candidate, or null when infeasible. `slackColumns` are further unknowns. */
-function minimizeObjective(
-  model: LinearModel,
-  getObjective: (candidateIndex: number) => number,
-  slackColumns: Column[] = [],
-): number[] | null {
-  const { contributions, constraints } = model;
-  const rows: [RowKey, Constraint][] = [
+function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearModel {
+  const { candidates } = problem;
+  const contributions = calculateContributions(
+    problem,
+    candidates.map((candidate) => ({ ...candidate, chargeKg: KG_PER_TONNE })),
+  );
+  const constraints = listRatioConstraints(problem, contributions);
+  const rows: LinearModel['rows'] = [
     ['hotMetal', equalTo(1)],
-    ['netCarbon', equalTo(model.netCarbonKgPerThm)],
-    ...constraints.map((_, rowIndex): [RowKey, Constraint] => [rowIndex, lessEq(0)]),
+    ['netCarbon', equalTo(netCarbonKgPerThm)],
+    ['oreTotal', equalTo(0)],
+    ['cokeTotal', equalTo(0)],
   ];
-  const candidateColumns = contributions.map(({ hotMetalT, netCarbonKg }, index): Column => [
-    ['objective', getObjective(index)],
-    ['hotMetal', hotMetalT],
-    ['netCarbon', netCarbonKg],
-    ...constraints.map((constraint, rowIndex): Column[number] => [
-      rowIndex,
-      calculateExcess(constraint, index) / UNIT_EXCESS[constraint.limit.quantity],
-    ]),
+  const columns = new Map<Unknown, Column>([
+    ['oreTotal', [['oreTotal', -1]]],
+    ['cokeTotal', [['cokeTotal', -1]]],
   ]);
-  const solution = solve<number, RowKey>(
-    {
-      direction: 'minimize',
-      objective: 'objective',
-      constraints: rows,
-      variables: [...candidateColumns, ...slackColumns].entries(),
-    },
-    { includeZeroVariables: true, precision: SOLVER_PRECISION },
+  candidates.forEach(({ type }, index) =>
+    columns.set(index, [
+      ['hotMetal', contributions[index].hotMetalT],
+      ['netCarbon', contributions[index].netCarbonKg],
+      ['oreTotal', isOreType(type) ? 1 : 0],
+      ['cokeTotal', type === 'coke' ? 1 : 0],
+    ]),
+  );
+  constraints.forEach(({ limit, terms }, rowIndex) => {
+    rows.push([rowIndex, lessEq(0)]);
+    for (const term of terms)
+      columns.get(term.unknown)?.push([rowIndex, calculateExcess(limit, term) / UNIT_EXCESS[limit.quantity]]);
+  });
+  return { constraints, rows, columns };
+}
+
+/** Returns the unknowns that are above 0, or null when infeasible. A column with a null key is a slack. */
+function minimizeObjective(
+  rows: LinearModel['rows'],
+  columns: [Unknown | null, Column][],
+): Map<Unknown, number> | null {
+  const solution = solve<Unknown | null, RowKey>(
+    { direction: 'minimize', objective: 'objective', constraints: rows, variables: columns },
+    { precision: SOLVER_PRECISION },
   );
   if (solution.status !== 'optimal') return null;
-  return solution.variables.slice(0, contributions.length).map(([, weight]) => weight);
+  return new Map(solution.variables.filter((entry): entry is [Unknown, number] => entry[0] !== null));
+}
+
+/** Prices are scaled to at most 1, so that the solver's precision does not depend on the currency. */
+function minimizeCost(
+  { rows, columns }: LinearModel,
+  { candidates }: CostProblem,
+): Map<Unknown, number> | null {
+  const priceScale = Math.max(1, ...candidates.map((candidate) => candidate.pricePerT));
+  const getPrice = (unknown: Unknown): number =>
+    typeof unknown === 'number' ? candidates[unknown].pricePerT / priceScale : 0;
+  return minimizeObjective(
+    rows,
+    [...columns].map(([unknown, column]) => [unknown, [...column, ['objective', getPrice(unknown)]]]),
+  );
 }
 
 /** Finds the charge that breaks the limits least, and returns the limits that it breaks. */
 function findRelaxations(model: LinearModel): LimitRelaxation[] {
-  const slackColumns = model.constraints.map((_, rowIndex): Column => [
-    ['objective', 1],
-    [rowIndex, -1],
+  const slackColumns = model.constraints.map((_, rowIndex): [null, Column] => [
+    null,
+    [
+      ['objective', 1],
+      [rowIndex, -1],
+    ],
   ]);
-  const weights = minimizeObjective(model, () => 0, slackColumns);
+  const weights = minimizeObjective(model.rows, [...model.columns, ...slackColumns]);
   if (!weights) return [];
   return model.constraints
     .map((constraint) => ({ limit: constraint.limit, requiredBound: calculateRatio(constraint, weights) }))
@@ -107,23 +138,13 @@ export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, Li
   const { burden, candidates } = problem;
   const current = calculateContributions(problem, burden.materials);
   const hotMetalT = sumBy(current, (contribution) => contribution.hotMetalT);
-  const contributions = calculateContributions(
-    problem,
-    candidates.map((candidate) => ({ ...candidate, chargeKg: KG_PER_TONNE })),
-  );
-  const model = {
-    contributions,
-    constraints: listRatioConstraints(problem, contributions),
-    netCarbonKgPerThm: sumBy(current, (contribution) => contribution.netCarbonKg) / hotMetalT,
-  };
+  const model = buildModel(problem, sumBy(current, (contribution) => contribution.netCarbonKg) / hotMetalT);
 
-  // Prices are scaled to at most 1, so that the solver's precision does not depend on the currency.
-  const priceScale = Math.max(1, ...candidates.map((candidate) => candidate.pricePerT));
-  const weights = minimizeObjective(model, (index) => candidates[index].pricePerT / priceScale);
+  const weights = minimizeCost(model, problem);
   if (!weights) return createFailure(findRelaxations(model));
   return createSuccess({
     chargeKg: Object.fromEntries(
-      candidates.map(({ id }, index) => [id, weights[index] * KG_PER_TONNE * hotMetalT]),
+      candidates.map(({ id }, index) => [id, (weights.get(index) ?? 0) * KG_PER_TONNE * hotMetalT]),
     ),
     bindingLimits: model.constraints
       .filter(

@@ -1,3 +1,4 @@
+import { sumBy } from '@/lib/engine/math/arithmetic';
 import { isInShareBasis } from './burdenShares';
 import type { Contribution, CostCandidate, CostProblem } from './costProblem';
 
@@ -8,32 +9,35 @@ export type BurdenLimit = { side: LimitSide; bound: number } & (
   { quantity: SlagQuantity } | { quantity: 'share'; materialId: string }
 );
 
-/**
- * A limit on Σ numerator × weight ÷ Σ denominator × weight, with one term per candidate. Multiplied
- * out, it is linear in the weights.
- */
-export interface RatioConstraint {
-  limit: BurdenLimit;
-  terms: { numerator: number; denominator: number }[];
+/** An unknown of the linear program: the weight of the candidate with that index, or the total of a share basis. */
+export type Unknown = number | 'oreTotal' | 'cokeTotal';
+
+interface RatioTerm {
+  unknown: Unknown;
+  numerator: number;
+  denominator: number;
 }
 
-const SLAG_TERMS: Record<SlagQuantity, (contribution: Contribution) => RatioConstraint['terms'][number]> = {
+/** A limit on Σ numerator × unknown ÷ Σ denominator × unknown. Multiplied out, it is linear. */
+export interface RatioConstraint {
+  limit: BurdenLimit;
+  terms: RatioTerm[];
+}
+
+const SLAG_TERMS: Record<SlagQuantity, (contribution: Contribution) => Omit<RatioTerm, 'unknown'>> = {
   b2: ({ slagOxidesKg }) => ({ numerator: slagOxidesKg.cao, denominator: slagOxidesKg.sio2 }),
   al2o3: ({ slagOxidesKg, slagKg }) => ({ numerator: 100 * slagOxidesKg.al2o3, denominator: slagKg }),
   mgo: ({ slagOxidesKg, slagKg }) => ({ numerator: 100 * slagOxidesKg.mgo, denominator: slagKg }),
   slagRate: ({ slagKg, hotMetalT }) => ({ numerator: slagKg, denominator: hotMetalT }),
 };
 
-/** Omits a limit that no charge can break. */
-function listShareConstraints(
-  candidate: CostCandidate,
-  candidates: readonly CostCandidate[],
-): RatioConstraint[] {
+/** Omits a limit that no charge can break. Dividing by a total keeps each share at two terms. */
+function listShareConstraints(candidate: CostCandidate, index: number): RatioConstraint[] {
   const { id: materialId, type, minSharePct, maxSharePct } = candidate;
-  const terms = candidates.map((other) => ({
-    numerator: other === candidate ? 100 : 0,
-    denominator: isInShareBasis(type, other.type) ? 1 : 0,
-  }));
+  const terms: RatioTerm[] = [
+    { unknown: index, numerator: 100, denominator: 0 },
+    { unknown: type === 'coke' ? 'cokeTotal' : 'oreTotal', numerator: 0, denominator: 1 },
+  ];
   const buildConstraint = (side: LimitSide, bound: number): RatioConstraint => ({
     limit: { quantity: 'share', materialId, side, bound },
     terms,
@@ -51,7 +55,10 @@ export function listRatioConstraints(
 ): RatioConstraint[] {
   const buildConstraint = (quantity: SlagQuantity, side: LimitSide, bound: number): RatioConstraint => ({
     limit: { quantity, side, bound },
-    terms: contributions.map(SLAG_TERMS[quantity]),
+    terms: contributions.map((contribution, index) => ({
+      unknown: index,
+      ...SLAG_TERMS[quantity](contribution),
+    })),
   });
   return [
     buildConstraint('b2', 'min', slagLimits.b2Min),
@@ -60,19 +67,19 @@ export function listRatioConstraints(
     buildConstraint('mgo', 'min', slagLimits.mgoMinPct),
     buildConstraint('mgo', 'max', slagLimits.mgoMaxPct),
     buildConstraint('slagRate', 'max', slagLimits.slagMaxKgPerThm),
-    ...candidates.flatMap((candidate) => listShareConstraints(candidate, candidates)),
+    ...candidates.flatMap(listShareConstraints),
   ];
 }
 
-export function calculateRatio({ terms }: RatioConstraint, weights: readonly number[]): number {
+/** An unknown that `weights` lacks is 0. */
+export function calculateRatio({ terms }: RatioConstraint, weights: ReadonlyMap<Unknown, number>): number {
   const sumTerms = (part: 'numerator' | 'denominator'): number =>
-    terms.reduce((total, term, index) => total + term[part] * weights[index], 0);
+    sumBy(terms, (term) => term[part] * (weights.get(term.unknown) ?? 0));
   return sumTerms('numerator') / sumTerms('denominator');
 }
 
-/** Returns how far a unit weight of a candidate pushes past the limit. A feasible charge sums to 0 or less. */
-export function calculateExcess({ limit, terms }: RatioConstraint, candidateIndex: number): number {
-  const { numerator, denominator } = terms[candidateIndex];
-  const aboveBound = numerator - limit.bound * denominator;
+/** Returns how far one unit of the unknown of `term` pushes past `limit`. A feasible charge sums to 0 or less. */
+export function calculateExcess(limit: BurdenLimit, term: RatioTerm): number {
+  const aboveBound = term.numerator - limit.bound * term.denominator;
   return limit.side === 'max' ? aboveBound : -aboveBound;
 }
