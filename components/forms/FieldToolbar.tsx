@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardToolbar } from 'react-native-keyboard-controller';
+import { KeyboardToolbar, useKeyboardState } from 'react-native-keyboard-controller';
 import { useColors } from '@/components/ui/theme';
 
 /** Previous, Next and Done above the keyboard. The iOS decimal pad has no return key. */
 export function FieldToolbar(): ReactElement {
   const colors = useColors();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const palette = {
     primary: colors.primary,
     disabled: colors.inputBorder,
@@ -13,7 +14,7 @@ export function FieldToolbar(): ReactElement {
     ripple: colors.border,
   };
   return (
-    <View style={[StyleSheet.absoluteFill, styles.clip]}>
+    <View aria-hidden={!isKeyboardVisible} style={[StyleSheet.absoluteFill, styles.clip]}>
       <KeyboardToolbar theme={{ light: palette, dark: palette }} />
     </View>
   );
