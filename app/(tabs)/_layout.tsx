@@ -3,5 +3,11 @@ import type { ReactElement } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
 
 export default function TabsLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }

@@ -9,23 +9,16 @@ import { IconButton, TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Screen } from '@/components/ui/Screen';
-import { listFurnaces, type Furnace } from '@/lib/storage/tables/furnaces';
-import { readPreferences, updatePreferences } from '@/lib/storage/tables/preferences';
+import { readFurnaceSelection, type Furnace } from '@/lib/storage/tables/furnaces';
+import { updatePreferences } from '@/lib/storage/tables/preferences';
 import { FurnaceIdentity } from './FurnaceIdentity';
 import { FurnaceTools } from './FurnaceTools';
 import { NoFurnaceState } from './NoFurnaceState';
 
 const TITLE = 'Furnace';
 
-function SelectedFurnace({
-  furnaces,
-  selectedId,
-}: {
-  furnaces: Furnace[];
-  selectedId: string | null;
-}): ReactElement {
+function SelectedFurnace({ furnaces, furnace }: { furnaces: Furnace[]; furnace: Furnace }): ReactElement {
   const writeDatabase = useDatabaseWrite();
-  const furnace = furnaces.find(({ id }) => id === selectedId) ?? furnaces[0];
   return (
     <>
       {furnaces.length > 1 && (
@@ -54,23 +47,20 @@ function SelectedFurnace({
 }
 
 export function FurnaceTabScreen(): ReactElement {
-  const query = useDatabaseQuery(['furnaceSelection'], async (connection) => ({
-    furnaces: await listFurnaces(connection),
-    selectedId: (await readPreferences(connection)).selectedFurnaceId,
-  }));
+  const query = useDatabaseQuery(['furnaceSelection'], readFurnaceSelection);
   return (
     <QueryScreen title={TITLE} isTabRoot query={query}>
-      {({ furnaces, selectedId }) => (
+      {({ records, unreadableCount, selectedFurnace }) => (
         <Screen
           title={TITLE}
           isTabRoot
           actions={<IconButton label="Add furnace" icon={Plus} onPress={() => router.push('/new-furnace')} />}
         >
-          <UnreadableNotice count={furnaces.unreadableCount} />
-          {furnaces.records.length === 0 ? (
-            <NoFurnaceState />
+          <UnreadableNotice count={unreadableCount} />
+          {selectedFurnace ? (
+            <SelectedFurnace furnaces={records} furnace={selectedFurnace} />
           ) : (
-            <SelectedFurnace furnaces={furnaces.records} selectedId={selectedId} />
+            <NoFurnaceState />
           )}
         </Screen>
       )}

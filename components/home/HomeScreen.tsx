@@ -7,7 +7,9 @@ import { RecentPlans } from '@/components/plans/RecentPlans';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { TourRow } from '@/components/tour/TourRow';
 import { TextButton } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -36,6 +38,11 @@ function FurnaceList(): ReactElement {
         <NoFurnaceState>
           <TextButton label="Restore from backup" onPress={() => router.push('/restore')} />
         </NoFurnaceState>
+      )}
+      {furnaces.records.length === 0 && (
+        <ListCard>
+          <TourRow />
+        </ListCard>
       )}
       {furnaces.records.map((furnace) => (
         <FurnaceCard key={furnace.id} furnace={furnace} />

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useThemePreference } from '@/components/providers/ThemeProvider';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { TourRow } from '@/components/tour/TourRow';
 import { ListCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
@@ -24,6 +25,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen title="More" isTabRoot>
       <ListCard>
+        <TourRow />
         <ListRow
           icon={BookA}
           title="Glossary"

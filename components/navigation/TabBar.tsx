@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
@@ -40,9 +41,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const color = isSelected ? 'primary' : 'textSecondary';
 
         function selectTab(): void {
-          // The stack of the selected tab listens for this event and returns to its first screen.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           if (!isSelected) navigation.navigate(route.name);
+          else if (route.name !== 'index') router.dismissTo(`/${route.name}`);
         }
 
         return (

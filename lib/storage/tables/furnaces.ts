@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import { listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
+import { readPreferences } from './preferences';
 
 const furnaceInputsSchema = createInputsSchema([
   'workingVolumeM3',
@@ -48,6 +49,17 @@ const SETTINGS_TABLE_NAMES = [
 
 export function listFurnaces(connection: SqlConnection): Promise<RecordList<Furnace>> {
   return listReadableRecords(connection, FURNACES_TABLE, 'ORDER BY created_at, id');
+}
+
+/** Returns the furnaces and the one that the Furnace tab shows, which is null only when there is none. */
+export async function readFurnaceSelection(
+  connection: SqlConnection,
+): Promise<RecordList<Furnace> & { selectedFurnace: Furnace | null }> {
+  const furnaces = await listFurnaces(connection);
+  const { selectedFurnaceId } = await readPreferences(connection);
+  const selectedFurnace =
+    furnaces.records.find(({ id }) => id === selectedFurnaceId) ?? furnaces.records.at(0) ?? null;
+  return { ...furnaces, selectedFurnace };
 }
 
 export async function copyFurnaceSettings(

@@ -1,0 +1,20 @@
+import { pressButton } from '@/dev/playwright/appActions';
+import { test } from '@/dev/playwright/appTest';
+import { TOUR_STEPS } from '@/lib/features/tour/tourSteps';
+import { captureScene, waitForScene } from './captureScene';
+import { captureScreen } from './captureScreen';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('tour', async ({ page }) => {
+  await page.goto('/tour');
+  for (const index of TOUR_STEPS.keys()) {
+    if (index > 0) await pressButton(page, 'Next step');
+    await captureScene(page, `tour/step-${String(index + 1).padStart(2, '0')}`);
+  }
+  await captureScreen(page, 'tour/paused');
+  await pressButton(page, 'Previous step');
+  await waitForScene(page);
+  await pressButton(page, 'Play');
+  await captureScreen(page, 'tour/playing');
+});

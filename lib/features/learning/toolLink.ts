@@ -1,0 +1,10 @@
+/** The route segment that stands for the selected furnace. */
+export const FURNACE_ID_SEGMENT = '[furnaceId]';
+
+/** A link from a lesson or a tour step to a tool. */
+export interface ToolLink {
+  /** The tool's title, as its screen shows it. */
+  name: string;
+  /** A route pattern such as `/plants/sinter` or `/furnace/[furnaceId]/burden`. */
+  route: string;
+}
