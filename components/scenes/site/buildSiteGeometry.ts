@@ -10,7 +10,7 @@ const TREE_SEGMENT_COUNT = 6;
 const DETAIL_LEVELS = [
   { maxModelCount: 1, segmentCount: 14, minThickness: 0 },
   { maxModelCount: 3, segmentCount: 8, minThickness: 0.9 },
-  { maxModelCount: Infinity, segmentCount: 6, minThickness: 2.7 },
+  { maxModelCount: Infinity, segmentCount: 6, minThickness: 3.1 },
 ];
 
 /** Returns the width of `part` in model units, as seen across its length. */
