@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, {
   type FastifyError,
@@ -52,7 +51,6 @@ export async function buildServer({ config, verifiers, logStream }: ServerOption
   server.setErrorHandler(handleError);
   // The default handler logs the URL, which can hold a device id.
   server.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Route not found.' }));
-  await server.register(helmet);
   await server.register(rateLimit, { max: config.REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
 
   server.get('/health', { config: { rateLimit: false } }, (_request, reply) =>

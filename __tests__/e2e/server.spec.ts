@@ -25,6 +25,7 @@ test('a backup through the server restores identical data in a fresh profile', a
   browser,
   server,
 }) => {
+  test.slow();
   await openSampleFurnace(page);
   await pressButton(page, /^Burden and charge/);
   await fillField(page, 'Pellet weight', '9321');

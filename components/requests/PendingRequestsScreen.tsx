@@ -23,9 +23,7 @@ export function PendingRequestsScreen(): ReactElement {
               message="Backups, suggestions and requests made offline wait here until they are sent."
             />
           ) : (
-            <AppText color="textSecondary">
-              These are saved on this phone and go out when it is online.
-            </AppText>
+            <AppText color="textSecondary">Saved on this phone until they are sent.</AppText>
           )}
           {requests.map((request) => (
             <PendingRequestCard key={request.id} request={request} />

@@ -2,6 +2,7 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 import basicAuth from '@fastify/basic-auth';
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
+import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '@/server/config';
 import { HttpError } from '@/server/HttpError';
@@ -11,9 +12,10 @@ function hashLogin(username: string, password: string): Buffer {
   return createHash('sha256').update(`${username}:${password}`).digest();
 }
 
-/** Requires the configured login on every route of `server`, and provides `server.csrfProtection`. */
+/** Adds security headers and the login to every route of `server`, and provides `server.csrfProtection`. */
 export async function protectAdminSite(server: FastifyInstance, config: Config): Promise<void> {
   const expectedHash = hashLogin(config.ADMIN_USERNAME, config.ADMIN_PASSWORD);
+  await server.register(helmet);
   await server.register(basicAuth, {
     authenticate: { realm: 'Ironstave admin' },
     async validate(username, password) {
