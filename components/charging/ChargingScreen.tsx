@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Cylinder from 'lucide-react-native/icons/cylinder';
 import Layers from 'lucide-react-native/icons/layers';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useBurdenEditor } from '@/components/burden/useBurdenEditor';
+import { useInvalidFieldLabels } from '@/components/forms/FormScope';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { ReportButton } from '@/components/reports/ReportButton';
@@ -31,6 +32,12 @@ import { MatrixEditor } from './MatrixEditor';
 import type { ChargingRecords } from './MatrixRoute';
 import { OreCokeCard } from './OreCokeCard';
 import { useMatrixAutosave } from './useMatrixAutosave';
+
+/** Pauses the scene while `ResultGate` hides it. */
+function GatedChargingView(props: ComponentProps<typeof ChargingView>): ReactElement {
+  const isWithheld = useInvalidFieldLabels().length > 0;
+  return <ChargingView {...props} isPaused={isWithheld || undefined} />;
+}
 
 function RelatedTools({ furnaceId }: { furnaceId: string }): ReactElement {
   return (
@@ -74,7 +81,7 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
       }
     >
       <ResultGate isSecondary>
-        <ChargingView charging={charging} startMaterial={startMaterial} />
+        <GatedChargingView charging={charging} startMaterial={startMaterial} />
         <OreCokeCard
           charging={charging}
           trailing={

@@ -15,11 +15,13 @@ import {
   type InteriorZoneId,
 } from '@/lib/features/interior/interiorZones';
 import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import type { InputGroup } from '@/lib/inputs/inputEntries';
 import type { Figure } from '@/lib/reports/report';
 
 interface InteriorDetailsProps {
   interior: InteriorEvaluation;
   furnaceId: string | null;
+  inputGroups: readonly InputGroup[];
   onSelectZone: (zoneId: InteriorZoneId) => void;
 }
 
@@ -44,7 +46,12 @@ function describeLiquids({ model, isLevelKnown }: InteriorEvaluation): { title: 
 }
 
 /** The figures and zones of normal operation, which stay available when the scene cannot be drawn. */
-export function InteriorDetails({ interior, furnaceId, onSelectZone }: InteriorDetailsProps): ReactElement {
+export function InteriorDetails({
+  interior,
+  furnaceId,
+  inputGroups,
+  onSelectZone,
+}: InteriorDetailsProps): ReactElement {
   return (
     <>
       {furnaceId !== null && (
@@ -61,7 +68,7 @@ export function InteriorDetails({ interior, furnaceId, onSelectZone }: InteriorD
       )}
       <Card>
         <FigureRow figures={listFigures(interior)} size="title" />
-        <ResultFooter inputGroups={[]} methodNotes={INTERIOR_METHOD_NOTES} />
+        <ResultFooter inputGroups={inputGroups} methodNotes={INTERIOR_METHOD_NOTES} />
       </Card>
       <Section title="Zones, from the top down">
         <ListCard>

@@ -5,6 +5,7 @@ import { clampValue } from '@/lib/engine/math/arithmetic';
 import { getKeys } from '@/lib/engine/records';
 import type { InteriorEvaluation } from '@/lib/features/interior/evaluateInterior';
 import { INTERIOR_ZONES } from '@/lib/features/interior/interiorZones';
+import type { InputGroup } from '@/lib/inputs/inputEntries';
 import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
 import { InteriorDetails } from './InteriorDetails';
 import { InteriorView } from './InteriorView';
@@ -21,6 +22,7 @@ interface InteriorExplorerProps {
   /** Null when `interior` is not that of a stored furnace. */
   furnaceId: string | null;
   initialScenarioId: ScenarioId | null;
+  inputGroups?: readonly InputGroup[];
 }
 
 /** The cutaway, the choice of scenario, and the explanation of what is shown. */
@@ -28,6 +30,7 @@ export function InteriorExplorer({
   interior,
   furnaceId,
   initialScenarioId,
+  inputGroups = [],
 }: InteriorExplorerProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -48,7 +51,12 @@ export function InteriorExplorer({
       {scenarioId ? (
         <ScenarioCard scenarioId={scenarioId} furnaceId={furnaceId} />
       ) : (
-        <InteriorDetails interior={interior} furnaceId={furnaceId} onSelectZone={setSelectedLabelId} />
+        <InteriorDetails
+          interior={interior}
+          furnaceId={furnaceId}
+          inputGroups={inputGroups}
+          onSelectZone={setSelectedLabelId}
+        />
       )}
       {zoneId && (
         <ZoneSheet

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
+import { openActionPlan } from '@/components/action-plans/openActionPlan';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +18,6 @@ export function ScenarioCard({
   furnaceId: string | null;
 }): ReactElement {
   const { title, explanation, signs } = SCENARIOS[scenarioId];
-  const furnaceQuery = furnaceId ? `?furnaceId=${furnaceId}` : '';
   return (
     <Card>
       <Column gap="xs">
@@ -30,7 +29,7 @@ export function ScenarioCard({
       <Button
         label="Open the action plan"
         icon={ListChecks}
-        onPress={() => router.navigate(`/action-plans/${scenarioId}${furnaceQuery}`)}
+        onPress={() => openActionPlan(scenarioId, furnaceId)}
       />
       <AppText variant="button">How to recognise it</AppText>
       {signs.map((sign) => (

@@ -25,10 +25,11 @@ export function ZoneSheet({ zoneId, interior, furnaceId, onClose }: ZoneSheetPro
 
   return (
     <Sheet
-      title={detail ? `${title} · ${detail}` : title}
+      title={title}
       onClose={onClose}
       footer={furnaceId !== null && <Button label={tool.label} variant="secondary" onPress={openTool} />}
     >
+      {detail ? <AppText variant="result">{detail}</AppText> : null}
       <AppText>{explanation}</AppText>
       <Notice tone="info" text={practice} />
     </Sheet>

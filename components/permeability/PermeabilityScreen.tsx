@@ -5,15 +5,16 @@ import type { ChargingRecords } from '@/components/charging/MatrixRoute';
 import { NoLayersState } from '@/components/charging/NoLayersState';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FieldLabel } from '@/components/forms/FieldLabel';
+import { FieldError } from '@/components/forms/InputBox';
 import { NumberField } from '@/components/forms/NumberField';
 import { NumberRow } from '@/components/forms/NumberRow';
+import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
-import { ResultGate } from '@/components/forms/ResultGate';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { RangeResult } from '@/components/ui/RangeResult';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -55,41 +56,40 @@ export function PermeabilityScreen(records: ChargingRecords): ReactElement {
         />
       }
     >
-      <ResultGate>
-        {outcome.isOk ? (
-          <Card>
-            <AppText variant="caption" color="textSecondary">
-              Permeability index: higher lets more gas through
-            </AppText>
-            {Object.values(outcome.value.checks).map((check) => (
-              <RangeResult key={check.label} check={check} />
-            ))}
-            <ResultFooter
-              inputGroups={[...inputGroups, editor.ringGroup]}
-              methodNotes={listPermeabilityNotes(furnace.topType)}
-            />
-          </Card>
-        ) : (
-          <Notice tone="red" title="No result" text={outcome.error} />
+      <OutcomeGate outcome={outcome}>
+        {(value) => (
+          <>
+            <Card>
+              <AppText variant="caption" color="textSecondary">
+                Index: higher lets more gas through
+              </AppText>
+              {Object.values(value.checks).map((check) => (
+                <RangeResult key={check.label} check={check} />
+              ))}
+              <ResultFooter
+                inputGroups={[...inputGroups, editor.ringGroup]}
+                methodNotes={listPermeabilityNotes(furnace.topType)}
+              />
+            </Card>
+            <Deferred>
+              <PermeabilityDetails evaluation={value}>
+                <SuggestMatrixButton
+                  evaluation={value}
+                  settings={editor.settings}
+                  onChange={editor.updateMatrix}
+                />
+              </PermeabilityDetails>
+            </Deferred>
+          </>
         )}
-      </ResultGate>
-      {evaluation && (
-        <ResultGate isSecondary>
-          <PermeabilityDetails evaluation={evaluation}>
-            <SuggestMatrixButton
-              evaluation={evaluation}
-              settings={editor.settings}
-              onChange={editor.updateMatrix}
-            />
-          </PermeabilityDetails>
-        </ResultGate>
-      )}
+      </OutcomeGate>
       <Section title="Targets">
         <FieldGrid>
           {editor.targetFields.map((field) => (
             <NumberField key={field.definition.label} {...field} />
           ))}
         </FieldGrid>
+        <FieldError message={outcome.isOk ? null : outcome.error} />
       </Section>
       <Section
         title="Material sizes"

@@ -37,7 +37,7 @@ export default function SceneCanvas({
       <FrameScheduler pose={pose} isPlaying={isPlaying} />
       <hemisphereLight args={['#E4ECFA', '#3A332E', 1.5]} />
       <directionalLight args={['#FFF1DE', 2.3]} position={[-5, 7, 6]} />
-      <directionalLight args={['#86B4FF', 1.7]} position={[8, 3, -3]} />
+      <directionalLight args={['#B2CDFA', 1.6]} position={[8, 3, -3]} />
       <IsPlayingContext value={isPlaying}>
         <Suspense>{children}</Suspense>
       </IsPlayingContext>

@@ -18,7 +18,7 @@ import {
 import { evaluatePermeability } from '@/lib/features/permeability/evaluatePermeability';
 import { formatCount, formatQuantity } from '@/lib/inputs/formatNumber';
 
-const STATUS_LABELS = { green: 'In range', amber: 'Check', red: 'Act now' };
+const STATUS_LABELS = { green: 'On target', amber: 'Off target', red: 'Far off' };
 
 function describeMatrix({ top, distribution }: ChargingEvaluation): string {
   if (!distribution.isOk) return CHARGING_FAILURE_MESSAGES[distribution.error].title;

@@ -17,7 +17,7 @@ export function SolidMesh({ geometry, finish = 'matte', ...meshProps }: SolidMes
     <mesh geometry={geometry} {...meshProps}>
       {finish === 'matte' && <meshLambertMaterial vertexColors side={DoubleSide} />}
       {finish === 'metal' && (
-        <meshPhongMaterial vertexColors side={DoubleSide} specular="#465060" shininess={26} />
+        <meshPhongMaterial vertexColors side={DoubleSide} specular="#353D49" shininess={26} />
       )}
       {finish === 'unlit' && <meshBasicMaterial vertexColors side={DoubleSide} />}
     </mesh>

@@ -8,6 +8,8 @@ import {
   type CameraPose,
 } from '@/lib/scenes/cameraPose';
 
+const STEP_INTERVAL_MS = 16;
+
 export interface SceneCamera {
   /** The pose on screen, including the user's adjustment and any flight in progress. */
   pose: CameraPose;
@@ -50,11 +52,8 @@ export function useCameraFlight(
   useEffect(() => {
     if (!isFlying) return;
     const startTime = performance.now();
-    let frameId = requestAnimationFrame(function handleFrame() {
-      frameId = requestAnimationFrame(handleFrame);
-      advanceFlight(performance.now() - startTime);
-    });
-    return () => cancelAnimationFrame(frameId);
+    const intervalId = setInterval(() => advanceFlight(performance.now() - startTime), STEP_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, [isFlying, poseKey]);
 
   return {

@@ -41,6 +41,15 @@ interface ChargeProps extends PlaybackProps {
   distribution: BurdenDistribution;
 }
 
+function RingMarkers({
+  layout,
+  distribution,
+  landings,
+  ringIndex,
+}: ChargeProps & { ringIndex: number }): ReactElement {
+  return <SolidMesh geometry={buildRingMarkers(layout, distribution, landings, ringIndex)} finish="unlit" />;
+}
+
 function Charge({
   layout,
   landings,
@@ -55,10 +64,6 @@ function Charge({
   useEffect(() => onRingChange?.(ringIndex), [ringIndex, onRingChange]);
 
   const landing = landings[ringIndex];
-  const ringMarkers = useMemo(
-    () => buildRingMarkers(layout, distribution, landings, ringIndex),
-    [layout, distribution, landings, ringIndex],
-  );
   const stock = getStockState(distribution, { ringIndex, ringFraction });
   const getSurfaceY = createCellCurve(stock.surfaceM, layout.stockY);
   const bottomY = getTopViewBottomY(layout);
@@ -74,7 +79,7 @@ function Charge({
     <>
       <SectionFaces layers={[...burdenLayers, buildWallSection(layout, bottomY)]} />
       <StockSurface layout={layout} stock={stock} />
-      <SolidMesh geometry={ringMarkers} finish="unlit" />
+      <RingMarkers layout={layout} distribution={distribution} landings={landings} ringIndex={ringIndex} />
       <Distributor layout={layout} stream={{ landing, getSurfaceY }} />
     </>
   );

@@ -8,7 +8,7 @@ import { useSceneFrame } from '@/components/scenes/useSceneFrame';
 import { getStockState, listActiveLandings } from '@/lib/scenes/chargingSequence';
 import { createInteriorLayout, type InteriorLayout, type InteriorModel } from '@/lib/scenes/interiorLayout';
 import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
-import { getInnerRadius } from '@/lib/scenes/vesselLayout';
+import { createVesselLayout, getInnerRadius } from '@/lib/scenes/vesselLayout';
 import { buildBlastSystem } from './buildBlastSystem';
 import { buildInterior } from './buildInterior';
 import { buildStructure } from './buildStructure';
@@ -17,6 +17,16 @@ interface InteriorSceneProps {
   model: InteriorModel;
   /** Null is normal operation. */
   scenarioId: ScenarioId | null;
+}
+
+function Structure({ profile, top }: Pick<InteriorModel, 'profile' | 'top'>): ReactElement {
+  const layout = createVesselLayout(profile, top);
+  return (
+    <>
+      <SolidMesh geometry={buildStructure(layout)} finish="metal" />
+      <SolidMesh geometry={buildBlastSystem(layout)} finish="metal" />
+    </>
+  );
 }
 
 function Contents({
@@ -59,8 +69,7 @@ export default function InteriorScene({ model, scenarioId }: InteriorSceneProps)
     oreLanding && !scenarioId ? { landing: oreLanding, getSurfaceY: layout.getSurfaceY } : undefined;
   return (
     <>
-      <SolidMesh geometry={buildStructure(layout)} finish="metal" />
-      <SolidMesh geometry={buildBlastSystem(layout)} finish="metal" />
+      <Structure profile={model.profile} top={model.top} />
       <Distributor layout={layout} stream={stream} />
       <Contents key={scenarioId} layout={layout} scenarioId={scenarioId} />
     </>

@@ -20,7 +20,7 @@ const CHARGE_DURATION_S = 4;
 const LUMPY_COKE_RAMP = createColorRamp([0, BURDEN_COLORS.coke], [0.55, '#47434A'], [1, '#5C2B1D']);
 const LUMPY_ORE_RAMP = createColorRamp([0, BURDEN_COLORS.ore], [0.5, '#E26C30'], [1, '#FF7D24']);
 const COKE_SLIT_RAMP = createColorRamp([0, '#5C2B1D'], [0.7, '#7A2610'], [1, '#A9300B']);
-const COHESIVE_ORE_RAMP = createColorRamp([0, '#FFA63E'], [0.25, '#FFC850'], [1, '#FFE9A0']);
+const COHESIVE_ORE_RAMP = createColorRamp([0, '#FFB444'], [0.25, '#FFD05A'], [1, '#FFE9A0']);
 const DRIPPING_RAMP = createColorRamp([0, '#A9300B'], [0.3, '#E2490C'], [0.75, '#FF8420'], [1, '#F2660F']);
 const HEAT_GLOW_RAMP = createColorRamp(
   [0, '#D8400A', 0],

@@ -21,7 +21,7 @@ const BELL_HOPPER_OUTLINE: OutlinePoint[] = [[0.16, 0.3], [0.32, 0.42], [0.32, 0
 /** As fractions of the stack height. */
 const PLATFORM_LEVELS = [0.3, 0.65, 1];
 const RUNNER_WIDTH_FRACTION = 0.2;
-const FLOOR_COLOR = '#262E39';
+const FLOOR_COLOR = '#2B3441';
 
 function buildHoppers(layout: VesselLayout): BufferGeometry[] {
   const { throatRadiusM, neckY } = layout;

@@ -14,6 +14,7 @@ import { simulateBurdenDistribution } from './simulateBurdenDistribution';
 export const INDEX_DECIMALS = 1;
 /** Added to each missed target, so that a miss by rounding alone has a positive deviation. */
 const MISS_PENALTY_MM = 0.05;
+const SETUP_WORK_UNITS_PER_RING = 2;
 
 /** Limits of the permeability index in mm. */
 export type ZoneTargets = Record<RadialZone, { min: number; max: number }>;
@@ -30,8 +31,8 @@ export interface MatrixAssessment {
   /** The distance of each zone's index from its target. It is 0 when the displayed index is in range. */
   deviationsMm: Record<RadialZone, number>;
   totalDeviationMm: number;
-  /** The number of ridges that the simulation solved: a measure of its run time. */
-  ridgeCount: number;
+  /** A measure of the simulation's run time, in which solving one ridge is one unit. */
+  workUnits: number;
 }
 
 /** Simulates `rings` in place of the rings of `problem.top`. Returns null when they give no layers. */
@@ -53,6 +54,7 @@ export function assessMatrix(
     permeability,
     deviationsMm,
     totalDeviationMm: sumBy(RADIAL_ZONES, (zone) => deviationsMm[zone]),
-    ridgeCount: distribution.value.chargeCount * distribution.value.ringSurfacesM.length,
+    workUnits:
+      (distribution.value.chargeCount + SETUP_WORK_UNITS_PER_RING) * distribution.value.ringSurfacesM.length,
   };
 }

@@ -1,5 +1,5 @@
 import type { MaterialType } from '@/lib/engine/burden/materials';
-import { KG_PER_TONNE } from '@/lib/engine/constants';
+import { KG_PER_TONNE, MM_PER_M } from '@/lib/engine/constants';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 
 /** The two batches of a charge, in charging order. */
@@ -67,7 +67,7 @@ export type Batches = Record<BatchMaterial, Batch>;
 /** Returns the inertial term of Ergun's equation, 1.75·(1 − ε)/(ε³·φ·d), in 1/m. */
 export function calculateErgunResistance({ type, sizeIndex }: Omit<SizedMaterial, 'chargeKg'>): number {
   const { voidage, sphericity } = BULK_PROPERTIES[type];
-  return (1.75 * (1 - voidage)) / (voidage ** 3 * sphericity * (sizeIndex / 1000));
+  return (1.75 * (1 - voidage)) / (voidage ** 3 * sphericity * (sizeIndex / MM_PER_M));
 }
 
 function calculateBulkVolume({ type, chargeKg }: SizedMaterial): number {

@@ -36,8 +36,7 @@ export function findZoneCorrection(
 ): ZoneCorrection | null {
   const { top, targets } = problem;
   const isIndexLow = current.permeability[zone].indexMm < (targets[zone].min + targets[zone].max) / 2;
-  const edits = listTurnEdits(problem, zone, isIndexLow);
-  if (zone === 'centre' && isIndexLow) edits.push(...listCenterCokeEdits(top, top.rings));
+  const edits = [...listTurnEdits(problem, zone, isIndexLow), ...listCenterCokeEdits(top, top.rings)];
   const corrections = edits.flatMap((edit) => {
     const rings = applyMatrixEdit(top, top.rings, edit);
     const assessment = rings && assessMatrix(problem, rings);

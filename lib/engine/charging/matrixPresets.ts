@@ -14,7 +14,7 @@ const RING_RADIUS_FRACTIONS = [0.93, 0.88, 0.82, 0.75, 0.68, CENTER_COKE_RADIUS_
 const PRESET_TURNS: Record<MatrixPresetId, Record<BatchMaterial, number[]>> = {
   typical: { coke: [3, 3, 2, 2, 2, 4], ore: [3, 3, 3, 2] },
   strongCenter: { coke: [3, 2, 2, 2, 2, 6], ore: [4, 3, 3, 1] },
-  openWall: { coke: [5, 3, 2, 1, 0, 4], ore: [0, 2, 3, 3, 3] },
+  openWall: { coke: [6, 4, 1, 0, 0, 5], ore: [0, 1, 3, 4, 3] },
   noCenterCoke: { coke: [3, 3, 2, 2, 2], ore: [3, 3, 3, 2] },
 };
 

@@ -1,3 +1,5 @@
+import { roundToStep } from '@/lib/engine/math/arithmetic';
+import { findRoot } from '@/lib/engine/math/findRoot';
 import { BATCH_MATERIALS, type BatchMaterial } from './batches';
 import {
   calculateBellTrajectory,
@@ -94,14 +96,5 @@ export function calculateLandingFraction(geometry: ChuteGeometry, angleDeg: numb
 export function solveChuteAngle(geometry: ChuteGeometry, radiusFraction: number): number {
   const getError = (angleDeg: number): number =>
     calculateLandingFraction(geometry, angleDeg) - radiusFraction;
-  let lowerStep = 0;
-  let upperStep = MAX_ANGLE_DEG / ANGLE_STEP_DEG;
-  while (upperStep - lowerStep > 1) {
-    const middleStep = Math.floor((lowerStep + upperStep) / 2);
-    if (getError(middleStep * ANGLE_STEP_DEG) < 0) lowerStep = middleStep;
-    else upperStep = middleStep;
-  }
-  const lowerDeg = lowerStep * ANGLE_STEP_DEG;
-  const upperDeg = upperStep * ANGLE_STEP_DEG;
-  return Math.abs(getError(lowerDeg)) < Math.abs(getError(upperDeg)) ? lowerDeg : upperDeg;
+  return roundToStep(findRoot(getError, 0, MAX_ANGLE_DEG) ?? MAX_ANGLE_DEG, ANGLE_STEP_DEG);
 }

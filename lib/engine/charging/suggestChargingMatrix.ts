@@ -3,8 +3,8 @@ import { BATCH_MATERIALS } from './batches';
 import { applyMatrixEdit, listCenterCokeEdits, type MatrixEdit } from './matrixEdits';
 import type { ChargingRing } from './ringLandings';
 
-/** Bounds the search to about one second under `node --jitless`, whatever the size of the matrix. */
-const MAX_RIDGE_COUNT = 70_000;
+/** Bounds the search to under one second under `node --jitless`, whatever the size of the matrix. */
+const MAX_WORK_UNITS = 30_000;
 const MIN_GAIN_MM = 0.01;
 /** An edit is repeated while it gains at least this fraction of what the best edit of the round gained. */
 const MIN_RELATIVE_GAIN = 0.5;
@@ -39,7 +39,7 @@ function getEditSize(edit: MatrixEdit): number {
 }
 
 class MatrixSearch {
-  private ridgeCount = 0;
+  private workUnits = 0;
 
   constructor(
     private readonly problem: MatrixProblem,
@@ -47,12 +47,12 @@ class MatrixSearch {
   ) {}
 
   private get hasBudget(): boolean {
-    return this.ridgeCount < MAX_RIDGE_COUNT;
+    return this.workUnits < MAX_WORK_UNITS;
   }
 
   private *assessRings(rings: readonly ChargingRing[] | null): SearchSteps<MatrixAssessment | null> {
     const assessment = rings && assessMatrix(this.problem, rings);
-    this.ridgeCount += assessment?.ridgeCount ?? 0;
+    this.workUnits += assessment?.workUnits ?? 0;
     yield;
     return assessment;
   }

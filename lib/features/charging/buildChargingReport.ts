@@ -1,4 +1,4 @@
-import { formatEnteredNumber, formatNumber, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
+import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection } from '@/lib/reports/methodNote';
 import type { Report, ReportSection } from '@/lib/reports/report';
@@ -24,7 +24,7 @@ export function buildRingsSection({ landings }: ChargingEvaluation): ReportSecti
     ],
     rows: landings.map(({ material, ringNumber, angleDeg, turns, radiusM, isHittingWall }) => [
       `${BATCH_LABELS[material]} ${ringNumber}`,
-      angleDeg === null ? MISSING_VALUE_TEXT : formatEnteredNumber(angleDeg),
+      angleDeg === null ? MISSING_VALUE_TEXT : formatNumber(angleDeg, 1),
       angleDeg === null ? MISSING_VALUE_TEXT : formatNumber(turns, 0),
       formatNumber(radiusM, 2),
       isHittingWall ? { tone: 'amber', label: 'Hits wall' } : { tone: 'green', label: 'Clears wall' },
@@ -71,8 +71,9 @@ export function buildChargingReport(
       {
         kind: 'figures',
         title: 'One charge',
-        figures: [...listBatchFigures(charging), ...listOreCokeFigures(charging)],
+        figures: listBatchFigures(charging),
       },
+      { kind: 'figures', title: 'Ore / coke by weight', figures: listOreCokeFigures(charging) },
       ...listMatrixSections(charging),
       buildTopInputsSection(settings, charging),
       buildMethodSection(CHARGING_METHOD_NOTES[charging.top.topType]),

@@ -41,14 +41,14 @@ export function buildOreCokeChart(
         ticks: [0, middleTick, 2 * middleTick],
         formatTick: (ratio) => formatOreCokeRatio(ratio, 0),
       },
-      series: [{ points, curve: 'smooth', isFilled: true }],
-      markers: [
+      series: [
         {
-          axis: 'y',
-          value: chargeRatio,
-          label: `Charge ${formatOreCokeRatio(chargeRatio)}`,
-          color: 'textSecondary',
+          label: `Whole charge, ${formatOreCokeRatio(chargeRatio)}`,
+          points: [0, throatRadiusM].map((x) => ({ x, y: chargeRatio })),
+          color: 'steel',
+          isDashed: true,
         },
+        { points, curve: 'smooth', isFilled: true },
       ],
       plotHeight: 84,
     },

@@ -18,7 +18,7 @@ export interface ChargingEvaluation {
   profile: FurnaceProfile;
   top: FurnaceTop;
   batches: Batches;
-  /** Available even when `distribution` is a failure. */
+  /** Available even when a batch is empty or has no turns. */
   landings: RingLanding[];
   distribution: Result<BurdenDistribution, ChargingFailure>;
 }
@@ -54,10 +54,10 @@ export function evaluateCharging(
   batches: Batches,
 ): ChargingEvaluation {
   const top = resolveFurnaceTop(settings, topType, profile.throatDiameterM);
-  const isBellTooWide = top.topType === 'bell' && top.bellDiameterM >= top.throatDiameterM;
-  const distribution = isBellTooWide
-    ? createFailure('bellTooWide')
-    : simulateBurdenDistribution(top, batches);
+  if (top.topType === 'bell' && top.bellDiameterM >= top.throatDiameterM) {
+    return { profile, top, batches, landings: [], distribution: createFailure('bellTooWide') };
+  }
+  const distribution = simulateBurdenDistribution(top, batches);
   return { profile, top, batches, landings: listRingLandings(top), distribution };
 }
 

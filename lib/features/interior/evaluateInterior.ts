@@ -15,7 +15,7 @@ const DEFAULT_IRON_FRACTION = 0.16;
 /** Drawn while the blast has no result, as a fraction of the hearth diameter. */
 const DEFAULT_RACEWAY_FRACTION = 0.13;
 
-export type LiquidLevels = Pick<InteriorModel, 'ironLevelM' | 'slagLayerM'>;
+type LiquidLevels = Pick<InteriorModel, 'ironLevelM' | 'slagLayerM'>;
 
 export interface InteriorEvaluation {
   model: InteriorModel;
@@ -26,12 +26,11 @@ export interface InteriorEvaluation {
   blast: { flameTemperatureC: number; topGasTemperatureC: number; racewayDepthM: number | null } | null;
 }
 
-/** Combines the furnace's layers, blast results and liquid `levels`, which are null when unknown. */
+/** Combines the furnace's layers and blast results, with default liquid levels. */
 export function evaluateInterior(
   furnaceBurden: FurnaceBurden,
   matrix: MatrixSettings,
   blastSettings: BlastSettings,
-  levels: LiquidLevels | null,
 ): Result<InteriorEvaluation, ChargingFailure> {
   const { profile, top, batches, landings, distribution } = evaluateFurnaceCharging(furnaceBurden, matrix);
   if (!distribution.isOk) return distribution;
@@ -46,16 +45,21 @@ export function evaluateInterior(
       landings,
       distribution: distribution.value,
       cohesiveZone: estimateCohesiveZone(distribution.value, batches),
-      ironLevelM: levels?.ironLevelM ?? defaultIronLevelM,
-      slagLayerM:
-        levels?.slagLayerM ??
-        estimateCastingPractice(profile.innerVolumeM3).residualSlagM + defaultIronLevelM,
+      ironLevelM: defaultIronLevelM,
+      slagLayerM: estimateCastingPractice(profile.innerVolumeM3).residualSlagM + defaultIronLevelM,
       racewayDepthM: blast?.racewayDepthM ?? DEFAULT_RACEWAY_FRACTION * profile.hearthDiameterM,
     },
-    isLevelKnown: levels !== null,
+    isLevelKnown: false,
     hotMetalTemperatureC: blastInputs.conditions.hotMetalTemperatureC,
     blast,
   });
+}
+
+export function applyLiquidLevels(
+  interior: InteriorEvaluation,
+  { ironLevelM, slagLayerM }: LiquidLevels,
+): InteriorEvaluation {
+  return { ...interior, model: { ...interior.model, ironLevelM, slagLayerM }, isLevelKnown: true };
 }
 
 /** Returns the interior of the sample furnace, for screens that have no stored furnace. */
@@ -65,7 +69,6 @@ export function createSampleInterior(): InteriorEvaluation {
     sample,
     matrixSettingsSchema.parse({}),
     createBlastSettings(sample.furnace.id),
-    null,
   );
   if (!interior.isOk) throw new Error(`The sample furnace has no burden distribution: ${interior.error}.`);
   return interior.value;

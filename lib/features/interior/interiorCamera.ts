@@ -22,7 +22,7 @@ export function getInteriorPose({ profile, top }: InteriorModel, focus: Interior
   const layout = createVesselLayout(profile, top);
   const { baseY, summitY, neckY, bellyRadiusM } = layout;
   const [bottomY, topY, widthInRadii] = {
-    furnace: [baseY - 0.7 * bellyRadiusM, summitY + 0.35 * bellyRadiusM, 3.5],
+    furnace: [baseY - 0.7 * bellyRadiusM, summitY + 0.35 * bellyRadiusM, 3.7],
     top: [getStackY(layout, 0.1), summitY + 1.3 * bellyRadiusM, 2.8],
     stack: [profile.hearthHeightM, neckY + 0.4 * bellyRadiusM, 2.8],
     hearth: [baseY - 1.3 * bellyRadiusM, layout.stackBottomY + 1.9 * bellyRadiusM, 3.8],

@@ -62,8 +62,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
     practice: 'Too much slag or gas for the coke bed holds the liquids up, and the furnace hangs.',
     tool: { label: 'Open the burden', path: 'burden' },
     getDetail: () => 'Above 1,400 °C',
-    getAnchor: (layout) =>
-      getSectionPoint(layout, 0.14, (layout.getMeltingY(0.14) + 3 * layout.deadmanApexY) / 4),
+    getAnchor: (layout) => getSectionPoint(layout, 0.46, (3 * layout.getMeltingY(0.46) + layout.tuyereY) / 4),
   },
   deadman: {
     title: 'Deadman',
@@ -73,7 +72,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
       'Large, strong centre coke keeps it open. A clogged deadman sends iron round the hearth wall and wears the lining.',
     tool: HEARTH_TOOL,
     getDetail: () => 'Packed coke',
-    getAnchor: (layout) => getSectionPoint(layout, 0.08, (3 * layout.deadmanApexY + layout.tuyereY) / 4),
+    getAnchor: (layout) => getSectionPoint(layout, 0.08, (layout.deadmanApexY + 2 * layout.tuyereY) / 3),
   },
   raceway: {
     title: 'Raceway',

@@ -32,7 +32,12 @@ function buildLayerShapes(
       ...listPoints((cell) => topDepthM + getThicknessM(cell)).reverse(),
     ]);
   return [
-    { kind: 'path', d: buildBandPath(0, () => CHARGE_COUNT * chargeThicknessM), fill: 'coke' },
+    {
+      kind: 'path',
+      d: buildBandPath(0, () => CHARGE_COUNT * chargeThicknessM),
+      fill: 'coke',
+      stroke: 'rangeBand',
+    },
     ...Array.from({ length: CHARGE_COUNT }, (_, index): Shape => ({
       kind: 'path',
       d: buildBandPath(index * chargeThicknessM, (cell) => oreThicknessM[cell]),
