@@ -26,6 +26,7 @@ test('charging matrix', async ({ page }) => {
   await fillField(page, 'Coke ring 1 angle', '48');
   await captureScreen(page, 'charging/wall-hit');
   await fillField(page, 'Coke ring 2 angle', '60');
+  await getButton(page, 'Presets').scrollIntoViewIfNeeded();
   await captureScreen(page, 'charging/invalid');
   await fillField(page, 'Coke ring 2 angle', '');
   await pressButton(page, 'Report');
@@ -48,7 +49,7 @@ test('permeability', async ({ page }) => {
 test('bell top', async ({ page }) => {
   await addFurnace(
     page,
-    { Name: 'Mini blast furnace no. 2, eastern pig iron works', 'Inner volume': '450' },
+    { 'Furnace name': 'Mini blast furnace no. 2, eastern pig iron works', 'Inner volume': '450' },
     'Bell top',
   );
   await pressButton(page, /^Charging matrix/);

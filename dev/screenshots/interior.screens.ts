@@ -1,8 +1,8 @@
-import { openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { addFurnace, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { SCENARIOS } from '@/lib/features/interior/scenarios';
 import { SCENARIO_IDS } from '@/lib/scenes/scenarioLayout';
-import { captureAngles, captureMoments, captureScene } from './captureScene';
+import { captureAngles, captureMoments, captureScene, waitForScene } from './captureScene';
 import { captureScreen } from './captureScreen';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -28,4 +28,21 @@ test('scenarios without a furnace', async ({ page }) => {
     await captureMoments(page, `scenarios/${scenarioId}`, [1500, 1800]);
   }
   await captureScreen(page, 'scenarios/screen');
+});
+
+test('large furnace with an open wall, dragged', async ({ page }) => {
+  await openSampleFurnace(page);
+  await addFurnace(page, { 'Furnace name': 'BF 1', 'Inner volume': '5500' });
+  await pressButton(page, /^Charging matrix/);
+  await pressButton(page, 'Presets');
+  await captureScreen(page, 'charging/presets');
+  await pressButton(page, /^Open wall/);
+  await pressButton(page, /^See it inside/);
+  await waitForScene(page);
+  await captureScreen(page, 'interior/large');
+  await page.mouse.move(80, 300);
+  await page.mouse.down();
+  await page.mouse.move(180, 310, { steps: 5 });
+  await page.mouse.up();
+  await captureScene(page, 'interior/dragged');
 });
