@@ -23,11 +23,14 @@ export const WORD_PATTERNS = {
     /\b(metallic|met|combined|bound|inherent|free|slag|hot metal|ash|min|max|minimum|maximum|spec|specification|limits?|target|sd|std|previous|yesterday|ratio)\b/,
 };
 
-/** Returns the words of `cell` in lower case, without digits, accents or punctuation. */
+/**
+ * Returns the words of `cell` in lower case, without digits, accents or punctuation.
+ * U+FFFD is a letter that a legacy code page lost, so it does not split a word.
+ */
 export function normalizeWords(cell: Cell | undefined): string {
   if (typeof cell !== 'string' || /^[\d\s.,-]*$/.test(cell)) return '';
   return normalizeSearchText(getCellText(cell))
-    .replace(/[^\p{L}\p{M}]+/gu, ' ')
+    .replace(/[^\p{L}\p{M}\uFFFD]+/gu, ' ')
     .trim();
 }
 

@@ -149,6 +149,12 @@ describe('rows that are not materials', () => {
     expect(records).toEqual([{ name: 'Sinter', type: 'sinter', fe: 55.8, sio2: 5.4 }]);
   });
 
+  it('offers a name that merely contains a statistic, deselected', async () => {
+    const { materials } = await readTable(`${TABLE}Mesabi Range;61;5;0.5`);
+
+    expect(materials.at(-1)).toMatchObject({ name: 'Mesabi Range', isSuggested: false });
+  });
+
   it('continues past subheadings and a repeated header', async () => {
     expect(await readNames(`${TABLE}Fluxes\nMaterial;Fe;SiO2;CaO\nDolomite;0.3;1.9;30`)).toEqual([
       'Sinter',

@@ -28,7 +28,7 @@ interface LabeledRow {
   /** The type in the nearest subheading above it. */
   sectionType?: MaterialTypeOption;
   isAverage?: boolean;
-  /** Whether it names a material and also a statistic, as "Sinter max" does. */
+  /** Whether its name may be that of a statistic, as with "Sinter max" and "Mesabi Range". */
   isSummary?: boolean;
 }
 
@@ -61,7 +61,8 @@ function labelRows(
     if (numberCount === 0 && texts.length === 1) sectionType = findType(texts[0]);
     if (numberCount === 0 && (texts.length <= 1 || !type)) return [];
     const isSummary = hasLabel(WORD_PATTERNS.summary);
-    if ((isSummary && !type) || hasLabel(WORD_PATTERNS.product)) return [];
+    const startsWithStatistic = labels.some((label) => label.search(WORD_PATTERNS.summary) === 0);
+    if ((startsWithStatistic && !type) || hasLabel(WORD_PATTERNS.product)) return [];
     const isAverage =
       hasLabel(WORD_PATTERNS.average) || /^(average|avg|mean)$/.test(normalizeWords(texts[1]));
     return { cellIndex, name, type, isTypeStated: false, sectionType, isAverage, isSummary };
@@ -93,11 +94,13 @@ export function listMaterialRows(
   { findType, titleType, hasWeights }: RowContext,
 ): MaterialRow[] {
   const labeledRows = labelRows(bodyRows, columns, findType);
-  const hasNames = labeledRows.some((row) => row.isTypeStated || getMaterialWords(row) !== '');
+  const hasNames = labeledRows.some(
+    (row) => row.isTypeStated || (!row.isSummary && getMaterialWords(row) !== ''),
+  );
   const materialRows = new Map<LabeledRow, MaterialRow>();
 
   function addRow(row: LabeledRow, note?: string): void {
-    const headingType = hasNames ? undefined : (row.sectionType ?? titleType);
+    const headingType = hasNames || row.isSummary ? undefined : (row.sectionType ?? titleType);
     const name = headingType?.label ?? (row.name || `Row ${row.cellIndex + 1}`);
     const notes = [
       note,
@@ -116,7 +119,7 @@ export function listMaterialRows(
   let precedingRows: LabeledRow[] = [];
   for (const row of labeledRows) {
     if (!row.isAverage || labeledRows.length === 1) {
-      addRow(row);
+      addRow(row, row.isSummary ? 'This may be a total or a limit, so it starts deselected.' : undefined);
       if (!row.isSummary) precedingRows.push(row);
       continue;
     }
