@@ -42,11 +42,7 @@ function OpenCastCard({ cast, settings, actions }: OpenCastCardProps): ReactElem
       </Row>
       <Column gap="sm">
         <Button
-          {...getLabels(
-            cast.slagStartedAt
-              ? `Slag since ${formatRelativeTime(cast.slagStartedAt, nowMs)}`
-              : 'Slag started',
-          )}
+          {...getLabels('Slag started')}
           size="large"
           variant={cast.slagStartedAt ? 'secondary' : 'primary'}
           isDisabled={cast.slagStartedAt !== null}

@@ -62,7 +62,9 @@ test('stale round of fifty tuyeres', async ({ page }) => {
   });
   await pressButton(page, /^Tuyere watch/);
   await pressButton(page, 'All bright');
+  await getButton(page, 'Tuyere 50: bright').waitFor();
   await setClock(page, '12:20');
+  await getButton(page, 'Tuyere 50: unchecked').waitFor();
   await captureScreen(page, 'tuyeres/stale');
 });
 

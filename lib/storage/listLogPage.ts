@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlValue } from './database';
 import { listReadableRecords, type RecordList, type StoredRecord, type Table } from './records';
 
-export const LOG_PAGE_SIZE = 20;
+const LOG_PAGE_SIZE = 20;
 /** Sorts after every stored time: the upper bound of an unbounded range. */
 export const MAX_TIMESTAMP = '9999-12-31T23:59:59.999Z';
 

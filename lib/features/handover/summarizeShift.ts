@@ -74,7 +74,7 @@ export function listCastTotals({ casts, hearth }: ShiftSummary): Figure[] {
   const getMassFigure = (label: string, liquid: 'iron' | 'slag'): Figure => ({
     label,
     value: formatNumber(
-      sumBy(closedCasts, (cast) => getCastWeight(cast, liquid, hearth)),
+      closedCasts.length > 0 ? sumBy(closedCasts, (cast) => getCastWeight(cast, liquid, hearth)) : null,
       0,
     ),
     unit: 't',

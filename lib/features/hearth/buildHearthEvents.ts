@@ -7,7 +7,7 @@ import { getTappedEntry, listDryTimes, type HearthLog } from './hearthLog';
 import type { HearthSettings } from './resolveHearthSettings';
 
 /** Values typed within this interval of each other are parts of one reading. */
-export const READING_INTERVAL_MS = 5 * MS_PER_MINUTE;
+const READING_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
 /**
  * A rate applies from its own time. The exception is a rate typed together with the last cast end:

@@ -39,5 +39,5 @@ export function listLevelFigures({ level, statusLabel }: HearthEvaluation): Figu
 /** Returns one line for a list row. */
 export function summarizeLevel({ level, lastEntryMs, nowMs }: HearthEvaluation): string {
   if (level) return `${formatQuantity(level.levelPct, 0, '%')} of tuyere height`;
-  return lastEntryMs === null ? 'Iron, slag and time left' : `Last entry ${formatAge(lastEntryMs, nowMs)}`;
+  return lastEntryMs === null ? 'Nothing recorded' : `Last entry ${formatAge(lastEntryMs, nowMs)}`;
 }

@@ -7,7 +7,7 @@ const MAX_DIAMETER = 324;
 const NUMBER_MARGIN = 20;
 const SEGMENT_DEPTH = 30;
 const SEGMENT_GAP = 4;
-const LEGEND_ROW_HEIGHT = 19;
+const LEGEND_ROW_HEIGHT = 17;
 
 /** Relative path data of a mark about 9 units wide, starting at its center. */
 const MARK_PATHS: Record<TuyereObservation, string> = {
@@ -102,14 +102,14 @@ export function buildTuyereDrawing(tuyeres: readonly TuyereState[], width: numbe
   const height = Math.min(width, MAX_DIAMETER);
   const center = { x: width / 2, y: height / 2 };
   const entries = listLegendEntries(tuyeres);
-  const legendX = center.x - 3.6 * Math.max(...entries.map(({ text }) => text.length)) - 3;
+  const legendX = center.x - 3.3 * Math.max(...entries.map(({ text }) => text.length)) - 3;
   const legendShapes = entries.flatMap(({ text, tuyere }, index): Shape[] => {
     const point = { x: legendX, y: center.y + (index - (entries.length - 1) / 2) * LEGEND_ROW_HEIGHT };
     const { fill, mark } = getSegmentColors(tuyere);
     return [
-      { kind: 'circle', ...point, radius: 8, fill },
+      { kind: 'circle', ...point, radius: 7.5, fill },
       ...buildMark(tuyere.observation, point, mark),
-      { kind: 'text', x: point.x + 14, y: point.y + 5, text, color: 'text', fontSize: 14 },
+      { kind: 'text', x: point.x + 14, y: point.y + 4.5, text, color: 'text', fontSize: 13 },
     ];
   });
   return {
