@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { DrawingView } from '@/components/charts/DrawingView';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
@@ -6,10 +7,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemMenu } from '@/components/ui/ItemMenu';
-import { Column, Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { Drawing } from '@/lib/charts/drawing';
+import { SPACING } from '@/lib/design/tokens';
 import { formatDateTime } from '@/lib/inputs/formatDate';
 import { createCopyName } from '@/lib/inputs/names';
 import { createId } from '@/lib/storage/createId';
@@ -41,13 +43,13 @@ function CaseRow<Case extends SavedCase>({
     void writeDatabase((connection) => saveRecord(connection, table, { ...savedCase, ...patch }));
   return (
     <Row>
-      <Column shouldFill>
-        <ListRow
-          title={savedCase.name}
-          subtitle={`${describeCase(savedCase)}\n${formatDateTime(savedCase.updatedAt)}`}
-          onPress={() => onOpen(savedCase)}
-        />
-      </Column>
+      <Touchable onPress={() => onOpen(savedCase)} style={styles.row}>
+        <AppText variant="bodyStrong">{savedCase.name}</AppText>
+        <AppText variant="caption">{describeCase(savedCase)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatDateTime(savedCase.updatedAt)}
+        </AppText>
+      </Touchable>
       <ItemMenu
         name={savedCase.name}
         deleteMessage={deleteMessage}
@@ -112,3 +114,7 @@ export function CaseList<Case extends SavedCase>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
+});

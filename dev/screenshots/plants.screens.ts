@@ -35,6 +35,7 @@ test('coke ovens and pellet plant', async ({ page }) => {
   await captureScreen(page, 'plants/section-empty');
   await pressButton(page, 'New case');
   await fillField(page, 'Ovens', '670');
+  await page.getByRole('group', { name: /^Daily output/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'plants/coke');
   await pressButton(page, 'Report');
   await captureReport(page, 'plants/coke-report');

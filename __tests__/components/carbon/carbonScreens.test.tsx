@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
 import { createTestFurnace, fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
+import { deriveLinkedValues } from '@/lib/features/carbon/linkedValues';
 import { addFurnace } from '@/lib/features/furnace/createFurnace';
 import { saveCarbonCase } from '@/lib/storage/tables/carbonCases';
 
@@ -21,6 +22,29 @@ it('starts a case from the saved burden', async () => {
   await pressButton('Create case');
 
   expect(await screen.findByLabelText('Injected coal')).toHaveProp('placeholder', '175');
+});
+
+it('takes a changed burden only on Update', async () => {
+  const furnaceBurden = createTestFurnace();
+  const linkedValues = deriveLinkedValues({ furnaceBurden, plantCases: [] }).value;
+  const { carbonCase } = resolveTestCase({
+    plant: 'bf',
+    defaultsSource: 'linked',
+    furnaceId: furnaceBurden.furnace.id,
+    linkedValues,
+  });
+  furnaceBurden.burden.inputs.coalKgPerThm = 175;
+  await renderApp(`/plants/carbon/${carbonCase.id}`, {
+    async seed(connection) {
+      await addFurnace(connection, furnaceBurden);
+      await saveCarbonCase(connection, carbonCase);
+    },
+  });
+  expect(await screen.findByLabelText('Injected coal')).toHaveProp('placeholder', '150');
+
+  await pressButton('Update');
+
+  expect(screen.getByLabelText('Injected coal')).toHaveProp('placeholder', '175');
 });
 
 it('shows bought coke among the route’s contributors', async () => {

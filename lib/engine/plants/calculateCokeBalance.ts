@@ -1,4 +1,4 @@
-import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/engine/constants';
+import { HOURS_PER_DAY, KG_PER_TONNE, MJ_PER_GJ } from '@/lib/engine/constants';
 import { clampValue, sumBy } from '@/lib/engine/math/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { averageBlend, calculateWetMass, checkBlendTotal, type BlendShare, type PlantFailure } from './blend';
@@ -16,7 +16,6 @@ const SULFUR_RETAINED_FRACTION = 0.65;
 const CSR_UNCERTAINTY = 6;
 const CSR_LOSS_PER_CRI = 1.45;
 const GAS_DENSITY_KG_PER_NM3 = 0.45;
-const MJ_PER_GJ = 1000;
 
 /** Gas, tar, benzol and underfiring are per unit of dry coal. */
 export interface CokeInputs {

@@ -1,10 +1,8 @@
-import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR } from '@/lib/engine/constants';
+import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR, MM_PER_M } from '@/lib/engine/constants';
 import { createSuccess, type Result } from '@/lib/engine/result';
 import { calculateWetMass, type PlantFailure } from './blend';
 import { calculateSinterCapacity } from './plantCapacity';
 import { solveFeedMix, type FeedAnalysis, type FeedMix, type FeedMixInputs } from './solveFeedMix';
-
-const MM_PER_M = 1000;
 
 export interface SinterInputs extends FeedMixInputs {
   breeze: FeedAnalysis;

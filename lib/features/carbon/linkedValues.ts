@@ -1,6 +1,6 @@
 import { calculateDryMass, type MaterialType } from '@/lib/engine/burden/materials';
 import type { CarbonFactors, PlantQuantities } from '@/lib/engine/carbon/carbonSite';
-import { KG_PER_TONNE } from '@/lib/engine/constants';
+import { KG_PER_TONNE, MJ_PER_GJ } from '@/lib/engine/constants';
 import { roundToDecimals, sumBy } from '@/lib/engine/math/arithmetic';
 import { buildRecord, getKeys } from '@/lib/engine/records';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
@@ -24,7 +24,6 @@ import { RATE_INPUTS } from './quantityInputs';
 /** Evidence level of both: practice. */
 const FURNACE_DAYS_PER_YEAR = 350;
 const ASH_FREE_COKING_COAL_CARBON_FRACTION = 0.88;
-const MJ_PER_GJ = 1000;
 
 export interface LinkedSources {
   furnaceBurden: FurnaceBurden | null;

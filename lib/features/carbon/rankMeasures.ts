@@ -14,7 +14,7 @@ import { resolveSupplierSee } from '@/lib/features/cbam/legalFigures';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import { createFurnaceModel, type ModelSource } from './createFurnaceModel';
 import { evaluateFootprint } from './evaluateFootprint';
-import { MEASURE_DEFAULTS, MEASURE_INPUTS } from './measureInputs';
+import { MEASURE_DEFAULTS } from './measureInputs';
 import { getPlantOutput, type ResolvedCarbonCase } from './resolveCarbonCase';
 
 /** Changes in kg of CO2 per tonne of the case's product. A saving is negative. */
