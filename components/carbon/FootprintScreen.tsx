@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
@@ -22,7 +25,7 @@ import { useModelSource } from './useModelSource';
 
 export function FootprintScreen(props: CarbonCaseProps): ReactElement {
   const editor = useCarbonEditor(props.carbonCase);
-  const { name, year, plant: caseScope, furnaceId, inputs } = editor.carbonCase;
+  const { id, name, year, plant: caseScope, furnaceId, inputs } = editor.carbonCase;
   const { data: modelSource } = useModelSource(furnaceId);
   const isRoute = caseScope === 'route';
   const mainPlant = getMainPlant(caseScope);
@@ -48,6 +51,18 @@ export function FootprintScreen(props: CarbonCaseProps): ReactElement {
       title="Carbon footprint"
       subtitle={`${name} · ${year}`}
       contentKey={scope}
+      footer={
+        scope === caseScope &&
+        scope !== 'coke' && (
+          <SubmitButton
+            label="CBAM report"
+            icon={FileText}
+            shouldFill
+            isDisabled={!outcome.isOk}
+            onPress={() => router.push(`/plants/carbon/${id}/cbam`)}
+          />
+        )
+      }
       summary={pinnedFigures ?? undefined}
       toolbar={
         isRoute && (

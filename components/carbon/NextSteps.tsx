@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Quantity } from '@/components/ui/Figures';
@@ -60,10 +58,9 @@ interface NextStepsProps extends CarbonEditorProps {
   modelSource: ModelSource | undefined;
 }
 
-/** The best reduction measures, and the ways to CBAM and the settings of the whole case. */
+/** The best reduction measures, and the settings of the whole case. */
 export function NextSteps({ editor, hasResult, modelSource }: NextStepsProps): ReactElement {
   const { carbonCase, factorFields } = editor;
-  const casePath = `/plants/carbon/${carbonCase.id}`;
   return (
     <>
       {hasResult && modelSource && (
@@ -71,20 +68,12 @@ export function NextSteps({ editor, hasResult, modelSource }: NextStepsProps): R
           <TopMeasures editor={editor} modelSource={modelSource} />
         </ResultGate>
       )}
-      {carbonCase.plant !== 'coke' && (
-        <SubmitButton
-          label="CBAM report"
-          icon={FileText}
-          isDisabled={!hasResult}
-          onPress={() => router.push(`${casePath}/cbam`)}
-        />
-      )}
       <ListCard>
         <ListRow
           icon={SlidersHorizontal}
           title="Emission factors"
           subtitle={`Grid ${formatInputEntry(factorFields.gridTco2PerMwh)} t/MWh · coke ${formatInputEntry(factorFields.cokeCarbonPct)} % C`}
-          onPress={() => router.push(`${casePath}/factors`)}
+          onPress={() => router.push(`/plants/carbon/${carbonCase.id}/factors`)}
         />
         <ReportingYearRow editor={editor} />
       </ListCard>

@@ -11,8 +11,11 @@ export interface Supply {
 
 export type Supplies = Record<SupplyPlant, Supply>;
 
+/** A smaller shortfall comes from an output that is rounded to whole tonnes, and is not a purchase. */
+const MIN_SHORTFALL_FRACTION = 0.0001;
+
 function splitDemand(demandT: number, outputT = 0): Supply {
-  const ownT = Math.min(demandT, outputT);
+  const ownT = demandT - outputT > MIN_SHORTFALL_FRACTION * demandT ? outputT : demandT;
   return { demandT, ownT, boughtT: demandT - ownT, usedFraction: outputT > 0 ? ownT / outputT : 0 };
 }
 

@@ -19,7 +19,7 @@ export const SCOPE_DESCRIPTIONS: Record<CarbonSite['scope'], ScopeDescription> =
     title: 'Route to hot metal',
     productName: 'hot metal',
     plausibleRange: [1.6, 2.6],
-    boundary: 'Covers the four plants, their power and all their gas, but not mining or transport.',
+    boundary: 'All four plants with their power and gas, but not mining or transport.',
   },
   sinter: {
     shortTitle: 'Sinter',

@@ -104,9 +104,7 @@ export function summarizeFootprint(footprint: CarbonFootprint, scope: Scope): Fo
   const summary = buildSummary(scope, footprint.route, (key) => ROUTE_LABELS[key]);
   const { exportedGasTco2PerT } = footprint.route;
   const gasNote =
-    exportedGasTco2PerT > 0
-      ? ` ${formatNumber(exportedGasTco2PerT, 2)} of it leaves in gas for other users.`
-      : '';
+    exportedGasTco2PerT > 0 ? ` Exported gas carries ${formatNumber(exportedGasTco2PerT, 2)} of it.` : '';
   const plantAdvice = CARBON_PLANTS.flatMap((plant) => summarizeFootprint(footprint, plant)?.advice ?? []);
   return { ...summary, boundary: summary.boundary + gasNote, advice: [...summary.advice, ...plantAdvice] };
 }

@@ -112,6 +112,12 @@ describe('supply', () => {
     expect(getContribution(footprint, 'pelletBought')).toBeCloseTo(0.02, 9);
   });
 
+  it('buys nothing when output is the demand rounded down to whole tonnes', () => {
+    const footprint = calculateCase({ inputs: { bf: { product: 1_000_001 }, pellet: { product: 300_000 } } });
+
+    expect(getContribution(footprint, 'pelletBought')).toBeUndefined();
+  });
+
   it('keeps surplus sinter and its breeze out of the route', () => {
     expect(calculateCase({ inputs: { sinter: { product: 5_000_000 } } }).value.tco2PerT).toBeCloseTo(
       calculateCase({}).value.tco2PerT,
