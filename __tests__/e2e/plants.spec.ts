@@ -14,7 +14,8 @@ async function importTable(page, lines) {
   await pressButton(page, /^Import/);
   await chooseFile(page, 'table.csv', lines.join('\n'));
   await pressButton(page, /^Apply/);
-  await pressButton(page, 'Done');
+  await page.getByRole('heading', { name: /imported$/ }).waitFor();
+  await pressButton(page, 'Back');
 }
 
 test.beforeEach(({ page }) => unlockPremium(page));

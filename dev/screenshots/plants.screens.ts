@@ -18,6 +18,7 @@ test('sinter plant', async ({ page }) => {
   await pressButton(page, 'Back');
   await fillField(page, 'Target B2', '2.35');
   await pressButton(page, 'Use in burden');
+  await page.getByText('Effect on the furnace').waitFor();
   await captureScreen(page, 'plants/use-in-burden');
   await pressButton(page, 'Back');
   await pressButton(page, 'Add material');
@@ -47,6 +48,7 @@ test('coke ovens and pellet plant', async ({ page }) => {
   await pressButton(page, 'Rename');
   await fillField(page, 'Name', LONG_NAME);
   await pressButton(page, 'Rename');
+  await page.getByRole('button', { name: `Options for ${LONG_NAME}` }).waitFor();
   await captureScreen(page, 'plants/section');
   await pressButton(page, 'Back');
   await addPlantCase(page, 'Pellet plant');
