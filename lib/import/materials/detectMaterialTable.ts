@@ -1,4 +1,4 @@
-import { isEmptyRow, transposeRows, type CellRow, type SourceTable } from '@/lib/import/cells';
+import { transposeRows, type SourceTable } from '@/lib/import/cells';
 import { assignColumnIds, getHeaderSignature, type SourceColumn } from '@/lib/import/columnMapping';
 import { createLabelMatcher } from '@/lib/import/createLabelMatcher';
 import type { MaterialSchema } from '@/lib/import/importTarget';
