@@ -2,7 +2,13 @@ import type { BlowInInputs } from '@/lib/engine/blow-in/blowInInputs';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/blow-in/calculateBlowInPlan';
 import type { BlowInHour } from '@/lib/engine/blow-in/planBlowInHour';
 import { planHourActions, type TimelineAction, type TimelineEntry } from '@/lib/features/plans/timelineEntry';
-import { formatCount, formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import {
+  appendUnit,
+  formatCount,
+  formatEnteredNumber,
+  formatNumber,
+  formatQuantity,
+} from '@/lib/inputs/formatNumber';
 import { MIN_COAL_BLAST_TEMP_C } from './blowInAdvice';
 import { describeDestination } from './blowInFigures';
 
@@ -88,6 +94,7 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
   return result.hours.map((current, index) => {
     const { hour, blastNm3min, blastTempC, openTuyereCount } = current;
     const previous = result.hours[Math.max(0, index - 1)];
+    const tempText = formatNumber(blastTempC.value, 0);
     return {
       ...planHourActions(
         listEvents(inputs, result, current, previous, current === gasTestHour),
@@ -97,11 +104,8 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
       id: String(hour),
       hour,
       timeH: hour,
-      conditions: `${formatQuantity(blastTempC.value, 0, '°C')} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
-      reportCells: {
-        'Blast, °C': formatNumber(blastTempC.value, 0),
-        'Open tuyeres': formatNumber(openTuyereCount.value, 0),
-      },
+      conditions: `${appendUnit(tempText, '°C')} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
+      reportCells: { 'Blast, °C': tempText, 'Open tuyeres': String(openTuyereCount.value) },
       setPoints: { blastNm3min, blastTempC, openTuyereCount },
     };
   });

@@ -5,8 +5,9 @@ import type { ChargeRecipe } from '@/lib/engine/planning/chargeRecipe';
 import type { FillingLayer } from '@/lib/engine/planning/fillingLayers';
 import type { PlanningValues } from '@/lib/engine/planning/planningInputs';
 import type { FurnaceProfile } from '@/lib/engine/profile/estimateFurnaceProfile';
-import { calculateSlagProperties } from '@/lib/engine/slag/calculateSlagProperties';
-import { BAND_DEFAULTS, findBandConflict } from '@/lib/features/burden/bandInputs';
+import { buildRecord, getKeys } from '@/lib/engine/records';
+import { calculateB2, calculateB4 } from '@/lib/engine/slag/slagOxides';
+import { BAND_DEFAULTS, findBandConflict, type SlagBands } from '@/lib/features/burden/bandInputs';
 import { listSlagAdvice } from '@/lib/features/burden/burdenAdvice';
 import { buildSlagChecks, getSlagStatus, type SlagChecks } from '@/lib/features/burden/slagChecks';
 import { UNREACHABLE_MESSAGES } from '@/lib/features/flux/proposeFlux';
@@ -21,11 +22,22 @@ const NEW_LINING_COKE_RATIO = { min: 2, max: 3.6 };
 /** A filling with less than this fraction of its usual coke ratio is red. */
 const MIN_COKE_FRACTION = 0.85;
 
+function getSlagBands(planBands: Partial<SlagBands>): SlagBands {
+  return buildRecord(getKeys(BAND_DEFAULTS), (key) => planBands[key] ?? BAND_DEFAULTS[key]);
+}
+
 /** Returns the B2, Al2O3 and MgO checks of `recipe` against the plan's own bands. */
 export function checkRecipeSlag({ slagPct }: ChargeRecipe, values: PlanningValues): SlagChecks | null {
   if (!slagPct) return null;
-  const checks = buildSlagChecks(calculateSlagProperties(slagPct), { ...BAND_DEFAULTS, ...values });
-  return { ...checks, mgoToAl2o3: null, liquidus: null, viscosity: null };
+  const basicities = { b2: calculateB2(slagPct), b4: calculateB4(slagPct) };
+  const slag = {
+    ...basicities,
+    compositionPct: slagPct,
+    mgoToAl2o3: null,
+    liquidusC: null,
+    viscosityPaS: null,
+  };
+  return buildSlagChecks(slag, getSlagBands(values));
 }
 
 function isFluxedLayer(layer: FillingLayer): boolean {
@@ -47,7 +59,7 @@ export function describeSlagStatus(recipe: ChargeRecipe, checks: SlagChecks): St
 }
 
 export function listRecipeAdvice(recipe: ChargeRecipe, values: PlanningValues): Advice[] {
-  const bandConflict = findBandConflict({ ...BAND_DEFAULTS, ...values });
+  const bandConflict = findBandConflict(getSlagBands(values));
   if (bandConflict) return [{ tone: 'red', text: bandConflict }];
   if (recipe.fluxFailure) {
     const { target, position } = recipe.fluxFailure;
