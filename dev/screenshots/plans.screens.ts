@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
-import { addFurnace, fillField, openSampleFurnace, openTab, pressButton } from '@/dev/playwright/appActions';
+import {
+  addFurnace,
+  fillField,
+  getButton,
+  openSampleFurnace,
+  openTab,
+  pressButton,
+} from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { pickTime } from '@/dev/playwright/clockActions';
 import { chooseOption, chooseStep, startPlan } from '@/dev/playwright/planActions';
@@ -86,6 +93,7 @@ test('blow-down steps', async ({ page }) => {
 
 test('stops and lists', async ({ page }) => {
   await pressButton(page, /^Blow-in planner/);
+  await page.getByText('Plan a blow-in').waitFor();
   await captureScreen(page, 'plans/list-empty');
   await pressButton(page, 'Back');
   await startPlan(page, 'Blow-down');
@@ -106,6 +114,7 @@ test('stops and lists', async ({ page }) => {
   await pressButton(page, 'Rename');
   await fillField(page, 'Name', 'March stop for tuyeres 4, 11 and 12 and the chute change');
   await pressButton(page, 'Rename');
+  await getButton(page, /^Options for March stop/).waitFor();
   await captureScreen(page, 'plans/list');
   await openTab(page, 'Home');
   await captureScreen(page, 'plans/home');

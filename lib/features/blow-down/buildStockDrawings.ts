@@ -31,6 +31,7 @@ export function buildDescentDrawing(plan: DescentPlan, profile: FurnaceProfile, 
   const innerHeightM = calculateInnerHeight(profile);
   const zoneDepthsM = calculateZoneDepths(profile);
   const targetElevationM = innerHeightM - targetDepthM.value;
+  const cokeTopM = Math.min(targetElevationM, innerHeightM - zoneDepthsM.lowerStack);
   const hourCallouts = selectCalloutHours(plan).map(({ hour, depthM }): Callout => ({
     elevationM: innerHeightM - depthM,
     title: `${formatQuantity(hour, 0, 'h')} · ${formatQuantity(depthM, 1, 'm')}`,
@@ -57,7 +58,12 @@ export function buildDescentDrawing(plan: DescentPlan, profile: FurnaceProfile, 
           opacity: 0.3 + (0.65 * index) / hours.length,
         })),
         buildSumpShape(outline, profile),
-        ...buildStripedBand(outline, { bottomElevationM: 0, topElevationM: targetElevationM }),
+        ...buildStripedBand(outline, { bottomElevationM: 0, topElevationM: cokeTopM }),
+        ...buildStripedBand(outline, {
+          bottomElevationM: cokeTopM,
+          topElevationM: targetElevationM,
+          stripe: { color: 'ore', massRatio: plan.charge.oreRatio },
+        }),
       ],
     },
     width,

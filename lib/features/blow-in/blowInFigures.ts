@@ -6,7 +6,7 @@ import { formatCount, formatNumber } from '@/lib/inputs/formatNumber';
 import type { Figure } from '@/lib/reports/report';
 import { SILICON_TOLERANCE_PCT } from './blowInAdvice';
 
-export const TIME_TOLERANCE_H = 5;
+const TIME_TOLERANCE_H = 5;
 const TEMPERATURE_TOLERANCE_C = 60;
 
 const DESTINATION_LABELS: Record<BlowInCast['destination'], string> = {
