@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useId, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import type { SqlConnection } from '@/lib/storage/database';
@@ -24,10 +24,8 @@ export async function readChargingRecords(
   return furnaceBurden && { furnaceBurden, matrix, target };
 }
 
-/** Each caller has its own query, so a new screen never opens on a cached matrix from before the last edit. */
 export function useChargingRecords(furnaceId: string): UseQueryResult<ChargingRecords | null> {
-  const callerId = useId();
-  return useDatabaseQuery(['chargingRecords', furnaceId, callerId], (connection) =>
+  return useDatabaseQuery(['chargingRecords', furnaceId], (connection) =>
     readChargingRecords(connection, furnaceId),
   );
 }
