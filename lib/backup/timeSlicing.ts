@@ -1,5 +1,5 @@
-/** Half a frame at 60 Hz. */
-const TIME_SLICE_MS = 8;
+/** Leaves room in a 16 ms frame for the item that crosses the limit. */
+const TIME_SLICE_MS = 4;
 
 /** Maps `items` in order, and yields to the event loop after each `TIME_SLICE_MS` of work. */
 export async function mapInTimeSlices<Item, Value>(
