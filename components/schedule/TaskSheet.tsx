@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { FormScope } from '@/components/forms/FormScope';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { NameField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Confirmation } from '@/components/ui/ConfirmSheet';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { PHASE_LABELS } from '@/lib/features/schedule/buildGanttSections';
@@ -49,9 +50,9 @@ export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactEleme
   const footer = (
     <>
       {errorMessage ? (
-        <Column role="alert">
+        <ScrollView role="alert" tabIndex={0} style={styles.error}>
           <Notice tone="red" title="Not changed" text={errorMessage} />
-        </Column>
+        </ScrollView>
       ) : null}
       <Row gap="sm">
         <Button label="Delete" variant="danger" onPress={() => setIsDeleting(true)} />
@@ -91,3 +92,8 @@ export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactEleme
     </FormScope>
   );
 }
+
+const styles = StyleSheet.create({
+  // The message for a long cycle would otherwise cover the fields.
+  error: { maxHeight: 190 },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
 import { AppText } from './AppText';
@@ -20,8 +20,17 @@ export function TabStrip<Value extends string>({
   onChange,
 }: TabStripProps<Value>): ReactElement {
   const colors = useColors();
+  const scrollerRef = useRef<ScrollView>(null);
+
+  function selectTab(index: number): void {
+    if (index < tabs.length / 2) scrollerRef.current?.scrollTo({ x: 0 });
+    else scrollerRef.current?.scrollToEnd();
+    onChange(tabs[index].value);
+  }
+
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -29,14 +38,14 @@ export function TabStrip<Value extends string>({
       contentContainerStyle={styles.content}
     >
       <Row role="tablist" style={[styles.list, { borderColor: colors.border }]}>
-        {tabs.map((tab) => {
+        {tabs.map((tab, index) => {
           const isSelected = tab.value === value;
           return (
             <Touchable
               key={tab.value}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onChange(tab.value)}
+              onPress={() => selectTab(index)}
               style={[styles.tab, isSelected && { borderColor: colors.primary }]}
             >
               <AppText variant="captionStrong" color={isSelected ? 'primary' : 'textSecondary'}>

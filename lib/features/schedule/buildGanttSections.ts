@@ -20,7 +20,7 @@ export interface ScheduleOptions {
 
 export const PHASE_LABELS: Record<TaskPhase, string> = {
   preparation: 'Preparation',
-  construction: 'Construction',
+  construction: 'Building',
   commissioning: 'Start-up',
   outage: 'Outage',
 };
