@@ -30,7 +30,8 @@ export const WORD_PATTERNS = {
 export function normalizeWords(cell: Cell | undefined): string {
   if (typeof cell !== 'string' || /^[\d\s.,-]*$/.test(cell)) return '';
   return normalizeSearchText(getCellText(cell))
-    .replace(/[^\p{L}\p{M}\uFFFD]+/gu, ' ')
+    .replaceAll('\uFFFD', '')
+    .replace(/[^\p{L}\p{M}]+/gu, ' ')
     .trim();
 }
 
