@@ -10,7 +10,7 @@ import { SPACING } from '@/lib/design/tokens';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 
 /** Extends one line of caption text to a 48 dp target, mostly upward and away from the input. */
-export const LABEL_HIT_SLOP = { top: 24, bottom: 6, left: 8, right: 8 };
+const LABEL_HIT_SLOP = { top: 24, bottom: 6, left: 8, right: 8 };
 
 /** The label of a field. It opens the glossary entry of `definition`. */
 export const FieldLabel = memo(function FieldLabel({

@@ -9,6 +9,7 @@ const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const MAX_FULL_HEIGHT = 4000;
 const SETTLE_DELAY_MS = 350;
+const LOADING_TIMEOUT_MS = 10_000;
 
 interface Variant {
   name: string;
@@ -43,6 +44,13 @@ function measureHiddenHeight(page: Page): Promise<number> {
     );
 }
 
+/** Waits for the loading indicators to go. A loading state that outlasts the timeout is captured as it is. */
+async function waitForContent(page: Page): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  const indicator = page.getByRole('progressbar', { name: 'Loading' }).first();
+  await Promise.allSettled([indicator.waitFor({ state: 'hidden', timeout: LOADING_TIMEOUT_MS })]);
+}
+
 async function applyVariant(page: Page, { colorScheme, viewport, isFullHeight }: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
@@ -65,6 +73,7 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
 
 /** Writes `screenshots/<name>.<variant>.png` for each variant, and fails on a serious axe finding. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  await waitForContent(page);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`) });
