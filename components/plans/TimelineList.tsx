@@ -1,9 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
+import { useStableCallback } from '@/components/ui/useStableCallback';
 import { getKeys } from '@/lib/engine/records';
-import { formatTimeOfDay } from '@/lib/features/plans/planTime';
-import { formatTimelineHour, hasOverride, type TimelineEntry } from '@/lib/features/plans/timelineEntry';
-import { appendUnit, formatNumber } from '@/lib/inputs/formatNumber';
+import {
+  formatTimelineHour,
+  formatTimelineRow,
+  type TimelineEntry,
+  type TimelineRowTexts,
+} from '@/lib/features/plans/timelineEntry';
 import { OverrideSheet } from './OverrideSheet';
 import { PlanOverrideField } from './PlanOverrideField';
 import { ScheduleRow, ScheduleText } from './ScheduleRow';
@@ -11,31 +15,30 @@ import { ScheduleSection } from './ScheduleSection';
 import type { WizardProps } from './wizard';
 
 interface TimelineRowProps {
-  entry: TimelineEntry;
+  row: TimelineRowTexts;
+  onSelect: (entryId: string) => void;
+}
+
+/** Most edits leave most rows as they read, so a row renders again only when its texts change. */
+const TimelineRow = memo(
+  function TimelineRow({ row, onSelect }: TimelineRowProps): ReactElement {
+    const { id, actions, conditions, isMilestone, isEditable, ...rowProps } = row;
+    return (
+      <ScheduleRow {...rowProps} onPress={isEditable ? () => onSelect(id) : undefined}>
+        {actions.map(({ title, detail }) => (
+          <ScheduleText key={title} title={title} detail={detail} isRoutine={!isMilestone} />
+        ))}
+        <ScheduleText detail={conditions} />
+      </ScheduleRow>
+    );
+  },
+  (previous, next) =>
+    previous.onSelect === next.onSelect && JSON.stringify(previous.row) === JSON.stringify(next.row),
+);
+
+interface TimelineListProps extends WizardProps {
   /** The clock time of hour 0. */
   originAt: string | null;
-  onSelect: (entry: TimelineEntry) => void;
-}
-
-function TimelineRow({ entry, originAt, onSelect }: TimelineRowProps): ReactElement {
-  const isEditable = getKeys(entry.setPoints).length > 0;
-  return (
-    <ScheduleRow
-      label={appendUnit(formatTimelineHour(entry.timeH), 'h')}
-      clockTime={formatTimeOfDay(originAt, entry.timeH)}
-      value={entry.blastNm3min === null ? undefined : formatNumber(entry.blastNm3min, 0)}
-      isOverridden={hasOverride(entry)}
-      onPress={isEditable ? () => onSelect(entry) : undefined}
-    >
-      {entry.actions.map(({ title, detail }) => (
-        <ScheduleText key={title} title={title} detail={detail} isRoutine={!entry.isMilestone} />
-      ))}
-      <ScheduleText detail={entry.conditions} />
-    </ScheduleRow>
-  );
-}
-
-interface TimelineListProps extends WizardProps, Pick<TimelineRowProps, 'originAt'> {
   /** Empty while the plan has no result. */
   entries: readonly TimelineEntry[];
 }
@@ -44,12 +47,15 @@ interface TimelineListProps extends WizardProps, Pick<TimelineRowProps, 'originA
 export function TimelineList({ wizard, entries, originAt }: TimelineListProps): ReactElement {
   const [selection, setSelection] = useState<TimelineEntry | null>(null);
   const selectedEntry = entries.find((entry) => entry.id === selection?.id);
+  const selectEntry = useStableCallback((entryId: string) =>
+    setSelection(entries.find(({ id }) => id === entryId) ?? null),
+  );
   return (
     <>
       {entries.length > 0 && (
         <ScheduleSection title="Hour by hour" caption="Nm³/min · tap to change">
           {entries.map((entry) => (
-            <TimelineRow key={entry.id} entry={entry} originAt={originAt} onSelect={setSelection} />
+            <TimelineRow key={entry.id} row={formatTimelineRow(entry, originAt)} onSelect={selectEntry} />
           ))}
         </ScheduleSection>
       )}

@@ -1,7 +1,8 @@
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
 import type { Overridable, OverrideQuantity } from '@/lib/engine/planning/overrides';
 import { getKeys } from '@/lib/engine/records';
-import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+import { appendUnit, formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+import { formatTimeOfDay } from './planTime';
 
 export interface TimelineAction {
   title: string;
@@ -27,6 +28,18 @@ export interface TimelineEntry {
   setPoints: Partial<Record<OverrideQuantity, Overridable>>;
 }
 
+/** An entry as the screen shows it. */
+export interface TimelineRowTexts extends Pick<
+  TimelineEntry,
+  'id' | 'actions' | 'isMilestone' | 'conditions'
+> {
+  label: string;
+  clockTime: string | undefined;
+  value: string | undefined;
+  isOverridden: boolean;
+  isEditable: boolean;
+}
+
 export function hasOverride({ setPoints }: Pick<TimelineEntry, 'setPoints'>): boolean {
   return getKeys(setPoints).some((quantity) => setPoints[quantity]?.isOverridden);
 }
@@ -34,6 +47,21 @@ export function hasOverride({ setPoints }: Pick<TimelineEntry, 'setPoints'>): bo
 /** Returns "4" for a full hour and "16.3" for any other time. */
 export function formatTimelineHour(timeH: number): string {
   return formatEnteredNumber(roundToDecimals(timeH, 1));
+}
+
+export function formatTimelineRow(entry: TimelineEntry, originAt: string | null): TimelineRowTexts {
+  const { id, actions, isMilestone, conditions, timeH, blastNm3min } = entry;
+  return {
+    id,
+    actions,
+    isMilestone,
+    conditions,
+    label: appendUnit(formatTimelineHour(timeH), 'h'),
+    clockTime: formatTimeOfDay(originAt, timeH),
+    value: blastNm3min === null ? undefined : formatNumber(blastNm3min, 0),
+    isOverridden: hasOverride(entry),
+    isEditable: getKeys(entry.setPoints).length > 0,
+  };
 }
 
 /** Returns the value for a report, with an asterisk when the user has entered it. */
