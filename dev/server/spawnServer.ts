@@ -38,6 +38,8 @@ export async function spawnServer(variables: Record<string, string>): Promise<Se
       reject(new Error(`The server exited with code ${exitCode} before listening.`)),
     );
   });
+  // The rest of the log is drained unread, so that a full pipe never blocks the server.
+  child.stdout.removeAllListeners('data').resume();
   return {
     url,
     async stopProcess(signal) {
