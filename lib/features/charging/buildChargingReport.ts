@@ -49,7 +49,7 @@ export function listMatrixSections(charging: ChargingEvaluation): ReportSection[
   return sections;
 }
 
-export function buildTopInputsSection(settings: MatrixSettings, { top }: ChargingEvaluation): ReportSection {
+function buildTopInputsSection(settings: MatrixSettings, { top }: ChargingEvaluation): ReportSection {
   const defaults = getTopDefaults(top.throatDiameterM);
   const entries = TOP_INPUT_KEYS[top.topType].map((key) => ({
     definition: TOP_INPUTS[key],

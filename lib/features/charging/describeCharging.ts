@@ -15,7 +15,7 @@ export const BATCH_LABELS: Record<BatchMaterial, string> = { coke: 'Coke', ore: 
 export const ZONE_LABELS: Record<RadialZone, string> = { centre: 'Centre', middle: 'Middle', wall: 'Wall' };
 
 /** Ore ÷ coke is infinite where coke is absent, so it is displayed up to this value. */
-export const MAX_ORE_COKE_RATIO = 20;
+const MAX_ORE_COKE_RATIO = 20;
 
 export const PRESET_DESCRIPTIONS: Record<MatrixPresetId, { title: string; subtitle: string }> = {
   typical: { title: 'Centre coke', subtitle: 'The typical matrix: an open centre and a protected wall' },
