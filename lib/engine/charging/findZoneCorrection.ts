@@ -5,7 +5,7 @@ import { applyMatrixEdit, listCenterCokeEdits, type MatrixEdit } from './matrixE
 import { calculateLandingFraction } from './ringLandings';
 
 /** The landing radius, as a fraction of the throat radius, at which a ring most affects each zone. */
-const ZONE_RADIUS_FRACTIONS: Record<RadialZone, number> = { centre: 0, middle: 0.7, wall: 1 };
+const ZONE_RADIUS_FRACTIONS = { centre: 0, wall: 1 };
 
 type TurnEdit = Exclude<MatrixEdit, { kind: 'angle' }>;
 
@@ -15,7 +15,11 @@ export interface ZoneCorrection {
 }
 
 /** For each batch, changes the ring nearest to `zone` by one turn in the direction that the zone needs. */
-function listTurnEdits({ top, batches }: MatrixProblem, zone: RadialZone, isIndexLow: boolean): TurnEdit[] {
+function listTurnEdits(
+  { top, batches }: MatrixProblem,
+  zone: keyof typeof ZONE_RADIUS_FRACTIONS,
+  isIndexLow: boolean,
+): TurnEdit[] {
   const coarserMaterial = batches.coke.sizeMm >= batches.ore.sizeMm ? 'coke' : 'ore';
   const getDistance = (ringIndex: number): number =>
     Math.abs(calculateLandingFraction(top, top.rings[ringIndex].angleDeg) - ZONE_RADIUS_FRACTIONS[zone]);
@@ -36,7 +40,13 @@ export function findZoneCorrection(
 ): ZoneCorrection | null {
   const { top, targets } = problem;
   const isIndexLow = current.permeability[zone].indexMm < (targets[zone].min + targets[zone].max) / 2;
-  const edits = [...listTurnEdits(problem, zone, isIndexLow), ...listCenterCokeEdits(top, top.rings)];
+  // The zone indexes have a constant mean, and rings near the middle spill past it. It is corrected
+  // through the opposite change at the center.
+  const turnEdits =
+    zone === 'middle'
+      ? listTurnEdits(problem, 'centre', !isIndexLow)
+      : listTurnEdits(problem, zone, isIndexLow);
+  const edits = [...turnEdits, ...listCenterCokeEdits(top, top.rings)];
   const corrections = edits.flatMap((edit) => {
     const rings = applyMatrixEdit(top, top.rings, edit);
     const assessment = rings && assessMatrix(problem, rings);

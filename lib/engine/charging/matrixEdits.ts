@@ -1,5 +1,4 @@
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
-import { getZoneBounds } from './calculatePermeability';
 import { CENTER_COKE_RADIUS_FRACTION } from './matrixPresets';
 import {
   MAX_ANGLE_DEG,
@@ -12,6 +11,8 @@ import {
 } from './ringLandings';
 
 const NEW_RING_TURNS = 2;
+/** A coke ring that lands beyond this fraction of the throat radius does not count as center coke. */
+const MAX_CENTER_COKE_FRACTION = 0.35;
 
 /** Ring indexes refer to the whole matrix. An added ring is charged last in its batch. */
 export type MatrixEdit =
@@ -25,9 +26,8 @@ export function listCenterCokeEdits(
   rings: readonly ChargingRing[],
 ): Extract<MatrixEdit, { kind: 'addRing' }>[] {
   const cokeRings = rings.filter((ring) => ring.material === 'coke');
-  const [, centerEdge] = getZoneBounds('centre');
   const hasCenterCoke = cokeRings.some(
-    (ring) => calculateLandingFraction(geometry, ring.angleDeg) < centerEdge,
+    (ring) => calculateLandingFraction(geometry, ring.angleDeg) < MAX_CENTER_COKE_FRACTION,
   );
   if (hasCenterCoke || cokeRings.length >= MAX_RINGS_PER_BATCH) return [];
   const angleDeg = solveChuteAngle(geometry, CENTER_COKE_RADIUS_FRACTION);
