@@ -2,7 +2,7 @@ import { convertToRadians } from '@/lib/engine/math/angles';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import { calculateCircleArea } from '@/lib/engine/math/geometry';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
-import type { Batch, Batches } from './batches';
+import type { Batch, Batches, BatchMaterial } from './batches';
 import { listRingLandings, type FurnaceTop, type RingLanding } from './ringLandings';
 
 const CELL_COUNT = 60;
@@ -97,6 +97,18 @@ function depositRidges(ridges: Ridge[], baseM: number[], areasM2: number[]): num
   return surfacesM;
 }
 
+export function findDistributionFailure(
+  landings: readonly RingLanding[],
+  batches: Batches,
+): DistributionFailure | null {
+  const hasTurns = (material: BatchMaterial): boolean =>
+    landings.some((landing) => landing.material === material && landing.turns > 0);
+  if (batches.coke.volumeM3 === 0) return 'noCoke';
+  if (batches.ore.volumeM3 === 0) return 'noOre';
+  if (!hasTurns('coke')) return 'noCokeTurns';
+  return hasTurns('ore') ? null : 'noOreTurns';
+}
+
 /**
  * Charges coke and ore on a uniformly descending surface until it repeats. Each ring raises a ridge
  * that holds its share of the batch by turns. The model omits coke push and size segregation.
@@ -108,10 +120,8 @@ export function simulateBurdenDistribution(
   const landings = listRingLandings(top).filter((landing) => landing.turns > 0);
   const cokeLandings = landings.filter((landing) => landing.material === 'coke');
   const oreLandings = landings.filter((landing) => landing.material === 'ore');
-  if (batches.coke.volumeM3 === 0) return createFailure('noCoke');
-  if (batches.ore.volumeM3 === 0) return createFailure('noOre');
-  if (cokeLandings.length === 0) return createFailure('noCokeTurns');
-  if (oreLandings.length === 0) return createFailure('noOreTurns');
+  const failure = findDistributionFailure(landings, batches);
+  if (failure) return createFailure(failure);
 
   const throatRadiusM = top.throatDiameterM / 2;
   const cellWidthM = throatRadiusM / CELL_COUNT;

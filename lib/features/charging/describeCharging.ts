@@ -82,7 +82,7 @@ export function listBatchFigures({ batches, top }: ChargingEvaluation): Figure[]
 }
 
 /** Returns one warning for each batch whose stream hits the wall above the stock. */
-export function listWallWarnings({ landings, top }: ChargingEvaluation): Advice[] {
+export function listWallWarnings({ landings, top }: Pick<ChargingEvaluation, 'landings' | 'top'>): Advice[] {
   return BATCH_MATERIALS.flatMap((material): Advice[] => {
     const ringNumbers = landings
       .filter((landing) => landing.material === material && landing.isHittingWall && landing.turns > 0)

@@ -1,6 +1,7 @@
 import type { Batches } from '@/lib/engine/charging/batches';
 import { listRingLandings, type FurnaceTop, type RingLanding } from '@/lib/engine/charging/ringLandings';
 import {
+  findDistributionFailure,
   simulateBurdenDistribution,
   type BurdenDistribution,
   type DistributionFailure,
@@ -46,6 +47,15 @@ export const CHARGING_FAILURE_MESSAGES: Record<ChargingFailure, { title: string;
   },
 };
 
+function isBellTooWide(top: FurnaceTop): boolean {
+  return top.topType === 'bell' && top.bellDiameterM >= top.throatDiameterM;
+}
+
+/** Returns the reason that `top` and `batches` give no layers, or null. It runs no simulation. */
+export function findChargingFailure(top: FurnaceTop, batches: Batches): ChargingFailure | null {
+  return isBellTooWide(top) ? 'bellTooWide' : findDistributionFailure(listRingLandings(top), batches);
+}
+
 /** Resolves `settings` and simulates the layers that `batches` form. */
 export function evaluateCharging(
   settings: MatrixSettings,
@@ -54,7 +64,7 @@ export function evaluateCharging(
   batches: Batches,
 ): ChargingEvaluation {
   const top = resolveFurnaceTop(settings, topType, profile.throatDiameterM);
-  if (top.topType === 'bell' && top.bellDiameterM >= top.throatDiameterM) {
+  if (isBellTooWide(top)) {
     return { profile, top, batches, landings: [], distribution: createFailure('bellTooWide') };
   }
   const distribution = simulateBurdenDistribution(top, batches);
