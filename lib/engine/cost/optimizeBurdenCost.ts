@@ -1,4 +1,4 @@
-import { equalTo, lessEq, solve, type Constraint } from 'yalps';
+import { equalTo, greaterEq, lessEq, solve, type Constraint } from 'yalps';
 import { isOreType } from '@/lib/engine/burden/materials';
 import { KG_PER_TONNE } from '@/lib/engine/constants';
 import { sumBy } from '@/lib/engine/math/arithmetic';
@@ -24,30 +24,40 @@ export interface LimitRelaxation {
   requiredBound: number;
 }
 
-/** A row is the objective, an equation, or the index of a ratio constraint. */
+/** A row is the objective, a balance, or the index of a ratio constraint. */
 type RowKey = 'objective' | 'hotMetal' | 'netCarbon' | 'oreTotal' | 'cokeTotal' | number;
 type Column = [RowKey, number][];
+/** Wet tonnes per tonne of ore. A missing unknown is 0. */
+type Weights = Map<Unknown, number>;
 
-/** The program without its objective. Its unknowns are wet tonnes per tonne of hot metal. */
+/**
+ * The program without its objective. `oreTotal` is the constant 1 and has no column, which keeps the
+ * share rows sparse. With it as an unknown, the solver's time is cubic in the material count.
+ */
 interface LinearModel {
   constraints: RatioConstraint[];
   rows: [RowKey, Constraint][];
   columns: Map<Unknown, Column>;
+  /** Tonnes of hot metal per tonne of each candidate. */
+  hotMetalYields: number[];
 }
 
 const SOLVER_PRECISION = 1e-10;
 const RATIO_TOLERANCE = 1e-5;
+const RELATIVE_COST_TOLERANCE = 1e-8;
+/** Keeps the cost per tonne of hot metal finite. */
+const MIN_HOT_METAL_PER_ORE = 0.01;
 
 /**
  * Excesses that count as equally large violations: about 0.02 of B2, 0.2 points of an oxide, 5 kg/t
- * of slag and 1 point of a share. Each is that step times the usual denominator per tonne of hot metal.
+ * of slag and 1 point of a share. Each is that step times the usual denominator per tonne of ore.
  */
 const UNIT_EXCESS: Record<BurdenLimit['quantity'], number> = {
-  b2: 0.02 * 120,
-  al2o3: 0.2 * 340,
-  mgo: 0.2 * 340,
-  slagRate: 5,
-  share: 1.65,
+  b2: 0.02 * 73,
+  al2o3: 0.2 * 206,
+  mgo: 0.2 * 206,
+  slagRate: 5 * 0.606,
+  share: 1,
 };
 
 function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearModel {
@@ -58,56 +68,80 @@ function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearMode
   );
   const constraints = listRatioConstraints(problem, contributions);
   const rows: LinearModel['rows'] = [
-    ['hotMetal', equalTo(1)],
-    ['netCarbon', equalTo(netCarbonKgPerThm)],
-    ['oreTotal', equalTo(0)],
+    ['hotMetal', greaterEq(MIN_HOT_METAL_PER_ORE)],
+    ['netCarbon', equalTo(0)],
+    ['oreTotal', equalTo(1)],
     ['cokeTotal', equalTo(0)],
   ];
-  const columns = new Map<Unknown, Column>([
-    ['oreTotal', [['oreTotal', -1]]],
-    ['cokeTotal', [['cokeTotal', -1]]],
-  ]);
-  candidates.forEach(({ type }, index) =>
+  const columns = new Map<Unknown, Column>([['cokeTotal', [['cokeTotal', -1]]]]);
+  contributions.forEach(({ hotMetalT, netCarbonKg }, index) =>
     columns.set(index, [
-      ['hotMetal', contributions[index].hotMetalT],
-      ['netCarbon', contributions[index].netCarbonKg],
-      ['oreTotal', isOreType(type) ? 1 : 0],
-      ['cokeTotal', type === 'coke' ? 1 : 0],
+      ['hotMetal', hotMetalT],
+      ['netCarbon', (netCarbonKg - netCarbonKgPerThm * hotMetalT) / KG_PER_TONNE],
+      ['oreTotal', isOreType(candidates[index].type) ? 1 : 0],
+      ['cokeTotal', candidates[index].type === 'coke' ? 1 : 0],
     ]),
   );
   constraints.forEach(({ limit, terms }, rowIndex) => {
-    rows.push([rowIndex, lessEq(0)]);
-    for (const term of terms)
-      columns.get(term.unknown)?.push([rowIndex, calculateExcess(limit, term) / UNIT_EXCESS[limit.quantity]]);
+    let constantExcess = 0;
+    for (const term of terms) {
+      const excess = calculateExcess(limit, term) / UNIT_EXCESS[limit.quantity];
+      if (term.unknown === 'oreTotal') constantExcess = excess;
+      else columns.get(term.unknown)?.push([rowIndex, excess]);
+    }
+    rows.push([rowIndex, lessEq(-constantExcess)]);
   });
-  return { constraints, rows, columns };
+  return { constraints, rows, columns, hotMetalYields: contributions.map(({ hotMetalT }) => hotMetalT) };
 }
 
-/** Returns the unknowns that are above 0, or null when infeasible. A column with a null key is a slack. */
-function minimizeObjective(
-  rows: LinearModel['rows'],
-  columns: [Unknown | null, Column][],
-): Map<Unknown, number> | null {
+/** Returns null when infeasible. A column with a null key is a slack. */
+function minimizeObjective(rows: LinearModel['rows'], columns: [Unknown | null, Column][]): Weights | null {
   const solution = solve<Unknown | null, RowKey>(
     { direction: 'minimize', objective: 'objective', constraints: rows, variables: columns },
     { precision: SOLVER_PRECISION },
   );
   if (solution.status !== 'optimal') return null;
-  return new Map(solution.variables.filter((entry): entry is [Unknown, number] => entry[0] !== null));
+  const entries = solution.variables.filter((entry): entry is [Unknown, number] => entry[0] !== null);
+  return new Map(entries).set('oreTotal', 1);
 }
 
-/** Prices are scaled to at most 1, so that the solver's precision does not depend on the currency. */
+/** `valuesPerT` holds one value per candidate. */
+function sumWeighted(valuesPerT: readonly number[], weights: Weights): number {
+  return valuesPerT.reduce((sum, value, index) => sum + value * (weights.get(index) ?? 0), 0);
+}
+
+/**
+ * Minimizes cost ÷ hot metal by Dinkelbach's method: each solve credits hot metal at the lowest cost
+ * found so far, until the cost stops falling. Prices are scaled to at most 1, so that the solver's
+ * precision does not depend on the currency.
+ */
 function minimizeCost(
-  { rows, columns }: LinearModel,
+  { rows, columns, hotMetalYields }: LinearModel,
   { candidates }: CostProblem,
-): Map<Unknown, number> | null {
+): Weights | null {
   const priceScale = Math.max(1, ...candidates.map((candidate) => candidate.pricePerT));
-  const getPrice = (unknown: Unknown): number =>
-    typeof unknown === 'number' ? candidates[unknown].pricePerT / priceScale : 0;
-  return minimizeObjective(
-    rows,
-    [...columns].map(([unknown, column]) => [unknown, [...column, ['objective', getPrice(unknown)]]]),
-  );
+  const prices = candidates.map((candidate) => candidate.pricePerT / priceScale);
+
+  function minimizeNetCost(creditPerThm: number): Weights | null {
+    const getNetPrice = (unknown: Unknown): number =>
+      typeof unknown === 'number' ? prices[unknown] - creditPerThm * hotMetalYields[unknown] : 0;
+    return minimizeObjective(
+      rows,
+      [...columns].map(([unknown, column]) => [unknown, [...column, ['objective', getNetPrice(unknown)]]]),
+    );
+  }
+
+  let bestWeights: Weights | null = null;
+  let bestCostPerThm = Infinity;
+  let weights = minimizeNetCost(0);
+  while (weights) {
+    const costPerThm = sumWeighted(prices, weights) / sumWeighted(hotMetalYields, weights);
+    if (costPerThm >= bestCostPerThm * (1 - RELATIVE_COST_TOLERANCE)) break;
+    bestWeights = weights;
+    bestCostPerThm = costPerThm;
+    weights = minimizeNetCost(costPerThm);
+  }
+  return bestWeights;
 }
 
 /** Finds the charge that breaks the limits least, and returns the limits that it breaks. */
@@ -142,10 +176,9 @@ export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, Li
 
   const weights = minimizeCost(model, problem);
   if (!weights) return createFailure(findRelaxations(model));
+  const oreKg = (KG_PER_TONNE * hotMetalT) / sumWeighted(model.hotMetalYields, weights);
   return createSuccess({
-    chargeKg: Object.fromEntries(
-      candidates.map(({ id }, index) => [id, (weights.get(index) ?? 0) * KG_PER_TONNE * hotMetalT]),
-    ),
+    chargeKg: Object.fromEntries(candidates.map(({ id }, index) => [id, (weights.get(index) ?? 0) * oreKg])),
     bindingLimits: model.constraints
       .filter(
         (constraint) =>
