@@ -1,13 +1,24 @@
-import type { ReactElement } from 'react';
-import { SolidMesh } from '@/components/scenes/SolidMesh';
-import type { SiteLayout } from '@/lib/engine/project/calculateSiteLayout';
-import { buildSiteGeometry } from './buildSiteGeometry';
+import { useDeferredValue, type ReactElement } from 'react';
+import type { SiteLayout, SitePlot } from '@/lib/engine/project/calculateSiteLayout';
+import { buildGroundGeometry, buildPlotGeometry } from './buildSiteGeometry';
+import { PartMeshes } from './PartMeshes';
 
-export default function SiteScene({ layout }: { layout: SiteLayout }): ReactElement {
+function GroundMeshes({ layout }: { layout: SiteLayout }): ReactElement {
+  return <PartMeshes meshes={buildGroundGeometry(layout)} />;
+}
+
+function PlotMeshes({ layout, plot }: { layout: SiteLayout; plot: SitePlot }): ReactElement {
+  return <PartMeshes meshes={buildPlotGeometry(layout, plot)} />;
+}
+
+/** A changed `layout` is rebuilt in a deferred render, which can yield to input after each plot. */
+export default function SiteScene(props: { layout: SiteLayout }): ReactElement {
+  const layout = useDeferredValue(props.layout);
   return (
     <>
-      {buildSiteGeometry(layout).map((mesh, index) => (
-        <SolidMesh key={index} {...mesh} />
+      <GroundMeshes layout={layout} />
+      {layout.plots.map((plot) => (
+        <PlotMeshes key={plot.type} layout={layout} plot={plot} />
       ))}
     </>
   );

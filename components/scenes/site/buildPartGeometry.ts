@@ -1,8 +1,10 @@
 import { BufferAttribute, BufferGeometry, Color } from 'three';
+import { buildRecord, getKeys } from '@/lib/engine/records';
 import type { Position } from '@/lib/scenes/cameraPose';
 import { PART_COLORS, type Part, type PartColor } from './parts';
 import { tessellatePart, type MeshArrays } from './tessellatePart';
 
+const LINEAR_COLORS = buildRecord(getKeys(PART_COLORS), (name) => new Color(PART_COLORS[name]));
 const UNLIT_COLORS: readonly PartColor[] = ['hotMetal', 'hotMetalBright'];
 
 /** The props of a `SolidMesh`. */
@@ -19,6 +21,28 @@ function repeatAttribute(values: readonly number[], copyCount: number): BufferAt
   return new BufferAttribute(array, 3);
 }
 
+function repeatPositions(positions: readonly number[], offsets: readonly Position[]): BufferAttribute {
+  const array = new Float32Array(positions.length * offsets.length);
+  offsets.forEach(([x, y, z], copyIndex) => {
+    const start = copyIndex * positions.length;
+    for (let index = 0; index < positions.length; index += 3) {
+      array[start + index] = positions[index] + x;
+      array[start + index + 1] = positions[index + 1] + y;
+      array[start + index + 2] = positions[index + 2] + z;
+    }
+  });
+  return new BufferAttribute(array, 3);
+}
+
+function repeatIndexes({ indexes, positions }: MeshArrays, copyCount: number): BufferAttribute {
+  const vertexCount = positions.length / 3;
+  const array = new Uint32Array(indexes.length * copyCount);
+  array.set(indexes);
+  for (let index = indexes.length; index < array.length; index += 1)
+    array[index] = array[index - indexes.length] + vertexCount;
+  return new BufferAttribute(array, 1);
+}
+
 function createGeometry(
   parts: readonly Part[],
   segmentCount: number,
@@ -28,28 +52,15 @@ function createGeometry(
   const colors: number[] = [];
   for (const part of parts) {
     tessellatePart(mesh, part, segmentCount);
-    const { r, g, b } = new Color(PART_COLORS[part.color]);
+    const { r, g, b } = LINEAR_COLORS[part.color];
     while (colors.length < mesh.positions.length) colors.push(r, g, b);
   }
 
-  const positions = new Float32Array(mesh.positions.length * offsets.length);
-  const indexes = new Uint32Array(mesh.indexes.length * offsets.length);
-  for (const [copyIndex, offset] of offsets.entries()) {
-    const start = copyIndex * mesh.positions.length;
-    positions.set(
-      mesh.positions.map((value, index) => value + offset[index % 3]),
-      start,
-    );
-    indexes.set(
-      mesh.indexes.map((vertex) => vertex + start / 3),
-      copyIndex * mesh.indexes.length,
-    );
-  }
   return new BufferGeometry()
-    .setAttribute('position', new BufferAttribute(positions, 3))
+    .setAttribute('position', repeatPositions(mesh.positions, offsets))
     .setAttribute('normal', repeatAttribute(mesh.normals, offsets.length))
     .setAttribute('color', repeatAttribute(colors, offsets.length))
-    .setIndex(new BufferAttribute(indexes, 1));
+    .setIndex(repeatIndexes(mesh, offsets.length));
 }
 
 /** Returns one mesh for each finish that `parts` use. It holds a copy of them at each of `offsets`. */

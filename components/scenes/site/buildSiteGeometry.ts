@@ -28,7 +28,8 @@ function measureThickness(part: Part): number {
   }
 }
 
-function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): PartMesh[] {
+/** Returns the models on `plot`, in metres from the center of the site. */
+export function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): PartMesh[] {
   const { model, centers, isRotated, scale, lengthScale } = placeModels(layout, plot);
   const [{ segmentCount, minThickness }] = DETAIL_LEVELS.filter(
     (level) => centers.length <= level.maxModelCount,
@@ -45,10 +46,7 @@ function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): PartMesh[] {
   }));
 }
 
-/** Returns the ground of `layout` and the models on its plots, in metres from the center of the site. */
-export function buildSiteGeometry(layout: SiteLayout): PartMesh[] {
-  return [
-    ...buildPartGeometry(buildSiteGround(layout), TREE_SEGMENT_COUNT),
-    ...layout.plots.flatMap((plot) => buildPlotGeometry(layout, plot)),
-  ];
+/** Returns the ground of `layout`, in metres from the center of the site. */
+export function buildGroundGeometry(layout: SiteLayout): PartMesh[] {
+  return buildPartGeometry(buildSiteGround(layout), TREE_SEGMENT_COUNT);
 }

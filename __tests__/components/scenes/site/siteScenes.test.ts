@@ -2,7 +2,7 @@ import { Box3, Matrix4, Vector3 } from 'three';
 import { evaluateTestProject } from '@/__tests__/support/projectBuilders';
 import { buildFacilityGeometry } from '@/components/scenes/site/buildFacilityGeometry';
 import { buildPartGeometry } from '@/components/scenes/site/buildPartGeometry';
-import { buildSiteGeometry } from '@/components/scenes/site/buildSiteGeometry';
+import { buildGroundGeometry, buildPlotGeometry } from '@/components/scenes/site/buildSiteGeometry';
 import { frameFacility } from '@/components/scenes/site/frameFacility';
 import { getSitePose, listSiteLabels } from '@/components/scenes/site/frameSite';
 import { buildFacilityModel } from '@/components/scenes/site/models/buildFacilityModel';
@@ -16,6 +16,13 @@ const SMALL_PHONE_WIDTH = 288;
 function getLayout(fields = {}) {
   return evaluateTestProject({ sourcing: { sinter: 'make', pellet: 'make', coke: 'make' }, ...fields }).layout
     .value;
+}
+
+function countSiteTriangles(layout) {
+  return countTriangles([
+    ...buildGroundGeometry(layout),
+    ...layout.plots.flatMap((plot) => buildPlotGeometry(layout, plot)),
+  ]);
 }
 
 function countTriangles(meshes) {
@@ -80,13 +87,13 @@ describe.each(getLayout().plots)('the $type model', (facility) => {
 });
 
 it.each([0.1, 3, 8, 12, 30])('draws the site of %d Mt/y in at most 80,000 triangles', (capacityMtpa) => {
-  expect(countTriangles(buildSiteGeometry(getLayout({ capacityMtpa })))).toBeLessThanOrEqual(80_000);
+  expect(countSiteTriangles(getLayout({ capacityMtpa }))).toBeLessThanOrEqual(80_000);
 });
 
 it.each([3, 99])('draws a site with %d of every unit in at most 80,000 triangles', (count) => {
   const layout = getLayout({ capacityMtpa: 12, facilities: FACILITY_TYPES.map((type) => ({ type, count })) });
 
-  expect(countTriangles(buildSiteGeometry(layout))).toBeLessThanOrEqual(80_000);
+  expect(countSiteTriangles(layout)).toBeLessThanOrEqual(80_000);
 });
 
 it('labels every plot of the site on a small phone', () => {
