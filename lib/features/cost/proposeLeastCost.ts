@@ -25,8 +25,8 @@ export interface CostProposal {
   proposed: BurdenEvaluation;
   proposedCost: BurdenCost;
   /**
-   * What Apply stores. The default ore limits and slag ceiling are written in, because they would
-   * otherwise follow the new burden and allow a further step after every Apply.
+   * What Apply stores. The default ore and coke limits and slag ceiling are written in, because they
+   * would otherwise follow the new burden and allow a further step after every Apply.
    */
   proposedBurden: FurnaceBurden;
   proposedSettings: CostSettings;
@@ -55,7 +55,8 @@ function findProblemError({ burden, candidates }: NamedCostProblem): string | nu
 function applyOptimum(material: Material, optimum: CostOptimum, { candidates }: NamedCostProblem): Material {
   const candidate = candidates.find(({ id }) => id === material.id);
   if (!candidate) return { ...material, isCharged: false };
-  const { minSharePct, maxSharePct } = isOreType(material.type) ? candidate : material;
+  const shouldStoreLimits = isOreType(material.type) || material.type === 'coke';
+  const { minSharePct, maxSharePct } = shouldStoreLimits ? candidate : material;
   const chargeKg = Math.round(optimum.chargeKg[material.id]);
   return {
     ...material,
