@@ -3,7 +3,6 @@ import { SlagSummaryCard } from '@/components/burden/SlagSummaryCard';
 import { Chart } from '@/components/charts/DrawingView';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
-import { ResultGate } from '@/components/forms/ResultGate';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
 import { Card, Divider } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
@@ -53,7 +52,7 @@ export function CostSummary({ furnaceBurden, outcome, inputGroups }: CostSummary
 export function CostDetails({ proposal }: { proposal: CostProposal }): ReactElement {
   const limitTable = buildBindingLimitTable(proposal.bindingLimits, proposal.problem.candidates);
   return (
-    <ResultGate isSecondary>
+    <>
       {limitTable.rows.length > 0 && (
         <Section title="Limits that stop a larger saving">
           <DataTable {...limitTable} />
@@ -64,6 +63,6 @@ export function CostDetails({ proposal }: { proposal: CostProposal }): ReactElem
         <SlagSummaryCard title="New slag" outcome={createSuccess(proposal.proposed)} />
         <DataTable {...buildResultChangeTable(proposal.current.result, proposal.proposed.result)} />
       </Section>
-    </ResultGate>
+    </>
   );
 }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import Layers from 'lucide-react-native/icons/layers';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useBurdenEditor } from '@/components/burden/useBurdenEditor';
+import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAutosave } from '@/components/forms/useAutosave';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
@@ -57,23 +58,27 @@ function ApplyButton({
   proposal,
 }: FurnaceProps & { proposal: CostProposal | null }): ReactElement {
   const writeDatabase = useDatabaseWrite();
+  const [isApplying, setIsApplying] = useState(false);
 
   async function applyProposal({ proposedBurden, proposedSettings }: CostProposal): Promise<void> {
     const previousRecipe = createRecipe(furnaceBurden, 'Before least cost');
     const proposedRecipe = createRecipe(proposedBurden, TITLE);
     if (!previousRecipe.isOk || !proposedRecipe.isOk) return;
+    setIsApplying(true);
     const isSaved = await writeDatabase(async (connection) => {
       await replaceBurden(connection, previousRecipe.value, proposedBurden);
       await saveRecord(connection, RECIPES_TABLE, proposedRecipe.value);
       await saveCostSettings(connection, proposedSettings);
     });
     if (isSaved) router.replace(`/furnace/${furnaceBurden.furnace.id}/recipes/${previousRecipe.value.id}`);
+    else setIsApplying(false);
   }
 
   return (
     <SubmitButton
       label="Apply to burden"
       shouldFill
+      isBusy={isApplying}
       isDisabled={!proposal || proposal.isAlreadyCheapest}
       onPress={() => proposal && void applyProposal(proposal)}
     />
@@ -120,7 +125,11 @@ function LeastCostForm(props: FurnaceProps & { settings: CostSettings }): ReactE
     >
       <CostSummary furnaceBurden={furnaceBurden} outcome={outcome} inputGroups={bindings.inputGroups} />
       <CostLimitFields furnaceId={furnace.id} bindings={bindings} />
-      {proposal && <CostDetails proposal={proposal} />}
+      {proposal && (
+        <ResultGate isSecondary>
+          <CostDetails proposal={proposal} />
+        </ResultGate>
+      )}
     </Screen>
   );
 }

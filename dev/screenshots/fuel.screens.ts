@@ -69,6 +69,25 @@ test('least cost', async ({ page }) => {
   await captureReport(page, 'fuel/cost-report');
 });
 
+test('least cost before the last price and after Apply', async ({ page }) => {
+  await pressButton(page, /^Least-cost burden/);
+  await pressButton(page, 'Enter prices');
+  await fillField(page, 'Sinter price', '110');
+  await pressButton(page, 'Back');
+  await page.getByText('Some prices are missing').waitFor();
+  await captureScreen(page, 'fuel/cost-partly-priced');
+  await pressButton(page, 'Enter prices');
+  await fillPrices(page);
+  await pressButton(page, 'See the cheapest charge');
+  await pressButton(page, 'Apply to burden');
+  await page.waitForURL(/\/recipes\//);
+  await captureScreen(page, 'fuel/cost-applied');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Least-cost burden/);
+  await page.getByText(/already the cheapest/).waitFor();
+  await captureScreen(page, 'fuel/cost-already-cheapest');
+});
+
 test('least cost with large prices and a long name', async ({ page }) => {
   await pressButton(page, /^Least-cost burden/);
   await pressButton(page, 'Enter prices');

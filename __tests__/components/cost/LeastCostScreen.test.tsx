@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createPricedFurnace } from '@/__tests__/fixtures/fuelExamples';
-import { fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
+import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
 import { saveCostSettings } from '@/lib/storage/tables/costSettings';
 import { listRecipes } from '@/lib/storage/tables/recipes';
 
@@ -25,6 +25,17 @@ it('keeps the old and the new charge as recipes on Apply', async () => {
 
   const { records } = await listRecipes(connection, furnaceId);
   expect(records.map((recipe) => recipe.name).sort()).toEqual(['Before least cost', 'Least-cost burden']);
+});
+
+it('applies once on a double tap', async () => {
+  const { connection, furnaceId } = await renderPricedTool('least-cost');
+  const button = await screen.findByRole('button', { name: 'Apply to burden' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime();
+
+  expect((await listRecipes(connection, furnaceId)).records).toHaveLength(2);
 });
 
 it('disables Apply when no charge meets the limits', async () => {
