@@ -57,6 +57,33 @@ function GanttTrack({ bar, ticks }: { bar: GanttBar } & Pick<GanttSection, 'tick
   );
 }
 
+interface GanttRowProps extends Pick<GanttSection, 'ticks'> {
+  bar: GanttBar;
+  onSelectTask: (id: string) => void;
+}
+
+function GanttRow({ bar, ticks, onSelectTask }: GanttRowProps): ReactElement {
+  const { id, label, durationText, detailText } = bar;
+  return (
+    <Touchable
+      aria-label={`${label}, ${durationText}, ${detailText}`}
+      onPress={() => onSelectTask(id)}
+      style={styles.row}
+    >
+      <Row gap="sm" align="baseline">
+        <Column shouldFill>
+          <AppText variant="bodyStrong">{label}</AppText>
+        </Column>
+        <AppText variant="captionStrong">{durationText}</AppText>
+      </Row>
+      <GanttTrack bar={bar} ticks={ticks} />
+      <AppText variant="caption" color="textSecondary">
+        {detailText}
+      </AppText>
+    </Touchable>
+  );
+}
+
 /** One phase of a schedule. Each name sits above its bar, so that the time axis has the full width of a phone. */
 export function GanttChart({
   section: { title, ticks, bars },
@@ -91,23 +118,7 @@ export function GanttChart({
         </View>
       </Column>
       {bars.map((bar) => (
-        <Touchable
-          key={bar.id}
-          aria-label={`${bar.label}, ${bar.durationText}, ${bar.detailText}`}
-          onPress={() => onSelectTask(bar.id)}
-          style={styles.row}
-        >
-          <Row gap="sm" align="baseline">
-            <Column shouldFill>
-              <AppText variant="bodyStrong">{bar.label}</AppText>
-            </Column>
-            <AppText variant="captionStrong">{bar.durationText}</AppText>
-          </Row>
-          <GanttTrack bar={bar} ticks={ticks} />
-          <AppText variant="caption" color="textSecondary">
-            {bar.detailText}
-          </AppText>
-        </Touchable>
+        <GanttRow key={bar.id} bar={bar} ticks={ticks} onSelectTask={onSelectTask} />
       ))}
     </Card>
   );

@@ -9,6 +9,7 @@ import { Confirmation } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useStableCallback } from '@/components/ui/useStableCallback';
 import { PHASE_LABELS } from '@/lib/features/schedule/buildGanttSections';
 import {
   moveTaskToPhase,
@@ -17,6 +18,7 @@ import {
   type TaskPatch,
 } from '@/lib/features/schedule/editTasks';
 import type { Task } from '@/lib/features/schedule/resolveTasks';
+import type { TaskPhase } from '@/lib/storage/planningSchemas';
 import type { ScheduleEditor } from './scheduleEditor';
 import { TaskDateFields, TaskNumberFields, TaskPredecessorList } from './TaskFields';
 
@@ -41,10 +43,15 @@ export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactEleme
     else setErrorMessage(change.error);
   }
 
-  function deleteTask(): void {
+  // Stable handlers let the name, the phase and the footer skip rendering while a number is typed.
+  const renameTask = useStableCallback((name: string) => patchTask({ task: name }));
+  const selectPhase = useStableCallback((phase: TaskPhase) =>
+    patchTask(moveTaskToPhase(editor.source, task, phase)),
+  );
+  const deleteTask = useStableCallback(() => {
     onClose();
     patchTask({ isDeleted: true });
-  }
+  });
 
   const fieldProps = { editor, task, onChange: applyChange };
   const footer = (
@@ -76,12 +83,12 @@ export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactEleme
           />
         ) : (
           <>
-            <NameField label="Task name" value={task.name} onChange={(name) => patchTask({ task: name })} />
+            <NameField label="Task name" value={task.name} onChange={renameTask} />
             <SegmentedControl
               label="Phase"
               choices={editor.options.phases.map((value) => ({ value, label: PHASE_LABELS[value] }))}
               value={task.phase}
-              onChange={(phase) => patchTask(moveTaskToPhase(editor.source, task, phase))}
+              onChange={selectPhase}
             />
             <TaskNumberFields {...fieldProps} />
             <TaskDateFields {...fieldProps} />
