@@ -11,53 +11,27 @@ import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { AppText } from '@/components/ui/AppText';
-import { Card, Divider, ListCard } from '@/components/ui/Card';
+import { ListCard } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
-import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { RangeResult } from '@/components/ui/RangeResult';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { listBlastAdvice } from '@/lib/features/blast/blastAdvice';
-import {
-  buildBaselineTable,
-  listBlastSummaryFigures,
-  listFuelFigures,
-} from '@/lib/features/blast/blastFigures';
-import { BLAST_METHOD_NOTES } from '@/lib/features/blast/blastMethod';
+import { buildBaselineTable, listBlastSummaryFigures } from '@/lib/features/blast/blastFigures';
 import { buildBlastReport } from '@/lib/features/blast/buildBlastReport';
 import { evaluateBlast, type BlastEvaluation } from '@/lib/features/blast/evaluateBlast';
 import { formatDate } from '@/lib/inputs/formatDate';
-import type { InputGroup } from '@/lib/inputs/inputEntries';
+import { NO_RESULT_FIGURE } from '@/lib/reports/noResultFigure';
 import type { BlastSettings } from '@/lib/storage/tables/blastSettings';
 import { BlastDetails } from './BlastDetails';
+import { BlastResults } from './BlastResults';
 import { BlastSetupFields } from './BlastSetupFields';
 import { useBlastEditor } from './useBlastEditor';
 import { useBlastSettings } from './useBlastSettings';
 
 const TITLE = 'Blast and fuel';
-
-function BlastResults({
-  evaluation,
-  inputGroups,
-}: {
-  evaluation: BlastEvaluation;
-  inputGroups: InputGroup[];
-}): ReactElement {
-  const { checks } = evaluation;
-  return (
-    <Card>
-      <FigureRow figures={listFuelFigures(evaluation)} />
-      <Divider />
-      <RangeResult check={checks.flame} />
-      <RangeResult check={checks.topGas} />
-      <RangeResult check={checks.utilization} />
-      <ResultFooter inputGroups={inputGroups} methodNotes={BLAST_METHOD_NOTES} />
-    </Card>
-  );
-}
 
 /** It follows the fields, so that advice which comes and goes does not move the one being typed in. */
 function BlastAdvice({ evaluation }: { evaluation: BlastEvaluation }): ReactElement | null {
@@ -104,7 +78,7 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
     <Screen
       title={TITLE}
       subtitle={furnace.name}
-      summary={evaluation ? listBlastSummaryFigures(evaluation) : undefined}
+      summary={evaluation ? listBlastSummaryFigures(evaluation) : [NO_RESULT_FIGURE]}
       actions={
         <ReportButton
           buildReport={evaluation && (() => buildBlastReport(furnaceBurden, settings, evaluation))}

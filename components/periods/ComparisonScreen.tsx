@@ -14,7 +14,7 @@ import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider, ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
-import { FigureRow } from '@/components/ui/Figures';
+import { HeadlineFigures } from '@/components/ui/HeadlineFigures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -72,7 +72,7 @@ function ComparisonForm({
     >
       <ResultGate>
         <Card>
-          <FigureRow figures={figures} />
+          <HeadlineFigures figures={figures} />
           <Divider />
           <AppText color="textSecondary">{describeComparison(result)}</AppText>
           {result && (

@@ -11,6 +11,7 @@ import { TabStrip } from '@/components/ui/TabStrip';
 import { buildProjectReport } from '@/lib/features/projects/buildProjectReport';
 import { evaluateProject } from '@/lib/features/projects/evaluateProject';
 import { describeCapacity, listSummaryFigures } from '@/lib/features/projects/studyFigures';
+import { NO_RESULT_FIGURE } from '@/lib/reports/noResultFigure';
 import { findRecord } from '@/lib/storage/records';
 import { PROJECTS_TABLE, saveProject, type Project } from '@/lib/storage/tables/projects';
 import { BudgetTab } from './BudgetTab';
@@ -50,7 +51,7 @@ function ProjectEditor({ storedProject }: { storedProject: Project }): ReactElem
       subtitle={describeCapacity(project)}
       actions={<ReportButton buildReport={study && (() => buildProjectReport(study))} />}
       toolbar={<TabStrip tabs={TABS} value={tabId} onChange={setTabId} />}
-      summary={study ? listSummaryFigures(study) : undefined}
+      summary={study ? listSummaryFigures(study) : [NO_RESULT_FIGURE]}
       contentKey={tabId}
     >
       {!StudyTab && <CapacityTab project={project} outcome={outcome} updateProject={updateProject} />}
