@@ -8,10 +8,10 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAutosave } from '@/components/forms/useAutosave';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
+import { CurrencyChips } from '@/components/pricing/CurrencyChips';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
-import { ChoiceChips } from '@/components/ui/Choices';
 import { FigureView } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -21,7 +21,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
 import { calculateBurdenCost, COAL_NAME, listUnpricedNames } from '@/lib/features/cost/burdenCost';
 import { buildCostChart, buildCostFigure } from '@/lib/features/cost/costFigures';
-import { PRICE_CURRENCIES, PRICE_INPUT } from '@/lib/features/cost/costInputs';
+import { PRICE_INPUT } from '@/lib/features/cost/costInputs';
+import type { Currency } from '@/lib/inputs/currencies';
 import { formatCount, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
 import type { Figure } from '@/lib/reports/report';
 import { saveCostSettings, type CostSettings } from '@/lib/storage/tables/costSettings';
@@ -30,18 +31,17 @@ import { useCostSettings } from './useCostSettings';
 
 const TITLE = 'Prices';
 const COST_LABEL = 'Cost per tonne of hot metal';
-const CURRENCY_CHOICES = PRICE_CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 function CurrencyPicker({
   currency,
   onChange,
 }: {
-  currency: string;
-  onChange: (currency: string) => void;
+  currency: Currency;
+  onChange: (currency: Currency) => void;
 }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectCurrency(nextCurrency: string): void {
+  function selectCurrency(nextCurrency: Currency): void {
     onChange(nextCurrency);
     setIsOpen(false);
   }
@@ -54,12 +54,7 @@ function CurrencyPicker({
       {isOpen && (
         <Sheet title="Currency" onClose={() => setIsOpen(false)}>
           <AppText color="textSecondary">It labels your prices. The numbers are not converted.</AppText>
-          <ChoiceChips
-            label="Currency"
-            choices={CURRENCY_CHOICES}
-            value={currency}
-            onChange={selectCurrency}
-          />
+          <CurrencyChips value={currency} onChange={selectCurrency} />
         </Sheet>
       )}
     </>

@@ -5,14 +5,12 @@ import { NumberField } from '@/components/forms/NumberField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
-import { ChoiceChips } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { describeExchangeRate, formatMoneyUnit, type CurrencyChoice } from '@/lib/features/pricing/pricing';
 import { EXCHANGE_RATE_INPUT } from '@/lib/features/pricing/pricingInputs';
-import { CURRENCIES, type Currency } from '@/lib/storage/planningSchemas';
-
-const CURRENCY_CHOICES = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
+import type { Currency } from '@/lib/inputs/currencies';
+import { CurrencyChips } from './CurrencyChips';
 
 interface CurrencyProps {
   value: CurrencyChoice;
@@ -48,7 +46,7 @@ function CurrencySheet({ value, onChange, onClose }: CurrencyProps & { onClose: 
           />
         }
       >
-        <ChoiceChips label="Currency" choices={CURRENCY_CHOICES} value={currency} onChange={selectCurrency} />
+        <CurrencyChips value={currency} onChange={selectCurrency} isScrollable />
         {currency !== 'USD' && (
           <NumberField
             key={currency}

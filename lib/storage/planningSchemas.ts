@@ -1,8 +1,6 @@
 import { z } from 'zod';
+import { CURRENCIES } from '@/lib/inputs/currencies';
 import { createInputsSchema, inputValueSchema, timestampSchema } from './fieldSchemas';
-
-export const CURRENCIES = ['USD', 'INR', 'EUR', 'GBP', 'CNY', 'JPY', 'KRW', 'BRL', 'TRY', 'ZAR'] as const;
-export type Currency = (typeof CURRENCIES)[number];
 
 const PRICE_KEYS = ['priceYear', 'escalationPct', 'locationFactor', 'costLowPct', 'costHighPct'] as const;
 export type PriceKey = (typeof PRICE_KEYS)[number];

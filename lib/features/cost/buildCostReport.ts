@@ -55,7 +55,7 @@ export function buildCostReport(
     sections: [
       {
         kind: 'figures',
-        title: 'Materials and coal, per tonne of hot metal',
+        title: 'Materials and coal in the cost of hot metal',
         figures: [...listSavingFigures(proposal), ...listCostFigures(proposal)],
       },
       { kind: 'figures', title: 'New slag', figures: listSummaryFigures(proposed) },

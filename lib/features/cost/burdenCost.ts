@@ -2,6 +2,7 @@ import { KG_PER_TONNE } from '@/lib/engine/constants';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import type { BurdenEvaluation } from '@/lib/features/burden/evaluateBurden';
 import { resolveBurdenValues } from '@/lib/features/burden/resolveBurdenInputs';
+import type { Currency } from '@/lib/inputs/currencies';
 import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
 import type { CostSettings } from '@/lib/storage/tables/costSettings';
 
@@ -9,7 +10,7 @@ export const COAL_NAME = 'Injected coal';
 
 /** Materials and injected coal, per tonne of hot metal. */
 export interface BurdenCost {
-  currency: string;
+  currency: Currency;
   totalPerThm: number;
   items: { name: string; costPerThm: number }[];
 }

@@ -1,19 +1,17 @@
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import type { Drawing } from '@/lib/charts/drawing';
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
+import { formatMoneyUnit } from '@/lib/features/pricing/pricing';
+import { MONEY_UNIT_AMOUNTS, type Currency, type MoneyUnit } from '@/lib/inputs/currencies';
 import { formatNumber } from '@/lib/inputs/formatNumber';
+import { NO_RESULT_FIGURE } from '@/lib/reports/noResultFigure';
 import type { Figure } from '@/lib/reports/report';
 import type { BurdenCost } from './burdenCost';
 import type { CostProposal } from './proposeLeastCost';
 
-const LARGE_AMOUNT_SCALES = [
-  { name: 'billion', amount: 1e9 },
-  { name: 'million', amount: 1e6 },
-];
-const RUPEE_SCALES = [
-  { name: 'crore', amount: 1e7 },
-  { name: 'lakh', amount: 1e5 },
-];
+/** In descending order. */
+const LARGE_AMOUNT_UNITS: MoneyUnit[] = ['trillion', 'billion', 'million'];
+const RUPEE_UNITS: MoneyUnit[] = ['crore', 'lakh'];
 
 /** Cents matter only in a currency in which a tonne of hot metal costs hundreds. */
 function getCostDecimals({ totalPerThm }: BurdenCost): number {
@@ -41,13 +39,16 @@ export function calculateSavingPerThm({
   );
 }
 
-function buildAnnualFigure(amount: number, currency: string): Figure {
-  const scale = (currency === 'INR' ? RUPEE_SCALES : LARGE_AMOUNT_SCALES).find(
-    (entry) => amount >= entry.amount,
+function buildAnnualFigure(amount: number, currency: Currency): Figure {
+  const moneyUnit = (currency === 'INR' ? RUPEE_UNITS : LARGE_AMOUNT_UNITS).find(
+    (unit) => amount >= MONEY_UNIT_AMOUNTS[unit],
   );
-  return scale
-    ? { label: 'Per year', value: formatNumber(amount / scale.amount, 2), unit: `${scale.name} ${currency}` }
-    : { label: 'Per year', value: formatNumber(amount, 0), unit: currency };
+  if (!moneyUnit) return { label: 'Per year', value: formatNumber(amount, 0), unit: currency };
+  return {
+    label: 'Per year',
+    value: formatNumber(amount / MONEY_UNIT_AMOUNTS[moneyUnit], 2),
+    unit: formatMoneyUnit(currency, moneyUnit),
+  };
 }
 
 export function listSavingFigures(proposal: CostProposal): Figure[] {
@@ -65,10 +66,7 @@ export function listSavingFigures(proposal: CostProposal): Figure[] {
 
 /** Returns the figures to pin while the limits are edited. `proposal` is null when there is no result. */
 export function listCostSummaryFigures(proposal: CostProposal | null): Figure[] {
-  if (!proposal)
-    return [
-      { label: 'No result', value: 'See the reason above', status: { tone: 'red', label: 'No result' } },
-    ];
+  if (!proposal) return [NO_RESULT_FIGURE];
   return [
     ...listSavingFigures(proposal),
     { label: 'Slag', value: formatNumber(proposal.proposed.result.slagKgPerThm, 0), unit: 'kg/t' },

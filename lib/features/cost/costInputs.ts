@@ -4,33 +4,6 @@ import { COEFFICIENT_INPUTS } from '@/lib/features/periods/periodInputs';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CostInputKey } from '@/lib/storage/tables/costSettings';
 
-export const PRICE_CURRENCIES = [
-  'USD',
-  'INR',
-  'EUR',
-  'CNY',
-  'JPY',
-  'KRW',
-  'BRL',
-  'RUB',
-  'TRY',
-  'UAH',
-  'VND',
-  'IDR',
-  'TWD',
-  'MYR',
-  'IRR',
-  'KZT',
-  'GBP',
-  'PLN',
-  'SEK',
-  'ZAR',
-  'AUD',
-  'CAD',
-  'MXN',
-  'ARS',
-];
-
 export const PRICE_INPUT: InputDefinition = {
   label: 'Price',
   unit: '/t',

@@ -1,16 +1,25 @@
 import { getYear } from 'date-fns/getYear';
 import { MILLION } from '@/lib/engine/project/units';
+import { MONEY_UNIT_AMOUNTS, type Currency, type MoneyUnit } from '@/lib/inputs/currencies';
 import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { bindInputs, type InputBinding } from '@/lib/inputs/inputEntries';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { Figure, ReportSection } from '@/lib/reports/report';
-import type { Currency, PlanningRecord, PriceKey } from '@/lib/storage/planningSchemas';
+import type { PlanningRecord, PriceKey } from '@/lib/storage/planningSchemas';
 import { PRICE_INPUTS, REFERENCE_PRICE_YEAR } from './pricingInputs';
 
-const MONEY_UNIT_AMOUNTS = { million: MILLION, crore: 10 * MILLION, billion: 1000 * MILLION };
-type MoneyUnit = keyof typeof MONEY_UNIT_AMOUNTS;
-const MONEY_UNITS: Partial<Record<Currency, MoneyUnit>> = { INR: 'crore', JPY: 'billion', KRW: 'billion' };
+/** The unit of a plan's costs, where that is not the million. */
+const MONEY_UNITS: Partial<Record<Currency, MoneyUnit>> = {
+  INR: 'crore',
+  JPY: 'billion',
+  KRW: 'billion',
+  VND: 'billion',
+  IDR: 'billion',
+  KZT: 'billion',
+  ARS: 'billion',
+  IRR: 'trillion',
+};
 
 export type CurrencyChoice = Pick<PlanningRecord, 'currency' | 'exchangeRate'>;
 
@@ -25,8 +34,8 @@ function getMoneyUnit(currency: Currency): MoneyUnit {
 }
 
 /** Returns a unit such as "INR crore". */
-export function formatMoneyUnit(currency: Currency): string {
-  return `${currency} ${getMoneyUnit(currency)}`;
+export function formatMoneyUnit(currency: Currency, moneyUnit: MoneyUnit = getMoneyUnit(currency)): string {
+  return `${currency} ${moneyUnit}`;
 }
 
 function countUnitsPerMillionUsd({ currency, exchangeRate }: CurrencyChoice): number {

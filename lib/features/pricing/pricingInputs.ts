@@ -74,7 +74,7 @@ export const EXCHANGE_RATE_INPUT: InputDefinition = {
   label: 'Exchange rate',
   unit: 'per USD',
   min: 0.1,
-  max: 10_000,
+  max: 5_000_000,
   decimals: 2,
   defaultValue: 'None. You type it when you choose a currency.',
   help: {

@@ -134,7 +134,8 @@ export const FACILITY_VALUE_INPUTS: InputDefinitions<Exclude<FacilityValueKey, '
     decimals: 1,
     defaultValue: SCALED,
     help: {
-      meaning: 'The installed cost of a facility, in the study’s currency: millions, or crore for rupees.',
+      meaning:
+        'The installed cost of a facility, in the study’s currency, in the unit shown beside it, such as million or crore.',
       source: OFFER,
       effect: 'Utilities, owner’s cost and contingency follow.',
     },

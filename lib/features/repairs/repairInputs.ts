@@ -24,7 +24,8 @@ export const REPAIR_ESTIMATE_INPUT: InputDefinition = {
   decimals: 2,
   defaultValue: 'From the unit, the scope and the capacity',
   help: {
-    meaning: 'The cost of the starting task list, in the plan’s currency: millions, or crore for rupees.',
+    meaning:
+      'The cost of the starting task list, in the plan’s currency, in the unit shown beside it, such as million or crore.',
     source: 'A budget offer, or your last such job.',
     effect: 'It is shared among the starting tasks. A task cost that you enter replaces that task’s share.',
   },

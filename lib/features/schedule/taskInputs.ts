@@ -25,7 +25,8 @@ export const TASK_INPUTS: InputDefinitions<'durationDays' | 'cost' | 'progressPc
     decimals: 2,
     defaultValue: 'The task’s share of the starting estimate',
     help: {
-      meaning: 'What the task costs, in the plan’s currency: millions, or crore for rupees.',
+      meaning:
+        'What the task costs, in the plan’s currency, in the unit shown beside it, such as million or crore.',
       source: 'A quotation or a purchase order.',
       effect: 'The plan’s cost is the sum of its tasks.',
     },

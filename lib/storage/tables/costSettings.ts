@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BURDEN_CAUSES } from '@/lib/engine/cost/costProblem';
+import { CURRENCIES } from '@/lib/inputs/currencies';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
 import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/storage/records';
@@ -7,8 +8,8 @@ import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/s
 const costSettingsSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
-  /** An ISO 4217 code. It labels the prices and converts nothing. */
-  currency: z.string().default('USD'),
+  /** It labels the prices and converts nothing. */
+  currency: z.enum(CURRENCIES).default('USD'),
   /** Per dry tonne. */
   coalPricePerT: inputValueSchema,
   inputs: createInputsSchema(['slagMaxKgPerThm', 'annualOutputT']).prefault({}),

@@ -131,6 +131,10 @@ describe('prices', () => {
     expect(getBudget(RUPEES) / getBudget()).toBeCloseTo(8.5);
   });
 
+  it('states dong in billions', () => {
+    expect(getBudget({ currency: 'VND', exchangeRate: 25_000 }) / getBudget()).toBeCloseTo(25);
+  });
+
   it('applies escalation and the location factor', () => {
     expect(getBudget({ prices: { priceYear: 2030, locationFactor: 0.8 } }) / getBudget()).toBeCloseTo(
       0.8 * 1.03 ** 10,

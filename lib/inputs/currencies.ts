@@ -1,0 +1,33 @@
+/** ISO 4217 codes, in the order in which they are offered. */
+export const CURRENCIES = [
+  'USD',
+  'INR',
+  'EUR',
+  'CNY',
+  'JPY',
+  'KRW',
+  'BRL',
+  'RUB',
+  'TRY',
+  'UAH',
+  'VND',
+  'IDR',
+  'TWD',
+  'MYR',
+  'IRR',
+  'KZT',
+  'GBP',
+  'PLN',
+  'SEK',
+  'ZAR',
+  'AUD',
+  'CAD',
+  'MXN',
+  'ARS',
+] as const;
+
+export type Currency = (typeof CURRENCIES)[number];
+
+export const MONEY_UNIT_AMOUNTS = { lakh: 1e5, million: 1e6, crore: 1e7, billion: 1e9, trillion: 1e12 };
+
+export type MoneyUnit = keyof typeof MONEY_UNIT_AMOUNTS;
