@@ -1,4 +1,5 @@
 import { clampValue } from '@/lib/engine/math/arithmetic';
+import { interpolateLinear } from '@/lib/engine/math/interpolation';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { PlantCase } from '@/lib/storage/tables/plantCases';
 import plantDefaults from './plantDefaults.json';
@@ -10,15 +11,16 @@ const { pellet: CONSTANT_DEFAULTS, pelletFuel: FUEL_BY_ORE } = plantDefaults;
 type FuelKey = keyof typeof FUEL_BY_ORE.hematite;
 export type PelletInputKey = keyof typeof CONSTANT_DEFAULTS | FuelKey;
 
+/** Returns 0 for a blend without FeO, rising to 1 at the FeO of magnetite feed. */
+export function calculateMagnetiteFraction(blendFeoPct: number): number {
+  return clampValue(blendFeoPct / plantDefaults.materials.magnetite.feo, 0, 1);
+}
+
 /** The fuel defaults run from the hematite to the magnetite figure as the blend's FeO rises. */
 export function getPelletDefaults(plantCase: PlantCase): Record<PelletInputKey, number> {
-  const magnetiteFraction = clampValue(
-    getBlendMean(plantCase, 'feo') / plantDefaults.materials.magnetite.feo,
-    0,
-    1,
-  );
+  const magnetiteFraction = calculateMagnetiteFraction(getBlendMean(plantCase, 'feo'));
   const interpolateFuel = (key: FuelKey): number =>
-    FUEL_BY_ORE.hematite[key] * (1 - magnetiteFraction) + FUEL_BY_ORE.magnetite[key] * magnetiteFraction;
+    interpolateLinear(FUEL_BY_ORE.magnetite[key], FUEL_BY_ORE.hematite[key], 1 - magnetiteFraction);
   return {
     ...CONSTANT_DEFAULTS,
     heatGjPerT: interpolateFuel('heatGjPerT'),

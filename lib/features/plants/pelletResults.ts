@@ -1,3 +1,5 @@
+import { roundToDecimals } from '@/lib/engine/math/arithmetic';
+import { interpolateLinear } from '@/lib/engine/math/interpolation';
 import type { PelletBalance } from '@/lib/engine/plants/calculatePelletBalance';
 import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import {
@@ -8,7 +10,7 @@ import {
   listMixSummaryFigures,
   type ResolvedFeeds,
 } from './feedMixResults';
-import type { PelletInputKey } from './pelletInputs';
+import { calculateMagnetiteFraction, type PelletInputKey } from './pelletInputs';
 import type { ResolvedMaterial } from './plantMaterials';
 import {
   describeAnnualOutput,
@@ -47,6 +49,27 @@ function buildBasicityCheck(b2: number): PlantCheck {
   };
 }
 
+/** The band runs from 0.9–1.4 GJ/t for hematite to 0.3–0.6 GJ/t for magnetite, whose oxidation supplies heat. */
+function buildHeatCheck(heatGjPerT: number, blendFeoPct: number): PlantCheck {
+  const interpolateLimit = (hematiteGjPerT: number, magnetiteGjPerT: number): number =>
+    roundToDecimals(
+      interpolateLinear(hematiteGjPerT, magnetiteGjPerT, calculateMagnetiteFraction(blendFeoPct)),
+      2,
+    );
+  return {
+    label: 'Heat',
+    value: heatGjPerT,
+    decimals: 2,
+    unit: 'GJ/t',
+    band: { greenMin: interpolateLimit(0.9, 0.3), greenMax: interpolateLimit(1.4, 0.6) },
+    scale: [0, 2],
+    advice: {
+      low: 'This is little heat for this blend, and the pellets may be underfired. Check the total heat and the feed’s FeO.',
+      high: 'Heat use is high for this blend. Check hood leaks, green ball moisture and heat recovery from the cooler.',
+    },
+  };
+}
+
 function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
   return [
     buildBasicityCheck(balance.b2),
@@ -73,18 +96,7 @@ function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
         high: 'This much carbon overheats the pellet cores and weakens them. Cut solid fuel or flue dust.',
       },
     },
-    {
-      label: 'Heat',
-      value: inputs.heatGjPerT,
-      decimals: 2,
-      unit: 'GJ/t',
-      band: { greenMin: 0.3, greenMax: 1.4 },
-      scale: [0, 2],
-      advice: {
-        low: 'Even magnetite needs about 0.3 GJ/t. Check the total heat.',
-        high: 'Heat use is high. Check hood leaks, green ball moisture and heat recovery from the cooler.',
-      },
-    },
+    buildHeatCheck(inputs.heatGjPerT, balance.blendAnalysis.feo),
     {
       label: 'Grate load',
       value: inputs.grateFactorTPerM2D,

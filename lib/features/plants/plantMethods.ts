@@ -45,7 +45,7 @@ export const PLANT_METHOD_NOTES: Record<Plant, readonly MethodNote[]> = {
     {
       title: 'Fuel',
       evidence: 'practice',
-      text: 'Typical heat and solid fuel run from the hematite to the magnetite figure with the blend’s FeO. Burners supply what the carbon in the mix does not, at 32.8 MJ per kg of carbon.',
+      text: 'Typical heat, its green band and solid fuel run from the hematite to the magnetite figure with the blend’s FeO. Burners supply what the carbon in the mix does not, at 32.8 MJ per kg of carbon.',
     },
     {
       title: 'Grate and basicity',

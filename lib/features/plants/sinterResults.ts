@@ -86,6 +86,18 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       },
     },
     {
+      label: 'Water in the mix',
+      value: inputs.mixMoisturePct,
+      decimals: 1,
+      unit: '%',
+      band: { greenMin: 6.5, greenMax: 8 },
+      scale: [5, 9.5],
+      advice: {
+        low: 'A mix this dry granulates poorly, so the strand is unlikely to reach this output. Add water at the drum.',
+        high: 'A mix this wet chokes the bed and needs more breeze. Cut water at the drum.',
+      },
+    },
+    {
       label: 'Productivity',
       value: balance.productivityTPerM2H,
       decimals: 2,

@@ -94,6 +94,24 @@ it('defaults to the magnetite fuel figures for a magnetite blend', () => {
   expect(evaluatePelletCase(plantCase).value.inputs).toMatchObject({ heatGjPerT: 0.45, solidFuelKgPerT: 0 });
 });
 
+it.each([
+  ['hematite', 0.45, /^This is little heat/],
+  ['magnetite', 1.15, /^Heat use is high/],
+])('warns when a %s blend is fired with %d GJ/t', (type, heatGjPerT, expectedText) => {
+  const blend = [{ ...createBlendMaterial(type, []), sharePct: 100 }];
+
+  expect(listAdvice({ ...createTestCase('pellet', { heatGjPerT }), blend })).toContainEqual({
+    tone: 'amber',
+    text: expect.stringMatching(expectedText),
+  });
+});
+
+it('warns that a dry sinter mix overstates the output', () => {
+  expect(listAdvice(createTestCase('sinter', { mixMoisturePct: 5 }))).toEqual([
+    { tone: 'amber', text: expect.stringMatching(/^A mix this dry/) },
+  ]);
+});
+
 it('checks coke against the entered specification', () => {
   expect(listAdvice(createTestCase('coke', { maxAshPct: 11 }))).toEqual([
     { tone: 'amber', text: expect.stringMatching(/^Ash is above/) },
