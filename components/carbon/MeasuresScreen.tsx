@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
@@ -22,7 +22,12 @@ import {
   formatFootprintChange,
   listMeasureBars,
 } from '@/lib/features/carbon/measureFigures';
-import { rankMeasures, type MeasureRanking } from '@/lib/features/carbon/rankMeasures';
+import {
+  combineMeasures,
+  rankMeasures,
+  type MeasureCombination,
+  type MeasureRanking,
+} from '@/lib/features/carbon/rankMeasures';
 import type { CarbonCaseProps } from './CarbonCaseRoute';
 import { HeadlineFigure } from './HeadlineFigure';
 import { MeasureCard } from './MeasureCard';
@@ -31,23 +36,30 @@ import { useModelSource } from './useModelSource';
 
 const TITLE = 'Where to cut first';
 
-function RankingCard({ editor, ranking }: CarbonEditorProps & { ranking: MeasureRanking }): ReactElement {
+interface RankingCardProps extends CarbonEditorProps {
+  combination: MeasureCombination;
+  ranking: MeasureRanking | null;
+}
+
+function RankingCard({ editor, combination, ranking }: RankingCardProps): ReactElement {
   const { plant, excludedMeasures } = editor.carbonCase;
-  const { change, before, after } = describeCombinedEffect(ranking);
+  const { change, before, after } = describeCombinedEffect(combination);
   return (
     <Card>
       <HeadlineFigure {...change} label="Ticked measures together" />
-      {ranking.combinedEffect.isOk ? (
+      {combination.combinedEffect.isOk ? (
         <FigureRow figures={[before, after]} size="title" />
       ) : (
-        <Notice tone="red" text={ranking.combinedEffect.error} />
+        <Notice tone="red" text={combination.combinedEffect.error} />
       )}
       <Divider />
       <AppText variant="caption" color="textSecondary">
         {`Each alone, kg of CO₂ per tonne of ${SCOPE_DESCRIPTIONS[plant].productName}`}
       </AppText>
       <Deferred>
-        <Chart buildDrawing={(width) => buildBarChart(listMeasureBars(ranking, excludedMeasures), width)} />
+        {ranking && (
+          <Chart buildDrawing={(width) => buildBarChart(listMeasureBars(ranking, excludedMeasures), width)} />
+        )}
       </Deferred>
       <ResultFooter inputGroups={editor.listInputGroups(plant)} methodNotes={MEASURE_METHOD_NOTES} />
     </Card>
@@ -58,8 +70,11 @@ function MeasureEditor(props: CarbonCaseProps & { modelSource: ModelSource }): R
   const { modelSource } = props;
   const editor = useCarbonEditor(props.carbonCase);
   const { carbonCase, updateCase } = editor;
-  const outcome = rankMeasures(editor, modelSource);
-  const ranking = outcome.isOk ? outcome.value : null;
+
+  // The ranking recalculates the case once per measure, so it follows the keystroke's own render.
+  const deferredEditor = useDeferredValue(editor);
+  const rankingOutcome = rankMeasures(deferredEditor, modelSource);
+  const ranking = rankingOutcome.isOk ? rankingOutcome.value : null;
 
   // The cards keep the order that they opened with, so that a field does not move while it is edited.
   const [cardOrder] = useState(() => ranking?.measures.map((measure) => measure.key) ?? []);
@@ -67,19 +82,23 @@ function MeasureEditor(props: CarbonCaseProps & { modelSource: ModelSource }): R
     (first, second) => cardOrder.indexOf(first.key) - cardOrder.indexOf(second.key),
   );
 
+  const outcome = combineMeasures(editor, modelSource);
+  const combination = outcome.isOk ? outcome.value : null;
   return (
     <Screen
       title={TITLE}
       subtitle={carbonCase.name}
-      summary={ranking ? Object.values(describeCombinedEffect(ranking)) : undefined}
+      summary={combination ? Object.values(describeCombinedEffect(combination)) : undefined}
       actions={
         <ReportButton
-          buildReport={ranking && (() => buildFootprintReport(editor, ranking.footprint, modelSource))}
+          buildReport={
+            combination && (() => buildFootprintReport(editor, combination.footprint, modelSource))
+          }
         />
       }
     >
       <OutcomeGate outcome={outcome}>
-        {(value) => <RankingCard editor={editor} ranking={value} />}
+        {(value) => <RankingCard editor={editor} combination={value} ranking={ranking} />}
       </OutcomeGate>
       {cards.length > 0 && (
         <Section title="Set the amounts">

@@ -5,6 +5,7 @@ import { FormImportButton } from '@/components/import/FormImportButton';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
+import { useStableCallback } from '@/components/ui/useStableCallback';
 import type { CarbonPlant, QuantityKey } from '@/lib/engine/carbon/carbonSite';
 import { listQuantityKeys, QUANTITY_GROUPS, SCOPE_DESCRIPTIONS } from '@/lib/features/carbon/carbonPlants';
 import { convertBasis } from '@/lib/features/carbon/resolveCarbonCase';
@@ -24,11 +25,11 @@ export function QuantityFields({ editor, plant }: CarbonEditorProps & { plant: C
   const { inputs, otherInputs, outputs, credits } = QUANTITY_GROUPS[plant];
   const fields = editor.bindQuantities(plant);
 
-  function changeBasis(basis: CarbonCase['basis']): void {
+  const changeBasis = useStableCallback((basis: CarbonCase['basis']) => {
     const converted = convertBasis(carbonCase, basis);
     if (converted.isOk) updateCase(() => converted.value);
     else showToast({ text: converted.error });
-  }
+  });
 
   function renderFields(keys: readonly QuantityKey[]): ReactElement {
     return (

@@ -13,7 +13,7 @@ import {
 import type { Figure } from '@/lib/reports/report';
 import { INTENSITY_UNIT } from './carbonPlants';
 import { MEASURE_INPUTS } from './measureInputs';
-import type { MeasureRanking, RankedMeasure } from './rankMeasures';
+import type { MeasureCombination, MeasureRanking, RankedMeasure } from './rankMeasures';
 
 export function describeMeasureAmount({ key, amount }: RankedMeasure): string {
   return appendUnit(formatEnteredNumber(amount), MEASURE_INPUTS[key].unit);
@@ -37,7 +37,7 @@ export function describeMeasureEffect({ effect }: RankedMeasure): string[] {
 export function describeCombinedEffect({
   footprint,
   combinedEffect,
-}: MeasureRanking): Record<'change' | 'before' | 'after', Figure> {
+}: MeasureCombination): Record<'change' | 'before' | 'after', Figure> {
   const change: Figure = { label: 'Together', value: formatFootprintChange(combinedEffect), unit: 'kg/t' };
   const changeTco2PerT = combinedEffect.isOk ? combinedEffect.value.footprintKgPerT / KG_PER_TONNE : null;
   if (changeTco2PerT !== null && changeTco2PerT < 0 && footprint.tco2PerT > 0) {

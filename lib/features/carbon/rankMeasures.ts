@@ -31,13 +31,21 @@ export interface RankedMeasure {
   effect: Result<MeasureEffect, string>;
 }
 
-export interface MeasureRanking {
+export interface MeasureCombination {
   /** Before any measure. */
   footprint: CarbonFootprint;
-  /** Largest saving first. */
-  measures: RankedMeasure[];
   /** All measures that the case does not exclude, applied together. */
   combinedEffect: Result<MeasureEffect, string>;
+}
+
+export interface MeasureRanking extends MeasureCombination {
+  /** Largest saving first. */
+  measures: RankedMeasure[];
+}
+
+interface MeasureEvaluation extends MeasureCombination {
+  /** Recalculates the case with the measure `key` alone. */
+  evaluateMeasure: (key: MeasureKey) => RankedMeasure;
 }
 
 function listApplicableMeasures(site: CarbonSite): MeasureKey[] {
@@ -53,11 +61,11 @@ function listApplicableMeasures(site: CarbonSite): MeasureKey[] {
   return keys;
 }
 
-/** Recalculates the case once per measure, and once for the combination. A failure holds the message for the user. */
-export function rankMeasures(
+/** Recalculates the case once, with all its included measures. A failure holds the message for the user. */
+export function combineMeasures(
   resolved: ResolvedCarbonCase,
   modelSource: ModelSource,
-): Result<MeasureRanking, string> {
+): Result<MeasureEvaluation, string> {
   const { carbonCase, site } = resolved;
   const current = evaluateFootprint(site);
   if (!current.isOk) return current;
@@ -96,14 +104,28 @@ export function rankMeasures(
     });
   }
 
-  const keys = listApplicableMeasures(site);
-  const getSortValue = ({ effect }: RankedMeasure): number =>
-    effect.isOk ? effect.value.footprintKgPerT : Number.MAX_VALUE;
+  const includedKeys = listApplicableMeasures(site).filter(
+    (key) => !carbonCase.excludedMeasures.includes(key),
+  );
   return createSuccess({
     footprint: current.value,
-    measures: keys
-      .map((key) => ({ key, amount: amounts[key], effect: calculateEffect([key]) }))
-      .sort((first, second) => getSortValue(first) - getSortValue(second)),
-    combinedEffect: calculateEffect(keys.filter((key) => !carbonCase.excludedMeasures.includes(key))),
+    combinedEffect: calculateEffect(includedKeys),
+    evaluateMeasure: (key) => ({ key, amount: amounts[key], effect: calculateEffect([key]) }),
   });
+}
+
+/** Recalculates the case once per measure, and once for the combination. A failure holds the message for the user. */
+export function rankMeasures(
+  resolved: ResolvedCarbonCase,
+  modelSource: ModelSource,
+): Result<MeasureRanking, string> {
+  const combination = combineMeasures(resolved, modelSource);
+  if (!combination.isOk) return combination;
+  const { footprint, combinedEffect, evaluateMeasure } = combination.value;
+  const getSortValue = ({ effect }: RankedMeasure): number =>
+    effect.isOk ? effect.value.footprintKgPerT : Number.MAX_VALUE;
+  const measures = listApplicableMeasures(resolved.site)
+    .map(evaluateMeasure)
+    .sort((first, second) => getSortValue(first) - getSortValue(second));
+  return createSuccess({ footprint, combinedEffect, measures });
 }

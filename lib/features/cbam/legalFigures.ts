@@ -34,15 +34,17 @@ export function getLegalOverrides(cbam: CbamSettings, year: number): LegalOverri
  * carries into later years; the CBAM factor and the mark-up are set for each year.
  */
 export function getLegalDefaults(cbam: CbamSettings, year: number): LegalFigures {
-  if (CBAM_YEARS.includes(year - 1))
-    return { ...resolveLegalFigures(cbam, year - 1), ...RULES_BY_YEAR[year] };
   const { pigIron, sinteredOre } = getCountryValues(cbam.country);
-  return {
+  let carriedFigures = {
     ...cbamRules.benchmarks,
-    ...RULES_BY_YEAR[year],
     pigIronDefaultSee: pigIron,
     sinteredOreDefaultSee: sinteredOre,
   };
+  for (const earlierYear of CBAM_YEARS.filter((candidate) => candidate < year)) {
+    const overrides = cbam.overridesByYear[earlierYear];
+    if (overrides) carriedFigures = resolveInputs(overrides, carriedFigures);
+  }
+  return { ...carriedFigures, ...RULES_BY_YEAR[year] };
 }
 
 export function resolveLegalFigures(cbam: CbamSettings, year: number): LegalFigures {
