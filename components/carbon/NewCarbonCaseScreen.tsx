@@ -77,8 +77,8 @@ function NewCaseForm({ savedWork }: { savedWork: SavedWork }): ReactElement {
     });
     setIsCreating(true);
     const isSaved = await writeDatabase((connection) => saveCarbonCase(connection, carbonCase));
-    setIsCreating(false);
     if (isSaved) router.replace(`/plants/carbon/${carbonCase.id}`);
+    else setIsCreating(false);
   }
 
   return (

@@ -31,14 +31,16 @@ function TopMeasures({
   const { measures } = ranking.value;
   if (measures.length === 0) return null;
 
-  const openMeasures = (): void => router.push(`/plants/carbon/${editor.carbonCase.id}/measures`);
+  const { id, excludedMeasures } = editor.carbonCase;
+  const includedMeasures = measures.filter(({ key }) => !excludedMeasures.includes(key));
+  const openMeasures = (): void => router.push(`/plants/carbon/${id}/measures`);
   return (
     <Section
       title="Where to cut first"
       trailing={<TextButton label="See all" accessibilityLabel="See all measures" onPress={openMeasures} />}
     >
       <ListCard>
-        {measures.slice(0, PREVIEW_MEASURE_COUNT).map((measure) => (
+        {includedMeasures.slice(0, PREVIEW_MEASURE_COUNT).map((measure) => (
           <ListRow
             key={measure.key}
             title={MEASURE_INPUTS[measure.key].title}
@@ -47,6 +49,13 @@ function TopMeasures({
             onPress={openMeasures}
           />
         ))}
+        {includedMeasures.length === 0 && (
+          <ListRow
+            title="No measure is ticked"
+            subtitle="Choose the ones that you could take"
+            onPress={openMeasures}
+          />
+        )}
       </ListCard>
     </Section>
   );
