@@ -10,12 +10,11 @@ import type { CbamGood } from '@/lib/engine/carbon/calculateCbamGoods';
 import { getKeys } from '@/lib/engine/records';
 import { describeFactorSource } from '@/lib/features/carbon/usedInputs';
 import {
-  CBAM_INPUTS,
   describeLegalSource,
-  getCbamDefaults,
   LEGAL_INPUTS,
   LEGAL_KEYS_BY_GOOD,
   LOCATION_INPUTS,
+  SHIPMENT_DEFAULT_SOURCES,
 } from '@/lib/features/cbam/cbamInputs';
 import {
   CBAM_COUNTRIES,
@@ -42,10 +41,8 @@ export function CbamFields({ editor, good }: CarbonEditorProps & { good: CbamGoo
 
   const patchCbam = (getPatch: (current: CbamSettings) => Partial<CbamSettings>): void =>
     updateCase((current) => ({ ...current, cbam: { ...current.cbam, ...getPatch(current.cbam) } }));
-  const patchInputs = (patch: Partial<CbamSettings['inputs']>): void =>
-    patchCbam(({ inputs }) => ({ inputs: { ...inputs, ...patch } }));
 
-  const fields = bindInputs(CBAM_INPUTS, cbam.inputs, getCbamDefaults(carbonCase), patchInputs);
+  const fields = editor.bindCbamInputs();
   const legalFields = bindInputs(
     LEGAL_INPUTS,
     getLegalOverrides(cbam, year),
@@ -73,8 +70,15 @@ export function CbamFields({ editor, good }: CarbonEditorProps & { good: CbamGoo
       </ListCard>
       <FieldGrid>
         <NumberField {...fields.shipmentT} />
-        <NumberField {...fields.certificatePriceEur} />
         <NumberField {...fields.paidEurPerT} />
+        <SourcedField
+          {...fields.certificatePriceEur}
+          source={
+            fields.certificatePriceEur.value === null
+              ? SHIPMENT_DEFAULT_SOURCES.certificatePriceEur
+              : 'Entered'
+          }
+        />
         <SourcedField
           {...editor.factorFields.gridTco2PerMwh}
           source={describeFactorSource(editor, 'gridTco2PerMwh')}
@@ -125,7 +129,7 @@ export function CbamFields({ editor, good }: CarbonEditorProps & { good: CbamGoo
               definition={LOCATION_INPUTS[key]}
               value={cbam.inputs[key]}
               defaultValue={null}
-              onChange={(value) => patchInputs({ [key]: value })}
+              onChange={(value) => patchCbam(({ inputs }) => ({ inputs: { ...inputs, [key]: value } }))}
             />
           ))}
         </FieldGrid>

@@ -11,7 +11,6 @@ import { Section } from '@/components/ui/Section';
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import { INTENSITY_UNIT } from '@/lib/features/carbon/carbonPlants';
 import { formatNumericTable } from '@/lib/features/carbon/numericTable';
-import { countDefaultInputs } from '@/lib/features/carbon/usedInputs';
 import {
   buildComparisonTable,
   buildCostChart,
@@ -20,7 +19,7 @@ import {
   listCbamFigures,
   PROVISIONAL_NOTE,
 } from '@/lib/features/cbam/cbamTables';
-import { CBAM_GOODS, type CbamEvaluation } from '@/lib/features/cbam/evaluateCbam';
+import { CBAM_GOODS, getCbamStatus, type CbamEvaluation } from '@/lib/features/cbam/evaluateCbam';
 import { DIFFERENCE_DECIMALS, explainDifference } from '@/lib/features/cbam/explainDifference';
 import { isProvisionalYear } from '@/lib/features/cbam/legalFigures';
 import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/inputs/formatNumber';
@@ -31,9 +30,10 @@ type CbamResultProps = CarbonEditorProps & { evaluation: CbamEvaluation };
 
 export function CbamCard({ editor, evaluation }: CbamResultProps): ReactElement {
   const { good, year } = evaluation;
-  const { label, cnCode } = CBAM_GOODS[good.key];
+  const { label, cnCode, boundary } = CBAM_GOODS[good.key];
   const { directSee, indirectSee, defaultValueSharePct } = good.emissions;
   const [seeFigure, ...costFigures] = listCbamFigures(evaluation);
+  const { shipmentT, certificatePriceEur } = editor.bindCbamInputs();
   const noteParts = [
     `Direct\u00A0${formatNumber(directSee, 3)}`,
     `Indirect\u00A0${formatNumber(indirectSee, 3)}`,
@@ -47,12 +47,11 @@ export function CbamCard({ editor, evaluation }: CbamResultProps): ReactElement 
         {...seeFigure}
         label={`Embedded in ${label.toLowerCase()}`}
         note={noteParts.join(' · ')}
-        status={
-          countDefaultInputs(editor, good.key) > 0
-            ? { tone: 'amber', label: 'Estimate' }
-            : { tone: 'green', label: 'Your data' }
-        }
+        status={getCbamStatus(editor, evaluation)}
       />
+      <AppText variant="caption" color="textSecondary">
+        {boundary}
+      </AppText>
       <Divider />
       <AppText variant="button">{`Importer’s cost in ${year}${isProvisionalYear(year) ? ', provisional' : ''}`}</AppText>
       <FigureRow
@@ -64,7 +63,13 @@ export function CbamCard({ editor, evaluation }: CbamResultProps): ReactElement 
       <Deferred>
         <Chart buildDrawing={(width) => buildLineChart(buildCostChart(evaluation), width)} />
       </Deferred>
-      <ResultFooter inputGroups={editor.listInputGroups(good.key)} methodNotes={CBAM_METHOD_NOTES} />
+      <ResultFooter
+        inputGroups={[
+          ...editor.listInputGroups(good.key),
+          { title: 'Shipment', bindings: [shipmentT, certificatePriceEur] },
+        ]}
+        methodNotes={CBAM_METHOD_NOTES}
+      />
     </Card>
   );
 }

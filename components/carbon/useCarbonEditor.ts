@@ -9,12 +9,14 @@ import {
   type ResolvedCarbonCase,
 } from '@/lib/features/carbon/resolveCarbonCase';
 import { listUsedInputs, type CarbonBoundary } from '@/lib/features/carbon/usedInputs';
+import { CBAM_INPUTS, getCbamDefaults, type CbamInputKey } from '@/lib/features/cbam/cbamInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
 import { saveCarbonCase, type CarbonCase } from '@/lib/storage/tables/carbonCases';
 
 export interface CarbonEditor extends ResolvedCarbonCase {
   updateCase: UpdateValue<CarbonCase>;
   bindQuantities: (plant: CarbonPlant) => Record<QuantityKey, InputBinding>;
+  bindCbamInputs: () => Record<CbamInputKey, InputBinding>;
   factorFields: Record<FactorKey, InputBinding>;
   /** Returns the inputs that the result of `boundary` depends on, for the "Uses defaults" flag. */
   listInputGroups: (boundary: CarbonBoundary) => InputGroup[];
@@ -41,6 +43,14 @@ export function useCarbonEditor(storedCase: CarbonCase): CarbonEditor {
         })),
     );
 
+  const bindCbamInputs: CarbonEditor['bindCbamInputs'] = () =>
+    bindInputs(CBAM_INPUTS, carbonCase.cbam.inputs, getCbamDefaults(carbonCase), (patch) =>
+      updateCase((current) => ({
+        ...current,
+        cbam: { ...current.cbam, inputs: { ...current.cbam.inputs, ...patch } },
+      })),
+    );
+
   const factorFields = bindInputs(FACTOR_INPUTS, carbonCase.factors, resolved.factorDefaults, (patch) =>
     updateCase((current) => ({ ...current, factors: { ...current.factors, ...patch } })),
   );
@@ -57,5 +67,5 @@ export function useCarbonEditor(storedCase: CarbonCase): CarbonEditor {
     ];
   };
 
-  return { ...resolved, updateCase, bindQuantities, factorFields, listInputGroups };
+  return { ...resolved, updateCase, bindQuantities, bindCbamInputs, factorFields, listInputGroups };
 }

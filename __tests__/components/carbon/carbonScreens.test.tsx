@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
+import { FOUR_PLANT_ROUTE, resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
 import { createTestFurnace, fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
 import { deriveLinkedValues } from '@/lib/features/carbon/linkedValues';
 import { addFurnace } from '@/lib/features/furnace/createFurnace';
 import { saveCarbonCase } from '@/lib/storage/tables/carbonCases';
 
-function renderCarbonCase(subpath = '') {
-  const { carbonCase } = resolveTestCase();
+function renderCarbonCase(subpath = '', fields = {}) {
+  const { carbonCase } = resolveTestCase(fields);
   return renderApp(`/plants/carbon/${carbonCase.id}${subpath}`, {
     seed: (connection) => saveCarbonCase(connection, carbonCase),
   });
@@ -72,6 +72,19 @@ it('updates a measure’s effect with its amount', async () => {
   await fillField('Turbine power', '60');
 
   expect(screen.getByLabelText('CO₂, alone: −43 kg/t')).toBeOnTheScreen();
+});
+
+it('does not recommend an excluded measure', async () => {
+  await renderCarbonCase('', { excludedMeasures: ['dryQuenchingPct'] });
+  await screen.findByText('Inject green hydrogen');
+
+  expect(screen.queryByText('Quench coke dry')).not.toBeOnTheScreen();
+});
+
+it('counts the default shipment and certificate price in the defaults flag', async () => {
+  await renderCarbonCase('/cbam', FOUR_PLANT_ROUTE);
+
+  expect(await screen.findByText('Uses defaults · 2')).toBeOnTheScreen();
 });
 
 it('stops marking the CBAM figure as an estimate once its typical values are confirmed', async () => {

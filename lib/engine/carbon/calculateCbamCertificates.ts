@@ -16,6 +16,8 @@ export interface CertificateInputs {
 export interface CbamCertificates {
   see: number;
   freeAllocationPerT: number;
+  /** Assumed to be `paidEurPerT` / `certificatePriceEur`; no legal source was checked for this conversion. */
+  paidReductionPerT: number;
   certificatesPerT: number;
   costEurPerT: number;
   certificateCount: number;
@@ -28,11 +30,13 @@ export function calculateCbamCertificates(inputs: CertificateInputs): CbamCertif
   const benchmarkTco2PerT =
     inputs.benchmarkTco2PerT + inputs.precursorTPerT * inputs.precursorBenchmarkTco2PerT;
   const freeAllocationPerT = (inputs.cbamFactorPct / 100) * benchmarkTco2PerT;
-  const certificatesPerT = Math.max(0, see - freeAllocationPerT - inputs.paidEurPerT / certificatePriceEur);
+  const paidReductionPerT = inputs.paidEurPerT / certificatePriceEur;
+  const certificatesPerT = Math.max(0, see - freeAllocationPerT - paidReductionPerT);
   const costEurPerT = certificatesPerT * certificatePriceEur;
   return {
     see,
     freeAllocationPerT,
+    paidReductionPerT,
     certificatesPerT,
     costEurPerT,
     certificateCount: certificatesPerT * shipmentT,

@@ -15,7 +15,7 @@ export const FOOTPRINT_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Factors and ranges',
     evidence: 'practice',
-    text: 'Each factor names its source under Emission factors. The IPCC 2006 carbon contents of coke, coal and tar are too low for dry plant materials, so the typical values are higher. The plausible ranges leave out electricity.',
+    text: 'Each factor names its source under Emission factors. The IPCC 2006 carbon contents of coke, coal and tar (second-hand) are too low for dry plant materials, so the typical values are higher. The plausible ranges leave out electricity.',
   },
 ];
 
@@ -28,12 +28,12 @@ export const MEASURE_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Blast, coal and silicon',
     evidence: 'derived',
-    text: 'The two-zone heat balance gives the change in coke and in the top gas left after the stoves. It uses the linked furnace, or a typical one, with this case’s carbon contents.',
+    text: 'The two-zone heat balance gives the change in coke and in the top gas left after the stoves, which we take as 80 % efficient. It uses the linked furnace, or a typical one, with this case’s carbon contents.',
   },
   {
     title: 'Equipment and hydrogen',
     evidence: 'published',
-    text: 'A top-gas turbine gives 15 to 40 kWh/t (Institute for Industrial Productivity). Dry quenching saves 0.11 to 0.14 tCO₂ per tonne of coke (Tata Steel), and cooler heat recovery 24 kg per tonne of sinter (UN CTCN); both avoid fuel at boilers outside the plants. Hydrogen replaces 3 to 4 kg of coke per kg (doi:10.1007/s12613-022-2474-8). The middle of each range is used.',
+    text: 'A top-gas turbine gives 15 to 40 kWh/t (Institute for Industrial Productivity). Dry quenching saves 0.11 to 0.14 tCO₂ per tonne of coke (Tata Steel), and cooler heat recovery 24 kg per tonne of sinter (UN CTCN); both avoid fuel at boilers outside the plants. Hydrogen replaces 3 to 4 kg of coke per kg (doi:10.1007/s12613-022-2474-8). For dry quenching and hydrogen we take the middle of the range.',
   },
   {
     title: 'Scrap and HBI',

@@ -8,7 +8,7 @@ import {
 } from '@/lib/features/carbon/numericTable';
 import type { ResolvedCarbonCase } from '@/lib/features/carbon/resolveCarbonCase';
 import type { SpreadsheetSheet } from '@/lib/import/writeSpreadsheet';
-import { buildMethodSection } from '@/lib/reports/methodNote';
+import { buildMethodSection, EVIDENCE_LABELS } from '@/lib/reports/methodNote';
 import { GUIDANCE_NOTE, type Advice, type Report } from '@/lib/reports/report';
 import {
   buildComparisonTable,
@@ -126,7 +126,10 @@ export function buildWorkingPaperSpreadsheet(
       { name: 'Balance', rows: convertToSheetRows(paper.balanceTables) },
       { name: 'Cost', rows: [...convertToSheetRows(paper.costTables), [PROVISIONAL_NOTE]] },
       { name: 'Inputs', rows: convertToSheetRows(paper.inputTables) },
-      { name: 'Method', rows: CBAM_METHOD_NOTES.map(({ title, text }) => [title, text]) },
+      {
+        name: 'Method',
+        rows: CBAM_METHOD_NOTES.map(({ title, evidence, text }) => [title, EVIDENCE_LABELS[evidence], text]),
+      },
     ],
   };
 }

@@ -14,6 +14,12 @@ export const SHIPMENT_DEFAULTS = {
   paidEurPerT: 0,
 };
 
+export const SHIPMENT_DEFAULT_SOURCES: Record<keyof typeof SHIPMENT_DEFAULTS, string> = {
+  shipmentT: 'Typical value',
+  certificatePriceEur: 'Q3 2026, second-hand',
+  paidEurPerT: 'None assumed',
+};
+
 export function getCbamDefaults({ cbam, year }: CarbonCase): Record<CbamInputKey, number> {
   return { ...SHIPMENT_DEFAULTS, ...getSupplierDefaults(cbam, year) };
 }
@@ -73,7 +79,8 @@ export const CBAM_INPUTS: InputDefinitions<CbamInputKey> = {
       meaning:
         'Carbon tax or allowance cost paid at home, after rebates, per tonne of this good and not per tonne of CO₂.',
       source: 'Certified proof of payment.',
-      effect: 'It reduces the certificates on actual data. The cost on default values is shown without it.',
+      effect:
+        'We assume that it comes off the cost on actual data euro for euro, and not off the cost on default values. Agree the reduction with the importer.',
     },
   },
   supplierDirectSee: defineSupplierSee(
@@ -108,13 +115,13 @@ export const LOCATION_INPUTS: InputDefinitions<LocationKey> = {
 };
 
 interface LegalDefinition extends InputDefinition {
-  /** The EU act that sets the figure. */
+  /** The EU act or schedule that sets the figure. */
   act: string;
 }
 
 const BENCHMARK_ACT = 'Regulation 2025/2620';
 const DEFAULT_VALUE_ACT = 'Regulations 2025/2621, 2026/1740';
-const LEGAL_SOURCE = 'The Official Journal of the EU. The app holds the text in force on 1 January 2027.';
+const LEGAL_SOURCE = 'The Official Journal of the EU. The app holds the figures in force on 1 January 2027.';
 
 function defineBenchmark(label: string, defaultValue: number, meaning: string): LegalDefinition {
   const help = { meaning, source: LEGAL_SOURCE, effect: 'Free allocation, in this year and the later ones.' };
@@ -148,7 +155,7 @@ export const LEGAL_INPUTS: Record<keyof LegalFigures, LegalDefinition> = {
     max: 100,
     decimals: 1,
     defaultValue: '97.5 % in 2026, falling to 0 in 2034',
-    act: 'Directive 2003/87/EC',
+    act: 'EU schedule at 1 January 2027',
     help: {
       meaning: 'The share of the benchmark that is still free of charge in this year.',
       source: LEGAL_SOURCE,

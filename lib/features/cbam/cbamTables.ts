@@ -2,7 +2,7 @@ import type { LineChart } from '@/lib/charts/buildLineChart';
 import type { CbamCertificates } from '@/lib/engine/carbon/calculateCbamCertificates';
 import { INTENSITY_UNIT } from '@/lib/features/carbon/carbonPlants';
 import { createNumberCell, type Cell, type NumericTable } from '@/lib/features/carbon/numericTable';
-import { formatNumber } from '@/lib/inputs/formatNumber';
+import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import type { MethodNote } from '@/lib/reports/methodNote';
 import type { Figure } from '@/lib/reports/report';
 import type { CbamEvaluation } from './evaluateCbam';
@@ -27,12 +27,17 @@ export const CBAM_METHOD_NOTES: readonly MethodNote[] = [
     evidence: 'published',
     text: 'Benchmarks are from Regulation 2025/2620, and default values with their mark-up from 2025/2621 as amended by 2026/1740. A good with no value for the country takes that of “Other countries”. The EU importer buys the certificates.',
     formula:
-      'Free allocation = CBAM factor × benchmarks\nCertificates = tonnes × (embedded − free allocation) − reduction for a price paid',
+      'Free allocation = CBAM factor × benchmarks\nCertificates = tonnes × (embedded − free allocation) − reduction for a price paid, and never below 0',
   },
   {
-    title: 'Open points',
-    evidence: 'practice',
-    text: 'We found no ruling on two points. Coke oven gas is treated as imported waste gas, and power from a top-gas turbine earns no deduction. Agree both with your verifier.',
+    title: 'Certificate price',
+    evidence: 'secondHand',
+    text: 'The typical price is that of the third quarter of 2026. The same price is used for every year.',
+  },
+  {
+    title: 'Our assumptions',
+    evidence: 'derived',
+    text: 'These are ours and not the law’s, so agree them with your verifier. A carbon price paid is divided by the certificate price to give the reduction, on actual data only. Coke oven gas counts as imported waste gas. Power from a top-gas turbine earns no deduction. The furnace uses your own sinter and pellets before any that are bought.',
   },
 ];
 
@@ -52,7 +57,7 @@ const COMPARISON_COLUMNS = [
 
 /** Returns the reporting year on actual data beside default values, with `decimals` for figures per tonne. */
 export function buildComparisonTable(
-  { year, onActualData, onDefaultValues }: CbamEvaluation,
+  { year, shipmentT, onActualData, onDefaultValues }: CbamEvaluation,
   decimals: number,
 ): NumericTable {
   const buildRow = (label: string, key: keyof CbamCertificates, rowDecimals: number): Cell[] => [
@@ -66,9 +71,12 @@ export function buildComparisonTable(
     rows: [
       buildRow('Embedded, tCO₂/t', 'see', decimals),
       buildRow('Free allocation, tCO₂/t', 'freeAllocationPerT', decimals),
+      ...(onActualData.paidReductionPerT > 0
+        ? [buildRow('Price paid, tCO₂/t (our assumption)', 'paidReductionPerT', decimals)]
+        : []),
       buildRow('Certificates per t', 'certificatesPerT', decimals),
       buildRow('Cost, €/t', 'costEurPerT', 2),
-      buildRow('Certificates', 'certificateCount', 0),
+      buildRow(`Certificates for ${formatQuantity(shipmentT, 0, 't')}`, 'certificateCount', 0),
       buildRow('Shipment cost, €', 'costEur', 0),
     ],
     hasTotalRow: true,

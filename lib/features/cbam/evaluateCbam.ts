@@ -8,9 +8,9 @@ import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { evaluateFootprint } from '@/lib/features/carbon/evaluateFootprint';
 import type { ResolvedCarbonCase } from '@/lib/features/carbon/resolveCarbonCase';
 import { summarizeFootprint } from '@/lib/features/carbon/summarizeFootprint';
-import { listBoundaryPlants } from '@/lib/features/carbon/usedInputs';
+import { countDefaultInputs, listBoundaryPlants } from '@/lib/features/carbon/usedInputs';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { Advice } from '@/lib/reports/report';
+import type { Advice, StatusLabel } from '@/lib/reports/report';
 import { SHIPMENT_DEFAULTS } from './cbamInputs';
 import { addMarkup, CBAM_YEARS, resolveLegalFigures, resolveSupplierSee } from './legalFigures';
 
@@ -18,6 +18,8 @@ export const CBAM_GOODS = {
   pigIron: {
     label: 'Pig iron',
     cnCode: '7201',
+    boundary:
+      'The furnace, and its sinter and pellets with their power. Coke ovens and furnace power are outside.',
     benchmarkKey: 'pigIronBenchmark',
     defaultBenchmarkKey: 'pigIronDefaultBenchmark',
     defaultSeeKey: 'pigIronDefaultSee',
@@ -25,6 +27,7 @@ export const CBAM_GOODS = {
   sinteredOre: {
     label: 'Sintered ore',
     cnCode: '2601 12 00',
+    boundary: 'The site’s sinter and pellet plants together, with their power. Coke ovens are outside.',
     benchmarkKey: 'sinteredOreBenchmark',
     defaultBenchmarkKey: 'sinteredOreBenchmark',
     defaultSeeKey: 'sinteredOreDefaultSee',
@@ -33,6 +36,7 @@ export const CBAM_GOODS = {
 
 export interface CbamYear {
   year: number;
+  shipmentT: number;
   /** Its emissions vary by year only through the mark-up on bought precursors. */
   good: CbamGood;
   onActualData: CbamCertificates;
@@ -64,6 +68,7 @@ function evaluateYear(
   };
   return {
     year,
+    shipmentT: commonInputs.shipmentT,
     good,
     onActualData: calculateCbamCertificates({
       ...commonInputs,
@@ -98,4 +103,10 @@ export function evaluateCbam(
     (plant) => summarizeFootprint(footprint.value, plant)?.advice ?? [],
   );
   return createSuccess({ ...reportingYear, years, footprint: footprint.value, advice });
+}
+
+/** The embedded emissions are green only when they are plausible and rest on no default input. */
+export function getCbamStatus(resolved: ResolvedCarbonCase, { good, advice }: CbamEvaluation): StatusLabel {
+  if (countDefaultInputs(resolved, good.key) > 0) return { tone: 'amber', label: 'Estimate' };
+  return advice.length > 0 ? { tone: 'amber', label: 'Check inputs' } : { tone: 'green', label: 'Your data' };
 }

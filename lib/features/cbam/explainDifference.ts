@@ -1,10 +1,11 @@
-import { PLANTS_BY_GOOD } from '@/lib/engine/carbon/calculateCbamGoods';
+import type { CarbonFootprint } from '@/lib/engine/carbon/calculateCarbonFootprint';
 import { calculateSupplies } from '@/lib/engine/carbon/calculateSupplies';
-import type { CarbonSite } from '@/lib/engine/carbon/carbonSite';
+import type { CarbonPlant, CarbonSite } from '@/lib/engine/carbon/carbonSite';
 import { roundToDecimals, sumBy } from '@/lib/engine/math/arithmetic';
 import type { CbamEvaluation } from './evaluateCbam';
 
 export const DIFFERENCE_DECIMALS = 3;
+const ORE_PLANTS = ['sinter', 'pellet'] as const;
 
 interface DifferenceStep {
   title: string;
@@ -19,6 +20,17 @@ export interface CbamDifference {
   see: number;
 }
 
+/** Returns the footprint of the site's sinter and pellets, weighted by their output. It is 0 without either plant. */
+function calculateJointOreFootprint(site: CarbonSite, footprint: CarbonFootprint): number {
+  const getOutputT = (plant: CarbonPlant): number => site.plants[plant]?.product ?? 0;
+  const outputT = sumBy(ORE_PLANTS, getOutputT);
+  const tco2 = sumBy(
+    ORE_PLANTS,
+    (plant) => (footprint.plants[plant]?.totalTco2PerT ?? 0) * getOutputT(plant),
+  );
+  return outputT > 0 ? tco2 / outputT : 0;
+}
+
 function listPigIronSteps(
   site: CarbonSite,
   { footprint, good: { process, emissions } }: CbamEvaluation,
@@ -26,9 +38,14 @@ function listPigIronSteps(
   const hotMetalT = process.outputT;
   const sumContributions = (...keys: string[]): number =>
     sumBy(footprint.route?.contributions ?? [], ({ key, tco2PerT }) => (keys.includes(key) ? tco2PerT : 0));
+  const supplies = calculateSupplies(site.plants);
+  const jointOreTco2PerT = calculateJointOreFootprint(site, footprint);
+  const oreAveragingTco2 = sumBy(
+    ORE_PLANTS,
+    (plant) => supplies[plant].ownT * (jointOreTco2PerT - (footprint.plants[plant]?.totalTco2PerT ?? 0)),
+  );
   const cokeElectricity =
-    ((footprint.plants.coke?.electricityTco2PerT ?? 0) * calculateSupplies(site.plants).coke.ownT) /
-    hotMetalT;
+    ((footprint.plants.coke?.electricityTco2PerT ?? 0) * supplies.coke.ownT) / hotMetalT;
   const boughtOreTco2 = sumBy(
     process.precursors.filter(({ origin }) => origin === 'bought'),
     ({ massT, directSee, indirectSee }) => massT * (directSee + indirectSee),
@@ -50,6 +67,11 @@ function listPigIronSteps(
       tco2PerT: -(footprint.plants.bf?.electricityTco2PerT ?? 0),
     },
     {
+      title: 'Sinter and pellets are averaged',
+      reason: 'They share one figure, weighted by what the site makes and not by what this furnace charges.',
+      tco2PerT: oreAveragingTco2 / hotMetalT,
+    },
+    {
       title: 'Bought sinter and pellets',
       reason: 'They count at the supplier’s verified figure, or else at the CBAM default value.',
       tco2PerT: boughtOreTco2 / hotMetalT - sumContributions('sinterBought', 'pelletBought'),
@@ -62,11 +84,9 @@ export function explainDifference(site: CarbonSite, evaluation: CbamEvaluation):
   const { good, footprint } = evaluation;
   const roundValue = (tco2PerT: number): number => roundToDecimals(tco2PerT, DIFFERENCE_DECIMALS);
   const isPigIron = good.key === 'pigIron';
-  const oreTco2 = sumBy(
-    PLANTS_BY_GOOD.sinteredOre,
-    (plant) => (footprint.plants[plant]?.totalTco2PerT ?? 0) * (site.plants[plant]?.product ?? 0),
+  const footprintTco2PerT = roundValue(
+    isPigIron ? footprint.tco2PerT : calculateJointOreFootprint(site, footprint),
   );
-  const footprintTco2PerT = roundValue(isPigIron ? footprint.tco2PerT : oreTco2 / good.process.outputT);
   const see = roundValue(good.emissions.totalSee);
   const steps = (isPigIron ? listPigIronSteps(site, evaluation) : []).map((step) => ({
     ...step,

@@ -18,6 +18,7 @@ import {
   describeLegalSource,
   LEGAL_INPUTS,
   LEGAL_KEYS_BY_GOOD,
+  SHIPMENT_DEFAULT_SOURCES,
   SHIPMENT_DEFAULTS,
 } from './cbamInputs';
 import { CBAM_GOODS } from './evaluateCbam';
@@ -60,6 +61,7 @@ export function buildInstallationTable({ cbam, year }: CarbonCase, good: CbamGoo
       ['Reporting year', String(year)],
       ['Good', CBAM_GOODS[good.key].label],
       ['CN code', CBAM_GOODS[good.key].cnCode],
+      ['Boundary', CBAM_GOODS[good.key].boundary],
       ['Main reducing agent', findReducingAgent(good)],
     ],
   };
@@ -188,7 +190,7 @@ export function buildLegalTable({ cbam, year }: CarbonCase, good: CbamGood): Num
       CBAM_INPUTS[key],
       cbam.inputs[key],
       SHIPMENT_DEFAULTS[key],
-      cbam.inputs[key] === null ? 'Typical value' : 'Entered',
+      cbam.inputs[key] === null ? SHIPMENT_DEFAULT_SOURCES[key] : 'Entered',
     ),
   );
   return {

@@ -62,3 +62,15 @@ it('escapes the installation name in the PDF', () => {
 
   expect(renderReportHtml(report, new Date())).toContain('&lt;b&gt;Works&lt;/b&gt;');
 });
+
+it('marks the default certificate price as second-hand', () => {
+  const { rows } = buildPaper(buildWorkingPaperSpreadsheet, {}).sheets.find(({ name }) => name === 'Inputs');
+
+  expect(rows).toContainEqual(['Certificate price', 82.32, '€', 'Q3 2026, second-hand']);
+});
+
+it('gives the evidence level of each method in the spreadsheet', () => {
+  const { rows } = buildPaper(buildWorkingPaperSpreadsheet, {}).sheets.find(({ name }) => name === 'Method');
+
+  expect(rows.map((row) => row[1])).toEqual(['Published', 'Published', 'Published, second-hand', 'Derived']);
+});

@@ -1,6 +1,7 @@
 import { FOUR_PLANT_ROUTE, resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
 import { describeLegalSource } from '@/lib/features/cbam/cbamInputs';
-import { evaluateCbam } from '@/lib/features/cbam/evaluateCbam';
+import { buildComparisonTable } from '@/lib/features/cbam/cbamTables';
+import { evaluateCbam, getCbamStatus } from '@/lib/features/cbam/evaluateCbam';
 import { explainDifference } from '@/lib/features/cbam/explainDifference';
 import { changeCountry, resolveLegalFigures } from '@/lib/features/cbam/legalFigures';
 
@@ -115,4 +116,34 @@ it('says that a coke case has no CBAM good', () => {
   expect(evaluateCbam(resolveTestCase({ plant: 'coke' }), 'sinteredOre').error).toMatch(
     /Coke is outside CBAM/,
   );
+});
+
+it('attributes the effect of surplus pellets to the joint ore figure', () => {
+  const pellet = { ...FOUR_PLANT_ROUTE.inputs.pellet, product: 1_200_000 };
+  const resolved = resolveTestCase({ ...FOUR_PLANT_ROUTE, inputs: { ...FOUR_PLANT_ROUTE.inputs, pellet } });
+
+  const { steps } = explainDifference(resolved.site, evaluateCbam(resolved, 'pigIron').value);
+
+  // 1.5 × (0.2685 + 0.1180) / 2 − (1.2 × 0.2685 + 0.3 × 0.1180)
+  expect(steps.find(({ title }) => title === 'Sinter and pellets are averaged').tco2PerT).toBe(-0.068);
+});
+
+it.each([
+  [360, 'green'],
+  [700, 'amber'],
+])('rates a fully entered case with %d kg of coke as %s', (coke, expectedTone) => {
+  const bf = { ...FOUR_PLANT_ROUTE.inputs.bf, coke };
+  const resolved = resolveTestCase({ ...FOUR_PLANT_ROUTE, inputs: { ...FOUR_PLANT_ROUTE.inputs, bf } });
+
+  expect(getCbamStatus(resolved, evaluateCbam(resolved, 'pigIron').value).tone).toBe(expectedTone);
+});
+
+it('lists the reduction for a carbon price paid as an assumption', () => {
+  const cbam = { country: 'India', inputs: { paidEurPerT: 8, certificatePriceEur: 80 } };
+
+  expect(buildComparisonTable(evaluateRoute({ cbam }), 3).rows).toContainEqual([
+    expect.stringContaining('our assumption'),
+    { value: 0.1, decimals: 3 },
+    { value: 0, decimals: 3 },
+  ]);
 });
