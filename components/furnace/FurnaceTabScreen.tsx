@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { CourseRow } from '@/components/lessons/CourseRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { IconButton, TextButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, ListCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { readFurnaceSelection, type Furnace } from '@/lib/storage/tables/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/preferences';
 import { FurnaceIdentity } from './FurnaceIdentity';
@@ -62,6 +64,11 @@ export function FurnaceTabScreen(): ReactElement {
           ) : (
             <NoFurnaceState />
           )}
+          <Section title="Learn">
+            <ListCard>
+              <CourseRow courseId="furnace" />
+            </ListCard>
+          </Section>
         </Screen>
       )}
     </QueryScreen>

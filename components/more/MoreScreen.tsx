@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import BookA from 'lucide-react-native/icons/book-a';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
+import { CourseRow } from '@/components/lessons/CourseRow';
 import { useThemePreference } from '@/components/providers/ThemeProvider';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { TourRow } from '@/components/tour/TourRow';
@@ -26,6 +27,7 @@ export function MoreScreen(): ReactElement {
     <Screen title="More" isTabRoot>
       <ListCard>
         <TourRow />
+        <CourseRow />
         <ListRow
           icon={BookA}
           title="Glossary"

@@ -10,6 +10,7 @@ import { FURNACES_TABLE } from '@/lib/storage/tables/furnaces';
 import { HEARTH_READINGS_TABLE } from '@/lib/storage/tables/hearthReadings';
 import { IMPORT_MAPPINGS_TABLE } from '@/lib/storage/tables/importMappings';
 import { INCIDENTS_TABLE } from '@/lib/storage/tables/incidents';
+import { LESSON_PROGRESS_TABLE } from '@/lib/storage/tables/lessonProgress';
 import { MATERIALS_TABLE } from '@/lib/storage/tables/materials';
 import { OPERATING_PERIODS_TABLE } from '@/lib/storage/tables/operatingPeriods';
 import { PERIOD_COMPARISONS_TABLE } from '@/lib/storage/tables/periodComparisons';
@@ -41,6 +42,7 @@ export const RECORD_TABLES: readonly Table<StoredRecord>[] = [
   HEARTH_READINGS_TABLE,
   IMPORT_MAPPINGS_TABLE,
   INCIDENTS_TABLE,
+  LESSON_PROGRESS_TABLE,
   MATERIALS_TABLE,
   OPERATING_PERIODS_TABLE,
   PERIOD_COMPARISONS_TABLE,

@@ -1,0 +1,60 @@
+import type { BlendShare } from '@/lib/engine/plants/blend';
+import {
+  calculateCokeBalance,
+  type CokeBalance,
+  type CokeInputs,
+} from '@/lib/engine/plants/calculateCokeBalance';
+import {
+  calculatePelletBalance,
+  type PelletBalance,
+  type PelletInputs,
+} from '@/lib/engine/plants/calculatePelletBalance';
+import {
+  calculateSinterBalance,
+  type SinterBalance,
+  type SinterInputs,
+} from '@/lib/engine/plants/calculateSinterBalance';
+import type { CokeEvaluation } from '@/lib/features/plants/cokeResults';
+import { createPlantCase } from '@/lib/features/plants/createPlantCase';
+import {
+  evaluateCokeCase,
+  evaluatePelletCase,
+  evaluateSinterCase,
+} from '@/lib/features/plants/evaluatePlantCase';
+import type { PelletEvaluation } from '@/lib/features/plants/pelletResults';
+import type { SinterEvaluation } from '@/lib/features/plants/sinterResults';
+import { unwrapResult } from './unwrapResult';
+
+/** Returns `blend` with `sharesPct` as its shares, in order. */
+export function applyBlendShares<Item extends BlendShare>(
+  blend: readonly Item[],
+  sharesPct: readonly number[],
+): Item[] {
+  return blend.map((item, index) => ({ ...item, sharePct: sharesPct[index] }));
+}
+
+export function evaluateSampleSinter(): SinterEvaluation {
+  return unwrapResult(evaluateSinterCase(createPlantCase('sinter', 'Sample')));
+}
+
+/** The blend is hard, semi-hard and semi-soft coal, in that order. */
+export function evaluateSampleCoke(): CokeEvaluation {
+  return unwrapResult(evaluateCokeCase(createPlantCase('coke', 'Sample')));
+}
+
+/** The blend is hematite and magnetite, in that order. */
+export function evaluateSamplePellet(): PelletEvaluation {
+  return unwrapResult(evaluatePelletCase(createPlantCase('pellet', 'Sample')));
+}
+
+export function calculateSinterVariant(changes: Partial<SinterInputs>): SinterBalance {
+  return unwrapResult(calculateSinterBalance({ ...evaluateSampleSinter().inputs, ...changes }));
+}
+
+export function calculateCokeVariant(changes: Partial<CokeInputs>): CokeBalance {
+  return unwrapResult(calculateCokeBalance({ ...evaluateSampleCoke().inputs, ...changes }));
+}
+
+export function calculatePelletVariant(changes: Partial<PelletInputs>): PelletBalance {
+  return unwrapResult(calculatePelletBalance({ ...evaluateSamplePellet().inputs, ...changes }));
+}
