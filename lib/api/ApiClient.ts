@@ -114,12 +114,15 @@ export class ApiClient {
     return parseResponse(revisionListSchema, response).revisions;
   }
 
-  downloadBackup(credentials: BackupCredentials, { revisionId, sizeBytes }: Revision): Promise<Uint8Array> {
-    return this.sendRequest(
+  async downloadBackup(credentials: BackupCredentials, { revisionId, sizeBytes }: Revision): Promise<Uint8Array> {
+    const archive = await this.sendRequest(
       `/backup/${credentials.deviceId}?revisionId=${revisionId}`,
       { method: 'GET', headers: createAuthorization(credentials) },
       sizeBytes,
     );
+    // On Android, `fetch` returns the bytes received so far when the connection drops.
+    if (archive.length < sizeBytes) throw new ApiError(null);
+    return archive;
   }
 
   async deleteBackup(credentials: BackupCredentials): Promise<void> {

@@ -44,3 +44,12 @@ it('treats a 200 response with another content as no response', async () => {
     status: null,
   });
 });
+
+it('rejects a download that is shorter than its revision as a network failure', async () => {
+  const fetchTruncated = async () => ({ ok: true, status: 200, arrayBuffer: async () => new ArrayBuffer(5) });
+  const client = new ApiClient('https://api.example.test', fetchTruncated);
+
+  const download = client.downloadBackup(CREDENTIALS, { revisionId: 'a', sizeBytes: 10 });
+
+  await expect(download).rejects.toMatchObject({ status: null });
+});
