@@ -1,5 +1,6 @@
 import { lazy, useState, type ReactElement } from 'react';
 import { SceneViewport, type SceneViewportProps } from '@/components/scenes/SceneViewport';
+import { useDebouncedValue } from '@/components/ui/useDebouncedValue';
 import type { BatchMaterial } from '@/lib/engine/charging/batches';
 import { getChargingPose, listRingLabels } from '@/lib/features/charging/chargingCamera';
 import { describeLanding } from '@/lib/features/charging/describeCharging';
@@ -7,6 +8,9 @@ import { CHARGING_FAILURE_MESSAGES, type ChargingEvaluation } from '@/lib/featur
 import { getChargeProgress, listActiveLandings } from '@/lib/scenes/chargingSequence';
 
 const ChargingScene = lazy(() => import('@/components/scenes/charging/ChargingScene'));
+
+/** The geometry takes several frames to build, so it waits for a pause in typing. */
+const REBUILD_DELAY_MS = 400;
 
 interface ChargingViewProps extends Partial<SceneViewportProps> {
   charging: ChargingEvaluation;
@@ -16,10 +20,11 @@ interface ChargingViewProps extends Partial<SceneViewportProps> {
 
 /** The furnace top in cutaway, with the ring being charged as its caption. */
 export function ChargingView({
-  charging,
+  charging: latestCharging,
   startMaterial = 'ore',
   ...viewportProps
 }: ChargingViewProps): ReactElement {
+  const charging = useDebouncedValue(latestCharging, REBUILD_DELAY_MS);
   const [playedRingIndex, setPlayedRingIndex] = useState<number | null>(null);
   const { distribution } = charging;
   const landings = listActiveLandings(charging.landings);
