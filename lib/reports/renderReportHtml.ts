@@ -14,6 +14,9 @@ import { GUIDANCE_NOTE, type Report } from './report';
 import { REPORT_STYLES } from './reportStyles';
 import { wrapText } from './wrapText';
 
+/** A page break leaves at least this many blocks at the start and at the end of a section. */
+const MIN_BLOCKS_AT_BREAK = 2;
+
 function renderTitle({ title, subject }: Report): Block {
   return {
     html: `<h1>${escapeHtml(title)}</h1><div class="subject">${escapeHtml(subject)}</div>`,
@@ -31,6 +34,12 @@ function prependHeading(title: string, header: Block | undefined, block: Block):
   };
 }
 
+/** Returns the height of the blocks that must share a page with `blocks[index]`. */
+function calculateKeepWithNextHeight(blocks: Block[], index: number): number {
+  if (index !== 0 && index !== blocks.length - MIN_BLOCKS_AT_BREAK) return 0;
+  return sumBy(blocks.slice(index + 1, index + MIN_BLOCKS_AT_BREAK), (block) => block.heightPt);
+}
+
 function paginateReport(report: Report): Block[][] {
   const pages = [[renderTitle(report)]];
   for (const section of report.sections) {
@@ -39,7 +48,7 @@ function paginateReport(report: Report): Block[][] {
       const block = index === 0 ? prependHeading(section.title, header, content) : content;
       const page = pages[pages.length - 1];
       const freeHeightPt = CONTENT_HEIGHT_PT - sumBy(page, ({ heightPt }) => heightPt);
-      if (block.heightPt <= freeHeightPt) page.push(block);
+      if (block.heightPt + calculateKeepWithNextHeight(blocks, index) <= freeHeightPt) page.push(block);
       else
         pages.push([index === 0 ? block : prependHeading(`${section.title} (continued)`, header, content)]);
     }
