@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { CourseRow } from '@/components/lessons/CourseRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { PLANT_EMBLEMS } from '@/lib/design/plantEmblems';
 import { createNumberedName, createPlantCase } from '@/lib/features/plants/createPlantCase';
@@ -62,7 +64,11 @@ export function PlantSectionScreen({ plant }: { plant: Plant }): ReactElement {
             describeCase={describePlantCase}
             deleteMessage="Its blend and inputs are deleted. Burdens and carbon cases keep the numbers that they took from it."
             onOpen={openPlantCase}
-          />
+          >
+            <ListCard>
+              <CourseRow courseId={plant} />
+            </ListCard>
+          </CaseList>
         </Screen>
       )}
     </QueryScreen>

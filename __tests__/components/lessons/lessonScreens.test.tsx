@@ -18,14 +18,16 @@ test('More leads to the first lesson', async () => {
   expect(await screen.findByText('Two streams that meet')).toBeOnTheScreen();
 });
 
-test.each([['/furnace', 'Slag and flux']])(
-  '%s leads to its course when nothing is saved',
-  async (url, expectedTitle) => {
-    await renderApp(url);
-    await pressButton(/ lessons/);
-    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-  },
-);
+test.each([
+  ['/furnace', 'Slag and flux'],
+  ['/plants/sinter', 'The flame front'],
+  ['/plants/coke', 'Judging coke'],
+  ['/plants/pellet', 'Drying and firing'],
+])('%s leads to its course when nothing is saved', async (url, expectedTitle) => {
+  await renderApp(url);
+  await pressButton(/ lessons/);
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
 
 test('an explanation appears only after an answer', async () => {
   const [{ options, explanation }] = lesson.questions;
