@@ -50,7 +50,7 @@ function CurrencySheet({ value, onChange, onClose }: CurrencyProps & { onClose: 
         {currency !== 'USD' && (
           <NumberField
             key={currency}
-            definition={EXCHANGE_RATE_INPUT}
+            definition={{ ...EXCHANGE_RATE_INPUT, unit: `${currency} ${EXCHANGE_RATE_INPUT.unit}` }}
             value={typedRate}
             defaultValue={null}
             onChange={setTypedRate}

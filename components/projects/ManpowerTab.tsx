@@ -6,6 +6,7 @@ import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { Card, Divider } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
+import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
@@ -26,7 +27,9 @@ export function ManpowerTab(editor: StudyEditor): ReactElement {
         <Card>
           <FigureRow figures={[people, productivity]} />
           <Divider />
-          <Chart buildDrawing={(width) => buildBarChart(listShiftBars(study), width)} />
+          <Deferred>
+            <Chart buildDrawing={(width) => buildBarChart(listShiftBars(study), width)} />
+          </Deferred>
           <ResultFooter
             inputGroups={[{ title: 'Shifts', bindings: [shiftWorkersPct] }]}
             methodNotes={[PROJECT_METHOD_NOTES.manpower]}
