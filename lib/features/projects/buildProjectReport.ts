@@ -9,7 +9,7 @@ import {
 } from '@/lib/features/pricing/pricing';
 import { buildScheduleSections } from '@/lib/features/schedule/buildScheduleSections';
 import { CRITICAL_PATH_NOTE } from '@/lib/features/schedule/scheduleMethod';
-import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+import { formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection } from '@/lib/reports/methodNote';
@@ -33,13 +33,30 @@ function getOverrideMark(...values: DerivedValue[]): string {
   return values.some(({ value, calculated }) => value !== calculated) ? '*' : '';
 }
 
-function listAdvice({ plan, pricing, layout, schedule }: Study): Advice[] {
+/** Names each overridden total, which the summary would otherwise present as an estimate. */
+function listTotalOverrideAdvice({ plan, pricing }: Study): Advice[] {
+  const totals = [
+    { label: 'budget', total: plan.budget.total, unit: formatMoneyUnit(pricing.currency) },
+    { label: 'site area', total: plan.landHa, unit: 'ha' },
+    { label: 'manpower', total: plan.manpower.total, unit: 'people' },
+  ];
+  return totals
+    .filter(({ total }) => total.value !== total.calculated)
+    .map(({ label, total, unit }) => ({
+      tone: 'neutral',
+      text: `The ${label} was entered. The study calculates ${formatQuantity(total.calculated, 0, unit)}.`,
+    }));
+}
+
+function listAdvice(study: Study): Advice[] {
+  const { plan, pricing, layout, schedule } = study;
   const errors = [layout, schedule].flatMap((outcome) => (outcome.isOk ? [] : [outcome.error]));
   return [
     {
       tone: 'info',
       text: `A first estimate, scaled from reference plants: ${describePriceBasis(pricing)}. Interest, taxes and working capital are not included.`,
     },
+    ...listTotalOverrideAdvice(study),
     ...errors.map((text): Advice => ({ tone: 'red', text })),
     ...plan.facilities.flatMap(listFacilityAdvice),
   ];

@@ -45,8 +45,9 @@ function buildPlotLabel(type: FacilityType, box: Rectangle): Shape[] {
 /** Draws `layout` from above, to scale. */
 export function buildSitePlan(layout: SiteLayout, width: number): Drawing {
   const scale = Math.min((width - 2) / layout.widthM, MAX_PLAN_HEIGHT / layout.depthM);
+  const left = (width - layout.widthM * scale) / 2;
   const scaleRectangle = (rectangle: Rectangle): Rectangle => ({
-    x: 1 + rectangle.x * scale,
+    x: left + rectangle.x * scale,
     y: 1 + rectangle.y * scale,
     width: rectangle.width * scale,
     depth: rectangle.depth * scale,
@@ -73,8 +74,8 @@ export function buildSitePlan(layout: SiteLayout, width: number): Drawing {
       ...layout.railways.map((railway) => createRectangle(railway, 'slag', 'slag')),
       ...layout.plots.map((plot) => createRectangle(plot, 'primarySurface', 'primary')),
       ...plotLabels,
-      { kind: 'line', x1: 1, y1: barY, x2: 1 + barM * scale, y2: barY, stroke: 'text', strokeWidth: 2 },
-      { kind: 'text', x: barM * scale + 8, y: barY + 4, text: formatQuantity(barM, 0, 'm') },
+      { kind: 'line', x1: left, y1: barY, x2: left + barM * scale, y2: barY, stroke: 'text', strokeWidth: 2 },
+      { kind: 'text', x: left + barM * scale + 8, y: barY + 4, text: formatQuantity(barM, 0, 'm') },
       ...legend.shapes,
     ],
   };

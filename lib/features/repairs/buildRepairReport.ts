@@ -1,4 +1,4 @@
-import { buildPriceSection, describePriceBasis } from '@/lib/features/pricing/pricing';
+import { applyMoneyUnit, buildPriceSection, describePriceBasis } from '@/lib/features/pricing/pricing';
 import { buildScheduleSections } from '@/lib/features/schedule/buildScheduleSections';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
@@ -12,7 +12,7 @@ import {
   describeRepairScope,
   formatOutageDates,
 } from './repairFigures';
-import { REPAIR_CAPACITY_INPUT, REPAIR_INPUTS } from './repairInputs';
+import { REPAIR_CAPACITY_INPUT, REPAIR_ESTIMATE_INPUT, REPAIR_INPUTS } from './repairInputs';
 import { REPAIR_METHOD_NOTES } from './repairMethods';
 
 /** `linkDescriptions` name the linked furnace and its plans. */
@@ -21,7 +21,7 @@ export function buildRepairReport(
   schedule: RepairSchedule,
   linkDescriptions: readonly string[],
 ): Report {
-  const { plan, defaults, pricing } = evaluation;
+  const { plan, defaults, pricing, calculatedCost } = evaluation;
   return {
     title: 'Repair plan',
     subject: `${plan.name} · ${describeRepairScope(plan)}`,
@@ -41,6 +41,11 @@ export function buildRepairReport(
       buildInputsSection('Inputs', [
         { definition: REPAIR_CAPACITY_INPUT, value: plan.capacityMtpa, defaultValue: defaults.capacityMtpa },
         ...listInputEntries(REPAIR_INPUTS, plan.inputs, defaults),
+        {
+          definition: applyMoneyUnit(REPAIR_ESTIMATE_INPUT, plan.currency, calculatedCost),
+          value: plan.costs,
+          defaultValue: calculatedCost,
+        },
       ]),
       buildPriceSection(pricing),
       buildMethodSection(REPAIR_METHOD_NOTES),

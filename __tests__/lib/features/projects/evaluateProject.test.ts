@@ -182,3 +182,11 @@ describe('across the input ranges', () => {
     );
   });
 });
+
+it('reports the calculated value of an overridden total', () => {
+  const report = buildProjectReport(evaluateTestProject({ landHa: 400 }));
+
+  expect(renderReportHtml(report, new Date())).toMatch(
+    /site area was entered\. The study calculates 330\sha/,
+  );
+});

@@ -152,3 +152,16 @@ it('returns only finite numbers across the input ranges', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+it('lists an overridden starting estimate among the inputs of the report', () => {
+  const evaluation = evaluateRepairPlan(createTestRepairPlan({ costs: 123.5 }));
+
+  const { sections } = buildRepairReport(evaluation, evaluation.schedule.value, []);
+
+  expect(sections.find(({ title }) => title === 'Inputs').rows).toContainEqual([
+    'Starting estimate',
+    '123.5',
+    'million',
+    'Entered',
+  ]);
+});
