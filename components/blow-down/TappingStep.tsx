@@ -1,35 +1,28 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
+import { CastSheet } from '@/components/plans/CastSheet';
 import { PlanOverrideField } from '@/components/plans/PlanOverrideField';
-import { ScheduleRow, ScheduleText } from '@/components/plans/ScheduleRow';
-import { ScheduleSection } from '@/components/plans/ScheduleSection';
 import { StepResults } from '@/components/plans/StepResults';
 import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
+import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { RangeResult } from '@/components/ui/RangeResult';
 import { Section } from '@/components/ui/Section';
-import type { BlowDownCast } from '@/lib/engine/blow-down/scheduleCasts';
 import { SALAMANDER_SAFETY_NOTE } from '@/lib/features/blow-down/blowDownContent';
-import { listSalamanderFigures } from '@/lib/features/blow-down/blowDownFigures';
+import { listOverlapNotes, listSalamanderFigures } from '@/lib/features/blow-down/blowDownFigures';
 import { checkHearthLevel } from '@/lib/features/plans/planChecks';
-import { formatTimeOfDay } from '@/lib/features/plans/planTime';
-import { formatCount, formatQuantity } from '@/lib/inputs/formatNumber';
+import { CastList } from './CastList';
 import type { BlowDownStepProps } from './useBlowDownWizard';
 
 const DEADMAN_CHOICES = [
   { value: false, label: 'Deadman sits' },
   { value: true, label: 'Deadman floats' },
 ];
-
-function describeCast({ closeH, slagT, ladleCount }: BlowDownCast, originAt: string | null): string {
-  const closeText = formatTimeOfDay(originAt, closeH) ?? formatQuantity(closeH, 1, 'h');
-  return `Dry at ${closeText} · slag\u00A0${formatQuantity(slagT, 0, 't')} · ${formatCount(ladleCount, 'ladle')}`;
-}
 
 function SalamanderSection({ wizard }: BlowDownStepProps): ReactElement {
   const { plan, fields, patchOptions } = wizard;
@@ -62,6 +55,8 @@ function SalamanderSection({ wizard }: BlowDownStepProps): ReactElement {
 
 export function TappingStep({ wizard }: BlowDownStepProps): ReactElement {
   const { plan, fields, result } = wizard;
+  const [castNumber, setCastNumber] = useState<number | null>(null);
+  const selectedCast = result?.casts.find((cast) => cast.castNumber === castNumber);
   return (
     <>
       <StepResults wizard={wizard}>
@@ -74,24 +69,23 @@ export function TappingStep({ wizard }: BlowDownStepProps): ReactElement {
         <NumberField {...fields.ironFlowTPerMin} />
         <NumberField {...fields.residualSlagM} />
       </FieldGrid>
-      {result && (
-        <ScheduleSection title="Last casts" caption="Opening time and iron">
-          {result.casts.map((cast, index) => (
-            <ScheduleRow
-              key={index}
-              label={formatQuantity(cast.openH, 1, 'h')}
-              clockTime={formatTimeOfDay(plan.scheduledAt, cast.openH)}
-              value={formatQuantity(cast.ironT, 0, 't')}
-            >
-              <ScheduleText
-                title={index === result.casts.length - 1 ? 'Last cast, blown dry' : `Cast ${index + 1}`}
-                detail={describeCast(cast, plan.scheduledAt)}
-              />
-            </ScheduleRow>
-          ))}
-        </ScheduleSection>
-      )}
+      {listOverlapNotes(wizard.evaluation.values.ironFlowTPerMin, wizard.basis).map((text) => (
+        <Notice key={text} tone="info" text={text} />
+      ))}
+      <Deferred>
+        {result && <CastList casts={result.casts} originAt={plan.scheduledAt} onSelect={setCastNumber} />}
+      </Deferred>
       {wizard.strategy.shouldTapSalamander && <SalamanderSection wizard={wizard} />}
+      {castNumber !== null && (
+        <CastSheet
+          wizard={wizard}
+          castNumber={castNumber}
+          timeQuantity="castOpenH"
+          timeH={selectedCast?.openH}
+          masses={selectedCast}
+          onClose={() => setCastNumber(null)}
+        />
+      )}
     </>
   );
 }

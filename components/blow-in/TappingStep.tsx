@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
-import { OverrideSheet } from '@/components/plans/OverrideSheet';
-import { PlanOverrideField } from '@/components/plans/PlanOverrideField';
+import { CastSheet } from '@/components/plans/CastSheet';
 import { ScheduleRow, ScheduleText } from '@/components/plans/ScheduleRow';
 import { ScheduleSection } from '@/components/plans/ScheduleSection';
 import { StepResults } from '@/components/plans/StepResults';
@@ -29,6 +28,7 @@ function describeCast({ slagT, siPct, tempC }: BlowInCast): string {
 export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
   const { plan, fields, result } = wizard;
   const [castNumber, setCastNumber] = useState<number | null>(null);
+  const selectedCast = result?.casts.find((cast) => cast.castNumber === castNumber);
   return (
     <>
       <StepResults wizard={wizard}>
@@ -52,14 +52,14 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
         </FieldGrid>
       </CollapsibleCard>
       {result && (
-        <ScheduleSection title="First casts" caption="Iron · tap to move">
+        <ScheduleSection title="First casts" caption="Iron · tap to change">
           {result.casts.map((cast) => (
             <ScheduleRow
               key={cast.castNumber}
               label={formatQuantity(cast.timeH.value, 1, 'h')}
               clockTime={formatTimeOfDay(getLightUpTime(plan), cast.timeH.value)}
               value={formatQuantity(cast.ironT, 0, 't')}
-              isOverridden={cast.timeH.isOverridden}
+              isOverridden={cast.timeH.isOverridden || cast.iron.isOverridden || cast.slag.isOverridden}
               onPress={() => setCastNumber(cast.castNumber)}
             >
               <ScheduleText
@@ -72,14 +72,14 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
       )}
       <Notice tone="neutral" text={SUMP_NOTE} />
       {castNumber !== null && (
-        <OverrideSheet wizard={wizard} title={`Cast ${castNumber}`} onClose={() => setCastNumber(null)}>
-          <PlanOverrideField
-            wizard={wizard}
-            quantity="castTimeH"
-            target={castNumber}
-            result={result?.casts.at(castNumber - 1)?.timeH}
-          />
-        </OverrideSheet>
+        <CastSheet
+          wizard={wizard}
+          castNumber={castNumber}
+          timeQuantity="castTimeH"
+          timeH={selectedCast?.timeH}
+          masses={selectedCast}
+          onClose={() => setCastNumber(null)}
+        />
       )}
     </>
   );

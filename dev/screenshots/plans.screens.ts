@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import {
   addFurnace,
   fillField,
@@ -9,10 +9,24 @@ import {
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { pickTime } from '@/dev/playwright/clockActions';
+import { chooseFile } from '@/dev/playwright/importActions';
 import { chooseOption, chooseStep, startPlan } from '@/dev/playwright/planActions';
 import { unlockPremium } from '@/dev/playwright/unlockPremium';
+import { MS_PER_HOUR } from '@/lib/engine/constants';
 import { waitForScene } from './captureScene';
 import { captureReport, captureScreen } from './captureScreen';
+
+const BLOW_IN_SHEET = `Parameter;Value;Unit
+Initial blast;84000;Nm3/h
+Blast temperature;720;C
+Plugged tuyeres;6;Nos
+Ladle capacity;100;t`;
+
+const BLOW_DOWN_SHEET = `Parameter;Value;Unit
+Outage;90;days
+Top temperature;330;C
+Coke cover;45;t
+Bottom wear;600;mm`;
 
 async function captureSteps(page: Page, prefix: string, titles: string[]): Promise<void> {
   for (const title of titles) {
@@ -25,6 +39,14 @@ async function capturePlanReport(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Report');
   await captureReport(page, `plans/${name}`);
   await pressButton(page, 'Back');
+}
+
+async function importInputs(page: Page, name: string, content: string): Promise<void> {
+  await pressButton(page, /^Import/);
+  await chooseFile(page, 'Procedure.csv', content);
+  await getButton(page, /^Apply/).waitFor();
+  await captureScreen(page, `plans/${name}`);
+  await pressButton(page, /^Apply/);
 }
 
 test.beforeEach(async ({ page }) => {
@@ -89,6 +111,34 @@ test('blow-down steps', async ({ page }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'plans/gas-log');
   await capturePlanReport(page, 'blow-down');
+});
+
+test('imports, casts and stale gas', async ({ page }) => {
+  await startPlan(page, 'Blow-in');
+  await chooseStep(page, 'Inputs');
+  await importInputs(page, 'in-import', BLOW_IN_SHEET);
+  await expect(page.getByRole('textbox', { name: 'Initial blast' })).toHaveValue('1400');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await startPlan(page, 'Blow-down');
+  await importInputs(page, 'down-import', BLOW_DOWN_SHEET);
+  await expect(page.getByRole('textbox', { name: 'Outage' })).toHaveValue('90');
+  await chooseStep(page, 'Tapping');
+  await pressButton(page, /Cast 2/);
+  await fillField(page, 'Iron tapped', '150');
+  await captureScreen(page, 'plans/cast');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'plans/cast-entered');
+  await chooseStep(page, 'Timeline');
+  await chooseOption(page, 'Gas readings');
+  await pressButton(page, 'Add a reading');
+  await fillField(page, 'Measured H₂', '3.1');
+  await fillField(page, 'Measured top', '330');
+  await pressButton(page, 'Save');
+  await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + 1.75 * MS_PER_HOUR);
+  await page.getByText('Gas analyser lost').click();
+  await page.getByText('Too old').waitFor();
+  await captureScreen(page, 'plans/gas-stale');
 });
 
 test('stops and lists', async ({ page }) => {

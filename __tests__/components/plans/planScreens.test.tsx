@@ -39,6 +39,28 @@ describe('the wizard', () => {
     expect(screen.getByText('entered')).toBeOnTheScreen();
   });
 
+  it('marks a blow-down cast whose iron is overridden', async () => {
+    await renderPlan('blowDown', { step: 4 });
+    await pressButton(/Cast 2/);
+
+    await fillField('Iron tapped', '150');
+    await pressButton('Done');
+
+    expect(screen.getByText('entered')).toBeOnTheScreen();
+  });
+
+  it('states the entered O2 warning as the condition for reconnecting the gas', async () => {
+    await renderPlan('blowDown', { step: 3, purpose: 'tuyere', inputs: { oxygenWarningPct: 0.4 } });
+
+    expect(await screen.findByText(/Connect the gas only with O₂ below 0.4/)).toBeOnTheScreen();
+  });
+
+  it('asks for two tapholes when one is too slow for the output', async () => {
+    await renderPlan('blowDown', { step: 4, furnace: { innerVolumeM3: 5500 } });
+
+    expect(await screen.findByText(/Overlap two tapholes/)).toBeOnTheScreen();
+  });
+
   it('resets an override that leaves the plan without a result', async () => {
     await renderPlan('blowIn', { overrides: [createOverride('castTimeH', 3, 1)] });
 

@@ -33,8 +33,8 @@ function planStop(inputs: BlowDownInputs): Result<StopPlan, BlowDownFailure> {
   const recipeFailure = findRecipeFailure([charge.recipe]);
   if (recipeFailure) return createFailure(recipeFailure);
   const shutdown = planShutdown(inputs, volumeM3);
-  if (!shutdown) return createFailure({ code: 'blastTooLow' });
-  return createSuccess({ ...shutdown, method: 'stop', charge, restart: planRestart(inputs) });
+  if (!shutdown.isOk) return shutdown;
+  return createSuccess({ ...shutdown.value, method: 'stop', charge, restart: planRestart(inputs) });
 }
 
 /** The coke blank of the banking burden reaches the tuyeres at blast off. */
@@ -43,8 +43,8 @@ function planBank(inputs: BlowDownInputs): Result<BankPlan, BlowDownFailure> {
   if (!filling.isOk) return filling;
   const volumeM3 = sumBy(filling.value.layers, (layer) => (layer.chargeCount > 0 ? layer.volumeM3 : 0));
   const shutdown = planShutdown(inputs, volumeM3);
-  if (!shutdown) return createFailure({ code: 'blastTooLow' });
-  return createSuccess({ ...shutdown, method: 'bank', filling: filling.value });
+  if (!shutdown.isOk) return shutdown;
+  return createSuccess({ ...shutdown.value, method: 'bank', filling: filling.value });
 }
 
 const PLANNERS = { descent: planDescent, stop: planStop, bank: planBank };

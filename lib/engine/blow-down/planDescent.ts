@@ -10,7 +10,7 @@ import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateDescentRate, calculateLightCharge, type LightCharge } from './lightCharge';
-import { scheduleCasts, type BlowDownCast } from './scheduleCasts';
+import { scheduleCasts, type BlowDownCast, type CastFailure } from './scheduleCasts';
 import { simulateDescent, type DescentHour } from './simulateDescent';
 import { buildStockColumn, calculateStockVolume, calculateZoneDepths } from './stockColumn';
 
@@ -35,6 +35,7 @@ export interface DescentPlan {
 
 export type DescentFailure =
   | RecipeFailure
+  | CastFailure
   | { code: 'targetBelowTuyeres'; targetDepthM: number; tuyereDepthM: number }
   | { code: 'targetAboveStock' }
   | { code: 'coverTooLarge' }
@@ -78,6 +79,8 @@ export function planDescent(inputs: BlowDownInputs): Result<DescentPlan, Descent
     ironT: tabulateByTime(column.ironByCarbon),
     slagT: tabulateByTime(column.slagByCarbon),
   };
+  const casts = scheduleCasts(inputs, production, 0, durationH);
+  if (!casts.isOk) return casts;
   return createSuccess({
     method: 'descent',
     charge,
@@ -93,6 +96,6 @@ export function planDescent(inputs: BlowDownInputs): Result<DescentPlan, Descent
       { quantity: 'sprayCapacityTph', target: null },
       SPRAY_CAPACITY_FACTOR * peakSprayTph,
     ),
-    casts: scheduleCasts(inputs, production, 0, durationH),
+    casts: casts.value,
   });
 }

@@ -2,8 +2,8 @@ import { interpolateLinear } from '@/lib/engine/math/interpolation';
 import { invertTable } from '@/lib/engine/math/invertTable';
 import { applyOverride } from '@/lib/engine/planning/overrides';
 import type { BlowDownInputs } from './blowDownInputs';
+import { calculateLevelMargin, calculateRatedLevelRise } from './castingEstimates';
 import type { BlastHour } from './planShutdown';
-import { calculateLevelMargin, calculateRatedLevelRise } from './scheduleCasts';
 
 /** Blast on is hour 0. */
 export interface Restart {

@@ -1,9 +1,10 @@
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/engine/constants';
 import { invertTable } from '@/lib/engine/math/invertTable';
 import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateDescentRate } from './lightCharge';
-import { scheduleCasts, type BlowDownCast } from './scheduleCasts';
+import { scheduleCasts, type BlowDownCast, type CastFailure } from './scheduleCasts';
 import { MAX_DESCENT_HOURS } from './simulateDescent';
 
 const LAST_CAST_COUNT = 3;
@@ -24,9 +25,12 @@ export interface Shutdown {
 
 /**
  * Counts back from blast off until `volumeM3` of normal burden has been consumed. Descent and output
- * are proportional to blast. Returns null when that takes longer than `MAX_DESCENT_HOURS`.
+ * are proportional to blast. Fails when that takes longer than `MAX_DESCENT_HOURS`.
  */
-export function planShutdown(inputs: BlowDownInputs, volumeM3: number): Shutdown | null {
+export function planShutdown(
+  inputs: BlowDownInputs,
+  volumeM3: number,
+): Result<Shutdown, CastFailure | { code: 'blastTooLow' }> {
   const { basis, values, overrides } = inputs;
   const { ratedBlastNm3min, ratedOutputTpd } = basis.profile;
   const requiredRatedHours = volumeM3 / calculateDescentRate(inputs);
@@ -42,7 +46,7 @@ export function planShutdown(inputs: BlowDownInputs, volumeM3: number): Shutdown
     hours.push({ hour, blastNm3min });
     ratedHours.push([index + 1, ratedHours[index][1] + blastNm3min.value / ratedBlastNm3min]);
   }
-  if (ratedHours[MAX_DESCENT_HOURS][1] < requiredRatedHours) return null;
+  if (ratedHours[MAX_DESCENT_HOURS][1] < requiredRatedHours) return createFailure({ code: 'blastTooLow' });
 
   const leadTimeH = invertTable(ratedHours, requiredRatedHours);
   const tabulateOutput = (ratedTph: number): [number, number][] =>
@@ -53,9 +57,11 @@ export function planShutdown(inputs: BlowDownInputs, volumeM3: number): Shutdown
     slagT: tabulateOutput((ironTph * basis.normalResult.slagKgPerThm) / KG_PER_TONNE),
   };
   const castPeriodH = LAST_CAST_COUNT * values.castIntervalH;
-  return {
+  const casts = scheduleCasts(inputs, production, -castPeriodH, 0);
+  if (!casts.isOk) return casts;
+  return createSuccess({
     leadTimeH,
     hours: hours.slice(0, Math.ceil(Math.max(leadTimeH, castPeriodH))).reverse(),
-    casts: scheduleCasts(inputs, production, -castPeriodH, 0),
-  };
+    casts: casts.value,
+  });
 }

@@ -1,32 +1,35 @@
-import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR } from '@/lib/engine/constants';
-import { HEARTH_AMBER_FRACTION } from '@/lib/engine/hearth/liquidHeight';
+import { MINUTES_PER_HOUR } from '@/lib/engine/constants';
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
-import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
+import {
+  interpolateLinear,
+  interpolateTable,
+  type InterpolationTable,
+} from '@/lib/engine/math/interpolation';
+import { drainHearth, EMPTY_HEARTH, type CastMasses, type Liquids } from '@/lib/engine/planning/drainHearth';
 import { calculateLevelFraction } from '@/lib/engine/planning/hearthLevel';
-import type { PlanningBasis } from '@/lib/engine/planning/planningInputs';
-import type { BlowDownInputs, BlowDownValues } from './blowDownInputs';
+import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
+import type { BlowDownInputs } from './blowDownInputs';
 
 const MIN_CAST_DURATION_H = 0.5;
-/** Allows, in the default interval, for the extra coke ash and flux per tonne of iron in a light burden. */
-const LIGHT_BURDEN_LIQUID_FACTOR = 1.15;
+const DRY_TIME_STEP_H = 0.05;
 /** Every second cast is skipped while the level rises by less than this fraction of taphole to tuyere. */
 const MIN_CAST_LEVEL_FRACTION = 0.1;
 
-/** Indexed by inner volume in m³. Evidence level: practice. */
-const CASTS_PER_DAY: InterpolationTable = [
-  [500, 15],
-  [1500, 12],
-  [3000, 10],
-];
-
-export interface BlowDownCast {
-  openH: number;
+export interface BlowDownCast extends CastMasses {
+  castNumber: number;
+  openH: Overridable;
   closeH: number;
-  ironT: number;
-  slagT: number;
   ladleCount: number;
-  /** The top of the slag at the opening, as a fraction of taphole to tuyere. */
+  /** The highest top of the slag during the cast, as a fraction of taphole to tuyere. */
   levelFraction: number;
+}
+
+export interface CastFailure {
+  code: 'castOutOfOrder';
+  castNumber: number;
+  earliestH: number;
+  blastOffH: number;
 }
 
 /** Cumulative tonnes against hours. */
@@ -35,69 +38,115 @@ export interface Production {
   slagT: InterpolationTable;
 }
 
-/** Returns the rise of the hearth level per hour at rated output, as a fraction of taphole to tuyere. */
-export function calculateRatedLevelRise({ profile, normalResult }: PlanningBasis): number {
-  const ironTph = profile.ratedOutputTpd / HOURS_PER_DAY;
-  return calculateLevelFraction(ironTph, (ironTph * normalResult.slagKgPerThm) / KG_PER_TONNE, profile);
+/** Returns whether the iron and slag that `cast` leaves both round to 0 t. */
+export function isCastDry({ remainder }: BlowDownCast): boolean {
+  return Math.round(Math.max(remainder.ironT, remainder.slagT)) === 0;
 }
 
-/** Returns the space above the residual slag and below the amber level, as a fraction of taphole to tuyere. */
-export function calculateLevelMargin({ profile }: PlanningBasis, residualSlagM: number): number {
-  return Math.max(0, HEARTH_AMBER_FRACTION - residualSlagM / profile.tapholeToTuyereM);
+/** Returns `initial` plus what is made from `startH` to `endH`. */
+function accumulateLiquids(initial: Liquids, production: Production, startH: number, endH: number): Liquids {
+  const getTotalT = (key: keyof Liquids): number =>
+    initial[key] + interpolateTable(production[key], endH) - interpolateTable(production[key], startH);
+  return { ironT: getTotalT('ironT'), slagT: getTotalT('slagT') };
 }
 
-/** Returns the usual hours between casts, shortened where the hearth would pass amber while closed. */
-export function estimateCastInterval(
-  basis: PlanningBasis,
-  { ironFlowTPerMin, residualSlagM }: Pick<BlowDownValues, 'ironFlowTPerMin' | 'residualSlagM'>,
-): number {
-  const { innerVolumeM3, ratedOutputTpd } = basis.profile;
-  const usualIntervalH = HOURS_PER_DAY / interpolateTable(CASTS_PER_DAY, innerVolumeM3);
-  const ratedOpenFraction = ratedOutputTpd / (HOURS_PER_DAY * MINUTES_PER_HOUR * ironFlowTPerMin);
-  // A lower output also shortens the casts, so the level peaks when the taphole is open half the time.
-  const worstOutputFraction = Math.min(1, 0.5 / ratedOpenFraction);
-  const closedFraction = 1 - worstOutputFraction * ratedOpenFraction;
-  const levelRisePerH = LIGHT_BURDEN_LIQUID_FACTOR * worstOutputFraction * calculateRatedLevelRise(basis);
-  return Math.min(
-    usualIntervalH,
-    calculateLevelMargin(basis, residualSlagM) / (levelRisePerH * closedFraction),
-  );
-}
-
-/**
- * Returns the casts that drain `production` from a dry hearth at `startH`. They close at equal
- * intervals of at most `castIntervalH`, and the last one at blast off, `endH`.
- */
-export function scheduleCasts(
+/** Returns the closing times without overrides: equal intervals of at most `castIntervalH`, up to `endH`. */
+function listRegularCloseTimes(
   { basis, values }: BlowDownInputs,
   production: Production,
   startH: number,
   endH: number,
-): BlowDownCast[] {
-  const { profile } = basis;
-  const casts: BlowDownCast[] = [];
+): number[] {
   const castCount = Math.max(1, Math.ceil(roundToDecimals((endH - startH) / values.castIntervalH, 6)));
   const intervalH = (endH - startH) / castCount;
+  const closeTimesH: number[] = [];
   for (let index = castCount - 1; index >= 0; index -= 1) {
-    const dryH = casts.at(-1)?.closeH ?? startH;
-    const getMadeT = (table: InterpolationTable, timeH: number): number =>
-      interpolateTable(table, timeH) - interpolateTable(table, dryH);
-    const getLevelRise = (timeH: number): number =>
-      calculateLevelFraction(getMadeT(production.ironT, timeH), getMadeT(production.slagT, timeH), profile);
-
     const closeH = endH - index * intervalH;
-    if (index % 2 === 1 && getLevelRise(closeH) < MIN_CAST_LEVEL_FRACTION) continue;
-    const ironT = getMadeT(production.ironT, closeH);
-    const durationH = Math.max(MIN_CAST_DURATION_H, ironT / values.ironFlowTPerMin / MINUTES_PER_HOUR);
-    const openH = Math.max(dryH, closeH - durationH);
-    casts.push({
-      openH,
+    const { ironT, slagT } = accumulateLiquids(
+      EMPTY_HEARTH,
+      production,
+      closeTimesH.at(-1) ?? startH,
       closeH,
-      ironT,
-      slagT: getMadeT(production.slagT, closeH),
-      ladleCount: Math.max(1, Math.ceil(ironT / values.ladleCapacityT)),
-      levelFraction: values.residualSlagM / profile.tapholeToTuyereM + getLevelRise(openH),
-    });
+    );
+    const levelRise = calculateLevelFraction(ironT, slagT, basis.profile);
+    if (index % 2 === 0 || levelRise >= MIN_CAST_LEVEL_FRACTION) closeTimesH.push(closeH);
   }
-  return casts;
+  return closeTimesH;
+}
+
+/**
+ * Returns the cast after `previous`, opened in time to be dry at `dueCloseH`. With an entered opening
+ * time, it runs until it is dry or until `endH`. It taps no more iron than `ironFlowTPerMin` allows.
+ */
+function planCast(
+  { basis: { profile }, values, overrides }: BlowDownInputs,
+  production: Production,
+  previous: Pick<BlowDownCast, 'castNumber' | 'closeH' | 'remainder'>,
+  dueCloseH: number,
+  endH: number,
+): BlowDownCast {
+  const castNumber = previous.castNumber + 1;
+  const flowTph = values.ironFlowTPerMin * MINUTES_PER_HOUR;
+  const getLiquids = (timeH: number): Liquids =>
+    accumulateLiquids(previous.remainder, production, previous.closeH, timeH);
+  const getDurationH = (closeH: number): number =>
+    Math.max(MIN_CAST_DURATION_H, getLiquids(closeH).ironT / flowTph);
+  const getLevelFraction = ({ ironT, slagT }: Liquids): number =>
+    values.residualSlagM / profile.tapholeToTuyereM + calculateLevelFraction(ironT, slagT, profile);
+
+  function findDryTime(openH: number): number {
+    for (let timeH = openH + MIN_CAST_DURATION_H; timeH < endH; timeH += DRY_TIME_STEP_H)
+      if (timeH >= openH + getDurationH(timeH)) return timeH;
+    return endH;
+  }
+
+  const openH = applyOverride(
+    overrides,
+    { quantity: 'castOpenH', target: castNumber },
+    Math.max(previous.closeH, dueCloseH - getDurationH(dueCloseH)),
+  );
+  // The last cast stays open until blast off.
+  const closeH = openH.isOverridden && dueCloseH < endH ? findDryTime(openH.value) : dueCloseH;
+  const masses = drainHearth(overrides, castNumber, getLiquids(closeH), flowTph * (closeH - openH.value));
+  return {
+    ...masses,
+    castNumber,
+    openH,
+    closeH,
+    ladleCount: Math.max(1, Math.ceil(masses.ironT / values.ladleCapacityT)),
+    levelFraction: Math.max(getLevelFraction(getLiquids(openH.value)), getLevelFraction(masses.remainder)),
+  };
+}
+
+/**
+ * Returns the casts that drain `production` from a dry hearth at `startH` to blast off at `endH`.
+ * The casts after an overridden one share the time that is left.
+ */
+export function scheduleCasts(
+  inputs: BlowDownInputs,
+  production: Production,
+  startH: number,
+  endH: number,
+): Result<BlowDownCast[], CastFailure> {
+  const casts: BlowDownCast[] = [];
+  let regularStartH = startH;
+  for (const regularCloseH of listRegularCloseTimes(inputs, production, startH, endH)) {
+    const previous = casts.at(-1) ?? { castNumber: 0, closeH: startH, remainder: EMPTY_HEARTH };
+    const remainingFraction = regularCloseH < endH ? (endH - regularCloseH) / (endH - regularStartH) : 0;
+    const dueCloseH = interpolateLinear(endH, previous.closeH, remainingFraction);
+    const cast = planCast(inputs, production, previous, dueCloseH, endH);
+    const { castNumber, openH } = cast;
+    const isTooEarly = roundToDecimals(openH.value, 1) < roundToDecimals(previous.closeH, 1);
+    if (openH.isOverridden && (isTooEarly || openH.value >= endH))
+      return createFailure({
+        code: 'castOutOfOrder',
+        castNumber,
+        earliestH: previous.closeH,
+        blastOffH: endH,
+      });
+    casts.push(cast);
+    if (cast.closeH === endH) break;
+    regularStartH = regularCloseH;
+  }
+  return createSuccess(casts);
 }

@@ -1,7 +1,10 @@
 import { HEARTH_AMBER_FRACTION } from '@/lib/engine/hearth/liquidHeight';
+import { clampValue } from '@/lib/engine/math/arithmetic';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
 import { invertTable } from '@/lib/engine/math/invertTable';
 import { calculateCarbonRate } from '@/lib/engine/planning/blastCarbon';
+import { drainHearth, EMPTY_HEARTH, type CastMasses } from '@/lib/engine/planning/drainHearth';
+import { calculateLevelFraction } from '@/lib/engine/planning/hearthLevel';
 import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowInInputs } from './blowInInputs';
@@ -10,13 +13,11 @@ import type { ProductionCurve } from './productionCurve';
 
 export const MAX_BLOW_IN_HOURS = 240;
 export const MIN_FIRST_CAST_H = 2;
+const MIN_CAST_INTERVAL_H = 0.25;
 
-export interface SimulatedCast {
+export interface SimulatedCast extends CastMasses {
   castNumber: number;
   timeH: Overridable;
-  /** Made since the previous cast. */
-  ironT: number;
-  slagT: number;
   /** The top of the slag at the opening, as a fraction of taphole to tuyere. */
   levelFraction: number;
   /** Burnt since light-up. */
@@ -51,11 +52,19 @@ function findDueTime(
     return carbonT <= burntCarbonT ? invertTable(carbonByTime, carbonT) : Infinity;
   }
 
-  const castLevelFraction = previous ? interpolateTable(curve.levelFraction, previous.carbonT) : 0;
-  const amberTimeH = findTime(curve.levelFraction, castLevelFraction + HEARTH_AMBER_FRACTION);
-  if (previous) return Math.min(previous.timeH.value + values.castIntervalH, amberTimeH);
-  const ironTimeH = findTime(curve.ironT, values.firstCastIronTPerM3 * basis.profile.innerVolumeM3);
-  return Math.max(MIN_FIRST_CAST_H, Math.min(ironTimeH, amberTimeH));
+  const findAmberTime = (tappedLevelFraction: number): number =>
+    findTime(curve.levelFraction, tappedLevelFraction + HEARTH_AMBER_FRACTION);
+
+  if (!previous) {
+    const ironTimeH = findTime(curve.ironT, values.firstCastIronTPerM3 * basis.profile.innerVolumeM3);
+    return Math.max(MIN_FIRST_CAST_H, Math.min(ironTimeH, findAmberTime(0)));
+  }
+  const { timeH, carbonT, remainder } = previous;
+  const amberTimeH = findAmberTime(
+    interpolateTable(curve.levelFraction, carbonT) -
+      calculateLevelFraction(remainder.ironT, remainder.slagT, basis.profile),
+  );
+  return clampValue(amberTimeH, timeH.value + MIN_CAST_INTERVAL_H, timeH.value + values.castIntervalH);
 }
 
 /** Steps hour by hour until ore has reached the tuyeres and `castCount` casts are made. */
@@ -79,12 +88,15 @@ export function simulateBlowIn(
     const previousCarbonT = casts.at(-1)?.carbonT ?? 0;
     const getIncrease = (table: InterpolationTable): number =>
       interpolateTable(table, carbonT) - interpolateTable(table, previousCarbonT);
+    const remainder = casts.at(-1)?.remainder ?? EMPTY_HEARTH;
+    const ironT = remainder.ironT + getIncrease(curve.ironT);
+    const slagT = remainder.slagT + getIncrease(curve.slagT);
+    const castNumber = casts.length + 1;
     casts.push({
-      castNumber: casts.length + 1,
+      ...drainHearth(overrides, castNumber, { ironT, slagT }),
+      castNumber,
       timeH,
-      ironT: getIncrease(curve.ironT),
-      slagT: getIncrease(curve.slagT),
-      levelFraction: getIncrease(curve.levelFraction),
+      levelFraction: calculateLevelFraction(ironT, slagT, basis.profile),
       carbonT,
     });
   }

@@ -2,8 +2,10 @@ import type { BlowDownInputs } from '@/lib/engine/blow-down/blowDownInputs';
 import type { BlowDownFailure, BlowDownResult } from '@/lib/engine/blow-down/calculateBlowDownPlan';
 import type { LightCharge } from '@/lib/engine/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
+import { isCastDry } from '@/lib/engine/blow-down/scheduleCasts';
 import { BAG_FILTER_MAX_TEMP_C, MAX_DESCENT_HOURS } from '@/lib/engine/blow-down/simulateDescent';
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
+import { calculateLevelFraction } from '@/lib/engine/planning/hearthLevel';
 import type { Band } from '@/lib/engine/status';
 import {
   describeFillingFailure,
@@ -27,6 +29,9 @@ const MIN_CLEARANCE_M = 1;
 const MAX_BED_ABOVE_TUYERES_M = 2;
 const DESCENT_REDUCTION_PCT = { greenMin: 10, greenMax: 25 };
 const SILICON_PCT = { greenMin: 0.7, greenMax: 1.2 };
+
+/** The most liquid that the last cast may leave, as a fraction of taphole to tuyere. An assumption. */
+const MAX_BLAST_OFF_LEVEL_FRACTION = 0.1;
 
 function listPurposeAdvice({ purpose, values }: BlowDownInputs, result: BlowDownResult): Advice[] {
   const outage = { value: values.outageDays, decimals: 0 };
@@ -168,6 +173,19 @@ function listTimelineAdvice(inputs: BlowDownInputs, result: BlowDownResult, topT
   ];
 }
 
+function listLastCastAdvice({ basis }: BlowDownInputs, { casts }: BlowDownResult): Advice[] {
+  const lastCast = casts[casts.length - 1];
+  if (isCastDry(lastCast)) return [];
+  const { ironT, slagT } = lastCast.remainder;
+  const levelFraction = calculateLevelFraction(ironT, slagT, basis.profile);
+  return [
+    {
+      tone: levelFraction > MAX_BLAST_OFF_LEVEL_FRACTION ? 'red' : 'amber',
+      text: `The hearth is not dry at blast off: it holds ${formatQuantity(ironT, 0, 't')} of iron and ${formatQuantity(slagT, 0, 't')} of slag, and slag can run into the tuyeres. Open earlier, tap faster or reset the tonnes that you entered.`,
+    },
+  ];
+}
+
 export function listBlowDownFindings(
   inputs: BlowDownInputs,
   result: BlowDownResult,
@@ -183,7 +201,7 @@ export function listBlowDownFindings(
         ? listFillingAdvice(result.filling, 'banked', inputs.values, inputs.basis.profile)
         : listChargeAdvice(inputs, result.charge, result.method === 'descent'),
     timeline: listTimelineAdvice(inputs, result, topTempBand),
-    tapping: listHearthLevelAdvice(result.casts),
+    tapping: [...listHearthLevelAdvice(result.casts), ...listLastCastAdvice(inputs, result)],
   };
 }
 
@@ -205,6 +223,11 @@ export function describeBlowDownFailure(failure: BlowDownFailure): PlanFailure {
       return {
         stepId: 'timeline',
         text: `The blast is zero or too low: the burden would not come down within ${MAX_DESCENT_HOURS} h. Raise the blast.`,
+      };
+    case 'castOutOfOrder':
+      return {
+        stepId: 'tapping',
+        text: `Cast ${failure.castNumber} must open between ${formatQuantity(failure.earliestH, 1, 'h')} and blast off at ${formatQuantity(failure.blastOffH, 1, 'h')}. Change or reset its opening time.`,
       };
     default:
       return { stepId: 'burden', text: describeFillingFailure(failure) };

@@ -24,7 +24,10 @@ function listDescentCharts(plan: DescentPlan, { profile }: PlanBasis): PlanChart
       title: 'Stock level by hour, to scale',
       buildDrawing: (width) => buildDescentDrawing(plan, profile, width),
     },
-    createPlanChart('Blast', 'Blast', { ...buildBlastChart(hours, DESCENT_TIME_LABEL, durationH), markers }),
+    createPlanChart('Blast', 'Blast by hour', {
+      ...buildBlastChart(hours, DESCENT_TIME_LABEL, durationH),
+      markers,
+    }),
     createPlanChart('Spray', 'Top spray', {
       description: `Top spray by hour, with a peak of ${Math.round(plan.peakSprayTph)} t/h`,
       xAxis: { label: DESCENT_TIME_LABEL },

@@ -1,5 +1,5 @@
 import type { BlowDownInputKey, BlowDownScope, BlowDownValues } from '@/lib/engine/blow-down/blowDownInputs';
-import { estimateCastInterval } from '@/lib/engine/blow-down/scheduleCasts';
+import { estimateCastInterval, estimateIronFlow } from '@/lib/engine/blow-down/castingEstimates';
 import { selectStrategy } from '@/lib/engine/blow-down/selectStrategy';
 import { calculateZoneDepths, DESCENT_ZONES } from '@/lib/engine/blow-down/stockColumn';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
@@ -80,7 +80,10 @@ function getSlagDefaults(plan: BlowDownPlan, { furnaceBurden: { burden } }: Plan
 export function getBlowDownDefaults(plan: BlowDownPlan, basis: PlanBasis): BlowDownValues {
   const shared = getSharedDefaults(basis);
   const casting = {
-    ironFlowTPerMin: basis.hearth.ironFlowTPerMin,
+    ironFlowTPerMin: fitDefault(
+      BLOW_DOWN_INPUTS.ironFlowTPerMin,
+      estimateIronFlow(basis, basis.hearth.ironFlowTPerMin),
+    ),
     residualSlagM: basis.hearth.residualSlagM,
   };
   const castIntervalH = estimateCastInterval(basis, resolveInputs(plan.inputs, casting));

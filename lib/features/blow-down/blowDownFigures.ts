@@ -2,7 +2,7 @@ import type { BlowDownResult, StopPlan } from '@/lib/engine/blow-down/calculateB
 import type { Salamander } from '@/lib/engine/blow-down/calculateSalamander';
 import type { LightCharge } from '@/lib/engine/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
-import { roundToStep } from '@/lib/engine/math/arithmetic';
+import { roundToDecimals, roundToStep } from '@/lib/engine/math/arithmetic';
 import type { PlanBasis } from '@/lib/features/plans/planBasis';
 import { formatClockTime, formatRange } from '@/lib/features/plans/planTime';
 import { formatCount, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
@@ -68,6 +68,18 @@ export function describeChargingStart(
   const clockText = originAt === null ? '' : ` on ${formatClockTime(originAt, -leadTimeH)},`;
   const origin = method === 'descent' ? 'the last charge' : 'blast off';
   return `Start this burden${clockText} ${formatQuantity(leadTimeH, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
+}
+
+/** Returns a note when `ironFlowTPerMin` is more than one taphole of the furnace passes. */
+export function listOverlapNotes(ironFlowTPerMin: number, { hearth, profile }: PlanBasis): string[] {
+  if (ironFlowTPerMin <= roundToDecimals(hearth.ironFlowTPerMin, 1)) return [];
+  const remedy =
+    profile.tapholeCount > 1
+      ? 'Overlap two tapholes in each cast.'
+      : 'Check that a larger drill bit gives that flow.';
+  return [
+    `These casts need ${formatQuantity(ironFlowTPerMin, 1, 't/min')} of iron, and one taphole passes ${formatQuantity(hearth.ironFlowTPerMin, 1, 't/min')}. ${remedy}`,
+  ];
 }
 
 export function listDescentTotals({ blastVolumeNm3, sprayWaterT }: DescentPlan): Figure[] {

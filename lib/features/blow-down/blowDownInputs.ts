@@ -161,7 +161,15 @@ export const BLOW_DOWN_SPECIFIC_INPUTS: InputDefinitions<Exclude<BlowDownInputKe
     'The largest share of the sump that holds iron and not coke.',
     'The upper estimate, for which ladles and pits are sized.',
   ),
-  ironFlowTPerMin: { ...HEARTH_SETTING_INPUTS.ironFlowTPerMin, defaultValue: FROM_HEARTH_SETTINGS },
+  ironFlowTPerMin: {
+    ...HEARTH_SETTING_INPUTS.ironFlowTPerMin,
+    defaultValue: `${FROM_HEARTH_SETTINGS}, or that of two overlapping tapholes where one is too slow`,
+    help: {
+      ...HEARTH_SETTING_INPUTS.ironFlowTPerMin.help,
+      meaning: 'The average rate at which iron leaves the hearth during a cast, through all open tapholes.',
+      effect: 'The length of each cast, and whether the hearth is dry at blast off.',
+    },
+  },
   residualSlagM: { ...HEARTH_SETTING_INPUTS.residualSlagM, defaultValue: FROM_HEARTH_SETTINGS },
 };
 

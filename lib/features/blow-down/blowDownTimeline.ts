@@ -4,7 +4,7 @@ import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
 import { selectStrategy } from '@/lib/engine/blow-down/selectStrategy';
 import type { DescentHour } from '@/lib/engine/blow-down/simulateDescent';
 import { planHourActions, type TimelineAction, type TimelineEntry } from '@/lib/features/plans/timelineEntry';
-import { formatCount, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
+import { formatCount, formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import { COOLING_TEXTS } from './blowDownContent';
 import { ZONE_LABELS } from './blowDownInputs';
 
@@ -157,8 +157,7 @@ function listRestartEntries({ values }: TimelineInputs, { restart }: StopPlan): 
   const startActions = [
     {
       title: 'Blast on',
-      detail:
-        'Bleeders open and purge on. Connect the gas only with O₂ below 0.6\u00A0% and a passed gas test.',
+      detail: `Bleeders open and purge on. Connect the gas only with O₂ below ${formatEnteredNumber(values.oxygenWarningPct)}\u00A0% and a passed gas test.`,
     },
     ...(values.stopHours > MAX_STOP_WITH_OPEN_TUYERES_H ? [tuyereAction] : []),
   ];

@@ -1,5 +1,6 @@
 import type { BlowDownValues } from '@/lib/engine/blow-down/blowDownInputs';
 import type { BlowDownResult } from '@/lib/engine/blow-down/calculateBlowDownPlan';
+import { isCastDry } from '@/lib/engine/blow-down/scheduleCasts';
 import { selectStrategy } from '@/lib/engine/blow-down/selectStrategy';
 import { listSlagFigures } from '@/lib/features/burden/burdenFigures';
 import type { PlanBasis } from '@/lib/features/plans/planBasis';
@@ -14,6 +15,7 @@ import {
   listSummarySections,
 } from '@/lib/features/plans/planReportSections';
 import { formatPlanTime } from '@/lib/features/plans/planTime';
+import { formatOverridable } from '@/lib/features/plans/timelineEntry';
 import { formatDateTime } from '@/lib/inputs/formatDate';
 import { formatCount, formatNumber, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
@@ -29,7 +31,12 @@ import {
   SALAMANDER_SAFETY_NOTE,
 } from './blowDownContent';
 import { listBlowDownInputKeys } from './blowDownDefaults';
-import { buildChargeTable, listDescentTotals, listSalamanderFigures } from './blowDownFigures';
+import {
+  buildChargeTable,
+  listDescentTotals,
+  listOverlapNotes,
+  listSalamanderFigures,
+} from './blowDownFigures';
 import { BLOW_DOWN_INPUTS } from './blowDownInputs';
 import { buildBlowDownTimeline } from './blowDownTimeline';
 import type { BlowDownEvaluation } from './evaluateBlowDownPlan';
@@ -60,20 +67,21 @@ function listTappingSections(
   return [
     {
       kind: 'table',
-      title: 'Tapping plan',
+      title: 'Tapping plan (* entered)',
       columns: [
         { label: 'Cast', weight: 0.7 },
         { label: 'Open', weight: 2.3 },
-        { label: 'Dry', weight: 2.3 },
+        { label: 'Close', weight: 2.3 },
         ...listNumericColumns(['Iron, t', 'Slag, t', 'Ladles', 'Level, %']),
       ],
-      rows: casts.map((cast, index) => [
-        String(index + 1),
-        formatPlanTime(originAt, cast.openH),
-        formatPlanTime(originAt, cast.closeH),
-        ...[cast.ironT, cast.slagT, cast.ladleCount, 100 * cast.levelFraction].map((value) =>
-          formatNumber(value, 0),
-        ),
+      rows: casts.map((cast) => [
+        String(cast.castNumber),
+        (cast.openH.isOverridden ? '*' : '') + formatPlanTime(originAt, cast.openH.value),
+        formatPlanTime(originAt, cast.closeH) + (isCastDry(cast) ? '' : ', not dry'),
+        formatOverridable(cast.iron, 0),
+        formatOverridable(cast.slag, 0),
+        formatNumber(cast.ladleCount, 0),
+        formatNumber(100 * cast.levelFraction, 0),
       ]),
     },
     { kind: 'figures', title: 'Salamander', figures: salamander ? listSalamanderFigures(salamander) : [] },
@@ -117,6 +125,7 @@ export function buildBlowDownReport(
         ]),
       },
       ...listTappingSections(result, plan.scheduledAt),
+      { kind: 'text', title: 'Cast house', paragraphs: listOverlapNotes(values.ironFlowTPerMin, basis) },
       ...listClosingSections(plan, basis, evaluation),
       buildInputsSection(
         'Inputs',

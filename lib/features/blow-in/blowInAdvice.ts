@@ -1,6 +1,7 @@
 import type { BlowInInputs } from '@/lib/engine/blow-in/blowInInputs';
 import type { BlowInFailure, BlowInResult } from '@/lib/engine/blow-in/calculateBlowInPlan';
 import { MAX_BLOW_IN_HOURS } from '@/lib/engine/blow-in/simulateBlowIn';
+import type { Band } from '@/lib/engine/status';
 import {
   describeFillingFailure,
   listFillingAdvice,
@@ -37,10 +38,37 @@ const TUYERES_PER_CAST_BAND = { greenMax: 2 };
 export const MIN_COAL_BLAST_TEMP_C = 950;
 export const SILICON_TOLERANCE_PCT = 1;
 
+function adviseOnBlastTemperature(blastTempC: number, band: Band): Advice[] {
+  return adviseOnCheck(
+    { value: blastTempC, decimals: 0, band },
+    {
+      low: `The blast may be too cold to light the coke and heat the hearth. Heat the stoves for ${band.greenMin} °C or more.`,
+      high: 'Blast above 800 °C heats a new lining too fast. Lower the blast temperature.',
+    },
+  );
+}
+
+function adviseOnPluggedTuyeres(pluggedPct: number, band: Band): Advice[] {
+  const pluggedText = `${formatQuantity(pluggedPct, 0, '%')} of the tuyeres are plugged.`;
+  return adviseOnCheck(
+    { value: pluggedPct, decimals: 0, band },
+    {
+      low: `${pluggedText} A cold hearth cannot drain that many: plug at least half, and leave those above the taphole open.`,
+      high: `${pluggedText} The hearth would heat unevenly: plug no more than ${band.greenMax} %.`,
+    },
+  );
+}
+
+function adviseOnOpenedTuyeres(openedCount: number): Advice[] {
+  return adviseOnCheck(
+    { value: openedCount, decimals: 0, band: TUYERES_PER_CAST_BAND },
+    { high: 'Tuyeres would open faster than their liquid can drain. Open 1 or 2 after each cast.' },
+  );
+}
+
 function listInputAdvice({ purpose, basis, values }: BlowInInputs): Advice[] {
   const bands = BANDS_BY_PURPOSE[purpose];
   const pluggedPct = (100 * values.pluggedTuyereCount) / basis.profile.tuyereCount;
-  const pluggedText = `${formatQuantity(pluggedPct, 0, '%')} of the tuyeres are plugged.`;
   return [
     ...adviseOnCheck(
       { value: values.gasOxygenLimitPct, decimals: 2, band: GAS_OXYGEN_BAND },
@@ -48,24 +76,9 @@ function listInputAdvice({ purpose, basis, values }: BlowInInputs): Advice[] {
         high: 'Top gas with more than 1 % O₂ can explode in the gas system. Set the O₂ limit to 1 % or less.',
       },
     ),
-    ...adviseOnCheck(
-      { value: values.initialBlastTempC, decimals: 0, band: bands.blastTempC },
-      {
-        low: `The blast may be too cold to light the coke and heat the hearth. Heat the stoves for ${bands.blastTempC.greenMin} °C or more.`,
-        high: 'Blast above 800 °C heats a new lining too fast. Lower the blast temperature.',
-      },
-    ),
-    ...adviseOnCheck(
-      { value: pluggedPct, decimals: 0, band: bands.pluggedPct },
-      {
-        low: `${pluggedText} A cold hearth cannot drain that many: plug at least half, and leave those above the taphole open.`,
-        high: `${pluggedText} The hearth would heat unevenly: plug no more than ${bands.pluggedPct.greenMax} %.`,
-      },
-    ),
-    ...adviseOnCheck(
-      { value: values.tuyeresPerCast, decimals: 0, band: TUYERES_PER_CAST_BAND },
-      { high: 'Tuyeres would open faster than their liquid can drain. Open 1 or 2 after each cast.' },
-    ),
+    ...adviseOnBlastTemperature(values.initialBlastTempC, bands.blastTempC),
+    ...adviseOnPluggedTuyeres(pluggedPct, bands.pluggedPct),
+    ...adviseOnOpenedTuyeres(values.tuyeresPerCast),
   ];
 }
 
@@ -96,6 +109,30 @@ function listTimelineAdvice({ purpose, basis }: BlowInInputs, { hours, firstCast
     });
   }
   return advice;
+}
+
+/** Holds the entered tuyeres and temperatures of single hours to the bands of the inputs that they replace. */
+function listEnteredHourAdvice(
+  { purpose, basis }: BlowInInputs,
+  { hours, firstCastH }: BlowInResult,
+): Advice[] {
+  const bands = BANDS_BY_PURPOSE[purpose];
+  const { tuyereCount } = basis.profile;
+  return hours.flatMap(({ hour, openTuyereCount, blastTempC }) => {
+    const isBeforeFirstCast = hour < firstCastH;
+    const advice: Advice[] = [];
+    if (blastTempC.isOverridden) {
+      const band = isBeforeFirstCast ? bands.blastTempC : { greenMin: bands.blastTempC.greenMin };
+      advice.push(...adviseOnBlastTemperature(blastTempC.value, band));
+    }
+    if (openTuyereCount.isOverridden && isBeforeFirstCast)
+      advice.push(
+        ...adviseOnPluggedTuyeres(100 * (1 - openTuyereCount.value / tuyereCount), bands.pluggedPct),
+      );
+    if (openTuyereCount.isOverridden && hour > 0)
+      advice.push(...adviseOnOpenedTuyeres(openTuyereCount.value - hours[hour - 1].openTuyereCount.value));
+    return advice.map(({ tone, text }) => ({ tone, text: `Hour ${hour}: ${text}` }));
+  });
 }
 
 function listTappingAdvice({ values }: BlowInInputs, { casts }: BlowInResult): Advice[] {
@@ -151,7 +188,7 @@ export function listBlowInFindings(inputs: BlowInInputs, result: BlowInResult): 
   return {
     inputs: listInputAdvice(inputs),
     filling: listFillingAdvice(result.filling, inputs.purpose, inputs.values, inputs.basis.profile),
-    timeline: listTimelineAdvice(inputs, result),
+    timeline: [...listTimelineAdvice(inputs, result), ...listEnteredHourAdvice(inputs, result)],
     tapping: listTappingAdvice(inputs, result),
     prediction: listPredictionAdvice(inputs, result),
   };

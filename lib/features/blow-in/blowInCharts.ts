@@ -25,8 +25,8 @@ export function listTimelineCharts({ hours, firstSlagH, firstCastH }: BlowInResu
   ] as const;
   const frame = { xAxis: { label: TIME_LABEL }, markers };
   return [
-    createPlanChart('Blast', 'Blast', { ...buildBlastChart(hours, TIME_LABEL), markers }),
-    createPlanChart('Heat', 'Blast temperature', {
+    createPlanChart('Blast', 'Blast by hour', { ...buildBlastChart(hours, TIME_LABEL), markers }),
+    createPlanChart('Heat', 'Blast temperature by hour', {
       ...frame,
       description: 'Blast temperature by hour',
       yAxis: { label: 'Blast temperature, °C' },
@@ -34,7 +34,7 @@ export function listTimelineCharts({ hours, firstSlagH, firstCastH }: BlowInResu
         { points: listStepPoints(hours, (entry) => entry.blastTempC.value), curve: 'step', isFilled: true },
       ],
     }),
-    createPlanChart('Tuyeres', 'Open tuyeres', {
+    createPlanChart('Tuyeres', 'Tuyeres by hour', {
       ...frame,
       description: 'Open tuyeres by hour',
       yAxis: { label: 'Open tuyeres' },

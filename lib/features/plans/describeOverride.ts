@@ -6,6 +6,9 @@ import type { PlanBasis } from './planBasis';
 
 const TARGET_NOUNS: Partial<Record<OverrideQuantity, string>> = {
   castTimeH: 'Cast',
+  castOpenH: 'Cast',
+  castIronT: 'Cast',
+  castSlagT: 'Cast',
   dailyOutputT: 'Day',
   dailyOreRatio: 'Day',
 };

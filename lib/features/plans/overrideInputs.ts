@@ -9,6 +9,7 @@ const defineOverride = createInputFactory(
 export const BLAST_RANGE = { unit: 'Nm³/min', min: 0, max: 12_000, decimals: 0 };
 export const BLAST_TEMP_RANGE = { unit: '°C', min: 300, max: 1350, decimals: 0 };
 const ORE_RATIO_RANGE = { unit: 't/t', min: 0.1, max: 6, decimals: 2 };
+const CAST_MASS_RANGE = { unit: 't', min: 0, max: 5000, decimals: 0 };
 const SPRAY_RANGE = { unit: 't/h', min: 0, max: 1000, decimals: 0 };
 
 export const OVERRIDE_INPUTS: InputDefinitions<OverrideQuantity> = {
@@ -88,6 +89,27 @@ export const OVERRIDE_INPUTS: InputDefinitions<OverrideQuantity> = {
     'From the iron and slag made',
     'The hours after light-up at which the taphole is opened.',
     'The tonnes and hearth level of this cast, and all later casts.',
+  ),
+  castOpenH: defineOverride(
+    'Opening time',
+    { unit: 'h', min: -96, max: 96, decimals: 1 },
+    'From the cast interval and the iron flow',
+    'The hour of a blow-down’s timeline at which the taphole is opened. In a stop or bank, hours before blast off are negative.',
+    'The cast runs until it is dry, and the later casts share the time that is left.',
+  ),
+  castIronT: defineOverride(
+    'Iron tapped',
+    CAST_MASS_RANGE,
+    'The iron that the hearth holds',
+    'The iron in one planned cast.',
+    'Its ladles. Iron that is not tapped raises the hearth level and joins the next cast.',
+  ),
+  castSlagT: defineOverride(
+    'Slag tapped',
+    CAST_MASS_RANGE,
+    'The slag that the hearth holds',
+    'The slag in one planned cast.',
+    'Slag that is not tapped raises the hearth level and joins the next cast.',
   ),
   firstSiPct: defineOverride(
     'First silicon',

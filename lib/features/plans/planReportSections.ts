@@ -111,7 +111,7 @@ export function buildTimelineSection(
   const conditionLabels = [...new Set(entries.flatMap((entry) => Object.keys(entry.reportCells ?? {})))];
   return {
     kind: 'table',
-    title: 'Timeline (* entered)',
+    title: entries.some(hasOverride) ? 'Timeline (* entered)' : 'Timeline',
     columns: [
       { label: 'Hour', isNumeric: true, weight: 0.85 },
       { label: 'Clock', weight: originAt === null ? 1 : 1.65 },

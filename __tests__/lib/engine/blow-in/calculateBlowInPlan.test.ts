@@ -179,6 +179,24 @@ describe('timeline and casts', () => {
     expect(casts[0].levelFraction).toBeCloseTo(0.7, 6);
   });
 
+  it('adds the iron that the first cast does not tap to the second', () => {
+    const fixedTime = createOverride('castTimeH', 2, 25);
+    const [first, second] = evaluateBlowIn({ overrides: [fixedTime] }).result.casts;
+
+    const { casts } = evaluateBlowIn({ overrides: [fixedTime, createOverride('castIronT', 1, 30)] }).result;
+
+    expect(casts[1].ironT).toBeCloseTo(first.ironT + second.ironT - 30, 6);
+  });
+
+  it('advances the second cast to the amber level when the first taps no slag', () => {
+    const { casts } = evaluateBlowIn({
+      inputs: { castIntervalH: 4 },
+      overrides: [createOverride('castSlagT', 1, 0)],
+    }).result;
+
+    expect(casts[1].levelFraction).toBeCloseTo(0.7, 6);
+  });
+
   it('continues the blast ramp from an overridden hour', () => {
     const { hours } = evaluateBlowIn({
       inputs: { blastRiseNm3min: 40 },

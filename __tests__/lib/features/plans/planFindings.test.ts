@@ -64,6 +64,8 @@ it.each([
   ['below the tuyeres', { purpose: 'stack', inputs: { damageDepthM: 40 } }],
   ['nothing to blow down', { overrides: [createOverride('targetDepthM', null, 0.5)] }],
   ['blast is zero or too low', { inputs: { bellyBlastPct: 0 } }],
+  ['Cast 3 must open between', { overrides: [createOverride('castOpenH', 3, 0.5)] }],
+  ['Cast 1 must open between', { overrides: [createOverride('castOpenH', 1, 60)] }],
   ['coke cover is larger', { inputs: { coverCokeT: 5000 } }],
 ])('refuses a blow-down with the message "%s"', (expectedText, example) => {
   expect(evaluateBlowDown(example).failure.text).toContain(expectedText);
@@ -92,8 +94,25 @@ it.each([
     { overrides: [createOverride('blastNm3min', 5, 0), createOverride('sprayTph', 5, 10)] },
   ],
   ['tapping', 'Slag rises', { purpose: 'tuyere', inputs: { castIntervalH: 6 } }],
+  ['tapping', 'Slag rises', { purpose: 'tuyere', inputs: { ironFlowTPerMin: 1, castIntervalH: 2 } }],
+  [
+    'tapping',
+    'not dry at blast off',
+    { purpose: 'tuyere', overrides: [createOverride('castOpenH', 3, -0.1)] },
+  ],
 ])('makes the blow-down step %s invalid with "%s"', (stepId, expectedText, example) => {
   expect(evaluateBlowDown(example).findings[stepId]).toContainEqual(matchFinding('red', expectedText));
+});
+
+it.each([
+  ['Hour 0: Blast above 800', 'new', createOverride('blastTempC', 0, 1100)],
+  ['Hour 3: The blast may be too cold', 'new', createOverride('blastTempC', 3, 400)],
+  ['plug at least half', 'banked', createOverride('openTuyereCount', 0, 24)],
+  ['Hour 10: Tuyeres would open faster', 'banked', createOverride('openTuyereCount', 10, 24)],
+])('warns of an overridden blow-in hour with "%s"', (expectedText, purpose, override) => {
+  expect(evaluateBlowIn({ purpose, overrides: [override] }).findings.timeline).toContainEqual(
+    matchFinding('amber', expectedText),
+  );
 });
 
 it('allows a bell top a higher top temperature', () => {
