@@ -73,7 +73,7 @@ export function TimelineStep({ wizard }: BlowDownStepProps): ReactElement {
   return (
     <>
       <StepResults wizard={wizard}>
-        {result && <ChartTabs charts={listBlowDownCharts(result, basis, values)} />}
+        {result && <ChartTabs listCharts={() => listBlowDownCharts(result, basis, values)} />}
         {result?.method === 'descent' && <FigureRow figures={listDescentTotals(result)} size="title" />}
       </StepResults>
       {method === 'descent' ? (
@@ -88,7 +88,7 @@ export function TimelineStep({ wizard }: BlowDownStepProps): ReactElement {
       )}
       <TimelineList
         wizard={wizard}
-        entries={result ? buildBlowDownTimeline({ ...plan, values }, result) : []}
+        buildEntries={() => (result ? buildBlowDownTimeline({ ...plan, values }, result) : [])}
         originAt={plan.scheduledAt}
       />
     </>

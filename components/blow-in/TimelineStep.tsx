@@ -18,7 +18,9 @@ export function TimelineStep({ wizard }: BlowInStepProps): ReactElement {
   const blank = result?.filling.layers.find((layer) => layer.id === 'cokeBlank');
   return (
     <>
-      <StepResults wizard={wizard}>{result && <ChartTabs charts={listTimelineCharts(result)} />}</StepResults>
+      <StepResults wizard={wizard}>
+        {result && <ChartTabs listCharts={() => listTimelineCharts(result)} />}
+      </StepResults>
       <FieldGrid>
         <PlanOverrideField
           wizard={wizard}
@@ -38,7 +40,7 @@ export function TimelineStep({ wizard }: BlowInStepProps): ReactElement {
       )}
       <TimelineList
         wizard={wizard}
-        entries={result ? buildBlowInTimeline(inputs, result) : []}
+        buildEntries={() => (result ? buildBlowInTimeline(inputs, result) : [])}
         originAt={getLightUpTime(plan)}
       />
     </>

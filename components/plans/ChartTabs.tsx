@@ -3,8 +3,9 @@ import { Chart } from '@/components/charts/DrawingView';
 import { SegmentedControl } from '@/components/ui/Choices';
 import type { PlanChart } from '@/lib/features/plans/planCharts';
 
-/** Shows one of `charts` at a time. */
-export function ChartTabs({ charts }: { charts: readonly PlanChart[] }): ReactElement {
+/** Shows one chart at a time. `listCharts` runs in this component's render, which a parent can defer. */
+export function ChartTabs({ listCharts }: { listCharts: () => readonly PlanChart[] }): ReactElement {
+  const charts = listCharts();
   const [selectedLabel, setSelectedLabel] = useState(charts[0].label);
   const chart = charts.find(({ label }) => label === selectedLabel) ?? charts[0];
   return (

@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
+import { Deferred } from '@/components/ui/Deferred';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { getKeys } from '@/lib/engine/records';
 import {
@@ -39,26 +40,38 @@ const TimelineRow = memo(
 interface TimelineListProps extends WizardProps {
   /** The clock time of hour 0. */
   originAt: string | null;
-  /** Empty while the plan has no result. */
-  entries: readonly TimelineEntry[];
+  /** Called after the keystroke's own render. Returns no entry while the plan has no result. */
+  buildEntries: () => readonly TimelineEntry[];
+}
+
+interface TimelineRowsProps extends Omit<TimelineListProps, 'wizard'> {
+  onSelect: (entry: TimelineEntry | null) => void;
+}
+
+function TimelineRows({ buildEntries, originAt, onSelect }: TimelineRowsProps): ReactElement | null {
+  const entries = buildEntries();
+  const selectEntry = useStableCallback((entryId: string) =>
+    onSelect(entries.find(({ id }) => id === entryId) ?? null),
+  );
+  if (entries.length === 0) return null;
+  return (
+    <ScheduleSection title="Hour by hour" caption="Nm³/min · tap to change">
+      {entries.map((entry) => (
+        <TimelineRow key={entry.id} row={formatTimelineRow(entry, originAt)} onSelect={selectEntry} />
+      ))}
+    </ScheduleSection>
+  );
 }
 
 /** The hours of a plan. An hour opens its set points, which can be overridden. */
-export function TimelineList({ wizard, entries, originAt }: TimelineListProps): ReactElement {
+export function TimelineList({ wizard, buildEntries, originAt }: TimelineListProps): ReactElement {
   const [selection, setSelection] = useState<TimelineEntry | null>(null);
-  const selectedEntry = entries.find((entry) => entry.id === selection?.id);
-  const selectEntry = useStableCallback((entryId: string) =>
-    setSelection(entries.find(({ id }) => id === entryId) ?? null),
-  );
+  const selectedEntry = selection && buildEntries().find((entry) => entry.id === selection.id);
   return (
     <>
-      {entries.length > 0 && (
-        <ScheduleSection title="Hour by hour" caption="Nm³/min · tap to change">
-          {entries.map((entry) => (
-            <TimelineRow key={entry.id} row={formatTimelineRow(entry, originAt)} onSelect={selectEntry} />
-          ))}
-        </ScheduleSection>
-      )}
+      <Deferred>
+        <TimelineRows buildEntries={buildEntries} originAt={originAt} onSelect={setSelection} />
+      </Deferred>
       {selection && (
         <OverrideSheet
           wizard={wizard}
