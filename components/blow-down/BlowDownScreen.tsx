@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { ChecklistStep } from '@/components/plans/ChecklistStep';
 import { TimelineModeSwitch } from '@/components/plans/TimelineModeSwitch';
 import { WizardLayout } from '@/components/plans/WizardLayout';
+import { useNow } from '@/components/ui/useNow';
 import { buildBlowDownReport } from '@/lib/features/blow-down/buildBlowDownReport';
-import { listGasFigures } from '@/lib/features/blow-down/gasLimits';
+import { listGasFigures } from '@/lib/features/blow-down/currentGas';
 import type { PlanBasis } from '@/lib/features/plans/planBasis';
 import { PLAN_STEPS } from '@/lib/features/plans/planSteps';
 import type { BlowDownPlan } from '@/lib/storage/tables/plans';
@@ -31,6 +32,7 @@ export function BlowDownScreen({
 }): ReactElement {
   const wizard = useBlowDownWizard(storedPlan, basis);
   const { plan, evaluation, result } = wizard;
+  const nowMs = useNow();
   const [isLogOpen, setIsLogOpen] = useState(storedPlan.gasReadings.length > 0);
   const stepId = PLAN_STEPS.blowDown[plan.step - 1];
   const isLogShown = stepId === 'timeline' && isLogOpen;
@@ -39,7 +41,7 @@ export function BlowDownScreen({
     <WizardLayout
       wizard={wizard}
       buildReport={result ? () => buildBlowDownReport(plan, basis, evaluation, result) : null}
-      pinnedFigures={isLogShown ? listGasFigures(plan.gasReadings, evaluation.gasBands) : undefined}
+      pinnedFigures={isLogShown ? listGasFigures(plan, evaluation.gasBands, nowMs) : undefined}
     >
       {stepId === 'timeline' && (
         <TimelineModeSwitch logLabel="Gas readings" isLogOpen={isLogOpen} onChange={setIsLogOpen} />

@@ -9,12 +9,9 @@ import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SelectionRows';
-import {
-  buildLimitTable,
-  listGasAdvice,
-  listGasFigures,
-  SAFETY_SYSTEM_LABELS,
-} from '@/lib/features/blow-down/gasLimits';
+import { useNow } from '@/components/ui/useNow';
+import { listGasFigures, listStaleGasAdvice } from '@/lib/features/blow-down/currentGas';
+import { buildLimitTable, listGasAdvice, SAFETY_SYSTEM_LABELS } from '@/lib/features/blow-down/gasLimits';
 import { sortBySeverity } from '@/lib/features/plans/planSteps';
 import { SAFETY_SYSTEMS, type GasReading, type SafetySystem } from '@/lib/storage/tables/plans';
 import { GasReadingList } from './GasReadingList';
@@ -24,11 +21,15 @@ import type { BlowDownStepProps } from './useBlowDownWizard';
 /** Measured H₂, O₂ and top temperature against their limits. */
 export function GasLog({ wizard: { plan, editor, evaluation, fields } }: BlowDownStepProps): ReactElement {
   const { gasBands, values } = evaluation;
+  const nowMs = useNow();
   const [isAdding, setIsAdding] = useState(false);
 
   function addReading(reading: GasReading): void {
     setIsAdding(false);
-    editor.updateLog((current) => ({ ...current, gasReadings: [...current.gasReadings, reading] }));
+    editor.updateLog((current) => ({
+      ...current,
+      gasReadings: [...current.gasReadings.filter(({ id }) => id !== reading.id), reading],
+    }));
   }
 
   function deleteReading(readingId: string): void {
@@ -48,11 +49,13 @@ export function GasLog({ wizard: { plan, editor, evaluation, fields } }: BlowDow
   return (
     <>
       <Card>
-        <FigureRow figures={listGasFigures(plan.gasReadings, gasBands)} />
+        <FigureRow figures={listGasFigures(plan, gasBands, nowMs)} />
       </Card>
-      {sortBySeverity(listGasAdvice(plan, gasBands)).map((advice) => (
-        <Notice key={advice.text} {...advice} />
-      ))}
+      {sortBySeverity([...listGasAdvice(plan, gasBands), ...listStaleGasAdvice(plan, nowMs)]).map(
+        (advice) => (
+          <Notice key={advice.text} {...advice} />
+        ),
+      )}
       <Button
         label="Add a reading"
         icon={Plus}

@@ -17,6 +17,8 @@ interface GasReadingSheetProps {
 
 export function GasReadingSheet({ onSave, onClose }: GasReadingSheetProps): ReactElement {
   const nowMs = useNow();
+  // One id per sheet, so that a double tap on Save stores one reading.
+  const [id] = useState(() => createId());
   const [values, setValues] = useState<InputValues<GasReadingKey>>({
     hydrogenPct: null,
     oxygenPct: null,
@@ -33,7 +35,7 @@ export function GasReadingSheet({ onSave, onClose }: GasReadingSheetProps): Reac
       hasWriteFailed={false}
       isInvalid={isEmpty || timeError !== null}
       onClose={onClose}
-      onSave={() => onSave({ ...values, id: createId(), at: toIsoString(timeMs) })}
+      onSave={() => onSave({ ...values, id, at: toIsoString(timeMs) })}
     >
       <FieldGrid>
         {GAS_READING_KEYS.map((key) => (

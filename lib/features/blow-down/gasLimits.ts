@@ -3,9 +3,8 @@ import { selectStrategy } from '@/lib/engine/blow-down/selectStrategy';
 import { BAG_FILTER_MAX_TEMP_C } from '@/lib/engine/blow-down/simulateDescent';
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
 import { classifyValue, type Band, type Classification } from '@/lib/engine/status';
-import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
-import { describeClassification } from '@/lib/reports/rangeCheck';
-import type { Advice, Figure, StatusLabel, TableData } from '@/lib/reports/report';
+import { formatQuantity } from '@/lib/inputs/formatNumber';
+import type { Advice, StatusLabel, TableData } from '@/lib/reports/report';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
 import {
   GAS_READING_KEYS,
@@ -13,10 +12,12 @@ import {
   type GasReading,
   type GasReadingKey,
 } from '@/lib/storage/tables/plans';
-import { formatTime } from '@/lib/inputs/formatDate';
 import { GAS_READING_INPUTS } from './blowDownInputs';
 
-export type GasBands = Record<GasReadingKey, Band>;
+export interface GasBands extends Record<GasReadingKey, Band> {
+  /** The top temperature that the gas cleaning takes. Unbounded without a bag filter. */
+  filterTempC: Band;
+}
 
 export const GAS_LABELS: Record<GasReadingKey, string> = {
   hydrogenPct: 'H₂',
@@ -62,11 +63,16 @@ export function getGasBands(inputs: BlowDownInputs, topType: Furnace['topType'])
     hydrogenPct: createLimitBand('hydrogenPct', inputs.values.hydrogenWarningPct, HYDROGEN_VENT_PCT),
     oxygenPct: createLimitBand('oxygenPct', inputs.values.oxygenWarningPct, OXYGEN_STOP_PCT),
     topTempC: selectStrategy(inputs).method === 'descent' ? TOP_TEMP_BANDS[topType] : { greenMax, amberMax },
+    filterTempC: inputs.options.hasBagFilter ? { greenMax: BAG_FILTER_MAX_TEMP_C } : {},
   };
 }
 
-function classifyMeasurement(key: GasReadingKey, value: number, bands: GasBands): Classification {
-  return classifyValue(value, GAS_READING_INPUTS[key].decimals, bands[key]);
+/** A top temperature is green only when it suits both the furnace top and the gas cleaning. */
+export function classifyMeasurement(key: GasReadingKey, value: number, bands: GasBands): Classification {
+  const { decimals } = GAS_READING_INPUTS[key];
+  const classification = classifyValue(value, decimals, bands[key]);
+  const isGreenTop = key === 'topTempC' && classification.status === 'green';
+  return isGreenTop ? classifyValue(value, decimals, bands.filterTempC) : classification;
 }
 
 /** Returns a label such as "H₂ 6.4 %" in the color of its status, or null when `reading` omits `key`. */
@@ -90,7 +96,7 @@ export function sortReadings(readings: readonly GasReading[]): GasReading[] {
 }
 
 /** A reading that omits `key` leaves the earlier measurement of it in force. */
-function findLatestMeasurement(
+export function findLatestMeasurement(
   readings: readonly GasReading[],
   key: GasReadingKey,
 ): { at: string; value: number } | null {
@@ -112,10 +118,7 @@ function selectResponse(key: GasReadingKey, value: number, { status, position }:
 }
 
 /** Returns the response to each lost system and to each latest measurement outside its green band. */
-export function listGasAdvice(
-  { gasReadings, lostSystems, options }: BlowDownPlan,
-  bands: GasBands,
-): Advice[] {
+export function listGasAdvice({ gasReadings, lostSystems }: BlowDownPlan, bands: GasBands): Advice[] {
   const advice = lostSystems.map((system): Advice => ({
     tone: 'red',
     text: `${SAFETY_SYSTEM_LABELS[system]} lost. ${RESPONSES.systemLost}`,
@@ -125,34 +128,19 @@ export function listGasAdvice(
     if (value === undefined) continue;
     const { label, decimals, unit } = GAS_READING_INPUTS[key];
     const measurement = `${label} is ${formatQuantity(value, decimals, unit)}.`;
-    const classification = classifyMeasurement(key, value, bands);
+    const classification = classifyValue(value, decimals, bands[key]);
     if (classification.status !== 'green')
       advice.push({
         tone: classification.status,
         text: `${measurement} ${selectResponse(key, value, classification)}`,
       });
-    if (key === 'topTempC' && options.hasBagFilter && value > BAG_FILTER_MAX_TEMP_C)
+    if (key === 'topTempC' && classifyValue(value, decimals, bands.filterTempC).status !== 'green')
       advice.push({
         tone: 'amber',
         text: `${measurement} The bag filter takes ${BAG_FILTER_MAX_TEMP_C} °C at most: cool the gas or keep the filter isolated.`,
       });
   }
   return advice;
-}
-
-/** Returns the latest measurement of each quantity, with its time and status. */
-export function listGasFigures(readings: readonly GasReading[], bands: GasBands): Figure[] {
-  return GAS_READING_KEYS.map((key) => {
-    const { decimals, unit } = GAS_READING_INPUTS[key];
-    const latest = findLatestMeasurement(readings, key);
-    return {
-      label: GAS_LABELS[key],
-      value: formatNumber(latest && latest.value, decimals),
-      unit,
-      note: latest ? `at ${formatTime(latest.at)}` : 'No reading',
-      status: latest ? describeClassification(classifyMeasurement(key, latest.value, bands)) : undefined,
-    };
-  });
 }
 
 export function buildLimitTable(values: BlowDownInputs['values'], { topTempC }: GasBands): TableData {

@@ -1,15 +1,4 @@
-import { evaluateBlowDown, matchFinding } from '@/__tests__/fixtures/planExamples';
-
-function createReading(time, values) {
-  return {
-    id: time,
-    at: `2027-03-10T${time}:00.000Z`,
-    hydrogenPct: null,
-    oxygenPct: null,
-    topTempC: null,
-    ...values,
-  };
-}
+import { createGasReading, evaluateBlowDown, matchFinding } from '@/__tests__/fixtures/planExamples';
 
 function listTimelineFindings(...gasReadings) {
   return evaluateBlowDown({ gasReadings }).findings.timeline;
@@ -25,19 +14,19 @@ it.each([
   [{ topTempC: 401 }, 'red', 'Reduce the blast'],
   [{ topTempC: 199 }, 'red', 'Water is reaching the bed'],
 ])('answers %j in %s with "%s"', (values, tone, expectedText) => {
-  expect(listTimelineFindings(createReading('02:00', values))).toEqual([matchFinding(tone, expectedText)]);
+  expect(listTimelineFindings(createGasReading('02:00', values))).toEqual([matchFinding(tone, expectedText)]);
 });
 
 it('accepts a reading just inside every limit', () => {
   expect(
-    listTimelineFindings(createReading('02:00', { hydrogenPct: 5.9, oxygenPct: 0.59, topTempC: 350 })),
+    listTimelineFindings(createGasReading('02:00', { hydrogenPct: 5.9, oxygenPct: 0.59, topTempC: 350 })),
   ).toEqual([]);
 });
 
 it('keeps a red O2 in force when a later reading omits O2', () => {
   const findings = listTimelineFindings(
-    createReading('02:00', { oxygenPct: 1.2 }),
-    createReading('02:30', { hydrogenPct: 3 }),
+    createGasReading('02:00', { oxygenPct: 1.2 }),
+    createGasReading('02:30', { hydrogenPct: 3 }),
   );
 
   expect(findings).toEqual([matchFinding('red', 'O₂')]);
@@ -45,8 +34,8 @@ it('keeps a red O2 in force when a later reading omits O2', () => {
 
 it('goes by the time of a reading and not by the order of entry', () => {
   const findings = listTimelineFindings(
-    createReading('03:00', { oxygenPct: 1.2 }),
-    createReading('02:00', { oxygenPct: 0.1 }),
+    createGasReading('03:00', { oxygenPct: 1.2 }),
+    createGasReading('02:00', { oxygenPct: 0.1 }),
   );
 
   expect(findings).toEqual([matchFinding('red', 'O₂')]);
