@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { Card, Divider } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { RangeResult } from '@/components/ui/RangeResult';
@@ -81,7 +82,9 @@ export function FillingView({
               <LayerRow key={layer.id} wizard={wizard} layer={layer} onSelect={setSelectedLayerId} />
             ))}
           </ScheduleSection>
-          <ChargeSheet filling={filling} basis={basis} />
+          <Deferred>
+            <ChargeSheet filling={filling} basis={basis} />
+          </Deferred>
         </>
       )}
       {selectedLayerId && (

@@ -1,12 +1,14 @@
 import { BULK_PROPERTIES, calculateBatches } from '@/lib/engine/charging/batches';
+import { listRingLandings } from '@/lib/engine/charging/ringLandings';
 import type { FillingLayer } from '@/lib/engine/planning/fillingLayers';
 import { listWallWarnings } from '@/lib/features/charging/describeCharging';
 import {
   CHARGING_FAILURE_MESSAGES,
   evaluateCharging,
-  evaluateFurnaceCharging,
+  findChargingFailure,
   type ChargingEvaluation,
 } from '@/lib/features/charging/evaluateCharging';
+import { resolveBatches, resolveFurnaceTop } from '@/lib/features/charging/resolveCharging';
 import { listChargeMaterials } from '@/lib/features/plans/describeFilling';
 import type { PlanBasis } from '@/lib/features/plans/planBasis';
 import type { Advice } from '@/lib/reports/report';
@@ -14,9 +16,11 @@ import type { MatrixSettings } from '@/lib/storage/tables/chargingMatrices';
 
 /** Returns the findings of `matrix`. They depend on its rings only, not on the filling. */
 export function listMatrixAdvice(matrix: MatrixSettings, basis: PlanBasis): Advice[] {
-  const charging = evaluateFurnaceCharging(basis.furnaceBurden, matrix);
-  if (charging.distribution.isOk) return listWallWarnings(charging);
-  const { title, text } = CHARGING_FAILURE_MESSAGES[charging.distribution.error];
+  const { furnaceBurden, profile } = basis;
+  const top = resolveFurnaceTop(matrix, furnaceBurden.furnace.topType, profile.throatDiameterM);
+  const failure = findChargingFailure(top, resolveBatches(furnaceBurden));
+  if (!failure) return listWallWarnings({ top, landings: listRingLandings(top) });
+  const { title, text } = CHARGING_FAILURE_MESSAGES[failure];
   return [{ tone: 'red', text: `${title}. ${text}` }];
 }
 
