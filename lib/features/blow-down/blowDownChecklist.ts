@@ -1,5 +1,7 @@
 import type { BlowDownStrategy } from '@/lib/engine/blow-down/selectStrategy';
 
+const TITANIUM_CHECK = 'Titanium stopped 1 to 2 weeks ahead';
+
 const COMMON_CHECKS = [
   'Gas network, steel plant and fire service informed',
   'Coolers and tuyeres leak-tested; leaking ones isolated',
@@ -16,7 +18,6 @@ const ISOLATION_CHECK = 'Bleeders opened before isolating from the gas network';
 
 const METHOD_CHECKS: Record<BlowDownStrategy['method'], string[]> = {
   descent: [
-    'Titanium stopped 1 to 2 weeks ahead',
     'Hot metal above 1,490 °C, with Si and basicity on target',
     'Top sprays flow-tested to their planned capacity',
     'Long stock rods or radar proved to the target level',
@@ -37,7 +38,6 @@ const METHOD_CHECKS: Record<BlowDownStrategy['method'], string[]> = {
     'Before restart: permits returned, gas system purged and cast house ready',
   ],
   bank: [
-    'Titanium stopped 1 to 2 weeks ahead',
     'Banking burden charged as on the charge sheet',
     'Oxygen and coal stopped, and lances purged',
     LAST_CAST_CHECK,
@@ -46,9 +46,11 @@ const METHOD_CHECKS: Record<BlowDownStrategy['method'], string[]> = {
   ],
 };
 
-const SALAMANDER_CHECKS = [
+const SALAMANDER_PREPARATION_CHECKS = [
   'Salamander taphole position confirmed from hearth temperatures',
   'Salamander runner, ladles and pits dry, and sized for the upper estimate',
+];
+const SALAMANDER_TAPPING_CHECKS = [
   'Coolers at the salamander taphole drained and blown dry',
   'Salamander tapped',
 ];
@@ -64,11 +66,14 @@ const COOLING_CHECKS: Record<BlowDownStrategy['cooling'], string[]> = {
   none: [],
 };
 
+/** Returns the standard items in the order of the work. */
 export function listBlowDownChecks({ method, shouldTapSalamander, cooling }: BlowDownStrategy): string[] {
   return [
+    ...(method === 'stop' ? [] : [TITANIUM_CHECK]),
     ...COMMON_CHECKS,
+    ...(shouldTapSalamander ? SALAMANDER_PREPARATION_CHECKS : []),
     ...METHOD_CHECKS[method],
-    ...(shouldTapSalamander ? SALAMANDER_CHECKS : []),
+    ...(shouldTapSalamander ? SALAMANDER_TAPPING_CHECKS : []),
     ...COOLING_CHECKS[cooling],
   ];
 }

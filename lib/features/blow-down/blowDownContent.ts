@@ -23,7 +23,7 @@ export const COOLING_TEXTS: Record<BlowDownStrategy['cooling'], string> = {
   nitrogen: 'Nitrogen, with no water on the carbon blocks',
   sealedBed: 'Seal the bed; no water in the hearth',
   sealedFurnace: 'Reduce the cooling water and seal the furnace',
-  none: 'None',
+  none: 'No quench; the cooling water stays on',
 };
 
 export const DESCENT_SAFETY_NOTE =
@@ -57,7 +57,7 @@ const STOP_BURDEN_NOTE: MethodNote = {
 const CAST_NOTE: MethodNote = {
   title: 'Casts',
   evidence: 'derived',
-  text: 'Casts are evenly spaced within the cast interval, the last closes at blast off, and each is taken to end dry. Every second one is left out once little iron is made. The level is the residual slag plus the iron and slag made while the taphole is closed.',
+  text: 'Casts are evenly spaced within the cast interval, and the last closes at blast off. Each runs dry if the iron flow allows; what it leaves joins the next. Every second one is left out once little iron is made. The level is the residual slag plus the iron and slag made while the taphole is closed.',
 };
 
 export const BLOW_DOWN_METHOD_NOTES: Record<BlowDownStrategy['method'], readonly MethodNote[]> = {

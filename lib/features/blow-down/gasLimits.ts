@@ -44,7 +44,7 @@ const RESPONSES = {
   oxygenWarning:
     'This is an explosion warning, not a sign of completion. Confirm it, raise the purge and reduce the blast.',
   oxygenStop: `If it is confirmed, ${CONTROLLED_STOP}.`,
-  topHigh: 'Reduce the blast, and raise the spray if H₂ allows.',
+  topHigh: `Reduce the blast. Raise the spray only while H₂ is below ${HYDROGEN_VENT_PCT}\u00A0%.`,
   topLow: 'Reduce the spray.',
   topTooLow: 'Water is reaching the bed if the sprays are on: cut them now.',
   systemLost: `Reduce the blast. Unless it returns at once, ${CONTROLLED_STOP}.`,

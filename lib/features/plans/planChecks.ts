@@ -84,7 +84,7 @@ function listLayerAdvice(filling: Filling, values: PlanningValues): Advice[] {
   }));
 }
 
-/** Returns the whole-filling checks. A stop burden has none: it is checked against its own coke rate. */
+/** Returns the whole-filling checks. A stop burden has none: `listStopBurdenAdvice` checks its layers. */
 export function checkFilling(
   filling: Filling,
   purpose: FillingCase['purpose'],
@@ -115,6 +115,20 @@ export function checkFilling(
   };
 }
 
+/** Holds each entered ore/coke to that of the stop burden for the length of the stop. */
+function listStopBurdenAdvice({ oreRatios }: Filling): Advice[] {
+  return getKeys(oreRatios).flatMap((layerId) => {
+    const { value, calculatedValue } = oreRatios[layerId];
+    const greenMax = roundToDecimals(calculatedValue, 2);
+    return adviseOnCheck(
+      { value, decimals: 2, band: { greenMax, amberMax: greenMax / MIN_COKE_FRACTION } },
+      {
+        high: `${LAYER_LABELS[layerId]} is too heavy for a stop this long, which takes an ore/coke of ${formatNumber(greenMax, 2)}. The hearth may chill: check the entry, and charge extra coke from light-up.`,
+      },
+    );
+  });
+}
+
 export function listFillingAdvice(
   filling: Filling,
   purpose: FillingCase['purpose'],
@@ -127,7 +141,7 @@ export function listFillingAdvice(
     advice.push({ tone: 'amber', text });
   }
   const checks = checkFilling(filling, purpose);
-  if (!checks) return advice;
+  if (!checks) return [...advice, ...listStopBurdenAdvice(filling)];
 
   const lowestOreM = Math.min(
     ...filling.layers.filter((layer) => layer.oreT > 0).map((layer) => layer.bottomElevationM),

@@ -57,7 +57,8 @@ export function sortBySeverity(advice: readonly Advice[]): Advice[] {
 /** Returns the findings of every step, red first, or one green line when there is none. */
 export function listPlanAdvice(findings: StepFindings): Advice[] {
   const advice = Object.values(findings).flat();
-  if (advice.length === 0) return [{ tone: 'green', text: 'Every check of this plan is within its limits.' }];
+  if (advice.length === 0)
+    return [{ tone: 'green', text: 'Every calculated value of this plan is within its limits.' }];
   return sortBySeverity(advice);
 }
 

@@ -76,6 +76,11 @@ it.each([
   ['filling', 'Target unreachable', { furnace: { materials: { quartzite: { isInStock: false } } } }],
   ['filling', 'High alumina', { inputs: { al2o3CeilingPct: 25 } }],
   ['filling', 'too little coke', { inputs: { blankVolumePct: 1, fluxedBlankVolumePct: 1 } }],
+  [
+    'filling',
+    'too heavy for a stop',
+    { purpose: 'longStop', overrides: [createOverride('layerOreRatio', 'stack1', 4.3)] },
+  ],
   ['matrix', 'no turns', { matrix: { rings: [], inputs: {} } }],
   ['timeline', 'above the furnace’s rated', { overrides: [createOverride('blastNm3min', 3, 9000)] }],
   ['tapping', 'Slag rises', { overrides: [createOverride('castTimeH', 1, 26)] }],
@@ -112,6 +117,15 @@ it.each([
 ])('warns of an overridden blow-in hour with "%s"', (expectedText, purpose, override) => {
   expect(evaluateBlowIn({ purpose, overrides: [override] }).findings.timeline).toContainEqual(
     matchFinding('amber', expectedText),
+  );
+});
+
+it('lists the dry salamander pits before the blast comes off', () => {
+  const { checklist } = evaluateBlowDown();
+  const findItemIndex = (prefix) => checklist.findIndex(({ text }) => text.startsWith(prefix));
+
+  expect(checklist.slice(0, findItemIndex('Sprays shut'))).toContain(
+    checklist[findItemIndex('Salamander runner')],
   );
 });
 
