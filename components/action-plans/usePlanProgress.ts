@@ -6,9 +6,8 @@ import type { Choice } from '@/components/ui/Choices';
 import type { ActionPlan } from '@/lib/features/action-plans/actionPlan';
 import { createIncidentSteps, findIncident, setIncidentStep } from '@/lib/features/action-plans/incidents';
 import { readPlanEdit, resolvePlanSteps } from '@/lib/features/action-plans/planSteps';
-import { listFurnaces } from '@/lib/storage/tables/furnaces';
+import { readFurnaceSelection } from '@/lib/storage/tables/furnaces';
 import { listOpenIncidents, type Incident } from '@/lib/storage/tables/incidents';
-import { readPreferences } from '@/lib/storage/tables/preferences';
 
 interface PlanProgress {
   isPending: boolean;
@@ -32,14 +31,13 @@ export function usePlanProgress(plan: ActionPlan): PlanProgress {
     incidents: (await listOpenIncidents(connection)).records.filter(
       ({ actionPlanId }) => actionPlanId === plan.id,
     ),
-    furnaces: (await listFurnaces(connection)).records,
-    selectedFurnaceId: (await readPreferences(connection)).selectedFurnaceId,
+    furnaceSelection: await readFurnaceSelection(connection),
   }));
   const [chosenFurnaceId, selectFurnace] = useState<string | null | undefined>(parameters.furnaceId);
-  const furnaces = data?.furnaces ?? [];
+  const furnaces = data?.furnaceSelection.records ?? [];
   const incidents = data?.incidents ?? [];
   if (data && chosenFurnaceId === undefined) {
-    const selectedFurnace = furnaces.find(({ id }) => id === data.selectedFurnaceId) ?? furnaces.at(0);
+    const { selectedFurnace } = data.furnaceSelection;
     selectFurnace(incidents.length > 0 ? incidents[0].furnaceId : (selectedFurnace?.id ?? null));
   }
 
