@@ -78,7 +78,7 @@ export function CastLogScreen(props: HearthProps): ReactElement {
         {!level && <LastCastEndField editor={editor} />}
         <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
       </Card>
-      <CastControls furnaceId={furnace.id} casts={props.log.casts} settings={settings} />
+      <CastControls furnaceId={furnace.id} log={props.log} settings={settings} />
       <LadleCard state={props.log.state} evaluation={evaluation} />
     </>
   );

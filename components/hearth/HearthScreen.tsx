@@ -14,6 +14,7 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -34,11 +35,13 @@ function HearthResults({ editor }: { editor: HearthEditor }): ReactElement {
   return (
     <Card>
       <HearthHeadline evaluation={evaluation} />
-      <Chart
-        buildDrawing={(width) =>
-          buildHearthDrawing(evaluation.level, evaluation.settings.tapholeToTuyereM, width)
-        }
-      />
+      <Deferred>
+        <Chart
+          buildDrawing={(width) =>
+            buildHearthDrawing(evaluation.level, evaluation.settings.tapholeToTuyereM, width)
+          }
+        />
+      </Deferred>
       <AppText color={evaluation.status === 'red' ? 'danger' : 'textSecondary'}>
         {describeHearth(evaluation)}
       </AppText>
@@ -92,7 +95,7 @@ export function HearthScreen(props: HearthProps): ReactElement {
       <ResultGate>
         <HearthResults editor={editor} />
       </ResultGate>
-      <CastControls furnaceId={furnaceId} casts={props.log.casts} settings={evaluation.settings} />
+      <CastControls furnaceId={furnaceId} log={props.log} settings={evaluation.settings} />
       {evaluation.status === 'red' && (
         <Button
           label="Cannot tap? Open the plan"

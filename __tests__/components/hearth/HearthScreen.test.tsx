@@ -3,9 +3,13 @@ import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { countRows } from '@/__tests__/support/createTestDatabase';
 import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
-import { getTimeMs, SMALL_FURNACE } from '@/__tests__/support/shiftRecords';
+import { getTimeMs, getTimestamp, SMALL_FURNACE } from '@/__tests__/support/shiftRecords';
+import { createBackedUpDevice } from '@/__tests__/support/testDevice';
 import { pickTime, setClock } from '@/__tests__/support/timeActions';
+import { createBackupFile } from '@/lib/backup/createBackup';
 import { formatTime } from '@/lib/inputs/formatDate';
+import { listFurnaces } from '@/lib/storage/tables/furnaces';
+import { updateShiftState } from '@/lib/storage/tables/shiftStates';
 
 /** Opens the hearth screen at 12:10, dry since 12:00. */
 async function renderDryHearth() {
@@ -14,6 +18,13 @@ async function renderDryHearth() {
   await pickTime('Last cast ended dry', '12:00');
   await advanceTime(1000);
   return app;
+}
+
+/** Ends at 14:40 with a cast that opened at 12:10. */
+async function renderOverdueCast() {
+  await renderDryHearth();
+  await pressButton('Taphole opened');
+  await setClock('14:40');
 }
 
 async function enableAlerts() {
@@ -73,6 +84,23 @@ it('logs a cast in three taps and resets the level when it is dry', async () => 
   await pressButton('Closed dry, taphole 1');
 
   expect(screen.getByRole('img', { name: /Iron 0\.00\sm, slag 0\.25\sm/ })).toBeOnTheScreen();
+});
+
+it('offers no one-tap close for an overdue cast', async () => {
+  await renderOverdueCast();
+
+  expect(screen.queryByRole('button', { name: /^Closed/ })).toBeNull();
+});
+
+it('counts from the entered close of an overdue cast', async () => {
+  await renderOverdueCast();
+  await pressButton('It has closed, taphole 1');
+
+  await pickTime('Closed', '13:00');
+  fireEvent.press(screen.getByText('Dry'));
+  await pressButton('Save');
+
+  expect(screen.getByText('BF 1 · dry at 13:00')).toBeOnTheScreen();
 });
 
 it('undoes a mistaken tap', async () => {
@@ -136,6 +164,31 @@ it('cancels the alerts of a deleted furnace', async () => {
   await advanceTime();
 
   expect(listAlertTimes(services)).toEqual([]);
+});
+
+it('replaces the alerts with those of a restored backup', async () => {
+  const { services } = await renderDryHearth();
+  await enableAlerts();
+  const source = await createBackedUpDevice();
+  const [furnace] = (await listFurnaces(source.connection)).records;
+  const lastCastEnd = { at: getTimestamp('12:05'), enteredAt: getTimestamp('12:05') };
+  await updateShiftState(source.connection, furnace.id, { isAlertEnabled: true, lastCastEnd });
+  const archive = await createBackupFile(source);
+  services.files.pickFile.mockResolvedValue({
+    name: 'Backup.ironstave',
+    sizeBytes: archive.length,
+    readBytes: async () => archive,
+  });
+  act(() => router.push('/restore'));
+  await fillField('Recovery code', source.recoveryCode);
+  await pressButton('Open a backup file');
+  await pressButton('Restore');
+
+  await pressButton('Replace and restore');
+  await advanceTime();
+
+  // The restored furnace has two tapholes: amber after 30 min and red after 60.
+  expect(listAlertTimes(services)).toEqual(['12:20', '12:50', '13:05']);
 });
 
 it('offers the phone settings when the permission is denied', async () => {
