@@ -4,6 +4,7 @@ import {
   fillField,
   getButton,
   openSampleFurnace,
+  openTab,
   pressButton,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
@@ -131,4 +132,28 @@ test('cast log and handover', async ({ page }) => {
   await setClock(page, '21:00');
   await pressButton(page, /^Cast log/);
   await captureScreen(page, 'casts/stale');
+});
+
+test('unlogged close', async ({ page }) => {
+  await setClock(page, '06:40');
+  await pressButton(page, /^Hearth level/);
+  await pickTime(page, 'Last cast ended dry', '06:30');
+  await pressAt(page, '06:41', 'Taphole 1 opened');
+  await pressAt(page, '06:45', 'Slag started, taphole 1');
+  await setClock(page, '09:25');
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'hearth/overdue');
+  await pressButton(page, 'It has closed, taphole 1');
+  await pickTime(page, 'Closed', '09:10');
+  await pressButton(page, 'Save');
+  await page.getByText('Edit cast').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'hearth/not-dry');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Shift handover/);
+  await captureScreen(page, 'handover/amber');
+  await setClock(page, '13:50');
+  await captureScreen(page, 'handover/stale');
+  await setClock(page, '10:45');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'hearth/home-red');
 });

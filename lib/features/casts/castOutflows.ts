@@ -8,7 +8,7 @@ import type { Cast } from '@/lib/storage/tables/casts';
 const CONFIRMATION_VALIDITY_MS = 30 * MS_PER_MINUTE;
 
 /** Returns the time after which `cast` is no longer assumed to be running. */
-function getCastTimeout(cast: Cast, { maxCastMin }: HearthSettings): number {
+export function getCastTimeout(cast: Cast, { maxCastMin }: HearthSettings): number {
   const extensionsMs = [cast.slagStartedAt, cast.confirmedAt].flatMap((timestamp) =>
     timestamp ? floorToMinute(timestamp) + CONFIRMATION_VALIDITY_MS : [],
   );

@@ -1,6 +1,7 @@
 import { calculateDrainedMass } from '@/lib/engine/hearth/calculateDrainedMass';
+import { simulateHearth } from '@/lib/engine/hearth/simulateHearth';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/hearth/evaluateHearth';
-import type { HearthLog } from '@/lib/features/hearth/hearthLog';
+import { BALANCE_WINDOW_MS, type HearthLog } from '@/lib/features/hearth/hearthLog';
 import type { HearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
 import type { Cast } from '@/lib/storage/tables/casts';
@@ -8,7 +9,7 @@ import { getCastOutflows } from './castOutflows';
 
 /**
  * Returns the entered weight of a stored, closed cast, or else what the balance drained through it,
- * which cannot exceed production. A cast from before the balance started counts as flow × duration.
+ * which cannot exceed production. A cast with no earlier dry cast counts as flow × duration.
  */
 export function getCastWeight(
   cast: Cast,
@@ -17,8 +18,13 @@ export function getCastWeight(
 ): number {
   const outflow = getCastOutflows(cast, settings)[liquid];
   if (!outflow) return 0;
-  if (cast[`${liquid}T`] !== null || !level || outflow.startMs < level.history[0].atMs) return outflow.massT;
-  return calculateDrainedMass(events, level.history, liquid, outflow, cast.isDry);
+  const earlierDryTimesMs = events.dryTimesMs.filter((timeMs) => timeMs <= outflow.startMs);
+  if (cast[`${liquid}T`] !== null || earlierDryTimesMs.length === 0) return outflow.massT;
+  const history =
+    level && level.history[0].atMs <= outflow.startMs
+      ? level.history
+      : simulateHearth(settings, events, Math.max(...earlierDryTimesMs), [outflow.endMs]);
+  return calculateDrainedMass(events, history, liquid, outflow, cast.isDry);
 }
 
 /** Returns the estimates that `draft` would have in `log` with no entered weight. Its times may be invalid. */
@@ -37,8 +43,10 @@ export function estimateDraftWeights(
   };
 }
 
-/** Returns a text such as "412 t", or "≈ 412 t" for an estimate. */
+/** Returns a text such as "412 t", or "≈ 412 t" for an estimate. A cast before the balance window has none. */
 export function formatCastWeight(cast: Cast, liquid: 'iron' | 'slag', evaluation: HearthEvaluation): string {
-  const prefix = cast[`${liquid}T`] === null ? '≈\u00A0' : '';
+  const isEstimate = cast[`${liquid}T`] === null;
+  if (isEstimate && Date.parse(cast.openedAt) < evaluation.nowMs - BALANCE_WINDOW_MS) return 'not weighed';
+  const prefix = isEstimate ? '≈\u00A0' : '';
   return prefix + formatQuantity(getCastWeight(cast, liquid, evaluation), 0, 't');
 }

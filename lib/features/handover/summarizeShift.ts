@@ -51,7 +51,7 @@ export function summarizeShift(
   const { furnace } = furnaceBurden;
   const isRunning = nowMs < shift.endMs;
   const asOfMs = isRunning ? nowMs : shift.endMs;
-  const log = truncateHearthLog(records.hearthLog, asOfMs);
+  const log = isRunning ? records.hearthLog : truncateHearthLog(records.hearthLog, asOfMs);
   const targetLengthM = log.settings.targetLengthM ?? getDefaultTargetLength(furnace);
   return {
     furnaceName: furnace.name,
@@ -78,7 +78,7 @@ export function listCastTotals({ casts, hearth }: ShiftSummary): Figure[] {
       0,
     ),
     unit: 't',
-    note: closedCasts.some((cast) => cast[`${liquid}T`] === null) ? 'With estimates' : undefined,
+    note: closedCasts.some((cast) => cast[`${liquid}T`] === null) ? 'Estimated' : undefined,
   });
   const dryCount = closedCasts.filter((cast) => cast.isDry).length;
   return [

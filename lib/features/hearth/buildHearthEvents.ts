@@ -10,22 +10,26 @@ import type { HearthSettings } from './resolveHearthSettings';
 const READING_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
 /**
- * A rate applies from its own time. The exception is a rate typed together with the last cast end:
- * it applies from that cast, unless it is lower than an earlier entered rate, which would lower the level.
+ * A rate applies from its own time. The exception is a rate that is part of a typed reading: it
+ * applies from the last cast end, unless it is a reduction, which would lower the level.
  */
 function listRateChanges({ rates, state: { lastCastEnd } }: HearthLog, defaultTph: number): RateChange[] {
   const changes = rates.map((rate) => ({
     atMs: floorToMinute(rate.at),
     productionTph: rate.productionTph ?? defaultTph,
   }));
-  const index = lastCastEnd ? rates.findIndex((rate) => rate.at > lastCastEnd.at) : -1;
-  if (!lastCastEnd || index === -1) return changes;
+  if (!lastCastEnd) return changes;
 
-  const { at, enteredAt } = rates[index];
-  const entryIntervalMs = Math.abs(Date.parse(enteredAt) - Date.parse(lastCastEnd.enteredAt));
-  const isReduction = index > 0 && changes[index].productionTph < changes[index - 1].productionTph;
-  if (at === enteredAt && entryIntervalMs <= READING_INTERVAL_MS && !isReduction)
+  for (const [index, { at, enteredAt }] of rates.entries()) {
+    if (at <= lastCastEnd.at) continue;
+    const entryDelayMs = Date.parse(enteredAt) - Date.parse(lastCastEnd.enteredAt);
+    // The first rate of the first reading replaces the default, and so is not a reduction.
+    const initialTph = Math.abs(entryDelayMs) <= READING_INTERVAL_MS ? 0 : defaultTph;
+    const previousTph = index > 0 ? changes[index - 1].productionTph : initialTph;
+    const isPartOfReading = at === enteredAt && entryDelayMs <= READING_INTERVAL_MS;
+    if (!isPartOfReading || changes[index].productionTph < previousTph) break;
     changes[index].atMs = floorToMinute(lastCastEnd.at);
+  }
   return changes;
 }
 

@@ -12,6 +12,7 @@ import { isCastOverdue } from '@/lib/features/casts/castOutflows';
 import type { StatusLabel } from '@/lib/reports/report';
 import type { Cast } from '@/lib/storage/tables/casts';
 import { buildHearthEvents } from './buildHearthEvents';
+import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';
 import { BALANCE_WINDOW_MS, getLastDryTime, listEntryTimes, type HearthLog } from './hearthLog';
 import type { HearthSettings } from './resolveHearthSettings';
 
@@ -31,12 +32,6 @@ const UNKNOWN_LABELS: Record<UnknownReason, string> = {
   futureEntry: 'Check the clock',
 };
 
-/** A typed tapped mass that exceeds production, of which only `countedT` is subtracted. */
-interface TappedExcess {
-  liquid: 'iron' | 'slag';
-  countedT: number;
-}
-
 interface HearthContext {
   nowMs: number;
   settings: HearthSettings;
@@ -44,6 +39,8 @@ interface HearthContext {
   lastDryMs: number | null;
   /** The time of the last entry about casting. A production rate is not one. */
   lastEntryMs: number | null;
+  /** The time of the last entry of any kind that is later than `nowMs`. */
+  futureEntryMs: number | null;
   overdueCasts: Cast[];
 }
 
@@ -52,16 +49,12 @@ export type HearthEvaluation = HearthContext & {
   status: Status | null;
   statusLabel: StatusLabel;
   statusTimes: LimitTimes;
-  tappedExcess: TappedExcess | null;
+  checks: HearthChecks;
 } & ({ level: HearthLevel; unknownReason: null } | { level: null; unknownReason: UnknownReason });
 
 /** Returns the dry casts in the balance window from which the log runs to `nowMs` without a gap. */
-function listUsableDryTimes(
-  log: HearthLog,
-  { events, nowMs }: HearthContext,
-  entryTimesMs: number[],
-): number[] {
-  const timesMs = [...entryTimesMs, nowMs];
+function listUsableDryTimes(log: HearthLog, { events, nowMs }: HearthContext): number[] {
+  const timesMs = [...listEntryTimes(log).filter((timeMs) => timeMs <= nowMs), nowMs];
   const gapEndTimesMs = timesMs.filter(
     (timeMs, index) => index > 0 && timeMs - timesMs[index - 1] > STALE_AFTER_MS,
   );
@@ -80,17 +73,15 @@ function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownR
   const statusTimes = getEarliestLimitTimes(isActive ? listCastClocks(events, settings.tapholeCount) : []);
   const status = isActive ? getWorstStatus(['amber', classifyLimitTimes(statusTimes, nowMs)]) : null;
   const statusLabel: StatusLabel = { tone: status ?? 'neutral', label: UNKNOWN_LABELS[unknownReason] };
-  return { ...context, level: null, unknownReason, status, statusLabel, statusTimes, tappedExcess: null };
+  return { ...context, level: null, unknownReason, status, statusLabel, statusTimes, checks: PASSED_CHECKS };
 }
 
-function findTappedExcess(events: HearthEvents, { history }: HearthLevel): TappedExcess | null {
-  for (const liquid of ['iron', 'slag'] as const) {
-    const total = events[liquid].tappedTotal;
-    const countedT = history.filter((sample) => sample.atMs === total?.atMs).at(-1)?.[`${liquid}TappedT`];
-    if (total && countedT !== undefined && Math.round(total.massT - countedT) > 0)
-      return { liquid, countedT };
-  }
-  return null;
+/** Returns the label of the entry that the user must confirm before the status can be green, or null. */
+function findConfirmationLabel(checks: HearthChecks, overdueCasts: readonly Cast[]): string | null {
+  if (checks.tappedExcess) return 'Check tonnes';
+  if (overdueCasts.length > 0) return 'Still casting?';
+  if (checks.isLowRateExpired) return 'Check rate';
+  return checks.isRemainderMissing ? 'Not dry' : null;
 }
 
 function getLevelLabel({ isCasting, status, limitingClock }: HearthLevel): string {
@@ -100,22 +91,21 @@ function getLevelLabel({ isCasting, status, limitingClock }: HearthLevel): strin
 
 /** Returns the state of the hearth at `nowMs`, which is a whole minute, or the reason that it is unknown. */
 export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: number): HearthEvaluation {
-  const entryTimesMs = listEntryTimes(log);
+  const events = buildHearthEvents(log, settings);
+  const castingTimesMs = listEntryTimes({ ...log, rates: [] });
+  const latestMs = Math.max(...castingTimesMs, ...events.rateChanges.map(({ atMs }) => atMs));
   const context = {
     nowMs,
     settings,
-    events: buildHearthEvents(log, settings),
+    events,
     lastDryMs: getLastDryTime(log),
-    lastEntryMs: listEntryTimes({ ...log, rates: [] }).at(-1) ?? null,
+    lastEntryMs: castingTimesMs.at(-1) ?? null,
+    futureEntryMs: latestMs > nowMs ? latestMs : null,
     overdueCasts: log.casts.filter((cast) => isCastOverdue(cast, settings, nowMs)),
   };
   if (context.lastEntryMs === null) return createUnknownEvaluation(context, 'empty');
-  if (context.lastEntryMs > nowMs) return createUnknownEvaluation(context, 'futureEntry');
-  const dryTimesMs = listUsableDryTimes(
-    log,
-    context,
-    entryTimesMs.filter((timeMs) => timeMs <= nowMs),
-  );
+  if (context.futureEntryMs !== null) return createUnknownEvaluation(context, 'futureEntry');
+  const dryTimesMs = listUsableDryTimes(log, context);
   if (dryTimesMs.length === 0)
     return createUnknownEvaluation(
       context,
@@ -123,18 +113,17 @@ export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: 
     );
 
   const level = calculateHearthLevel(settings, { ...context.events, dryTimesMs }, nowMs);
-  const tappedExcess = findTappedExcess(context.events, level);
-  const needsConfirmation =
-    level.status === 'green' && (tappedExcess !== null || context.overdueCasts.length > 0);
-  const confirmationLabel = tappedExcess ? 'Check tonnes' : 'Still casting?';
-  const status = needsConfirmation ? 'amber' : level.status;
+  const checks = checkHearthEntries(log, settings, context.events, level);
+  const confirmationLabel =
+    level.status === 'green' ? findConfirmationLabel(checks, context.overdueCasts) : null;
+  const status = confirmationLabel ? 'amber' : level.status;
   return {
     ...context,
     level,
     unknownReason: null,
     status,
-    statusLabel: { tone: status, label: needsConfirmation ? confirmationLabel : getLevelLabel(level) },
+    statusLabel: { tone: status, label: confirmationLabel ?? getLevelLabel(level) },
     statusTimes: level.statusTimes,
-    tappedExcess,
+    checks,
   };
 }

@@ -9,14 +9,22 @@ import type { HearthEvaluation } from './evaluateHearth';
 const REDUCED_PRODUCTION_FRACTION = 0.85;
 const REDUCE_BLAST_ADVICE =
   'Cut oxygen, coal and blast in steps, and watch the tuyeres. Never drop pressure suddenly on a full hearth.';
+const MISSING_REMAINDER_ADVICE =
+  'The last cast was not dry, so the level is higher than shown. Check its weights, and start drilling now.';
 const RESTART_ADVICE = 'Set when the last cast ended dry, or log the next dry cast.';
 
-function describeUnknownLevel({ unknownReason, lastEntryMs, status, nowMs }: HearthEvaluation): string {
+function describeUnknownLevel({
+  unknownReason,
+  lastEntryMs,
+  futureEntryMs,
+  status,
+  nowMs,
+}: HearthEvaluation): string {
   if (lastEntryMs === null) return `The level is counted from a dry hearth. ${RESTART_ADVICE}`;
   if (unknownReason === 'stale')
     return `The last entry was ${formatAge(lastEntryMs, nowMs)}. If the furnace has been on blast with no cast since, treat the hearth as full. ${RESTART_ADVICE}`;
-  if (unknownReason === 'futureEntry')
-    return `An entry is dated ${formatRelativeTime(lastEntryMs, nowMs)}, which is later than this phone’s clock. Correct the clock or the entry.`;
+  if (futureEntryMs !== null)
+    return `An entry is dated ${formatRelativeTime(futureEntryMs, nowMs)}, which is later than this phone’s clock. Correct the clock or the cast, or type the production and cast end again.`;
   const clockAdvice =
     status === 'red' ? 'The time without iron or slag is past its red limit: tap now. ' : '';
   return `${clockAdvice}No recent cast is confirmed as dry, so the hearth may be full. ${RESTART_ADVICE}`;
@@ -51,26 +59,36 @@ function describeClosedHearth({ status, statusTimes, atMs }: HearthLevel, drillT
   return `Start drilling now: opening takes about ${formatQuantity(drillTimeMin, 0, 'min')}. If it is delayed, reduce the blast.`;
 }
 
+function describeNextAction(
+  level: HearthLevel,
+  { settings, overdueCasts, checks }: HearthEvaluation,
+): string {
+  if (level.limitingClock) return describeClockLimit(level.limitingClock, level);
+  if (level.isCasting) return describeCasting(level, settings.tapholeCount);
+  if (overdueCasts.length > 0 && level.status === 'green') return 'Confirm the cast, or set when it closed.';
+  if (checks.isRemainderMissing && level.status !== 'red') return MISSING_REMAINDER_ADVICE;
+  return describeClosedHearth(level, settings.drillTimeMin);
+}
+
 /** Returns the tapping advice for `evaluation`. */
 export function describeHearth(evaluation: HearthEvaluation): string {
-  const { level, settings, overdueCasts } = evaluation;
+  const { level, settings, overdueCasts, checks } = evaluation;
   if (!level) return describeUnknownLevel(evaluation);
   const notes = overdueCasts.map(
     ({ tapholeNo }) =>
-      `Taphole ${tapholeNo} is past the longest usual cast and counts as closed until you confirm it.`,
+      `Taphole ${tapholeNo} is past the longest usual cast, so the level may be higher than shown.`,
   );
-  if (level.limitingClock) notes.push(describeClockLimit(level.limitingClock, level));
-  else if (level.isCasting) notes.push(describeCasting(level, settings.tapholeCount));
-  else notes.push(describeClosedHearth(level, settings.drillTimeMin));
+  notes.push(describeNextAction(level, evaluation));
   if (level.productionTph < REDUCED_PRODUCTION_FRACTION * settings.defaultProductionTph)
     notes.push(
       `This assumes that production is still down at ${formatQuantity(level.productionTph, 0, 't/h')}.`,
     );
+  if (checks.isLowRateExpired) notes.push('Type the production again to confirm it.');
   return notes.join(' ');
 }
 
 /** Returns a warning when a typed tapped mass exceeds what the furnace has made since the last dry cast. */
-export function findTappedMassWarning({ tappedExcess }: HearthEvaluation): string | null {
+export function findTappedMassWarning({ checks: { tappedExcess } }: HearthEvaluation): string | null {
   if (!tappedExcess) return null;
   return `That is more ${tappedExcess.liquid} than the furnace made, so only ${formatQuantity(tappedExcess.countedT, 0, 't')} is counted. Check the weight, the production rate and the cast time.`;
 }

@@ -1,15 +1,18 @@
 import { MS_PER_MINUTE } from '@/lib/engine/constants';
+import { getEarliestLimitTimes } from '@/lib/engine/hearth/castClocks';
+import { getCastTimeout } from '@/lib/features/casts/castOutflows';
 import { floorToMinute, formatDuration } from '@/lib/inputs/clockTime';
 import { formatTime } from '@/lib/inputs/formatDate';
 import type { NotificationService } from '@/lib/services/deviceServices';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listReadableRecords } from '@/lib/storage/records';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/burdens';
+import type { Cast } from '@/lib/storage/tables/casts';
 import { SHIFT_STATES_TABLE } from '@/lib/storage/tables/shiftStates';
 import { evaluateHearth } from './evaluateHearth';
 import { ALERT_LEAD_INPUT } from './hearthInputs';
-import { readHearthLog, type HearthLog } from './hearthLog';
-import { resolveHearthSettings } from './resolveHearthSettings';
+import { listEntryTimes, readHearthLog, type HearthLog } from './hearthLog';
+import { resolveHearthSettings, type HearthSettings } from './resolveHearthSettings';
 
 const LIMIT_ADVICE = {
   amber: 'Get ready to open a taphole.',
@@ -24,13 +27,29 @@ export interface HearthAlert {
   atMs: number;
 }
 
+/** A close that was never logged postpones every level alert, so an open cast alerts at its timeout. */
+function createTimeoutAlert(furnaceName: string, cast: Cast, settings: HearthSettings): HearthAlert {
+  return {
+    id: `${cast.id}/timeout`,
+    limit: 'amber',
+    title: `Is taphole ${cast.tapholeNo} still casting?`,
+    body: `${furnaceName}: opened at ${formatTime(cast.openedAt)}. If it has closed, the hearth is fuller than the estimate.`,
+    atMs: getCastTimeout(cast, settings),
+  };
+}
+
 /**
- * Returns the future alerts of one furnace in order of time: a warning before each limit, and one at
- * the red limit. The amber limit alerts at its own time when no earlier alert is left.
+ * Returns the future alerts of one furnace in order of time: a warning before each limit, one at the
+ * red limit, and one per open cast. The amber limit alerts at its own time when no earlier warning is left.
  */
 export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, nowMs: number): HearthAlert[] {
   const { id, name } = furnaceBurden.furnace;
-  const { statusTimes } = evaluateHearth(log, resolveHearthSettings(furnaceBurden, log.settings), nowMs);
+  const settings = resolveHearthSettings(furnaceBurden, log.settings);
+  // After the clock is set back, the level is known again only from the time of the last entry.
+  const evaluationTimesMs = new Set([nowMs, Math.max(nowMs, ...listEntryTimes(log))]);
+  const statusTimes = getEarliestLimitTimes(
+    [...evaluationTimesMs].map((atMs) => evaluateHearth(log, settings, atMs).statusTimes),
+  );
   const warningLeadMs = (log.settings.alertLeadMin ?? ALERT_LEAD_INPUT.defaultValue) * MS_PER_MINUTE;
 
   function createAlert(limit: HearthAlert['limit'], limitAtMs: number | null, leadMs: number): HearthAlert[] {
@@ -55,7 +74,11 @@ export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, n
   const amberAlerts = createAlert('amber', statusTimes.amberAtMs, 0).filter((amber) =>
     alerts.every(({ atMs }) => atMs > amber.atMs),
   );
-  return [...amberAlerts, ...alerts];
+  const timeoutAlerts = log.casts
+    .filter((cast) => cast.closedAt === null)
+    .map((cast) => createTimeoutAlert(name, cast, settings))
+    .filter(({ atMs }) => atMs > nowMs);
+  return [...amberAlerts, ...alerts, ...timeoutAlerts].sort((first, second) => first.atMs - second.atMs);
 }
 
 async function readFurnaceAlerts(connection: SqlConnection, furnaceId: string): Promise<HearthAlert[]> {

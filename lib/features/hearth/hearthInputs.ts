@@ -77,9 +77,9 @@ export const HEARTH_SETTING_INPUTS = {
     label: 'Iron flow',
     unit: 't/min',
     min: 0.5,
-    max: 15,
+    max: 16,
     decimals: 1,
-    defaultValue: FROM_VOLUME,
+    defaultValue: 'Estimated from the furnace volume and rated output',
     help: {
       meaning: 'The average rate at which iron leaves one open taphole.',
       source: 'Cast weight ÷ cast duration, over the last few days.',

@@ -16,6 +16,6 @@ export const HEARTH_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Clock limits',
     evidence: 'practice',
-    text: 'The status is the worse of the level and the clock. One taphole: amber after 60 min closed, red after 90. Several: 30 and 60 min with all closed, or 60 and 90 min without slag. It is also amber once the danger level is nearer than the time to open a taphole.',
+    text: 'The status is the worse of the level and the clock. One taphole: amber after 60 min closed, red after 90. Several: 30 and 60 min with all closed, or 60 and 90 min without slag. It is also amber once the danger level is nearer than the time to open a taphole, when a cast that was not dry adds up to an empty hearth, and when a rate below half of rated output is over 4 hours old.',
   },
 ];

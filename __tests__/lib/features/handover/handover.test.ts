@@ -21,6 +21,7 @@ import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/tuyereLogs';
 
 const { furnace } = SMALL_FURNACE;
 const MORNING_SHIFT = { startMs: getTimeMs('06:00'), endMs: getTimeMs('14:00') };
+let records;
 let text;
 
 beforeAll(async () => {
@@ -51,7 +52,7 @@ beforeAll(async () => {
     startedAt: entry.at,
     closedAt: getTimestamp('15:00'),
   });
-  const records = await readShiftRecords(connection, furnace, MORNING_SHIFT);
+  records = await readShiftRecords(connection, furnace, MORNING_SHIFT);
   const summary = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, records, getTimeMs('18:00'));
   text = renderReportText(buildHandoverReport(summary, 'Ladle 14 is out.')).replaceAll('\u00A0', ' ');
 });
@@ -67,6 +68,12 @@ it.each([
   ['the guidance note', GUIDANCE_NOTE],
 ])('reports %s', (_, expectedText) => {
   expect(text).toContain(expectedText);
+});
+
+it('has no level for a running shift with an entry later than the clock', () => {
+  const { hearth } = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, records, getTimeMs('12:10'));
+
+  expect(hearth.unknownReason).toBe('futureEntry');
 });
 
 it.each([

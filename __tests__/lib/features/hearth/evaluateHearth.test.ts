@@ -12,7 +12,7 @@ import {
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
 import { sumBy } from '@/lib/engine/math/arithmetic';
-import { getCastWeight } from '@/lib/features/casts/castWeights';
+import { formatCastWeight, getCastWeight } from '@/lib/features/casts/castWeights';
 import { getLadleAdvice } from '@/lib/features/casts/ladleAdvice';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
 import { buildHearthDrawing } from '@/lib/features/hearth/buildHearthDrawing';
@@ -59,6 +59,38 @@ describe('typed readings', () => {
     const log = applyEdits([enterRate(80, '12:00'), enterCastEnd('13:00', '14:00'), enterRate(20, '14:00')]);
 
     expect(getStoredIronT(log, '14:00')).toBe(80);
+  });
+
+  it('applies the correction of a mistyped rate from the last cast end', () => {
+    const log = applyEdits([enterCastEnd('13:00', '14:00'), enterRate(8, '14:00'), enterRate(80, '14:03')]);
+
+    expect(getStoredIronT(log, '14:03')).toBe(84);
+  });
+
+  it('keeps the rate of a reading when its cast end is corrected later', () => {
+    const log = applyEdits([
+      enterCastEnd('13:20', '14:00'),
+      enterRate(80, '14:00'),
+      enterCastEnd('13:10', '14:10'),
+    ]);
+
+    expect(getStoredIronT(log, '14:10')).toBe(80);
+  });
+
+  it('does not backdate an earlier reduction from the default rate', () => {
+    const log = applyEdits([enterRate(20, '13:30'), enterCastEnd('13:00', '14:00')]);
+
+    expect(getStoredIronT(log, '14:00')).toBe(40);
+  });
+
+  it.each([
+    [20, '08:00', { tone: 'amber', label: 'Check rate' }],
+    [20, '09:00', { tone: 'green', label: 'Normal' }],
+    [45, '08:00', { tone: 'green', label: 'Normal' }],
+  ])('classifies %d t/h entered at %s as %j at 12:10', (productionTph, time, expectedLabel) => {
+    const log = applyEdits([enterRate(productionTph, time)], createHearthLog({ casts: [DRY_CAST] }));
+
+    expect(evaluateLog(log, getTimeMs('12:10')).statusLabel).toEqual(expectedLabel);
   });
 
   it('stores the digits of one number as one rate', () => {
@@ -160,6 +192,42 @@ describe('cast log', () => {
     expect(statusLabel).toEqual({ tone: 'amber', label: 'Still casting?' });
   });
 
+  it.each([
+    ['an empty hearth', '13:30', { tone: 'amber', label: 'Not dry' }],
+    ['a remainder', '12:45', { tone: 'green', label: 'Normal' }],
+  ])('classifies a cast that was not dry and adds up to %s', (_, closed, expectedLabel) => {
+    const log = createLog({ opened: '12:30', slag: '12:35', closed });
+
+    expect(evaluateLog(log, getTimeMs(closed)).statusLabel).toEqual(expectedLabel);
+  });
+
+  it('limits an estimated weight to production after the log turns stale', () => {
+    const log = createLog({ opened: '12:10', closed: '13:30', isDry: true });
+
+    expect(getCastWeight(log.casts[1], 'iron', evaluateLog(log, getTimeMs('20:00')))).toBeCloseTo(90);
+  });
+
+  it('shows no estimated weight for a cast before the balance window', () => {
+    const evaluation = evaluateLog(createHearthLog(), getTimeMs('12:00', 13));
+
+    expect(formatCastWeight(DRY_CAST, 'iron', evaluation)).toBe('not weighed');
+  });
+
+  it('drains a 5,500 m³ furnace through one taphole at the default flow', () => {
+    const furnace = { ...LARGE_FURNACE.furnace, innerVolumeM3: 5500 };
+    const log = createHearthLog({ casts: [DRY_CAST, createTestCast({ opened: '12:10', slag: '12:15' })] });
+
+    expect(evaluateLog(log, getTimeMs('12:30'), { ...LARGE_FURNACE, furnace }).level.isRising).toBe(false);
+  });
+
+  it('asks about an overdue cast instead of giving a drilling time', () => {
+    const evaluation = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:51'));
+
+    expect(describeHearth(evaluation)).toMatch(
+      /higher than shown\. Confirm the cast, or set when it closed\.$/,
+    );
+  });
+
   it('resumes a long cast that is confirmed', () => {
     const log = createLog({ opened: '12:30', slag: '12:35', confirmedAt: getTimestamp('14:00') });
 
@@ -195,6 +263,12 @@ describe('unknown levels', () => {
     expect(describeHearth(evaluateLog(createHearthLog({ casts: [DRY_CAST] }), getTimeMs('17:20')))).toMatch(
       /5\sh 20\smin ago/,
     );
+  });
+
+  it('has no level while a rate is later than the clock', () => {
+    const log = applyEdits([enterRate(80, '13:00')], createHearthLog({ casts: [DRY_CAST] }));
+
+    expect(evaluateLog(log, getTimeMs('12:30')).unknownReason).toBe('futureEntry');
   });
 
   it('stays stale after a rate edit', () => {

@@ -1,4 +1,10 @@
-import { createHearthLog, DRY_CAST, getTimeMs, SMALL_FURNACE } from '@/__tests__/support/shiftRecords';
+import {
+  createHearthLog,
+  createTestCast,
+  DRY_CAST,
+  getTimeMs,
+  SMALL_FURNACE,
+} from '@/__tests__/support/shiftRecords';
 import { listHearthAlerts } from '@/lib/features/hearth/hearthAlerts';
 import { formatTime } from '@/lib/inputs/formatDate';
 
@@ -23,4 +29,19 @@ it('follows the warning time', () => {
 
 it('names the furnace and says that the alert is an estimate', () => {
   expect(listAlertsAt('12:00')[0].body).toMatch(/^BF 1: .*estimate/);
+});
+
+it('alerts when an open cast reaches its timeout', () => {
+  const log = createHearthLog({ casts: [DRY_CAST, createTestCast({ opened: '12:30', slag: '12:35' })] });
+
+  expect(listHearthAlerts(SMALL_FURNACE, log, getTimeMs('12:35'))[0]).toMatchObject({
+    title: 'Is taphole 1 still casting?',
+    atMs: getTimeMs('13:50'),
+  });
+});
+
+it('keeps the level alerts when the clock is set back before the last entry', () => {
+  const settings = { slagKgPerThm: 900 };
+
+  expect(listAlertsAt('11:58', settings)).toEqual(listAlertsAt('12:00', settings));
 });
