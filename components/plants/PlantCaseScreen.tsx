@@ -6,6 +6,7 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { ListCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
@@ -47,12 +48,16 @@ export function PlantCaseScreen(props: PlantCaseProps): ReactElement {
         {(value) => <PlantOverview editor={editor} results={value} />}
       </OutcomeGate>
       <BlendList editor={editor} />
-      <PlantFields plantCase={plantCase} patchInputs={editor.patchInputs} />
-      {results && (
-        <ResultGate isSecondary>
-          <PlantDetails results={results} />
-        </ResultGate>
-      )}
+      <Section title="Plant settings">
+        <PlantFields plantCase={plantCase} patchInputs={editor.patchInputs} />
+      </Section>
+      <Deferred>
+        {results && (
+          <ResultGate>
+            <PlantDetails results={results} />
+          </ResultGate>
+        )}
+      </Deferred>
       {additives.length > 0 && (
         <Section title="Flux and additive analyses">
           <ListCard>

@@ -8,19 +8,21 @@ import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { NameField } from '@/components/forms/TextField';
 import { navigateBack } from '@/components/navigation/navigateBack';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { checkFeedAnalysis } from '@/lib/features/plants/checkFeedAnalysis';
 import { evaluatePlantCase } from '@/lib/features/plants/evaluatePlantCase';
+import { PLANT_CATALOG } from '@/lib/features/plants/plantCatalog';
 import { bindPlantMaterial, resolvePlantMaterial } from '@/lib/features/plants/plantMaterials';
 import { PLANT_METHOD_NOTES } from '@/lib/features/plants/plantMethods';
 import type { PlantMaterial } from '@/lib/storage/tables/plantCases';
 import type { PlantCaseProps } from './PlantCaseRoute';
+import { PlantHeadline } from './PlantHeadline';
 import { usePlantEditor, type PlantEditor } from './usePlantEditor';
 
 function PlantMaterialForm({
@@ -51,7 +53,8 @@ function PlantMaterialForm({
       {outcome.isOk ? (
         <ResultGate>
           <Card>
-            <FigureRow figures={outcome.value.headlineFigures} />
+            <AppText variant="button">{`Effect on the ${PLANT_CATALOG[plant].productName}`}</AppText>
+            <PlantHeadline figures={outcome.value.headlineFigures} />
             <ResultFooter inputGroups={editor.inputGroups} methodNotes={PLANT_METHOD_NOTES[plant]} />
           </Card>
         </ResultGate>

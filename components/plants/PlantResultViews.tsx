@@ -14,6 +14,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { buildFlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { PLANT_METHOD_NOTES } from '@/lib/features/plants/plantMethods';
 import { getPlantStatus, listPlantAdvice, type PlantResults } from '@/lib/features/plants/plantResults';
+import { PlantHeadline } from './PlantHeadline';
 import type { PlantEditor } from './usePlantEditor';
 
 /** The headline figures, the flow diagram and the advice. */
@@ -28,7 +29,7 @@ export function PlantOverview({
   return (
     <>
       <Card>
-        <FigureRow figures={results.headlineFigures} />
+        <PlantHeadline figures={results.headlineFigures} />
         <Divider />
         <Row gap="sm" justify="space-between" shouldWrap>
           <AppText variant="caption" color="textSecondary">

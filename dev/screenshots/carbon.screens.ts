@@ -55,6 +55,7 @@ test('carbon case from saved work, and CBAM', async ({ page }) => {
   await captureScreen(page, 'carbon/country');
   await selectChoice(page, /^Korea/);
   await fillField(page, 'Shipped to the EU', '25000000');
+  await fillField(page, 'Carbon price paid', '2.5');
   await pressButton(page, 'Operator and installation');
   await pressButton(page, /^Legal figures/);
   await captureScreen(page, 'carbon/cbam-sintered-ore');

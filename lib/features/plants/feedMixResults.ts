@@ -131,7 +131,7 @@ export function buildMixFlow(flow: MixFlow): FlowDiagram {
     kind,
   });
   const waterKg = wetMixKg - returnFinesKg - sumBy(flow.feeds, (feed) => feed.kgPerT);
-  const feeds = [...flow.feeds, { label: 'Water', kgPerT: waterKg, color: 'primary' } as const];
+  const feeds = [...flow.feeds, { label: 'Moisture', kgPerT: waterKg, color: 'primary' } as const];
   const lossKg = wetMixKg - returnFinesKg - KG_PER_TONNE;
   return {
     title: 'Tonnes per day',
