@@ -47,6 +47,8 @@ export function VirtualList<Item extends { id: string }>({
       }
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
+      onEndReachedThreshold={0.5}
+      windowSize={5}
       tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
