@@ -8,6 +8,15 @@ import { hasErrorCode } from './hasErrorCode';
 /** The directory picker rejects on cancellation, with one code on Android and another on iOS. */
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+/** Returns `name`, with a number before its extension if `directory` has it. iOS throws on a duplicate. */
+function findUnusedName(directory: Directory, name: string): string {
+  const usedNames = new Set(directory.list().map((entry) => entry.name));
+  let candidate = name;
+  for (let copyNumber = 2; usedNames.has(candidate); copyNumber += 1)
+    candidate = name.replace(/(\.[^.]*)?$/, `-${copyNumber}$1`);
+  return candidate;
+}
+
 export const nativeFiles: FileService = {
   async createFile(name, mimeType, bytes) {
     const file = new File(Paths.cache, name);
@@ -22,7 +31,7 @@ export const nativeFiles: FileService = {
     try {
       const directory = await Directory.pickDirectoryAsync();
       const bytes = await new File(file.uri).bytes();
-      directory.createFile(file.name, file.mimeType).write(bytes);
+      directory.createFile(findUnusedName(directory, file.name), file.mimeType).write(bytes);
       return true;
     } catch (error) {
       if (hasErrorCode(error, PICKER_CANCELLED_CODES)) return false;

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-import type { NotificationService } from '@/lib/services/deviceServices';
+import type { NotificationPermission, NotificationService } from '@/lib/services/deviceServices';
 
 const CHANNEL_ID = 'hearth-alerts';
 
@@ -22,12 +22,21 @@ async function createChannel(): Promise<void> {
   });
 }
 
+/** Android 13 reports the status "denied" before it has shown its prompt. */
+function convertPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
 export const nativeNotifications: NotificationService = {
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     await createChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
+    return convertPermission(await Notifications.requestPermissionsAsync());
   },
 
   async scheduleNotification({ id, title, body, at }) {

@@ -23,7 +23,8 @@ function NativePdfView({ file, onError }: PdfViewProps): ReactElement {
 
 export const nativePrint: PrintService = {
   async createPdf(name, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_PAGE_PT });
+    // Android's WebView otherwise applies the system font scale, and the fixed-height pages clip their rows.
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE_PT, textZoom: 100 });
     const namedFile = new File(Paths.cache, name);
     await new File(uri).move(namedFile, { overwrite: true });
     return { uri: namedFile.uri, name, mimeType: 'application/pdf' };
