@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/lib/design/tokens';
@@ -8,6 +8,10 @@ import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { useColors } from './theme';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
+
+/** iOS ignores a request to present or dismiss a view controller while another one is animating. */
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 interface SheetProps {
   title: string;
@@ -23,13 +27,14 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { scrollViewRef, contentRef } = useFocusedInputScroll();
   return (
     <Modal
       aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: colors.scrim }]}>
@@ -39,15 +44,20 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
           onPress={onClose}
           style={{ flexGrow: 1, height: insets.top + SPACING.xxl }}
         />
-        <View style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+        >
           <Row justify="space-between" style={styles.header}>
             <AppText variant="title" role="heading" aria-level={2}>
               {title}
             </AppText>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          <ScrollView ref={scrollViewRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+            <View ref={contentRef} collapsable={false} style={styles.content}>
+              {children}
+            </View>
           </ScrollView>
           {footer && (
             <Column gap="sm" style={styles.footer}>
