@@ -23,7 +23,7 @@ const DRY_PATTERN = /\bdry\b/g;
 /** Folds case, subscripts, spacing and punctuation, and the zero that is often typed for the O in "SiO2". */
 export function normalizeLabel(text: string): string {
   return normalizeSearchText(text)
-    .replace(/[^\p{L}\p{N}%°+]/gu, '')
+    .replace(/[^\p{L}\p{N}%°+±]/gu, '')
     .replaceAll('0', 'o');
 }
 

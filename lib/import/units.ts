@@ -10,7 +10,7 @@ const QUANTITIES: Record<string, number>[] = [
   {
     'kg kgs kilogram kilograms kg/charge kg/ch kg/batch kg/批 千克 公斤': 1,
     't mt ton tons tonne tonnes t/charge t/ch t/batch tonnes/charge t/批 吨': 1000,
-    'lb lbs': 0.45359237,
+    'lb lbs pound pounds': 0.45359237,
     g: 0.001,
     kt: 1e6,
     megatonne: 1e9,

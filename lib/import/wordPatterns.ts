@@ -20,7 +20,14 @@ export const WORD_PATTERNS = {
     /^((table|bf|blast furnace|expected|calculated|final|analysis of|composition of) )*(slag|hot ?metal|pig iron|hm)\b|^(炉渣|铁水|生铁)/,
   /** Above or below a field's name in a header, these make it another quantity. */
   qualifier:
-    /\b(metallic|met|combined|bound|inherent|free|slag|hot metal|ash|min|max|minimum|maximum|spec|specification|limits?|target|sd|std|previous|yesterday|ratio)\b/,
+    /\b(metallic|met|combined|bound|inherent|free|slag|hot metal|ash|min|max|minimum|maximum|spec|specification|limits?|target|sd|std|previous|yesterday|ratio|temp|temperature)\b/,
+  /** A title or material name whose oxides are per cent of the ash. */
+  ashBasis:
+    /\bash (chemical )?(analysis|analyses|composition|chemistry|constituents|basis)\b|\b(of|in) (the )?ash\b|\b(coke|coal) ash$|灰成分/,
+  fuel: /\b(coke|coal|breeze|anthracite|fuel)\b/,
+  wetBasis: /\b(wet|natural|moist) basis\b|\bas received\b|收到基|湿基/,
+  dryBasis: /\b(dry|dried|db)\b|干基/,
+  moisture: /\bmoisture\b|水分/,
 };
 
 /**

@@ -16,6 +16,8 @@ export interface TableColumns {
 
 /** The rows that are enough to tell which column holds the names. */
 const NAME_SAMPLE_SIZE = 50;
+/** A group heading that matches one of these distinguishes its columns, so it is part of their labels. */
+const LABEL_GROUP_PATTERNS = ['qualifier', 'wetBasis', 'dryBasis'] as const;
 
 /** Matches the longest run of a column's header `parts` that the other parts do not contradict. */
 function matchHeaderParts(
@@ -27,7 +29,8 @@ function matchHeaderParts(
       const usedParts = parts.slice(start, start + length);
       const match = matchLabel(usedParts.join(' '));
       const isContradicted = parts.some(
-        (part) => !usedParts.includes(part) && (matchesWords(part, 'qualifier') || /^\/|\/$/.test(part)),
+        (part) =>
+          !usedParts.includes(part) && (matchesWords(part, 'qualifier') || /^[/+±]|[/+±]$/.test(part)),
       );
       if (match.keys.length > 0 && !isContradicted) return { ...match, usedParts };
     }
@@ -55,7 +58,9 @@ function buildColumn(
   // Whatever a row of units holds is a unit, so an unknown one is refused and not ignored.
   const isUnit = (part: string): boolean =>
     isKnownUnit(part) || (keys.length > 0 && part === getCellText(unitRow[index]));
-  const needsGroup = ownParts.every(isKnownUnit) || matchesWords(region.groupRow[index], 'qualifier');
+  const needsGroup =
+    ownParts.every(isKnownUnit) ||
+    LABEL_GROUP_PATTERNS.some((name) => matchesWords(region.groupRow[index], name));
   return {
     label: (needsGroup ? parts : ownParts).join(' '),
     keys,

@@ -4,8 +4,10 @@ import { createLabelMatcher } from '@/lib/import/createLabelMatcher';
 import type { MaterialSchema } from '@/lib/import/importTarget';
 import { IRON_OXIDES } from '@/lib/import/ironOxides';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
+import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
 import { buildColumns, type TableColumn } from './buildColumns';
+import { createBasisCheck } from './createBasisCheck';
 import { createCellCountCheck } from './createCellCountCheck';
 import { createTypeFinder } from './createTypeFinder';
 import { findColumnSections } from './findColumnSections';
@@ -31,6 +33,7 @@ interface SourceContext extends Vocabulary {
 }
 
 const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } };
+const WEIGHT_UNIT_PATTERN = /\b(?:weights?|quantities) (?:are )?(?:in |\()([^\s,;)]+)/i;
 
 /** H₂O is moisture, unless the table has a moisture column: then it is bound water. */
 function resolveWaterColumn(columns: readonly TableColumn[]): readonly TableColumn[] {
@@ -40,12 +43,26 @@ function resolveWaterColumn(columns: readonly TableColumn[]): readonly TableColu
   );
 }
 
+/** Gives a weight column without a unit the unit of a title such as "All weights in lb". */
+function resolveWeightUnit(
+  columns: readonly TableColumn[],
+  weightKey: string,
+  titles: readonly string[],
+): TableColumn[] {
+  const unit = titles.flatMap((title) => WEIGHT_UNIT_PATTERN.exec(title)?.[1] ?? []).find(isKnownUnit);
+  return columns.map((column) =>
+    unit && column.unit === null && column.keys.includes(weightKey) ? { ...column, unit } : column,
+  );
+}
+
 /** Returns the table in `region`, or none for the analysis of a furnace product. */
 function buildTable(region: TableRegion, context: SourceContext): MaterialTable[] {
   const { source, findType, weightKey } = context;
   const tableColumns = buildColumns(region, context);
-  const columns = assignColumnIds(resolveWaterColumn(tableColumns.valueColumns));
   const titles = [...region.titles, ...(source.titles ?? [])];
+  const columns = assignColumnIds(
+    resolveWeightUnit(resolveWaterColumn(tableColumns.valueColumns), weightKey, titles),
+  );
   const nameHeader = tableColumns.nameColumn?.label;
   const isProductTable = [nameHeader, ...titles.slice(0, 2), source.name].some((title) =>
     matchesWords(title, 'product'),
@@ -58,7 +75,9 @@ function buildTable(region: TableRegion, context: SourceContext): MaterialTable[
   if (isProductTable && rows.every((row) => row.type === undefined)) return [];
   // A template that has no values yet is still a table.
   const isTable = columns.length > 0 && (rows.length > 0 || matchesWords(nameHeader, 'nameHeader'));
-  return isTable ? [{ name: source.name, columns, rows }] : [];
+  if (!isTable) return [];
+  const checkBasis = createBasisCheck(columns, titles, region.groupRow.length > 0);
+  return [{ name: source.name, columns, rows: rows.map(checkBasis) }];
 }
 
 /** Finds the tables that have a row for each material. */

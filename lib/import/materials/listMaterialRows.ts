@@ -108,7 +108,7 @@ export function listMaterialRows(
     ];
     materialRows.set(row, {
       cellIndex: row.cellIndex,
-      name: name.slice(0, MAX_NAME_LENGTH),
+      name: name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH - 1)}…` : name,
       type: (row.type ?? headingType)?.value,
       isTypeStated: row.isTypeStated,
       isSuggested: !row.isSummary && (row.name !== '' || !hasNames),
