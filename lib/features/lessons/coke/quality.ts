@@ -25,8 +25,15 @@ function buildStrengthChart(width: number): Drawing {
       description: 'Estimated CSR falls as semi-soft coal replaces hard coal.',
       xAxis: { label: 'Semi-soft coal in the blend, %' },
       yAxis: { label: 'Estimated CSR', domain: [50, 75] },
-      series: [{ points, hasDots: true }],
-      markers: [{ axis: 'y', value: 65, label: 'Usual minimum', color: 'warning' }],
+      series: [
+        { label: 'Blend', points, hasDots: true },
+        {
+          label: 'Usual minimum',
+          points: points.map(({ x }) => ({ x, y: 65 })),
+          color: 'warning',
+          isDashed: true,
+        },
+      ],
     },
     width,
   );

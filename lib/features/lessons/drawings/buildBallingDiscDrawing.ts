@@ -43,7 +43,7 @@ export function buildBallingDiscDrawing(width: number): Drawing {
       ...[...balls, ...dischargedBalls].map((ball): Shape => ({ kind: 'circle', ...ball, fill: 'ore' })),
       { kind: 'line', x1: 66, y1: 201, x2: 156, y2: 201, stroke: 'steel', strokeWidth: 4 },
       ...buildCallout('Tilted disc', { x: CENTER.x + 34, y: CENTER.y - 70 }, textX),
-      ...buildCallout('Seeds', { x: CENTER.x + 4, y: CENTER.y - 2 }, textX),
+      ...buildCallout('Seeds', balls[0], textX),
       ...buildCallout('Growing balls', balls[BALL_COUNT - 2], textX),
       ...buildCallout('Green balls', dischargedBalls[2], textX),
     ],

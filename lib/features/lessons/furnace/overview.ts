@@ -66,7 +66,7 @@ export const FURNACE_OVERVIEW_LESSON: Lesson = {
     {
       heading: 'Five zones',
       paragraphs: [
-        'In the lumpy zone, the upper part, everything is still solid. The ore warms up and loses most of its oxygen. From about 1,100 °C it softens and sticks together. This is the cohesive zone, where gas can pass only through the coke layers between the sheets of soft ore.',
+        'In the lumpy zone, the upper part, everything is still solid. The ore warms up and loses most of its oxygen. From about 1,150 °C it softens and sticks together. This is the cohesive zone, where gas can pass only through the coke layers between the sheets of soft ore.',
         'Below it, in the dripping zone, coke is the only solid left. Iron and slag trickle through it, and the iron dissolves carbon as it goes. In front of each tuyere the blast blows a cavity, the raceway, in which coke and injected coal burn. Between the raceways stands a slowly renewed cone of coke, the deadman.',
         'The liquids collect in the fifth zone, the hearth. Slag, the molten rock, floats on the iron, and both leave through a taphole.',
       ],

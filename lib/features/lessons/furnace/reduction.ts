@@ -60,7 +60,7 @@ export const FURNACE_REDUCTION_LESSON: Lesson = {
     {
       heading: 'The costly route',
       paragraphs: [
-        'Above about 950 °C, CO₂ attacks coke as fast as it forms: CO₂ + C → 2 CO. This is solution loss. Added to the reaction above, the net result is FeO + C → Fe + CO, called direct reduction. It eats coke and takes a great deal of heat from the lower furnace, where heat is dearest.',
+        'Above about 950 °C, CO₂ attacks coke as fast as it forms: CO₂ + C → 2CO. This is solution loss. Added to the reaction above, the net result is FeO + C → Fe + CO, called direct reduction. It eats coke and takes a great deal of heat from the lower furnace, where heat is dearest.',
         'Because solution loss soaks up heat, the gas cools quickly to about 950 °C and then stays there for several metres. In this thermal reserve zone gas and ore have time to approach equilibrium. How close they come is the shaft efficiency.',
       ],
     },

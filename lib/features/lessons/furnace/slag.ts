@@ -16,7 +16,7 @@ function buildViscosityChart(width: number): Drawing {
   return buildLineChart(
     {
       description: 'Slag viscosity falls as temperature rises.',
-      xAxis: { label: 'Slag temperature, °C' },
+      xAxis: { label: 'Slag temperature, °C', ticks: [1440, 1480, 1520, 1560] },
       yAxis: { label: 'Viscosity, Pa·s' },
       series: [{ points, hasDots: true, isFilled: true }],
     },

@@ -76,7 +76,7 @@ export const PELLET_ORES_LESSON: Lesson = {
     {
       heading: 'Magnetite burns',
       paragraphs: [
-        'In hot air, magnetite oxidises: 4 Fe₃O₄ + O₂ → 6 Fe₂O₃. The reaction releases about 0.5 GJ for each tonne, right inside the ball. The new hematite crystals grow across the contacts between grains, so the pellet starts to gain strength at a fairly low temperature.',
+        'In hot air, magnetite oxidises: 4Fe₃O₄ + O₂ → 6Fe₂O₃. The reaction releases about 0.5 GJ for each tonne, right inside the ball. The new hematite crystals grow across the contacts between grains, so the pellet starts to gain strength at a fairly low temperature.',
         'Oxidation works from the outside in, and needs time and open pores. If the ball is heated too quickly, its shell seals while the core is still magnetite. The two then shrink differently and part along a ring-shaped crack. The laboratory sees this as FeO left in the product.',
       ],
     },
