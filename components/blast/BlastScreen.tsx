@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
-import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
 import { ReportButton } from '@/components/reports/ReportButton';

@@ -76,7 +76,7 @@ function ApplyButton({
 
   return (
     <SubmitButton
-      label="Apply to burden"
+      label={proposal?.isAlreadyCheapest ? 'Already the cheapest' : 'Apply to burden'}
       shouldFill
       isBusy={isApplying}
       isDisabled={!proposal || proposal.isAlreadyCheapest}

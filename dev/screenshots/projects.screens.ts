@@ -43,6 +43,15 @@ test('facility views', async ({ page }) => {
   await captureScene(page, 'projects/land-plot');
 });
 
+test('site after a plot is resized', async ({ page }) => {
+  await createStudy(page, '3');
+  await openTab(page, 'Land');
+  await waitForScene(page);
+  await fillField(page, 'Raw material yard, Plot area', '10');
+  await page.getByText(/^1,632 ×/).waitFor({ state: 'hidden' });
+  await captureScene(page, 'projects/land-resized');
+});
+
 test('largest study with overrides', async ({ page }) => {
   await createStudy(page, '30', 'Eastern coast greenfield iron complex, phases one and two');
   await fillField(page, 'Sinter share', '90');
