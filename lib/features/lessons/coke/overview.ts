@@ -43,7 +43,7 @@ export const COKE_OVERVIEW_LESSON: Lesson = {
   illustration: {
     kind: 'facility',
     facility: { type: 'cokeOvens', count: 1, size: 67 },
-    caption: 'A battery of 67 ovens, the plant used in every example of this course.',
+    caption: 'A battery of 67 ovens, the plant used as the sample in this course.',
   },
   sections: [
     {

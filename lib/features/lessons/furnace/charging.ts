@@ -69,8 +69,8 @@ export const FURNACE_CHARGING_LESSON: Lesson = {
   keyFigures: [
     { label: 'Chute speed', value: '8', unit: 'rpm' },
     { label: 'Stockline depth', value: '1.5', unit: 'm' },
-    { label: 'Slope of sinter', value: '28–32', unit: '°' },
-    { label: 'Slope of pellets', value: '19–24', unit: '°' },
+    { label: 'Slope of sinter', value: '28–32', unit: 'degrees' },
+    { label: 'Slope of pellets', value: '19–24', unit: 'degrees' },
   ],
   buildExample,
   questions: [

@@ -66,6 +66,7 @@ export const FURNACE_IRREGULARITIES_LESSON: Lesson = {
       paragraphs: [
         'In channelling, gas blows a narrow path through the charge. One sector of the top turns hot, the pressure spikes and CO utilisation falls. Reduce the blast so that the channel closes, correct the distribution and add coke.',
         'A scaffold is a mass stuck to the wall, often cemented by alkalis and zinc. It shows as a cold wall sector and uneven descent. Charge extra coke before you try to dislodge it, because it arrives in the hearth cold.',
+        'A low stockline, after a slip or a charging fault, does similar harm. The top overheats, and the refill reaches the lower furnace poorly heated. Reduce the blast and add coke in proportion to the depth lost.',
       ],
     },
     {

@@ -7,7 +7,7 @@ function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSamplePellet();
   const solidFuelHeatGj = inputs.heatGjPerT - balance.burnerHeatGj;
   return {
-    problem: `The sample blend needs ${formatQuantity(inputs.heatGjPerT, 3, 'GJ')} for a tonne of pellets. How much water must go, and what must the burners supply?`,
+    problem: `The sample blend needs ${formatQuantity(inputs.heatGjPerT, 1, 'GJ')} for a tonne of pellets. How much water must go, and what must the burners supply?`,
     steps: [
       {
         label: 'Water to remove',
@@ -17,12 +17,12 @@ function buildExample(): WorkedExample {
       {
         label: 'Heat from the mix',
         working: `${formatQuantity(balance.solidCarbonKg, 1, 'kg')} of carbon burning inside the balls`,
-        result: formatQuantity(solidFuelHeatGj, 3, 'GJ'),
+        result: formatQuantity(solidFuelHeatGj, 1, 'GJ'),
       },
       {
         label: 'Heat from burners',
-        working: `${formatNumber(inputs.heatGjPerT, 3)} − ${formatNumber(solidFuelHeatGj, 3)}`,
-        result: formatQuantity(balance.burnerHeatGj, 3, 'GJ'),
+        working: `${formatNumber(inputs.heatGjPerT, 1)} − ${formatNumber(solidFuelHeatGj, 1)}`,
+        result: formatQuantity(balance.burnerHeatGj, 1, 'GJ'),
       },
     ],
     conclusion: `Carbon in the mix supplies ${formatQuantity((100 * solidFuelHeatGj) / inputs.heatGjPerT, 0, '%')} of the heat, and releases it evenly through the bed, including the bottom that the burners reach last.`,

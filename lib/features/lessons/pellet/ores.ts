@@ -34,7 +34,7 @@ function buildExample(): WorkedExample {
   const hematite = calculateBlend(0);
   const magnetite = calculateBlend(100);
   return {
-    problem: `One concentrate is hematite with ${formatQuantity(hematite.blendAnalysis.fe, 1, '%')} iron, another magnetite with ${formatQuantity(magnetite.blendAnalysis.fe, 1, '%')}. What tonne of pellets does each make?`,
+    problem: `One concentrate is hematite with ${formatQuantity(hematite.blendAnalysis.fe, 1, '%')} iron, another magnetite with ${formatQuantity(magnetite.blendAnalysis.fe, 1, '%')}. How much of each makes a tonne of pellets, and how rich are they?`,
     steps: [
       {
         label: 'Hematite needed',

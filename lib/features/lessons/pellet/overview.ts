@@ -39,7 +39,7 @@ export const PELLET_OVERVIEW_LESSON: Lesson = {
   illustration: {
     kind: 'facility',
     facility: { type: 'pelletPlant', count: 1, size: 342 },
-    caption: 'A pellet plant with a 342 m² grate, the machine used in every example of this course.',
+    caption: 'A pellet plant with a 342 m² grate, the machine used as the sample in this course.',
   },
   sections: [
     {

@@ -41,7 +41,7 @@ export const SINTER_OVERVIEW_LESSON: Lesson = {
   illustration: {
     kind: 'facility',
     facility: { type: 'sinterPlant', count: 1, size: 312 },
-    caption: 'A sinter plant with a 312 m² strand, the machine used in every example of this course.',
+    caption: 'A sinter plant with a 312 m² strand, the machine used as the sample in this course.',
   },
   sections: [
     {
