@@ -23,7 +23,7 @@ const QUANTITIES: Record<string, number>[] = [
   { 't/y t/a t/yr t/year tpa': 1, 'kt/y ktpa': 1000, 'megatonne/y megatonne/a mtpa': 1e6 },
   { 'nm3/min m3/min': 60, 'nm3/h nm3/hr m3/h m3/hr': 1 },
   { 'min mins minutes': 1, 'h hr hrs hour hours': 60, 'd day days': 1440 },
-  { '°c degc': 1 },
+  { '°c degc celsius': 1 },
   { '°f degf': 1 },
   { kpa: 1, bar: 100, mpa: 1000, 'kg/cm2': 98.0665 },
   { nm3: 1, knm3: 1000 },
@@ -34,6 +34,8 @@ const QUANTITIES: Record<string, number>[] = [
   { 'mj/t': 1, 'gj/t': 1000 },
 ];
 const COUNT_UNITS = ['no', 'nos', 'pcs'];
+/** These are not in `QUANTITIES`, because a header "C" is carbon and not a unit. */
+const BARE_CELSIUS_UNITS = ['c', 'oc'];
 
 const UNITS = new Map(
   QUANTITIES.flatMap((quantity) =>
@@ -62,6 +64,7 @@ export function findUnitFactor(sourceUnit: string | null, targetUnit: string): n
   const [sourceName, targetName] = [normalizeUnit(sourceUnit), normalizeUnit(targetUnit)];
   if (sourceName === targetName) return 1;
   if (targetName === '' && COUNT_UNITS.includes(sourceName)) return 1;
+  if (targetName === '°c' && BARE_CELSIUS_UNITS.includes(sourceName)) return 1;
   const [source, target] = [UNITS.get(sourceName), UNITS.get(targetName || 'fraction')];
   return source && source.quantity === target?.quantity ? source.size / target.size : null;
 }

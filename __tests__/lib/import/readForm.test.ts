@@ -119,3 +119,15 @@ describe('a label in two groups', () => {
     );
   });
 });
+
+it.each([
+  ['C', { 'Blast temperature': 720 }],
+  ['oC', { 'Blast temperature': 720 }],
+  ['F', {}],
+  ['K', {}],
+])('reads a temperature with the unit "%s" as %j', async (unit, expected) => {
+  const definition = { label: 'Blast temperature', unit: '°C', min: 0, max: 1400, decimals: 0 };
+  const groups = [{ title: 'Blast', bindings: [{ definition, value: null }] }];
+
+  expect(await readValues(`Blast temperature;720;${unit}`, { groups })).toEqual(expected);
+});
