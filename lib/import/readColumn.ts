@@ -74,23 +74,24 @@ export function readColumn(
   }
 
   function readCell(cell: Cell): Reading {
-    const reject = (reason: string): Reading => ({
+    const rejectCell = (reason: string): Reading => ({
       kind: 'invalid',
       message: `${label} “${getCellText(cell).slice(0, 40)}” ${reason}.`,
     });
     const parsed = parseNumberCell(cell);
     if (parsed.kind === 'blank') return { kind: 'value', value: null };
-    if (parsed.kind === 'text') return reject('is not a single number');
+    if (parsed.kind === 'text') return rejectCell('is not a single number');
     const unit = parsed.unit ?? column.unit;
     const factor = findUnitFactor(unit, definition.unit);
     if (factor === null)
-      return reject(`is in ${unit}, which does not convert to ${definition.unit || 'a plain number'}`);
+      return rejectCell(`is in ${unit}, which does not convert to ${definition.unit || 'a plain number'}`);
     const number =
       typeof parsed.value === 'number' ? parsed.value : resolveAmbiguity(parsed.value, cell, factor);
     if (number === null) return { kind: 'pending' };
     const value = scaleValue(number, factor);
     if (!parsed.isUpperLimit) return checkValue(value, cell, definition);
-    if (definition.unit !== '%' || value > MAX_DETECTION_LIMIT_PCT) return reject('is a limit, not a result');
+    if (definition.unit !== '%' || value > MAX_DETECTION_LIMIT_PCT)
+      return rejectCell('is a limit, not a result');
     const reading = checkValue(value / 2, cell, definition);
     return reading.kind === 'value'
       ? { ...reading, note: `${label} “${getCellText(cell)}” is taken as half that limit.` }
