@@ -80,7 +80,6 @@ export function TappingStep({ wizard }: BlowDownStepProps): ReactElement {
         <CastSheet
           wizard={wizard}
           castNumber={castNumber}
-          timeQuantity="castOpenH"
           timeH={selectedCast?.openH}
           masses={selectedCast}
           onClose={() => setCastNumber(null)}

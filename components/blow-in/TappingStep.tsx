@@ -75,7 +75,6 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
         <CastSheet
           wizard={wizard}
           castNumber={castNumber}
-          timeQuantity="castTimeH"
           timeH={selectedCast?.timeH}
           masses={selectedCast}
           onClose={() => setCastNumber(null)}

@@ -9,7 +9,6 @@ import type { WizardProps } from './wizard';
 
 interface CastSheetProps extends WizardProps {
   castNumber: number;
-  timeQuantity: 'castTimeH' | 'castOpenH';
   /** Absent, like `masses`, while the plan has no result. */
   timeH: Overridable | undefined;
   masses: CastMasses | undefined;
@@ -17,14 +16,8 @@ interface CastSheetProps extends WizardProps {
 }
 
 /** The opening time, iron and slag of one planned cast. */
-export function CastSheet({
-  wizard,
-  castNumber,
-  timeQuantity,
-  timeH,
-  masses,
-  onClose,
-}: CastSheetProps): ReactElement {
+export function CastSheet({ wizard, castNumber, timeH, masses, onClose }: CastSheetProps): ReactElement {
+  const timeQuantity = wizard.plan.kind === 'blowIn' ? 'castTimeH' : 'castOpenH';
   return (
     <OverrideSheet wizard={wizard} title={`Cast ${castNumber}`} onClose={onClose}>
       <FieldGrid>

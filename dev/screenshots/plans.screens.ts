@@ -3,16 +3,16 @@ import {
   addFurnace,
   fillField,
   getButton,
+  getField,
   openSampleFurnace,
   openTab,
   pressButton,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
-import { pickTime } from '@/dev/playwright/clockActions';
+import { pickTime, setClock } from '@/dev/playwright/clockActions';
 import { chooseFile } from '@/dev/playwright/importActions';
 import { chooseOption, chooseStep, startPlan } from '@/dev/playwright/planActions';
 import { unlockPremium } from '@/dev/playwright/unlockPremium';
-import { MS_PER_HOUR } from '@/lib/engine/constants';
 import { waitForScene } from './captureScene';
 import { captureReport, captureScreen } from './captureScreen';
 
@@ -47,6 +47,7 @@ async function importInputs(page: Page, name: string, content: string): Promise<
   await getButton(page, /^Apply/).waitFor();
   await captureScreen(page, `plans/${name}`);
   await pressButton(page, /^Apply/);
+  await pressButton(page, 'Done');
 }
 
 test.beforeEach(async ({ page }) => {
@@ -113,31 +114,36 @@ test('blow-down steps', async ({ page }) => {
   await capturePlanReport(page, 'blow-down');
 });
 
-test('imports, casts and stale gas', async ({ page }) => {
+test('imports and cast overrides', async ({ page }) => {
   await startPlan(page, 'Blow-in');
   await chooseStep(page, 'Inputs');
   await importInputs(page, 'in-import', BLOW_IN_SHEET);
-  await expect(page.getByRole('textbox', { name: 'Initial blast' })).toHaveValue('1400');
+  await expect(getField(page, 'Initial blast')).toHaveValue('1400');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await startPlan(page, 'Blow-down');
   await importInputs(page, 'down-import', BLOW_DOWN_SHEET);
-  await expect(page.getByRole('textbox', { name: 'Outage' })).toHaveValue('90');
+  await expect(getField(page, 'Outage')).toHaveValue('90');
   await chooseStep(page, 'Tapping');
   await pressButton(page, /Cast 2/);
   await fillField(page, 'Iron tapped', '150');
   await captureScreen(page, 'plans/cast');
   await pressButton(page, 'Done');
   await captureScreen(page, 'plans/cast-entered');
+});
+
+test('stale gas readings', async ({ page }) => {
+  await startPlan(page, 'Blow-down');
+  await setClock(page, '02:00');
   await chooseStep(page, 'Timeline');
   await chooseOption(page, 'Gas readings');
   await pressButton(page, 'Add a reading');
   await fillField(page, 'Measured H₂', '3.1');
   await fillField(page, 'Measured top', '330');
   await pressButton(page, 'Save');
-  await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + 1.75 * MS_PER_HOUR);
-  await page.getByText('Gas analyser lost').click();
-  await page.getByText('Too old').waitFor();
+  await setClock(page, '03:45');
+  await page.getByRole('switch', { name: 'Gas analyser lost' }).click();
+  await page.getByText('Unknown').waitFor();
   await captureScreen(page, 'plans/gas-stale');
 });
 
