@@ -53,6 +53,6 @@ export function listStaleGasAdvice({ gasReadings }: BlowDownPlan, nowMs: number)
     return !latest || isStale(latest.at, nowMs);
   }).map((key) => GAS_LABELS[key]);
   if (gasReadings.length === 0 || staleLabels.length === 0) return [];
-  const text = `${staleLabels.join(', ')}: no reading in the last ${MAX_READING_AGE_MIN} minutes. Measure again before you act.`;
+  const text = `${staleLabels.join(', ')}: no reading in the last ${MAX_READING_AGE_MIN} minutes. Take one now.`;
   return [{ tone: 'amber', text }];
 }
