@@ -3,9 +3,13 @@ import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Mediu
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { AppProviders } from '@/components/providers/AppProviders';
 import type { Services } from '@/lib/services/services';
+
+// `DatabaseProvider` hides the splash screen.
+void preventAutoHideAsync();
 
 const routeContext = require.context('../app', true, /\.tsx$/);
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import { createContext, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useServices } from '@/components/providers/ServicesContext';
 import { useRequiredContext } from '@/components/providers/useRequiredContext';
 import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
@@ -27,6 +28,10 @@ export function DatabaseProvider({ children }: PropsWithChildren): ReactElement 
     queryFn: async () => prepareDatabase(await openConnection(DATABASE_FILE_NAME)),
     staleTime: 'static',
   });
+
+  useEffect(() => {
+    if (database || error) hideSplashScreen();
+  }, [database, error]);
 
   if (error instanceof NewerDatabaseError) {
     return (
