@@ -76,7 +76,7 @@ export function SupplyFields({
           />
           <AppText variant="caption" color="textSecondary">
             {isBought
-              ? 'The supplier’s CO₂ joins the route at the factor below.'
+              ? 'The supplier’s CO₂ joins the route at the factor below. Any gas that the supplier sells is outside the boundary, so a lower total from buying is not a real saving.'
               : 'If output is short of what the furnace uses, the rest counts as bought. A surplus stays out of the route.'}
           </AppText>
         </Card>
