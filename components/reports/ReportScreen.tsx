@@ -27,7 +27,7 @@ function ReportActions({ pdf }: { pdf: LocalFile }): ReactElement {
   });
 
   async function savePdf(file: LocalFile): Promise<void> {
-    if (await files.saveFile(file)) showToast({ text: `Saved ${file.name}` });
+    if (await files.saveFile(file)) showToast({ text: 'Report saved' });
   }
 
   const commonProps = { shouldFill: true, isDisabled: isPending };

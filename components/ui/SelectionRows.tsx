@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { RADIUS } from '@/lib/design/tokens';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -58,18 +58,21 @@ export function RadioRow({
 export function SwitchRow({ isChecked, onChange, ...rowProps }: ToggleRowProps): ReactElement {
   const colors = useColors();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isChecked}
-          onValueChange={onChange}
-          thumbColor={colors.onDarkMaterial}
-          trackColor={{ true: colors.primary, false: colors.inputBorder }}
-        />
-      }
-    />
+    // The whole row is the touch target. Screen readers use the switch.
+    <Pressable accessible={false} focusable={false} onPress={() => onChange(!isChecked)}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <Switch
+            aria-label={rowProps.title}
+            value={isChecked}
+            onValueChange={onChange}
+            thumbColor={colors.onDarkMaterial}
+            trackColor={{ true: colors.primary, false: colors.inputBorder }}
+          />
+        }
+      />
+    </Pressable>
   );
 }
 

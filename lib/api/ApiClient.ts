@@ -114,7 +114,10 @@ export class ApiClient {
     return parseResponse(revisionListSchema, response).revisions;
   }
 
-  async downloadBackup(credentials: BackupCredentials, { revisionId, sizeBytes }: Revision): Promise<Uint8Array> {
+  async downloadBackup(
+    credentials: BackupCredentials,
+    { revisionId, sizeBytes }: Revision,
+  ): Promise<Uint8Array> {
     const archive = await this.sendRequest(
       `/backup/${credentials.deviceId}?revisionId=${revisionId}`,
       { method: 'GET', headers: createAuthorization(credentials) },
