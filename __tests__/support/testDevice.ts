@@ -2,9 +2,9 @@ import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 import { ApiClient } from '@/lib/api/ApiClient';
 import { attemptRequest } from '@/lib/api/attemptRequest';
-import { enqueueManualBackup } from '@/lib/backup/createBackup';
+import { createBackupFile, enqueueManualBackup } from '@/lib/backup/createBackup';
 import { findRecoveryCode } from '@/lib/backup/recoveryCodeStore';
-import { applyRestore, openOnlineSource, prepareRestore } from '@/lib/backup/restoreBackup';
+import { applyRestore, openFileSource, openOnlineSource, prepareRestore } from '@/lib/backup/restoreBackup';
 import { INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
 import { createStartingBurden } from '@/lib/features/burden/createBurden';
 import { addFurnace, createFurnace } from '@/lib/features/furnace/createFurnace';
@@ -51,6 +51,20 @@ export async function createBackedUpDevice(server = new FakeApiServer()) {
 
 export async function runOnlineRestore(device, recoveryCode) {
   await applyRestore(device, await prepareRestore(device, await openOnlineSource(device, recoveryCode)));
+}
+
+export async function runFileRestore(device, archive, recoveryCode) {
+  const file = { name: 'Backup.ironstave', sizeBytes: archive.length, readBytes: async () => archive };
+  const prepared = await prepareRestore(device, await openFileSource(file, recoveryCode));
+  await applyRestore(device, prepared);
+  return prepared;
+}
+
+/** Restores a backup file of `source` on a new device, `target`. */
+export async function copyThroughFile(source) {
+  const target = await createTestDevice();
+  const archive = await createBackupFile(source);
+  return { target, prepared: await runFileRestore(target, archive, await findRecoveryCode(source)) };
 }
 
 /** Returns the rows of `tableNames` by table name. */

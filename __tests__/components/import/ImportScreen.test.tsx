@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { failEachWrite } from '@/__tests__/support/failEachWrite';
 import { createPickedFile } from '@/__tests__/support/importFiles';
 import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
 import { seedPremium } from '@/__tests__/support/seedPremium';
@@ -31,24 +32,15 @@ async function readSinter() {
   return (await readBurden()).materials[0];
 }
 
-/** Applies once per write, failing that write and all later ones. Returns what `readData` finds each time. */
-async function applyWithEachWriteFailing(readData) {
-  const { connection } = app;
-  const { runAsync, execAsync } = connection;
-  const outcomes = [];
-  for (let allowedCount = 0, writeCount = Infinity; writeCount >= allowedCount; allowedCount += 1) {
-    writeCount = 0;
-    const failLate = (write) => async (sql, parameters) => {
-      if (sql !== 'ROLLBACK' && (writeCount += 1) > allowedCount) throw new Error('database or disk is full');
-      return write(sql, parameters);
-    };
-    Object.assign(connection, { runAsync: failLate(runAsync), execAsync: failLate(execAsync) });
-    await pressButton(/^Apply/);
-    Object.assign(connection, { runAsync, execAsync });
-    outcomes.push(JSON.stringify(await readData()));
-    await pressButton('Undo');
-  }
-  return outcomes;
+/** Returns the successive states that `readState` finds as each write of Apply fails in turn. */
+async function applyWithEachWriteFailing(readState) {
+  const outcomes = await failEachWrite(app, {
+    runOperation: () => pressButton(/^Apply/),
+    readState,
+    undoOperation: () => pressButton('Undo'),
+    isPersistent: true,
+  });
+  return outcomes.map(({ state }) => state);
 }
 
 // @exodus/bytes takes a global Buffer, which Hermes lacks, to mean that TextDecoder is Node's and not Expo's.
@@ -166,12 +158,15 @@ describe('into a burden', () => {
   });
 
   it('stores the materials wholly or not at all when any write fails', async () => {
-    const oldBurden = JSON.stringify(await readBurden());
+    const oldBurden = await readBurden();
     await pasteTable('Material;Fe\nSinter;55.1\nPellet;64\nMill scale;70');
 
-    const outcomes = await applyWithEachWriteFailing(readBurden);
+    const states = await applyWithEachWriteFailing(readBurden);
 
-    expect([...new Set(outcomes)]).toEqual([oldBurden, expect.stringMatching(/55\.1.*"fe":64.*Mill scale/)]);
+    expect(states.map((state) => JSON.stringify(state))).toEqual([
+      JSON.stringify(oldBurden),
+      expect.stringMatching(/55\.1.*"fe":64.*Mill scale/),
+    ]);
   });
 });
 
@@ -187,11 +182,14 @@ describe('into the furnace form', () => {
   it('stores the values wholly or not at all when any write fails', async () => {
     await pasteTable('Tuyeres;28\nTapholes;2');
 
-    const outcomes = await applyWithEachWriteFailing(async () => {
+    const states = await applyWithEachWriteFailing(async () => {
       const { furnace } = await readBurden();
       return [furnace.tuyereCount, furnace.tapholeCount];
     });
 
-    expect([...new Set(outcomes)]).toEqual(['[null,null]', '[28,2]']);
+    expect(states).toEqual([
+      [null, null],
+      [28, 2],
+    ]);
   });
 });

@@ -1,22 +1,23 @@
 import { countRows } from '@/__tests__/support/createTestDatabase';
+import { failEachWrite } from '@/__tests__/support/failEachWrite';
 import { seedPremium } from '@/__tests__/support/seedPremium';
 import {
   addNamedFurnace,
+  copyThroughFile,
   createBackedUpDevice,
   createTestDevice,
   dumpTables,
   flushQueue,
   runBackup,
+  runFileRestore,
   runOnlineRestore,
 } from '@/__tests__/support/testDevice';
-import { createBackupFile } from '@/lib/backup/createBackup';
 import { encryptArchive } from '@/lib/backup/encryption';
 import { createRecoveryCode, deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { findRecoveryCode } from '@/lib/backup/recoveryCodeStore';
 import { applyRestore, openFileSource, openOnlineSource, prepareRestore } from '@/lib/backup/restoreBackup';
 import { encodeSnapshot } from '@/lib/backup/snapshotEncoding';
 import { EXCLUDED_TABLE_NAMES, INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
-import { Database } from '@/lib/storage/database';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
 import { enqueueSuggestion } from '@/lib/storage/tables/suggestions';
 
@@ -35,43 +36,6 @@ async function createArchive({
     batches: [{ tableName, rowsJson: JSON.stringify([row]) }],
   });
   return encryptArchive(deriveBackupKeys(code).encryptionKey, { content, createdAt: new Date() });
-}
-
-async function runFileRestore(device, archive, recoveryCode = CODE) {
-  const file = { name: 'Backup.ironstave', sizeBytes: archive.length, readBytes: async () => archive };
-  const prepared = await prepareRestore(device, await openFileSource(file, recoveryCode));
-  await applyRestore(device, prepared);
-  return prepared;
-}
-
-async function copyThroughFile(source) {
-  const target = await createTestDevice();
-  const prepared = await runFileRestore(
-    target,
-    await createBackupFile(source),
-    await findRecoveryCode(source),
-  );
-  return { target, prepared };
-}
-
-/** Returns `device` with its write number `failingIndex` failing, among SQL statements and secrets. */
-function injectWriteFailure(device, failingIndex) {
-  const { connection, secrets } = device;
-  let writeCount = 0;
-  const wrapWrite =
-    (write) =>
-    (...parameters) =>
-      writeCount++ === failingIndex ? Promise.reject(new Error('injected failure')) : write(...parameters);
-  return {
-    ...device,
-    database: new Database({
-      ...connection,
-      execAsync: wrapWrite(connection.execAsync),
-      runAsync: wrapWrite(connection.runAsync),
-    }),
-    secrets: { writeSecret: wrapWrite((name, value) => secrets.writeSecret(name, value)) },
-    getWriteCount: () => writeCount,
-  };
 }
 
 it('restores a row of every included table with its links', async () => {
@@ -138,7 +102,7 @@ it('keeps the local entitlement', async () => {
   const device = await createTestDevice();
   await seedPremium(device.connection);
 
-  await runFileRestore(device, await createArchive({}));
+  await runFileRestore(device, await createArchive({}), CODE);
 
   expect(await countRows(device.connection, 'entitlements')).toBe(1);
 });
@@ -146,7 +110,7 @@ it('keeps the local entitlement', async () => {
 it('takes no entitlement from a backup', async () => {
   const device = await createTestDevice();
 
-  await runFileRestore(device, await createArchive({ tableName: 'entitlements' }));
+  await runFileRestore(device, await createArchive({ tableName: 'entitlements' }), CODE);
 
   expect(await countRows(device.connection, 'entitlements')).toBe(0);
 });
@@ -167,7 +131,9 @@ it.each([
   const device = await createBackedUpDevice();
   const oldTables = await dumpTables(device, ALL_TABLE_NAMES);
 
-  await expect(runFileRestore(device, await createInput())).rejects.toMatchObject({ code: expectedCode });
+  await expect(runFileRestore(device, await createInput(), CODE)).rejects.toMatchObject({
+    code: expectedCode,
+  });
 
   expect(await dumpTables(device, ALL_TABLE_NAMES)).toEqual(oldTables);
 });
@@ -182,18 +148,20 @@ it('refuses a file over 100 MB without reading it', async () => {
 it('keeps all old data and the old recovery code when any one write fails', async () => {
   const source = await createBackedUpDevice();
   const target = await createBackedUpDevice(source.server);
-  const oldTables = await dumpTables(target, ALL_TABLE_NAMES);
   const prepared = await prepareRestore(target, await openOnlineSource(target, source.recoveryCode));
-  const referenceDevice = injectWriteFailure(await createTestDevice(), null);
-  await applyRestore(referenceDevice, prepared);
-  expect(referenceDevice.getWriteCount()).toBeGreaterThan(INCLUDED_TABLE_NAMES.length);
+  const readState = async () => ({
+    tables: await dumpTables(target, ALL_TABLE_NAMES),
+    recoveryCode: await findRecoveryCode(target),
+  });
+  const oldState = await readState();
 
-  for (let failingIndex = 0; failingIndex < referenceDevice.getWriteCount(); failingIndex += 1) {
-    await expect(applyRestore(injectWriteFailure(target, failingIndex), prepared)).rejects.toThrow(
-      'injected failure',
-    );
+  const outcomes = await failEachWrite(target, {
+    runOperation: () => applyRestore(target, prepared),
+    readState,
+  });
 
-    expect(await dumpTables(target, ALL_TABLE_NAMES)).toEqual(oldTables);
-    expect(await findRecoveryCode(target)).toBe(target.recoveryCode);
-  }
+  expect(outcomes).toMatchObject([
+    { isRejected: true, state: oldState },
+    { isRejected: false, state: { tables: await dumpTables(source), recoveryCode: source.recoveryCode } },
+  ]);
 });

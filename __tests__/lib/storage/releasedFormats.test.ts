@@ -1,0 +1,126 @@
+import { countRows } from '@/__tests__/support/createTestDatabase';
+import { createFixtureDevice, readFormatFixture } from '@/__tests__/support/formatFixtures';
+import {
+  copyThroughFile,
+  createTestDevice,
+  dumpTables,
+  runFileRestore,
+} from '@/__tests__/support/testDevice';
+import { RECORD_TABLES } from '@/lib/backup/recordTables';
+import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
+import { countUnreadableRecords } from '@/lib/backup/summarizeContents';
+import { evaluateBlowDownPlan } from '@/lib/features/blow-down/evaluateBlowDownPlan';
+import { evaluateBlowInPlan } from '@/lib/features/blow-in/evaluateBlowInPlan';
+import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
+import { evaluateFootprint } from '@/lib/features/carbon/evaluateFootprint';
+import { resolveCarbonCase } from '@/lib/features/carbon/resolveCarbonCase';
+import { findPlanFurnace, getBaseline, resolvePlanBasis } from '@/lib/features/plans/planBasis';
+import { evaluatePlantCase } from '@/lib/features/plants/evaluatePlantCase';
+import { evaluateProject } from '@/lib/features/projects/evaluateProject';
+import { evaluateRepairPlan } from '@/lib/features/repairs/evaluateRepairPlan';
+import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
+import { listReadableRecords, listRecords } from '@/lib/storage/records';
+import { findBackupMeta } from '@/lib/storage/tables/backupMeta';
+import { findFurnaceBurden } from '@/lib/storage/tables/burdens';
+import { CARBON_CASES_TABLE } from '@/lib/storage/tables/carbonCases';
+import { findCurrentEntitlement } from '@/lib/storage/tables/entitlements';
+import { PLANS_TABLE } from '@/lib/storage/tables/plans';
+import { PLANT_CASES_TABLE } from '@/lib/storage/tables/plantCases';
+import { readPreferences } from '@/lib/storage/tables/preferences';
+import { PROJECTS_TABLE } from '@/lib/storage/tables/projects';
+import { REPAIR_PLANS_TABLE } from '@/lib/storage/tables/repairPlans';
+import { listQueuedRequests } from '@/lib/storage/tables/requestQueue';
+
+const FORMAT_VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
+
+async function evaluatePlan(plan, connection) {
+  const basis = resolvePlanBasis(await findPlanFurnace(connection, plan.furnaceId), getBaseline(plan)).value;
+  return (plan.kind === 'blowIn' ? evaluateBlowInPlan(plan, basis) : evaluateBlowDownPlan(plan, basis))
+    .outcome;
+}
+
+describe.each(FORMAT_VERSIONS)('format version %d', (formatVersion) => {
+  const fixture = readFormatFixture(formatVersion);
+  let device;
+  let connection;
+
+  beforeEach(async () => {
+    device = await createFixtureDevice(formatVersion);
+    connection = device.connection;
+  });
+
+  it('keeps the row count of every table', async () => {
+    const rowCounts = {};
+    for (const name of Object.keys(fixture.rowCounts)) rowCounts[name] = await countRows(connection, name);
+
+    expect(rowCounts).toEqual(fixture.rowCounts);
+  });
+
+  it('has no unreadable record', async () => {
+    expect(await countUnreadableRecords(connection)).toBe(0);
+  });
+
+  // A schema strips unknown keys, so a field that is renamed without a migration still parses.
+  it('reads every stored field', async () => {
+    expect.hasAssertions();
+    const rowsByTable = await dumpTables(device);
+    for (const table of RECORD_TABLES) {
+      for (const record of (await listReadableRecords(connection, table)).records) {
+        const row = rowsByTable[table.name].find(({ id }) => id === record.id);
+
+        expect(record).toMatchObject(JSON.parse(row.data));
+      }
+    }
+  });
+
+  it('keeps Premium unlocked', async () => {
+    expect(await findCurrentEntitlement(connection)).toMatchObject({ premium: true });
+  });
+
+  it('keeps the device id of its recovery code', async () => {
+    expect((await findBackupMeta(connection)).deviceId).toBe(deriveBackupKeys(fixture.recoveryCode).deviceId);
+  });
+
+  it('reads every queued request', async () => {
+    expect(await listQueuedRequests(connection)).toHaveLength(fixture.rowCounts.request_queue);
+  });
+
+  it('evaluates the burden of the selected furnace to the same slag rate', async () => {
+    const { selectedFurnaceId } = await readPreferences(connection);
+
+    const { result } = evaluateBurden(await findFurnaceBurden(connection, selectedFurnaceId)).value;
+
+    expect(result.slagKgPerThm).toBeCloseTo(fixture.slagKgPerThm, 1);
+  });
+
+  it.each([
+    { table: PLANS_TABLE, evaluateRecord: evaluatePlan },
+    { table: PLANT_CASES_TABLE, evaluateRecord: (record) => evaluatePlantCase(record) },
+    {
+      table: CARBON_CASES_TABLE,
+      evaluateRecord: (record) => evaluateFootprint(resolveCarbonCase(record).site),
+    },
+    { table: PROJECTS_TABLE, evaluateRecord: (record) => evaluateProject(record) },
+    { table: REPAIR_PLANS_TABLE, evaluateRecord: (record) => evaluateRepairPlan(record).schedule },
+  ])('evaluates every record of $table.name', async ({ table, evaluateRecord }) => {
+    const records = await listRecords(connection, table);
+
+    const outcomes = await Promise.all(records.map((record) => evaluateRecord(record, connection)));
+
+    expect(outcomes).toMatchObject(Array(fixture.rowCounts[table.name]).fill({ isOk: true }));
+  });
+
+  it('restores its backup file to the rows of its database', async () => {
+    const target = await createTestDevice();
+
+    await runFileRestore(target, fixture.backupFile, fixture.recoveryCode);
+
+    expect(await dumpTables(target)).toEqual(await dumpTables(device));
+  });
+
+  it('keeps all user data through a new backup and restore', async () => {
+    const { target } = await copyThroughFile(device);
+
+    expect(await dumpTables(target)).toEqual(await dumpTables(device));
+  });
+});
