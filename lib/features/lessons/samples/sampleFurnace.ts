@@ -14,20 +14,19 @@ import {
   type PermeabilityEvaluation,
 } from '@/lib/features/permeability/evaluatePermeability';
 import { matrixSettingsSchema } from '@/lib/storage/tables/chargingMatrices';
+import { cacheValue } from './cacheValue';
 import { unwrapResult } from './unwrapResult';
 
 /** Returns the profile of the 2,200 m³ furnace on which every furnace lesson is worked. */
-export function resolveSampleProfile(): FurnaceProfile {
-  return resolveFurnaceProfile(createSampleFurnace().furnace);
-}
+export const resolveSampleProfile = cacheValue((): FurnaceProfile =>
+  resolveFurnaceProfile(createSampleFurnace().furnace),
+);
 
-export function resolveSampleBurden(): BurdenInputs {
-  return resolveBurdenInputs(createSampleFurnace());
-}
+export const resolveSampleBurden = cacheValue((): BurdenInputs => resolveBurdenInputs(createSampleFurnace()));
 
-export function calculateSampleBurden(): BurdenResult {
-  return unwrapResult(calculateBurden(resolveSampleBurden()));
-}
+export const calculateSampleBurden = cacheValue((): BurdenResult =>
+  unwrapResult(calculateBurden(resolveSampleBurden())),
+);
 
 export function calculateSampleHeatBalance(
   conditionChanges: Partial<HeatBalanceConditions> = {},
@@ -42,11 +41,11 @@ export function calculateSampleHeatBalance(
   );
 }
 
-export function evaluateSampleCharging(): ChargingEvaluation {
-  return evaluateFurnaceCharging(createSampleFurnace(), matrixSettingsSchema.parse({}));
-}
+export const evaluateSampleCharging = cacheValue((): ChargingEvaluation =>
+  evaluateFurnaceCharging(createSampleFurnace(), matrixSettingsSchema.parse({})),
+);
 
-export function evaluateSamplePermeability(): PermeabilityEvaluation {
+export const evaluateSamplePermeability = cacheValue((): PermeabilityEvaluation => {
   const emptyTargets = buildRecord(RADIAL_ZONES, () => ({ min: null, max: null }));
   return unwrapResult(evaluatePermeability(evaluateSampleCharging(), emptyTargets));
-}
+});

@@ -10,14 +10,15 @@ import type { HearthSettings } from '@/lib/features/hearth/resolveHearthSettings
 import { createPlan } from '@/lib/features/plans/createPlan';
 import { resolvePlanBasis, type PlanBasis } from '@/lib/features/plans/planBasis';
 import { shiftSettingsSchema } from '@/lib/storage/tables/shiftSettings';
+import { cacheValue } from './cacheValue';
 import { unwrapResult } from './unwrapResult';
 
-function resolveSampleBasis(): PlanBasis {
+const resolveSampleBasis = cacheValue((): PlanBasis => {
   const sample = createSampleFurnace();
   const furnaceId = sample.furnace.id;
   const shiftSettings = shiftSettingsSchema.parse({ id: furnaceId, furnaceId });
   return unwrapResult(resolvePlanBasis({ ...sample, shiftSettings }, null));
-}
+});
 
 /** Returns the sample hearth `closedMin` minutes after a dry cast that ended at time 0. */
 export function calculateSampleHearth(closedMin: number): { hearth: HearthSettings; level: HearthLevel } {
@@ -33,14 +34,14 @@ export function calculateSampleHearth(closedMin: number): { hearth: HearthSettin
   return { hearth, level: calculateHearthLevel(hearth, events, closedMin * MS_PER_MINUTE) };
 }
 
-export function planSampleBlowIn(): BlowInResult {
+export const planSampleBlowIn = cacheValue((): BlowInResult => {
   const basis = resolveSampleBasis();
   const plan = createPlan(basis.furnaceBurden.furnace.id, { kind: 'blowIn', purpose: 'new' });
   if (plan.kind !== 'blowIn') throw new Error(`Expected plan kind blowIn, got ${plan.kind}`);
   return unwrapResult(evaluateBlowInPlan(plan, basis).outcome);
-}
+});
 
-export function planSampleBlowDown(): DescentPlan & { salamander: Salamander } {
+export const planSampleBlowDown = cacheValue((): DescentPlan & { salamander: Salamander } => {
   const basis = resolveSampleBasis();
   const plan = createPlan(basis.furnaceBurden.furnace.id, { kind: 'blowDown', purpose: 'reline' });
   if (plan.kind !== 'blowDown') throw new Error(`Expected plan kind blowDown, got ${plan.kind}`);
@@ -48,4 +49,4 @@ export function planSampleBlowDown(): DescentPlan & { salamander: Salamander } {
   if (result.method !== 'descent' || !result.salamander)
     throw new Error(`Expected a descent with a salamander, got method ${result.method}`);
   return { ...result, salamander: result.salamander };
-}
+});

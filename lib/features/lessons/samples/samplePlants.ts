@@ -23,6 +23,7 @@ import {
 } from '@/lib/features/plants/evaluatePlantCase';
 import type { PelletEvaluation } from '@/lib/features/plants/pelletResults';
 import type { SinterEvaluation } from '@/lib/features/plants/sinterResults';
+import { cacheValue } from './cacheValue';
 import { unwrapResult } from './unwrapResult';
 
 /** Returns `blend` with `sharesPct` as its shares, in order. */
@@ -33,19 +34,19 @@ export function applyBlendShares<Item extends BlendShare>(
   return blend.map((item, index) => ({ ...item, sharePct: sharesPct[index] }));
 }
 
-export function evaluateSampleSinter(): SinterEvaluation {
-  return unwrapResult(evaluateSinterCase(createPlantCase('sinter', 'Sample')));
-}
+export const evaluateSampleSinter = cacheValue((): SinterEvaluation =>
+  unwrapResult(evaluateSinterCase(createPlantCase('sinter', 'Sample'))),
+);
 
 /** The blend is hard, semi-hard and semi-soft coal, in that order. */
-export function evaluateSampleCoke(): CokeEvaluation {
-  return unwrapResult(evaluateCokeCase(createPlantCase('coke', 'Sample')));
-}
+export const evaluateSampleCoke = cacheValue((): CokeEvaluation =>
+  unwrapResult(evaluateCokeCase(createPlantCase('coke', 'Sample'))),
+);
 
 /** The blend is hematite and magnetite, in that order. */
-export function evaluateSamplePellet(): PelletEvaluation {
-  return unwrapResult(evaluatePelletCase(createPlantCase('pellet', 'Sample')));
-}
+export const evaluateSamplePellet = cacheValue((): PelletEvaluation =>
+  unwrapResult(evaluatePelletCase(createPlantCase('pellet', 'Sample'))),
+);
 
 export function calculateSinterVariant(changes: Partial<SinterInputs>): SinterBalance {
   return unwrapResult(calculateSinterBalance({ ...evaluateSampleSinter().inputs, ...changes }));
