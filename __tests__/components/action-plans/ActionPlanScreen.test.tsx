@@ -60,10 +60,10 @@ it('restores the original steps', async () => {
 });
 
 it('shows the original steps when the stored edit is unreadable', async () => {
-  const seed = (connection) =>
+  const seedDatabase = (connection) =>
     connection.runAsync(`INSERT INTO action_plan_edits (id, data) VALUES ('hanging', '{}')`, []);
 
-  await renderApp('/action-plans/hanging', { seed });
+  await renderApp('/action-plans/hanging', { seed: seedDatabase });
 
   expect(await screen.findByRole('checkbox', { name: FIRST_STEP })).toBeOnTheScreen();
 });

@@ -30,16 +30,16 @@ it('names the tuyere count when a number exceeds it', async () => {
 });
 
 it('keeps the history of a tuyere beyond a reduced count', async () => {
-  const seed = (connection) =>
+  const seedDatabase = (connection) =>
     saveRecord(connection, TUYERE_LOGS_TABLE, { ...entry, tuyereNo: 14, observation: 'dark' });
 
-  await renderFurnaceTool('tuyeres/history', { furnaceBurden, seed });
+  await renderFurnaceTool('tuyeres/history', { furnaceBurden, seed: seedDatabase });
 
   expect(await screen.findByText('Tuyere 14 · Dark')).toBeOnTheScreen();
 });
 
 it('keeps the history of a taphole beyond a reduced count', async () => {
-  const seed = (connection) =>
+  const seedDatabase = (connection) =>
     saveRecord(connection, TAPHOLE_LOGS_TABLE, {
       ...entry,
       tapholeNo: 2,
@@ -47,7 +47,7 @@ it('keeps the history of a taphole beyond a reduced count', async () => {
       drillTimeMin: 8,
       targetLengthM: 3,
     });
-  await renderFurnaceTool('tapholes', { furnaceBurden, seed });
+  await renderFurnaceTool('tapholes', { furnaceBurden, seed: seedDatabase });
 
   await pressButton('Taphole 2', 'radio');
 

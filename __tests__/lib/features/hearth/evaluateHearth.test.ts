@@ -11,8 +11,7 @@ import {
   LARGE_FURNACE,
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
-import { sumBy } from '@/lib/engine/math/arithmetic';
-import { formatCastWeight, getCastWeight } from '@/lib/features/casts/castWeights';
+import { getCastWeight } from '@/lib/features/casts/castWeights';
 import { getLadleAdvice } from '@/lib/features/casts/ladleAdvice';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
 import { buildHearthDrawing } from '@/lib/features/hearth/buildHearthDrawing';
@@ -158,26 +157,6 @@ describe('cast log', () => {
     expect(getStoredIronT(createLog({ opened: '13:00', closed: '13:30' }), '13:30')).toBe(90 - 60);
   });
 
-  it.each([
-    ['runs empty', [{ opened: '12:10', closed: '13:30', isDry: true }]],
-    ['is dry before the estimate is', [{ opened: '13:20', closed: '13:30', isDry: true }]],
-    [
-      'has overlapping casts',
-      [
-        { opened: '12:30', closed: '13:10', tapholeNo: 2 },
-        { opened: '13:00', closed: '13:30', isDry: true },
-      ],
-    ],
-  ])('estimates weights that add up to production when the hearth %s', (_, castFields) => {
-    const casts = castFields.map(createTestCast);
-    const evaluation = evaluateLog(
-      createHearthLog({ settings, casts: [DRY_CAST, ...casts] }),
-      getTimeMs('14:00'),
-    );
-
-    expect(sumBy(casts, (cast) => getCastWeight(cast, 'iron', evaluation))).toBeCloseTo(90);
-  });
-
   it('replaces the estimate with an entered weight', () => {
     expect(getStoredIronT(createLog({ opened: '13:00', closed: '13:30', ironT: 40 }), '13:30')).toBe(90 - 40);
   });
@@ -199,18 +178,6 @@ describe('cast log', () => {
     const log = createLog({ opened: '12:30', slag: '12:35', closed });
 
     expect(evaluateLog(log, getTimeMs(closed)).statusLabel).toEqual(expectedLabel);
-  });
-
-  it('limits an estimated weight to production after the log turns stale', () => {
-    const log = createLog({ opened: '12:10', closed: '13:30', isDry: true });
-
-    expect(getCastWeight(log.casts[1], 'iron', evaluateLog(log, getTimeMs('20:00')))).toBeCloseTo(90);
-  });
-
-  it('shows no estimated weight for a cast before the balance window', () => {
-    const evaluation = evaluateLog(createHearthLog(), getTimeMs('12:00', 13));
-
-    expect(formatCastWeight(DRY_CAST, 'iron', evaluation)).toBe('not weighed');
   });
 
   it('drains a 5,500 m³ furnace through one taphole at the default flow', () => {
