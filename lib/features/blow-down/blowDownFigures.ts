@@ -2,6 +2,7 @@ import type { BlowDownResult, StopPlan } from '@/lib/engine/blow-down/calculateB
 import type { Salamander } from '@/lib/engine/blow-down/calculateSalamander';
 import type { LightCharge } from '@/lib/engine/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
+import { estimateCastingPractice } from '@/lib/engine/hearth/estimateCastingPractice';
 import { roundToDecimals, roundToStep } from '@/lib/engine/math/arithmetic';
 import type { PlanBasis } from '@/lib/features/plans/planBasis';
 import { formatClockTime, formatRange } from '@/lib/features/plans/planTime';
@@ -70,15 +71,16 @@ export function describeChargingStart(
   return `Start this burden${clockText} ${formatQuantity(leadTimeH, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
 }
 
-/** Returns a note when `ironFlowTPerMin` is more than one taphole of the furnace passes. */
-export function listOverlapNotes(ironFlowTPerMin: number, { hearth, profile }: PlanBasis): string[] {
-  if (ironFlowTPerMin <= roundToDecimals(hearth.ironFlowTPerMin, 1)) return [];
+/** Returns a note when `ironFlowTPerMin` is more than one taphole usually passes at this furnace size. */
+export function listOverlapNotes(ironFlowTPerMin: number, { profile }: PlanBasis): string[] {
+  const tapholeFlowTPerMin = estimateCastingPractice(profile.innerVolumeM3).ironFlowTPerMin;
+  if (ironFlowTPerMin <= roundToDecimals(tapholeFlowTPerMin, 1)) return [];
   const remedy =
     profile.tapholeCount > 1
-      ? 'Overlap two tapholes in each cast.'
+      ? 'Overlap two tapholes in each cast, unless yours is faster.'
       : 'Check that a larger drill bit gives that flow.';
   return [
-    `These casts need ${formatQuantity(ironFlowTPerMin, 1, 't/min')} of iron, and one taphole passes ${formatQuantity(hearth.ironFlowTPerMin, 1, 't/min')}. ${remedy}`,
+    `These casts need ${formatQuantity(ironFlowTPerMin, 1, 't/min')} of iron, and a typical taphole passes ${formatQuantity(tapholeFlowTPerMin, 1, 't/min')}. ${remedy}`,
   ];
 }
 
