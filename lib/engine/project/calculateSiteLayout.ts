@@ -59,7 +59,8 @@ function arrangeWorks(requests: readonly PlotRequest[], sideM: number): Omit<Sit
   const roads: Rectangle[] = [{ x: roadM, y: railM, width: rowWidthM, depth: roadM }];
   let y = railM + roadM;
   for (const row of rows) {
-    const depth = (sumBy(row, ({ areaHa }) => areaHa) * M2_PER_HECTARE) / (rowWidthM - (row.length - 1) * roadM);
+    const depth =
+      (sumBy(row, ({ areaHa }) => areaHa) * M2_PER_HECTARE) / (rowWidthM - (row.length - 1) * roadM);
     let x = roadM;
     for (const [index, { type, count, size, areaHa }] of row.entries()) {
       const width = (areaHa * M2_PER_HECTARE) / depth;

@@ -39,21 +39,20 @@ interface TaskNode<Task> {
 }
 
 function buildGraph<Task extends ScheduleTask>(tasks: readonly Task[]): TaskNode<Task>[] {
-  const nodes = tasks.map(
-    (task): TaskNode<Task> => ({
-      task,
-      predecessors: [],
-      successors: [],
-      unsortedPredecessorCount: task.predecessorIds.length,
-      earlyFinishDay: 0,
-      lateStartDay: 0,
-    }),
-  );
+  const nodes = tasks.map((task): TaskNode<Task> => ({
+    task,
+    predecessors: [],
+    successors: [],
+    unsortedPredecessorCount: task.predecessorIds.length,
+    earlyFinishDay: 0,
+    lateStartDay: 0,
+  }));
   const nodesById = new Map(nodes.map((node) => [node.task.id, node]));
   for (const node of nodes) {
     for (const predecessorId of node.task.predecessorIds) {
       const predecessor = nodesById.get(predecessorId);
-      if (!predecessor) throw new Error(`Task ${node.task.id} has an unknown predecessor id ${predecessorId}.`);
+      if (!predecessor)
+        throw new Error(`Task ${node.task.id} has an unknown predecessor id ${predecessorId}.`);
       node.predecessors.push(predecessor);
       predecessor.successors.push(node);
     }
@@ -94,7 +93,8 @@ export function calculateSchedule<Task extends ScheduleTask>(
 
   const nodes = buildGraph(tasks);
   const sortedNodes = sortTopologically(nodes);
-  if (sortedNodes.length < nodes.length) return createFailure({ code: 'dependencyCycle', tasks: findCycle(nodes) });
+  if (sortedNodes.length < nodes.length)
+    return createFailure({ code: 'dependencyCycle', tasks: findCycle(nodes) });
 
   for (const node of sortedNodes) {
     const finishDays = node.predecessors.map((predecessor) => predecessor.earlyFinishDay);
