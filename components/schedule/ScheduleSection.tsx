@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
+import { useStableCallback } from '@/components/ui/useStableCallback';
 import { buildGanttSections } from '@/lib/features/schedule/buildGanttSections';
 import { patchTaskEdit } from '@/lib/features/schedule/editTasks';
 import { resolveTasks } from '@/lib/features/schedule/resolveTasks';
@@ -52,10 +53,12 @@ function TaskOverview({
 
 export function ScheduleSection({ editor }: { editor: ScheduleEditor }): ReactElement {
   const showToast = useToast();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  // The chart is covered while a task is open, so it keeps `initialEditor` and skips each keystroke.
+  const [selection, setSelection] = useState<{ taskId: string; initialEditor: ScheduleEditor } | null>(null);
   const [isResetting, setIsResetting] = useState(false);
   const tasks = resolveTasks(editor.source);
-  const selectedTask = tasks.find(({ id }) => id === selectedId);
+  const selectedTask = tasks.find(({ id }) => id === selection?.taskId);
+  const selectTask = useStableCallback((taskId: string) => setSelection({ taskId, initialEditor: editor }));
 
   function addTask(): void {
     if (tasks.length >= MAX_TASK_COUNT) {
@@ -64,7 +67,7 @@ export function ScheduleSection({ editor }: { editor: ScheduleEditor }): ReactEl
     }
     const id = createId();
     editor.updateEdits((edits) => patchTaskEdit(edits, id, { isCustom: true }));
-    setSelectedId(id);
+    selectTask(id);
   }
 
   function resetTasks(): void {
@@ -85,9 +88,12 @@ export function ScheduleSection({ editor }: { editor: ScheduleEditor }): ReactEl
       }
     >
       <ResultGate isSecondary>
-        <TaskOverview editor={editor} onSelectTask={setSelectedId} />
+        <TaskOverview
+          editor={selection && selectedTask ? selection.initialEditor : editor}
+          onSelectTask={selectTask}
+        />
       </ResultGate>
-      {selectedTask && <TaskSheet editor={editor} task={selectedTask} onClose={() => setSelectedId(null)} />}
+      {selectedTask && <TaskSheet editor={editor} task={selectedTask} onClose={() => setSelection(null)} />}
       {isResetting && (
         <ConfirmSheet
           title="Reset all tasks?"
