@@ -65,7 +65,7 @@ export const FURNACE_SAFETY_LESSON: Lesson = {
     {
       heading: 'People first',
       paragraphs: [
-        'Every emergency plan starts with people: warn them, clear the area and count heads. Do not stand in line with a suspect tuyere, and do not step across a runner. A red spot on a blowpipe means evacuate, stop oxygen and coal, and cut the pressure at once, without waiting for a dry hearth.',
+        'In an emergency, people come first: warn them, clear the area and count heads. Do not stand in line with a suspect tuyere, and do not step across a runner. A red spot on a blowpipe means evacuate, stop oxygen and coal, and cut the pressure at once, without waiting for a dry hearth.',
       ],
     },
   ],
