@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
+import { isDefaultBurden } from '@/lib/features/burden/isDefaultBurden';
 import { formatCount, formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import { countRecipes } from '@/lib/storage/tables/recipes';
 
@@ -34,7 +35,13 @@ export function BurdenTools({ furnaceBurden }: FurnaceProps): ReactElement {
               ? `B2 ${formatNumber(burden.slag.b2, 2)} · slag ${formatQuantity(burden.result.slagKgPerThm, 0, 'kg/t')}`
               : NO_RESULT_TEXT
           }
-          trailing={burden && <StatusChip tone={burden.status} label={STATUS_LABELS[burden.status]} />}
+          trailing={
+            isDefaultBurden(furnaceBurden) ? (
+              <StatusChip tone="neutral" label="Typical" />
+            ) : (
+              burden && <StatusChip tone={burden.status} label={STATUS_LABELS[burden.status]} />
+            )
+          }
           onPress={() => router.push(`/furnace/${furnaceId}/burden`)}
         />
         <ListRow

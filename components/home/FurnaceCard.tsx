@@ -4,11 +4,13 @@ import { FurnaceIdentity } from '@/components/furnace/FurnaceIdentity';
 import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/FurnaceRoute';
 import { useHearthStatus } from '@/components/hearth/useHearthStatus';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
+import { isDefaultBurden } from '@/lib/features/burden/isDefaultBurden';
 import { formatNumber } from '@/lib/inputs/formatNumber';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/preferences';
@@ -36,6 +38,11 @@ function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
           { label: 'Coke rate', value: formatNumber(burden && burden.result.cokeKgPerThm, 0), unit: 'kg/t' },
         ]}
       />
+      {isDefaultBurden(furnaceBurden) && (
+        <AppText variant="caption" color="textSecondary">
+          From a typical burden, until you enter your own.
+        </AppText>
+      )}
     </>
   );
 }

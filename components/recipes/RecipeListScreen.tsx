@@ -26,7 +26,7 @@ function RecipeRow({ recipe }: { recipe: Recipe }): ReactElement {
     <ListRow
       icon={BookMarked}
       title={recipe.name}
-      subtitle={`${formatDateTime(recipe.createdAt)} · B2 ${formatNumber(recipe.result.b2, 2)}`}
+      subtitle={`${formatDateTime(recipe.createdAt)} · B2\u00A0${formatNumber(recipe.result.b2, 2)}`}
       onPress={() => router.push(`/furnace/${recipe.furnaceId}/recipes/${recipe.id}`)}
     />
   );

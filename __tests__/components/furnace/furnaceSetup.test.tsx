@@ -43,3 +43,12 @@ it('shows the empty state after the only furnace is deleted', async () => {
 
   expect(await screen.findByText('Add your first furnace')).toBeOnTheScreen();
 });
+
+it('marks the burden of a new furnace as typical', async () => {
+  await renderApp('/new-furnace');
+  await fillField('Furnace name', 'BF 3');
+
+  await pressButton('Create furnace');
+
+  expect(await screen.findByText('Typical')).toBeOnTheScreen();
+});
