@@ -1,7 +1,4 @@
-import { HOURS_PER_DAY } from '@/lib/engine/constants';
-
-/** A coke battery is never shut down, so it works every hour of the year. */
-const HOURS_PER_YEAR = 8760;
+import { HOURS_PER_DAY, HOURS_PER_YEAR } from '@/lib/engine/constants';
 
 export interface StrandDuty {
   productivityTPerM2H: number;
@@ -33,6 +30,7 @@ export function calculatePelletCapacity(grateAreaM2: number, duty: GrateDuty): n
 
 /** Returns tonnes of furnace-size coke per year. */
 export function calculateCokeCapacity(ovenCount: number, duty: OvenDuty): number {
+  // A coke battery is never shut down, so it works every hour of the year.
   const pushesPerYear = (ovenCount * HOURS_PER_YEAR) / duty.cycleH;
   return (pushesPerYear * duty.dryChargeT * duty.yieldFraction * duty.furnaceCokePct) / 100;
 }

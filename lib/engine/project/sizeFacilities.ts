@@ -1,4 +1,4 @@
-import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/lib/engine/constants';
+import { DAYS_PER_YEAR, HOURS_PER_DAY, HOURS_PER_YEAR, MINUTES_PER_HOUR } from '@/lib/engine/constants';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import {
   calculateGrateArea,
@@ -8,7 +8,7 @@ import {
 import { FURNACE_COKE_PCT, type MaterialFlow } from './calculateMaterialFlow';
 import { FLOW_KEYS, INTERMEDIATES, type ProjectInputs } from './projectInputs';
 import { sizeFacility, type SizedFacility } from './sizeFacility';
-import { DAYS_PER_YEAR, HOURS_PER_YEAR, MILLION, THOUSAND } from './units';
+import { MILLION, THOUSAND } from './units';
 
 const TOP_GAS_MJ_PER_NM3 = 3.3;
 const MJ_PER_MWH = 3600;

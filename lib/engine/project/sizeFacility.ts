@@ -1,8 +1,9 @@
+import { HOURS_PER_YEAR } from '@/lib/engine/constants';
 import { applyOverride, type DerivedValue } from './derivedValue';
 import { FACILITY_REFERENCES } from './facilityReferences';
 import type { FacilityType } from './facilityTypes';
 import type { ProjectInputs } from './projectInputs';
-import { HOURS_PER_YEAR, MILLION, THOUSAND } from './units';
+import { MILLION, THOUSAND } from './units';
 
 /** The largest usual unit, and the step that sizes are rounded up to. Evidence level: practice. */
 export const UNIT_SIZES: Record<FacilityType, { max: number; step: number }> = {
