@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
+import type { Overridable } from '@/lib/engine/overridable';
 import type { CastMasses } from '@/lib/engine/planning/drainHearth';
-import type { Overridable } from '@/lib/engine/planning/overrides';
 import { OverrideSheet } from './OverrideSheet';
 import { PlanOverrideField } from './PlanOverrideField';
 import { ScheduleText } from './ScheduleRow';

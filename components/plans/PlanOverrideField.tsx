@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { OverrideField } from '@/components/forms/NumberField';
-import { findOverrideValue, type Overridable, type OverrideKey } from '@/lib/engine/planning/overrides';
+import type { Overridable } from '@/lib/engine/overridable';
+import { findOverrideValue, type OverrideKey } from '@/lib/engine/planning/overrides';
 import { OVERRIDE_INPUTS } from '@/lib/features/plans/overrideInputs';
 import type { WizardProps } from './wizard';
 

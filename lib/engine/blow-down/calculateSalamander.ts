@@ -1,6 +1,7 @@
 import { IRON_DENSITY_T_PER_M3 } from '@/lib/engine/constants';
 import { calculateCircleArea } from '@/lib/engine/math/geometry';
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import type { Overridable } from '@/lib/engine/overridable';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import type { BlowDownInputs } from './blowDownInputs';
 
 export interface Salamander {
@@ -18,7 +19,7 @@ export function calculateSalamander({ basis, values, overrides }: BlowDownInputs
   const depthM = basis.profile.sumpDepthM + values.bottomWearM;
   const fullPoolT = calculateCircleArea(basis.profile.hearthDiameterM) * depthM * IRON_DENSITY_T_PER_M3;
   const fractions = [values.minLiquidFraction, values.maxLiquidFraction];
-  const maxT = applyOverride(
+  const maxT = resolveOverride(
     overrides,
     { quantity: 'salamanderT', target: null },
     fullPoolT * Math.max(...fractions),

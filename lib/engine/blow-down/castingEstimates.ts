@@ -1,4 +1,5 @@
 import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR } from '@/lib/engine/constants';
+import { calculateMinIronFlow } from '@/lib/engine/hearth/estimateCastingPractice';
 import { HEARTH_AMBER_FRACTION } from '@/lib/engine/hearth/liquidHeight';
 import { clampValue, roundToDecimals } from '@/lib/engine/math/arithmetic';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
@@ -8,8 +9,6 @@ import type { BlowDownValues } from './blowDownInputs';
 
 /** Allows, in the default interval, for the extra coke ash and flux per tonne of iron in a light burden. */
 const LIGHT_BURDEN_LIQUID_FACTOR = 1.15;
-/** The iron flow, against rated output, that dries the hearth at each cast. Evidence level: assumption. */
-const FLOW_RESERVE_FACTOR = 1.1;
 const MAX_OPEN_TAPHOLE_COUNT = 2;
 
 /** Indexed by inner volume in m³. Evidence level: practice. */
@@ -32,7 +31,7 @@ export function calculateLevelMargin({ profile }: PlanningBasis, residualSlagM: 
 
 /** Returns the iron flow in t/min: that of one taphole, or of two that overlap where one is too slow. */
 export function estimateIronFlow({ profile }: PlanningBasis, tapholeFlowTPerMin: number): number {
-  const requiredTPerMin = (FLOW_RESERVE_FACTOR * profile.ratedOutputTpd) / (HOURS_PER_DAY * MINUTES_PER_HOUR);
+  const requiredTPerMin = calculateMinIronFlow(profile.ratedOutputTpd);
   const maxTPerMin = tapholeFlowTPerMin * Math.min(MAX_OPEN_TAPHOLE_COUNT, profile.tapholeCount);
   return clampValue(roundToDecimals(requiredTPerMin, 1), tapholeFlowTPerMin, maxTPerMin);
 }

@@ -1,12 +1,13 @@
 import { MINUTES_PER_HOUR } from '@/lib/engine/constants';
 import { roundToDecimals, sumBy } from '@/lib/engine/math/arithmetic';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
+import type { Overridable } from '@/lib/engine/overridable';
 import {
   calculateChargeRecipe,
   findRecipeFailure,
   type RecipeFailure,
 } from '@/lib/engine/planning/chargeRecipe';
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateDescentRate, calculateLightCharge, type LightCharge } from './lightCharge';
@@ -45,7 +46,7 @@ export type DescentFailure =
 export function planDescent(inputs: BlowDownInputs): Result<DescentPlan, DescentFailure> {
   const { purpose, basis, values, overrides } = inputs;
   const { bosh: tuyereDepthM, lowerStack: stackDepthM } = calculateZoneDepths(basis.profile);
-  const targetDepthM = applyOverride(
+  const targetDepthM = resolveOverride(
     overrides,
     { quantity: 'targetDepthM', target: null },
     purpose === 'stack' ? values.damageDepthM + values.damageClearanceM : tuyereDepthM,
@@ -91,7 +92,7 @@ export function planDescent(inputs: BlowDownInputs): Result<DescentPlan, Descent
     blastVolumeNm3: integrateRate((entry) => entry.blastNm3min.value * MINUTES_PER_HOUR),
     sprayWaterT: integrateRate((entry) => entry.sprayTph.value),
     peakSprayTph,
-    sprayCapacityTph: applyOverride(
+    sprayCapacityTph: resolveOverride(
       overrides,
       { quantity: 'sprayCapacityTph', target: null },
       SPRAY_CAPACITY_FACTOR * peakSprayTph,

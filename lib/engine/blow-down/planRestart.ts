@@ -1,6 +1,6 @@
 import { interpolateLinear } from '@/lib/engine/math/interpolation';
 import { invertTable } from '@/lib/engine/math/invertTable';
-import { applyOverride } from '@/lib/engine/planning/overrides';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateLevelMargin, calculateRatedLevelRise } from './castingEstimates';
 import type { BlastHour } from './planShutdown';
@@ -21,7 +21,7 @@ export function planRestart({ basis, values, overrides }: BlowDownInputs): Resta
   let rampNm3min = (ratedBlastNm3min * values.restartBlastPct) / 100;
   for (let hour = 0; hour <= values.restartRampH; hour += 1) {
     const stepFraction = hour === 0 ? 0 : 1 / (values.restartRampH - hour + 1);
-    const blastNm3min = applyOverride(
+    const blastNm3min = resolveOverride(
       overrides,
       { quantity: 'restartBlastNm3min', target: hour },
       interpolateLinear(rampNm3min, ratedBlastNm3min, stepFraction),

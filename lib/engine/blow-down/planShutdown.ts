@@ -1,6 +1,7 @@
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/engine/constants';
 import { invertTable } from '@/lib/engine/math/invertTable';
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import type { Overridable } from '@/lib/engine/overridable';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateDescentRate } from './lightCharge';
@@ -42,7 +43,11 @@ export function planShutdown(
     const hour = -1 - index;
     const calculatedNm3min =
       index === 0 ? (ratedBlastNm3min * values.lastHourBlastPct) / 100 : ratedBlastNm3min;
-    const blastNm3min = applyOverride(overrides, { quantity: 'blastNm3min', target: hour }, calculatedNm3min);
+    const blastNm3min = resolveOverride(
+      overrides,
+      { quantity: 'blastNm3min', target: hour },
+      calculatedNm3min,
+    );
     hours.push({ hour, blastNm3min });
     ratedHours.push([index + 1, ratedHours[index][1] + blastNm3min.value / ratedBlastNm3min]);
   }

@@ -5,9 +5,10 @@ import {
   interpolateTable,
   type InterpolationTable,
 } from '@/lib/engine/math/interpolation';
+import type { Overridable } from '@/lib/engine/overridable';
 import { drainHearth, EMPTY_HEARTH, type CastMasses, type Liquids } from '@/lib/engine/planning/drainHearth';
 import { calculateLevelFraction } from '@/lib/engine/planning/hearthLevel';
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowDownInputs } from './blowDownInputs';
 
@@ -100,7 +101,7 @@ function planCast(
     return endH;
   }
 
-  const openH = applyOverride(
+  const openH = resolveOverride(
     overrides,
     { quantity: 'castOpenH', target: castNumber },
     Math.max(previous.closeH, dueCloseH - getDurationH(dueCloseH)),

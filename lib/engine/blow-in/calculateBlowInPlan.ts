@@ -1,7 +1,8 @@
 import { HOURS_PER_DAY } from '@/lib/engine/constants';
 import { clampValue } from '@/lib/engine/math/arithmetic';
+import type { Overridable } from '@/lib/engine/overridable';
 import { calculateFilling, type Filling, type FillingFailure } from '@/lib/engine/planning/calculateFilling';
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { getStopDays, type BlowInInputs } from './blowInInputs';
 import {
@@ -79,12 +80,12 @@ export function calculateBlowInPlan(inputs: BlowInInputs): Result<BlowInResult, 
   const { hours, casts } = simulation.value;
 
   const firstCastH = casts[0].timeH.value;
-  const firstSiPct = applyOverride(
+  const firstSiPct = resolveOverride(
     overrides,
     { quantity: 'firstSiPct', target: null },
     estimateFirstSilicon(cokeRatio),
   );
-  const firstTempC = applyOverride(
+  const firstTempC = resolveOverride(
     overrides,
     { quantity: 'firstTempC', target: null },
     estimateFirstTemperature(cokeRatio, hours[Math.floor(firstCastH)].blastTempC.value, stopDays),

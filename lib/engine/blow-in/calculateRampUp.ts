@@ -4,8 +4,9 @@ import {
   interpolateTable,
   type InterpolationTable,
 } from '@/lib/engine/math/interpolation';
+import type { Overridable } from '@/lib/engine/overridable';
 import { calculateHotMetalFe } from '@/lib/engine/planning/chargeRecipe';
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import type { BlowInInputs } from './blowInInputs';
 
 const RAMP_DAY_COUNT = 14;
@@ -95,7 +96,7 @@ export function calculateRampUp(
       : initialOreRatio;
     // No coal is injected on day 1.
     const maxOreRatio = oreKgPerThm / (previous ? minCokeKgPerThm : values.minFuelKgPerThm);
-    const oreRatio = applyOverride(
+    const oreRatio = resolveOverride(
       overrides,
       { quantity: 'dailyOreRatio', target: day },
       Math.min(rampOreRatio, maxOreRatio),
@@ -104,7 +105,7 @@ export function calculateRampUp(
     days.push({
       ...quality,
       day,
-      outputT: applyOverride(
+      outputT: resolveOverride(
         overrides,
         { quantity: 'dailyOutputT', target: day },
         ratedOutputTpd - shortfallT,

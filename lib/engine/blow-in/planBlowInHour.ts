@@ -1,4 +1,5 @@
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import type { Overridable } from '@/lib/engine/overridable';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import type { BlowInInputs } from './blowInInputs';
 
 /** The set points from `hour` to the next full hour after light-up. */
@@ -30,7 +31,7 @@ export function planBlowInHour(
   const raiseValue = (value: number, rise: number, max: number): number =>
     Math.max(value, Math.min(value + rise, max));
 
-  const openTuyereCount = applyOverride(
+  const openTuyereCount = resolveOverride(
     overrides,
     { quantity: 'openTuyereCount', target: hour },
     previous
@@ -45,14 +46,14 @@ export function planBlowInHour(
     previousRampNm3min === null
       ? values.initialBlastNm3min
       : raiseValue(previousRampNm3min, values.blastRiseNm3min, values.maxBlastNm3min);
-  const blastNm3min = applyOverride(
+  const blastNm3min = resolveOverride(
     overrides,
     { quantity: 'blastNm3min', target: hour },
     Math.min(rampNm3min, tuyereLimitNm3min),
   );
 
   const tempRiseC = casts.totalCount > 0 ? values.blastTempRiseCPerH : 0;
-  const blastTempC = applyOverride(
+  const blastTempC = resolveOverride(
     overrides,
     { quantity: 'blastTempC', target: hour },
     previous

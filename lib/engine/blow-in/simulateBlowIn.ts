@@ -2,10 +2,11 @@ import { HEARTH_AMBER_FRACTION } from '@/lib/engine/hearth/liquidHeight';
 import { clampValue } from '@/lib/engine/math/arithmetic';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
 import { invertTable } from '@/lib/engine/math/invertTable';
+import type { Overridable } from '@/lib/engine/overridable';
 import { calculateCarbonRate } from '@/lib/engine/planning/blastCarbon';
 import { drainHearth, EMPTY_HEARTH, type CastMasses } from '@/lib/engine/planning/drainHearth';
 import { calculateLevelFraction } from '@/lib/engine/planning/hearthLevel';
-import { applyOverride, type Overridable } from '@/lib/engine/planning/overrides';
+import { resolveOverride } from '@/lib/engine/planning/overrides';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowInInputs } from './blowInInputs';
 import { planBlowInHour, type BlowInHour } from './planBlowInHour';
@@ -77,7 +78,7 @@ export function simulateBlowIn(
   const casts: SimulatedCast[] = [];
   const carbonByTime: [number, number][] = [[0, 0]];
   const planCastTime = (index: number): Overridable =>
-    applyOverride(
+    resolveOverride(
       overrides,
       { quantity: 'castTimeH', target: index + 1 },
       findDueTime(inputs, curve, carbonByTime, casts[index - 1]),

@@ -1,3 +1,4 @@
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/lib/engine/constants';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
 
 interface CastingPractice {
@@ -26,6 +27,14 @@ const SIZE_CLASSES = [
   { maxVolumeM3: 4000, maxCastMin: 160, tapholeLengthM: 3.05 },
 ];
 const LARGEST_SIZE_CLASS = { maxCastMin: 200, tapholeLengthM: 3.8 };
+
+/** A taphole flow below this multiple of the output could not dry the hearth. Evidence level: practice. */
+const MIN_FLOW_TO_OUTPUT_RATIO = 1.1;
+
+/** Returns the lowest iron flow in t/min that dries the hearth of a furnace making `outputTpd`. */
+export function calculateMinIronFlow(outputTpd: number): number {
+  return (MIN_FLOW_TO_OUTPUT_RATIO * outputTpd) / (HOURS_PER_DAY * MINUTES_PER_HOUR);
+}
 
 export function estimateCastingPractice(innerVolumeM3: number): CastingPractice {
   const { maxCastMin, tapholeLengthM } =

@@ -1,6 +1,7 @@
 import { HOURS_PER_DAY } from '@/lib/engine/constants';
 import { sumBy } from '@/lib/engine/math/arithmetic';
 import { interpolateTable } from '@/lib/engine/math/interpolation';
+import type { Overridable } from '@/lib/engine/overridable';
 import { buildRecord } from '@/lib/engine/records';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import {
@@ -18,7 +19,7 @@ import {
   type FillingLayer,
   type StackLayerId,
 } from './fillingLayers';
-import { applyOverride, type Overridable } from './overrides';
+import { resolveOverride } from './overrides';
 import type { PlanningInputs } from './planningInputs';
 import { calculateBankingCokeRatio, calculateStopBurden, estimateOreReduction } from './stopBurden';
 
@@ -108,7 +109,7 @@ export function calculateFilling(
   fillingCase: FillingCase,
 ): Result<Filling, FillingFailure> {
   const oreRatios = buildRecord(STACK_LAYER_IDS, (id) =>
-    applyOverride(
+    resolveOverride(
       inputs.overrides,
       { quantity: 'layerOreRatio', target: id },
       estimateOreRatio(inputs, fillingCase, id),

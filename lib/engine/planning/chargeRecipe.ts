@@ -9,8 +9,9 @@ import { KG_PER_TONNE } from '@/lib/engine/constants';
 import { solveBurdenFlux } from '@/lib/engine/flux/solveBurdenFlux';
 import type { FluxFailure } from '@/lib/engine/flux/solveFluxBalance';
 import { sumBy } from '@/lib/engine/math/arithmetic';
+import type { Overridable } from '@/lib/engine/overridable';
 import { normalizeOxides, sumOxides, type SlagOxides } from '@/lib/engine/slag/slagOxides';
-import { applyOverride, type Overridable } from './overrides';
+import { resolveOverride } from './overrides';
 import type { PlanningInputs, PlanningValues } from './planningInputs';
 
 /** Dry masses in tonnes. */
@@ -85,7 +86,7 @@ export function calculateChargeRecipe(
   const fluxKgPerT: ChargeRecipe['fluxKgPerT'] = {};
   for (const { id } of basis.availableFluxes) {
     const key = { quantity: 'fluxKgPerT', target: fluxTarget, materialId: id } as const;
-    fluxKgPerT[id] = applyOverride(overrides, key, solution?.isOk ? solution.value[id] : 0);
+    fluxKgPerT[id] = resolveOverride(overrides, key, solution?.isOk ? solution.value[id] : 0);
   }
   const hasFluxOverride = Object.values(fluxKgPerT).some((flux) => flux.isOverridden);
   const fluxes = basis.availableFluxes.map((flux) => ({ ...flux, chargeKg: fluxKgPerT[flux.id].value }));

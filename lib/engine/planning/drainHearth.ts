@@ -1,4 +1,5 @@
-import { applyOverride, type Overridable, type Override } from './overrides';
+import type { Overridable } from '@/lib/engine/overridable';
+import { resolveOverride, type Override } from './overrides';
 
 export interface Liquids {
   ironT: number;
@@ -23,12 +24,12 @@ export function drainHearth(
   maxIronT = Infinity,
 ): CastMasses {
   const tappedFraction = available.ironT > maxIronT ? maxIronT / available.ironT : 1;
-  const iron = applyOverride(
+  const iron = resolveOverride(
     overrides,
     { quantity: 'castIronT', target: castNumber },
     tappedFraction * available.ironT,
   );
-  const slag = applyOverride(
+  const slag = resolveOverride(
     overrides,
     { quantity: 'castSlagT', target: castNumber },
     tappedFraction * available.slagT,

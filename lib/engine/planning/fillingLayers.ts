@@ -1,12 +1,13 @@
 import { clampValue, sumBy } from '@/lib/engine/math/arithmetic';
 import { calculateCircleArea } from '@/lib/engine/math/geometry';
+import type { Overridable } from '@/lib/engine/overridable';
 import {
   calculateInnerHeight,
   calculateVolumeBelow,
   solveElevation,
 } from '@/lib/engine/profile/furnaceGeometry';
 import { calculatePackedVolume, type BurdenMasses, type ChargeRecipe } from './chargeRecipe';
-import { applyOverride, type Overridable } from './overrides';
+import { resolveOverride } from './overrides';
 import type { PlanningInputs } from './planningInputs';
 
 export const STACK_LAYER_IDS = ['stack1', 'stack2', 'stack3', 'stack4'] as const;
@@ -77,7 +78,7 @@ export function sizeLayers(inputs: PlanningInputs, design: FillingDesign): Sized
 
   function createLayer(id: LayerId, recipe: ChargeRecipe, volumeM3: number, servedCokeT = 0): SizedLayer {
     const calculatedCokeT = Math.max(0, volumeM3) / recipe.volumeM3PerT;
-    const coke = applyOverride(overrides, { quantity: 'layerCokeT', target: id }, calculatedCokeT);
+    const coke = resolveOverride(overrides, { quantity: 'layerCokeT', target: id }, calculatedCokeT);
     const fluxedCokeT = coke.value + servedCokeT;
     const masses = {
       cokeT: coke.value,

@@ -1,3 +1,5 @@
+import { applyOverride, type Overridable } from '@/lib/engine/overridable';
+
 export const OVERRIDE_QUANTITIES = [
   'layerCokeT',
   'layerOreRatio',
@@ -36,13 +38,6 @@ export interface Override extends OverrideKey {
   value: number;
 }
 
-/** A calculated value that the user can replace. Every later calculation reads `value`. */
-export interface Overridable {
-  value: number;
-  calculatedValue: number;
-  isOverridden: boolean;
-}
-
 export function isSameOverrideKey(first: OverrideKey, second: OverrideKey): boolean {
   return (
     first.quantity === second.quantity &&
@@ -55,11 +50,11 @@ export function findOverrideValue(overrides: readonly Override[], key: OverrideK
   return overrides.find((override) => isSameOverrideKey(override, key))?.value ?? null;
 }
 
-export function applyOverride(
+/** Returns `calculatedValue`, replaced by the entry of `overrides` for `key` if there is one. */
+export function resolveOverride(
   overrides: readonly Override[],
   key: OverrideKey,
   calculatedValue: number,
 ): Overridable {
-  const value = findOverrideValue(overrides, key);
-  return { value: value ?? calculatedValue, calculatedValue, isOverridden: value !== null };
+  return applyOverride(calculatedValue, findOverrideValue(overrides, key));
 }

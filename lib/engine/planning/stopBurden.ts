@@ -1,5 +1,6 @@
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
-import { applyOverride, type Overridable } from './overrides';
+import type { Overridable } from '@/lib/engine/overridable';
+import { resolveOverride } from './overrides';
 import type { PlanningInputs } from './planningInputs';
 
 // Evidence level of both tables: practice.
@@ -39,14 +40,14 @@ export function calculateStopBurden(
   { basis, values, overrides }: PlanningInputs,
   calculatedReductionPct: number,
 ): StopBurden {
-  const oreReductionPct = applyOverride(
+  const oreReductionPct = resolveOverride(
     overrides,
     { quantity: 'oreReductionPct', target: null },
     calculatedReductionPct,
   );
   const lightenedKgPerThm = basis.normalResult.cokeKgPerThm / (1 - oreReductionPct.value / 100);
   const coalReplacementKgPerThm = values.coalReplacementRatio * basis.burden.coalKgPerThm;
-  const cokeKgPerThm = applyOverride(
+  const cokeKgPerThm = resolveOverride(
     overrides,
     { quantity: 'cokeKgPerThm', target: null },
     (lightenedKgPerThm + coalReplacementKgPerThm) * (1 + values.cokeAllowancePct / 100),
@@ -59,7 +60,7 @@ export function calculateBankingCokeRatio(
   { values, overrides }: PlanningInputs,
   bankedDays: number,
 ): Overridable {
-  return applyOverride(
+  return resolveOverride(
     overrides,
     { quantity: 'bankingCokeRatio', target: null },
     interpolateTable(COKE_RATIO_BY_BANKED_DAYS, bankedDays) * (1 + values.cokeAllowancePct / 100),

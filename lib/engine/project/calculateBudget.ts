@@ -1,5 +1,5 @@
 import { sumBy } from '@/lib/engine/math/arithmetic';
-import { applyOverride, type DerivedValue } from './derivedValue';
+import { applyOverride, type Overridable } from '@/lib/engine/overridable';
 import type { ProjectInputs } from './projectInputs';
 
 export type CostHead =
@@ -15,7 +15,7 @@ export type CostHead =
 export interface Budget {
   /** They add up to `total.value`. `adjustment` is the difference that an override of the total makes. */
   heads: Record<CostHead, number>;
-  total: DerivedValue;
+  total: Overridable;
 }
 
 /** Adds owner's cost to `plantCost`, then contingency on both, and divides the result into cost heads. */
@@ -32,7 +32,7 @@ export function calculateBudget(inputs: ProjectInputs, plantCost: number): Budge
   const contingency = ((plantCost + ownersCost) * inputs.contingencyPct) / 100;
   const total = applyOverride(plantCost + ownersCost + contingency, inputs.totalOverrides.budget);
   return {
-    heads: { equipment, ...works, ownersCost, contingency, adjustment: total.value - total.calculated },
+    heads: { equipment, ...works, ownersCost, contingency, adjustment: total.value - total.calculatedValue },
     total,
   };
 }

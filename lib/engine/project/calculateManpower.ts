@@ -1,5 +1,5 @@
 import { sumBy } from '@/lib/engine/math/arithmetic';
-import { applyOverride, type DerivedValue } from './derivedValue';
+import { applyOverride, type Overridable } from '@/lib/engine/overridable';
 import type { ProjectInputs } from './projectInputs';
 
 /** Three shifts and a relief crew. */
@@ -12,7 +12,7 @@ export interface ShiftSplit {
 }
 
 export interface Manpower extends ShiftSplit {
-  total: DerivedValue;
+  total: Overridable;
 }
 
 export function splitByShift(headcount: number, shiftWorkersPct: number): ShiftSplit {
@@ -26,7 +26,7 @@ export function calculateManpower(inputs: ProjectInputs, headcounts: readonly nu
     sumBy(headcounts, (headcount) => headcount),
     inputs.totalOverrides.manpower,
   );
-  const groups = total.value === total.calculated ? headcounts : [total.value];
+  const groups = total.value === total.calculatedValue ? headcounts : [total.value];
   const splits = groups.map((headcount) => splitByShift(headcount, inputs.shiftWorkersPct));
   return {
     total,

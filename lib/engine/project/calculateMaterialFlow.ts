@@ -1,6 +1,6 @@
 import { KG_PER_TONNE } from '@/lib/engine/constants';
+import { applyOverride, type Overridable } from '@/lib/engine/overridable';
 import { buildRecord } from '@/lib/engine/records';
-import { applyOverride, type DerivedValue } from './derivedValue';
 import {
   INTERMEDIATES,
   type FlowKey,
@@ -16,7 +16,7 @@ export const FURNACE_COKE_PCT = 90;
 const MIN_PLANT_OUTPUT_KT: Record<Intermediate, number> = { sinter: 200, pellet: 600, coke: 200 };
 
 export interface MaterialFlow {
-  annualKt: Record<FlowKey, DerivedValue>;
+  annualKt: Record<FlowKey, Overridable>;
   sourcing: Record<Intermediate, Sourcing>;
   /** What the site's own plants deliver to the furnaces, in kt a year. */
   madeKt: Record<Intermediate, number>;
@@ -26,7 +26,7 @@ export interface MaterialFlow {
 export function calculateMaterialFlow(inputs: ProjectInputs): MaterialFlow {
   const { capacityMtpa, sinterPct, pelletPct, oreKgPerThm, flowOverrides } = inputs;
   // Mt of hot metal × kg per tonne = kt.
-  const deriveFurnaceFlow = (key: FlowKey, kgPerThm: number): DerivedValue =>
+  const deriveFurnaceFlow = (key: FlowKey, kgPerThm: number): Overridable =>
     applyOverride(capacityMtpa * kgPerThm, flowOverrides[key]);
   const furnaceKt = {
     sinter: deriveFurnaceFlow('sinter', (oreKgPerThm * sinterPct) / 100),
@@ -43,7 +43,7 @@ export function calculateMaterialFlow(inputs: ProjectInputs): MaterialFlow {
     (key) => inputs.sourcing[key] ?? (furnaceKt[key].value >= MIN_PLANT_OUTPUT_KT[key] ? 'make' : 'buy'),
   );
   const madeKt = buildRecord(INTERMEDIATES, (key) => (sourcing[key] === 'make' ? furnaceKt[key].value : 0));
-  const derivePlantFeed = (key: FlowKey, product: Intermediate, kgPerT: number): DerivedValue =>
+  const derivePlantFeed = (key: FlowKey, product: Intermediate, kgPerT: number): Overridable =>
     applyOverride((madeKt[product] * kgPerT) / KG_PER_TONNE, madeKt[product] > 0 ? flowOverrides[key] : null);
   const annualKt = {
     ...furnaceKt,

@@ -1,9 +1,9 @@
 import { roundToDecimals, sumBy } from '@/lib/engine/math/arithmetic';
+import { applyOverride, type Overridable } from '@/lib/engine/overridable';
 import { calculateBudget, type Budget } from './calculateBudget';
 import { calculateManpower, type Manpower } from './calculateManpower';
 import { calculateMaterialFlow, type MaterialFlow } from './calculateMaterialFlow';
 import { calculateSiteLayout } from './calculateSiteLayout';
-import { applyOverride, type DerivedValue } from './derivedValue';
 import { calculateScaleFactor, FACILITY_REFERENCES, SCALING_EXPONENTS } from './facilityReferences';
 import type { FacilityType } from './facilityTypes';
 import type { ProjectInputs } from './projectInputs';
@@ -23,9 +23,9 @@ const UNITS_PER_LINE: Partial<Record<FacilityType, number>> = {
 const MONTHS_PER_FURTHER_LINE = 3;
 
 export interface Facility extends SizedFacility {
-  areaHa: DerivedValue;
-  cost: DerivedValue;
-  headcount: DerivedValue;
+  areaHa: Overridable;
+  cost: Overridable;
+  headcount: Overridable;
   constructionMonths: number;
 }
 
@@ -36,7 +36,7 @@ export interface ProjectPlan {
   powerDemandMw: number;
   generationMw: number;
   waterM3h: number;
-  landHa: DerivedValue;
+  landHa: Overridable;
   layout: ReturnType<typeof calculateSiteLayout>;
   budget: Budget;
   manpower: Manpower;

@@ -1,4 +1,4 @@
-import type { Overrides } from './derivedValue';
+import type { Overrides } from '@/lib/engine/overridable';
 import type { FacilityType } from './facilityTypes';
 
 export const BURDEN_MIX_KEYS = ['sinterPct', 'pelletPct', 'cokeKgPerThm', 'coalKgPerThm'] as const;

@@ -1,5 +1,5 @@
 import { HOURS_PER_YEAR } from '@/lib/engine/constants';
-import { applyOverride, type DerivedValue } from './derivedValue';
+import { applyOverride, type Overridable } from '@/lib/engine/overridable';
 import { FACILITY_REFERENCES } from './facilityReferences';
 import type { FacilityType } from './facilityTypes';
 import type { ProjectInputs } from './projectInputs';
@@ -29,13 +29,13 @@ interface FacilityDemand {
 }
 
 export interface SizedFacility extends Omit<FacilityDemand, 'minCount'> {
-  count: DerivedValue;
-  size: DerivedValue;
+  count: Overridable;
+  size: Overridable;
   /** The installed size over the size without overrides. */
   relativeSize: number;
   /** Annual means. */
-  powerMw: DerivedValue;
-  waterM3h: DerivedValue;
+  powerMw: Overridable;
+  waterM3h: Overridable;
 }
 
 /** Divides `requiredSize` into the fewest equal units. Count and size each follow an override of the other. */

@@ -1,5 +1,5 @@
-import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR } from '@/lib/engine/constants';
-import { estimateCastingPractice } from '@/lib/engine/hearth/estimateCastingPractice';
+import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/engine/constants';
+import { calculateMinIronFlow, estimateCastingPractice } from '@/lib/engine/hearth/estimateCastingPractice';
 import type { HearthParameters } from '@/lib/engine/hearth/hearthEvents';
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
 import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
@@ -11,8 +11,6 @@ import { HEARTH_SETTING_INPUTS } from './hearthInputs';
 
 /** Applies while the burden has no result. */
 const DEFAULT_SLAG_KG_PER_THM = 350;
-/** The default iron flow is at least this multiple of rated output: a slower taphole could never blow dry. */
-const MIN_FLOW_TO_OUTPUT_RATIO = 1.1;
 
 type SettingValues = Record<keyof typeof HEARTH_SETTING_INPUTS, number>;
 
@@ -27,8 +25,7 @@ export function resolveHearthSettings(furnaceBurden: FurnaceBurden, settings: Sh
   const practice = estimateCastingPractice(profile.innerVolumeM3);
   const burden = evaluateBurden(furnaceBurden);
   const slagKgPerThm = burden.isOk ? Math.round(burden.value.result.slagKgPerThm) : DEFAULT_SLAG_KG_PER_THM;
-  const ratedOutputTph = profile.ratedOutputTpd / HOURS_PER_DAY;
-  const minFlowTPerMin = (MIN_FLOW_TO_OUTPUT_RATIO * ratedOutputTph) / MINUTES_PER_HOUR;
+  const minFlowTPerMin = calculateMinIronFlow(profile.ratedOutputTpd);
   const ironFlowTPerMin = roundToDecimals(Math.max(practice.ironFlowTPerMin, minFlowTPerMin), 1);
   const slagTPerThm = (settings.slagKgPerThm ?? slagKgPerThm) / KG_PER_TONNE;
   const defaults = {
@@ -45,7 +42,7 @@ export function resolveHearthSettings(furnaceBurden: FurnaceBurden, settings: Sh
     porosity: profile.hearthPorosity,
     tapholeToTuyereM: profile.tapholeToTuyereM,
     tapholeCount: profile.tapholeCount,
-    defaultProductionTph: Math.round(ratedOutputTph),
+    defaultProductionTph: Math.round(profile.ratedOutputTpd / HOURS_PER_DAY),
     defaults,
   };
 }

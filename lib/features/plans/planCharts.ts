@@ -1,6 +1,6 @@
 import { buildLineChart, type LineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing, Point } from '@/lib/charts/drawing';
-import type { Overridable } from '@/lib/engine/planning/overrides';
+import type { Overridable } from '@/lib/engine/overridable';
 
 /** A drawing with the short `label` of its tab on screen and its `title` in a report. */
 export interface PlanChart {

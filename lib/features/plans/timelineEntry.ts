@@ -1,5 +1,6 @@
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
-import type { Overridable, OverrideQuantity } from '@/lib/engine/planning/overrides';
+import type { Overridable } from '@/lib/engine/overridable';
+import type { OverrideQuantity } from '@/lib/engine/planning/overrides';
 import { getKeys } from '@/lib/engine/records';
 import { appendUnit, formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
 import { formatTimeOfDay } from './planTime';

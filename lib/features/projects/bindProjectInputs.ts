@@ -73,7 +73,7 @@ export function bindFlows(editor: StudyEditor): InputBinding[] {
   const bindings = bindOverrides(
     editor,
     FLOW_INPUTS,
-    buildRecord(getKeys(annualKt), (key) => annualKt[key].calculated),
+    buildRecord(getKeys(annualKt), (key) => annualKt[key].calculatedValue),
   );
   return listFlowKeys(editor.study).map((key) => bindings[key]);
 }
@@ -87,10 +87,10 @@ export function bindFacilityValue(
   return {
     definition:
       key === 'cost'
-        ? applyMoneyUnit(definition, study.pricing.currency, study.plan.budget.total.calculated)
+        ? applyMoneyUnit(definition, study.pricing.currency, study.plan.budget.total.calculatedValue)
         : definition,
     value: getFacilityOverrides(study.project, facility.type)[key],
-    defaultValue: facility[key].calculated,
+    defaultValue: facility[key].calculatedValue,
     onChange: (value) =>
       updateProject((current) => overrideFacility(current, facility.type, { [key]: value })),
   };
@@ -100,14 +100,14 @@ export function bindTotal(
   { study: { project, plan }, updateProject }: StudyEditor,
   key: TotalKey,
 ): InputBinding {
-  const { calculated } = key === 'landHa' ? plan.landHa : plan[key].total;
+  const { calculatedValue } = key === 'landHa' ? plan.landHa : plan[key].total;
   return {
     definition:
       key === 'budget'
-        ? applyMoneyUnit(TOTAL_INPUTS.budget, project.currency, calculated)
+        ? applyMoneyUnit(TOTAL_INPUTS.budget, project.currency, calculatedValue)
         : TOTAL_INPUTS[key],
     value: project[key],
-    defaultValue: calculated,
+    defaultValue: calculatedValue,
     onChange: (value) => updateProject((current) => ({ ...current, [key]: value })),
   };
 }

@@ -1,4 +1,4 @@
-import type { DerivedValue } from '@/lib/engine/project/derivedValue';
+import type { Overridable } from '@/lib/engine/overridable';
 import { INTERMEDIATES } from '@/lib/engine/project/projectInputs';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import {
@@ -29,8 +29,8 @@ import { buildStudyFigures, listLandUseFigures } from './studyFigures';
 import { BUDGET_INPUTS, SITE_INPUTS } from './studyInputs';
 import { buildManpowerTable, listBudgetBars, listShiftBars } from './studyTables';
 
-function getOverrideMark(...values: DerivedValue[]): string {
-  return values.some(({ value, calculated }) => value !== calculated) ? '*' : '';
+function getOverrideMark(...values: Overridable[]): string {
+  return values.some(({ value, calculatedValue }) => value !== calculatedValue) ? '*' : '';
 }
 
 /** Names each overridden total, which the summary would otherwise present as an estimate. */
@@ -41,10 +41,10 @@ function listTotalOverrideAdvice({ plan, pricing }: Study): Advice[] {
     { label: 'manpower', total: plan.manpower.total, unit: 'people' },
   ];
   return totals
-    .filter(({ total }) => total.value !== total.calculated)
+    .filter(({ total }) => total.value !== total.calculatedValue)
     .map(({ label, total, unit }) => ({
       tone: 'neutral',
-      text: `The ${label} was entered. The study calculates ${formatQuantity(total.calculated, 0, unit)}.`,
+      text: `The ${label} was entered. The study calculates ${formatQuantity(total.calculatedValue, 0, unit)}.`,
     }));
 }
 
@@ -93,7 +93,7 @@ function buildFacilitySections(study: Study): ReportSection[] {
     {
       key: 'cost',
       label: formatMoneyUnit(study.pricing.currency),
-      decimals: getMoneyDecimals(budget.total.calculated),
+      decimals: getMoneyDecimals(budget.total.calculatedValue),
     },
   ] as const;
   return [

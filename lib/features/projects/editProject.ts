@@ -1,4 +1,4 @@
-import type { Overrides } from '@/lib/engine/project/derivedValue';
+import type { Overrides } from '@/lib/engine/overridable';
 import type { FacilityType } from '@/lib/engine/project/facilityTypes';
 import { FACILITY_VALUE_KEYS, TOTAL_KEYS, type FacilityValueKey } from '@/lib/engine/project/projectInputs';
 import { buildRecord } from '@/lib/engine/records';

@@ -29,7 +29,7 @@ export function listBudgetBars(
   { plan: { budget, facilities } }: Study,
   breakdown: BudgetBreakdown,
 ): ChartBar[] {
-  const decimals = getMoneyDecimals(budget.total.calculated);
+  const decimals = getMoneyDecimals(budget.total.calculatedValue);
   const createBar = (label: string, value: number): ChartBar => ({
     label,
     value,
