@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
+import type { HearthEvaluation } from '@/lib/features/hearth/evaluateHearth';
 import type { HearthLog } from '@/lib/features/hearth/hearthLog';
-import type { HearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
 import { listUnitNumbers } from '@/lib/features/shift/listUnitNumbers';
 import type { Cast } from '@/lib/storage/tables/casts';
 import { CastSheet } from './CastSheet';
@@ -13,24 +13,24 @@ import { useCastActions } from './useCastActions';
 interface CastControlsProps {
   furnaceId: string;
   log: HearthLog;
-  settings: HearthSettings;
+  evaluation: HearthEvaluation;
 }
 
 /** A card per open cast, and a button per closed taphole. */
-export function CastControls({ furnaceId, log, settings }: CastControlsProps): ReactElement {
+export function CastControls({ furnaceId, log, evaluation }: CastControlsProps): ReactElement {
+  const { settings, openCasts, overdueCasts } = evaluation;
   const actions = useCastActions(furnaceId);
   const [editedCast, setEditedCast] = useState<Cast | null>(null);
-  const openCasts = log.casts.filter((cast) => cast.closedAt === null);
-  const isOpen = (tapholeNo: number): boolean => openCasts.some((cast) => cast.tapholeNo === tapholeNo);
+  const isOpen = (tapholeNo: number): boolean => openCasts.some(({ cast }) => cast.tapholeNo === tapholeNo);
   return (
     <>
-      {openCasts.map((cast) => (
+      {openCasts.map((openCast) => (
         <OpenCastCard
-          key={cast.id}
-          cast={cast}
-          settings={settings}
+          key={openCast.cast.id}
+          cast={openCast.cast}
+          isOverdue={overdueCasts.includes(openCast)}
           actions={actions}
-          onEdit={() => setEditedCast(cast)}
+          onEdit={() => setEditedCast(openCast.cast)}
         />
       ))}
       {settings.tapholeCount === 1 && !isOpen(1) && (

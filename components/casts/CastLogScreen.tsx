@@ -48,7 +48,7 @@ function CastRow({
     <ListRow
       title={`${formatTime(cast.openedAt)} to ${cast.closedAt ? formatTime(cast.closedAt) : 'now'}`}
       subtitle={cast.closedAt ? `${summary}\n${weights}` : summary}
-      trailing={<StatusChip {...getCastLabel(cast)} />}
+      trailing={<StatusChip {...getCastLabel(cast, evaluation)} />}
       onPress={onPress}
     />
   );
@@ -78,7 +78,7 @@ export function CastLogScreen(props: HearthProps): ReactElement {
         {!level && <LastCastEndField editor={editor} />}
         <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
       </Card>
-      <CastControls furnaceId={furnace.id} log={props.log} settings={settings} />
+      <CastControls furnaceId={furnace.id} log={props.log} evaluation={evaluation} />
       <LadleCard state={props.log.state} evaluation={evaluation} />
     </>
   );

@@ -1,20 +1,18 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
-import { isCastOverdue } from '@/lib/features/casts/castOutflows';
 import { formatCastDuration } from '@/lib/features/casts/casts';
-import type { HearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
 import { formatRelativeTime } from '@/lib/inputs/clockTime';
 import type { Cast } from '@/lib/storage/tables/casts';
 import type { CastActions } from './useCastActions';
 
 interface OpenCastCardProps {
   cast: Cast;
-  settings: HearthSettings;
+  isOverdue: boolean;
   actions: CastActions;
   onEdit: () => void;
 }
@@ -54,11 +52,38 @@ function RunningCastButtons({ cast, actions }: OpenCastCardProps): ReactElement 
   );
 }
 
+function ClosingTimeButtons({ cast, actions, onEdit }: OpenCastCardProps): ReactElement {
+  return (
+    <>
+      <AppText variant="button">When did it close?</AppText>
+      <Row gap="sm" align="stretch">
+        <Button
+          label="Just now, not dry"
+          size="large"
+          variant="secondary"
+          shouldFill
+          onPress={() => actions.closeTaphole(cast, false)}
+        />
+        <Button
+          label="Just now, dry"
+          size="large"
+          variant="secondary"
+          shouldFill
+          onPress={() => actions.closeTaphole(cast, true)}
+        />
+      </Row>
+      <Button label="Earlier: set the time" size="large" variant="secondary" onPress={onEdit} />
+    </>
+  );
+}
+
 /** Has no one-tap close: on a cast that ended earlier, "Closed dry" would reset the level of a full hearth. */
-function OverdueCastButtons({ cast, actions, onEdit }: OpenCastCardProps): ReactElement {
+function OverdueCastButtons(props: OpenCastCardProps): ReactElement {
+  const { cast, actions } = props;
+  const [isClosing, setIsClosing] = useState(false);
   return (
     <Column gap="sm">
-      <AppText color="textSecondary">Has it been open all this time? If not, set when it closed.</AppText>
+      <AppText color="textSecondary">Has it been open all this time?</AppText>
       <Row gap="sm" align="stretch">
         <Button
           {...getButtonLabels('Still casting', cast)}
@@ -67,16 +92,21 @@ function OverdueCastButtons({ cast, actions, onEdit }: OpenCastCardProps): React
           shouldFill
           onPress={() => actions.confirmRunning(cast)}
         />
-        <Button {...getButtonLabels('It has closed', cast)} size="large" shouldFill onPress={onEdit} />
+        <Button
+          {...getButtonLabels('It has closed', cast)}
+          size="large"
+          shouldFill
+          onPress={() => setIsClosing(true)}
+        />
       </Row>
+      {isClosing && <ClosingTimeButtons {...props} />}
     </Column>
   );
 }
 
 export function OpenCastCard(props: OpenCastCardProps): ReactElement {
-  const { cast, settings } = props;
+  const { cast, isOverdue } = props;
   const nowMs = useNow();
-  const isOverdue = isCastOverdue(cast, settings, nowMs);
   const slagText = cast.slagStartedAt ? ` · slag ${formatRelativeTime(cast.slagStartedAt, nowMs)}` : '';
   return (
     <Card>

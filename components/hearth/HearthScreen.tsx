@@ -95,7 +95,7 @@ export function HearthScreen(props: HearthProps): ReactElement {
       <ResultGate>
         <HearthResults editor={editor} />
       </ResultGate>
-      <CastControls furnaceId={furnaceId} log={props.log} settings={evaluation.settings} />
+      <CastControls furnaceId={furnaceId} log={props.log} evaluation={evaluation} />
       {evaluation.status === 'red' && (
         <Button
           label="Cannot tap? Open the plan"

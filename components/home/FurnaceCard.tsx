@@ -11,6 +11,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { evaluateBurden } from '@/lib/features/burden/evaluateBurden';
 import { isDefaultBurden } from '@/lib/features/burden/isDefaultBurden';
+import { describeUnconfirmedCasts } from '@/lib/features/hearth/hearthFigures';
 import { formatNumber } from '@/lib/inputs/formatNumber';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/preferences';
@@ -19,6 +20,7 @@ function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
   const hearth = useHearthStatus(furnaceBurden);
   const outcome = evaluateBurden(furnaceBurden);
   const burden = outcome.isOk ? outcome.value : null;
+  const castCaveat = hearth?.evaluation && describeUnconfirmedCasts(hearth.evaluation);
   return (
     <>
       <FurnaceIdentity furnace={furnaceBurden.furnace}>
@@ -38,6 +40,11 @@ function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
           { label: 'Coke rate', value: formatNumber(burden && burden.result.cokeKgPerThm, 0), unit: 'kg/t' },
         ]}
       />
+      {castCaveat && (
+        <AppText variant="caption" color="warning">
+          {castCaveat}
+        </AppText>
+      )}
       {isDefaultBurden(furnaceBurden) && (
         <AppText variant="caption" color="textSecondary">
           From a typical burden, until you enter your own.

@@ -13,10 +13,10 @@ import { captureReport, captureScreen } from './captureScreen';
 
 /** Taphole number, opening, slag start, close and ending. */
 const CASTS = [
-  [1, '01:50', '02:15', '04:05', 'Closed dry'],
-  [2, '04:30', '05:00', '06:40', 'Closed dry'],
-  [1, '07:25', '07:55', '09:00', 'Closed, not dry'],
-  [2, '09:10', '09:25', '11:45', 'Closed dry'],
+  [1, '01:50', '02:15', '04:05', 'Just now, dry'],
+  [2, '04:30', '05:00', '06:40', 'Just now, dry'],
+  [1, '07:25', '07:55', '09:00', 'Just now, not dry'],
+  [2, '09:10', '09:25', '11:45', 'Just now, dry'],
 ] as const;
 
 async function pressAt(page: Page, time: string, buttonName: string): Promise<void> {
@@ -87,7 +87,8 @@ test('cast log and handover', async ({ page }) => {
   for (const [tapholeNo, openedAt, slagAt, closedAt, ending] of CASTS) {
     await pressAt(page, openedAt, `Taphole ${tapholeNo} opened`);
     await pressAt(page, slagAt, `Slag started, taphole ${tapholeNo}`);
-    await pressAt(page, closedAt, `${ending}, taphole ${tapholeNo}`);
+    await pressAt(page, closedAt, `It has closed, taphole ${tapholeNo}`);
+    await pressButton(page, ending);
   }
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });
   for (const [time, state] of [
@@ -140,10 +141,16 @@ test('unlogged close', async ({ page }) => {
   await pickTime(page, 'Last cast ended dry', '06:30');
   await pressAt(page, '06:41', 'Taphole 1 opened');
   await pressAt(page, '06:45', 'Slag started, taphole 1');
-  await setClock(page, '09:25');
+  await setClock(page, '07:40');
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+  await openTab(page, 'Home');
+  await captureScreen(page, 'hearth/home-overdue');
+  await openTab(page, 'Furnace');
   await captureScreen(page, 'hearth/overdue');
   await pressButton(page, 'It has closed, taphole 1');
+  await captureScreen(page, 'hearth/closing');
+  await pressButton(page, 'Earlier: set the time');
+  await setClock(page, '09:25');
   await pickTime(page, 'Closed', '09:10');
   await pressButton(page, 'Save');
   await page.getByText('Edit cast').waitFor({ state: 'hidden' });

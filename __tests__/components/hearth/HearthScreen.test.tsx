@@ -95,12 +95,30 @@ it('offers no one-tap close for an overdue cast', async () => {
 it('counts from the entered close of an overdue cast', async () => {
   await renderOverdueCast();
   await pressButton('It has closed, taphole 1');
+  await pressButton('Earlier: set the time');
 
   await pickTime('Closed', '13:00');
   fireEvent.press(screen.getByText('Dry'));
   await pressButton('Save');
 
   expect(screen.getByText('BF 1 · dry at 13:00')).toBeOnTheScreen();
+});
+
+it('closes an overdue cast at the current minute in two taps', async () => {
+  await renderOverdueCast();
+
+  await pressButton('It has closed, taphole 1');
+  await pressButton('Just now, dry');
+
+  expect(screen.getByText('BF 1 · dry at 14:40')).toBeOnTheScreen();
+});
+
+it('qualifies the level on Home while a cast is overdue', async () => {
+  await renderOverdueCast();
+
+  act(() => router.navigate('/'));
+
+  expect(await screen.findByText(/^Taphole 1 is not confirmed as casting/)).toBeOnTheScreen();
 });
 
 it('undoes a mistaken tap', async () => {

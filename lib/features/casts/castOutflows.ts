@@ -4,37 +4,38 @@ import type { HearthSettings } from '@/lib/features/hearth/resolveHearthSettings
 import { floorToMinute } from '@/lib/inputs/clockTime';
 import type { Cast } from '@/lib/storage/tables/casts';
 
-/** How long a cast counts as running after an entry that shows it to be. */
-const CONFIRMATION_VALIDITY_MS = 30 * MS_PER_MINUTE;
+/** How long a cast that should have ended counts as running after an entry that shows it to be. */
+export const CONFIRMATION_VALIDITY_MS = 30 * MS_PER_MINUTE;
 
-/** Returns the time after which `cast` is no longer assumed to be running. */
-export function getCastTimeout(cast: Cast, { maxCastMin }: HearthSettings): number {
+/** Returns the time of the last entry that shows `cast` to be running. */
+export function getLastConfirmationTime({ openedAt, slagStartedAt, confirmedAt }: Cast): number {
+  return Math.max(...[openedAt, slagStartedAt, confirmedAt].map((at) => floorToMinute(at ?? openedAt)));
+}
+
+/** Returns the end of the longest usual cast, extended by an entry that was made after the opening. */
+export function getLatestCastEnd(cast: Cast, { maxCastMin }: HearthSettings): number {
   const extensionsMs = [cast.slagStartedAt, cast.confirmedAt].flatMap((timestamp) =>
     timestamp ? floorToMinute(timestamp) + CONFIRMATION_VALIDITY_MS : [],
   );
   return Math.max(floorToMinute(cast.openedAt) + maxCastMin * MS_PER_MINUTE, ...extensionsMs);
 }
 
-export function isCastOverdue(cast: Cast, settings: HearthSettings, nowMs: number): boolean {
-  return cast.closedAt === null && getCastTimeout(cast, settings) <= nowMs;
-}
-
 /**
- * Returns the iron and slag that `cast` removes: the entered weights, or flow × duration. Unless the
- * cast ended dry, an estimate stops at the cast's timeout, so that a forgotten cast cannot keep the
- * hearth looking empty.
+ * Returns the iron and slag that `cast` removes: the entered weights, or flow × duration. An open cast
+ * runs until `openEndMs`. Unless the cast ended dry, an estimate stops at `getLatestCastEnd`, so that a
+ * close that was logged late cannot keep the hearth looking empty.
  */
 export function getCastOutflows(
   cast: Cast,
   settings: HearthSettings,
+  openEndMs = getLatestCastEnd(cast, settings),
 ): { iron: Outflow; slag: Outflow | null } {
-  const timeoutMs = getCastTimeout(cast, settings);
-  const closedMs = cast.closedAt ? floorToMinute(cast.closedAt) : timeoutMs;
+  const closedMs = cast.closedAt ? floorToMinute(cast.closedAt) : openEndMs;
 
   function createOutflow(startedAt: string, weightT: number | null, flowTPerMin: number): Outflow {
     const startMs = floorToMinute(startedAt);
     if (weightT !== null) return { startMs, endMs: closedMs, massT: weightT };
-    const endMs = cast.isDry ? closedMs : Math.min(closedMs, timeoutMs);
+    const endMs = cast.isDry ? closedMs : Math.min(closedMs, getLatestCastEnd(cast, settings));
     return { startMs, endMs, massT: (flowTPerMin * (endMs - startMs)) / MS_PER_MINUTE };
   }
 

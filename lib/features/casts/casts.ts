@@ -1,3 +1,4 @@
+import type { HearthEvaluation } from '@/lib/features/hearth/evaluateHearth';
 import {
   findFutureTimeError,
   floorToMinute,
@@ -79,7 +80,8 @@ export async function saveCast(connection: SqlConnection, cast: Cast): Promise<v
   );
 }
 
-export function getCastLabel({ closedAt, isDry }: Cast): StatusLabel {
+export function getCastLabel({ id, closedAt, isDry }: Cast, { overdueCasts }: HearthEvaluation): StatusLabel {
+  if (overdueCasts.some(({ cast }) => cast.id === id)) return { tone: 'amber', label: 'Still open?' };
   if (closedAt === null) return { tone: 'info', label: 'Open' };
   return isDry ? { tone: 'neutral', label: 'Dry' } : { tone: 'amber', label: 'Not dry' };
 }

@@ -88,7 +88,7 @@ function buildCastSections(summary: ShiftSummary): ReportSection[] {
       String(cast.tapholeNo),
       ...[cast.openedAt, cast.slagStartedAt, cast.closedAt].map(formatOptionalTime),
       ...weights,
-      getCastLabel(cast),
+      getCastLabel(cast, summary.hearth),
     ];
   });
   return [

@@ -2,6 +2,7 @@ import { MS_PER_MINUTE } from '@/lib/engine/constants';
 import type { HearthEvents, RateChange, TappedTotal } from '@/lib/engine/hearth/hearthEvents';
 import { getCastOutflows } from '@/lib/features/casts/castOutflows';
 import { floorToMinute } from '@/lib/inputs/clockTime';
+import type { Cast } from '@/lib/storage/tables/casts';
 import type { ShiftState } from '@/lib/storage/tables/shiftStates';
 import { getTappedEntry, listDryTimes, type HearthLog } from './hearthLog';
 import type { HearthSettings } from './resolveHearthSettings';
@@ -37,9 +38,13 @@ function toTappedTotal(entry: ShiftState['ironTapped']): TappedTotal | null {
   return entry && { atMs: floorToMinute(entry.enteredAt), massT: entry.massT };
 }
 
-/** Merges the typed reading and the cast log into the events of one balance. */
-export function buildHearthEvents(log: HearthLog, settings: HearthSettings): HearthEvents {
-  const outflows = log.casts.map((cast) => getCastOutflows(cast, settings));
+/** Merges the typed reading and the cast log into one balance. An open cast runs until `getOpenEndMs`. */
+export function buildHearthEvents(
+  log: HearthLog,
+  settings: HearthSettings,
+  getOpenEndMs: (cast: Cast) => number | undefined,
+): HearthEvents {
+  const outflows = log.casts.map((cast) => getCastOutflows(cast, settings, getOpenEndMs(cast)));
   return {
     dryTimesMs: listDryTimes(log),
     initialProductionTph: settings.defaultProductionTph,

@@ -8,12 +8,11 @@ import {
 } from '@/lib/engine/hearth/castClocks';
 import type { HearthEvents } from '@/lib/engine/hearth/hearthEvents';
 import { getWorstStatus, type Status } from '@/lib/engine/status';
-import { isCastOverdue } from '@/lib/features/casts/castOutflows';
 import type { StatusLabel } from '@/lib/reports/report';
-import type { Cast } from '@/lib/storage/tables/casts';
 import { buildHearthEvents } from './buildHearthEvents';
 import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';
-import { BALANCE_WINDOW_MS, getLastDryTime, listEntryTimes, type HearthLog } from './hearthLog';
+import { BALANCE_WINDOW_MS, getLastDryTime, listDryTimes, listEntryTimes, type HearthLog } from './hearthLog';
+import { listOpenCasts, type OpenCast } from './openCasts';
 import type { HearthSettings } from './resolveHearthSettings';
 
 /** A longer interval without an entry means that casts were probably not recorded. */
@@ -41,7 +40,9 @@ interface HearthContext {
   lastEntryMs: number | null;
   /** The time of the last entry of any kind that is later than `nowMs`. */
   futureEntryMs: number | null;
-  overdueCasts: Cast[];
+  openCasts: OpenCast[];
+  /** The open casts that are past their timeout. */
+  overdueCasts: OpenCast[];
 }
 
 export type HearthEvaluation = HearthContext & {
@@ -53,7 +54,7 @@ export type HearthEvaluation = HearthContext & {
 } & ({ level: HearthLevel; unknownReason: null } | { level: null; unknownReason: UnknownReason });
 
 /** Returns the dry casts in the balance window from which the log runs to `nowMs` without a gap. */
-function listUsableDryTimes(log: HearthLog, { events, nowMs }: HearthContext): number[] {
+function listUsableDryTimes(log: HearthLog, nowMs: number): number[] {
   const timesMs = [...listEntryTimes(log).filter((timeMs) => timeMs <= nowMs), nowMs];
   const gapEndTimesMs = timesMs.filter(
     (timeMs, index) => index > 0 && timeMs - timesMs[index - 1] > STALE_AFTER_MS,
@@ -64,7 +65,7 @@ function listUsableDryTimes(log: HearthLog, { events, nowMs }: HearthContext): n
   const { lastCastEnd } = log.state;
   const typedDryMs =
     lastCastEnd && Date.parse(lastCastEnd.enteredAt) >= startMs ? Date.parse(lastCastEnd.at) : null;
-  return events.dryTimesMs.filter((timeMs) => timeMs >= (timeMs === typedDryMs ? windowStartMs : startMs));
+  return listDryTimes(log).filter((timeMs) => timeMs >= (timeMs === typedDryMs ? windowStartMs : startMs));
 }
 
 function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownReason): HearthEvaluation {
@@ -77,7 +78,7 @@ function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownR
 }
 
 /** Returns the label of the entry that the user must confirm before the status can be green, or null. */
-function findConfirmationLabel(checks: HearthChecks, overdueCasts: readonly Cast[]): string | null {
+function findConfirmationLabel(checks: HearthChecks, overdueCasts: readonly OpenCast[]): string | null {
   if (checks.tappedExcess) return 'Check tonnes';
   if (overdueCasts.length > 0) return 'Still casting?';
   if (checks.isLowRateExpired) return 'Check rate';
@@ -91,7 +92,13 @@ function getLevelLabel({ isCasting, status, limitingClock }: HearthLevel): strin
 
 /** Returns the state of the hearth at `nowMs`, which is a whole minute, or the reason that it is unknown. */
 export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: number): HearthEvaluation {
-  const events = buildHearthEvents(log, settings);
+  const dryTimesMs = listUsableDryTimes(log, nowMs);
+  const openCasts = listOpenCasts(log, settings, dryTimesMs);
+  const events = buildHearthEvents(
+    log,
+    settings,
+    (cast) => openCasts.find((open) => open.cast === cast)?.timeoutMs,
+  );
   const castingTimesMs = listEntryTimes({ ...log, rates: [] });
   const latestMs = Math.max(...castingTimesMs, ...events.rateChanges.map(({ atMs }) => atMs));
   const context = {
@@ -101,11 +108,11 @@ export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: 
     lastDryMs: getLastDryTime(log),
     lastEntryMs: castingTimesMs.at(-1) ?? null,
     futureEntryMs: latestMs > nowMs ? latestMs : null,
-    overdueCasts: log.casts.filter((cast) => isCastOverdue(cast, settings, nowMs)),
+    openCasts,
+    overdueCasts: openCasts.filter(({ timeoutMs }) => timeoutMs <= nowMs),
   };
   if (context.lastEntryMs === null) return createUnknownEvaluation(context, 'empty');
   if (context.futureEntryMs !== null) return createUnknownEvaluation(context, 'futureEntry');
-  const dryTimesMs = listUsableDryTimes(log, context);
   if (dryTimesMs.length === 0)
     return createUnknownEvaluation(
       context,

@@ -75,8 +75,8 @@ export function describeHearth(evaluation: HearthEvaluation): string {
   const { level, settings, overdueCasts, checks } = evaluation;
   if (!level) return describeUnknownLevel(evaluation);
   const notes = overdueCasts.map(
-    ({ tapholeNo }) =>
-      `Taphole ${tapholeNo} is past the longest usual cast, so the level may be higher than shown.`,
+    ({ cast, timeoutMs }) =>
+      `Taphole ${cast.tapholeNo} counts as closed since ${formatRelativeTime(timeoutMs, level.atMs)}, because nobody has confirmed that it is still casting. If it closed earlier, the level is higher than shown.`,
   );
   notes.push(describeNextAction(level, evaluation));
   if (level.productionTph < REDUCED_PRODUCTION_FRACTION * settings.defaultProductionTph)

@@ -1,18 +1,17 @@
 import { MS_PER_MINUTE } from '@/lib/engine/constants';
 import { getEarliestLimitTimes } from '@/lib/engine/hearth/castClocks';
-import { getCastTimeout } from '@/lib/features/casts/castOutflows';
 import { floorToMinute, formatDuration } from '@/lib/inputs/clockTime';
 import { formatTime } from '@/lib/inputs/formatDate';
 import type { NotificationService } from '@/lib/services/deviceServices';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listReadableRecords } from '@/lib/storage/records';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/burdens';
-import type { Cast } from '@/lib/storage/tables/casts';
 import { SHIFT_STATES_TABLE } from '@/lib/storage/tables/shiftStates';
 import { evaluateHearth } from './evaluateHearth';
 import { ALERT_LEAD_INPUT } from './hearthInputs';
 import { listEntryTimes, readHearthLog, type HearthLog } from './hearthLog';
-import { resolveHearthSettings, type HearthSettings } from './resolveHearthSettings';
+import type { OpenCast } from './openCasts';
+import { resolveHearthSettings } from './resolveHearthSettings';
 
 const LIMIT_ADVICE = {
   amber: 'Get ready to open a taphole.',
@@ -28,13 +27,13 @@ export interface HearthAlert {
 }
 
 /** A close that was never logged postpones every level alert, so an open cast alerts at its timeout. */
-function createTimeoutAlert(furnaceName: string, cast: Cast, settings: HearthSettings): HearthAlert {
+function createTimeoutAlert(furnaceName: string, { cast, timeoutMs }: OpenCast): HearthAlert {
   return {
     id: `${cast.id}/timeout`,
     limit: 'amber',
     title: `Is taphole ${cast.tapholeNo} still casting?`,
-    body: `${furnaceName}: opened at ${formatTime(cast.openedAt)}. If it has closed, the hearth is fuller than the estimate.`,
-    atMs: getCastTimeout(cast, settings),
+    body: `${furnaceName}: opened at ${formatTime(cast.openedAt)}. Confirm it, or log its close: the hearth may be fuller than the estimate.`,
+    atMs: timeoutMs,
   };
 }
 
@@ -47,9 +46,8 @@ export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, n
   const settings = resolveHearthSettings(furnaceBurden, log.settings);
   // After the clock is set back, the level is known again only from the time of the last entry.
   const evaluationTimesMs = new Set([nowMs, Math.max(nowMs, ...listEntryTimes(log))]);
-  const statusTimes = getEarliestLimitTimes(
-    [...evaluationTimesMs].map((atMs) => evaluateHearth(log, settings, atMs).statusTimes),
-  );
+  const evaluations = [...evaluationTimesMs].map((atMs) => evaluateHearth(log, settings, atMs));
+  const statusTimes = getEarliestLimitTimes(evaluations.map((evaluation) => evaluation.statusTimes));
   const warningLeadMs = (log.settings.alertLeadMin ?? ALERT_LEAD_INPUT.defaultValue) * MS_PER_MINUTE;
 
   function createAlert(limit: HearthAlert['limit'], limitAtMs: number | null, leadMs: number): HearthAlert[] {
@@ -74,9 +72,8 @@ export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, n
   const amberAlerts = createAlert('amber', statusTimes.amberAtMs, 0).filter((amber) =>
     alerts.every(({ atMs }) => atMs > amber.atMs),
   );
-  const timeoutAlerts = log.casts
-    .filter((cast) => cast.closedAt === null)
-    .map((cast) => createTimeoutAlert(name, cast, settings))
+  const timeoutAlerts = evaluations[0].openCasts
+    .map((openCast) => createTimeoutAlert(name, openCast))
     .filter(({ atMs }) => atMs > nowMs);
   return [...amberAlerts, ...alerts, ...timeoutAlerts].sort((first, second) => first.atMs - second.atMs);
 }

@@ -122,7 +122,8 @@ export const HEARTH_SETTING_INPUTS = {
     help: {
       meaning: 'The longest time that a taphole normally stays open.',
       source: 'The cast house log.',
-      effect: 'After this time an open cast counts as closed, until you confirm that it is still running.',
+      effect:
+        'By this time at the latest, an open cast counts as closed until you confirm that it is still running.',
     },
   },
 } satisfies Record<string, InputDefinition>;

@@ -11,7 +11,7 @@ export const HEARTH_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Casts',
     evidence: 'practice',
-    text: 'A cast without a weight counts as flow × duration, and removes no slag until slag has started. Only a dry cast resets the balance. An open cast that outlasts the longest usual cast counts as closed until you confirm it. After 4 hours with no entry, no level is shown.',
+    text: 'A cast without a weight counts as flow × duration, and removes no slag until slag has started. Only a dry cast resets the balance. An open cast counts as closed, until you confirm it, once it should have emptied the hearth, once it outlasts the longest usual cast, or once the status would be red had it closed at your last entry. After 4 hours with no entry, no level is shown.',
   },
   {
     title: 'Clock limits',

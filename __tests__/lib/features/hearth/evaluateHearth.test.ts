@@ -161,12 +161,13 @@ describe('cast log', () => {
     expect(getStoredIronT(createLog({ opened: '13:00', closed: '13:30', ironT: 40 }), '13:30')).toBe(90 - 40);
   });
 
-  it('stops draining through an open cast after the longest usual cast', () => {
-    expect(getStoredIronT(createLog({ opened: '12:30', slag: '12:35' }), '14:20')).toBe(30);
+  it('stops draining through an open cast at its timeout', () => {
+    // The slag of the first 35 min runs at twice its production rate, so it is out at 13:09.
+    expect(getStoredIronT(createLog({ opened: '12:30', slag: '12:35' }), '13:39')).toBe(30);
   });
 
   it('is amber while an overdue cast is unconfirmed', () => {
-    const { statusLabel } = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:51'));
+    const { statusLabel } = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:15'));
 
     expect(statusLabel).toEqual({ tone: 'amber', label: 'Still casting?' });
   });
@@ -188,7 +189,7 @@ describe('cast log', () => {
   });
 
   it('asks about an overdue cast instead of giving a drilling time', () => {
-    const evaluation = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:51'));
+    const evaluation = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:15'));
 
     expect(describeHearth(evaluation)).toMatch(
       /higher than shown\. Confirm the cast, or set when it closed\.$/,
@@ -202,7 +203,8 @@ describe('cast log', () => {
   });
 
   it('advises a second taphole after 60 min without slag', () => {
-    const log = createHearthLog({ casts: [DRY_CAST, createTestCast({ opened: '12:05' })] });
+    const cast = createTestCast({ opened: '12:05', confirmedAt: getTimestamp('12:55') });
+    const log = createHearthLog({ casts: [DRY_CAST, cast] });
 
     expect(describeHearth(evaluateLog(log, getTimeMs('13:00'), LARGE_FURNACE))).toMatch(
       /No slag has run for 1\sh.*second taphole/,

@@ -36,7 +36,7 @@ it('alerts when an open cast reaches its timeout', () => {
 
   expect(listHearthAlerts(SMALL_FURNACE, log, getTimeMs('12:35'))[0]).toMatchObject({
     title: 'Is taphole 1 still casting?',
-    atMs: getTimeMs('13:50'),
+    atMs: getTimeMs('13:05'),
   });
 });
 
