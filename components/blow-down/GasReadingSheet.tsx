@@ -35,7 +35,7 @@ export function GasReadingSheet({ onSave, onClose }: GasReadingSheetProps): Reac
       hasWriteFailed={false}
       isInvalid={isEmpty || timeError !== null}
       onClose={onClose}
-      onSave={() => onSave({ ...values, id, at: toIsoString(timeMs) })}
+      onSave={() => onSave({ ...values, id, at: toIsoString(timeMs), enteredAt: toIsoString(nowMs) })}
     >
       <FieldGrid>
         {GAS_READING_KEYS.map((key) => (

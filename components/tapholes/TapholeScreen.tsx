@@ -20,15 +20,22 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
+import { MAX_TREND_CHECK_COUNT } from '@/lib/features/tapholes/buildLengthChart';
 import { describeTapholeCheck, getDefaultTargetLength } from '@/lib/features/tapholes/evaluateTaphole';
 import { TAPHOLE_INPUTS } from '@/lib/features/tapholes/tapholeInputs';
 import { formatDateTime } from '@/lib/inputs/formatDate';
 import { formatCount, formatQuantity } from '@/lib/inputs/formatNumber';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { createId } from '@/lib/storage/createId';
+import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
 import { saveShiftSettings, type ShiftSettings } from '@/lib/storage/tables/shiftSettings';
-import { findHighestTapholeNo, selectTapholeLogs, type TapholeLog } from '@/lib/storage/tables/tapholeLogs';
+import {
+  findHighestTapholeNo,
+  listLatestTapholeLogs,
+  selectTapholeLogs,
+  type TapholeLog,
+} from '@/lib/storage/tables/tapholeLogs';
 import { TapholeConditionCard } from './TapholeConditionCard';
 import { TapholeSelector } from './TapholeSelector';
 import { TapholeSheet, type TapholeDraft } from './TapholeSheet';
@@ -92,6 +99,13 @@ function TapholeChecks({
   );
   const log = usePagedLog(selectTapholeLogs(furnace.id, tapholeNo));
   const checks = log.data?.records ?? [];
+  const { data: latestChecks = [], isError } = useDatabaseQuery(
+    ['tapholeTrend', furnace.id, tapholeNo],
+    async (connection) =>
+      (
+        await listLatestTapholeLogs(connection, furnace.id, [tapholeNo], MAX_TIMESTAMP, MAX_TREND_CHECK_COUNT)
+      ).flat(),
+  );
   const choiceCount = Math.max(tapholeCount, highestTapholeNo);
   const defaultTargetM = getDefaultTargetLength(furnace);
   const targetLengthM = settings.targetLengthM ?? defaultTargetM;
@@ -119,8 +133,8 @@ function TapholeChecks({
           text={`This furnace now has ${formatCount(tapholeCount, 'taphole')}. The history of taphole ${tapholeNo} is kept.`}
         />
       )}
-      {checks.length > 0 && log.data?.unreadableCount === 0 && (
-        <TapholeConditionCard logs={checks} targetLengthM={targetLengthM} />
+      {latestChecks.length > 0 && !isError && (
+        <TapholeConditionCard logs={latestChecks} targetLengthM={targetLengthM} />
       )}
       <TargetLengthRow
         definition={TAPHOLE_INPUTS.targetLengthM}

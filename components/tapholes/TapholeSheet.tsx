@@ -12,7 +12,7 @@ import { TAPHOLE_INPUTS } from '@/lib/features/tapholes/tapholeInputs';
 import { findFutureTimeError } from '@/lib/inputs/clockTime';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
 import { deleteRecord, saveRecord } from '@/lib/storage/records';
-import { TAPHOLE_LOGS_TABLE, type TapholeLog } from '@/lib/storage/tables/tapholeLogs';
+import { addTapholeLog, TAPHOLE_LOGS_TABLE, type TapholeLog } from '@/lib/storage/tables/tapholeLogs';
 
 const MEASUREMENT_KEYS = ['lengthM', 'drillTimeMin'] as const;
 type MeasurementKey = (typeof MEASUREMENT_KEYS)[number];
@@ -40,13 +40,9 @@ export function TapholeSheet({
     const { lengthM, drillTimeMin } = draft;
     setIsSubmitted(true);
     if (lengthM === null || drillTimeMin === null) return;
+    const log = { ...draft, lengthM, drillTimeMin, note: draft.note.trim() };
     writeEntry((connection) =>
-      saveRecord(connection, TAPHOLE_LOGS_TABLE, {
-        ...draft,
-        lengthM,
-        drillTimeMin,
-        note: draft.note.trim(),
-      }),
+      isNew ? addTapholeLog(connection, log) : saveRecord(connection, TAPHOLE_LOGS_TABLE, log),
     );
   }
 
@@ -83,7 +79,7 @@ export function TapholeSheet({
         label="Drilled at"
         modes={['date', 'time']}
         value={new Date(draft.at)}
-        onChange={(date) => patchDraft({ at: date.toISOString() })}
+        onChange={(date) => patchDraft({ at: date.toISOString(), supersededBy: undefined })}
         errorMessage={timeError}
       />
       <NoteField value={draft.note} onChange={(note) => patchDraft({ note })} />

@@ -24,8 +24,7 @@ import {
   findTuyereNumberError,
 } from '@/lib/features/tuyeres/tuyereRound';
 import { formatAge } from '@/lib/inputs/clockTime';
-import { saveRecord } from '@/lib/storage/records';
-import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/tuyereLogs';
+import { addTuyereLogs } from '@/lib/storage/tables/tuyereLogs';
 import { OBSERVATION_ICONS } from './observationIcons';
 import { TileGrid, ToneTile } from './ToneTile';
 
@@ -92,7 +91,7 @@ export function TuyereSheet({
   function saveObservation(observation: TuyereObservation): void {
     if (tuyereNo === null) return;
     const log = createTuyereLog({ furnaceId, tuyereNo, observation, note: note.trim() }, pickedTimeMs);
-    writeEntry((connection) => saveRecord(connection, TUYERE_LOGS_TABLE, log));
+    writeEntry((connection) => addTuyereLogs(connection, [log]));
   }
 
   return (

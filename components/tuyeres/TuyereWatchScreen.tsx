@@ -24,9 +24,9 @@ import { createBrightRound, listRoundTuyeres } from '@/lib/features/tuyeres/tuye
 import { formatAge } from '@/lib/inputs/clockTime';
 import { formatCount } from '@/lib/inputs/formatNumber';
 import type { SqlConnection } from '@/lib/storage/database';
-import { deleteRecord, saveRecords } from '@/lib/storage/records';
+import { deleteRecord } from '@/lib/storage/records';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
-import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/tuyereLogs';
+import { addTuyereLogs, TUYERE_LOGS_TABLE } from '@/lib/storage/tables/tuyereLogs';
 import { TileGrid, ToneTile } from './ToneTile';
 import { TuyerePlanView } from './TuyerePlanView';
 import { TuyereSheet } from './TuyereSheet';
@@ -56,7 +56,7 @@ function TuyereWatch({
     const logs = createBrightRound(furnace.id, tuyeres);
     const deleteRound = (connection: SqlConnection): Promise<unknown> =>
       Promise.all(logs.map(({ id }) => deleteRecord(connection, TUYERE_LOGS_TABLE, id)));
-    if (!(await writeDatabase((connection) => saveRecords(connection, TUYERE_LOGS_TABLE, logs)))) return;
+    if (!(await writeDatabase((connection) => addTuyereLogs(connection, logs)))) return;
     showToast({
       text: `${formatCount(logs.length, 'tuyere')} marked bright`,
       action: { label: 'Undo', onPress: () => void writeDatabase(deleteRound) },

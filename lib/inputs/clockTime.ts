@@ -37,9 +37,10 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? hoursText : `${hoursText} ${formatQuantity(minutes, 0, 'min')}`;
 }
 
-/** Returns "just now" or a text such as "2 h 5 min ago". */
+/** Returns "just now" or a text such as "2 h 5 min ago". After the clock is set back, the age is unknown. */
 export function formatAge(timestamp: Timestamp, nowMs: number): string {
   const ageMs = nowMs - floorToMinute(timestamp);
+  if (ageMs < -MS_PER_MINUTE) return 'ahead of the clock';
   return ageMs < MS_PER_MINUTE ? 'just now' : `${formatDuration(ageMs)} ago`;
 }
 

@@ -65,6 +65,46 @@ it('shows the condition of a new taphole check', async () => {
   expect(screen.getByLabelText('Taphole: Too short, red')).toBeOnTheScreen();
 });
 
+describe('after the clock is set back', () => {
+  const futureEntry = { ...entry, at: '2999-01-01T12:00:00.000Z' };
+  const seedTuyere = (observation) => (connection) =>
+    saveRecord(connection, TUYERE_LOGS_TABLE, { ...futureEntry, tuyereNo: 7, observation });
+
+  it('shows a new taphole check instead of one that is dated later', async () => {
+    const check = { ...futureEntry, tapholeNo: 1, lengthM: 3, drillTimeMin: 8, targetLengthM: 3 };
+    await renderFurnaceTool('tapholes', {
+      furnaceBurden,
+      seed: (connection) => saveRecord(connection, TAPHOLE_LOGS_TABLE, check),
+    });
+    await pressButton('New check');
+    await fillField('Taphole length', '2.3');
+    await fillField('Drill time', '10');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Taphole: Too short, red')).toBeOnTheScreen();
+  });
+
+  it('records a leak on a tuyere whose last observation is dated later', async () => {
+    await renderFurnaceTool('tuyeres', { furnaceBurden, seed: seedTuyere('bright') });
+    await pressButton('Tuyere 7: unchecked');
+
+    await pressButton('Leaking');
+
+    expect(screen.getByRole('button', { name: 'Tuyere 7: leaking' })).toBeOnTheScreen();
+  });
+
+  it('restores the later-dated observation when the round that superseded it is undone', async () => {
+    await renderFurnaceTool('tuyeres', { furnaceBurden, seed: seedTuyere('dark') });
+    await pressButton('All bright');
+    await screen.findByRole('button', { name: 'Tuyere 7: bright' });
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Tuyere 7: dark' })).toBeOnTheScreen();
+  });
+});
+
 it('asks before it discards a typed check', async () => {
   await renderFurnaceTool('tapholes', { furnaceBurden });
   await pressButton('New check');

@@ -90,9 +90,21 @@ export function describeMeasurement(
   };
 }
 
-/** Returns `readings`, the latest first. Of two with the same time, the one entered later comes first. */
+/**
+ * Returns `readings`, the latest first. Of two with the same time, the one entered later comes first.
+ * A reading cannot have been taken after a later one was entered: its time says so only when the clock
+ * was set back in between.
+ */
 export function sortReadings(readings: readonly GasReading[]): GasReading[] {
-  return [...readings].sort((first, second) => Date.parse(first.at) - Date.parse(second.at)).reverse();
+  let earliestEntryMs = Infinity;
+  return [...readings]
+    .reverse()
+    .map((reading) => {
+      if (reading.enteredAt) earliestEntryMs = Math.min(earliestEntryMs, Date.parse(reading.enteredAt));
+      return { reading, timeMs: Math.min(Date.parse(reading.at), earliestEntryMs) };
+    })
+    .sort((first, second) => second.timeMs - first.timeMs)
+    .map(({ reading }) => reading);
 }
 
 /** A reading that omits `key` leaves the earlier measurement of it in force. */

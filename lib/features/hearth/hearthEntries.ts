@@ -15,17 +15,20 @@ const EDIT_INTERVAL_MS = 30_000;
 /** The part of the log that the hearth screen's fields edit. */
 export type HearthEntries = Pick<HearthLog, 'state' | 'rates'>;
 
-/** Adds a rate that starts at `nowMs`, or corrects the rate that is still being typed. */
+/**
+ * Adds a rate that starts at `nowMs`. It overwrites the rate that is still being typed, and any rate
+ * after `nowMs`, which was entered before the clock was set back and would later override it.
+ */
 export function setProductionRate(
   { state, rates }: HearthEntries,
   productionTph: number | null,
   nowMs = Date.now(),
 ): HearthEntries {
   const now = toIsoString(nowMs);
-  const latest = rates.at(-1);
   const rate = { id: createId(), furnaceId: state.furnaceId, productionTph, at: now, enteredAt: now };
-  if (!latest || nowMs - Date.parse(latest.at) > EDIT_INTERVAL_MS) return { state, rates: [...rates, rate] };
-  return { state, rates: [...rates.slice(0, -1), { ...rate, id: latest.id }] };
+  const isOverwritten = ({ at }: ProductionRate): boolean => nowMs - Date.parse(at) <= EDIT_INTERVAL_MS;
+  if (!rates.some(isOverwritten)) return { state, rates: [...rates, rate] };
+  return { state, rates: rates.map((other) => (isOverwritten(other) ? { ...rate, id: other.id } : other)) };
 }
 
 export function setTappedMass(
@@ -42,7 +45,7 @@ export function setTappedMass(
 
 /**
  * Sets the end of the last dry cast. Tapped masses were counted from the previous one and are
- * cleared, unless the user typed them after `atMs` while the hearth had no level.
+ * cleared, unless the user typed them between `atMs` and `nowMs` while the hearth had no level.
  */
 export function setLastCastEnd(
   { state, rates }: HearthEntries,
@@ -51,13 +54,14 @@ export function setLastCastEnd(
   nowMs = Date.now(),
 ): HearthEntries {
   const at = toIsoString(atMs);
+  const now = toIsoString(nowMs);
   const rebaseEntry = (entry: ShiftState[TappedKey]): ShiftState[TappedKey] =>
-    entry && !hasLevel && entry.enteredAt > at ? { ...entry, since: at } : null;
+    entry && !hasLevel && entry.enteredAt > at && entry.enteredAt <= now ? { ...entry, since: at } : null;
   return {
     rates,
     state: {
       ...state,
-      lastCastEnd: { at, enteredAt: toIsoString(nowMs) },
+      lastCastEnd: { at, enteredAt: now },
       ironTapped: rebaseEntry(state.ironTapped),
       slagTapped: rebaseEntry(state.slagTapped),
     },

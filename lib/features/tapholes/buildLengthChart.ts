@@ -5,11 +5,11 @@ import { LENGTH_BAND_PCT } from '@/lib/engine/tapholes/classifyTaphole';
 import { formatCount } from '@/lib/inputs/formatNumber';
 import type { TapholeLog } from '@/lib/storage/tables/tapholeLogs';
 
-const MAX_POINT_COUNT = 20;
+export const MAX_TREND_CHECK_COUNT = 20;
 
-/** Returns the trend of the latest of `logs`, which are newest first, against the limits of `targetLengthM`. */
+/** Returns the trend of `logs`, which are newest first, against the limits of `targetLengthM`. */
 export function buildLengthChart(logs: readonly TapholeLog[], targetLengthM: number, width: number): Drawing {
-  const checks = logs.slice(0, MAX_POINT_COUNT).reverse();
+  const checks = [...logs].reverse();
   const lengthsM = checks.map((check) => check.lengthM);
   const lastIndex = checks.length - 1;
   const getLimit = (percent: number): number => (targetLengthM * percent) / 100;

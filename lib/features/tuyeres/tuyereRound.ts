@@ -43,12 +43,16 @@ export function findTuyereNumberError(tuyereNo: number | null, tuyereCount: numb
     : null;
 }
 
-/** Rejects a time before `latestLog`, because the plan view would not show the new observation. */
+/**
+ * Rejects a time before `latestLog`, because the plan view would not show the new observation.
+ * A `latestLog` after `nowMs` is no obstacle: `addTuyereLogs` supersedes it.
+ */
 export function findObservationTimeError(
   atMs: number,
   latestLog: TuyereLog | null,
   nowMs: number,
 ): string | null {
-  if (!latestLog || floorToMinute(latestLog.at) <= atMs) return findFutureTimeError(atMs, nowMs);
+  if (!latestLog || floorToMinute(latestLog.at) <= atMs || floorToMinute(latestLog.at) > nowMs)
+    return findFutureTimeError(atMs, nowMs);
   return `This tuyere has a later observation, at ${formatRelativeTime(latestLog.at, nowMs)}. Use a later time, or delete that one.`;
 }

@@ -69,7 +69,11 @@ const blowInPlanSchema = basePlanSchema.extend({
   actualBlastNm3min: z.array(z.number().nullable()).default([]),
 });
 
-const gasReadingSchema = createInputsSchema(GAS_READING_KEYS).extend({ id: z.string(), at: timestampSchema });
+const gasReadingSchema = createInputsSchema(GAS_READING_KEYS).extend({
+  id: z.string(),
+  at: timestampSchema,
+  enteredAt: timestampSchema.optional(),
+});
 
 const blowDownPlanSchema = basePlanSchema.extend({
   kind: z.literal('blowDown'),
@@ -85,6 +89,7 @@ const blowDownPlanSchema = basePlanSchema.extend({
       hasBagFilter: z.boolean().default(false),
     })
     .prefault({}),
+  /** In order of entry. */
   gasReadings: z.array(gasReadingSchema).default([]),
   lostSystems: z.array(z.enum(SAFETY_SYSTEMS)).default([]),
 });

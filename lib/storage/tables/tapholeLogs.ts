@@ -3,7 +3,8 @@ import { SHORT_RUN_LENGTH } from '@/lib/engine/tapholes/classifyTaphole';
 import type { SqlConnection } from '@/lib/storage/database';
 import { timestampSchema } from '@/lib/storage/fieldSchemas';
 import type { LogSelection } from '@/lib/storage/listLogPage';
-import { FURNACE_FOREIGN_KEY, listRecords, type Table } from '@/lib/storage/records';
+import { FURNACE_FOREIGN_KEY, listRecords, saveRecord, type Table } from '@/lib/storage/records';
+import { buildNotSupersededFilter, supersedeFutureRecords } from '@/lib/storage/supersededLogs';
 
 const tapholeLogSchema = z.object({
   id: z.string(),
@@ -15,6 +16,8 @@ const tapholeLogSchema = z.object({
   targetLengthM: z.number(),
   note: z.string(),
   at: timestampSchema,
+  /** See `supersedeFutureRecords`. */
+  supersededBy: z.string().optional(),
 });
 
 export type TapholeLog = z.infer<typeof tapholeLogSchema>;
@@ -34,17 +37,24 @@ export function selectTapholeLogs(furnaceId: string, tapholeNo: number): LogSele
   };
 }
 
-/** Returns, for each of `tapholeNumbers`, the checks before `until` that decide its condition, newest first. */
+export async function addTapholeLog(connection: SqlConnection, log: TapholeLog): Promise<void> {
+  await supersedeFutureRecords(connection, selectTapholeLogs(log.furnaceId, log.tapholeNo), log.id);
+  await saveRecord(connection, TAPHOLE_LOGS_TABLE, log);
+}
+
+/** Returns, for each of `tapholeNumbers`, the latest `limit` checks before `until`, newest first. */
 export function listLatestTapholeLogs(
   connection: SqlConnection,
   furnaceId: string,
   tapholeNumbers: readonly number[],
   until: string,
+  limit = SHORT_RUN_LENGTH,
 ): Promise<TapholeLog[][]> {
-  const clause = `WHERE furnace_id = ? AND taphole_no = ? AND at < ? ORDER BY at DESC, id DESC LIMIT ${SHORT_RUN_LENGTH}`;
+  const clause = `AS log WHERE furnace_id = ? AND taphole_no = ? AND at < ?
+    AND ${buildNotSupersededFilter(TAPHOLE_LOGS_TABLE.name)} ORDER BY at DESC, id DESC LIMIT ?`;
   return Promise.all(
     tapholeNumbers.map((tapholeNo) =>
-      listRecords(connection, TAPHOLE_LOGS_TABLE, clause, [furnaceId, tapholeNo, until]),
+      listRecords(connection, TAPHOLE_LOGS_TABLE, clause, [furnaceId, tapholeNo, until, limit]),
     ),
   );
 }

@@ -29,6 +29,13 @@ it('treats a reading with a future time as stale', () => {
   expect(listTones('01:00')).toEqual(['amber', 'amber', 'amber']);
 });
 
+it('shows a reading that was entered after the clock was set back', () => {
+  const reading = createGasReading('01:00', { oxygenPct: 1.2 });
+  const gasReadings = [SAFE_READING, { ...reading, enteredAt: reading.at }];
+
+  expect(listTones('02:10', { gasReadings })[1]).toBe('red');
+});
+
 it('keeps a stale red reading red', () => {
   expect(listTones('09:00', { gasReadings: [{ ...SAFE_READING, oxygenPct: 1.2 }] })[1]).toBe('red');
 });

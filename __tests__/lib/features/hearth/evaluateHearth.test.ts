@@ -240,6 +240,23 @@ describe('unknown levels', () => {
     expect(evaluateLog(log, getTimeMs('12:30')).unknownReason).toBe('futureEntry');
   });
 
+  it('replaces every rate that is later than the clock with a new one', () => {
+    const edits = [enterRate(20, '12:40'), enterRate(30, '12:50'), enterRate(80, '12:10')];
+    const log = applyEdits(edits, createHearthLog({ casts: [DRY_CAST] }));
+
+    expect(evaluateLog(log, getTimeMs('12:45')).level.productionTph).toBe(80);
+  });
+
+  it('drops a tapped mass that is later than the clock at a new cast end', () => {
+    const log = applyEdits([
+      enterCastEnd('13:00', '14:00'),
+      enterTapped(50, '14:00'),
+      enterCastEnd('12:30', '13:00'),
+    ]);
+
+    expect(getStoredIronT(log, '14:00')).toBe(90);
+  });
+
   it('stays stale after a rate edit', () => {
     const log = applyEdits([enterRate(70, '20:00')], createHearthLog({ casts: [DRY_CAST] }));
 
