@@ -12,7 +12,7 @@ export type BurdenCause = (typeof BURDEN_CAUSES)[number];
 /** The CO2 content of the flux that the raw flux coefficient refers to. */
 const RAW_FLUX_CO2_PCT = 43;
 
-/** A material that the optimizer may charge. Its `chargeKg` is ignored. */
+/** A material that the optimizer may charge. Its `chargeKg` only seeds the search. */
 export interface CostCandidate extends ChargeMaterial {
   /** Per wet tonne. */
   pricePerT: number;

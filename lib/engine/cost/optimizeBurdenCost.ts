@@ -45,6 +45,8 @@ interface LinearModel {
 const SOLVER_PRECISION = 1e-10;
 const RATIO_TOLERANCE = 1e-5;
 const RELATIVE_COST_TOLERANCE = 1e-8;
+/** Scales a small, distinct cost per material in `findRelaxations`. With equal costs, the solver can cycle. */
+const TIE_BREAK_COST = 1e-6;
 /** Keeps the cost per tonne of hot metal finite. */
 const MIN_HOT_METAL_PER_ORE = 0.01;
 
@@ -59,6 +61,14 @@ const UNIT_EXCESS: Record<BurdenLimit['quantity'], number> = {
   slagRate: 5 * 0.606,
   share: 1,
 };
+
+/**
+ * The solver repairs the most violated row first. This factor orders the rows as balances, slag limits,
+ * share limits, so that it pivots only on the shares of materials that suit the slag. It moves no optimum.
+ */
+function getRowScale({ quantity }: BurdenLimit): number {
+  return quantity === 'share' ? 0.001 : 0.01;
+}
 
 function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearModel {
   const { candidates } = problem;
@@ -85,7 +95,7 @@ function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearMode
   constraints.forEach(({ limit, terms }, rowIndex) => {
     let constantExcess = 0;
     for (const term of terms) {
-      const excess = calculateExcess(limit, term) / UNIT_EXCESS[limit.quantity];
+      const excess = (getRowScale(limit) * calculateExcess(limit, term)) / UNIT_EXCESS[limit.quantity];
       if (term.unknown === 'oreTotal') constantExcess = excess;
       else columns.get(term.unknown)?.push([rowIndex, excess]);
     }
@@ -111,20 +121,26 @@ function sumWeighted(valuesPerT: readonly number[], weights: Weights): number {
 }
 
 /**
- * Minimizes cost ÷ hot metal by Dinkelbach's method: each solve credits hot metal at the lowest cost
- * found so far, until the cost stops falling. Prices are scaled to at most 1, so that the solver's
- * precision does not depend on the currency.
+ * Minimizes cost ÷ hot metal by Dinkelbach's method: the first solve credits hot metal at
+ * `initialCostPerThm`, and each later one at the lowest cost found, until the cost stops falling.
+ * Prices are scaled to at most 1, so that the solver's precision does not depend on the currency.
  */
 function minimizeCost(
   { rows, columns, hotMetalYields }: LinearModel,
   { candidates }: CostProblem,
+  initialCostPerThm: number,
 ): Weights | null {
   const priceScale = Math.max(1, ...candidates.map((candidate) => candidate.pricePerT));
   const prices = candidates.map((candidate) => candidate.pricePerT / priceScale);
 
   function minimizeNetCost(creditPerThm: number): Weights | null {
+    const netPrices = prices.map((price, index) => price - creditPerThm * hotMetalYields[index]);
+    // The ores sum to 1, so an equal offset moves no optimum. The solver pivots less with no negative price.
+    const oreOffset = -Math.min(0, ...netPrices);
     const getNetPrice = (unknown: Unknown): number =>
-      typeof unknown === 'number' ? prices[unknown] - creditPerThm * hotMetalYields[unknown] : 0;
+      typeof unknown === 'number'
+        ? netPrices[unknown] + (isOreType(candidates[unknown].type) ? oreOffset : 0)
+        : 0;
     return minimizeObjective(
       rows,
       [...columns].map(([unknown, column]) => [unknown, [...column, ['objective', getNetPrice(unknown)]]]),
@@ -133,7 +149,7 @@ function minimizeCost(
 
   let bestWeights: Weights | null = null;
   let bestCostPerThm = Infinity;
-  let weights = minimizeNetCost(0);
+  let weights = minimizeNetCost(initialCostPerThm / priceScale);
   while (weights) {
     const costPerThm = sumWeighted(prices, weights) / sumWeighted(hotMetalYields, weights);
     if (costPerThm >= bestCostPerThm * (1 - RELATIVE_COST_TOLERANCE)) break;
@@ -146,14 +162,18 @@ function minimizeCost(
 
 /** Finds the charge that breaks the limits least, and returns the limits that it breaks. */
 function findRelaxations(model: LinearModel): LimitRelaxation[] {
-  const slackColumns = model.constraints.map((_, rowIndex): [null, Column] => [
+  const slackColumns = model.constraints.map(({ limit }, rowIndex): [null, Column] => [
     null,
     [
       ['objective', 1],
-      [rowIndex, -1],
+      [rowIndex, -getRowScale(limit)],
     ],
   ]);
-  const weights = minimizeObjective(model.rows, [...model.columns, ...slackColumns]);
+  const materialColumns = [...model.columns].map(([unknown, column], index): [Unknown, Column] => [
+    unknown,
+    [...column, ['objective', TIE_BREAK_COST * (1 + index / model.columns.size)]],
+  ]);
+  const weights = minimizeObjective(model.rows, [...materialColumns, ...slackColumns]);
   if (!weights) return [];
   return model.constraints
     .map((constraint) => ({ limit: constraint.limit, requiredBound: calculateRatio(constraint, weights) }))
@@ -173,8 +193,9 @@ export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, Li
   const current = calculateContributions(problem, burden.materials);
   const hotMetalT = sumBy(current, (contribution) => contribution.hotMetalT);
   const model = buildModel(problem, sumBy(current, (contribution) => contribution.netCarbonKg) / hotMetalT);
+  const currentCost = sumBy(candidates, ({ pricePerT, chargeKg }) => (pricePerT * chargeKg) / KG_PER_TONNE);
 
-  const weights = minimizeCost(model, problem);
+  const weights = minimizeCost(model, problem, currentCost / hotMetalT);
   if (!weights) return createFailure(findRelaxations(model));
   const oreKg = (KG_PER_TONNE * hotMetalT) / sumWeighted(model.hotMetalYields, weights);
   return createSuccess({

@@ -218,3 +218,51 @@ it('names relaxations that make an infeasible problem feasible', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+/** Divides each candidate into `gradeCount` grades that differ in price and alumina, and share its limits. */
+function splitCandidates(problem, gradeCount) {
+  const candidates = problem.candidates.flatMap((candidate, candidateIndex) =>
+    Array.from({ length: gradeCount }, (_, gradeIndex) => ({
+      ...candidate,
+      id: `${candidate.id}-${gradeIndex}`,
+      pricePerT: candidate.pricePerT * (1 + 0.2 * Math.sin(candidateIndex + 3 * gradeIndex)),
+      al2o3: candidate.al2o3 * (1 + 0.2 * Math.sin(2 * candidateIndex + gradeIndex)),
+      chargeKg: candidate.chargeKg / gradeCount,
+      minSharePct: candidate.minSharePct / gradeCount,
+      maxSharePct: candidate.maxSharePct / gradeCount,
+    })),
+  );
+  return { ...problem, candidates };
+}
+
+describe('with up to 70 materials', () => {
+  const gradeCount = fc.integer({ min: 2, max: 10 });
+  const options = { ...PROPERTY_OPTIONS, numRuns: 30 };
+
+  it('meets every limit', () => {
+    fc.assert(
+      fc.property(
+        createProblemArbitrary({ min: 20, max: 22 }, { min: 380, max: 420 }),
+        gradeCount,
+        (usualProblem, count) => {
+          const problem = splitCandidates(usualProblem, count);
+
+          expect(listBrokenLimits(problem, solveCharge(problem))).toEqual([]);
+        },
+      ),
+      options,
+    );
+  });
+
+  it('names relaxations that make an infeasible problem feasible', () => {
+    fc.assert(
+      fc.property(infeasibleProblem, gradeCount, (usualProblem, count) => {
+        const problem = splitCandidates(usualProblem, count);
+        const relaxations = optimizeBurdenCost(problem).error;
+
+        expect(optimizeBurdenCost(relaxations.reduce(relaxLimit, problem)).isOk).toBe(true);
+      }),
+      options,
+    );
+  });
+});
