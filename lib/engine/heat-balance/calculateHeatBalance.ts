@@ -10,7 +10,7 @@ import {
 } from './calculateFurnaceFeed';
 import { calculateLowerZone, type LowerZone, type OperatingPoint } from './calculateLowerZone';
 import { calculateRistLine, type RistLine } from './calculateRistLine';
-import { calculateTopGasEnthalpy, calculateUpperZone, type UpperZone } from './calculateUpperZone';
+import { calculateUpperZone, createTopGasEnthalpyCurve, type UpperZone } from './calculateUpperZone';
 import { calculateOxygenPerAir, type HeatBalanceConditions } from './conditions';
 import { NM3_PER_KMOL, REFERENCE_TEMPERATURE_C, RESERVE_ZONE_TEMPERATURE_C } from './thermochemistry';
 
@@ -126,8 +126,9 @@ export function calculateHeatBalance({
   const { topGasKmol } = upperZone;
   if (topGasKmol.co <= 0) return createFailure('reducingGasExhausted');
   const topGasMj = upperZone.heatSurplusMj - conditions.upperHeatLossMjPerThm;
+  const calculateTopGasMj = createTopGasEnthalpyCurve(feed, upperZone);
   const topGasTemperatureC = findRoot(
-    (temperatureC) => calculateTopGasEnthalpy(feed, upperZone, temperatureC) - topGasMj,
+    (temperatureC) => calculateTopGasMj(temperatureC) - topGasMj,
     REFERENCE_TEMPERATURE_C,
     RESERVE_ZONE_TEMPERATURE_C,
   );

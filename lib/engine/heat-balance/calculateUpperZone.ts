@@ -1,7 +1,7 @@
 import type { FurnaceFeed } from './calculateFurnaceFeed';
 import { LOWER_ZONE_CALCINATION_FRACTION, type LowerZone } from './calculateLowerZone';
 import {
-  calculateGasEnthalpy,
+  createGasEnthalpyCurve,
   REACTION_HEAT_MJ_PER_KMOL as HEAT,
   REFERENCE_TEMPERATURE_C,
 } from './thermochemistry';
@@ -62,12 +62,13 @@ export function calculateUpperZone(feed: FurnaceFeed, lowerZone: LowerZone, coke
   };
 }
 
-/** Returns the sensible heat in MJ of the wet top gas and its dust at `temperatureC`. */
-export function calculateTopGasEnthalpy(
+/** Returns the sensible heat in MJ of the wet top gas and its dust, as a function of their temperature. */
+export function createTopGasEnthalpyCurve(
   feed: FurnaceFeed,
   upperZone: UpperZone,
-  temperatureC: number,
-): number {
-  const dustMj = feed.dustKg * DUST_HEAT_CAPACITY_MJ_PER_KG_K * (temperatureC - REFERENCE_TEMPERATURE_C);
-  return calculateGasEnthalpy(upperZone.topGasKmol, temperatureC) + dustMj;
+): (temperatureC: number) => number {
+  const calculateGasMj = createGasEnthalpyCurve(upperZone.topGasKmol);
+  const dustMjPerK = feed.dustKg * DUST_HEAT_CAPACITY_MJ_PER_KG_K;
+  return (temperatureC) =>
+    calculateGasMj(temperatureC) + dustMjPerK * (temperatureC - REFERENCE_TEMPERATURE_C);
 }

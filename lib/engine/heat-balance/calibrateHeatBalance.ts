@@ -3,7 +3,7 @@ import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import { calculateFurnaceFeed, type FeedFailure } from './calculateFurnaceFeed';
 import type { HeatBalanceInputs } from './calculateHeatBalance';
 import { calculateLowerZone } from './calculateLowerZone';
-import { calculateTopGasEnthalpy, calculateUpperZone } from './calculateUpperZone';
+import { calculateUpperZone, createTopGasEnthalpyCurve } from './calculateUpperZone';
 import type { ModelParameters } from './conditions';
 
 const MAX_AIR_NM3_PER_THM = 10_000;
@@ -55,6 +55,6 @@ export function calibrateHeatBalance(
     upperHeatLossMjPerThm:
       topGasTemperatureC === null
         ? conditions.upperHeatLossMjPerThm
-        : upperZone.heatSurplusMj - calculateTopGasEnthalpy(feed, upperZone, topGasTemperatureC),
+        : upperZone.heatSurplusMj - createTopGasEnthalpyCurve(feed, upperZone)(topGasTemperatureC),
   });
 }

@@ -1,5 +1,4 @@
 import { KG_PER_TONNE, MOLAR_MASS_KG_PER_KMOL, ZERO_CELSIUS_K } from '@/lib/engine/constants';
-import { sumBy } from '@/lib/engine/math/arithmetic';
 import { getKeys } from '@/lib/engine/records';
 
 /** Every enthalpy is referred to this temperature. */
@@ -47,13 +46,24 @@ const GAS_ENTHALPY_COEFFICIENTS = {
 
 export type GasKmol = Partial<Record<keyof typeof GAS_ENTHALPY_COEFFICIENTS, number>>;
 
-/** Returns the sensible heat of `gasKmol` in MJ. */
+/** Returns the sensible heat of `gasKmol` in MJ, as a function of its temperature. */
+export function createGasEnthalpyCurve(gasKmol: GasKmol): (temperatureC: number) => number {
+  let [linear, quadratic, cubic] = [0, 0, 0];
+  for (const species of getKeys(gasKmol)) {
+    const kmol = gasKmol[species] ?? 0;
+    const coefficients = GAS_ENTHALPY_COEFFICIENTS[species];
+    linear += kmol * coefficients[0];
+    quadratic += kmol * coefficients[1];
+    cubic += kmol * coefficients[2];
+  }
+  return (temperatureC) => {
+    const rise = (temperatureC - REFERENCE_TEMPERATURE_C) / 1000;
+    return rise * (linear + rise * (quadratic + rise * cubic));
+  };
+}
+
 export function calculateGasEnthalpy(gasKmol: GasKmol, temperatureC: number): number {
-  const rise = (temperatureC - REFERENCE_TEMPERATURE_C) / 1000;
-  return sumBy(getKeys(gasKmol), (species) => {
-    const [linear, quadratic, cubic] = GAS_ENTHALPY_COEFFICIENTS[species];
-    return (gasKmol[species] ?? 0) * rise * (linear + rise * (quadratic + rise * cubic));
-  });
+  return createGasEnthalpyCurve(gasKmol)(temperatureC);
 }
 
 const SLAG_ABOVE_HOT_METAL_C = 40;

@@ -4,7 +4,7 @@ import type { TableData } from '@/lib/reports/report';
 import type { BlastSettings, PeriodConditionKey } from '@/lib/storage/tables/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
 import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';
-import { resolveBlastInputs } from './resolveBlastInputs';
+import { createBlastResolver } from './resolveBlastInputs';
 
 const INPUT_STEPS: { label: string; key: PeriodConditionKey; step: number }[] = [
   { label: 'Coal +10\u00A0kg/t', key: 'coalKgPerThm', step: 10 },
@@ -22,6 +22,7 @@ export function buildResponseTable(
   evaluation: BlastEvaluation,
 ): TableData {
   const operation = summarizeOperation(evaluation);
+  const resolveWithChanges = createBlastResolver(furnaceBurden, settings);
   return {
     columns: [
       { label: 'One change', weight: 2.3 },
@@ -30,9 +31,7 @@ export function buildResponseTable(
       { label: 'Top gas, °C', isNumeric: true },
     ],
     rows: INPUT_STEPS.map(({ label, key, step }) => {
-      const stepped = calculateHeatBalance(
-        resolveBlastInputs(furnaceBurden, settings, { [key]: operation[key] + step }),
-      );
+      const stepped = calculateHeatBalance(resolveWithChanges({ [key]: operation[key] + step }));
       const formatResponse = (
         resultKey: 'cokeKgPerThm' | 'flameTemperatureC' | 'topGasTemperatureC',
         decimals: number,

@@ -10,7 +10,7 @@ import { appendUnit, formatEnteredNumber } from '@/lib/inputs/formatNumber';
 import type { BlastSettings } from '@/lib/storage/tables/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/burdens';
 import { BLAST_INPUTS } from './blastInputs';
-import { resolveBlastInputs } from './resolveBlastInputs';
+import { createBlastResolver } from './resolveBlastInputs';
 
 export const FEED_FAILURE_MESSAGES: Record<FeedFailure, string> = {
   ...BURDEN_FAILURE_MESSAGES,
@@ -43,11 +43,10 @@ function describeLikelyInput(furnaceBurden: FurnaceBurden, settings: BlastSettin
     if (value === null || typeof defaultValue !== 'number' || value === defaultValue) return [];
     return [{ key, value, defaultValue, deviation: Math.abs(value - defaultValue) / (max - min) }];
   });
+  const resolveWithChanges = createBlastResolver(furnaceBurden, settings);
   const likely = candidates
     .sort((first, second) => second.deviation - first.deviation)
-    .find(
-      ({ key }) => calculateHeatBalance(resolveBlastInputs(furnaceBurden, settings, { [key]: null })).isOk,
-    );
+    .find(({ key }) => calculateHeatBalance(resolveWithChanges({ [key]: null })).isOk);
   if (!likely) return null;
   const { label, unit } = DEFINITIONS[likely.key];
   const formatValue = (value: number): string => appendUnit(formatEnteredNumber(value), unit);

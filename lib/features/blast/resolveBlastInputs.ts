@@ -8,7 +8,11 @@ import type { HeatBalanceConditions } from '@/lib/engine/heat-balance/conditions
 import { calculateCircleArea } from '@/lib/engine/math/geometry';
 import { interpolateTable, type InterpolationTable } from '@/lib/engine/math/interpolation';
 import type { FurnaceProfile } from '@/lib/engine/profile/estimateFurnaceProfile';
-import { resolveBurdenInputs } from '@/lib/features/burden/resolveBurdenInputs';
+import {
+  buildBurdenInputs,
+  resolveBurdenValues,
+  resolveMaterial,
+} from '@/lib/features/burden/resolveBurdenInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
@@ -65,28 +69,39 @@ export function getBlastDefaults(profile: FurnaceProfile): Record<BlastInputKey,
   };
 }
 
+type InputChanges = Partial<InputValues<BlastInputKey | BurdenInputKey>>;
+
 /**
- * Returns the complete inputs of a furnace's heat balance, with `changes` in place of the stored
- * values. A baseline supplies the model parameters.
+ * Resolves the profile and the materials once. The returned function gives the complete inputs of the heat
+ * balance, with `changes` in place of the stored values. A baseline supplies the model parameters.
  */
-export function resolveBlastInputs(
-  furnaceBurden: FurnaceBurden,
+export function createBlastResolver(
+  { furnace, burden, materials }: FurnaceBurden,
   settings: BlastSettings,
-  changes: Partial<InputValues<BlastInputKey | BurdenInputKey>> = {},
-): BlastInputs {
-  const profile = resolveFurnaceProfile(furnaceBurden.furnace);
-  const inputs = { ...furnaceBurden.burden.inputs, ...changes };
-  const burden = resolveBurdenInputs({ ...furnaceBurden, burden: { ...furnaceBurden.burden, inputs } });
-  const materials = burden.materials.map((material, index) => ({
-    ...material,
-    ...resolveInputs(furnaceBurden.materials[index], getOreDefaults(material.type)),
+): (changes: InputChanges) => BlastInputs {
+  const profile = resolveFurnaceProfile(furnace);
+  const defaults = getBlastDefaults(profile);
+  const resolvedMaterials = materials.map((material) => ({
+    ...resolveMaterial(material, furnace),
+    ...resolveInputs(material, getOreDefaults(material.type)),
   }));
-  return {
-    burden: { ...burden, materials },
+  return (changes) => ({
+    burden: {
+      ...buildBurdenInputs(resolveBurdenValues({ ...burden.inputs, ...changes }), resolvedMaterials),
+      materials: resolvedMaterials,
+    },
     conditions: {
-      ...resolveInputs({ ...settings.inputs, ...changes }, getBlastDefaults(profile)),
+      ...resolveInputs({ ...settings.inputs, ...changes }, defaults),
       ...settings.baseline?.parameters,
       hearthDiameterM: profile.hearthDiameterM,
     },
-  };
+  });
+}
+
+export function resolveBlastInputs(
+  furnaceBurden: FurnaceBurden,
+  settings: BlastSettings,
+  changes: InputChanges = {},
+): BlastInputs {
+  return createBlastResolver(furnaceBurden, settings)(changes);
 }
