@@ -9,7 +9,7 @@ import {
   type RadialZone,
 } from './calculatePermeability';
 import type { BelllessTop, ChargingRing } from './ringLandings';
-import { simulateBurdenDistribution } from './simulateBurdenDistribution';
+import { simulateBurdenDistribution, type BurdenDistribution } from './simulateBurdenDistribution';
 
 export const INDEX_DECIMALS = 1;
 /** Added to each missed target, so that a miss by rounding alone has a positive deviation. */
@@ -35,14 +35,13 @@ export interface MatrixAssessment {
   workUnits: number;
 }
 
-/** Simulates `rings` in place of the rings of `problem.top`. Returns null when they give no layers. */
-export function assessMatrix(
-  { top, batches, targets }: MatrixProblem,
+/** Compares `distribution`, which `rings` form, with the targets of `problem`. */
+export function assessDistribution(
+  { batches, targets }: MatrixProblem,
   rings: readonly ChargingRing[],
-): MatrixAssessment | null {
-  const distribution = simulateBurdenDistribution({ ...top, rings }, batches);
-  if (!distribution.isOk) return null;
-  const permeability = calculatePermeability(distribution.value, batches);
+  distribution: BurdenDistribution,
+): MatrixAssessment {
+  const permeability = calculatePermeability(distribution, batches);
   const deviationsMm = buildRecord(RADIAL_ZONES, (zone) => {
     const { indexMm } = permeability[zone];
     const { min, max } = targets[zone];
@@ -54,7 +53,15 @@ export function assessMatrix(
     permeability,
     deviationsMm,
     totalDeviationMm: sumBy(RADIAL_ZONES, (zone) => deviationsMm[zone]),
-    workUnits:
-      (distribution.value.chargeCount + SETUP_WORK_UNITS_PER_RING) * distribution.value.ringSurfacesM.length,
+    workUnits: (distribution.chargeCount + SETUP_WORK_UNITS_PER_RING) * distribution.ringSurfacesM.length,
   };
+}
+
+/** Simulates `rings` in place of the rings of `problem.top`. Returns null when they give no layers. */
+export function assessMatrix(
+  problem: MatrixProblem,
+  rings: readonly ChargingRing[],
+): MatrixAssessment | null {
+  const distribution = simulateBurdenDistribution({ ...problem.top, rings }, problem.batches);
+  return distribution.isOk ? assessDistribution(problem, rings, distribution.value) : null;
 }

@@ -1,6 +1,6 @@
-import { assessMatrix, INDEX_DECIMALS, type MatrixProblem } from '@/lib/engine/charging/assessMatrix';
+import { INDEX_DECIMALS, type MatrixProblem } from '@/lib/engine/charging/assessMatrix';
 import { RADIAL_ZONES, type RadialZone } from '@/lib/engine/charging/calculatePermeability';
-import { findZoneCorrection, type ZoneCorrection } from '@/lib/engine/charging/findZoneCorrection';
+import { findZoneCorrections, type ZoneCorrection } from '@/lib/engine/charging/findZoneCorrections';
 import { getRingName } from '@/lib/features/charging/describeCharging';
 import { formatCount, formatQuantity } from '@/lib/inputs/formatNumber';
 import { classifyRangeCheck } from '@/lib/reports/rangeCheck';
@@ -52,11 +52,11 @@ export function getMatrixProblem({
 export function listPermeabilityAdvice(evaluation: PermeabilityEvaluation): Advice[] {
   if (evaluation.status === 'green') return [];
   const problem = getMatrixProblem(evaluation);
-  const current = problem && assessMatrix(problem, problem.top.rings);
+  const corrections = problem && findZoneCorrections(problem, evaluation.distribution);
 
   function describeRemedy(zone: RadialZone): string {
-    if (!problem || !current) return BELL_REMEDY;
-    const correction = findZoneCorrection(problem, current, zone);
+    if (!problem || !corrections) return BELL_REMEDY;
+    const correction = corrections[zone];
     return correction ? describeCorrection(problem, zone, correction) : NO_SINGLE_RING_REMEDY;
   }
 
