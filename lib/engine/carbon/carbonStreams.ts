@@ -1,4 +1,6 @@
+import { buildRecord } from '@/lib/engine/records';
 import {
+  GAS_KEYS,
   MATERIAL_INPUT_KEYS,
   MATERIAL_OUTPUT_KEYS,
   type CarbonFactors,
@@ -31,6 +33,11 @@ const PRODUCT_FACTOR_KEYS = {
   pellet: null,
 } as const;
 
+const GAS_FACTOR_KEYS = buildRecord(
+  GAS_KEYS,
+  (gas) => ({ heatingValue: `${gas}MjPerNm3`, emission: `${gas}Tco2PerTj` }) as const,
+);
+
 /** Returns the factor that holds the carbon content of `key`. Sinter, pellets and `otherCarbon` have none. */
 export function getCarbonFactorKey(plant: CarbonPlant, key: MaterialKey): FactorKey | null {
   switch (key) {
@@ -45,28 +52,28 @@ export function getCarbonFactorKey(plant: CarbonPlant, key: MaterialKey): Factor
   }
 }
 
+function getCarbonFraction(plant: CarbonPlant, key: MaterialKey, factors: CarbonFactors): number {
+  if (key === 'otherCarbon') return 1;
+  const factorKey = getCarbonFactorKey(plant, key);
+  return factorKey ? factors[factorKey] / 100 : 0;
+}
+
 /** Returns the solid and liquid streams of a plant that carry carbon. */
 export function listPlantStreams(
   plant: CarbonPlant,
   quantities: PlantQuantities,
   factors: CarbonFactors,
 ): PlantStream[] {
-  function getCarbonFraction(key: MaterialKey): number {
-    if (key === 'otherCarbon') return 1;
-    const factorKey = getCarbonFactorKey(plant, key);
-    return factorKey ? factors[factorKey] / 100 : 0;
+  const streams: PlantStream[] = [];
+  function addStream(key: MaterialKey, massT: number): void {
+    if (massT === 0) return;
+    const carbonFraction = getCarbonFraction(plant, key, factors);
+    const biomassFraction = key === 'charcoal' ? factors.charcoalBiomassPct / 100 : 0;
+    if (carbonFraction > 0) streams.push({ plant, key, massT, carbonFraction, biomassFraction });
   }
-  const listStreams = (keys: readonly MaterialKey[], sign: 1 | -1): PlantStream[] =>
-    keys
-      .filter((key) => quantities[key] > 0 && getCarbonFraction(key) > 0)
-      .map((key) => ({
-        plant,
-        key,
-        massT: sign * quantities[key],
-        carbonFraction: getCarbonFraction(key),
-        biomassFraction: key === 'charcoal' ? factors.charcoalBiomassPct / 100 : 0,
-      }));
-  return [...listStreams(MATERIAL_INPUT_KEYS, 1), ...listStreams(MATERIAL_OUTPUT_KEYS, -1)];
+  for (const key of MATERIAL_INPUT_KEYS) addStream(key, quantities[key]);
+  for (const key of MATERIAL_OUTPUT_KEYS) addStream(key, -quantities[key]);
+  return streams;
 }
 
 /** Returns the fossil CO2 of `stream` in tonnes, negative for an output. */
@@ -76,10 +83,10 @@ export function calculateStreamCo2(stream: CarbonStream, co2PerCarbon: number): 
 
 /** Returns the energy in TJ of `volumeKnm3` thousand Nm³ of `gas`. */
 export function calculateGasEnergy(gas: GasKey, volumeKnm3: number, factors: CarbonFactors): number {
-  return (volumeKnm3 * factors[`${gas}MjPerNm3`]) / GJ_PER_TJ;
+  return (volumeKnm3 * factors[GAS_FACTOR_KEYS[gas].heatingValue]) / GJ_PER_TJ;
 }
 
 /** Returns the CO2 in tonnes from burning `volumeKnm3` thousand Nm³ of `gas`. */
 export function calculateGasCo2(gas: GasKey, volumeKnm3: number, factors: CarbonFactors): number {
-  return calculateGasEnergy(gas, volumeKnm3, factors) * factors[`${gas}Tco2PerTj`];
+  return calculateGasEnergy(gas, volumeKnm3, factors) * factors[GAS_FACTOR_KEYS[gas].emission];
 }
