@@ -11,6 +11,8 @@ export const nativeSpeech: SpeechService = {
     new Promise((resolve) => {
       Speech.speak(text, {
         language: 'en',
+        // iOS then uses an audio session of its own for speech, and handles interruptions and other audio.
+        useApplicationAudioSession: false,
         onDone: () => resolve('done'),
         onStopped: () => resolve('stopped'),
         onError: () => resolve('failed'),
