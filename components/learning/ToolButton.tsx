@@ -5,11 +5,18 @@ import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { addFurnace, createSampleFurnace } from '@/lib/features/furnace/createFurnace';
-import { FURNACE_ID_SEGMENT, type ToolLink } from '@/lib/features/learning/toolLink';
+import { FURNACE_ID_SEGMENT, isFurnaceTool, type ToolLink } from '@/lib/features/learning/toolLink';
+import { saveFurnaceBurden } from '@/lib/storage/tables/burdens';
 import { readFurnaceSelection } from '@/lib/storage/tables/furnaces';
 
-/** Opens `tool` for the selected furnace. With no furnace, it offers to add the sample one. */
-export function ToolButton({ tool }: { tool: ToolLink }): ReactElement {
+interface ToolButtonProps {
+  tool: ToolLink;
+  /** Opens a furnace tool on the sample furnace even when the user has selected another. */
+  shouldUseSample?: boolean;
+}
+
+/** Opens `tool` for the selected furnace. When there is no furnace to open, it adds the sample one. */
+export function ToolButton({ tool, shouldUseSample = false }: ToolButtonProps): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const { data: selection } = useDatabaseQuery(['furnaceSelection'], readFurnaceSelection);
   const [isAddingSample, setIsAddingSample] = useState(false);
@@ -19,25 +26,28 @@ export function ToolButton({ tool }: { tool: ToolLink }): ReactElement {
     router.push(tool.route.replace(FURNACE_ID_SEGMENT, furnaceId));
   }
 
-  async function openForSample(): Promise<void> {
+  async function openForNewSample(): Promise<void> {
     const sample = createSampleFurnace();
+    // The user's own furnace stays the selected one.
+    const saveSample = selection?.selectedFurnace ? saveFurnaceBurden : addFurnace;
     setIsAddingSample(true);
-    const isSaved = await writeDatabase((connection) => addFurnace(connection, sample));
+    const isSaved = await writeDatabase((connection) => saveSample(connection, sample));
     setIsAddingSample(false);
     if (isSaved) openForFurnace(sample.furnace.id);
   }
 
-  if (!tool.route.includes(FURNACE_ID_SEGMENT))
-    return <Button {...buttonProps} onPress={() => router.push(tool.route)} />;
-  const furnace = selection?.selectedFurnace;
+  if (!isFurnaceTool(tool)) return <Button {...buttonProps} onPress={() => router.push(tool.route)} />;
+  const furnace = shouldUseSample
+    ? selection?.records.find(({ isSample }) => isSample)
+    : selection?.selectedFurnace;
   if (furnace) return <Button {...buttonProps} onPress={() => openForFurnace(furnace.id)} />;
   return (
     <Button
       {...buttonProps}
-      label="Try it on a sample furnace"
+      label={shouldUseSample ? buttonProps.label : 'Try it on a sample furnace'}
       isBusy={isAddingSample}
       isDisabled={!selection}
-      onPress={() => void openForSample()}
+      onPress={() => void openForNewSample()}
     />
   );
 }

@@ -8,3 +8,7 @@ export interface ToolLink {
   /** A route pattern such as `/plants/sinter` or `/furnace/[furnaceId]/burden`. */
   route: string;
 }
+
+export function isFurnaceTool(tool: ToolLink): boolean {
+  return tool.route.includes(FURNACE_ID_SEGMENT);
+}
