@@ -29,8 +29,8 @@ import { appendUnit, formatEnteredNumber } from '@/lib/inputs/formatNumber';
 import { ChargingView } from './ChargingView';
 import { getWeightGroup } from './getWeightGroup';
 import { MatrixEditor } from './MatrixEditor';
-import type { ChargingRecords } from './MatrixRoute';
 import { OreCokeCard } from './OreCokeCard';
+import type { ChargingRecords } from './useChargingRecords';
 import { useMatrixAutosave } from './useMatrixAutosave';
 
 /** Pauses the scene while `ResultGate` hides it. */

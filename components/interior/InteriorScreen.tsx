@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useBlastEditor } from '@/components/blast/useBlastEditor';
 import { useBlastSettings } from '@/components/blast/useBlastSettings';
-import type { ChargingRecords } from '@/components/charging/MatrixRoute';
 import { NoLayersState } from '@/components/charging/NoLayersState';
+import type { ChargingRecords } from '@/components/charging/useChargingRecords';
 import { useMatrixAutosave } from '@/components/charging/useMatrixAutosave';
 import { useHearthStatus } from '@/components/hearth/useHearthStatus';
 import { QueryScreen } from '@/components/storage/QueryScreen';

@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { readChargingRecords } from '@/components/charging/MatrixRoute';
+import { readChargingRecords } from '@/components/charging/useChargingRecords';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SCENARIO_IDS } from '@/lib/scenes/scenarioLayout';
-import { readPreferences } from '@/lib/storage/tables/preferences';
+import { readFurnaceSelection } from '@/lib/storage/tables/furnaces';
 import { InteriorScreen } from './InteriorScreen';
 import { SampleScenarioScreen } from './SampleScenarioScreen';
 
@@ -12,8 +12,8 @@ import { SampleScenarioScreen } from './SampleScenarioScreen';
 export function ScenarioScreen(): ReactElement {
   const parameters = useLocalSearchParams<{ scenarioId: string; furnaceId?: string }>();
   const query = useDatabaseQuery(['scenarioFurnace', parameters.furnaceId], async (connection) => {
-    const furnaceId = parameters.furnaceId ?? (await readPreferences(connection)).selectedFurnaceId;
-    return { records: furnaceId === null ? null : await readChargingRecords(connection, furnaceId) };
+    const furnaceId = parameters.furnaceId ?? (await readFurnaceSelection(connection)).selectedFurnace?.id;
+    return { records: furnaceId ? await readChargingRecords(connection, furnaceId) : null };
   });
   const scenarioId = SCENARIO_IDS.find((id) => id === parameters.scenarioId);
   if (!scenarioId) return <Redirect href="/+not-found" />;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
 import { useMemo, type ReactElement } from 'react';
-import type { ChargingRecords } from '@/components/charging/MatrixRoute';
 import { NoLayersState } from '@/components/charging/NoLayersState';
+import type { ChargingRecords } from '@/components/charging/useChargingRecords';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FieldLabel } from '@/components/forms/FieldLabel';
 import { FieldError } from '@/components/forms/InputBox';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useBurdenEditor } from '@/components/burden/useBurdenEditor';
 import { getWeightGroup } from '@/components/charging/getWeightGroup';
-import type { ChargingRecords } from '@/components/charging/MatrixRoute';
+import type { ChargingRecords } from '@/components/charging/useChargingRecords';
 import { useMatrixAutosave } from '@/components/charging/useMatrixAutosave';
 import { useAutosave } from '@/components/forms/useAutosave';
 import { BULK_PROPERTIES } from '@/lib/engine/charging/batches';

@@ -20,8 +20,7 @@ import { useToast } from '@/components/ui/ToastProvider';
 import { PLANT_CATALOG } from '@/lib/features/plants/plantCatalog';
 import { proposeProductTransfer } from '@/lib/features/plants/proposeProductTransfer';
 import { createRecipe, replaceBurden } from '@/lib/features/recipes/recipes';
-import { listFurnaces, type Furnace } from '@/lib/storage/tables/furnaces';
-import { readPreferences } from '@/lib/storage/tables/preferences';
+import { readFurnaceSelection, type Furnace } from '@/lib/storage/tables/furnaces';
 import type { PlantCaseProps } from './PlantCaseRoute';
 
 const TITLE = 'Use in burden';
@@ -122,9 +121,9 @@ function FurnaceSelection({
   plantCase,
   furnaces,
   initialId,
-}: PlantCaseProps & { furnaces: Furnace[]; initialId: string | null }): ReactElement {
+}: PlantCaseProps & { furnaces: Furnace[]; initialId: string }): ReactElement {
   const [selectedId, setSelectedId] = useState(initialId);
-  const furnaceId = (furnaces.find(({ id }) => id === selectedId) ?? furnaces[0]).id;
+  const furnaceId = furnaces.some(({ id }) => id === selectedId) ? selectedId : initialId;
   const query = useFurnaceBurden(furnaceId);
   const toolbar = furnaces.length > 1 && (
     <ChoiceChips
@@ -150,19 +149,16 @@ function FurnaceSelection({
 }
 
 export function ProductTransferScreen({ plantCase }: PlantCaseProps): ReactElement {
-  const query = useDatabaseQuery(['transferTargets'], async (connection) => ({
-    furnaces: (await listFurnaces(connection)).records,
-    initialId: (await readPreferences(connection)).selectedFurnaceId,
-  }));
+  const query = useDatabaseQuery(['furnaceSelection'], readFurnaceSelection);
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(targets) =>
-        targets.furnaces.length === 0 ? (
+      {({ records, selectedFurnace }) =>
+        selectedFurnace ? (
+          <FurnaceSelection plantCase={plantCase} furnaces={records} initialId={selectedFurnace.id} />
+        ) : (
           <Screen title={TITLE} subtitle={plantCase.name}>
             <NoFurnaceState />
           </Screen>
-        ) : (
-          <FurnaceSelection plantCase={plantCase} {...targets} />
         )
       }
     </QueryScreen>

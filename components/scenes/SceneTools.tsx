@@ -3,7 +3,7 @@ import Cylinder from 'lucide-react-native/icons/cylinder';
 import Radar from 'lucide-react-native/icons/radar';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement } from 'react';
-import { useChargingRecords } from '@/components/charging/MatrixRoute';
+import { useChargingRecords } from '@/components/charging/useChargingRecords';
 import type { FurnaceProps } from '@/components/furnace/FurnaceRoute';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';

@@ -7,7 +7,7 @@ import {
   renderApp,
   renderFurnaceTool,
 } from '@/__tests__/support/renderApp';
-import { findFurnaceBurden } from '@/lib/storage/tables/burdens';
+import { findFurnaceBurden, saveFurnaceBurden } from '@/lib/storage/tables/burdens';
 import { readChargingMatrix } from '@/lib/storage/tables/chargingMatrices';
 
 jest.mock('@react-three/fiber', () => ({
@@ -103,6 +103,23 @@ describe('permeability', () => {
 
     expect(screen.getByLabelText('Centre: In range, green')).toBeOnTheScreen();
   });
+
+  it('keeps a later edit when the suggestion is undone from the previous screen', async () => {
+    const { connection, furnaceId } = await renderFurnaceTool('charging');
+    await pressButton('Permeability');
+    await fillField('Centre from', '34');
+    await pressButton('Suggest a matrix');
+    await pressButton('Apply to the matrix');
+    await pressButton('Back');
+    await fillField('Stockline depth', '2');
+
+    await pressButton('Undo');
+
+    expect(await readChargingMatrix(connection, furnaceId)).toMatchObject({
+      rings: null,
+      inputs: { stocklineDepthM: 2 },
+    });
+  });
 });
 
 describe('interior', () => {
@@ -118,6 +135,16 @@ describe('interior', () => {
     await renderFurnaceTool('interior', { furnaceBurden: { ...createTestFurnace(), materials: [] } });
 
     expect(await screen.findByRole('button', { name: 'Open the burden' })).toBeOnTheScreen();
+  });
+
+  it('shows a scenario in the only furnace when none is selected', async () => {
+    const furnaceBurden = createTestFurnace({ name: 'BF 7' });
+
+    await renderApp('/scenarios/slip', {
+      seed: (connection) => saveFurnaceBurden(connection, furnaceBurden),
+    });
+
+    expect(await screen.findByText(/^BF 7 · /)).toBeOnTheScreen();
   });
 
   it('opens the action plan of a scenario without a furnace', async () => {
