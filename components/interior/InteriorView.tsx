@@ -7,7 +7,7 @@ import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
 
 const InteriorScene = lazy(() => import('@/components/scenes/interior/InteriorScene'));
 
-const LABEL_COLUMN_SHIFT = 0.15;
+export const LABEL_COLUMN_SHIFT = 0.15;
 
 interface InteriorViewProps extends Partial<SceneViewportProps> {
   interior: InteriorEvaluation;

@@ -26,7 +26,7 @@ function FrameScheduler({ pose, isPlaying }: SceneCanvasProps): null {
   return null;
 }
 
-/** The GL surface with a sky light, a warm key light and a cool rim light. */
+/** The GL surface with a sky light, a warm key light, a cool rim light and a fill light for the far side. */
 export default function SceneCanvas({
   pose,
   isPlaying,
@@ -38,6 +38,7 @@ export default function SceneCanvas({
       <hemisphereLight args={['#E4ECFA', '#3A332E', 1.5]} />
       <directionalLight args={['#FFF1DE', 2.3]} position={[-5, 7, 6]} />
       <directionalLight args={['#B2CDFA', 1.6]} position={[8, 3, -3]} />
+      <directionalLight args={['#FFE2C2', 1.3]} position={[-4, 1.5, -8]} />
       <IsPlayingContext value={isPlaying}>
         <Suspense>{children}</Suspense>
       </IsPlayingContext>

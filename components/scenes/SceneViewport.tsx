@@ -27,6 +27,8 @@ export interface SceneViewportProps extends SceneLabelOptions {
   /** A change of this value flies the camera to `pose` in `flightDurationMs`. */
   poseKey?: string;
   flightDurationMs?: number;
+  /** The camera flies from here to `pose` when the viewport opens. */
+  initialPose?: CameraPose;
   /** The height of the picture, without the 48 dp control bar. */
   height: number;
   caption?: string;
@@ -44,6 +46,7 @@ export function SceneViewport({
   pose,
   poseKey,
   flightDurationMs = 900,
+  initialPose,
   height,
   caption,
   isAnimated = false,
@@ -54,7 +57,7 @@ export function SceneViewport({
 }: PropsWithChildren<SceneViewportProps>): ReactElement {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const camera = useCameraFlight(pose, poseKey, isMotionReduced ? 0 : flightDurationMs);
+  const camera = useCameraFlight(pose, poseKey, isMotionReduced ? 0 : flightDurationMs, initialPose);
   const [width, setWidth] = useState(0);
   const [isPlayRequested, setIsPlayRequested] = useState<boolean | null>(null);
   const isPlaying = isAnimated && !isPaused && (isPlayRequested ?? !isMotionReduced);
@@ -73,16 +76,22 @@ export function SceneViewport({
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
           >
             <SceneBackdrop />
-            <SceneGestures description={description} isEnabled={isInteractive} onAdjust={camera.adjustCamera}>
-              {isFocused && width > 0 && (
-                <Suspense fallback={<LoadingState />}>
-                  <SceneCanvas pose={camera.pose} isPlaying={isPlaying && isOnScreen}>
-                    {children}
-                  </SceneCanvas>
-                </Suspense>
+            <SceneGestures size={size} isEnabled={isInteractive} onAdjust={camera.adjustCamera}>
+              <View accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
+                <View style={styles.canvas}>
+                  {isFocused && width > 0 && (
+                    <Suspense fallback={<LoadingState />}>
+                      <SceneCanvas pose={camera.pose} isPlaying={isPlaying && isOnScreen}>
+                        {children}
+                      </SceneCanvas>
+                    </Suspense>
+                  )}
+                </View>
+              </View>
+              {width > 0 && !camera.isFlying && (
+                <SceneLabels {...labelOptions} pose={camera.pose} size={size} />
               )}
             </SceneGestures>
-            {width > 0 && <SceneLabels {...labelOptions} pose={camera.pose} size={size} />}
             {caption ? (
               <AppText variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.caption}>
                 {caption}
@@ -108,6 +117,8 @@ export function SceneViewport({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: DARK_COLORS.surface },
+  // The native canvas claims every touch that reaches it.
+  canvas: { flex: 1, pointerEvents: 'none' },
   caption: {
     position: 'absolute',
     top: 15,

@@ -3,6 +3,7 @@ import { convertToRadians } from '@/lib/engine/math/angles';
 import {
   FIELD_OF_VIEW_DEG,
   getCameraDistance,
+  getTargetPoint,
   type CameraPose,
   type ViewportSize,
 } from '@/lib/scenes/cameraPose';
@@ -25,12 +26,8 @@ export function placeCamera(camera: PerspectiveCamera, pose: CameraPose, size: V
   camera.fov = FIELD_OF_VIEW_DEG;
   camera.near = NEAR_PLANE_RATIO * distanceM;
   camera.far = FAR_PLANE_RATIO * distanceM;
-  camera.setViewOffset(
-    size.width,
-    size.height,
-    (pose.leftShift ?? 0) * size.width,
-    0,
-    size.width,
-    size.height,
-  );
+  camera.zoom = pose.zoom ?? 1;
+  const { width, height } = size;
+  const { x, y } = getTargetPoint(pose);
+  camera.setViewOffset(width, height, (0.5 - x) * width, (0.5 - y) * height, width, height);
 }

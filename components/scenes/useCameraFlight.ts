@@ -5,6 +5,7 @@ import {
   interpolatePose,
   NO_ADJUSTMENT,
   type CameraAdjustment,
+  type CameraChange,
   type CameraPose,
 } from '@/lib/scenes/cameraPose';
 
@@ -13,8 +14,9 @@ const STEP_INTERVAL_MS = 16;
 export interface SceneCamera {
   /** The pose on screen, including the user's adjustment and any flight in progress. */
   pose: CameraPose;
+  isFlying: boolean;
   adjustment: CameraAdjustment;
-  adjustCamera: (change: Partial<CameraAdjustment>) => void;
+  adjustCamera: (change: CameraChange) => void;
   resetCamera: () => void;
 }
 
@@ -27,15 +29,21 @@ interface Flight {
 /**
  * Returns the camera for `targetPose`. When `poseKey` changes, it discards the user's adjustment and
  * moves to the new pose in `durationMs`. Any other change of `targetPose` applies at once.
+ * With `initialPose`, the camera also flies from there when it mounts.
  */
 export function useCameraFlight(
   targetPose: CameraPose,
   poseKey: string | undefined,
   durationMs: number,
+  initialPose?: CameraPose,
 ): SceneCamera {
   const [adjustment, setAdjustment] = useState(NO_ADJUSTMENT);
   const [endPose, setEndPose] = useState(targetPose);
-  const [flight, setFlight] = useState<Flight>({ poseKey, startPose: targetPose, progress: 1 });
+  const [flight, setFlight] = useState<Flight>({
+    poseKey,
+    startPose: initialPose ?? targetPose,
+    progress: initialPose && durationMs > 0 ? 0 : 1,
+  });
 
   const easedProgress = (1 - Math.cos(Math.PI * flight.progress)) / 2;
   const pose = applyAdjustment(interpolatePose(flight.startPose, endPose, easedProgress), adjustment);
@@ -58,6 +66,7 @@ export function useCameraFlight(
 
   return {
     pose,
+    isFlying,
     adjustment,
     adjustCamera: (change) => setAdjustment((current) => combineAdjustments(targetPose, current, change)),
     resetCamera: () => setAdjustment(NO_ADJUSTMENT),

@@ -1,5 +1,6 @@
 import { addFurnace, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
+import { dragFingers } from '@/dev/playwright/touchActions';
 import { SCENARIOS } from '@/lib/features/interior/scenarios';
 import { SCENARIO_IDS } from '@/lib/scenes/scenarioLayout';
 import { captureAngles, captureMoments, captureScene, waitForScene } from './captureScene';
@@ -17,6 +18,28 @@ test.describe('at phone resolution', () => {
     await captureAngles(page, 'interior/scene');
     await pressButton(page, /^Cohesive zone/);
     await captureScreen(page, 'interior/zone');
+  });
+});
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('pinch on the hearth', async ({ page }) => {
+    await openSampleFurnace(page);
+    await pressButton(page, /^Furnace interior/);
+    await waitForScene(page);
+    await dragFingers(
+      page,
+      [
+        { x: 120, y: 490 },
+        { x: 170, y: 490 },
+      ],
+      [
+        { x: 70, y: 440 },
+        { x: 220, y: 440 },
+      ],
+    );
+    await captureScene(page, 'interior/pinched');
   });
 });
 

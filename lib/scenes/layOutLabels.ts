@@ -45,7 +45,8 @@ const COLUMN_WIDTH = 112;
 /** Clears the caption and the pause button. */
 const COLUMN_TOP = 48;
 const EDGE_MARGIN = 6;
-const MAX_FACING_DIFFERENCE_DEG = 70;
+/** Beyond this, the near wall of a cutaway covers its section faces. */
+const MAX_FACING_DIFFERENCE_DEG = 62;
 
 function isOverlapping(first: PlacedLabel, second: PlacedLabel): boolean {
   return (

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { DoubleSide, type BufferGeometry } from 'three';
-import { createColorRamp, createGrid } from '@/components/scenes/geometry/grids';
+import { createColorRamp, createGrid, sampleEvenly } from '@/components/scenes/geometry/grids';
 import { createLumpTexture } from '@/components/scenes/geometry/textures';
 import { useDisposal } from '@/components/scenes/useDisposal';
 import { getPolarPosition } from '@/lib/scenes/cameraPose';
@@ -17,16 +17,18 @@ const SEGMENT_COUNT = 20;
 function buildStockSurface(layout: VesselLayout, stock: StockState): BufferGeometry {
   const getSurfaceY = createCellCurve(stock.surfaceM, layout.stockY);
   const getOreCoverage = createCellCurve(stock.oreCoverage);
-  const rings = Array.from({ length: RING_COUNT + 1 }, (_, index) => {
-    const fraction = index / RING_COUNT;
+  const rings = sampleEvenly(RING_COUNT, (fraction) => {
     const y = getSurfaceY(fraction);
     // The outermost ring reaches into the lining, whose facets differ from those of the surface.
-    const radiusM = getInnerRadius(layout, y) * (index === RING_COUNT ? 1.01 : fraction);
+    const radiusM = getInnerRadius(layout, y) * (fraction === 1 ? 1.01 : fraction);
     return { y, radiusM, color: COVERAGE_RAMP(getOreCoverage(fraction)) };
   });
-  const geometry = createGrid(SEGMENT_COUNT, RING_COUNT, (turn, fraction) => {
-    const { y, radiusM, color } = rings[Math.round(fraction * RING_COUNT)];
-    const [x, , z] = getPolarPosition(radiusM, y, SOLID_ARC.startDeg + turn * SOLID_ARC.lengthDeg);
+  const spokes = sampleEvenly(SEGMENT_COUNT, (turn) =>
+    getPolarPosition(1, 0, SOLID_ARC.startDeg + turn * SOLID_ARC.lengthDeg),
+  );
+  const geometry = createGrid(spokes, rings, (spoke, { y, radiusM, color }) => {
+    const x = radiusM * spoke[0];
+    const z = radiusM * spoke[2];
     return { x, y, z, color, lumpUv: [x, -z] };
   });
   geometry.computeVertexNormals();

@@ -1,5 +1,5 @@
 import type { BufferGeometry } from 'three';
-import { createGrid, type ColorRamp } from '@/components/scenes/geometry/grids';
+import { createGrid, sampleEvenly, type ColorRamp } from '@/components/scenes/geometry/grids';
 import type { BurdenDistribution } from '@/lib/engine/charging/simulateBurdenDistribution';
 import {
   interpolateLinear,
@@ -71,11 +71,16 @@ export function buildBand(
     4,
     Math.ceil((getTopY(1) - getBottomY(1)) / (ROW_HEIGHT_FRACTION * layout.throatRadiusM)),
   );
-  return createGrid(COLUMN_COUNT, rowCount, (across, depth) => {
+  const columns = sampleEvenly(COLUMN_COUNT, (across) => {
     const fraction = interpolateLinear(startFraction, 1, across);
-    const y = interpolateLinear(getTopY(fraction), getBottomY(fraction), depth);
-    const x = getInnerRadius(layout, y) * (across === 1 ? WALL_OVERLAP : fraction);
-    return { x, y, color: ramp(depth), layerUv: countLayers && [fraction, countLayers(fraction, y)] };
+    const drawnFraction = across === 1 ? WALL_OVERLAP : fraction;
+    return { fraction, drawnFraction, topY: getTopY(fraction), bottomY: getBottomY(fraction) };
+  });
+  const rows = sampleEvenly(rowCount, (depth) => ({ depth, color: ramp(depth) }));
+  return createGrid(columns, rows, ({ fraction, drawnFraction, topY, bottomY }, { depth, color }) => {
+    const y = interpolateLinear(topY, bottomY, depth);
+    const x = getInnerRadius(layout, y) * drawnFraction;
+    return { x, y, color, layerUv: countLayers && [fraction, countLayers(fraction, y)] };
   });
 }
 

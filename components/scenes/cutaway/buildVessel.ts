@@ -92,7 +92,6 @@ export function buildShell(layout: VesselLayout, bottomY: number): BufferGeometr
 /** Returns the cut edge of the lining and the shell above `bottomY`. */
 export function buildWallSection(layout: VesselLayout, bottomY: number): SectionShape {
   const elevations = listWallElevations(layout, bottomY);
-  const rowCount = elevations.length - 1;
   const getShellRadius = (y: number): number =>
     getOuterRadius(layout, y) - SHELL_THICKNESS_FRACTION * layout.bellyRadiusM;
   const buildStrip = (
@@ -100,10 +99,11 @@ export function buildWallSection(layout: VesselLayout, bottomY: number): Section
     getEnd: (y: number) => number,
     ramp: ColorRamp,
   ): BufferGeometry =>
-    createGrid(1, rowCount, (across, along) => {
-      const y = elevations[Math.round(along * rowCount)];
-      return { x: interpolateLinear(getStart(y), getEnd(y), across), y, color: ramp(across) };
-    });
+    createGrid([0, 1], elevations, (across, y) => ({
+      x: interpolateLinear(getStart(y), getEnd(y), across),
+      y,
+      color: ramp(across),
+    }));
   return {
     id: 'wall',
     geometry: mergeParts([

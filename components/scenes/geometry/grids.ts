@@ -35,34 +35,43 @@ export function createColorRamp(...stops: ColorStop[]): ColorRamp {
   };
 }
 
-/** Returns a surface of `columnCount` × `rowCount` quads. `getVertex` takes two parameters from 0 to 1. */
-export function createGrid(
-  columnCount: number,
-  rowCount: number,
-  getVertex: (across: number, along: number) => GridVertex,
+/** Returns `getValue` at the `intervalCount` + 1 equally spaced fractions from 0 to 1. */
+export function sampleEvenly<Value>(intervalCount: number, getValue: (fraction: number) => Value): Value[] {
+  return Array.from({ length: intervalCount + 1 }, (_, index) => getValue(index / intervalCount));
+}
+
+/** Returns a surface of quads with one vertex for each pair of an item of `columns` and an item of `rows`. */
+export function createGrid<Column, Row>(
+  columns: readonly Column[],
+  rows: readonly Row[],
+  getVertex: (column: Column, row: Row) => GridVertex,
 ): BufferGeometry {
-  const rowLength = columnCount + 1;
-  const createAttribute = (itemSize: number): BufferAttribute =>
-    new BufferAttribute(new Float32Array(rowLength * (rowCount + 1) * itemSize), itemSize);
-  const [positions, colors, lumpUvs, layerUvs] = [3, 4, 2, 2].map(createAttribute);
-  const indices: number[] = [];
-  for (let index = 0; index < positions.count; index += 1) {
+  const rowLength = columns.length;
+  const vertexCount = rowLength * rows.length;
+  const [positions, colors, lumpUvs, layerUvs] = [3, 4, 2, 2].map(
+    (size) => new Float32Array(size * vertexCount),
+  );
+  const indexes: number[] = [];
+  for (let index = 0; index < vertexCount; index += 1) {
     const column = index % rowLength;
-    const row = Math.floor(index / rowLength);
-    const { x, y, z = 0, color, lumpUv = [x, y], layerUv } = getVertex(column / columnCount, row / rowCount);
-    positions.setXYZ(index, x, y, z);
+    const row = (index - column) / rowLength;
+    const { x, y, z = 0, color, lumpUv, layerUv } = getVertex(columns[column], rows[row]);
+    positions[3 * index] = x;
+    positions[3 * index + 1] = y;
+    positions[3 * index + 2] = z;
     colors.set(color, 4 * index);
-    lumpUvs.set(lumpUv, 2 * index);
+    lumpUvs[2 * index] = lumpUv ? lumpUv[0] : x;
+    lumpUvs[2 * index + 1] = lumpUv ? lumpUv[1] : y;
     if (layerUv) layerUvs.set(layerUv, 2 * index);
     if (column > 0 && row > 0)
-      indices.push(index, index - 1, index - rowLength, index - 1, index - rowLength - 1, index - rowLength);
+      indexes.push(index, index - 1, index - rowLength, index - 1, index - rowLength - 1, index - rowLength);
   }
   return new BufferGeometry()
-    .setIndex(indices)
-    .setAttribute('position', positions)
-    .setAttribute('color', colors)
-    .setAttribute('uv', lumpUvs)
-    .setAttribute('uv1', layerUvs);
+    .setIndex(new BufferAttribute(new Uint32Array(indexes), 1))
+    .setAttribute('position', new BufferAttribute(positions, 3))
+    .setAttribute('color', new BufferAttribute(colors, 4))
+    .setAttribute('uv', new BufferAttribute(lumpUvs, 2))
+    .setAttribute('uv1', new BufferAttribute(layerUvs, 2));
 }
 
 /** Returns a flat ellipse. `ramp` runs from its center to its edge. */
@@ -73,10 +82,15 @@ export function createEllipse(
   ramp: ColorRamp,
   { segmentCount = 28, ringCount = 10 } = {},
 ): BufferGeometry {
-  return createGrid(segmentCount, ringCount, (turn, distance) => ({
-    x: center.x + radiusX * distance * Math.cos(2 * Math.PI * turn),
-    y: center.y + radiusY * distance * Math.sin(2 * Math.PI * turn),
-    color: ramp(distance),
+  const spokes = sampleEvenly(segmentCount, (turn) => ({
+    x: radiusX * Math.cos(2 * Math.PI * turn),
+    y: radiusY * Math.sin(2 * Math.PI * turn),
+  }));
+  const rings = sampleEvenly(ringCount, (distance) => ({ distance, color: ramp(distance) }));
+  return createGrid(spokes, rings, (spoke, { distance, color }) => ({
+    x: center.x + distance * spoke.x,
+    y: center.y + distance * spoke.y,
+    color,
   }));
 }
 
@@ -86,16 +100,19 @@ export function createRibbon(
   ramp: ColorRamp,
   segmentCount = 32,
 ): BufferGeometry {
-  return createGrid(8, segmentCount, (across, along) => {
-    const { x, y, halfWidth } = getPoint(along);
-    const start = getPoint(Math.max(0, along - 1 / segmentCount));
-    const end = getPoint(Math.min(1, along + 1 / segmentCount));
+  const lanes = sampleEvenly(8, (across) => ({
+    offset: 2 * across - 1,
+    color: ramp(Math.abs(2 * across - 1)),
+  }));
+  const sections = sampleEvenly(segmentCount, getPoint).map(({ x, y, halfWidth }, index, points) => {
+    const start = points[Math.max(0, index - 1)];
+    const end = points[Math.min(segmentCount, index + 1)];
     const directionRad = Math.atan2(end.y - start.y, end.x - start.x);
-    const offset = 2 * across - 1;
-    return {
-      x: x - offset * halfWidth * Math.sin(directionRad),
-      y: y + offset * halfWidth * Math.cos(directionRad),
-      color: ramp(Math.abs(offset)),
-    };
+    return { x, y, edgeX: -halfWidth * Math.sin(directionRad), edgeY: halfWidth * Math.cos(directionRad) };
   });
+  return createGrid(lanes, sections, ({ offset, color }, { x, y, edgeX, edgeY }) => ({
+    x: x + offset * edgeX,
+    y: y + offset * edgeY,
+    color,
+  }));
 }

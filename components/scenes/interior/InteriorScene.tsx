@@ -3,13 +3,13 @@ import type { Group } from 'three';
 import { Distributor } from '@/components/scenes/charging/Distributor';
 import { SectionFaces } from '@/components/scenes/cutaway/SectionFaces';
 import { StockSurface } from '@/components/scenes/cutaway/StockSurface';
-import { SolidMesh } from '@/components/scenes/SolidMesh';
+import { InstancedSolidMesh, SolidMesh } from '@/components/scenes/SolidMesh';
 import { useSceneFrame } from '@/components/scenes/useSceneFrame';
 import { getStockState, listActiveLandings } from '@/lib/scenes/chargingSequence';
 import { createInteriorLayout, type InteriorLayout, type InteriorModel } from '@/lib/scenes/interiorLayout';
 import type { ScenarioId } from '@/lib/scenes/scenarioLayout';
 import { createVesselLayout, getInnerRadius } from '@/lib/scenes/vesselLayout';
-import { buildBlastSystem } from './buildBlastSystem';
+import { buildBustlePipe, buildTuyereStocks } from './buildBlastSystem';
 import { buildInterior } from './buildInterior';
 import { buildStructure } from './buildStructure';
 
@@ -24,7 +24,8 @@ function Structure({ profile, top }: Pick<InteriorModel, 'profile' | 'top'>): Re
   return (
     <>
       <SolidMesh geometry={buildStructure(layout)} finish="metal" />
-      <SolidMesh geometry={buildBlastSystem(layout)} finish="metal" />
+      <SolidMesh geometry={buildBustlePipe(layout)} finish="metal" />
+      <InstancedSolidMesh {...buildTuyereStocks(layout)} />
     </>
   );
 }

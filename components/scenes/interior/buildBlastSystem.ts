@@ -1,8 +1,9 @@
-import { CatmullRomCurve3, TorusGeometry, Vector3, type BufferGeometry } from 'three';
+import { CatmullRomCurve3, Euler, Matrix4, TorusGeometry, Vector3, type BufferGeometry } from 'three';
 import { SOLID_ARC } from '@/components/scenes/cutaway/buildVessel';
 import type { SectionShape } from '@/components/scenes/cutaway/sectionLayers';
 import { createColorRamp, createEllipse, createRibbon } from '@/components/scenes/geometry/grids';
 import { createCylinder, createPipe, mergeParts, paintGeometry } from '@/components/scenes/geometry/solids';
+import type { InstancedSolid } from '@/components/scenes/SolidMesh';
 import type { Point } from '@/lib/charts/drawing';
 import { convertToRadians } from '@/lib/engine/math/angles';
 import { interpolateLinear } from '@/lib/engine/math/interpolation';
@@ -52,29 +53,37 @@ export function listTuyereAzimuths(tuyereCount: number): number[] {
   );
 }
 
-/** Returns the bustle pipe and its tuyere stocks. */
-export function buildBlastSystem(layout: VesselLayout): BufferGeometry {
-  const { bustle, bustleRadiusM, stockRadiusM, stockPath } = getBlastLayout(layout);
+export function buildBustlePipe(layout: VesselLayout): BufferGeometry {
+  const { bustle, bustleRadiusM } = getBlastLayout(layout);
+  const orientation = new Euler(-Math.PI / 2, convertToRadians(SOLID_ARC.startDeg - 90), 0, 'YXZ');
+  const pipe = new TorusGeometry(
+    bustle.x,
+    bustleRadiusM,
+    12,
+    36,
+    convertToRadians(SOLID_ARC.lengthDeg),
+  ).applyMatrix4(new Matrix4().makeRotationFromEuler(orientation).setPosition(0, bustle.y, 0));
+  return paintGeometry(pipe, SCENE_COLORS.inputBorder);
+}
+
+export function buildTuyereStocks(layout: VesselLayout): InstancedSolid {
+  const { stockRadiusM, stockPath } = getBlastLayout(layout);
   const [shellRadiusM, tuyereY] = stockPath[stockPath.length - 1];
-  const stock = mergeParts([
-    createPipe(stockPath, stockRadiusM, '#8794A5'),
-    createCylinder(
-      [shellRadiusM, tuyereY, 0],
-      [shellRadiusM + stockRadiusM, tuyereY, 0],
-      1.5 * stockRadiusM,
-      SCENE_COLORS.copper,
+  return {
+    finish: 'metal',
+    geometry: mergeParts([
+      createPipe(stockPath, stockRadiusM, '#8794A5'),
+      createCylinder(
+        [shellRadiusM, tuyereY, 0],
+        [shellRadiusM + stockRadiusM, tuyereY, 0],
+        1.5 * stockRadiusM,
+        SCENE_COLORS.copper,
+      ),
+    ]),
+    matrices: listTuyereAzimuths(layout.profile.tuyereCount).map((azimuthDeg) =>
+      new Matrix4().makeRotationY(convertToRadians(azimuthDeg - 90)),
     ),
-  ]);
-  const bustlePipe = new TorusGeometry(bustle.x, bustleRadiusM, 14, 48, convertToRadians(SOLID_ARC.lengthDeg))
-    .rotateX(-Math.PI / 2)
-    .rotateY(convertToRadians(SOLID_ARC.startDeg - 90))
-    .translate(0, bustle.y, 0);
-  return mergeParts([
-    paintGeometry(bustlePipe, SCENE_COLORS.inputBorder),
-    ...listTuyereAzimuths(layout.profile.tuyereCount).map((azimuthDeg) =>
-      stock.clone().rotateY(convertToRadians(azimuthDeg - 90)),
-    ),
-  ]);
+  };
 }
 
 /** Returns the cut through the bustle pipe, one tuyere stock and its tuyere. */

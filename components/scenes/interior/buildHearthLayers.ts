@@ -7,6 +7,7 @@ import {
   createEllipse,
   createGrid,
   createRibbon,
+  sampleEvenly,
   type ColorRamp,
 } from '@/components/scenes/geometry/grids';
 import { mergeParts } from '@/components/scenes/geometry/solids';
@@ -43,18 +44,20 @@ const RACEWAY_RAMP = createColorRamp(
 function buildDeadman(layout: InteriorLayout): SectionShape {
   const { deadmanApexY, tuyereY, hearthRadiusM, racewayDepthM } = layout;
   const tuyereLevelRadiusM = 0.9 * hearthRadiusM - racewayDepthM;
+  const columns = sampleEvenly(10, (fraction) => ({ fraction, color: DEADMAN_RAMP(fraction) }));
+  const edgePoints = sampleEvenly(20, (depth) => {
+    const y = deadmanApexY * (1 - depth ** 2);
+    const radiusM = tuyereLevelRadiusM * ((deadmanApexY - y) / (deadmanApexY - tuyereY)) ** 0.62;
+    return { x: Math.min(hearthRadiusM, radiusM), y };
+  });
   return {
     id: 'deadman',
     lumpSizeM: 1.2 * LUMP_FRACTIONS.coke * layout.throatRadiusM,
-    geometry: createGrid(10, 20, (fraction, depth) => {
-      const edgeY = deadmanApexY * (1 - depth ** 2);
-      const edgeRadiusM = tuyereLevelRadiusM * ((deadmanApexY - edgeY) / (deadmanApexY - tuyereY)) ** 0.62;
-      return {
-        x: fraction * Math.min(hearthRadiusM, edgeRadiusM),
-        y: fraction * edgeY,
-        color: DEADMAN_RAMP(fraction),
-      };
-    }),
+    geometry: createGrid(columns, edgePoints, ({ fraction, color }, edge) => ({
+      x: fraction * edge.x,
+      y: fraction * edge.y,
+      color,
+    })),
   };
 }
 

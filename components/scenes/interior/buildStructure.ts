@@ -3,8 +3,9 @@ import { buildShell, buildShellRing, buildTopPart, SOLID_ARC } from '@/component
 import {
   createBox,
   createCylinder,
+  createDuct,
   createLathe,
-  createPipe,
+  createSphere,
   mergeParts,
   type OutlinePoint,
 } from '@/components/scenes/geometry/solids';
@@ -20,15 +21,19 @@ const HOPPER_OUTLINE: OutlinePoint[] = [[0.1, 0.42], [0.36, 0.8], [0.36, 1.14], 
 const BELL_HOPPER_OUTLINE: OutlinePoint[] = [[0.16, 0.3], [0.32, 0.42], [0.32, 0.85], [0.62, 1.3], [0.62, 1.38], [0.56, 1.38], [0.2, 0.9]];
 /** As fractions of the stack height. */
 const PLATFORM_LEVELS = [0.3, 0.65, 1];
+const UPTAKE_RADIUS_FRACTION = 0.15;
+const REAR_UPTAKE_AZIMUTH_DEG = 138;
+/** The height of the gas header above the neck, in throat radii. */
+const HEADER_HEIGHT = 0.95;
 const RUNNER_WIDTH_FRACTION = 0.2;
 const FLOOR_COLOR = '#2B3441';
 
 function buildHoppers(layout: VesselLayout): BufferGeometry[] {
   const { throatRadiusM, neckY } = layout;
   if (layout.top.topType === 'bell')
-    return [buildTopPart(layout, BELL_HOPPER_OUTLINE, SCENE_COLORS.shellSteel)];
+    return [buildTopPart(layout, BELL_HOPPER_OUTLINE, SCENE_COLORS.brightSteel)];
   return [-0.45 * throatRadiusM, 0.45 * throatRadiusM].flatMap((x) => [
-    buildTopPart(layout, HOPPER_OUTLINE, SCENE_COLORS.inputBorder).translate(x, 0, 0),
+    buildTopPart(layout, HOPPER_OUTLINE, SCENE_COLORS.brightSteel).translate(x, 0, 0),
     createCylinder(
       [0, neckY + 0.22 * throatRadiusM, 0],
       [x, neckY + 0.48 * throatRadiusM, 0],
@@ -38,37 +43,79 @@ function buildHoppers(layout: VesselLayout): BufferGeometry[] {
   ]);
 }
 
+/** Returns the position of a pipe joint. `radius` and `height` are in throat radii, from the axis and the neck. */
+function getTopPosition(
+  { throatRadiusM, neckY }: VesselLayout,
+  radius: number,
+  height: number,
+  azimuthDeg: number,
+): Position {
+  return getPolarPosition(radius * throatRadiusM, neckY + height * throatRadiusM, azimuthDeg);
+}
+
 /** Returns a pair of gas uptakes that join under a bleeder valve. `direction` is 1 at the right and −1 at the left. */
 function buildUptakes(layout: VesselLayout, direction: number): BufferGeometry[] {
   const { throatRadiusM, neckY, zeroLevelY } = layout;
-  const pipeRadiusM = 0.15 * throatRadiusM;
+  const pipeRadiusM = UPTAKE_RADIUS_FRACTION * throatRadiusM;
   const bleeder = getBleederPoint(layout);
-  const getRiserPoint = (depth: number): Position =>
-    getPolarPosition(bleeder.x, bleeder.y - depth * throatRadiusM, direction * FACE_AZIMUTHS_DEG.right);
+  const riserDeg = direction * FACE_AZIMUTHS_DEG.right;
+  const rearDeg = direction * REAR_UPTAKE_AZIMUTH_DEG;
+  const getJoint = (height: number, azimuthDeg: number): Position =>
+    getTopPosition(layout, bleeder.x / throatRadiusM, height, azimuthDeg);
+  const getValvePoint = (depth: number): Position =>
+    getPolarPosition(bleeder.x, bleeder.y - depth * throatRadiusM, riserDeg);
   const offtakeY = (zeroLevelY + neckY) / 2;
-  const uptakes = [92, 150].map((azimuthDeg) =>
-    createPipe(
+  const getOfftake = (azimuthDeg: number): Position =>
+    getPolarPosition(getOuterRadius(layout, offtakeY) - 0.5 * pipeRadiusM, offtakeY, azimuthDeg);
+  const color = SCENE_COLORS.shellSteel;
+  return [
+    createDuct([getOfftake(direction * 88), getJoint(0, riserDeg), getValvePoint(0.2)], pipeRadiusM, color),
+    createDuct(
       [
-        getPolarPosition(
-          getOuterRadius(layout, offtakeY) - 0.4 * pipeRadiusM,
-          offtakeY,
-          direction * azimuthDeg,
-        ),
-        getPolarPosition(0.95 * bleeder.x, neckY - 0.05 * throatRadiusM, direction * azimuthDeg),
-        getPolarPosition(bleeder.x, neckY + 0.45 * throatRadiusM, direction * (0.8 * azimuthDeg + 12)),
-        getRiserPoint(0.5),
-        getRiserPoint(0.2),
+        getOfftake(rearDeg),
+        getJoint(0, rearDeg),
+        getJoint(HEADER_HEIGHT, rearDeg),
+        getJoint(HEADER_HEIGHT, riserDeg),
       ],
       pipeRadiusM,
-      SCENE_COLORS.shellSteel,
+      color,
     ),
-  );
-  return [
-    ...uptakes,
-    createCylinder(getRiserPoint(0.26), getRiserPoint(0.16), 1.3 * pipeRadiusM, SCENE_COLORS.darkSteel),
-    createCylinder(getRiserPoint(0.16), getRiserPoint(0), pipeRadiusM, SCENE_COLORS.inputBorder, {
+    ...[0.2, 0.55].map((height) =>
+      createCylinder(
+        getJoint(height, riserDeg),
+        getJoint(height + 0.05, riserDeg),
+        1.25 * pipeRadiusM,
+        SCENE_COLORS.darkSteel,
+      ),
+    ),
+    createCylinder(getValvePoint(0.26), getValvePoint(0.16), 1.3 * pipeRadiusM, SCENE_COLORS.darkSteel),
+    createCylinder(getValvePoint(0.16), getValvePoint(0), pipeRadiusM, SCENE_COLORS.inputBorder, {
       endRadiusM: 0.6 * pipeRadiusM,
     }),
+  ];
+}
+
+/** Returns the header that joins the rear uptakes, and the start of the downcomer to the dust catcher. */
+function buildDowncomer(layout: VesselLayout): BufferGeometry[] {
+  const { throatRadiusM } = layout;
+  const pipeRadiusM = UPTAKE_RADIUS_FRACTION * throatRadiusM;
+  const radius = getBleederPoint(layout).x / throatRadiusM;
+  const [left, right] = [-1, 1].map((direction) =>
+    getTopPosition(layout, radius, HEADER_HEIGHT, direction * REAR_UPTAKE_AZIMUTH_DEG),
+  );
+  const middle: Position = [0, left[1], left[2]];
+  const getPoint = (drop: number): Position => [
+    0,
+    middle[1] - drop * throatRadiusM,
+    middle[2] - 0.55 * drop * throatRadiusM,
+  ];
+  return [
+    createCylinder(left, right, pipeRadiusM, SCENE_COLORS.shellSteel),
+    createSphere(middle, 1.45 * pipeRadiusM, SCENE_COLORS.shellSteel),
+    createCylinder(middle, getPoint(2), 1.45 * pipeRadiusM, SCENE_COLORS.shellSteel),
+    ...[0.6, 1.3, 2].map((drop) =>
+      createCylinder(getPoint(drop), getPoint(drop + 0.05), 1.75 * pipeRadiusM, SCENE_COLORS.darkSteel),
+    ),
   ];
 }
 
@@ -131,6 +178,7 @@ export function buildStructure(layout: VesselLayout): BufferGeometry {
     ...buildHoppers(layout),
     ...buildUptakes(layout, 1),
     ...buildUptakes(layout, -1),
+    ...buildDowncomer(layout),
     ...buildTapholes(layout),
   ]);
 }

@@ -38,15 +38,11 @@ const VOID_HEIGHT = 1.05;
 
 /** Returns an arrow that starts at `tail` and points up for a positive `lengthM`. */
 function buildArrow(tail: Point, lengthM: number): BufferGeometry {
-  const rowCount = ARROW_OUTLINE.length - 1;
-  return createGrid(1, rowCount, (across, along) => {
-    const [halfWidth, position] = ARROW_OUTLINE[Math.round(along * rowCount)];
-    return {
-      x: tail.x + (2 * across - 1) * halfWidth * lengthM,
-      y: tail.y + position * lengthM,
-      color: ARROW_RAMP(position),
-    };
-  });
+  return createGrid([-1, 1], ARROW_OUTLINE, (side, [halfWidth, position]) => ({
+    x: tail.x + side * halfWidth * lengthM,
+    y: tail.y + position * lengthM,
+    color: ARROW_RAMP(position),
+  }));
 }
 
 /** Returns the void, which grows downward from the crown of the arch, and the burden that hangs over it. */

@@ -1,7 +1,13 @@
 import type { BufferGeometry } from 'three';
 import { buildBand } from '@/components/scenes/cutaway/buildBurdenSection';
 import type { SectionLayer, SectionParticles } from '@/components/scenes/cutaway/sectionLayers';
-import { createColorRamp, createEllipse, createGrid, createRibbon } from '@/components/scenes/geometry/grids';
+import {
+  createColorRamp,
+  createEllipse,
+  createGrid,
+  createRibbon,
+  sampleEvenly,
+} from '@/components/scenes/geometry/grids';
 import { mergeParts } from '@/components/scenes/geometry/solids';
 import { MOLTEN_RAMP } from '@/components/scenes/interior/buildHearthLayers';
 import type { Point } from '@/lib/charts/drawing';
@@ -165,8 +171,9 @@ function createJetParticles(layout: InteriorLayout): SectionLayer[] {
 
 /** Returns a lobed pool of iron on the floor, which spreads from `impact` toward the front. */
 function buildPool(impact: Point, hearthRadiusM: number): BufferGeometry {
-  const pool = createGrid(72, 8, (turn, distance) => {
-    const angleRad = 2 * Math.PI * turn;
+  const anglesRad = sampleEvenly(72, (turn) => 2 * Math.PI * turn);
+  const rings = sampleEvenly(8, (distance) => ({ distance, color: POOL_RAMP(distance) }));
+  const pool = createGrid(anglesRad, rings, (angleRad, { distance, color }) => {
     const reachM =
       hearthRadiusM * distance * (1 + 0.13 * Math.sin(5 * angleRad) + 0.08 * Math.cos(8 * angleRad));
     const z = 0.3 * hearthRadiusM + 0.75 * reachM * Math.sin(angleRad);
@@ -174,7 +181,7 @@ function buildPool(impact: Point, hearthRadiusM: number): BufferGeometry {
       x: impact.x - 0.3 * z + 0.28 * reachM * Math.cos(angleRad),
       y: impact.y + 0.02 * hearthRadiusM,
       z,
-      color: POOL_RAMP(distance),
+      color,
     };
   });
   return pool.rotateY(convertToRadians(FACE_AZIMUTHS_DEG.right - 90));

@@ -1,5 +1,11 @@
 import { buildLayeredBand } from '@/components/scenes/cutaway/buildBurdenSection';
-import { createColorRamp, createEllipse, createGrid, createRibbon } from '@/components/scenes/geometry/grids';
+import {
+  createColorRamp,
+  createEllipse,
+  createGrid,
+  createRibbon,
+  sampleEvenly,
+} from '@/components/scenes/geometry/grids';
 import { mergeParts } from '@/components/scenes/geometry/solids';
 import { interpolateLinear } from '@/lib/engine/math/interpolation';
 import type { InteriorLayout } from '@/lib/scenes/interiorLayout';
@@ -67,14 +73,13 @@ export function buildChannellingEffect(layout: InteriorLayout): ScenarioEffect {
 
 export function buildScaffoldEffect(layout: InteriorLayout): ScenarioEffect {
   const { throatRadiusM } = layout;
-  const scaffold = createGrid(6, 48, (across, along) => {
-    const { x, y } = getScaffoldPoint(layout, along);
-    return {
-      x: interpolateLinear(x, 1.02 * getInnerRadius(layout, y), across),
-      y,
-      color: SCAFFOLD_RAMP(across),
-    };
-  });
+  const columns = sampleEvenly(6, (across) => ({ across, color: SCAFFOLD_RAMP(across) }));
+  const edgePoints = sampleEvenly(48, (along) => getScaffoldPoint(layout, along));
+  const scaffold = createGrid(columns, edgePoints, ({ across, color }, { x, y }) => ({
+    x: interpolateLinear(x, 1.02 * getInnerRadius(layout, y), across),
+    y,
+    color,
+  }));
   return {
     innerLayers: [
       ...buildLayeredBand(layout, layout.distribution, {

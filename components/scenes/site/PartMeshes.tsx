@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
-import { SolidMesh } from '@/components/scenes/SolidMesh';
-import type { PartMesh } from './buildPartGeometry';
+import { InstancedSolidMesh, type InstancedSolid } from '@/components/scenes/SolidMesh';
 
-export function PartMeshes({ meshes }: { meshes: readonly PartMesh[] }): ReactElement {
-  return (
-    <>
-      {meshes.map((mesh, index) => (
-        <SolidMesh key={index} {...mesh} />
-      ))}
-    </>
-  );
+export function PartMeshes({ meshes }: { meshes: readonly InstancedSolid[] }): ReactElement[] {
+  return meshes.map((mesh, index) => <InstancedSolidMesh key={index} {...mesh} />);
 }

@@ -1,6 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import type { SiteLayout, SitePlot } from '@/lib/engine/project/calculateSiteLayout';
-import { buildGroundGeometry, buildPlotGeometry } from './buildSiteGeometry';
+import type { FacilityType } from '@/lib/engine/project/facilityTypes';
+import { buildGroundGeometry, buildOutlineGeometry, buildPlotGeometry } from './buildSiteGeometry';
 import { PartMeshes } from './PartMeshes';
 
 function GroundMeshes({ layout }: { layout: SiteLayout }): ReactElement {
@@ -11,15 +12,28 @@ function PlotMeshes({ layout, plot }: { layout: SiteLayout; plot: SitePlot }): R
   return <PartMeshes meshes={buildPlotGeometry(layout, plot)} />;
 }
 
-/** A changed `layout` is rebuilt in a deferred render, which can yield to input after each plot. */
-export default function SiteScene(props: { layout: SiteLayout }): ReactElement {
-  const layout = useDeferredValue(props.layout);
+function OutlineMeshes({ layout, plot }: { layout: SiteLayout; plot: SitePlot }): ReactElement {
+  return <PartMeshes meshes={buildOutlineGeometry(layout, plot)} />;
+}
+
+interface SiteSceneProps {
+  layout: SiteLayout;
+  /** The plot that is outlined. */
+  focusedType: FacilityType | null;
+}
+
+/** The site is built in a deferred render, which can yield to input after each plot. */
+export default function SiteScene(props: SiteSceneProps): ReactElement | null {
+  const layout = useDeferredValue<SiteLayout | null>(props.layout, null);
+  if (!layout) return null;
+  const focusedPlot = layout.plots.find(({ type }) => type === props.focusedType);
   return (
     <>
       <GroundMeshes layout={layout} />
       {layout.plots.map((plot) => (
         <PlotMeshes key={plot.type} layout={layout} plot={plot} />
       ))}
+      {focusedPlot && <OutlineMeshes layout={layout} plot={focusedPlot} />}
     </>
   );
 }

@@ -27,7 +27,7 @@ export function SiteView({ layout, focusedType, ...viewportProps }: SiteViewProp
       labels={listSiteLabels(layout, focusedType)}
       {...viewportProps}
     >
-      <SiteScene layout={layout} />
+      <SiteScene layout={layout} focusedType={focusedType} />
     </SceneViewport>
   );
 }

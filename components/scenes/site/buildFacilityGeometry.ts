@@ -1,5 +1,7 @@
+import { Matrix4 } from 'three';
+import type { InstancedSolid } from '@/components/scenes/SolidMesh';
 import type { FacilitySize } from '@/lib/engine/project/facilityTypes';
-import { buildPartGeometry, type PartMesh } from './buildPartGeometry';
+import { buildPartGeometry } from './buildPartGeometry';
 import { buildFacilityModel } from './models/buildFacilityModel';
 import { createBox } from './parts';
 import { buildTruck } from './structures';
@@ -8,9 +10,11 @@ const SEGMENT_COUNT = 24;
 const ROAD_WIDTH_M = 6;
 
 /** Returns one unit of `facility` in metres, on a plate with a road and a truck of true size. */
-export function buildFacilityGeometry(facility: FacilitySize): PartMesh[] {
+export function buildFacilityGeometry(facility: FacilitySize): InstancedSolid[] {
   const { parts, bounds, metersPerUnit } = buildFacilityModel(facility);
-  const model = buildPartGeometry(parts, SEGMENT_COUNT).map((mesh) => ({ ...mesh, scale: metersPerUnit }));
+  const model = buildPartGeometry(parts, SEGMENT_COUNT, [
+    new Matrix4().makeScale(metersPerUnit, metersPerUnit, metersPerUnit),
+  ]);
 
   const [widthM, , depthM] = bounds.map((length) => length * metersPerUnit);
   const thicknessM = widthM / 60;

@@ -1,11 +1,12 @@
+import { Matrix4, Vector3 } from 'three';
+import type { InstancedSolid } from '@/components/scenes/SolidMesh';
 import type { SiteLayout, SitePlot } from '@/lib/engine/project/calculateSiteLayout';
-import type { Position } from '@/lib/scenes/cameraPose';
-import { buildPartGeometry, type PartMesh } from './buildPartGeometry';
-import { buildSiteGround } from './buildSiteGround';
-import type { Part } from './parts';
+import { buildPartGeometry } from './buildPartGeometry';
+import { buildPlotOutline, buildSiteGround, listTrees } from './buildSiteGround';
+import { createCone, type Part } from './parts';
 import { placeModels } from './placeModels';
 
-const TREE_SEGMENT_COUNT = 6;
+const GROUND_SEGMENT_COUNT = 6;
 /** Repeated models are drawn smaller, so they lose their thinnest members and some facets. */
 const DETAIL_LEVELS = [
   { maxModelCount: 1, segmentCount: 14, minThickness: 0 },
@@ -29,24 +30,32 @@ function measureThickness(part: Part): number {
 }
 
 /** Returns the models on `plot`, in metres from the center of the site. */
-export function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): PartMesh[] {
+export function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): InstancedSolid[] {
   const { model, centers, isRotated, scale, lengthScale } = placeModels(layout, plot);
   const [{ segmentCount, minThickness }] = DETAIL_LEVELS.filter(
     (level) => centers.length <= level.maxModelCount,
   );
   const parts = model.parts.filter((part) => measureThickness(part) >= minThickness);
-  // Offsets are in the model's own coordinates, to which the mesh applies its scale and rotation.
-  const offsets = centers.map(([x, , z]): Position =>
-    isRotated ? [-z / lengthScale, 0, x / scale] : [x / lengthScale, 0, z / scale],
+  const matrices = centers.map((center) =>
+    new Matrix4()
+      .makeRotationY(isRotated ? Math.PI / 2 : 0)
+      .scale(new Vector3(lengthScale, scale, scale))
+      .setPosition(...center),
   );
-  return buildPartGeometry(parts, segmentCount, offsets).map((mesh) => ({
-    ...mesh,
-    scale: [lengthScale, scale, scale],
-    rotation: [0, isRotated ? Math.PI / 2 : 0, 0],
-  }));
+  return buildPartGeometry(parts, segmentCount, matrices);
 }
 
 /** Returns the ground of `layout`, in metres from the center of the site. */
-export function buildGroundGeometry(layout: SiteLayout): PartMesh[] {
-  return buildPartGeometry(buildSiteGround(layout), TREE_SEGMENT_COUNT);
+export function buildGroundGeometry(layout: SiteLayout): InstancedSolid[] {
+  const treeMatrices = listTrees(layout).map(({ base, radiusM, heightM }) =>
+    new Matrix4().makeScale(radiusM, heightM, radiusM).setPosition(base[0], base[1], base[2]),
+  );
+  return [
+    ...buildPartGeometry(buildSiteGround(layout), GROUND_SEGMENT_COUNT),
+    ...buildPartGeometry([createCone('tree', [0, 0, 0], 1, 1)], GROUND_SEGMENT_COUNT, treeMatrices),
+  ];
+}
+
+export function buildOutlineGeometry(layout: SiteLayout, plot: SitePlot): InstancedSolid[] {
+  return buildPartGeometry(buildPlotOutline(layout, plot), GROUND_SEGMENT_COUNT);
 }

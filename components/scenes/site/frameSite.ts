@@ -50,7 +50,14 @@ export function listSiteLabels(layout: SiteLayout, focusedType: FacilityType | n
     const { type, width, depth } = focusedPlot;
     const [x, , z] = getCenter(layout, focusedPlot);
     const title = `${FACILITY_LABELS[type].name} · ${formatDimensions(width, depth)}`;
-    return [{ id: type, title, anchor: [x, 0, z + 0.4 * depth], pinPosition: [x, 0, z + 0.65 * depth] }];
+    return [
+      {
+        id: type,
+        title,
+        anchor: [x, 0, z + 0.5 * depth],
+        pinPosition: [x, 0, z + 0.5 * depth + 0.06 * Math.max(width, depth)],
+      },
+    ];
   }
   return layout.plots.map((plot) => ({
     id: plot.type,

@@ -28,6 +28,7 @@ export const PART_COLORS = {
   coal: '#1D2127',
   flux: DARK_COLORS.flux,
   slag: DARK_COLORS.slag,
+  highlight: DARK_COLORS.primary,
   hotMetal: DARK_COLORS.hotMetal,
   hotMetalBright: DARK_COLORS.hotMetalBright,
   hotMetalDark: DARK_COLORS.hotMetalDark,

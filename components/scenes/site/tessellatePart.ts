@@ -1,16 +1,7 @@
-import { Vector3 } from 'three';
+import { Vector3, type Vector3Like } from 'three';
+import type { MeshArrays } from '@/components/scenes/geometry/meshArrays';
 import type { Position } from '@/lib/scenes/cameraPose';
-import { listDirections, type Part, type Profile } from './parts';
-
-/**
- * Flat vertex arrays that many parts append to. A site has over a thousand parts, and creating,
- * transforming and merging a three.js geometry for each is too slow without a JIT compiler.
- */
-export interface MeshArrays {
-  positions: number[];
-  normals: number[];
-  indexes: number[];
-}
+import type { Part, Profile } from './parts';
 
 /** A right-handed frame whose `yAxis` runs along the part. */
 interface Frame {
@@ -36,14 +27,14 @@ const UPRIGHT_AXES = {
 };
 /** A profile that turns by more than this has a sharp edge there. */
 const CREASE_ANGLE_RAD = 0.9;
-/** Counterclockwise from above. */
-const CORNER_SIGNS = [
-  [1, 1],
-  [1, -1],
-  [-1, -1],
-  [-1, 1],
-];
-/** Indexes into four bottom and four top corners, counterclockwise from outside. */
+/** The four bottom corners of a prism and its four top corners, each counterclockwise from above. */
+const CORNER_SIGNS = [0, 1].flatMap((y) => [
+  { x: 1, y, z: 1 },
+  { x: 1, y, z: -1 },
+  { x: -1, y, z: -1 },
+  { x: -1, y, z: 1 },
+]);
+/** Indexes into `CORNER_SIGNS`, counterclockwise from outside. */
 const PRISM_FACES = [
   [0, 1, 5, 4],
   [1, 2, 6, 5],
@@ -63,25 +54,29 @@ function createFrame(from: Position, to: Position): Frame & { length: number } {
 }
 
 function appendPrism(mesh: MeshArrays, frame: Frame, length: number, bottom: Section, top: Section): void {
-  const listCorners = ([width, depth]: Section, y: number): Vector3[] =>
-    CORNER_SIGNS.map((signs) =>
-      new Vector3()
-        .fromArray(frame.origin)
-        .addScaledVector(frame.xAxis, (signs[0] * width) / 2)
-        .addScaledVector(frame.yAxis, y)
-        .addScaledVector(frame.zAxis, (signs[1] * depth) / 2),
-    );
-  const corners = [...listCorners(bottom, 0), ...listCorners(top, length)];
+  const { origin, xAxis, yAxis, zAxis } = frame;
+  const corners = CORNER_SIGNS.map((signs) => {
+    const section = signs.y === 0 ? bottom : top;
+    const x = (signs.x * section[0]) / 2;
+    const y = signs.y * length;
+    const z = (signs.z * section[1]) / 2;
+    return {
+      x: origin[0] + x * xAxis.x + y * yAxis.x + z * zAxis.x,
+      y: origin[1] + x * xAxis.y + y * yAxis.y + z * zAxis.y,
+      z: origin[2] + x * xAxis.z + y * yAxis.z + z * zAxis.z,
+    };
+  });
   const normal = new Vector3();
   const diagonal = new Vector3();
   for (const face of PRISM_FACES) {
-    diagonal.subVectors(corners[face[3]], corners[face[1]]);
-    normal.subVectors(corners[face[2]], corners[face[0]]).cross(diagonal).normalize();
+    const a = corners[face[0]];
+    const b = corners[face[1]];
+    const c = corners[face[2]];
+    const d = corners[face[3]];
+    const { x, y, z } = normal.subVectors(c, a).cross(diagonal.subVectors(d, b)).normalize();
     const first = mesh.positions.length / 3;
-    for (const index of face) {
-      mesh.positions.push(corners[index].x, corners[index].y, corners[index].z);
-      mesh.normals.push(normal.x, normal.y, normal.z);
-    }
+    mesh.positions.push(a.x, a.y, a.z, b.x, b.y, b.z, c.x, c.y, c.z, d.x, d.y, d.z);
+    mesh.normals.push(x, y, z, x, y, z, x, y, z, x, y, z);
     mesh.indexes.push(first, first + 1, first + 2, first, first + 2, first + 3);
   }
 }
@@ -104,34 +99,46 @@ function listSmoothStrips(profile: Profile): Ring[][] {
   return strips;
 }
 
+/** Returns `count` unit vectors at equal angles in the plane across the `yAxis` of a frame. */
+function listSpokes({ xAxis, zAxis }: Frame, count: number): Vector3Like[] {
+  const spokes: Vector3Like[] = [];
+  for (let index = 1; index <= count; index += 1) {
+    const cosine = Math.cos((2 * Math.PI * index) / count);
+    const sine = Math.sin((2 * Math.PI * index) / count);
+    spokes.push({
+      x: cosine * xAxis.x + sine * zAxis.x,
+      y: cosine * xAxis.y + sine * zAxis.y,
+      z: cosine * xAxis.z + sine * zAxis.z,
+    });
+  }
+  return spokes;
+}
+
 function appendRevolution(mesh: MeshArrays, frame: Frame, profile: Profile, segmentCount: number): void {
-  const { origin, xAxis, yAxis, zAxis } = frame;
-  const spokes = listDirections(segmentCount).map((direction) =>
-    new Vector3().addScaledVector(xAxis, direction[0]).addScaledVector(zAxis, direction[1]),
-  );
+  const { positions, normals, indexes } = mesh;
+  const { origin, yAxis } = frame;
+  const spokes = listSpokes(frame, segmentCount);
   for (const strip of listSmoothStrips(profile)) {
-    const first = mesh.positions.length / 3;
-    for (const { radius, y, normalAngleRad } of strip) {
-      const center = new Vector3().fromArray(origin).addScaledVector(yAxis, y);
+    const first = positions.length / 3;
+    for (const { radius, y: height, normalAngleRad } of strip) {
+      const centerX = origin[0] + height * yAxis.x;
+      const centerY = origin[1] + height * yAxis.y;
+      const centerZ = origin[2] + height * yAxis.z;
       const outward = Math.cos(normalAngleRad);
       const along = Math.sin(normalAngleRad);
-      for (const spoke of spokes) {
-        mesh.positions.push(
-          center.x + radius * spoke.x,
-          center.y + radius * spoke.y,
-          center.z + radius * spoke.z,
-        );
-        mesh.normals.push(
-          outward * spoke.x + along * yAxis.x,
-          outward * spoke.y + along * yAxis.y,
-          outward * spoke.z + along * yAxis.z,
-        );
+      const alongX = along * yAxis.x;
+      const alongY = along * yAxis.y;
+      const alongZ = along * yAxis.z;
+      for (let index = 0; index < segmentCount; index += 1) {
+        const { x, y, z } = spokes[index];
+        positions.push(centerX + radius * x, centerY + radius * y, centerZ + radius * z);
+        normals.push(outward * x + alongX, outward * y + alongY, outward * z + alongZ);
       }
     }
     for (let offset = 0; offset < (strip.length - 1) * segmentCount; offset += 1) {
       const vertex = first + offset;
       const neighbor = (offset + 1) % segmentCount === 0 ? vertex + 1 - segmentCount : vertex + 1;
-      mesh.indexes.push(
+      indexes.push(
         vertex,
         vertex + segmentCount,
         neighbor,

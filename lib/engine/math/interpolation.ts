@@ -8,10 +8,14 @@ export function interpolateLinear(start: number, end: number, fraction: number):
 
 /** Interpolates `table` linearly at `x`, and holds the end values outside it. */
 export function interpolateTable(table: InterpolationTable, x: number): number {
-  const upperIndex = table.findIndex((point) => point[0] >= x);
-  if (upperIndex === 0) return table[0][1];
-  if (upperIndex === -1) return table[table.length - 1][1];
-  const [lowerX, lowerY] = table[upperIndex - 1];
-  const [upperX, upperY] = table[upperIndex];
-  return interpolateLinear(lowerY, upperY, (x - lowerX) / (upperX - lowerX));
+  if (x <= table[0][0]) return table[0][1];
+  // Scenes call this per vertex. Without a JIT, an indexed loop is several times faster than `findIndex`.
+  for (let index = 1; index < table.length; index += 1) {
+    const upper = table[index];
+    if (x <= upper[0]) {
+      const lower = table[index - 1];
+      return interpolateLinear(lower[1], upper[1], (x - lower[0]) / (upper[0] - lower[0]));
+    }
+  }
+  return table[table.length - 1][1];
 }

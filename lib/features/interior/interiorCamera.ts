@@ -15,9 +15,6 @@ import type { InteriorEvaluation } from './evaluateInterior';
 import { INTERIOR_ZONES } from './interiorZones';
 import { SCENARIOS, type InteriorFocus } from './scenarios';
 
-/** The azimuth from which each face is seen best without the other one hiding it. */
-const FACING_AZIMUTHS_DEG: Record<FaceSide, number> = { left: 15, right: -15 };
-
 export function getInteriorPose({ profile, top }: InteriorModel, focus: InteriorFocus): CameraPose {
   const layout = createVesselLayout(profile, top);
   const { baseY, summitY, neckY, bellyRadiusM } = layout;
@@ -37,7 +34,7 @@ export function getInteriorPose({ profile, top }: InteriorModel, focus: Interior
 }
 
 function getAnchorProps({ x, y }: Point, side: FaceSide = 'right'): Pick<SceneLabel, 'anchor' | 'facingDeg'> {
-  return { anchor: getPolarPosition(x, y, FACE_AZIMUTHS_DEG[side]), facingDeg: FACING_AZIMUTHS_DEG[side] };
+  return { anchor: getPolarPosition(x, y, FACE_AZIMUTHS_DEG[side]), facingDeg: 0 };
 }
 
 /** Returns one label per zone. Its id is an `InteriorZoneId`. */

@@ -1,4 +1,4 @@
-import { Box3, Matrix4, Vector3 } from 'three';
+import { Box3, Vector3 } from 'three';
 import { evaluateTestProject } from '@/__tests__/support/projectBuilders';
 import { buildFacilityGeometry } from '@/components/scenes/site/buildFacilityGeometry';
 import { buildPartGeometry } from '@/components/scenes/site/buildPartGeometry';
@@ -26,14 +26,12 @@ function countSiteTriangles(layout) {
 }
 
 function countTriangles(meshes) {
-  return sumBy(meshes, ({ geometry }) => geometry.index.count / 3);
+  return sumBy(meshes, ({ geometry, matrices }) => (matrices.length * geometry.index.count) / 3);
 }
 
 function measureBounds(meshes) {
-  const boxes = meshes.map(({ geometry, scale = 1 }) =>
-    new Box3()
-      .setFromBufferAttribute(geometry.attributes.position)
-      .applyMatrix4(new Matrix4().makeScale(scale, scale, scale)),
+  const boxes = meshes.map(({ geometry, matrices }) =>
+    new Box3().setFromBufferAttribute(geometry.attributes.position).applyMatrix4(matrices[0]),
   );
   return boxes.reduce((bounds, box) => bounds.union(box));
 }
