@@ -6,9 +6,9 @@ import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefini
 const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2, defaultValue: 'Depends on the material type' };
 const LABORATORY = 'The laboratory analysis, on a dry basis.';
 
-/** Returns the burden's `definition` with the `effect` that it has in a plant. */
+/** Returns the burden's `definition` with the `effect` that it has in a plant, and without the burden's defaults. */
 function replaceEffect(definition: InputDefinition, effect: string): InputDefinition {
-  return { ...definition, help: { ...definition.help, effect } };
+  return { ...definition, defaultValue: PERCENTAGE.defaultValue, help: { ...definition.help, effect } };
 }
 
 export const SHARE_INPUT: InputDefinition = {

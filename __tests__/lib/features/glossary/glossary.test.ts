@@ -49,3 +49,11 @@ it('ignores case and subscripts in a query', () => {
 it('ranks a match in the label above a match in the meaning', () => {
   expect(searchGlossary(entries, 'taphole')[0].label).toBe('Taphole');
 });
+
+it('gives the typical value of a material input for each material type', () => {
+  const { definition } = entries.find(({ meaning }) => meaning.startsWith('Total iron in the material'));
+
+  expect(definition.defaultValue).toMatch(
+    /^Sinter 55\.5\s%\nPellet 64\s%\nLump ore 62\.5\s%\nCoke 0\.6\s%\nOther types 0\s%$/,
+  );
+});
