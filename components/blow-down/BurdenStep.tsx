@@ -24,6 +24,7 @@ function BankingBurden({ wizard }: BlowDownStepProps): ReactElement {
     <FillingView wizard={wizard} filling={filling} purpose="banked">
       <FieldGrid>
         <PlanOverrideField wizard={wizard} quantity="bankingCokeRatio" result={filling?.bankingCokeRatio} />
+        <PlanOverrideField wizard={wizard} quantity="leadTimeH" result={result?.leadTimeH} />
         <NumberField {...fields.cokeAllowancePct} />
         <NumberField {...fields.blankVolumePct} />
         <NumberField {...fields.fluxedBlankVolumePct} />
@@ -49,6 +50,7 @@ function LightBurden({ wizard }: BlowDownStepProps): ReactElement {
         <PlanOverrideField wizard={wizard} quantity="cokeKgPerThm" result={charge?.cokeKgPerThm} />
         <NumberField {...fields.coalReplacementRatio} />
         <NumberField {...fields.cokeAllowancePct} />
+        <PlanOverrideField wizard={wizard} quantity="leadTimeH" result={result?.leadTimeH} />
         {wizard.strategy.method === 'descent' && <NumberField {...fields.coverCokeT} />}
       </FieldGrid>
       {result && (

@@ -75,7 +75,11 @@ export function TimelineList({ wizard, buildEntries, originAt }: TimelineListPro
       {selection && (
         <OverrideSheet
           wizard={wizard}
-          title={`Hour ${formatTimelineHour(selection.timeH)}`}
+          title={
+            selection.hour === null
+              ? selection.actions[0].title
+              : `Hour ${formatTimelineHour(selection.timeH)}`
+          }
           onClose={() => setSelection(null)}
         >
           <FieldGrid>

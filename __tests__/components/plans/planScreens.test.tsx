@@ -55,6 +55,18 @@ describe('the wizard', () => {
     expect(await screen.findByText(/Connect the gas only with O₂ below 0.4/)).toBeOnTheScreen();
   });
 
+  it('moves the first cast after a restart to the entered time', async () => {
+    await renderPlan('blowDown', { purpose: 'tuyere', step: 3, inputs: { stopHours: 8 } });
+    await pressButton(/Open the taphole by now/);
+
+    await fillField('First cast after restart', '0.5');
+    await pressButton('Done');
+
+    expect(
+      await screen.findByRole('button', { name: /^8\.5\sh.*Open the taphole by now/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('asks for two tapholes when one is too slow for the output', async () => {
     await renderPlan('blowDown', { step: 4, furnace: { innerVolumeM3: 5500 } });
 

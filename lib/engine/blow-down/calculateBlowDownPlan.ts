@@ -26,14 +26,15 @@ export interface BankPlan extends Shutdown {
 export type BlowDownResult = (DescentPlan | StopPlan | BankPlan) & { salamander: Salamander | null };
 export type BlowDownFailure = DescentFailure | FillingFailure;
 
-/** The stop burden fills the furnace down to the top of the bosh at blast off. */
+/** Unless its start is overridden, the stop burden fills the furnace down to the top of the bosh at blast off. */
 function planStop(inputs: BlowDownInputs): Result<StopPlan, BlowDownFailure> {
   const volumeM3 = calculateStockVolume(inputs, calculateZoneDepths(inputs.basis.profile).belly);
-  const charge = calculateLightCharge(inputs, estimateOreReduction(inputs.values.stopHours), volumeM3);
-  const recipeFailure = findRecipeFailure([charge.recipe]);
-  if (recipeFailure) return createFailure(recipeFailure);
   const shutdown = planShutdown(inputs, volumeM3);
   if (!shutdown.isOk) return shutdown;
+  const oreReductionPct = estimateOreReduction(inputs.values.stopHours);
+  const charge = calculateLightCharge(inputs, oreReductionPct, shutdown.value.chargedVolumeM3);
+  const recipeFailure = findRecipeFailure([charge.recipe]);
+  if (recipeFailure) return createFailure(recipeFailure);
   return createSuccess({ ...shutdown.value, method: 'stop', charge, restart: planRestart(inputs) });
 }
 

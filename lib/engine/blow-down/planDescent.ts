@@ -23,7 +23,7 @@ export interface DescentPlan {
   method: 'descent';
   charge: LightCharge;
   /** The hours before the last charge at which the light burden starts. */
-  leadTimeH: number;
+  leadTimeH: Overridable;
   targetDepthM: Overridable;
   hours: DescentHour[];
   durationH: number;
@@ -55,8 +55,13 @@ export function planDescent(inputs: BlowDownInputs): Result<DescentPlan, Descent
     return createFailure({ code: 'targetBelowTuyeres', targetDepthM: targetDepthM.value, tuyereDepthM });
   if (targetDepthM.value <= values.stocklineDepthM) return createFailure({ code: 'targetAboveStock' });
 
-  const stockVolumeM3 = calculateStockVolume(inputs, tuyereDepthM);
-  const charge = calculateLightCharge(inputs, ORE_REDUCTION_PCT, stockVolumeM3);
+  const descentM3PerH = calculateDescentRate(inputs);
+  const leadTimeH = resolveOverride(
+    overrides,
+    { quantity: 'leadTimeH', target: null },
+    calculateStockVolume(inputs, tuyereDepthM) / descentM3PerH,
+  );
+  const charge = calculateLightCharge(inputs, ORE_REDUCTION_PCT, descentM3PerH * leadTimeH.value);
   const cokeRecipe = calculateChargeRecipe(inputs, 0, null);
   const recipeFailure = findRecipeFailure([charge.recipe, cokeRecipe]);
   if (recipeFailure) return createFailure(recipeFailure);
@@ -85,7 +90,7 @@ export function planDescent(inputs: BlowDownInputs): Result<DescentPlan, Descent
   return createSuccess({
     method: 'descent',
     charge,
-    leadTimeH: stockVolumeM3 / calculateDescentRate(inputs),
+    leadTimeH,
     targetDepthM,
     hours,
     durationH,

@@ -1,15 +1,21 @@
-import { interpolateLinear } from '@/lib/engine/math/interpolation';
+import { interpolateLinear, interpolateTable } from '@/lib/engine/math/interpolation';
 import { invertTable } from '@/lib/engine/math/invertTable';
+import type { Overridable } from '@/lib/engine/overridable';
 import { resolveOverride } from '@/lib/engine/planning/overrides';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateLevelMargin, calculateRatedLevelRise } from './castingEstimates';
 import type { BlastHour } from './planShutdown';
 
+/** The level is tabulated for this long at rated blast after the ramp, which covers any first cast. */
+const HOURS_AFTER_RAMP = 96;
+
 /** Blast on is hour 0. */
 export interface Restart {
   hours: BlastHour[];
-  /** The latest opening of the first cast: the hearth then reaches its amber level. */
-  firstCastH: number;
+  /** The opening of the first cast. The calculated one is the latest: the hearth then reaches amber. */
+  firstCastH: Overridable;
+  /** The top of the slag at `firstCastH`, as a fraction of taphole to tuyere. */
+  levelFraction: number;
 }
 
 /** Raises the blast in equal steps to its rated value at `restartRampH`, continuing from any override. */
@@ -33,5 +39,18 @@ export function planRestart({ basis, values, overrides }: BlowDownInputs): Resta
     ]);
     if (blastNm3min.value > 0) rampNm3min = blastNm3min.value;
   }
-  return { hours, firstCastH: invertTable(levelByTime, calculateLevelMargin(basis, values.residualSlagM)) };
+  const [rampEndH, rampEndLevel] = levelByTime[hours.length];
+  levelByTime.push([rampEndH + HOURS_AFTER_RAMP, rampEndLevel + ratedLevelRise * HOURS_AFTER_RAMP]);
+
+  const firstCastH = resolveOverride(
+    overrides,
+    { quantity: 'restartCastH', target: null },
+    invertTable(levelByTime, calculateLevelMargin(basis, values.residualSlagM)),
+  );
+  const residualFraction = values.residualSlagM / basis.profile.tapholeToTuyereM;
+  return {
+    hours,
+    firstCastH,
+    levelFraction: residualFraction + interpolateTable(levelByTime, firstCastH.value),
+  };
 }

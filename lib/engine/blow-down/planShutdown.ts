@@ -1,4 +1,5 @@
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/engine/constants';
+import { interpolateTable } from '@/lib/engine/math/interpolation';
 import { invertTable } from '@/lib/engine/math/invertTable';
 import type { Overridable } from '@/lib/engine/overridable';
 import { resolveOverride } from '@/lib/engine/planning/overrides';
@@ -19,7 +20,9 @@ export interface BlastHour {
 /** The last hours on blast of a furnace that stays full. Blast off is hour 0. */
 export interface Shutdown {
   /** The hours before blast off at which the new burden starts. */
-  leadTimeH: number;
+  leadTimeH: Overridable;
+  /** What the furnace takes in during `leadTimeH`. */
+  chargedVolumeM3: number;
   hours: BlastHour[];
   casts: BlowDownCast[];
 }
@@ -34,7 +37,8 @@ export function planShutdown(
 ): Result<Shutdown, CastFailure | { code: 'blastTooLow' }> {
   const { basis, values, overrides } = inputs;
   const { ratedBlastNm3min, ratedOutputTpd } = basis.profile;
-  const requiredRatedHours = volumeM3 / calculateDescentRate(inputs);
+  const descentM3PerH = calculateDescentRate(inputs);
+  const requiredRatedHours = volumeM3 / descentM3PerH;
 
   const hours: BlastHour[] = [];
   // Equivalent hours at rated blast against hours before blast off.
@@ -53,7 +57,11 @@ export function planShutdown(
   }
   if (ratedHours[MAX_DESCENT_HOURS][1] < requiredRatedHours) return createFailure({ code: 'blastTooLow' });
 
-  const leadTimeH = invertTable(ratedHours, requiredRatedHours);
+  const leadTimeH = resolveOverride(
+    overrides,
+    { quantity: 'leadTimeH', target: null },
+    invertTable(ratedHours, requiredRatedHours),
+  );
   const tabulateOutput = (ratedTph: number): [number, number][] =>
     ratedHours.map(([beforeH, ratedH]): [number, number] => [-beforeH, -ratedH * ratedTph]).reverse();
   const ironTph = ratedOutputTpd / HOURS_PER_DAY;
@@ -66,7 +74,8 @@ export function planShutdown(
   if (!casts.isOk) return casts;
   return createSuccess({
     leadTimeH,
-    hours: hours.slice(0, Math.ceil(Math.max(leadTimeH, castPeriodH))).reverse(),
+    chargedVolumeM3: descentM3PerH * interpolateTable(ratedHours, leadTimeH.value),
+    hours: hours.slice(0, Math.ceil(Math.max(leadTimeH.value, castPeriodH))).reverse(),
     casts: casts.value,
   });
 }

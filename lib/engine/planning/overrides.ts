@@ -23,6 +23,8 @@ export const OVERRIDE_QUANTITIES = [
   'sprayTph',
   'sprayCapacityTph',
   'salamanderT',
+  'leadTimeH',
+  'restartCastH',
 ] as const;
 export type OverrideQuantity = (typeof OVERRIDE_QUANTITIES)[number];
 

@@ -2,12 +2,14 @@ import type { BlowDownInputs } from '@/lib/engine/blow-down/blowDownInputs';
 import type { BlowDownFailure, BlowDownResult } from '@/lib/engine/blow-down/calculateBlowDownPlan';
 import type { LightCharge } from '@/lib/engine/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/blow-down/planDescent';
+import type { Restart } from '@/lib/engine/blow-down/planRestart';
 import { isCastDry } from '@/lib/engine/blow-down/scheduleCasts';
 import { BAG_FILTER_MAX_TEMP_C, MAX_DESCENT_HOURS } from '@/lib/engine/blow-down/simulateDescent';
 import { roundToDecimals } from '@/lib/engine/math/arithmetic';
 import { calculateLevelFraction } from '@/lib/engine/planning/hearthLevel';
 import type { Band } from '@/lib/engine/status';
 import {
+  checkHearthLevel,
   describeFillingFailure,
   listFillingAdvice,
   listHearthLevelAdvice,
@@ -29,6 +31,9 @@ const MIN_CLEARANCE_M = 1;
 const MAX_BED_ABOVE_TUYERES_M = 2;
 const DESCENT_REDUCTION_PCT = { greenMin: 10, greenMax: 25 };
 const SILICON_PCT = { greenMin: 0.7, greenMax: 1.2 };
+const LEAD_TIME_TOLERANCE_H = 0.5;
+/** With less of its lead time, most of the furnace still holds normal burden. */
+const MIN_LEAD_TIME_FRACTION = 0.5;
 
 /** The most liquid that the last cast may leave, as a fraction of taphole to tuyere. An assumption. */
 const MAX_BLAST_OFF_LEVEL_FRACTION = 0.1;
@@ -155,11 +160,36 @@ function listSprayAdvice({ options }: BlowDownInputs, plan: DescentPlan, band: B
   return advice;
 }
 
+function listLeadTimeAdvice({ method, leadTimeH }: BlowDownResult): Advice[] {
+  const calculatedH = roundToDecimals(leadTimeH.calculatedValue, 1);
+  const remedy = `Start it ${formatQuantity(calculatedH, 1, 'h')} ahead.`;
+  const band = {
+    greenMin: calculatedH - LEAD_TIME_TOLERANCE_H,
+    amberMin: MIN_LEAD_TIME_FRACTION * calculatedH,
+    greenMax: method === 'bank' ? calculatedH + LEAD_TIME_TOLERANCE_H : undefined,
+  };
+  return adviseOnCheck(
+    { value: leadTimeH.value, decimals: 1, band },
+    {
+      low: `The new burden starts too late to get down the furnace, so the hearth may chill. ${remedy}`,
+      high: `The banking burden starts so early that its coke blank burns before blast off. ${remedy}`,
+    },
+  );
+}
+
+function listRestartAdvice({ levelFraction }: Restart): Advice[] {
+  const check = checkHearthLevel([{ levelFraction }]);
+  return adviseOnCheck(check, {
+    high: `Slag rises to ${formatQuantity(check.value, 0, '%')} of the height to the tuyeres before the first cast after the restart. Open it earlier.`,
+  });
+}
+
 function listTimelineAdvice(inputs: BlowDownInputs, result: BlowDownResult, topTempBand: Band): Advice[] {
   const { ratedBlastNm3min } = inputs.basis.profile;
   const hours = result.method === 'stop' ? [...result.hours, ...result.restart.hours] : result.hours;
   return [
     ...(result.method === 'descent' ? listSprayAdvice(inputs, result, topTempBand) : []),
+    ...(result.method === 'stop' ? listRestartAdvice(result.restart) : []),
     ...adviseOnCheck(
       {
         value: Math.max(...hours.map((entry) => entry.blastNm3min.value)),
@@ -196,10 +226,12 @@ export function listBlowDownFindings(
       ...listPurposeAdvice(inputs, result),
       ...(result.method === 'descent' ? listTargetLevelAdvice(inputs, result) : []),
     ],
-    burden:
-      result.method === 'bank'
+    burden: [
+      ...(result.method === 'bank'
         ? listFillingAdvice(result.filling, 'banked', inputs.values, inputs.basis.profile)
-        : listChargeAdvice(inputs, result.charge, result.method === 'descent'),
+        : listChargeAdvice(inputs, result.charge, result.method === 'descent')),
+      ...listLeadTimeAdvice(result),
+    ],
     timeline: listTimelineAdvice(inputs, result, topTempBand),
     tapping: [...listHearthLevelAdvice(result.casts), ...listLastCastAdvice(inputs, result)],
   };

@@ -52,7 +52,7 @@ export function listBlowDownCharts(
   if (result.method === 'descent') return listDescentCharts(result, basis);
   const shutdownChart = createPlanChart('Blast', 'Blast before the stop', {
     ...buildBlastChart(result.hours, 'Hours to blast off'),
-    markers: [{ axis: 'x', value: -result.leadTimeH, label: 'Start charging' }],
+    markers: [{ axis: 'x', value: -result.leadTimeH.value, label: 'Start charging' }],
   });
   if (result.method === 'bank') return [shutdownChart];
   return [
@@ -64,7 +64,7 @@ export function listBlowDownCharts(
     shutdownChart,
     createPlanChart('Restart', 'Restart ramp', {
       ...buildBlastChart(result.restart.hours, 'Hours after blast on'),
-      markers: [{ axis: 'x', value: result.restart.firstCastH, label: 'First cast' }],
+      markers: [{ axis: 'x', value: result.restart.firstCastH.value, label: 'First cast' }],
     }),
   ];
 }

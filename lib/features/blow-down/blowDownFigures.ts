@@ -32,9 +32,9 @@ export function listBlowDownHeadlines(result: BlowDownResult, originAt: string |
   }
   const start = {
     label: 'Charge from',
-    value: formatNumber(-result.leadTimeH, 1),
+    value: formatNumber(-result.leadTimeH.value, 1),
     unit: 'h',
-    note: formatClockTime(originAt, -result.leadTimeH) ?? 'to blast off',
+    note: formatClockTime(originAt, -result.leadTimeH.value) ?? 'to blast off',
   };
   if (result.method === 'bank') {
     const { cokeT, cokeRatio, chargeCount } = result.filling;
@@ -66,9 +66,9 @@ export function describeChargingStart(
   { method, charge, leadTimeH }: DescentPlan | StopPlan,
   originAt: string | null,
 ): string {
-  const clockText = originAt === null ? '' : ` on ${formatClockTime(originAt, -leadTimeH)},`;
+  const clockText = originAt === null ? '' : ` on ${formatClockTime(originAt, -leadTimeH.value)},`;
   const origin = method === 'descent' ? 'the last charge' : 'blast off';
-  return `Start this burden${clockText} ${formatQuantity(leadTimeH, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
+  return `Start this burden${clockText} ${formatQuantity(leadTimeH.value, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
 }
 
 /** Returns a note when `ironFlowTPerMin` is more than one taphole usually passes at this furnace size. */

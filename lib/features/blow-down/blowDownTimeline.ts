@@ -22,14 +22,15 @@ const FULL_BLAST_OFF_ACTION = {
 /** A restart after a longer stop than this begins with tuyeres plugged. Evidence level: practice. */
 const MAX_STOP_WITH_OPEN_TUYERES_H = 24;
 
-/** Returns an entry that has no set point of its own. */
+/** Returns an entry for an event inside an hour, or at the end of the last one. */
 function createEventEntry(
   id: string,
   timeH: number,
   blastNm3min: number | null,
   actions: TimelineAction[],
+  setPoints: TimelineEntry['setPoints'] = {},
 ): TimelineEntry {
-  return { id, timeH, hour: timeH, blastNm3min, actions, isMilestone: true, conditions: '', setPoints: {} };
+  return { id, timeH, hour: null, blastNm3min, actions, isMilestone: true, conditions: '', setPoints };
 }
 
 function listDescentEvents(current: DescentHour, previous: DescentHour | undefined): TimelineAction[] {
@@ -92,12 +93,18 @@ function listDescentEntries(inputs: TimelineInputs, plan: DescentPlan): Timeline
       : 'measured level and cumulative blast';
   const isStillConnected = plan.hours.every((entry) => entry.gasRoute === 'network');
   return [
-    createEventEntry('start', -plan.leadTimeH, null, [
-      {
-        title: 'Start the light burden',
-        detail: `${formatCount(plan.charge.chargeCount, 'charge')}. Take coal off as they reach the tuyeres.`,
-      },
-    ]),
+    createEventEntry(
+      'start',
+      -plan.leadTimeH.value,
+      null,
+      [
+        {
+          title: 'Start the light burden',
+          detail: `${formatCount(plan.charge.chargeCount, 'charge')}. Take coal off as they reach the tuyeres.`,
+        },
+      ],
+      { leadTimeH: plan.leadTimeH },
+    ),
     ...hourEntries,
     createEventEntry('end', plan.durationH, 0, [
       {
@@ -112,15 +119,25 @@ function listDescentEntries(inputs: TimelineInputs, plan: DescentPlan): Timeline
 }
 
 function listShutdownEntries(plan: StopPlan | BankPlan): TimelineEntry[] {
+  const describeCharges = (chargeText: string, goal: string): string =>
+    plan.leadTimeH.isOverridden
+      ? `${chargeText}, from the time that you entered.`
+      : `${chargeText}, so that ${goal} at blast off.`;
   const startAction =
     plan.method === 'stop'
       ? {
           title: 'Start the stop burden',
-          detail: `${formatCount(plan.charge.chargeCount, 'charge')}, so that the first reaches the bosh at blast off.`,
+          detail: describeCharges(
+            formatCount(plan.charge.chargeCount, 'charge'),
+            'the first reaches the bosh',
+          ),
         }
       : {
           title: 'Start the banking burden',
-          detail: `${formatCount(plan.filling.chargeCount, 'charge')}, coke blank first, so that it reaches the tuyeres at blast off.`,
+          detail: describeCharges(
+            `${formatCount(plan.filling.chargeCount, 'charge')}, coke blank first`,
+            'it reaches the tuyeres',
+          ),
         };
   const lastHourAction = {
     title: 'Stop oxygen and coal',
@@ -144,7 +161,7 @@ function listShutdownEntries(plan: StopPlan | BankPlan): TimelineEntry[] {
       : [FULL_BLAST_OFF_ACTION];
   return [
     ...hourEntries,
-    createEventEntry('start', -plan.leadTimeH, null, [startAction]),
+    createEventEntry('start', -plan.leadTimeH.value, null, [startAction], { leadTimeH: plan.leadTimeH }),
     createEventEntry('end', 0, 0, endActions),
   ];
 }
@@ -184,9 +201,18 @@ function listRestartEntries({ values }: TimelineInputs, { restart }: StopPlan): 
       conditions: hour === 0 ? '' : `${formatQuantity(hour, 0, 'h')} after blast on`,
       setPoints: { restartBlastNm3min: blastNm3min },
     })),
-    createEventEntry('restart-cast', values.stopHours + restart.firstCastH, null, [
-      { title: 'Open the taphole by now', detail: 'The hearth reaches its amber level.' },
-    ]),
+    createEventEntry(
+      'restart-cast',
+      values.stopHours + restart.firstCastH.value,
+      null,
+      [
+        {
+          title: 'Open the taphole by now',
+          detail: `The slag reaches ${formatQuantity(100 * restart.levelFraction, 0, '%')} of the height to the tuyeres.`,
+        },
+      ],
+      { restartCastH: restart.firstCastH },
+    ),
   ];
 }
 

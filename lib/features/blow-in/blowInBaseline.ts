@@ -49,11 +49,13 @@ export function createBaseline(
     furnaceBurden: resolveFurnaceBurden(basis.furnaceBurden),
     inputs: values,
     overrides: plan.overrides,
-    timeline: buildBlowInTimeline({ purpose: plan.purpose, values }, result).map(({ hour, actions }) => ({
-      hour,
-      action: describeActions(actions),
-      blastNm3min: result.hours[hour].blastNm3min.value,
-    })),
+    timeline: buildBlowInTimeline({ purpose: plan.purpose, values }, result).map(
+      ({ timeH: hour, actions }) => ({
+        hour,
+        action: describeActions(actions),
+        blastNm3min: result.hours[hour].blastNm3min.value,
+      }),
+    ),
     predictions: {
       firstSlagH: result.firstSlagH,
       firstCastH: result.firstCastH,

@@ -167,4 +167,18 @@ export const OVERRIDE_INPUTS: InputDefinitions<OverrideQuantity> = {
     'The most iron that may lie below the taphole.',
     'The ladles and pit volume to prepare.',
   ),
+  leadTimeH: defineOverride(
+    'Charging lead time',
+    { unit: 'h', min: 0.5, max: 96, decimals: 1 },
+    'The time that the burden takes to descend',
+    'The hours before blast off at which the stop or banking burden starts. In a blow-down, the hours before the last charge.',
+    'The start of the timeline and, except in a bank, the number of light charges and their extra coke.',
+  ),
+  restartCastH: defineOverride(
+    'First cast after restart',
+    { unit: 'h', min: 0.1, max: 48, decimals: 1 },
+    'When the hearth reaches its amber level',
+    'The hours from blast on to the opening of the first cast after a planned stop.',
+    'The hearth level at that cast.',
+  ),
 };

@@ -24,8 +24,8 @@ export interface TimelineEntry {
   reportCells?: Record<string, string>;
   /** Null for an event inside an hour. */
   blastNm3min: number | null;
-  /** The override target of `setPoints`. */
-  hour: number;
+  /** The override target of `setPoints`. Null for values that a plan has once. */
+  hour: number | null;
   setPoints: Partial<Record<OverrideQuantity, Overridable>>;
 }
 

@@ -107,7 +107,21 @@ describe('a planned stop', () => {
   it('starts charging an hour earlier when an hour before it has no blast', () => {
     const { leadTimeH } = planStop(16, { overrides: [createOverride('blastNm3min', -3, 0)] });
 
-    expect(leadTimeH).toBeCloseTo(planStop(16).leadTimeH + 1, 9);
+    expect(leadTimeH.value).toBeCloseTo(planStop(16).leadTimeH.value + 1, 9);
+  });
+
+  it('doubles the charges when the entered lead time is twice as long', () => {
+    const countCharges = (leadTimeH) =>
+      planStop(16, {
+        inputs: { lastHourBlastPct: 100 },
+        overrides: [createOverride('leadTimeH', null, leadTimeH)],
+      }).charge.chargeCount;
+
+    expect(countCharges(40) / countCharges(20)).toBeCloseTo(2, 1);
+  });
+
+  it('makes the first cast after the restart at the amber level', () => {
+    expect(planStop(16).restart.levelFraction).toBeCloseTo(0.7, 6);
   });
 
   it('restarts after 8 h in equal steps from 60 % to rated blast', () => {

@@ -134,3 +134,26 @@ it('allows a bell top a higher top temperature', () => {
     evaluateBlowDown({ furnace: { topType: 'bell' }, inputs: { topTargetC: 420 } }).findings.timeline,
   ).toEqual([]);
 });
+
+it.each([
+  ['tuyere', 4, 'amber', 'starts too late'],
+  ['tuyere', 1, 'red', 'starts too late'],
+  ['reline', 1, 'red', 'starts too late'],
+  ['longStop', 20, 'amber', 'burns before blast off'],
+])('finds that a %s plan with an entered lead time of %d h is %s', (purpose, leadTimeH, tone, text) => {
+  const { findings } = evaluateBlowDown({
+    purpose,
+    overrides: [createOverride('leadTimeH', null, leadTimeH)],
+  });
+
+  expect(findings.burden).toContainEqual(matchFinding(tone, text));
+});
+
+it('is red when the entered first cast after a restart lets the slag reach the tuyeres', () => {
+  const { findings } = evaluateBlowDown({
+    purpose: 'tuyere',
+    overrides: [createOverride('restartCastH', null, 6)],
+  });
+
+  expect(findings.timeline).toContainEqual(matchFinding('red', 'first cast after the restart'));
+});
