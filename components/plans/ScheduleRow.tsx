@@ -57,7 +57,7 @@ export function ScheduleRow({
         <ScheduleText detail={clockTime} />
       </Column>
       <Column shouldFill>{children}</Column>
-      {value ? (
+      {value || isOverridden ? (
         <Column style={styles.value}>
           <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3}>
             {value}
