@@ -19,8 +19,10 @@ function groupThousands(numberText: string, separator: string): string {
 /** Returns `value` with `decimals` digits and thousands commas, such as "−1,250.5". */
 export function formatNumber(value: number | null, decimals: number): string {
   if (value === null || !Number.isFinite(value)) return MISSING_VALUE_TEXT;
-  const sign = roundToDecimals(value, decimals) < 0 ? '−' : '';
-  return sign + groupThousands(Math.abs(value).toFixed(decimals), ',');
+  const digits = Math.abs(value).toFixed(decimals);
+  const roundedValue = Number(digits);
+  const sign = value < 0 && roundedValue > 0 ? '−' : '';
+  return sign + (roundedValue < 1000 ? digits : groupThousands(digits, ','));
 }
 
 /** Like `formatNumber`, with a plus sign before a positive value. */

@@ -37,35 +37,37 @@ export type SimulationFailure =
   | { code: 'tooManyOpenTuyeres'; hour: number }
   | { code: 'castOutOfOrder'; castNumber: number };
 
+/** Returns the burnt carbon that brings the hearth to amber after `previous`, or makes the first cast's iron. */
+function calculateDueCarbon(
+  { basis: { profile }, values }: BlowInInputs,
+  curve: ProductionCurve,
+  previous: SimulatedCast | undefined,
+): number {
+  if (!previous)
+    return Math.min(
+      invertTable(curve.ironT, values.firstCastIronTPerM3 * profile.innerVolumeM3),
+      invertTable(curve.levelFraction, HEARTH_AMBER_FRACTION),
+    );
+  const { ironT, slagT } = previous.remainder;
+  const tappedLevelFraction =
+    interpolateTable(curve.levelFraction, previous.carbonT) - calculateLevelFraction(ironT, slagT, profile);
+  return invertTable(curve.levelFraction, tappedLevelFraction + HEARTH_AMBER_FRACTION);
+}
+
 /**
- * Returns the time at which the cast after `previous` is due, or Infinity when that lies beyond
- * `carbonByTime`. A cast is due at the amber hearth level at the latest.
+ * Returns the time at which the cast after `previous` is due: when `dueCarbonT` is burnt, or after
+ * `castIntervalH` if that is sooner. The first cast is due at Infinity until that carbon is burnt.
  */
 function findDueTime(
-  { basis, values }: BlowInInputs,
-  curve: ProductionCurve,
+  castIntervalH: number,
   carbonByTime: InterpolationTable,
+  dueCarbonT: number,
   previous: SimulatedCast | undefined,
 ): number {
   const burntCarbonT = carbonByTime[carbonByTime.length - 1][1];
-  function findTime(table: InterpolationTable, value: number): number {
-    const carbonT = invertTable(table, value);
-    return carbonT <= burntCarbonT ? invertTable(carbonByTime, carbonT) : Infinity;
-  }
-
-  const findAmberTime = (tappedLevelFraction: number): number =>
-    findTime(curve.levelFraction, tappedLevelFraction + HEARTH_AMBER_FRACTION);
-
-  if (!previous) {
-    const ironTimeH = findTime(curve.ironT, values.firstCastIronTPerM3 * basis.profile.innerVolumeM3);
-    return Math.max(MIN_FIRST_CAST_H, Math.min(ironTimeH, findAmberTime(0)));
-  }
-  const { timeH, carbonT, remainder } = previous;
-  const amberTimeH = findAmberTime(
-    interpolateTable(curve.levelFraction, carbonT) -
-      calculateLevelFraction(remainder.ironT, remainder.slagT, basis.profile),
-  );
-  return clampValue(amberTimeH, timeH.value + MIN_CAST_INTERVAL_H, timeH.value + values.castIntervalH);
+  const dueH = dueCarbonT <= burntCarbonT ? invertTable(carbonByTime, dueCarbonT) : Infinity;
+  if (!previous) return Math.max(MIN_FIRST_CAST_H, dueH);
+  return clampValue(dueH, previous.timeH.value + MIN_CAST_INTERVAL_H, previous.timeH.value + castIntervalH);
 }
 
 /** Steps hour by hour until ore has reached the tuyeres and `castCount` casts are made. */
@@ -77,11 +79,12 @@ export function simulateBlowIn(
   const hours: BlowInHour[] = [];
   const casts: SimulatedCast[] = [];
   const carbonByTime: [number, number][] = [[0, 0]];
+  const dueCarbonsT = [calculateDueCarbon(inputs, curve, undefined)];
   const planCastTime = (index: number): Overridable =>
     resolveOverride(
       overrides,
       { quantity: 'castTimeH', target: index + 1 },
-      findDueTime(inputs, curve, carbonByTime, casts[index - 1]),
+      findDueTime(values.castIntervalH, carbonByTime, dueCarbonsT[index], casts[index - 1]),
     );
 
   function appendCast(timeH: Overridable): void {
@@ -100,6 +103,7 @@ export function simulateBlowIn(
       levelFraction: calculateLevelFraction(ironT, slagT, basis.profile),
       carbonT,
     });
+    dueCarbonsT.push(calculateDueCarbon(inputs, curve, casts.at(-1)));
   }
 
   let burntCarbonT = 0;

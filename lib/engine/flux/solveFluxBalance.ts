@@ -78,20 +78,25 @@ function calculateFluxedSlag(problem: FluxProblem, masses: FluxMasses): SlagOxid
   );
 }
 
-/**
- * Returns the least total flux, with no negative mass, for which CaO = B2 × SiO2,
- * MgO = target × slag and Al2O3 ≤ ceiling × slag. The targets are added one at a time, so that a
- * failure identifies the one that cannot be met.
- */
-export function solveFluxBalance(problem: FluxProblem): Result<FluxMasses, FluxFailure> {
+/** Adds the targets of an infeasible `problem` one at a time, and returns the first that cannot be met. */
+function findUnreachableTarget(problem: FluxProblem): FluxFailure {
   let masses: FluxMasses = {};
-  for (const [index, target] of TARGET_ORDER.entries()) {
+  let index = 0;
+  for (; index < TARGET_ORDER.length - 1; index += 1) {
     const nextMasses = minimizeFlux(problem, TARGET_ORDER.slice(0, index + 1));
-    if (!nextMasses) {
-      const excess = calculateExcess(calculateFluxedSlag(problem, masses), problem)[target];
-      return createFailure({ target, position: excess > 0 ? 'high' : 'low' });
-    }
+    if (!nextMasses) break;
     masses = nextMasses;
   }
-  return createSuccess(masses);
+  const target = TARGET_ORDER[index];
+  const excess = calculateExcess(calculateFluxedSlag(problem, masses), problem)[target];
+  return { target, position: excess > 0 ? 'high' : 'low' };
+}
+
+/**
+ * Returns the least total flux, with no negative mass, for which CaO = B2 × SiO2,
+ * MgO = target × slag and Al2O3 ≤ ceiling × slag.
+ */
+export function solveFluxBalance(problem: FluxProblem): Result<FluxMasses, FluxFailure> {
+  const masses = minimizeFlux(problem, TARGET_ORDER);
+  return masses ? createSuccess(masses) : createFailure(findUnreachableTarget(problem));
 }

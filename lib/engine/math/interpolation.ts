@@ -6,16 +6,29 @@ export function interpolateLinear(start: number, end: number, fraction: number):
   return start + (end - start) * fraction;
 }
 
+/**
+ * Returns the other coordinate at the first point where column `keyIndex` of `table` reaches `key`.
+ * That column must not decrease. Outside the table, the end values hold.
+ */
+export function interpolateByColumn(table: InterpolationTable, keyIndex: 0 | 1, key: number): number {
+  let upperIndex = 0;
+  let endIndex = table.length;
+  while (upperIndex < endIndex) {
+    const middleIndex = (upperIndex + endIndex) >>> 1;
+    if (table[middleIndex][keyIndex] >= key) endIndex = middleIndex;
+    else upperIndex = middleIndex + 1;
+  }
+
+  const valueIndex = 1 - keyIndex;
+  if (upperIndex === 0) return table[0][valueIndex];
+  const lower = table[upperIndex - 1];
+  if (upperIndex === table.length) return lower[valueIndex];
+  const upper = table[upperIndex];
+  const fraction = (key - lower[keyIndex]) / (upper[keyIndex] - lower[keyIndex]);
+  return interpolateLinear(lower[valueIndex], upper[valueIndex], fraction);
+}
+
 /** Interpolates `table` linearly at `x`, and holds the end values outside it. */
 export function interpolateTable(table: InterpolationTable, x: number): number {
-  if (x <= table[0][0]) return table[0][1];
-  // Scenes call this per vertex. Without a JIT, an indexed loop is several times faster than `findIndex`.
-  for (let index = 1; index < table.length; index += 1) {
-    const upper = table[index];
-    if (x <= upper[0]) {
-      const lower = table[index - 1];
-      return interpolateLinear(lower[1], upper[1], (x - lower[0]) / (upper[0] - lower[0]));
-    }
-  }
-  return table[table.length - 1][1];
+  return interpolateByColumn(table, 0, x);
 }

@@ -54,14 +54,12 @@ function describeCast(cast: BlowInCast): TimelineAction {
   };
 }
 
-function listEvents(
+function listPlannedEvents(
   inputs: TimelineInputs,
-  result: BlowInResult,
   current: BlowInHour,
   previous: BlowInHour,
   isGasTestDue: boolean,
 ): TimelineAction[] {
-  const isInHour = (timeH: number): boolean => Math.floor(timeH) === current.hour;
   const openedCount = current.openTuyereCount.value - previous.openTuyereCount.value;
   const events: TimelineAction[] = [];
   if (current.hour === 0) {
@@ -77,27 +75,48 @@ function listEvents(
     });
   if (openedCount < 0)
     events.push({ title: `Plug ${formatCount(-openedCount, 'tuyere')}`, detail: 'Only with the blast off.' });
-  if (isInHour(result.firstSlagH))
-    events.push({
-      title: 'First slag forms',
-      detail: 'Have the cast house ready. Watch the tuyeres for slag.',
+  return events;
+}
+
+/** Returns the predicted events, indexed by hour. */
+function listPredictedEvents({
+  firstSlagH,
+  firstOreH,
+  casts,
+}: BlowInResult): (TimelineAction[] | undefined)[] {
+  const eventsByHour: (TimelineAction[] | undefined)[] = [];
+  function addEvent(timeH: number, event: TimelineAction): void {
+    const hour = Math.floor(timeH);
+    eventsByHour[hour] = [...(eventsByHour[hour] ?? []), event];
+  }
+  addEvent(firstSlagH, {
+    title: 'First slag forms',
+    detail: 'Have the cast house ready. Watch the tuyeres for slag.',
+  });
+  if (firstOreH > 0)
+    addEvent(firstOreH, {
+      title: 'Ore reaches the tuyeres',
+      detail: 'Hold the blast back if its pressure climbs.',
     });
-  if (isInHour(result.firstOreH) && result.firstOreH > 0)
-    events.push({ title: 'Ore reaches the tuyeres', detail: 'Hold the blast back if its pressure climbs.' });
-  return [...events, ...result.casts.filter((cast) => isInHour(cast.timeH.value)).map(describeCast)];
+  for (const cast of casts) addEvent(cast.timeH.value, describeCast(cast));
+  return eventsByHour;
 }
 
 export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult): TimelineEntry[] {
   const gasTestHour = result.hours
     .filter((entry) => entry.blastNm3min.value > 0)
     .at(inputs.values.gasConnectionH);
+  const predictedEvents = listPredictedEvents(result);
   return result.hours.map((current, index) => {
     const { hour, blastNm3min, blastTempC, openTuyereCount } = current;
     const previous = result.hours[Math.max(0, index - 1)];
     const tempText = formatNumber(blastTempC.value, 0);
     return {
       ...planHourActions(
-        listEvents(inputs, result, current, previous, current === gasTestHour),
+        [
+          ...listPlannedEvents(inputs, current, previous, current === gasTestHour),
+          ...(predictedEvents[hour] ?? []),
+        ],
         previous.blastNm3min.value,
         blastNm3min.value,
       ),
