@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
+import { useColorStyles } from '@/components/ui/colorStyles';
 import { Row } from '@/components/ui/Layout';
 import { useColors, useThemeName } from '@/components/ui/theme';
 import { FONT_FAMILIES, RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '@/lib/design/tokens';
@@ -22,21 +23,20 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactElement {
   const colors = useColors();
+  const colorStyles = useColorStyles();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.inputBorder;
-  const borderColor = isInvalid ? colors.danger : validBorderColor;
+  const validBorderColor = isFocused ? 'primary' : 'inputBorder';
+  const borderColor = isInvalid ? 'danger' : validBorderColor;
   return (
     <Row
       gap="xs"
       style={[
         inputStyles.box,
-        {
-          backgroundColor: colors.surface,
-          borderColor,
-          borderStyle: isDashed && !isFocused ? 'dashed' : 'solid',
-        },
-        isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
+        colorStyles.background.surface,
+        colorStyles.border[borderColor],
+        isDashed && !isFocused ? styles.dashed : styles.solid,
+        isFocused && { boxShadow: `0 0 0 1px ${colors[borderColor]}` },
       ]}
     >
       {leading}
@@ -51,7 +51,7 @@ export function InputBox({
         }}
         style={[
           styles.input,
-          { color: colors.text },
+          colorStyles.text.text,
           !inputProps.value && styles.empty,
           inputProps.multiline && styles.multiline,
         ]}
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
     fontSize: TEXT_VARIANTS.input.fontSize,
     fontVariant: ['tabular-nums'],
   },
+  solid: { borderStyle: 'solid' },
+  dashed: { borderStyle: 'dashed' },
   empty: { fontFamily: FONT_FAMILIES.regular },
   multiline: { ...TEXT_VARIANTS.body, minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 });

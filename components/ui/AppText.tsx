@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TEXT_VARIANTS, type ColorName } from '@/lib/design/tokens';
-import { useColors } from './theme';
+import { useColorStyles } from './colorStyles';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -18,11 +18,11 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.text, styles[variant], colorStyles.text[color], align && styles[align], style]}
       {...textProps}
     />
   );
@@ -31,4 +31,6 @@ export function AppText({
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

@@ -1,21 +1,16 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACING } from '@/lib/design/tokens';
-import { useColors } from './theme';
+import { useColorStyles } from './colorStyles';
 
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {
-  const colors = useColors();
-  return (
-    <View
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }, style]}
-      {...viewProps}
-    />
-  );
+  const { background, border } = useColorStyles();
+  return <View style={[styles.card, background.surface, border.border, style]} {...viewProps} />;
 }
 
 export function Divider(): ReactElement {
-  const colors = useColors();
-  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+  const { background } = useColorStyles();
+  return <View style={[styles.divider, background.border]} />;
 }
 
 /** A card of edge-to-edge rows with a divider between each two. */
@@ -36,5 +31,6 @@ export function ListCard({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, gap: SPACING.md, borderWidth: 1, borderRadius: RADIUS.card },
+  divider: { height: 1 },
   list: { padding: 0, gap: 0, overflow: 'hidden' },
 });

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '@/lib/design/tokens';
+import { buildRecord, getKeys } from '@/lib/engine/records';
+
+const ALIGNMENTS = ['center', 'flex-start', 'flex-end', 'baseline', 'stretch'] as const;
+const JUSTIFICATIONS = ['center', 'space-between', 'flex-end'] as const;
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -9,26 +13,36 @@ interface ColumnProps extends ViewProps {
 }
 
 interface RowProps extends ColumnProps {
-  align?: 'center' | 'flex-start' | 'flex-end' | 'baseline' | 'stretch';
-  justify?: 'center' | 'space-between' | 'flex-end';
+  align?: (typeof ALIGNMENTS)[number];
+  justify?: (typeof JUSTIFICATIONS)[number];
   shouldWrap?: boolean;
 }
 
 export function Column({ gap, shouldFill, style, ...viewProps }: ColumnProps): ReactElement {
-  return <View style={[gap && { gap: SPACING[gap] }, shouldFill && styles.fill, style]} {...viewProps} />;
+  return <View style={[gap && gapStyles[gap], shouldFill && styles.fill, style]} {...viewProps} />;
 }
 
 export function Row({
+  gap,
+  shouldFill,
   align = 'center',
   justify,
   shouldWrap,
   style,
-  ...columnProps
+  ...viewProps
 }: RowProps): ReactElement {
   return (
-    <Column
-      style={[styles.row, { alignItems: align, justifyContent: justify }, shouldWrap && styles.wrap, style]}
-      {...columnProps}
+    <View
+      style={[
+        styles.row,
+        alignStyles[align],
+        justify && justifyStyles[justify],
+        shouldWrap && styles.wrap,
+        gap && gapStyles[gap],
+        shouldFill && styles.fill,
+        style,
+      ]}
+      {...viewProps}
     />
   );
 }
@@ -38,3 +52,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
 });
+const gapStyles = StyleSheet.create(buildRecord(getKeys(SPACING), (size) => ({ gap: SPACING[size] })));
+const alignStyles = StyleSheet.create(buildRecord(ALIGNMENTS, (alignItems) => ({ alignItems })));
+const justifyStyles = StyleSheet.create(
+  buildRecord(JUSTIFICATIONS, (justifyContent) => ({ justifyContent })),
+);

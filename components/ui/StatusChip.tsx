@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, TONE_COLORS, type Tone } from '@/lib/design/tokens';
 import type { StatusLabel } from '@/lib/reports/report';
 import { AppText } from './AppText';
+import { useColorStyles } from './colorStyles';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { useColors } from './theme';
 
 export const STATUS_ICONS: Partial<Record<Tone, LucideIcon>> = {
   green: CircleCheck,
@@ -25,7 +25,7 @@ interface StatusChipProps extends StatusLabel {
 }
 
 export function StatusChip({ tone, label, subject, isPlain }: StatusChipProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const { foreground, background } = TONE_COLORS[tone];
   const icon = STATUS_ICONS[tone];
   const accessibilityProps =
@@ -33,7 +33,7 @@ export function StatusChip({ tone, label, subject, isPlain }: StatusChipProps): 
   return (
     <Row
       gap="xs"
-      style={[styles.chip, !isPlain && [styles.pill, { backgroundColor: colors[background] }]]}
+      style={[styles.chip, !isPlain && [styles.pill, colorStyles.background[background]]]}
       {...accessibilityProps}
     >
       {icon && <Icon icon={icon} size={15} color={foreground} />}
