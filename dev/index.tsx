@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import appConfig from '@/app.json';
 import { AppRoot } from '@/components/AppRoot';
 import { PremiumAd } from '@/components/premium/PremiumAd';
@@ -14,6 +15,9 @@ import { FakeBilling } from './fakes/FakeBilling';
 import { offlineNetwork } from './fakes/offlineNetwork';
 import { readFakeOption } from './fakes/readFakeOption';
 import { DEV_SERVER_PORT } from './server/devServerPort';
+
+// A phone detaches inactive tabs by default. This makes the browser preview do the same.
+enableScreens();
 
 /** A phone keeps its native services. The import is dynamic because a browser bundle cannot contain them. */
 async function loadPlatformServices(): Promise<PlatformServices> {
