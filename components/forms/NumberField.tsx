@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, usePressHandler } from '@/components/ui/Touchable';
 import { SPACING } from '@/lib/design/tokens';
 import { formatNumber } from '@/lib/inputs/formatNumber';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
@@ -48,6 +48,26 @@ export function NumberField({
   );
 }
 
+interface OverrideStatusProps {
+  fieldName: string;
+  resetLabel: string;
+  onReset: () => void;
+}
+
+function OverrideStatus({ fieldName, resetLabel, onReset }: OverrideStatusProps): ReactElement {
+  const handlePress = usePressHandler(onReset);
+  return (
+    <Row justify="space-between" shouldWrap style={styles.status}>
+      <AppText variant="caption">Entered</AppText>
+      <Touchable aria-label={`Reset ${fieldName}`} hitSlop={RESET_HIT_SLOP} onPress={handlePress}>
+        <AppText variant="captionStrong" color="primary">
+          {resetLabel}
+        </AppText>
+      </Touchable>
+    </Row>
+  );
+}
+
 /** A field for a calculated value, passed as `defaultValue`. A typed override is marked and can be reset. */
 export function OverrideField(props: NumberFieldProps): ReactElement {
   const { definition, value, defaultValue, onChange } = props;
@@ -60,20 +80,13 @@ export function OverrideField(props: NumberFieldProps): ReactElement {
           Calculated
         </AppText>
       ) : (
-        <Row justify="space-between" shouldWrap style={styles.status}>
-          <AppText variant="caption">Entered</AppText>
-          <Touchable
-            aria-label={`Reset ${fieldName}`}
-            hitSlop={RESET_HIT_SLOP}
-            onPress={() => onChange(null)}
-          >
-            <AppText variant="captionStrong" color="primary">
-              {defaultValue === null
-                ? 'Reset'
-                : `Reset to ${formatNumber(defaultValue, definition.decimals)}`}
-            </AppText>
-          </Touchable>
-        </Row>
+        <OverrideStatus
+          fieldName={fieldName}
+          resetLabel={
+            defaultValue === null ? 'Reset' : `Reset to ${formatNumber(defaultValue, definition.decimals)}`
+          }
+          onReset={() => onChange(null)}
+        />
       )}
     </Column>
   );

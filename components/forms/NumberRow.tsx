@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, usePressHandler } from '@/components/ui/Touchable';
 import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
 import { FieldError } from './InputBox';
 import type { NumberFieldProps } from './NumberField';
@@ -32,11 +32,13 @@ export function NumberRow({
 }: NumberRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const draft = useNumberDraft(binding, accessibilityLabel);
+  const handlePress = usePressHandler(onPress);
+  const isPressable = onPress !== undefined;
   const heading = (
     <>
       <Row gap="xs">
         <AppText variant="bodyStrong">{title}</AppText>
-        {onPress && <Icon icon={ChevronRight} size={16} />}
+        {isPressable && <Icon icon={ChevronRight} size={16} />}
       </Row>
       {subtitle ? (
         <AppText variant="caption" color="textSecondary">
@@ -48,8 +50,8 @@ export function NumberRow({
   return (
     <Column gap="xs" style={styles.row}>
       <Row gap="sm" shouldWrap>
-        {onPress ? (
-          <Touchable aria-label={`Edit ${title}`} onPress={onPress} style={styles.heading}>
+        {isPressable ? (
+          <Touchable aria-label={`Edit ${title}`} onPress={handlePress} style={styles.heading}>
             {heading}
           </Touchable>
         ) : (

@@ -5,7 +5,7 @@ import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '@/lib/design/toke
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useColors } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, usePressHandler } from './Touchable';
 
 export interface Action {
   label: string;
@@ -43,12 +43,13 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = VARIANT_COLORS[variant];
+  const handlePress = usePressHandler(onPress);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         { minHeight: TOUCH_TARGET[size], backgroundColor: colors[background] },
@@ -73,11 +74,12 @@ export function TextButton({
   color = 'primary',
   isSmall,
 }: Action & { color?: ColorName; isSmall?: boolean }): ReactElement {
+  const handlePress = usePressHandler(onPress);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={styles.target}
     >
       <AppText variant={isSmall ? 'captionStrong' : 'button'} color={color}>
@@ -94,8 +96,9 @@ export function IconButton({
   icon,
   color,
 }: Action & { icon: LucideIcon; color?: ColorName }): ReactElement {
+  const handlePress = usePressHandler(onPress);
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.target}>
+    <Touchable aria-label={label} disabled={isDisabled} onPress={handlePress} style={styles.target}>
       <Icon icon={icon} size={24} color={color} />
     </Touchable>
   );

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
 import { AppText } from './AppText';
+import { useColorStyles } from './colorStyles';
 import { Row } from './Layout';
-import { useColors } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, usePressHandler } from './Touchable';
 
 export interface Choice<Value> {
   value: Value;
@@ -19,6 +19,38 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface SegmentProps {
+  label: string;
+  isSelected: boolean;
+  /** Uses smaller text, and a width that follows the label. */
+  isCompact: boolean;
+  onSelect: () => void;
+}
+
+function Segment({ label, isSelected, isCompact, onSelect }: SegmentProps): ReactElement {
+  const { background, border } = useColorStyles();
+  const handlePress = usePressHandler(onSelect);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={handlePress}
+      style={[styles.segmentTarget, !isCompact && styles.equalWidth]}
+    >
+      <View style={[styles.segment, isSelected && [background.surface, border.border]]}>
+        <AppText
+          variant={isCompact ? 'captionStrong' : 'button'}
+          color={isSelected ? 'text' : 'textSecondary'}
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 /** Two to five short choices that share the width. */
 export function SegmentedControl<Value>({
   label,
@@ -26,42 +58,23 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: ChoicesProps<Value>): ReactElement {
-  const colors = useColors();
+  const { background } = useColorStyles();
   return (
     <Row
       role="radiogroup"
       aria-label={label}
       align="stretch"
-      style={[styles.segments, { backgroundColor: colors.surfaceMuted }]}
+      style={[styles.segments, background.surfaceMuted]}
     >
-      {choices.map((choice) => {
-        const isSelected = choice.value === value;
-        return (
-          <Touchable
-            key={String(choice.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(choice.value)}
-            style={[styles.segmentTarget, choices.length <= 3 && styles.equalWidth]}
-          >
-            <View
-              style={[
-                styles.segment,
-                isSelected && { backgroundColor: colors.surface, borderColor: colors.border },
-              ]}
-            >
-              <AppText
-                variant={choices.length > 3 ? 'captionStrong' : 'button'}
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-                maxFontSizeMultiplier={1.3}
-              >
-                {choice.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {choices.map((choice) => (
+        <Segment
+          key={String(choice.value)}
+          label={choice.label}
+          isSelected={choice.value === value}
+          isCompact={choices.length > 3}
+          onSelect={() => onChange(choice.value)}
+        />
+      ))}
     </Row>
   );
 }
@@ -74,7 +87,7 @@ export function ChoiceChips<Value>({
   onChange,
   isScrollable,
 }: ChoicesProps<Value> & { isScrollable?: boolean }): ReactElement {
-  const colors = useColors();
+  const { background } = useColorStyles();
   const chips = (
     <Row role="radiogroup" aria-label={label} gap="sm" shouldWrap={!isScrollable}>
       {choices.map((choice) => {
@@ -85,7 +98,7 @@ export function ChoiceChips<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surfaceMuted }]}
+            style={[styles.chip, isSelected ? background.primary : background.surfaceMuted]}
           >
             <AppText variant="button" color={isSelected ? 'onPrimary' : 'textSecondary'}>
               {choice.label}

@@ -6,7 +6,7 @@ import { SPACING, TOUCH_TARGET, type Tone } from '@/lib/design/tokens';
 import { AppText } from './AppText';
 import { Icon, IconTile } from './Icon';
 import { Column } from './Layout';
-import { Touchable } from './Touchable';
+import { Touchable, usePressHandler } from './Touchable';
 
 interface ListRowProps {
   title: string;
@@ -32,6 +32,8 @@ export function ListRow({
   role,
   isChecked,
 }: ListRowProps): ReactElement {
+  const handlePress = usePressHandler(onPress);
+  const isPressable = onPress !== undefined;
   const content = (
     <>
       {leading}
@@ -44,11 +46,11 @@ export function ListRow({
           </AppText>
         ) : null}
       </Column>
-      {trailing || (onPress && <Icon icon={ChevronRight} />)}
+      {trailing || (isPressable && <Icon icon={ChevronRight} />)}
     </>
   );
-  return onPress ? (
-    <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.row}>
+  return isPressable ? (
+    <Touchable role={role} aria-checked={isChecked} onPress={handlePress} style={styles.row}>
       {content}
     </Touchable>
   ) : (

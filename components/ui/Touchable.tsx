@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useStableCallback } from './useStableCallback';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -20,6 +21,14 @@ export function Touchable({
       {...pressableProps}
     />
   );
+}
+
+/**
+ * Returns a handler that calls the latest `onPress` without the press event. Its identity is constant,
+ * so a control skips rendering when only `onPress` changes, as it does on each keystroke.
+ */
+export function usePressHandler(onPress: (() => void) | undefined): () => void {
+  return useStableCallback(() => onPress?.());
 }
 
 const styles = StyleSheet.create({
