@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { OverrideField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
@@ -20,6 +20,8 @@ export function SlagSection({
   editor: BurdenEditor;
   evaluation: BurdenEvaluation | null;
 }): ReactElement {
+  // The calculated analysis is a detail, so it renders after the headline results.
+  const calculatedSlagPct = useDeferredValue(evaluation?.result.slagPct);
   return (
     <Section title="Slag and rates">
       <FieldGrid>
@@ -28,7 +30,7 @@ export function SlagSection({
             key={oxide}
             definition={SLAG_OVERRIDE_INPUTS[oxide]}
             value={editor.furnaceBurden.burden.overrides[oxide]}
-            defaultValue={evaluation && evaluation.result.slagPct[oxide]}
+            defaultValue={calculatedSlagPct?.[oxide] ?? null}
             onChange={(value) => editor.patchSection('overrides', { [oxide]: value })}
           />
         ))}

@@ -1,15 +1,19 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { SummaryPinnedContext } from '@/components/ui/ScreenScrollView';
 import { useInvalidFieldLabels } from './FormScope';
 
 interface ResultGateProps {
-  /** Renders `children` after the headline results, for details that would otherwise delay them. */
+  /**
+   * Renders `children` after the headline results, for details that would otherwise delay them.
+   * All results are secondary while the headline figures are pinned above them.
+   */
   isSecondary?: boolean;
 }
 
@@ -19,11 +23,12 @@ interface ResultGateProps {
  */
 export function ResultGate({ isSecondary, children }: PropsWithChildren<ResultGateProps>): ReactElement {
   const invalidLabels = useInvalidFieldLabels();
+  const isSummaryPinned = useContext(SummaryPinnedContext);
   const isWithheld = invalidLabels.length > 0;
   return (
     <View>
       <Column gap="md" aria-hidden={isWithheld} style={isWithheld && styles.hidden}>
-        {isSecondary ? <Deferred>{children}</Deferred> : children}
+        <Deferred isEnabled={isSecondary || isSummaryPinned}>{children}</Deferred>
       </Column>
       {isWithheld && (
         <Card style={[StyleSheet.absoluteFill, styles.cover]}>

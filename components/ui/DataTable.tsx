@@ -9,10 +9,32 @@ import { StatusChip } from './StatusChip';
 
 const ROW_VARIANTS = { head: 'caption', body: 'body', total: 'button' } as const;
 
+type RowKind = keyof typeof ROW_VARIANTS;
+
+interface TextCellProps extends Pick<TableColumn, 'isNumeric'> {
+  text: string;
+  weight: number;
+  kind: RowKind;
+}
+
+function TextCell({ text, weight, isNumeric, kind }: TextCellProps): ReactElement {
+  return (
+    <AppText
+      variant={ROW_VARIANTS[kind]}
+      color={kind === 'head' ? 'textSecondary' : 'text'}
+      align={isNumeric ? 'right' : undefined}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.cell, kind !== 'head' && styles.value, { flex: weight }]}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 interface TableRowProps {
   columns: readonly TableColumn[];
   cells: TableData['rows'][number];
-  kind: keyof typeof ROW_VARIANTS;
+  kind: RowKind;
 }
 
 function TableRow({ columns, cells, kind }: TableRowProps): ReactElement {
@@ -20,21 +42,11 @@ function TableRow({ columns, cells, kind }: TableRowProps): ReactElement {
     <Row accessible gap="sm" style={styles.row}>
       {cells.map((cell, index) => {
         const { weight = 1, isNumeric } = columns[index];
-        return (
+        return typeof cell === 'string' ? (
+          <TextCell key={index} text={cell} weight={weight} isNumeric={isNumeric} kind={kind} />
+        ) : (
           <View key={index} style={{ flex: weight, alignItems: isNumeric ? 'flex-end' : 'flex-start' }}>
-            {typeof cell === 'string' ? (
-              <AppText
-                variant={ROW_VARIANTS[kind]}
-                color={kind === 'head' ? 'textSecondary' : 'text'}
-                align={isNumeric ? 'right' : undefined}
-                maxFontSizeMultiplier={1.3}
-                style={[styles.cell, kind !== 'head' && styles.value]}
-              >
-                {cell}
-              </AppText>
-            ) : (
-              <StatusChip {...cell} />
-            )}
+            <StatusChip {...cell} />
           </View>
         );
       })}
@@ -61,6 +73,6 @@ export function DataTable({ columns, rows, hasTotalRow }: TableData): ReactEleme
 
 const styles = StyleSheet.create({
   row: { minHeight: 40, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  cell: { maxWidth: '100%' },
+  cell: { minWidth: 0 },
   value: { fontSize: 14, lineHeight: 20 },
 });

@@ -26,6 +26,12 @@ export function Quantity({
   );
 }
 
+interface FigureViewProps extends Figure {
+  size?: FigureSize;
+  /** The width of its cell in a `FigureRow`. */
+  widthPct?: number;
+}
+
 /** A labelled result. Its accessible name is "label: value unit". */
 export function FigureView({
   label,
@@ -34,9 +40,11 @@ export function FigureView({
   note,
   status,
   size = 'result',
-}: Figure & { size?: FigureSize }): ReactElement {
+  widthPct,
+}: FigureViewProps): ReactElement {
+  const { tone, label: statusLabel } = status ?? {};
   return (
-    <Column>
+    <Column style={widthPct !== undefined && [styles.cell, { width: `${widthPct}%` }]}>
       <Column accessible role="group" aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}>
         <AppText variant="caption" color="textSecondary">
           {label}
@@ -48,7 +56,7 @@ export function FigureView({
           {note}
         </AppText>
       ) : null}
-      {status && <StatusChip {...status} subject={label} isPlain />}
+      {tone && statusLabel ? <StatusChip tone={tone} label={statusLabel} subject={label} isPlain /> : null}
     </Column>
   );
 }
@@ -67,12 +75,12 @@ export function FigureRow({ figures, columnCount, size }: FigureRowProps): React
   return (
     <Row align="flex-start" shouldWrap style={styles.grid}>
       {figures.map((figure) => (
-        <Column
+        <FigureView
           key={figure.label}
-          style={[styles.cell, { width: `${Math.floor(100 / scaledColumnCount)}%` }]}
-        >
-          <FigureView {...figure} size={size} />
-        </Column>
+          {...figure}
+          size={size}
+          widthPct={Math.floor(100 / scaledColumnCount)}
+        />
       ))}
     </Row>
   );

@@ -1,19 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useInvalidFieldLabels } from '@/components/forms/FormScope';
-import { SPACING, TONE_COLORS } from '@/lib/design/tokens';
+import { SPACING, TONE_COLORS, type Tone } from '@/lib/design/tokens';
 import { MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
 import type { Figure } from '@/lib/reports/report';
 import { AppText } from './AppText';
+import { useColorStyles } from './colorStyles';
 import { Quantity } from './Figures';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { STATUS_ICONS } from './StatusChip';
-import { useColors } from './theme';
+
+function PinnedFigure({
+  label,
+  value,
+  unit,
+  tone,
+}: Pick<Figure, 'label' | 'value' | 'unit'> & { tone?: Tone }): ReactElement {
+  const statusIcon = tone && STATUS_ICONS[tone];
+  return (
+    <Column>
+      <Row gap="xs">
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        {statusIcon && <Icon icon={statusIcon} size={14} color={TONE_COLORS[tone].foreground} />}
+      </Row>
+      <Quantity value={value} unit={unit} />
+    </Column>
+  );
+}
 
 /** Repeats headline `figures` over the top of the scrolled content. Screen readers use the originals. */
 export function PinnedSummary({ figures }: { figures: readonly Figure[] }): ReactElement {
-  const colors = useColors();
+  const { background, border } = useColorStyles();
   const isWithheld = useInvalidFieldLabels().length > 0;
   return (
     <Row
@@ -21,24 +41,17 @@ export function PinnedSummary({ figures }: { figures: readonly Figure[] }): Reac
       testID="pinned-summary"
       justify="space-between"
       shouldWrap
-      style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[styles.bar, background.surface, border.border]}
     >
-      {figures.map(({ label, value, unit, status }) => {
-        const statusIcon = status && STATUS_ICONS[status.tone];
-        return (
-          <Column key={label}>
-            <Row gap="xs">
-              <AppText variant="caption" color="textSecondary">
-                {label}
-              </AppText>
-              {statusIcon && !isWithheld && (
-                <Icon icon={statusIcon} size={14} color={TONE_COLORS[status.tone].foreground} />
-              )}
-            </Row>
-            <Quantity value={isWithheld ? MISSING_VALUE_TEXT : value} unit={unit} />
-          </Column>
-        );
-      })}
+      {figures.map(({ label, value, unit, status }) => (
+        <PinnedFigure
+          key={label}
+          label={label}
+          value={isWithheld ? MISSING_VALUE_TEXT : value}
+          unit={unit}
+          tone={isWithheld ? undefined : status?.tone}
+        />
+      ))}
     </Row>
   );
 }

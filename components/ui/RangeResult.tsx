@@ -1,47 +1,48 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TONE_COLORS } from '@/lib/design/tokens';
+import { SPACING, TONE_COLORS, type Tone } from '@/lib/design/tokens';
 import { clampValue } from '@/lib/engine/math/arithmetic';
 import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
 import { describeRangeCheck, type RangeCheck } from '@/lib/reports/rangeCheck';
 import { AppText } from './AppText';
+import { useColorStyles } from './colorStyles';
 import { Quantity } from './Figures';
 import { Column, Row } from './Layout';
 import { StatusChip } from './StatusChip';
-import { useColors } from './theme';
 
 /** Limits closer than this share one label, because two would overlap. */
 const MIN_LABEL_DISTANCE_PCT = 16;
 const LABEL_WIDTH = 120;
 
-function RangeBar({ check }: { check: RangeCheck }): ReactElement {
-  const colors = useColors();
-  const [scaleMin, scaleMax] = check.scale;
-  const { greenMin, greenMax } = check.band;
-  const { tone } = describeRangeCheck(check).status;
-  const getOffsetPct = (value: number): number =>
-    clampValue((100 * (value - scaleMin)) / (scaleMax - scaleMin), 0, 100);
-  const startPct = getOffsetPct(greenMin ?? scaleMin);
-  const endPct = getOffsetPct(greenMax ?? scaleMax);
+interface RangeScaleProps extends Pick<RangeCheck['band'], 'greenMin' | 'greenMax'> {
+  scaleMin: number;
+  scaleMax: number;
+  decimals: number;
+}
+
+function getOffsetPct(value: number, scaleMin: number, scaleMax: number): number {
+  return clampValue((100 * (value - scaleMin)) / (scaleMax - scaleMin), 0, 100);
+}
+
+/** The green band and its limits. They do not depend on the value, so a keystroke does not render them. */
+function RangeScale({ scaleMin, scaleMax, greenMin, greenMax, decimals }: RangeScaleProps): ReactElement {
+  const { background } = useColorStyles();
+  const startPct = getOffsetPct(greenMin ?? scaleMin, scaleMin, scaleMax);
+  const endPct = getOffsetPct(greenMax ?? scaleMax, scaleMin, scaleMax);
   const limits = [greenMin, greenMax].filter((limit) => limit !== undefined);
   const formatLimit = (limit: number): string =>
-    Number.isInteger(limit) && check.decimals >= 2 ? formatNumber(limit, 1) : formatEnteredNumber(limit);
+    Number.isInteger(limit) && decimals >= 2 ? formatNumber(limit, 1) : formatEnteredNumber(limit);
   const labels =
     limits.length === 2 && endPct - startPct < MIN_LABEL_DISTANCE_PCT
       ? [{ offsetPct: (startPct + endPct) / 2, text: limits.map(formatLimit).join('–') }]
-      : limits.map((limit) => ({ offsetPct: getOffsetPct(limit), text: formatLimit(limit) }));
-  const markerColor = tone === 'green' ? colors.text : colors[TONE_COLORS[tone].foreground];
-
+      : limits.map((limit) => ({
+          offsetPct: getOffsetPct(limit, scaleMin, scaleMax),
+          text: formatLimit(limit),
+        }));
   return (
-    <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+    <>
       <View
-        style={[
-          styles.band,
-          { left: `${startPct}%`, right: `${100 - endPct}%`, backgroundColor: colors.rangeBand },
-        ]}
-      />
-      <View
-        style={[styles.marker, { left: `${getOffsetPct(check.value)}%`, backgroundColor: markerColor }]}
+        style={[styles.band, background.rangeBand, { left: `${startPct}%`, right: `${100 - endPct}%` }]}
       />
       {labels.map(({ offsetPct, text }) => (
         <AppText
@@ -55,6 +56,25 @@ function RangeBar({ check }: { check: RangeCheck }): ReactElement {
           {text}
         </AppText>
       ))}
+    </>
+  );
+}
+
+function RangeBar({ check, tone }: { check: RangeCheck; tone: Tone }): ReactElement {
+  const { background } = useColorStyles();
+  const [scaleMin, scaleMax] = check.scale;
+  const markerColor = tone === 'green' ? 'text' : TONE_COLORS[tone].foreground;
+  const markerPct = getOffsetPct(check.value, scaleMin, scaleMax);
+  return (
+    <View aria-hidden style={[styles.track, background.surfaceMuted]}>
+      <RangeScale
+        scaleMin={scaleMin}
+        scaleMax={scaleMax}
+        greenMin={check.band.greenMin}
+        greenMax={check.band.greenMax}
+        decimals={check.decimals}
+      />
+      <View style={[styles.marker, background[markerColor], { left: `${markerPct}%` }]} />
     </View>
   );
 }
@@ -75,10 +95,10 @@ export function RangeResult({ check }: { check: RangeCheck }): ReactElement {
         </Row>
         <Row gap="sm">
           <Quantity value={value} unit={unit} />
-          <StatusChip {...status} subject={label} />
+          <StatusChip tone={status.tone} label={status.label} subject={label} />
         </Row>
       </Row>
-      <RangeBar check={check} />
+      <RangeBar check={check} tone={status.tone} />
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '@/lib/design/tokens';
@@ -11,13 +11,17 @@ const SUMMARY_SCROLL_OFFSET = 56;
 /** Keeps the focused field and its error message above the keyboard toolbar. */
 const KEYBOARD_CLEARANCE = 104;
 
+/** Whether the screen's headline figures are showing in a `PinnedSummary`. */
+export const SummaryPinnedContext = createContext(false);
+
 export function ScreenScrollView({
   summary,
   children,
 }: PropsWithChildren<{ summary?: readonly Figure[] }>): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
+  const isPinned = summary !== undefined && isScrolled;
   return (
-    <>
+    <SummaryPinnedContext value={isPinned}>
       <KeyboardAwareScrollView
         testID="screen-content"
         tabIndex={0}
@@ -31,8 +35,8 @@ export function ScreenScrollView({
           {children}
         </Column>
       </KeyboardAwareScrollView>
-      {summary && isScrolled && <PinnedSummary figures={summary} />}
-    </>
+      {isPinned && <PinnedSummary figures={summary} />}
+    </SummaryPinnedContext>
   );
 }
 
