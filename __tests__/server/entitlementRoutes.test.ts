@@ -1,12 +1,13 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, X509Certificate } from 'node:crypto';
 import { AppStoreServerAPIClient, SignedDataVerifier } from '@apple/app-store-server-library';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
+import { addYears } from 'date-fns/addYears';
 import { createAppleSigner, startStoreMock } from '@/__tests__/support/storeMocks';
 import { startTestServer } from '@/__tests__/support/testServer';
 import appConfig from '@/app.json';
 import { PREMIUM_PRODUCT_ID } from '@/lib/api/schemas';
 import { createAppleVerifier } from '@/server/stores/appleVerifier';
-import { createStoreVerifiers } from '@/server/stores/createStoreVerifiers';
+import { createAppleClients, createStoreVerifiers } from '@/server/stores/createStoreVerifiers';
 import { createGoogleVerifier } from '@/server/stores/googleVerifier';
 
 async function verifyThroughServer(verifiers, store, receipt) {
@@ -72,6 +73,22 @@ describe('Apple', () => {
     const currentReceipt = createReceipt({ revocationDate: 1_798_761_600_000 });
 
     expect(await verifyReceipt(createReceipt(), { currentReceipt })).toBe('refused');
+  });
+
+  it('accepts a receipt whose signing certificate has since expired', async () => {
+    const receipt = createReceipt();
+    const [{ verifier }] = createAppleClients({
+      APPLE_APP_ID: 1,
+      APPLE_ISSUER_ID: 'issuer-id',
+      APPLE_KEY_ID: 'key-id',
+      APPLE_PRIVATE_KEY: apiKey,
+      APPLE_ROOT_CERTIFICATE: new X509Certificate(signer.rootCertificate).toString(),
+    });
+    jest.useFakeTimers({ now: addYears(new Date(), 3) });
+
+    const decoding = verifier.verifyAndDecodeTransaction(receipt).finally(() => jest.useRealTimers());
+
+    await expect(decoding).resolves.toMatchObject({ productId: PREMIUM_PRODUCT_ID });
   });
 
   it.each([401, 500])('answers retry when the App Store returns %i', async (status) => {

@@ -35,7 +35,7 @@ const NOTICES = {
   refused: {
     tone: 'red',
     title: 'This purchase is not valid',
-    text: 'The store reports it as refunded or unknown. Your plans and projects are still saved.',
+    text: 'The store reports it as refunded or unknown. If you paid, tap Restore purchases. Your plans and projects are still saved.',
   },
   unavailable: {
     tone: 'amber',

@@ -9,13 +9,15 @@ import { APPLICATION_ID, type StoreVerifiers } from './storeVerifier';
 const APPLE_ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
 const GOOGLE_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
-function createAppleClients(config: AppleConfig): AppleClients[] {
+export function createAppleClients(config: AppleConfig): AppleClients[] {
   const rootCertificates = [Buffer.from(config.APPLE_ROOT_CERTIFICATE)];
-  const shouldCheckRevocation = true;
+  // Online checks require the signing certificate to be valid today, which refuses every stored receipt
+  // once that certificate expires. The transaction's current state is fetched from Apple in any case.
+  const shouldCheckOnline = false;
   return APPLE_ENVIRONMENTS.map((environment) => ({
     verifier: new SignedDataVerifier(
       rootCertificates,
-      shouldCheckRevocation,
+      shouldCheckOnline,
       environment,
       APPLICATION_ID,
       config.APPLE_APP_ID,

@@ -13,7 +13,7 @@ export function enqueueVerification(connection: SqlConnection, purchaseId: strin
 
 /**
  * Unlocks Premium for a new `purchase` that the store has confirmed, queues its verification and
- * acknowledges it. A known purchase keeps its status, so a refused one stays locked.
+ * acknowledges it. A known purchase takes the new receipt and keeps its status, so a refused one stays locked.
  */
 export async function acceptPurchase(
   database: Database,
@@ -24,7 +24,8 @@ export async function acceptPurchase(
   if (isPending || productId !== PREMIUM_PRODUCT_ID) return;
   await database.write(async (connection) => {
     const entitlements = await listEntitlements(connection);
-    if (entitlements.some((entitlement) => entitlement.purchaseId === purchaseId)) return;
+    const knownEntitlement = entitlements.find((entitlement) => entitlement.purchaseId === purchaseId);
+    if (knownEntitlement) return saveRecord(connection, ENTITLEMENTS_TABLE, { ...knownEntitlement, receipt });
     await saveRecord(connection, ENTITLEMENTS_TABLE, {
       id: purchaseId,
       purchaseId,

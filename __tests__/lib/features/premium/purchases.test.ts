@@ -94,3 +94,13 @@ it.each([
 
   expect(await findCurrentEntitlement(device.connection)).toMatchObject({ status: expectedStatus });
 });
+
+it('verifies the newest receipt of a known purchase', async () => {
+  const device = await createBuyer({ isOnline: false });
+  device.server.isOnline = true;
+
+  await acceptPurchase(device.database, device.billing, { ...FAKE_PURCHASE, receipt: 'signed again' });
+  await flushQueue(device);
+
+  expect(device.server.posts.at(-1).body.receipt).toBe('signed again');
+});
