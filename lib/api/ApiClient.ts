@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BYTES_PER_MB } from '@/lib/engine/constants';
 import {
   MAX_BACKUP_BYTES,
   revisionListSchema,
@@ -46,7 +47,6 @@ export class ApiError extends Error {
 }
 
 const TIMEOUT_STEP_MS = 10_000;
-const BYTES_PER_MB = 1_000_000;
 const submissionResultSchema = z.object({ id: z.uuid() });
 
 /** Returns 10 s, plus 10 s for each full MB of `sizeBytes`. */

@@ -7,6 +7,7 @@ export const DAYS_PER_YEAR = 365;
 export const HOURS_PER_YEAR = DAYS_PER_YEAR * HOURS_PER_DAY;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
+export const BYTES_PER_MB = 1_000_000;
 export const ZERO_CELSIUS_K = 273.15;
 
 export const IRON_DENSITY_T_PER_M3 = 7.0;

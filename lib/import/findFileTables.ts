@@ -1,6 +1,7 @@
+import { BYTES_PER_MB } from '@/lib/engine/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { ProgressListener, SourceTable } from './cells';
-import { BYTES_PER_MB, IMPORT_LIMITS, isOverFileLimit, type ImportFailure } from './importFailure';
+import { IMPORT_LIMITS, isOverFileLimit, type ImportFailure } from './importFailure';
 
 export type ParseResult = Result<SourceTable[], ImportFailure>;
 

@@ -1,6 +1,6 @@
+import { BYTES_PER_MB } from '@/lib/engine/constants';
 import { formatNumber } from '@/lib/inputs/formatNumber';
 
-export const BYTES_PER_MB = 1024 * 1024;
 export const IMPORT_LIMITS = { fileMb: 10, unpackedMb: 50, rowCount: 5000, pageCount: 30 };
 
 const NO_TABLE = 'No recognisable table found';

@@ -136,11 +136,11 @@ describe('a refused file', () => {
     ['scannedPdf', 'ocr.pdf', () => writePdf([ocrText])],
     ['passwordProtected', 'password.pdf', () => readFixture('password.pdf')],
     ['pageLimit', '31-pages.pdf', () => writePdf(Array(31).fill(''))],
-    ['fileSizeLimit', 'large.csv', () => new Uint8Array(10 * 1024 * 1024 + 1)],
+    ['fileSizeLimit', 'large.csv', () => new Uint8Array(10_000_001)],
     [
       'unpackedSizeLimit',
       'packed.xlsx',
-      () => zipSync({ 'xl/workbook.xml': new Uint8Array(51 * 1024 * 1024) }, { level: 1 }),
+      () => zipSync({ 'xl/workbook.xml': new Uint8Array(50_000_001) }, { level: 1 }),
     ],
     ['rowLimit', 'long.csv', () => 'Sinter,55\n'.repeat(5001)],
     ['rowLimit', 'long.xlsx', () => writeTableFile(Array(5300).fill([1]), 'xlsx')],
