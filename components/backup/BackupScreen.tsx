@@ -49,7 +49,7 @@ export function BackupScreen(): ReactElement {
         <ListCard>
           <SwitchRow
             title="Automatic backup"
-            subtitle="Sends changes when you open or leave the app, and every 30 minutes of use"
+            subtitle="Sends changes when you open the app, and every 30 minutes of use"
             isChecked={meta.isAutomatic}
             onChange={(isAutomatic) => patchMeta({ isAutomatic })}
           />

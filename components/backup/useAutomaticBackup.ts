@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
 import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
+import { useAppStateChange } from '@/components/ui/useAppStateChange';
 import { enqueueAutomaticBackup } from '@/lib/backup/createBackup';
 import { useBackupMeta } from './backupQueries';
 
@@ -25,14 +26,14 @@ export function useAutomaticBackup(): void {
     if (!isEnabled) return;
     const timeoutId = setTimeout(() => enqueueBackup(), LAUNCH_DELAY_MS);
     const intervalId = setInterval(() => enqueueBackup(), BACKUP_INTERVAL_MS);
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'background' && enqueueBackup(),
-    );
     return () => {
       clearTimeout(timeoutId);
       clearInterval(intervalId);
-      subscription.remove();
     };
   }, [isEnabled, enqueueBackup]);
+
+  // Android pauses timers in the background, so there the upload starts when the app returns.
+  useAppStateChange(() => {
+    if (isEnabled && AppState.currentState === 'background') enqueueBackup();
+  });
 }

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useBackupContext } from '@/components/backup/useBackupContext';
 import { useServices } from '@/components/providers/ServicesContext';
 import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
+import { useAppStateChange } from '@/components/ui/useAppStateChange';
 import { attemptRequest, MAX_BACKOFF_MS } from '@/lib/api/attemptRequest';
 import { clampValue } from '@/lib/engine/math/arithmetic';
 import { sendQueuedRequest } from '@/lib/features/requests/queuedRequests';
@@ -42,10 +43,9 @@ export function RequestSender({ requestId, nextAttemptAt }: RequestSenderProps):
 
   useEffect(() => network.onReconnect(() => startAttempt()), [network, startAttempt]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && startAttempt());
-    return () => subscription.remove();
-  }, [startAttempt]);
+  useAppStateChange(() => {
+    if (AppState.currentState === 'active') startAttempt();
+  });
 
   return null;
 }
