@@ -1,4 +1,4 @@
-/** A client error. Its `message` is sent in the response. */
+/** A deliberate refusal. Its `message` is sent in the response. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,

@@ -11,6 +11,7 @@ import { adminRoutes } from './admin/adminRoutes';
 import { backupRoutes } from './backups/backupRoutes';
 import type { Config } from './config';
 import { openDatabase } from './database/openDatabase';
+import { HttpError } from './HttpError';
 import { LOG_SERIALIZERS } from './logSerializers';
 import { startMailWorker } from './mail/mailWorker';
 import { entitlementRoutes } from './stores/entitlementRoutes';
@@ -31,8 +32,9 @@ interface ServerOptions {
 
 /** The message of an unexpected error can hold query parameters, so the response omits it. */
 function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  if (error.statusCode && error.statusCode < 500)
-    return reply.code(error.statusCode).send({ message: error.message });
+  const { statusCode = 500 } = error;
+  if (statusCode < 500 || error instanceof HttpError)
+    return reply.code(statusCode).send({ message: error.message });
   request.log.error({ err: error }, 'request failed');
   return reply.code(500).send({ message: 'Internal server error.' });
 }
@@ -64,7 +66,7 @@ export async function buildServer({ config, verifiers, logStream }: ServerOption
     minSupported: config.MIN_SUPPORTED_VERSION,
     storeUrls: { ios: config.APP_STORE_URL, android: config.PLAY_STORE_URL },
   }));
-  await server.register(backupRoutes, { database });
+  await server.register(backupRoutes, { database, config });
   await server.register(submissionRoutes, { database, config });
   await server.register(entitlementRoutes, { verifiers });
   await server.register(adminRoutes, { database, config });

@@ -13,6 +13,7 @@ const serverSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   TRUSTED_PROXIES: textSchema.optional(),
   REQUESTS_PER_MINUTE: positiveIntegerSchema.default(120),
+  BACKUP_STORAGE_MB: positiveIntegerSchema.default(20_000),
   ADMIN_USERNAME: textSchema,
   ADMIN_PASSWORD: z.string().min(MIN_PASSWORD_LENGTH),
   ADMIN_EMAIL: z.email(),

@@ -147,3 +147,36 @@ it('logs no token, device id, snapshot or client address', async () => {
     new RegExp(`${credentials.deviceId}|${credentials.accessToken}|secret|127.0.0.1`),
   );
 });
+
+describe('with a storage limit of 1 MB', () => {
+  const archive = 'x'.repeat(400_000);
+  let revisionId;
+
+  beforeEach(async () => {
+    ({ api } = await startTestServer({ variables: { BACKUP_STORAGE_MB: '1' } }));
+    revisionId = await uploadText(api, credentials, archive);
+  });
+
+  it('refuses a new backup past half the limit', async () => {
+    await expect(uploadText(api, createCredentials(), archive)).rejects.toMatchObject({ status: 507 });
+  });
+
+  it('replaces an existing backup past half the limit', async () => {
+    const newRevisionId = await uploadText(api, credentials, archive, revisionId);
+
+    expect((await api.listRevisions(credentials))[0].revisionId).toBe(newRevisionId);
+  });
+
+  it('keeps an existing backup when its replacement exceeds the limit', async () => {
+    await expect(uploadText(api, credentials, archive + archive, revisionId)).rejects.toMatchObject({
+      status: 507,
+    });
+    expect(await api.listRevisions(credentials)).toMatchObject([{ revisionId }]);
+  });
+
+  it('accepts a new backup after a deletion frees the space', async () => {
+    await api.deleteBackup(credentials);
+
+    await expect(uploadText(api, createCredentials(), archive)).resolves.toEqual(expect.any(String));
+  });
+});

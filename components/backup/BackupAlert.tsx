@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { BACKUP_REQUEST_ID } from '@/lib/backup/createBackup';
 import { useBackupMeta } from './backupQueries';
 
-/** Reports on Home a backup that has failed permanently, or one whose recovery code is not yet saved. */
+/** Reports on Home a backup that the server has refused, or one whose recovery code is not yet saved. */
 export function BackupAlert(): ReactElement | null {
   const request = useQueuedRequest(BACKUP_REQUEST_ID);
   const { data: meta } = useBackupMeta();
@@ -16,7 +16,7 @@ export function BackupAlert(): ReactElement | null {
     accessibilityLabel: 'Review backup',
     onPress: () => router.push('/backup'),
   };
-  if (request?.nextAttemptAt === null) {
+  if (request?.nextAttemptAt === null || request?.failure === 'serverFull') {
     return (
       <Notice
         tone="amber"

@@ -13,13 +13,19 @@ export type SendRequest = (request: QueuedRequest) => Promise<RequestFailure | n
 const INITIAL_BACKOFF_MS = 15_000;
 export const MAX_BACKOFF_MS = 900_000;
 
-const RETRYABLE_FAILURES: readonly RequestFailure[] = ['unreachable', 'undecided', 'localError'];
+const RETRYABLE_FAILURES: readonly RequestFailure[] = [
+  'unreachable',
+  'undecided',
+  'serverFull',
+  'localError',
+];
 /** Any other status can come from a proxy or an outage, so it is retried. */
 const FAILURE_BY_STATUS = new Map<number | null, RequestFailure>([
   [400, 'refused'],
   [401, 'refused'],
   [409, 'conflict'],
   [413, 'tooLarge'],
+  [507, 'serverFull'],
 ]);
 
 function classifyError(error: unknown): RequestFailure {

@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { deriveDeviceId } from '@/lib/api/deriveDeviceId';
 import { MAX_BACKUP_BYTES, uploadQuerySchema, type UploadResult } from '@/lib/api/schemas';
+import type { Config } from '@/server/config';
 import type { ServerDatabase } from '@/server/database/openDatabase';
 import { HttpError } from '@/server/HttpError';
 import { deleteBackup, findSnapshot, listRevisions, saveRevision } from './backupStore';
@@ -15,9 +16,9 @@ const snapshotSchema = z.custom<Buffer>(
   `Expected a non-empty ${BINARY_CONTENT_TYPE} body`,
 );
 
-export const backupRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase }> = async (
+export const backupRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase; config: Config }> = async (
   server,
-  { database },
+  { database, config },
 ) => {
   server.addContentTypeParser(
     BINARY_CONTENT_TYPE,
@@ -37,11 +38,12 @@ export const backupRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase }> =
     '/backup/:deviceId',
     { schema: { params, querystring: uploadQuerySchema, body: snapshotSchema } },
     async (request): Promise<UploadResult> => {
-      const outcome = await saveRevision(database.$client, {
-        ...request.query,
-        ...request.params,
-        snapshot: request.body,
-      });
+      const upload = { ...request.query, ...request.params, snapshot: request.body };
+      const outcome = await saveRevision(database.$client, upload, config.BACKUP_STORAGE_MB);
+      if (outcome === 'storageFull') {
+        request.log.warn('upload refused at BACKUP_STORAGE_MB');
+        throw new HttpError(507, 'The backup storage is full.');
+      }
       if (outcome === 'conflict') throw new HttpError(409, 'baseRevisionId is not the newest revision.');
       return { isDuplicate: outcome === 'duplicate' };
     },

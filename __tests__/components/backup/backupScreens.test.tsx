@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { FakeApiServer } from '@/__tests__/support/FakeApiServer';
 import { advanceTime, fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
 import { addNamedFurnace, createBackedUpDevice, dumpTables } from '@/__tests__/support/testDevice';
@@ -59,6 +60,31 @@ describe('backup', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('A new phone needs it to open your backup.')).toBeOnTheScreen();
+  });
+
+  it('reports on Home that the server is full', async () => {
+    const { network } = await renderAfterFirstBackup();
+    const [deviceId] = network.revisionsByDeviceId.keys();
+    network.errorStatusByPath[`/backup/${deviceId}`] = 507;
+    await pressButton('Back up now');
+    await screen.findByText('Server full, will retry');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Backup has stopped')).toBeOnTheScreen();
+  });
+
+  it('uploads a change when the app goes to the background', async () => {
+    const { connection, network } = await renderAfterFirstBackup();
+    await addNamedFurnace(connection, 'BF 3');
+    AppState.currentState = 'background';
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+    await advanceTime();
+
+    expect(network.revisions).toHaveLength(2);
   });
 
   it('shares a backup file', async () => {

@@ -18,6 +18,8 @@ export function formatByteSize(sizeBytes: number): string {
 export const BACKUP_FAILURE_ADVICE: Partial<Record<RequestFailure, string>> = {
   unreachable: 'Your work is safe on this phone. The backup goes out by itself when the connection is back.',
   localError: 'The backup could not be prepared. Free some storage on this phone.',
+  serverFull:
+    'Our server has no room for this backup now. Earlier backups are safe. Export a backup file meanwhile.',
   refused: 'The server did not accept this backup. Update the app and try again.',
   conflict:
     'The online copy was changed or deleted from another phone. Nothing has been overwritten. Choose which to keep.',

@@ -21,7 +21,16 @@ const queuedRequestSchema = z.object({
   nextAttemptAt: timestampSchema.nullable(),
   /** The result of the last attempt, or null before the first one ends. */
   failure: z
-    .enum(['unreachable', 'undecided', 'refused', 'conflict', 'tooLarge', 'missingCode', 'localError'])
+    .enum([
+      'unreachable',
+      'undecided',
+      'refused',
+      'conflict',
+      'tooLarge',
+      'serverFull',
+      'missingCode',
+      'localError',
+    ])
     .nullable(),
 });
 
