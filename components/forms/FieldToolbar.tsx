@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardToolbar, useKeyboardState } from 'react-native-keyboard-controller';
 import { useColors } from '@/components/ui/theme';
 
+/** The toolbar's height, plus the gap under it where the keyboard has rounded corners. */
+export const FIELD_TOOLBAR_CLEARANCE = 53;
+
 /** Previous, Next and Done above the keyboard. The iOS decimal pad has no return key. */
 export function FieldToolbar(): ReactElement {
   const colors = useColors();

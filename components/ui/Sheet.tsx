@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FIELD_TOOLBAR_CLEARANCE, FieldToolbar } from '@/components/forms/FieldToolbar';
 import { SPACING } from '@/lib/design/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -37,7 +38,11 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
       animationType={ANIMATION_TYPE}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: colors.scrim }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={FIELD_TOOLBAR_CLEARANCE}
+        style={[styles.container, { backgroundColor: colors.scrim }]}
+      >
         <Pressable
           accessible={false}
           focusable={false}
@@ -66,6 +71,8 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
           )}
         </View>
       </KeyboardAvoidingView>
+      {/* A modal covers the app's own toolbar. */}
+      <FieldToolbar />
     </Modal>
   );
 }
