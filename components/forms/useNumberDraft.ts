@@ -1,12 +1,12 @@
 import { useId, useLayoutEffect, useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { formatFieldText } from '@/lib/inputs/formatNumber';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
-import type { DraftTexts } from './FormScope';
 
 interface Edit {
+  text: string;
   /** The value before the user started typing. */
   initialValue: number | null;
   /** The value last passed to `onChange`. */
@@ -31,14 +31,13 @@ export function useNumberDraft(
   label: string,
 ): NumberDraft {
   const name = useId();
-  const { setValue, setError, clearErrors } = useFormContext<DraftTexts>();
-  const typedText = useWatch<DraftTexts>({ name, exact: true }) ?? '';
+  const { setError, clearErrors } = useFormContext();
   const [edit, setEdit] = useState<Edit | null>(null);
   if (edit && edit.value !== value) setEdit(null);
 
   const storedText = value === null ? '' : formatFieldText(value);
   const storedValidation = value === null ? null : validateInputValue(definition, value);
-  const validation = edit ? validateInputText(definition, typedText) : storedValidation;
+  const validation = edit ? validateInputText(definition, edit.text) : storedValidation;
   const errorMessage = validation && !validation.isOk ? validation.error : null;
   const isInvalid = errorMessage !== null;
 
@@ -53,14 +52,13 @@ export function useNumberDraft(
     const initialValue = edit ? edit.initialValue : value;
     const result = validateInputText(definition, text);
     const nextValue = result.isOk ? result.value : initialValue;
-    setValue(name, text);
-    setEdit({ initialValue, value: nextValue });
+    setEdit({ text, initialValue, value: nextValue });
     if (nextValue !== value) onChange(nextValue);
   });
 
   const finishEdit = useStableCallback(() => {
-    if (edit) setEdit({ initialValue: value, value });
+    if (edit) setEdit({ ...edit, initialValue: value });
   });
 
-  return { text: edit ? typedText : storedText, errorMessage, changeText, finishEdit };
+  return { text: edit ? edit.text : storedText, errorMessage, changeText, finishEdit };
 }
