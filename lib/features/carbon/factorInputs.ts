@@ -37,7 +37,7 @@ function defineGasFactor(gas: string, min: number, max: number): FactorDraft {
     min,
     max,
     decimals: 1,
-    defaultSource: 'IPCC 2006',
+    defaultSource: IPCC,
     help: {
       meaning: 'CO₂ released per terajoule of the gas’s net heating value.',
       source: 'The gas analysis, or the national inventory.',

@@ -96,12 +96,12 @@ export function buildWorkingPaperReport(resolved: ResolvedCarbonCase, evaluation
     sections: [
       { kind: 'advice', title: 'Status', items: notices },
       ...[...summaryTables, ...balanceTables, ...costTables].map(formatNumericTable),
+      { kind: 'text', title: 'Later years', paragraphs: [PROVISIONAL_NOTE] },
       {
         kind: 'chart',
         title: 'Cost to 2034',
         buildDrawing: (width) => buildLineChart(buildCostChart(evaluation), width),
       },
-      { kind: 'text', title: 'Later years', paragraphs: [PROVISIONAL_NOTE] },
       ...inputTables.map(formatNumericTable),
       buildMethodSection(CBAM_METHOD_NOTES),
     ],
