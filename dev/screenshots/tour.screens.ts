@@ -8,9 +8,10 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('tour', async ({ page }) => {
   await page.goto('/tour');
-  for (const index of TOUR_STEPS.keys()) {
+  for (const [index, step] of TOUR_STEPS.entries()) {
     if (index > 0) await pressButton(page, 'Next step');
     await captureScene(page, `tour/step-${String(index + 1).padStart(2, '0')}`);
+    if (step.scene.kind === 'interior') await captureScreen(page, 'tour/interior');
   }
   await captureScreen(page, 'tour/paused');
   await pressButton(page, 'Previous step');

@@ -11,7 +11,7 @@ import {
 export interface SceneLabel {
   id: string;
   title: string;
-  /** A second line. Only the `column` layout shows it. */
+  /** A second line. Only the `column` layout shows it, when its rows are high enough. */
   detail?: string;
   anchor: Position;
   /** Centers a pin here, clear of what it names. Without it, or out of view, the pin is next to its anchor. */
@@ -41,6 +41,7 @@ const PIN_GAP = 3;
 /** Candidate offsets of a pin from its anchor, in rows, in order of preference. */
 const PIN_ROW_OFFSETS = [-1, -2, 1, -3, 2, -4, 3, -5, 4];
 const COLUMN_ROW_HEIGHT = 48;
+const TWO_LINE_HEIGHT = 34;
 const COLUMN_WIDTH = 112;
 /** Clears the caption and the pause button. */
 const COLUMN_TOP = 48;
@@ -82,12 +83,14 @@ function placeColumn(labels: ProjectedLabel[], size: ViewportSize, fontScale: nu
   const sortedLabels = [...labels].sort((first, second) => first.anchorPoint.y - second.anchorPoint.y);
   const height = Math.min(COLUMN_ROW_HEIGHT, (size.height - COLUMN_TOP) / labels.length);
   const width = COLUMN_WIDTH * fontScale;
+  const hasDetail = height >= TWO_LINE_HEIGHT * fontScale;
   let minTop = COLUMN_TOP;
   return sortedLabels.map((projected, index) => {
     const maxTop = size.height - (labels.length - index) * height;
     const top = clampValue(projected.anchorPoint.y, minTop, maxTop);
     minTop = top + height;
-    return { ...projected, left: size.width - width - 2 * EDGE_MARGIN, top, width, height };
+    const label = hasDetail ? projected.label : { ...projected.label, detail: undefined };
+    return { ...projected, label, left: size.width - width - 2 * EDGE_MARGIN, top, width, height };
   });
 }
 

@@ -31,6 +31,15 @@ it('keeps a full column inside the viewport', () => {
   expect(lastLabel.top + lastLabel.height).toBeLessThanOrEqual(SIZE.height);
 });
 
+it('drops the second lines of a column that has no room for them', () => {
+  const [{ label }] = layOutLabels(createLabels(8, { detail: '1,490 °C' }), 'column', POSE, {
+    ...SIZE,
+    height: 216,
+  });
+
+  expect(label.detail).toBeUndefined();
+});
+
 it('hides a label whose cutaway faces away from the camera', () => {
   expect(layOutLabels(createLabels(1, { facingDeg: 180 }), 'pins', POSE, SIZE)).toEqual([]);
 });

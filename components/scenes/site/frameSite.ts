@@ -11,6 +11,12 @@ const ORIGIN: Position = [0, 0, 0];
 const SITE_VIEW = { azimuthDeg: 0, elevationDeg: 50 };
 const PLOT_VIEW = { azimuthDeg: 20, elevationDeg: 42 };
 
+/** Returns the position in front of `plot` by `fraction` of its longer side. */
+function getFrontPosition(layout: SiteLayout, plot: SitePlot, fraction: number): Position {
+  const [x, , z] = getCenter(layout, plot);
+  return [x, 0, z + plot.depth / 2 + fraction * Math.max(plot.width, plot.depth)];
+}
+
 /** Returns the pose that shows the plot of `focusedType`, or the whole site when there is no such plot. */
 export function getSitePose(layout: SiteLayout, focusedType: FacilityType | null): CameraPose {
   const plot = layout.plots.find(({ type }) => type === focusedType);
@@ -19,6 +25,8 @@ export function getSitePose(layout: SiteLayout, focusedType: FacilityType | null
   const center = getCenter(layout, plot);
   return fitPose(PLOT_VIEW, center, [
     ...listCorners(center, plot.width, plot.depth),
+    // Leaves room for the label, which perspective moves toward the edge of the picture.
+    getFrontPosition(layout, plot, 0.2),
     getCenter(layout, plot, scale * model.bounds[1]),
   ]);
 }
@@ -48,21 +56,22 @@ export function listSiteLabels(layout: SiteLayout, focusedType: FacilityType | n
   const focusedPlot = layout.plots.find(({ type }) => type === focusedType);
   if (focusedPlot) {
     const { type, width, depth } = focusedPlot;
-    const [x, , z] = getCenter(layout, focusedPlot);
     const title = `${FACILITY_LABELS[type].name} · ${formatDimensions(width, depth)}`;
     return [
       {
         id: type,
         title,
-        anchor: [x, 0, z + 0.5 * depth],
-        pinPosition: [x, 0, z + 0.5 * depth + 0.06 * Math.max(width, depth)],
+        anchor: getFrontPosition(layout, focusedPlot, 0),
+        pinPosition: getFrontPosition(layout, focusedPlot, 0.06),
       },
     ];
   }
-  return layout.plots.map((plot) => ({
+  const labels = layout.plots.map((plot) => ({
     id: plot.type,
     title: FACILITY_LABELS[plot.type].shortName,
     anchor: getCenter(layout, plot),
     pinPosition: getPinPosition(layout, plot),
   }));
+  // A pin without room moves up the picture, so the nearest is placed first and the pins keep their order.
+  return labels.sort((first, second) => second.pinPosition[2] - first.pinPosition[2]);
 }

@@ -38,7 +38,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
   lumpy: {
     title: 'Lumpy zone',
     explanation:
-      'Ore and coke are still solid, and keep their layers as they sink for four to five hours. Carbon monoxide and hydrogen take oxygen from the ore here: haematite becomes magnetite, then wüstite, and some becomes iron.',
+      'Ore and coke are still solid, and keep their layers as they sink for four to five hours. Carbon monoxide and hydrogen take oxygen from the ore here: hematite becomes magnetite, then wustite, and some becomes iron.',
     practice: 'Fines fill the gaps between lumps and raise the pressure drop, so screen the burden well.',
     tool: { label: 'Open permeability', path: 'permeability' },
     getDetail: () => 'Up to 1,150 °C',

@@ -104,3 +104,28 @@ it('labels every plot of the site on a small phone', () => {
     }),
   ).toHaveLength(10);
 });
+
+it('keeps the pins at the right edge in the order of their plots in a low picture', () => {
+  const layout = getLayout({ capacityMtpa: 3 });
+  const expectedIds = ['rawMaterialYard', 'cokeOvens', 'blastFurnace', 'castHouse', 'waterTreatment'];
+
+  const pins = layOutLabels(listSiteLabels(layout, null), 'pins', getSitePose(layout, null), {
+    width: SMALL_PHONE_WIDTH,
+    height: 216,
+  });
+
+  const idsFromTop = pins.sort((first, second) => first.top - second.top).map(({ label }) => label.id);
+  expect(idsFromTop.filter((id) => expectedIds.includes(id))).toEqual(expectedIds);
+});
+
+describe.each([216, 420])('in a picture of height %d', (height) => {
+  const layout = getLayout({ capacityMtpa: 3 });
+
+  it.each(FACILITY_TYPES)('shows the label of the focused %s', (type) => {
+    const size = { width: SMALL_PHONE_WIDTH, height };
+
+    expect(layOutLabels(listSiteLabels(layout, type), 'pins', getSitePose(layout, type), size)).toHaveLength(
+      1,
+    );
+  });
+});
