@@ -21,6 +21,11 @@ export interface ReadProgress {
 /** Awaited between steps. It can yield to the UI, and rejects to cancel the read. */
 export type ProgressListener = (progress: ReadProgress) => Promise<void>;
 
+/** What the decoder puts in place of a byte from a legacy code page, such as a Windows-1252 dash. */
+export const UNDECODED_CHARACTER = '\uFFFD';
+export const UNDECODED_TEXT_ADVICE =
+  'holds a character that could not be read. Save the file as “CSV UTF-8” or xlsx';
+
 /** Returns the text of `cell` on one line, without invisible characters. */
 export function getCellText(cell: Cell | undefined): string {
   return String(cell ?? '')

@@ -1,6 +1,6 @@
 import { BYTES_PER_MB } from '@/lib/engine/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
-import type { ProgressListener, SourceTable } from './cells';
+import { isEmptyRow, type ProgressListener, type SourceTable } from './cells';
 import { IMPORT_LIMITS, isOverFileLimit, type ImportFailure } from './importFailure';
 
 export type ParseResult = Result<SourceTable[], ImportFailure>;
@@ -50,6 +50,14 @@ async function parseBytes(
     : (await import('./parsers/parseDelimitedText')).parseDelimitedText(text, fileName);
 }
 
+/** The limit also holds for columns, because a table may be transposed. */
+function isOverRowLimit({ rows }: SourceTable): boolean {
+  return (
+    rows.length > IMPORT_LIMITS.rowCount ||
+    rows.some((row) => row.length > IMPORT_LIMITS.rowCount && !isEmptyRow(row.slice(IMPORT_LIMITS.rowCount)))
+  );
+}
+
 /** Reads a file of any supported format as rows of cells. Only the parser for that format is loaded. */
 async function readSourceTables(
   bytes: Uint8Array,
@@ -58,8 +66,7 @@ async function readSourceTables(
 ): Promise<ParseResult> {
   if (isOverFileLimit(bytes.length)) return createFailure('fileSizeLimit');
   const result = await parseBytes(bytes, fileName, onProgress).catch(() => createFailure('unreadable'));
-  const isOverRowLimit = result.isOk && result.value.some(({ rows }) => rows.length > IMPORT_LIMITS.rowCount);
-  return isOverRowLimit ? createFailure('rowLimit') : result;
+  return result.isOk && result.value.some(isOverRowLimit) ? createFailure('rowLimit') : result;
 }
 
 /** Reads a file and returns the tables that `detectTables` finds in it. Finding none is a failure. */

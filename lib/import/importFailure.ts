@@ -51,7 +51,7 @@ export const IMPORT_FAILURES = {
   },
   rowLimit: {
     title: TOO_LARGE,
-    message: `The limit is ${formatNumber(IMPORT_LIMITS.rowCount, 0)} rows in a table. ${COPY_TABLE}`,
+    message: `The limit is ${formatNumber(IMPORT_LIMITS.rowCount, 0)} rows or columns in a table. ${COPY_TABLE}`,
   },
   pageLimit: {
     title: TOO_LARGE,

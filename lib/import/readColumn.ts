@@ -2,7 +2,7 @@ import { appendUnit, formatEnteredNumber, formatFieldText } from '@/lib/inputs/f
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import type { AmbiguousDecimal } from '@/lib/inputs/parseDecimalInput';
 import { describeRange, validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
-import { getCellText, type Cell } from './cells';
+import { getCellText, UNDECODED_CHARACTER, UNDECODED_TEXT_ADVICE, type Cell } from './cells';
 import type { Answers, Question, SourceColumn } from './columnMapping';
 import { parseNumberCell } from './parseNumberCell';
 import { findUnitFactor, scaleValue } from './units';
@@ -80,7 +80,10 @@ export function readColumn(
     });
     const parsed = parseNumberCell(cell);
     if (parsed.kind === 'blank') return { kind: 'value', value: null };
-    if (parsed.kind === 'text') return rejectCell('is not a single number');
+    if (parsed.kind === 'text')
+      return rejectCell(
+        String(cell).includes(UNDECODED_CHARACTER) ? UNDECODED_TEXT_ADVICE : 'is not a single number',
+      );
     const unit = parsed.unit ?? column.unit;
     const factor = findUnitFactor(unit, definition.unit);
     if (factor === null)

@@ -13,14 +13,19 @@ export const WORD_PATTERNS = {
     /^((test|observed|measured|actual) )?(results?|values?|actual|content|assay|analysis|wt|percent(age)?|数值|结果|含量)$/,
   average: /\b((weighted|wt|wtd|daily|monthly) )?(averages?|avg|mean)\b|平均值?/,
   summary:
-    /\b(total|totals|subtotal|sum|min|max|minimum|maximum|median|range|count|std|stdev|sd|deviation|variance|spec|specification|limits?|target|tolerance|uncertainty|method|lod|loq)\b|合计|总计|小计|最大|最小|标准/,
+    /\b(total|totals|totale|tot|subtotal|sum|summe|gesamt|toplam|overall|mtd|ytd|min|max|minimum|maximum|median|range|count|std|stdev|sd|deviation|variance|spec|specification|limits?|norms?|guaranteed?|target|tolerance|uncertainty|method|lod|loq)\b|итого|всего|合计|总计|小计|最大|最小|标准/,
+  /** As a material's name, such as "Ore burden", this is the sum of the rows above. */
+  subtotalName: /\bburden\b/,
+  /** Beside a material's name, this says that the row is not a measurement. */
+  limitLabel:
+    /^(min|max|minimum|maximum|spec|specification|limits?|norms?|guaranteed?|plan|budget|target|sd|std)$/,
   note: /^(notes?|remarks?|comments?|page)\b|^(备注|注)/,
   /** A furnace product. A charged slag has a name such as "LD slag", which does not match. */
   product:
     /^((table|bf|blast furnace|expected|calculated|final|analysis of|composition of) )*(slag|hot ?metal|pig iron|hm)\b|^(炉渣|铁水|生铁)/,
   /** Above or below a field's name in a header, these make it another quantity. */
   qualifier:
-    /\b(metallic|met|combined|bound|inherent|free|slag|hot metal|ash|min|max|minimum|maximum|spec|specification|limits?|target|sd|std|previous|yesterday|ratio|temp|temperature)\b/,
+    /\b(metallic|met|combined|bound|inherent|free|slag|hot metal|ash|min|max|minimum|maximum|spec|specification|limits?|norms?|guaranteed?|target|sd|std|previous|yesterday|ratio|temp|temperature)\b/,
   /** A title or material name whose oxides are per cent of the ash. */
   ashBasis:
     /\bash (chemical )?(analysis|analyses|composition|chemistry|constituents|basis)\b|\b(of|in) (the )?ash\b|\b(coke|coal) ash$|灰成分/,

@@ -22,7 +22,12 @@ export const BURDEN_SCHEMA: MaterialSchema<MaterialInputKey, MaterialType> = {
   definitions: {
     ...MATERIAL_INPUTS,
     // In a file, a weight of 0 switches the material out of the charge.
-    chargeKg: { ...WEIGHT, label: 'Weight', aliases: [WEIGHT.label, ...(WEIGHT.aliases ?? [])], min: 0 },
+    chargeKg: {
+      ...WEIGHT,
+      label: 'Weight',
+      aliases: [WEIGHT.label, 'Wt', 'Wet wt', 'Charge wt', ...(WEIGHT.aliases ?? [])],
+      min: 0,
+    },
   },
   weightKey: 'chargeKg',
   types: getKeys(TYPE_KEYWORDS).map((type) => ({

@@ -19,6 +19,7 @@ import {
   type Vocabulary,
 } from './findTableRegions';
 import { listMaterialRows, type MaterialRow } from './listMaterialRows';
+import { splitAdjacentTables } from './splitAdjacentTables';
 
 export interface MaterialTable {
   /** The sheet or file that it is in. */
@@ -82,7 +83,8 @@ function buildTable(region: TableRegion, context: SourceContext): MaterialTable[
 
 /** Finds the tables that have a row for each material. */
 function findRowTables(rows: readonly ScannedRow[], context: SourceContext): MaterialTable[] {
-  return findTableRegions(rows, context).flatMap((region) => {
+  const regions = findTableRegions(rows, context).flatMap((region) => splitAdjacentTables(region, context));
+  return regions.flatMap((region) => {
     const tables = buildTable(region, context);
     if (!context.source.isCounted) return tables;
     const checkCellCount = createCellCountCheck(region.headerRows, region.bodyRows);

@@ -63,7 +63,19 @@ export function isUnitRow({ texts, numberCount }: ScannedRow): boolean {
 function continuesHeader(row: ScannedRow, vocabulary: Vocabulary): boolean {
   const namesField =
     row.numberCount === 0 && row.texts.some((text) => vocabulary.matchLabel(text).keys.length > 0);
-  return namesField || isUnitRow(row) || hasHeadings(row, vocabulary);
+  const hasSubheadings =
+    row.numberCount === 0 &&
+    row.texts.length > 1 &&
+    row.texts.some((text) => matchesWords(text, 'limitLabel')) &&
+    !vocabulary.findType(row.texts[0]);
+  // A size class such as "+40 mm" is a number, so a second header row may hold numbers.
+  return (
+    namesField ||
+    hasSubheadings ||
+    isHeader(row, vocabulary) ||
+    isUnitRow(row) ||
+    hasHeadings(row, vocabulary)
+  );
 }
 
 export function isProductTitle({ texts, numberCount }: ScannedRow): boolean {

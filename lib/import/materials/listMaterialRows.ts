@@ -1,4 +1,4 @@
-import { getCellText } from '@/lib/import/cells';
+import { getCellText, UNDECODED_CHARACTER, UNDECODED_TEXT_ADVICE } from '@/lib/import/cells';
 import type { MaterialTypeOption } from '@/lib/import/importTarget';
 import { matchesWords, normalizeWords, WORD_PATTERNS } from '@/lib/import/wordPatterns';
 import { formatCount } from '@/lib/inputs/formatNumber';
@@ -40,6 +40,7 @@ interface RowContext {
 }
 
 const AVERAGE_WORDS_PATTERN = new RegExp(`[(\\s-]*(${WORD_PATTERNS.average.source})[.)]*( of)?`, 'i');
+const DITTO_PATTERN = /^(-? ?do ?-?|ditto|["“”〃]{1,2})$/i;
 const SAMPLE_WORDS_PATTERN = /\b([a-d] shift|shift [a-d]|shift|sample( [a-z]\b)?|lot|no)\b/g;
 
 /** Drops notes, totals, statistics and furnace products, and reads subheadings. */
@@ -49,8 +50,11 @@ function labelRows(
   findType: TypeFinder,
 ): LabeledRow[] {
   let sectionType: MaterialTypeOption | undefined;
+  let previousName = '';
   return bodyRows.flatMap(({ texts, numberCount }, cellIndex) => {
-    const name = getCellText(columns.nameColumn?.cells[cellIndex]);
+    const nameText = getCellText(columns.nameColumn?.cells[cellIndex]);
+    const name = DITTO_PATTERN.test(nameText) ? previousName : nameText;
+    previousName = name || previousName;
     const statedType = findType(columns.typeColumn?.cells[cellIndex]);
     if (statedType) return { cellIndex, name, type: statedType, isTypeStated: true };
     const type = findType(name);
@@ -60,7 +64,10 @@ function labelRows(
     if (hasLabel(WORD_PATTERNS.note)) return [];
     if (numberCount === 0 && texts.length === 1) sectionType = findType(texts[0]);
     if (numberCount === 0 && (texts.length <= 1 || !type)) return [];
-    const isSummary = hasLabel(WORD_PATTERNS.summary);
+    const isSummary =
+      hasLabel(WORD_PATTERNS.summary) ||
+      matchesWords(name, 'subtotalName') ||
+      matchesWords(texts[1], 'limitLabel');
     const startsWithStatistic = labels.some((label) => label.search(WORD_PATTERNS.summary) === 0);
     if ((startsWithStatistic && !type) || hasLabel(WORD_PATTERNS.product)) return [];
     const isAverage =
@@ -104,6 +111,7 @@ export function listMaterialRows(
     const name = headingType?.label ?? (row.name || `Row ${row.cellIndex + 1}`);
     const notes = [
       note,
+      name.includes(UNDECODED_CHARACTER) ? `Its name ${UNDECODED_TEXT_ADVICE}.` : undefined,
       headingType && `${row.name ? `“${row.name}” in the file; n` : 'N'}amed from its heading.`,
     ];
     materialRows.set(row, {

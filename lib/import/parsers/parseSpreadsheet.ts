@@ -1,6 +1,12 @@
 import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { createFailure, createSuccess } from '@/lib/engine/result';
-import { isEmptyRow, type Cell, type ProgressListener } from '@/lib/import/cells';
+import {
+  convertToSuperscript,
+  isEmptyRow,
+  listColumnIndexes,
+  type Cell,
+  type ProgressListener,
+} from '@/lib/import/cells';
 import { IMPORT_LIMITS } from '@/lib/import/importFailure';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
 import type { ParseResult } from '@/lib/import/findFileTables';
@@ -28,9 +34,10 @@ function convertCell(cell: CellObject | undefined): Cell {
 
 /** Repeats a merged cell down its rows and, unless it is a number, across its columns. */
 function fillMergedCells(rows: Cell[][], worksheet: WorkSheet): void {
+  const columnCount = listColumnIndexes(rows).length;
   for (const { s: start, e: end } of worksheet['!merges'] ?? []) {
     const cell = rows[start.r]?.[start.c] ?? '';
-    const lastColumnIndex = isNumberCell(cell) ? start.c : end.c;
+    const lastColumnIndex = isNumberCell(cell) ? start.c : Math.min(end.c, columnCount - 1);
     for (const row of rows.slice(start.r, end.r + 1)) {
       while (row.length <= lastColumnIndex) row.push('');
       row.fill(cell, start.c, lastColumnIndex + 1);
@@ -46,6 +53,11 @@ function readRows(worksheet: WorkSheet): Cell[][] {
   return rows;
 }
 
+/** SheetJS drops the tags of an HTML cell, which would join a raised mark to the number before it. */
+function convertFootnoteMarks(html: string): string {
+  return html.replace(/<sup>([^<]*)<\/sup>/gi, (_, mark: string) => convertToSuperscript(mark));
+}
+
 /** Reads the visible sheets of xlsx, xls or ods bytes, or of an HTML or XML spreadsheet's text. */
 export async function parseSpreadsheet(
   content: Uint8Array | string,
@@ -54,7 +66,7 @@ export async function parseSpreadsheet(
   let workbook: WorkBook;
   await onProgress?.({ fraction: 0.3, message: 'Reading the sheets' });
   try {
-    workbook = read(content, {
+    workbook = read(typeof content === 'string' ? convertFootnoteMarks(content) : content, {
       type: typeof content === 'string' ? 'string' : 'array',
       // Without `raw`, SheetJS reads the text "0,045" as 45.
       raw: true,
