@@ -1,9 +1,10 @@
-import { useAutosave, type UpdateValue } from '@/components/forms/useAutosave';
+import type { UpdateValue } from '@/components/forms/useAutosave';
+import { useUndoableAutosave } from '@/components/forms/useUndoableAutosave';
 import type { OverrideKey } from '@/lib/engine/planning/overrides';
 import { editPlan, openStep, reopenPlan, setChecklist, setOverride } from '@/lib/features/plans/planState';
 import type { StepFindings, StepId } from '@/lib/features/plans/planSteps';
 import type { SqlConnection } from '@/lib/storage/database';
-import { saveRecord } from '@/lib/storage/records';
+import { findRecord, saveRecord } from '@/lib/storage/records';
 import { PLANS_TABLE, type ChecklistItem, type Plan } from '@/lib/storage/tables/plans';
 
 /** The changes that a plan of either kind accepts. */
@@ -28,7 +29,12 @@ function savePlan(connection: SqlConnection, plan: Plan): Promise<void> {
 
 /** Autosaves edits to `storedPlan`. */
 export function usePlanEditor<Item extends Plan>(storedPlan: Item): [Item, PlanEditor<Item>] {
-  const [plan, updatePlan] = useAutosave(storedPlan, savePlan);
+  const [plan, updatePlan] = useUndoableAutosave(
+    storedPlan,
+    savePlan,
+    // A plan never changes its kind.
+    (connection) => findRecord(connection, PLANS_TABLE, storedPlan.id) as Promise<Item | null>,
+  );
   const editor: PlanEditor<Item> = {
     openStep: (stepId) => updatePlan((current) => openStep(current, stepId)),
     setOverride: (key, value) => updatePlan((current) => setOverride(current, key, value)),

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAutosave } from '@/components/forms/useAutosave';
+import { useUndoableAutosave } from '@/components/forms/useUndoableAutosave';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
@@ -40,7 +40,9 @@ const TABS: Choice<TabId>[] = [
 ];
 
 function ProjectEditor({ storedProject }: { storedProject: Project }): ReactElement {
-  const [project, updateProject] = useAutosave(storedProject, saveProject);
+  const [project, updateProject] = useUndoableAutosave(storedProject, saveProject, (connection) =>
+    findRecord(connection, PROJECTS_TABLE, storedProject.id),
+  );
   const [tabId, setTabId] = useState<TabId>('capacity');
   const outcome = evaluateProject(project);
   const study = outcome.isOk ? outcome.value : null;

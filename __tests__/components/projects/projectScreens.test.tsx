@@ -72,6 +72,35 @@ it('resets an override', async () => {
   expect(await readProjects()).toMatchObject([{ manpower: null }]);
 });
 
+describe('Undo of "Reset all" after the study has closed', () => {
+  async function resetAndClose() {
+    const app = await renderProjects('/projects', { landHa: 500 });
+    await pressButton(/^Coast works/);
+    await pressButton('Reset all');
+    await pressButton('Back');
+    return app;
+  }
+
+  it('restores the overrides', async () => {
+    const { readProjects } = await resetAndClose();
+
+    await pressButton('Undo');
+
+    expect(await readProjects()).toMatchObject([{ landHa: 500 }]);
+  });
+
+  it('does not restore a deleted study', async () => {
+    const { readProjects } = await resetAndClose();
+    await pressButton('Options for Coast works');
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(await readProjects()).toEqual([]);
+  });
+});
+
 it('shows the budget in crore at the typed rupee rate', async () => {
   await renderProjects('/projects/coast', { budget: 2000 });
 
