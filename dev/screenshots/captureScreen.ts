@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, type ViewportSize } from '@playwright/test';
 import { readSharedContent } from '@/dev/playwright/appActions';
 import { ROOT_DIRECTORY } from '@/dev/playwright/previewConfig';
+import { listSplitWords } from './listSplitWords';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const REGULAR_PHONE = { width: 390, height: 844 };
@@ -71,12 +72,13 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
   expect.soft(findings, `Serious axe findings in ${name}`).toEqual([]);
 }
 
-/** Writes `screenshots/<name>.<variant>.png` for each variant, and fails on a serious axe finding. */
+/** Writes `screenshots/<name>.<variant>.png` for each variant, and fails on a split word or a serious axe finding. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await waitForContent(page);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`) });
+    expect.soft(await listSplitWords(page), `Split words in ${name}.${variant.name}`).toEqual([]);
     if (variant.name === 'full' || variant.name === 'dark')
       await checkAccessibility(page, `${name}.${variant.name}`);
   }
