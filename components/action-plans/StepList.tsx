@@ -51,7 +51,7 @@ export function StepList({ title, steps, onChange }: StepListProps): ReactElemen
               leading={leading}
               title={text}
               subtitle={subtitle ?? 'Not ticked'}
-              trailing={doneAt !== null && <CheckMark isChecked isRound />}
+              control={doneAt !== null && <CheckMark isChecked isRound />}
             />
           );
         })}

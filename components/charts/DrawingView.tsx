@@ -7,6 +7,8 @@ import { FONT_FAMILIES, SPACING, type Colors } from '@/lib/design/tokens';
 
 /** The screen margin, card padding and card border on both sides of a chart. */
 const CARD_INSET = 2 * (2 * SPACING.lg + 1);
+/** The width of a chart in a card on a 320 dp screen, which every drawing fits. */
+const MIN_LAYOUT_WIDTH = 320 - CARD_INSET;
 
 function renderShape(shape: Shape, key: number, colors: Colors, gradientId: string): ReactElement {
   if (shape.kind === 'text') {
@@ -69,13 +71,18 @@ export function DrawingView({ drawing, scale = 1 }: { drawing: Drawing; scale?: 
   );
 }
 
-/** Lays out a drawing at the width of its container, which is assumed to be a card until measured. */
+/**
+ * Lays out a drawing at the width of its container, which is assumed to be a card until measured.
+ * With large system text it is laid out narrower and enlarged, so that its labels grow too.
+ */
 export function Chart({ buildDrawing }: { buildDrawing: (width: number) => Drawing }): ReactElement {
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = measuredWidth || windowWidth - CARD_INSET;
+  const scale = Math.max(1, Math.min(fontScale, width / MIN_LAYOUT_WIDTH));
   return (
     <View onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
-      <DrawingView drawing={buildDrawing(measuredWidth || windowWidth - CARD_INSET)} />
+      <DrawingView drawing={buildDrawing(width / scale)} scale={scale} />
     </View>
   );
 }

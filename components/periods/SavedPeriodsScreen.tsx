@@ -22,7 +22,7 @@ function SavedPeriodRow({ period }: { period: OperatingPeriod }): ReactElement {
     <ListRow
       title={period.name}
       subtitle={describeSavedPeriod(period)}
-      trailing={
+      control={
         <ItemMenu
           name={period.name}
           deleteMessage="Its operating data is deleted. A comparison or calibration that loaded it keeps its own copy."

@@ -48,7 +48,7 @@ export function TuyereHistoryScreen({ furnaceBurden: { furnace } }: FurnaceProps
             iconTone={OBSERVATION_STATUSES[entry.observation] ?? 'neutral'}
             title={describeEntry(entry)}
             subtitle={[formatDateTime(entry.at), entry.note].filter(Boolean).join('\n')}
-            trailing={
+            control={
               <IconButton
                 label={`Delete ${describeEntry(entry)}`}
                 icon={Trash}

@@ -100,7 +100,11 @@ export function ChoiceChips<Value>({
             onPress={() => onChange(choice.value)}
             style={[styles.chip, isSelected ? background.primary : background.surfaceMuted]}
           >
-            <AppText variant="button" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+            <AppText
+              variant="button"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              numberOfLines={isScrollable ? 1 : undefined}
+            >
               {choice.label}
             </AppText>
           </Touchable>
@@ -139,7 +143,8 @@ const styles = StyleSheet.create({
     maxWidth: 280,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.pill,
+    paddingVertical: SPACING.xs,
+    borderRadius: TOUCH_TARGET.regular / 2,
   },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   scrollerContent: { paddingHorizontal: SPACING.lg },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '@/lib/design/tokens';
 import type { Figure } from '@/lib/reports/report';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Column, Row } from './Layout';
 import { StatusChip } from './StatusChip';
 
@@ -13,12 +13,19 @@ export function Quantity({
   value,
   unit,
   size = 'title',
-}: Pick<Figure, 'value' | 'unit'> & { size?: FigureSize }): ReactElement {
+  maxFontScale = MAX_FONT_SCALE,
+}: Pick<Figure, 'value' | 'unit'> & { size?: FigureSize; maxFontScale?: number }): ReactElement {
   return (
     <Row align="baseline" shouldWrap style={styles.quantity}>
-      <AppText variant={size}>{value}</AppText>
+      <AppText variant={size} maxFontSizeMultiplier={maxFontScale}>
+        {value}
+      </AppText>
       {unit ? (
-        <AppText variant={size === 'headline' ? 'body' : 'caption'} color="textSecondary">
+        <AppText
+          variant={size === 'headline' ? 'body' : 'caption'}
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {unit}
         </AppText>
       ) : null}

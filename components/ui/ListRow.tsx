@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, TOUCH_TARGET, type Tone } from '@/lib/design/tokens';
 import { AppText } from './AppText';
 import { Icon, IconTile } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Touchable, usePressHandler } from './Touchable';
+
+/** The window width, at the default text size, below which a figure or chip beside the title would split its words. */
+const MIN_SIDE_BY_SIDE_WIDTH = 260;
 
 interface ListRowProps {
   title: string;
@@ -16,6 +19,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A figure or chip. It replaces the chevron, and must not be pressable when the row is. */
   trailing?: ReactNode;
+  /** A check mark, switch or icon button. Unlike `trailing`, it stays beside the title at any text size. */
+  control?: ReactNode;
   onPress?: () => void;
   role?: 'button' | 'checkbox' | 'radio';
   isChecked?: boolean;
@@ -28,12 +33,15 @@ export function ListRow({
   iconTone,
   leading,
   trailing,
+  control,
   onPress,
   role,
   isChecked,
 }: ListRowProps): ReactElement {
   const handlePress = usePressHandler(onPress);
   const isPressable = onPress !== undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const content = (
     <>
       {leading}
@@ -45,8 +53,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isStacked && trailing ? <Row style={styles.stacked}>{trailing}</Row> : null}
       </Column>
-      {trailing || (isPressable && <Icon icon={ChevronRight} />)}
+      {control || (!isStacked && trailing) || (isPressable && <Icon icon={ChevronRight} />)}
     </>
   );
   return isPressable ? (
@@ -67,4 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  stacked: { marginTop: SPACING.xs },
 });

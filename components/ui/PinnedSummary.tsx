@@ -11,6 +11,9 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { STATUS_ICONS } from './StatusChip';
 
+/** Larger text would wrap, and cover the field that is being edited above the keyboard. */
+const MAX_PINNED_FONT_SCALE = 1.3;
+
 function PinnedFigure({
   label,
   value,
@@ -21,12 +24,12 @@ function PinnedFigure({
   return (
     <Column>
       <Row gap="xs">
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {label}
         </AppText>
         {statusIcon && <Icon icon={statusIcon} size={14} color={TONE_COLORS[tone].foreground} />}
       </Row>
-      <Quantity value={value} unit={unit} />
+      <Quantity value={value} unit={unit} maxFontScale={MAX_PINNED_FONT_SCALE} />
     </Column>
   );
 }

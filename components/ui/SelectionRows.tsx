@@ -36,7 +36,7 @@ export function CheckboxRow({ onChange, ...rowProps }: ToggleRowProps): ReactEle
       {...rowProps}
       role="checkbox"
       onPress={() => onChange(!isChecked)}
-      trailing={<CheckMark isChecked={isChecked} />}
+      control={<CheckMark isChecked={isChecked} />}
     />
   );
 }
@@ -50,7 +50,7 @@ export function RadioRow({
       {...rowProps}
       role="radio"
       onPress={onSelect}
-      trailing={<CheckMark isChecked={rowProps.isChecked} isRound />}
+      control={<CheckMark isChecked={rowProps.isChecked} isRound />}
     />
   );
 }
@@ -62,7 +62,7 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: ToggleRowProps):
     <Pressable accessible={false} focusable={false} onPress={() => onChange(!isChecked)}>
       <ListRow
         {...rowProps}
-        trailing={
+        control={
           <Switch
             aria-label={rowProps.title}
             value={isChecked}
