@@ -10,6 +10,9 @@ import { CastSheet } from './CastSheet';
 import { OpenCastCard } from './OpenCastCard';
 import { useCastActions } from './useCastActions';
 
+/** With more buttons in a row, "No. 1" wraps on a 320 dp screen. */
+const MAX_PREFIXED_BUTTON_COUNT = 3;
+
 interface CastControlsProps {
   furnaceId: string;
   log: HearthLog;
@@ -43,7 +46,9 @@ export function CastControls({ furnaceId, log, evaluation }: CastControlsProps):
             {listUnitNumbers(settings.tapholeCount).map((tapholeNo) => (
               <Button
                 key={tapholeNo}
-                label={`No. ${tapholeNo}`}
+                label={
+                  settings.tapholeCount > MAX_PREFIXED_BUTTON_COUNT ? String(tapholeNo) : `No. ${tapholeNo}`
+                }
                 accessibilityLabel={`Taphole ${tapholeNo} opened`}
                 size="large"
                 variant={openCasts.length > 0 ? 'secondary' : 'primary'}

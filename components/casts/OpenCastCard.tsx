@@ -84,6 +84,14 @@ function OverdueCastButtons(props: OpenCastCardProps): ReactElement {
   return (
     <Column gap="sm">
       <AppText color="textSecondary">Has it been open all this time?</AppText>
+      {cast.slagStartedAt === null && (
+        <Button
+          {...getButtonLabels('Slag started', cast)}
+          size="large"
+          variant="secondary"
+          onPress={() => actions.startSlag(cast)}
+        />
+      )}
       <Row gap="sm" align="stretch">
         <Button
           {...getButtonLabels('Still casting', cast)}

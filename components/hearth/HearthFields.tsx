@@ -20,8 +20,8 @@ export function ReadingFields({ editor }: { editor: HearthEditor }): ReactElemen
     <>
       <FieldGrid>
         <NumberField {...fields.productionTph} />
-        <NumberField {...fields.tappedT} />
         <LastCastEndField editor={editor} />
+        <NumberField {...fields.tappedT} />
         {hasTappedMass && <NumberField {...fields.slagTappedT} />}
         <NumberField {...fields.hearthPorosity} />
       </FieldGrid>

@@ -80,7 +80,7 @@ export function HearthScreen(props: HearthProps): ReactElement {
   return (
     <Screen
       title="Hearth level"
-      subtitle={lastDryMs === null ? name : `${name} · dry at ${formatRelativeTime(lastDryMs, nowMs)}`}
+      subtitle={lastDryMs === null ? name : `Dry at ${formatRelativeTime(lastDryMs, nowMs)} · ${name}`}
       summary={level && !conflict ? [getHeadlineFigure(evaluation), levelFigure, ironFigure] : undefined}
       actions={
         <IconButton

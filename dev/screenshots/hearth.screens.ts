@@ -11,12 +11,12 @@ import { test } from '@/dev/playwright/appTest';
 import { pickTime, setClock } from '@/dev/playwright/clockActions';
 import { captureReport, captureScreen } from './captureScreen';
 
-/** Taphole number, opening, slag start, close and ending. */
+/** Taphole number, opening, slag start, close, and the buttons that close it. */
 const CASTS = [
-  [1, '01:50', '02:15', '04:05', 'Just now, dry'],
-  [2, '04:30', '05:00', '06:40', 'Just now, dry'],
-  [1, '07:25', '07:55', '09:00', 'Just now, not dry'],
-  [2, '09:10', '09:25', '11:45', 'Just now, dry'],
+  [1, '01:50', '02:15', '04:05', ['Closed dry, taphole 1']],
+  [2, '04:30', '05:00', '06:40', ['It has closed, taphole 2', 'Just now, dry']],
+  [1, '07:25', '07:55', '09:00', ['It has closed, taphole 1', 'Just now, not dry']],
+  [2, '09:10', '09:25', '11:45', ['It has closed, taphole 2', 'Just now, dry']],
 ] as const;
 
 async function pressAt(page: Page, time: string, buttonName: string): Promise<void> {
@@ -84,11 +84,11 @@ test('cast log and handover', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^Cast log/);
   await captureScreen(page, 'casts/empty');
-  for (const [tapholeNo, openedAt, slagAt, closedAt, ending] of CASTS) {
+  for (const [tapholeNo, openedAt, slagAt, closedAt, buttonNames] of CASTS) {
     await pressAt(page, openedAt, `Taphole ${tapholeNo} opened`);
     await pressAt(page, slagAt, `Slag started, taphole ${tapholeNo}`);
-    await pressAt(page, closedAt, `It has closed, taphole ${tapholeNo}`);
-    await pressButton(page, ending);
+    await setClock(page, closedAt);
+    for (const buttonName of buttonNames) await pressButton(page, buttonName);
   }
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });
   for (const [time, state] of [

@@ -101,7 +101,7 @@ it('counts from the entered close of an overdue cast', async () => {
   fireEvent.press(screen.getByText('Dry'));
   await pressButton('Save');
 
-  expect(screen.getByText('BF 1 · dry at 13:00')).toBeOnTheScreen();
+  expect(screen.getByText('Dry at 13:00 · BF 1')).toBeOnTheScreen();
 });
 
 it('closes an overdue cast at the current minute in two taps', async () => {
@@ -110,7 +110,15 @@ it('closes an overdue cast at the current minute in two taps', async () => {
   await pressButton('It has closed, taphole 1');
   await pressButton('Just now, dry');
 
-  expect(screen.getByText('BF 1 · dry at 14:40')).toBeOnTheScreen();
+  expect(screen.getByText('Dry at 14:40 · BF 1')).toBeOnTheScreen();
+});
+
+it('takes a slag start as confirmation of an overdue cast', async () => {
+  await renderOverdueCast();
+
+  await pressButton('Slag started, taphole 1');
+
+  expect(screen.getByRole('button', { name: 'Closed dry, taphole 1' })).toBeOnTheScreen();
 });
 
 it('qualifies the level on Home while a cast is overdue', async () => {

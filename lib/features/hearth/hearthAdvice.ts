@@ -76,7 +76,7 @@ export function describeHearth(evaluation: HearthEvaluation): string {
   if (!level) return describeUnknownLevel(evaluation);
   const notes = overdueCasts.map(
     ({ cast, timeoutMs }) =>
-      `Taphole ${cast.tapholeNo} counts as closed since ${formatRelativeTime(timeoutMs, level.atMs)}, because nobody has confirmed that it is still casting. If it closed earlier, the level is higher than shown.`,
+      `Taphole ${cast.tapholeNo} is unconfirmed, and counts as closed since ${formatRelativeTime(timeoutMs, level.atMs)}. If it closed earlier, the level is higher than shown.`,
   );
   notes.push(describeNextAction(level, evaluation));
   if (level.productionTph < REDUCED_PRODUCTION_FRACTION * settings.defaultProductionTph)
