@@ -8,7 +8,6 @@ import { FormImportButton } from '@/components/import/FormImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
-import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { buildRecord, getKeys } from '@/lib/engine/records';
 import { buildProfileDrawing } from '@/lib/features/furnace/buildProfileDrawing';
@@ -86,9 +85,7 @@ export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactEl
         groups={inputGroups}
         findConflict={(changes) => findImportConflict(furnace, changes)}
       />
-      {conflict ? (
-        <Notice tone="red" title="Not saved yet" text={conflict} />
-      ) : (
+      {!conflict && (
         <ResultGate>
           <Card>
             <Chart buildDrawing={(width) => buildProfileDrawing(profile, width)} />

@@ -13,6 +13,7 @@ import { duplicateFurnace } from '@/lib/features/furnace/createFurnace';
 import type { DatabaseOperation } from '@/lib/storage/database';
 import { deleteRecord } from '@/lib/storage/records';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnaces';
+import { ConflictNotice } from './ConflictNotice';
 import { FurnaceFields } from './FurnaceFields';
 import type { FurnaceProps } from './FurnaceRoute';
 import { useFurnaceEditor } from './useFurnaceEditor';
@@ -31,7 +32,11 @@ export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElemen
   }
 
   return (
-    <Screen title="Furnace setup" subtitle={furnace.name}>
+    <Screen
+      title="Furnace setup"
+      subtitle={furnace.name}
+      footer={conflict && <ConflictNotice conflict={conflict} />}
+    >
       <NameField label="Furnace name" value={furnace.name} onChange={(name) => patchFurnace({ name })} />
       <FurnaceFields furnace={furnace} onPatch={patchFurnace} />
       <Button

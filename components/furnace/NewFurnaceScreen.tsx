@@ -12,6 +12,7 @@ import { findProfileConflict } from '@/lib/features/furnace/findProfileConflict'
 import { resolveFurnaceProfile } from '@/lib/features/furnace/resolveFurnaceProfile';
 import { nameSchema } from '@/lib/inputs/names';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
+import { ConflictNotice } from './ConflictNotice';
 import { FurnaceFields } from './FurnaceFields';
 
 export function NewFurnaceScreen(): ReactElement {
@@ -22,7 +23,7 @@ export function NewFurnaceScreen(): ReactElement {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const parsedName = nameSchema.safeParse(furnace.name);
-  const hasConflict = findProfileConflict(resolveFurnaceProfile(furnace)) !== null;
+  const conflict = findProfileConflict(resolveFurnaceProfile(furnace));
 
   // Navigation waits for the render in which `DiscardGuard` is released.
   useEffect(() => {
@@ -47,12 +48,11 @@ export function NewFurnaceScreen(): ReactElement {
     <Screen
       title="New furnace"
       footer={
-        <SubmitButton
-          label="Create furnace"
-          shouldFill
-          isDisabled={hasConflict}
-          onPress={() => void submitFurnace()}
-        />
+        conflict ? (
+          <ConflictNotice conflict={conflict} />
+        ) : (
+          <SubmitButton label="Create furnace" shouldFill onPress={() => void submitFurnace()} />
+        )
       }
     >
       <TextField

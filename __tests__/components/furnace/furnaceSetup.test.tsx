@@ -27,6 +27,16 @@ it('does not store contradictory dimensions', async () => {
   expect((await listFurnaces(connection)).records[0].workingVolumeM3).toBeNull();
 });
 
+it('replaces the create button with the reason when dimensions contradict each other', async () => {
+  await renderApp('/new-furnace');
+  await fillField('Working volume', '3400');
+
+  await fillField('Inner volume', '3000');
+
+  expect(screen.getByText(/^The working volume must be smaller/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Create furnace' })).toBeNull();
+});
+
 it('selects the duplicate of a furnace', async () => {
   await renderFurnaceTool('setup');
 
