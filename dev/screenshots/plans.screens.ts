@@ -177,3 +177,27 @@ test('stops and lists', async ({ page }) => {
   await pressButton(page, 'See all plans');
   await captureScreen(page, 'plans/all');
 });
+
+test('plans on a small bell-top furnace', async ({ page }) => {
+  await addFurnace(page, { 'Furnace name': 'BF 1', 'Inner volume': '650' });
+  await pressButton(page, 'Furnace setup');
+  await chooseOption(page, 'Bell top');
+  await pressButton(page, 'Back');
+  await startPlan(page, 'Blow-in');
+  await chooseStep(page, 'Distribution');
+  await waitForScene(page);
+  await captureScreen(page, 'plans/bell-distribution');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await startPlan(page, 'Blow-down');
+  await chooseOption(page, 'Tuyere repair');
+  await chooseStep(page, 'Burden');
+  await fillField(page, 'Charging lead time', '3');
+  await captureScreen(page, 'plans/stop-late-burden');
+  await chooseStep(page, 'Timeline');
+  await pressButton(page, /Open the taphole by now/);
+  await fillField(page, 'First cast after restart', '2');
+  await captureScreen(page, 'plans/stop-first-cast');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'plans/stop-entered');
+});

@@ -2,6 +2,7 @@ import { sumBy } from '@/lib/engine/math/arithmetic';
 import { calculateFilling, type Filling, type FillingFailure } from '@/lib/engine/planning/calculateFilling';
 import { findRecipeFailure } from '@/lib/engine/planning/chargeRecipe';
 import { estimateOreReduction } from '@/lib/engine/planning/stopBurden';
+import { calculateInnerHeight, solveElevation } from '@/lib/engine/profile/furnaceGeometry';
 import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateSalamander, type Salamander } from './calculateSalamander';
@@ -15,6 +16,8 @@ import { calculateStockVolume, calculateZoneDepths } from './stockColumn';
 export interface StopPlan extends Shutdown {
   method: 'stop';
   charge: LightCharge;
+  /** The bottom of the stop burden at blast off. It is not below the tuyeres. */
+  burdenElevationM: number;
   restart: Restart;
 }
 
@@ -28,14 +31,24 @@ export type BlowDownFailure = DescentFailure | FillingFailure;
 
 /** Unless its start is overridden, the stop burden fills the furnace down to the top of the bosh at blast off. */
 function planStop(inputs: BlowDownInputs): Result<StopPlan, BlowDownFailure> {
-  const volumeM3 = calculateStockVolume(inputs, calculateZoneDepths(inputs.basis.profile).belly);
+  const { profile } = inputs.basis;
+  const volumeM3 = calculateStockVolume(inputs, calculateZoneDepths(profile).belly);
   const shutdown = planShutdown(inputs, volumeM3);
   if (!shutdown.isOk) return shutdown;
   const oreReductionPct = estimateOreReduction(inputs.values.stopHours);
   const charge = calculateLightCharge(inputs, oreReductionPct, shutdown.value.chargedVolumeM3);
   const recipeFailure = findRecipeFailure([charge.recipe]);
   if (recipeFailure) return createFailure(recipeFailure);
-  return createSuccess({ ...shutdown.value, method: 'stop', charge, restart: planRestart(inputs) });
+  const normalVolumeM3 =
+    calculateStockVolume(inputs, calculateInnerHeight(profile)) - shutdown.value.chargedVolumeM3;
+  const burdenElevationM = Math.max(profile.tapholeToTuyereM, solveElevation(profile, normalVolumeM3));
+  return createSuccess({
+    ...shutdown.value,
+    method: 'stop',
+    charge,
+    burdenElevationM,
+    restart: planRestart(inputs),
+  });
 }
 
 /** The coke blank of the banking burden reaches the tuyeres at blast off. */

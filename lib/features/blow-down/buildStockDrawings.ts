@@ -72,31 +72,30 @@ export function buildDescentDrawing(plan: DescentPlan, profile: FurnaceProfile, 
 
 /** Returns a scale section of what a stopped furnace holds at blast off. */
 export function buildStopDrawing(
-  { charge }: StopPlan,
+  { charge, burdenElevationM }: StopPlan,
   { profile, normalResult }: PlanBasis,
   stocklineDepthM: number,
   width: number,
 ): Drawing {
-  const boshTopM = profile.hearthHeightM + profile.boshHeightM;
   const bands = [
     { title: 'Hearth coke', bottomElevationM: 0, topElevationM: profile.tapholeToTuyereM, oreRatio: 0 },
     {
       title: 'Normal burden',
       bottomElevationM: profile.tapholeToTuyereM,
-      topElevationM: boshTopM,
+      topElevationM: burdenElevationM,
       oreRatio: normalResult.oreKgPerThm / normalResult.cokeKgPerThm,
     },
     {
       title: 'Stop burden',
-      bottomElevationM: boshTopM,
+      bottomElevationM: burdenElevationM,
       topElevationM: calculateInnerHeight(profile) - stocklineDepthM,
       oreRatio: charge.oreRatio,
     },
-  ];
+  ].filter(({ bottomElevationM, topElevationM }) => topElevationM > bottomElevationM);
   return buildAnnotatedSection(
     {
       profile,
-      description: 'The furnace at blast off, with the stop burden from the stockline down to the bosh',
+      description: `The furnace at blast off, with the stop burden down to ${formatQuantity(burdenElevationM, 1, 'm')} above the taphole`,
       callouts: bands.map(({ title, bottomElevationM, topElevationM, oreRatio }) => ({
         title,
         elevationM: (bottomElevationM + topElevationM) / 2,

@@ -120,6 +120,18 @@ describe('a planned stop', () => {
     expect(countCharges(40) / countCharges(20)).toBeCloseTo(2, 1);
   });
 
+  it('brings the stop burden to the top of the bosh', () => {
+    const { result, basis } = evaluateBlowDown({ purpose: 'tuyere' });
+
+    expect(result.burdenElevationM).toBeCloseTo(basis.profile.hearthHeightM + basis.profile.boshHeightM, 6);
+  });
+
+  it('leaves the stop burden higher when the entered lead time is shorter', () => {
+    const { burdenElevationM } = planStop(16, { overrides: [createOverride('leadTimeH', null, 3)] });
+
+    expect(burdenElevationM).toBeGreaterThan(planStop(16).burdenElevationM + 3);
+  });
+
   it('makes the first cast after the restart at the amber level', () => {
     expect(planStop(16).restart.levelFraction).toBeCloseTo(0.7, 6);
   });
