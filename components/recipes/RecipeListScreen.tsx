@@ -17,7 +17,7 @@ import { useToast } from '@/components/ui/ToastProvider';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { createRecipe } from '@/lib/features/recipes/recipes';
 import { formatDateTime } from '@/lib/inputs/formatDate';
-import { formatNumber } from '@/lib/inputs/formatNumber';
+import { formatNumber, formatQuantity } from '@/lib/inputs/formatNumber';
 import { saveRecord } from '@/lib/storage/records';
 import { listRecipes, RECIPES_TABLE, type Recipe } from '@/lib/storage/tables/recipes';
 
@@ -26,7 +26,7 @@ function RecipeRow({ recipe }: { recipe: Recipe }): ReactElement {
     <ListRow
       icon={BookMarked}
       title={recipe.name}
-      subtitle={`${formatDateTime(recipe.createdAt)} · B2\u00A0${formatNumber(recipe.result.b2, 2)}`}
+      subtitle={`${formatDateTime(recipe.createdAt)}\nB2\u00A0${formatNumber(recipe.result.b2, 2)} · slag\u00A0${formatQuantity(recipe.result.slagKgPerThm, 0, 'kg/t')}`}
       onPress={() => router.push(`/furnace/${recipe.furnaceId}/recipes/${recipe.id}`)}
     />
   );

@@ -1,4 +1,4 @@
-import { formatDuration } from '@/lib/inputs/clockTime';
+import { floorToMinute, formatDuration } from '@/lib/inputs/clockTime';
 import { formatDate, formatDateTime, formatTime } from '@/lib/inputs/formatDate';
 import { GUIDANCE_NOTE, type Figure, type Report, type ReportSection } from '@/lib/reports/report';
 import type { Incident } from '@/lib/storage/tables/incidents';
@@ -39,7 +39,7 @@ export function buildActionPlanReport(
 export function listIncidentFigures({ startedAt, closedAt }: Incident): Figure[] {
   const started = { label: 'Started', value: formatTime(startedAt), note: formatDate(startedAt) };
   if (!closedAt) return [started];
-  const duration = formatDuration(Date.parse(closedAt) - Date.parse(startedAt));
+  const duration = formatDuration(floorToMinute(closedAt) - floorToMinute(startedAt));
   return [started, { label: 'Closed', value: formatTime(closedAt), note: `After ${duration}` }];
 }
 

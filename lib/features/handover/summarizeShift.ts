@@ -83,7 +83,7 @@ export function listCastTotals({ casts, hearth }: ShiftSummary): Figure[] {
   const dryCount = closedCasts.filter((cast) => cast.isDry).length;
   return [
     {
-      label: 'Casts closed',
+      label: 'Casts',
       value: formatNumber(closedCasts.length, 0),
       note: closedCasts.length > 0 ? `${dryCount} dry` : undefined,
     },

@@ -28,7 +28,7 @@ export const PLAN_INPUTS: InputDefinitions<PlanningInputKey> = {
   },
   cokePerChargeT: defineEquipmentInput(
     'Coke per charge',
-    { unit: 't', min: 0.2, max: 80, decimals: 1, aliases: ['Coke batch', 'Coke base'] },
+    { unit: 't', min: 0.2, max: 80, decimals: 2, aliases: ['Coke batch', 'Coke base'] },
     'The dry coke in the furnace’s normal charge',
     'The most dry coke that one charge may hold.',
     'The number of charges and their weights.',

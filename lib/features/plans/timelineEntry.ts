@@ -78,7 +78,7 @@ function describeBlastStep(previousNm3min: number, blastNm3min: number): Timelin
   const change = Math.round(blastNm3min) - Math.round(previousNm3min);
   if (blastNm3min === 0) return { title: 'Blast off by plant procedure' };
   if (previousNm3min === 0) return { title: 'Blast on by plant procedure' };
-  if (change === 0) return { title: 'Hold the blast' };
+  if (change === 0) return { title: 'Keep the blast steady' };
   return { title: change > 0 ? 'Raise blast if descent is even' : 'Reduce the blast' };
 }
 

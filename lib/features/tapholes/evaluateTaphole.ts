@@ -57,9 +57,13 @@ function describeDrilling({ drillStatus }: TapholeCondition, drillTimeMin: numbe
   const fact = `Drilling took ${formatQuantity(drillTimeMin, 0, 'min')}`;
   const remedy = 'Check the bit, the angle and the clay, and start earlier.';
   if (drillStatus === 'red')
-    return { tone: 'red', label: 'Hard to open', reason: `${fact}, over the limit of 30. ${remedy}` };
+    return {
+      tone: 'red',
+      label: 'Hard to open',
+      reason: `${fact}, over the limit of 30\u00A0min. ${remedy}`,
+    };
   if (drillStatus === 'amber')
-    return { tone: 'amber', label: 'Slow to open', reason: `${fact}, over the usual 15. ${remedy}` };
+    return { tone: 'amber', label: 'Slow to open', reason: `${fact}, over the usual 15\u00A0min. ${remedy}` };
   return { tone: 'green', label: 'Good', reason: `${fact}.` };
 }
 

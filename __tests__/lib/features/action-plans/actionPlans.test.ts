@@ -1,5 +1,6 @@
 import { createTestDatabase } from '@/__tests__/support/createTestDatabase';
 import { ACTION_PLANS, findActionPlan, searchActionPlans } from '@/lib/features/action-plans/actionPlans';
+import { listIncidentFigures } from '@/lib/features/action-plans/buildActionPlanReport';
 import { setIncidentStep } from '@/lib/features/action-plans/incidents';
 import { resolvePlanSteps } from '@/lib/features/action-plans/planSteps';
 import { listOpenIncidents } from '@/lib/storage/tables/incidents';
@@ -47,4 +48,10 @@ it('keeps the steps that an open incident started with after the plan is edited'
   await setIncidentStep(connection, { ...target, steps: ['First', 'Second'] }, 1, true);
 
   expect((await listOpenIncidents(connection)).records[0].steps.map((step) => step.text)).toEqual(plan.steps);
+});
+
+it('gives the duration of an incident as the difference of its displayed times', () => {
+  const incident = { startedAt: '2027-03-10T14:02:50.000Z', closedAt: '2027-03-10T14:30:10.000Z' };
+
+  expect(listIncidentFigures(incident)[1].note).toMatch(/^After 28\smin$/);
 });

@@ -59,7 +59,7 @@ beforeAll(async () => {
 
 it.each([
   ['the note', 'Ladle 14 is out.'],
-  ['only the iron of casts that closed in the shift', 'Casts closed: 1 · 1 dry\nIron: 120 t\n'],
+  ['only the iron of casts that closed in the shift', 'Casts: 1 · 1 dry\nIron: 120 t\n'],
   ['a cast that closed later as open', 'Opened: 13:50 · State: Open'],
   ['the hearth as it was at the end of the shift', '[RED] Reduce blast'],
   ['a leak that was cleared later', '[RED] Tuyere 7 is leaking'],
