@@ -51,7 +51,7 @@ test('hearth level', async ({ page }) => {
   await captureScreen(page, 'hearth/red');
   await pressButton(page, 'Taphole opened');
   await pressAt(page, '14:40', 'Slag started, taphole 1');
-  await setClock(page, '15:05');
+  await setClock(page, '14:52');
   await pressButton(page, 'Hearth and slag');
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });
   await captureScreen(page, 'hearth/casting');

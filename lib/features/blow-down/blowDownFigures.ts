@@ -68,7 +68,7 @@ export function describeChargingStart(
 ): string {
   const clockText = originAt === null ? '' : ` on ${formatClockTime(originAt, -leadTimeH.value)},`;
   const origin = method === 'descent' ? 'the last charge' : 'blast off';
-  return `Start this burden${clockText} ${formatQuantity(leadTimeH.value, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
+  return `This burden starts${clockText} ${formatQuantity(leadTimeH.value, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
 }
 
 /** Returns a note when `ironFlowTPerMin` is more than one taphole usually passes at this furnace size. */

@@ -85,3 +85,14 @@ it.each([
     endMs: getTimeMs(end, 11),
   });
 });
+
+it('hands over a cast that is past its timeout as unconfirmed', () => {
+  const casts = [DRY_CAST, createTestCast({ opened: '12:30', slag: '12:35' })];
+  const openRecords = { ...records, hearthLog: { ...records.hearthLog, casts } };
+
+  const summary = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, openRecords, getTimeMs('13:30'));
+
+  expect(renderReportText(buildHandoverReport(summary, ''), new Date())).toMatch(
+    /Taphole 1 is unconfirmed[^]*Still open\?/,
+  );
+});
