@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { DrawingView } from '@/components/charts/DrawingView';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { FURNACE_EMBLEM } from '@/lib/design/furnaceEmblem';
 import { describeFurnace } from '@/lib/features/furnace/describeFurnace';
 import type { Furnace } from '@/lib/storage/tables/furnaces';
@@ -12,13 +13,14 @@ export function FurnaceIdentity({
   furnace,
   children,
 }: PropsWithChildren<{ furnace: Furnace }>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md">
       <Column aria-hidden>
         <DrawingView drawing={FURNACE_EMBLEM} scale={0.27} />
       </Column>
       <Row gap="sm" shouldFill shouldWrap>
-        <Column style={styles.names}>
+        <Column style={isLargeText ? styles.fullWidth : styles.names}>
           <AppText variant="title">{furnace.name}</AppText>
           <AppText variant="caption" color="textSecondary">
             {describeFurnace(furnace)}
@@ -37,4 +39,5 @@ export function FurnaceIdentity({
 
 const styles = StyleSheet.create({
   names: { flexGrow: 1, flexBasis: 136 },
+  fullWidth: { width: '100%' },
 });

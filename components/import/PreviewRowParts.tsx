@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { CheckMark } from '@/components/ui/SelectionRows';
 import { STATUS_ICONS } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { SPACING, TONE_COLORS, TOUCH_TARGET, type ColorName } from '@/lib/design/tokens';
 import type { PreviewValue } from '@/lib/import/preview';
 import { appendUnit } from '@/lib/inputs/formatNumber';
@@ -29,6 +30,7 @@ export function RowCheckbox({
   onChange,
   children,
 }: PropsWithChildren<RowCheckboxProps>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="checkbox"
@@ -45,8 +47,9 @@ export function RowCheckbox({
         <AppText variant="caption" color="textSecondary">
           {subtitle}
         </AppText>
+        {isLargeText && children}
       </Column>
-      {children}
+      {!isLargeText && children}
     </Touchable>
   );
 }

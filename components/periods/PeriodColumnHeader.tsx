@@ -55,7 +55,7 @@ export function PeriodColumnHeader({
 
   return (
     <Column shouldFill>
-      <AppText variant="section" numberOfLines={2}>
+      <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {column.name}
       </AppText>
       <Row shouldWrap style={styles.actions}>

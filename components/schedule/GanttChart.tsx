@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { useColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { GANTT_COLORS, type GanttBar, type GanttSection } from '@/lib/charts/buildGanttChart';
 import { SPACING } from '@/lib/design/tokens';
 
@@ -64,17 +65,18 @@ interface GanttRowProps extends Pick<GanttSection, 'ticks'> {
 
 function GanttRow({ bar, ticks, onSelectTask }: GanttRowProps): ReactElement {
   const { id, label, durationText, detailText } = bar;
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={`${label}, ${durationText}, ${detailText}`}
       onPress={() => onSelectTask(id)}
       style={styles.row}
     >
-      <Row gap="sm" align="baseline">
-        <Column shouldFill>
-          <AppText variant="bodyStrong">{label}</AppText>
-        </Column>
-        <AppText variant="captionStrong">{durationText}</AppText>
+      <Row gap="sm" align="baseline" justify="space-between" shouldWrap={isLargeText}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant="captionStrong" style={styles.duration}>
+          {durationText}
+        </AppText>
       </Row>
       <GanttTrack bar={bar} ticks={ticks} />
       <AppText variant="caption" color="textSecondary">
@@ -147,6 +149,7 @@ export function GanttLegend({ hasProgress }: { hasProgress: boolean }): ReactEle
 }
 
 const styles = StyleSheet.create({
+  duration: { flexShrink: 0 },
   card: { gap: 0, paddingBottom: SPACING.sm, overflow: 'hidden' },
   axis: { height: 20, borderBottomWidth: 1, marginBottom: SPACING.xs },
   tick: { position: 'absolute', bottom: 0, width: 72, borderLeftWidth: 1, paddingLeft: 3 },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/lib/design/tokens';
 import type { TableColumn, TableData } from '@/lib/reports/report';
 import { AppText } from './AppText';
@@ -8,23 +8,41 @@ import { Row } from './Layout';
 import { StatusChip } from './StatusChip';
 
 const ROW_VARIANTS = { head: 'caption', body: 'body', total: 'button' } as const;
+const MAX_CELL_FONT_SCALE = 1.3;
+const VALUE_FONT_SIZE = 14;
+/** The widths of a tabular digit or sign, and of a separator, at the default text size. */
+const DIGIT_WIDTH = 0.6 * VALUE_FONT_SIZE;
+const SEPARATOR_WIDTH = 0.33 * VALUE_FONT_SIZE;
 
 type RowKind = keyof typeof ROW_VARIANTS;
+type Cell = TableData['rows'][number][number];
 
-interface TextCellProps extends Pick<TableColumn, 'isNumeric'> {
-  text: string;
-  weight: number;
-  kind: RowKind;
+/** Returns the width of the number that `cell` starts with, or 0. */
+function estimateNumberWidth(cell: Cell | undefined): number {
+  const number = typeof cell === 'string' ? (/^[+−]?[\d,.]+/.exec(cell)?.[0] ?? '') : '';
+  const digitCount = number.replace(/[,.]/g, '').length;
+  return digitCount * DIGIT_WIDTH + (number.length - digitCount) * SEPARATOR_WIDTH;
 }
 
-function TextCell({ text, weight, isNumeric, kind }: TextCellProps): ReactElement {
+interface CellLayout extends Pick<TableColumn, 'isNumeric'> {
+  weight: number;
+  minWidth: number;
+}
+
+function TextCell({
+  text,
+  kind,
+  weight,
+  minWidth,
+  isNumeric,
+}: CellLayout & { text: string; kind: RowKind }): ReactElement {
   return (
     <AppText
       variant={ROW_VARIANTS[kind]}
       color={kind === 'head' ? 'textSecondary' : 'text'}
       align={isNumeric ? 'right' : undefined}
-      maxFontSizeMultiplier={1.3}
-      style={[styles.cell, kind !== 'head' && styles.value, { flex: weight }]}
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      style={[kind !== 'head' && styles.value, { flex: weight, minWidth }]}
     >
       {text}
     </AppText>
@@ -32,20 +50,23 @@ function TextCell({ text, weight, isNumeric, kind }: TextCellProps): ReactElemen
 }
 
 interface TableRowProps {
-  columns: readonly TableColumn[];
-  cells: TableData['rows'][number];
+  layouts: readonly CellLayout[];
+  cells: readonly Cell[];
   kind: RowKind;
 }
 
-function TableRow({ columns, cells, kind }: TableRowProps): ReactElement {
+function TableRow({ layouts, cells, kind }: TableRowProps): ReactElement {
   return (
     <Row accessible gap="sm" style={styles.row}>
       {cells.map((cell, index) => {
-        const { weight = 1, isNumeric } = columns[index];
+        const { weight, minWidth, isNumeric } = layouts[index];
         return typeof cell === 'string' ? (
-          <TextCell key={index} text={cell} weight={weight} isNumeric={isNumeric} kind={kind} />
+          <TextCell key={index} text={cell} kind={kind} {...layouts[index]} />
         ) : (
-          <View key={index} style={{ flex: weight, alignItems: isNumeric ? 'flex-end' : 'flex-start' }}>
+          <View
+            key={index}
+            style={{ flex: weight, minWidth, alignItems: isNumeric ? 'flex-end' : 'flex-start' }}
+          >
             <StatusChip {...cell} />
           </View>
         );
@@ -54,15 +75,20 @@ function TableRow({ columns, cells, kind }: TableRowProps): ReactElement {
   );
 }
 
-/** A read-only table in a card. Four columns fit a 320 dp screen. */
+/** A read-only table in a card. Four columns fit a 320 dp screen. A column widens rather than split a number. */
 export function DataTable({ columns, rows, hasTotalRow }: TableData): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CELL_FONT_SCALE);
+  const layouts = columns.map(({ weight = 1, isNumeric }, index) => {
+    const numberWidths = isNumeric ? rows.map((cells) => estimateNumberWidth(cells[index])) : [];
+    return { weight, isNumeric, minWidth: Math.ceil(fontScale * Math.max(0, ...numberWidths)) };
+  });
   return (
     <ListCard>
-      <TableRow columns={columns} cells={columns.map((column) => column.label)} kind="head" />
+      <TableRow layouts={layouts} cells={columns.map((column) => column.label)} kind="head" />
       {rows.map((cells, index) => (
         <TableRow
           key={index}
-          columns={columns}
+          layouts={layouts}
           cells={cells}
           kind={hasTotalRow && index === rows.length - 1 ? 'total' : 'body'}
         />
@@ -73,6 +99,5 @@ export function DataTable({ columns, rows, hasTotalRow }: TableData): ReactEleme
 
 const styles = StyleSheet.create({
   row: { minHeight: 40, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  cell: { minWidth: 0 },
-  value: { fontSize: 14, lineHeight: 20 },
+  value: { fontSize: VALUE_FONT_SIZE, lineHeight: 20 },
 });

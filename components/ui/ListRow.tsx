@@ -1,15 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET, type Tone } from '@/lib/design/tokens';
 import { AppText } from './AppText';
 import { Icon, IconTile } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable, usePressHandler } from './Touchable';
-
-/** The window width, at the default text size, below which a figure or chip beside the title would split its words. */
-const MIN_SIDE_BY_SIDE_WIDTH = 260;
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
@@ -40,8 +38,8 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const handlePress = usePressHandler(onPress);
   const isPressable = onPress !== undefined;
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isLargeText = useIsLargeText();
+  const hasChevron = isPressable && !trailing && !control;
   const content = (
     <>
       {leading}
@@ -53,9 +51,11 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-        {isStacked && trailing ? <Row style={styles.stacked}>{trailing}</Row> : null}
+        {isLargeText && trailing ? <Row style={styles.stacked}>{trailing}</Row> : null}
       </Column>
-      {control || (!isStacked && trailing) || (isPressable && <Icon icon={ChevronRight} />)}
+      {!isLargeText && trailing}
+      {control}
+      {hasChevron && <Icon icon={ChevronRight} />}
     </>
   );
   return isPressable ? (

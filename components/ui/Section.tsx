@@ -8,6 +8,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 /** A heading, with optional `TextButton`s or a caption in `trailing`, above its content. */
 export function Section({
@@ -15,13 +16,16 @@ export function Section({
   trailing,
   children,
 }: PropsWithChildren<{ title: string; trailing?: ReactNode }>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Column>
-      <Row gap="md" justify="space-between" style={styles.heading}>
+      <Row justify="space-between" shouldWrap={isLargeText} style={styles.heading}>
         <AppText variant="section" role="heading" aria-level={2}>
           {title}
         </AppText>
-        <Row gap="md">{trailing}</Row>
+        <Row gap="md" style={styles.trailing}>
+          {trailing}
+        </Row>
       </Row>
       <Column gap="md">{children}</Column>
     </Column>
@@ -70,7 +74,8 @@ export function CollapsibleCard({
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: TOUCH_TARGET.regular, marginTop: -SPACING.xs },
+  heading: { minHeight: TOUCH_TARGET.regular, marginTop: -SPACING.xs, columnGap: SPACING.md },
+  trailing: { maxWidth: '100%' },
   collapsible: { padding: 0, gap: 0 },
   toggle: {
     flexDirection: 'row',

@@ -1,17 +1,24 @@
 import type { Page } from '@playwright/test';
 
-/** Returns the displayed words and numbers that are broken across two lines because their box is too narrow. */
+/** Returns the displayed words and numbers that are broken across two lines or by the window's right edge. */
 export function listSplitWords(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const splitWords = new Set<string>();
     const range = document.createRange();
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      // A row of tabs or chips scrolls sideways, and a truncated title ends with an ellipsis.
+      const canOverflow =
+        !node.parentElement ||
+        node.parentElement.closest('[role="tablist"], [role="radiogroup"]') ||
+        getComputedStyle(node.parentElement).textOverflow === 'ellipsis';
       for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{N}][\p{L}\p{N}.,]+/gu)) {
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
-        const [firstBox, ...otherBoxes] = range.getClientRects();
-        if (otherBoxes.some((box) => box.top > firstBox.top + firstBox.height / 2)) splitWords.add(word);
+        const boxes = [...range.getClientRects()];
+        const isWrapped = boxes.some((box) => box.top > boxes[0].top + boxes[0].height / 2);
+        const isCutOff = !canOverflow && boxes.some((box) => box.right > window.innerWidth);
+        if (isWrapped || isCutOff) splitWords.add(word);
       }
     }
     return [...splitWords];
