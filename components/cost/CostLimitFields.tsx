@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { SHARE_INPUTS } from '@/lib/features/cost/costInputs';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
@@ -46,9 +47,12 @@ function ShareFields({ shares }: Pick<CostBindings, 'shares'>): ReactElement {
 export function CostLimitFields({
   furnaceId,
   bindings,
+  failureText,
 }: {
   furnaceId: string;
   bindings: CostBindings;
+  /** Repeated below the limits, because the result card is out of view while they are edited. */
+  failureText: string | null;
 }): ReactElement {
   const { fields, coefficientFields, shares } = bindings;
   return (
@@ -60,6 +64,7 @@ export function CostLimitFields({
       <CollapsibleCard title="Share limits" summary="The least and most of each material">
         <ShareFields shares={shares} />
       </CollapsibleCard>
+      {failureText && <Notice tone="red" text={failureText} />}
       <CollapsibleCard title="Coke corrections" summary="For slag, raw flux and metallic iron">
         <FieldGrid>
           <NumberField {...coefficientFields.slagKgPerThm} />

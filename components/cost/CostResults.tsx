@@ -58,11 +58,13 @@ export function CostDetails({ proposal }: { proposal: CostProposal }): ReactElem
           <DataTable {...limitTable} />
         </Section>
       )}
-      <Section title="The cheapest charge">
-        <DataTable {...buildWeightChangeTable(proposal.weightChanges)} />
-        <SlagSummaryCard title="New slag" outcome={createSuccess(proposal.proposed)} />
-        <DataTable {...buildResultChangeTable(proposal.current.result, proposal.proposed.result)} />
-      </Section>
+      {!proposal.isAlreadyCheapest && (
+        <Section title="The cheapest charge">
+          <DataTable {...buildWeightChangeTable(proposal.weightChanges)} />
+          <SlagSummaryCard title="New slag" outcome={createSuccess(proposal.proposed)} />
+          <DataTable {...buildResultChangeTable(proposal.current.result, proposal.proposed.result)} />
+        </Section>
+      )}
     </>
   );
 }

@@ -124,7 +124,11 @@ function LeastCostForm(props: FurnaceProps & { settings: CostSettings }): ReactE
       footer={<ApplyButton furnaceBurden={furnaceBurden} proposal={proposal} />}
     >
       <CostSummary furnaceBurden={furnaceBurden} outcome={outcome} inputGroups={bindings.inputGroups} />
-      <CostLimitFields furnaceId={furnace.id} bindings={bindings} />
+      <CostLimitFields
+        furnaceId={furnace.id}
+        bindings={bindings}
+        failureText={outcome.isOk ? null : outcome.error}
+      />
       {proposal && (
         <ResultGate isSecondary>
           <CostDetails proposal={proposal} />

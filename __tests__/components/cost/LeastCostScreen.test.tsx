@@ -60,3 +60,11 @@ it('shows the cost per tonne on the burden screen', async () => {
 
   expect(await screen.findByText(/^351\.9\d$/)).toBeOnTheScreen();
 });
+
+it('repeats the limit to relax below the limit fields', async () => {
+  await renderPricedTool('least-cost');
+
+  await fillField('Slag rate ceiling', '250');
+
+  expect(screen.getAllByText(/Slag rate: raise the maximum/)).toHaveLength(2);
+});
