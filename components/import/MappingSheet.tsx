@@ -63,8 +63,8 @@ export function MappingSheet({
         <AppText color="textSecondary">
           {keys.length > 0
             ? 'What do these values fill?'
-            : `No input here can take values in ${editedColumn.unit}.`}{' '}
-          {listExamples(editedColumn)}
+            : `No input here can take values in ${editedColumn.unit}.`}
+          {`\n${listExamples(editedColumn)}`}
         </AppText>
         <ListCard>
           <RadioRow

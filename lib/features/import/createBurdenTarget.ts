@@ -16,6 +16,8 @@ import type { Furnace } from '@/lib/storage/tables/furnaces';
 import type { Material } from '@/lib/storage/tables/materials';
 import { BURDEN_SCHEMA } from './burdenSchema';
 
+/** Coke has about 7 % SiO₂, and its ash about 55 %. */
+const MAX_COKE_SIO2_PCT = 30;
 /** A value this many percentage points from the default suggests a wrong column, scale or type. */
 const MAX_DEVIATION_PCT = 20;
 /** A larger change suggests the weight of a sample or a delivery. Flux weights do vary this much. */
@@ -26,6 +28,11 @@ function checkChemistry(material: Material, furnace: Furnace): Advice | null {
   const defaults = getMaterialDefaults(type, furnace);
   const values = resolveInputs(material, defaults);
   const advice = checkAnalysis(name, values);
+  if (advice?.tone === 'red' && type === 'coke' && values.sio2 > MAX_COKE_SIO2_PCT)
+    return {
+      tone: 'red',
+      text: `${name}: these oxides look like per cent of the ash. In the file, multiply each by ash % ÷ 100.`,
+    };
   const unusualKey = ANALYSIS_KEYS.find((key) => Math.abs(values[key] - defaults[key]) > MAX_DEVIATION_PCT);
   if (advice || !unusualKey || type === 'other') return advice;
   return {

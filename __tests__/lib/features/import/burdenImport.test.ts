@@ -142,3 +142,9 @@ describe('the template', () => {
     expect(materials).toMatchObject(editedMaterials.map(({ name, type, fe, c }) => ({ name, type, fe, c })));
   });
 });
+
+it('names the ash basis as the cause of an impossible coke analysis', async () => {
+  const [row] = await previewImport('Material;FC;SiO2;Al2O3\nCoke;86.5;55.2;27.5');
+
+  expect(row.findings).toContainEqual({ tone: 'red', text: expect.stringContaining('per cent of the ash') });
+});
