@@ -11,7 +11,7 @@ export function buildBlastChecks(result: BlastResult, bands: BlastBands): BlastC
   const { flameMinC, flameMaxC, topGasMinC, topGasMaxC, velocityMinMPerS, velocityMaxMPerS } = bands;
   return {
     flame: {
-      label: 'Flame (RAFT)',
+      label: 'Flame',
       value: result.flameTemperatureC,
       decimals: 0,
       unit: '°C',

@@ -108,7 +108,8 @@ export function describeExchangeRate({ currency, exchangeRate }: CurrencyChoice)
 
 /** Returns text such as "2027 prices · accuracy −30/+50 % · 1 USD = 85 INR". */
 export function describePriceBasis(pricing: Pricing): string {
-  const accuracy = `accuracy −${formatNumber(pricing.costLowPct, 0)}/+${formatNumber(pricing.costHighPct, 0)}\u00A0%`;
+  const [low, high] = [pricing.costLowPct, pricing.costHighPct].map((pct) => formatNumber(pct, 0));
+  const accuracy = `accuracy ${low === high ? `±${high}` : `−${low}/+${high}`}\u00A0%`;
   const exchangeRate = pricing.currency === 'USD' ? [] : [describeExchangeRate(pricing)];
   return [`${pricing.priceYear} prices`, accuracy, ...exchangeRate].join(' · ');
 }
