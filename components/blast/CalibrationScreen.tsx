@@ -1,5 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
+import { useBurdenEditor } from '@/components/burden/useBurdenEditor';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField, type NumberFieldProps } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
@@ -37,9 +38,10 @@ import { useBlastSettings } from './useBlastSettings';
 const TITLE = 'Calibration';
 
 function CalibrationForm({
-  furnaceBurden,
+  furnaceBurden: storedBurden,
   storedSettings,
 }: FurnaceProps & { storedSettings: BlastSettings }): ReactElement {
+  const { furnaceBurden, fields: burdenFields } = useBurdenEditor(storedBurden);
   const { furnace } = furnaceBurden;
   const [settings, updateSettings] = useAutosave(storedSettings, saveBlastSettings);
   const savedPeriods = useOperatingPeriods(furnace.id).data?.records ?? [];
@@ -66,6 +68,11 @@ function CalibrationForm({
     if (!outcome?.isOk) return;
     const createdAt = new Date().toISOString();
     updateSettings((current) => applyCalibration(current, outcome.value, createdAt));
+    // An empty burden input would keep its default, which would then read as a change from the baseline.
+    for (const key of ['coalKgPerThm', 'hotMetalSiPct'] as const) {
+      if (burdenFields[key].value === null && measuredPeriod[key] !== null)
+        burdenFields[key].onChange(measuredPeriod[key]);
+    }
     navigateBack();
   }
 
@@ -106,7 +113,7 @@ function CalibrationForm({
       <Section title="Conditions in that period">
         <AppText variant="caption" color="textSecondary">
           Grey values are the current ones. The burden is taken as it stands now, so first reopen that
-          period’s recipe if it differed.
+          period’s recipe if it differed. What you enter also fills any current value that is still empty.
         </AppText>
         <FieldGrid>
           <NumberField {...fields.outputTpd} />

@@ -14,6 +14,19 @@ it('shows the change from the baseline after a calibration', async () => {
   expect(screen.getByText('−9 on 395')).toBeOnTheScreen();
 });
 
+it('shows the measured coke rate after a calibration with another coal rate than the default', async () => {
+  await renderFurnaceTool('blast');
+  await pressButton(/Calibrate to my furnace/);
+  await fillField('Coke rate', '460');
+  await fillField('CO utilisation', '42');
+  await fillField('Injected coal', '110');
+
+  await pressButton('Set as baseline');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText(/^Coke: 460/)).toBeOnTheScreen();
+});
+
 it('names the likely input of a point with no physical solution', async () => {
   await renderFurnaceTool('blast');
 
