@@ -1,6 +1,5 @@
 import type { MaterialType } from '@/lib/engine/burden/materials';
-import { getKeys } from '@/lib/engine/records';
-import { appendUnit, formatEnteredNumber } from '@/lib/inputs/formatNumber';
+import { describeDefaultsByType } from '@/lib/inputs/describeDefaultsByType';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { MaterialInputKey } from '@/lib/storage/tables/materials';
 import burdenDefaults from './burdenDefaults.json';
@@ -16,13 +15,8 @@ export const MATERIAL_TYPE_LABELS: Record<MaterialType, string> = {
   other: 'Other',
 };
 
-/** Returns one line per material type that has a default above 0, such as "Coke 86 %". */
-function describeDefaultsByType(key: Exclude<MaterialInputKey, 'chargeKg'>): string {
-  const entries = getKeys(MATERIAL_TYPE_LABELS)
-    .map((type) => ({ label: MATERIAL_TYPE_LABELS[type], valuePct: burdenDefaults.materials[type][key] }))
-    .filter(({ valuePct }) => valuePct > 0)
-    .map(({ label, valuePct }) => `${label} ${appendUnit(formatEnteredNumber(valuePct), '%')}`);
-  return [...entries, `Other types ${appendUnit('0', '%')}`].join('\n');
+function describeMaterialDefaults(key: Exclude<MaterialInputKey, 'chargeKg'>): string {
+  return describeDefaultsByType(MATERIAL_TYPE_LABELS, (type) => burdenDefaults.materials[type][key]);
 }
 
 const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 };
@@ -32,7 +26,7 @@ const LABORATORY_OXIDE = `${LABORATORY} For coke, enter it as per cent of the co
 export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   fe: {
     ...PERCENTAGE,
-    defaultValue: describeDefaultsByType('fe'),
+    defaultValue: describeMaterialDefaults('fe'),
     label: 'Fe',
     aliases: ['TFe', 'Fe(T)', 'Fe tot', 'Fe total', 'Total Fe', 'Iron', 'Total iron', 'Iron total', '全铁'],
     help: {
@@ -43,7 +37,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   },
   sio2: {
     ...PERCENTAGE,
-    defaultValue: describeDefaultsByType('sio2'),
+    defaultValue: describeMaterialDefaults('sio2'),
     label: 'SiO₂',
     aliases: ['Silica', 'Silicon dioxide', '二氧化硅'],
     help: {
@@ -54,7 +48,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   },
   al2o3: {
     ...PERCENTAGE,
-    defaultValue: describeDefaultsByType('al2o3'),
+    defaultValue: describeMaterialDefaults('al2o3'),
     label: 'Al₂O₃',
     aliases: ['Alumina', 'Aluminium oxide', 'Aluminum oxide', '氧化铝', '三氧化二铝'],
     help: {
@@ -65,7 +59,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   },
   cao: {
     ...PERCENTAGE,
-    defaultValue: describeDefaultsByType('cao'),
+    defaultValue: describeMaterialDefaults('cao'),
     label: 'CaO',
     aliases: ['Calcium oxide', 'Lime (CaO)', '氧化钙'],
     help: {
@@ -76,7 +70,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   },
   mgo: {
     ...PERCENTAGE,
-    defaultValue: describeDefaultsByType('mgo'),
+    defaultValue: describeMaterialDefaults('mgo'),
     label: 'MgO',
     aliases: ['Magnesia', 'Magnesium oxide', '氧化镁'],
     help: {
@@ -87,7 +81,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   },
   c: {
     ...PERCENTAGE,
-    defaultValue: describeDefaultsByType('c'),
+    defaultValue: describeMaterialDefaults('c'),
     label: 'C',
     aliases: ['Carbon', 'Fixed carbon', 'Fixed C', 'FC', 'C fix', '固定碳'],
     help: {
@@ -98,7 +92,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   },
   moisture: {
     ...PERCENTAGE,
-    defaultValue: describeDefaultsByType('moisture'),
+    defaultValue: describeMaterialDefaults('moisture'),
     label: 'Moisture',
     max: 50,
     decimals: 1,

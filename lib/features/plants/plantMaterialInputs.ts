@@ -1,18 +1,34 @@
 import type { CoalAnalysis } from '@/lib/engine/plants/calculateCokeBalance';
 import type { FeedAnalysis } from '@/lib/engine/plants/solveFeedMix';
 import { MATERIAL_INPUTS } from '@/lib/features/burden/materialInputs';
+import { describeDefaultsByType } from '@/lib/inputs/describeDefaultsByType';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { MaterialInputKey } from '@/lib/storage/tables/materials';
+import type { PlantMaterialKey, PlantMaterialType } from '@/lib/storage/tables/plantCases';
+import { PLANT_MATERIAL_LABELS } from './plantCatalog';
+import plantDefaults from './plantDefaults.json';
 
-const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2, defaultValue: 'Depends on the material type' };
+const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 };
 const LABORATORY = 'The laboratory analysis, on a dry basis.';
 
-/** Returns the burden's `definition` with the `effect` that it has in a plant, and without the burden's defaults. */
-function replaceEffect(definition: InputDefinition, effect: string): InputDefinition {
-  return { ...definition, defaultValue: PERCENTAGE.defaultValue, help: { ...definition.help, effect } };
+const MATERIAL_DEFAULTS: Record<
+  PlantMaterialType,
+  Partial<Record<PlantMaterialKey, number>>
+> = plantDefaults.materials;
+
+function describeMaterialDefaults(key: PlantMaterialKey): string {
+  return describeDefaultsByType(PLANT_MATERIAL_LABELS, (type) => MATERIAL_DEFAULTS[type][key]);
+}
+
+/** Returns the burden's definition of `key` with the defaults and the `effect` that it has in a plant. */
+function adaptBurdenInput(key: PlantMaterialKey & MaterialInputKey, effect: string): InputDefinition {
+  const definition = MATERIAL_INPUTS[key];
+  return { ...definition, defaultValue: describeMaterialDefaults(key), help: { ...definition.help, effect } };
 }
 
 export const SHARE_INPUT: InputDefinition = {
   ...PERCENTAGE,
+  defaultValue: 'Its share of the plant’s starting blend, or 0 % if that has none of its type',
   label: 'Blend share',
   decimals: 1,
   aliases: ['Share', 'Blend', 'Proportion', 'Ratio'],
@@ -23,15 +39,13 @@ export const SHARE_INPUT: InputDefinition = {
   },
 };
 
-const MOISTURE_INPUT = replaceEffect(
-  MATERIAL_INPUTS.moisture,
-  'The wet weight to feed. Chemistry does not change.',
-);
+const MOISTURE_INPUT = adaptBurdenInput('moisture', 'The wet weight to feed. Chemistry does not change.');
 
 export const FEED_INPUTS: InputDefinitions<keyof FeedAnalysis | 'moisture'> = {
-  fe: replaceEffect(MATERIAL_INPUTS.fe, 'The iron content of the product.'),
+  fe: adaptBurdenInput('fe', 'The iron content of the product.'),
   feo: {
     ...PERCENTAGE,
+    defaultValue: describeMaterialDefaults('feo'),
     label: 'FeO',
     aliases: ['Ferrous oxide'],
     help: {
@@ -40,12 +54,13 @@ export const FEED_INPUTS: InputDefinitions<keyof FeedAnalysis | 'moisture'> = {
       effect: 'FeO gains weight as it oxidises, and gives heat that saves pellet fuel.',
     },
   },
-  sio2: replaceEffect(MATERIAL_INPUTS.sio2, 'More silica needs more flux, which dilutes the iron.'),
-  al2o3: replaceEffect(MATERIAL_INPUTS.al2o3, 'It weakens sinter and thickens the furnace slag.'),
-  cao: replaceEffect(MATERIAL_INPUTS.cao, 'More lime in the feed leaves less limestone to add.'),
-  mgo: replaceEffect(MATERIAL_INPUTS.mgo, 'More magnesia in the feed leaves less dolomite to add.'),
+  sio2: adaptBurdenInput('sio2', 'More silica needs more flux, which dilutes the iron.'),
+  al2o3: adaptBurdenInput('al2o3', 'It weakens sinter and thickens the furnace slag.'),
+  cao: adaptBurdenInput('cao', 'More lime in the feed leaves less limestone to add.'),
+  mgo: adaptBurdenInput('mgo', 'More magnesia in the feed leaves less dolomite to add.'),
   loi: {
     ...PERCENTAGE,
+    defaultValue: describeMaterialDefaults('loi'),
     label: 'Loss on ignition',
     aliases: ['LOI', 'Ignition loss'],
     help: {
@@ -55,13 +70,14 @@ export const FEED_INPUTS: InputDefinitions<keyof FeedAnalysis | 'moisture'> = {
       effect: 'A higher loss needs more feed per tonne and concentrates the other oxides.',
     },
   },
-  c: replaceEffect(MATERIAL_INPUTS.c, 'Pellet burner fuel and the carbon footprint.'),
+  c: adaptBurdenInput('c', 'Pellet burner fuel and the carbon footprint.'),
   moisture: MOISTURE_INPUT,
 };
 
 export const COAL_INPUTS: InputDefinitions<keyof CoalAnalysis | 'moisture'> = {
   ash: {
     ...PERCENTAGE,
+    defaultValue: describeMaterialDefaults('ash'),
     label: 'Ash',
     max: 35,
     help: {
@@ -72,6 +88,7 @@ export const COAL_INPUTS: InputDefinitions<keyof CoalAnalysis | 'moisture'> = {
   },
   volatileMatter: {
     ...PERCENTAGE,
+    defaultValue: describeMaterialDefaults('volatileMatter'),
     label: 'Volatile matter',
     min: 1,
     max: 45,
@@ -84,6 +101,7 @@ export const COAL_INPUTS: InputDefinitions<keyof CoalAnalysis | 'moisture'> = {
   },
   sulfur: {
     ...PERCENTAGE,
+    defaultValue: describeMaterialDefaults('sulfur'),
     label: 'Sulphur',
     max: 8,
     aliases: ['S', 'Sulfur', 'Total sulphur', 'TS'],
@@ -95,6 +113,7 @@ export const COAL_INPUTS: InputDefinitions<keyof CoalAnalysis | 'moisture'> = {
   },
   csr: {
     ...PERCENTAGE,
+    defaultValue: describeMaterialDefaults('csr'),
     label: 'CSR',
     decimals: 0,
     aliases: ['Coke strength after reaction'],

@@ -57,3 +57,9 @@ it('gives the typical value of a material input for each material type', () => {
     /^Sinter 55\.5\s%\nPellet 64\s%\nLump ore 62\.5\s%\nCoke 0\.6\s%\nOther types 0\s%$/,
   );
 });
+
+it('gives the typical value of a coal input for each coal type', () => {
+  const { definition } = entries.find(({ meaning }) => meaning.startsWith('Total sulphur in the coal'));
+
+  expect(definition.defaultValue).toMatch(/^Hard coking coal 0\.6\s%\n/);
+});
