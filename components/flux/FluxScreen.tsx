@@ -27,10 +27,18 @@ import { MATERIAL_TYPE_LABELS } from '@/lib/features/burden/materialInputs';
 import { resolveMaterial } from '@/lib/features/burden/resolveBurdenInputs';
 import { listFluxAdvice } from '@/lib/features/flux/fluxAdvice';
 import { FLUX_METHOD_NOTES, FLUX_TARGET_INPUTS, getFluxTargetDefaults } from '@/lib/features/flux/fluxInputs';
-import { proposeFlux } from '@/lib/features/flux/proposeFlux';
+import { proposeFlux, type FluxProposal } from '@/lib/features/flux/proposeFlux';
 import { createRecipe, replaceBurden } from '@/lib/features/recipes/recipes';
 import { buildWeightChangeTable, isWeightChanged } from '@/lib/features/recipes/weightChanges';
 import { bindInputs } from '@/lib/inputs/inputEntries';
+import type { Figure } from '@/lib/reports/report';
+
+/** The slag of an unreachable target is that of no flux, which would pass for a solution without its notice. */
+function listPinnedFigures({ unreachableMessage, proposedEvaluation }: FluxProposal): Figure[] {
+  return unreachableMessage
+    ? [{ label: 'Flux balance', value: 'Target unreachable', status: { tone: 'red', label: 'Unreachable' } }]
+    : listSummaryFigures(proposedEvaluation);
+}
 
 function FluxStock({ editor }: { editor: BurdenEditor }): ReactElement {
   const { furnace, materials } = editor.furnaceBurden;
@@ -94,7 +102,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
     <Screen
       title="Flux balance"
       subtitle={furnace.name}
-      summary={proposal ? listSummaryFigures(proposal.proposedEvaluation) : undefined}
+      summary={proposal ? listPinnedFigures(proposal) : undefined}
       footer={
         <SubmitButton
           label="Apply to burden"
