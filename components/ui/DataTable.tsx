@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/lib/design/tokens';
+import { sumBy } from '@/lib/engine/math/arithmetic';
 import type { TableColumn, TableData } from '@/lib/reports/report';
 import { AppText } from './AppText';
 import { ListCard } from './Card';
@@ -13,6 +14,10 @@ const VALUE_FONT_SIZE = 14;
 /** The widths of a tabular digit or sign, and of a separator, at the default text size. */
 const DIGIT_WIDTH = 0.6 * VALUE_FONT_SIZE;
 const SEPARATOR_WIDTH = 0.33 * VALUE_FONT_SIZE;
+/** The screen margin, card border and row padding on both sides of a row's cells. */
+const ROW_INSET = 2 * (2 * SPACING.lg + 1);
+/** The least width beside the numbers for the label in a row's first cell. */
+const MIN_LABEL_WIDTH = 60;
 
 type RowKind = keyof typeof ROW_VARIANTS;
 type Cell = TableData['rows'][number][number];
@@ -53,11 +58,12 @@ interface TableRowProps {
   layouts: readonly CellLayout[];
   cells: readonly Cell[];
   kind: RowKind;
+  shouldWrap: boolean;
 }
 
-function TableRow({ layouts, cells, kind }: TableRowProps): ReactElement {
+function TableRow({ layouts, cells, kind, shouldWrap }: TableRowProps): ReactElement {
   return (
-    <Row accessible gap="sm" style={styles.row}>
+    <Row accessible shouldWrap={shouldWrap} style={styles.row}>
       {cells.map((cell, index) => {
         const { weight, minWidth, isNumeric } = layouts[index];
         return typeof cell === 'string' ? (
@@ -75,20 +81,39 @@ function TableRow({ layouts, cells, kind }: TableRowProps): ReactElement {
   );
 }
 
-/** A read-only table in a card. Four columns fit a 320 dp screen. A column widens rather than split a number. */
+/**
+ * A read-only table in a card. Four columns fit a 320 dp screen. A column widens rather than split a
+ * number, and labels take a line of their own when the numbers leave them no room.
+ */
 export function DataTable({ columns, rows, hasTotalRow }: TableData): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CELL_FONT_SCALE);
-  const layouts = columns.map(({ weight = 1, isNumeric }, index) => {
-    const numberWidths = isNumeric ? rows.map((cells) => estimateNumberWidth(cells[index])) : [];
-    return { weight, isNumeric, minWidth: Math.ceil(fontScale * Math.max(0, ...numberWidths)) };
-  });
+  const { width, fontScale } = useWindowDimensions();
+  const cellScale = Math.min(fontScale, MAX_CELL_FONT_SCALE);
+  const minWidths = columns.map(({ isNumeric }, index) =>
+    isNumeric
+      ? Math.ceil(cellScale * Math.max(0, ...rows.map((cells) => estimateNumberWidth(cells[index]))))
+      : 0,
+  );
+  const rowWidth = width - ROW_INSET;
+  const labelWidth = rowWidth - sumBy(minWidths.slice(1), (minWidth) => minWidth + SPACING.sm);
+  const shouldWrap = labelWidth < cellScale * MIN_LABEL_WIDTH;
+  const layouts = columns.map(({ weight = 1, isNumeric }, index) => ({
+    weight,
+    isNumeric,
+    minWidth: shouldWrap && index === 0 ? rowWidth : minWidths[index],
+  }));
   return (
     <ListCard>
-      <TableRow layouts={layouts} cells={columns.map((column) => column.label)} kind="head" />
+      <TableRow
+        layouts={layouts}
+        shouldWrap={shouldWrap}
+        cells={columns.map((column) => column.label)}
+        kind="head"
+      />
       {rows.map((cells, index) => (
         <TableRow
           key={index}
           layouts={layouts}
+          shouldWrap={shouldWrap}
           cells={cells}
           kind={hasTotalRow && index === rows.length - 1 ? 'total' : 'body'}
         />
@@ -98,6 +123,6 @@ export function DataTable({ columns, rows, hasTotalRow }: TableData): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 40, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  row: { minHeight: 40, columnGap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   value: { fontSize: VALUE_FONT_SIZE, lineHeight: 20 },
 });

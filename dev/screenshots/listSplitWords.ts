@@ -7,6 +7,8 @@ export function listSplitWords(page: Page): Promise<string[]> {
     const range = document.createRange();
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      // An e-mail address can be longer than a line.
+      if (node.textContent?.includes('@')) continue;
       // A row of tabs or chips scrolls sideways, and a truncated title ends with an ellipsis.
       const canOverflow =
         !node.parentElement ||
