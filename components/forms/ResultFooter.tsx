@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useColors } from '@/components/ui/theme';
 import { RADIUS, SPACING } from '@/lib/design/tokens';
+import { attachUnitSigns } from '@/lib/inputs/formatNumber';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
 import { EVIDENCE_DESCRIPTIONS, EVIDENCE_LABELS, type MethodNote } from '@/lib/reports/methodNote';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
@@ -25,7 +26,7 @@ function MethodNoteView({ title, evidence, text, formula }: MethodNote): ReactEl
         <AppText variant="button">{title}</AppText>
         <StatusChip tone={evidence === 'published' ? 'info' : 'neutral'} label={EVIDENCE_LABELS[evidence]} />
       </Row>
-      <AppText color="textSecondary">{text}</AppText>
+      <AppText color="textSecondary">{attachUnitSigns(text)}</AppText>
       {formula ? (
         <AppText variant="caption" style={[styles.formula, { backgroundColor: colors.surfaceMuted }]}>
           {formula}

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, TONE_COLORS } from '@/lib/design/tokens';
+import { attachUnitSigns } from '@/lib/inputs/formatNumber';
 import type { Advice } from '@/lib/reports/report';
 import { AppText } from './AppText';
 import { TextButton, type Action } from './Button';
@@ -32,7 +33,7 @@ export function Notice({ tone, text, title, icon, action }: NoticeProps): ReactE
             </AppText>
           ) : null}
           <AppText color={foreground} style={styles.text}>
-            {text}
+            {attachUnitSigns(text)}
           </AppText>
         </Column>
       </Row>

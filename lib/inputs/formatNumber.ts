@@ -40,6 +40,11 @@ export function appendUnit(numberText: string, unit: string): string {
   return unit === '' || unit === '°' ? numberText + unit : `${numberText}\u00A0${unit}`;
 }
 
+/** Replaces the space between a number and "%" or "°C" in `text` with a no-break space. */
+export function attachUnitSigns(text: string): string {
+  return text.replace(/(\d) (?=%|°C)/g, '$1\u00A0');
+}
+
 export function formatQuantity(value: number, decimals: number, unit: string): string {
   return appendUnit(formatNumber(value, decimals), unit);
 }

@@ -1,4 +1,4 @@
-import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+import { attachUnitSigns, formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
 
 it.each([
   [1234567.891, 1, '1,234,567.9'],
@@ -18,4 +18,8 @@ it.each([
   [0, '0'],
 ])('formats the entered value %d as "%s"', (value, expected) => {
   expect(formatEnteredNumber(value)).toBe(expected);
+});
+
+it('keeps a per cent or degree sign on the line of its number', () => {
+  expect(attachUnitSigns('Up to 10 % MgO at 1,450 °C')).toBe('Up to 10\u00A0% MgO at 1,450\u00A0°C');
 });
