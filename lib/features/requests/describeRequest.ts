@@ -23,7 +23,10 @@ export function describePayload(payload: RequestPayload): { title: string; detai
     case 'verification':
       return { title: 'Purchase check', detail: 'The store’s receipt for Premium' };
     case 'desktopRequest':
-      return { title: 'Desktop version request', detail: payload.body.email };
+      return {
+        title: 'Desktop version request',
+        detail: `${payload.body.operatingSystem} · ${payload.body.company}`,
+      };
     case 'suggestion':
       return { title: 'Suggestion', detail: payload.body.text };
   }
