@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { SummaryPinnedContext } from '@/components/ui/ScreenScrollView';
 import { useInvalidFieldLabels } from './FormScope';
+import { useHeldHeight } from './useHeldHeight';
 
 interface ResultGateProps {
   /**
@@ -25,9 +26,10 @@ export function ResultGate({ isSecondary, children }: PropsWithChildren<ResultGa
   const invalidLabels = useInvalidFieldLabels();
   const isSummaryPinned = useContext(SummaryPinnedContext);
   const isWithheld = invalidLabels.length > 0;
+  const { minHeight, measureContent } = useHeldHeight();
   return (
-    <View>
-      <Column gap="md" aria-hidden={isWithheld} style={isWithheld && styles.hidden}>
+    <View style={{ minHeight }}>
+      <Column gap="md" onLayout={measureContent} aria-hidden={isWithheld} style={isWithheld && styles.hidden}>
         <Deferred isEnabled={isSecondary || isSummaryPinned}>{children}</Deferred>
       </Column>
       {isWithheld && (
