@@ -4,6 +4,7 @@ import { BurdenCostRow } from '@/components/cost/BurdenCostRow';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { RangeResult } from '@/components/ui/RangeResult';
@@ -33,16 +34,18 @@ export function BurdenResults({
         <RangeResult check={checks.mgo} />
         <ResultFooter inputGroups={editor.inputGroups} methodNotes={BURDEN_METHOD_NOTES} />
       </Card>
-      {listBurdenAdvice(evaluation).map((advice, index) => (
-        <Notice key={index} {...advice} />
-      ))}
-      {status !== 'green' && (
-        <Button
-          label="Review the flux"
-          variant="secondary"
-          onPress={() => router.push(`/furnace/${furnaceId}/flux`)}
-        />
-      )}
+      <Deferred>
+        {listBurdenAdvice(evaluation).map((advice, index) => (
+          <Notice key={index} {...advice} />
+        ))}
+        {status !== 'green' && (
+          <Button
+            label="Review the flux"
+            variant="secondary"
+            onPress={() => router.push(`/furnace/${furnaceId}/flux`)}
+          />
+        )}
+      </Deferred>
     </>
   );
 }

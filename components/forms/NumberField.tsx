@@ -49,13 +49,21 @@ export function NumberField({
 }
 
 interface OverrideStatusProps {
+  isOverridden: boolean;
   fieldName: string;
   resetLabel: string;
   onReset: () => void;
 }
 
-function OverrideStatus({ fieldName, resetLabel, onReset }: OverrideStatusProps): ReactElement {
+function OverrideStatus({ isOverridden, fieldName, resetLabel, onReset }: OverrideStatusProps): ReactElement {
   const handlePress = usePressHandler(onReset);
+  if (!isOverridden) {
+    return (
+      <AppText variant="caption" color="textSecondary">
+        Calculated
+      </AppText>
+    );
+  }
   return (
     <Row justify="space-between" shouldWrap style={styles.status}>
       <AppText variant="caption">Entered</AppText>
@@ -75,19 +83,14 @@ export function OverrideField(props: NumberFieldProps): ReactElement {
   return (
     <Column gap="xs">
       <NumberField {...props} />
-      {value === null ? (
-        <AppText variant="caption" color="textSecondary">
-          Calculated
-        </AppText>
-      ) : (
-        <OverrideStatus
-          fieldName={fieldName}
-          resetLabel={
-            defaultValue === null ? 'Reset' : `Reset to ${formatNumber(defaultValue, definition.decimals)}`
-          }
-          onReset={() => onChange(null)}
-        />
-      )}
+      <OverrideStatus
+        isOverridden={value !== null}
+        fieldName={fieldName}
+        resetLabel={
+          defaultValue === null ? 'Reset' : `Reset to ${formatNumber(defaultValue, definition.decimals)}`
+        }
+        onReset={() => onChange(null)}
+      />
     </Column>
   );
 }
