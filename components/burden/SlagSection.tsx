@@ -10,7 +10,29 @@ import { SLAG_OXIDES } from '@/lib/engine/slag/slagOxides';
 import { listDetailFigures } from '@/lib/features/burden/burdenFigures';
 import { SLAG_OVERRIDE_INPUTS } from '@/lib/features/burden/burdenInputs';
 import type { BurdenEvaluation } from '@/lib/features/burden/evaluateBurden';
+import type { Burden } from '@/lib/storage/tables/burdens';
 import type { BurdenEditor } from './useBurdenEditor';
+
+interface SlagFieldsProps extends Pick<BurdenEditor, 'patchSection'> {
+  overrides: Burden['overrides'];
+  calculatedPct: BurdenEvaluation['result']['slagPct'] | undefined;
+}
+
+function SlagFields({ overrides, calculatedPct, patchSection }: SlagFieldsProps): ReactElement {
+  return (
+    <FieldGrid>
+      {SLAG_OXIDES.map((oxide) => (
+        <OverrideField
+          key={oxide}
+          definition={SLAG_OVERRIDE_INPUTS[oxide]}
+          value={overrides[oxide]}
+          defaultValue={calculatedPct?.[oxide] ?? null}
+          onChange={(value) => patchSection('overrides', { [oxide]: value })}
+        />
+      ))}
+    </FieldGrid>
+  );
+}
 
 /** The slag analysis, which the user can override, and the remaining results. */
 export function SlagSection({
@@ -24,17 +46,11 @@ export function SlagSection({
   const calculatedSlagPct = useDeferredValue(evaluation?.result.slagPct);
   return (
     <Section title="Slag and rates">
-      <FieldGrid>
-        {SLAG_OXIDES.map((oxide) => (
-          <OverrideField
-            key={oxide}
-            definition={SLAG_OVERRIDE_INPUTS[oxide]}
-            value={editor.furnaceBurden.burden.overrides[oxide]}
-            defaultValue={calculatedSlagPct?.[oxide] ?? null}
-            onChange={(value) => editor.patchSection('overrides', { [oxide]: value })}
-          />
-        ))}
-      </FieldGrid>
+      <SlagFields
+        overrides={editor.furnaceBurden.burden.overrides}
+        calculatedPct={calculatedSlagPct}
+        patchSection={editor.patchSection}
+      />
       {evaluation && (
         <ResultGate isSecondary>
           <Card>

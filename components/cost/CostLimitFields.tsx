@@ -16,6 +16,23 @@ import { SHARE_INPUTS } from '@/lib/features/cost/costInputs';
 import { formatQuantity } from '@/lib/inputs/formatNumber';
 import type { CostBindings } from './bindCostInputs';
 
+interface ShareHeadingProps {
+  name: string;
+  isCoke: boolean;
+  sharePct: number;
+}
+
+function ShareHeading({ name, isCoke, sharePct }: ShareHeadingProps): ReactElement {
+  return (
+    <Row justify="space-between" align="baseline" shouldWrap>
+      <AppText variant="bodyStrong">{name}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {`Now ${formatQuantity(sharePct, 1, '%')} of ${isCoke ? 'coke' : 'ore'}`}
+      </AppText>
+    </Row>
+  );
+}
+
 function ShareFields({ shares }: Pick<CostBindings, 'shares'>): ReactElement {
   return (
     <>
@@ -28,12 +45,7 @@ function ShareFields({ shares }: Pick<CostBindings, 'shares'>): ReactElement {
       </Row>
       {shares.map(({ material, sharePct, fields }) => (
         <Column key={material.id} gap="xs">
-          <Row justify="space-between" align="baseline" shouldWrap>
-            <AppText variant="bodyStrong">{material.name}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {`Now ${formatQuantity(sharePct, 1, '%')} of ${material.type === 'coke' ? 'coke' : 'ore'}`}
-            </AppText>
-          </Row>
+          <ShareHeading name={material.name} isCoke={material.type === 'coke'} sharePct={sharePct} />
           <NumberPair
             left={{ ...fields.minSharePct, accessibilityLabel: `${material.name} minimum share` }}
             right={{ ...fields.maxSharePct, accessibilityLabel: `${material.name} maximum share` }}
