@@ -1,6 +1,12 @@
 import { getButton, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { chooseFile } from '@/dev/playwright/importActions';
+import {
+  addPlantCase,
+  createRouteCase,
+  openNewCarbonCase,
+  selectChoice,
+} from '@/dev/playwright/plantActions';
 import { unlockPremium } from '@/dev/playwright/unlockPremium';
 import { captureScreen } from './captureScreen';
 
@@ -13,6 +19,13 @@ Coke;0,62;;55,1;28,4;0,38;0,12;16,000
 Material;Moisture
 Coke;4,5`;
 
+const COAL_BLEND = [
+  'Coal;Share %;Ash %;VM %;S %;CSR',
+  'Prime hard;55;9,8;21,5;0,62;70',
+  'Semi-hard;35;9,1;26,0;0,71;60',
+  'Semi-soft;10;8,7;33,2;0,50;38',
+].join('\n');
+const CONSUMPTION_SHEET = ['Item,Value,Unit', 'Coke and breeze,372,kg/t', 'Electricity,96,kWh/t'].join('\n');
 const DATA_SHEET = `Parameter;Value;Unit
 Inner volume;2,200;m3
 Hearth dia;10500;mm
@@ -83,4 +96,26 @@ test('import into a form', async ({ page }) => {
   await chooseFile(page, 'BF 2 data sheet.csv', DATA_SHEET);
   await getButton(page, /^Apply/).waitFor();
   await captureScreen(page, 'import/form');
+});
+
+test('import into a coal blend', async ({ page }) => {
+  await unlockPremium(page);
+  await addPlantCase(page, 'Coke ovens');
+  await pressButton(page, /^Import/);
+  await chooseFile(page, 'Coal blend.csv', COAL_BLEND);
+  await getButton(page, /^Apply/).waitFor();
+  await captureScreen(page, 'import/coal');
+  await pressButton(page, /^Apply/);
+  await captureScreen(page, 'import/coal-applied');
+});
+
+test('import into a carbon case', async ({ page }) => {
+  await unlockPremium(page);
+  await openNewCarbonCase(page);
+  await createRouteCase(page);
+  await selectChoice(page, 'Furnace');
+  await pressButton(page, /^Import/);
+  await chooseFile(page, 'Consumption.csv', CONSUMPTION_SHEET);
+  await getButton(page, /^Apply/).waitFor();
+  await captureScreen(page, 'import/carbon');
 });
