@@ -17,7 +17,7 @@ const SEPARATOR_WIDTH = 0.33 * VALUE_FONT_SIZE;
 /** The screen margin, card border and row padding on both sides of a row's cells. */
 const ROW_INSET = 2 * (2 * SPACING.lg + 1);
 /** The least width beside the numbers for the label in a row's first cell. */
-const MIN_LABEL_WIDTH = 60;
+const MIN_LABEL_WIDTH = 80;
 
 type RowKind = keyof typeof ROW_VARIANTS;
 type Cell = TableData['rows'][number][number];
