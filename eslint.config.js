@@ -34,6 +34,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  // The React Compiler silently skips a component with syntax that it does not support, which slows typing.
+  { files: ['app/**', 'components/**'], rules: { 'react-hooks/todo': 'error' } },
   // The JSX props of three's objects are not DOM properties; tsc checks them.
   { files: ['components/scenes/**'], rules: { 'react/no-unknown-property': 'off' } },
   restrictImports(['index.ts', 'app/**'], NON_APP_MODULES),
