@@ -8,6 +8,9 @@ import { StatusChip } from './StatusChip';
 
 type FigureSize = 'headline' | 'result' | 'title';
 
+/** A headline is large already, and any larger it would not hold a seven-digit number. */
+const MAX_HEADLINE_FONT_SCALE = 1.4;
+
 /** A number followed by its unit in smaller grey text. */
 export function Quantity({
   value,
@@ -17,7 +20,10 @@ export function Quantity({
 }: Pick<Figure, 'value' | 'unit'> & { size?: FigureSize; maxFontScale?: number }): ReactElement {
   return (
     <Row align="baseline" shouldWrap style={styles.quantity}>
-      <AppText variant={size} maxFontSizeMultiplier={maxFontScale}>
+      <AppText
+        variant={size}
+        maxFontSizeMultiplier={size === 'headline' ? MAX_HEADLINE_FONT_SCALE : maxFontScale}
+      >
         {value}
       </AppText>
       {unit ? (
@@ -51,7 +57,7 @@ export function FigureView({
 }: FigureViewProps): ReactElement {
   const { tone, label: statusLabel } = status ?? {};
   return (
-    <Column style={widthPct !== undefined && [styles.cell, { width: `${widthPct}%` }]}>
+    <Column style={widthPct === undefined ? styles.figure : [styles.cell, { width: `${widthPct}%` }]}>
       <Column accessible role="group" aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}>
         <AppText variant="caption" color="textSecondary">
           {label}
@@ -96,5 +102,6 @@ export function FigureRow({ figures, columnCount, size }: FigureRowProps): React
 const styles = StyleSheet.create({
   quantity: { columnGap: 3 },
   grid: { rowGap: SPACING.md, marginRight: -SPACING.sm },
+  figure: { maxWidth: '100%' },
   cell: { paddingRight: SPACING.xs },
 });
