@@ -1,6 +1,4 @@
-import fc from 'fast-check';
-import { createInputsArbitrary, listNonFinitePaths } from '@/__tests__/support/inputArbitraries';
-import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import { applyEdits, enterCastEnd, enterRate, enterTapped } from '@/__tests__/support/hearthEdits';
 import {
   createHearthLog,
   createTestCast,
@@ -9,31 +7,9 @@ import {
   getTimeMs,
   getTimestamp,
   LARGE_FURNACE,
-  SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
-import { getCastWeight } from '@/lib/features/casts/castWeights';
-import { getLadleAdvice } from '@/lib/features/casts/ladleAdvice';
-import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
-import { buildHearthDrawing } from '@/lib/features/hearth/buildHearthDrawing';
-import { buildLevelChart } from '@/lib/features/hearth/buildLevelChart';
 import { describeHearth, findTappedMassWarning } from '@/lib/features/hearth/hearthAdvice';
-import {
-  findLastCastEndError,
-  setLastCastEnd,
-  setProductionRate,
-  setTappedMass,
-} from '@/lib/features/hearth/hearthEntries';
-import { getHeadlineFigure } from '@/lib/features/hearth/hearthFigures';
-import { HEARTH_SETTING_INPUTS, READING_INPUTS } from '@/lib/features/hearth/hearthInputs';
-
-const enterRate = (productionTph, time) => (log) => setProductionRate(log, productionTph, getTimeMs(time));
-const enterCastEnd = (castEnd, time) => (log) =>
-  setLastCastEnd(log, getTimeMs(castEnd), evaluateLog(log, getTimeMs(time)).level !== null, getTimeMs(time));
-const enterTapped = (massT, time) => (log) => setTappedMass(log, 'ironTapped', massT, getTimeMs(time));
-
-function applyEdits(edits, initialLog = createHearthLog()) {
-  return edits.reduce((log, edit) => ({ ...log, ...edit(log) }), initialLog);
-}
+import { findLastCastEndError } from '@/lib/features/hearth/hearthEntries';
 
 function getStoredIronT(log, time, day = 10) {
   const { level, settings } = evaluateLog(log, getTimeMs(time, day));
@@ -262,50 +238,4 @@ describe('unknown levels', () => {
 
     expect(evaluateLog(log, getTimeMs('20:00')).unknownReason).toBe('stale');
   });
-});
-
-it('returns only finite numbers across the input ranges', () => {
-  const arbitraries = [FURNACE_INPUTS, HEARTH_SETTING_INPUTS, READING_INPUTS].map(createInputsArbitrary);
-  fc.assert(
-    fc.property(
-      fc.nat(240),
-      ...arbitraries,
-      (minutes, furnaceInputs, settings, { productionTph, tappedT }) => {
-        const casts = [
-          DRY_CAST,
-          createTestCast({ opened: '12:10', closed: '12:10', ironT: 5 }),
-          createTestCast({ opened: '12:20', slag: '12:30' }),
-        ];
-        const log = applyEdits(
-          [enterRate(productionTph, '12:15'), enterTapped(tappedT, '12:30')],
-          createHearthLog({ casts, settings }),
-        );
-        const nowMs = getTimeMs('12:30') + minutes * 60_000;
-        const evaluation = evaluateLog(log, nowMs, {
-          ...SMALL_FURNACE,
-          furnace: { ...SMALL_FURNACE.furnace, ...furnaceInputs },
-        });
-        const {
-          level,
-          settings: { tapholeToTuyereM },
-        } = evaluation;
-        const interval = { startMs: getTimeMs('12:05'), endMs: getTimeMs('18:00') };
-        const outputs = [
-          evaluation,
-          getHeadlineFigure(evaluation),
-          casts.map((cast) => [
-            getCastWeight(cast, 'iron', evaluation),
-            getCastWeight(cast, 'slag', evaluation),
-          ]),
-          getLadleAdvice(evaluation, nowMs),
-          buildHearthDrawing(level, tapholeToTuyereM, 320),
-          buildLevelChart(level, tapholeToTuyereM, interval, 320),
-        ];
-
-        expect(listNonFinitePaths(outputs)).toEqual([]);
-        expect(JSON.stringify(outputs)).not.toMatch(/NaN|Infinity/);
-      },
-    ),
-    PROPERTY_OPTIONS,
-  );
 });
