@@ -44,7 +44,7 @@ export function SolidMesh({
 export function InstancedSolidMesh({ geometry, finish, matrices }: InstancedSolid): ReactElement {
   useDisposal(geometry);
 
-  function placeInstances(mesh: InstancedMesh | null): void {
+  function setInstanceMatrices(mesh: InstancedMesh | null): void {
     if (!mesh) return;
     matrices.forEach((matrix, index) => mesh.setMatrixAt(index, matrix));
     mesh.instanceMatrix.needsUpdate = true;
@@ -53,7 +53,7 @@ export function InstancedSolidMesh({ geometry, finish, matrices }: InstancedSoli
   return (
     <instancedMesh
       key={matrices.length}
-      ref={placeInstances}
+      ref={setInstanceMatrices}
       args={[undefined, undefined, matrices.length]}
       geometry={geometry}
       frustumCulled={false}

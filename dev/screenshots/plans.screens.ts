@@ -179,10 +179,7 @@ test('stops and lists', async ({ page }) => {
 });
 
 test('plans on a small bell-top furnace', async ({ page }) => {
-  await addFurnace(page, { 'Furnace name': 'BF 1', 'Inner volume': '650' });
-  await pressButton(page, 'Furnace setup');
-  await chooseOption(page, 'Bell top');
-  await pressButton(page, 'Back');
+  await addFurnace(page, { 'Furnace name': 'BF 1', 'Inner volume': '650' }, 'Bell top');
   await startPlan(page, 'Blow-in');
   await chooseStep(page, 'Distribution');
   await waitForScene(page);
