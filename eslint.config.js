@@ -37,14 +37,14 @@ module.exports = defineConfig([
   // The React Compiler silently skips a component with syntax that it does not support, which slows typing.
   { files: ['app/**', 'components/**'], rules: { 'react-hooks/todo': 'error' } },
   // The JSX props of three's objects are not DOM properties; tsc checks them.
-  { files: ['components/scenes/**'], rules: { 'react/no-unknown-property': 'off' } },
+  { files: ['components/**'], rules: { 'react/no-unknown-property': 'off' } },
   restrictImports(['index.ts', 'app/**'], NON_APP_MODULES),
   restrictImports(['components/**'], [...NON_APP_MODULES, '@/app/*']),
   restrictImports(['lib/**'], [...NON_APP_MODULES, ...UI_MODULES, '@/lib/features/*']),
   restrictImports(['lib/features/**'], [...NON_APP_MODULES, ...UI_MODULES]),
   restrictImports(
     ['lib/engine/**'],
-    [...NON_APP_MODULES, ...UI_MODULES, '@/lib/*', '!@/lib/engine', '/react*', '/expo*'],
+    [...NON_APP_MODULES, ...UI_MODULES, '@/lib/*', '!@/lib/engine', '!@/lib/core', '/react*', '/expo*'],
   ),
   restrictImports(['server/**'], ['@/dev/*', '@/__tests__/*', ...UI_MODULES, '@/lib/*', '!@/lib/api']),
   {

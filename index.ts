@@ -1,10 +1,10 @@
-import '@/lib/polyfills/startupPolyfills';
+import '@/lib/core/startupPolyfills';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import appConfig from '@/app.json';
 import { AppRoot } from '@/components/AppRoot';
-import { PremiumAd } from '@/components/premium/PremiumAd';
-import { nativeServices } from '@/components/providers/nativeServices';
+import { PremiumAd } from '@/components/system/premium/PremiumAd';
+import { nativeServices } from '@/components/nativeServices';
 import { NativeBilling } from '@/lib/services/native/NativeBilling';
 import type { Services } from '@/lib/services/services';
 

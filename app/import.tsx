@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ImportScreen } from '@/components/import/ImportScreen';
-import { PremiumGuard } from '@/components/premium/PremiumGuard';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function ImportRoute(): ReactElement {
   return (

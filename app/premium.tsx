@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumActiveScreen } from '@/components/premium/PremiumActiveScreen';
-import { PremiumGuard } from '@/components/premium/PremiumGuard';
+import { PremiumActiveScreen } from '@/components/system/premium/PremiumActiveScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function PremiumRoute(): ReactElement {
   return (

@@ -1,1 +1,1 @@
-export { RestoreScreen as default } from '@/components/backup/RestoreScreen';
+export { RestoreScreen as default } from '@/components/system/backup/RestoreScreen';

@@ -1,1 +1,1 @@
-export { TourScreen as default } from '@/components/tour/TourScreen';
+export { TourScreen as default } from '@/components/learning/tour/TourScreen';

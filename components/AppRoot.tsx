@@ -5,7 +5,7 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import { AppProviders } from '@/components/providers/AppProviders';
+import { AppProviders } from './AppProviders';
 import type { Services } from '@/lib/services/services';
 
 // `DatabaseProvider` hides the splash screen.

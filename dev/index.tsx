@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import '@/lib/polyfills/startupPolyfills';
+import '@/lib/core/startupPolyfills';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { use, type ReactElement } from 'react';
@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import appConfig from '@/app.json';
 import { AppRoot } from '@/components/AppRoot';
-import { PremiumAd } from '@/components/premium/PremiumAd';
+import { PremiumAd } from '@/components/system/premium/PremiumAd';
 import type { PlatformServices, Services } from '@/lib/services/services';
 import { browserServices } from './browser/browserServices';
 import { FakeAdSlot } from './fakes/FakeAdSlot';
@@ -23,7 +23,7 @@ enableScreens();
 async function loadPlatformServices(): Promise<PlatformServices> {
   return Platform.OS === 'web'
     ? browserServices
-    : (await import('@/components/providers/nativeServices')).nativeServices;
+    : (await import('@/components/nativeServices')).nativeServices;
 }
 
 /** Returns the address of the development server on the Metro host. An exported preview has none. */

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { FakeApiServer } from '@/__tests__/support/FakeApiServer';
 import { pressButton, renderApp } from '@/__tests__/support/renderApp';
-import { findBackupMeta } from '@/lib/storage/tables/backupMeta';
+import { findBackupMeta } from '@/lib/storage/tables/system/backupMeta';
 
 it('acceptance 9: an offline backup shows "Offline, will retry" and completes after reconnecting', async () => {
   const network = Object.assign(new FakeApiServer(), { isOnline: false });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppProviders } from '@/components/providers/AppProviders';
-import { createStartingBurden } from '@/lib/features/burden/createBurden';
-import { addFurnace, createFurnace } from '@/lib/features/furnace/createFurnace';
+import { AppProviders } from '@/components/AppProviders';
+import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
+import { addFurnace, createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createTestDatabase } from './createTestDatabase';
 import { createTestServices } from './createTestServices';
 

@@ -1,7 +1,7 @@
 import { createPlanFurnace, createTestPlan } from '@/__tests__/fixtures/planExamples';
-import { addFurnace } from '@/lib/features/furnace/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { saveRecord } from '@/lib/storage/records';
-import { PLANS_TABLE } from '@/lib/storage/tables/plans';
+import { PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
 import { pressButton, renderApp } from './renderApp';
 import { seedPremium } from './seedPremium';
 

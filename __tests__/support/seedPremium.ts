@@ -1,6 +1,6 @@
 import { FAKE_PURCHASE } from '@/dev/fakes/FakeBilling';
 import { saveRecord } from '@/lib/storage/records';
-import { ENTITLEMENTS_TABLE } from '@/lib/storage/tables/entitlements';
+import { ENTITLEMENTS_TABLE } from '@/lib/storage/tables/system/entitlements';
 
 /** Stores a Premium entitlement that the server granted just now. */
 export async function seedPremium(connection) {

@@ -1,10 +1,10 @@
-import { createStartingBurden } from '@/lib/features/burden/createBurden';
-import { createCast } from '@/lib/features/casts/casts';
-import { createFurnace } from '@/lib/features/furnace/createFurnace';
-import { evaluateHearth } from '@/lib/features/hearth/evaluateHearth';
-import { resolveHearthSettings } from '@/lib/features/hearth/resolveHearthSettings';
-import { shiftSettingsSchema } from '@/lib/storage/tables/shiftSettings';
-import { shiftStateSchema } from '@/lib/storage/tables/shiftStates';
+import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
+import { createCast } from '@/lib/features/operations/casts/casts';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { evaluateHearth } from '@/lib/features/operations/hearth/evaluateHearth';
+import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { shiftSettingsSchema } from '@/lib/storage/tables/operations/shiftSettings';
+import { shiftStateSchema } from '@/lib/storage/tables/operations/shiftStates';
 
 /** One taphole, 60 t/h by default, and an 80 min longest cast. */
 export const SMALL_FURNACE = createStartingBurden(

@@ -1,15 +1,20 @@
 import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 import { ApiClient } from '@/lib/api/ApiClient';
-import { attemptRequest } from '@/lib/api/attemptRequest';
-import { createBackupFile, enqueueManualBackup } from '@/lib/backup/createBackup';
-import { findRecoveryCode } from '@/lib/backup/recoveryCodeStore';
-import { applyRestore, openFileSource, openOnlineSource, prepareRestore } from '@/lib/backup/restoreBackup';
+import { attemptRequest } from '@/lib/features/system/requests/attemptRequest';
+import { createBackupFile, enqueueManualBackup } from '@/lib/features/system/backup/createBackup';
+import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
+import {
+  applyRestore,
+  openFileSource,
+  openOnlineSource,
+  prepareRestore,
+} from '@/lib/features/system/backup/restoreBackup';
 import { INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
-import { createStartingBurden } from '@/lib/features/burden/createBurden';
-import { addFurnace, createFurnace } from '@/lib/features/furnace/createFurnace';
-import { sendQueuedRequest } from '@/lib/features/requests/queuedRequests';
-import { listQueuedRequests } from '@/lib/storage/tables/requestQueue';
+import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
+import { addFurnace, createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { sendQueuedRequest } from '@/lib/features/system/requests/queuedRequests';
+import { listQueuedRequests } from '@/lib/storage/tables/system/requestQueue';
 import { createTestDatabase } from './createTestDatabase';
 import { FakeApiServer } from './FakeApiServer';
 

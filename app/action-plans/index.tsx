@@ -1,1 +1,1 @@
-export { ActionPlanListScreen as default } from '@/components/action-plans/ActionPlanListScreen';
+export { ActionPlanListScreen as default } from '@/components/operations/action-plans/ActionPlanListScreen';

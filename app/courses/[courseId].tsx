@@ -1,1 +1,1 @@
-export { CourseScreen as default } from '@/components/lessons/CourseScreen';
+export { CourseScreen as default } from '@/components/learning/lessons/CourseScreen';

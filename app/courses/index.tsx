@@ -1,1 +1,1 @@
-export { CourseListScreen as default } from '@/components/lessons/CourseListScreen';
+export { CourseListScreen as default } from '@/components/learning/lessons/CourseListScreen';

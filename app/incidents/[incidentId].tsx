@@ -1,1 +1,1 @@
-export { IncidentScreen as default } from '@/components/action-plans/IncidentScreen';
+export { IncidentScreen as default } from '@/components/operations/action-plans/IncidentScreen';

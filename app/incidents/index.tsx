@@ -1,1 +1,1 @@
-export { IncidentHistoryScreen as default } from '@/components/action-plans/IncidentHistoryScreen';
+export { IncidentHistoryScreen as default } from '@/components/operations/action-plans/IncidentHistoryScreen';

@@ -1,1 +1,1 @@
-export { LessonScreen as default } from '@/components/lessons/LessonScreen';
+export { LessonScreen as default } from '@/components/learning/lessons/LessonScreen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PlanScreen } from '@/components/plans/PlanScreen';
-import { PremiumGuard } from '@/components/premium/PremiumGuard';
+import { PlanScreen } from '@/components/planners/plans/PlanScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function PlanRoute(): ReactElement {
   return (

@@ -1,1 +1,1 @@
-export { AllPlansScreen as default } from '@/components/plans/AllPlansScreen';
+export { AllPlansScreen as default } from '@/components/planners/plans/AllPlansScreen';

@@ -1,1 +1,1 @@
-export { ScenarioScreen as default } from '@/components/interior/ScenarioScreen';
+export { ScenarioScreen as default } from '@/components/furnace/interior/ScenarioScreen';

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useColors } from '@/components/ui/theme';
 import { DEFAULT_FONT_SIZE, resolveShapeStyle, type Drawing, type Shape } from '@/lib/charts/drawing';
-import { FONT_FAMILIES, SPACING, type Colors } from '@/lib/design/tokens';
+import { FONT_FAMILIES, SPACING, type Colors } from '@/lib/display/tokens';
 
 /** The screen margin, card padding and card border on both sides of a chart. */
 const CARD_INSET = 2 * (2 * SPACING.lg + 1);

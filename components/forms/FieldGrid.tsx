@@ -1,7 +1,7 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 
 /** The window width, at the default text size, below which labels would wrap in two columns. */
 const MIN_TWO_COLUMN_WIDTH = 340;

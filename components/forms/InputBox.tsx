@@ -4,7 +4,7 @@ import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { useColorStyles } from '@/components/ui/colorStyles';
 import { Row } from '@/components/ui/Layout';
 import { useColors, useThemeName } from '@/components/ui/theme';
-import { FONT_FAMILIES, RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '@/lib/design/tokens';
+import { FONT_FAMILIES, RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '@/lib/display/tokens';
 
 interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   isInvalid?: boolean;

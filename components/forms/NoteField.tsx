@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatNumber } from '@/lib/inputs/formatNumber';
+import { formatNumber } from '@/lib/display/formatNumber';
 import { TextField } from './TextField';
 
 const MAX_NOTE_LENGTH = 2000;

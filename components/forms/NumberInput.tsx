@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { formatFieldText } from '@/lib/inputs/formatNumber';
+import { formatFieldText } from '@/lib/display/formatNumber';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { InputBox } from './InputBox';
 import type { NumberDraft } from './useNumberDraft';

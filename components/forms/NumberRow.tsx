@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable, usePressHandler } from '@/components/ui/Touchable';
-import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
+import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { FieldError } from './InputBox';
 import type { NumberFieldProps } from './NumberField';
 import { NumberInput } from './NumberInput';

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { STATUS_ICONS } from '@/components/ui/StatusChip';
-import type { Result } from '@/lib/engine/result';
+import type { Result } from '@/lib/core/result';
 import { ResultGate } from './ResultGate';
 
 interface OutcomeGateProps<Value> {

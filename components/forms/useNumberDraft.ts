@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useStableCallback } from '@/components/ui/useStableCallback';
-import { formatFieldText } from '@/lib/inputs/formatNumber';
+import { formatFieldText } from '@/lib/display/formatNumber';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
 

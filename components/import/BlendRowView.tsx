@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 import type { BlendTarget } from '@/lib/import/importTarget';
 import { listRowValues, type BlendRow } from '@/lib/import/materials/buildBlendRows';
 import { Findings, RowCheckbox, ValueChange } from './PreviewRowParts';

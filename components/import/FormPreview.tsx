@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Layout';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 import type { FormTable } from '@/lib/import/forms/detectFormTables';
 import { getFormDefinitions, listFormFields } from '@/lib/import/forms/formFields';
 import { listSelectedValues } from '@/lib/import/forms/listSelectedValues';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useRequiredContext } from '@/components/providers/useRequiredContext';
+import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import type { ImportTarget } from '@/lib/import/importTarget';
 
 interface ImportRequest {

@@ -2,7 +2,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { parseMaterialFile } from '@/lib/features/import/parseMaterialFile';
+import { parseMaterialFile } from '@/lib/features/furnace/burden/parseMaterialFile';
 import { parseFormFile } from '@/lib/import/forms/parseFormFile';
 import { BlendPreview } from './BlendPreview';
 import { FormPreview } from './FormPreview';

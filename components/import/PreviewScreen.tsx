@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { useServices } from '@/components/providers/ServicesContext';
+import { useServices } from '@/components/ui/ServicesContext';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/components/ui/ToastProvider';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { isAnswered, type Question } from '@/lib/import/columnMapping';
-import { formatCount, formatNumber } from '@/lib/inputs/formatNumber';
+import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import { QuestionCard } from './QuestionCard';
 import type { ChoiceEditor } from './useReadingChoices';
 

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { IMPORT_DRAWING } from '@/lib/features/import/importDrawing';
+import { IMPORT_DRAWING } from '@/lib/import/importDrawing';
 import { buildTemplate } from '@/lib/import/buildTemplate';
 import { IMPORT_FAILURES } from '@/lib/import/importFailure';
 import type { ImportTarget } from '@/lib/import/importTarget';

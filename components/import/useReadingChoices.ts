@@ -9,7 +9,7 @@ import {
 } from '@/lib/import/columnMapping';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { saveRecord } from '@/lib/storage/records';
-import { IMPORT_MAPPINGS_TABLE, type ImportMapping } from '@/lib/storage/tables/importMappings';
+import { IMPORT_MAPPINGS_TABLE, type ImportMapping } from '@/lib/import/importMappings';
 
 export interface ChoiceEditor {
   choices: ReadingChoices;

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useServices } from '@/components/providers/ServicesContext';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
 import {
   SPREADSHEET_MIME_TYPE,

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { useServices } from '@/components/providers/ServicesContext';
-import { createFailure, type Result } from '@/lib/engine/result';
+import { useServices } from '@/components/ui/ServicesContext';
+import { createFailure, type Result } from '@/lib/core/result';
 import type { ProgressListener, ReadProgress } from '@/lib/import/cells';
 import { isOverFileLimit, type ImportFailure } from '@/lib/import/importFailure';
 import type { PickedFile } from '@/lib/services/deviceServices';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useRequiredContext } from '@/components/providers/useRequiredContext';
+import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import type { Report } from '@/lib/reports/report';
 
 export interface OpenedReport {

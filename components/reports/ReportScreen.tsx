@@ -5,7 +5,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { useServices } from '@/components/providers/ServicesContext';
+import { useServices } from '@/components/ui/ServicesContext';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';

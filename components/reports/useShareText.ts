@@ -1,4 +1,4 @@
-import { useServices } from '@/components/providers/ServicesContext';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
 
 /** Returns a function that opens the share sheet with plain text and reports a failure to the user. */

@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Section } from '@/components/ui/Section';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 import type { StoredRecord } from '@/lib/storage/records';
 import { UnreadableNotice } from './UnreadableNotice';
 import type { PagedLog } from './usePagedLog';

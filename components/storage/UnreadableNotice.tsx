@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { formatCount } from '@/lib/inputs/formatNumber';
+import { formatCount } from '@/lib/display/formatNumber';
 
 /** Reports the `unreadableCount` of a `RecordList`. */
 export function UnreadableNotice({ count }: { count: number }): ReactElement | null {

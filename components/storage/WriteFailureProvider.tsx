@@ -1,9 +1,9 @@
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRequiredContext } from '@/components/providers/useRequiredContext';
+import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import { Notice } from '@/components/ui/Notice';
-import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
+import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 
 interface WriteFailure {
   /** Identifies the hook that wrote. Its next write replaces or clears the failure. */

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { sumBy } from '@/lib/engine/math/arithmetic';
+import { sumBy } from '@/lib/core/arithmetic';
 import { listLogPage, type LogCursor, type LogPage, type LogSelection } from '@/lib/storage/listLogPage';
 import type { RecordList, StoredRecord } from '@/lib/storage/records';
 import { useDatabase } from './DatabaseProvider';

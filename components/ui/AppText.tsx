@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TEXT_VARIANTS, type ColorName } from '@/lib/design/tokens';
+import { TEXT_VARIANTS, type ColorName } from '@/lib/display/tokens';
 import { useColorStyles } from './colorStyles';
 
 interface AppTextProps extends TextProps {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '@/lib/design/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useColors } from './theme';

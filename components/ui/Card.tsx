@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { RADIUS, SPACING } from '@/lib/design/tokens';
+import { RADIUS, SPACING } from '@/lib/display/tokens';
 import { useColorStyles } from './colorStyles';
 
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { useColorStyles } from './colorStyles';
 import { Row } from './Layout';

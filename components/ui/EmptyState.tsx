@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING, type Tone } from '@/lib/design/tokens';
+import { SPACING, type Tone } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { IconTile } from './Icon';
 import { Column } from './Layout';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 import type { Figure } from '@/lib/reports/report';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Column, Row } from './Layout';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { TONE_COLORS, type ColorName, type Tone } from '@/lib/design/tokens';
+import { TONE_COLORS, type ColorName, type Tone } from '@/lib/display/tokens';
 import { useColors } from './theme';
 
 interface IconProps {

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET, type Tone } from '@/lib/design/tokens';
+import { SPACING, TOUCH_TARGET, type Tone } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { Icon, IconTile } from './Icon';
 import { Column, Row } from './Layout';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '@/lib/design/tokens';
-import { clampValue } from '@/lib/engine/math/arithmetic';
+import { RADIUS } from '@/lib/display/tokens';
+import { clampValue } from '@/lib/core/arithmetic';
 import { useColors } from './theme';
 
 interface ProgressBarProps {

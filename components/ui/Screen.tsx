@@ -3,7 +3,7 @@ import { useContext, type PropsWithChildren, type ReactElement, type ReactNode }
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScope } from '@/components/forms/FormScope';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 import type { Figure } from '@/lib/reports/report';
 import { Column, Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SuggestButton } from '@/components/feedback/SuggestButton';
+import { SuggestButton } from '@/components/system/feedback/SuggestButton';
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
+import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';

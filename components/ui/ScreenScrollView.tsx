@@ -1,7 +1,7 @@
 import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { SPACING } from '@/lib/design/tokens';
+import { SPACING } from '@/lib/display/tokens';
 import type { Figure } from '@/lib/reports/report';
 import { Column } from './Layout';
 import { PinnedSummary } from './PinnedSummary';

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
+import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';

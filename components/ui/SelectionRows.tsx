@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
-import { RADIUS } from '@/lib/design/tokens';
+import { RADIUS } from '@/lib/display/tokens';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { useColors } from './theme';

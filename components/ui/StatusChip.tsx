@@ -4,7 +4,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS, SPACING, TONE_COLORS, type Tone } from '@/lib/design/tokens';
+import { RADIUS, SPACING, TONE_COLORS, type Tone } from '@/lib/display/tokens';
 import type { StatusLabel } from '@/lib/reports/report';
 import { AppText } from './AppText';
 import { useColorStyles } from './colorStyles';

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '@/lib/design/tokens';
+import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import type { Choice } from './Choices';
 import { Row } from './Layout';

@@ -1,8 +1,8 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRequiredContext } from '@/components/providers/useRequiredContext';
-import { RADIUS, SPACING } from '@/lib/design/tokens';
+import { useRequiredContext } from './useRequiredContext';
+import { RADIUS, SPACING } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { TextButton, type Action } from './Button';
 import { Row } from './Layout';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '@/lib/design/tokens';
+import { RADIUS, SPACING } from '@/lib/display/tokens';
 import { Column } from './Layout';
 import { useColors } from './theme';
 

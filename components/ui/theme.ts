@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/lib/design/tokens';
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/lib/display/tokens';
 
 export type ThemeName = 'light' | 'dark';
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { floorToMinute } from '@/lib/inputs/clockTime';
+import { floorToMinute } from '@/lib/display/clockTime';
 
 const POLL_INTERVAL_MS = 1000;
 

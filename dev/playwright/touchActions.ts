@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Point } from '@/lib/charts/drawing';
-import { interpolateLinear } from '@/lib/engine/math/interpolation';
+import { interpolateLinear } from '@/lib/core/interpolation';
 
 const STEP_COUNT = 20;
 

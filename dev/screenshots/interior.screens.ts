@@ -1,8 +1,8 @@
 import { addFurnace, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { dragFingers } from '@/dev/playwright/touchActions';
-import { SCENARIOS } from '@/lib/features/interior/scenarios';
-import { SCENARIO_IDS } from '@/lib/scenes/scenarioLayout';
+import { SCENARIOS } from '@/lib/features/furnace/interior/scenarios';
+import { SCENARIO_IDS } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import { captureAngles, captureMoments, captureScene, waitForScene } from './captureScene';
 import { captureScreen } from './captureScreen';
 

@@ -1,6 +1,6 @@
 import { getButton, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
-import { COURSES } from '@/lib/features/lessons/courses';
+import { COURSES } from '@/lib/features/learning/lessons/courses';
 import { waitForScene } from './captureScene';
 import { captureScreen } from './captureScreen';
 

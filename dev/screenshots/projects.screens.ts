@@ -1,7 +1,7 @@
 import { fillField, openTab, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { createStudy, openProjectsTab, selectRadio } from '@/dev/playwright/projectActions';
-import { FACILITY_LABELS } from '@/lib/features/projects/facilityLabels';
+import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
 import { captureScene, waitForScene } from './captureScene';
 import { captureReport, captureScreen } from './captureScreen';
 

@@ -1,6 +1,6 @@
 import { pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
-import { TOUR_STEPS } from '@/lib/features/tour/tourSteps';
+import { TOUR_STEPS } from '@/lib/features/learning/tour/tourSteps';
 import { captureScene, waitForScene } from './captureScene';
 import { captureScreen } from './captureScreen';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BYTES_PER_MB } from '@/lib/engine/constants';
+import { BYTES_PER_MB } from '@/lib/core/constants';
 import {
   MAX_BACKUP_BYTES,
   revisionListSchema,

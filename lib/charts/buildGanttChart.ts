@@ -1,4 +1,4 @@
-import type { ColorName } from '@/lib/design/tokens';
+import type { ColorName } from '@/lib/display/tokens';
 import { estimateTextWidth, type Drawing, type Shape } from './drawing';
 
 /** `start`, `end` and `floatEnd` are fractions of the time axis, and `progress` of the bar. */

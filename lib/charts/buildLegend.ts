@@ -1,4 +1,4 @@
-import type { ColorName } from '@/lib/design/tokens';
+import type { ColorName } from '@/lib/display/tokens';
 import { estimateTextWidth, type Shape } from './drawing';
 
 interface LegendItem {

@@ -1,4 +1,4 @@
-import type { ColorName, Colors } from '@/lib/design/tokens';
+import type { ColorName, Colors } from '@/lib/display/tokens';
 
 /** A theme color, or the vertical gradient of hot metal. */
 export type Paint = ColorName | 'hotMetalGradient';

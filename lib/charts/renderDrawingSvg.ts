@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import type { Colors } from '@/lib/design/tokens';
+import type { Colors } from '@/lib/display/tokens';
 import { DEFAULT_FONT_SIZE, resolveShapeStyle, type Drawing, type Shape } from './drawing';
 
 const GRADIENT_ID = 'hot-metal';

@@ -1,4 +1,4 @@
-import { roundToDecimals } from '@/lib/engine/math/arithmetic';
+import { roundToDecimals } from '@/lib/core/arithmetic';
 import { describeRange } from '@/lib/inputs/validateInput';
 import { listFormFields } from './forms/formFields';
 import type { BlendTarget, FormTarget, ImportTarget } from './importTarget';

@@ -1,5 +1,5 @@
-import { BYTES_PER_MB } from '@/lib/engine/constants';
-import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
+import { BYTES_PER_MB } from '@/lib/core/constants';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { isEmptyRow, type ProgressListener, type SourceTable } from './cells';
 import { IMPORT_LIMITS, isOverFileLimit, type ImportFailure } from './importFailure';
 

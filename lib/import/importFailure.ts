@@ -1,5 +1,5 @@
-import { BYTES_PER_MB } from '@/lib/engine/constants';
-import { formatNumber } from '@/lib/inputs/formatNumber';
+import { BYTES_PER_MB } from '@/lib/core/constants';
+import { formatNumber } from '@/lib/display/formatNumber';
 
 export const IMPORT_LIMITS = { fileMb: 10, unpackedMb: 50, rowCount: 5000, pageCount: 30 };
 

@@ -1,4 +1,4 @@
-import { formatEnteredNumber } from '@/lib/inputs/formatNumber';
+import { formatEnteredNumber } from '@/lib/display/formatNumber';
 import type { Advice } from '@/lib/reports/report';
 import type { Reading } from './readColumn';
 

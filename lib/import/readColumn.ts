@@ -1,4 +1,4 @@
-import { appendUnit, formatEnteredNumber, formatFieldText } from '@/lib/inputs/formatNumber';
+import { appendUnit, formatEnteredNumber, formatFieldText } from '@/lib/display/formatNumber';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import type { AmbiguousDecimal } from '@/lib/inputs/parseDecimalInput';
 import { describeRange, validateInputText, validateInputValue } from '@/lib/inputs/validateInput';

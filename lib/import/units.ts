@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/lib/inputs/searchText';
+import { normalizeSearchText } from '@/lib/display/searchText';
 
 /** Each quantity maps the normalized spellings of a unit, joined by spaces, to the size of that unit. */
 const QUANTITIES: Record<string, number>[] = [

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/lib/inputs/searchText';
+import { normalizeSearchText } from '@/lib/display/searchText';
 import { getCellText, type Cell } from './cells';
 
 /** Each pattern is tested against the result of `normalizeWords`. */

@@ -1,4 +1,4 @@
-import { clampValue } from '@/lib/engine/math/arithmetic';
+import { clampValue } from '@/lib/core/arithmetic';
 
 export interface SpreadsheetSheet {
   /** At most 31 characters, and none of `\ / ? * [ ] :`. */

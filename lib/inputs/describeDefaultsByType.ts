@@ -1,5 +1,5 @@
-import { getKeys } from '@/lib/engine/records';
-import { appendUnit, formatEnteredNumber } from './formatNumber';
+import { getKeys } from '@/lib/core/records';
+import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
 
 /** Returns one line per material type that has a default above 0, such as "Coke 86 %". */
 export function describeDefaultsByType<Type extends string>(

@@ -1,4 +1,4 @@
-import { buildRecord, getKeys } from '@/lib/engine/records';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { InputDefinition, InputDefinitions, InputValues } from './inputDefinition';
 
 /** An input with its stored value and the default that applies while that value is null. */

@@ -1,4 +1,4 @@
-import { FIELD_GROUP_SEPARATOR } from './formatNumber';
+import { FIELD_GROUP_SEPARATOR } from '@/lib/display/formatNumber';
 
 /** Text such as "46,000", in which `separator` may mark decimals or thousands. */
 export interface AmbiguousDecimal {

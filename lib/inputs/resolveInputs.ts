@@ -1,4 +1,4 @@
-import { buildRecord, getKeys } from '@/lib/engine/records';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { InputValues } from './inputDefinition';
 
 /** Returns `values` with each null replaced by its entry in `defaults`. */

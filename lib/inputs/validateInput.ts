@@ -1,5 +1,5 @@
-import { createFailure, createSuccess, type Result } from '@/lib/engine/result';
-import { appendUnit, formatEnteredNumber } from './formatNumber';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
 import type { InputDefinition } from './inputDefinition';
 import { parseDecimalInput, type AmbiguousDecimal } from './parseDecimalInput';
 

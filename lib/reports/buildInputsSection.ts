@@ -1,4 +1,4 @@
-import { formatEnteredNumber, formatNumber } from '@/lib/inputs/formatNumber';
+import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
 import type { InputEntry } from '@/lib/inputs/inputEntries';
 import type { ReportSection } from './report';
 

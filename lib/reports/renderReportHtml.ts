@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
-import { sumBy } from '@/lib/engine/math/arithmetic';
-import { formatDateTime } from '@/lib/inputs/formatDate';
+import { sumBy } from '@/lib/core/arithmetic';
+import { formatDateTime } from '@/lib/display/formatDate';
 import {
   CONTENT_HEIGHT_PT,
   CONTENT_WIDTH_PT,

@@ -1,4 +1,4 @@
-import { appendUnit, MISSING_VALUE_TEXT } from '@/lib/inputs/formatNumber';
+import { appendUnit, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import {
   GUIDANCE_NOTE,
   type Advice,

@@ -1,5 +1,5 @@
 import type { Drawing } from '@/lib/charts/drawing';
-import type { Tone } from '@/lib/design/tokens';
+import type { Tone } from '@/lib/display/tokens';
 
 export const GUIDANCE_NOTE = 'For planning and guidance only. Plant SOPs and safety rules take priority.';
 

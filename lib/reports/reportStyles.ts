@@ -1,4 +1,4 @@
-import { LIGHT_COLORS as colors, TONE_COLORS } from '@/lib/design/tokens';
+import { LIGHT_COLORS as colors, TONE_COLORS } from '@/lib/display/tokens';
 import * as layout from './pageLayout';
 
 const TONE_RULES = Object.entries(TONE_COLORS).map(

@@ -1,7 +1,7 @@
 import type { Point } from '@/lib/charts/drawing';
-import { convertToRadians } from '@/lib/engine/math/angles';
-import { clampValue } from '@/lib/engine/math/arithmetic';
-import { interpolateLinear } from '@/lib/engine/math/interpolation';
+import { convertToRadians } from '@/lib/core/angles';
+import { clampValue } from '@/lib/core/arithmetic';
+import { interpolateLinear } from '@/lib/core/interpolation';
 
 /** Scene coordinates in metres. The y axis points up. */
 export type Position = readonly [x: number, y: number, z: number];

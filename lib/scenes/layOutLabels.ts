@@ -1,5 +1,5 @@
 import { estimateTextWidth, type Point } from '@/lib/charts/drawing';
-import { clampValue } from '@/lib/engine/math/arithmetic';
+import { clampValue } from '@/lib/core/arithmetic';
 import {
   getAzimuthDifference,
   projectPosition,

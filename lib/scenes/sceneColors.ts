@@ -1,4 +1,4 @@
-import { DARK_COLORS } from '@/lib/design/tokens';
+import { DARK_COLORS } from '@/lib/display/tokens';
 
 /** The dark theme, with the colors of structures that only the 3D scenes show. */
 export const SCENE_COLORS = {

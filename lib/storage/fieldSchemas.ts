@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildRecord } from '@/lib/engine/records';
+import { buildRecord } from '@/lib/core/records';
 
 /** An ISO 8601 time in UTC, as `Date.prototype.toISOString` writes it. */
 export const timestampSchema = z.iso.datetime();

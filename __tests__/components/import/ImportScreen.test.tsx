@@ -3,7 +3,7 @@ import { failEachWrite } from '@/__tests__/support/failEachWrite';
 import { createPickedFile } from '@/__tests__/support/importFiles';
 import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
 import { seedPremium } from '@/__tests__/support/seedPremium';
-import { findFurnaceBurden } from '@/lib/storage/tables/burdens';
+import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
 let app;
 

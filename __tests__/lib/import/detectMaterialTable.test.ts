@@ -1,5 +1,5 @@
 import { readRecords, readTable, readWithAnswer } from '@/__tests__/support/importFiles';
-import { BURDEN_SCHEMA } from '@/lib/features/import/burdenSchema';
+import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
 import { listMappingWarnings } from '@/lib/import/columnMapping';
 
 async function readNames(content) {

@@ -9,8 +9,8 @@ import {
   REFERENCE_ROWS,
 } from '@/__tests__/support/importFiles';
 import { drawPdfText, TABLE_FORMATS, writeDocx, writePdf, writeTableFile } from '@/dev/files/writeTableFile';
-import { BURDEN_SCHEMA } from '@/lib/features/import/burdenSchema';
-import { parseMaterialFile } from '@/lib/features/import/parseMaterialFile';
+import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
+import { parseMaterialFile } from '@/lib/features/furnace/burden/parseMaterialFile';
 
 const ANALYSES = REFERENCE_MATERIALS.map(({ chargeKg, ...analysis }) => analysis);
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { getReadValue, readRecords, REFERENCE_ROWS } from '@/__tests__/support/importFiles';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
-import { BURDEN_SCHEMA } from '@/lib/features/import/burdenSchema';
+import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
 import { detectMaterialTable } from '@/lib/import/materials/detectMaterialTable';
 import { readMaterials } from '@/lib/import/materials/readMaterials';
 import { readColumn } from '@/lib/import/readColumn';

@@ -1,5 +1,5 @@
 import { readRecords, readTable } from '@/__tests__/support/importFiles';
-import { parseMaterialFile } from '@/lib/features/import/parseMaterialFile';
+import { parseMaterialFile } from '@/lib/features/furnace/burden/parseMaterialFile';
 
 const SINTER = { name: 'Sinter', fe: 55.1, sio2: 5.6 };
 const PELLET = { name: 'Pellet', fe: 64, sio2: 4 };

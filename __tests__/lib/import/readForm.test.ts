@@ -1,8 +1,8 @@
 import { encodeContent, getReadValue } from '@/__tests__/support/importFiles';
 import { TABLE_FORMATS, writeTableFile } from '@/dev/files/writeTableFile';
-import { createFurnace } from '@/lib/features/furnace/createFurnace';
-import { FURNACE_INPUTS } from '@/lib/features/furnace/furnaceInputs';
-import { getFurnaceDefaults } from '@/lib/features/furnace/resolveFurnaceProfile';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
+import { getFurnaceDefaults } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { buildTemplate } from '@/lib/import/buildTemplate';
 import { listFormFields } from '@/lib/import/forms/formFields';
 import { listSelectedValues } from '@/lib/import/forms/listSelectedValues';

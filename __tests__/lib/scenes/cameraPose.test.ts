@@ -1,5 +1,5 @@
 import { PerspectiveCamera, Vector3 } from 'three';
-import { placeCamera } from '@/components/scenes/placeCamera';
+import { placeCamera } from '@/lib/scenes/placeCamera';
 import {
   applyAdjustment,
   combineAdjustments,

@@ -3,8 +3,8 @@ import { createFixtureDevice } from '@/__tests__/support/formatFixtures';
 import { dumpTables } from '@/__tests__/support/testDevice';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
 import { deleteRecord } from '@/lib/storage/records';
-import { FURNACES_TABLE } from '@/lib/storage/tables/furnaces';
-import { readPreferences } from '@/lib/storage/tables/preferences';
+import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
+import { readPreferences } from '@/lib/storage/tables/system/preferences';
 
 const LINKED_TABLE_NAMES = ['incidents', 'carbon_cases', 'repair_plans'];
 

@@ -1,11 +1,15 @@
 import { countRows, createTestDatabase } from '@/__tests__/support/createTestDatabase';
-import { addFurnace, createSampleFurnace, duplicateFurnace } from '@/lib/features/furnace/createFurnace';
-import { createRecipe } from '@/lib/features/recipes/recipes';
+import {
+  addFurnace,
+  createSampleFurnace,
+  duplicateFurnace,
+} from '@/lib/features/furnace/setup/createFurnace';
+import { createRecipe } from '@/lib/features/furnace/recipes/recipes';
 import { NewerDatabaseError, prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { deleteRecord, saveRecord, UnreadableRecordError } from '@/lib/storage/records';
-import { findFurnaceBurden } from '@/lib/storage/tables/burdens';
-import { FURNACES_TABLE, listFurnaces } from '@/lib/storage/tables/furnaces';
-import { RECIPES_TABLE } from '@/lib/storage/tables/recipes';
+import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { FURNACES_TABLE, listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
+import { RECIPES_TABLE } from '@/lib/storage/tables/furnace/recipes';
 
 const sample = createSampleFurnace();
 let connection;

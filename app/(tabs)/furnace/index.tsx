@@ -1,1 +1,1 @@
-export { FurnaceTabScreen as default } from '@/components/furnace/FurnaceTabScreen';
+export { FurnaceTabScreen as default } from '@/components/dashboard/tools/FurnaceTabScreen';

@@ -1,1 +1,1 @@
-export { AboutScreen as default } from '@/components/more/AboutScreen';
+export { AboutScreen as default } from '@/components/dashboard/more/AboutScreen';

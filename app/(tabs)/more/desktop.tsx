@@ -1,1 +1,1 @@
-export { DesktopRequestScreen as default } from '@/components/feedback/DesktopRequestScreen';
+export { DesktopRequestScreen as default } from '@/components/system/feedback/DesktopRequestScreen';

@@ -1,1 +1,1 @@
-export { GlossaryScreen as default } from '@/components/glossary/GlossaryScreen';
+export { GlossaryScreen as default } from '@/components/learning/glossary/GlossaryScreen';

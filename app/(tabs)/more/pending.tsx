@@ -1,1 +1,1 @@
-export { PendingRequestsScreen as default } from '@/components/requests/PendingRequestsScreen';
+export { PendingRequestsScreen as default } from '@/components/system/requests/PendingRequestsScreen';

@@ -1,1 +1,1 @@
-export { PrivacyScreen as default } from '@/components/more/PrivacyScreen';
+export { PrivacyScreen as default } from '@/components/dashboard/more/PrivacyScreen';

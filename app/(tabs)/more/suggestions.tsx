@@ -1,1 +1,1 @@
-export { SuggestionsScreen as default } from '@/components/feedback/SuggestionsScreen';
+export { SuggestionsScreen as default } from '@/components/system/feedback/SuggestionsScreen';

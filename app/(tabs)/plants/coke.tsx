@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PlantSectionScreen } from '@/components/plants/PlantSectionScreen';
+import { PlantSectionScreen } from '@/components/plants/cases/PlantSectionScreen';
 
 export default function CokeRoute(): ReactElement {
   return <PlantSectionScreen plant="coke" />;

@@ -1,1 +1,1 @@
-export { PlantsTabScreen as default } from '@/components/plants/PlantsTabScreen';
+export { PlantsTabScreen as default } from '@/components/dashboard/tools/PlantsTabScreen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/premium/PremiumGuard';
-import { ProjectScreen } from '@/components/projects/ProjectScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
+import { ProjectScreen } from '@/components/projects/studies/ProjectScreen';
 
 export default function ProjectRoute(): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/premium/PremiumGuard';
-import { ProjectsTabScreen } from '@/components/projects/ProjectsTabScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
+import { ProjectsTabScreen } from '@/components/projects/studies/ProjectsTabScreen';
 
 export default function ProjectsRoute(): ReactElement {
   return (

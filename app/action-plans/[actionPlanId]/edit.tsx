@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ActionPlanRoute } from '@/components/action-plans/ActionPlanRoute';
-import { StepEditorScreen } from '@/components/action-plans/StepEditorScreen';
+import { ActionPlanRoute } from '@/components/operations/action-plans/ActionPlanRoute';
+import { StepEditorScreen } from '@/components/operations/action-plans/StepEditorScreen';
 
 export default function StepEditorRoute(): ReactElement {
   return <ActionPlanRoute screen={StepEditorScreen} />;

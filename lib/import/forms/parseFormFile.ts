@@ -1,4 +1,4 @@
-import type { Result } from '@/lib/engine/result';
+import type { Result } from '@/lib/core/result';
 import type { ProgressListener } from '@/lib/import/cells';
 import type { ImportFailure } from '@/lib/import/importFailure';
 import { findFileTables } from '@/lib/import/findFileTables';

@@ -10,7 +10,7 @@ import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
 import { readColumn, type Reading } from '@/lib/import/readColumn';
 import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
-import { appendUnit } from '@/lib/inputs/formatNumber';
+import { appendUnit } from '@/lib/display/formatNumber';
 import type { FormTable } from './detectFormTables';
 import { getFormDefinitions, type FormField } from './formFields';
 

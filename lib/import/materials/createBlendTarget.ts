@@ -1,4 +1,4 @@
-import { buildRecord, getKeys } from '@/lib/engine/records';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { BlendMaterial, BlendTarget, MaterialSchema } from '@/lib/import/importTarget';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
 import type { Advice, Figure } from '@/lib/reports/report';

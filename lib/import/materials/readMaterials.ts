@@ -1,6 +1,6 @@
-import { KG_PER_TONNE } from '@/lib/engine/constants';
-import { roundToDecimals, sumBy } from '@/lib/engine/math/arithmetic';
-import { getKeys } from '@/lib/engine/records';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import { getKeys } from '@/lib/core/records';
 import { getCellText } from '@/lib/import/cells';
 import {
   isAnswered,

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { sumBy } from '@/lib/engine/math/arithmetic';
-import { createFailure, createSuccess } from '@/lib/engine/result';
+import { sumBy } from '@/lib/core/arithmetic';
+import { createFailure, createSuccess } from '@/lib/core/result';
 import { isEmptyRow } from '@/lib/import/cells';
 import { IMPORT_LIMITS } from '@/lib/import/importFailure';
 import { isNumberCell } from '@/lib/import/parseNumberCell';

@@ -1,6 +1,6 @@
-import '@/lib/polyfills/pdfPolyfills';
+import './pdfPolyfills';
 import { getDocument, PasswordException, VerbosityLevel, type PDFDocumentProxy } from 'unpdf/pdfjs';
-import { createFailure, createSuccess } from '@/lib/engine/result';
+import { createFailure, createSuccess } from '@/lib/core/result';
 import type { ProgressListener } from '@/lib/import/cells';
 import { IMPORT_LIMITS } from '@/lib/import/importFailure';
 import type { ParseResult } from '@/lib/import/findFileTables';

@@ -1,5 +1,5 @@
 import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import { createFailure, createSuccess } from '@/lib/engine/result';
+import { createFailure, createSuccess } from '@/lib/core/result';
 import {
   convertToSuperscript,
   isEmptyRow,

@@ -1,5 +1,5 @@
 import mammoth from 'mammoth';
-import { createSuccess } from '@/lib/engine/result';
+import { createSuccess } from '@/lib/core/result';
 import { convertToSuperscript, type SourceTable } from '@/lib/import/cells';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
 import type { ParseResult } from '@/lib/import/findFileTables';

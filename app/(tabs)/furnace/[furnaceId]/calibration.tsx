@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { CalibrationScreen } from '@/components/blast/CalibrationScreen';
-import { FurnaceRoute } from '@/components/furnace/FurnaceRoute';
+import { CalibrationScreen } from '@/components/furnace/heat-balance/CalibrationScreen';
+import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
 
 export default function CalibrationRoute(): ReactElement {
   return <FurnaceRoute title="Calibration" screen={CalibrationScreen} />;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { LeastCostScreen } from '@/components/cost/LeastCostScreen';
-import { FurnaceRoute } from '@/components/furnace/FurnaceRoute';
+import { LeastCostScreen } from '@/components/furnace/burden-cost/LeastCostScreen';
+import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
 
 export default function LeastCostRoute(): ReactElement {
   return <FurnaceRoute title="Least-cost burden" screen={LeastCostScreen} />;

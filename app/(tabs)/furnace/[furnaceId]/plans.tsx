@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FurnaceRoute } from '@/components/furnace/FurnaceRoute';
-import { FurnacePlansScreen } from '@/components/plans/FurnacePlansScreen';
-import { PremiumGuard } from '@/components/premium/PremiumGuard';
+import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
+import { FurnacePlansScreen } from '@/components/planners/plans/FurnacePlansScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function FurnacePlansRoute(): ReactElement {
   return (

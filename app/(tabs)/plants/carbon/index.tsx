@@ -1,1 +1,1 @@
-export { CarbonSectionScreen as default } from '@/components/carbon/CarbonSectionScreen';
+export { CarbonSectionScreen as default } from '@/components/plants/carbon/CarbonSectionScreen';

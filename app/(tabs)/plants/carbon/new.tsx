@@ -1,1 +1,1 @@
-export { NewCarbonCaseScreen as default } from '@/components/carbon/NewCarbonCaseScreen';
+export { NewCarbonCaseScreen as default } from '@/components/plants/carbon/NewCarbonCaseScreen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/premium/PremiumGuard';
-import { RepairPlanScreen } from '@/components/repairs/RepairPlanScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
+import { RepairPlanScreen } from '@/components/projects/repairs/RepairPlanScreen';
 
 export default function RepairPlanRoute(): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { CarbonCaseRoute } from '@/components/carbon/CarbonCaseRoute';
-import { FootprintScreen } from '@/components/carbon/FootprintScreen';
+import { CarbonCaseRoute } from '@/components/plants/carbon/CarbonCaseRoute';
+import { FootprintScreen } from '@/components/plants/carbon/FootprintScreen';
 
 export default function FootprintRoute(): ReactElement {
   return <CarbonCaseRoute title="Carbon footprint" screen={FootprintScreen} />;

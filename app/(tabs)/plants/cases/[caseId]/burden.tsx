@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PlantCaseRoute } from '@/components/plants/PlantCaseRoute';
-import { ProductTransferScreen } from '@/components/plants/ProductTransferScreen';
+import { PlantCaseRoute } from '@/components/plants/cases/PlantCaseRoute';
+import { ProductTransferScreen } from '@/components/plants/cases/ProductTransferScreen';
 
 export default function ProductTransferRoute(): ReactElement {
   return <PlantCaseRoute title="Use in burden" screen={ProductTransferScreen} />;

@@ -1,0 +1,150 @@
+import { readFixture, readTable, REFERENCE_MATERIALS } from '@/__tests__/support/importFiles';
+import { createMaterial, createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { createBurdenTarget } from '@/lib/features/furnace/burden/createBurdenTarget';
+import { buildTemplate } from '@/lib/import/buildTemplate';
+import { buildBlendRows } from '@/lib/import/materials/buildBlendRows';
+import { checkMaterialCount, listSelectedRows, selectRow } from '@/lib/import/materials/rowSelection';
+import { writeSpreadsheet } from '@/lib/import/writeSpreadsheet';
+
+const STARTING_BURDEN = createStartingBurden(createFurnace({ name: 'BF 2', innerVolumeM3: 2200 }));
+
+function createStoredMaterial(type, fields) {
+  return { ...createMaterial(STARTING_BURDEN.furnace.id, type), ...fields };
+}
+
+function createTarget(materials, onChange = jest.fn()) {
+  return createBurdenTarget({ ...STARTING_BURDEN, materials }, onChange);
+}
+
+async function previewImport(content, materials = STARTING_BURDEN.materials) {
+  return buildBlendRows((await readTable(content)).materials, createTarget(materials));
+}
+
+/** Returns the materials after the suggested rows of `content` are applied to `materials`. */
+async function applyImport(content, materials) {
+  const onChange = jest.fn();
+  const rows = listSelectedRows(await previewImport(content, materials));
+  createTarget(materials, onChange).applyChanges(rows.map((row) => row.change));
+  return onChange.mock.calls[0][0];
+}
+
+it('adds the materials of a file to an empty burden', async () => {
+  expect(await applyImport(readFixture('clean.csv'), [])).toMatchObject(REFERENCE_MATERIALS);
+});
+
+describe('a stored sinter', () => {
+  const sinter = createStoredMaterial('sinter', { fe: 54, cao: 11, mgo: 2, chargeKg: 41000, pricePerT: 90 });
+
+  it('keeps its weight and every field that the file has no column for', async () => {
+    expect(await applyImport('Material;Fe\nSINTER;55.8', [sinter])).toEqual([{ ...sinter, fe: 55.8 }]);
+  });
+
+  it('returns to the default for a blank analysis cell, and keeps its weight for a blank weight', async () => {
+    expect(await applyImport('Material;Fe;CaO;Charge kg\nSinter;55.8;;', [sinter])).toMatchObject([
+      { cao: null, chargeKg: 41000 },
+    ]);
+  });
+
+  it('is switched out of the charge by a weight of 0', async () => {
+    expect(await applyImport('Material;Charge kg\nSinter;0', [sinter])).toEqual([
+      { ...sinter, isCharged: false },
+    ]);
+  });
+
+  it('is not changed by a row with an unreadable value', async () => {
+    expect(await applyImport('Material;Fe;CaO\nSinter;558;10', [sinter])).toEqual([sinter]);
+  });
+});
+
+it('adds a material without a weight switched out of the charge', async () => {
+  expect(await applyImport('Material;Fe\nSinter;55.8', [])).toMatchObject([
+    { isCharged: false, chargeKg: null },
+  ]);
+});
+
+it.each([
+  ['CLO', 'ore', 'Lump ore', true],
+  ['Pellet', 'pellet', 'Pellet A', true],
+  ['Pellet B', 'pellet', 'Pellet A', false],
+  ['Nut coke', 'coke', 'Coke', false],
+  ['Sinter fines', 'sinter', 'Sinter', false],
+])('matches "%s" to the stored %s "%s": %s', async (nameInFile, type, name, isMatched) => {
+  const [row] = await previewImport(`Material;SiO2\n${nameInFile};4`, [
+    createStoredMaterial(type, { name, sio2: 3 }),
+  ]);
+
+  expect(row.storedMaterial !== undefined).toBe(isMatched);
+});
+
+it('fills an untouched starting material from the first row of its type', async () => {
+  const rows = await previewImport('Material;Fe\nSinter SP1;55\nSinter SP2;56');
+
+  expect(rows.map((row) => row.storedMaterial?.name)).toEqual(['Sinter', undefined]);
+});
+
+it('cannot select an analysis that adds up to more than 100 %', async () => {
+  expect(await previewImport('Material;Fe;SiO2\nSinter;55;54')).toMatchObject([{ isSelectable: false }]);
+});
+
+it.each([
+  ['Material;Fe;SiO2\nSinter;0.56;5.4', /usually has about 5\d\s% Fe/],
+  ['Material;Fe;Weight kg\nSinter;56;5', /Check that this is the weight of one charge/],
+])('warns about %j', async (content, message) => {
+  expect(await previewImport(content)).toMatchObject([
+    { findings: [{ tone: 'amber', text: expect.stringMatching(message) }] },
+  ]);
+});
+
+describe('two rows for one material', () => {
+  const CONTENT = 'Material;Fe\nSinter;55\nSinter;56';
+
+  it('are both left for the user to select', async () => {
+    expect(listSelectedRows(await previewImport(CONTENT))).toEqual([]);
+  });
+
+  it('cannot be selected together', async () => {
+    const rows = await previewImport(CONTENT);
+
+    const selection = selectRow(rows, selectRow(rows, {}, rows[1], true), rows[0], true);
+
+    expect(listSelectedRows(rows, selection)).toEqual([rows[0]]);
+  });
+});
+
+it('names the limit when the selection would exceed 100 materials', () => {
+  const changes = Array(95).fill({ id: null, name: 'Ore', values: {} });
+
+  expect(checkMaterialCount(changes, createTarget(STARTING_BURDEN.materials))).toBe(
+    'The limit is 100 materials. Deselect 2 new ones.',
+  );
+});
+
+describe('the template', () => {
+  const editedMaterials = [
+    createStoredMaterial('sinter', { name: 'Total', fe: 55.123456, chargeKg: 46.125 }),
+    createStoredMaterial('ore', { name: '=A1', fe: 61, chargeKg: 900, isCharged: false }),
+    createStoredMaterial('coke', { name: 'Coke', c: 86 }),
+    createStoredMaterial('other', { name: 'Coke', c: 80 }),
+  ];
+  const writeTemplate = (materials) => writeSpreadsheet([buildTemplate(createTarget(materials))]);
+
+  it.each([
+    ['the starting burden', STARTING_BURDEN.materials],
+    ['an edited burden', editedMaterials],
+  ])('of %s imports back unchanged', async (_description, materials) => {
+    expect(await applyImport(await writeTemplate(materials), materials)).toEqual(materials);
+  });
+
+  it('carries every material to another burden', async () => {
+    const materials = await applyImport(await writeTemplate(editedMaterials), []);
+
+    expect(materials).toMatchObject(editedMaterials.map(({ name, type, fe, c }) => ({ name, type, fe, c })));
+  });
+});
+
+it('names the ash basis as the cause of an impossible coke analysis', async () => {
+  const [row] = await previewImport('Material;FC;SiO2;Al2O3\nCoke;86.5;55.2;27.5');
+
+  expect(row.findings).toContainEqual({ tone: 'red', text: expect.stringContaining('per cent of the ash') });
+});

@@ -1,0 +1,57 @@
+import { createMaterial, createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
+import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import { proposeFlux } from '@/lib/features/furnace/flux/proposeFlux';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { applyRecipe, createRecipe } from '@/lib/features/furnace/recipes/recipes';
+import {
+  buildStockhouseInstruction,
+  formatStockhouseInstruction,
+} from '@/lib/features/furnace/recipes/stockhouseInstruction';
+
+const original = createStartingBurden(createFurnace({ innerVolumeM3: 2200 }));
+const recipe = createRecipe(original, 'Monday').value;
+const corrected = proposeFlux(original).value.proposedBurden;
+
+function formatInstruction(target) {
+  return formatStockhouseInstruction(
+    buildStockhouseInstruction(corrected, recipe, target).value,
+    'BF 2',
+    new Date(2026, 9, 12),
+  );
+}
+
+it.each(['Limestone: 0 → 170 (+170)', 'Dolomite: 600 → 340 (−260)', 'Sinter: 46,000 (no change)'])(
+  'writes the instruction line "%s"',
+  (expectedLine) => {
+    expect(formatInstruction('current').split('\n')).toContain(expectedLine);
+  },
+);
+
+it('swaps old and new when the target is the recipe', () => {
+  expect(formatInstruction('recipe')).toContain('Dolomite: 340 → 600 (+260)');
+});
+
+it('recalculates the slag from the rounded weights', () => {
+  const coarseScale = { ...corrected, burden: { ...corrected.burden, scaleStepKg: 500 } };
+  const roundedMaterials = original.materials.map((material) =>
+    ['dolomite', 'quartzite'].includes(material.type) ? { ...material, chargeKg: 500 } : material,
+  );
+
+  const { result } = buildStockhouseInstruction(coarseScale, recipe, 'current').value;
+
+  expect(result).toEqual(evaluateBurden({ ...original, materials: roundedMaterials }).value.result);
+});
+
+it('reproduces the saved result after the furnace volume changes', () => {
+  const resized = { ...corrected, furnace: { ...corrected.furnace, innerVolumeM3: 4000 } };
+
+  expect(evaluateBurden(applyRecipe(resized, recipe)).value.result).toEqual(recipe.result);
+});
+
+it('keeps a material that was added after the recipe, out of the charge', () => {
+  const addedMaterial = createMaterial(original.furnace.id, 'other');
+
+  const reopened = applyRecipe({ ...original, materials: [...original.materials, addedMaterial] }, recipe);
+
+  expect(reopened.materials.at(-1)).toEqual({ ...addedMaterial, isCharged: false });
+});

@@ -1,0 +1,98 @@
+import { createTestDatabase } from '@/__tests__/support/createTestDatabase';
+import {
+  createTestCast,
+  DRY_CAST,
+  getTimeMs,
+  getTimestamp,
+  SMALL_FURNACE,
+} from '@/__tests__/support/shiftRecords';
+import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { buildHandoverReport } from '@/lib/features/operations/handover/buildHandoverReport';
+import { readShiftRecords } from '@/lib/features/operations/handover/readShiftRecords';
+import { findShift } from '@/lib/features/operations/handover/shifts';
+import { summarizeShift } from '@/lib/features/operations/handover/summarizeShift';
+import { renderReportText } from '@/lib/reports/renderReportText';
+import { GUIDANCE_NOTE } from '@/lib/reports/report';
+import { saveRecord, saveRecords } from '@/lib/storage/records';
+import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
+import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
+import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/operations/tapholeLogs';
+import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/operations/tuyereLogs';
+
+const { furnace } = SMALL_FURNACE;
+const MORNING_SHIFT = { startMs: getTimeMs('06:00'), endMs: getTimeMs('14:00') };
+let records;
+let text;
+
+beforeAll(async () => {
+  const { connection } = await createTestDatabase();
+  const entry = { id: 'first', furnaceId: furnace.id, note: '', at: getTimestamp('13:00') };
+  await addFurnace(connection, SMALL_FURNACE);
+  await saveRecords(connection, CASTS_TABLE, [
+    createTestCast({ opened: '04:00', closed: '05:00', ironT: 999 }),
+    { ...DRY_CAST, ironT: 120 },
+    createTestCast({ opened: '13:50', closed: '14:40', isDry: true, ironT: 150 }),
+  ]);
+  await saveRecords(connection, TUYERE_LOGS_TABLE, [
+    { ...entry, tuyereNo: 7, observation: 'leaking' },
+    { ...entry, id: 'second', tuyereNo: 7, observation: 'bright', at: getTimestamp('15:00') },
+  ]);
+  await saveRecord(connection, TAPHOLE_LOGS_TABLE, {
+    ...entry,
+    tapholeNo: 1,
+    lengthM: 1.7,
+    drillTimeMin: 9,
+    targetLengthM: 2,
+  });
+  await saveRecord(connection, INCIDENTS_TABLE, {
+    ...entry,
+    actionPlanId: 'slip',
+    title: 'Slip',
+    steps: ['13:00', '14:30'].map((time) => ({ text: 'Step', doneAt: getTimestamp(time) })),
+    startedAt: entry.at,
+    closedAt: getTimestamp('15:00'),
+  });
+  records = await readShiftRecords(connection, furnace, MORNING_SHIFT);
+  const summary = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, records, getTimeMs('18:00'));
+  text = renderReportText(buildHandoverReport(summary, 'Ladle 14 is out.')).replaceAll('\u00A0', ' ');
+});
+
+it.each([
+  ['the note', 'Ladle 14 is out.'],
+  ['only the iron of casts that closed in the shift', 'Casts: 1 · 1 dry\nIron: 120 t\n'],
+  ['a cast that closed later as open', 'Opened: 13:50 · State: Open'],
+  ['the hearth as it was at the end of the shift', '[RED] Reduce blast'],
+  ['a leak that was cleared later', '[RED] Tuyere 7 is leaking'],
+  ['the taphole against the target of its day', '[AMBER] Taphole 1: Short. The length is 85 %'],
+  ['an incident that closed later as open', 'still open, 1 of 2 done'],
+  ['the guidance note', GUIDANCE_NOTE],
+])('reports %s', (_, expectedText) => {
+  expect(text).toContain(expectedText);
+});
+
+it('has no level for a running shift with an entry later than the clock', () => {
+  const { hearth } = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, records, getTimeMs('12:10'));
+
+  expect(hearth.unknownReason).toBe('futureEntry');
+});
+
+it.each([
+  [{ shiftStartMinute: 360, shiftLengthH: 8 }, '22:00', '06:00'],
+  [{ shiftStartMinute: 1170, shiftLengthH: 12 }, '19:30', '07:30'],
+])('finds the night shift of the pattern %j across midnight', (pattern, start, end) => {
+  expect(findShift(pattern, getTimeMs('01:00', 11))).toEqual({
+    startMs: getTimeMs(start),
+    endMs: getTimeMs(end, 11),
+  });
+});
+
+it('hands over a cast that is past its timeout as unconfirmed', () => {
+  const casts = [DRY_CAST, createTestCast({ opened: '12:30', slag: '12:35' })];
+  const openRecords = { ...records, hearthLog: { ...records.hearthLog, casts } };
+
+  const summary = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, openRecords, getTimeMs('13:30'));
+
+  expect(renderReportText(buildHandoverReport(summary, ''), new Date())).toMatch(
+    /Taphole 1 is unconfirmed[^]*Still open\?/,
+  );
+});

@@ -1,0 +1,32 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import type { Services } from '@/lib/services/services';
+import { ServicesContext } from '@/components/ui/ServicesContext';
+
+/** Queries read SQLite, so they run offline, and an unmounted screen keeps no data that could go stale. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={queryClient}>
+          <KeyboardProvider>{children}</KeyboardProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}

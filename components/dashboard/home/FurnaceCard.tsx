@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FurnaceIdentity } from '@/components/furnace/setup/FurnaceIdentity';
+import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
+import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { AppText } from '@/components/ui/AppText';
+import { Card, Divider } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Figures';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Touchable } from '@/components/ui/Touchable';
+import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import { isDefaultBurden } from '@/lib/features/furnace/burden/isDefaultBurden';
+import { describeUnconfirmedCasts } from '@/lib/features/operations/hearth/hearthFigures';
+import { formatNumber } from '@/lib/display/formatNumber';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { updatePreferences } from '@/lib/storage/tables/system/preferences';
+
+function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
+  const hearth = useHearthStatus(furnaceBurden);
+  const outcome = evaluateBurden(furnaceBurden);
+  const burden = outcome.isOk ? outcome.value : null;
+  const castCaveat = hearth?.evaluation && describeUnconfirmedCasts(hearth.evaluation);
+  return (
+    <>
+      <FurnaceIdentity furnace={furnaceBurden.furnace}>
+        {hearth && <StatusChip {...hearth.statusLabel} subject="Hearth" />}
+      </FurnaceIdentity>
+      <Divider />
+      <FigureRow
+        figures={[
+          hearth?.level
+            ? { label: 'Hearth level', value: formatNumber(hearth.level.levelPct, 0), unit: '%' }
+            : {
+                label: 'Slag rate',
+                value: formatNumber(burden && burden.result.slagKgPerThm, 0),
+                unit: 'kg/t',
+              },
+          { label: 'Slag B2', value: formatNumber(burden && burden.slag.b2, 2) },
+          { label: 'Coke rate', value: formatNumber(burden && burden.result.cokeKgPerThm, 0), unit: 'kg/t' },
+        ]}
+      />
+      {castCaveat && (
+        <AppText variant="caption" color="warning">
+          {castCaveat}
+        </AppText>
+      )}
+      {isDefaultBurden(furnaceBurden) && (
+        <AppText variant="caption" color="textSecondary">
+          From a typical burden, until you enter your own.
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function FurnaceCard({ furnace }: { furnace: Furnace }): ReactElement {
+  const writeDatabase = useDatabaseWrite();
+  const { data: furnaceBurden } = useFurnaceBurden(furnace.id);
+
+  async function openFurnace(): Promise<void> {
+    await writeDatabase((connection) => updatePreferences(connection, { selectedFurnaceId: furnace.id }));
+    router.navigate('/furnace');
+  }
+
+  return (
+    <Touchable onPress={() => void openFurnace()}>
+      <Card>
+        {furnaceBurden ? (
+          <FurnaceOverview furnaceBurden={furnaceBurden} />
+        ) : (
+          <FurnaceIdentity furnace={furnace} />
+        )}
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import BookA from 'lucide-react-native/icons/book-a';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { CourseRow } from '@/components/learning/lessons/CourseRow';
+import { useThemePreference } from '@/components/system/settings/ThemeProvider';
+import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { TourRow } from '@/components/learning/tour/TourRow';
+import { ListCard } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { updatePreferences } from '@/lib/storage/tables/system/preferences';
+import { ServiceSections } from './ServiceSections';
+
+const THEME_CHOICES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function MoreScreen(): ReactElement {
+  const writeDatabase = useDatabaseWrite();
+  const themePreference = useThemePreference();
+  return (
+    <Screen title="More" isTabRoot>
+      <ListCard>
+        <TourRow />
+        <CourseRow />
+        <ListRow
+          icon={BookA}
+          title="Glossary"
+          subtitle="Every input in plain words"
+          onPress={() => router.push('/more/glossary')}
+        />
+        <ListRow
+          icon={Info}
+          title="About and disclaimer"
+          subtitle="How far to trust the numbers"
+          onPress={() => router.push('/more/about')}
+        />
+      </ListCard>
+      <ServiceSections />
+      <Section title="Appearance">
+        <SegmentedControl
+          label="Theme"
+          choices={THEME_CHOICES}
+          value={themePreference}
+          onChange={(theme) => void writeDatabase((connection) => updatePreferences(connection, { theme }))}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactElement } from 'react';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import { isDefaultBurden } from '@/lib/features/furnace/burden/isDefaultBurden';
+import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { countRecipes } from '@/lib/storage/tables/furnace/recipes';
+
+const STATUS_LABELS = { green: 'In range', amber: 'Check', red: 'Act now' };
+const NO_RESULT_TEXT = 'The burden needs correcting';
+
+export function BurdenTools({ furnaceBurden }: FurnaceProps): ReactElement {
+  const furnaceId = furnaceBurden.furnace.id;
+  const { data: recipeCount } = useDatabaseQuery(['recipeCount', furnaceId], (connection) =>
+    countRecipes(connection, furnaceId),
+  );
+  const evaluation = evaluateBurden(furnaceBurden);
+  const burden = evaluation.isOk ? evaluation.value : null;
+  return (
+    <Section title="Burden and slag">
+      <ListCard>
+        <ListRow
+          icon={Layers}
+          title="Burden and charge"
+          subtitle={
+            burden
+              ? `B2 ${formatNumber(burden.slag.b2, 2)} · slag ${formatQuantity(burden.result.slagKgPerThm, 0, 'kg/t')}`
+              : NO_RESULT_TEXT
+          }
+          trailing={
+            isDefaultBurden(furnaceBurden) ? (
+              <StatusChip tone="neutral" label="Typical" />
+            ) : (
+              burden && <StatusChip tone={burden.status} label={STATUS_LABELS[burden.status]} />
+            )
+          }
+          onPress={() => router.push(`/furnace/${furnaceId}/burden`)}
+        />
+        <ListRow
+          icon={FlaskConical}
+          title="Flux balance"
+          subtitle={
+            burden
+              ? `${formatQuantity(burden.result.fluxKgPerThm, 0, 'kg/t')} of flux in the charge`
+              : NO_RESULT_TEXT
+          }
+          onPress={() => router.push(`/furnace/${furnaceId}/flux`)}
+        />
+        <ListRow
+          icon={BookMarked}
+          title="Recipes"
+          subtitle={recipeCount ? formatCount(recipeCount, 'saved recipe') : 'Save, compare and send weights'}
+          onPress={() => router.push(`/furnace/${furnaceId}/recipes`)}
+        />
+      </ListCard>
+    </Section>
+  );
+}

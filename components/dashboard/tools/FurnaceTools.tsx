@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { FuelTools } from './FuelTools';
+import { BurdenTools } from './BurdenTools';
+import { PlannerTools } from './PlannerTools';
+import { SceneTools } from './SceneTools';
+import { ShiftTools } from './ShiftTools';
+import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useFurnaceBurden } from '@/components/furnace/setup/FurnaceRoute';
+
+/** The tool sections of the Furnace tab. */
+export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement {
+  const { data: furnaceBurden, isError } = useFurnaceBurden(furnaceId);
+  if (isError) return <UnreadableNotice count={1} />;
+  if (!furnaceBurden) return <LoadingState />;
+  return (
+    <>
+      <ShiftTools furnaceBurden={furnaceBurden} />
+      <BurdenTools furnaceBurden={furnaceBurden} />
+      <SceneTools furnaceBurden={furnaceBurden} />
+      <FuelTools furnaceBurden={furnaceBurden} />
+      <PlannerTools furnaceBurden={furnaceBurden} />
+    </>
+  );
+}

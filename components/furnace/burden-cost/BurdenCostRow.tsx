@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { AppText } from '@/components/ui/AppText';
+import { Divider } from '@/components/ui/Card';
+import { Quantity } from '@/components/ui/Figures';
+import { Row } from '@/components/ui/Layout';
+import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
+import { calculateBurdenCost, listUnpricedNames } from '@/lib/features/furnace/burden-cost/burdenCost';
+import { buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
+import { formatCount } from '@/lib/display/formatNumber';
+import { useCostSettings } from './useCostSettings';
+
+const LABEL = 'Material cost';
+
+/** The cost per tonne of hot metal, as a row of a result card. It renders nothing until a material has a price. */
+export function BurdenCostRow({
+  furnaceBurden,
+  evaluation,
+}: FurnaceProps & { evaluation: BurdenEvaluation }): ReactElement | null {
+  const { data: settings } = useCostSettings(furnaceBurden.furnace.id);
+  if (!settings || furnaceBurden.materials.every((material) => material.pricePerT === null)) return null;
+  const cost = calculateBurdenCost(furnaceBurden, settings, evaluation);
+  return (
+    <>
+      <Divider />
+      <Row accessible gap="sm" justify="space-between" align="baseline" shouldWrap>
+        <AppText variant="bodyStrong">{LABEL}</AppText>
+        {cost ? (
+          <Quantity {...buildCostFigure(LABEL, cost)} />
+        ) : (
+          <AppText color="textSecondary">{`${formatCount(listUnpricedNames(furnaceBurden, settings).length, 'price')} missing`}</AppText>
+        )}
+      </Row>
+    </>
+  );
+}

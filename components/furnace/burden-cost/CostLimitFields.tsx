@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import Coins from 'lucide-react-native/icons/coins';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { FieldLabel } from '@/components/forms/FieldLabel';
+import { NumberField } from '@/components/forms/NumberField';
+import { NumberPair } from '@/components/forms/NumberPair';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { CollapsibleCard, Section } from '@/components/ui/Section';
+import { SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import type { CostBindings } from './bindCostInputs';
+
+interface ShareHeadingProps {
+  name: string;
+  isCoke: boolean;
+  sharePct: number;
+}
+
+function ShareHeading({ name, isCoke, sharePct }: ShareHeadingProps): ReactElement {
+  return (
+    <Row justify="space-between" align="baseline" shouldWrap>
+      <AppText variant="bodyStrong">{name}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {`Now ${formatQuantity(sharePct, 1, '%')} of ${isCoke ? 'coke' : 'ore'}`}
+      </AppText>
+    </Row>
+  );
+}
+
+function ShareFields({ shares }: Pick<CostBindings, 'shares'>): ReactElement {
+  return (
+    <>
+      <Row gap="md">
+        {Object.values(SHARE_INPUTS).map((definition) => (
+          <Column key={definition.label} shouldFill>
+            <FieldLabel definition={definition} label={definition.label} />
+          </Column>
+        ))}
+      </Row>
+      {shares.map(({ material, sharePct, fields }) => (
+        <Column key={material.id} gap="xs">
+          <ShareHeading name={material.name} isCoke={material.type === 'coke'} sharePct={sharePct} />
+          <NumberPair
+            left={{ ...fields.minSharePct, accessibilityLabel: `${material.name} minimum share` }}
+            right={{ ...fields.maxSharePct, accessibilityLabel: `${material.name} maximum share` }}
+          />
+        </Column>
+      ))}
+    </>
+  );
+}
+
+export function CostLimitFields({
+  furnaceId,
+  bindings,
+  failureText,
+}: {
+  furnaceId: string;
+  bindings: CostBindings;
+  /** Repeated below the limits, because the result card is out of view while they are edited. */
+  failureText: string | null;
+}): ReactElement {
+  const { fields, coefficientFields, shares } = bindings;
+  return (
+    <Section title="Prices and limits">
+      <FieldGrid>
+        <NumberField {...fields.slagMaxKgPerThm} />
+        <NumberField {...fields.annualOutputT} />
+      </FieldGrid>
+      <CollapsibleCard title="Share limits" summary="The least and most of each material">
+        <ShareFields shares={shares} />
+      </CollapsibleCard>
+      {failureText && <Notice tone="red" text={failureText} />}
+      <CollapsibleCard title="Coke corrections" summary="For slag, raw flux and metallic iron">
+        <FieldGrid>
+          <NumberField {...coefficientFields.slagKgPerThm} />
+          <NumberField {...coefficientFields.rawFluxKgPerThm} />
+          <NumberField {...coefficientFields.metallicIronKgPerThm} />
+        </FieldGrid>
+      </CollapsibleCard>
+      <ListCard>
+        <ListRow
+          icon={Coins}
+          title="Prices"
+          subtitle="Materials, coal and currency"
+          onPress={() => router.push(`/furnace/${furnaceId}/prices`)}
+        />
+        <ListRow
+          icon={SlidersHorizontal}
+          title="Slag bands"
+          subtitle="The limits on B2, Al₂O₃ and MgO"
+          onPress={() => router.push(`/furnace/${furnaceId}/bands`)}
+        />
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,162 @@
+import { router } from 'expo-router';
+import { memo, useState, type ReactElement } from 'react';
+import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { Chart } from '@/components/charts/DrawingView';
+import { FieldLabel } from '@/components/forms/FieldLabel';
+import { NumberRow } from '@/components/forms/NumberRow';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useAutosave } from '@/components/forms/useAutosave';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { CurrencyChips } from '@/components/forms/CurrencyChips';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Card, ListCard } from '@/components/ui/Card';
+import { FigureView } from '@/components/ui/Figures';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import {
+  calculateBurdenCost,
+  COAL_NAME,
+  listUnpricedNames,
+} from '@/lib/features/furnace/burden-cost/burdenCost';
+import { buildCostChart, buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
+import { PRICE_INPUT } from '@/lib/features/furnace/burden-cost/costInputs';
+import type { Currency } from '@/lib/display/currencies';
+import { formatCount, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import type { Figure } from '@/lib/reports/report';
+import { saveCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import type { Material } from '@/lib/storage/tables/furnace/materials';
+import { useCostSettings } from './useCostSettings';
+
+const TITLE = 'Prices';
+const COST_LABEL = 'Cost per tonne of hot metal';
+
+function CurrencyPicker({
+  currency,
+  onChange,
+}: {
+  currency: Currency;
+  onChange: (currency: Currency) => void;
+}): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectCurrency(nextCurrency: Currency): void {
+    onChange(nextCurrency);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow title="Currency" subtitle={currency} onPress={() => setIsOpen(true)} />
+      </ListCard>
+      {isOpen && (
+        <Sheet title="Currency" onClose={() => setIsOpen(false)}>
+          <AppText color="textSecondary">It labels your prices. The numbers are not converted.</AppText>
+          <CurrencyChips value={currency} onChange={selectCurrency} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const PriceRow = memo(function PriceRow({
+  material,
+  patchMaterial,
+}: { material: Material } & Pick<BurdenEditor, 'patchMaterial'>): ReactElement {
+  return (
+    <NumberRow
+      title={material.name}
+      subtitle={material.isCharged ? undefined : 'Not charged, so optional'}
+      accessibilityLabel={`${material.name} price`}
+      definition={PRICE_INPUT}
+      value={material.pricePerT}
+      defaultValue={null}
+      onChange={(pricePerT) => patchMaterial(material.id, { pricePerT })}
+    />
+  );
+});
+
+function PricesForm(props: FurnaceProps & { settings: CostSettings }): ReactElement {
+  const { furnaceBurden, patchMaterial } = useBurdenEditor(props.furnaceBurden);
+  const [settings, updateSettings] = useAutosave(props.settings, saveCostSettings);
+  const evaluation = evaluateBurden(furnaceBurden);
+  const cost = evaluation.isOk ? calculateBurdenCost(furnaceBurden, settings, evaluation.value) : null;
+  const missingCount = listUnpricedNames(furnaceBurden, settings).length;
+  const figure: Figure = cost
+    ? { ...buildCostFigure(COST_LABEL, cost), note: 'Charged materials and injected coal' }
+    : {
+        label: COST_LABEL,
+        value: MISSING_VALUE_TEXT,
+        unit: `${settings.currency}/t`,
+        note: `${formatCount(missingCount, 'price')} still to enter`,
+      };
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={furnaceBurden.furnace.name}
+      summary={[figure]}
+      footer={
+        <SubmitButton
+          label="See the cheapest charge"
+          shouldFill
+          isDisabled={!cost}
+          onPress={() => router.dismissTo(`/furnace/${settings.furnaceId}/least-cost`)}
+        />
+      }
+    >
+      <ResultGate>
+        {evaluation.isOk ? (
+          <Card>
+            <FigureView {...figure} size="headline" />
+          </Card>
+        ) : (
+          <Notice tone="red" title="The burden needs correcting" text={evaluation.error} />
+        )}
+      </ResultGate>
+      <CurrencyPicker
+        currency={settings.currency}
+        onChange={(currency) => updateSettings((current) => ({ ...current, currency }))}
+      />
+      <FieldLabel definition={PRICE_INPUT} label={`${settings.currency} per wet tonne, as charged`} />
+      <ListCard>
+        {furnaceBurden.materials.map((material) => (
+          <PriceRow key={material.id} material={material} patchMaterial={patchMaterial} />
+        ))}
+        <NumberRow
+          title={COAL_NAME}
+          subtitle="Per dry tonne"
+          accessibilityLabel={`${COAL_NAME} price`}
+          definition={PRICE_INPUT}
+          value={settings.coalPricePerT}
+          defaultValue={null}
+          onChange={(coalPricePerT) => updateSettings((current) => ({ ...current, coalPricePerT }))}
+        />
+      </ListCard>
+      {cost && (
+        <Section title={`Where it goes, ${cost.currency}/t`}>
+          <ResultGate isSecondary>
+            <Card>
+              <Chart buildDrawing={(width) => buildCostChart(cost, width)} />
+            </Card>
+          </ResultGate>
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function PricesScreen({ furnaceBurden }: FurnaceProps): ReactElement {
+  const query = useCostSettings(furnaceBurden.furnace.id);
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(settings) => <PricesForm furnaceBurden={furnaceBurden} settings={settings} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import type { UpdateValue } from '@/components/forms/useAutosave';
+import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
+import type { BurdenCause } from '@/lib/engine/furnace/burden-cost/costProblem';
+import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
+import {
+  BURDEN_COEFFICIENT_INPUTS,
+  COST_INPUTS,
+  SHARE_INPUTS,
+  type ShareKey,
+} from '@/lib/features/furnace/burden-cost/costInputs';
+import {
+  getCostDefaults,
+  getShareDefaults,
+  isCandidate,
+} from '@/lib/features/furnace/burden-cost/resolveCostProblem';
+import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
+import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
+import type { CostInputKey, CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import type { Material } from '@/lib/storage/tables/furnace/materials';
+
+export interface CostBindings {
+  fields: Record<CostInputKey, InputBinding>;
+  coefficientFields: Record<BurdenCause, InputBinding>;
+  shares: { material: Material; sharePct: number; fields: Record<ShareKey, InputBinding> }[];
+  /** Every input of the optimizer, for the "Uses defaults" flag. */
+  inputGroups: InputGroup[];
+}
+
+/** `current` is the evaluation of the burden of `editor`, which the default limits follow. */
+export function bindCostInputs(
+  editor: BurdenEditor,
+  current: BurdenEvaluation,
+  settings: CostSettings,
+  updateSettings: UpdateValue<CostSettings>,
+): CostBindings {
+  const { furnace, materials } = editor.furnaceBurden;
+  const fields = bindInputs(COST_INPUTS, settings.inputs, getCostDefaults(furnace, current), (patch) =>
+    updateSettings((stored) => ({ ...stored, inputs: { ...stored.inputs, ...patch } })),
+  );
+  const coefficientFields = bindInputs(
+    BURDEN_COEFFICIENT_INPUTS,
+    settings.coefficients,
+    COEFFICIENT_DEFAULTS,
+    (patch) =>
+      updateSettings((stored) => ({ ...stored, coefficients: { ...stored.coefficients, ...patch } })),
+  );
+  const shares = materials.flatMap((material, index) => {
+    if (!isCandidate(material)) return [];
+    const sharePct = calculateSharePct(current.inputs.materials[index], current.inputs.materials);
+    const shareFields = bindInputs(SHARE_INPUTS, material, getShareDefaults(material, sharePct), (patch) =>
+      editor.patchMaterial(material.id, patch),
+    );
+    return [{ material, sharePct, fields: shareFields }];
+  });
+  const inputGroups = [
+    { title: 'Limits and output', bindings: Object.values(fields) },
+    ...shares.map((share) => ({
+      title: `${share.material.name} share`,
+      bindings: Object.values(share.fields),
+    })),
+    { title: 'Coke corrections', bindings: Object.values(coefficientFields) },
+    ...editor.inputGroups,
+  ];
+  return { fields, coefficientFields, shares, inputGroups };
+}

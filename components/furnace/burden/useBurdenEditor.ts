@@ -1,0 +1,65 @@
+import { useCallback } from 'react';
+import { useAutosave, type UpdateValue } from '@/components/forms/useAutosave';
+import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import { getBurdenDefaults, getMaterialDefaults } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
+import {
+  saveBurden,
+  type Burden,
+  type BurdenInputKey,
+  type FurnaceBurden,
+} from '@/lib/storage/tables/furnace/burdens';
+import type { Material, MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
+
+type BurdenSection = 'inputs' | 'overrides' | 'bands' | 'fluxTargets';
+
+export interface BurdenEditor {
+  furnaceBurden: FurnaceBurden;
+  updateBurden: UpdateValue<FurnaceBurden>;
+  patchSection: <Section extends BurdenSection>(section: Section, patch: Partial<Burden[Section]>) => void;
+  patchMaterial: (materialId: string, patch: Partial<Material>) => void;
+  bindMaterial: (material: Material) => Record<MaterialInputKey, InputBinding>;
+  fields: Record<BurdenInputKey, InputBinding>;
+  /** Every input of the mass balance, for the "Uses defaults" flag. */
+  inputGroups: InputGroup[];
+}
+
+/** Autosaves edits to the burden and materials of `storedBurden`. */
+export function useBurdenEditor(storedBurden: FurnaceBurden): BurdenEditor {
+  const [furnaceBurden, updateBurden] = useAutosave(storedBurden, saveBurden);
+  const { furnace, burden, materials } = furnaceBurden;
+
+  const patchSection: BurdenEditor['patchSection'] = (section, patch) =>
+    updateBurden((current) => ({
+      ...current,
+      burden: { ...current.burden, [section]: { ...current.burden[section], ...patch } },
+    }));
+
+  const patchMaterial = useCallback<BurdenEditor['patchMaterial']>(
+    (materialId, patch) =>
+      updateBurden((current) => ({
+        ...current,
+        materials: current.materials.map((material) =>
+          material.id === materialId ? { ...material, ...patch } : material,
+        ),
+      })),
+    [updateBurden],
+  );
+
+  const bindMaterial: BurdenEditor['bindMaterial'] = (material) =>
+    bindInputs(MATERIAL_INPUTS, material, getMaterialDefaults(material.type, furnace), (patch) =>
+      patchMaterial(material.id, patch),
+    );
+
+  const fields = bindInputs(BURDEN_INPUTS, burden.inputs, getBurdenDefaults(burden.inputs), (patch) =>
+    patchSection('inputs', patch),
+  );
+  const inputGroups = [
+    ...materials
+      .filter((material) => material.isCharged)
+      .map((material) => ({ title: material.name, bindings: Object.values(bindMaterial(material)) })),
+    { title: 'Coal, dust and hot metal', bindings: Object.values(fields) },
+  ];
+  return { furnaceBurden, updateBurden, patchSection, patchMaterial, bindMaterial, fields, inputGroups };
+}

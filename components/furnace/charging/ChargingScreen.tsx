@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import Cylinder from 'lucide-react-native/icons/cylinder';
+import Layers from 'lucide-react-native/icons/layers';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useInvalidFieldLabels } from '@/components/forms/FormScope';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { ReportButton } from '@/components/reports/ReportButton';
+import { TextButton } from '@/components/ui/Button';
+import { Card, ListCard } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Figures';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
+import { buildChargingReport } from '@/lib/features/furnace/charging/buildChargingReport';
+import { CHARGING_METHOD_NOTES } from '@/lib/features/furnace/charging/chargingMethod';
+import {
+  listBatchFigures,
+  listBellLandingFigures,
+  listOreCokeFigures,
+  listWallWarnings,
+} from '@/lib/features/furnace/charging/describeCharging';
+import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
+import { evaluateFurnaceCharging } from '@/lib/features/furnace/charging/evaluateCharging';
+import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
+import { ChargingView } from './ChargingView';
+import { getWeightGroup } from './getWeightGroup';
+import { MatrixEditor } from './MatrixEditor';
+import { OreCokeCard } from './OreCokeCard';
+import type { ChargingRecords } from './useChargingRecords';
+import { useMatrixAutosave } from './useMatrixAutosave';
+
+/** Pauses the scene while `ResultGate` hides it. */
+function GatedChargingView(props: ComponentProps<typeof ChargingView>): ReactElement {
+  const isWithheld = useInvalidFieldLabels().length > 0;
+  return <ChargingView {...props} isPaused={isWithheld || undefined} />;
+}
+
+function RelatedTools({ furnaceId }: { furnaceId: string }): ReactElement {
+  return (
+    <ListCard>
+      <ListRow
+        icon={Layers}
+        title="Change the batch weights"
+        subtitle="They come from the burden"
+        onPress={() => router.push(`/furnace/${furnaceId}/burden`)}
+      />
+      <ListRow
+        icon={Cylinder}
+        title="See it inside the furnace"
+        subtitle="The cohesive zone follows this matrix"
+        onPress={() => router.push(`/furnace/${furnaceId}/interior`)}
+      />
+    </ListCard>
+  );
+}
+
+export function ChargingScreen(records: ChargingRecords): ReactElement {
+  const burdenEditor = useBurdenEditor(records.furnaceBurden);
+  const [settings, updateMatrix] = useMatrixAutosave(records.matrix);
+  const [startMaterial, setStartMaterial] = useState<BatchMaterial>('ore');
+  const { furnaceBurden } = burdenEditor;
+  const { furnace } = furnaceBurden;
+  const charging = useMemo(() => evaluateFurnaceCharging(furnaceBurden, settings), [furnaceBurden, settings]);
+  const { top, distribution } = charging;
+  const wallWarnings = listWallWarnings(charging);
+  useStatusFeedback(wallWarnings.length > 0 ? 'amber' : 'green');
+
+  return (
+    <Screen
+      title="Charging matrix"
+      subtitle={`${furnace.name} · stockline ${appendUnit(formatEnteredNumber(top.stocklineDepthM), 'm')}`}
+      summary={distribution.isOk ? listOreCokeFigures(charging) : undefined}
+      actions={
+        <ReportButton
+          buildReport={distribution.isOk ? () => buildChargingReport(furnace.name, settings, charging) : null}
+        />
+      }
+    >
+      <ResultGate isSecondary>
+        <GatedChargingView charging={charging} startMaterial={startMaterial} />
+        <OreCokeCard
+          charging={charging}
+          trailing={
+            <TextButton
+              label="Permeability"
+              onPress={() => router.push(`/furnace/${furnace.id}/permeability`)}
+            />
+          }
+        >
+          <ResultFooter
+            inputGroups={[
+              ...listMatrixInputGroups(settings, top, updateMatrix),
+              getWeightGroup(burdenEditor),
+            ]}
+            methodNotes={CHARGING_METHOD_NOTES[top.topType]}
+          />
+        </OreCokeCard>
+      </ResultGate>
+      <MatrixEditor settings={settings} top={top} onChange={updateMatrix} onSelectBatch={setStartMaterial} />
+      <ResultGate isSecondary>
+        {wallWarnings.map((warning) => (
+          <Notice key={warning.text} {...warning} />
+        ))}
+        <Card>
+          <FigureRow
+            figures={[...listBatchFigures(charging), ...listBellLandingFigures(charging)]}
+            columnCount={2}
+          />
+        </Card>
+      </ResultGate>
+      <RelatedTools furnaceId={furnace.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import type { InputGroup } from '@/lib/inputs/inputEntries';
+
+/** Returns the charge weights that the batch volumes depend on, for the "Uses defaults" flag. */
+export function getWeightGroup({ furnaceBurden, bindMaterial }: BurdenEditor): InputGroup {
+  const chargedMaterials = furnaceBurden.materials.filter((material) => material.isCharged);
+  return {
+    title: 'Charge weights',
+    bindings: chargedMaterials.map((material) => {
+      const binding = bindMaterial(material).chargeKg;
+      return { ...binding, definition: { ...binding.definition, label: material.name } };
+    }),
+  };
+}

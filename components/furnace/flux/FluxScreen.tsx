@@ -1,0 +1,156 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
+import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { ListCard } from '@/components/ui/Card';
+import { DataTable } from '@/components/ui/DataTable';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { CheckboxRow } from '@/components/ui/SelectionRows';
+import { isFluxType, MATERIAL_TYPES, type MaterialType } from '@/lib/engine/furnace/burden/materials';
+import { createSuccess } from '@/lib/core/result';
+import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
+import { buildResultChangeTable, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
+import { createMaterial } from '@/lib/features/furnace/burden/createBurden';
+import { describeMaterial } from '@/lib/features/furnace/burden/describeMaterial';
+import { MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
+import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { listFluxAdvice } from '@/lib/features/furnace/flux/fluxAdvice';
+import {
+  FLUX_METHOD_NOTES,
+  FLUX_TARGET_INPUTS,
+  getFluxTargetDefaults,
+} from '@/lib/features/furnace/flux/fluxInputs';
+import { proposeFlux, type FluxProposal } from '@/lib/features/furnace/flux/proposeFlux';
+import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
+import { buildWeightChangeTable, isWeightChanged } from '@/lib/features/furnace/recipes/weightChanges';
+import { bindInputs } from '@/lib/inputs/inputEntries';
+import type { Figure } from '@/lib/reports/report';
+
+/** The slag of an unreachable target is that of no flux, which would pass for a solution without its notice. */
+function listPinnedFigures({ unreachableMessage, proposedEvaluation }: FluxProposal): Figure[] {
+  return unreachableMessage
+    ? [{ label: 'Flux balance', value: 'Target unreachable', status: { tone: 'red', label: 'Unreachable' } }]
+    : listSummaryFigures(proposedEvaluation);
+}
+
+function FluxStock({ editor }: { editor: BurdenEditor }): ReactElement {
+  const { furnace, materials } = editor.furnaceBurden;
+  const fluxes = materials.filter((material) => isFluxType(material.type));
+  const missingTypes = MATERIAL_TYPES.filter(
+    (type) => isFluxType(type) && !fluxes.some((flux) => flux.type === type),
+  );
+
+  function addFlux(type: MaterialType): void {
+    const flux = { ...createMaterial(furnace.id, type, materials), isCharged: false };
+    editor.updateBurden((current) => ({ ...current, materials: [...current.materials, flux] }));
+  }
+
+  return (
+    <Section title="In stock">
+      <ListCard>
+        {fluxes.map((flux) => (
+          <CheckboxRow
+            key={flux.id}
+            title={flux.name}
+            subtitle={describeMaterial(resolveMaterial(flux, furnace))}
+            isChecked={flux.isInStock}
+            onChange={(isInStock) => editor.patchMaterial(flux.id, { isInStock })}
+          />
+        ))}
+        {missingTypes.map((type) => (
+          <ListRow
+            key={type}
+            icon={Plus}
+            title={`Add ${MATERIAL_TYPE_LABELS[type].toLowerCase()}`}
+            onPress={() => addFlux(type)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function FluxScreen(props: FurnaceProps): ReactElement {
+  const writeDatabase = useDatabaseWrite();
+  const editor = useBurdenEditor(props.furnaceBurden);
+  const { furnace, burden } = editor.furnaceBurden;
+  const targetDefaults = getFluxTargetDefaults(resolveSlagBands(burden));
+  const fields = bindInputs(FLUX_TARGET_INPUTS, burden.fluxTargets, targetDefaults, (patch) =>
+    editor.patchSection('fluxTargets', patch),
+  );
+  const outcome = proposeFlux(editor.furnaceBurden);
+  const proposal = outcome.isOk ? outcome.value : null;
+  const canApply = proposal?.unreachableMessage === null && proposal.fluxChanges.some(isWeightChanged);
+
+  async function applyProposal(): Promise<void> {
+    const previousRecipe = createRecipe(editor.furnaceBurden, 'Before flux correction');
+    if (!proposal || !previousRecipe.isOk) return;
+    const isSaved = await writeDatabase((connection) =>
+      replaceBurden(connection, previousRecipe.value, proposal.proposedBurden),
+    );
+    if (isSaved) router.replace(`/furnace/${furnace.id}/recipes/${previousRecipe.value.id}`);
+  }
+
+  return (
+    <Screen
+      title="Flux balance"
+      subtitle={furnace.name}
+      summary={proposal ? listPinnedFigures(proposal) : undefined}
+      footer={
+        <SubmitButton
+          label="Apply to burden"
+          shouldFill
+          isDisabled={!canApply}
+          onPress={() => void applyProposal()}
+        />
+      }
+    >
+      {proposal?.unreachableMessage && (
+        <Notice tone="red" title="Target unreachable" text={proposal.unreachableMessage} />
+      )}
+      <SlagSummaryCard
+        title={proposal?.unreachableMessage ? 'Slag with no flux' : 'Slag with the new flux'}
+        outcome={outcome.isOk ? createSuccess(outcome.value.proposedEvaluation) : outcome}
+      >
+        <ResultFooter
+          inputGroups={[{ title: 'Targets', bindings: Object.values(fields) }, ...editor.inputGroups]}
+          methodNotes={FLUX_METHOD_NOTES}
+        />
+      </SlagSummaryCard>
+      {proposal && (
+        <ResultGate>
+          <DataTable {...buildWeightChangeTable(proposal.fluxChanges)} />
+          {listFluxAdvice(proposal, burden).map((advice) => (
+            <Notice key={advice.text} {...advice} />
+          ))}
+        </ResultGate>
+      )}
+      <FieldGrid>
+        <NumberField {...fields.b2} />
+        <NumberField {...fields.mgoPct} />
+        <NumberField {...fields.al2o3CeilingPct} />
+      </FieldGrid>
+      <FluxStock editor={editor} />
+      {proposal && (
+        <Section title="Before and after">
+          <ResultGate isSecondary>
+            <DataTable
+              {...buildResultChangeTable(proposal.currentResult, proposal.proposedEvaluation.result)}
+            />
+          </ResultGate>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useAutosave } from '@/components/forms/useAutosave';
+import { isFluxType } from '@/lib/engine/furnace/burden/materials';
+import { BLAST_BAND_DEFAULTS, BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
+import { BLAST_INPUTS, omitFittedInputs, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import {
+  getBlastDefaults,
+  getOreDefaults,
+  type OreInputKey,
+} from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
+import {
+  saveBlastSettings,
+  type BlastBandKey,
+  type BlastInputKey,
+  type BlastSettings,
+} from '@/lib/storage/tables/furnace/blastSettings';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Material } from '@/lib/storage/tables/furnace/materials';
+
+export interface BlastEditor {
+  furnaceBurden: FurnaceBurden;
+  settings: BlastSettings;
+  fields: Record<BlastInputKey, InputBinding>;
+  bandFields: Record<BlastBandKey, InputBinding>;
+  burdenFields: BurdenEditor['fields'];
+  ores: { material: Material; fields: Record<OreInputKey, InputBinding> }[];
+  /** Every input of the heat balance, for the "Uses defaults" flag. */
+  inputGroups: InputGroup[];
+}
+
+/** Autosaves edits to `storedSettings`, and to the inputs of `storedBurden` that the heat balance reads. */
+export function useBlastEditor(storedBurden: FurnaceBurden, storedSettings: BlastSettings): BlastEditor {
+  const burdenEditor = useBurdenEditor(storedBurden);
+  const { furnaceBurden, patchMaterial } = burdenEditor;
+  const [settings, updateSettings] = useAutosave(storedSettings, saveBlastSettings);
+
+  const defaults = getBlastDefaults(resolveFurnaceProfile(furnaceBurden.furnace));
+  const fields = bindInputs(BLAST_INPUTS, settings.inputs, defaults, (patch) =>
+    updateSettings((current) => ({ ...current, inputs: { ...current.inputs, ...patch } })),
+  );
+  const bandFields = bindInputs(BLAST_BAND_INPUTS, settings.bands, BLAST_BAND_DEFAULTS, (patch) =>
+    updateSettings((current) => ({ ...current, bands: { ...current.bands, ...patch } })),
+  );
+  const ores = furnaceBurden.materials
+    .filter(({ isCharged, type }) => isCharged && type !== 'coke' && !isFluxType(type))
+    .map((material) => ({
+      material,
+      fields: bindInputs(ORE_INPUTS, material, getOreDefaults(material.type), (patch) =>
+        patchMaterial(material.id, patch),
+      ),
+    }));
+  const inputGroups = [
+    { title: 'Blast and fuel', bindings: omitFittedInputs(Object.values(fields), settings) },
+    ...ores.map((ore) => ({
+      title: `${ore.material.name}, for the heat balance`,
+      bindings: Object.values(ore.fields),
+    })),
+    ...burdenEditor.inputGroups,
+  ];
+  return {
+    furnaceBurden,
+    settings,
+    fields,
+    bandFields,
+    burdenFields: burdenEditor.fields,
+    ores,
+    inputGroups,
+  };
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clampValue } from '@/lib/core/arithmetic';
+import { getKeys } from '@/lib/core/records';
+import type { InteriorEvaluation } from '@/lib/features/furnace/interior/evaluateInterior';
+import { INTERIOR_ZONES } from '@/lib/features/furnace/interior/interiorZones';
+import type { InputGroup } from '@/lib/inputs/inputEntries';
+import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
+import { InteriorDetails } from './InteriorDetails';
+import { InteriorView } from './InteriorView';
+import { ScenarioCard } from './ScenarioCard';
+import { ScenarioChips } from './ScenarioChips';
+import { ZoneSheet } from './ZoneSheet';
+
+/** The header, the control bar, the scenario chips, the first line under them and the tab bar. */
+const RESERVED_HEIGHT = 316;
+const PICTURE_HEIGHT = { min: 380, max: 600 };
+
+interface InteriorExplorerProps {
+  interior: InteriorEvaluation;
+  /** Null when `interior` is not that of a stored furnace. */
+  furnaceId: string | null;
+  initialScenarioId: ScenarioId | null;
+  inputGroups?: readonly InputGroup[];
+}
+
+/** The cutaway, the choice of scenario, and the explanation of what is shown. */
+export function InteriorExplorer({
+  interior,
+  furnaceId,
+  initialScenarioId,
+  inputGroups = [],
+}: InteriorExplorerProps): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [scenarioId, setScenarioId] = useState(initialScenarioId);
+  const [selectedLabelId, setSelectedLabelId] = useState<string | null>(null);
+  const zoneId = getKeys(INTERIOR_ZONES).find((id) => id === selectedLabelId);
+  const freeHeight = windowHeight - insets.top - insets.bottom - RESERVED_HEIGHT;
+  return (
+    <>
+      <InteriorView
+        interior={interior}
+        scenarioId={scenarioId}
+        height={clampValue(freeHeight, PICTURE_HEIGHT.min, PICTURE_HEIGHT.max)}
+        selectedLabelId={selectedLabelId}
+        onSelectLabel={scenarioId ? undefined : setSelectedLabelId}
+      />
+      <ScenarioChips scenarioId={scenarioId} firstId={initialScenarioId} onChange={setScenarioId} />
+      {scenarioId ? (
+        <ScenarioCard scenarioId={scenarioId} furnaceId={furnaceId} />
+      ) : (
+        <InteriorDetails
+          interior={interior}
+          furnaceId={furnaceId}
+          inputGroups={inputGroups}
+          onSelectZone={setSelectedLabelId}
+        />
+      )}
+      {zoneId && (
+        <ZoneSheet
+          zoneId={zoneId}
+          interior={interior}
+          furnaceId={furnaceId}
+          onClose={() => setSelectedLabelId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useMemo, type ReactElement } from 'react';
+import { useBlastEditor } from '@/components/furnace/heat-balance/useBlastEditor';
+import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
+import { NoLayersState } from '@/components/furnace/charging/NoLayersState';
+import type { ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
+import { useMatrixAutosave } from '@/components/furnace/charging/useMatrixAutosave';
+import { useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { Screen } from '@/components/ui/Screen';
+import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
+import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
+import { applyLiquidLevels, evaluateInterior } from '@/lib/features/furnace/interior/evaluateInterior';
+import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
+import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
+import { InteriorExplorer } from './InteriorExplorer';
+import { SampleScenarioScreen } from './SampleScenarioScreen';
+
+const TITLE = 'Furnace interior';
+
+interface InteriorScreenProps extends ChargingRecords {
+  initialScenarioId?: ScenarioId;
+}
+
+function LoadedInteriorScreen({
+  initialScenarioId,
+  ...records
+}: InteriorScreenProps & { blastSettings: BlastSettings }): ReactElement {
+  const blastEditor = useBlastEditor(records.furnaceBurden, records.blastSettings);
+  const [matrix, updateMatrix] = useMatrixAutosave(records.matrix);
+  const { furnaceBurden, settings: blastSettings } = blastEditor;
+  const { furnace } = furnaceBurden;
+  const level = useHearthStatus(furnaceBurden)?.level;
+  const interior = useMemo(
+    () => evaluateInterior(furnaceBurden, matrix, blastSettings),
+    [furnaceBurden, matrix, blastSettings],
+  );
+  if (!interior.isOk && initialScenarioId) return <SampleScenarioScreen scenarioId={initialScenarioId} />;
+  return (
+    <Screen title={TITLE} subtitle={`${furnace.name} · ${describeFurnace(furnace)}`}>
+      {interior.isOk ? (
+        <InteriorExplorer
+          interior={level ? applyLiquidLevels(interior.value, level) : interior.value}
+          furnaceId={furnace.id}
+          initialScenarioId={initialScenarioId ?? null}
+          inputGroups={[
+            ...listMatrixInputGroups(matrix, interior.value.model.top, updateMatrix),
+            ...blastEditor.inputGroups,
+          ]}
+        />
+      ) : (
+        <NoLayersState furnaceId={furnace.id} failure={interior.error} />
+      )}
+    </Screen>
+  );
+}
+
+export function InteriorScreen(props: InteriorScreenProps): ReactElement {
+  return (
+    <QueryScreen title={TITLE} query={useBlastSettings(props.furnaceBurden.furnace.id)}>
+      {(blastSettings) => <LoadedInteriorScreen {...props} blastSettings={blastSettings} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,17 @@
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/ui/Screen';
+import { createSampleInterior } from '@/lib/features/furnace/interior/evaluateInterior';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
+import { InteriorExplorer } from './InteriorExplorer';
+
+/** Shows a scenario in the sample furnace, for a user who has no furnace with layers. */
+export function SampleScenarioScreen({ scenarioId }: { scenarioId: ScenarioId }): ReactElement {
+  const [interior] = useState(createSampleInterior);
+  const volume = formatQuantity(interior.model.profile.innerVolumeM3, 0, 'm³');
+  return (
+    <Screen title="Furnace interior" subtitle={`A typical ${volume} furnace`}>
+      <InteriorExplorer interior={interior} furnaceId={null} initialScenarioId={scenarioId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { ChoiceChips, type Choice } from '@/components/ui/Choices';
+import { SCENARIOS } from '@/lib/features/furnace/interior/scenarios';
+import { SCENARIO_IDS, type ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
+
+const CHOICES: Choice<ScenarioId | null>[] = [
+  { value: null, label: 'Normal' },
+  ...SCENARIO_IDS.map((value) => ({ value, label: SCENARIOS[value].title })),
+];
+
+interface ScenarioChipsProps {
+  scenarioId: ScenarioId | null;
+  /** Listed first, so that it is in view when the screen opens. */
+  firstId: ScenarioId | null;
+  onChange: (scenarioId: ScenarioId | null) => void;
+}
+
+export function ScenarioChips({ scenarioId, firstId, onChange }: ScenarioChipsProps): ReactElement {
+  const choices = [
+    ...CHOICES.filter(({ value }) => value === firstId),
+    ...CHOICES.filter(({ value }) => value !== firstId),
+  ];
+  return (
+    <ChoiceChips
+      label="State of the furnace"
+      isScrollable
+      choices={choices}
+      value={scenarioId}
+      onChange={onChange}
+    />
+  );
+}

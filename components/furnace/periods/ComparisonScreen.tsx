@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import type { ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { useAutosave } from '@/components/forms/useAutosave';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { ReportButton } from '@/components/reports/ReportButton';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { AppText } from '@/components/ui/AppText';
+import { Card, Divider, ListCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
+import { HeadlineFigures } from '@/components/ui/HeadlineFigures';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { CollapsibleCard } from '@/components/ui/Section';
+import { CAUSES } from '@/lib/engine/furnace/periods/compareFuelRates';
+import { buildComparisonReport } from '@/lib/features/furnace/periods/buildComparisonReport';
+import {
+  buildCauseChart,
+  describeComparison,
+  listComparisonFigures,
+} from '@/lib/features/furnace/periods/comparisonFigures';
+import { COMPARISON_METHOD_NOTES } from '@/lib/features/furnace/periods/comparisonMethod';
+import { evaluateComparison, listComparisonAdvice } from '@/lib/features/furnace/periods/evaluateComparison';
+import { COEFFICIENT_DEFAULTS, COEFFICIENT_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
+import { bindInputs } from '@/lib/inputs/inputEntries';
+import {
+  readPeriodComparison,
+  savePeriodComparison,
+  type PeriodComparison,
+} from '@/lib/storage/tables/furnace/periodComparisons';
+import { PeriodColumns } from './PeriodColumns';
+
+const TITLE = 'Compare periods';
+
+function ComparisonForm({
+  furnaceName,
+  storedComparison,
+}: {
+  furnaceName: string;
+  storedComparison: PeriodComparison;
+}): ReactElement {
+  const [comparison, updateComparison] = useAutosave(storedComparison, savePeriodComparison);
+  const { furnaceId } = comparison;
+  const coefficientFields = bindInputs(
+    COEFFICIENT_INPUTS,
+    comparison.coefficients,
+    COEFFICIENT_DEFAULTS,
+    (patch) =>
+      updateComparison((current) => ({ ...current, coefficients: { ...current.coefficients, ...patch } })),
+  );
+  const result = evaluateComparison(comparison);
+  const figures = listComparisonFigures(result);
+  const advice = result ? listComparisonAdvice(comparison, result) : [];
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={furnaceName}
+      summary={result ? figures : undefined}
+      actions={
+        <ReportButton
+          buildReport={result && (() => buildComparisonReport(furnaceName, comparison, result))}
+        />
+      }
+    >
+      <ResultGate>
+        <Card>
+          <HeadlineFigures figures={figures} />
+          <Divider />
+          <AppText color="textSecondary">{describeComparison(result)}</AppText>
+          {result && (
+            <Deferred>
+              <AppText variant="captionStrong" color="textSecondary">
+                Effect on coke, kg/t
+              </AppText>
+              <Chart buildDrawing={(width) => buildCauseChart(result, width)} />
+            </Deferred>
+          )}
+          <ResultFooter
+            inputGroups={[{ title: 'Coke coefficients', bindings: Object.values(coefficientFields) }]}
+            methodNotes={COMPARISON_METHOD_NOTES}
+          />
+        </Card>
+      </ResultGate>
+      <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
+      {advice.length > 0 && (
+        <ResultGate isSecondary>
+          {advice.map((item, index) => (
+            <Notice key={index} {...item} />
+          ))}
+        </ResultGate>
+      )}
+      <CollapsibleCard title="Coke coefficients" summary="Use your plant’s own correction factors">
+        <FieldGrid>
+          {CAUSES.map((cause) => (
+            <NumberField key={cause} {...coefficientFields[cause]} />
+          ))}
+        </FieldGrid>
+      </CollapsibleCard>
+      <ListCard>
+        <ListRow
+          icon={CalendarRange}
+          title="Saved periods"
+          subtitle="Rename or delete them"
+          onPress={() => router.push(`/furnace/${furnaceId}/periods`)}
+        />
+      </ListCard>
+    </Screen>
+  );
+}
+
+export function ComparisonScreen({ furnaceBurden: { furnace } }: FurnaceProps): ReactElement {
+  const query = useDatabaseQuery(['periodComparison', furnace.id], (connection) =>
+    readPeriodComparison(connection, furnace.id),
+  );
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(comparison) => <ComparisonForm furnaceName={furnace.name} storedComparison={comparison} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { DrawingView } from '@/components/charts/DrawingView';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Layout';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
+import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+
+/** The emblem, name and size of `furnace`. `children` sit at the right, or below on a narrow screen. */
+export function FurnaceIdentity({
+  furnace,
+  children,
+}: PropsWithChildren<{ furnace: Furnace }>): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <Row gap="md">
+      <Column aria-hidden>
+        <DrawingView drawing={FURNACE_EMBLEM} scale={0.27} />
+      </Column>
+      <Row gap="sm" shouldFill shouldWrap>
+        <Column style={isLargeText ? styles.fullWidth : styles.names}>
+          <AppText variant="title">{furnace.name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {describeFurnace(furnace)}
+          </AppText>
+          {furnace.isSample && (
+            <AppText variant="caption" color="primary">
+              Sample data
+            </AppText>
+          )}
+        </Column>
+        {children}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flexGrow: 1, flexBasis: 136 },
+  fullWidth: { width: '100%' },
+});

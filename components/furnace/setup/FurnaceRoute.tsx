@@ -1,0 +1,33 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+
+export interface FurnaceProps {
+  furnaceBurden: FurnaceBurden;
+}
+
+export function useFurnaceBurden(furnaceId: string): UseQueryResult<FurnaceBurden | null> {
+  return useDatabaseQuery(['furnaceBurden', furnaceId], (connection) =>
+    findFurnaceBurden(connection, furnaceId),
+  );
+}
+
+/** Loads the furnace of the route's `furnaceId` for `screen`. `title` heads the loading and error states. */
+export function FurnaceRoute({
+  title,
+  screen: FurnaceScreen,
+}: {
+  title: string;
+  screen: ComponentType<FurnaceProps>;
+}): ReactElement {
+  const { furnaceId } = useLocalSearchParams<{ furnaceId: string }>();
+  const query = useFurnaceBurden(furnaceId);
+  return (
+    <QueryScreen title={title} query={query}>
+      {(furnaceBurden) => <FurnaceScreen key={furnaceId} furnaceBurden={furnaceBurden} />}
+    </QueryScreen>
+  );
+}

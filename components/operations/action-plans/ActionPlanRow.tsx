@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import type { ActionPlan, ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
+import { findActionPlan } from '@/lib/features/operations/action-plans/actionPlans';
+import { ACTION_PLAN_ICONS } from './actionPlanIcons';
+import { openActionPlan } from './openActionPlan';
+
+interface LinkProps {
+  furnaceId?: string | null;
+  /** Default: the plan's first sign. */
+  subtitle?: string;
+}
+
+export function ActionPlanRow({ plan, furnaceId, subtitle }: LinkProps & { plan: ActionPlan }): ReactElement {
+  return (
+    <ListRow
+      icon={ACTION_PLAN_ICONS[plan.id]}
+      title={plan.title}
+      subtitle={subtitle ?? plan.signs[0]}
+      onPress={() => openActionPlan(plan.id, furnaceId)}
+    />
+  );
+}
+
+export function ActionPlanLinks({
+  actionPlanIds,
+  ...link
+}: LinkProps & { actionPlanIds: readonly ActionPlanId[] }): ReactElement {
+  const plans = actionPlanIds.flatMap((id) => findActionPlan(id) ?? []);
+  return (
+    <ListCard>
+      {plans.map((plan) => (
+        <ActionPlanRow key={plan.id} plan={plan} {...link} />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { CheckboxRow, CheckMark } from '@/components/ui/SelectionRows';
+import { useNow } from '@/components/ui/useNow';
+import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
+import { formatRelativeTime } from '@/lib/display/clockTime';
+import type { Incident } from '@/lib/storage/tables/operations/incidents';
+
+interface StepListProps {
+  title: string;
+  steps: Incident['steps'];
+  /** Absent for a closed incident. */
+  onChange?: (stepIndex: number, isDone: boolean) => void;
+}
+
+export function StepList({ title, steps, onChange }: StepListProps): ReactElement {
+  const nowMs = useNow();
+  return (
+    <Section
+      title={title}
+      trailing={
+        <AppText variant="caption" color="textSecondary">
+          {describeProgress(steps)}
+        </AppText>
+      }
+    >
+      <ListCard>
+        {steps.map(({ text, doneAt }, index) => {
+          const subtitle = doneAt ? `Done at ${formatRelativeTime(doneAt, nowMs)}` : undefined;
+          const leading = (
+            <AppText variant="button" color="textSecondary" style={styles.number}>
+              {index + 1}
+            </AppText>
+          );
+          return onChange ? (
+            <CheckboxRow
+              key={index}
+              leading={leading}
+              title={text}
+              subtitle={subtitle}
+              isChecked={doneAt !== null}
+              onChange={(isDone) => onChange(index, isDone)}
+            />
+          ) : (
+            <ListRow
+              key={index}
+              leading={leading}
+              title={text}
+              subtitle={subtitle ?? 'Not ticked'}
+              control={doneAt !== null && <CheckMark isChecked isRound />}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { minWidth: 18, flexShrink: 0 },
+});

@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Droplet from 'lucide-react-native/icons/droplet';
+import DropletOff from 'lucide-react-native/icons/droplet-off';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Fan from 'lucide-react-native/icons/fan';
+import Flame from 'lucide-react-native/icons/flame';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Power from 'lucide-react-native/icons/power';
+import Siren from 'lucide-react-native/icons/siren';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import Wind from 'lucide-react-native/icons/wind';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import type { ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
+
+export const ACTION_PLAN_ICONS: Record<ActionPlanId, LucideIcon> = {
+  'emergency-blast-off': Power,
+  'gas-leak': Wind,
+  'power-failure': ZapOff,
+  'blower-trip': Fan,
+  'tuyere-water-leak': Droplet,
+  'tuyere-burn-through': Flame,
+  'cooling-water-failure': DropletOff,
+  'stave-leak': Droplets,
+  'hearth-breakout': Siren,
+  'hearth-hot-spot': ThermometerSun,
+  'taphole-will-not-open': Lock,
+  'taphole-will-not-close': LockOpen,
+  'cooling-furnace': ThermometerSnowflake,
+  'chilled-hearth': Snowflake,
+  hanging: CirclePause,
+  slip: ArrowDownToLine,
+  channelling: ChevronsUp,
+  scaffold: BrickWall,
+  'high-top-temperature': Thermometer,
+};

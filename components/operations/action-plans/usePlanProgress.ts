@@ -1,0 +1,67 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import type { Choice } from '@/components/ui/Choices';
+import type { ActionPlan } from '@/lib/features/operations/action-plans/actionPlan';
+import {
+  createIncidentSteps,
+  findIncident,
+  setIncidentStep,
+} from '@/lib/features/operations/action-plans/incidents';
+import { readPlanEdit, resolvePlanSteps } from '@/lib/features/operations/action-plans/planSteps';
+import { readFurnaceSelection } from '@/lib/storage/tables/furnace/furnaces';
+import { listOpenIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
+
+interface PlanProgress {
+  isPending: boolean;
+  /** When true, `steps` are the original ones: a storage failure must not hide an emergency plan. */
+  isError: boolean;
+  steps: Incident['steps'];
+  incident: Incident | null;
+  furnaceId: string | null;
+  furnaceName: string | undefined;
+  furnaceChoices: Choice<string | null>[];
+  selectFurnace: (furnaceId: string | null) => void;
+  setStep: (stepIndex: number, isDone: boolean) => void;
+}
+
+/** Returns the steps of `plan` and its open incident on the chosen furnace. */
+export function usePlanProgress(plan: ActionPlan): PlanProgress {
+  const parameters = useLocalSearchParams<{ furnaceId?: string }>();
+  const writeDatabase = useDatabaseWrite();
+  const { data, isPending, isError } = useDatabaseQuery(['planProgress', plan.id], async (connection) => ({
+    steps: resolvePlanSteps(plan, await readPlanEdit(connection, plan)),
+    incidents: (await listOpenIncidents(connection)).records.filter(
+      ({ actionPlanId }) => actionPlanId === plan.id,
+    ),
+    furnaceSelection: await readFurnaceSelection(connection),
+  }));
+  const [chosenFurnaceId, selectFurnace] = useState<string | null | undefined>(parameters.furnaceId);
+  const furnaces = data?.furnaceSelection.records ?? [];
+  const incidents = data?.incidents ?? [];
+  if (data && chosenFurnaceId === undefined) {
+    const { selectedFurnace } = data.furnaceSelection;
+    selectFurnace(incidents.length > 0 ? incidents[0].furnaceId : (selectedFurnace?.id ?? null));
+  }
+
+  const furnace = furnaces.find(({ id }) => id === chosenFurnaceId);
+  const target = { plan, furnaceId: furnace?.id ?? null, steps: data?.steps ?? plan.steps };
+  const incident = findIncident(incidents, target);
+  const hasUnlinkedChoice = !furnace || incidents.some(({ furnaceId }) => furnaceId === null);
+  return {
+    isPending,
+    isError,
+    steps: incident?.steps ?? createIncidentSteps(target.steps),
+    incident,
+    furnaceId: target.furnaceId,
+    furnaceName: furnace?.name,
+    furnaceChoices: [
+      ...furnaces.map(({ id, name }) => ({ value: id, label: name })),
+      ...(hasUnlinkedChoice ? [{ value: null, label: 'No furnace' }] : []),
+    ],
+    selectFurnace,
+    setStep: (stepIndex, isDone) =>
+      void writeDatabase((connection) => setIncidentStep(connection, target, stepIndex, isDone)),
+  };
+}

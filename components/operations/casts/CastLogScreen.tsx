@@ -1,0 +1,116 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useState, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { HearthHeadline } from '@/components/operations/hearth/HearthHeadline';
+import type { HearthProps } from '@/components/operations/hearth/HearthRoute';
+import { LastCastEndField } from '@/components/operations/hearth/LastCastEndField';
+import { useHearthEditor } from '@/components/operations/hearth/useHearthEditor';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { LogList } from '@/components/storage/LogList';
+import { usePagedLog } from '@/components/storage/usePagedLog';
+import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { MS_PER_HOUR } from '@/lib/core/constants';
+import { createCast, formatCastDuration, getCastLabel } from '@/lib/features/operations/casts/casts';
+import { formatCastWeight } from '@/lib/features/operations/casts/castWeights';
+import { buildLevelChart } from '@/lib/features/operations/hearth/buildLevelChart';
+import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
+import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
+import { HEARTH_METHOD_NOTES } from '@/lib/features/operations/hearth/hearthMethod';
+import { formatRelativeDay } from '@/lib/display/clockTime';
+import { formatTime } from '@/lib/display/formatDate';
+import { selectCasts, type Cast } from '@/lib/storage/tables/operations/casts';
+import { CastControls } from './CastControls';
+import { CastSheet } from './CastSheet';
+import { LadleCard } from './LadleCard';
+
+const CHART_HISTORY_MS = 12 * MS_PER_HOUR;
+const CHART_PROJECTION_MS = 2 * MS_PER_HOUR;
+
+function CastRow({
+  cast,
+  evaluation,
+  onPress,
+}: {
+  cast: Cast;
+  evaluation: HearthEvaluation;
+  onPress: () => void;
+}): ReactElement {
+  const { nowMs } = evaluation;
+  const weights = `Iron ${formatCastWeight(cast, 'iron', evaluation)} · slag ${formatCastWeight(cast, 'slag', evaluation)}`;
+  const summary = `Taphole ${cast.tapholeNo} · ${formatCastDuration(cast, nowMs)} · ${formatRelativeDay(cast.openedAt, nowMs)}`;
+  return (
+    <ListRow
+      title={`${formatTime(cast.openedAt)} to ${cast.closedAt ? formatTime(cast.closedAt) : 'now'}`}
+      subtitle={cast.closedAt ? `${summary}\n${weights}` : summary}
+      trailing={<StatusChip {...getCastLabel(cast, evaluation)} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function CastLogScreen(props: HearthProps): ReactElement {
+  const { furnace } = props.furnaceBurden;
+  const editor = useHearthEditor(props);
+  const { evaluation, inputGroups } = editor;
+  const { level, settings, nowMs } = evaluation;
+  const casts = usePagedLog(selectCasts(furnace.id));
+  const [edit, setEdit] = useState<{ initialCast: Cast; isNew: boolean } | null>(null);
+  const chartInterval = { startMs: nowMs - CHART_HISTORY_MS, endMs: nowMs + CHART_PROJECTION_MS };
+
+  const header = (
+    <>
+      <Card>
+        <HearthHeadline evaluation={evaluation} />
+        {level && (
+          <Chart
+            buildDrawing={(width) => buildLevelChart(level, settings.tapholeToTuyereM, chartInterval, width)}
+          />
+        )}
+        <AppText color={evaluation.status === 'red' ? 'danger' : 'textSecondary'}>
+          {describeHearth(evaluation)}
+        </AppText>
+        {!level && <LastCastEndField editor={editor} />}
+        <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
+      </Card>
+      <CastControls furnaceId={furnace.id} log={props.log} evaluation={evaluation} />
+      <LadleCard state={props.log.state} evaluation={evaluation} />
+    </>
+  );
+
+  return (
+    <Screen title="Cast log" subtitle={furnace.name} isScrollable={false}>
+      <LogList
+        log={casts}
+        header={header}
+        title="Casts"
+        titleAction={
+          <TextButton
+            label="Add a cast"
+            onPress={() => setEdit({ initialCast: createCast(furnace.id, 1, nowMs), isNew: true })}
+          />
+        }
+        renderRow={(cast) => (
+          <CastRow
+            cast={cast}
+            evaluation={evaluation}
+            onPress={() => setEdit({ initialCast: cast, isNew: false })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Timer}
+            title="No casts yet"
+            message="Tap once when a taphole opens, when slag starts and when it closes. Times and weights can be corrected later."
+          />
+        }
+      />
+      {edit && <CastSheet {...edit} log={editor.log} settings={settings} onClose={() => setEdit(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { FieldError } from '@/components/forms/InputBox';
+import { NumberField } from '@/components/forms/NumberField';
+import { Notice } from '@/components/ui/Notice';
+import { CollapsibleCard } from '@/components/ui/Section';
+import { findTappedMassWarning } from '@/lib/features/operations/hearth/hearthAdvice';
+import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { LastCastEndField } from './LastCastEndField';
+import { RateChangeNotice } from './RateChangeNotice';
+import type { HearthEditor } from './useHearthEditor';
+
+export function ReadingFields({ editor }: { editor: HearthEditor }): ReactElement {
+  const { log, evaluation, fields } = editor;
+  const tappedMassWarning = findTappedMassWarning(evaluation);
+  const hasTappedMass =
+    Boolean(fields.tappedT.value ?? fields.tappedT.defaultValue) || fields.slagTappedT.value !== null;
+
+  return (
+    <>
+      <FieldGrid>
+        <NumberField {...fields.productionTph} />
+        <LastCastEndField editor={editor} />
+        <NumberField {...fields.tappedT} />
+        {hasTappedMass && <NumberField {...fields.slagTappedT} />}
+        <NumberField {...fields.hearthPorosity} />
+      </FieldGrid>
+      {tappedMassWarning && <Notice tone="amber" text={tappedMassWarning} />}
+      <RateChangeNotice log={log} evaluation={evaluation} />
+    </>
+  );
+}
+
+export function HearthSettingFields({
+  fields,
+  conflict,
+}: Pick<HearthEditor, 'fields' | 'conflict'>): ReactElement {
+  return (
+    <>
+      <CollapsibleCard
+        title="Hearth and slag"
+        summary={`Tuyeres at ${formatInputEntry(fields.tapholeToTuyereM)} m · slag ${formatInputEntry(fields.slagKgPerThm)} kg/t`}
+      >
+        <FieldGrid>
+          <NumberField {...fields.tapholeToTuyereM} />
+          <NumberField {...fields.hearthDiameterM} />
+          <NumberField {...fields.slagKgPerThm} />
+          <NumberField {...fields.residualSlagM} />
+        </FieldGrid>
+        <FieldError message={conflict} />
+      </CollapsibleCard>
+      <CollapsibleCard
+        title="Casting"
+        summary={`Iron ${formatInputEntry(fields.ironFlowTPerMin)} t/min · ${formatInputEntry(fields.drillTimeMin)} min to open`}
+      >
+        <FieldGrid>
+          <NumberField {...fields.ironFlowTPerMin} />
+          <NumberField {...fields.slagFlowTPerMin} />
+          <NumberField {...fields.drillTimeMin} />
+          <NumberField {...fields.maxCastMin} />
+        </FieldGrid>
+      </CollapsibleCard>
+    </>
+  );
+}

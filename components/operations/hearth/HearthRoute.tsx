@@ -1,0 +1,32 @@
+import type { ComponentType, ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import type { HearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import { useHearthLog } from './useHearthStatus';
+
+export interface HearthProps extends FurnaceProps {
+  log: HearthLog;
+}
+
+/** Like `FurnaceRoute`, and also loads the hearth log for `screen`. */
+export function HearthRoute({
+  title,
+  screen: HearthScreen,
+}: {
+  title: string;
+  screen: ComponentType<HearthProps>;
+}): ReactElement {
+  const { furnaceId } = useLocalSearchParams<{ furnaceId: string }>();
+  const furnaceQuery = useFurnaceBurden(furnaceId);
+  const logQuery = useHearthLog(furnaceId);
+  return (
+    <QueryScreen title={title} query={furnaceQuery}>
+      {(furnaceBurden) => (
+        <QueryScreen title={title} query={logQuery}>
+          {(log) => <HearthScreen key={furnaceId} furnaceBurden={furnaceBurden} log={log} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
+}

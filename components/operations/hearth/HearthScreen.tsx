@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactElement } from 'react';
+import { openActionPlan } from '@/components/operations/action-plans/openActionPlan';
+import { CastControls } from '@/components/operations/casts/CastControls';
+import { Chart } from '@/components/charts/DrawingView';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { AppText } from '@/components/ui/AppText';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card, ListCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { buildHearthDrawing } from '@/lib/features/operations/hearth/buildHearthDrawing';
+import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
+import { getHeadlineFigure, listLevelFigures } from '@/lib/features/operations/hearth/hearthFigures';
+import { HEARTH_METHOD_NOTES } from '@/lib/features/operations/hearth/hearthMethod';
+import { formatRelativeTime } from '@/lib/display/clockTime';
+import { AlertPermissionNotice } from './AlertPermissionNotice';
+import { HearthSettingFields, ReadingFields } from './HearthFields';
+import { HearthHeadline } from './HearthHeadline';
+import type { HearthProps } from './HearthRoute';
+import { useHearthEditor, type HearthEditor } from './useHearthEditor';
+
+function HearthResults({ editor }: { editor: HearthEditor }): ReactElement {
+  const { evaluation, conflict, inputGroups } = editor;
+  if (conflict) return <Notice tone="red" title="No result" text={conflict} />;
+  return (
+    <Card>
+      <HearthHeadline evaluation={evaluation} />
+      <Deferred>
+        <Chart
+          buildDrawing={(width) =>
+            buildHearthDrawing(evaluation.level, evaluation.settings.tapholeToTuyereM, width)
+          }
+        />
+      </Deferred>
+      <AppText color={evaluation.status === 'red' ? 'danger' : 'textSecondary'}>
+        {describeHearth(evaluation)}
+      </AppText>
+      <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
+    </Card>
+  );
+}
+
+function HearthLinks({ furnaceId }: { furnaceId: string }): ReactElement {
+  return (
+    <ListCard>
+      <ListRow
+        icon={ChartLine}
+        title="Cast log"
+        subtitle="Last 12 hours, weights and late ladles"
+        onPress={() => router.push(`/furnace/${furnaceId}/casts`)}
+      />
+      <ListRow
+        icon={ClipboardList}
+        title="Saved readings"
+        subtitle="Each reading that you typed here"
+        onPress={() => router.push(`/furnace/${furnaceId}/hearth/readings`)}
+      />
+    </ListCard>
+  );
+}
+
+export function HearthScreen(props: HearthProps): ReactElement {
+  const { id: furnaceId, name } = props.furnaceBurden.furnace;
+  const { isAlertEnabled } = props.log.state;
+  const editor = useHearthEditor(props);
+  const { evaluation, conflict } = editor;
+  const { level, lastDryMs, nowMs } = evaluation;
+  const [levelFigure, ironFigure] = listLevelFigures(evaluation);
+
+  return (
+    <Screen
+      title="Hearth level"
+      subtitle={lastDryMs === null ? name : `Dry at ${formatRelativeTime(lastDryMs, nowMs)} · ${name}`}
+      summary={level && !conflict ? [getHeadlineFigure(evaluation), levelFigure, ironFigure] : undefined}
+      actions={
+        <IconButton
+          label={isAlertEnabled ? 'Hearth alerts, on' : 'Hearth alerts, off'}
+          icon={isAlertEnabled ? BellRing : Bell}
+          color={isAlertEnabled ? 'primary' : undefined}
+          onPress={() => router.push(`/furnace/${furnaceId}/hearth/alerts`)}
+        />
+      }
+    >
+      {isAlertEnabled && <AlertPermissionNotice />}
+      <ResultGate>
+        <HearthResults editor={editor} />
+      </ResultGate>
+      <CastControls furnaceId={furnaceId} log={props.log} evaluation={evaluation} />
+      {evaluation.status === 'red' && (
+        <Button
+          label="Cannot tap? Open the plan"
+          icon={Siren}
+          variant="danger"
+          onPress={() => openActionPlan('taphole-will-not-open', furnaceId)}
+        />
+      )}
+      <ReadingFields editor={editor} />
+      <HearthSettingFields fields={editor.fields} conflict={conflict} />
+      <HearthLinks furnaceId={furnaceId} />
+      <DiscardGuard
+        hasUnsavedInput={conflict !== null}
+        message="The hearth dimensions contradict the furnace setup, so they are not saved."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactElement } from 'react';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { LogList } from '@/components/storage/LogList';
+import { usePagedLog } from '@/components/storage/usePagedLog';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { formatDateTime, formatTime } from '@/lib/display/formatDate';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import { selectHearthReadings, type HearthReading } from '@/lib/storage/tables/operations/hearthReadings';
+
+/** A past reading is never green, so that it cannot be mistaken for the present state. */
+function ReadingRow({ reading }: { reading: HearthReading }): ReactElement {
+  const levels = `Iron ${formatQuantity(reading.levelM, 2, 'm')} · slag ${formatQuantity(reading.slagLayerM, 2, 'm')}`;
+  const inputs = `${formatQuantity(reading.productionTph, 0, 't/h')} · dry at ${formatTime(reading.lastCastEnd)} · ${formatQuantity(reading.tappedT, 0, 't')} tapped`;
+  return (
+    <ListRow
+      title={formatDateTime(reading.createdAt)}
+      subtitle={`${levels}\n${inputs}`}
+      trailing={
+        <StatusChip
+          tone={reading.status === 'green' ? 'neutral' : reading.status}
+          label={formatQuantity(reading.levelPct, 0, '%')}
+        />
+      }
+    />
+  );
+}
+
+export function ReadingsScreen({ furnaceBurden: { furnace } }: FurnaceProps): ReactElement {
+  const log = usePagedLog(selectHearthReadings(furnace.id));
+  const hasReadings = Boolean(log.data?.records.length);
+  return (
+    <Screen title="Saved readings" subtitle={furnace.name} isScrollable={false}>
+      <LogList
+        log={log}
+        header={
+          hasReadings && (
+            <AppText color="textSecondary">Each level is as it was estimated at that time.</AppText>
+          )
+        }
+        renderRow={(reading) => <ReadingRow reading={reading} />}
+        emptyState={
+          <EmptyState
+            icon={ClipboardList}
+            title="No readings yet"
+            message="A reading is saved whenever you change the production, the last cast end or the tonnes tapped."
+          />
+        }
+      />
+    </Screen>
+  );
+}

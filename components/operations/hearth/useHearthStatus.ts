@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useNow } from '@/components/ui/useNow';
+import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
+import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
+import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import type { StatusLabel } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+
+interface HearthStatus {
+  statusLabel: StatusLabel;
+  /** Null when the level is unknown or stale. */
+  level: HearthLevel | null;
+  /** Null when the log could not be read. */
+  evaluation: HearthEvaluation | null;
+}
+
+const UNREADABLE_STATUS: HearthStatus = {
+  statusLabel: { tone: 'amber', label: 'Log unreadable' },
+  level: null,
+  evaluation: null,
+};
+
+export function useHearthLog(furnaceId: string): UseQueryResult<HearthLog> {
+  return useDatabaseQuery(['hearthLog', furnaceId], (connection) => readHearthLog(connection, furnaceId));
+}
+
+/** Returns the hearth status of a furnace, updated every minute, or null while it loads. */
+export function useHearthStatus(furnaceBurden: FurnaceBurden): HearthStatus | null {
+  const nowMs = useNow();
+  const { data: log, isError } = useHearthLog(furnaceBurden.furnace.id);
+  if (isError) return UNREADABLE_STATUS;
+  if (!log) return null;
+  const evaluation = evaluateHearth(log, resolveHearthSettings(furnaceBurden, log.settings), nowMs);
+  return { statusLabel: evaluation.statusLabel, level: evaluation.level, evaluation };
+}

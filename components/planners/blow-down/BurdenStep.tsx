@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { BasisNotice } from '@/components/planners/common/BasisNotice';
+import { BurdenFieldGroups } from '@/components/planners/common/BurdenFieldGroups';
+import { FillingView } from '@/components/planners/common/FillingView';
+import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
+import { SlagCheckBars } from '@/components/planners/common/SlagCheckBars';
+import { StepResults } from '@/components/planners/common/StepResults';
+import { Divider } from '@/components/ui/Card';
+import { DataTable } from '@/components/ui/DataTable';
+import { Notice } from '@/components/ui/Notice';
+import { CollapsibleCard } from '@/components/ui/Section';
+import { LIGHT_CHARGE_ID } from '@/lib/engine/planners/blow-down/lightCharge';
+import { buildChargeTable, describeChargingStart } from '@/lib/features/planners/blow-down/blowDownFigures';
+import { checkRecipeSlag } from '@/lib/features/planners/common/planChecks';
+import type { BlowDownStepProps } from './useBlowDownWizard';
+
+function BankingBurden({ wizard }: BlowDownStepProps): ReactElement {
+  const { fields, result } = wizard;
+  const filling = result?.method === 'bank' ? result.filling : undefined;
+  return (
+    <FillingView wizard={wizard} filling={filling} purpose="banked">
+      <FieldGrid>
+        <PlanOverrideField wizard={wizard} quantity="bankingCokeRatio" result={filling?.bankingCokeRatio} />
+        <PlanOverrideField wizard={wizard} quantity="leadTimeH" result={result?.leadTimeH} />
+        <NumberField {...fields.cokeAllowancePct} />
+        <NumberField {...fields.blankVolumePct} />
+        <NumberField {...fields.fluxedBlankVolumePct} />
+      </FieldGrid>
+    </FillingView>
+  );
+}
+
+function LightBurden({ wizard }: BlowDownStepProps): ReactElement {
+  const { plan, basis, fields } = wizard;
+  const { values } = wizard.evaluation;
+  const result = wizard.result?.method === 'bank' ? undefined : wizard.result;
+  const charge = result?.charge;
+  const checks = charge && checkRecipeSlag(charge.recipe, values);
+  return (
+    <>
+      <StepResults wizard={wizard}>
+        <Divider />
+        {checks && <SlagCheckBars checks={checks} />}
+      </StepResults>
+      <FieldGrid>
+        <PlanOverrideField wizard={wizard} quantity="oreReductionPct" result={charge?.oreReductionPct} />
+        <PlanOverrideField wizard={wizard} quantity="cokeKgPerThm" result={charge?.cokeKgPerThm} />
+        <NumberField {...fields.coalReplacementRatio} />
+        <NumberField {...fields.cokeAllowancePct} />
+        <PlanOverrideField wizard={wizard} quantity="leadTimeH" result={result?.leadTimeH} />
+        {wizard.strategy.method === 'descent' && <NumberField {...fields.coverCokeT} />}
+      </FieldGrid>
+      {result && (
+        <ResultGate isSecondary>
+          <Notice tone="info" text={describeChargingStart(result, plan.scheduledAt)} />
+          <DataTable {...buildChargeTable(result.charge, values.cokePerChargeT, basis)} />
+        </ResultGate>
+      )}
+      {basis.availableFluxes.length > 0 && (
+        <CollapsibleCard title="Flux" summary="Solved for the slag targets">
+          <FieldGrid>
+            {basis.availableFluxes.map(({ id, name }) => (
+              <PlanOverrideField
+                key={id}
+                wizard={wizard}
+                quantity="fluxKgPerT"
+                target={LIGHT_CHARGE_ID}
+                materialId={id}
+                label={name}
+                result={charge?.recipe.fluxKgPerT[id]}
+              />
+            ))}
+          </FieldGrid>
+        </CollapsibleCard>
+      )}
+    </>
+  );
+}
+
+export function BurdenStep({ wizard }: BlowDownStepProps): ReactElement {
+  return (
+    <>
+      {wizard.strategy.method === 'bank' ? (
+        <BankingBurden wizard={wizard} />
+      ) : (
+        <LightBurden wizard={wizard} />
+      )}
+      <BurdenFieldGroups fields={wizard.fields} />
+      <BasisNotice wizard={wizard} />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { Button } from '@/components/ui/Button';
+import { Card, ListCard } from '@/components/ui/Card';
+import { DataTable } from '@/components/ui/DataTable';
+import { FigureRow } from '@/components/ui/Figures';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SelectionRows';
+import { useNow } from '@/components/ui/useNow';
+import { listGasFigures, listStaleGasAdvice } from '@/lib/features/planners/blow-down/currentGas';
+import {
+  buildLimitTable,
+  listGasAdvice,
+  SAFETY_SYSTEM_LABELS,
+} from '@/lib/features/planners/blow-down/gasLimits';
+import { sortBySeverity } from '@/lib/features/planners/common/planSteps';
+import { SAFETY_SYSTEMS, type GasReading, type SafetySystem } from '@/lib/storage/tables/planners/plans';
+import { GasReadingList } from './GasReadingList';
+import { GasReadingSheet } from './GasReadingSheet';
+import type { BlowDownStepProps } from './useBlowDownWizard';
+
+/** Measured H₂, O₂ and top temperature against their limits. */
+export function GasLog({ wizard: { plan, editor, evaluation, fields } }: BlowDownStepProps): ReactElement {
+  const { gasBands, values } = evaluation;
+  const nowMs = useNow();
+  const [isAdding, setIsAdding] = useState(false);
+
+  function addReading(reading: GasReading): void {
+    setIsAdding(false);
+    editor.updateLog((current) => ({
+      ...current,
+      gasReadings: [...current.gasReadings.filter(({ id }) => id !== reading.id), reading],
+    }));
+  }
+
+  function deleteReading(readingId: string): void {
+    editor.updateLog((current) => ({
+      ...current,
+      gasReadings: current.gasReadings.filter(({ id }) => id !== readingId),
+    }));
+  }
+
+  function setSystemLost(system: SafetySystem, isLost: boolean): void {
+    editor.updateLog((current) => {
+      const otherSystems = current.lostSystems.filter((other) => other !== system);
+      return { ...current, lostSystems: isLost ? [...otherSystems, system] : otherSystems };
+    });
+  }
+
+  return (
+    <>
+      <Card>
+        <FigureRow figures={listGasFigures(plan, gasBands, nowMs)} />
+      </Card>
+      {sortBySeverity([...listGasAdvice(plan, gasBands), ...listStaleGasAdvice(plan, nowMs)]).map(
+        (advice) => (
+          <Notice key={advice.text} {...advice} />
+        ),
+      )}
+      <Button
+        label="Add a reading"
+        icon={Plus}
+        variant="secondary"
+        size="large"
+        onPress={() => setIsAdding(true)}
+      />
+      <ListCard>
+        {SAFETY_SYSTEMS.map((system) => (
+          <SwitchRow
+            key={system}
+            title={`${SAFETY_SYSTEM_LABELS[system]} lost`}
+            isChecked={plan.lostSystems.includes(system)}
+            onChange={(isLost) => setSystemLost(system, isLost)}
+          />
+        ))}
+      </ListCard>
+      {plan.gasReadings.length > 0 && (
+        <GasReadingList readings={plan.gasReadings} bands={gasBands} onDelete={deleteReading} />
+      )}
+      <Section title="Limits">
+        <FieldGrid>
+          <NumberField {...fields.hydrogenWarningPct} />
+          <NumberField {...fields.oxygenWarningPct} />
+        </FieldGrid>
+        <DataTable {...buildLimitTable(values, gasBands)} />
+      </Section>
+      {isAdding && <GasReadingSheet onSave={addReading} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { ChargingView } from '@/components/furnace/charging/ChargingView';
+import { MatrixEditor } from '@/components/furnace/charging/MatrixEditor';
+import { OreCokeCard } from '@/components/furnace/charging/OreCokeCard';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import { ResultGate } from '@/components/forms/ResultGate';
+import type { UpdateValue } from '@/components/forms/useAutosave';
+import { StepResults } from '@/components/planners/common/StepResults';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { Notice } from '@/components/ui/Notice';
+import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
+import {
+  STACK_LAYER_IDS,
+  type FillingLayer,
+  type StackLayerId,
+} from '@/lib/engine/planners/common/fillingLayers';
+import { evaluateLayerCharging } from '@/lib/features/planners/blow-in/blowInCharging';
+import { LOW_STOCK_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
+import { CHARGING_METHOD_NOTES } from '@/lib/features/furnace/charging/chargingMethod';
+import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
+import { resolveFurnaceTop } from '@/lib/features/furnace/charging/resolveCharging';
+import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
+import type { BlowInStepProps } from './useBlowInWizard';
+
+const LAYER_CHOICES = STACK_LAYER_IDS.map((value, index) => ({ value, label: `Lean ${index + 1}` }));
+
+interface LayerDistributionProps extends BlowInStepProps {
+  layer: FillingLayer;
+  startMaterial: BatchMaterial;
+  onChange: UpdateValue<MatrixSettings>;
+}
+
+function LayerDistribution({
+  wizard: { plan, basis },
+  layer,
+  startMaterial,
+  onChange,
+}: LayerDistributionProps): ReactElement {
+  const charging = evaluateLayerCharging(plan.matrix, layer, basis);
+  return (
+    <>
+      <ChargingView charging={charging} startMaterial={startMaterial} />
+      <OreCokeCard charging={charging}>
+        <ResultFooter
+          inputGroups={listMatrixInputGroups(plan.matrix, charging.top, onChange)}
+          methodNotes={CHARGING_METHOD_NOTES[charging.top.topType]}
+        />
+      </OreCokeCard>
+    </>
+  );
+}
+
+export function MatrixStep({ wizard }: BlowInStepProps): ReactElement {
+  const { plan, editor, basis, result } = wizard;
+  const [layerId, setLayerId] = useState<StackLayerId>('stack4');
+  const [startMaterial, setStartMaterial] = useState<BatchMaterial>('ore');
+  const layer = result?.filling.layers.find(({ id }) => id === layerId);
+  const top = resolveFurnaceTop(
+    plan.matrix,
+    basis.furnaceBurden.furnace.topType,
+    basis.profile.throatDiameterM,
+  );
+  const updateMatrix: UpdateValue<MatrixSettings> = (getNextMatrix) =>
+    editor.editPlan((current) => ({ matrix: getNextMatrix(current.matrix) }));
+  return (
+    <>
+      <StepResults wizard={wizard} />
+      {layer && (
+        <>
+          <SegmentedControl
+            label="Layer shown"
+            choices={LAYER_CHOICES}
+            value={layerId}
+            onChange={setLayerId}
+          />
+          <ResultGate isSecondary>
+            <LayerDistribution
+              wizard={wizard}
+              layer={layer}
+              startMaterial={startMaterial}
+              onChange={updateMatrix}
+            />
+          </ResultGate>
+        </>
+      )}
+      <MatrixEditor
+        settings={plan.matrix}
+        top={top}
+        onChange={updateMatrix}
+        onSelectBatch={setStartMaterial}
+      />
+      <Notice tone="neutral" text={LOW_STOCK_NOTE} />
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { OverrideSheet } from '@/components/planners/common/OverrideSheet';
+import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
+import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
+import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
+import { StepResults } from '@/components/planners/common/StepResults';
+import { Card, Divider } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { FigureRow } from '@/components/ui/Figures';
+import { Section } from '@/components/ui/Section';
+import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
+import { listRampCharts } from '@/lib/features/planners/blow-in/blowInCharts';
+import { RAMP_PACES } from '@/lib/features/planners/blow-in/blowInContent';
+import { listPredictionFigures } from '@/lib/features/planners/blow-in/blowInFigures';
+import { listPlanAdvice } from '@/lib/features/planners/common/planSteps';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { BlowInStepProps } from './useBlowInWizard';
+
+function DayRow({ rampDay, onSelect }: { rampDay: RampDay; onSelect: (day: number) => void }): ReactElement {
+  const { day, outputT, oreRatio, cokeKgPerThm, coalKgPerThm, siPct, tempC } = rampDay;
+  return (
+    <ScheduleRow
+      label={`Day ${day}`}
+      value={formatQuantity(outputT.value, 0, 't')}
+      isOverridden={outputT.isOverridden || oreRatio.isOverridden}
+      onPress={() => onSelect(day)}
+    >
+      <ScheduleText
+        isRoutine
+        title={`Coke ${formatNumber(cokeKgPerThm, 0)} · coal ${formatQuantity(coalKgPerThm, 0, 'kg/t')}`}
+        detail={`Si ${formatQuantity(siPct, 1, '%')} · ${formatQuantity(tempC, 0, '°C')}`}
+      />
+    </ScheduleRow>
+  );
+}
+
+export function PredictionStep({ wizard }: BlowInStepProps): ReactElement {
+  const { basis, evaluation, fields, result } = wizard;
+  const [day, setDay] = useState<number | null>(null);
+  const selectedDay = result?.days.find((rampDay) => rampDay.day === day);
+  return (
+    <>
+      <StepResults wizard={wizard} advice={listPlanAdvice(evaluation.findings)}>
+        <Divider />
+        {result && <FigureRow figures={listPredictionFigures(result)} />}
+      </StepResults>
+      <FieldGrid>
+        <PlanOverrideField wizard={wizard} quantity="firstSiPct" result={result?.firstSiPct} />
+        <PlanOverrideField wizard={wizard} quantity="firstTempC" result={result?.firstTempC} />
+      </FieldGrid>
+      <Section title="Ramp-up">
+        <SegmentedControl
+          label="Pace"
+          choices={RAMP_PACES}
+          value={evaluation.values.rampTimeConstantDays}
+          onChange={fields.rampTimeConstantDays.onChange}
+        />
+        {result && (
+          <ResultGate isSecondary>
+            {listRampCharts(result.days, basis.profile.ratedOutputTpd).map((chart) => (
+              <Card key={chart.label}>
+                <Chart buildDrawing={chart.buildDrawing} />
+              </Card>
+            ))}
+          </ResultGate>
+        )}
+        <FieldGrid>
+          <NumberField {...fields.minFuelKgPerThm} />
+          <NumberField {...fields.maxCoalKgPerThm} />
+          <NumberField {...fields.rampTimeConstantDays} />
+        </FieldGrid>
+      </Section>
+      {result && (
+        <ScheduleSection title="Day by day" caption="Iron · tap to change">
+          {result.days.map((rampDay) => (
+            <DayRow key={rampDay.day} rampDay={rampDay} onSelect={setDay} />
+          ))}
+        </ScheduleSection>
+      )}
+      {day !== null && (
+        <OverrideSheet wizard={wizard} title={`Day ${day}`} onClose={() => setDay(null)}>
+          <FieldGrid>
+            <PlanOverrideField
+              wizard={wizard}
+              quantity="dailyOutputT"
+              target={day}
+              result={selectedDay?.outputT}
+            />
+            <PlanOverrideField
+              wizard={wizard}
+              quantity="dailyOreRatio"
+              target={day}
+              result={selectedDay?.oreRatio}
+            />
+          </FieldGrid>
+        </OverrideSheet>
+      )}
+    </>
+  );
+}

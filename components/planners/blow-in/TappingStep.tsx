@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { CastSheet } from '@/components/planners/common/CastSheet';
+import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
+import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
+import { StepResults } from '@/components/planners/common/StepResults';
+import { Divider } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { RangeResult } from '@/components/ui/RangeResult';
+import { CollapsibleCard } from '@/components/ui/Section';
+import type { BlowInCast } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
+import { getLightUpTime } from '@/lib/features/planners/blow-in/blowInBaseline';
+import { buildCastChart } from '@/lib/features/planners/blow-in/blowInCharts';
+import { SUMP_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
+import { describeDestination } from '@/lib/features/planners/blow-in/blowInFigures';
+import { checkHearthLevel } from '@/lib/features/planners/common/planChecks';
+import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import type { BlowInStepProps } from './useBlowInWizard';
+
+function describeCast({ slagT, siPct, tempC }: BlowInCast): string {
+  return `Slag ${formatQuantity(slagT, 0, 't')} · Si\u00A0${formatQuantity(siPct, 1, '%')} · ${formatQuantity(tempC, 0, '°C')}`;
+}
+
+export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
+  const { plan, fields, result } = wizard;
+  const [castNumber, setCastNumber] = useState<number | null>(null);
+  const selectedCast = result?.casts.find((cast) => cast.castNumber === castNumber);
+  return (
+    <>
+      <StepResults wizard={wizard}>
+        <Divider />
+        {result && <Chart buildDrawing={buildCastChart(result).buildDrawing} />}
+        {result && <RangeResult check={checkHearthLevel(result.casts)} />}
+      </StepResults>
+      <FieldGrid>
+        <NumberField {...fields.castIntervalH} />
+        <NumberField {...fields.ladleCapacityT} />
+        <NumberField {...fields.pitCastCount} />
+        <NumberField {...fields.steelPlantSiPct} />
+      </FieldGrid>
+      <CollapsibleCard
+        title="First cast and number of casts"
+        summary={`${formatInputEntry(fields.firstCastIronTPerM3)} t/m³ · ${formatInputEntry(fields.castCount)} casts`}
+      >
+        <FieldGrid>
+          <NumberField {...fields.firstCastIronTPerM3} />
+          <NumberField {...fields.castCount} />
+        </FieldGrid>
+      </CollapsibleCard>
+      {result && (
+        <ScheduleSection title="First casts" caption="Iron · tap to change">
+          {result.casts.map((cast) => (
+            <ScheduleRow
+              key={cast.castNumber}
+              label={formatQuantity(cast.timeH.value, 1, 'h')}
+              clockTime={formatTimeOfDay(getLightUpTime(plan), cast.timeH.value)}
+              value={formatQuantity(cast.ironT, 0, 't')}
+              isOverridden={cast.timeH.isOverridden || cast.iron.isOverridden || cast.slag.isOverridden}
+              onPress={() => setCastNumber(cast.castNumber)}
+            >
+              <ScheduleText
+                title={`${cast.castNumber}. ${describeDestination(cast)}`}
+                detail={describeCast(cast)}
+              />
+            </ScheduleRow>
+          ))}
+        </ScheduleSection>
+      )}
+      <Notice tone="neutral" text={SUMP_NOTE} />
+      {castNumber !== null && (
+        <CastSheet
+          wizard={wizard}
+          castNumber={castNumber}
+          timeH={selectedCast?.timeH}
+          masses={selectedCast}
+          onClose={() => setCastNumber(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { NumberField } from '@/components/forms/NumberField';
+import { ChartTabs } from '@/components/planners/common/ChartTabs';
+import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
+import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
+import { StepResults } from '@/components/planners/common/StepResults';
+import { TimelineList } from '@/components/planners/common/TimelineList';
+import { ListRow } from '@/components/ui/ListRow';
+import { getLightUpTime } from '@/lib/features/planners/blow-in/blowInBaseline';
+import { listTimelineCharts } from '@/lib/features/planners/blow-in/blowInCharts';
+import { buildBlowInTimeline, listHoldPoints } from '@/lib/features/planners/blow-in/blowInTimeline';
+import type { BlowInStepProps } from './useBlowInWizard';
+
+export function TimelineStep({ wizard }: BlowInStepProps): ReactElement {
+  const { plan, fields, result } = wizard;
+  const inputs = { purpose: plan.purpose, values: wizard.evaluation.values };
+  const blank = result?.filling.layers.find((layer) => layer.id === 'cokeBlank');
+  return (
+    <>
+      <StepResults wizard={wizard}>
+        {result && <ChartTabs listCharts={() => listTimelineCharts(result)} />}
+      </StepResults>
+      <FieldGrid>
+        <PlanOverrideField
+          wizard={wizard}
+          quantity="layerCokeT"
+          target="cokeBlank"
+          label="Coke blank"
+          result={blank?.coke}
+        />
+        <NumberField {...fields.initialBlastTempC} />
+      </FieldGrid>
+      {result && (
+        <ScheduleSection title="Conditions" caption="Whatever the hour">
+          {listHoldPoints(inputs, result).map(({ title, detail }) => (
+            <ListRow key={title} title={title} subtitle={detail} />
+          ))}
+        </ScheduleSection>
+      )}
+      <TimelineList
+        wizard={wizard}
+        buildEntries={() => (result ? buildBlowInTimeline(inputs, result) : [])}
+        originAt={getLightUpTime(plan)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Layout';
+import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
+import {
+  formatChargeNumbers,
+  LAYER_LABELS,
+  listChargedLayers,
+  listChargeMaterials,
+} from '@/lib/features/planners/common/describeFilling';
+import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
+import { formatNumber } from '@/lib/display/formatNumber';
+import { ScheduleRow, ScheduleText } from './ScheduleRow';
+import { ScheduleSection } from './ScheduleSection';
+
+function WeightRow({ name, weightText }: { name: string; weightText: string }): ReactElement {
+  return (
+    <Row accessible gap="sm" justify="space-between">
+      <ScheduleText detail={name} />
+      <AppText>{weightText}</AppText>
+    </Row>
+  );
+}
+
+/** The numbered charges of `filling`, in charging order. */
+export function ChargeSheet({ filling, basis }: { filling: Filling; basis: PlanBasis }): ReactElement {
+  return (
+    <ScheduleSection title="Charge sheet" caption="Wet kg in each charge">
+      {listChargedLayers(filling).map((layer) => (
+        <ScheduleRow key={layer.id} label={formatChargeNumbers(layer)}>
+          <ScheduleText title={LAYER_LABELS[layer.id]} />
+          {listChargeMaterials(layer, basis).map(({ id, name, chargeKg }) => (
+            <WeightRow key={id} name={name} weightText={formatNumber(chargeKg, 0)} />
+          ))}
+        </ScheduleRow>
+      ))}
+    </ScheduleSection>
+  );
+}

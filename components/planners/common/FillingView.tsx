@@ -1,0 +1,104 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/DrawingView';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { Card, Divider } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
+import { FigureRow } from '@/components/ui/Figures';
+import { ListRow } from '@/components/ui/ListRow';
+import { RangeResult } from '@/components/ui/RangeResult';
+import { Section } from '@/components/ui/Section';
+import { StatusChip } from '@/components/ui/StatusChip';
+import type { Filling, FillingCase } from '@/lib/engine/planners/common/calculateFilling';
+import type { FillingLayer, LayerId } from '@/lib/engine/planners/common/fillingLayers';
+import { buildFillingDrawing } from '@/lib/features/planners/common/buildFillingDrawing';
+import {
+  describeLayerContent,
+  LAYER_LABELS,
+  listFillingFigures,
+} from '@/lib/features/planners/common/describeFilling';
+import {
+  checkFilling,
+  checkLayerSlag,
+  describeSlag,
+  describeSlagStatus,
+} from '@/lib/features/planners/common/planChecks';
+import { ChargeSheet } from './ChargeSheet';
+import { LayerSheet } from './LayerSheet';
+import { ScheduleSection } from './ScheduleSection';
+import { StepResults } from './StepResults';
+import type { WizardProps } from './wizard';
+
+interface LayerRowProps extends WizardProps {
+  layer: FillingLayer;
+  onSelect: (layerId: LayerId) => void;
+}
+
+function LayerRow({ wizard, layer, onSelect }: LayerRowProps): ReactElement {
+  const checks = checkLayerSlag(layer, wizard.evaluation.values);
+  const isOverridden = wizard.plan.overrides.some(({ target }) => target === layer.id);
+  const content = describeLayerContent(layer);
+  return (
+    <ListRow
+      title={isOverridden ? `${LAYER_LABELS[layer.id]} (entered)` : LAYER_LABELS[layer.id]}
+      subtitle={checks ? `${content}\n${describeSlag(checks)}` : content}
+      trailing={checks && <StatusChip {...describeSlagStatus(layer.recipe, checks)} />}
+      onPress={layer.id === 'wood' ? undefined : () => onSelect(layer.id)}
+    />
+  );
+}
+
+interface FillingViewProps extends WizardProps {
+  /** Absent while the plan has no result. */
+  filling: Filling | undefined;
+  purpose: FillingCase['purpose'];
+}
+
+/** A filling on its scale section, followed by the fields in `children`, its layers and its charge sheet. */
+export function FillingView({
+  wizard,
+  filling,
+  purpose,
+  children,
+}: PropsWithChildren<FillingViewProps>): ReactElement {
+  const { basis } = wizard;
+  const [selectedLayerId, setSelectedLayerId] = useState<LayerId | null>(null);
+  return (
+    <>
+      <StepResults wizard={wizard}>
+        <Divider />
+        {filling && <Chart buildDrawing={(width) => buildFillingDrawing(filling, basis.profile, width)} />}
+      </StepResults>
+      {children}
+      {filling && (
+        <>
+          <Section title="Whole filling">
+            <ResultGate isSecondary>
+              <Card>
+                <FigureRow figures={listFillingFigures(filling)} columnCount={4} size="title" />
+                {Object.values(checkFilling(filling, purpose) ?? {}).map((check) => (
+                  <RangeResult key={check.label} check={check} />
+                ))}
+              </Card>
+            </ResultGate>
+          </Section>
+          <ScheduleSection title="Layers" caption="Top first · tap to change">
+            {[...filling.layers].reverse().map((layer) => (
+              <LayerRow key={layer.id} wizard={wizard} layer={layer} onSelect={setSelectedLayerId} />
+            ))}
+          </ScheduleSection>
+          <Deferred>
+            <ChargeSheet filling={filling} basis={basis} />
+          </Deferred>
+        </>
+      )}
+      {selectedLayerId && (
+        <LayerSheet
+          wizard={wizard}
+          layerId={selectedLayerId}
+          filling={filling}
+          onClose={() => setSelectedLayerId(null)}
+        />
+      )}
+    </>
+  );
+}

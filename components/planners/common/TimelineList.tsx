@@ -1,0 +1,101 @@
+import { memo, useState, type ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { Deferred } from '@/components/ui/Deferred';
+import { useStableCallback } from '@/components/ui/useStableCallback';
+import { getKeys } from '@/lib/core/records';
+import {
+  formatTimelineHour,
+  formatTimelineRow,
+  type TimelineEntry,
+  type TimelineRowTexts,
+} from '@/lib/features/planners/common/timelineEntry';
+import { OverrideSheet } from './OverrideSheet';
+import { PlanOverrideField } from './PlanOverrideField';
+import { ScheduleRow, ScheduleText } from './ScheduleRow';
+import { ScheduleSection } from './ScheduleSection';
+import type { WizardProps } from './wizard';
+
+interface TimelineRowProps {
+  row: TimelineRowTexts;
+  onSelect: (entryId: string) => void;
+}
+
+/** Most edits leave most rows as they read, so a row renders again only when its texts change. */
+const TimelineRow = memo(
+  function TimelineRow({ row, onSelect }: TimelineRowProps): ReactElement {
+    const { id, actions, conditions, isMilestone, isEditable, ...rowProps } = row;
+    return (
+      <ScheduleRow {...rowProps} onPress={isEditable ? () => onSelect(id) : undefined}>
+        {actions.map(({ title, detail }) => (
+          <ScheduleText key={title} title={title} detail={detail} isRoutine={!isMilestone} />
+        ))}
+        <ScheduleText detail={conditions} />
+      </ScheduleRow>
+    );
+  },
+  (previous, next) =>
+    previous.onSelect === next.onSelect && JSON.stringify(previous.row) === JSON.stringify(next.row),
+);
+
+interface TimelineListProps extends WizardProps {
+  /** The clock time of hour 0. */
+  originAt: string | null;
+  /** Called after the keystroke's own render. Returns no entry while the plan has no result. */
+  buildEntries: () => readonly TimelineEntry[];
+}
+
+interface TimelineRowsProps extends Omit<TimelineListProps, 'wizard'> {
+  onSelect: (entry: TimelineEntry | null) => void;
+}
+
+function TimelineRows({ buildEntries, originAt, onSelect }: TimelineRowsProps): ReactElement | null {
+  const entries = buildEntries();
+  const selectEntry = useStableCallback((entryId: string) =>
+    onSelect(entries.find(({ id }) => id === entryId) ?? null),
+  );
+  if (entries.length === 0) return null;
+  return (
+    <ScheduleSection title="Hour by hour" caption="Nm³/min · tap to change">
+      {entries.map((entry) => (
+        <TimelineRow key={entry.id} row={formatTimelineRow(entry, originAt)} onSelect={selectEntry} />
+      ))}
+    </ScheduleSection>
+  );
+}
+
+/** The hours of a plan. An hour opens its set points, which can be overridden. */
+export function TimelineList({ wizard, buildEntries, originAt }: TimelineListProps): ReactElement {
+  const [selection, setSelection] = useState<TimelineEntry | null>(null);
+  const selectedEntry = selection && buildEntries().find((entry) => entry.id === selection.id);
+  return (
+    <>
+      <Deferred>
+        <TimelineRows buildEntries={buildEntries} originAt={originAt} onSelect={setSelection} />
+      </Deferred>
+      {selection && (
+        <OverrideSheet
+          wizard={wizard}
+          title={
+            selection.hour === null
+              ? selection.actions[0].title
+              : `Hour ${formatTimelineHour(selection.timeH)}`
+          }
+          onClose={() => setSelection(null)}
+        >
+          <FieldGrid>
+            {getKeys(selection.setPoints).map((quantity) => (
+              <PlanOverrideField
+                key={quantity}
+                wizard={wizard}
+                quantity={quantity}
+                target={selection.hour}
+                result={selectedEntry?.setPoints[quantity]}
+              />
+            ))}
+          </FieldGrid>
+          <ScheduleText detail={selectedEntry?.conditions} />
+        </OverrideSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Layers from 'lucide-react-native/icons/layers';
+import { useMemo, type ReactElement } from 'react';
+import { BlowDownScreen } from '@/components/planners/blow-down/BlowDownScreen';
+import { BlowInScreen } from '@/components/planners/blow-in/BlowInScreen';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { getBaseline, resolvePlanBasis, type PlanFurnace } from '@/lib/features/planners/common/planBasis';
+import { findRecord } from '@/lib/storage/records';
+import { PLANS_TABLE, type Plan } from '@/lib/storage/tables/planners/plans';
+import { usePlanFurnace } from './planQueries';
+
+function PlanWizard({ plan, furnace }: { plan: Plan; furnace: PlanFurnace }): ReactElement {
+  const baseline = getBaseline(plan);
+  const basis = useMemo(() => resolvePlanBasis(furnace, baseline), [furnace, baseline]);
+  if (!basis.isOk) {
+    return (
+      <Screen title={plan.name} subtitle={furnace.furnace.name}>
+        <EmptyState icon={Layers} tone="amber" title="Correct the burden first" message={basis.error}>
+          <Button label="Open the burden" onPress={() => router.push(`/furnace/${plan.furnaceId}/burden`)} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return plan.kind === 'blowIn' ? (
+    <BlowInScreen storedPlan={plan} basis={basis.value} />
+  ) : (
+    <BlowDownScreen storedPlan={plan} basis={basis.value} />
+  );
+}
+
+function PlanFurnaceLoader({ plan }: { plan: Plan }): ReactElement {
+  const query = usePlanFurnace(plan.furnaceId);
+  return (
+    <QueryScreen title={plan.name} query={query}>
+      {(furnace) => <PlanWizard plan={plan} furnace={furnace} />}
+    </QueryScreen>
+  );
+}
+
+/** Loads the plan of the route's `planId` with its furnace, and shows its wizard. */
+export function PlanScreen(): ReactElement {
+  const { planId } = useLocalSearchParams<{ planId: string }>();
+  const query = useDatabaseQuery(['plan', planId], (connection) =>
+    findRecord(connection, PLANS_TABLE, planId),
+  );
+  return (
+    <QueryScreen title="Plan" query={query}>
+      {(plan) => <PlanFurnaceLoader key={plan.id} plan={plan} />}
+    </QueryScreen>
+  );
+}

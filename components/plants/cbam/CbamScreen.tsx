@@ -1,0 +1,89 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactElement } from 'react';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useShareSpreadsheet } from '@/components/import/useShareSpreadsheet';
+import { useReportPreview } from '@/components/reports/ReportProvider';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/cbam/calculateCbamGoods';
+import { getKeys } from '@/lib/core/records';
+import {
+  buildWorkingPaperReport,
+  buildWorkingPaperSpreadsheet,
+} from '@/lib/features/plants/cbam/buildWorkingPaper';
+import { listCbamFigures, WORKING_PAPER_NOTE } from '@/lib/features/plants/cbam/cbamTables';
+import { CBAM_GOODS, evaluateCbam } from '@/lib/features/plants/cbam/evaluateCbam';
+import type { CarbonCaseProps } from '@/components/plants/carbon/CarbonCaseRoute';
+import { CbamFields } from './CbamFields';
+import { CbamCard, CbamDetails } from './CbamResults';
+import { useCarbonEditor } from '@/components/plants/carbon/useCarbonEditor';
+
+export function CbamScreen(props: CarbonCaseProps): ReactElement {
+  const editor = useCarbonEditor(props.carbonCase);
+  const { openReport } = useReportPreview();
+  const { shareSpreadsheet, isSharing } = useShareSpreadsheet();
+  const { plants } = editor.site;
+  const [goodKey, setGoodKey] = useState<CbamGoodKey>(plants.bf ? 'pigIron' : 'sinteredOre');
+  const headerProps = { title: 'EU CBAM', subtitle: `${editor.carbonCase.name} · ${editor.carbonCase.year}` };
+
+  const outcome = evaluateCbam(editor, goodKey);
+  if (!outcome.isOk) {
+    return (
+      <Screen {...headerProps}>
+        <Notice tone="red" title="No result" text={outcome.error} />
+      </Screen>
+    );
+  }
+
+  const evaluation = outcome.value;
+  const goodChoices = getKeys(CBAM_GOODS)
+    .filter((key) => PLANTS_BY_GOOD[key].some((plant) => plants[plant]))
+    .map((key) => ({ value: key, label: CBAM_GOODS[key].label }));
+  return (
+    <Screen
+      {...headerProps}
+      contentKey={goodKey}
+      summary={listCbamFigures(evaluation)}
+      toolbar={
+        goodChoices.length > 1 && (
+          <SegmentedControl label="Good" choices={goodChoices} value={goodKey} onChange={setGoodKey} />
+        )
+      }
+      footer={
+        <>
+          <SubmitButton
+            label="Spreadsheet"
+            accessibilityLabel="Working paper spreadsheet"
+            icon={FileSpreadsheet}
+            variant="secondary"
+            shouldFill
+            isBusy={isSharing}
+            onPress={() => shareSpreadsheet(buildWorkingPaperSpreadsheet(editor, evaluation))}
+          />
+          <SubmitButton
+            label="PDF"
+            accessibilityLabel="Working paper PDF"
+            icon={FileText}
+            shouldFill
+            onPress={() => openReport(buildWorkingPaperReport(editor, evaluation))}
+          />
+        </>
+      }
+    >
+      <ResultGate>
+        <CbamCard editor={editor} evaluation={evaluation} />
+        {evaluation.advice.map((advice) => (
+          <Notice key={advice.text} {...advice} />
+        ))}
+      </ResultGate>
+      <CbamFields editor={editor} good={evaluation.good} />
+      <ResultGate isSecondary>
+        <CbamDetails editor={editor} evaluation={evaluation} />
+      </ResultGate>
+      <Notice tone="neutral" text={WORKING_PAPER_NOTE} />
+    </Screen>
+  );
+}

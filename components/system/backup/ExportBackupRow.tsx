@@ -1,0 +1,26 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useServices } from '@/components/ui/ServicesContext';
+import { ListRow } from '@/components/ui/ListRow';
+import { createBackupFile } from '@/lib/features/system/backup/createBackup';
+import { createFileName } from '@/lib/reports/createFileName';
+import { useBackupAction } from './useBackupAction';
+
+export function ExportBackupRow(): ReactElement {
+  const { files } = useServices();
+  const { mutate: exportFile, isPending } = useBackupAction('The file was not exported.', async (context) => {
+    const fileName = createFileName('Backup', new Date(), 'ironstave');
+    const archive = await createBackupFile(context);
+    await files.shareFile(await files.createFile(fileName, 'application/octet-stream', archive));
+  });
+  return (
+    <ListRow
+      icon={FileLock}
+      title="Export a backup file"
+      subtitle="Opens only with your recovery code"
+      trailing={isPending && <ActivityIndicator aria-label="Exporting" />}
+      onPress={isPending ? undefined : exportFile}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReportSection } from '@/lib/reports/report';
+
+export const EVIDENCE_LABELS = {
+  published: 'Published',
+  secondHand: 'Published, second-hand',
+  derived: 'Derived',
+  practice: 'Practice',
+};
+
+export type EvidenceLevel = keyof typeof EVIDENCE_LABELS;
+
+export const EVIDENCE_DESCRIPTIONS: Record<EvidenceLevel, string> = {
+  published: 'Taken from the named source.',
+  secondHand: 'Taken from a document that quotes the named source.',
+  derived: 'Our own calculation or fit. It checks the arithmetic, not the furnace.',
+  practice: 'General ironmaking knowledge, not checked against a source.',
+};
+
+/** One part of the answer to "How is this calculated?". */
+export interface MethodNote {
+  title: string;
+  evidence: EvidenceLevel;
+  /** The method, its source and how far it has been checked. */
+  text: string;
+  formula?: string;
+}
+
+export function buildMethodSection(notes: readonly MethodNote[]): ReportSection {
+  const paragraphs = notes.map(
+    (note) => `${note.title} (${EVIDENCE_LABELS[note.evidence].toLowerCase()}). ${note.text}`,
+  );
+  return { kind: 'text', title: 'Method', paragraphs };
+}

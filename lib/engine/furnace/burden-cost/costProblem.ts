@@ -1,0 +1,71 @@
+import { calculateChargeProducts, type BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
+import { inferCarbonateCo2Pct, inferMetallicFePct } from '@/lib/engine/furnace/burden/inferredConstituents';
+import { calculateDryMass, type ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
+import { sumBy } from '@/lib/core/arithmetic';
+import { CAUSE_STEPS } from '@/lib/engine/furnace/periods/compareFuelRates';
+import { sumOxides, type SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';
+
+/** The causes of a change in coke rate that the choice of materials controls. */
+export const BURDEN_CAUSES = ['slagKgPerThm', 'rawFluxKgPerThm', 'metallicIronKgPerThm'] as const;
+export type BurdenCause = (typeof BURDEN_CAUSES)[number];
+
+/** The CO2 content of the flux that the raw flux coefficient refers to. */
+const RAW_FLUX_CO2_PCT = 43;
+
+/** A material that the optimizer may charge. Its `chargeKg` only seeds the search. */
+export interface CostCandidate extends ChargeMaterial {
+  /** Per wet tonne. */
+  pricePerT: number;
+  minSharePct: number;
+  maxSharePct: number;
+}
+
+export interface CostProblem {
+  /** The current burden. It must hold coke, and it sets the hot metal per charge and the thermal level. */
+  burden: BurdenInputs;
+  candidates: readonly CostCandidate[];
+  slagLimits: Record<
+    'b2Min' | 'b2Max' | 'al2o3MaxPct' | 'mgoMinPct' | 'mgoMaxPct' | 'slagMaxKgPerThm',
+    number
+  >;
+  /** kg of coke per step of `CAUSE_STEPS`. */
+  cokeCoefficients: Record<BurdenCause, number>;
+}
+
+/** What a weight of one material adds to the charge. Every field is proportional to that weight. */
+export interface Contribution {
+  hotMetalT: number;
+  slagOxidesKg: SlagOxides;
+  slagKg: number;
+  /** Its own carbon, less the carbon in the coke that its slag, carbonate and metal account for. */
+  netCarbonKg: number;
+}
+
+export function calculateContributions(
+  { burden, cokeCoefficients }: CostProblem,
+  materials: readonly ChargeMaterial[],
+): Contribution[] {
+  const cokes = burden.materials.filter((material) => material.type === 'coke');
+  const cokeCarbonPct =
+    sumBy(cokes, (coke) => calculateDryMass(coke) * coke.c) / sumBy(cokes, calculateDryMass);
+  return materials.map((material) => {
+    const { hotMetalT, slagOxidesKg } = calculateChargeProducts({ ...burden, materials: [material] });
+    const dryKg = calculateDryMass(material);
+    const slagKg = (sumOxides(slagOxidesKg) * 100) / (100 - burden.otherSlagPct);
+    const causeKg: Record<BurdenCause, number> = {
+      slagKgPerThm: slagKg,
+      rawFluxKgPerThm: (dryKg * inferCarbonateCo2Pct(material)) / RAW_FLUX_CO2_PCT,
+      metallicIronKgPerThm: (dryKg * inferMetallicFePct(material)) / 100,
+    };
+    const cokeKg = sumBy(
+      BURDEN_CAUSES,
+      (cause) => (cokeCoefficients[cause] * causeKg[cause]) / CAUSE_STEPS[cause],
+    );
+    return {
+      hotMetalT,
+      slagOxidesKg,
+      slagKg,
+      netCarbonKg: (dryKg * material.c - cokeKg * cokeCarbonPct) / 100,
+    };
+  });
+}

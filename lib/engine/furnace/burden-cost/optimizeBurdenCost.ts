@@ -1,0 +1,210 @@
+import { equalTo, greaterEq, lessEq, solve, type Constraint } from 'yalps';
+import { isOreType } from '@/lib/engine/furnace/burden/materials';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { sumBy } from '@/lib/core/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { calculateContributions, type CostProblem } from './costProblem';
+import {
+  calculateExcess,
+  calculateRatio,
+  listRatioConstraints,
+  type BurdenLimit,
+  type RatioConstraint,
+  type Unknown,
+} from './ratioConstraints';
+
+export interface CostOptimum {
+  /** Wet kg per charge by material id, for the same hot metal per charge as the current burden. */
+  chargeKg: Record<string, number>;
+  bindingLimits: BurdenLimit[];
+}
+
+export interface LimitRelaxation {
+  limit: BurdenLimit;
+  requiredBound: number;
+}
+
+/** A row is the objective, a balance, or the index of a ratio constraint. */
+type RowKey = 'objective' | 'hotMetal' | 'netCarbon' | 'oreTotal' | 'cokeTotal' | number;
+type Column = [RowKey, number][];
+/** Wet tonnes per tonne of ore. A missing unknown is 0. */
+type Weights = Map<Unknown, number>;
+
+/**
+ * The program without its objective. `oreTotal` is the constant 1 and has no column, which keeps the
+ * share rows sparse. With it as an unknown, the solver's time is cubic in the material count.
+ */
+interface LinearModel {
+  constraints: RatioConstraint[];
+  rows: [RowKey, Constraint][];
+  columns: Map<Unknown, Column>;
+  /** Tonnes of hot metal per tonne of each candidate. */
+  hotMetalYields: number[];
+}
+
+const SOLVER_PRECISION = 1e-10;
+const RATIO_TOLERANCE = 1e-5;
+const RELATIVE_COST_TOLERANCE = 1e-8;
+/** Scales a small, distinct cost per material in `findRelaxations`. With equal costs, the solver can cycle. */
+const TIE_BREAK_COST = 1e-6;
+/** Keeps the cost per tonne of hot metal finite. */
+const MIN_HOT_METAL_PER_ORE = 0.01;
+
+/**
+ * Excesses that count as equally large violations: about 0.02 of B2, 0.2 points of an oxide, 5 kg/t
+ * of slag and 1 point of a share. Each is that step times the usual denominator per tonne of ore.
+ */
+const UNIT_EXCESS: Record<BurdenLimit['quantity'], number> = {
+  b2: 0.02 * 73,
+  al2o3: 0.2 * 206,
+  mgo: 0.2 * 206,
+  slagRate: 5 * 0.606,
+  share: 1,
+};
+
+/**
+ * The solver repairs the most violated row first. This factor orders the rows as balances, slag limits,
+ * share limits, so that it pivots only on the shares of materials that suit the slag. It moves no optimum.
+ */
+function getRowScale({ quantity }: BurdenLimit): number {
+  return quantity === 'share' ? 0.001 : 0.01;
+}
+
+function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearModel {
+  const { candidates } = problem;
+  const contributions = calculateContributions(
+    problem,
+    candidates.map((candidate) => ({ ...candidate, chargeKg: KG_PER_TONNE })),
+  );
+  const constraints = listRatioConstraints(problem, contributions);
+  const rows: LinearModel['rows'] = [
+    ['hotMetal', greaterEq(MIN_HOT_METAL_PER_ORE)],
+    ['netCarbon', equalTo(0)],
+    ['oreTotal', equalTo(1)],
+    ['cokeTotal', equalTo(0)],
+  ];
+  const columns = new Map<Unknown, Column>([['cokeTotal', [['cokeTotal', -1]]]]);
+  contributions.forEach(({ hotMetalT, netCarbonKg }, index) =>
+    columns.set(index, [
+      ['hotMetal', hotMetalT],
+      ['netCarbon', (netCarbonKg - netCarbonKgPerThm * hotMetalT) / KG_PER_TONNE],
+      ['oreTotal', isOreType(candidates[index].type) ? 1 : 0],
+      ['cokeTotal', candidates[index].type === 'coke' ? 1 : 0],
+    ]),
+  );
+  constraints.forEach(({ limit, terms }, rowIndex) => {
+    let constantExcess = 0;
+    for (const term of terms) {
+      const excess = (getRowScale(limit) * calculateExcess(limit, term)) / UNIT_EXCESS[limit.quantity];
+      if (term.unknown === 'oreTotal') constantExcess = excess;
+      else columns.get(term.unknown)?.push([rowIndex, excess]);
+    }
+    rows.push([rowIndex, lessEq(-constantExcess)]);
+  });
+  return { constraints, rows, columns, hotMetalYields: contributions.map(({ hotMetalT }) => hotMetalT) };
+}
+
+/** Returns null when infeasible. A column with a null key is a slack. */
+function minimizeObjective(rows: LinearModel['rows'], columns: [Unknown | null, Column][]): Weights | null {
+  const solution = solve<Unknown | null, RowKey>(
+    { direction: 'minimize', objective: 'objective', constraints: rows, variables: columns },
+    { precision: SOLVER_PRECISION },
+  );
+  if (solution.status !== 'optimal') return null;
+  const entries = solution.variables.filter((entry): entry is [Unknown, number] => entry[0] !== null);
+  return new Map(entries).set('oreTotal', 1);
+}
+
+/** `valuesPerT` holds one value per candidate. */
+function sumWeighted(valuesPerT: readonly number[], weights: Weights): number {
+  return valuesPerT.reduce((sum, value, index) => sum + value * (weights.get(index) ?? 0), 0);
+}
+
+/**
+ * Minimizes cost ÷ hot metal by Dinkelbach's method: the first solve credits hot metal at
+ * `initialCostPerThm`, and each later one at the lowest cost found, until the cost stops falling.
+ * Prices are scaled to at most 1, so that the solver's precision does not depend on the currency.
+ */
+function minimizeCost(
+  { rows, columns, hotMetalYields }: LinearModel,
+  { candidates }: CostProblem,
+  initialCostPerThm: number,
+): Weights | null {
+  const priceScale = Math.max(1, ...candidates.map((candidate) => candidate.pricePerT));
+  const prices = candidates.map((candidate) => candidate.pricePerT / priceScale);
+
+  function minimizeNetCost(creditPerThm: number): Weights | null {
+    const netPrices = prices.map((price, index) => price - creditPerThm * hotMetalYields[index]);
+    // The ores sum to 1, so an equal offset moves no optimum. The solver pivots less with no negative price.
+    const oreOffset = -Math.min(0, ...netPrices);
+    const getNetPrice = (unknown: Unknown): number =>
+      typeof unknown === 'number'
+        ? netPrices[unknown] + (isOreType(candidates[unknown].type) ? oreOffset : 0)
+        : 0;
+    return minimizeObjective(
+      rows,
+      [...columns].map(([unknown, column]) => [unknown, [...column, ['objective', getNetPrice(unknown)]]]),
+    );
+  }
+
+  let bestWeights: Weights | null = null;
+  let bestCostPerThm = Infinity;
+  let weights = minimizeNetCost(initialCostPerThm / priceScale);
+  while (weights) {
+    const costPerThm = sumWeighted(prices, weights) / sumWeighted(hotMetalYields, weights);
+    if (costPerThm >= bestCostPerThm * (1 - RELATIVE_COST_TOLERANCE)) break;
+    bestWeights = weights;
+    bestCostPerThm = costPerThm;
+    weights = minimizeNetCost(costPerThm);
+  }
+  return bestWeights;
+}
+
+/** Finds the charge that breaks the limits least, and returns the limits that it breaks. */
+function findRelaxations(model: LinearModel): LimitRelaxation[] {
+  const slackColumns = model.constraints.map(({ limit }, rowIndex): [null, Column] => [
+    null,
+    [
+      ['objective', 1],
+      [rowIndex, -getRowScale(limit)],
+    ],
+  ]);
+  const materialColumns = [...model.columns].map(([unknown, column], index): [Unknown, Column] => [
+    unknown,
+    [...column, ['objective', TIE_BREAK_COST * (1 + index / model.columns.size)]],
+  ]);
+  const weights = minimizeObjective(model.rows, [...materialColumns, ...slackColumns]);
+  if (!weights) return [];
+  return model.constraints
+    .map((constraint) => ({ limit: constraint.limit, requiredBound: calculateRatio(constraint, weights) }))
+    .filter(({ limit, requiredBound }) => {
+      const violation = limit.side === 'max' ? requiredBound - limit.bound : limit.bound - requiredBound;
+      return Number.isFinite(violation) && violation > RATIO_TOLERANCE;
+    });
+}
+
+/**
+ * Returns the cheapest charge that meets every limit of `problem` with the same net carbon per tonne
+ * of hot metal as the current burden. A failure lists relaxations that together make it feasible; the
+ * list is empty when no relaxation does.
+ */
+export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, LimitRelaxation[]> {
+  const { burden, candidates } = problem;
+  const current = calculateContributions(problem, burden.materials);
+  const hotMetalT = sumBy(current, (contribution) => contribution.hotMetalT);
+  const model = buildModel(problem, sumBy(current, (contribution) => contribution.netCarbonKg) / hotMetalT);
+  const currentCost = sumBy(candidates, ({ pricePerT, chargeKg }) => (pricePerT * chargeKg) / KG_PER_TONNE);
+
+  const weights = minimizeCost(model, problem, currentCost / hotMetalT);
+  if (!weights) return createFailure(findRelaxations(model));
+  const oreKg = (KG_PER_TONNE * hotMetalT) / sumWeighted(model.hotMetalYields, weights);
+  return createSuccess({
+    chargeKg: Object.fromEntries(candidates.map(({ id }, index) => [id, (weights.get(index) ?? 0) * oreKg])),
+    bindingLimits: model.constraints
+      .filter(
+        (constraint) =>
+          Math.abs(calculateRatio(constraint, weights) - constraint.limit.bound) <= RATIO_TOLERANCE,
+      )
+      .map((constraint) => constraint.limit),
+  });
+}

@@ -1,0 +1,67 @@
+import { sumBy } from '@/lib/core/arithmetic';
+import { buildRecord } from '@/lib/core/records';
+import { classifyValue } from '@/lib/core/status';
+import type { Batches } from './batches';
+import {
+  calculatePermeability,
+  RADIAL_ZONES,
+  type Permeability,
+  type RadialZone,
+} from './calculatePermeability';
+import type { BelllessTop, ChargingRing } from './ringLandings';
+import { simulateBurdenDistribution, type BurdenDistribution } from './simulateBurdenDistribution';
+
+export const INDEX_DECIMALS = 1;
+/** Added to each missed target, so that a miss by rounding alone has a positive deviation. */
+const MISS_PENALTY_MM = 0.05;
+const SETUP_WORK_UNITS_PER_RING = 2;
+
+/** Limits of the permeability index in mm. */
+export type ZoneTargets = Record<RadialZone, { min: number; max: number }>;
+
+export interface MatrixProblem {
+  top: BelllessTop;
+  batches: Batches;
+  targets: ZoneTargets;
+}
+
+export interface MatrixAssessment {
+  rings: readonly ChargingRing[];
+  permeability: Permeability;
+  /** The distance of each zone's index from its target. It is 0 when the displayed index is in range. */
+  deviationsMm: Record<RadialZone, number>;
+  totalDeviationMm: number;
+  /** A measure of the simulation's run time, in which solving one ridge is one unit. */
+  workUnits: number;
+}
+
+/** Compares `distribution`, which `rings` form, with the targets of `problem`. */
+export function assessDistribution(
+  { batches, targets }: MatrixProblem,
+  rings: readonly ChargingRing[],
+  distribution: BurdenDistribution,
+): MatrixAssessment {
+  const permeability = calculatePermeability(distribution, batches);
+  const deviationsMm = buildRecord(RADIAL_ZONES, (zone) => {
+    const { indexMm } = permeability[zone];
+    const { min, max } = targets[zone];
+    const { position } = classifyValue(indexMm, INDEX_DECIMALS, { greenMin: min, greenMax: max });
+    return position === 'within' ? 0 : MISS_PENALTY_MM + Math.max(0, min - indexMm, indexMm - max);
+  });
+  return {
+    rings,
+    permeability,
+    deviationsMm,
+    totalDeviationMm: sumBy(RADIAL_ZONES, (zone) => deviationsMm[zone]),
+    workUnits: (distribution.chargeCount + SETUP_WORK_UNITS_PER_RING) * distribution.ringSurfacesM.length,
+  };
+}
+
+/** Simulates `rings` in place of the rings of `problem.top`. Returns null when they give no layers. */
+export function assessMatrix(
+  problem: MatrixProblem,
+  rings: readonly ChargingRing[],
+): MatrixAssessment | null {
+  const distribution = simulateBurdenDistribution({ ...problem.top, rings }, problem.batches);
+  return distribution.isOk ? assessDistribution(problem, rings, distribution.value) : null;
+}

@@ -1,0 +1,98 @@
+import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
+import { KG_PER_TONNE, MM_PER_M } from '@/lib/core/constants';
+import { sumBy } from '@/lib/core/arithmetic';
+
+/** The two batches of a charge, in charging order. */
+export const BATCH_MATERIALS = ['coke', 'ore'] as const;
+export type BatchMaterial = (typeof BATCH_MATERIALS)[number];
+
+interface BulkProperties {
+  densityTPerM3: number;
+  innerSlopeDeg: number;
+  outerSlopeDeg: number;
+  sizeMm: number;
+  sphericity: number;
+  voidage: number;
+}
+
+const LUMP_SHAPE = { innerSlopeDeg: 28, outerSlopeDeg: 32, sphericity: 0.7, voidage: 0.42 };
+const FLUX: BulkProperties = { ...LUMP_SHAPE, densityTPerM3: 1.6, sizeMm: 25 };
+const LUMP_ORE: BulkProperties = { ...LUMP_SHAPE, densityTPerM3: 2.4, sizeMm: 18 };
+
+/** Evidence level: practice. */
+export const BULK_PROPERTIES: Record<MaterialType, BulkProperties> = {
+  coke: {
+    densityTPerM3: 0.5,
+    innerSlopeDeg: 28,
+    outerSlopeDeg: 33,
+    sizeMm: 40,
+    sphericity: 0.75,
+    voidage: 0.5,
+  },
+  sinter: { ...LUMP_SHAPE, densityTPerM3: 1.85, sizeMm: 13, sphericity: 0.65, voidage: 0.45 },
+  pellet: {
+    densityTPerM3: 2.15,
+    innerSlopeDeg: 19,
+    outerSlopeDeg: 24,
+    sizeMm: 11,
+    sphericity: 0.95,
+    voidage: 0.42,
+  },
+  ore: LUMP_ORE,
+  limestone: FLUX,
+  dolomite: FLUX,
+  quartzite: FLUX,
+  other: LUMP_ORE,
+};
+
+export interface SizedMaterial {
+  type: MaterialType;
+  chargeKg: number;
+  /** Mean particle size in mm. */
+  sizeIndex: number;
+}
+
+/** Properties other than mass and volume are means by volume, and 0 for an empty batch. */
+export interface Batch {
+  massT: number;
+  volumeM3: number;
+  sizeMm: number;
+  resistancePerM: number;
+  innerSlopeDeg: number;
+  outerSlopeDeg: number;
+}
+
+export type Batches = Record<BatchMaterial, Batch>;
+
+/** Returns the inertial term of Ergun's equation, 1.75·(1 − ε)/(ε³·φ·d), in 1/m. */
+export function calculateErgunResistance({ type, sizeIndex }: Omit<SizedMaterial, 'chargeKg'>): number {
+  const { voidage, sphericity } = BULK_PROPERTIES[type];
+  return (1.75 * (1 - voidage)) / (voidage ** 3 * sphericity * (sizeIndex / MM_PER_M));
+}
+
+function calculateBulkVolume({ type, chargeKg }: SizedMaterial): number {
+  return chargeKg / KG_PER_TONNE / BULK_PROPERTIES[type].densityTPerM3;
+}
+
+function mixBatch(materials: readonly SizedMaterial[]): Batch {
+  const volumeM3 = sumBy(materials, calculateBulkVolume);
+  const getMean = (getValue: (material: SizedMaterial) => number): number =>
+    sumBy(materials, (material) => (getValue(material) * calculateBulkVolume(material)) / volumeM3);
+  return {
+    massT: sumBy(materials, (material) => material.chargeKg) / KG_PER_TONNE,
+    volumeM3,
+    sizeMm: getMean((material) => material.sizeIndex),
+    resistancePerM: getMean(calculateErgunResistance),
+    innerSlopeDeg: getMean((material) => BULK_PROPERTIES[material.type].innerSlopeDeg),
+    outerSlopeDeg: getMean((material) => BULK_PROPERTIES[material.type].outerSlopeDeg),
+  };
+}
+
+/** Divides one charge into its batches. Every material other than coke is charged with the ore. */
+export function calculateBatches(materials: readonly SizedMaterial[]): Batches {
+  const chargedMaterials = materials.filter((material) => material.chargeKg > 0);
+  return {
+    coke: mixBatch(chargedMaterials.filter((material) => material.type === 'coke')),
+    ore: mixBatch(chargedMaterials.filter((material) => material.type !== 'coke')),
+  };
+}

@@ -1,0 +1,12 @@
+import { IRON_DENSITY_T_PER_M3, SLAG_DENSITY_T_PER_M3 } from '@/lib/core/constants';
+import { calculateLiquidHeight } from '@/lib/engine/operations/hearth/liquidHeight';
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
+
+/** Returns the height of `ironT` and `slagT` in the hearth, as a fraction of taphole to tuyere. */
+export function calculateLevelFraction(ironT: number, slagT: number, profile: FurnaceProfile): number {
+  const hearth = { diameterM: profile.hearthDiameterM, porosity: profile.hearthPorosity };
+  const heightM =
+    calculateLiquidHeight(ironT, IRON_DENSITY_T_PER_M3, hearth) +
+    calculateLiquidHeight(slagT, SLAG_DENSITY_T_PER_M3, hearth);
+  return heightM / profile.tapholeToTuyereM;
+}

@@ -1,0 +1,86 @@
+import { BAND_DEFAULTS, BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
+import { buildResultChangeTable, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
+import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
+import { buildWeightChangeTable } from '@/lib/features/furnace/recipes/weightChanges';
+import { formatEnteredNumber, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { listInputEntries } from '@/lib/inputs/inputEntries';
+import { buildInputsSection } from '@/lib/reports/buildInputsSection';
+import { buildMethodSection } from '@/lib/display/methodNote';
+import type { Report, ReportSection } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import { listShareChanges } from './buildShareChart';
+import { COAL_NAME } from './burdenCost';
+import { listCostAdvice } from './costAdvice';
+import { listCostFigures, listSavingFigures } from './costFigures';
+import { BURDEN_COEFFICIENT_INPUTS, COST_INPUTS } from './costInputs';
+import { COST_METHOD_NOTES } from './costMethod';
+import { buildBindingLimitTable } from './describeLimits';
+import type { CostProposal } from './proposeLeastCost';
+import { getCostDefaults } from './resolveCostProblem';
+
+function buildPriceSection({ currency, coalPricePerT }: CostSettings, proposal: CostProposal): ReportSection {
+  const shareLabels = ['Minimum, %', 'Maximum, %', 'Old, %', 'New, %'];
+  const rows = listShareChanges(proposal).map((change) => [
+    change.name,
+    formatEnteredNumber(change.pricePerT),
+    ...[change.minSharePct, change.maxSharePct, change.oldSharePct, change.newSharePct].map((pct) =>
+      formatNumber(pct, 1),
+    ),
+  ]);
+  if (coalPricePerT !== null)
+    rows.push([COAL_NAME, formatEnteredNumber(coalPricePerT), ...shareLabels.map(() => MISSING_VALUE_TEXT)]);
+  return {
+    kind: 'table',
+    title: 'Prices and shares',
+    columns: [
+      { label: 'Material', weight: 1.8 },
+      ...[`${currency}/t`, ...shareLabels].map((label) => ({ label, isNumeric: true })),
+    ],
+    rows,
+  };
+}
+
+export function buildCostReport(
+  furnaceBurden: FurnaceBurden,
+  settings: CostSettings,
+  proposal: CostProposal,
+): Report {
+  const { furnace, burden } = furnaceBurden;
+  const { current, proposed, problem } = proposal;
+  const { b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax } = BAND_INPUTS;
+  return {
+    title: 'Least-cost burden',
+    subject: furnace.name,
+    sections: [
+      {
+        kind: 'figures',
+        title: 'Materials and coal in the cost of hot metal',
+        figures: [...listSavingFigures(proposal), ...listCostFigures(proposal)],
+      },
+      { kind: 'figures', title: 'New slag', figures: listSummaryFigures(proposed) },
+      { kind: 'advice', title: 'Notes', items: listCostAdvice(furnaceBurden, proposal) },
+      { kind: 'table', title: 'Weights per charge', ...buildWeightChangeTable(proposal.weightChanges) },
+      {
+        kind: 'table',
+        title: 'Limits that bind',
+        ...buildBindingLimitTable(proposal.bindingLimits, problem.candidates),
+      },
+      {
+        kind: 'table',
+        title: 'Before and after',
+        ...buildResultChangeTable(current.result, proposed.result),
+      },
+      buildPriceSection(settings, proposal),
+      buildInputsSection('Limits and output', [
+        ...listInputEntries({ b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax }, burden.bands, BAND_DEFAULTS),
+        ...listInputEntries(COST_INPUTS, settings.inputs, getCostDefaults(furnace, current)),
+      ]),
+      buildInputsSection(
+        'Coke corrections',
+        listInputEntries(BURDEN_COEFFICIENT_INPUTS, settings.coefficients, COEFFICIENT_DEFAULTS),
+      ),
+      buildMethodSection(COST_METHOD_NOTES),
+    ],
+  };
+}

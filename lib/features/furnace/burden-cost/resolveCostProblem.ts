@@ -1,0 +1,101 @@
+import { isFluxType, isOreType } from '@/lib/engine/furnace/burden/materials';
+import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
+import type { CostCandidate, CostProblem } from '@/lib/engine/furnace/burden-cost/costProblem';
+import { clampValue, roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
+import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
+import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
+import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { CostInputKey, CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import type { Material } from '@/lib/storage/tables/furnace/materials';
+import { COST_INPUTS, type ShareKey } from './costInputs';
+
+// Evidence level: practice.
+const ORE_SHARE_MARGIN_PCT = 10;
+const MAX_FLUX_SHARE_PCT = 10;
+const SLAG_MARGIN_KG_PER_THM = 20;
+const OPERATING_DAYS_PER_YEAR = 350;
+
+export type NamedCandidate = CostCandidate & NamedMaterial;
+
+export interface NamedCostProblem extends CostProblem {
+  candidates: readonly NamedCandidate[];
+  annualOutputT: number;
+}
+
+export function getCostDefaults(
+  furnace: Furnace,
+  { result }: BurdenEvaluation,
+): Record<CostInputKey, number> {
+  const { min, max } = COST_INPUTS.slagMaxKgPerThm;
+  return {
+    slagMaxKgPerThm: clampValue(roundToStep(result.slagKgPerThm + SLAG_MARGIN_KG_PER_THM, 10), min, max),
+    annualOutputT: resolveFurnaceProfile(furnace).ratedOutputTpd * OPERATING_DAYS_PER_YEAR,
+  };
+}
+
+/**
+ * The model knows neither the strength of a coke nor the purpose of an other material, so no coke
+ * may grow its share and an other material keeps its own.
+ */
+function getDefaultShareRange({ type }: Material, sharePct: number): [number, number] {
+  if (isOreType(type))
+    return [Math.round(sharePct) - ORE_SHARE_MARGIN_PCT, Math.round(sharePct) + ORE_SHARE_MARGIN_PCT];
+  if (isFluxType(type)) return [0, Math.max(MAX_FLUX_SHARE_PCT, Math.ceil(sharePct))];
+  const shareTenths = roundToDecimals(10 * sharePct, 1);
+  return [type === 'coke' ? 0 : Math.floor(shareTenths) / 10, Math.ceil(shareTenths) / 10];
+}
+
+/** Returns the default limits of `material`, whose current share is `sharePct`. Neither crosses an entered limit. */
+export function getShareDefaults(material: Material, sharePct: number): Record<ShareKey, number> {
+  const [minPct, maxPct] = getDefaultShareRange(material, sharePct);
+  return {
+    minSharePct: clampValue(minPct, 0, material.maxSharePct ?? 100),
+    maxSharePct: clampValue(maxPct, material.minSharePct ?? 0, 100),
+  };
+}
+
+/** Returns whether the optimizer may charge `material`: it has a price, and is not a flux out of stock. */
+export function isCandidate(material: Material): material is Material & { pricePerT: number } {
+  return material.pricePerT !== null && (material.isInStock || !isFluxType(material.type));
+}
+
+/** `current` is the evaluation of `furnaceBurden`. */
+export function resolveCostProblem(
+  { furnace, burden, materials }: FurnaceBurden,
+  settings: CostSettings,
+  current: BurdenEvaluation,
+): NamedCostProblem {
+  const { slagMaxKgPerThm, annualOutputT } = resolveInputs(
+    settings.inputs,
+    getCostDefaults(furnace, current),
+  );
+  const { b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax } = resolveSlagBands(burden);
+  const candidates = materials.flatMap((material, index) => {
+    if (!isCandidate(material)) return [];
+    const resolved = current.inputs.materials[index];
+    const shareDefaults = getShareDefaults(material, calculateSharePct(resolved, current.inputs.materials));
+    return [{ ...resolved, ...resolveInputs(material, shareDefaults), pricePerT: material.pricePerT }];
+  });
+  return {
+    burden: current.inputs,
+    candidates,
+    slagLimits: {
+      b2Min,
+      b2Max,
+      al2o3MaxPct: al2o3GreenMax,
+      mgoMinPct: mgoMin,
+      mgoMaxPct: mgoMax,
+      slagMaxKgPerThm,
+    },
+    cokeCoefficients: resolveInputs<keyof CostSettings['coefficients']>(
+      settings.coefficients,
+      COEFFICIENT_DEFAULTS,
+    ),
+    annualOutputT,
+  };
+}

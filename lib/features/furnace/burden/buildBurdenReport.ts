@@ -1,0 +1,95 @@
+import { ANALYSIS_KEYS, calculateDryMass } from '@/lib/engine/furnace/burden/materials';
+import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
+import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { listInputEntries } from '@/lib/inputs/inputEntries';
+import { buildInputsSection } from '@/lib/reports/buildInputsSection';
+import { buildMethodSection } from '@/lib/display/methodNote';
+import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { Report, ReportSection } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
+import { BAND_DEFAULTS, BAND_INPUTS } from './bandInputs';
+import { listBurdenAdvice } from './burdenAdvice';
+import { listDetailFigures, listHeadlineFigures } from './burdenFigures';
+import { BURDEN_INPUTS } from './burdenInputs';
+import { BURDEN_METHOD_NOTES } from './burdenMethod';
+import type { BurdenEvaluation } from './evaluateBurden';
+import { MATERIAL_INPUTS } from './materialInputs';
+import { getBurdenDefaults, resolveMaterial } from './resolveBurdenInputs';
+
+function buildChargeSection({ furnace, materials }: FurnaceBurden, hotMetalT: number): ReportSection {
+  const rows = materials
+    .filter((material) => material.isCharged)
+    .map((material) => {
+      const resolved = resolveMaterial(material, furnace);
+      const formatCell = (key: MaterialInputKey): string =>
+        (material[key] === null ? '*' : '') + formatNumber(resolved[key], MATERIAL_INPUTS[key].decimals);
+      const dryRate = formatNumber(calculateDryMass(resolved) / hotMetalT, 0);
+      return [
+        material.name,
+        formatCell('chargeKg'),
+        dryRate,
+        ...ANALYSIS_KEYS.map(formatCell),
+        formatCell('moisture'),
+      ];
+    });
+  return {
+    kind: 'table',
+    title: 'Charge and analyses in % (* typical value)',
+    columns: [
+      { label: 'Material', weight: 1.9 },
+      { label: 'Wet kg', isNumeric: true, weight: 1.25 },
+      { label: 'Dry kg/t', isNumeric: true, weight: 1.25 },
+      ...ANALYSIS_KEYS.map((key) => ({ label: MATERIAL_INPUTS[key].label, isNumeric: true })),
+      { label: 'Moisture', isNumeric: true, weight: 1.3 },
+    ],
+    rows,
+  };
+}
+
+function buildSlagSection({ result, slag, overriddenOxides }: BurdenEvaluation): ReportSection {
+  const calculatedRow = ['Calculated', ...SLAG_OXIDES.map((oxide) => formatNumber(result.slagPct[oxide], 1))];
+  const enteredRow = [
+    'Entered (sets the status)',
+    ...SLAG_OXIDES.map((oxide) =>
+      overriddenOxides.includes(oxide) ? formatNumber(slag.compositionPct[oxide], 1) : MISSING_VALUE_TEXT,
+    ),
+  ];
+  return {
+    kind: 'table',
+    title: 'Slag analysis',
+    columns: [
+      { label: 'Source', weight: 2 },
+      ...SLAG_OXIDES.map((oxide) => ({ label: `${MATERIAL_INPUTS[oxide].label}, %`, isNumeric: true })),
+    ],
+    rows: overriddenOxides.length > 0 ? [calculatedRow, enteredRow] : [calculatedRow],
+  };
+}
+
+export function buildBurdenReport(furnaceBurden: FurnaceBurden, evaluation: BurdenEvaluation): Report {
+  const { furnace, burden } = furnaceBurden;
+  const slagFigures = Object.values(evaluation.checks)
+    .filter((check) => check !== null)
+    .map(describeRangeCheck);
+  return {
+    title: 'Burden and charge',
+    subject: furnace.name,
+    sections: [
+      {
+        kind: 'figures',
+        title: 'Per charge and per tonne of hot metal',
+        figures: [...listHeadlineFigures(evaluation.result), ...listDetailFigures(evaluation)],
+      },
+      { kind: 'figures', title: 'Slag checks', figures: slagFigures },
+      { kind: 'advice', title: 'Advice', items: listBurdenAdvice(evaluation) },
+      buildChargeSection(furnaceBurden, evaluation.result.hmPerChargeT),
+      buildSlagSection(evaluation),
+      buildInputsSection(
+        'Coal, dust and hot metal',
+        listInputEntries(BURDEN_INPUTS, burden.inputs, getBurdenDefaults(burden.inputs)),
+      ),
+      buildInputsSection('Slag bands', listInputEntries(BAND_INPUTS, burden.bands, BAND_DEFAULTS)),
+      buildMethodSection(BURDEN_METHOD_NOTES),
+    ],
+  };
+}

@@ -1,0 +1,95 @@
+import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import { formatNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { Figure, TableData } from '@/lib/reports/report';
+import type { BurdenEvaluation } from './evaluateBurden';
+import type { SlagChecks } from './slagChecks';
+
+export function listHeadlineFigures(result: BurdenResult): Figure[] {
+  return [
+    { label: 'Hot metal', value: formatNumber(result.hmPerChargeT, 1), unit: 't' },
+    { label: 'Slag', value: formatNumber(result.slagKgPerThm, 0), unit: 'kg/t' },
+    { label: 'Coke', value: formatNumber(result.cokeKgPerThm, 0), unit: 'kg/t' },
+  ];
+}
+
+export function listSlagFigures({ b2, al2o3, mgo }: SlagChecks): Figure[] {
+  return [
+    { ...describeRangeCheck(b2), label: 'B2' },
+    { ...describeRangeCheck(al2o3), label: 'Al₂O₃' },
+    { ...describeRangeCheck(mgo), label: 'MgO' },
+  ];
+}
+
+export function listSummaryFigures({
+  checks,
+  result,
+}: Pick<BurdenEvaluation, 'checks' | 'result'>): Figure[] {
+  return [
+    ...listSlagFigures(checks),
+    { label: 'Slag', value: formatNumber(result.slagKgPerThm, 0), unit: 'kg/t' },
+  ];
+}
+
+/** Returns the results without a range bar, including those whose check does not apply to this slag. */
+export function listDetailFigures({ result, slag, checks }: BurdenEvaluation): Figure[] {
+  const figures: Figure[] = [
+    { label: 'Fuel rate', value: formatNumber(result.fuelKgPerThm, 0), unit: 'kg/t' },
+    { label: 'Ore rate', value: formatNumber(result.oreKgPerThm, 0), unit: 'kg/t' },
+    { label: 'Flux rate', value: formatNumber(result.fluxKgPerThm, 0), unit: 'kg/t' },
+    { label: 'Slag/charge', value: formatNumber(result.slagPerChargeKg / KG_PER_TONNE, 1), unit: 't' },
+    { label: 'Basicity B4', value: formatNumber(slag.b4, 2) },
+  ];
+  if (!checks.mgoToAl2o3) figures.push({ label: 'MgO/Al₂O₃', value: formatNumber(slag.mgoToAl2o3, 2) });
+  if (!checks.liquidus) figures.push({ label: 'Liquidus', value: MISSING_VALUE_TEXT, note: 'Out of range' });
+  if (!checks.viscosity) {
+    figures.push({
+      label: 'Viscosity',
+      value: MISSING_VALUE_TEXT,
+      note: checks.liquidus ? 'Not fully liquid at 1,500 °C' : 'Out of range',
+    });
+  }
+  return figures;
+}
+
+/** Returns the two values and their difference. The difference is that of the values as displayed. */
+export function formatChange(oldValue: number, newValue: number, decimals: number): [string, string, string] {
+  const difference = roundToDecimals(newValue, decimals) - roundToDecimals(oldValue, decimals);
+  return [
+    formatNumber(oldValue, decimals),
+    formatNumber(newValue, decimals),
+    difference === 0 ? MISSING_VALUE_TEXT : formatSignedNumber(difference, decimals),
+  ];
+}
+
+export function listChangeColumns(subjectLabel: string): TableData['columns'] {
+  return [
+    { label: subjectLabel, weight: 1.5 },
+    { label: 'Old', isNumeric: true },
+    { label: 'New', isNumeric: true },
+    { label: 'Change', isNumeric: true, weight: 1.1 },
+  ];
+}
+
+export function buildResultChangeTable(oldResult: BurdenResult, newResult: BurdenResult): TableData {
+  const buildRow = (
+    label: string,
+    decimals: number,
+    getValue: (result: BurdenResult) => number,
+  ): string[] => [label, ...formatChange(getValue(oldResult), getValue(newResult), decimals)];
+  return {
+    columns: listChangeColumns('Calculated'),
+    rows: [
+      buildRow('B2', 2, (result) => result.b2),
+      buildRow('B4', 2, (result) => result.b4),
+      buildRow('Al₂O₃, %', 1, (result) => result.slagPct.al2o3),
+      buildRow('MgO, %', 1, (result) => result.slagPct.mgo),
+      buildRow('Slag, kg/t', 0, (result) => result.slagKgPerThm),
+      buildRow('Coke, kg/t', 0, (result) => result.cokeKgPerThm),
+      buildRow('Fuel, kg/t', 0, (result) => result.fuelKgPerThm),
+      buildRow('Hot metal, t', 1, (result) => result.hmPerChargeT),
+    ],
+  };
+}

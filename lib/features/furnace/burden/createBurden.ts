@@ -1,0 +1,37 @@
+import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
+import { createId } from '@/lib/storage/createId';
+import { burdenSchema, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { materialSchema, type Material } from '@/lib/storage/tables/furnace/materials';
+import { MATERIAL_TYPE_LABELS } from './materialInputs';
+
+const STARTING_MATERIAL_TYPES = [
+  'sinter',
+  'pellet',
+  'ore',
+  'coke',
+  'limestone',
+  'dolomite',
+  'quartzite',
+] as const;
+
+/** Returns an unsaved material with empty inputs, and a name that differs from those of `existingMaterials`. */
+export function createMaterial(
+  furnaceId: string,
+  type: MaterialType,
+  existingMaterials: readonly Material[] = [],
+): Material {
+  const existingNames = new Set(existingMaterials.map((material) => material.name));
+  let name = MATERIAL_TYPE_LABELS[type];
+  for (let suffix = 2; existingNames.has(name); suffix += 1) name = `${MATERIAL_TYPE_LABELS[type]} ${suffix}`;
+  return materialSchema.parse({ id: createId(), furnaceId, name, type });
+}
+
+/** Returns the default burden for `furnace`. Limestone is in stock but not in the charge. */
+export function createStartingBurden(furnace: Furnace): FurnaceBurden {
+  const materials = STARTING_MATERIAL_TYPES.map((type) => ({
+    ...createMaterial(furnace.id, type),
+    isCharged: type !== 'limestone',
+  }));
+  return { furnace, burden: burdenSchema.parse({ id: furnace.id, furnaceId: furnace.id }), materials };
+}

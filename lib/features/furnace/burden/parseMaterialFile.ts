@@ -1,0 +1,17 @@
+import type { Result } from '@/lib/core/result';
+import type { ProgressListener } from '@/lib/import/cells';
+import type { ImportFailure } from '@/lib/import/importFailure';
+import type { MaterialSchema } from '@/lib/import/importTarget';
+import { detectMaterialTable, type MaterialTable } from '@/lib/import/materials/detectMaterialTable';
+import { findFileTables } from '@/lib/import/findFileTables';
+import { BURDEN_SCHEMA } from './burdenSchema';
+
+/** Returns the material tables of a file, best first. It needs no React Native module. */
+export function parseMaterialFile(
+  bytes: Uint8Array,
+  fileName: string,
+  schema: MaterialSchema = BURDEN_SCHEMA,
+  onProgress?: ProgressListener,
+): Promise<Result<MaterialTable[], ImportFailure>> {
+  return findFileTables(bytes, fileName, (sources) => detectMaterialTable(sources, schema), onProgress);
+}

@@ -1,0 +1,102 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import type { SlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
+import type { SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
+import { getWorstStatus, type Band, type Status } from '@/lib/core/status';
+import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
+import type { SlagBands } from './bandInputs';
+
+/** A null check has no value or no applicable band. */
+export interface SlagChecks {
+  b2: RangeCheck;
+  al2o3: RangeCheck;
+  mgo: RangeCheck;
+  mgoToAl2o3: RangeCheck | null;
+  liquidus: RangeCheck | null;
+  viscosity: RangeCheck | null;
+}
+
+/** Published guidance (Shen 2020). It does not cover slag below 15 % Al2O3. */
+function getMgoToAl2o3Band(al2o3Pct: number): Band | null {
+  const displayedPct = roundToDecimals(al2o3Pct, 1);
+  if (displayedPct < 15) return null;
+  return displayedPct < 17 ? { greenMin: 0.4, greenMax: 0.5 } : { greenMin: 0.45, greenMax: 0.55 };
+}
+
+/** Checks `slag` against `bands`. A check that depends on one of `overriddenOxides` is marked as entered. */
+export function buildSlagChecks(
+  slag: SlagProperties,
+  bands: SlagBands,
+  overriddenOxides: readonly SlagOxide[] = [],
+): SlagChecks {
+  const getNote = (...oxides: SlagOxide[]): string | undefined =>
+    oxides.some((oxide) => overriddenOxides.includes(oxide)) ? 'entered' : undefined;
+  const { b2Min, b2Max, b2Margin, al2o3GreenMax, al2o3AmberMax, mgoMin, mgoMax } = bands;
+  const ratioBand = getMgoToAl2o3Band(slag.compositionPct.al2o3);
+  return {
+    b2: {
+      label: 'Basicity B2',
+      value: slag.b2,
+      decimals: 2,
+      unit: '',
+      note: getNote('cao', 'sio2'),
+      band: { greenMin: b2Min, greenMax: b2Max, amberMin: b2Min - b2Margin, amberMax: b2Max + b2Margin },
+      scale: [b2Min - 0.2, b2Max + 0.2],
+    },
+    al2o3: {
+      label: 'Slag Al₂O₃',
+      value: slag.compositionPct.al2o3,
+      decimals: 1,
+      unit: '%',
+      note: getNote('al2o3'),
+      band: { greenMax: al2o3GreenMax, amberMax: al2o3AmberMax },
+      scale: [al2o3GreenMax - 6, al2o3AmberMax + 3],
+    },
+    mgo: {
+      label: 'Slag MgO',
+      value: slag.compositionPct.mgo,
+      decimals: 1,
+      unit: '%',
+      note: getNote('mgo'),
+      band: { greenMin: mgoMin, greenMax: mgoMax },
+      scale: [mgoMin - 3, mgoMax + 3],
+    },
+    mgoToAl2o3:
+      slag.mgoToAl2o3 === null || ratioBand === null
+        ? null
+        : {
+            label: 'MgO/Al₂O₃',
+            value: slag.mgoToAl2o3,
+            decimals: 2,
+            unit: '',
+            band: ratioBand,
+            scale: [0.25, 0.7],
+          },
+    liquidus:
+      slag.liquidusC === null
+        ? null
+        : {
+            label: 'Liquidus',
+            value: slag.liquidusC,
+            decimals: 0,
+            unit: '°C',
+            band: { greenMax: bands.liquidusMaxC },
+            scale: [1280, 1580],
+          },
+    viscosity:
+      slag.viscosityPaS === null
+        ? null
+        : {
+            label: 'Viscosity, 1,500 °C',
+            value: slag.viscosityPaS,
+            decimals: 2,
+            unit: 'Pa·s',
+            band: { greenMin: bands.viscosityMinPaS, greenMax: bands.viscosityMaxPaS },
+            scale: [0, bands.viscosityMinPaS + bands.viscosityMaxPaS],
+          },
+  };
+}
+
+/** Returns the worst status of B2, Al2O3 and MgO. */
+export function getSlagStatus({ b2, al2o3, mgo }: SlagChecks): Status {
+  return getWorstStatus([b2, al2o3, mgo].map((check) => classifyRangeCheck(check).status));
+}

@@ -1,0 +1,90 @@
+import type { Batches } from '@/lib/engine/furnace/charging/batches';
+import {
+  listRingLandings,
+  type FurnaceTop,
+  type RingLanding,
+} from '@/lib/engine/furnace/charging/ringLandings';
+import {
+  findDistributionFailure,
+  simulateBurdenDistribution,
+  type BurdenDistribution,
+  type DistributionFailure,
+} from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
+import { createFailure, type Result } from '@/lib/core/result';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
+import { resolveBatches, resolveFurnaceTop } from './resolveCharging';
+
+export type ChargingFailure = DistributionFailure | 'bellTooWide';
+
+export interface ChargingEvaluation {
+  profile: FurnaceProfile;
+  top: FurnaceTop;
+  batches: Batches;
+  /** Available even when a batch is empty or has no turns. */
+  landings: RingLanding[];
+  distribution: Result<BurdenDistribution, ChargingFailure>;
+}
+
+export const CHARGING_FAILURE_MESSAGES: Record<ChargingFailure, { title: string; text: string }> = {
+  noCoke: {
+    title: 'No coke in the charge',
+    text: 'The layers come from the burden. Add coke to it, or switch it back in.',
+  },
+  noOre: {
+    title: 'No ore in the charge',
+    text: 'The layers come from the burden. Add sinter, pellet or lump ore to it, or switch one back in.',
+  },
+  noCokeTurns: {
+    title: 'The coke has no turns',
+    text: 'Give at least one coke ring a turn, or start from a preset.',
+  },
+  noOreTurns: {
+    title: 'The ore has no turns',
+    text: 'Give at least one ore ring a turn, or start from a preset.',
+  },
+  bellTooWide: {
+    title: 'The bell does not fit',
+    text: 'The bell must be narrower than the throat. Check both diameters.',
+  },
+};
+
+function isBellTooWide(top: FurnaceTop): boolean {
+  return top.topType === 'bell' && top.bellDiameterM >= top.throatDiameterM;
+}
+
+/** Returns the reason that `top` and `batches` give no layers, or null. It runs no simulation. */
+export function findChargingFailure(top: FurnaceTop, batches: Batches): ChargingFailure | null {
+  return isBellTooWide(top) ? 'bellTooWide' : findDistributionFailure(listRingLandings(top), batches);
+}
+
+/** Resolves `settings` and simulates the layers that `batches` form. */
+export function evaluateCharging(
+  settings: MatrixSettings,
+  topType: FurnaceTop['topType'],
+  profile: FurnaceProfile,
+  batches: Batches,
+): ChargingEvaluation {
+  const top = resolveFurnaceTop(settings, topType, profile.throatDiameterM);
+  if (isBellTooWide(top)) {
+    return { profile, top, batches, landings: [], distribution: createFailure('bellTooWide') };
+  }
+  const distribution = simulateBurdenDistribution(top, batches);
+  return { profile, top, batches, landings: listRingLandings(top), distribution };
+}
+
+/** Evaluates `settings` with the furnace's own profile and current burden. */
+export function evaluateFurnaceCharging(
+  furnaceBurden: FurnaceBurden,
+  settings: MatrixSettings,
+): ChargingEvaluation {
+  const { furnace } = furnaceBurden;
+  return evaluateCharging(
+    settings,
+    furnace.topType,
+    resolveFurnaceProfile(furnace),
+    resolveBatches(furnaceBurden),
+  );
+}

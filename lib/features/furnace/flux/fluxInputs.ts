@@ -1,0 +1,71 @@
+import type { FluxTargets } from '@/lib/engine/furnace/flux/solveFluxBalance';
+import { clampValue, roundToDecimals } from '@/lib/core/arithmetic';
+import { BAND_DEFAULTS, type SlagBands } from '@/lib/features/furnace/burden/bandInputs';
+import burdenDefaults from '@/lib/features/furnace/burden/burdenDefaults.json';
+import { MASS_BALANCE_NOTE } from '@/lib/features/furnace/burden/burdenMethod';
+import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { MethodNote } from '@/lib/display/methodNote';
+
+const PLANT_STANDARD = 'Your plant’s slag standard.';
+const AL2O3_MARGIN_PCT = BAND_DEFAULTS.al2o3GreenMax - burdenDefaults.fluxTargets.al2o3CeilingPct;
+
+export const FLUX_TARGET_INPUTS: InputDefinitions<keyof FluxTargets> = {
+  b2: {
+    label: 'Target B2',
+    unit: '',
+    min: 0.5,
+    max: 2,
+    decimals: 2,
+    defaultValue: '1.10, kept inside the furnace’s green band',
+    help: {
+      meaning: 'The slag basicity, CaO ÷ SiO₂, that the fluxes must give.',
+      source: PLANT_STANDARD,
+      effect: 'A higher target takes more limestone or less quartzite.',
+    },
+  },
+  mgoPct: {
+    label: 'Target MgO',
+    unit: '%',
+    min: 0,
+    max: 40,
+    decimals: 1,
+    defaultValue: '8 %, kept inside the furnace’s green band',
+    help: {
+      meaning: 'The slag magnesia that the fluxes must give.',
+      source: PLANT_STANDARD,
+      effect: 'A higher target takes more dolomite.',
+    },
+  },
+  al2o3CeilingPct: {
+    label: 'Al₂O₃ ceiling',
+    unit: '%',
+    min: 0,
+    max: 40,
+    decimals: 1,
+    defaultValue: '0.2 points below the furnace’s green limit, usually 17.8 %',
+    help: {
+      meaning: 'The most alumina that the slag may hold. The result may be lower.',
+      source: PLANT_STANDARD,
+      effect: 'A lower ceiling takes more of every flux, and the extra slag costs coke.',
+    },
+  },
+};
+
+/** Returns default targets that lie inside the green `bands` of the furnace. */
+export function getFluxTargetDefaults(bands: SlagBands): FluxTargets {
+  return {
+    b2: clampValue(burdenDefaults.fluxTargets.b2, bands.b2Min, bands.b2Max),
+    mgoPct: clampValue(burdenDefaults.fluxTargets.mgoPct, bands.mgoMin, bands.mgoMax),
+    al2o3CeilingPct: Math.max(0, roundToDecimals(bands.al2o3GreenMax - AL2O3_MARGIN_PCT, 1)),
+  };
+}
+
+export const FLUX_METHOD_NOTES: readonly MethodNote[] = [
+  {
+    title: 'Flux balance',
+    evidence: 'derived',
+    text: 'A linear program finds the least total flux, with no negative weight, that meets all three conditions. Alumina is a ceiling and not a fixed target, so a slag that is already below it is not diluted. Weights are wet and rounded to 1 kg.',
+    formula: 'CaO = B2 × SiO₂\nMgO = target × slag\nAl₂O₃ ≤ ceiling × slag',
+  },
+  MASS_BALANCE_NOTE,
+];

@@ -1,0 +1,112 @@
+import { roundToDecimals, roundToStep, sumBy } from '@/lib/core/arithmetic';
+import { getKeys } from '@/lib/core/records';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import { classifyRangeCheck } from '@/lib/display/rangeCheck';
+import type { Advice } from '@/lib/reports/report';
+import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
+import type { BlastChecks } from './blastChecks';
+import type { BlastEvaluation } from './evaluateBlast';
+
+const CHECK_ADVICE: Record<keyof BlastChecks, { low?: string; high?: string }> = {
+  flame: {
+    low: 'The flame is cool, so coal may not burn out and the hearth may lose heat. Add oxygen or blast temperature, or cut steam or coal.',
+    high: 'The flame is hot, which raises silicon and can make the burden hang. Add coal or steam, or cut oxygen.',
+  },
+  topGas: {
+    low: 'The top is cold, so the burden dries late and water can condense. Cut oxygen, add coal or charge drier materials.',
+    high: 'The top is hot, which wastes heat and strains the top equipment. More oxygen or hotter blast cools it.',
+  },
+  utilization: {
+    low: 'Much of the CO leaves unused. Review the charging pattern and the fines in the burden.',
+  },
+  velocity: {
+    low: 'The blast is too slow to reach the centre. Check the tuyere diameter entered, then consider narrower or fewer tuyeres.',
+    high: 'The blast is fast enough to break coke in the raceway. Check the tuyere diameter entered, then consider wider tuyeres or higher pressure.',
+  },
+  boshGas: {
+    high: 'There is a lot of gas for this hearth, which risks hanging and channelling. Add oxygen or lower the output.',
+  },
+};
+
+const FLAME_FORMULA_RANGE_C = { min: 1900, max: 2300 };
+const MIN_PROVEN_COKE_KG_PER_THM = 250;
+const MAX_COAL_TOTAL_PCT = 101.5;
+/** A smaller gap between the calculated and the charged coke rate is within weighing error. */
+const MIN_COKE_GAP_KG_PER_THM = 5;
+
+function listCheckAdvice(checks: BlastChecks): Advice[] {
+  return getKeys(checks).flatMap((key) => {
+    const { status, position } = classifyRangeCheck(checks[key]);
+    const text = position === 'within' ? undefined : CHECK_ADVICE[key][position];
+    return text ? [{ tone: status, text }] : [];
+  });
+}
+
+function listValidityAdvice({ inputs: { burden, conditions }, result }: BlastEvaluation): Advice[] {
+  const advice: Advice[] = [];
+  if (result.cokeKgPerThm < MIN_PROVEN_COKE_KG_PER_THM) {
+    advice.push({
+      tone: 'amber',
+      text: `The heat balances, but below about ${MIN_PROVEN_COKE_KG_PER_THM} kg/t there is too little coke to keep the burden open to gas.`,
+    });
+  }
+  const coalTotalPct =
+    burden.coal.c + conditions.coalHPct + conditions.coalOPct + conditions.coalNPct + conditions.coalAshPct;
+  if (burden.coalKgPerThm > 0 && coalTotalPct > MAX_COAL_TOTAL_PCT) {
+    advice.push({
+      tone: 'amber',
+      text: `Coal C, H, O, N and ash add up to ${formatQuantity(coalTotalPct, 1, '%')}. Check the fuel analysis.`,
+    });
+  }
+  const flameC = roundToDecimals(result.flameTemperatureC, 0);
+  if (flameC < FLAME_FORMULA_RANGE_C.min || flameC > FLAME_FORMULA_RANGE_C.max) {
+    advice.push({
+      tone: 'neutral',
+      text: 'The flame formula holds from 1,900 to 2,300\u00A0°C. Outside that, read it as a direction only.',
+    });
+  }
+  return advice;
+}
+
+/** It gives no charge weight, because the default heat losses can be far from those of a furnace. */
+function listUncalibratedAdvice({ result, massBalance }: BlastEvaluation): Advice[] {
+  const gapKgPerThm = Math.round(result.cokeKgPerThm) - Math.round(massBalance.cokeKgPerThm);
+  if (Math.abs(gapKgPerThm) < MIN_COKE_GAP_KG_PER_THM) return [];
+  const gapText = `${formatQuantity(Math.abs(gapKgPerThm), 0, 'kg/t')} ${gapKgPerThm > 0 ? 'more' : 'less'}`;
+  const chargedText = formatQuantity(massBalance.cokeKgPerThm, 0, 'kg/t');
+  return [
+    {
+      tone: 'info',
+      text: `The balance needs ${gapText} coke than the ${chargedText} in the burden. Calibrate before you act on that.`,
+    },
+  ];
+}
+
+/**
+ * It gives a change in weight and not a weight, because a reported coke rate and the rate of the
+ * burden often differ by a constant accounting error.
+ */
+function listCalibratedAdvice(
+  { inputs, result, massBalance }: BlastEvaluation,
+  baseline: Baseline,
+): Advice[] {
+  const chargedKg = sumBy(inputs.burden.materials, (material) =>
+    material.type === 'coke' ? material.chargeKg : 0,
+  );
+  const changeKgPerThm = result.cokeKgPerThm - baseline.operation.cokeKgPerThm;
+  const changeKg = roundToStep((chargedKg * changeKgPerThm) / massBalance.cokeKgPerThm, 10);
+  if (changeKg === 0) return [];
+  const changeText = `${formatQuantity(Math.abs(changeKg), 0, 'kg')} ${changeKg > 0 ? 'more' : 'less'}`;
+  return [
+    { tone: 'info', text: `A charge of this size needs about ${changeText} wet coke than at the baseline.` },
+  ];
+}
+
+export function listBlastAdvice(evaluation: BlastEvaluation): Advice[] {
+  const { checks, baseline } = evaluation;
+  return [
+    ...listCheckAdvice(checks),
+    ...listValidityAdvice(evaluation),
+    ...(baseline ? listCalibratedAdvice(evaluation, baseline) : listUncalibratedAdvice(evaluation)),
+  ];
+}

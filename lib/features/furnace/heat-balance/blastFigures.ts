@@ -1,0 +1,124 @@
+import { getKeys } from '@/lib/core/records';
+import { formatChange } from '@/lib/features/furnace/burden/burdenFigures';
+import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { Figure, TableData } from '@/lib/reports/report';
+import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
+import type { BlastResult } from './calculateBlast';
+import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';
+
+export function listFuelFigures({
+  result,
+  baseline,
+}: Pick<BlastEvaluation, 'result' | 'baseline'>): Figure[] {
+  function buildFigure(
+    label: string,
+    key: 'cokeKgPerThm' | 'fuelKgPerThm' | 'airNm3min',
+    unit: string,
+  ): Figure {
+    const figure = { label, value: formatNumber(result[key], 0), unit };
+    if (!baseline) return figure;
+    const [baselineText, , changeText] = formatChange(baseline.operation[key], result[key], 0);
+    return {
+      ...figure,
+      note: changeText === MISSING_VALUE_TEXT ? 'At baseline' : `${changeText} on ${baselineText}`,
+    };
+  }
+  return [
+    buildFigure('Coke', 'cokeKgPerThm', 'kg/t'),
+    buildFigure('Fuel', 'fuelKgPerThm', 'kg/t'),
+    buildFigure('Blast', 'airNm3min', 'Nm³/min'),
+  ];
+}
+
+export function listBlastSummaryFigures(evaluation: BlastEvaluation): Figure[] {
+  const [coke, fuel] = listFuelFigures(evaluation);
+  const { flame, topGas } = evaluation.checks;
+  return [coke, fuel, { ...describeRangeCheck(flame), label: 'Flame' }, describeRangeCheck(topGas)];
+}
+
+export function listTuyereFigures(result: BlastResult): Figure[] {
+  return [
+    { label: 'Bosh gas', value: formatNumber(result.boshGasNm3min, 0), unit: 'Nm³/min' },
+    { label: 'Oxygen flow', value: formatNumber(result.oxygenNm3h, 0), unit: 'Nm³/h' },
+    { label: 'Air per tonne', value: formatNumber(result.airNm3PerThm, 0), unit: 'Nm³/t' },
+    { label: 'Oxygen per tonne', value: formatNumber(result.oxygenNm3PerThm, 0), unit: 'Nm³/t' },
+    { label: 'Energy per tuyere', value: formatNumber(result.blastEnergyKw, 0), unit: 'kW' },
+    { label: 'Raceway, roughly', value: formatNumber(result.racewayDepthM, 1), unit: 'm' },
+  ];
+}
+
+export function listTopGasFigures({ topGasPct, topGasNm3PerThm }: BlastResult): Figure[] {
+  return [
+    { label: 'CO', value: formatNumber(topGasPct.co, 1), unit: '%' },
+    { label: 'CO₂', value: formatNumber(topGasPct.co2, 1), unit: '%' },
+    { label: 'H₂', value: formatNumber(topGasPct.h2, 1), unit: '%' },
+    { label: 'N₂', value: formatNumber(topGasPct.n2, 1), unit: '%' },
+    { label: 'Volume', value: formatNumber(topGasNm3PerThm, 0), unit: 'Nm³/t' },
+  ];
+}
+
+export function listRistFigures({ inputs, result }: BlastEvaluation): Figure[] {
+  return [
+    { label: 'Efficiency', value: formatNumber(inputs.conditions.shaftEfficiencyPct, 1), unit: '%' },
+    { label: 'Slope', value: formatNumber(result.ristLine.slope, 2) },
+    { label: 'Direct reduction', value: formatNumber(result.directReductionPct, 1), unit: '%' },
+  ];
+}
+
+/** Null `parameters` give the same figures without values. */
+export function listParameterFigures(parameters: Baseline['parameters'] | null): Figure[] {
+  return [
+    { label: 'Efficiency', value: formatNumber(parameters && parameters.shaftEfficiencyPct, 1), unit: '%' },
+    {
+      label: 'Lower loss',
+      value: formatNumber(parameters && parameters.lowerHeatLossMjPerThm, 0),
+      unit: 'MJ/t',
+    },
+    {
+      label: 'Upper loss',
+      value: formatNumber(parameters && parameters.upperHeatLossMjPerThm, 0),
+      unit: 'MJ/t',
+    },
+  ];
+}
+
+const OPERATION_ROWS: Record<keyof Baseline['operation'], [label: string, decimals: number]> = {
+  cokeKgPerThm: ['Coke, kg/t', 1],
+  coalKgPerThm: ['Coal, kg/t', 1],
+  fuelKgPerThm: ['Fuel, kg/t', 1],
+  outputTpd: ['Output, t/d', 0],
+  blastTemperatureC: ['Blast, °C', 0],
+  oxygenEnrichmentPct: ['Oxygen, %', 2],
+  blastHumidityGPerNm3: ['Humidity, g/Nm³', 1],
+  hotMetalSiPct: ['Silicon, %', 2],
+  hotMetalTemperatureC: ['Hot metal, °C', 0],
+  fluxKgPerThm: ['Flux, kg/t', 0],
+  slagKgPerThm: ['Slag, kg/t', 0],
+  airNm3min: ['Blast, Nm³/min', 0],
+  flameTemperatureC: ['Flame, °C', 0],
+  topGasTemperatureC: ['Top gas, °C', 0],
+  coUtilizationPct: ['Utilisation, %', 1],
+};
+
+/** Returns a row for each input and result that differs from `baseline` as displayed. */
+export function buildBaselineTable(baseline: Baseline, evaluation: BlastEvaluation): TableData {
+  const operation = summarizeOperation(evaluation);
+  return {
+    columns: [
+      { label: 'Figure', weight: 1.7 },
+      { label: 'Base', isNumeric: true },
+      { label: 'Now', isNumeric: true },
+      { label: 'Change', isNumeric: true, weight: 1.1 },
+    ],
+    rows: getKeys(OPERATION_ROWS).flatMap((key) => {
+      const [label, decimals] = OPERATION_ROWS[key];
+      const [baselineText, currentText, changeText] = formatChange(
+        baseline.operation[key],
+        operation[key],
+        decimals,
+      );
+      return baselineText === currentText ? [] : [[label, baselineText, currentText, changeText]];
+    }),
+  };
+}

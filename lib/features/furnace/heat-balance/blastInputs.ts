@@ -1,0 +1,273 @@
+import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { InputEntry } from '@/lib/inputs/inputEntries';
+import {
+  MODEL_PARAMETER_KEYS,
+  type BlastInputKey,
+  type BlastSettings,
+} from '@/lib/storage/tables/furnace/blastSettings';
+import blastDefaults from './blastDefaults.json';
+import type { OreInputKey } from './resolveBlastInputs';
+
+const defaults = blastDefaults.conditions;
+const HEAT_LOSS = { unit: 'MJ/t', min: 0, max: 3000, decimals: 0 };
+const FROM_CALIBRATION = '“Calibrate to my furnace” works it out from one measured period.';
+
+function defineFuelAnalysis(
+  label: string,
+  defaultValue: number,
+  max: number,
+  meaning: string,
+  effect: string,
+): InputDefinition {
+  const help = { meaning, source: 'The laboratory or supplier analysis of the fuel.', effect };
+  return { label, unit: '%', min: 0, max, decimals: 1, defaultValue, help };
+}
+
+export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
+  outputTpd: {
+    label: 'Daily output',
+    unit: 't/d',
+    min: 50,
+    max: 20_000,
+    decimals: 0,
+    defaultValue: 'The rated output of the furnace',
+    aliases: ['Production', 'Output'],
+    help: {
+      meaning: 'The hot metal that the furnace makes in 24 hours on blast.',
+      source: 'The production report, corrected for time off blast.',
+      effect: 'Blast volume, bosh gas and tuyere velocity. It changes no rate per tonne.',
+    },
+  },
+  blastTemperatureC: {
+    label: 'Blast temperature',
+    unit: '°C',
+    min: 500,
+    max: 1400,
+    decimals: 0,
+    defaultValue: defaults.blastTemperatureC,
+    aliases: ['HBT', 'Hot blast temperature'],
+    help: {
+      meaning: 'The temperature of the hot blast as it reaches the tuyeres.',
+      source: 'The thermocouple in the hot blast main.',
+      effect: '100 °C more saves 9 to 12 kg of coke per tonne and makes the flame hotter.',
+    },
+  },
+  oxygenEnrichmentPct: {
+    label: 'Oxygen enrichment',
+    unit: '%',
+    min: 0,
+    max: 20,
+    decimals: 2,
+    defaultValue: defaults.oxygenEnrichmentPct,
+    aliases: ['O2 enrichment'],
+    help: {
+      meaning:
+        'Oxygen in the dry blast above the 21 % of air. A blast with 25 % oxygen has an enrichment of 4 %.',
+      source: 'The cold blast analyser, or 78.5 × oxygen flow ÷ (air flow + oxygen flow).',
+      effect: 'A hotter flame, less gas per tonne and a colder top.',
+    },
+  },
+  blastHumidityGPerNm3: {
+    label: 'Blast humidity',
+    unit: 'g/Nm³',
+    min: 0,
+    max: 100,
+    decimals: 0,
+    defaultValue: defaults.blastHumidityGPerNm3,
+    aliases: ['Blast moisture'],
+    help: {
+      meaning: 'Water in the blast, natural and added as steam, per Nm³ of dry air.',
+      source: 'The hygrometer in the cold blast main.',
+      effect: '10 g more costs about 6 kg of coke per tonne and cools the flame.',
+    },
+  },
+  hotMetalTemperatureC: {
+    label: 'Hot metal temperature',
+    unit: '°C',
+    min: 1300,
+    max: 1600,
+    decimals: 0,
+    defaultValue: defaults.hotMetalTemperatureC,
+    aliases: ['HMT'],
+    help: {
+      meaning: 'The temperature of the iron at the taphole. Slag is taken as 40 °C hotter.',
+      source: 'The dip thermocouple in the main runner.',
+      effect: 'The heat that iron and slag carry out, and so the coke rate.',
+    },
+  },
+  blastPressureKpa: {
+    label: 'Blast pressure',
+    unit: 'kPa',
+    min: 20,
+    max: 600,
+    decimals: 0,
+    defaultValue: '150 kPa at 250 m³, rising to 420 kPa from 4,000 m³',
+    help: {
+      meaning: 'The gauge pressure of the hot blast. 1 bar is 100 kPa, and 1 kg/cm² is 98 kPa.',
+      source: 'The gauge on the bustle pipe.',
+      effect: 'Higher pressure compresses the blast and lowers tuyere velocity.',
+    },
+  },
+  tuyereDiameterMm: {
+    label: 'Tuyere diameter',
+    unit: 'mm',
+    min: 40,
+    max: 300,
+    decimals: 0,
+    defaultValue: 'Sized for 220 m/s at the rated output',
+    help: {
+      meaning: 'The mean bore at the nose of the open tuyeres.',
+      source: 'The tuyere list, allowing for any inserts.',
+      effect: 'Tuyere velocity, blast energy and raceway depth.',
+    },
+  },
+  openTuyereCount: {
+    label: 'Open tuyeres',
+    unit: '',
+    min: 1,
+    max: 50,
+    decimals: 0,
+    isInteger: true,
+    defaultValue: 'Every tuyere of the furnace',
+    help: {
+      meaning: 'The tuyeres that are blowing, without the plugged ones.',
+      source: 'The tuyere watch or the shift log.',
+      effect: 'The same blast through fewer tuyeres is faster.',
+    },
+  },
+  oxygenPurityPct: {
+    label: 'Oxygen purity',
+    unit: '%',
+    min: 80,
+    max: 100,
+    decimals: 1,
+    defaultValue: defaults.oxygenPurityPct,
+    help: {
+      meaning: 'The oxygen content of the gas that enriches the blast.',
+      source: 'The oxygen plant.',
+      effect: 'The oxygen flow that the enrichment takes.',
+    },
+  },
+  coalHPct: defineFuelAnalysis(
+    'Coal H',
+    defaults.coalHPct,
+    8,
+    'Hydrogen as per cent of the dry injected coal.',
+    'Hydrogen reduces ore in place of carbon, and adds to the bosh gas.',
+  ),
+  coalOPct: defineFuelAnalysis(
+    'Coal O',
+    defaults.coalOPct,
+    25,
+    'Oxygen as per cent of the dry injected coal.',
+    'It burns some carbon in place of blast oxygen.',
+  ),
+  coalNPct: defineFuelAnalysis(
+    'Coal N',
+    defaults.coalNPct,
+    4,
+    'Nitrogen as per cent of the dry injected coal.',
+    'It adds a little to the top gas.',
+  ),
+  coalAshPct: defineFuelAnalysis(
+    'Coal ash',
+    defaults.coalAshPct,
+    35,
+    'Ash as per cent of the dry injected coal.',
+    'It enters cold and takes heat. Its slag comes from the coal oxides on the burden screen.',
+  ),
+  coalMoisturePct: defineFuelAnalysis(
+    'Coal moisture',
+    defaults.coalMoisturePct,
+    15,
+    'Water left in the coal after the mill, as per cent of the wet coal.',
+    'Evaporating it takes heat from the lower furnace.',
+  ),
+  cokeHPct: defineFuelAnalysis(
+    'Coke H',
+    defaults.cokeHPct,
+    2,
+    'Hydrogen as per cent of the dry coke.',
+    'It adds a little reducing gas.',
+  ),
+  cokeNPct: defineFuelAnalysis(
+    'Coke N',
+    defaults.cokeNPct,
+    3,
+    'Nitrogen as per cent of the dry coke.',
+    'It adds a little to the top gas.',
+  ),
+  shaftEfficiencyPct: {
+    label: 'Shaft efficiency',
+    unit: '%',
+    min: 50,
+    max: 100,
+    decimals: 1,
+    defaultValue: defaults.shaftEfficiencyPct,
+    help: {
+      meaning: 'How close the gas comes to taking all the oxygen from the ore that chemistry allows.',
+      source: FROM_CALIBRATION,
+      effect: 'Higher efficiency means better gas utilisation and less coke.',
+    },
+  },
+  lowerHeatLossMjPerThm: {
+    ...HEAT_LOSS,
+    label: 'Lower heat loss',
+    defaultValue: defaults.lowerHeatLossMjPerThm,
+    help: {
+      meaning: 'Heat lost to the cooling of the hearth, tuyeres, bosh and belly, per tonne of hot metal.',
+      source: FROM_CALIBRATION,
+      effect: 'Coke has to make it up.',
+    },
+  },
+  upperHeatLossMjPerThm: {
+    ...HEAT_LOSS,
+    label: 'Upper heat loss',
+    defaultValue: defaults.upperHeatLossMjPerThm,
+    help: {
+      meaning: 'Heat lost through the stack, per tonne of hot metal.',
+      source: FROM_CALIBRATION,
+      effect: 'The top gas temperature. It does not change the coke rate.',
+    },
+  },
+};
+
+export const ORE_INPUTS: InputDefinitions<OreInputKey> = {
+  feo: {
+    label: 'FeO',
+    unit: '%',
+    min: 0,
+    max: 100,
+    decimals: 1,
+    defaultValue: '9 % for sinter, otherwise 0',
+    help: {
+      meaning: 'Ferrous oxide in the dry material. Its iron is already part of total Fe.',
+      source: 'The laboratory analysis.',
+      effect: 'More FeO leaves less oxygen to remove, which lowers the CO₂ in the top gas.',
+    },
+  },
+  boundWater: {
+    label: 'Bound water',
+    unit: '%',
+    min: 0,
+    max: 15,
+    decimals: 1,
+    defaultValue: '3.5 % for lump ore, otherwise 0',
+    aliases: ['Combined water'],
+    help: {
+      meaning: 'Water held in the minerals of a dry ore, which only heat drives off.',
+      source: 'The laboratory analysis. In an ore without carbonate it is close to the loss on ignition.',
+      effect: 'It cools the top gas.',
+    },
+  },
+};
+
+/** Returns `entries` without the inputs that the baseline of `settings` replaces. */
+export function omitFittedInputs<Entry extends InputEntry>(
+  entries: Entry[],
+  settings: BlastSettings,
+): Entry[] {
+  if (!settings.baseline) return entries;
+  const fittedDefinitions = MODEL_PARAMETER_KEYS.map((key) => BLAST_INPUTS[key]);
+  return entries.filter((entry) => !fittedDefinitions.includes(entry.definition));
+}

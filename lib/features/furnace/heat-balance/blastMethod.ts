@@ -1,0 +1,37 @@
+import type { MethodNote } from '@/lib/display/methodNote';
+
+const HEAT_BALANCE_NOTE: MethodNote = {
+  title: 'Heat balance',
+  evidence: 'derived',
+  text: 'Rist’s two-zone balance with NIST-JANAF constants, split at a reserve zone of 950 °C. The carbon, oxygen and heat balances of the lower zone give the dry coke and the dry air; the upper zone gives the top gas. Iron counts as metallic where its analysis has no room for oxygen. It has not been checked against a plant, so calibrate it and rely on changes more than on absolute values.',
+};
+
+const CALIBRATION_NOTE: MethodNote = {
+  title: 'Calibration',
+  evidence: 'derived',
+  text: 'The measured coke rate and CO utilisation give the shaft efficiency and the lower heat loss, and the top gas temperature gives the upper loss. Metered blast is used only without CO utilisation, because blast meters are often 10 % off. The three values absorb every error of weighing and analysis, and are then held per tonne of hot metal.',
+};
+
+export const CALIBRATION_METHOD_NOTES: readonly MethodNote[] = [CALIBRATION_NOTE, HEAT_BALANCE_NOTE];
+
+export const BLAST_METHOD_NOTES: readonly MethodNote[] = [
+  HEAT_BALANCE_NOTE,
+  {
+    title: 'Flame temperature',
+    evidence: 'secondHand',
+    text: 'RAFT = 1,559 + 0.839 × blast °C − 6.033 × humidity + 4,972 × oxygen − 3,150 × coal, with humidity in g, oxygen in Nm³ and coal in kg per Nm³ of air. It holds from 1,900 to 2,300 °C. Plant formulas differ by up to 155 °C, so set the green range to suit this one.',
+  },
+  {
+    title: 'Tuyeres and bosh gas',
+    evidence: 'secondHand',
+    text: 'Velocity is the hot, compressed flow of air and oxygen over the open tuyere area. Energy is the kinetic power of one jet. The bosh gas index is bosh gas per m² of hearth. Raceway depth is a rough fit and has no status.',
+    formula:
+      'Bosh gas = 1.21 × air + 2 × oxygen + gas from steam and coal H\nRaceway m = 0.88 + 0.0029 × kW − 0.0176 × coal ÷ tuyeres',
+  },
+  CALIBRATION_NOTE,
+  {
+    title: 'Green ranges',
+    evidence: 'practice',
+    text: 'The ranges are editable. The flame turns red 100 °C outside its range, and the top gas 20 °C below or 100 °C above.',
+  },
+];

@@ -1,0 +1,121 @@
+import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { getBurdenDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { formatDate } from '@/lib/display/formatDate';
+import { formatNumber } from '@/lib/display/formatNumber';
+import { listInputEntries } from '@/lib/inputs/inputEntries';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { buildInputsSection } from '@/lib/reports/buildInputsSection';
+import { buildMethodSection } from '@/lib/display/methodNote';
+import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { Report, ReportSection } from '@/lib/reports/report';
+import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { listBlastAdvice } from './blastAdvice';
+import { BLAST_BAND_DEFAULTS, BLAST_BAND_INPUTS } from './blastBandInputs';
+import {
+  buildBaselineTable,
+  listFuelFigures,
+  listParameterFigures,
+  listTopGasFigures,
+  listTuyereFigures,
+} from './blastFigures';
+import { BLAST_INPUTS, omitFittedInputs } from './blastInputs';
+import { BLAST_METHOD_NOTES } from './blastMethod';
+import { buildResponseTable } from './buildResponseTable';
+import { buildRistDiagram } from './buildRistDiagram';
+import type { BlastEvaluation } from './evaluateBlast';
+import { buildHeatDiagram, buildHeatTable } from './heatFlows';
+import { getBlastDefaults, getOreDefaults } from './resolveBlastInputs';
+
+function listBaselineSections(evaluation: BlastEvaluation): ReportSection[] {
+  const { baseline } = evaluation;
+  if (!baseline) return [];
+  return [
+    {
+      kind: 'figures',
+      title: `Calibration of ${formatDate(baseline.createdAt)}`,
+      figures: listParameterFigures(baseline.parameters),
+    },
+    { kind: 'table', title: 'Change from the baseline', ...buildBaselineTable(baseline, evaluation) },
+  ];
+}
+
+function buildMaterialSection({ furnace, materials }: FurnaceBurden): ReportSection {
+  const numericLabels = ['Wet kg', 'Fe, %', 'C, %', 'FeO, %', 'Moisture, %', 'Bound water, %'];
+  return {
+    kind: 'table',
+    title: 'Charge',
+    columns: [
+      { label: 'Material', weight: 1.6 },
+      ...numericLabels.map((label) => ({ label, isNumeric: true })),
+    ],
+    rows: materials
+      .filter((material) => material.isCharged)
+      .map((material) => {
+        const { chargeKg, fe, c, moisture } = resolveMaterial(material, furnace);
+        const { feo, boundWater } = resolveInputs(material, getOreDefaults(material.type));
+        return [
+          material.name,
+          formatNumber(chargeKg, 0),
+          ...[fe, c, feo, moisture, boundWater].map((pct) => formatNumber(pct, 1)),
+        ];
+      }),
+  };
+}
+
+export function buildBlastReport(
+  furnaceBurden: FurnaceBurden,
+  settings: BlastSettings,
+  evaluation: BlastEvaluation,
+): Report {
+  const { furnace, burden } = furnaceBurden;
+  const { result, checks, baseline } = evaluation;
+  const blastEntries = listInputEntries(
+    BLAST_INPUTS,
+    settings.inputs,
+    getBlastDefaults(resolveFurnaceProfile(furnace)),
+  );
+  return {
+    title: 'Blast and fuel',
+    subject: furnace.name,
+    sections: [
+      {
+        kind: 'figures',
+        title: baseline ? 'Calibrated balance' : 'Balance, not calibrated to this furnace',
+        figures: [...listFuelFigures(evaluation), ...Object.values(checks).map(describeRangeCheck)],
+      },
+      { kind: 'advice', title: 'Advice', items: listBlastAdvice(evaluation) },
+      ...listBaselineSections(evaluation),
+      { kind: 'figures', title: 'Tuyeres', figures: listTuyereFigures(result) },
+      { kind: 'figures', title: 'Dry top gas', figures: listTopGasFigures(result) },
+      {
+        kind: 'chart',
+        title: 'Heat in and out, MJ/t',
+        buildDrawing: (width) => buildHeatDiagram(result.heatFlowsMjPerThm, width),
+      },
+      { kind: 'table', title: 'Heat balance', ...buildHeatTable(result.heatFlowsMjPerThm) },
+      {
+        kind: 'chart',
+        title: 'Rist diagram',
+        buildDrawing: (width) => buildRistDiagram(result.ristLine, 'furnace', width),
+      },
+      {
+        kind: 'table',
+        title: 'Response to one change',
+        ...buildResponseTable(furnaceBurden, settings, evaluation),
+      },
+      buildMaterialSection(furnaceBurden),
+      buildInputsSection('Blast, tuyeres and fuel analysis', omitFittedInputs(blastEntries, settings)),
+      buildInputsSection(
+        'Coal, dust and hot metal',
+        listInputEntries(BURDEN_INPUTS, burden.inputs, getBurdenDefaults(burden.inputs)),
+      ),
+      buildInputsSection(
+        'Green ranges',
+        listInputEntries(BLAST_BAND_INPUTS, settings.bands, BLAST_BAND_DEFAULTS),
+      ),
+      buildMethodSection(BLAST_METHOD_NOTES),
+    ],
+  };
+}

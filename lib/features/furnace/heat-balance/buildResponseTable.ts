@@ -1,0 +1,50 @@
+import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
+import { formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import type { TableData } from '@/lib/reports/report';
+import type { BlastSettings, PeriodConditionKey } from '@/lib/storage/tables/furnace/blastSettings';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';
+import { createBlastResolver } from './resolveBlastInputs';
+
+const INPUT_STEPS: { label: string; key: PeriodConditionKey; step: number }[] = [
+  { label: 'Coal +10\u00A0kg/t', key: 'coalKgPerThm', step: 10 },
+  { label: 'Blast +50\u00A0°C', key: 'blastTemperatureC', step: 50 },
+  { label: 'Oxygen +1\u00A0%', key: 'oxygenEnrichmentPct', step: 1 },
+  { label: 'Humidity +5\u00A0g', key: 'blastHumidityGPerNm3', step: 5 },
+  { label: 'Silicon +0.1\u00A0%', key: 'hotMetalSiPct', step: 0.1 },
+  { label: 'Hot metal +10\u00A0°C', key: 'hotMetalTemperatureC', step: 10 },
+];
+
+/** Returns the change in coke, flame and top gas temperature for a step in each input, with the others held. */
+export function buildResponseTable(
+  furnaceBurden: FurnaceBurden,
+  settings: BlastSettings,
+  evaluation: BlastEvaluation,
+): TableData {
+  const operation = summarizeOperation(evaluation);
+  const resolveWithChanges = createBlastResolver(furnaceBurden, settings);
+  return {
+    columns: [
+      { label: 'One change', weight: 2.3 },
+      { label: 'Coke, kg/t', isNumeric: true },
+      { label: 'Flame, °C', isNumeric: true },
+      { label: 'Top gas, °C', isNumeric: true },
+    ],
+    rows: INPUT_STEPS.map(({ label, key, step }) => {
+      const stepped = calculateHeatBalance(resolveWithChanges({ [key]: operation[key] + step }));
+      const formatResponse = (
+        resultKey: 'cokeKgPerThm' | 'flameTemperatureC' | 'topGasTemperatureC',
+        decimals: number,
+      ): string =>
+        stepped.isOk
+          ? formatSignedNumber(stepped.value[resultKey] - operation[resultKey], decimals)
+          : MISSING_VALUE_TEXT;
+      return [
+        label,
+        formatResponse('cokeKgPerThm', 1),
+        formatResponse('flameTemperatureC', 0),
+        formatResponse('topGasTemperatureC', 0),
+      ];
+    }),
+  };
+}

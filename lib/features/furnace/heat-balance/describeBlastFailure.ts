@@ -1,0 +1,64 @@
+import type { FeedFailure } from '@/lib/engine/furnace/heat-balance/calculateFurnaceFeed';
+import {
+  calculateHeatBalance,
+  type HeatBalanceFailure,
+} from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
+import { getKeys } from '@/lib/core/records';
+import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { BURDEN_FAILURE_MESSAGES } from '@/lib/features/furnace/burden/evaluateBurden';
+import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
+import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { BLAST_INPUTS } from './blastInputs';
+import { createBlastResolver } from './resolveBlastInputs';
+
+export const FEED_FAILURE_MESSAGES: Record<FeedFailure, string> = {
+  ...BURDEN_FAILURE_MESSAGES,
+  noCoke: 'The charge has no coke with carbon in it. Add coke to the burden, or switch it back in.',
+};
+
+const FAILURE_MESSAGES: Record<HeatBalanceFailure, string> = {
+  ...FEED_FAILURE_MESSAGES,
+  cokeBelowCarburization:
+    'The other fuel leaves no room for coke. Check the injected coal and the carbon in the other materials.',
+  noBlastNeeded: 'The balance closes with no blast at all. Check the injected coal and its oxygen.',
+  negativeDirectReduction:
+    'The gas would take more oxygen than the ore holds. Check the shaft efficiency, the lower heat loss and any scrap in the charge.',
+  reducingGasExhausted:
+    'There is too little gas to reduce the ore. Check the blast temperature, the shaft efficiency and the lower heat loss.',
+  topGasTooCold:
+    'The gas carries too little heat to dry and warm the burden. Check the oxygen enrichment, the burden moisture and the upper heat loss.',
+  topGasTooHot:
+    'The top gas would leave hotter than the middle of the furnace. Check the shaft efficiency, the lower heat loss and the coke analysis.',
+};
+
+const DEFINITIONS = { ...BLAST_INPUTS, ...BURDEN_INPUTS };
+
+/** Names the entered input, farthest from its default, whose default alone gives the balance a solution. */
+function describeLikelyInput(furnaceBurden: FurnaceBurden, settings: BlastSettings): string | null {
+  const values = { ...settings.inputs, ...furnaceBurden.burden.inputs };
+  const candidates = getKeys(DEFINITIONS).flatMap((key) => {
+    const { defaultValue, min, max } = DEFINITIONS[key];
+    const value = values[key];
+    if (value === null || typeof defaultValue !== 'number' || value === defaultValue) return [];
+    return [{ key, value, defaultValue, deviation: Math.abs(value - defaultValue) / (max - min) }];
+  });
+  const resolveWithChanges = createBlastResolver(furnaceBurden, settings);
+  const likely = candidates
+    .sort((first, second) => second.deviation - first.deviation)
+    .find(({ key }) => calculateHeatBalance(resolveWithChanges({ [key]: null })).isOk);
+  if (!likely) return null;
+  const { label, unit } = DEFINITIONS[likely.key];
+  const formatValue = (value: number): string => appendUnit(formatEnteredNumber(value), unit);
+  return `The likely input is ${label}, at ${formatValue(likely.value)}: its typical ${formatValue(likely.defaultValue)} has a solution.`;
+}
+
+export function describeBlastFailure(
+  failure: HeatBalanceFailure,
+  furnaceBurden: FurnaceBurden,
+  settings: BlastSettings,
+): string {
+  const likelyInput = describeLikelyInput(furnaceBurden, settings);
+  const paragraphs = [`This point has no physical solution. ${FAILURE_MESSAGES[failure]}`, likelyInput];
+  return paragraphs.filter((paragraph) => paragraph !== null).join('\n\n');
+}

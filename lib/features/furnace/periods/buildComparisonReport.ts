@@ -1,0 +1,66 @@
+import type { FuelRateComparison } from '@/lib/engine/furnace/periods/compareFuelRates';
+import { getKeys } from '@/lib/core/records';
+import { formatEnteredNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { listInputEntries } from '@/lib/inputs/inputEntries';
+import { buildInputsSection } from '@/lib/reports/buildInputsSection';
+import { buildMethodSection } from '@/lib/display/methodNote';
+import type { Report, ReportSection } from '@/lib/reports/report';
+import type { PeriodComparison } from '@/lib/storage/tables/furnace/periodComparisons';
+import { buildCauseChart, listComparisonFigures } from './comparisonFigures';
+import { COMPARISON_METHOD_NOTES } from './comparisonMethod';
+import { listComparisonAdvice } from './evaluateComparison';
+import { COEFFICIENT_DEFAULTS, COEFFICIENT_INPUTS, PERIOD_INPUTS } from './periodInputs';
+
+function buildDataSection(
+  { base, compared }: PeriodComparison,
+  { effects }: FuelRateComparison,
+): ReportSection {
+  const formatValue = (value: number | null): string =>
+    value === null ? MISSING_VALUE_TEXT : formatEnteredNumber(value);
+  return {
+    kind: 'table',
+    title: 'Operating data',
+    columns: [
+      { label: 'Figure', weight: 1.6 },
+      { label: base.name, isNumeric: true },
+      { label: compared.name, isNumeric: true },
+      { label: 'Coke effect, kg/t', isNumeric: true },
+    ],
+    rows: getKeys(PERIOD_INPUTS).map((key) => {
+      const { label, unit } = PERIOD_INPUTS[key];
+      const effect = effects.find(({ cause }) => cause === key);
+      return [
+        `${label}, ${unit}`,
+        formatValue(base.values[key]),
+        formatValue(compared.values[key]),
+        effect ? formatSignedNumber(effect.cokeKgPerThm, 1) : MISSING_VALUE_TEXT,
+      ];
+    }),
+  };
+}
+
+export function buildComparisonReport(
+  furnaceName: string,
+  comparison: PeriodComparison,
+  result: FuelRateComparison,
+): Report {
+  return {
+    title: 'Period comparison',
+    subject: furnaceName,
+    sections: [
+      { kind: 'figures', title: 'Change in coke rate', figures: listComparisonFigures(result) },
+      buildDataSection(comparison, result),
+      {
+        kind: 'chart',
+        title: 'Causes, in kg of coke per tonne',
+        buildDrawing: (width) => buildCauseChart(result, width),
+      },
+      { kind: 'advice', title: 'Notes', items: listComparisonAdvice(comparison, result) },
+      buildInputsSection(
+        'Coke coefficients',
+        listInputEntries(COEFFICIENT_INPUTS, comparison.coefficients, COEFFICIENT_DEFAULTS),
+      ),
+      buildMethodSection(COMPARISON_METHOD_NOTES),
+    ],
+  };
+}

@@ -1,0 +1,68 @@
+import { INDEX_DECIMALS, type MatrixAssessment } from '@/lib/engine/furnace/charging/assessMatrix';
+import {
+  RADIAL_ZONES,
+  type Permeability,
+  type ZonePermeability,
+} from '@/lib/engine/furnace/charging/calculatePermeability';
+import type { ChargingRing } from '@/lib/engine/furnace/charging/ringLandings';
+import { getRingName, ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
+import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { Figure, TableData } from '@/lib/reports/report';
+import type { PermeabilityEvaluation } from './evaluatePermeability';
+
+export function buildZoneTable(permeability: Permeability): TableData {
+  const buildRow = (label: string, key: keyof ZonePermeability, decimals: number): string[] => [
+    label,
+    ...RADIAL_ZONES.map((zone) => formatNumber(permeability[zone][key], decimals)),
+  ];
+  return {
+    columns: [
+      { label: 'Zone', weight: 2.3 },
+      ...RADIAL_ZONES.map((zone) => ({ label: ZONE_LABELS[zone], isNumeric: true })),
+    ],
+    rows: [
+      buildRow('Coke layer, m', 'cokeThicknessM', 2),
+      buildRow('Ore layer, m', 'oreThicknessM', 2),
+      buildRow('Resistance, 1/m', 'resistancePerM', 0),
+      buildRow('Gas share, %', 'gasSharePct', 1),
+    ],
+  };
+}
+
+/** Returns the rings that differ between `currentRings` and `suggestedRings`, as angle × turns. */
+export function buildRingChangeTable(
+  currentRings: readonly ChargingRing[],
+  suggestedRings: readonly ChargingRing[],
+): TableData {
+  const describeRing = (ring?: ChargingRing): string =>
+    ring ? `${formatQuantity(ring.angleDeg, 1, '°')} × ${ring.turns}` : MISSING_VALUE_TEXT;
+  return {
+    columns: [
+      { label: 'Angle × turns', weight: 1.2 },
+      { label: 'Now', isNumeric: true },
+      { label: 'Suggested', isNumeric: true },
+    ],
+    rows: suggestedRings
+      .map((ring, index) => [
+        getRingName(suggestedRings, index),
+        describeRing(currentRings.at(index)),
+        describeRing(ring),
+      ])
+      .filter(([, currentText, suggestedText]) => currentText !== suggestedText),
+  };
+}
+
+/** Returns each zone's index under `suggestion`, with its status and its current value. */
+export function listSuggestedFigures(
+  { checks }: PermeabilityEvaluation,
+  suggestion: MatrixAssessment,
+): Figure[] {
+  return RADIAL_ZONES.map((zone) =>
+    describeRangeCheck({
+      ...checks[zone],
+      value: suggestion.permeability[zone].indexMm,
+      note: `Now ${formatNumber(checks[zone].value, INDEX_DECIMALS)}`,
+    }),
+  );
+}

@@ -1,0 +1,103 @@
+import { calculateBurden, type BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
+import { roundToStep } from '@/lib/core/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { calculateSlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
+import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
+import { formatChange, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
+import { BURDEN_FAILURE_MESSAGES, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import { buildBurdenInputs, type NamedBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { buildSlagChecks, type SlagChecks } from '@/lib/features/furnace/burden/slagChecks';
+import { formatDateTime } from '@/lib/display/formatDate';
+import { appendUnit } from '@/lib/display/formatNumber';
+import { GUIDANCE_NOTE, type Figure } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Recipe } from '@/lib/storage/tables/furnace/recipes';
+import { SCALE_STEP_INPUT } from './recipeInputs';
+import { isWeightChanged, listWeightChanges, type WeightChange } from './weightChanges';
+
+/** Which side of the comparison the stockhouse changes to. */
+export type ChangeTarget = 'current' | 'recipe';
+
+export interface StockhouseInstruction {
+  scaleStepKg: number;
+  changes: WeightChange[];
+  oldResult: BurdenResult;
+  /** The result and checks of the new weights. */
+  result: BurdenResult;
+  checks: SlagChecks;
+}
+
+function roundWeights(inputs: NamedBurdenInputs, stepKg: number): NamedBurdenInputs {
+  return {
+    ...inputs,
+    materials: inputs.materials.map((material) => ({
+      ...material,
+      chargeKg: roundToStep(material.chargeKg, stepKg),
+    })),
+  };
+}
+
+/** Compares `recipe` with the current burden, both rounded to the scale step. A failure holds the message for the user. */
+export function buildStockhouseInstruction(
+  current: FurnaceBurden,
+  recipe: Recipe,
+  target: ChangeTarget,
+): Result<StockhouseInstruction, string> {
+  const evaluation = evaluateBurden(current);
+  if (!evaluation.isOk) return evaluation;
+  const scaleStepKg = current.burden.scaleStepKg ?? SCALE_STEP_INPUT.defaultValue;
+  const currentInputs = roundWeights(evaluation.value.inputs, scaleStepKg);
+  const recipeInputs = roundWeights(
+    buildBurdenInputs(recipe.resolved.inputs, recipe.resolved.materials),
+    scaleStepKg,
+  );
+  const [oldInputs, newInputs] =
+    target === 'current' ? [recipeInputs, currentInputs] : [currentInputs, recipeInputs];
+
+  const oldBalance = calculateBurden(oldInputs);
+  if (!oldBalance.isOk) return createFailure(BURDEN_FAILURE_MESSAGES[oldBalance.error]);
+  const newBalance = calculateBurden(newInputs);
+  if (!newBalance.isOk) return createFailure(BURDEN_FAILURE_MESSAGES[newBalance.error]);
+
+  return createSuccess({
+    scaleStepKg,
+    changes: listWeightChanges(oldInputs.materials, newInputs.materials),
+    oldResult: oldBalance.value,
+    result: newBalance.value,
+    checks: buildSlagChecks(
+      calculateSlagProperties(newBalance.value.slagPct),
+      resolveSlagBands(current.burden),
+    ),
+  });
+}
+
+function formatWeightLine(change: WeightChange): string {
+  const [oldText, newText, differenceText] = formatChange(change.oldKg, change.newKg, 0);
+  return isWeightChanged(change)
+    ? `${change.name}: ${oldText} → ${newText} (${differenceText})`
+    : `${change.name}: ${newText} (no change)`;
+}
+
+function formatFigureLine({ label, value, unit = '', status }: Figure): string {
+  return `${label} ${appendUnit(value, unit)}${status ? ` (${status.label.toLowerCase()})` : ''}`;
+}
+
+/** Returns `instruction` as plain text for a messaging app. */
+export function formatStockhouseInstruction(
+  instruction: StockhouseInstruction,
+  furnaceName: string,
+  createdAt: Date,
+): string {
+  return [
+    `Stockhouse instruction: ${furnaceName}`,
+    formatDateTime(createdAt),
+    '',
+    `Wet kg per charge, old → new (change), rounded to ${instruction.scaleStepKg} kg`,
+    ...instruction.changes.map(formatWeightLine),
+    '',
+    'Calculated with the new weights',
+    ...listSummaryFigures(instruction).map(formatFigureLine),
+    '',
+    GUIDANCE_NOTE,
+  ].join('\n');
+}

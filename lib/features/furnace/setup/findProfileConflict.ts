@@ -1,0 +1,26 @@
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
+import { formatQuantity } from '@/lib/display/formatNumber';
+
+const MIN_STACK_HEIGHT_M = 2;
+const MAX_STACK_HEIGHT_M = 40;
+
+/** Returns the message for dimensions that contradict each other, or null. Such a furnace is never stored. */
+export function findProfileConflict(profile: FurnaceProfile): string | null {
+  const innerVolume = formatQuantity(profile.innerVolumeM3, 0, 'm³');
+  if (profile.workingVolumeM3 >= profile.innerVolumeM3) {
+    return 'The working volume must be smaller than the inner volume. Enter only one of them if unsure.';
+  }
+  if (profile.bellyDiameterM < Math.max(profile.hearthDiameterM, profile.throatDiameterM)) {
+    return 'The belly must be at least as wide as the hearth and the throat.';
+  }
+  if (profile.tapholeToTuyereM > profile.hearthHeightM) {
+    return 'The tuyeres sit inside the hearth, so taphole to tuyere cannot exceed the hearth height.';
+  }
+  if (profile.stackHeightM < MIN_STACK_HEIGHT_M) {
+    return `These dimensions are too large for an inner volume of ${innerVolume}: they leave no room for the stack.`;
+  }
+  if (profile.stackHeightM > MAX_STACK_HEIGHT_M) {
+    return `These diameters are too small for an inner volume of ${innerVolume}: the stack would be over ${MAX_STACK_HEIGHT_M} m tall.`;
+  }
+  return null;
+}

@@ -1,0 +1,52 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import {
+  estimateFurnaceProfile,
+  SUMP_DEPTH_PER_HEARTH_DIAMETER,
+  WORKING_VOLUME_FRACTION,
+  type FurnaceProfile,
+} from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
+import { solveStackHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
+import { buildRecord, getKeys } from '@/lib/core/records';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { FurnaceInputs } from '@/lib/storage/tables/furnace/furnaces';
+import { FURNACE_INPUTS } from './furnaceInputs';
+
+const DEFAULT_INNER_VOLUME_M3 = 2200;
+/** Bounds that keep a default consistent with an entered neighboring dimension. */
+const MIN_HEARTH_ABOVE_TUYERES_M = 0.1;
+const MIN_BELLY_TO_HEARTH_RATIO = 1.05;
+
+export function resolveInnerVolume({ innerVolumeM3, workingVolumeM3 }: FurnaceInputs): number {
+  if (innerVolumeM3 !== null) return innerVolumeM3;
+  return workingVolumeM3 === null
+    ? DEFAULT_INNER_VOLUME_M3
+    : Math.round(workingVolumeM3 / WORKING_VOLUME_FRACTION);
+}
+
+/** Returns the default of every furnace input, rounded as it is displayed. */
+export function getFurnaceDefaults(furnace: FurnaceInputs): Record<keyof FurnaceInputs, number> {
+  const estimate = estimateFurnaceProfile(resolveInnerVolume(furnace));
+  const hearthDiameterM = furnace.hearthDiameterM ?? estimate.hearthDiameterM;
+  const defaults = {
+    ...estimate,
+    bellyDiameterM: Math.max(estimate.bellyDiameterM, MIN_BELLY_TO_HEARTH_RATIO * hearthDiameterM),
+    hearthHeightM: Math.max(
+      estimate.hearthHeightM,
+      (furnace.tapholeToTuyereM ?? 0) + MIN_HEARTH_ABOVE_TUYERES_M,
+    ),
+    tapholeToTuyereM: Math.min(
+      estimate.tapholeToTuyereM,
+      (furnace.hearthHeightM ?? Infinity) - MIN_HEARTH_ABOVE_TUYERES_M,
+    ),
+    sumpDepthM: SUMP_DEPTH_PER_HEARTH_DIAMETER * hearthDiameterM,
+  };
+  return buildRecord(getKeys(FURNACE_INPUTS), (key) =>
+    roundToDecimals(defaults[key], FURNACE_INPUTS[key].decimals),
+  );
+}
+
+/** Returns the complete profile of `furnace`, with the stack height that holds its inner volume. */
+export function resolveFurnaceProfile(furnace: FurnaceInputs): FurnaceProfile {
+  const values = resolveInputs(furnace, getFurnaceDefaults(furnace));
+  return { ...values, stackHeightM: solveStackHeight(values, values.innerVolumeM3) };
+}

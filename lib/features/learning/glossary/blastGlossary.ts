@@ -1,0 +1,13 @@
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
+import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import { MEASUREMENT_INPUTS } from '@/lib/features/furnace/heat-balance/calibrationInputs';
+
+export const BLAST_GLOSSARY: Record<string, InputDefinition[]> = {
+  'Blast and fuel': Object.values({
+    ...BLAST_INPUTS,
+    ...ORE_INPUTS,
+    ...MEASUREMENT_INPUTS,
+    ...BLAST_BAND_INPUTS,
+  }),
+};

@@ -1,0 +1,7 @@
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
+
+export const PERIODS_GLOSSARY: Record<string, InputDefinition[]> = {
+  'Period comparison': Object.values(PERIOD_INPUTS),
+  'Coke coefficients': Object.values(COEFFICIENT_INPUTS),
+};

@@ -1,0 +1,33 @@
+import { matchesQuery, normalizeSearchText } from '@/lib/display/searchText';
+import type { ActionPlan } from './actionPlan';
+import { BLAST_PLANS } from './blastPlans';
+import { COOLING_PLANS } from './coolingPlans';
+import { HEARTH_PLANS } from './hearthPlans';
+import { STACK_PLANS } from './stackPlans';
+
+interface ActionPlanGroup {
+  title: string;
+  plans: readonly ActionPlan[];
+}
+
+const GROUPS: readonly ActionPlanGroup[] = [
+  { title: 'Blast, gas and power', plans: BLAST_PLANS },
+  { title: 'Tuyeres and cooling', plans: COOLING_PLANS },
+  { title: 'Hearth and cast house', plans: HEARTH_PLANS },
+  { title: 'Stack and top', plans: STACK_PLANS },
+];
+
+export const ACTION_PLANS = GROUPS.flatMap((group) => group.plans);
+
+export function findActionPlan(id: string): ActionPlan | null {
+  return ACTION_PLANS.find((plan) => plan.id === id) ?? null;
+}
+
+/** Returns the groups of the plans whose title, signs and keywords contain every word of `query`. */
+export function searchActionPlans(query: string): ActionPlanGroup[] {
+  const isMatch = ({ title, signs, keywords }: ActionPlan): boolean =>
+    matchesQuery(normalizeSearchText([title, ...signs, keywords].join(' ')), query);
+  return GROUPS.map((group) => ({ ...group, plans: group.plans.filter(isMatch) })).filter(
+    (group) => group.plans.length > 0,
+  );
+}

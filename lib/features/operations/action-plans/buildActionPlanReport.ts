@@ -1,0 +1,56 @@
+import { floorToMinute, formatDuration } from '@/lib/display/clockTime';
+import { formatDate, formatDateTime, formatTime } from '@/lib/display/formatDate';
+import { GUIDANCE_NOTE, type Figure, type Report, type ReportSection } from '@/lib/reports/report';
+import type { Incident } from '@/lib/storage/tables/operations/incidents';
+import type { ActionPlan } from './actionPlan';
+
+export function buildStepsSection(steps: Incident['steps'], title = 'Steps'): ReportSection {
+  return {
+    kind: 'checklist',
+    title,
+    items: steps.map(({ text, doneAt }, index) => ({
+      text: `${index + 1}. ${text}${doneAt ? ` (${formatDateTime(doneAt)})` : ''}`,
+      done: doneAt !== null,
+    })),
+  };
+}
+
+export function buildActionPlanReport(
+  plan: ActionPlan,
+  steps: Incident['steps'],
+  furnaceName?: string,
+): Report {
+  return {
+    title: plan.title,
+    subject: furnaceName ? `Action plan · ${furnaceName}` : 'Action plan',
+    sections: [
+      {
+        kind: 'advice',
+        title: 'Safety',
+        items: [{ tone: 'red', text: `${plan.hazard} ${plan.safetyNote} ${GUIDANCE_NOTE}` }],
+      },
+      { kind: 'text', title: 'Signs', paragraphs: plan.signs },
+      buildStepsSection(steps),
+      { kind: 'advice', title: 'Never', items: plan.prohibitions.map((text) => ({ tone: 'red', text })) },
+    ],
+  };
+}
+
+export function listIncidentFigures({ startedAt, closedAt }: Incident): Figure[] {
+  const started = { label: 'Started', value: formatTime(startedAt), note: formatDate(startedAt) };
+  if (!closedAt) return [started];
+  const duration = formatDuration(floorToMinute(closedAt) - floorToMinute(startedAt));
+  return [started, { label: 'Closed', value: formatTime(closedAt), note: `After ${duration}` }];
+}
+
+export function buildIncidentReport(incident: Incident, furnaceName?: string): Report {
+  return {
+    title: incident.title,
+    subject: furnaceName ? `Incident · ${furnaceName}` : 'Incident',
+    sections: [
+      { kind: 'figures', title: 'Times', figures: listIncidentFigures(incident) },
+      buildStepsSection(incident.steps),
+      { kind: 'text', title: 'Note', paragraphs: incident.note.split('\n').filter(Boolean) },
+    ],
+  };
+}

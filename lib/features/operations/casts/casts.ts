@@ -1,0 +1,105 @@
+import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
+import {
+  findFutureTimeError,
+  floorToMinute,
+  formatDuration,
+  formatRelativeTime,
+  toIsoString,
+} from '@/lib/display/clockTime';
+import type { StatusLabel } from '@/lib/reports/report';
+import { createId } from '@/lib/storage/createId';
+import type { SqlConnection } from '@/lib/storage/database';
+import { saveRecord } from '@/lib/storage/records';
+import { CASTS_TABLE, findOverlappingCast, type Cast } from '@/lib/storage/tables/operations/casts';
+
+export interface CastError {
+  field: 'openedAt' | 'slagStartedAt' | 'closedAt';
+  message: string;
+}
+
+export function createCast(furnaceId: string, tapholeNo: number, openedMs: number): Cast {
+  return {
+    id: createId(),
+    furnaceId,
+    tapholeNo,
+    openedAt: toIsoString(openedMs),
+    slagStartedAt: null,
+    confirmedAt: null,
+    closedAt: null,
+    isDry: false,
+    ironT: null,
+    slagT: null,
+  };
+}
+
+/** Returns the first time of `cast` that is in the future or out of order, or null. */
+function findCastTimeError(cast: Cast, nowMs: number): CastError | null {
+  const { openedAt, slagStartedAt, closedAt } = cast;
+  for (const field of ['openedAt', 'slagStartedAt', 'closedAt'] as const) {
+    const message = cast[field] && findFutureTimeError(cast[field], nowMs);
+    if (message) return { field, message };
+  }
+  const opening = `the taphole was opened at ${formatRelativeTime(openedAt, nowMs)}`;
+  if (closedAt && closedAt < openedAt)
+    return { field: 'closedAt', message: `The close is before ${opening}.` };
+  if (slagStartedAt && slagStartedAt < openedAt)
+    return { field: 'slagStartedAt', message: `Slag cannot start before ${opening}.` };
+  if (slagStartedAt && closedAt && slagStartedAt > closedAt)
+    return {
+      field: 'slagStartedAt',
+      message: `Slag cannot start after the close at ${formatRelativeTime(closedAt, nowMs)}.`,
+    };
+  return null;
+}
+
+/** Returns why `cast` cannot be stored, or null. Casts may overlap only on different tapholes. */
+export async function findCastError(
+  connection: SqlConnection,
+  cast: Cast,
+  nowMs: number,
+): Promise<CastError | null> {
+  const timeError = findCastTimeError(cast, nowMs);
+  if (timeError) return timeError;
+  const other = await findOverlappingCast(connection, cast);
+  if (!other) return null;
+  const opening = formatRelativeTime(other.openedAt, nowMs);
+  return {
+    field: 'openedAt',
+    message: `This overlaps the cast opened on taphole ${cast.tapholeNo} at ${opening}.`,
+  };
+}
+
+/** Stores `cast`, without an ending or weights while it is open. Throws when `findCastError` rejects it. */
+export async function saveCast(connection: SqlConnection, cast: Cast): Promise<void> {
+  const error = await findCastError(connection, cast, floorToMinute(Date.now()));
+  if (error) throw new Error(`Cast ${cast.id} has an invalid ${error.field}: ${error.message}`);
+  await saveRecord(
+    connection,
+    CASTS_TABLE,
+    cast.closedAt ? cast : { ...cast, isDry: false, ironT: null, slagT: null },
+  );
+}
+
+export function getCastLabel({ id, closedAt, isDry }: Cast, { overdueCasts }: HearthEvaluation): StatusLabel {
+  if (overdueCasts.some(({ cast }) => cast.id === id)) return { tone: 'amber', label: 'Still open?' };
+  if (closedAt === null) return { tone: 'info', label: 'Open' };
+  return isDry ? { tone: 'neutral', label: 'Dry' } : { tone: 'amber', label: 'Not dry' };
+}
+
+export function formatCastDuration({ openedAt, closedAt }: Cast, nowMs: number): string {
+  return formatDuration((closedAt ? Date.parse(closedAt) : nowMs) - Date.parse(openedAt));
+}
+
+/** Returns which tapholes are open, or when the last one closed. */
+export function summarizeCasts(casts: readonly Cast[], nowMs: number): string {
+  const openNumbers = casts.filter((cast) => cast.closedAt === null).map((cast) => cast.tapholeNo);
+  if (openNumbers.length > 0)
+    return `${openNumbers.length === 1 ? 'Taphole' : 'Tapholes'} ${openNumbers.join(', ')} open`;
+  const lastClosedAt = casts
+    .flatMap((cast) => cast.closedAt ?? [])
+    .sort()
+    .at(-1);
+  return lastClosedAt
+    ? `Last closed at ${formatRelativeTime(lastClosedAt, nowMs)}`
+    : 'One tap for opening, slag and closing';
+}

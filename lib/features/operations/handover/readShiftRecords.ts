@@ -1,0 +1,81 @@
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
+import { toIsoString } from '@/lib/display/clockTime';
+import type { SqlConnection } from '@/lib/storage/database';
+import { listRecords, type StoredRecord, type Table } from '@/lib/storage/records';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { HEARTH_READINGS_TABLE, type HearthReading } from '@/lib/storage/tables/operations/hearthReadings';
+import { listOverlappingIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
+import { SHIFT_NOTES_TABLE, type ShiftNote } from '@/lib/storage/tables/operations/shiftNotes';
+import {
+  listLatestTapholeLogs,
+  TAPHOLE_LOGS_TABLE,
+  type TapholeLog,
+} from '@/lib/storage/tables/operations/tapholeLogs';
+import {
+  listLatestTuyereLogs,
+  TUYERE_LOGS_TABLE,
+  type TuyereLog,
+} from '@/lib/storage/tables/operations/tuyereLogs';
+import type { Shift } from './shifts';
+
+/** Lists are oldest first, except `latestTapholeLogs`. */
+export interface ShiftRecords {
+  hearthLog: HearthLog;
+  readings: HearthReading[];
+  /** The latest observation of each tuyere at the end of the shift. */
+  latestTuyereLogs: TuyereLog[];
+  /** The shift's observations that are not "bright", or that have a note. */
+  tuyereFindings: TuyereLog[];
+  /** The latest checks of each taphole at the end of the shift, newest first. */
+  latestTapholeLogs: TapholeLog[][];
+  tapholeLogs: TapholeLog[];
+  incidents: Incident[];
+  /** At least one, which may be unsaved. A change of the shift pattern can bring several into one shift. */
+  notes: ShiftNote[];
+}
+
+export async function readShiftRecords(
+  connection: SqlConnection,
+  furnace: Furnace,
+  shift: Shift,
+): Promise<ShiftRecords> {
+  const { tuyereCount, tapholeCount } = resolveFurnaceProfile(furnace);
+  const start = toIsoString(shift.startMs);
+  const end = toIsoString(shift.endMs);
+  const listInShift = <Item extends StoredRecord>(
+    table: Table<Item>,
+    timeColumn: string,
+    filter = 'TRUE',
+  ): Promise<Item[]> =>
+    listRecords(
+      connection,
+      table,
+      `WHERE furnace_id = ? AND ${timeColumn} >= ? AND ${timeColumn} < ? AND (${filter}) ORDER BY ${timeColumn}`,
+      [furnace.id, start, end],
+    );
+  const notes = await listInShift(SHIFT_NOTES_TABLE, 'shift_start');
+  return {
+    hearthLog: await readHearthLog(connection, furnace.id, shift.startMs, end),
+    readings: await listInShift(HEARTH_READINGS_TABLE, 'created_at'),
+    latestTuyereLogs: await listLatestTuyereLogs(connection, furnace.id, listUnitNumbers(tuyereCount), end),
+    tuyereFindings: await listInShift(
+      TUYERE_LOGS_TABLE,
+      'at',
+      `data ->> 'observation' <> 'bright' OR data ->> 'note' <> ''`,
+    ),
+    latestTapholeLogs: await listLatestTapholeLogs(
+      connection,
+      furnace.id,
+      listUnitNumbers(tapholeCount),
+      end,
+    ),
+    tapholeLogs: await listInShift(TAPHOLE_LOGS_TABLE, 'at'),
+    incidents: await listOverlappingIncidents(connection, furnace.id, start, end),
+    notes:
+      notes.length > 0
+        ? notes
+        : [{ id: `${furnace.id}/${start}`, furnaceId: furnace.id, shiftStart: start, text: '' }],
+  };
+}

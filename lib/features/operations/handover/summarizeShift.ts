@@ -1,0 +1,93 @@
+import { sumBy } from '@/lib/core/arithmetic';
+import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
+import { truncateHearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import {
+  evaluateTaphole,
+  getDefaultTargetLength,
+  type TapholeFinding,
+} from '@/lib/features/operations/tapholes/evaluateTaphole';
+import { evaluateTuyeres, type TuyereEvaluation } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
+import { formatNumber } from '@/lib/display/formatNumber';
+import type { Figure } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Cast } from '@/lib/storage/tables/operations/casts';
+import type { Incident } from '@/lib/storage/tables/operations/incidents';
+import type { ShiftRecords } from './readShiftRecords';
+import type { Shift } from './shifts';
+
+/** The state of a furnace at `asOfMs`: the end of the shift, or now while the shift is running. */
+export interface ShiftSummary {
+  furnaceName: string;
+  shift: Shift;
+  asOfMs: number;
+  records: ShiftRecords;
+  casts: Cast[];
+  hearth: HearthEvaluation;
+  tuyeres: TuyereEvaluation;
+  /** In order of taphole number. */
+  tapholes: TapholeFinding[];
+  incidents: Incident[];
+}
+
+function truncateIncident(incident: Incident, endMs: number): Incident {
+  const truncateTime = (timestamp: string | null): string | null =>
+    timestamp && Date.parse(timestamp) < endMs ? timestamp : null;
+  return {
+    ...incident,
+    closedAt: truncateTime(incident.closedAt),
+    steps: incident.steps.map((step) => ({ ...step, doneAt: truncateTime(step.doneAt) })),
+  };
+}
+
+export function summarizeShift(
+  furnaceBurden: FurnaceBurden,
+  shift: Shift,
+  records: ShiftRecords,
+  nowMs: number,
+): ShiftSummary {
+  const { furnace } = furnaceBurden;
+  const isRunning = nowMs < shift.endMs;
+  const asOfMs = isRunning ? nowMs : shift.endMs;
+  const log = isRunning ? records.hearthLog : truncateHearthLog(records.hearthLog, asOfMs);
+  const targetLengthM = log.settings.targetLengthM ?? getDefaultTargetLength(furnace);
+  return {
+    furnaceName: furnace.name,
+    shift,
+    asOfMs,
+    records,
+    casts: log.casts.filter(({ closedAt }) => closedAt === null || Date.parse(closedAt) > shift.startMs),
+    hearth: evaluateHearth(log, resolveHearthSettings(furnaceBurden, log.settings), asOfMs),
+    tuyeres: evaluateTuyeres(records.latestTuyereLogs, resolveFurnaceProfile(furnace).tuyereCount, asOfMs),
+    tapholes: records.latestTapholeLogs.map((logs) =>
+      evaluateTaphole(logs, isRunning || logs.length === 0 ? targetLengthM : logs[0].targetLengthM, asOfMs),
+    ),
+    incidents: records.incidents.map((incident) => truncateIncident(incident, shift.endMs)),
+  };
+}
+
+/** A cast counts in the shift in which it closed, so that the totals of consecutive shifts add up. */
+export function listCastTotals({ casts, hearth }: ShiftSummary): Figure[] {
+  const closedCasts = casts.filter((cast) => cast.closedAt !== null);
+  const getMassFigure = (label: string, liquid: 'iron' | 'slag'): Figure => ({
+    label,
+    value: formatNumber(
+      closedCasts.length > 0 ? sumBy(closedCasts, (cast) => getCastWeight(cast, liquid, hearth)) : null,
+      0,
+    ),
+    unit: 't',
+    note: closedCasts.some((cast) => cast[`${liquid}T`] === null) ? 'Estimated' : undefined,
+  });
+  const dryCount = closedCasts.filter((cast) => cast.isDry).length;
+  return [
+    {
+      label: 'Casts',
+      value: formatNumber(closedCasts.length, 0),
+      note: closedCasts.length > 0 ? `${dryCount} dry` : undefined,
+    },
+    getMassFigure('Iron', 'iron'),
+    getMassFigure('Slag', 'slag'),
+  ];
+}

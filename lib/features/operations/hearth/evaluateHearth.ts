@@ -1,0 +1,136 @@
+import { MS_PER_HOUR } from '@/lib/core/constants';
+import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
+import {
+  classifyLimitTimes,
+  getEarliestLimitTimes,
+  listCastClocks,
+  type LimitTimes,
+} from '@/lib/engine/operations/hearth/castClocks';
+import type { HearthEvents } from '@/lib/engine/operations/hearth/hearthEvents';
+import { getWorstStatus, type Status } from '@/lib/core/status';
+import type { StatusLabel } from '@/lib/reports/report';
+import { buildHearthEvents } from './buildHearthEvents';
+import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';
+import { BALANCE_WINDOW_MS, getLastDryTime, listDryTimes, listEntryTimes, type HearthLog } from './hearthLog';
+import { listOpenCasts, type OpenCast } from './openCasts';
+import type { HearthSettings } from './resolveHearthSettings';
+
+/** A longer interval without an entry means that casts were probably not recorded. */
+const STALE_AFTER_MS = 4 * MS_PER_HOUR;
+
+const CLOSED_LABELS = { green: 'Normal', amber: 'Tap soon', red: 'Tap now' };
+const CASTING_LABELS = { green: 'Casting', amber: 'Level high', red: 'Reduce blast' };
+
+/** Why there is no level. */
+export type UnknownReason = 'empty' | 'stale' | 'noDryCast' | 'futureEntry';
+
+const UNKNOWN_LABELS: Record<UnknownReason, string> = {
+  empty: 'No reading',
+  stale: 'No recent cast',
+  noDryCast: 'Level unknown',
+  futureEntry: 'Check the clock',
+};
+
+interface HearthContext {
+  nowMs: number;
+  settings: HearthSettings;
+  events: HearthEvents;
+  lastDryMs: number | null;
+  /** The time of the last entry about casting. A production rate is not one. */
+  lastEntryMs: number | null;
+  /** The time of the last entry of any kind that is later than `nowMs`. */
+  futureEntryMs: number | null;
+  openCasts: OpenCast[];
+  /** The open casts that are past their timeout. */
+  overdueCasts: OpenCast[];
+}
+
+export type HearthEvaluation = HearthContext & {
+  /** Null without a recent entry. Never green without a level. */
+  status: Status | null;
+  statusLabel: StatusLabel;
+  statusTimes: LimitTimes;
+  checks: HearthChecks;
+} & ({ level: HearthLevel; unknownReason: null } | { level: null; unknownReason: UnknownReason });
+
+/** Returns the dry casts in the balance window from which the log runs to `nowMs` without a gap. */
+function listUsableDryTimes(log: HearthLog, nowMs: number): number[] {
+  const timesMs = [...listEntryTimes(log).filter((timeMs) => timeMs <= nowMs), nowMs];
+  const gapEndTimesMs = timesMs.filter(
+    (timeMs, index) => index > 0 && timeMs - timesMs[index - 1] > STALE_AFTER_MS,
+  );
+  const windowStartMs = nowMs - BALANCE_WINDOW_MS;
+  const startMs = Math.max(windowStartMs, ...gapEndTimesMs);
+  // Typing the last cast end states that no cast is missing between that time and the entry.
+  const { lastCastEnd } = log.state;
+  const typedDryMs =
+    lastCastEnd && Date.parse(lastCastEnd.enteredAt) >= startMs ? Date.parse(lastCastEnd.at) : null;
+  return listDryTimes(log).filter((timeMs) => timeMs >= (timeMs === typedDryMs ? windowStartMs : startMs));
+}
+
+function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownReason): HearthEvaluation {
+  const { events, settings, nowMs } = context;
+  const isActive = unknownReason === 'noDryCast' || unknownReason === 'futureEntry';
+  const statusTimes = getEarliestLimitTimes(isActive ? listCastClocks(events, settings.tapholeCount) : []);
+  const status = isActive ? getWorstStatus(['amber', classifyLimitTimes(statusTimes, nowMs)]) : null;
+  const statusLabel: StatusLabel = { tone: status ?? 'neutral', label: UNKNOWN_LABELS[unknownReason] };
+  return { ...context, level: null, unknownReason, status, statusLabel, statusTimes, checks: PASSED_CHECKS };
+}
+
+/** Returns the label of the entry that the user must confirm before the status can be green, or null. */
+function findConfirmationLabel(checks: HearthChecks, overdueCasts: readonly OpenCast[]): string | null {
+  if (checks.tappedExcess) return 'Check tonnes';
+  if (overdueCasts.length > 0) return 'Still casting?';
+  if (checks.isLowRateExpired) return 'Check rate';
+  return checks.isRemainderMissing ? 'Not dry' : null;
+}
+
+function getLevelLabel({ isCasting, status, limitingClock }: HearthLevel): string {
+  if (limitingClock?.kind === 'noSlag') return 'No slag';
+  return (isCasting ? CASTING_LABELS : CLOSED_LABELS)[status];
+}
+
+/** Returns the state of the hearth at `nowMs`, which is a whole minute, or the reason that it is unknown. */
+export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: number): HearthEvaluation {
+  const dryTimesMs = listUsableDryTimes(log, nowMs);
+  const openCasts = listOpenCasts(log, settings, dryTimesMs);
+  const events = buildHearthEvents(
+    log,
+    settings,
+    (cast) => openCasts.find((open) => open.cast === cast)?.timeoutMs,
+  );
+  const castingTimesMs = listEntryTimes({ ...log, rates: [] });
+  const latestMs = Math.max(...castingTimesMs, ...events.rateChanges.map(({ atMs }) => atMs));
+  const context = {
+    nowMs,
+    settings,
+    events,
+    lastDryMs: getLastDryTime(log),
+    lastEntryMs: castingTimesMs.at(-1) ?? null,
+    futureEntryMs: latestMs > nowMs ? latestMs : null,
+    openCasts,
+    overdueCasts: openCasts.filter(({ timeoutMs }) => timeoutMs <= nowMs),
+  };
+  if (context.lastEntryMs === null) return createUnknownEvaluation(context, 'empty');
+  if (context.futureEntryMs !== null) return createUnknownEvaluation(context, 'futureEntry');
+  if (dryTimesMs.length === 0)
+    return createUnknownEvaluation(
+      context,
+      nowMs - context.lastEntryMs > STALE_AFTER_MS ? 'stale' : 'noDryCast',
+    );
+
+  const level = calculateHearthLevel(settings, { ...context.events, dryTimesMs }, nowMs);
+  const checks = checkHearthEntries(log, settings, context.events, level);
+  const confirmationLabel =
+    level.status === 'green' ? findConfirmationLabel(checks, context.overdueCasts) : null;
+  const status = confirmationLabel ? 'amber' : level.status;
+  return {
+    ...context,
+    level,
+    unknownReason: null,
+    status,
+    statusLabel: { tone: status, label: confirmationLabel ?? getLevelLabel(level) },
+    statusTimes: level.statusTimes,
+    checks,
+  };
+}

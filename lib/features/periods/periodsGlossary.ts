@@ -1,7 +1,0 @@
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from './periodInputs';
-
-export const PERIODS_GLOSSARY: Record<string, InputDefinition[]> = {
-  'Period comparison': Object.values(PERIOD_INPUTS),
-  'Coke coefficients': Object.values(COEFFICIENT_INPUTS),
-};

@@ -1,0 +1,140 @@
+import type { BlowDownResult, StopPlan } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
+import type { Salamander } from '@/lib/engine/planners/blow-down/calculateSalamander';
+import type { LightCharge } from '@/lib/engine/planners/blow-down/lightCharge';
+import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
+import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
+import { roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
+import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
+import { formatClockTime, formatRange } from '@/lib/features/planners/common/planTime';
+import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { Figure, TableData } from '@/lib/reports/report';
+
+const DURATION_TOLERANCE = 0.3;
+
+export function listBlowDownHeadlines(result: BlowDownResult, originAt: string | null): Figure[] {
+  if (result.method === 'descent') {
+    const { durationH, targetDepthM, peakSprayTph, sprayCapacityTph } = result;
+    return [
+      {
+        label: 'Duration',
+        value: formatNumber(durationH, 1),
+        unit: 'h',
+        note: formatRange(durationH * (1 - DURATION_TOLERANCE), durationH * (1 + DURATION_TOLERANCE), 0, 'h'),
+      },
+      { label: 'Level', value: formatNumber(targetDepthM.value, 1), unit: 'm', note: 'at blast off' },
+      {
+        label: 'Peak spray',
+        value: formatNumber(peakSprayTph, 0),
+        unit: 't/h',
+        note: `provide ${formatNumber(sprayCapacityTph.calculatedValue, 0)}`,
+      },
+    ];
+  }
+  const start = {
+    label: 'Charge from',
+    value: formatNumber(-result.leadTimeH.value, 1),
+    unit: 'h',
+    note: formatClockTime(originAt, -result.leadTimeH.value) ?? 'to blast off',
+  };
+  if (result.method === 'bank') {
+    const { cokeT, cokeRatio, chargeCount } = result.filling;
+    return [
+      {
+        label: 'Coke held',
+        value: formatNumber(cokeT, 0),
+        unit: 't',
+        note: formatCount(chargeCount, 'charge'),
+      },
+      start,
+      { label: 'Coke ratio', value: formatNumber(cokeRatio, 2), unit: 't/t', note: 'whole filling' },
+    ];
+  }
+  const { extraCokeT, chargeCount, cokeKgPerThm } = result.charge;
+  return [
+    {
+      label: 'Extra coke',
+      value: formatNumber(extraCokeT, 0),
+      unit: 't',
+      note: formatCount(chargeCount, 'charge'),
+    },
+    start,
+    { label: 'Coke rate', value: formatNumber(cokeKgPerThm.value, 0), unit: 'kg/t', note: 'no coal' },
+  ];
+}
+
+export function describeChargingStart(
+  { method, charge, leadTimeH }: DescentPlan | StopPlan,
+  originAt: string | null,
+): string {
+  const clockText = originAt === null ? '' : ` on ${formatClockTime(originAt, -leadTimeH.value)},`;
+  const origin = method === 'descent' ? 'the last charge' : 'blast off';
+  return `This burden starts${clockText} ${formatQuantity(leadTimeH.value, 1, 'h')} before ${origin}: ${formatCount(charge.chargeCount, 'charge')}, with ${formatQuantity(charge.extraCokeT, 0, 't')} of extra coke in all.`;
+}
+
+/** Returns a note when `ironFlowTPerMin` is more than one taphole usually passes at this furnace size. */
+export function listOverlapNotes(ironFlowTPerMin: number, { profile }: PlanBasis): string[] {
+  const tapholeFlowTPerMin = estimateCastingPractice(profile.innerVolumeM3).ironFlowTPerMin;
+  if (ironFlowTPerMin <= roundToDecimals(tapholeFlowTPerMin, 1)) return [];
+  const remedy =
+    profile.tapholeCount > 1
+      ? 'Overlap two tapholes in each cast, unless yours is faster.'
+      : 'Check that a larger drill bit gives that flow.';
+  return [
+    `These casts need ${formatQuantity(ironFlowTPerMin, 1, 't/min')} of iron, and a typical taphole passes ${formatQuantity(tapholeFlowTPerMin, 1, 't/min')}. ${remedy}`,
+  ];
+}
+
+export function listDescentTotals({ blastVolumeNm3, sprayWaterT }: DescentPlan): Figure[] {
+  return [
+    { label: 'Cumulative blast', value: formatNumber(roundToStep(blastVolumeNm3, 1000), 0), unit: 'Nm³' },
+    { label: 'Spray water', value: formatNumber(sprayWaterT, 0), unit: 't' },
+  ];
+}
+
+export function listSalamanderFigures({ minT, maxT, ladleCount, pitVolumeM3, depthM }: Salamander): Figure[] {
+  return [
+    {
+      label: 'Prepare for',
+      value: formatNumber(maxT.value, 0),
+      unit: 't',
+      note: formatRange(minT, maxT.value, 0, 't'),
+    },
+    {
+      label: 'Ladles',
+      value: formatNumber(ladleCount, 0),
+      note: `or ${formatQuantity(pitVolumeM3, 0, 'm³')} of pit`,
+    },
+    { label: 'Pool depth', value: formatNumber(depthM, 1), unit: 'm', note: 'below taphole' },
+  ];
+}
+
+/** Returns the wet weights and the rates of one normal charge beside those of one light charge. */
+export function buildChargeTable(
+  charge: LightCharge,
+  cokePerChargeT: number,
+  { burden, normalResult }: PlanBasis,
+): TableData {
+  const weightsKg = new Map(
+    charge.recipe.materials.map(({ id, chargeKg }) => [id, chargeKg * cokePerChargeT]),
+  );
+  const buildRow = (label: string, normal: number, light: number, decimals = 0): string[] => [
+    label,
+    formatNumber(normal, decimals),
+    formatNumber(light, decimals),
+  ];
+  return {
+    columns: [
+      { label: 'Per charge, wet', weight: 1.7 },
+      { label: 'Normal', isNumeric: true },
+      { label: 'This plan', isNumeric: true },
+    ],
+    rows: [
+      ...burden.materials
+        .filter(({ id, chargeKg }) => chargeKg > 0 || (weightsKg.get(id) ?? 0) > 0)
+        .map(({ id, name, chargeKg }) => buildRow(`${name}, kg`, chargeKg, weightsKg.get(id) ?? 0)),
+      buildRow('Ore/coke', normalResult.oreKgPerThm / normalResult.cokeKgPerThm, charge.oreRatio, 2),
+      buildRow('Coke rate, kg/t', normalResult.cokeKgPerThm, charge.cokeKgPerThm.value),
+      buildRow('Coal rate, kg/t', burden.coalKgPerThm, 0),
+    ],
+  };
+}

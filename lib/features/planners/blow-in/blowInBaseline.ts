@@ -1,0 +1,136 @@
+import { BLOW_IN_INPUT_KEYS, type BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
+import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
+import { forecastBlowIn, type BlowInForecast } from '@/lib/engine/planners/blow-in/forecastBlowIn';
+import { MS_PER_HOUR } from '@/lib/core/constants';
+import { findOverrideValue } from '@/lib/engine/planners/common/overrides';
+import { getMaterialDefaults, resolveBurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { getFurnaceDefaults } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
+import { formatClockTime } from '@/lib/features/planners/common/planTime';
+import { describeActions } from '@/lib/features/planners/common/timelineEntry';
+import { formatNumber } from '@/lib/display/formatNumber';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { Figure } from '@/lib/reports/report';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Baseline, BlowInPlan } from '@/lib/storage/tables/planners/plans';
+import { buildBlowInTimeline } from './blowInTimeline';
+
+const SPARE_LOG_HOUR_COUNT = 3;
+
+export const EDITED_SINCE_LIGHT_UP_TEXT =
+  'The plan has been edited since light-up. The forecast still compares with the plan that was stored then.';
+
+/** Returns the clock time of hour 0: the actual light-up once it is set, and before that the planned one. */
+export function getLightUpTime(plan: BlowInPlan): string | null {
+  return plan.baseline?.lightUpAt ?? plan.scheduledAt;
+}
+
+function resolveFurnaceBurden({ furnace, burden, materials }: FurnaceBurden): FurnaceBurden {
+  return {
+    furnace: { ...furnace, ...resolveInputs(furnace, getFurnaceDefaults(furnace)) },
+    burden: { ...burden, inputs: resolveBurdenValues(burden.inputs) },
+    materials: materials.map((material) => ({
+      ...material,
+      ...resolveInputs(material, getMaterialDefaults(material.type, furnace)),
+    })),
+  };
+}
+
+/** Returns the record of `plan` as it stands, which later edits of the plan or the furnace never change. */
+export function createBaseline(
+  plan: BlowInPlan,
+  basis: PlanBasis,
+  values: BlowInValues,
+  result: BlowInResult,
+  lightUpAt: string,
+): Baseline {
+  return {
+    lightUpAt,
+    furnaceBurden: resolveFurnaceBurden(basis.furnaceBurden),
+    inputs: values,
+    overrides: plan.overrides,
+    timeline: buildBlowInTimeline({ purpose: plan.purpose, values }, result).map(
+      ({ timeH: hour, actions }) => ({
+        hour,
+        action: describeActions(actions),
+        blastNm3min: result.hours[hour].blastNm3min.value,
+      }),
+    ),
+    predictions: {
+      firstSlagH: result.firstSlagH,
+      firstCastH: result.firstCastH,
+      siPct: result.firstSiPct.value,
+      hmTempC: result.firstTempC.value,
+      dailyT: result.days.map((day) => day.outputT.value),
+      cokeRateKgThm: result.days[0].cokeKgPerThm,
+    },
+  };
+}
+
+export function isEditedSinceLightUp(
+  baseline: Baseline,
+  { overrides }: BlowInPlan,
+  values: BlowInValues,
+): boolean {
+  return (
+    BLOW_IN_INPUT_KEYS.some((key) => baseline.inputs[key] !== values[key]) ||
+    overrides.length !== baseline.overrides.length ||
+    overrides.some((override) => findOverrideValue(baseline.overrides, override) !== override.value)
+  );
+}
+
+export function forecastFromBaseline(
+  baseline: Baseline,
+  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
+): BlowInForecast {
+  const blastNm3min = baseline.timeline.map((entry) => entry.blastNm3min);
+  return forecastBlowIn({ ...baseline.predictions, blastNm3min }, actualBlastNm3min);
+}
+
+/** Returns `plan` with `blastNm3min` logged for `hour`. Null removes the entry. */
+export function logActualBlast(plan: BlowInPlan, hour: number, blastNm3min: number | null): BlowInPlan {
+  const length = Math.max(plan.actualBlastNm3min.length, hour + 1);
+  const actualBlastNm3min = Array.from({ length }, (_, index) =>
+    index === hour ? blastNm3min : (plan.actualBlastNm3min[index] ?? null),
+  );
+  return { ...plan, actualBlastNm3min };
+}
+
+/** Returns the stored and the forecast time of the first slag, and then of the first cast. */
+export function listForecastFigures(
+  { lightUpAt, predictions }: Baseline,
+  forecast: BlowInForecast,
+): Figure[] {
+  const describeTime = (label: string, timeH: number): Figure => ({
+    label,
+    value: formatNumber(timeH, 1),
+    unit: 'h',
+    note: formatClockTime(lightUpAt, timeH),
+  });
+  return [
+    describeTime('First slag, plan', predictions.firstSlagH),
+    describeTime('First slag, forecast', forecast.firstSlagH),
+    describeTime('First cast, plan', predictions.firstCastH),
+    describeTime('First cast, forecast', forecast.firstCastH),
+  ];
+}
+
+export function listPinnedForecast(
+  baseline: Baseline,
+  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
+): Figure[] {
+  return listForecastFigures(baseline, forecastFromBaseline(baseline, actualBlastNm3min)).slice(-2);
+}
+
+/** Returns the hours to offer for entry: the elapsed ones within the plan, and a few after the last entry. */
+export function countLogHours(
+  baseline: Baseline,
+  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
+  nowMs: number,
+): number {
+  const elapsedHourCount = Math.ceil((nowMs - Date.parse(baseline.lightUpAt)) / MS_PER_HOUR);
+  return Math.max(
+    Math.min(elapsedHourCount, baseline.timeline.length),
+    actualBlastNm3min.length + SPARE_LOG_HOUR_COUNT,
+  );
+}

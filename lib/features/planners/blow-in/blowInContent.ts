@@ -1,0 +1,96 @@
+import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
+import type { MethodNote } from '@/lib/display/methodNote';
+
+export const START_TYPES: Record<BlowInPurpose, { title: string; description: string }> = {
+  new: {
+    title: 'New or relined',
+    description: 'An empty furnace, filled with wood, coke blank and lean burden',
+  },
+  banked: { title: 'Banked', description: 'Sealed full of banking burden for 10 days or more' },
+  longStop: { title: 'After a long stop', description: 'Full of stop burden after 1 to 10 days off blast' },
+};
+
+const PREPARATION_CHECKS: Record<BlowInPurpose, string[]> = {
+  new: [
+    'Lining and stoves dried out to the supplier’s curve',
+    'Pressure test of furnace, stoves and gas system passed',
+    'Charging system proved and scales calibrated',
+    'Everyone out of the furnace, manholes closed and permits returned',
+    'Filling checked against the charge sheet and the stock rods',
+    'Plugged tuyeres evenly spaced',
+  ],
+  banked: [
+    'Pressure test of furnace, stoves and gas system passed',
+    'Any new lining dried out; no water in the hearth',
+    'Seals removed; stock level measured and topped up with coke',
+    'Passage lanced from the taphole to the tuyeres above it',
+    'Tuyeres above the taphole open, and the others firmly plugged',
+  ],
+  longStop: [
+    'Opened joints tested for tightness and permits returned',
+    'No water in the hearth; any leaking element changed or isolated',
+    'Passage proved from the taphole to the tuyeres above it',
+    'Tuyeres above the taphole open, and the others firmly plugged',
+  ],
+};
+
+const COMMON_CHECKS = [
+  'Coolers and tuyeres leak-tested, with full water flow',
+  'Emergency water and power proved',
+  'Gas system purged with steam or nitrogen and isolated from the network',
+  'Bleeders open and proved',
+  'Top gas O₂ and H₂ analysers calibrated',
+  'CO detectors and breathing apparatus in place; top and tuyere platform cleared',
+  'Blower tested and stoves hot',
+  'Drill, clay gun and oxygen lances ready',
+  'Runners dry, with the skimmer bypassed for the first casts',
+  'Ladles and pits dry and in position',
+  'Granulation locked out for the first slag',
+  'Gas network, steel plant and fire service informed',
+];
+
+export function listBlowInChecks(purpose: BlowInPurpose): string[] {
+  return [...PREPARATION_CHECKS[purpose], ...COMMON_CHECKS];
+}
+
+/** Time constants in days. */
+export const RAMP_PACES = [
+  { value: 1.5, label: 'Fast' },
+  { value: 3, label: 'Normal' },
+  { value: 15, label: 'New works' },
+];
+
+export const LOW_STOCK_NOTE =
+  'This distribution holds at the set stockline. Lower layers fall further and land nearer the wall, so check the stream while filling.';
+
+export const SUMP_NOTE =
+  'Tonnes are what the furnace makes. Size pits and ladles for them, but expect less iron at first: some stays below the taphole. Never granulate the first slag.';
+
+export const FILLING_METHOD_NOTE: MethodNote = {
+  title: 'Filling',
+  evidence: 'practice',
+  text: 'Layers are sized on your profile from your own coke and ore mix, and the flux of each is solved at the target silicon. The fluxed blank also carries the flux for the ash of the blank below it. A banked furnace takes the blanks that give its coke ratio. The default filling is calibrated on one published record, NMDC Nagarnar (2023).',
+  formula: 'Volume = (coke ÷ 0.50 + ore ÷ 1.80 + flux ÷ 1.50) × (1 − compression)',
+};
+
+export const BLOW_IN_METHOD_NOTES: readonly MethodNote[] = [
+  FILLING_METHOD_NOTE,
+  {
+    title: 'First slag and first cast',
+    evidence: 'derived',
+    text: 'The blast burns the layers above the tuyeres in order. The first slag forms when the fluxed blank reaches them. The first cast is due at the set amount of iron, or earlier at the amber hearth level. The model is a calibration, not a validation: it was fitted to six published blow-ins of 2,800 to 6,000 m³. Allow ±5 h.',
+    formula: 'Carbon, kg/Nm³ = 1.072 × O₂ fraction + 0.000667 × humidity',
+  },
+  {
+    title: 'First silicon and temperature',
+    evidence: 'practice',
+    text: 'Silicon follows the coke ratio of the whole filling, within 2 to 5 %, ±1. Temperature starts from 1,380 ± 60 °C, rises with coke and blast temperature, and falls with the length of the stop. Those three slopes are assumptions.',
+    formula: 'Si = 3.0 + 0.8 × (coke ratio − 2)',
+  },
+  {
+    title: 'Ramp-up',
+    evidence: 'derived',
+    text: 'Published ramps have time constants of 1.5 to 18 days. Ore/coke moves from the top layer’s to your normal burden’s in 14 days. Coal makes up the fuel once coke falls below the lowest fuel rate.',
+    formula: 'Output ÷ rated = 1 − 0.70 × exp(−days ÷ ramp-up time)',
+  },
+];

@@ -1,0 +1,178 @@
+import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
+import { listMatrixSections } from '@/lib/features/furnace/charging/buildChargingReport';
+import { LAYER_LABELS, listFilledLayers } from '@/lib/features/planners/common/describeFilling';
+import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
+import {
+  buildTimelineSection,
+  describeReportSubject,
+  listChartSections,
+  listClosingSections,
+  listFillingSections,
+  listNumericColumns,
+  listSummarySections,
+} from '@/lib/features/planners/common/planReportSections';
+import { formatClockTime } from '@/lib/features/planners/common/planTime';
+import { formatOverridable } from '@/lib/features/planners/common/timelineEntry';
+import { formatDateTime } from '@/lib/display/formatDate';
+import { formatNumber } from '@/lib/display/formatNumber';
+import { buildInputsSection } from '@/lib/reports/buildInputsSection';
+import { buildMethodSection } from '@/lib/display/methodNote';
+import type { Report, ReportSection } from '@/lib/reports/report';
+import type { BlowInPlan } from '@/lib/storage/tables/planners/plans';
+import {
+  EDITED_SINCE_LIGHT_UP_TEXT,
+  forecastFromBaseline,
+  getLightUpTime,
+  isEditedSinceLightUp,
+  listForecastFigures,
+} from './blowInBaseline';
+import { evaluateLayerCharging } from './blowInCharging';
+import { buildForecastChart, listRampCharts, listTimelineCharts } from './blowInCharts';
+import { BLOW_IN_METHOD_NOTES, LOW_STOCK_NOTE, START_TYPES, SUMP_NOTE } from './blowInContent';
+import { describeDestination, listPredictionFigures } from './blowInFigures';
+import { BLOW_IN_INPUTS } from './blowInInputs';
+import { buildBlowInTimeline, listHoldPoints } from './blowInTimeline';
+import { listBlowInInputKeys, type BlowInEvaluation } from './evaluateBlowInPlan';
+
+function listLogSections(plan: BlowInPlan, { values }: BlowInEvaluation): ReportSection[] {
+  const { baseline, actualBlastNm3min } = plan;
+  if (!baseline) return [];
+  const forecast = forecastFromBaseline(baseline, actualBlastNm3min);
+  const isEdited = isEditedSinceLightUp(baseline, plan, values);
+  return [
+    {
+      kind: 'figures',
+      title: `Forecast since light-up on ${formatDateTime(baseline.lightUpAt)}`,
+      figures: listForecastFigures(baseline, forecast),
+    },
+    { kind: 'text', title: 'Stored plan', paragraphs: isEdited ? [EDITED_SINCE_LIGHT_UP_TEXT] : [] },
+    ...listChartSections([buildForecastChart(forecast, baseline.predictions.firstCastH)]),
+    {
+      kind: 'table',
+      title: 'Blast log',
+      columns: listNumericColumns(['Hour', 'Clock', 'Stored plan, Nm³/min', 'Actual, Nm³/min']),
+      rows: actualBlastNm3min
+        .slice(0, forecast.loggedHourCount)
+        .map((blastNm3min, hour) => [
+          String(hour),
+          formatClockTime(baseline.lightUpAt, hour) ?? '',
+          formatNumber(baseline.timeline.at(hour)?.blastNm3min ?? null, 0),
+          formatNumber(blastNm3min, 0),
+        ]),
+    },
+  ];
+}
+
+function listDistributionSections(
+  plan: BlowInPlan,
+  basis: PlanBasis,
+  { filling }: BlowInResult,
+): ReportSection[] {
+  const layers = listFilledLayers(filling);
+  const topLayer = layers[layers.length - 1];
+  return [
+    {
+      kind: 'text',
+      title: `Distribution of ${LAYER_LABELS[topLayer.id].toLowerCase()}`,
+      paragraphs: [LOW_STOCK_NOTE],
+    },
+    ...listMatrixSections(evaluateLayerCharging(plan.matrix, topLayer, basis)),
+  ];
+}
+
+function buildCastSection({ casts }: BlowInResult, originAt: string | null): ReportSection {
+  return {
+    kind: 'table',
+    title: 'First casts (* entered)',
+    columns: [
+      ...listNumericColumns(['Cast', 'Hour']),
+      { label: 'Clock', weight: 1.7 },
+      ...listNumericColumns(['Iron, t', 'Slag, t', 'Si, %', '°C']),
+      { label: 'Iron goes to', weight: 2.5 },
+    ],
+    rows: casts.map((cast) => [
+      String(cast.castNumber),
+      formatOverridable(cast.timeH, 1),
+      formatClockTime(originAt, cast.timeH.value) ?? '',
+      formatOverridable(cast.iron, 0),
+      formatOverridable(cast.slag, 0),
+      formatNumber(cast.siPct, 1),
+      formatNumber(cast.tempC, 0),
+      describeDestination(cast),
+    ]),
+  };
+}
+
+function buildRampSection({ days }: BlowInResult): ReportSection {
+  return {
+    kind: 'table',
+    title: 'Ramp-up (* entered)',
+    columns: listNumericColumns([
+      'Day',
+      'Output, t',
+      'Ore/coke',
+      'Coke, kg/t',
+      'Coal, kg/t',
+      'Si, %',
+      'Iron, °C',
+    ]),
+    rows: days.map((day) => [
+      String(day.day),
+      formatOverridable(day.outputT, 0),
+      formatOverridable(day.oreRatio, 2),
+      formatNumber(day.cokeKgPerThm, 0),
+      formatNumber(day.coalKgPerThm, 0),
+      formatNumber(day.siPct, 1),
+      formatNumber(day.tempC, 0),
+    ]),
+  };
+}
+
+export function buildBlowInReport(
+  plan: BlowInPlan,
+  basis: PlanBasis,
+  evaluation: BlowInEvaluation,
+  result: BlowInResult,
+): Report {
+  const { values, defaults, headlineFigures } = evaluation;
+  const timelineInputs = { purpose: plan.purpose, values };
+  const originAt = getLightUpTime(plan);
+  return {
+    title: plan.name,
+    subject: describeReportSubject(plan, basis, evaluation),
+    sections: [
+      ...listSummarySections(
+        `Prediction: ${START_TYPES[plan.purpose].title.toLowerCase()}`,
+        [...headlineFigures, listPredictionFigures(result)[0]],
+        evaluation,
+      ),
+      ...listLogSections(plan, evaluation),
+      ...listFillingSections(result.filling, plan.purpose, basis, values),
+      ...listDistributionSections(plan, basis, result),
+      ...listChartSections(listTimelineCharts(result)),
+      {
+        kind: 'advice',
+        title: 'Conditions, whatever the hour',
+        items: listHoldPoints(timelineInputs, result).map(({ title, detail }) => ({
+          tone: 'info',
+          text: `${title}. ${detail}`,
+        })),
+      },
+      buildTimelineSection(buildBlowInTimeline(timelineInputs, result), originAt),
+      buildCastSection(result, originAt),
+      { kind: 'text', title: 'Cast house', paragraphs: [SUMP_NOTE] },
+      ...listChartSections(listRampCharts(result.days, basis.profile.ratedOutputTpd)),
+      buildRampSection(result),
+      ...listClosingSections(plan, basis, evaluation),
+      buildInputsSection(
+        'Inputs',
+        listBlowInInputKeys(plan.purpose).map((key) => ({
+          definition: BLOW_IN_INPUTS[key],
+          value: plan.inputs[key],
+          defaultValue: defaults[key],
+        })),
+      ),
+      buildMethodSection(BLOW_IN_METHOD_NOTES),
+    ],
+  };
+}

@@ -1,0 +1,77 @@
+import type { BlowInInputKey, BlowInPurpose, BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
+import { calculateBlowInPlan, type BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
+import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
+import { getKeys } from '@/lib/core/records';
+import { getSharedDefaults } from '@/lib/features/planners/common/getSharedDefaults';
+import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
+import planDefaults from '@/lib/features/planners/common/planDefaults.json';
+import { describeFailedPlan, type PlanEvaluation } from '@/lib/features/planners/common/planEvaluation';
+import { listChecklistItems } from '@/lib/features/planners/common/planState';
+import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import type { BlowInPlan } from '@/lib/storage/tables/planners/plans';
+import { describeBlowInFailure, listBlowInFindings } from './blowInAdvice';
+import { listMatrixAdvice } from './blowInCharging';
+import { listBlowInChecks } from './blowInContent';
+import { listBlowInHeadlines } from './blowInFigures';
+import { BLOW_IN_INPUTS } from './blowInInputs';
+
+export type BlowInEvaluation = PlanEvaluation<BlowInResult, BlowInInputKey>;
+
+// Fractions of rated blast; the table is indexed by inner volume in m³. Evidence level: derived.
+const INITIAL_BLAST_FRACTION: InterpolationTable = [
+  [1000, 0.4],
+  [2800, 0.25],
+];
+const HOURLY_RISE_FRACTION = 0.01;
+const MAX_BLAST_FRACTION = 0.85;
+
+const UNUSED_KEYS: Record<BlowInPurpose, BlowInInputKey[]> = {
+  new: ['bankedDays', 'stopDays', 'coalReplacementRatio', 'cokeAllowancePct'],
+  banked: ['stopDays', 'woodVolumePct', 'coalReplacementRatio'],
+  longStop: ['bankedDays', 'woodVolumePct', 'blankVolumePct', 'fluxedBlankVolumePct'],
+};
+
+/** Returns the inputs that a plan with `purpose` reads. */
+export function listBlowInInputKeys(purpose: BlowInPurpose): BlowInInputKey[] {
+  return getKeys(BLOW_IN_INPUTS).filter((key) => !UNUSED_KEYS[purpose].includes(key));
+}
+
+function getBlowInDefaults(purpose: BlowInPurpose, basis: PlanBasis): BlowInValues {
+  const { innerVolumeM3, ratedBlastNm3min, tuyereCount } = basis.profile;
+  const { pluggedFraction, ...purposeDefaults } = planDefaults.blowInByPurpose[purpose];
+  return {
+    ...getSharedDefaults(basis),
+    ...planDefaults.fillingSlag,
+    ...planDefaults.blowIn,
+    ...purposeDefaults,
+    initialBlastNm3min: Math.round(
+      ratedBlastNm3min * interpolateTable(INITIAL_BLAST_FRACTION, innerVolumeM3),
+    ),
+    blastRiseNm3min: Math.round(ratedBlastNm3min * HOURLY_RISE_FRACTION),
+    maxBlastNm3min: Math.round(ratedBlastNm3min * MAX_BLAST_FRACTION),
+    pluggedTuyereCount: Math.round(tuyereCount * pluggedFraction),
+    maxCoalKgPerThm: Math.round(basis.burden.coalKgPerThm),
+  };
+}
+
+/** Resolves, calculates and checks `plan`. A caller can pass `matrixAdvice` to reuse it between edits. */
+export function evaluateBlowInPlan(
+  plan: BlowInPlan,
+  basis: PlanBasis,
+  matrixAdvice = listMatrixAdvice(plan.matrix, basis),
+): BlowInEvaluation {
+  const { purpose, overrides } = plan;
+  const defaults = getBlowInDefaults(purpose, basis);
+  const values = resolveInputs(plan.inputs, defaults);
+  const resolved = { defaults, values, checklist: listChecklistItems(plan, listBlowInChecks(purpose)) };
+
+  const inputs = { purpose, basis, values, overrides };
+  const outcome = calculateBlowInPlan(inputs);
+  if (!outcome.isOk) return { ...resolved, ...describeFailedPlan(describeBlowInFailure(outcome.error)) };
+  return {
+    ...resolved,
+    outcome,
+    findings: { ...listBlowInFindings(inputs, outcome.value), matrix: matrixAdvice },
+    headlineFigures: listBlowInHeadlines(outcome.value),
+  };
+}

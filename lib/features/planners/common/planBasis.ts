@@ -1,0 +1,81 @@
+import { isFluxType } from '@/lib/engine/furnace/burden/materials';
+import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
+import { clearSlagOverrides, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import {
+  resolveMaterial,
+  type NamedBurdenInputs,
+  type NamedMaterial,
+} from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import {
+  resolveHearthSettings,
+  type HearthSettings,
+} from '@/lib/features/operations/hearth/resolveHearthSettings';
+import type { SqlConnection } from '@/lib/storage/database';
+import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { MATERIAL_INPUT_KEYS } from '@/lib/storage/tables/furnace/materials';
+import type { Baseline, Plan } from '@/lib/storage/tables/planners/plans';
+import { readShiftSettings, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
+
+/** What is stored about the furnace of a plan. */
+export interface PlanFurnace extends FurnaceBurden {
+  shiftSettings: ShiftSettings;
+}
+
+export interface PlanBasis extends PlanningBasis {
+  furnaceBurden: FurnaceBurden;
+  burden: NamedBurdenInputs;
+  availableFluxes: readonly NamedMaterial[];
+  hearth: HearthSettings;
+}
+
+export async function findPlanFurnace(
+  connection: SqlConnection,
+  furnaceId: string,
+): Promise<PlanFurnace | null> {
+  const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
+  return furnaceBurden && { ...furnaceBurden, shiftSettings: await readShiftSettings(connection, furnaceId) };
+}
+
+export function getBaseline(plan: Plan): Baseline | null {
+  return plan.kind === 'blowIn' ? plan.baseline : null;
+}
+
+/**
+ * Resolves the furnace that a plan is calculated for: the one stored in `baseline` once the plan has
+ * started, and otherwise today's. A failure holds the message for the user.
+ */
+export function resolvePlanBasis(furnace: PlanFurnace, baseline: Baseline | null): Result<PlanBasis, string> {
+  const furnaceBurden = baseline?.furnaceBurden ?? furnace;
+  const evaluation = evaluateBurden(clearSlagOverrides(furnaceBurden));
+  if (!evaluation.isOk) return evaluation;
+  const { inputs: burden, result: normalResult } = evaluation.value;
+  if (normalResult.cokeKgPerThm === 0 || normalResult.oreKgPerThm === 0)
+    return createFailure('A plan needs coke, and sinter, pellet or lump ore, in the furnace’s charge.');
+
+  const availableFluxes = furnaceBurden.materials
+    .filter((material) => isFluxType(material.type) && material.isInStock)
+    .map((material) => resolveMaterial(material, furnaceBurden.furnace));
+  for (const flux of availableFluxes) {
+    const finding = checkAnalysis(flux.name, flux);
+    if (finding?.tone === 'red') return createFailure(finding.text);
+  }
+  return createSuccess({
+    furnaceBurden,
+    profile: resolveFurnaceProfile(furnaceBurden.furnace),
+    burden,
+    normalResult,
+    availableFluxes,
+    hearth: resolveHearthSettings(furnaceBurden, furnace.shiftSettings),
+  });
+}
+
+export function describeBasis(plan: Plan, { furnaceBurden: { furnace, materials } }: PlanBasis): string {
+  const source = `The profile and materials are those of ${furnace.name} (${describeFurnace(furnace)})`;
+  if (getBaseline(plan)) return `${source} at light-up.`;
+  const hasDefaults = materials.some((material) => MATERIAL_INPUT_KEYS.some((key) => material[key] === null));
+  return hasDefaults ? `${source}. Some of its analyses or weights are still typical values.` : `${source}.`;
+}

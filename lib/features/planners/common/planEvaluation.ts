@@ -1,0 +1,25 @@
+import { createFailure, type Result } from '@/lib/core/result';
+import type { Figure } from '@/lib/reports/report';
+import type { ChecklistItem } from '@/lib/storage/tables/planners/plans';
+import type { PlanFailure, StepFindings } from './planSteps';
+
+/** What the wizard, the lists and the report need of a plan of either kind. */
+export interface PlanEvaluation<Value = unknown, Key extends string = never> {
+  defaults: Record<Key, number>;
+  values: Record<Key, number>;
+  outcome: Result<Value, PlanFailure>;
+  findings: StepFindings;
+  /** Empty without a result. */
+  headlineFigures: Figure[];
+  checklist: ChecklistItem[];
+}
+
+export function describeFailedPlan(
+  failure: PlanFailure,
+): Pick<PlanEvaluation<never>, 'outcome' | 'findings' | 'headlineFigures'> {
+  return {
+    outcome: createFailure(failure),
+    findings: { [failure.stepId]: [{ tone: 'red', text: failure.text }] },
+    headlineFigures: [],
+  };
+}

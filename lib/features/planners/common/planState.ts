@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { isSameOverrideKey, type OverrideKey } from '@/lib/engine/planners/common/overrides';
+import type { StatusLabel } from '@/lib/reports/report';
+import type { ChecklistItem, Plan } from '@/lib/storage/tables/planners/plans';
+import { getDefaultPlanName } from './createPlan';
+import { areStepsValid, PLAN_STEPS, type StepFindings, type StepId } from './planSteps';
+
+const MAX_ITEM_LENGTH = 200;
+
+export const STATE_LABELS: Record<Plan['state'], StatusLabel> = {
+  draft: { tone: 'neutral', label: 'Draft' },
+  ready: { tone: 'info', label: 'Ready' },
+  done: { tone: 'green', label: 'Done' },
+};
+
+/** A plan is a draft until the user reaches its checklist, and whenever a step is invalid. */
+export function resolvePlanState(plan: Plan, findings: StepFindings): Plan['state'] {
+  return areStepsValid(findings) ? plan.state : 'draft';
+}
+
+export function openStep<Item extends Plan>(plan: Item, stepId: StepId): Item {
+  const stepIds: readonly StepId[] = PLAN_STEPS[plan.kind];
+  const state = stepId === 'checklist' && plan.state === 'draft' ? 'ready' : plan.state;
+  return { ...plan, step: stepIds.indexOf(stepId) + 1, state };
+}
+
+/** Returns a done plan to ready, as every edit does. */
+export function reopenPlan<Item extends Plan>(plan: Item): Item {
+  return plan.state === 'done' ? { ...plan, state: 'ready' } : plan;
+}
+
+/** Applies `changes`. A default name follows the purpose. */
+export function editPlan<Item extends Plan>(plan: Item, changes: Partial<Item>): Item {
+  const edited: Item = { ...reopenPlan(plan), ...changes };
+  return plan.name === getDefaultPlanName(plan) ? { ...edited, name: getDefaultPlanName(edited) } : edited;
+}
+
+/** Replaces the calculated value at `key` with `value`. Null resets it. */
+export function setOverride<Item extends Plan>(plan: Item, key: OverrideKey, value: number | null): Item {
+  const others = plan.overrides.filter((override) => !isSameOverrideKey(override, key));
+  return { ...reopenPlan(plan), overrides: value === null ? others : [...others, { ...key, value }] };
+}
+
+/** Returns `standardTexts` with their ticks, followed by the user's own items. */
+export function listChecklistItems(plan: Plan, standardTexts: readonly string[]): ChecklistItem[] {
+  const doneTexts = new Set(plan.checklist.filter((item) => item.done).map((item) => item.text));
+  const customItems = plan.checklist.filter((item) => item.isCustom);
+  const standardItems = standardTexts
+    .filter((text) => !customItems.some((item) => item.text === text))
+    .map((text) => ({ text, done: doneTexts.has(text), isCustom: false }));
+  return [...standardItems, ...customItems];
+}
+
+/** Stores `checklist`. The plan is done when every item is ticked and every step is valid. */
+export function setChecklist<Item extends Plan>(
+  plan: Item,
+  checklist: ChecklistItem[],
+  findings: StepFindings,
+): Item {
+  const isDone = areStepsValid(findings) && checklist.every((item) => item.done);
+  return { ...plan, checklist, state: isDone ? 'done' : 'ready' };
+}
+
+/** Returns the rule for the text of an item that is added to `checklist`. */
+export function createItemTextSchema(checklist: readonly ChecklistItem[]): z.ZodType<string, string> {
+  return z
+    .string()
+    .trim()
+    .min(1, 'Type what is to be checked.')
+    .max(MAX_ITEM_LENGTH, `Use ${MAX_ITEM_LENGTH} characters or fewer.`)
+    .refine((text) => !checklist.some((item) => item.text === text), 'This item is already on the list.');
+}

@@ -1,0 +1,71 @@
+import { formatCount } from '@/lib/display/formatNumber';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import type { Advice } from '@/lib/reports/report';
+import { SCOPE_DESCRIPTIONS } from './carbonPlants';
+import { FACTOR_INPUTS } from './factorInputs';
+import { createNumberCell, type Cell, type NumericTable } from './numericTable';
+import { getQuantityInputs } from './quantityInputs';
+import { getPlantOutput, type ResolvedCarbonCase } from './resolveCarbonCase';
+import {
+  countDefaultInputs,
+  describeFactorSource,
+  describeQuantitySource,
+  listUsedInputs,
+  type CarbonBoundary,
+} from './usedInputs';
+
+export const INPUT_COLUMNS = [
+  { label: 'Input', weight: 2.2 },
+  { label: 'Value', isNumeric: true },
+  { label: 'Unit', weight: 0.8 },
+  { label: 'Source', weight: 2.6 },
+];
+
+/** Returns a row for `INPUT_COLUMNS`. */
+export function buildInputRow(
+  definition: InputDefinition,
+  value: number | null,
+  defaultValue: number,
+  source: string,
+): Cell[] {
+  const valueCell =
+    value === null ? createNumberCell(defaultValue, definition.decimals) : createNumberCell(value);
+  return [definition.label, valueCell, definition.unit, source];
+}
+
+/** Returns the quantities and factors behind the result of `boundary`, each with its source. */
+export function buildInputTables(resolved: ResolvedCarbonCase, boundary: CarbonBoundary): NumericTable[] {
+  const { carbonCase, quantityDefaults, factorDefaults } = resolved;
+  const { quantities, factorKeys } = listUsedInputs(resolved, boundary);
+  const quantityTables = quantities.map(({ plant, keys }) => {
+    const definitions = getQuantityInputs(carbonCase.basis, getPlantOutput(resolved, plant));
+    const rows = keys.map((key) =>
+      buildInputRow(
+        definitions[key],
+        carbonCase.inputs[plant][key],
+        quantityDefaults[plant][key],
+        describeQuantitySource(resolved, plant, key),
+      ),
+    );
+    return { title: `${SCOPE_DESCRIPTIONS[plant].title} inputs`, columns: INPUT_COLUMNS, rows };
+  });
+  const factorRows = factorKeys.map((key) =>
+    buildInputRow(
+      FACTOR_INPUTS[key],
+      carbonCase.factors[key],
+      factorDefaults[key],
+      describeFactorSource(resolved, key),
+    ),
+  );
+  return [...quantityTables, { title: 'Emission factors', columns: INPUT_COLUMNS, rows: factorRows }];
+}
+
+/** Returns the notice that marks a result as an estimate, or null when all its inputs were entered or confirmed. */
+export function describeEstimate(resolved: ResolvedCarbonCase, boundary: CarbonBoundary): Advice | null {
+  const count = countDefaultInputs(resolved, boundary);
+  if (count === 0) return null;
+  return {
+    tone: 'amber',
+    text: `Estimate: this result rests on ${formatCount(count, 'typical value')} that you have not confirmed.`,
+  };
+}

@@ -1,0 +1,71 @@
+import type { ChartBar } from '@/lib/charts/buildBarChart';
+import type { MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import {
+  appendUnit,
+  formatEnteredNumber,
+  formatNumber,
+  formatQuantity,
+  formatSignedNumber,
+  MISSING_VALUE_TEXT,
+} from '@/lib/display/formatNumber';
+import type { Figure } from '@/lib/reports/report';
+import { INTENSITY_UNIT } from './carbonPlants';
+import { MEASURE_INPUTS } from './measureInputs';
+import type { MeasureCombination, MeasureRanking, RankedMeasure } from './rankMeasures';
+
+export function describeMeasureAmount({ key, amount }: RankedMeasure): string {
+  return appendUnit(formatEnteredNumber(amount), MEASURE_INPUTS[key].unit);
+}
+
+export function formatFootprintChange(effect: RankedMeasure['effect']): string {
+  return effect.isOk ? formatSignedNumber(effect.value.footprintKgPerT, 0) : MISSING_VALUE_TEXT;
+}
+
+/** Returns phrases such as "Saves 6.1 kg of coke" and "CBAM −12 kg/t", or the reason that there is no effect. */
+export function describeMeasureEffect({ effect }: RankedMeasure): string[] {
+  if (!effect.isOk) return [effect.error];
+  const { savedCokeKgPerThm } = effect.value;
+  const cbamKgPerT = roundToDecimals(effect.value.cbamKgPerT ?? 0, 0);
+  const cbamText = `CBAM\u00A0${cbamKgPerT === 0 ? 'unchanged' : appendUnit(formatSignedNumber(cbamKgPerT, 0), 'kg/t')}`;
+  return savedCokeKgPerThm > 0
+    ? [`Saves ${formatQuantity(savedCokeKgPerThm, 1, 'kg')} of coke`, cbamText]
+    : [cbamText];
+}
+
+export function describeCombinedEffect({
+  footprint,
+  combinedEffect,
+}: MeasureCombination): Record<'change' | 'before' | 'after', Figure> {
+  const change: Figure = { label: 'Together', value: formatFootprintChange(combinedEffect), unit: 'kg/t' };
+  const changeTco2PerT = combinedEffect.isOk ? combinedEffect.value.footprintKgPerT / KG_PER_TONNE : null;
+  if (changeTco2PerT !== null && changeTco2PerT < 0 && footprint.tco2PerT > 0) {
+    change.status = {
+      tone: 'info',
+      label: formatQuantity((100 * changeTco2PerT) / footprint.tco2PerT, 1, '%'),
+    };
+  }
+  return {
+    change,
+    before: { label: 'Footprint today', value: formatNumber(footprint.tco2PerT, 2), unit: INTENSITY_UNIT },
+    after: {
+      label: 'After',
+      value: formatNumber(changeTco2PerT === null ? null : footprint.tco2PerT + changeTco2PerT, 2),
+      unit: INTENSITY_UNIT,
+    },
+  };
+}
+
+/** Returns one bar per measure, whose length is its saving. An excluded measure is grey. */
+export function listMeasureBars(
+  { measures }: MeasureRanking,
+  excludedKeys: readonly MeasureKey[],
+): ChartBar[] {
+  return measures.map(({ key, effect }) => ({
+    label: MEASURE_INPUTS[key].title,
+    value: effect.isOk ? -effect.value.footprintKgPerT : 0,
+    valueText: formatFootprintChange(effect),
+    color: excludedKeys.includes(key) ? 'rangeBand' : 'primary',
+  }));
+}

@@ -1,0 +1,77 @@
+import { ApiError } from '@/lib/api/ApiClient';
+import { MAX_BACKUP_BYTES } from '@/lib/api/schemas';
+import { BackupError, type BackupErrorCode } from '@/lib/backup/BackupError';
+import { MAX_BACKUP_FILE_BYTES } from './createBackup';
+import type { IncludedTableName } from '@/lib/backup/snapshotTables';
+import type { ContentSummary } from './summarizeContents';
+import { sumBy } from '@/lib/core/arithmetic';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import type { RequestFailure } from '@/lib/storage/tables/system/requestQueue';
+
+export function formatByteSize(sizeBytes: number): string {
+  const sizeKb = Math.ceil(sizeBytes / 1000);
+  return sizeKb < 1000
+    ? formatQuantity(sizeKb, 0, 'kB')
+    : formatQuantity(sizeKb / 1000, sizeKb < 10_000 ? 1 : 0, 'MB');
+}
+
+export const BACKUP_FAILURE_ADVICE: Partial<Record<RequestFailure, string>> = {
+  unreachable: 'Your work is safe on this phone. The backup goes out by itself when the connection is back.',
+  localError: 'The backup could not be prepared. Free some storage on this phone.',
+  serverFull:
+    'Our server has no room for this backup now. Earlier backups are safe. Export a backup file meanwhile.',
+  refused: 'The server did not accept this backup. Update the app and try again.',
+  conflict:
+    'The online copy was changed or deleted from another phone. Nothing has been overwritten. Choose which to keep.',
+  tooLarge: `An online backup holds up to ${formatByteSize(MAX_BACKUP_BYTES)}. Export a backup file instead.`,
+  missingCode:
+    'This phone no longer holds your recovery code. Back up now to get a new code, or restore with the old one.',
+};
+
+const BACKUP_ERROR_TEXTS: Record<BackupErrorCode, string> = {
+  notFound: 'No online backup was found for this code. If you have a backup file, open that.',
+  notBackup: 'This is not an Ironstave backup file. Its name ends in .ironstave.',
+  tooLarge: `A backup file can be up to ${formatByteSize(MAX_BACKUP_FILE_BYTES)}.`,
+  decryptionFailed: 'This backup has another recovery code, or it was damaged or altered.',
+  newerFormat: 'This backup was made by a newer version of Ironstave. Update the app first.',
+  invalidContent: 'This backup is damaged. Try an earlier one.',
+};
+
+/** Returns the user's text for an error of any backup or restore operation. */
+export function describeBackupError(error: Error): string {
+  if (error instanceof BackupError) return BACKUP_ERROR_TEXTS[error.code];
+  if (error instanceof ApiError) return 'The server cannot be reached. Check your connection and try again.';
+  return 'This phone could not read or write the data. Free some storage and try again.';
+}
+
+const TABLE_NAMES_BY_LABEL: Record<string, IncludedTableName[]> = {
+  Furnaces: ['furnaces'],
+  Recipes: ['recipes'],
+  'Log entries': ['hearth_readings', 'casts', 'tuyere_logs', 'taphole_logs', 'shift_notes'],
+  Incidents: ['incidents'],
+  'Edited action plans': ['action_plan_edits'],
+  'Operating periods': ['operating_periods'],
+  Plans: ['plans'],
+  'Plant and carbon cases': ['plant_cases', 'carbon_cases'],
+  'Projects and repairs': ['projects', 'repair_plans'],
+  Lessons: ['lesson_progress'],
+};
+
+interface ContentComparison {
+  label: string;
+  backupCount: number;
+  localCount: number;
+}
+
+/** Returns the record counts of each kind of work that `backup` or `local` holds. */
+export function compareContents(backup: ContentSummary, local: ContentSummary): ContentComparison[] {
+  const countRecords = ({ rowCounts }: ContentSummary, tableNames: IncludedTableName[]): number =>
+    sumBy(tableNames, (tableName) => rowCounts[tableName]);
+  return Object.entries(TABLE_NAMES_BY_LABEL)
+    .map(([label, tableNames]) => ({
+      label,
+      backupCount: countRecords(backup, tableNames),
+      localCount: countRecords(local, tableNames),
+    }))
+    .filter(({ backupCount, localCount }) => backupCount + localCount > 0);
+}

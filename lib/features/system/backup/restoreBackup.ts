@@ -1,0 +1,110 @@
+import type { Revision } from '@/lib/api/schemas';
+import type { PickedFile } from '@/lib/services/deviceServices';
+import { migrateDatabase, prepareDatabase } from '@/lib/storage/migrateDatabase';
+import { deleteRecord } from '@/lib/storage/records';
+import { replaceBackupMeta } from '@/lib/storage/tables/system/backupMeta';
+import { REQUEST_QUEUE_TABLE } from '@/lib/storage/tables/system/requestQueue';
+import { enqueueUnsentSuggestions } from '@/lib/storage/tables/system/suggestions';
+import type { BackupContext } from './backupContext';
+import { BackupError } from '@/lib/backup/BackupError';
+import { BACKUP_REQUEST_ID, MAX_BACKUP_FILE_BYTES } from './createBackup';
+import { checkArchiveHeader, decryptArchive } from '@/lib/backup/encryption';
+import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
+import { storeRecoveryCode } from './recoveryCodeStore';
+import { insertBatches, readSnapshot, replaceTables, type Snapshot } from '@/lib/backup/snapshot';
+import { decodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
+import { countUnreadableRecords, summarizeContents, type ContentSummary } from './summarizeContents';
+
+export type RestoreSource = { recoveryCode: string } & (
+  | { kind: 'file'; fileName: string; archive: Uint8Array }
+  /** `revisions` is newest first, and `revision` is the selected one. */
+  | { kind: 'online'; revisions: Revision[]; revision: Revision }
+);
+
+interface ValidatedContent {
+  /** In the current format version. */
+  snapshot: Snapshot;
+  summary: ContentSummary;
+  /** Records that do not match their schema. They are restored unchanged. */
+  unreadableCount: number;
+}
+
+/** A backup that is ready for `applyRestore`. Preparing one changes nothing on the phone. */
+export interface PreparedRestore extends ValidatedContent {
+  createdAt: Date;
+  contentHash: string;
+  source: RestoreSource;
+}
+
+/** Loads `content` into an in-memory database of its own format version, and runs the migrations on that. */
+async function validateContent(
+  { openConnection }: BackupContext,
+  content: Uint8Array,
+): Promise<ValidatedContent> {
+  const connection = await openConnection(':memory:');
+  try {
+    const { formatVersion, batches } = await decodeSnapshot(content);
+    const stagingDatabase = await prepareDatabase(connection, formatVersion);
+    await stagingDatabase.write(() => insertBatches(connection, batches));
+    await migrateDatabase(stagingDatabase);
+    return {
+      snapshot: await readSnapshot(connection),
+      summary: await summarizeContents(connection),
+      unreadableCount: await countUnreadableRecords(connection),
+    };
+  } catch (cause) {
+    throw cause instanceof BackupError ? cause : new BackupError('invalidContent', { cause });
+  } finally {
+    await connection.closeAsync();
+  }
+}
+
+/** A `file` past the size limit is refused before it is read. */
+export async function openFileSource(file: PickedFile, recoveryCode: string): Promise<RestoreSource> {
+  if (file.sizeBytes > MAX_BACKUP_FILE_BYTES) throw new BackupError('tooLarge');
+  const archive = await file.readBytes();
+  checkArchiveHeader(archive);
+  return { kind: 'file', recoveryCode, fileName: file.name, archive };
+}
+
+/** Lists the online revisions of `recoveryCode` and selects the newest. */
+export async function openOnlineSource({ api }: BackupContext, recoveryCode: string): Promise<RestoreSource> {
+  const revisions = await api.listRevisions(deriveBackupKeys(recoveryCode));
+  if (revisions.length === 0) throw new BackupError('notFound');
+  return { kind: 'online', recoveryCode, revisions, revision: revisions[0] };
+}
+
+export async function prepareRestore(
+  context: BackupContext,
+  source: RestoreSource,
+): Promise<PreparedRestore> {
+  const keys = deriveBackupKeys(source.recoveryCode);
+  const archive =
+    source.kind === 'file' ? source.archive : await context.api.downloadBackup(keys, source.revision);
+  const { content, createdAt } = await decryptArchive(keys.encryptionKey, archive);
+  const validatedContent = await validateContent(context, content);
+  return { ...validatedContent, createdAt, contentHash: await hashContent(content), source };
+}
+
+/** Replaces the local data in one transaction. After an online restore, this phone continues that backup. */
+export async function applyRestore(
+  { database, secrets }: BackupContext,
+  prepared: PreparedRestore,
+): Promise<void> {
+  const { snapshot, contentHash, source } = prepared;
+  await database.write(async (connection) => {
+    await replaceTables(connection, snapshot);
+    await enqueueUnsentSuggestions(connection);
+    if (source.kind === 'file') return;
+    const [newestRevision] = source.revisions;
+    await replaceBackupMeta(connection, {
+      deviceId: await storeRecoveryCode(secrets, source.recoveryCode),
+      revisionId: newestRevision.revisionId,
+      lastBackupAt: newestRevision.createdAt,
+      sizeBytes: newestRevision.sizeBytes,
+      contentHash: source.revision === newestRevision ? contentHash : null,
+      isCodeSaved: true,
+    });
+    await deleteRecord(connection, REQUEST_QUEUE_TABLE, BACKUP_REQUEST_ID);
+  });
+}

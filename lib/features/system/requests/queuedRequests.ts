@@ -1,0 +1,46 @@
+import type { BackupContext } from '@/lib/features/system/backup/backupContext';
+import { uploadBackup } from '@/lib/features/system/backup/createBackup';
+import { verifyPurchase } from '@/lib/features/system/premium/verifyPurchase';
+import type { SqlConnection } from '@/lib/storage/database';
+import { deleteRecord, findRecord, saveRecord } from '@/lib/storage/records';
+import {
+  REQUEST_QUEUE_TABLE,
+  type QueuedRequest,
+  type RequestFailure,
+} from '@/lib/storage/tables/system/requestQueue';
+import { SUGGESTIONS_TABLE } from '@/lib/storage/tables/system/suggestions';
+
+async function markSuggestionSent(connection: SqlConnection, suggestionId: string): Promise<void> {
+  const suggestion = await findRecord(connection, SUGGESTIONS_TABLE, suggestionId);
+  if (suggestion)
+    await saveRecord(connection, SUGGESTIONS_TABLE, { ...suggestion, sentAt: new Date().toISOString() });
+}
+
+/** Sends a request of any kind and stores its result. It is the `sendRequest` of `attemptRequest`. */
+export async function sendQueuedRequest(
+  context: BackupContext,
+  { id, payload }: QueuedRequest,
+): Promise<RequestFailure | null> {
+  const { api, database } = context;
+  switch (payload.kind) {
+    case 'backup':
+      return uploadBackup(context, payload);
+    case 'verification':
+      return verifyPurchase(database, api, payload.purchaseId);
+    case 'desktopRequest':
+      await api.sendDesktopRequest({ ...payload.body, id });
+      return null;
+    case 'suggestion':
+      await api.sendSuggestion({ ...payload.body, id });
+      await database.write((connection) => markSuggestionSent(connection, id));
+      return null;
+  }
+}
+
+export async function discardRequest(
+  connection: SqlConnection,
+  { id, payload }: QueuedRequest,
+): Promise<void> {
+  await deleteRecord(connection, REQUEST_QUEUE_TABLE, id);
+  if (payload.kind === 'suggestion') await deleteRecord(connection, SUGGESTIONS_TABLE, id);
+}

@@ -1,0 +1,16 @@
+import type { Part, Size } from '@/lib/scenes/projects/studies/parts';
+import type { Position } from '@/lib/scenes/cameraPose';
+
+interface PartLabel {
+  title: string;
+  position: Position;
+}
+
+/** The block model of one unit, standing on y = 0 and centered on the origin. */
+export interface FacilityModel {
+  parts: Part[];
+  labels: PartLabel[];
+  bounds: Size;
+  /** 1 for a model built at true size, otherwise its size relative to the reference unit that it shows. */
+  metersPerUnit: number;
+}

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import type { SqlConnection } from '@/lib/storage/database';
+import { createInputsSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
+import { listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
+import { readPreferences } from '@/lib/storage/tables/system/preferences';
+
+const furnaceInputsSchema = createInputsSchema([
+  'workingVolumeM3',
+  'innerVolumeM3',
+  'hearthDiameterM',
+  'tuyereCount',
+  'tapholeCount',
+  'bellyDiameterM',
+  'throatDiameterM',
+  'hearthHeightM',
+  'boshHeightM',
+  'bellyHeightM',
+  'throatHeightM',
+  'tapholeToTuyereM',
+  'sumpDepthM',
+  'hearthPorosity',
+  'ratedOutputTpd',
+  'ratedBlastNm3min',
+]);
+
+export type FurnaceInputs = z.infer<typeof furnaceInputsSchema>;
+
+const furnaceSchema = furnaceInputsSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  topType: z.enum(['bellless', 'bell']),
+  isSample: z.boolean().default(false),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type Furnace = z.infer<typeof furnaceSchema>;
+
+export const FURNACES_TABLE: Table<Furnace> = { name: 'furnaces', schema: furnaceSchema };
+
+/** Tables with one row per furnace that a duplicate of the furnace inherits. */
+const SETTINGS_TABLE_NAMES = [
+  'charging_matrices',
+  'permeability_targets',
+  'shift_settings',
+  'blast_settings',
+  'cost_settings',
+];
+
+export function listFurnaces(connection: SqlConnection): Promise<RecordList<Furnace>> {
+  return listReadableRecords(connection, FURNACES_TABLE, 'ORDER BY created_at, id');
+}
+
+/** Returns the furnaces and the one that the Furnace tab shows, which is null only when there is none. */
+export async function readFurnaceSelection(
+  connection: SqlConnection,
+): Promise<RecordList<Furnace> & { selectedFurnace: Furnace | null }> {
+  const furnaces = await listFurnaces(connection);
+  const { selectedFurnaceId } = await readPreferences(connection);
+  const selectedFurnace =
+    furnaces.records.find(({ id }) => id === selectedFurnaceId) ?? furnaces.records.at(0) ?? null;
+  return { ...furnaces, selectedFurnace };
+}
+
+export async function copyFurnaceSettings(
+  connection: SqlConnection,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  for (const tableName of SETTINGS_TABLE_NAMES) {
+    await connection.runAsync(
+      `INSERT INTO ${tableName} (id, furnace_id, data) SELECT ?, ?, data FROM ${tableName} WHERE id = ?`,
+      [targetId, targetId, sourceId],
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { ANALYSIS_KEYS, MATERIAL_TYPES } from '@/lib/engine/furnace/burden/materials';
+import { createInputsSchema } from '@/lib/storage/fieldSchemas';
+import { FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
+
+/** The inputs of a material that the mass balance reads. */
+export const MATERIAL_INPUT_KEYS = [...ANALYSIS_KEYS, 'moisture', 'chargeKg'] as const;
+export type MaterialInputKey = (typeof MATERIAL_INPUT_KEYS)[number];
+
+export const materialSchema = createInputsSchema([
+  ...MATERIAL_INPUT_KEYS,
+  'sizeIndex',
+  'feo',
+  'boundWater',
+  'pricePerT',
+  'minSharePct',
+  'maxSharePct',
+]).extend({
+  id: z.string(),
+  furnaceId: z.string(),
+  name: z.string(),
+  type: z.enum(MATERIAL_TYPES),
+  isCharged: z.boolean().default(true),
+  /** Whether the flux balance may use this flux. */
+  isInStock: z.boolean().default(true),
+});
+
+export type Material = z.infer<typeof materialSchema>;
+
+export const MATERIALS_TABLE: Table<Material> = {
+  name: 'materials',
+  schema: materialSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+};

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
+import type { SqlConnection } from '@/lib/storage/database';
+import { createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
+import { FURNACE_FOREIGN_KEY, listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
+import { BURDEN_INPUT_KEYS, burdenSchema } from './burdens';
+import { MATERIAL_INPUT_KEYS, materialSchema } from './materials';
+
+const resolvedMaterialSchema = materialSchema
+  .pick({ id: true, name: true, type: true })
+  .extend(createNumbersSchema(MATERIAL_INPUT_KEYS).shape);
+
+const resultSchema = createNumbersSchema([
+  'hmPerChargeT',
+  'slagPerChargeKg',
+  'slagKgPerThm',
+  'oreKgPerThm',
+  'fluxKgPerThm',
+  'cokeKgPerThm',
+  'fuelKgPerThm',
+  'b2',
+  'b4',
+]).extend({ slagPct: createNumbersSchema(SLAG_OXIDES) });
+
+const recipeSchema = z.object({
+  id: z.string(),
+  furnaceId: z.string(),
+  name: z.string(),
+  createdAt: timestampSchema,
+  /** The burden as it was entered, with its empty inputs. */
+  entered: burdenSchema
+    .pick({ inputs: true, overrides: true })
+    .extend({ materials: z.array(materialSchema) }),
+  /** The numbers that `result` was calculated from. */
+  resolved: z.object({
+    inputs: createNumbersSchema(BURDEN_INPUT_KEYS),
+    materials: z.array(resolvedMaterialSchema),
+  }),
+  result: resultSchema,
+});
+
+export type Recipe = z.infer<typeof recipeSchema>;
+
+export const RECIPES_TABLE: Table<Recipe> = {
+  name: 'recipes',
+  schema: recipeSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+};
+
+/** Returns the recipes of `furnaceId`, newest first. */
+export function listRecipes(connection: SqlConnection, furnaceId: string): Promise<RecordList<Recipe>> {
+  return listReadableRecords(connection, RECIPES_TABLE, 'WHERE furnace_id = ? ORDER BY created_at DESC', [
+    furnaceId,
+  ]);
+}
+
+export async function countRecipes(connection: SqlConnection, furnaceId: string): Promise<number> {
+  const [row] = await connection.getAllAsync<{ count: number }>(
+    'SELECT count(*) AS count FROM recipes WHERE furnace_id = ?',
+    [furnaceId],
+  );
+  return row.count;
+}
