@@ -3,8 +3,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import appConfig from '@/app.json';
 import { AppRoot } from '@/components/AppRoot';
-import { PremiumAd } from '@/components/system/premium/PremiumAd';
 import { nativeServices } from '@/components/nativeServices';
+import { PremiumAd } from '@/components/system/premium/PremiumAd';
 import { NativeBilling } from '@/lib/services/native/NativeBilling';
 import type { Services } from '@/lib/services/services';
 

@@ -2,14 +2,14 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { FieldToolbar } from '@/components/forms/FieldToolbar';
-import { HearthAlertScheduler } from '@/components/operations/hearth/HearthAlertScheduler';
 import { ImportProvider } from '@/components/import/ImportProvider';
 import { AppStack } from '@/components/navigation/AppStack';
-import { ThemeProvider } from '@/components/system/settings/ThemeProvider';
+import { HearthAlertScheduler } from '@/components/operations/hearth/HearthAlertScheduler';
 import { ReportProvider } from '@/components/reports/ReportProvider';
-import { BackgroundTasks } from '@/components/system/requests/BackgroundTasks';
 import { DatabaseProvider } from '@/components/storage/DatabaseProvider';
 import { WriteFailureProvider } from '@/components/storage/WriteFailureProvider';
+import { BackgroundTasks } from '@/components/system/requests/BackgroundTasks';
+import { ThemeProvider } from '@/components/system/settings/ThemeProvider';
 import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 

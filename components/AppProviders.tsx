@@ -2,8 +2,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import type { Services } from '@/lib/services/services';
 import { ServicesContext } from '@/components/ui/ServicesContext';
+import type { Services } from '@/lib/services/services';
 
 /** Queries read SQLite, so they run offline, and an unmounted screen keeps no data that could go stale. */
 function createQueryClient(): QueryClient {

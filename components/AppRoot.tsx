@@ -5,8 +5,8 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import { AppProviders } from './AppProviders';
 import type { Services } from '@/lib/services/services';
+import { AppProviders } from './AppProviders';
 
 // `DatabaseProvider` hides the splash screen.
 void preventAutoHideAsync();

@@ -8,13 +8,13 @@ import { enableScreens } from 'react-native-screens';
 import appConfig from '@/app.json';
 import { AppRoot } from '@/components/AppRoot';
 import { PremiumAd } from '@/components/system/premium/PremiumAd';
+import { browserServices } from '@/dev/browser/browserServices';
+import { FakeAdSlot } from '@/dev/fakes/FakeAdSlot';
+import { FakeBilling } from '@/dev/fakes/FakeBilling';
+import { offlineNetwork } from '@/dev/fakes/offlineNetwork';
+import { readFakeOption } from '@/dev/fakes/readFakeOption';
+import { DEV_SERVER_PORT } from '@/dev/server/devServerPort';
 import type { PlatformServices, Services } from '@/lib/services/services';
-import { browserServices } from './browser/browserServices';
-import { FakeAdSlot } from './fakes/FakeAdSlot';
-import { FakeBilling } from './fakes/FakeBilling';
-import { offlineNetwork } from './fakes/offlineNetwork';
-import { readFakeOption } from './fakes/readFakeOption';
-import { DEV_SERVER_PORT } from './server/devServerPort';
 
 // A phone detaches inactive tabs by default. This makes the browser preview do the same.
 enableScreens();

@@ -7,16 +7,16 @@ import fastify, {
 } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { VersionInfo } from '@/lib/api/schemas';
-import { adminRoutes } from './admin/adminRoutes';
-import { backupRoutes } from './backups/backupRoutes';
+import { adminRoutes } from '@/server/admin/adminRoutes';
+import { backupRoutes } from '@/server/backups/backupRoutes';
+import { openDatabase } from '@/server/database/openDatabase';
+import { startMailWorker } from '@/server/mail/mailWorker';
+import { entitlementRoutes } from '@/server/stores/entitlementRoutes';
+import type { StoreVerifiers } from '@/server/stores/storeVerifier';
+import { submissionRoutes } from '@/server/submissions/submissionRoutes';
 import type { Config } from './config';
-import { openDatabase } from './database/openDatabase';
 import { HttpError } from './HttpError';
 import { LOG_SERIALIZERS } from './logSerializers';
-import { startMailWorker } from './mail/mailWorker';
-import { entitlementRoutes } from './stores/entitlementRoutes';
-import type { StoreVerifiers } from './stores/storeVerifier';
-import { submissionRoutes } from './submissions/submissionRoutes';
 
 /** The limit for every route except the backup upload. */
 const MAX_BODY_BYTES = 32_000;

@@ -1,7 +1,7 @@
+import { createStoreVerifiers } from '@/server/stores/createStoreVerifiers';
 import { buildServer } from './buildServer';
 import { parseConfig } from './config';
 import { runServer } from './runServer';
-import { createStoreVerifiers } from './stores/createStoreVerifiers';
 
 const config = parseConfig(process.env);
 

@@ -1,9 +1,9 @@
-import { createHearthLog, evaluateLog, getTimeMs } from '@/__tests__/support/shiftRecords';
 import {
   setLastCastEnd,
   setProductionRate,
   setTappedMass,
 } from '@/lib/features/operations/hearth/hearthEntries';
+import { createHearthLog, evaluateLog, getTimeMs } from './shiftRecords';
 
 export const enterRate = (productionTph, time) => (log) =>
   setProductionRate(log, productionTph, getTimeMs(time));

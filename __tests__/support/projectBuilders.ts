@@ -1,6 +1,6 @@
+import { createRepairPlan } from '@/lib/features/projects/repairs/editRepairPlan';
 import { createProject } from '@/lib/features/projects/studies/editProject';
 import { evaluateProject } from '@/lib/features/projects/studies/evaluateProject';
-import { createRepairPlan } from '@/lib/features/projects/repairs/editRepairPlan';
 import { projectSchema } from '@/lib/storage/tables/projects/projects';
 
 const FIXED_FIELDS = { startDate: '2027-01-01', prices: { priceYear: 2020 } };

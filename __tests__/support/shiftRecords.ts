@@ -1,6 +1,6 @@
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
-import { createCast } from '@/lib/features/operations/casts/casts';
 import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { createCast } from '@/lib/features/operations/casts/casts';
 import { evaluateHearth } from '@/lib/features/operations/hearth/evaluateHearth';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import { shiftSettingsSchema } from '@/lib/storage/tables/operations/shiftSettings';

@@ -1,7 +1,9 @@
 import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 import { ApiClient } from '@/lib/api/ApiClient';
-import { attemptRequest } from '@/lib/features/system/requests/attemptRequest';
+import { INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
+import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
+import { addFurnace, createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createBackupFile, enqueueManualBackup } from '@/lib/features/system/backup/createBackup';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import {
@@ -10,9 +12,7 @@ import {
   openOnlineSource,
   prepareRestore,
 } from '@/lib/features/system/backup/restoreBackup';
-import { INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
-import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
-import { addFurnace, createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { attemptRequest } from '@/lib/features/system/requests/attemptRequest';
 import { sendQueuedRequest } from '@/lib/features/system/requests/queuedRequests';
 import { listQueuedRequests } from '@/lib/storage/tables/system/requestQueue';
 import { createTestDatabase } from './createTestDatabase';

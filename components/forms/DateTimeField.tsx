@@ -3,18 +3,18 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServices } from '@/components/ui/ServicesContext';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useNow } from '@/components/ui/useNow';
 import { useStableCallback } from '@/components/ui/useStableCallback';
-import { SPACING } from '@/lib/display/tokens';
 import { findNearestOccurrence, formatRelativeDay } from '@/lib/display/clockTime';
 import { formatDate, formatTime } from '@/lib/display/formatDate';
+import { SPACING } from '@/lib/display/tokens';
 import { FieldError, inputStyles } from './InputBox';
 
 const PICKER_MODES = {

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
-import { TOUCH_TARGET } from '@/lib/display/tokens';
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { TOUCH_TARGET } from '@/lib/display/tokens';
 import type { InputBinding, InputGroup } from '@/lib/inputs/inputEntries';
 
 function confirmDefault({ definition, defaultValue, onChange }: InputBinding): void {

@@ -1,13 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { InputHelp } from './InputHelp';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/lib/display/tokens';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { InputHelp } from './InputHelp';
 
 /** Extends one line of caption text to a 48 dp target, mostly upward and away from the input. */
 const LABEL_HIT_SLOP = { top: 24, bottom: 6, left: 8, right: 8 };

@@ -7,10 +7,10 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useColors } from '@/components/ui/theme';
-import { RADIUS, SPACING } from '@/lib/display/tokens';
 import { attachUnitSigns } from '@/lib/display/formatNumber';
-import type { InputGroup } from '@/lib/inputs/inputEntries';
 import { EVIDENCE_DESCRIPTIONS, EVIDENCE_LABELS, type MethodNote } from '@/lib/display/methodNote';
+import { RADIUS, SPACING } from '@/lib/display/tokens';
+import type { InputGroup } from '@/lib/inputs/inputEntries';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import { DefaultsFlag } from './DefaultsFlag';
 

@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import type { ImportTarget } from '@/lib/import/importTarget';
 import { listImportMappings, type ImportMapping } from '@/lib/import/importMappings';
+import type { ImportTarget } from '@/lib/import/importTarget';
 import { SourceScreen } from './SourceScreen';
 import { useTableReader, type ParseFile } from './useTableReader';
 

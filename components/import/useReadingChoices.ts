@@ -7,9 +7,9 @@ import {
   type ReadingChoices,
   type SourceColumn,
 } from '@/lib/import/columnMapping';
+import { IMPORT_MAPPINGS_TABLE, type ImportMapping } from '@/lib/import/importMappings';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { saveRecord } from '@/lib/storage/records';
-import { IMPORT_MAPPINGS_TABLE, type ImportMapping } from '@/lib/import/importMappings';
 
 export interface ChoiceEditor {
   choices: ReadingChoices;

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { createContext, useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useRequiredContext } from '@/components/ui/useRequiredContext';
-import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
 import type { Database } from '@/lib/storage/database';
 import { NewerDatabaseError, prepareDatabase } from '@/lib/storage/migrateDatabase';
 

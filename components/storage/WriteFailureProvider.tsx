@@ -1,8 +1,8 @@
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import { Notice } from '@/components/ui/Notice';
+import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 
 interface WriteFailure {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '@/lib/display/tokens';
 import { sumBy } from '@/lib/core/arithmetic';
+import { SPACING } from '@/lib/display/tokens';
 import type { TableColumn, TableData } from '@/lib/reports/report';
 import { AppText } from './AppText';
 import { ListCard } from './Card';

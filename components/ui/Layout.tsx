@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACING } from '@/lib/display/tokens';
 import { buildRecord, getKeys } from '@/lib/core/records';
+import { SPACING } from '@/lib/display/tokens';
 
 const ALIGNMENTS = ['center', 'flex-start', 'flex-end', 'baseline', 'stretch'] as const;
 const JUSTIFICATIONS = ['center', 'space-between', 'flex-end'] as const;

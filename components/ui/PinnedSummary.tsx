@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useInvalidFieldLabels } from '@/components/forms/FormScope';
-import { SPACING, TONE_COLORS, type Tone } from '@/lib/display/tokens';
 import { MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { SPACING, TONE_COLORS, type Tone } from '@/lib/display/tokens';
 import type { Figure } from '@/lib/reports/report';
 import { AppText } from './AppText';
 import { useColorStyles } from './colorStyles';

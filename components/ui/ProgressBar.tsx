@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '@/lib/display/tokens';
 import { clampValue } from '@/lib/core/arithmetic';
+import { RADIUS } from '@/lib/display/tokens';
 import { useColors } from './theme';
 
 interface ProgressBarProps {

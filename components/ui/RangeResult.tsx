@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TONE_COLORS, type Tone } from '@/lib/display/tokens';
 import { clampValue } from '@/lib/core/arithmetic';
 import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
 import { describeRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
+import { SPACING, TONE_COLORS, type Tone } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { useColorStyles } from './colorStyles';
 import { Quantity } from './Figures';

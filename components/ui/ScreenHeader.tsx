@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SuggestButton } from '@/components/system/feedback/SuggestButton';
 import { navigateBack } from '@/components/navigation/navigateBack';
+import { SuggestButton } from '@/components/system/feedback/SuggestButton';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './Button';

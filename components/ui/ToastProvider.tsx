@@ -1,12 +1,12 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRequiredContext } from './useRequiredContext';
 import { RADIUS, SPACING } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { TextButton, type Action } from './Button';
 import { Row } from './Layout';
 import { useColors } from './theme';
+import { useRequiredContext } from './useRequiredContext';
 
 interface Toast {
   text: string;

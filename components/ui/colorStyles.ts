@@ -1,6 +1,6 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { DARK_COLORS, LIGHT_COLORS, type ColorName, type Colors } from '@/lib/display/tokens';
 import { buildRecord, getKeys } from '@/lib/core/records';
+import { DARK_COLORS, LIGHT_COLORS, type ColorName, type Colors } from '@/lib/display/tokens';
 import { useThemeName } from './theme';
 
 interface ColorStyles {

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useServices } from './ServicesContext';
 import type { Status } from '@/lib/core/status';
+import { useServices } from './ServicesContext';
 
 const FEEDBACK_KINDS = { green: 'success', amber: 'warning', red: 'error' } as const;
 

@@ -1,7 +1,7 @@
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Scan from 'lucide-react-native/icons/scan';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';

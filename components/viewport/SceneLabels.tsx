@@ -4,8 +4,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { buildPolylinePath, type Point } from '@/lib/charts/drawing';
-import { DARK_COLORS, RADIUS, TOUCH_TARGET } from '@/lib/display/tokens';
 import { clampValue } from '@/lib/core/arithmetic';
+import { DARK_COLORS, RADIUS, TOUCH_TARGET } from '@/lib/display/tokens';
 import type { CameraPose, ViewportSize } from '@/lib/scenes/cameraPose';
 import {
   layOutLabels,

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 /** Messages of the browser (refused connection, software rendering) and of @react-three/fiber's own clock. */
 const THIRD_PARTY_MESSAGE_PATTERN = /Failed to load resource|GL Driver Message|GPU stall|THREE\.Clock/;

@@ -1,33 +1,33 @@
+import { IMPORT_MAPPINGS_TABLE } from '@/lib/import/importMappings';
 import type { StoredRecord, Table } from '@/lib/storage/records';
-import { ACTION_PLAN_EDITS_TABLE } from '@/lib/storage/tables/operations/actionPlanEdits';
 import { BLAST_SETTINGS_TABLE } from '@/lib/storage/tables/furnace/blastSettings';
 import { BURDENS_TABLE } from '@/lib/storage/tables/furnace/burdens';
-import { CARBON_CASES_TABLE } from '@/lib/storage/tables/plants/carbonCases';
-import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
 import { CHARGING_MATRICES_TABLE } from '@/lib/storage/tables/furnace/chargingMatrices';
 import { COST_SETTINGS_TABLE } from '@/lib/storage/tables/furnace/costSettings';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
-import { HEARTH_READINGS_TABLE } from '@/lib/storage/tables/operations/hearthReadings';
-import { IMPORT_MAPPINGS_TABLE } from '@/lib/import/importMappings';
-import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
-import { LESSON_PROGRESS_TABLE } from '@/lib/storage/tables/learning/lessonProgress';
 import { MATERIALS_TABLE } from '@/lib/storage/tables/furnace/materials';
 import { OPERATING_PERIODS_TABLE } from '@/lib/storage/tables/furnace/operatingPeriods';
 import { PERIOD_COMPARISONS_TABLE } from '@/lib/storage/tables/furnace/periodComparisons';
 import { PERMEABILITY_TARGETS_TABLE } from '@/lib/storage/tables/furnace/permeabilityTargets';
-import { PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
-import { PLANT_CASES_TABLE } from '@/lib/storage/tables/plants/plantCases';
-import { PREFERENCES_TABLE } from '@/lib/storage/tables/system/preferences';
-import { PRODUCTION_RATES_TABLE } from '@/lib/storage/tables/operations/productionRates';
-import { PROJECTS_TABLE } from '@/lib/storage/tables/projects/projects';
 import { RECIPES_TABLE } from '@/lib/storage/tables/furnace/recipes';
-import { REPAIR_PLANS_TABLE } from '@/lib/storage/tables/projects/repairPlans';
+import { LESSON_PROGRESS_TABLE } from '@/lib/storage/tables/learning/lessonProgress';
+import { ACTION_PLAN_EDITS_TABLE } from '@/lib/storage/tables/operations/actionPlanEdits';
+import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
+import { HEARTH_READINGS_TABLE } from '@/lib/storage/tables/operations/hearthReadings';
+import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
+import { PRODUCTION_RATES_TABLE } from '@/lib/storage/tables/operations/productionRates';
 import { SHIFT_NOTES_TABLE } from '@/lib/storage/tables/operations/shiftNotes';
 import { SHIFT_SETTINGS_TABLE } from '@/lib/storage/tables/operations/shiftSettings';
 import { SHIFT_STATES_TABLE } from '@/lib/storage/tables/operations/shiftStates';
-import { SUGGESTIONS_TABLE } from '@/lib/storage/tables/system/suggestions';
 import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/operations/tapholeLogs';
 import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/operations/tuyereLogs';
+import { PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
+import { CARBON_CASES_TABLE } from '@/lib/storage/tables/plants/carbonCases';
+import { PLANT_CASES_TABLE } from '@/lib/storage/tables/plants/plantCases';
+import { PROJECTS_TABLE } from '@/lib/storage/tables/projects/projects';
+import { REPAIR_PLANS_TABLE } from '@/lib/storage/tables/projects/repairPlans';
+import { PREFERENCES_TABLE } from '@/lib/storage/tables/system/preferences';
+import { SUGGESTIONS_TABLE } from '@/lib/storage/tables/system/suggestions';
 
 /** The schemas that the records of a backup are checked against before a restore. */
 export const RECORD_TABLES: readonly Table<StoredRecord>[] = [

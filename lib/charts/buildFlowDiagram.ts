@@ -1,5 +1,5 @@
-import type { ColorName } from '@/lib/display/tokens';
 import { sumBy } from '@/lib/core/arithmetic';
+import type { ColorName } from '@/lib/display/tokens';
 import { estimateTextWidth, type Drawing, type Paint, type Shape } from './drawing';
 
 export interface FlowNode {

@@ -1,8 +1,8 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveLinear, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
-import type { ColorName } from '@/lib/display/tokens';
 import { clampValue } from '@/lib/core/arithmetic';
 import { formatEnteredNumber } from '@/lib/display/formatNumber';
+import type { ColorName } from '@/lib/display/tokens';
 import { buildLegend } from './buildLegend';
 import { estimateTextWidth, type Drawing, type Point, type Shape } from './drawing';
 

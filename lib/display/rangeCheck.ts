@@ -1,6 +1,6 @@
 import { classifyValue, type Band, type Classification } from '@/lib/core/status';
-import { formatNumber } from './formatNumber';
 import type { Figure, StatusLabel } from '@/lib/reports/report';
+import { formatNumber } from './formatNumber';
 
 /** A result with limits. Screens show it with `RangeResult`. */
 export interface RangeCheck {

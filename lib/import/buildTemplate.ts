@@ -1,6 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { listFormFields } from '@/lib/import/forms/formFields';
 import { describeRange } from '@/lib/inputs/validateInput';
-import { listFormFields } from './forms/formFields';
 import type { BlendTarget, FormTarget, ImportTarget } from './importTarget';
 import type { SpreadsheetSheet } from './writeSpreadsheet';
 

@@ -1,5 +1,5 @@
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { normalizeSearchText } from '@/lib/display/searchText';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { getCellText, type Cell } from './cells';
 import { isKnownUnit, normalizeUnit } from './units';
 

@@ -1,8 +1,8 @@
 import escapeHtml from 'escape-html';
 import type { Drawing } from '@/lib/charts/drawing';
 import { renderDrawingSvg } from '@/lib/charts/renderDrawingSvg';
-import { LIGHT_COLORS } from '@/lib/display/tokens';
 import { sumBy } from '@/lib/core/arithmetic';
+import { LIGHT_COLORS } from '@/lib/display/tokens';
 import {
   CELL_PADDING_PT,
   CONTENT_HEIGHT_PT,

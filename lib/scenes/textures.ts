@@ -1,6 +1,6 @@
 import { DataTexture, LinearFilter, LinearMipmapLinearFilter, RepeatWrapping } from 'three';
-import { getNoise } from './getNoise';
 import { createCellCurve } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { getNoise } from './getNoise';
 
 const LUMP_TEXTURE_SIZE = 128;
 const LUMPS_PER_TILE = 10;

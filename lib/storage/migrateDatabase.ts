@@ -1,5 +1,5 @@
+import { INITIAL_MIGRATION } from '@/lib/storage/migrations/001-initial';
 import { Database, type SqlConnection } from './database';
-import { INITIAL_MIGRATION } from './migrations/001-initial';
 
 /** Entry n − 1 upgrades format version n − 1 to n. A released entry never changes. */
 const MIGRATIONS: readonly string[] = [INITIAL_MIGRATION];

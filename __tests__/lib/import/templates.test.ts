@@ -1,10 +1,10 @@
 import { readTable } from '@/__tests__/support/importFiles';
 import { buildRecord } from '@/lib/core/records';
+import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import { BLOW_DOWN_INPUTS } from '@/lib/features/planners/blow-down/blowDownInputs';
 import { BLOW_IN_INPUTS } from '@/lib/features/planners/blow-in/blowInInputs';
 import { FACTOR_INPUTS } from '@/lib/features/plants/carbon/factorInputs';
 import { getQuantityInputs, RATE_INPUTS } from '@/lib/features/plants/carbon/quantityInputs';
-import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import { COAL_INPUTS, FEED_INPUTS, SHARE_INPUT } from '@/lib/features/plants/cases/plantMaterialInputs';
 import { buildTemplate } from '@/lib/import/buildTemplate';
 import { listFormFields } from '@/lib/import/forms/formFields';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import { formatFieldText } from '@/lib/display/formatNumber';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
-import { formatFieldText } from '@/lib/display/formatNumber';
 import { validateInputText } from '@/lib/inputs/validateInput';
 
 const WEIGHT = MATERIAL_INPUTS.chargeKg;

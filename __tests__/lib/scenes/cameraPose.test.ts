@@ -1,5 +1,4 @@
 import { PerspectiveCamera, Vector3 } from 'three';
-import { placeCamera } from '@/lib/scenes/placeCamera';
 import {
   applyAdjustment,
   combineAdjustments,
@@ -7,6 +6,7 @@ import {
   NO_ADJUSTMENT,
   projectPosition,
 } from '@/lib/scenes/cameraPose';
+import { placeCamera } from '@/lib/scenes/placeCamera';
 
 const SIZE = { width: 360, height: 500 };
 const POSE = {

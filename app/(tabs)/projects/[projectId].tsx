@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 import { ProjectScreen } from '@/components/projects/studies/ProjectScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function ProjectRoute(): ReactElement {
   return (

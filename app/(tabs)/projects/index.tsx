@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 import { ProjectsTabScreen } from '@/components/projects/studies/ProjectsTabScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function ProjectsRoute(): ReactElement {
   return (

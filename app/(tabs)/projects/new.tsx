@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 import { NewProjectScreen } from '@/components/projects/studies/NewProjectScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function NewProjectRoute(): ReactElement {
   return (

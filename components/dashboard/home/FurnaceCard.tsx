@@ -9,10 +9,10 @@ import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatNumber } from '@/lib/display/formatNumber';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { isDefaultBurden } from '@/lib/features/furnace/burden/isDefaultBurden';
 import { describeUnconfirmedCasts } from '@/lib/features/operations/hearth/hearthFigures';
-import { formatNumber } from '@/lib/display/formatNumber';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/system/preferences';
 

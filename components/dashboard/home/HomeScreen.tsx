@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ActionPlansCard } from '@/components/operations/action-plans/ActionPlansCard';
-import { BackupAlert } from '@/components/system/backup/BackupAlert';
 import { NoFurnaceState } from '@/components/furnace/setup/NoFurnaceState';
+import { TourRow } from '@/components/learning/tour/TourRow';
+import { ActionPlansCard } from '@/components/operations/action-plans/ActionPlansCard';
 import { RecentPlans } from '@/components/planners/plans/RecentPlans';
-import { AdBanner } from '@/components/system/premium/AdBanner';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { TourRow } from '@/components/learning/tour/TourRow';
+import { BackupAlert } from '@/components/system/backup/BackupAlert';
+import { AdBanner } from '@/components/system/premium/AdBanner';
+import { UpdateBanner } from '@/components/system/update/UpdateBanner';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { UpdateBanner } from '@/components/system/update/UpdateBanner';
 import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
 import { FurnaceCard } from './FurnaceCard';
 

@@ -9,9 +9,9 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { isDefaultBurden } from '@/lib/features/furnace/burden/isDefaultBurden';
-import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { countRecipes } from '@/lib/storage/tables/furnace/recipes';
 
 const STATUS_LABELS = { green: 'In range', amber: 'Check', red: 'Act now' };

@@ -4,19 +4,19 @@ import Flame from 'lucide-react-native/icons/flame';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import type { ReactElement } from 'react';
 import { useCostSettings } from '@/components/furnace/burden-cost/useCostSettings';
+import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { evaluateBlast } from '@/lib/features/furnace/heat-balance/evaluateBlast';
+import { appendUnit, formatQuantity } from '@/lib/display/formatNumber';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { calculateBurdenCost } from '@/lib/features/furnace/burden-cost/burdenCost';
 import { buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
-import { appendUnit, formatQuantity } from '@/lib/display/formatNumber';
+import { evaluateBlast } from '@/lib/features/furnace/heat-balance/evaluateBlast';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { CostSettings } from '@/lib/storage/tables/furnace/costSettings';
-import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
 
 function describeBlast(furnaceBurden: FurnaceBurden, settings: BlastSettings | undefined): string {
   if (!settings) return 'Coke rate, flame and top gas';

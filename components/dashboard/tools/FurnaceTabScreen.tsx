@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { FurnaceIdentity } from '@/components/furnace/setup/FurnaceIdentity';
+import { NoFurnaceState } from '@/components/furnace/setup/NoFurnaceState';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
@@ -13,9 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { readFurnaceSelection, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/system/preferences';
-import { FurnaceIdentity } from '@/components/furnace/setup/FurnaceIdentity';
 import { FurnaceTools } from './FurnaceTools';
-import { NoFurnaceState } from '@/components/furnace/setup/NoFurnaceState';
 
 const TITLE = 'Furnace';
 

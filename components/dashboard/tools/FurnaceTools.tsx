@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { FuelTools } from './FuelTools';
+import { useFurnaceBurden } from '@/components/furnace/setup/FurnaceRoute';
+import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { BurdenTools } from './BurdenTools';
+import { FuelTools } from './FuelTools';
 import { PlannerTools } from './PlannerTools';
 import { SceneTools } from './SceneTools';
 import { ShiftTools } from './ShiftTools';
-import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { useFurnaceBurden } from '@/components/furnace/setup/FurnaceRoute';
 
 /** The tool sections of the Furnace tab. */
 export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement {

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { PLAN_KINDS } from '@/components/planners/plans/planKinds';
+import { usePlanList } from '@/components/planners/plans/planQueries';
 import { usePremium } from '@/components/system/premium/usePremium';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,8 +10,6 @@ import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { getKeys } from '@/lib/core/records';
 import { formatCount } from '@/lib/display/formatNumber';
-import { PLAN_KINDS } from '@/components/planners/plans/planKinds';
-import { usePlanList } from '@/components/planners/plans/planQueries';
 
 export function PlannerTools({ furnaceBurden }: FurnaceProps): ReactElement {
   const furnaceId = furnaceBurden.furnace.id;

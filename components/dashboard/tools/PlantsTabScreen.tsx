@@ -13,11 +13,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Drawing } from '@/lib/charts/drawing';
-import { CARBON_EMBLEM, PLANT_EMBLEMS } from '@/lib/features/plants/cases/plantEmblems';
 import { SPACING } from '@/lib/display/tokens';
 import { describeCarbonCase } from '@/lib/features/plants/carbon/evaluateFootprint';
 import { describePlantCase } from '@/lib/features/plants/cases/evaluatePlantCase';
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
+import { CARBON_EMBLEM, PLANT_EMBLEMS } from '@/lib/features/plants/cases/plantEmblems';
 import { listCarbonCases } from '@/lib/storage/tables/plants/carbonCases';
 import { listPlantCases, PLANTS } from '@/lib/storage/tables/plants/plantCases';
 

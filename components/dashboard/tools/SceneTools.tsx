@@ -9,6 +9,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import { listWallWarnings } from '@/lib/features/furnace/charging/describeCharging';
 import {
   CHARGING_FAILURE_MESSAGES,
@@ -16,7 +17,6 @@ import {
   type ChargingEvaluation,
 } from '@/lib/features/furnace/charging/evaluateCharging';
 import { evaluatePermeability } from '@/lib/features/furnace/permeability/evaluatePermeability';
-import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 
 const STATUS_LABELS = { green: 'On target', amber: 'Off target', red: 'Far off' };
 

@@ -5,18 +5,20 @@ import Eye from 'lucide-react-native/icons/eye';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
 import { useHearthLog, useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useShiftSettings } from '@/components/operations/shifts/useShiftSettings';
 import { useTuyereEvaluation } from '@/components/operations/tuyeres/useTuyereEvaluation';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
-import { summarizeCasts } from '@/lib/features/operations/casts/casts';
+import { formatAge } from '@/lib/display/clockTime';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { summarizeCasts } from '@/lib/features/operations/casts/casts';
 import { summarizeLevel } from '@/lib/features/operations/hearth/hearthFigures';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import {
@@ -24,11 +26,9 @@ import {
   getDefaultTargetLength,
   getWorstFinding,
 } from '@/lib/features/operations/tapholes/evaluateTaphole';
-import { formatAge } from '@/lib/display/clockTime';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { listLatestTapholeLogs } from '@/lib/storage/tables/operations/tapholeLogs';
-import { useShiftSettings } from '@/components/operations/shifts/useShiftSettings';
 
 /** Shows the taphole in the worst condition, and opens the screen on it. */
 function TapholeRow({ furnace }: { furnace: Furnace }): ReactElement {

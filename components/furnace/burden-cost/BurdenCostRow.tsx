@@ -4,10 +4,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Card';
 import { Quantity } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Layout';
+import { formatCount } from '@/lib/display/formatNumber';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import { calculateBurdenCost, listUnpricedNames } from '@/lib/features/furnace/burden-cost/burdenCost';
 import { buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
-import { formatCount } from '@/lib/display/formatNumber';
 import { useCostSettings } from './useCostSettings';
 
 const LABEL = 'Material cost';

@@ -12,8 +12,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
-import { SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import type { CostBindings } from './bindCostInputs';
 
 interface ShareHeadingProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
 import { Chart } from '@/components/charts/DrawingView';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
+import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { Card, Divider } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';

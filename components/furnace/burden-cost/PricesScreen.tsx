@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
-import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { Chart } from '@/components/charts/DrawingView';
+import { CurrencyChips } from '@/components/forms/CurrencyChips';
 import { FieldLabel } from '@/components/forms/FieldLabel';
 import { NumberRow } from '@/components/forms/NumberRow';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAutosave } from '@/components/forms/useAutosave';
+import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
-import { CurrencyChips } from '@/components/forms/CurrencyChips';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
@@ -18,6 +18,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import type { Currency } from '@/lib/display/currencies';
+import { formatCount, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import {
   calculateBurdenCost,
@@ -26,8 +28,6 @@ import {
 } from '@/lib/features/furnace/burden-cost/burdenCost';
 import { buildCostChart, buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
 import { PRICE_INPUT } from '@/lib/features/furnace/burden-cost/costInputs';
-import type { Currency } from '@/lib/display/currencies';
-import { formatCount, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import type { Figure } from '@/lib/reports/report';
 import { saveCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';

@@ -1,5 +1,5 @@
-import type { BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { UpdateValue } from '@/components/forms/useAutosave';
+import type { BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import type { BurdenCause } from '@/lib/engine/furnace/burden-cost/costProblem';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';

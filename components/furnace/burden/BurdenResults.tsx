@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { BurdenCostRow } from '@/components/furnace/burden-cost/BurdenCostRow';
 import { ResultFooter } from '@/components/forms/ResultFooter';
+import { BurdenCostRow } from '@/components/furnace/burden-cost/BurdenCostRow';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';

@@ -7,10 +7,10 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import type { Result } from '@/lib/core/result';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { listSlagFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import { getSlagStatus } from '@/lib/features/furnace/burden/slagChecks';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 interface SlagSummaryCardProps {
   title: string;

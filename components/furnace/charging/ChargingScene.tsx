@@ -1,19 +1,17 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import {
-  buildLayeredBand,
-  BURDEN_COLORS,
-  getDescentState,
-} from '@/lib/scenes/furnace/charging/buildBurdenSection';
-import { buildShell, buildWallSection } from '@/lib/scenes/furnace/charging/buildVessel';
-import { SectionFaces } from './SectionFaces';
-import { StockSurface } from './StockSurface';
-import { createColorRamp } from '@/lib/scenes/grids';
 import { SolidMesh } from '@/components/viewport/SolidMesh';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
 import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import type { ChargingEvaluation } from '@/lib/features/furnace/charging/evaluateCharging';
+import {
+  buildLayeredBand,
+  BURDEN_COLORS,
+  getDescentState,
+} from '@/lib/scenes/furnace/charging/buildBurdenSection';
+import { buildRingMarkers } from '@/lib/scenes/furnace/charging/buildDistributor';
+import { buildShell, buildWallSection } from '@/lib/scenes/furnace/charging/buildVessel';
 import {
   getChargeProgress,
   getStockState,
@@ -25,8 +23,10 @@ import {
   getTopViewBottomY,
   type VesselLayout,
 } from '@/lib/scenes/furnace/charging/vesselLayout';
-import { buildRingMarkers } from '@/lib/scenes/furnace/charging/buildDistributor';
+import { createColorRamp } from '@/lib/scenes/grids';
 import { Distributor, TURN_DURATIONS_S } from './Distributor';
+import { SectionFaces } from './SectionFaces';
+import { StockSurface } from './StockSurface';
 
 /** The stock is rebuilt at this interval. It moves by about a pixel in that time. */
 const STEP_DURATION_S = 0.4;

@@ -1,6 +1,6 @@
 import { lazy, useState, type ReactElement } from 'react';
-import { SceneViewport, type SceneViewportProps } from '@/components/viewport/SceneViewport';
 import { useDebouncedValue } from '@/components/ui/useDebouncedValue';
+import { SceneViewport, type SceneViewportProps } from '@/components/viewport/SceneViewport';
 import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import { getChargingPose, listRingLabels } from '@/lib/features/furnace/charging/chargingCamera';
 import { describeLanding } from '@/lib/features/furnace/charging/describeCharging';

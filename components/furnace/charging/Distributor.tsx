@@ -4,16 +4,16 @@ import { Particles, type ParticleMotion } from '@/components/viewport/Particles'
 import { SolidMesh } from '@/components/viewport/SolidMesh';
 import { useDisposal } from '@/components/viewport/useDisposal';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
+import { convertToRadians } from '@/lib/core/angles';
 import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
-import { convertToRadians } from '@/lib/core/angles';
-import type { RadialCurve, VesselLayout } from '@/lib/scenes/furnace/charging/vesselLayout';
 import {
   buildBell,
   buildChute,
   createBellStream,
   createChuteStream,
 } from '@/lib/scenes/furnace/charging/buildDistributor';
+import type { RadialCurve, VesselLayout } from '@/lib/scenes/furnace/charging/vesselLayout';
 
 /** The animation time of one chute turn and of one dump of the bell. */
 export const TURN_DURATIONS_S = { bellless: 2, bell: 4 };

@@ -7,6 +7,8 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { useToast } from '@/components/ui/ToastProvider';
+import { sumBy } from '@/lib/core/arithmetic';
+import { formatCount } from '@/lib/display/formatNumber';
 import { BATCH_MATERIALS, type BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import { createPresetRings, type MatrixPresetId } from '@/lib/engine/furnace/charging/matrixPresets';
 import {
@@ -14,7 +16,6 @@ import {
   MAX_RINGS_PER_BATCH,
   type BelllessTop,
 } from '@/lib/engine/furnace/charging/ringLandings';
-import { sumBy } from '@/lib/core/arithmetic';
 import { BATCH_LABELS, PRESET_DESCRIPTIONS } from '@/lib/features/furnace/charging/describeCharging';
 import {
   addRing,
@@ -22,7 +23,6 @@ import {
   type RingBinding,
   type UpdateMatrix,
 } from '@/lib/features/furnace/charging/editMatrix';
-import { formatCount } from '@/lib/display/formatNumber';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
 import { PresetSheet } from './PresetSheet';
 import { RingListHeader, RingRow } from './RingRow';

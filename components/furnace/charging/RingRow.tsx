@@ -7,11 +7,11 @@ import { NumberInput } from '@/components/forms/NumberInput';
 import { useNumberDraft } from '@/components/forms/useNumberDraft';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
+import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import { RING_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import type { RingBinding } from '@/lib/features/furnace/charging/editMatrix';
-import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { STEPPER_WIDTH, TurnsStepper } from './TurnsStepper';
 
 /** The window width, at the default text size, below which the ring's name takes a line of its own. */

@@ -1,19 +1,19 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { DoubleSide, type BufferGeometry, type Mesh, type MeshBasicMaterial, type Texture } from 'three';
-import { createColorRamp, createEllipse } from '@/lib/scenes/grids';
-import { createLumpTexture, createOreMask } from '@/lib/scenes/textures';
 import { Particles } from '@/components/viewport/Particles';
 import { useDisposal } from '@/components/viewport/useDisposal';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
-import { listOreFractions } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { convertToRadians } from '@/lib/core/angles';
 import { getKeys } from '@/lib/core/records';
-import { FACE_AZIMUTHS_DEG, type FaceSide } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { listOreFractions } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import type {
   SectionLayer,
   SectionParticles,
   SectionShape,
 } from '@/lib/scenes/furnace/charging/sectionLayers';
+import { FACE_AZIMUTHS_DEG, type FaceSide } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { createColorRamp, createEllipse } from '@/lib/scenes/grids';
+import { createLumpTexture, createOreMask } from '@/lib/scenes/textures';
 
 const LAYER_MATERIAL = {
   vertexColors: true,

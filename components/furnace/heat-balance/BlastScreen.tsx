@@ -17,6 +17,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import { formatDate } from '@/lib/display/formatDate';
+import { NO_RESULT_FIGURE } from '@/lib/display/noResultFigure';
 import { listBlastAdvice } from '@/lib/features/furnace/heat-balance/blastAdvice';
 import {
   buildBaselineTable,
@@ -24,8 +26,6 @@ import {
 } from '@/lib/features/furnace/heat-balance/blastFigures';
 import { buildBlastReport } from '@/lib/features/furnace/heat-balance/buildBlastReport';
 import { evaluateBlast, type BlastEvaluation } from '@/lib/features/furnace/heat-balance/evaluateBlast';
-import { formatDate } from '@/lib/display/formatDate';
-import { NO_RESULT_FIGURE } from '@/lib/display/noResultFigure';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { BlastDetails } from './BlastDetails';
 import { BlastResults } from './BlastResults';

@@ -1,15 +1,15 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
-import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField, type NumberFieldProps } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAutosave } from '@/components/forms/useAutosave';
-import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
-import { navigateBack } from '@/components/navigation/navigateBack';
+import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { PeriodPickerSheet } from '@/components/furnace/periods/PeriodPickerSheet';
 import { useOperatingPeriods } from '@/components/furnace/periods/useOperatingPeriods';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

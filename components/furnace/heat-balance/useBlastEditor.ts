@@ -1,5 +1,5 @@
-import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { useAutosave } from '@/components/forms/useAutosave';
+import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import { BLAST_BAND_DEFAULTS, BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
 import { BLAST_INPUTS, omitFittedInputs, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';

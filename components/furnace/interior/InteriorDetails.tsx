@@ -5,8 +5,9 @@ import { Card, ListCard } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { calculateInnerHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import { getKeys } from '@/lib/core/records';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { calculateInnerHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import type { InteriorEvaluation } from '@/lib/features/furnace/interior/evaluateInterior';
 import { INTERIOR_METHOD_NOTES } from '@/lib/features/furnace/interior/interiorMethod';
 import {
@@ -14,7 +15,6 @@ import {
   INTERIOR_ZONES,
   type InteriorZoneId,
 } from '@/lib/features/furnace/interior/interiorZones';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
 import type { Figure } from '@/lib/reports/report';
 

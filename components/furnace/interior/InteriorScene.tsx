@@ -6,16 +6,16 @@ import { StockSurface } from '@/components/furnace/charging/StockSurface';
 import { InstancedSolidMesh, SolidMesh } from '@/components/viewport/SolidMesh';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
 import { getStockState, listActiveLandings } from '@/lib/scenes/furnace/charging/chargingSequence';
+import { createVesselLayout, getInnerRadius } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { buildBustlePipe, buildTuyereStocks } from '@/lib/scenes/furnace/interior/buildBlastSystem';
+import { buildInterior } from '@/lib/scenes/furnace/interior/buildInterior';
+import { buildStructure } from '@/lib/scenes/furnace/interior/buildStructure';
 import {
   createInteriorLayout,
   type InteriorLayout,
   type InteriorModel,
 } from '@/lib/scenes/furnace/interior/interiorLayout';
 import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
-import { createVesselLayout, getInnerRadius } from '@/lib/scenes/furnace/charging/vesselLayout';
-import { buildBustlePipe, buildTuyereStocks } from '@/lib/scenes/furnace/interior/buildBlastSystem';
-import { buildInterior } from '@/lib/scenes/furnace/interior/buildInterior';
-import { buildStructure } from '@/lib/scenes/furnace/interior/buildStructure';
 
 interface InteriorSceneProps {
   model: InteriorModel;

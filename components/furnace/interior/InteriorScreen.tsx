@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
-import { useBlastEditor } from '@/components/furnace/heat-balance/useBlastEditor';
-import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
 import { NoLayersState } from '@/components/furnace/charging/NoLayersState';
 import type { ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
 import { useMatrixAutosave } from '@/components/furnace/charging/useMatrixAutosave';
+import { useBlastEditor } from '@/components/furnace/heat-balance/useBlastEditor';
+import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
 import { useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
-import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
 import { applyLiquidLevels, evaluateInterior } from '@/lib/features/furnace/interior/evaluateInterior';
+import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
 import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { InteriorExplorer } from './InteriorExplorer';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/ui/Screen';
-import { createSampleInterior } from '@/lib/features/furnace/interior/evaluateInterior';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { createSampleInterior } from '@/lib/features/furnace/interior/evaluateInterior';
 import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import { InteriorExplorer } from './InteriorExplorer';
 

@@ -5,6 +5,7 @@ import { FigureRow } from '@/components/ui/Figures';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { MatrixAssessment, MatrixProblem } from '@/lib/engine/furnace/charging/assessMatrix';
 import { calculateChargeIndex } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { ChargingRing } from '@/lib/engine/furnace/charging/ringLandings';
@@ -13,7 +14,6 @@ import {
   buildRingChangeTable,
   listSuggestedFigures,
 } from '@/lib/features/furnace/permeability/permeabilityTables';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import { useMatrixSuggestion } from './useMatrixSuggestion';
 
 export interface SuggestionRequest {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
+import { useAutosave } from '@/components/forms/useAutosave';
 import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { getWeightGroup } from '@/components/furnace/charging/getWeightGroup';
 import type { ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
 import { useMatrixAutosave } from '@/components/furnace/charging/useMatrixAutosave';
-import { useAutosave } from '@/components/forms/useAutosave';
 import { BULK_PROPERTIES } from '@/lib/engine/furnace/charging/batches';
 import { RADIAL_ZONES } from '@/lib/engine/furnace/charging/calculatePermeability';
 import { listMatrixInputGroups, type UpdateMatrix } from '@/lib/features/furnace/charging/editMatrix';

@@ -15,9 +15,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/ToastProvider';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { createRecipe } from '@/lib/features/furnace/recipes/recipes';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { createRecipe } from '@/lib/features/furnace/recipes/recipes';
 import { saveRecord } from '@/lib/storage/records';
 import { listRecipes, RECIPES_TABLE, type Recipe } from '@/lib/storage/tables/furnace/recipes';
 

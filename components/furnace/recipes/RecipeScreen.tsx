@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
-import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
-import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
+import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { useShareText } from '@/components/reports/useShareText';
@@ -17,6 +17,7 @@ import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
 import { ItemMenu } from '@/components/ui/ItemMenu';
 import { Screen } from '@/components/ui/Screen';
+import { formatDateTime } from '@/lib/display/formatDate';
 import { buildResultChangeTable } from '@/lib/features/furnace/burden/burdenFigures';
 import { SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
 import {
@@ -25,7 +26,6 @@ import {
   type ChangeTarget,
 } from '@/lib/features/furnace/recipes/stockhouseInstruction';
 import { buildWeightChangeTable } from '@/lib/features/furnace/recipes/weightChanges';
-import { formatDateTime } from '@/lib/display/formatDate';
 import { deleteRecord, findRecord, saveRecord } from '@/lib/storage/records';
 import { RECIPES_TABLE, type Recipe } from '@/lib/storage/tables/furnace/recipes';
 import { ReopenRecipeButton } from './ReopenRecipeButton';

@@ -5,8 +5,8 @@ import { DrawingView } from '@/components/charts/DrawingView';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
 import { addFurnace, createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
 
 /** The empty state of Home and the Furnace tab. `children` are further actions. */
 export function NoFurnaceState({ children }: PropsWithChildren): ReactElement {

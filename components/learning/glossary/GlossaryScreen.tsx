@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import { InputHelp } from '@/components/forms/InputHelp';
 import { SearchField } from '@/components/forms/TextField';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +15,6 @@ import {
   type GlossaryEntry,
 } from '@/lib/features/learning/glossary/glossary';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import { InputHelp } from '@/components/forms/InputHelp';
 
 const ALL_TOPICS = 'All';
 const TOPIC_CHOICES = [ALL_TOPICS, ...GLOSSARY_TOPICS].map((topic) => ({ value: topic, label: topic }));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ToolButton } from './ToolButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { isFurnaceTool } from '@/lib/features/learning/lessons/toolLink';
 import type { Lesson } from '@/lib/features/learning/lessons/lesson';
+import { isFurnaceTool } from '@/lib/features/learning/lessons/toolLink';
 import { LessonText } from './LessonText';
+import { ToolButton } from './ToolButton';
 
 /** An exercise edits inputs, which save themselves, so it never opens one of the user's own furnaces. */
 export function ExerciseCard({ lesson: { exercise, tool } }: { lesson: Lesson }): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ChargingView } from '@/components/furnace/charging/ChargingView';
 import { Chart } from '@/components/charts/DrawingView';
+import { ChargingView } from '@/components/furnace/charging/ChargingView';
 import { InteriorView } from '@/components/furnace/interior/InteriorView';
 import { FacilityView } from '@/components/projects/studies/FacilityView';
 import { Card } from '@/components/ui/Card';

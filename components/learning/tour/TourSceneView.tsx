@@ -3,12 +3,12 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChargingView } from '@/components/furnace/charging/ChargingView';
 import { InteriorView, LABEL_COLUMN_SHIFT } from '@/components/furnace/interior/InteriorView';
-import { getSitePose } from '@/lib/features/projects/studies/frameSite';
 import { SiteView } from '@/components/projects/studies/SiteView';
 import { getChargingPose } from '@/lib/features/furnace/charging/chargingCamera';
 import { getInteriorPose, listZoneLabels } from '@/lib/features/furnace/interior/interiorCamera';
 import { createTourModels } from '@/lib/features/learning/tour/createTourModels';
 import type { TourScene } from '@/lib/features/learning/tour/tourSteps';
+import { getSitePose } from '@/lib/features/projects/studies/frameSite';
 
 const FLIGHT_DURATION_MS = 2200;
 /** The height of the header, captions, tool button and controls. */

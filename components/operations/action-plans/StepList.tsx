@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { CheckboxRow, CheckMark } from '@/components/ui/SelectionRows';
 import { useNow } from '@/components/ui/useNow';
-import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
 import { formatRelativeTime } from '@/lib/display/clockTime';
+import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 
 interface StepListProps {

@@ -5,10 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FigureView } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
-import { getLadleAdvice } from '@/lib/features/operations/casts/ladleAdvice';
-import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { toIsoString } from '@/lib/display/clockTime';
 import { formatNumber } from '@/lib/display/formatNumber';
+import { getLadleAdvice } from '@/lib/features/operations/casts/ladleAdvice';
+import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { updateShiftState, type ShiftState } from '@/lib/storage/tables/operations/shiftStates';
 
 export function LadleCard({

@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
-import { formatCastDuration } from '@/lib/features/operations/casts/casts';
 import { formatRelativeTime } from '@/lib/display/clockTime';
+import { formatCastDuration } from '@/lib/features/operations/casts/casts';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import type { CastActions } from './useCastActions';
 

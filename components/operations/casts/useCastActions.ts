@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { useServices } from '@/components/ui/ServicesContext';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
-import { createCast, findCastError, saveCast } from '@/lib/features/operations/casts/casts';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
+import { createCast, findCastError, saveCast } from '@/lib/features/operations/casts/casts';
 import { deleteRecord } from '@/lib/storage/records';
 import { CASTS_TABLE, type Cast } from '@/lib/storage/tables/operations/casts';
 

@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/components/ui/useNow';
 import { MINUTES_PER_HOUR } from '@/lib/core/constants';
-import type { Shift } from '@/lib/features/operations/handover/shifts';
 import { findFutureTimeError } from '@/lib/display/clockTime';
+import type { Shift } from '@/lib/features/operations/handover/shifts';
 import type { ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
 
 const LENGTH_CHOICES = [

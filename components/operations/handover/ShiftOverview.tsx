@@ -9,12 +9,12 @@ import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { formatDateTime, formatTime } from '@/lib/display/formatDate';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
 import { buildCastTimeline } from '@/lib/features/operations/handover/buildCastTimeline';
 import { listCastTotals, type ShiftSummary } from '@/lib/features/operations/handover/summarizeShift';
 import { summarizeLevel } from '@/lib/features/operations/hearth/hearthFigures';
-import { formatDateTime, formatTime } from '@/lib/display/formatDate';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 export function ShiftOverview({ summary }: { summary: ShiftSummary }): ReactElement {
   const { hearth, tuyeres, tapholes, incidents, records, asOfMs } = summary;

@@ -7,9 +7,9 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { useNow } from '@/components/ui/useNow';
+import { formatDate } from '@/lib/display/formatDate';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { formatShiftTimes, type Shift } from '@/lib/features/operations/handover/shifts';
-import { formatDate } from '@/lib/display/formatDate';
 
 interface ShiftSelectorProps {
   shift: Shift;

@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { useServices } from '@/components/ui/ServicesContext';
 import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Warns that enabled alerts cannot be delivered. It renders nothing while the permission is granted. */

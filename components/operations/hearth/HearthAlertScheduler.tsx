@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useServices } from '@/components/ui/ServicesContext';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
 import { useAppStateChange } from '@/components/ui/useAppStateChange';
 import {

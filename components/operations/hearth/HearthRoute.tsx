@@ -1,5 +1,5 @@
-import type { ComponentType, ReactElement } from 'react';
 import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
 import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import type { HearthLog } from '@/lib/features/operations/hearth/hearthLog';

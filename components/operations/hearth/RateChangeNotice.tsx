@@ -5,10 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { getProductionRate } from '@/lib/engine/operations/hearth/hearthEvents';
-import { moveProductionRate } from '@/lib/features/operations/hearth/hearthEntries';
 import { findFutureTimeError, formatRelativeTime } from '@/lib/display/clockTime';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { getProductionRate } from '@/lib/engine/operations/hearth/hearthEvents';
+import { moveProductionRate } from '@/lib/features/operations/hearth/hearthEntries';
 import type { HearthEditor } from './useHearthEditor';
 
 /** Shows a change of production rate since the last dry cast, and lets the user correct its time. */

@@ -7,10 +7,10 @@ import { Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
-import { buildLengthChart } from '@/lib/features/operations/tapholes/buildLengthChart';
-import { evaluateTaphole } from '@/lib/features/operations/tapholes/evaluateTaphole';
 import { formatAge } from '@/lib/display/clockTime';
 import { formatNumber } from '@/lib/display/formatNumber';
+import { buildLengthChart } from '@/lib/features/operations/tapholes/buildLengthChart';
+import { evaluateTaphole } from '@/lib/features/operations/tapholes/evaluateTaphole';
 import type { TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
 
 /** `logs` holds at least one check, newest first. */

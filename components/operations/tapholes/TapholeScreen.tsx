@@ -19,6 +19,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { formatDateTime } from '@/lib/display/formatDate';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { MAX_TREND_CHECK_COUNT } from '@/lib/features/operations/tapholes/buildLengthChart';
 import {
@@ -26,8 +28,6 @@ import {
   getDefaultTargetLength,
 } from '@/lib/features/operations/tapholes/evaluateTaphole';
 import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs';
-import { formatDateTime } from '@/lib/display/formatDate';
-import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { createId } from '@/lib/storage/createId';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';

@@ -8,8 +8,8 @@ import { NumberField } from '@/components/forms/NumberField';
 import { useEntryWrite } from '@/components/forms/useEntryWrite';
 import { Column } from '@/components/ui/Layout';
 import { useNow } from '@/components/ui/useNow';
-import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs';
 import { findFutureTimeError } from '@/lib/display/clockTime';
+import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
 import { deleteRecord, saveRecord } from '@/lib/storage/records';
 import {

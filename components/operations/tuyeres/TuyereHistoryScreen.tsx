@@ -11,9 +11,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { formatDateTime } from '@/lib/display/formatDate';
 import { OBSERVATION_STATUSES } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { OBSERVATION_LABELS } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
-import { formatDateTime } from '@/lib/display/formatDate';
 import { deleteRecord } from '@/lib/storage/records';
 import {
   selectTuyereLogs,

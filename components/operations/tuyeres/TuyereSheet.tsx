@@ -11,6 +11,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { useNow } from '@/components/ui/useNow';
+import { formatAge } from '@/lib/display/clockTime';
 import {
   OBSERVATION_STATUSES,
   TUYERE_OBSERVATIONS,
@@ -23,7 +24,6 @@ import {
   findObservationTimeError,
   findTuyereNumberError,
 } from '@/lib/features/operations/tuyeres/tuyereRound';
-import { formatAge } from '@/lib/display/clockTime';
 import { addTuyereLogs } from '@/lib/storage/tables/operations/tuyereLogs';
 import { OBSERVATION_ICONS } from './observationIcons';
 import { TileGrid, ToneTile } from './ToneTile';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
 import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import { isCastDry, type BlowDownCast } from '@/lib/engine/planners/blow-down/scheduleCasts';
 import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
-import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 
 interface CastListProps {
   casts: readonly BlowDownCast[];

@@ -8,13 +8,13 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { formatDateTime } from '@/lib/display/formatDate';
 import { SPACING } from '@/lib/display/tokens';
 import {
   describeMeasurement,
   sortReadings,
   type GasBands,
 } from '@/lib/features/planners/blow-down/gasLimits';
-import { formatDateTime } from '@/lib/display/formatDate';
 import { GAS_READING_KEYS, type GasReading } from '@/lib/storage/tables/planners/plans';
 
 const PAGE_SIZE = 6;

@@ -4,10 +4,10 @@ import { NumberRow } from '@/components/forms/NumberRow';
 import type { UpdateValue } from '@/components/forms/useAutosave';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { formatNumber } from '@/lib/display/formatNumber';
 import { countLogHours, logActualBlast } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { ACTUAL_BLAST_INPUT } from '@/lib/features/planners/blow-in/blowInInputs';
 import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
-import { formatNumber } from '@/lib/display/formatNumber';
 import type { Baseline, BlowInPlan } from '@/lib/storage/tables/planners/plans';
 
 /** The unit is in the heading, because it does not fit inside a row's input. */

@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/components/ui/useNow';
+import { findFutureTimeError } from '@/lib/display/clockTime';
 import {
   createBaseline,
   EDITED_SINCE_LIGHT_UP_TEXT,
@@ -20,7 +21,6 @@ import {
   listForecastFigures,
 } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { buildForecastChart } from '@/lib/features/planners/blow-in/blowInCharts';
-import { findFutureTimeError } from '@/lib/display/clockTime';
 import type { Baseline } from '@/lib/storage/tables/planners/plans';
 import { ActualBlastList } from './ActualBlastList';
 import type { BlowInStepProps } from './useBlowInWizard';

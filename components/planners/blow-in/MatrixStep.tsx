@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ChargingView } from '@/components/furnace/charging/ChargingView';
-import { MatrixEditor } from '@/components/furnace/charging/MatrixEditor';
-import { OreCokeCard } from '@/components/furnace/charging/OreCokeCard';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import type { UpdateValue } from '@/components/forms/useAutosave';
+import { ChargingView } from '@/components/furnace/charging/ChargingView';
+import { MatrixEditor } from '@/components/furnace/charging/MatrixEditor';
+import { OreCokeCard } from '@/components/furnace/charging/OreCokeCard';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
@@ -14,11 +14,11 @@ import {
   type FillingLayer,
   type StackLayerId,
 } from '@/lib/engine/planners/common/fillingLayers';
-import { evaluateLayerCharging } from '@/lib/features/planners/blow-in/blowInCharging';
-import { LOW_STOCK_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
 import { CHARGING_METHOD_NOTES } from '@/lib/features/furnace/charging/chargingMethod';
 import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
 import { resolveFurnaceTop } from '@/lib/features/furnace/charging/resolveCharging';
+import { evaluateLayerCharging } from '@/lib/features/planners/blow-in/blowInCharging';
+import { LOW_STOCK_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
 import type { BlowInStepProps } from './useBlowInWizard';
 

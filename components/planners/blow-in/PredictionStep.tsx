@@ -12,12 +12,12 @@ import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { FigureRow } from '@/components/ui/Figures';
 import { Section } from '@/components/ui/Section';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
 import { listRampCharts } from '@/lib/features/planners/blow-in/blowInCharts';
 import { RAMP_PACES } from '@/lib/features/planners/blow-in/blowInContent';
 import { listPredictionFigures } from '@/lib/features/planners/blow-in/blowInFigures';
 import { listPlanAdvice } from '@/lib/features/planners/common/planSteps';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInStepProps } from './useBlowInWizard';
 
 function DayRow({ rampDay, onSelect }: { rampDay: RampDay; onSelect: (day: number) => void }): ReactElement {

@@ -10,6 +10,7 @@ import { Divider } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { RangeResult } from '@/components/ui/RangeResult';
 import { CollapsibleCard } from '@/components/ui/Section';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInCast } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { getLightUpTime } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { buildCastChart } from '@/lib/features/planners/blow-in/blowInCharts';
@@ -17,7 +18,6 @@ import { SUMP_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
 import { describeDestination } from '@/lib/features/planners/blow-in/blowInFigures';
 import { checkHearthLevel } from '@/lib/features/planners/common/planChecks';
 import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import { formatInputEntry } from '@/lib/reports/buildInputsSection';
 import type { BlowInStepProps } from './useBlowInWizard';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
+import { formatNumber } from '@/lib/display/formatNumber';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import {
   formatChargeNumbers,
@@ -9,7 +10,6 @@ import {
   listChargeMaterials,
 } from '@/lib/features/planners/common/describeFilling';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
-import { formatNumber } from '@/lib/display/formatNumber';
 import { ScheduleRow, ScheduleText } from './ScheduleRow';
 import { ScheduleSection } from './ScheduleSection';
 

@@ -3,9 +3,9 @@ import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { CollapsibleCard } from '@/components/ui/Section';
+import { formatCount } from '@/lib/display/formatNumber';
 import type { Override } from '@/lib/engine/planners/common/overrides';
 import { describeOverride } from '@/lib/features/planners/common/describeOverride';
-import { formatCount } from '@/lib/display/formatNumber';
 import type { Wizard } from './wizard';
 
 interface OverrideListProps extends Pick<Wizard, 'basis' | 'editor'> {

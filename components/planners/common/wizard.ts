@@ -1,8 +1,8 @@
+import type { MethodNote } from '@/lib/display/methodNote';
 import type { PlanningInputKey } from '@/lib/engine/planners/common/planningInputs';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import type { PlanEvaluation } from '@/lib/features/planners/common/planEvaluation';
 import type { InputBinding, InputGroup } from '@/lib/inputs/inputEntries';
-import type { MethodNote } from '@/lib/display/methodNote';
 import type { Plan } from '@/lib/storage/tables/planners/plans';
 import type { PlanActions } from './usePlanEditor';
 

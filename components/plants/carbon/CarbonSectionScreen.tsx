@@ -6,8 +6,8 @@ import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { CARBON_EMBLEM } from '@/lib/features/plants/cases/plantEmblems';
 import { describeCarbonCase } from '@/lib/features/plants/carbon/evaluateFootprint';
+import { CARBON_EMBLEM } from '@/lib/features/plants/cases/plantEmblems';
 import { CARBON_CASES_TABLE, listCarbonCases } from '@/lib/storage/tables/plants/carbonCases';
 
 const TITLE = 'Carbon and CBAM';

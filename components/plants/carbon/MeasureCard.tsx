@@ -6,10 +6,10 @@ import { ListCard } from '@/components/ui/Card';
 import { FigureView } from '@/components/ui/Figures';
 import { Column, Row } from '@/components/ui/Layout';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
+import { MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
 import type { MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
 import { MEASURE_INPUTS } from '@/lib/features/plants/carbon/measureInputs';
-import { MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import type { CarbonEditor } from './useCarbonEditor';
 
 interface MeasureCardProps extends Pick<CarbonEditor, 'updateCase'> {

@@ -11,15 +11,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { RadioRow } from '@/components/ui/SelectionRows';
-import { CARBON_PLANTS, SUPPLY_PLANTS, type CarbonPlant } from '@/lib/engine/plants/carbon/carbonSite';
 import { buildRecord } from '@/lib/core/records';
+import { CARBON_PLANTS, SUPPLY_PLANTS, type CarbonPlant } from '@/lib/engine/plants/carbon/carbonSite';
 import { SCOPE_CHOICES, SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
 import { createCarbonCase } from '@/lib/features/plants/carbon/createCarbonCase';
 import { deriveLinkedValues, findLinkedSources } from '@/lib/features/plants/carbon/linkedValues';
 import { createNumberedName } from '@/lib/features/plants/cases/createPlantCase';
 import type { SqlConnection } from '@/lib/storage/database';
-import { listCarbonCases, saveCarbonCase, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
+import { listCarbonCases, saveCarbonCase, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import { listPlantCases } from '@/lib/storage/tables/plants/plantCases';
 import { ChoiceRow } from './ChoiceRow';
 

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { sumBy } from '@/lib/core/arithmetic';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { checkBlendTotal } from '@/lib/engine/plants/cases/blend';
 import { createBlendMaterial } from '@/lib/features/plants/cases/createPlantCase';
 import { PLANT_CATALOG, PLANT_MATERIAL_LABELS } from '@/lib/features/plants/cases/plantCatalog';
@@ -20,7 +21,6 @@ import {
   resolveBlend,
   resolvePlantMaterial,
 } from '@/lib/features/plants/cases/plantMaterials';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Plant, PlantMaterial, PlantMaterialType } from '@/lib/storage/tables/plants/plantCases';
 import { PlantBlendImport } from './PlantBlendImport';
 import type { PlantEditor } from './usePlantEditor';

@@ -8,10 +8,10 @@ import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { PLANT_EMBLEMS } from '@/lib/features/plants/cases/plantEmblems';
 import { createNumberedName, createPlantCase } from '@/lib/features/plants/cases/createPlantCase';
 import { describePlantCase } from '@/lib/features/plants/cases/evaluatePlantCase';
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
+import { PLANT_EMBLEMS } from '@/lib/features/plants/cases/plantEmblems';
 import {
   listPlantCases,
   PLANT_CASES_TABLE,

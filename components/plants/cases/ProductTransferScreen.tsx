@@ -17,9 +17,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
+import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
 import { proposeProductTransfer } from '@/lib/features/plants/cases/proposeProductTransfer';
-import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
 import { readFurnaceSelection, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { PlantCaseProps } from './PlantCaseRoute';
 

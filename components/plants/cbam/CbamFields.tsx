@@ -4,10 +4,14 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
+import { ChoiceRow } from '@/components/plants/carbon/ChoiceRow';
+import { ReportingYearRow } from '@/components/plants/carbon/ReportingYearRow';
+import { SourcedField } from '@/components/plants/carbon/SourcedField';
+import type { CarbonEditorProps } from '@/components/plants/carbon/useCarbonEditor';
 import { ListCard } from '@/components/ui/Card';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
-import type { CbamGood } from '@/lib/engine/plants/cbam/calculateCbamGoods';
 import { getKeys } from '@/lib/core/records';
+import type { CbamGood } from '@/lib/engine/plants/cbam/calculateCbamGoods';
 import { describeFactorSource } from '@/lib/features/plants/carbon/usedInputs';
 import {
   describeLegalSource,
@@ -25,10 +29,6 @@ import {
 import { bindInputs } from '@/lib/inputs/inputEntries';
 import { formatInputEntry } from '@/lib/reports/buildInputsSection';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
-import { ChoiceRow } from '@/components/plants/carbon/ChoiceRow';
-import { ReportingYearRow } from '@/components/plants/carbon/ReportingYearRow';
-import { SourcedField } from '@/components/plants/carbon/SourcedField';
-import type { CarbonEditorProps } from '@/components/plants/carbon/useCarbonEditor';
 
 type CbamSettings = CarbonCase['cbam'];
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { ResultFooter } from '@/components/forms/ResultFooter';
+import { HeadlineFigure } from '@/components/plants/carbon/HeadlineFigure';
+import type { CarbonEditorProps } from '@/components/plants/carbon/useCarbonEditor';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider, ListCard } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
@@ -9,6 +11,7 @@ import { FigureRow, Quantity } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { buildLineChart } from '@/lib/charts/buildLineChart';
+import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import { INTENSITY_UNIT } from '@/lib/features/plants/carbon/carbonPlants';
 import { formatNumericTable } from '@/lib/features/plants/carbon/numericTable';
 import {
@@ -22,9 +25,6 @@ import {
 import { CBAM_GOODS, getCbamStatus, type CbamEvaluation } from '@/lib/features/plants/cbam/evaluateCbam';
 import { DIFFERENCE_DECIMALS, explainDifference } from '@/lib/features/plants/cbam/explainDifference';
 import { isProvisionalYear } from '@/lib/features/plants/cbam/legalFigures';
-import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
-import { HeadlineFigure } from '@/components/plants/carbon/HeadlineFigure';
-import type { CarbonEditorProps } from '@/components/plants/carbon/useCarbonEditor';
 
 type CbamResultProps = CarbonEditorProps & { evaluation: CbamEvaluation };
 

@@ -4,22 +4,22 @@ import { useState, type ReactElement } from 'react';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useShareSpreadsheet } from '@/components/import/useShareSpreadsheet';
+import type { CarbonCaseProps } from '@/components/plants/carbon/CarbonCaseRoute';
+import { useCarbonEditor } from '@/components/plants/carbon/useCarbonEditor';
 import { useReportPreview } from '@/components/reports/ReportProvider';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/cbam/calculateCbamGoods';
 import { getKeys } from '@/lib/core/records';
+import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/cbam/calculateCbamGoods';
 import {
   buildWorkingPaperReport,
   buildWorkingPaperSpreadsheet,
 } from '@/lib/features/plants/cbam/buildWorkingPaper';
 import { listCbamFigures, WORKING_PAPER_NOTE } from '@/lib/features/plants/cbam/cbamTables';
 import { CBAM_GOODS, evaluateCbam } from '@/lib/features/plants/cbam/evaluateCbam';
-import type { CarbonCaseProps } from '@/components/plants/carbon/CarbonCaseRoute';
 import { CbamFields } from './CbamFields';
 import { CbamCard, CbamDetails } from './CbamResults';
-import { useCarbonEditor } from '@/components/plants/carbon/useCarbonEditor';
 
 export function CbamScreen(props: CarbonCaseProps): ReactElement {
   const editor = useCarbonEditor(props.carbonCase);

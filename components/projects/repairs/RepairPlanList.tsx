@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { DrawingView } from '@/components/charts/DrawingView';
 import { RecordRow } from '@/components/projects/studies/RecordRow';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { AppText } from '@/components/ui/AppText';
@@ -8,14 +9,13 @@ import { FigureRow } from '@/components/ui/Figures';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useColors } from '@/components/ui/theme';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { DrawingView } from '@/components/charts/DrawingView';
-import { SPACING } from '@/lib/display/tokens';
 import { getKeys } from '@/lib/core/records';
-import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
-import { GANTT_DRAWING } from '@/lib/features/projects/studies/illustrations';
+import { SPACING } from '@/lib/display/tokens';
 import { evaluateRepairPlan } from '@/lib/features/projects/repairs/evaluateRepairPlan';
 import { formatOutageDates, listRepairSummaryFigures } from '@/lib/features/projects/repairs/repairFigures';
 import { REPAIR_UNITS, SCOPE_LABELS } from '@/lib/features/projects/repairs/repairUnits';
+import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
+import { GANTT_DRAWING } from '@/lib/features/projects/studies/illustrations';
 import type { RecordList } from '@/lib/storage/records';
 import {
   REPAIR_PLANS_TABLE,

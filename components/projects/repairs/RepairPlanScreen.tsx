@@ -6,8 +6,8 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { useAutosave } from '@/components/forms/useAutosave';
 import { CurrencyRow } from '@/components/projects/pricing/CurrencyRow';
 import { PriceCard } from '@/components/projects/pricing/PriceCard';
-import { ReportButton } from '@/components/reports/ReportButton';
 import { ScheduleSection } from '@/components/projects/schedule/ScheduleSection';
+import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
@@ -21,9 +21,9 @@ import { changeRepairCurrency } from '@/lib/features/projects/repairs/editRepair
 import { evaluateRepairPlan } from '@/lib/features/projects/repairs/evaluateRepairPlan';
 import { describeLinks } from '@/lib/features/projects/repairs/planLinks';
 import {
+  buildTaskCostTable,
   describeRepairScope,
   listRepairSummaryFigures,
-  buildTaskCostTable,
 } from '@/lib/features/projects/repairs/repairFigures';
 import { TASK_INPUTS } from '@/lib/features/projects/schedule/taskInputs';
 import { findRecord } from '@/lib/storage/records';

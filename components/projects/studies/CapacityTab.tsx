@@ -9,6 +9,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import type { Result } from '@/lib/core/result';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import {
   bindCapacity,
   bindFlows,
@@ -22,7 +23,6 @@ import { BURDEN_MIX_INPUTS } from '@/lib/features/projects/studies/capacityInput
 import type { Study } from '@/lib/features/projects/studies/evaluateProject';
 import { PROJECT_METHOD_NOTES } from '@/lib/features/projects/studies/projectMethods';
 import { buildStudyFigures } from '@/lib/features/projects/studies/studyFigures';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Project } from '@/lib/storage/tables/projects/projects';
 import { BindingGrid } from './BindingGrid';
 import { OverrideNotices } from './OverrideNotices';

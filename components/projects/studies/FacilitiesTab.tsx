@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { FacilityView } from './FacilityView';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
@@ -28,6 +27,7 @@ import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels'
 import { PROJECT_METHOD_NOTES } from '@/lib/features/projects/studies/projectMethods';
 import { buildFacilityTable } from '@/lib/features/projects/studies/studyTables';
 import { BindingGrid } from './BindingGrid';
+import { FacilityView } from './FacilityView';
 
 const SIZE_KEYS = ['count', 'size'] as const;
 const UTILITY_KEYS = ['powerMw', 'waterM3h'] as const;

@@ -5,7 +5,6 @@ import { NumberField, OverrideField } from '@/components/forms/NumberField';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SiteView } from './SiteView';
 import { Card, Divider } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { FigureRow, FigureView } from '@/components/ui/Figures';
@@ -24,6 +23,7 @@ import { PROJECT_METHOD_NOTES } from '@/lib/features/projects/studies/projectMet
 import { buildStudyFigures, listLandUseFigures } from '@/lib/features/projects/studies/studyFigures';
 import { SITE_INPUTS } from '@/lib/features/projects/studies/studyInputs';
 import { FacilityValueGrid } from './BindingGrid';
+import { SiteView } from './SiteView';
 
 /** Building the site's geometry takes many frames, so it waits for a pause in typing. */
 const SCENE_DELAY_MS = 700;

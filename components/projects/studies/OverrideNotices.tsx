@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useToast } from '@/components/ui/ToastProvider';
+import { formatCount } from '@/lib/display/formatNumber';
 import type { StudyEditor } from '@/lib/features/projects/studies/bindProjectInputs';
 import { listFacilityAdvice } from '@/lib/features/projects/studies/describeFacility';
 import { countOverrides, replaceOverrides } from '@/lib/features/projects/studies/editProject';
-import { formatCount } from '@/lib/display/formatNumber';
 
 /** Says that some values no longer follow the capacity, and which facilities no longer fit it. */
 export function OverrideNotices({

@@ -9,8 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/lib/display/tokens';
 import { duplicateRecord } from '@/lib/features/projects/studies/editProject';
 import type { SqlConnection } from '@/lib/storage/database';
-import type { PlanningRecord } from '@/lib/storage/tables/projects/planningSchemas';
 import { deleteRecord, type Table } from '@/lib/storage/records';
+import type { PlanningRecord } from '@/lib/storage/tables/projects/planningSchemas';
 
 interface RecordRowProps<Item extends PlanningRecord> {
   record: Item;

@@ -4,12 +4,12 @@ import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ScheduleSection } from '@/components/projects/schedule/ScheduleSection';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
+import { formatIsoDate, getScheduleDate } from '@/lib/features/projects/schedule/scheduleDates';
+import { CRITICAL_PATH_NOTE } from '@/lib/features/projects/schedule/scheduleMethod';
 import type { StudyEditor } from '@/lib/features/projects/studies/bindProjectInputs';
 import { PROJECT_SCHEDULE_OPTIONS } from '@/lib/features/projects/studies/buildProjectTemplate';
 import { PROJECT_METHOD_NOTES } from '@/lib/features/projects/studies/projectMethods';
 import { buildStudyFigures } from '@/lib/features/projects/studies/studyFigures';
-import { formatIsoDate, getScheduleDate } from '@/lib/features/projects/schedule/scheduleDates';
-import { CRITICAL_PATH_NOTE } from '@/lib/features/projects/schedule/scheduleMethod';
 
 export function ScheduleTab({ study, updateProject }: StudyEditor): ReactElement {
   const { duration, finish } = buildStudyFigures(study);

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useToast } from '@/components/ui/ToastProvider';
-import { applyRestore, type PreparedRestore } from '@/lib/features/system/backup/restoreBackup';
 import { formatDateTime } from '@/lib/display/formatDate';
+import { applyRestore, type PreparedRestore } from '@/lib/features/system/backup/restoreBackup';
 import { useLocalContents } from './backupQueries';
 import { useBackupAction } from './useBackupAction';
 

@@ -6,10 +6,10 @@ import { FigureView } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { StatusChip } from '@/components/ui/StatusChip';
-import type { PreparedRestore } from '@/lib/features/system/backup/restoreBackup';
-import { compareContents } from '@/lib/features/system/backup/describeBackup';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { formatCount, formatNumber } from '@/lib/display/formatNumber';
+import { compareContents } from '@/lib/features/system/backup/describeBackup';
+import type { PreparedRestore } from '@/lib/features/system/backup/restoreBackup';
 import { useLocalContents } from './backupQueries';
 
 const COLUMNS = [

@@ -1,8 +1,8 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useServices } from '@/components/ui/ServicesContext';
 import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/components/ui/ServicesContext';
 import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { createFileName } from '@/lib/reports/createFileName';
 import { useBackupAction } from './useBackupAction';

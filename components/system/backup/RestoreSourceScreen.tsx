@@ -3,20 +3,20 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { TextField } from '@/components/forms/TextField';
-import { useServices } from '@/components/ui/ServicesContext';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/components/ui/ServicesContext';
 import { recoveryCodeSchema, splitRecoveryCode } from '@/lib/backup/recoveryCode';
+import { buildBackupDrawing } from '@/lib/features/system/backup/buildBackupDrawing';
+import { describeBackupError } from '@/lib/features/system/backup/describeBackup';
 import {
   openFileSource,
   openOnlineSource,
   type RestoreSource,
 } from '@/lib/features/system/backup/restoreBackup';
-import { buildBackupDrawing } from '@/lib/features/system/backup/buildBackupDrawing';
-import { describeBackupError } from '@/lib/features/system/backup/describeBackup';
 import { useRecoveryCode } from './backupQueries';
 import { useBackupContext } from './useBackupContext';
 

@@ -1,6 +1,6 @@
-import { useServices } from '@/components/ui/ServicesContext';
-import { useApi } from '@/components/system/requests/useApi';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
+import { useApi } from '@/components/system/requests/useApi';
+import { useServices } from '@/components/ui/ServicesContext';
 import type { BackupContext } from '@/lib/features/system/backup/backupContext';
 
 export function useBackupContext(): BackupContext {

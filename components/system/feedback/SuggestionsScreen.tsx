@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { useQueuedRequest } from '@/components/system/requests/useQueuedRequests';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useQueuedRequest } from '@/components/system/requests/useQueuedRequests';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
-import { getRequestStatus } from '@/lib/features/system/requests/describeRequest';
 import { formatDate } from '@/lib/display/formatDate';
+import { getRequestStatus } from '@/lib/features/system/requests/describeRequest';
 import { listRecentSuggestions, type Suggestion } from '@/lib/storage/tables/system/suggestions';
 import { SuggestionFields } from './SuggestionFields';
 import { useSuggestionForm } from './useSuggestionForm';

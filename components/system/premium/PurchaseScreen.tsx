@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useServices } from '@/components/ui/ServicesContext';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
 import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { Button, TextButton } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/components/ui/ServicesContext';
 import { PREMIUM_PRODUCT_ID } from '@/lib/api/schemas';
 import { buyPremium, restorePremium } from '@/lib/features/system/premium/purchases';
 import { PremiumBenefits } from './PremiumBenefits';

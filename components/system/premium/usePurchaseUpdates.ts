@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useServices } from '@/components/ui/ServicesContext';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
 import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
+import { useServices } from '@/components/ui/ServicesContext';
 import { acceptPurchase } from '@/lib/features/system/premium/purchases';
 import { enqueueDueVerifications } from '@/lib/features/system/premium/verifyPurchase';
 import type { StorePurchase } from '@/lib/services/billing';

@@ -13,10 +13,10 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { formatDateTime } from '@/lib/display/formatDate';
 import { SPACING } from '@/lib/display/tokens';
 import { describePayload, getRequestStatus } from '@/lib/features/system/requests/describeRequest';
 import { discardRequest } from '@/lib/features/system/requests/queuedRequests';
-import { formatDateTime } from '@/lib/display/formatDate';
 import { enqueueRequest, type QueuedRequest } from '@/lib/storage/tables/system/requestQueue';
 
 const KIND_ICONS = {

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
 import { useBackupContext } from '@/components/system/backup/useBackupContext';
 import { useServices } from '@/components/ui/ServicesContext';
-import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
 import { useAppStateChange } from '@/components/ui/useAppStateChange';
-import { attemptRequest, MAX_BACKOFF_MS } from '@/lib/features/system/requests/attemptRequest';
 import { clampValue } from '@/lib/core/arithmetic';
+import { attemptRequest, MAX_BACKOFF_MS } from '@/lib/features/system/requests/attemptRequest';
 import { sendQueuedRequest } from '@/lib/features/system/requests/queuedRequests';
 
 interface RequestSenderProps {

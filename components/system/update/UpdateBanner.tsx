@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { useServices } from '@/components/ui/ServicesContext';
 import { useApi } from '@/components/system/requests/useApi';
 import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
 import { classifyUpdate } from '@/lib/features/system/update/classifyUpdate';
 

@@ -1,7 +1,7 @@
 import type { Result } from '@/lib/core/result';
 import type { ProgressListener } from '@/lib/import/cells';
-import type { ImportFailure } from '@/lib/import/importFailure';
 import { findFileTables } from '@/lib/import/findFileTables';
+import type { ImportFailure } from '@/lib/import/importFailure';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
 import { detectFormTables, type FormTable } from './detectFormTables';
 import { listFormFields } from './formFields';

@@ -1,3 +1,4 @@
+import { appendUnit } from '@/lib/display/formatNumber';
 import { getCellText, listColumnIndexes, type Cell } from '@/lib/import/cells';
 import {
   mapColumns,
@@ -10,7 +11,6 @@ import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
 import { readColumn, type Reading } from '@/lib/import/readColumn';
 import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
-import { appendUnit } from '@/lib/display/formatNumber';
 import type { FormTable } from './detectFormTables';
 import { getFormDefinitions, type FormField } from './formFields';
 

@@ -1,7 +1,7 @@
+import { formatCount } from '@/lib/display/formatNumber';
 import { getCellText, UNDECODED_CHARACTER, UNDECODED_TEXT_ADVICE } from '@/lib/import/cells';
 import type { MaterialTypeOption } from '@/lib/import/importTarget';
 import { matchesWords, normalizeWords, WORD_PATTERNS } from '@/lib/import/wordPatterns';
-import { formatCount } from '@/lib/display/formatNumber';
 import { MAX_NAME_LENGTH } from '@/lib/inputs/names';
 import type { Advice } from '@/lib/reports/report';
 import type { TableColumns } from './buildColumns';

@@ -1,5 +1,5 @@
-import type { BlendMaterial, BlendTarget } from '@/lib/import/importTarget';
 import { normalizeSearchText } from '@/lib/display/searchText';
+import type { BlendMaterial, BlendTarget } from '@/lib/import/importTarget';
 import type { MaterialRow } from './listMaterialRows';
 
 /** Folds case, spacing and punctuation. */

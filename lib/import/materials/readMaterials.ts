@@ -1,5 +1,5 @@
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import { getKeys } from '@/lib/core/records';
 import { getCellText } from '@/lib/import/cells';
 import {

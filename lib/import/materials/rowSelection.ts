@@ -1,6 +1,6 @@
+import { formatCount } from '@/lib/display/formatNumber';
 import type { BlendMaterial, BlendTarget } from '@/lib/import/importTarget';
 import type { RowSelection } from '@/lib/import/preview';
-import { formatCount } from '@/lib/display/formatNumber';
 import type { BlendRow } from './buildBlendRows';
 
 /** Returns the selected rows, at most one for each material. */

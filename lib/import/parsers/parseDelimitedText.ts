@@ -2,9 +2,9 @@ import Papa from 'papaparse';
 import { sumBy } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess } from '@/lib/core/result';
 import { isEmptyRow } from '@/lib/import/cells';
+import type { ParseResult } from '@/lib/import/findFileTables';
 import { IMPORT_LIMITS } from '@/lib/import/importFailure';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
-import type { ParseResult } from '@/lib/import/findFileTables';
 
 /** The comma is last, because it also occurs inside numbers and titles. */
 const DELIMITERS = ['\t', ';', '|', ','];

@@ -7,9 +7,9 @@ import {
   type Cell,
   type ProgressListener,
 } from '@/lib/import/cells';
+import type { ParseResult } from '@/lib/import/findFileTables';
 import { IMPORT_LIMITS } from '@/lib/import/importFailure';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
-import type { ParseResult } from '@/lib/import/findFileTables';
 import { scaleValue } from '@/lib/import/units';
 
 /** Rows read past the limit, to tell a longer table from a sheet with formatted empty rows. */

@@ -1,8 +1,8 @@
 import mammoth from 'mammoth';
 import { createSuccess } from '@/lib/core/result';
 import { convertToSuperscript, type SourceTable } from '@/lib/import/cells';
-import { isNumberCell } from '@/lib/import/parseNumberCell';
 import type { ParseResult } from '@/lib/import/findFileTables';
+import { isNumberCell } from '@/lib/import/parseNumberCell';
 
 /** The fields of mammoth's document elements that this parser reads. */
 interface WordElement {

@@ -6,8 +6,8 @@ import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__test
 import { getTimeMs, getTimestamp, SMALL_FURNACE } from '@/__tests__/support/shiftRecords';
 import { createBackedUpDevice } from '@/__tests__/support/testDevice';
 import { pickTime, setClock } from '@/__tests__/support/timeActions';
-import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { formatTime } from '@/lib/display/formatDate';
+import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
 import { updateShiftState } from '@/lib/storage/tables/operations/shiftStates';
 

@@ -3,8 +3,8 @@ import { createTestFurnace, fillField, pressButton, renderApp } from '@/__tests_
 import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createPlantCase } from '@/lib/features/plants/cases/createPlantCase';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import { listPlantCases, savePlantCase } from '@/lib/storage/tables/plants/plantCases';
 import { listRecipes } from '@/lib/storage/tables/furnace/recipes';
+import { listPlantCases, savePlantCase } from '@/lib/storage/tables/plants/plantCases';
 
 async function renderPlantCase(plant) {
   const plantCase = createPlantCase(plant, 'May mix');

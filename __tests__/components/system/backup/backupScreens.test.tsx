@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { FakeApiServer } from '@/__tests__/support/FakeApiServer';
 import { advanceTime, fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
 import { addNamedFurnace, createBackedUpDevice, dumpTables } from '@/__tests__/support/testDevice';
-import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { createRecoveryCode, deriveBackupKeys, recoveryCodeSchema } from '@/lib/backup/recoveryCode';
+import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 
 const HALF_HOUR_MS = 1_801_000;
 

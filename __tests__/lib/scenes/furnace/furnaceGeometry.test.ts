@@ -1,14 +1,14 @@
 import { createCharging, createInterior } from '@/__tests__/fixtures/chargingExamples';
 import { listNonFinitePaths } from '@/__tests__/support/inputArbitraries';
-import { createChuteStream } from '@/lib/scenes/furnace/charging/buildDistributor';
+import { listScenarioLabels } from '@/lib/features/furnace/interior/interiorCamera';
 import { createLayerCounter } from '@/lib/scenes/furnace/charging/buildBurdenSection';
-import { createOreMask } from '@/lib/scenes/textures';
+import { createChuteStream } from '@/lib/scenes/furnace/charging/buildDistributor';
+import { getChargeProgress, getStockState } from '@/lib/scenes/furnace/charging/chargingSequence';
 import { listTuyereAzimuths } from '@/lib/scenes/furnace/interior/buildBlastSystem';
 import { buildInterior } from '@/lib/scenes/furnace/interior/buildInterior';
-import { listScenarioLabels } from '@/lib/features/furnace/interior/interiorCamera';
-import { getChargeProgress, getStockState } from '@/lib/scenes/furnace/charging/chargingSequence';
 import { createInteriorLayout } from '@/lib/scenes/furnace/interior/interiorLayout';
 import { SCENARIO_IDS } from '@/lib/scenes/furnace/interior/scenarioLayout';
+import { createOreMask } from '@/lib/scenes/textures';
 
 const SAMPLE_TIMES_S = [0, 0.7, 3.3, 6.4, 100];
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { HearthRoute } from '@/components/operations/hearth/HearthRoute';
 import { CastLogScreen } from '@/components/operations/casts/CastLogScreen';
+import { HearthRoute } from '@/components/operations/hearth/HearthRoute';
 
 export default function CastLogRoute(): ReactElement {
   return <HearthRoute title="Cast log" screen={CastLogScreen} />;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 import { RepairPlanScreen } from '@/components/projects/repairs/RepairPlanScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function RepairPlanRoute(): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 import { NewRepairPlanScreen } from '@/components/projects/repairs/NewRepairPlanScreen';
+import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function NewRepairPlanRoute(): ReactElement {
   return (

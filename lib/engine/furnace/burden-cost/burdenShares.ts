@@ -1,5 +1,5 @@
-import { isOreType, type ChargeMaterial, type MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { sumBy } from '@/lib/core/arithmetic';
+import { isOreType, type ChargeMaterial, type MaterialType } from '@/lib/engine/furnace/burden/materials';
 
 /** A coke is a share of all coke. Any other material is a share of the sinter, pellet and lump ore together. */
 export function isInShareBasis(type: MaterialType, otherType: MaterialType): boolean {

@@ -1,9 +1,9 @@
+import { sumBy } from '@/lib/core/arithmetic';
 import { calculateChargeProducts, type BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
 import { inferCarbonateCo2Pct, inferMetallicFePct } from '@/lib/engine/furnace/burden/inferredConstituents';
 import { calculateDryMass, type ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
-import { sumBy } from '@/lib/core/arithmetic';
-import { CAUSE_STEPS } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { sumOxides, type SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';
+import { CAUSE_STEPS } from '@/lib/engine/furnace/periods/compareFuelRates';
 
 /** The causes of a change in coke rate that the choice of materials controls. */
 export const BURDEN_CAUSES = ['slagKgPerThm', 'rawFluxKgPerThm', 'metallicIronKgPerThm'] as const;

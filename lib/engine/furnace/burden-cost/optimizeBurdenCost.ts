@@ -1,8 +1,8 @@
 import { equalTo, greaterEq, lessEq, solve, type Constraint } from 'yalps';
-import { isOreType } from '@/lib/engine/furnace/burden/materials';
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { isOreType } from '@/lib/engine/furnace/burden/materials';
 import { calculateContributions, type CostProblem } from './costProblem';
 import {
   calculateExcess,

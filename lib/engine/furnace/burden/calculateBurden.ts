@@ -1,15 +1,7 @@
-import { KG_PER_TONNE, SIO2_PER_SI } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE, SIO2_PER_SI } from '@/lib/core/constants';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import {
-  calculateB2,
-  calculateB4,
-  normalizeOxides,
-  SLAG_OXIDES,
-  sumOxides,
-  type SlagOxides,
-} from './slagOxides';
 import {
   calculateDryMass,
   isFluxType,
@@ -18,6 +10,14 @@ import {
   type ChargeMaterial,
   type MaterialType,
 } from './materials';
+import {
+  calculateB2,
+  calculateB4,
+  normalizeOxides,
+  SLAG_OXIDES,
+  sumOxides,
+  type SlagOxides,
+} from './slagOxides';
 
 /** A material with less Fe than this, such as coke or flux, cannot be the only source of iron. */
 const MIN_IRON_BEARING_FE_PCT = 20;

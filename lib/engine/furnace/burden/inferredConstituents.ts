@@ -1,5 +1,5 @@
-import { MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
 import { ANALYSIS_KEYS, type Analysis, type ChargeMaterial, type MaterialType } from './materials';
 
 /** Returns the dry mass per cent that `analysis` leaves for oxygen, CO2 and minor constituents. */

@@ -1,6 +1,6 @@
-import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
-import { KG_PER_TONNE, MM_PER_M } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE, MM_PER_M } from '@/lib/core/constants';
+import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 
 /** The two batches of a charge, in charging order. */
 export const BATCH_MATERIALS = ['coke', 'ore'] as const;

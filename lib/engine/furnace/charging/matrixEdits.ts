@@ -1,10 +1,10 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { CENTER_COKE_RADIUS_FRACTION } from './matrixPresets';
 import {
+  calculateLandingFraction,
   MAX_ANGLE_DEG,
   MAX_RINGS_PER_BATCH,
   MAX_TURNS,
-  calculateLandingFraction,
   solveChuteAngle,
   type ChargingRing,
   type ChuteGeometry,

@@ -1,6 +1,6 @@
+import type { Result } from '@/lib/core/result';
 import { calculateChargeProducts, type BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
 import { isFluxType, type ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
-import type { Result } from '@/lib/core/result';
 import type { SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';
 import { solveFluxBalance, type FluxFailure, type FluxMasses, type FluxTargets } from './solveFluxBalance';
 

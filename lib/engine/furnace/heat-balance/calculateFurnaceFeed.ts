@@ -1,3 +1,6 @@
+import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE, MOLAR_MASS_KG_PER_KMOL as MOLAR_MASS } from '@/lib/core/constants';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   calculateBurden,
   type BurdenFailure,
@@ -5,9 +8,6 @@ import {
 } from '@/lib/engine/furnace/burden/calculateBurden';
 import { inferCarbonateCo2Pct, inferMetallicFePct } from '@/lib/engine/furnace/burden/inferredConstituents';
 import { calculateDryMass, type ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
-import { KG_PER_TONNE, MOLAR_MASS_KG_PER_KMOL as MOLAR_MASS } from '@/lib/core/constants';
-import { sumBy } from '@/lib/core/arithmetic';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { sumOxides } from '@/lib/engine/furnace/burden/slagOxides';
 
 /** `feo` and `boundWater` are dry mass per cent. */

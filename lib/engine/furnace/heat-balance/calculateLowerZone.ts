@@ -1,5 +1,5 @@
-import { MOLAR_MASS_KG_PER_KMOL as MOLAR_MASS } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { MOLAR_MASS_KG_PER_KMOL as MOLAR_MASS } from '@/lib/core/constants';
 import type { FurnaceFeed } from './calculateFurnaceFeed';
 import { calculateOxygenPerAir, OXYGEN_IN_AIR_PCT, type HeatBalanceConditions } from './conditions';
 import {

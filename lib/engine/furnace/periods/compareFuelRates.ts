@@ -1,5 +1,5 @@
-import { KG_PER_TONNE, SIO2_PER_SI } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE, SIO2_PER_SI } from '@/lib/core/constants';
 import { getKeys } from '@/lib/core/records';
 
 /**

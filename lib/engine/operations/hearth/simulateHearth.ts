@@ -1,10 +1,10 @@
+import { sumBy } from '@/lib/core/arithmetic';
 import {
   IRON_DENSITY_T_PER_M3,
   KG_PER_TONNE,
   MS_PER_HOUR,
   SLAG_DENSITY_T_PER_M3,
 } from '@/lib/core/constants';
-import { sumBy } from '@/lib/core/arithmetic';
 import {
   getOutflowRate,
   getProductionRate,

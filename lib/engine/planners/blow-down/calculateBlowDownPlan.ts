@@ -1,4 +1,6 @@
 import { sumBy } from '@/lib/core/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { calculateInnerHeight, solveElevation } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import {
   calculateFilling,
   type Filling,
@@ -6,8 +8,6 @@ import {
 } from '@/lib/engine/planners/common/calculateFilling';
 import { findRecipeFailure } from '@/lib/engine/planners/common/chargeRecipe';
 import { estimateOreReduction } from '@/lib/engine/planners/common/stopBurden';
-import { calculateInnerHeight, solveElevation } from '@/lib/engine/furnace/setup/furnaceGeometry';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateSalamander, type Salamander } from './calculateSalamander';
 import { calculateLightCharge, type LightCharge } from './lightCharge';

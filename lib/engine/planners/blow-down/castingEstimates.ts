@@ -1,8 +1,8 @@
+import { clampValue, roundToDecimals } from '@/lib/core/arithmetic';
 import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR } from '@/lib/core/constants';
+import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import { calculateMinIronFlow } from '@/lib/engine/operations/hearth/estimateCastingPractice';
 import { HEARTH_AMBER_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';
-import { clampValue, roundToDecimals } from '@/lib/core/arithmetic';
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
 import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
 import type { BlowDownValues } from './blowDownInputs';

@@ -1,14 +1,14 @@
-import { MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import { MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import type { Overridable } from '@/lib/core/overridable';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   calculateChargeRecipe,
   findRecipeFailure,
   type RecipeFailure,
 } from '@/lib/engine/planners/common/chargeRecipe';
 import { resolveOverride } from '@/lib/engine/planners/common/overrides';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateDescentRate, calculateLightCharge, type LightCharge } from './lightCharge';
 import { scheduleCasts, type BlowDownCast, type CastFailure } from './scheduleCasts';

@@ -1,7 +1,8 @@
-import { MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { interpolateLinear, interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import type { Overridable } from '@/lib/core/overridable';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   drainHearth,
   EMPTY_HEARTH,
@@ -10,7 +11,6 @@ import {
 } from '@/lib/engine/planners/common/drainHearth';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
 import { resolveOverride } from '@/lib/engine/planners/common/overrides';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { BlowDownInputs } from './blowDownInputs';
 
 const MIN_CAST_DURATION_H = 0.5;

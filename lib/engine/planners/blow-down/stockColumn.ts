@@ -1,12 +1,12 @@
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import { invertTable } from '@/lib/core/invertTable';
-import type { ChargeRecipe } from '@/lib/engine/planners/common/chargeRecipe';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import {
   calculateInnerHeight,
   calculateVolumeBelow,
   solveElevation,
 } from '@/lib/engine/furnace/setup/furnaceGeometry';
+import type { ChargeRecipe } from '@/lib/engine/planners/common/chargeRecipe';
 import type { BlowDownInputs } from './blowDownInputs';
 
 export const DESCENT_ZONES = ['upperStack', 'lowerStack', 'belly', 'bosh'] as const;

@@ -1,13 +1,13 @@
-import { HOURS_PER_DAY } from '@/lib/core/constants';
 import { clampValue } from '@/lib/core/arithmetic';
+import { HOURS_PER_DAY } from '@/lib/core/constants';
 import type { Overridable } from '@/lib/core/overridable';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   calculateFilling,
   type Filling,
   type FillingFailure,
 } from '@/lib/engine/planners/common/calculateFilling';
 import { resolveOverride } from '@/lib/engine/planners/common/overrides';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { getStopDays, type BlowInInputs } from './blowInInputs';
 import {
   calculateRampUp,

@@ -1,7 +1,7 @@
 import type { InterpolationTable } from '@/lib/core/interpolation';
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import type { FillingLayer } from '@/lib/engine/planners/common/fillingLayers';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
-import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 
 /** The coke of the charges that follow the filling. No plan within the input limits burns this much. */
 const FOLLOWING_COKE_T = 1e7;

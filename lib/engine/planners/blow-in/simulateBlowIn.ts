@@ -1,13 +1,13 @@
-import { HEARTH_AMBER_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';
 import { clampValue } from '@/lib/core/arithmetic';
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import { invertTable } from '@/lib/core/invertTable';
 import type { Overridable } from '@/lib/core/overridable';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { HEARTH_AMBER_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';
 import { calculateCarbonRate } from '@/lib/engine/planners/common/blastCarbon';
 import { drainHearth, EMPTY_HEARTH, type CastMasses } from '@/lib/engine/planners/common/drainHearth';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
 import { resolveOverride } from '@/lib/engine/planners/common/overrides';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { BlowInInputs } from './blowInInputs';
 import { planBlowInHour, type BlowInHour } from './planBlowInHour';
 import type { ProductionCurve } from './productionCurve';

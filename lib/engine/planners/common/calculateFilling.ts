@@ -1,5 +1,5 @@
-import { HOURS_PER_DAY } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { HOURS_PER_DAY } from '@/lib/core/constants';
 import { interpolateTable } from '@/lib/core/interpolation';
 import type { Overridable } from '@/lib/core/overridable';
 import { buildRecord } from '@/lib/core/records';

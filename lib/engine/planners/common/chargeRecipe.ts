@@ -1,3 +1,6 @@
+import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import type { Overridable } from '@/lib/core/overridable';
 import { calculateChargeProducts, type BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
 import {
   calculateDryMass,
@@ -5,12 +8,9 @@ import {
   type ChargeMaterial,
   type MaterialType,
 } from '@/lib/engine/furnace/burden/materials';
-import { KG_PER_TONNE } from '@/lib/core/constants';
+import { normalizeOxides, sumOxides, type SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';
 import { solveBurdenFlux } from '@/lib/engine/furnace/flux/solveBurdenFlux';
 import type { FluxFailure } from '@/lib/engine/furnace/flux/solveFluxBalance';
-import { sumBy } from '@/lib/core/arithmetic';
-import type { Overridable } from '@/lib/core/overridable';
-import { normalizeOxides, sumOxides, type SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';
 import { resolveOverride } from './overrides';
 import type { PlanningInputs, PlanningValues } from './planningInputs';
 

@@ -1,6 +1,6 @@
 import { IRON_DENSITY_T_PER_M3, SLAG_DENSITY_T_PER_M3 } from '@/lib/core/constants';
-import { calculateLiquidHeight } from '@/lib/engine/operations/hearth/liquidHeight';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
+import { calculateLiquidHeight } from '@/lib/engine/operations/hearth/liquidHeight';
 
 /** Returns the height of `ironT` and `slagT` in the hearth, as a fraction of taphole to tuyere. */
 export function calculateLevelFraction(ironT: number, slagT: number, profile: FurnaceProfile): number {

@@ -1,4 +1,6 @@
+import { clampValue, sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   calculateHeatBalance,
   type HeatBalanceFailure,
@@ -6,8 +8,6 @@ import {
   type HeatBalanceResult,
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import { NM3_PER_KMOL, REACTION_HEAT_MJ_PER_KMOL } from '@/lib/engine/furnace/heat-balance/thermochemistry';
-import { clampValue, sumBy } from '@/lib/core/arithmetic';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { calculateSupplies } from './calculateSupplies';
 import type { CarbonSite, PlantQuantities } from './carbonSite';
 

@@ -1,5 +1,5 @@
-import { HOURS_PER_DAY, KG_PER_TONNE, MJ_PER_GJ } from '@/lib/core/constants';
 import { clampValue, sumBy } from '@/lib/core/arithmetic';
+import { HOURS_PER_DAY, KG_PER_TONNE, MJ_PER_GJ } from '@/lib/core/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { averageBlend, calculateWetMass, checkBlendTotal, type BlendShare, type PlantFailure } from './blend';
 import { calculateCokeCapacity } from './plantCapacity';

@@ -1,6 +1,6 @@
 import { equalTo, lessEq, solve } from 'yalps';
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { calculateB2, SLAG_OXIDES, type SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';

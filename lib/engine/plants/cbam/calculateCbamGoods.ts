@@ -1,10 +1,4 @@
 import { sumBy } from '@/lib/core/arithmetic';
-import {
-  calculateCbamEmissions,
-  type CbamEmissions,
-  type CbamProcess,
-  type Precursor,
-} from './calculateCbamEmissions';
 import { calculateSupplies } from '@/lib/engine/plants/carbon/calculateSupplies';
 import {
   listSitePlants,
@@ -18,6 +12,12 @@ import {
   listPlantStreams,
   type PlantStream,
 } from '@/lib/engine/plants/carbon/carbonStreams';
+import {
+  calculateCbamEmissions,
+  type CbamEmissions,
+  type CbamProcess,
+  type Precursor,
+} from './calculateCbamEmissions';
 
 /** Coke ovens are outside both processes. Sinter and pellets are one good with one figure per site. */
 export const PLANTS_BY_GOOD: Record<'pigIron' | 'sinteredOre', readonly CarbonPlant[]> = {

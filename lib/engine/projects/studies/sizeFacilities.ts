@@ -1,5 +1,5 @@
-import { DAYS_PER_YEAR, HOURS_PER_DAY, HOURS_PER_YEAR, MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { DAYS_PER_YEAR, HOURS_PER_DAY, HOURS_PER_YEAR, MINUTES_PER_HOUR } from '@/lib/core/constants';
 import {
   calculateGrateArea,
   calculateOvenCount,

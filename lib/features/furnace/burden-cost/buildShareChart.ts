@@ -1,9 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 import { buildLegend } from '@/lib/charts/buildLegend';
 import { estimateTextWidth, truncateText, type Drawing, type Shape } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { CostProposal } from './proposeLeastCost';
 import type { NamedCandidate } from './resolveCostProblem';
 

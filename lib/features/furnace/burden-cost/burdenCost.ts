@@ -1,8 +1,8 @@
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import type { Currency } from '@/lib/display/currencies';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import { resolveBurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import type { Currency } from '@/lib/display/currencies';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 

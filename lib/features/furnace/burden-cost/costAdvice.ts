@@ -1,5 +1,5 @@
-import { classifyRangeCheck, describeRangeCheck } from '@/lib/display/rangeCheck';
 import { appendUnit } from '@/lib/display/formatNumber';
+import { classifyRangeCheck, describeRangeCheck } from '@/lib/display/rangeCheck';
 import type { Advice } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { calculateSavingPerThm } from './costFigures';

@@ -1,5 +1,5 @@
-import { BURDEN_CAUSES, type BurdenCause } from '@/lib/engine/furnace/burden-cost/costProblem';
 import { buildRecord } from '@/lib/core/records';
+import { BURDEN_CAUSES, type BurdenCause } from '@/lib/engine/furnace/burden-cost/costProblem';
 import { COEFFICIENT_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CostInputKey } from '@/lib/storage/tables/furnace/costSettings';

@@ -1,5 +1,5 @@
-import { MASS_BALANCE_NOTE } from '@/lib/features/furnace/burden/burdenMethod';
 import type { MethodNote } from '@/lib/display/methodNote';
+import { MASS_BALANCE_NOTE } from '@/lib/features/furnace/burden/burdenMethod';
 
 export const COST_METHOD_NOTES: readonly MethodNote[] = [
   {

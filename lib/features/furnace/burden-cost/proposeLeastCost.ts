@@ -1,8 +1,8 @@
+import { sumBy } from '@/lib/core/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { isOreType } from '@/lib/engine/furnace/burden/materials';
 import { optimizeBurdenCost, type CostOptimum } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
 import type { BurdenLimit } from '@/lib/engine/furnace/burden-cost/ratioConstraints';
-import { sumBy } from '@/lib/core/arithmetic';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import {
   clearSlagOverrides,

@@ -1,12 +1,12 @@
+import { clampValue, roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
 import { isFluxType, isOreType } from '@/lib/engine/furnace/burden/materials';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import type { CostCandidate, CostProblem } from '@/lib/engine/furnace/burden-cost/costProblem';
-import { clampValue, roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { CostInputKey, CostSettings } from '@/lib/storage/tables/furnace/costSettings';

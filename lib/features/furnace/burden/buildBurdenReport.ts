@@ -1,10 +1,10 @@
-import { ANALYSIS_KEYS, calculateDryMass } from '@/lib/engine/furnace/burden/materials';
-import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
 import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { listInputEntries } from '@/lib/inputs/inputEntries';
-import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection } from '@/lib/display/methodNote';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import { ANALYSIS_KEYS, calculateDryMass } from '@/lib/engine/furnace/burden/materials';
+import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
+import { listInputEntries } from '@/lib/inputs/inputEntries';
+import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import type { Report, ReportSection } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';

@@ -1,8 +1,8 @@
-import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import { formatNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import type { Figure, TableData } from '@/lib/reports/report';
 import type { BurdenEvaluation } from './evaluateBurden';
 import type { SlagChecks } from './slagChecks';

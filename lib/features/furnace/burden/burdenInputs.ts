@@ -1,5 +1,5 @@
-import type { Analysis } from '@/lib/engine/furnace/burden/materials';
 import { buildRecord } from '@/lib/core/records';
+import type { Analysis } from '@/lib/engine/furnace/burden/materials';
 import { SLAG_OXIDES, type SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { BurdenInputKey } from '@/lib/storage/tables/furnace/burdens';

@@ -1,8 +1,8 @@
-import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { getKeys } from '@/lib/core/records';
-import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from './materialInputs';
+import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import type { MaterialSchema } from '@/lib/import/importTarget';
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
+import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from './materialInputs';
 
 /** In order of precedence: "Iron ore pellets" are pellets, and "Limestone lump" is limestone. */
 const TYPE_KEYWORDS: Record<MaterialType, string[]> = {

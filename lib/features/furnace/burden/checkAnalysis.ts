@@ -1,7 +1,7 @@
-import { ANALYSIS_KEYS, type Analysis } from '@/lib/engine/furnace/burden/materials';
-import { MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import { MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { ANALYSIS_KEYS, type Analysis } from '@/lib/engine/furnace/burden/materials';
 import type { Advice } from '@/lib/reports/report';
 
 const MAX_TOTAL_PCT = 100;

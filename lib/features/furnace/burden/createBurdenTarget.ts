@@ -1,20 +1,20 @@
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { ANALYSIS_KEYS, isFluxType } from '@/lib/engine/furnace/burden/materials';
-import { listSlagFigures } from './burdenFigures';
-import { checkAnalysis } from './checkAnalysis';
-import { createMaterial } from './createBurden';
-import { evaluateBurden } from './evaluateBurden';
-import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from './materialInputs';
-import { getMaterialDefaults, resolveMaterial } from './resolveBurdenInputs';
 import type { BlendTarget } from '@/lib/import/importTarget';
 import { createBlendTarget } from '@/lib/import/materials/createBlendTarget';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import { describeRange } from '@/lib/inputs/validateInput';
 import type { Advice } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
+import { listSlagFigures } from './burdenFigures';
 import { BURDEN_SCHEMA } from './burdenSchema';
+import { checkAnalysis } from './checkAnalysis';
+import { createMaterial } from './createBurden';
+import { evaluateBurden } from './evaluateBurden';
+import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from './materialInputs';
+import { getMaterialDefaults, resolveMaterial } from './resolveBurdenInputs';
 
 /** Coke has about 7 % SiO₂, and its ash about 55 %. */
 const MAX_COKE_SIO2_PCT = 30;

@@ -1,5 +1,5 @@
-import type { Analysis, ChargeMaterial, MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { formatNumber } from '@/lib/display/formatNumber';
+import type { Analysis, ChargeMaterial, MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { MATERIAL_INPUTS } from './materialInputs';
 
 const MAIN_CONSTITUENTS: Record<MaterialType, (keyof Analysis)[]> = {

@@ -1,16 +1,16 @@
+import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { Status } from '@/lib/core/status';
 import {
   calculateBurden,
   type BurdenFailure,
   type BurdenResult,
 } from '@/lib/engine/furnace/burden/calculateBurden';
-import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   calculateSlagProperties,
   type SlagProperties,
 } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import { SLAG_OXIDES, type SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
-import type { Status } from '@/lib/core/status';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { Advice } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';

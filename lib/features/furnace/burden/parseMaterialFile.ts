@@ -1,9 +1,9 @@
 import type { Result } from '@/lib/core/result';
 import type { ProgressListener } from '@/lib/import/cells';
+import { findFileTables } from '@/lib/import/findFileTables';
 import type { ImportFailure } from '@/lib/import/importFailure';
 import type { MaterialSchema } from '@/lib/import/importTarget';
 import { detectMaterialTable, type MaterialTable } from '@/lib/import/materials/detectMaterialTable';
-import { findFileTables } from '@/lib/import/findFileTables';
 import { BURDEN_SCHEMA } from './burdenSchema';
 
 /** Returns the material tables of a file, best first. It needs no React Native module. */

@@ -1,6 +1,6 @@
+import { roundToStep } from '@/lib/core/arithmetic';
 import type { BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
 import type { ChargeMaterial, MaterialType } from '@/lib/engine/furnace/burden/materials';
-import { roundToStep } from '@/lib/core/arithmetic';
 import { resolveInnerVolume } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { Burden, BurdenInputKey, FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';

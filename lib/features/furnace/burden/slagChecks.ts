@@ -1,8 +1,8 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
-import type { SlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
-import type { SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
 import { getWorstStatus, type Band, type Status } from '@/lib/core/status';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
+import type { SlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
+import type { SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
 import type { SlagBands } from './bandInputs';
 
 /** A null check has no value or no applicable band. */

@@ -1,8 +1,8 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { getZoneBounds, RADIAL_ZONES } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import { formatOreCokeRatio, getOreCokeRatio, listOreCokeFigures, ZONE_LABELS } from './describeCharging';
 import type { ChargingEvaluation } from './evaluateCharging';
 

@@ -1,5 +1,5 @@
-import type { FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 import type { MethodNote } from '@/lib/display/methodNote';
+import type { FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 
 const LAYERS_NOTE: MethodNote = {
   title: 'Layers',

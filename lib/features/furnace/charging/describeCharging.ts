@@ -1,3 +1,5 @@
+import { calculateCircleArea } from '@/lib/core/geometry';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { BATCH_MATERIALS, type BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import {
   calculateZoneMean,
@@ -6,8 +8,6 @@ import {
 } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { MatrixPresetId } from '@/lib/engine/furnace/charging/matrixPresets';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
-import { calculateCircleArea } from '@/lib/core/geometry';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Advice, Figure } from '@/lib/reports/report';
 import type { ChargingEvaluation } from './evaluateCharging';
 

@@ -1,6 +1,10 @@
 import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
-import type { BelllessTop, ChargingRing, FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
-import { solveChuteAngle } from '@/lib/engine/furnace/charging/ringLandings';
+import {
+  solveChuteAngle,
+  type BelllessTop,
+  type ChargingRing,
+  type FurnaceTop,
+} from '@/lib/engine/furnace/charging/ringLandings';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
 import type { MatrixSettings, StoredRing, TopInputKey } from '@/lib/storage/tables/furnace/chargingMatrices';
 import { RING_INPUTS, TOP_INPUTS } from './chargingInputs';

@@ -1,3 +1,4 @@
+import { createFailure, type Result } from '@/lib/core/result';
 import type { Batches } from '@/lib/engine/furnace/charging/batches';
 import {
   listRingLandings,
@@ -11,7 +12,6 @@ import {
   type DistributionFailure,
 } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
-import { createFailure, type Result } from '@/lib/core/result';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';

@@ -1,7 +1,7 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
 import { BULK_PROPERTIES, calculateBatches, type Batches } from '@/lib/engine/furnace/charging/batches';
 import { createPresetRings } from '@/lib/engine/furnace/charging/matrixPresets';
 import type { ChargingRing, ChuteGeometry, FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
-import { roundToDecimals } from '@/lib/core/arithmetic';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';

@@ -1,10 +1,10 @@
-import type { FluxTargets } from '@/lib/engine/furnace/flux/solveFluxBalance';
 import { clampValue, roundToDecimals } from '@/lib/core/arithmetic';
+import type { MethodNote } from '@/lib/display/methodNote';
+import type { FluxTargets } from '@/lib/engine/furnace/flux/solveFluxBalance';
 import { BAND_DEFAULTS, type SlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import burdenDefaults from '@/lib/features/furnace/burden/burdenDefaults.json';
 import { MASS_BALANCE_NOTE } from '@/lib/features/furnace/burden/burdenMethod';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
-import type { MethodNote } from '@/lib/display/methodNote';
 
 const PLANT_STANDARD = 'Your plant’s slag standard.';
 const AL2O3_MARGIN_PCT = BAND_DEFAULTS.al2o3GreenMax - burdenDefaults.fluxTargets.al2o3CeilingPct;

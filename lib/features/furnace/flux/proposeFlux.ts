@@ -1,8 +1,8 @@
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import { solveBurdenFlux } from '@/lib/engine/furnace/flux/solveBurdenFlux';
 import type { FluxFailure, FluxMasses } from '@/lib/engine/furnace/flux/solveFluxBalance';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import {

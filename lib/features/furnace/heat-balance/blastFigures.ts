@@ -1,7 +1,7 @@
 import { getKeys } from '@/lib/core/records';
-import { formatChange } from '@/lib/features/furnace/burden/burdenFigures';
 import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import { formatChange } from '@/lib/features/furnace/burden/burdenFigures';
 import type { Figure, TableData } from '@/lib/reports/report';
 import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
 import type { BlastResult } from './calculateBlast';

@@ -1,5 +1,5 @@
-import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import { formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import type { TableData } from '@/lib/reports/report';
 import type { BlastSettings, PeriodConditionKey } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';

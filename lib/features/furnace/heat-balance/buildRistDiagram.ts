@@ -1,7 +1,7 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing, Shape } from '@/lib/charts/drawing';
-import type { RistLine } from '@/lib/engine/furnace/heat-balance/calculateRistLine';
 import { formatNumber } from '@/lib/display/formatNumber';
+import type { RistLine } from '@/lib/engine/furnace/heat-balance/calculateRistLine';
 
 /** `shaft` is the part from x = 1, where the gap to W is visible. `furnace` starts at the tuyeres. */
 export type RistExtent = 'shaft' | 'furnace';

@@ -1,10 +1,10 @@
+import { createSuccess, type Result } from '@/lib/core/result';
 import { calculateBlastRates, type BlastRates } from '@/lib/engine/furnace/heat-balance/calculateBlastRates';
 import {
   calculateHeatBalance,
   type HeatBalanceFailure,
   type HeatBalanceResult,
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
-import { createSuccess, type Result } from '@/lib/core/result';
 import type { BlastInputs } from './resolveBlastInputs';
 
 export type BlastResult = HeatBalanceResult & BlastRates;

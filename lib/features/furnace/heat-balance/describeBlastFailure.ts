@@ -1,12 +1,12 @@
+import { getKeys } from '@/lib/core/records';
+import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
 import type { FeedFailure } from '@/lib/engine/furnace/heat-balance/calculateFurnaceFeed';
 import {
   calculateHeatBalance,
   type HeatBalanceFailure,
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
-import { getKeys } from '@/lib/core/records';
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { BURDEN_FAILURE_MESSAGES } from '@/lib/features/furnace/burden/evaluateBurden';
-import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { BLAST_INPUTS } from './blastInputs';

@@ -1,11 +1,11 @@
-import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { getWorstStatus, type Status } from '@/lib/core/status';
+import { classifyRangeCheck } from '@/lib/display/rangeCheck';
+import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import { classifyRangeCheck } from '@/lib/display/rangeCheck';
 import {
   OPERATING_KEYS,
   type Baseline,

@@ -1,13 +1,13 @@
+import { buildRecord } from '@/lib/core/records';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { convertToTonnesPerMinute } from '@/lib/engine/furnace/heat-balance/calculateBlastRates';
 import {
   calibrateHeatBalance,
   type MeasuredPoint,
 } from '@/lib/engine/furnace/heat-balance/calibrateHeatBalance';
 import type { ModelParameters } from '@/lib/engine/furnace/heat-balance/conditions';
-import { buildRecord } from '@/lib/core/records';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { Advice } from '@/lib/reports/report';
 import {

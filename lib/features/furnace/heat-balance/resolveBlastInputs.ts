@@ -1,5 +1,7 @@
-import type { ChargeMaterial, MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { MM_PER_M } from '@/lib/core/constants';
+import { calculateCircleArea } from '@/lib/core/geometry';
+import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
+import type { ChargeMaterial, MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { calculateTuyereVelocity } from '@/lib/engine/furnace/heat-balance/blastFormulas';
 import {
   convertToTonnesPerMinute,
@@ -8,8 +10,6 @@ import {
 import type { HeatBalanceMaterial } from '@/lib/engine/furnace/heat-balance/calculateFurnaceFeed';
 import type { HeatBalanceInputs } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import type { HeatBalanceConditions } from '@/lib/engine/furnace/heat-balance/conditions';
-import { calculateCircleArea } from '@/lib/core/geometry';
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import {
   buildBurdenInputs,

@@ -1,12 +1,12 @@
+import { createSuccess, type Result } from '@/lib/core/result';
 import { estimateCohesiveZone } from '@/lib/engine/furnace/charging/estimateCohesiveZone';
 import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
-import { createSuccess, type Result } from '@/lib/core/result';
-import { calculateBlast } from '@/lib/features/furnace/heat-balance/calculateBlast';
-import { resolveBlastInputs } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import {
   evaluateFurnaceCharging,
   type ChargingFailure,
 } from '@/lib/features/furnace/charging/evaluateCharging';
+import { calculateBlast } from '@/lib/features/furnace/heat-balance/calculateBlast';
+import { resolveBlastInputs } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import type { InteriorModel } from '@/lib/scenes/furnace/interior/interiorLayout';
 import { createBlastSettings, type BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';

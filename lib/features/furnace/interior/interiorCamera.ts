@@ -1,9 +1,6 @@
 import type { Point } from '@/lib/charts/drawing';
 import { getKeys } from '@/lib/core/records';
 import { getPolarPosition, type CameraPose } from '@/lib/scenes/cameraPose';
-import { createInteriorLayout, type InteriorModel } from '@/lib/scenes/furnace/interior/interiorLayout';
-import type { SceneLabel } from '@/lib/scenes/layOutLabels';
-import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import {
   createVesselLayout,
   FACE_AZIMUTHS_DEG,
@@ -11,6 +8,9 @@ import {
   getStackY,
   type FaceSide,
 } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { createInteriorLayout, type InteriorModel } from '@/lib/scenes/furnace/interior/interiorLayout';
+import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
+import type { SceneLabel } from '@/lib/scenes/layOutLabels';
 import type { InteriorEvaluation } from './evaluateInterior';
 import { INTERIOR_ZONES } from './interiorZones';
 import { SCENARIOS, type InteriorFocus } from './scenarios';

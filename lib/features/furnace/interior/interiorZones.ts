@@ -1,9 +1,9 @@
 import type { Point } from '@/lib/charts/drawing';
-import type { CohesiveShape } from '@/lib/engine/furnace/charging/estimateCohesiveZone';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import type { CohesiveShape } from '@/lib/engine/furnace/charging/estimateCohesiveZone';
+import { getStackY } from '@/lib/scenes/furnace/charging/vesselLayout';
 import type { InteriorLayout } from '@/lib/scenes/furnace/interior/interiorLayout';
 import { getSectionPoint } from '@/lib/scenes/furnace/interior/scenarioLayout';
-import { getStackY } from '@/lib/scenes/furnace/charging/vesselLayout';
 import type { InteriorEvaluation } from './evaluateInterior';
 
 export type InteriorZoneId =

@@ -1,4 +1,5 @@
 import type { Point } from '@/lib/charts/drawing';
+import type { FaceSide } from '@/lib/scenes/furnace/charging/vesselLayout';
 import type { InteriorLayout } from '@/lib/scenes/furnace/interior/interiorLayout';
 import {
   getArchY,
@@ -9,7 +10,6 @@ import {
   getSectionPoint,
   type ScenarioId,
 } from '@/lib/scenes/furnace/interior/scenarioLayout';
-import type { FaceSide } from '@/lib/scenes/furnace/charging/vesselLayout';
 
 /** The parts of the furnace that the camera can frame. */
 export type InteriorFocus = 'furnace' | 'top' | 'stack' | 'hearth';

@@ -1,10 +1,10 @@
+import { getKeys } from '@/lib/core/records';
+import { appendUnit, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import {
   CAUSES,
   compareFuelRates,
   type FuelRateComparison,
 } from '@/lib/engine/furnace/periods/compareFuelRates';
-import { getKeys } from '@/lib/core/records';
-import { appendUnit, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { Advice } from '@/lib/reports/report';
 import type { OperatingPeriod, PeriodValues } from '@/lib/storage/tables/furnace/operatingPeriods';

@@ -1,14 +1,14 @@
+import { buildRecord } from '@/lib/core/records';
+import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
 import {
   CAUSE_STEPS,
   CAUSES,
   type Cause,
   type CokeCoefficients,
 } from '@/lib/engine/furnace/periods/compareFuelRates';
-import { buildRecord } from '@/lib/core/records';
+import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { BLAST_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import { MEASUREMENT_INPUTS, NO_DEFAULT_TEXT } from '@/lib/features/furnace/heat-balance/calibrationInputs';
-import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
-import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { PeriodKey } from '@/lib/storage/tables/furnace/operatingPeriods';
 import cokeCoefficients from './cokeCoefficients.json';

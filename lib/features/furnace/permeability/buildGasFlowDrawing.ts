@@ -1,5 +1,6 @@
 import { buildLegend } from '@/lib/charts/buildLegend';
 import { buildPolygonPath, type Drawing, type Point, type Shape } from '@/lib/charts/drawing';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import {
   getZoneBounds,
   RADIAL_ZONES,
@@ -7,7 +8,6 @@ import {
 } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 
 const CHARGE_COUNT = 3;

@@ -1,3 +1,8 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import { buildRecord } from '@/lib/core/records';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { getWorstStatus, type Status } from '@/lib/core/status';
+import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import { INDEX_DECIMALS, type ZoneTargets } from '@/lib/engine/furnace/charging/assessMatrix';
 import {
   calculateChargeIndex,
@@ -7,10 +12,6 @@ import {
   type RadialZone,
 } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
-import { roundToDecimals } from '@/lib/core/arithmetic';
-import { buildRecord } from '@/lib/core/records';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { getWorstStatus, type Status } from '@/lib/core/status';
 import chargingDefaults from '@/lib/features/furnace/charging/chargingDefaults.json';
 import { ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
 import {
@@ -18,7 +19,6 @@ import {
   type ChargingEvaluation,
 } from '@/lib/features/furnace/charging/evaluateCharging';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import type { PermeabilityTarget } from '@/lib/storage/tables/furnace/permeabilityTargets';
 import { TARGET_INPUTS } from './permeabilityInputs';
 

@@ -1,9 +1,9 @@
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { classifyRangeCheck } from '@/lib/display/rangeCheck';
 import { INDEX_DECIMALS, type MatrixProblem } from '@/lib/engine/furnace/charging/assessMatrix';
 import { RADIAL_ZONES, type RadialZone } from '@/lib/engine/furnace/charging/calculatePermeability';
 import { findZoneCorrections, type ZoneCorrection } from '@/lib/engine/furnace/charging/findZoneCorrections';
 import { getRingName } from '@/lib/features/furnace/charging/describeCharging';
-import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
-import { classifyRangeCheck } from '@/lib/display/rangeCheck';
 import type { Advice } from '@/lib/reports/report';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 

@@ -1,5 +1,5 @@
-import { RADIAL_ZONES, type RadialZone } from '@/lib/engine/furnace/charging/calculatePermeability';
 import { buildRecord } from '@/lib/core/records';
+import { RADIAL_ZONES, type RadialZone } from '@/lib/engine/furnace/charging/calculatePermeability';
 import chargingDefaults from '@/lib/features/furnace/charging/chargingDefaults.json';
 import { ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';

@@ -1,6 +1,6 @@
+import type { MethodNote } from '@/lib/display/methodNote';
 import type { FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 import { CHARGING_METHOD_NOTES } from '@/lib/features/furnace/charging/chargingMethod';
-import type { MethodNote } from '@/lib/display/methodNote';
 
 const PERMEABILITY_NOTES: readonly MethodNote[] = [
   {

@@ -1,14 +1,14 @@
-import { calculateBurden, type BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { roundToStep } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { formatDateTime } from '@/lib/display/formatDate';
+import { appendUnit } from '@/lib/display/formatNumber';
+import { calculateBurden, type BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { calculateSlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { formatChange, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { BURDEN_FAILURE_MESSAGES, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { buildBurdenInputs, type NamedBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { buildSlagChecks, type SlagChecks } from '@/lib/features/furnace/burden/slagChecks';
-import { formatDateTime } from '@/lib/display/formatDate';
-import { appendUnit } from '@/lib/display/formatNumber';
 import { GUIDANCE_NOTE, type Figure } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Recipe } from '@/lib/storage/tables/furnace/recipes';

@@ -1,5 +1,5 @@
-import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { sumBy } from '@/lib/core/arithmetic';
+import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { formatChange, listChangeColumns } from '@/lib/features/furnace/burden/burdenFigures';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import type { TableData } from '@/lib/reports/report';

@@ -1,7 +1,7 @@
 import type { Drawing, Shape } from '@/lib/charts/drawing';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import { calculateInnerHeight, getFurnaceSections } from '@/lib/engine/furnace/setup/furnaceGeometry';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import { buildFurnaceOutline, type FurnaceOutline } from './furnaceOutline';
 
 const HEIGHT = 232;

@@ -1,5 +1,5 @@
-import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 
 const MIN_STACK_HEIGHT_M = 2;
 const MAX_STACK_HEIGHT_M = 40;

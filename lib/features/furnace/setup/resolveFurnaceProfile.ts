@@ -1,4 +1,5 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import {
   estimateFurnaceProfile,
   SUMP_DEPTH_PER_HEARTH_DIAMETER,
@@ -6,7 +7,6 @@ import {
   type FurnaceProfile,
 } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import { solveStackHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
-import { buildRecord, getKeys } from '@/lib/core/records';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { FurnaceInputs } from '@/lib/storage/tables/furnace/furnaces';
 import { FURNACE_INPUTS } from './furnaceInputs';

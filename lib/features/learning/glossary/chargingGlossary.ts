@@ -1,6 +1,6 @@
+import { RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeability/permeabilityInputs';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import { RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 
 export const CHARGING_GLOSSARY: Record<string, InputDefinition[]> = {
   'Charging matrix': [...Object.values(RING_INPUTS), ...Object.values(TOP_INPUTS)],

@@ -1,5 +1,5 @@
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { matchesQuery, normalizeSearchText } from '@/lib/display/searchText';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { INPUTS_BY_TOPIC } from './inputTopics';
 import ironmakingTerms from './ironmakingTerms.json';
 

@@ -1,5 +1,5 @@
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 
 export const PERIODS_GLOSSARY: Record<string, InputDefinition[]> = {
   'Period comparison': Object.values(PERIOD_INPUTS),

@@ -3,9 +3,9 @@ import {
   GAS_READING_INPUTS,
 } from '@/lib/features/planners/blow-down/blowDownInputs';
 import { ACTUAL_BLAST_INPUT, BLOW_IN_SPECIFIC_INPUTS } from '@/lib/features/planners/blow-in/blowInInputs';
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { OVERRIDE_INPUTS } from '@/lib/features/planners/common/overrideInputs';
 import { PLAN_INPUTS } from '@/lib/features/planners/common/planInputs';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 
 export const PLANS_GLOSSARY: Record<string, InputDefinition[]> = {
   Planners: [...Object.values(PLAN_INPUTS), ...Object.values(OVERRIDE_INPUTS)],

@@ -1,8 +1,8 @@
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { COKE_INPUTS } from '@/lib/features/plants/cases/cokeInputs';
 import { PELLET_INPUTS } from '@/lib/features/plants/cases/pelletInputs';
 import { COAL_INPUTS, FEED_INPUTS, SHARE_INPUT } from '@/lib/features/plants/cases/plantMaterialInputs';
 import { SINTER_INPUTS } from '@/lib/features/plants/cases/sinterInputs';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 
 export const PLANTS_GLOSSARY: Record<string, InputDefinition[]> = {
   'Plant blends': [SHARE_INPUT, ...Object.values({ ...FEED_INPUTS, ...COAL_INPUTS })],

@@ -5,7 +5,6 @@ import {
   REPAIR_INPUTS,
 } from '@/lib/features/projects/repairs/repairInputs';
 import { TASK_INPUTS } from '@/lib/features/projects/schedule/taskInputs';
-import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import {
   BURDEN_MIX_INPUTS,
   CAPACITY_INPUT,
@@ -15,6 +14,7 @@ import {
 import { DESIGN_INPUTS } from '@/lib/features/projects/studies/designInputs';
 import { FACILITY_SIZE_INPUTS, FACILITY_VALUE_INPUTS } from '@/lib/features/projects/studies/facilityInputs';
 import { BUDGET_INPUTS, SITE_INPUTS, TOTAL_INPUTS } from '@/lib/features/projects/studies/studyInputs';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 
 export const PROJECTS_GLOSSARY: Record<string, InputDefinition[]> = {
   'Project capacity': [

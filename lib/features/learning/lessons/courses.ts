@@ -1,6 +1,5 @@
 import type { Drawing } from '@/lib/charts/drawing';
 import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
-import { PLANT_EMBLEMS } from '@/lib/features/plants/cases/plantEmblems';
 import { COKE_BLENDING_LESSON } from '@/lib/features/learning/lessons/coke/blending';
 import { COKE_BY_PRODUCTS_LESSON } from '@/lib/features/learning/lessons/coke/byProducts';
 import { COKE_CARBONIZATION_LESSON } from '@/lib/features/learning/lessons/coke/carbonization';
@@ -30,6 +29,7 @@ import { SINTER_FLAME_FRONT_LESSON } from '@/lib/features/learning/lessons/sinte
 import { SINTER_GRANULATION_LESSON } from '@/lib/features/learning/lessons/sinter/granulation';
 import { SINTER_OVERVIEW_LESSON } from '@/lib/features/learning/lessons/sinter/overview';
 import { SINTER_QUALITY_LESSON } from '@/lib/features/learning/lessons/sinter/quality';
+import { PLANT_EMBLEMS } from '@/lib/features/plants/cases/plantEmblems';
 import type { Plant } from '@/lib/storage/tables/plants/plantCases';
 import type { Lesson } from './lesson';
 

@@ -1,8 +1,8 @@
 import type { Drawing } from '@/lib/charts/drawing';
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
-import type { ToolLink } from './toolLink';
 import type { Figure } from '@/lib/reports/report';
 import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
+import type { ToolLink } from './toolLink';
 
 const WORDS_PER_MINUTE = 180;
 const EXAMPLE_DURATION_MIN = 1;

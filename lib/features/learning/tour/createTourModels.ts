@@ -3,11 +3,11 @@ import {
   evaluateFurnaceCharging,
   type ChargingEvaluation,
 } from '@/lib/features/furnace/charging/evaluateCharging';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import {
   createSampleInterior,
   type InteriorEvaluation,
 } from '@/lib/features/furnace/interior/evaluateInterior';
+import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createProject } from '@/lib/features/projects/studies/editProject';
 import { evaluateProject } from '@/lib/features/projects/studies/evaluateProject';
 import { matrixSettingsSchema } from '@/lib/storage/tables/furnace/chargingMatrices';

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
+import { floorToMinute } from '@/lib/display/clockTime';
 import type { Outflow } from '@/lib/engine/operations/hearth/hearthEvents';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
-import { floorToMinute } from '@/lib/display/clockTime';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 
 /** How long a cast that should have ended counts as running after an entry that shows it to be. */

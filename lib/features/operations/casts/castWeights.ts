@@ -1,9 +1,9 @@
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { calculateDrainedMass } from '@/lib/engine/operations/hearth/calculateDrainedMass';
 import { simulateHearth } from '@/lib/engine/operations/hearth/simulateHearth';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { BALANCE_WINDOW_MS, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import { getCastOutflows } from './castOutflows';
 

@@ -1,4 +1,3 @@
-import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import {
   findFutureTimeError,
   floorToMinute,
@@ -6,6 +5,7 @@ import {
   formatRelativeTime,
   toIsoString,
 } from '@/lib/display/clockTime';
+import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import type { StatusLabel } from '@/lib/reports/report';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';

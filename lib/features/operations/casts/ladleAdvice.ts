@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
-import { calculateMaxProductionRate } from '@/lib/engine/operations/hearth/calculateHearthLevel';
-import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { formatRelativeTime } from '@/lib/display/clockTime';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { calculateMaxProductionRate } from '@/lib/engine/operations/hearth/calculateHearthLevel';
+import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import type { Advice } from '@/lib/reports/report';
 
 interface LadleAdvice extends Advice {

@@ -2,11 +2,11 @@ import { scaleLinear } from 'd3-scale';
 import { buildLegend } from '@/lib/charts/buildLegend';
 import type { Drawing, Shape } from '@/lib/charts/drawing';
 import { listHourTicks } from '@/lib/charts/listHourTicks';
-import type { ColorName } from '@/lib/display/tokens';
 import { MS_PER_HOUR } from '@/lib/core/constants';
-import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import { formatTime } from '@/lib/display/formatDate';
 import { formatCount } from '@/lib/display/formatNumber';
+import type { ColorName } from '@/lib/display/tokens';
+import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import type { ShiftSummary } from './summarizeShift';
 
 const LABEL_WIDTH = 40;

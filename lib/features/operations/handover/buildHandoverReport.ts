@@ -1,3 +1,5 @@
+import { formatDate, formatDateTime, formatTime } from '@/lib/display/formatDate';
+import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { OBSERVATION_STATUSES } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { buildStepsSection } from '@/lib/features/operations/action-plans/buildActionPlanReport';
 import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
@@ -6,10 +8,8 @@ import { formatCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { buildLevelChart } from '@/lib/features/operations/hearth/buildLevelChart';
 import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
 import { getHeadlineFigure, listLevelFigures } from '@/lib/features/operations/hearth/hearthFigures';
-import { OBSERVATION_LABELS, listTuyereNumbers } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
+import { listTuyereNumbers, OBSERVATION_LABELS } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
 import { listTuyereAdvice } from '@/lib/features/operations/tuyeres/tuyereAdvice';
-import { formatDate, formatDateTime, formatTime } from '@/lib/display/formatDate';
-import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import type { Advice, Report, ReportSection, TableColumn } from '@/lib/reports/report';
 import { buildCastTimeline } from './buildCastTimeline';
 import { formatShiftTimes } from './shifts';

@@ -1,7 +1,7 @@
+import { toIsoString } from '@/lib/display/clockTime';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
-import { toIsoString } from '@/lib/display/clockTime';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listRecords, type StoredRecord, type Table } from '@/lib/storage/records';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';

@@ -1,6 +1,7 @@
 import { sumBy } from '@/lib/core/arithmetic';
-import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
+import { formatNumber } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { truncateHearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
@@ -10,7 +11,6 @@ import {
   type TapholeFinding,
 } from '@/lib/features/operations/tapholes/evaluateTaphole';
 import { evaluateTuyeres, type TuyereEvaluation } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
-import { formatNumber } from '@/lib/display/formatNumber';
 import type { Figure } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Cast } from '@/lib/storage/tables/operations/casts';

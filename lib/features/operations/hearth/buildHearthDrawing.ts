@@ -1,8 +1,8 @@
 import { buildPolygonPath, buildPolylinePath, type Drawing, type Shape } from '@/lib/charts/drawing';
-import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
-import { HEARTH_AMBER_FRACTION, HEARTH_RED_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';
 import { clampValue, roundToDecimals } from '@/lib/core/arithmetic';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
+import { HEARTH_AMBER_FRACTION, HEARTH_RED_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';
 
 const HEIGHT = 212;
 const BOSH_TOP_Y = 8;

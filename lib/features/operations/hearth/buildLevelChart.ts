@@ -2,11 +2,11 @@ import { buildLineChart, type LineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing, Point } from '@/lib/charts/drawing';
 import { listHourTicks } from '@/lib/charts/listHourTicks';
 import { MS_PER_HOUR } from '@/lib/core/constants';
+import { interpolateLinear } from '@/lib/core/interpolation';
+import { formatTime } from '@/lib/display/formatDate';
 import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import { HEARTH_AMBER_FRACTION, HEARTH_RED_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';
 import type { HearthSample } from '@/lib/engine/operations/hearth/simulateHearth';
-import { interpolateLinear } from '@/lib/core/interpolation';
-import { formatTime } from '@/lib/display/formatDate';
 
 const MAX_LEVEL_PCT = 100;
 const MIN_TICK_SPACING = 64;

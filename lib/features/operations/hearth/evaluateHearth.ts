@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
+import { getWorstStatus, type Status } from '@/lib/core/status';
 import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import {
   classifyLimitTimes,
@@ -7,7 +8,6 @@ import {
   type LimitTimes,
 } from '@/lib/engine/operations/hearth/castClocks';
 import type { HearthEvents } from '@/lib/engine/operations/hearth/hearthEvents';
-import { getWorstStatus, type Status } from '@/lib/core/status';
 import type { StatusLabel } from '@/lib/reports/report';
 import { buildHearthEvents } from './buildHearthEvents';
 import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';

@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
-import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
-import type { CastClock } from '@/lib/engine/operations/hearth/castClocks';
 import { formatAge, formatDuration, formatRelativeTime } from '@/lib/display/clockTime';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
+import type { CastClock } from '@/lib/engine/operations/hearth/castClocks';
 import type { HearthEvaluation } from './evaluateHearth';
 
 /** A rate below this fraction of rated output is repeated in the advice: left in by mistake, it hides a full hearth. */

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
-import { getEarliestLimitTimes } from '@/lib/engine/operations/hearth/castClocks';
 import { floorToMinute, formatDuration } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
+import { getEarliestLimitTimes } from '@/lib/engine/operations/hearth/castClocks';
 import type { NotificationService } from '@/lib/services/deviceServices';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listReadableRecords } from '@/lib/storage/records';

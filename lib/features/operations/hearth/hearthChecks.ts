@@ -1,7 +1,7 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
+import { floorToMinute } from '@/lib/display/clockTime';
 import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { HearthEvents } from '@/lib/engine/operations/hearth/hearthEvents';
-import { floorToMinute } from '@/lib/display/clockTime';
 import { getLastDryTime, type HearthLog } from './hearthLog';
 import type { HearthSettings } from './resolveHearthSettings';
 

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
-import { PROJECTION_HOURS, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import { formatAge, formatDuration } from '@/lib/display/clockTime';
 import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { PROJECTION_HOURS, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { Figure } from '@/lib/reports/report';
 import type { HearthEvaluation } from './evaluateHearth';
 

@@ -1,10 +1,10 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/core/constants';
 import {
   calculateMinIronFlow,
   estimateCastingPractice,
 } from '@/lib/engine/operations/hearth/estimateCastingPractice';
 import type { HearthParameters } from '@/lib/engine/operations/hearth/hearthEvents';
-import { roundToDecimals } from '@/lib/core/arithmetic';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';

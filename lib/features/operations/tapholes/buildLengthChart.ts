@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
-import { LENGTH_BAND_PCT } from '@/lib/engine/operations/tapholes/classifyTaphole';
 import { formatCount } from '@/lib/display/formatNumber';
+import { LENGTH_BAND_PCT } from '@/lib/engine/operations/tapholes/classifyTaphole';
 import type { TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
 
 export const MAX_TREND_CHECK_COUNT = 20;

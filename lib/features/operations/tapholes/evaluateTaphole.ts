@@ -1,10 +1,10 @@
 import { HOURS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
-import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
 import type { Status } from '@/lib/core/status';
-import { classifyTaphole, type TapholeCondition } from '@/lib/engine/operations/tapholes/classifyTaphole';
-import { resolveInnerVolume } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { floorToMinute, formatAge } from '@/lib/display/clockTime';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
+import { classifyTaphole, type TapholeCondition } from '@/lib/engine/operations/tapholes/classifyTaphole';
+import { resolveInnerVolume } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { StatusLabel } from '@/lib/reports/report';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';

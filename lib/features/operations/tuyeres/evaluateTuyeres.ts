@@ -1,12 +1,12 @@
-import type { Tone } from '@/lib/display/tokens';
 import { MS_PER_HOUR } from '@/lib/core/constants';
+import { floorToMinute } from '@/lib/display/clockTime';
+import type { Tone } from '@/lib/display/tokens';
 import {
   classifyTuyeres,
   type TuyereClassification,
   type TuyereObservation,
 } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
-import { floorToMinute } from '@/lib/display/clockTime';
 import type { StatusLabel } from '@/lib/reports/report';
 import type { TuyereLog } from '@/lib/storage/tables/operations/tuyereLogs';
 

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
-import type { TuyereObservation } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { findFutureTimeError, floorToMinute, formatRelativeTime, toIsoString } from '@/lib/display/clockTime';
 import { formatCount } from '@/lib/display/formatNumber';
+import type { TuyereObservation } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { createId } from '@/lib/storage/createId';
 import type { TuyereLog } from '@/lib/storage/tables/operations/tuyereLogs';
 import type { TuyereState } from './evaluateTuyeres';

@@ -1,3 +1,6 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import type { Band } from '@/lib/core/status';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownFailure, BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import type { LightCharge } from '@/lib/engine/planners/blow-down/lightCharge';
@@ -5,9 +8,7 @@ import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
 import type { Restart } from '@/lib/engine/planners/blow-down/planRestart';
 import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
 import { BAG_FILTER_MAX_TEMP_C, MAX_DESCENT_HOURS } from '@/lib/engine/planners/blow-down/simulateDescent';
-import { roundToDecimals } from '@/lib/core/arithmetic';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
-import type { Band } from '@/lib/core/status';
 import {
   checkHearthLevel,
   describeFillingFailure,
@@ -16,7 +17,6 @@ import {
   listRecipeAdvice,
 } from '@/lib/features/planners/common/planChecks';
 import { adviseOnCheck, type PlanFailure, type StepFindings } from '@/lib/features/planners/common/planSteps';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Advice } from '@/lib/reports/report';
 
 // Evidence level of every limit: practice.

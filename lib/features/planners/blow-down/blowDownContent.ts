@@ -1,7 +1,7 @@
+import type { MethodNote } from '@/lib/display/methodNote';
 import type { BlowDownPurpose } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { FILLING_METHOD_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
-import type { MethodNote } from '@/lib/display/methodNote';
 import type { TableData } from '@/lib/reports/report';
 
 export const PURPOSES: Record<BlowDownPurpose, { title: string; description: string }> = {

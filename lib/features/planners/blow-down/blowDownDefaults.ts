@@ -1,3 +1,5 @@
+import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
+import { getKeys } from '@/lib/core/records';
 import type {
   BlowDownInputKey,
   BlowDownScope,
@@ -6,8 +8,6 @@ import type {
 import { estimateCastInterval, estimateIronFlow } from '@/lib/engine/planners/blow-down/castingEstimates';
 import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { calculateZoneDepths, DESCENT_ZONES } from '@/lib/engine/planners/blow-down/stockColumn';
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
-import { getKeys } from '@/lib/core/records';
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { getFluxTargetDefaults } from '@/lib/features/furnace/flux/fluxInputs';
 import { fitDefault, getSharedDefaults } from '@/lib/features/planners/common/getSharedDefaults';

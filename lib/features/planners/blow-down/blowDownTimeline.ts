@@ -1,3 +1,4 @@
+import { formatCount, formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type {
   BankPlan,
@@ -12,7 +13,6 @@ import {
   type TimelineAction,
   type TimelineEntry,
 } from '@/lib/features/planners/common/timelineEntry';
-import { formatCount, formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { COOLING_TEXTS } from './blowDownContent';
 import { ZONE_LABELS } from './blowDownInputs';
 

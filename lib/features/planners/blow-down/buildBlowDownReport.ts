@@ -1,3 +1,6 @@
+import { formatDateTime } from '@/lib/display/formatDate';
+import { formatCount, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { buildMethodSection } from '@/lib/display/methodNote';
 import type { BlowDownValues } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
@@ -16,10 +19,7 @@ import {
 } from '@/lib/features/planners/common/planReportSections';
 import { formatPlanTime } from '@/lib/features/planners/common/planTime';
 import { formatOverridable } from '@/lib/features/planners/common/timelineEntry';
-import { formatDateTime } from '@/lib/display/formatDate';
-import { formatCount, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { Report, ReportSection } from '@/lib/reports/report';
 import { GAS_READING_KEYS, type BlowDownPlan } from '@/lib/storage/tables/planners/plans';
 import { listBlowDownCharts } from './blowDownCharts';

@@ -1,14 +1,14 @@
 import type { Drawing, Shape } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
+import { calculateInnerHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import type { StopPlan } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
 import { calculateZoneDepths, findZone } from '@/lib/engine/planners/blow-down/stockColumn';
-import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
-import { calculateInnerHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import type { FurnaceOutline } from '@/lib/features/furnace/setup/furnaceOutline';
 import { buildAnnotatedSection, type Callout } from '@/lib/features/planners/common/buildAnnotatedSection';
 import { buildStripedBand } from '@/lib/features/planners/common/buildStripedBand';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { ZONE_LABELS } from './blowDownInputs';
 
 const MAX_HOUR_CALLOUT_COUNT = 9;

@@ -1,9 +1,9 @@
-import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
-import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
-import { BAG_FILTER_MAX_TEMP_C } from '@/lib/engine/planners/blow-down/simulateDescent';
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { classifyValue, type Band, type Classification } from '@/lib/core/status';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
+import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
+import { BAG_FILTER_MAX_TEMP_C } from '@/lib/engine/planners/blow-down/simulateDescent';
 import type { Advice, StatusLabel, TableData } from '@/lib/reports/report';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import {

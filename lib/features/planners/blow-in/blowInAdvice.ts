@@ -1,7 +1,8 @@
+import type { Band } from '@/lib/core/status';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInInputs } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInFailure, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { MAX_BLOW_IN_HOURS } from '@/lib/engine/planners/blow-in/simulateBlowIn';
-import type { Band } from '@/lib/core/status';
 import {
   describeFillingFailure,
   listFillingAdvice,
@@ -9,7 +10,6 @@ import {
 } from '@/lib/features/planners/common/planChecks';
 import { adviseOnCheck, type PlanFailure, type StepFindings } from '@/lib/features/planners/common/planSteps';
 import { formatRange } from '@/lib/features/planners/common/planTime';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Advice } from '@/lib/reports/report';
 
 // Evidence level of every band: practice.

@@ -1,14 +1,14 @@
+import { MS_PER_HOUR } from '@/lib/core/constants';
+import { formatNumber } from '@/lib/display/formatNumber';
 import { BLOW_IN_INPUT_KEYS, type BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { forecastBlowIn, type BlowInForecast } from '@/lib/engine/planners/blow-in/forecastBlowIn';
-import { MS_PER_HOUR } from '@/lib/core/constants';
 import { findOverrideValue } from '@/lib/engine/planners/common/overrides';
 import { getMaterialDefaults, resolveBurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { getFurnaceDefaults } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { formatClockTime } from '@/lib/features/planners/common/planTime';
 import { describeActions } from '@/lib/features/planners/common/timelineEntry';
-import { formatNumber } from '@/lib/display/formatNumber';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { Figure } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';

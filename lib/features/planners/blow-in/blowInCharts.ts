@@ -1,8 +1,8 @@
+import type { Point } from '@/lib/charts/drawing';
+import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
 import type { BlowInForecast } from '@/lib/engine/planners/blow-in/forecastBlowIn';
-import type { Point } from '@/lib/charts/drawing';
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import {
   buildBlastChart,
   createPlanChart,

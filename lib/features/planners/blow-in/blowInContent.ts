@@ -1,5 +1,5 @@
-import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { MethodNote } from '@/lib/display/methodNote';
+import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
 
 export const START_TYPES: Record<BlowInPurpose, { title: string; description: string }> = {
   new: {

@@ -1,8 +1,8 @@
+import { sumBy } from '@/lib/core/arithmetic';
+import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { MIN_FIRST_CAST_H } from '@/lib/engine/planners/blow-in/simulateBlowIn';
-import { sumBy } from '@/lib/core/arithmetic';
 import { formatRange } from '@/lib/features/planners/common/planTime';
-import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import type { Figure } from '@/lib/reports/report';
 import { SILICON_TOLERANCE_PCT } from './blowInAdvice';
 

@@ -1,3 +1,10 @@
+import {
+  appendUnit,
+  formatCount,
+  formatEnteredNumber,
+  formatNumber,
+  formatQuantity,
+} from '@/lib/display/formatNumber';
 import type { BlowInInputs } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import type { BlowInHour } from '@/lib/engine/planners/blow-in/planBlowInHour';
@@ -6,13 +13,6 @@ import {
   type TimelineAction,
   type TimelineEntry,
 } from '@/lib/features/planners/common/timelineEntry';
-import {
-  appendUnit,
-  formatCount,
-  formatEnteredNumber,
-  formatNumber,
-  formatQuantity,
-} from '@/lib/display/formatNumber';
 import { MIN_COAL_BLAST_TEMP_C } from './blowInAdvice';
 import { describeDestination } from './blowInFigures';
 

@@ -1,3 +1,6 @@
+import { formatDateTime } from '@/lib/display/formatDate';
+import { formatNumber } from '@/lib/display/formatNumber';
+import { buildMethodSection } from '@/lib/display/methodNote';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { listMatrixSections } from '@/lib/features/furnace/charging/buildChargingReport';
 import { LAYER_LABELS, listFilledLayers } from '@/lib/features/planners/common/describeFilling';
@@ -13,10 +16,7 @@ import {
 } from '@/lib/features/planners/common/planReportSections';
 import { formatClockTime } from '@/lib/features/planners/common/planTime';
 import { formatOverridable } from '@/lib/features/planners/common/timelineEntry';
-import { formatDateTime } from '@/lib/display/formatDate';
-import { formatNumber } from '@/lib/display/formatNumber';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { Report, ReportSection } from '@/lib/reports/report';
 import type { BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import {

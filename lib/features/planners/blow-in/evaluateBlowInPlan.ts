@@ -1,7 +1,7 @@
-import type { BlowInInputKey, BlowInPurpose, BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
-import { calculateBlowInPlan, type BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import { getKeys } from '@/lib/core/records';
+import type { BlowInInputKey, BlowInPurpose, BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
+import { calculateBlowInPlan, type BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { getSharedDefaults } from '@/lib/features/planners/common/getSharedDefaults';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import planDefaults from '@/lib/features/planners/common/planDefaults.json';

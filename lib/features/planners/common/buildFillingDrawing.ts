@@ -1,9 +1,9 @@
 import type { Drawing, Shape } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer } from '@/lib/engine/planners/common/fillingLayers';
-import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import type { FurnaceOutline } from '@/lib/features/furnace/setup/furnaceOutline';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { buildAnnotatedSection, type Callout } from './buildAnnotatedSection';
 import { buildStripedBand } from './buildStripedBand';
 import { LAYER_LABELS, listFilledLayers } from './describeFilling';

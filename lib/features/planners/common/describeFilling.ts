@@ -1,10 +1,10 @@
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer, LayerId } from '@/lib/engine/planners/common/fillingLayers';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Figure, TableData } from '@/lib/reports/report';
 import type { PlanBasis } from './planBasis';
 

@@ -1,5 +1,5 @@
-import type { Override, OverrideQuantity } from '@/lib/engine/planners/common/overrides';
 import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
+import type { Override, OverrideQuantity } from '@/lib/engine/planners/common/overrides';
 import { LAYER_LABELS } from './describeFilling';
 import { OVERRIDE_INPUTS } from './overrideInputs';
 import type { PlanBasis } from './planBasis';

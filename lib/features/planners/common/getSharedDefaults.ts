@@ -1,8 +1,8 @@
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { clampValue, roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
-import type { PlanningBasis, PlanningValues } from '@/lib/engine/planners/common/planningInputs';
 import { calculateInnerHeight, solveElevation } from '@/lib/engine/furnace/setup/furnaceGeometry';
+import type { PlanningBasis, PlanningValues } from '@/lib/engine/planners/common/planningInputs';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import planDefaults from './planDefaults.json';
 import { PLAN_INPUTS } from './planInputs';

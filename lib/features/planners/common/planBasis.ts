@@ -1,6 +1,6 @@
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import { clearSlagOverrides, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import {
@@ -17,8 +17,8 @@ import {
 import type { SqlConnection } from '@/lib/storage/database';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { MATERIAL_INPUT_KEYS } from '@/lib/storage/tables/furnace/materials';
-import type { Baseline, Plan } from '@/lib/storage/tables/planners/plans';
 import { readShiftSettings, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
+import type { Baseline, Plan } from '@/lib/storage/tables/planners/plans';
 
 /** What is stored about the furnace of a plan. */
 export interface PlanFurnace extends FurnaceBurden {

@@ -1,8 +1,8 @@
+import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import type { Filling, FillingCase } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer } from '@/lib/engine/planners/common/fillingLayers';
 import type { PlanningValues } from '@/lib/engine/planners/common/planningInputs';
-import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import type { Figure, ReportSection, TableData } from '@/lib/reports/report';
 import type { Plan } from '@/lib/storage/tables/planners/plans';
 import { buildFillingDrawing } from './buildFillingDrawing';

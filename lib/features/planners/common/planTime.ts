@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
 import { roundToStep } from '@/lib/core/arithmetic';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatTime } from '@/lib/display/formatDate';
 import { appendUnit, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 

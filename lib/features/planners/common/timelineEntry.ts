@@ -1,8 +1,8 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import type { Overridable } from '@/lib/core/overridable';
-import type { OverrideQuantity } from '@/lib/engine/planners/common/overrides';
 import { getKeys } from '@/lib/core/records';
 import { appendUnit, formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
+import type { OverrideQuantity } from '@/lib/engine/planners/common/overrides';
 import { formatTimeOfDay } from './planTime';
 
 export interface TimelineAction {

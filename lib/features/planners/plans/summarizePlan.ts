@@ -1,9 +1,9 @@
+import { formatDate } from '@/lib/display/formatDate';
 import { evaluateBlowDownPlan } from '@/lib/features/planners/blow-down/evaluateBlowDownPlan';
 import { evaluateBlowInPlan } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
-import { formatDate } from '@/lib/display/formatDate';
-import type { Plan } from '@/lib/storage/tables/planners/plans';
 import { getBaseline, resolvePlanBasis, type PlanFurnace } from '@/lib/features/planners/common/planBasis';
 import { areStepsValid, PLAN_STEPS } from '@/lib/features/planners/common/planSteps';
+import type { Plan } from '@/lib/storage/tables/planners/plans';
 
 /** Returns the state of `plan` for today's `furnace`, and a few words on its progress. */
 export function summarizePlan(plan: Plan, furnace: PlanFurnace): { state: Plan['state']; progress: string } {

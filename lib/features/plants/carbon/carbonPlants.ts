@@ -1,5 +1,5 @@
-import type { CarbonPlant, CarbonSite, QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 import { getKeys } from '@/lib/core/records';
+import type { CarbonPlant, CarbonSite, QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 
 export const INTENSITY_UNIT = 'tCO₂/t';
 

@@ -1,5 +1,5 @@
-import { SUPPLY_PLANTS } from '@/lib/engine/plants/carbon/carbonSite';
 import { clampValue } from '@/lib/core/arithmetic';
+import { SUPPLY_PLANTS } from '@/lib/engine/plants/carbon/carbonSite';
 import { CBAM_YEARS } from '@/lib/features/plants/cbam/legalFigures';
 import { createId } from '@/lib/storage/createId';
 import { carbonCaseSchema, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';

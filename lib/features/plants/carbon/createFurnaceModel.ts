@@ -1,16 +1,16 @@
-import type { FurnaceModel } from '@/lib/engine/plants/carbon/applyMeasures';
-import type { CarbonFactors } from '@/lib/engine/plants/carbon/carbonSite';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   calculateHeatBalance,
   type HeatBalanceInputs,
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { FurnaceModel } from '@/lib/engine/plants/carbon/applyMeasures';
+import type { CarbonFactors } from '@/lib/engine/plants/carbon/carbonSite';
+import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
   addOreDefaults,
   DEFAULT_HEAT_BALANCE_CONDITIONS,
   resolveBlastInputs,
 } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
-import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import type { SqlConnection } from '@/lib/storage/database';
 import { readBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';

@@ -1,12 +1,12 @@
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { createFailure, type Result } from '@/lib/core/result';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import {
   calculateCarbonFootprint,
   type CarbonFootprint,
 } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import type { CarbonFailure } from '@/lib/engine/plants/carbon/calculatePlantFootprint';
 import type { CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
-import { KG_PER_TONNE } from '@/lib/core/constants';
-import { createFailure, type Result } from '@/lib/core/result';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import { INTENSITY_UNIT, SCOPE_DESCRIPTIONS } from './carbonPlants';
 import { resolveCarbonCase } from './resolveCarbonCase';

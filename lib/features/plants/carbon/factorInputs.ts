@@ -1,5 +1,5 @@
-import { FACTOR_KEYS, type FactorKey } from '@/lib/engine/plants/carbon/carbonSite';
 import { buildRecord } from '@/lib/core/records';
+import { FACTOR_KEYS, type FactorKey } from '@/lib/engine/plants/carbon/carbonSite';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import carbonDefaults from './carbonDefaults.json';
 import { INTENSITY_UNIT } from './carbonPlants';

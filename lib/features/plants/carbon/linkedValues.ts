@@ -1,9 +1,9 @@
-import { calculateDryMass, type MaterialType } from '@/lib/engine/furnace/burden/materials';
-import type { CarbonFactors, PlantQuantities } from '@/lib/engine/plants/carbon/carbonSite';
-import { KG_PER_TONNE, MJ_PER_GJ } from '@/lib/core/constants';
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE, MJ_PER_GJ } from '@/lib/core/constants';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { calculateDryMass, type MaterialType } from '@/lib/engine/furnace/burden/materials';
+import type { CarbonFactors, PlantQuantities } from '@/lib/engine/plants/carbon/carbonSite';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import {

@@ -1,7 +1,6 @@
 import type { ChartBar } from '@/lib/charts/buildBarChart';
-import type { MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import {
   appendUnit,
   formatEnteredNumber,
@@ -10,6 +9,7 @@ import {
   formatSignedNumber,
   MISSING_VALUE_TEXT,
 } from '@/lib/display/formatNumber';
+import type { MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
 import type { Figure } from '@/lib/reports/report';
 import { INTENSITY_UNIT } from './carbonPlants';
 import { MEASURE_INPUTS } from './measureInputs';

@@ -1,5 +1,5 @@
-import { MEASURE_KEYS, type MeasureAmounts, type MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
 import { buildRecord } from '@/lib/core/records';
+import { MEASURE_KEYS, type MeasureAmounts, type MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 
 interface MeasureDefinition extends InputDefinition {

@@ -1,6 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
-import type { SpreadsheetSheet } from '@/lib/import/writeSpreadsheet';
 import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
+import type { SpreadsheetSheet } from '@/lib/import/writeSpreadsheet';
 import type { ReportSection, TableData } from '@/lib/reports/report';
 
 interface NumberCell {

@@ -1,5 +1,5 @@
-import { QUANTITY_KEYS, type QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 import { buildRecord } from '@/lib/core/records';
+import { QUANTITY_KEYS, type QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 

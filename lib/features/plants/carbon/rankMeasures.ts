@@ -1,3 +1,6 @@
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { buildRecord } from '@/lib/core/records';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import {
   applyMeasures,
   HEAT_BALANCE_MEASURE_KEYS,
@@ -5,11 +8,8 @@ import {
   type MeasureKey,
 } from '@/lib/engine/plants/carbon/applyMeasures';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
-import { calculateCbamGoods } from '@/lib/engine/plants/cbam/calculateCbamGoods';
 import { getMainPlant, listSitePlants, type CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
-import { KG_PER_TONNE } from '@/lib/core/constants';
-import { buildRecord } from '@/lib/core/records';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { calculateCbamGoods } from '@/lib/engine/plants/cbam/calculateCbamGoods';
 import { resolveSupplierSee } from '@/lib/features/plants/cbam/legalFigures';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import { createFurnaceModel, type ModelSource } from './createFurnaceModel';

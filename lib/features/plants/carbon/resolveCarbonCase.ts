@@ -1,3 +1,6 @@
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { buildRecord } from '@/lib/core/records';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { calculateSupplies } from '@/lib/engine/plants/carbon/calculateSupplies';
 import {
   CARBON_PLANTS,
@@ -8,9 +11,6 @@ import {
   type CarbonSite,
   type PlantQuantities,
 } from '@/lib/engine/plants/carbon/carbonSite';
-import { KG_PER_TONNE } from '@/lib/core/constants';
-import { buildRecord } from '@/lib/core/records';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import carbonDefaults from './carbonDefaults.json';

@@ -1,7 +1,7 @@
 import { MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
-import type { FeedAnalysis } from '@/lib/engine/plants/cases/solveFeedMix';
-import { sumOxides } from '@/lib/engine/furnace/burden/slagOxides';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { sumOxides } from '@/lib/engine/furnace/burden/slagOxides';
+import type { FeedAnalysis } from '@/lib/engine/plants/cases/solveFeedMix';
 import type { Advice } from '@/lib/reports/report';
 
 /** A complete laboratory analysis can total slightly more than 100 %. */

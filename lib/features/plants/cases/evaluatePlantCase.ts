@@ -1,10 +1,10 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { appendUnit } from '@/lib/display/formatNumber';
 import type { PlantFailure } from '@/lib/engine/plants/cases/blend';
 import { calculateCokeBalance } from '@/lib/engine/plants/cases/calculateCokeBalance';
 import { calculatePelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
 import { calculateSinterBalance } from '@/lib/engine/plants/cases/calculateSinterBalance';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { appendUnit } from '@/lib/display/formatNumber';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import type { PlantCase } from '@/lib/storage/tables/plants/plantCases';
 import { getCokeDefaults } from './cokeInputs';

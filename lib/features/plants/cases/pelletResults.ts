@@ -1,7 +1,7 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { interpolateLinear } from '@/lib/core/interpolation';
-import type { PelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { PelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
 import {
   buildMixFlow,
   buildMixTable,

@@ -1,7 +1,7 @@
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
-import { averageBlend } from '@/lib/engine/plants/cases/blend';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { formatNumber } from '@/lib/display/formatNumber';
+import { averageBlend } from '@/lib/engine/plants/cases/blend';
 import { bindInputs, type InputBinding } from '@/lib/inputs/inputEntries';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import {

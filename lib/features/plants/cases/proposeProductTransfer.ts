@@ -1,7 +1,7 @@
-import { ANALYSIS_KEYS } from '@/lib/engine/furnace/burden/materials';
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { ANALYSIS_KEYS } from '@/lib/engine/furnace/burden/materials';
 import { listBurdenAdvice } from '@/lib/features/furnace/burden/burdenAdvice';
 import {
   buildResultChangeTable,

@@ -1,5 +1,5 @@
-import type { SinterBalance } from '@/lib/engine/plants/cases/calculateSinterBalance';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { SinterBalance } from '@/lib/engine/plants/cases/calculateSinterBalance';
 import {
   buildMixFlow,
   buildMixTable,
@@ -15,7 +15,7 @@ import {
   type PlantCheck,
   type PlantResults,
 } from './plantResults';
-import type { SINTER_DEFAULTS } from './sinterInputs';
+import { SINTER_DEFAULTS } from './sinterInputs';
 
 export interface SinterEvaluation {
   inputs: typeof SINTER_DEFAULTS & ResolvedFeeds & { breeze: ResolvedMaterial };

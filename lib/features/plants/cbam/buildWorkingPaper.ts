@@ -1,4 +1,5 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
+import { buildMethodSection, EVIDENCE_LABELS } from '@/lib/display/methodNote';
 import { buildInputTables, describeEstimate } from '@/lib/features/plants/carbon/inputTables';
 import {
   convertToSheetRows,
@@ -8,7 +9,6 @@ import {
 } from '@/lib/features/plants/carbon/numericTable';
 import type { ResolvedCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import type { SpreadsheetSheet } from '@/lib/import/writeSpreadsheet';
-import { buildMethodSection, EVIDENCE_LABELS } from '@/lib/display/methodNote';
 import { GUIDANCE_NOTE, type Advice, type Report } from '@/lib/reports/report';
 import {
   buildComparisonTable,

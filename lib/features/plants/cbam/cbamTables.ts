@@ -1,9 +1,9 @@
 import type { LineChart } from '@/lib/charts/buildLineChart';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { MethodNote } from '@/lib/display/methodNote';
 import type { CbamCertificates } from '@/lib/engine/plants/cbam/calculateCbamCertificates';
 import { INTENSITY_UNIT } from '@/lib/features/plants/carbon/carbonPlants';
 import { createNumberCell, type Cell, type NumericTable } from '@/lib/features/plants/carbon/numericTable';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
-import type { MethodNote } from '@/lib/display/methodNote';
 import type { Figure } from '@/lib/reports/report';
 import type { CbamEvaluation } from './evaluateCbam';
 import { isProvisionalYear } from './legalFigures';

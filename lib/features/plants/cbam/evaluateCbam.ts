@@ -1,3 +1,4 @@
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import {
   calculateCbamCertificates,
@@ -8,7 +9,6 @@ import {
   type CbamGood,
   type CbamGoodKey,
 } from '@/lib/engine/plants/cbam/calculateCbamGoods';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { evaluateFootprint } from '@/lib/features/plants/carbon/evaluateFootprint';
 import type { ResolvedCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { summarizeFootprint } from '@/lib/features/plants/carbon/summarizeFootprint';

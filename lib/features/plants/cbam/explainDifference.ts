@@ -1,7 +1,7 @@
+import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import { calculateSupplies } from '@/lib/engine/plants/carbon/calculateSupplies';
 import type { CarbonPlant, CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
-import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
 import type { CbamEvaluation } from './evaluateCbam';
 
 export const DIFFERENCE_DECIMALS = 3;

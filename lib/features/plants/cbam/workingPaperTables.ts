@@ -1,11 +1,11 @@
+import { getKeys } from '@/lib/core/records';
+import { calculateStreamCo2 } from '@/lib/engine/plants/carbon/carbonStreams';
 import {
   CBAM_CO2_PER_CARBON,
   WASTE_GAS_EXPORT_CORRECTION,
   WASTE_GAS_TCO2_PER_TJ,
 } from '@/lib/engine/plants/cbam/calculateCbamEmissions';
 import type { CbamGood } from '@/lib/engine/plants/cbam/calculateCbamGoods';
-import { calculateStreamCo2 } from '@/lib/engine/plants/carbon/carbonStreams';
-import { getKeys } from '@/lib/core/records';
 import { INTENSITY_UNIT, SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
 import { buildInputRow, INPUT_COLUMNS } from '@/lib/features/plants/carbon/inputTables';
 import { createNumberCell, type Cell, type NumericTable } from '@/lib/features/plants/carbon/numericTable';

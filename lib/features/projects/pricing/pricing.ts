@@ -1,7 +1,7 @@
 import { getYear } from 'date-fns/getYear';
-import { MILLION } from '@/lib/engine/projects/studies/units';
 import { MONEY_UNIT_AMOUNTS, type Currency, type MoneyUnit } from '@/lib/display/currencies';
 import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
+import { MILLION } from '@/lib/engine/projects/studies/units';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { bindInputs, type InputBinding } from '@/lib/inputs/inputEntries';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';

@@ -1,3 +1,4 @@
+import { buildMethodSection } from '@/lib/display/methodNote';
 import {
   applyMoneyUnit,
   buildPriceSection,
@@ -6,7 +7,6 @@ import {
 import { buildScheduleSections } from '@/lib/features/projects/schedule/buildScheduleSections';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { Report } from '@/lib/reports/report';
 import { REPAIR_SCHEDULE_OPTIONS } from './buildRepairTemplate';
 import type { RepairEvaluation, RepairSchedule } from './evaluateRepairPlan';

@@ -1,6 +1,6 @@
 import { sumBy } from '@/lib/core/arithmetic';
-import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import type { RepairScope } from '@/lib/engine/projects/repairs/estimateRepairCost';
+import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import type { ScheduleOptions } from '@/lib/features/projects/schedule/buildGanttSections';
 import type { TemplateTask } from '@/lib/features/projects/schedule/resolveTasks';
 import { REPAIR_UNITS } from './repairUnits';

@@ -1,6 +1,6 @@
+import { createSuccess, type Result } from '@/lib/core/result';
 import { estimateRepairCost } from '@/lib/engine/projects/repairs/estimateRepairCost';
 import { summarizeRepair, type RepairSummary } from '@/lib/engine/projects/repairs/summarizeRepair';
-import { createSuccess, type Result } from '@/lib/core/result';
 import { resolvePricing, type Pricing } from '@/lib/features/projects/pricing/pricing';
 import { evaluateSchedule, type DatedSchedule } from '@/lib/features/projects/schedule/evaluateSchedule';
 import type { ScheduleSource } from '@/lib/features/projects/schedule/resolveTasks';

@@ -1,8 +1,8 @@
+import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import { OUTAGE_RANGE_FACTORS } from '@/lib/engine/projects/repairs/summarizeRepair';
 import { buildCostFigure, formatMoneyUnit, getMoneyDecimals } from '@/lib/features/projects/pricing/pricing';
-import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
 import { formatScheduleDay } from '@/lib/features/projects/schedule/scheduleDates';
-import { formatCount, formatNumber } from '@/lib/display/formatNumber';
+import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
 import type { Figure, TableData } from '@/lib/reports/report';
 import type { RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import type { RepairEvaluation, RepairSchedule } from './evaluateRepairPlan';

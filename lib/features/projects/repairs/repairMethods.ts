@@ -1,5 +1,5 @@
-import { CRITICAL_PATH_NOTE } from '@/lib/features/projects/schedule/scheduleMethod';
 import type { MethodNote } from '@/lib/display/methodNote';
+import { CRITICAL_PATH_NOTE } from '@/lib/features/projects/schedule/scheduleMethod';
 
 export const REPAIR_METHOD_NOTES: readonly MethodNote[] = [
   {

@@ -1,5 +1,5 @@
-import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import type { RepairScope } from '@/lib/engine/projects/repairs/estimateRepairCost';
+import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   CAST_HOUSE_TEMPLATES,
   GAS_CLEANING_TEMPLATES,

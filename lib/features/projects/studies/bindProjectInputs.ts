@@ -1,6 +1,6 @@
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { Facility } from '@/lib/engine/projects/studies/calculateProjectPlan';
 import type { FacilityValueKey, FlowKey, TotalKey } from '@/lib/engine/projects/studies/projectInputs';
-import { buildRecord, getKeys } from '@/lib/core/records';
 import { applyMoneyUnit } from '@/lib/features/projects/pricing/pricing';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { bindInputs, type InputBinding } from '@/lib/inputs/inputEntries';

@@ -1,6 +1,9 @@
-import type { Overridable } from '@/lib/core/overridable';
-import { INTERMEDIATES } from '@/lib/engine/projects/studies/projectInputs';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
+import { sumBy } from '@/lib/core/arithmetic';
+import type { Overridable } from '@/lib/core/overridable';
+import { formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { buildMethodSection } from '@/lib/display/methodNote';
+import { INTERMEDIATES } from '@/lib/engine/projects/studies/projectInputs';
 import {
   buildPriceSection,
   describePriceBasis,
@@ -9,12 +12,9 @@ import {
 } from '@/lib/features/projects/pricing/pricing';
 import { buildScheduleSections } from '@/lib/features/projects/schedule/buildScheduleSections';
 import { CRITICAL_PATH_NOTE } from '@/lib/features/projects/schedule/scheduleMethod';
-import { formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { Advice, Report, ReportSection } from '@/lib/reports/report';
-import { sumBy } from '@/lib/core/arithmetic';
 import { listFlowKeys } from './bindProjectInputs';
 import { buildMaterialFlowDiagram } from './buildMaterialFlowDiagram';
 import { PROJECT_SCHEDULE_OPTIONS } from './buildProjectTemplate';

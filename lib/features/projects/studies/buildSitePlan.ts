@@ -1,10 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 import { buildLegend } from '@/lib/charts/buildLegend';
 import { estimateTextWidth, type Drawing, type Shape } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { ColorName } from '@/lib/display/tokens';
 import type { Rectangle, SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { FACILITY_LABELS } from './facilityLabels';
 
 const FONT_SIZE = 10;

@@ -1,8 +1,8 @@
+import type { Result } from '@/lib/core/result';
 import { calculateBurden, calculateChargeProducts } from '@/lib/engine/furnace/burden/calculateBurden';
 import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { solveBurdenFlux } from '@/lib/engine/furnace/flux/solveBurdenFlux';
 import type { BurdenMixKey, RateKey } from '@/lib/engine/projects/studies/projectInputs';
-import type { Result } from '@/lib/core/result';
 import burdenDefaults from '@/lib/features/furnace/burden/burdenDefaults.json';
 import {
   buildBurdenInputs,

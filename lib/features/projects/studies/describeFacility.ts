@@ -1,10 +1,10 @@
+import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { estimateFurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import type { Facility } from '@/lib/engine/projects/studies/calculateProjectPlan';
 import { countStoves } from '@/lib/engine/projects/studies/countStoves';
 import { FACILITY_TYPES } from '@/lib/engine/projects/studies/facilityTypes';
 import { UNIT_SIZES } from '@/lib/engine/projects/studies/sizeFacility';
 import { THOUSAND } from '@/lib/engine/projects/studies/units';
-import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Advice } from '@/lib/reports/report';
 import type { Study } from './evaluateProject';
 import { FACILITY_SIZE_INPUTS } from './facilityInputs';

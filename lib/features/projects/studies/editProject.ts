@@ -1,11 +1,11 @@
 import type { Overrides } from '@/lib/core/overridable';
+import { buildRecord } from '@/lib/core/records';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   FACILITY_VALUE_KEYS,
   TOTAL_KEYS,
   type FacilityValueKey,
 } from '@/lib/engine/projects/studies/projectInputs';
-import { buildRecord } from '@/lib/core/records';
 import { convertEnteredCost, type CurrencyChoice } from '@/lib/features/projects/pricing/pricing';
 import { formatIsoDate } from '@/lib/features/projects/schedule/scheduleDates';
 import { createCopyName } from '@/lib/inputs/names';

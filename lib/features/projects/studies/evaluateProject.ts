@@ -1,3 +1,7 @@
+import { buildRecord } from '@/lib/core/records';
+import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import { SCALED_COST_RANGE } from '@/lib/engine/projects/repairs/estimateRepairCost';
 import {
   calculateProjectPlan,
   findProjectFailure,
@@ -7,13 +11,9 @@ import {
 import type { SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import { FACILITY_TYPES } from '@/lib/engine/projects/studies/facilityTypes';
 import type { ProjectInputs, RateKey } from '@/lib/engine/projects/studies/projectInputs';
-import { buildRecord } from '@/lib/core/records';
-import { SCALED_COST_RANGE } from '@/lib/engine/projects/repairs/estimateRepairCost';
-import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { resolvePricing, type Pricing } from '@/lib/features/projects/pricing/pricing';
 import { evaluateSchedule, type DatedSchedule } from '@/lib/features/projects/schedule/evaluateSchedule';
 import type { ScheduleSource } from '@/lib/features/projects/schedule/resolveTasks';
-import { formatQuantity } from '@/lib/display/formatNumber';
 import { resolveInputs } from '@/lib/inputs/resolveInputs';
 import { describeRange } from '@/lib/inputs/validateInput';
 import type { Project } from '@/lib/storage/tables/projects/projects';

@@ -1,11 +1,11 @@
 import type { SiteLayout, SitePlot } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
-import { formatDimensions } from './buildSitePlan';
-import { FACILITY_LABELS } from './facilityLabels';
 import type { CameraPose, Position } from '@/lib/scenes/cameraPose';
 import type { SceneLabel } from '@/lib/scenes/layOutLabels';
 import { fitPose, listCorners } from '@/lib/scenes/projects/studies/fitPose';
 import { getCenter, placeModels } from '@/lib/scenes/projects/studies/placeModels';
+import { formatDimensions } from './buildSitePlan';
+import { FACILITY_LABELS } from './facilityLabels';
 
 const ORIGIN: Position = [0, 0, 0];
 const SITE_VIEW = { azimuthDeg: 0, elevationDeg: 50 };

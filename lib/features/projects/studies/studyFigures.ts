@@ -1,13 +1,13 @@
-import { sumAreaHa, type SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
-import { DAYS_PER_MONTH, MILLION } from '@/lib/engine/projects/studies/units';
-import { buildCostFigure, formatMoneyUnit } from '@/lib/features/projects/pricing/pricing';
-import { formatScheduleDay } from '@/lib/features/projects/schedule/scheduleDates';
 import {
   formatEnteredNumber,
   formatNumber,
   formatQuantity,
   MISSING_VALUE_TEXT,
 } from '@/lib/display/formatNumber';
+import { sumAreaHa, type SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
+import { DAYS_PER_MONTH, MILLION } from '@/lib/engine/projects/studies/units';
+import { buildCostFigure, formatMoneyUnit } from '@/lib/features/projects/pricing/pricing';
+import { formatScheduleDay } from '@/lib/features/projects/schedule/scheduleDates';
 import type { Figure } from '@/lib/reports/report';
 import type { Project } from '@/lib/storage/tables/projects/projects';
 import { CAPACITY_INPUT } from './capacityInputs';

@@ -1,10 +1,10 @@
 import type { ChartBar } from '@/lib/charts/buildBarChart';
 import { sumBy } from '@/lib/core/arithmetic';
+import { getKeys } from '@/lib/core/records';
+import { formatNumber } from '@/lib/display/formatNumber';
 import type { CostHead } from '@/lib/engine/projects/studies/calculateBudget';
 import { splitByShift } from '@/lib/engine/projects/studies/calculateManpower';
-import { getKeys } from '@/lib/core/records';
 import { getMoneyDecimals } from '@/lib/features/projects/pricing/pricing';
-import { formatNumber } from '@/lib/display/formatNumber';
 import type { TableData } from '@/lib/reports/report';
 import { formatFacilitySize } from './describeFacility';
 import type { Study } from './evaluateProject';

@@ -1,3 +1,8 @@
+import { BackupError } from '@/lib/backup/BackupError';
+import { encryptArchive } from '@/lib/backup/encryption';
+import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
+import { readSnapshot } from '@/lib/backup/snapshot';
+import { encodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
 import { deleteRecord, findRecord } from '@/lib/storage/records';
@@ -8,12 +13,7 @@ import {
   type RequestFailure,
 } from '@/lib/storage/tables/system/requestQueue';
 import type { BackupContext } from './backupContext';
-import { BackupError } from '@/lib/backup/BackupError';
-import { encryptArchive } from '@/lib/backup/encryption';
-import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { ensureRecoveryCode, findRecoveryCode } from './recoveryCodeStore';
-import { readSnapshot } from '@/lib/backup/snapshot';
-import { encodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
 
 /** The queue holds at most one backup request. */
 export const BACKUP_REQUEST_ID = 'backup';

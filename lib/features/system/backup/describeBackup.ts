@@ -1,12 +1,12 @@
 import { ApiError } from '@/lib/api/ApiClient';
 import { MAX_BACKUP_BYTES } from '@/lib/api/schemas';
 import { BackupError, type BackupErrorCode } from '@/lib/backup/BackupError';
-import { MAX_BACKUP_FILE_BYTES } from './createBackup';
 import type { IncludedTableName } from '@/lib/backup/snapshotTables';
-import type { ContentSummary } from './summarizeContents';
 import { sumBy } from '@/lib/core/arithmetic';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { RequestFailure } from '@/lib/storage/tables/system/requestQueue';
+import { MAX_BACKUP_FILE_BYTES } from './createBackup';
+import type { ContentSummary } from './summarizeContents';
 
 export function formatByteSize(sizeBytes: number): string {
   const sizeKb = Math.ceil(sizeBytes / 1000);

@@ -1,7 +1,7 @@
+import { createRecoveryCode, deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import type { SecretStore } from '@/lib/services/services';
 import { findBackupMeta, replaceBackupMeta } from '@/lib/storage/tables/system/backupMeta';
 import type { BackupContext } from './backupContext';
-import { createRecoveryCode, deriveBackupKeys } from '@/lib/backup/recoveryCode';
 
 function getSecretName(deviceId: string): string {
   return `recoveryCode.${deviceId}`;

@@ -1,4 +1,9 @@
 import type { Revision } from '@/lib/api/schemas';
+import { BackupError } from '@/lib/backup/BackupError';
+import { checkArchiveHeader, decryptArchive } from '@/lib/backup/encryption';
+import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
+import { insertBatches, readSnapshot, replaceTables, type Snapshot } from '@/lib/backup/snapshot';
+import { decodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
 import type { PickedFile } from '@/lib/services/deviceServices';
 import { migrateDatabase, prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { deleteRecord } from '@/lib/storage/records';
@@ -6,13 +11,8 @@ import { replaceBackupMeta } from '@/lib/storage/tables/system/backupMeta';
 import { REQUEST_QUEUE_TABLE } from '@/lib/storage/tables/system/requestQueue';
 import { enqueueUnsentSuggestions } from '@/lib/storage/tables/system/suggestions';
 import type { BackupContext } from './backupContext';
-import { BackupError } from '@/lib/backup/BackupError';
 import { BACKUP_REQUEST_ID, MAX_BACKUP_FILE_BYTES } from './createBackup';
-import { checkArchiveHeader, decryptArchive } from '@/lib/backup/encryption';
-import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { storeRecoveryCode } from './recoveryCodeStore';
-import { insertBatches, readSnapshot, replaceTables, type Snapshot } from '@/lib/backup/snapshot';
-import { decodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
 import { countUnreadableRecords, summarizeContents, type ContentSummary } from './summarizeContents';
 
 export type RestoreSource = { recoveryCode: string } & (

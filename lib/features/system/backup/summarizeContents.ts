@@ -1,9 +1,9 @@
-import type { SqlConnection } from '@/lib/storage/database';
-import { listReadableRecords } from '@/lib/storage/records';
-import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
 import { RECORD_TABLES } from '@/lib/backup/recordTables';
 import { BATCH_ROW_COUNT } from '@/lib/backup/snapshot';
 import { INCLUDED_TABLE_NAMES, type IncludedTableName } from '@/lib/backup/snapshotTables';
+import type { SqlConnection } from '@/lib/storage/database';
+import { listReadableRecords } from '@/lib/storage/records';
+import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
 
 export interface ContentSummary {
   furnaceNames: string[];

@@ -1,3 +1,4 @@
+import { ApiError } from '@/lib/api/ApiClient';
 import type { Database } from '@/lib/storage/database';
 import { deleteRecord, findRecord, saveRecord } from '@/lib/storage/records';
 import {
@@ -5,7 +6,6 @@ import {
   type QueuedRequest,
   type RequestFailure,
 } from '@/lib/storage/tables/system/requestQueue';
-import { ApiError } from '@/lib/api/ApiClient';
 
 /** Resolves to null when the request is complete. It must be idempotent. */
 export type SendRequest = (request: QueuedRequest) => Promise<RequestFailure | null>;

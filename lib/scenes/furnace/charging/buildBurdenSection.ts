@@ -1,10 +1,10 @@
 import type { BufferGeometry } from 'three';
-import { createGrid, sampleEvenly, type ColorRamp } from '@/lib/scenes/grids';
-import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { interpolateLinear, interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
+import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { calculateVolumeBelow } from '@/lib/engine/furnace/setup/furnaceGeometry';
-import { createCellCurve, getInnerRadius, type RadialCurve, type VesselLayout } from './vesselLayout';
+import { createGrid, sampleEvenly, type ColorRamp } from '@/lib/scenes/grids';
 import type { SectionShape, ShapeState } from './sectionLayers';
+import { createCellCurve, getInnerRadius, type RadialCurve, type VesselLayout } from './vesselLayout';
 
 /** Coke and ore before the lump texture darkens them to about their token colors. */
 export const BURDEN_COLORS = { coke: '#434C58', ore: '#D4734A' };

@@ -1,7 +1,6 @@
 import type { BufferGeometry } from 'three';
-import { SOLID_ARC } from './buildVessel';
-import { createCylinder, createLathe, mergeParts, type Arc } from '@/lib/scenes/solids';
 import type { ParticleMotion } from '@/components/viewport/Particles';
+import { convertToRadians } from '@/lib/core/angles';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import {
@@ -10,10 +9,11 @@ import {
   calculateStreamHeight,
   calculateStreamRadius,
 } from '@/lib/engine/furnace/charging/trajectory';
-import { convertToRadians } from '@/lib/core/angles';
 import { getPolarPosition } from '@/lib/scenes/cameraPose';
-import { getMarkerSurface } from './chargingSequence';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { createCylinder, createLathe, mergeParts, type Arc } from '@/lib/scenes/solids';
+import { SOLID_ARC } from './buildVessel';
+import { getMarkerSurface } from './chargingSequence';
 import { createCellCurve, type RadialCurve, type VesselLayout } from './vesselLayout';
 
 /** The trough is open toward +x, which faces up once the chute is tilted. */

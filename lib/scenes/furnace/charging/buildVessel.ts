@@ -1,10 +1,10 @@
 import type { BufferGeometry } from 'three';
-import { createColorRamp, createGrid, type ColorRamp } from '@/lib/scenes/grids';
-import { createLathe, mergeParts, type Arc, type OutlinePoint } from '@/lib/scenes/solids';
 import { interpolateLinear } from '@/lib/core/interpolation';
+import { createColorRamp, createGrid, type ColorRamp } from '@/lib/scenes/grids';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import { FACE_AZIMUTHS_DEG, getInnerRadius, getOuterRadius, type VesselLayout } from './vesselLayout';
+import { createLathe, mergeParts, type Arc, type OutlinePoint } from '@/lib/scenes/solids';
 import type { SectionShape } from './sectionLayers';
+import { FACE_AZIMUTHS_DEG, getInnerRadius, getOuterRadius, type VesselLayout } from './vesselLayout';
 
 /** The part of the furnace that the cutaway leaves. */
 export const SOLID_ARC: Arc = {

@@ -1,8 +1,8 @@
+import { clampValue, sumBy } from '@/lib/core/arithmetic';
+import { interpolateLinear } from '@/lib/core/interpolation';
 import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
-import { clampValue, sumBy } from '@/lib/core/arithmetic';
-import { interpolateLinear } from '@/lib/core/interpolation';
 
 /** A layer thinner than this does not hide the layer under it. */
 const COVERING_THICKNESS_M = 0.04;

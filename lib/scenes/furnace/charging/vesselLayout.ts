@@ -1,6 +1,6 @@
-import type { FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 import { clampValue } from '@/lib/core/arithmetic';
 import { interpolateLinear, interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
+import type { FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import { calculateInnerHeight, getFurnaceSections } from '@/lib/engine/furnace/setup/furnaceGeometry';
 

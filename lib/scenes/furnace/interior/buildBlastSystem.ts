@@ -1,15 +1,15 @@
 import { CatmullRomCurve3, Euler, Matrix4, TorusGeometry, Vector3, type BufferGeometry } from 'three';
-import { SOLID_ARC } from '@/lib/scenes/furnace/charging/buildVessel';
-import type { SectionShape } from '@/lib/scenes/furnace/charging/sectionLayers';
-import { createColorRamp, createEllipse, createRibbon } from '@/lib/scenes/grids';
-import { createCylinder, createPipe, mergeParts, paintGeometry } from '@/lib/scenes/solids';
 import type { InstancedSolid } from '@/components/viewport/SolidMesh';
 import type { Point } from '@/lib/charts/drawing';
 import { convertToRadians } from '@/lib/core/angles';
 import { interpolateLinear } from '@/lib/core/interpolation';
 import type { Position } from '@/lib/scenes/cameraPose';
-import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { SOLID_ARC } from '@/lib/scenes/furnace/charging/buildVessel';
+import type { SectionShape } from '@/lib/scenes/furnace/charging/sectionLayers';
 import { getOuterRadius, type VesselLayout } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { createColorRamp, createEllipse, createRibbon } from '@/lib/scenes/grids';
+import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { createCylinder, createPipe, mergeParts, paintGeometry } from '@/lib/scenes/solids';
 
 /** Hot blast inside a steel wall. */
 const PIPE_RAMP = createColorRamp([0, '#FFC46B'], [0.5, '#F0761F'], [0.7, '#77879B'], [1, '#8FA0B5']);

@@ -1,7 +1,9 @@
 import type { BufferGeometry } from 'three';
+import { interpolateLinear } from '@/lib/core/interpolation';
 import { buildBand, LUMP_FRACTIONS } from '@/lib/scenes/furnace/charging/buildBurdenSection';
 import { LINING_RAMP } from '@/lib/scenes/furnace/charging/buildVessel';
 import type { SectionShape } from '@/lib/scenes/furnace/charging/sectionLayers';
+import { getOuterRadius, type FaceSide } from '@/lib/scenes/furnace/charging/vesselLayout';
 import {
   createColorRamp,
   createEllipse,
@@ -10,11 +12,9 @@ import {
   sampleEvenly,
   type ColorRamp,
 } from '@/lib/scenes/grids';
-import { mergeParts } from '@/lib/scenes/solids';
-import { interpolateLinear } from '@/lib/core/interpolation';
-import type { InteriorLayout } from './interiorLayout';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import { getOuterRadius, type FaceSide } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { mergeParts } from '@/lib/scenes/solids';
+import type { InteriorLayout } from './interiorLayout';
 
 export const MOLTEN_RAMP = createColorRamp(
   [0, '#FFF4CF'],

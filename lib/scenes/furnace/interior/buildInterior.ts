@@ -1,15 +1,15 @@
 import { buildWallSection } from '@/lib/scenes/furnace/charging/buildVessel';
 import type { SectionLayer } from '@/lib/scenes/furnace/charging/sectionLayers';
-import { buildHangingEffect, buildSlipEffect } from './descentEffects';
-import { buildBreakoutEffect, buildChilledHearthEffect, buildWaterLeakEffect } from './hearthEffects';
-import type { ScenarioEffect } from './scenarioEffect';
-import { buildChannellingEffect, buildScaffoldEffect } from './stackEffects';
-import type { InteriorLayout } from './interiorLayout';
-import type { ScenarioId } from './scenarioLayout';
 import { buildBlastSection } from './buildBlastSystem';
 import { buildHearthLayers, buildRaceway, buildTapholeSection } from './buildHearthLayers';
 import { buildShaftLayers, createDrips, createRisingGas } from './buildShaftLayers';
 import { buildRunnerIron } from './buildStructure';
+import { buildHangingEffect, buildSlipEffect } from './descentEffects';
+import { buildBreakoutEffect, buildChilledHearthEffect, buildWaterLeakEffect } from './hearthEffects';
+import type { InteriorLayout } from './interiorLayout';
+import type { ScenarioEffect } from './scenarioEffect';
+import type { ScenarioId } from './scenarioLayout';
+import { buildChannellingEffect, buildScaffoldEffect } from './stackEffects';
 
 const EFFECT_BUILDERS: Record<ScenarioId, (layout: InteriorLayout) => ScenarioEffect> = {
   hanging: buildHangingEffect,

@@ -1,3 +1,4 @@
+import { interpolateLinear } from '@/lib/core/interpolation';
 import {
   buildBand,
   buildLayeredBand,
@@ -7,12 +8,11 @@ import {
   LUMP_FRACTIONS,
 } from '@/lib/scenes/furnace/charging/buildBurdenSection';
 import type { SectionParticles, SectionShape, ShapeState } from '@/lib/scenes/furnace/charging/sectionLayers';
+import type { RadialCurve } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp } from '@/lib/scenes/grids';
 import { mergeParts } from '@/lib/scenes/solids';
-import { interpolateLinear } from '@/lib/core/interpolation';
 import type { InteriorLayout } from './interiorLayout';
 import { getSectionPoint } from './scenarioLayout';
-import type { RadialCurve } from '@/lib/scenes/furnace/charging/vesselLayout';
 
 /** The animation time in which the burden descends by one charge. */
 const CHARGE_DURATION_S = 4;

@@ -1,10 +1,19 @@
 import type { BufferGeometry } from 'three';
+import { convertToRadians } from '@/lib/core/angles';
+import { getPolarPosition, type Position } from '@/lib/scenes/cameraPose';
 import {
   buildShell,
   buildShellRing,
   buildTopPart,
   SOLID_ARC,
 } from '@/lib/scenes/furnace/charging/buildVessel';
+import {
+  FACE_AZIMUTHS_DEG,
+  getOuterRadius,
+  getStackY,
+  type VesselLayout,
+} from '@/lib/scenes/furnace/charging/vesselLayout';
+import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
 import {
   createBox,
   createCylinder,
@@ -14,16 +23,7 @@ import {
   mergeParts,
   type OutlinePoint,
 } from '@/lib/scenes/solids';
-import { convertToRadians } from '@/lib/core/angles';
-import { getPolarPosition, type Position } from '@/lib/scenes/cameraPose';
 import { getBleederPoint } from './scenarioLayout';
-import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import {
-  FACE_AZIMUTHS_DEG,
-  getOuterRadius,
-  getStackY,
-  type VesselLayout,
-} from '@/lib/scenes/furnace/charging/vesselLayout';
 
 // prettier-ignore
 const HOPPER_OUTLINE: OutlinePoint[] = [[0.1, 0.42], [0.36, 0.8], [0.36, 1.14], [0.29, 1.26], [0.14, 1.33], [0.14, 1.4], [0, 1.4]];

@@ -1,4 +1,6 @@
 import type { BufferGeometry } from 'three';
+import type { Point } from '@/lib/charts/drawing';
+import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import {
   buildBand,
   buildLayeredBand,
@@ -7,11 +9,9 @@ import {
 } from '@/lib/scenes/furnace/charging/buildBurdenSection';
 import type { SectionParticles, SectionShape, ShapeState } from '@/lib/scenes/furnace/charging/sectionLayers';
 import { createColorRamp, createGrid } from '@/lib/scenes/grids';
-import type { Point } from '@/lib/charts/drawing';
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import type { InteriorLayout } from './interiorLayout';
-import { getArchY, getBleederPoint, getSectionPoint } from './scenarioLayout';
 import type { ScenarioEffect } from './scenarioEffect';
+import { getArchY, getBleederPoint, getSectionPoint } from './scenarioLayout';
 
 const COLD_COKE_RAMP = createColorRamp([0, BURDEN_COLORS.coke], [1, '#454852']);
 const COLD_ORE_RAMP = createColorRamp([0, BURDEN_COLORS.ore], [1, '#DA6F3C']);

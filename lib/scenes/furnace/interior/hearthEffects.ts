@@ -1,17 +1,17 @@
 import type { BufferGeometry } from 'three';
-import { buildBand } from '@/lib/scenes/furnace/charging/buildBurdenSection';
-import type { SectionLayer, SectionParticles } from '@/lib/scenes/furnace/charging/sectionLayers';
-import { createColorRamp, createEllipse, createGrid, createRibbon, sampleEvenly } from '@/lib/scenes/grids';
-import { mergeParts } from '@/lib/scenes/solids';
-import { MOLTEN_RAMP } from './buildHearthLayers';
 import type { Point } from '@/lib/charts/drawing';
 import { convertToRadians } from '@/lib/core/angles';
 import { interpolateLinear } from '@/lib/core/interpolation';
-import type { InteriorLayout } from './interiorLayout';
-import { getJetPoint } from './scenarioLayout';
-import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { buildBand } from '@/lib/scenes/furnace/charging/buildBurdenSection';
+import type { SectionLayer, SectionParticles } from '@/lib/scenes/furnace/charging/sectionLayers';
 import { FACE_AZIMUTHS_DEG, getOuterRadius } from '@/lib/scenes/furnace/charging/vesselLayout';
+import { createColorRamp, createEllipse, createGrid, createRibbon, sampleEvenly } from '@/lib/scenes/grids';
+import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { mergeParts } from '@/lib/scenes/solids';
+import { MOLTEN_RAMP } from './buildHearthLayers';
+import type { InteriorLayout } from './interiorLayout';
 import type { ScenarioEffect } from './scenarioEffect';
+import { getJetPoint } from './scenarioLayout';
 
 const CHILL_RAMP = createColorRamp([0, '#1E2734', 0], [0.35, '#2E2430', 0.6], [1, '#1F2C40', 0.9]);
 const FROZEN_RAMP = createColorRamp([0, '#D5E4F5'], [0.2, '#8BA0BA'], [0.75, '#4C5A70'], [1, '#5E3632']);

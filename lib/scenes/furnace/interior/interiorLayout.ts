@@ -1,8 +1,8 @@
+import { clampValue } from '@/lib/core/arithmetic';
+import { interpolateLinear, interpolateTable } from '@/lib/core/interpolation';
 import type { CohesiveZone } from '@/lib/engine/furnace/charging/estimateCohesiveZone';
 import type { FurnaceTop, RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
-import { clampValue } from '@/lib/core/arithmetic';
-import { interpolateLinear, interpolateTable } from '@/lib/core/interpolation';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import {
   createCellCurve,

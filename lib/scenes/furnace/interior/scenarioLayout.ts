@@ -1,12 +1,12 @@
 import type { Point } from '@/lib/charts/drawing';
 import { interpolateLinear } from '@/lib/core/interpolation';
-import type { InteriorLayout } from './interiorLayout';
 import {
   getInnerRadius,
   getOuterRadius,
   getStackY,
   type VesselLayout,
 } from '@/lib/scenes/furnace/charging/vesselLayout';
+import type { InteriorLayout } from './interiorLayout';
 
 // Positions on a section face that both the geometry and the labels of a scenario use.
 

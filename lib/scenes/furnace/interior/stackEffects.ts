@@ -1,11 +1,11 @@
+import { interpolateLinear } from '@/lib/core/interpolation';
 import { buildLayeredBand } from '@/lib/scenes/furnace/charging/buildBurdenSection';
+import { getInnerRadius } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp, createEllipse, createGrid, createRibbon, sampleEvenly } from '@/lib/scenes/grids';
 import { mergeParts } from '@/lib/scenes/solids';
-import { interpolateLinear } from '@/lib/core/interpolation';
 import type { InteriorLayout } from './interiorLayout';
-import { getChannelPoint, getScaffoldPoint } from './scenarioLayout';
-import { getInnerRadius } from '@/lib/scenes/furnace/charging/vesselLayout';
 import type { ScenarioEffect } from './scenarioEffect';
+import { getChannelPoint, getScaffoldPoint } from './scenarioLayout';
 
 const CHANNEL_RAMP = createColorRamp(
   [0, '#FFF0BE'],

@@ -1,8 +1,8 @@
 import { Matrix4 } from 'three';
 import type { InstancedSolid } from '@/components/viewport/SolidMesh';
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
-import { buildPartGeometry } from './buildPartGeometry';
 import { buildFacilityModel } from '@/lib/scenes/projects/studies/models/buildFacilityModel';
+import { buildPartGeometry } from './buildPartGeometry';
 import { createBox } from './parts';
 import { buildTruck } from './structures';
 

@@ -1,7 +1,7 @@
 import { BufferAttribute, Color, Matrix4, type BufferGeometry } from 'three';
-import { createGeometry, fillColor, type MeshArrays } from '@/lib/scenes/meshArrays';
 import type { InstancedSolid } from '@/components/viewport/SolidMesh';
 import { buildRecord, getKeys } from '@/lib/core/records';
+import { createGeometry, fillColor, type MeshArrays } from '@/lib/scenes/meshArrays';
 import { PART_COLORS, type Part, type PartColor } from './parts';
 import { tessellatePart } from './tessellatePart';
 

@@ -1,6 +1,6 @@
 import { Vector3, type Vector3Like } from 'three';
-import type { MeshArrays } from '@/lib/scenes/meshArrays';
 import type { Position } from '@/lib/scenes/cameraPose';
+import type { MeshArrays } from '@/lib/scenes/meshArrays';
 import type { Part, Profile } from './parts';
 
 /** A right-handed frame whose `yAxis` runs along the part. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { BURDEN_CAUSES } from '@/lib/engine/furnace/burden-cost/costProblem';
 import { CURRENCIES } from '@/lib/display/currencies';
+import { BURDEN_CAUSES } from '@/lib/engine/furnace/burden-cost/costProblem';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
 import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/storage/records';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { buildRecord } from '@/lib/core/records';
 import { MEASURE_KEYS } from '@/lib/engine/plants/carbon/applyMeasures';
 import {
   CARBON_PLANTS,
@@ -6,7 +7,6 @@ import {
   QUANTITY_KEYS,
   SUPPLY_PLANTS,
 } from '@/lib/engine/plants/carbon/carbonSite';
-import { buildRecord } from '@/lib/core/records';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import {

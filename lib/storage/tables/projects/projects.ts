@@ -12,8 +12,8 @@ import {
 } from '@/lib/engine/projects/studies/projectInputs';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema } from '@/lib/storage/fieldSchemas';
-import { planningRecordSchema, taskEditSchema } from './planningSchemas';
 import { listReadableRecords, saveRecord, type RecordList, type Table } from '@/lib/storage/records';
+import { planningRecordSchema, taskEditSchema } from './planningSchemas';
 
 const sourcingSchema = z.enum(['make', 'buy']).nullable().default(null);
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { FACILITY_TYPES } from '@/lib/engine/projects/studies/facilityTypes';
 import { REPAIR_SCOPES } from '@/lib/engine/projects/repairs/estimateRepairCost';
+import { FACILITY_TYPES } from '@/lib/engine/projects/studies/facilityTypes';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
-import { planningRecordSchema, taskEditSchema } from './planningSchemas';
 import {
   FURNACE_FOREIGN_KEY,
   listReadableRecords,
@@ -11,6 +10,7 @@ import {
   type RecordList,
   type Table,
 } from '@/lib/storage/records';
+import { planningRecordSchema, taskEditSchema } from './planningSchemas';
 
 const linkSchema = z.string().nullable().default(null);
 

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { EXAMPLE_A } from '@/__tests__/fixtures/burdenExamples';
 import { PRICE_BY_TYPE } from '@/__tests__/fixtures/fuelExamples';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import { sumBy } from '@/lib/core/arithmetic';
 import { calculateBurden } from '@/lib/engine/furnace/burden/calculateBurden';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import { optimizeBurdenCost } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
-import { sumBy } from '@/lib/core/arithmetic';
 
 const TOLERANCE = 1e-5;
 const COKE_PER_KG_OF_SLAG = 0.05;

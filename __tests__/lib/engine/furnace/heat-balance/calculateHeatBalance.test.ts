@@ -1,6 +1,6 @@
 import { EXAMPLE_C, patchMaterials } from '@/__tests__/fixtures/fuelExamples';
-import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import { sumBy } from '@/lib/core/arithmetic';
+import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 
 const HOT_METAL_PER_CHARGE_T = 40.27;
 

@@ -1,5 +1,5 @@
-import { CAUSES, compareFuelRates } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { buildRecord } from '@/lib/core/records';
+import { CAUSES, compareFuelRates } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
 
 const EMPTY_PERIOD = { ...buildRecord(CAUSES, () => null), cokeKgPerThm: 400 };

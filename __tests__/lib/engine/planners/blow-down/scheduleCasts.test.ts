@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { createOverride, evaluateBlowDown } from '@/__tests__/fixtures/planExamples';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
-import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
 import { sumBy } from '@/lib/core/arithmetic';
+import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
 
 function planCasts(...overrides) {
   return evaluateBlowDown({ overrides }).result?.casts;

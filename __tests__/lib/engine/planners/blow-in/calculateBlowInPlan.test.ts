@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { createOverride, evaluateBlowIn } from '@/__tests__/fixtures/planExamples';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { sumBy } from '@/lib/core/arithmetic';
-import { calculateCarbonRate } from '@/lib/engine/planners/common/blastCarbon';
 import { calculateInnerHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
+import { calculateCarbonRate } from '@/lib/engine/planners/common/blastCarbon';
 
 const furnaceArbitrary = fc.record({ innerVolumeM3: fc.integer({ min: 250, max: 6000 }) });
 const purposeArbitrary = fc.constantFrom('new', 'banked', 'longStop');

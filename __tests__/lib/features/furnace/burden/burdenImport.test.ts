@@ -1,7 +1,7 @@
 import { readFixture, readTable, REFERENCE_MATERIALS } from '@/__tests__/support/importFiles';
 import { createMaterial, createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
-import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createBurdenTarget } from '@/lib/features/furnace/burden/createBurdenTarget';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { buildTemplate } from '@/lib/import/buildTemplate';
 import { buildBlendRows } from '@/lib/import/materials/buildBlendRows';
 import { checkMaterialCount, listSelectedRows, selectRow } from '@/lib/import/materials/rowSelection';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { createInputsArbitrary, listNonFinitePaths } from '@/__tests__/support/inputArbitraries';
+import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { listBurdenAdvice } from '@/lib/features/furnace/burden/burdenAdvice';
 import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';

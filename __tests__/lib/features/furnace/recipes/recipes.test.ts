@@ -1,12 +1,12 @@
 import { createMaterial, createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { proposeFlux } from '@/lib/features/furnace/flux/proposeFlux';
-import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { applyRecipe, createRecipe } from '@/lib/features/furnace/recipes/recipes';
 import {
   buildStockhouseInstruction,
   formatStockhouseInstruction,
 } from '@/lib/features/furnace/recipes/stockhouseInstruction';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 
 const original = createStartingBurden(createFurnace({ innerVolumeM3: 2200 }));
 const recipe = createRecipe(original, 'Monday').value;

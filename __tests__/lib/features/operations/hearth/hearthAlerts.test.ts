@@ -5,8 +5,8 @@ import {
   getTimeMs,
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
-import { listHearthAlerts } from '@/lib/features/operations/hearth/hearthAlerts';
 import { formatTime } from '@/lib/display/formatDate';
+import { listHearthAlerts } from '@/lib/features/operations/hearth/hearthAlerts';
 
 /** At 60 t/h the clock limits come first: amber at 13:00 and red at 13:30. */
 function listAlertsAt(time, settings = {}) {

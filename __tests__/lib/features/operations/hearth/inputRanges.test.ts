@@ -10,9 +10,9 @@ import {
   getTimeMs,
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
+import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { getLadleAdvice } from '@/lib/features/operations/casts/ladleAdvice';
-import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import { buildHearthDrawing } from '@/lib/features/operations/hearth/buildHearthDrawing';
 import { buildLevelChart } from '@/lib/features/operations/hearth/buildLevelChart';
 import { getHeadlineFigure } from '@/lib/features/operations/hearth/hearthFigures';

@@ -10,8 +10,8 @@ import {
   LARGE_FURNACE,
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
-import { getCastLabel } from '@/lib/features/operations/casts/casts';
 import { formatTime } from '@/lib/display/formatDate';
+import { getCastLabel } from '@/lib/features/operations/casts/casts';
 
 const MINUTE_MS = 60_000;
 

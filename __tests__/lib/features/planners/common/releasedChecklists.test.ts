@@ -1,5 +1,5 @@
-import releasedTexts from '@/__tests__/fixtures/releasedChecklistTexts.json';
 import { evaluateBlowDown, evaluateBlowIn } from '@/__tests__/fixtures/planExamples';
+import releasedTexts from '@/__tests__/fixtures/releasedChecklistTexts.json';
 
 // A plan stores its ticks by text. Rewording a released item needs a migration of those ticks.
 it.each(releasedTexts)(

@@ -14,6 +14,8 @@ import {
 } from '@/__tests__/support/testDevice';
 import { encryptArchive } from '@/lib/backup/encryption';
 import { createRecoveryCode, deriveBackupKeys } from '@/lib/backup/recoveryCode';
+import { encodeSnapshot } from '@/lib/backup/snapshotEncoding';
+import { EXCLUDED_TABLE_NAMES, INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import {
   applyRestore,
@@ -21,8 +23,6 @@ import {
   openOnlineSource,
   prepareRestore,
 } from '@/lib/features/system/backup/restoreBackup';
-import { encodeSnapshot } from '@/lib/backup/snapshotEncoding';
-import { EXCLUDED_TABLE_NAMES, INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
 import { enqueueSuggestion } from '@/lib/storage/tables/system/suggestions';
 

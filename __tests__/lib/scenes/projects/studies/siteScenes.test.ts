@@ -1,10 +1,13 @@
 import { Box3, Vector3 } from 'three';
 import { evaluateTestProject } from '@/__tests__/support/projectBuilders';
+import { sumBy } from '@/lib/core/arithmetic';
+import { FACILITY_TYPES } from '@/lib/engine/projects/studies/facilityTypes';
+import { getSitePose, listSiteLabels } from '@/lib/features/projects/studies/frameSite';
+import { layOutLabels } from '@/lib/scenes/layOutLabels';
 import { buildFacilityGeometry } from '@/lib/scenes/projects/studies/buildFacilityGeometry';
 import { buildPartGeometry } from '@/lib/scenes/projects/studies/buildPartGeometry';
 import { buildGroundGeometry, buildPlotGeometry } from '@/lib/scenes/projects/studies/buildSiteGeometry';
 import { frameFacility } from '@/lib/scenes/projects/studies/frameFacility';
-import { getSitePose, listSiteLabels } from '@/lib/features/projects/studies/frameSite';
 import { buildFacilityModel } from '@/lib/scenes/projects/studies/models/buildFacilityModel';
 import {
   createBeam,
@@ -13,9 +16,6 @@ import {
   createRidge,
   createRod,
 } from '@/lib/scenes/projects/studies/parts';
-import { sumBy } from '@/lib/core/arithmetic';
-import { FACILITY_TYPES } from '@/lib/engine/projects/studies/facilityTypes';
-import { layOutLabels } from '@/lib/scenes/layOutLabels';
 
 const SMALL_PHONE_WIDTH = 288;
 

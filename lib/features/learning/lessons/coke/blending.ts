@@ -1,9 +1,9 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateCokeYield } from '@/lib/engine/plants/cases/calculateCokeBalance';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSampleCoke } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildYieldChart(width: number): Drawing {
   const points = [18, 22, 26, 30, 34].map((volatileMatterPct) => ({

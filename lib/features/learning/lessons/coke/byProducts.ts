@@ -1,9 +1,9 @@
 import { buildFlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { MJ_PER_GJ } from '@/lib/core/constants';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSampleCoke } from '@/lib/features/learning/lessons/samples/samplePlants';
 import { buildCokeResults } from '@/lib/features/plants/cases/cokeResults';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSampleCoke();

@@ -1,11 +1,11 @@
 import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/lib/core/constants';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { buildOvenDrawing } from '@/lib/features/learning/lessons/drawings/buildOvenDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
   calculateCokeVariant,
   evaluateSampleCoke,
 } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSampleCoke();

@@ -1,7 +1,7 @@
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateCokeCapacity, calculateOvenCount } from '@/lib/engine/plants/cases/plantCapacity';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSampleCoke } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSampleCoke();

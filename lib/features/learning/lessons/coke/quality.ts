@@ -1,5 +1,6 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { formatNumber } from '@/lib/display/formatNumber';
 import type { CokeBalance } from '@/lib/engine/plants/cases/calculateCokeBalance';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
@@ -7,7 +8,6 @@ import {
   calculateCokeVariant,
   evaluateSampleCoke,
 } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber } from '@/lib/display/formatNumber';
 
 /** Replaces hard coal with semi-soft coal, at a constant 30 % of semi-hard coal. */
 function calculateBlend(semiSoftPct: number): CokeBalance {

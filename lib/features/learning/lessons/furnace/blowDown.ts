@@ -1,8 +1,8 @@
-import { buildDescentDrawing } from '@/lib/features/planners/blow-down/buildStockDrawings';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { resolveSampleProfile } from '@/lib/features/learning/lessons/samples/sampleFurnace';
 import { planSampleBlowDown } from '@/lib/features/learning/lessons/samples/sampleOperations';
-import { formatQuantity } from '@/lib/display/formatNumber';
+import { buildDescentDrawing } from '@/lib/features/planners/blow-down/buildStockDrawings';
 
 function buildExample(): WorkedExample {
   const { targetDepthM, durationH, peakSprayTph, sprayCapacityTph, salamander } = planSampleBlowDown();

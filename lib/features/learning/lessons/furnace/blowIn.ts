@@ -1,8 +1,8 @@
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { resolveSampleProfile } from '@/lib/features/learning/lessons/samples/sampleFurnace';
 import { planSampleBlowIn } from '@/lib/features/learning/lessons/samples/sampleOperations';
 import { buildFillingDrawing } from '@/lib/features/planners/common/buildFillingDrawing';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { filling, firstSlagH, firstCastH, firstSiPct } = planSampleBlowIn();

@@ -1,14 +1,14 @@
 import { buildBarChart, type ChartBar } from '@/lib/charts/buildBarChart';
 import type { Drawing, Paint } from '@/lib/charts/drawing';
-import { calculateDryMass, isOreType } from '@/lib/engine/furnace/burden/materials';
-import { KG_PER_TONNE } from '@/lib/core/constants';
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { formatQuantity } from '@/lib/display/formatNumber';
+import { calculateDryMass, isOreType } from '@/lib/engine/furnace/burden/materials';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
   calculateSampleBurden,
   resolveSampleBurden,
 } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 function buildChargeChart(width: number): Drawing {
   const burden = calculateSampleBurden();

@@ -1,7 +1,7 @@
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { calculateChuteTrajectory, calculateLandingRadius } from '@/lib/engine/furnace/charging/trajectory';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { resolveSampleProfile } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const chute = { chuteLengthM: 3.5, chuteFriction: 0.45, entrySpeedMps: 1.5, rotationRpm: 8 };

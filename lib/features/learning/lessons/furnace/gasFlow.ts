@@ -1,8 +1,8 @@
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateErgunResistance } from '@/lib/engine/furnace/charging/batches';
+import { buildGasFlowDrawing } from '@/lib/features/furnace/permeability/buildGasFlowDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSamplePermeability } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { buildGasFlowDrawing } from '@/lib/features/furnace/permeability/buildGasFlowDrawing';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const cokeResistance = calculateErgunResistance({ type: 'coke', sizeIndex: 40 });

@@ -1,10 +1,10 @@
 import type { Drawing } from '@/lib/charts/drawing';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { calculateCircleArea } from '@/lib/core/geometry';
-import { buildHearthDrawing } from '@/lib/features/operations/hearth/buildHearthDrawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleHearth } from '@/lib/features/learning/lessons/samples/sampleOperations';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { buildHearthDrawing } from '@/lib/features/operations/hearth/buildHearthDrawing';
 
 const CLOSED_MIN = 30;
 

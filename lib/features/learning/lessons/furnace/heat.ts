@@ -1,9 +1,9 @@
+import { appendUnit, formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import type { HeatBalanceConditions } from '@/lib/engine/furnace/heat-balance/conditions';
 import { buildHeatDiagram } from '@/lib/features/furnace/heat-balance/heatFlows';
 import { DEFAULT_HEAT_BALANCE_CONDITIONS } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleHeatBalance } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { appendUnit, formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { blastTemperatureC, blastHumidityGPerNm3, lowerHeatLossMjPerThm } = DEFAULT_HEAT_BALANCE_CONDITIONS;

@@ -1,10 +1,10 @@
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/core/constants';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
   calculateSampleHeatBalance,
   resolveSampleProfile,
 } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const durationH = 4;

@@ -1,4 +1,5 @@
 import { KG_PER_TONNE } from '@/lib/core/constants';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { convertToTonnesPerMinute } from '@/lib/engine/furnace/heat-balance/calculateBlastRates';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
@@ -6,7 +7,6 @@ import {
   calculateSampleHeatBalance,
   resolveSampleProfile,
 } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { ratedOutputTpd } = resolveSampleProfile();

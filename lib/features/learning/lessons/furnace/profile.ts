@@ -1,8 +1,8 @@
 import { calculateCircleArea } from '@/lib/core/geometry';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { buildProfileDrawing } from '@/lib/features/furnace/setup/buildProfileDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { resolveSampleProfile } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { innerVolumeM3, workingVolumeM3, hearthDiameterM, ratedOutputTpd } = resolveSampleProfile();

@@ -1,8 +1,8 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing, Point } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleHeatBalance } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildFlameChart(width: number): Drawing {
   const listPoints = (oxygenEnrichmentPct: number): Point[] =>

@@ -1,7 +1,7 @@
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { buildRistDiagram } from '@/lib/features/furnace/heat-balance/buildRistDiagram';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleHeatBalance } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const normal = calculateSampleHeatBalance({ shaftEfficiencyPct: 90 });

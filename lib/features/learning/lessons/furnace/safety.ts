@@ -1,7 +1,7 @@
 import { roundToStep } from '@/lib/core/arithmetic';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleHeatBalance } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const ppmPerPct = 10_000;

@@ -1,11 +1,11 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { appendUnit, formatNumber } from '@/lib/display/formatNumber';
 import { calculateSlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import { calculateSlagViscosity } from '@/lib/engine/furnace/burden/calculateSlagViscosity';
 import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleBurden } from '@/lib/features/learning/lessons/samples/sampleFurnace';
-import { appendUnit, formatNumber } from '@/lib/display/formatNumber';
 
 function buildViscosityChart(width: number): Drawing {
   const { slagPct } = calculateSampleBurden();

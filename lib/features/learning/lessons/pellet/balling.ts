@@ -1,7 +1,7 @@
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { buildBallingDiscDrawing } from '@/lib/features/learning/lessons/drawings/buildBallingDiscDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculatePelletVariant } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const before = calculatePelletVariant({ bentoniteKgPerT: 7 });

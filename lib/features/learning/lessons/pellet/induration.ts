@@ -1,7 +1,7 @@
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { buildIndurationDrawing } from '@/lib/features/learning/lessons/drawings/buildIndurationDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSamplePellet } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSamplePellet();

@@ -1,5 +1,6 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { PelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
@@ -7,7 +8,6 @@ import {
   calculatePelletVariant,
   evaluateSamplePellet,
 } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function calculateBlend(magnetitePct: number): PelletBalance {
   const { blend } = evaluateSamplePellet().inputs;

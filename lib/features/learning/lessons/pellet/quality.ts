@@ -1,11 +1,11 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
   calculatePelletVariant,
   evaluateSamplePellet,
 } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildFluxChart(width: number): Drawing {
   const points = [0.2, 0.4, 0.6, 0.8, 1, 1.2].map((targetB2) => {

@@ -1,3 +1,4 @@
+import { buildRecord } from '@/lib/core/records';
 import {
   calculateBurden,
   type BurdenInputs,
@@ -10,22 +11,21 @@ import {
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import type { HeatBalanceConditions } from '@/lib/engine/furnace/heat-balance/conditions';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
-import { buildRecord } from '@/lib/core/records';
-import {
-  addOreDefaults,
-  DEFAULT_HEAT_BALANCE_CONDITIONS,
-} from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
   evaluateFurnaceCharging,
   type ChargingEvaluation,
 } from '@/lib/features/furnace/charging/evaluateCharging';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
-import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import {
+  addOreDefaults,
+  DEFAULT_HEAT_BALANCE_CONDITIONS,
+} from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import {
   evaluatePermeability,
   type PermeabilityEvaluation,
 } from '@/lib/features/furnace/permeability/evaluatePermeability';
+import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { matrixSettingsSchema } from '@/lib/storage/tables/furnace/chargingMatrices';
 import { cacheValue } from './cacheValue';
 import { unwrapResult } from './unwrapResult';

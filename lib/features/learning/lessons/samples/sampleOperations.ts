@@ -1,12 +1,12 @@
+import { MS_PER_MINUTE } from '@/lib/core/constants';
+import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { Salamander } from '@/lib/engine/planners/blow-down/calculateSalamander';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
-import { MS_PER_MINUTE } from '@/lib/core/constants';
-import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
-import { evaluateBlowDownPlan } from '@/lib/features/planners/blow-down/evaluateBlowDownPlan';
-import { evaluateBlowInPlan } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
 import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { evaluateBlowDownPlan } from '@/lib/features/planners/blow-down/evaluateBlowDownPlan';
+import { evaluateBlowInPlan } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
 import { createPlan } from '@/lib/features/planners/common/createPlan';
 import { resolvePlanBasis, type PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { shiftSettingsSchema } from '@/lib/storage/tables/operations/shiftSettings';

@@ -1,8 +1,8 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSinterVariant } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildIronChart(width: number): Drawing {
   const points = [1.6, 1.8, 2, 2.2, 2.4].map((targetB2) => ({

@@ -1,10 +1,10 @@
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { buildSinterBedDrawing } from '@/lib/features/learning/lessons/drawings/buildSinterBedDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
   calculateSinterVariant,
   evaluateSampleSinter,
 } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSampleSinter();

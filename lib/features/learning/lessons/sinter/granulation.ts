@@ -1,7 +1,7 @@
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { buildGranuleDrawing } from '@/lib/features/learning/lessons/drawings/buildGranuleDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSampleSinter } from '@/lib/features/learning/lessons/samples/samplePlants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSampleSinter();

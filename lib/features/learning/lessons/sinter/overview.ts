@@ -1,6 +1,6 @@
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateStrandArea } from '@/lib/engine/plants/cases/plantCapacity';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const hotMetalTpy = 2_000_000;

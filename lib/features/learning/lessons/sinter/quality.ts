@@ -1,12 +1,12 @@
 import { buildFlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { MM_PER_M } from '@/lib/core/constants';
+import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
   calculateSinterVariant,
   evaluateSampleSinter,
 } from '@/lib/features/learning/lessons/samples/samplePlants';
 import { buildSinterResults } from '@/lib/features/plants/cases/sinterResults';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 
 function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSampleSinter();

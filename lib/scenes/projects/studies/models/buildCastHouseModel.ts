@@ -1,3 +1,4 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBeam,
   createBox,
@@ -11,7 +12,6 @@ import {
   type PartColor,
 } from '@/lib/scenes/projects/studies/parts';
 import { buildConveyor, buildTrack } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import { buildLowerFurnace } from './buildFurnaceModel';
 import type { FacilityModel } from './facilityModel';
 

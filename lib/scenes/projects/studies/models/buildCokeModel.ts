@@ -1,9 +1,10 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBox,
+  createDomeProfile,
   createLathe,
   createRidge,
   createRod,
-  createDomeProfile,
   distributeEvenly,
   type Part,
 } from '@/lib/scenes/projects/studies/parts';
@@ -15,7 +16,6 @@ import {
   buildTank,
   buildTrack,
 } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityModel } from './facilityModel';
 
 const OVEN_PITCH_M = 1.5;

@@ -1,3 +1,5 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
+import type { Position } from '@/lib/scenes/cameraPose';
 import {
   createBox,
   createCylinder,
@@ -15,8 +17,6 @@ import {
   buildShed,
   buildTank,
 } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
-import type { Position } from '@/lib/scenes/cameraPose';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_VOLUME_M3 = 4000;

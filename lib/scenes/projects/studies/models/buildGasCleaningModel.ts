@@ -1,3 +1,4 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBox,
   createCylinder,
@@ -7,7 +8,6 @@ import {
   type Part,
 } from '@/lib/scenes/projects/studies/parts';
 import { buildDustCatcher, buildFrame, buildPipe, buildShed } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_GAS_KNM3_H = 550;

@@ -1,3 +1,4 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBox,
   createCone,
@@ -12,7 +13,6 @@ import {
   buildShed,
   buildStack,
 } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_AREA_M2 = 340;

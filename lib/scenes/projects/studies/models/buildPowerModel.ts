@@ -1,3 +1,4 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBeam,
   createBox,
@@ -9,7 +10,6 @@ import {
   type Part,
 } from '@/lib/scenes/projects/studies/parts';
 import { buildFrame, buildPipe, buildShed, buildStack } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_POWER_MW = 60;

@@ -1,3 +1,4 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBeam,
   createBox,
@@ -17,7 +18,6 @@ import {
   buildStack,
   buildTank,
 } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_AREA_M2 = 450;

@@ -1,3 +1,5 @@
+import { countStoves } from '@/lib/engine/projects/studies/countStoves';
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBox,
   createCylinder,
@@ -8,8 +10,6 @@ import {
   type Part,
 } from '@/lib/scenes/projects/studies/parts';
 import { buildPipe, buildShed, buildStack } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
-import { countStoves } from '@/lib/engine/projects/studies/countStoves';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_BLAST_NM3_MIN = 6000;

@@ -1,3 +1,4 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBeam,
   createBox,
@@ -8,7 +9,6 @@ import {
   type Part,
 } from '@/lib/scenes/projects/studies/parts';
 import { buildPipe, buildShed } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_FLOW_M3_H = 800;

@@ -1,3 +1,4 @@
+import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import {
   createBeam,
   createBox,
@@ -8,7 +9,6 @@ import {
   type Part,
 } from '@/lib/scenes/projects/studies/parts';
 import { buildConveyor, buildShed, buildTrack } from '@/lib/scenes/projects/studies/structures';
-import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityModel } from './facilityModel';
 
 /** From the front of the model to the back. */

@@ -1,5 +1,5 @@
-import type { Part, Size } from '@/lib/scenes/projects/studies/parts';
 import type { Position } from '@/lib/scenes/cameraPose';
+import type { Part, Size } from '@/lib/scenes/projects/studies/parts';
 
 interface PartLabel {
   title: string;
