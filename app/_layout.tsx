@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { FieldToolbar } from '@/components/forms/FieldToolbar';
 import { ImportProvider } from '@/components/import/ImportProvider';
 import { AppStack } from '@/components/navigation/AppStack';
@@ -8,9 +9,10 @@ import { HearthAlertScheduler } from '@/components/operations/hearth/HearthAlert
 import { ReportProvider } from '@/components/reports/ReportProvider';
 import { DatabaseProvider } from '@/components/storage/DatabaseProvider';
 import { WriteFailureProvider } from '@/components/storage/WriteFailureProvider';
-import { BackgroundTasks } from '@/components/system/requests/BackgroundTasks';
+import { SuggestButton } from '@/components/system/feedback/SuggestButton';
 import { ThemeProvider } from '@/components/system/settings/ThemeProvider';
 import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
+import { HeaderActionContext } from '@/components/ui/ScreenHeader';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -34,7 +36,9 @@ export default function RootLayout(): ReactElement {
           <ToastProvider>
             <ReportProvider>
               <ImportProvider>
-                <AppStack />
+                <HeaderActionContext value={<SuggestButton />}>
+                  <AppStack />
+                </HeaderActionContext>
               </ImportProvider>
               <FieldToolbar />
               <BackgroundTasks />

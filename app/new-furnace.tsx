@@ -1,1 +1,1 @@
-export { NewFurnaceScreen as default } from '@/components/furnace/setup/NewFurnaceScreen';
+export { NewFurnaceScreen as default } from '@/components/furnace/burden/NewFurnaceScreen';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
-import { parseMaterialFile } from '@/lib/features/furnace/burden/parseMaterialFile';
+import { parseMaterialFile } from '@/lib/import/materials/parseMaterialFile';
 import { readMaterials } from '@/lib/import/materials/readMaterials';
 
 export const REFERENCE_ROWS = [

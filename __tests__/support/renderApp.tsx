@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/AppProviders';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
-import { addFurnace, createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createTestDatabase } from './createTestDatabase';
 import { createTestServices } from './createTestServices';
 

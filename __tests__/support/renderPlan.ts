@@ -1,5 +1,5 @@
 import { createPlanFurnace, createTestPlan } from '@/__tests__/fixtures/planExamples';
-import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { saveRecord } from '@/lib/storage/records';
 import { PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
 import { pressButton, renderApp } from './renderApp';

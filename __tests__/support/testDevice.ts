@@ -2,8 +2,9 @@ import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 import { ApiClient } from '@/lib/api/ApiClient';
 import { INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
-import { addFurnace, createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createBackupFile, enqueueManualBackup } from '@/lib/features/system/backup/createBackup';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import {
@@ -13,7 +14,7 @@ import {
   prepareRestore,
 } from '@/lib/features/system/backup/restoreBackup';
 import { attemptRequest } from '@/lib/features/system/requests/attemptRequest';
-import { sendQueuedRequest } from '@/lib/features/system/requests/queuedRequests';
+import { sendQueuedRequest } from '@/lib/features/system/sending/sendQueuedRequest';
 import { listQueuedRequests } from '@/lib/storage/tables/system/requestQueue';
 import { createTestDatabase } from './createTestDatabase';
 import { FakeApiServer } from './FakeApiServer';

@@ -3,9 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { Confirmation } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
-import { FormScope } from './FormScope';
+import { FormScope, SubmitButton } from './FormScope';
 import { FieldError } from './InputBox';
-import { SubmitButton } from './SubmitButton';
 
 interface EntrySheetProps {
   title: string;

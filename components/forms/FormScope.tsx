@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
 
 /** Holds the errors of the number fields inside it, by field id. Every `Screen` has one. */
 export function FormScope({ children }: PropsWithChildren): ReactElement {
@@ -11,4 +12,10 @@ export function FormScope({ children }: PropsWithChildren): ReactElement {
 export function useInvalidFieldLabels(): string[] {
   const { errors } = useFormState<Record<string, string>>();
   return Object.values(errors).flatMap((error) => error?.message ?? []);
+}
+
+/** A `Button` that is disabled while a number field of the screen is invalid. */
+export function SubmitButton({ isDisabled, ...buttonProps }: ComponentProps<typeof Button>): ReactElement {
+  const hasInvalidField = useInvalidFieldLabels().length > 0;
+  return <Button {...buttonProps} isDisabled={isDisabled || hasInvalidField} />;
 }

@@ -6,12 +6,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
+import type { StatusLabel } from '@/lib/display/figures';
 import { getCellText } from '@/lib/import/cells';
 import { canMapColumn, type MappedColumn } from '@/lib/import/columnMapping';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { describeRange } from '@/lib/inputs/validateInput';
-import type { StatusLabel } from '@/lib/reports/report';
 
 interface MappingSheetProps {
   title: string;

@@ -8,10 +8,10 @@ import { CheckMark } from '@/components/ui/SelectionRows';
 import { STATUS_ICONS } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import type { Advice } from '@/lib/display/figures';
 import { appendUnit } from '@/lib/display/formatNumber';
 import { SPACING, TONE_COLORS, TOUCH_TARGET, type ColorName } from '@/lib/display/tokens';
 import type { PreviewValue } from '@/lib/import/preview';
-import type { Advice } from '@/lib/reports/report';
 
 interface RowCheckboxProps {
   title: string;

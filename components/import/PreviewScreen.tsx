@@ -13,7 +13,7 @@ import { useToast } from '@/components/ui/ToastProvider';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import { isAnswered, type Question } from '@/lib/import/columnMapping';
-import { QuestionCard } from './QuestionCard';
+import { ImportQuestionCard } from './ImportQuestionCard';
 import type { ChoiceEditor } from './useReadingChoices';
 
 interface PreviewScreenProps<Item> {
@@ -118,7 +118,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
           <>
             {props.sourceCard}
             {questions.map((question) => (
-              <QuestionCard
+              <ImportQuestionCard
                 key={question.id}
                 question={question}
                 answers={answers}

@@ -6,7 +6,7 @@ import {
   writeSpreadsheet,
   type SpreadsheetSheet,
 } from '@/lib/import/writeSpreadsheet';
-import { createFileName } from '@/lib/reports/createFileName';
+import { createFileName } from '@/lib/reports/report';
 
 interface Spreadsheet {
   /** The start of the file name. */

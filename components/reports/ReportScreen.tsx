@@ -11,8 +11,8 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
-import { createFileName } from '@/lib/reports/createFileName';
 import { renderReportHtml } from '@/lib/reports/renderReportHtml';
+import { createFileName } from '@/lib/reports/report';
 import type { LocalFile } from '@/lib/services/deviceServices';
 import { useReportPreview, type OpenedReport } from './ReportProvider';
 

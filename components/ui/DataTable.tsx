@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sumBy } from '@/lib/core/arithmetic';
+import type { TableColumn, TableData } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
-import type { TableColumn, TableData } from '@/lib/reports/report';
 import { AppText } from './AppText';
 import { ListCard } from './Card';
 import { Row } from './Layout';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
-import type { Figure } from '@/lib/reports/report';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Column, Row } from './Layout';
 import { StatusChip } from './StatusChip';

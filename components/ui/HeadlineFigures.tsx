@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { Figure } from '@/lib/reports/report';
+import type { Figure } from '@/lib/display/figures';
 import { FigureView } from './Figures';
 import { Row } from './Layout';
 

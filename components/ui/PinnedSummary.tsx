@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useInvalidFieldLabels } from '@/components/forms/FormScope';
+import type { Figure } from '@/lib/display/figures';
 import { MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { SPACING, TONE_COLORS, type Tone } from '@/lib/display/tokens';
-import type { Figure } from '@/lib/reports/report';
 import { AppText } from './AppText';
 import { useColorStyles } from './colorStyles';
 import { Quantity } from './Figures';

@@ -3,8 +3,8 @@ import { useContext, type PropsWithChildren, type ReactElement, type ReactNode }
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScope } from '@/components/forms/FormScope';
+import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
-import type { Figure } from '@/lib/reports/report';
 import { Column, Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';

@@ -1,12 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { SuggestButton } from '@/components/system/feedback/SuggestButton';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+
+/** The action that every header ends with. The root layout provides the Suggest button. */
+export const HeaderActionContext = createContext<ReactNode>(null);
 
 export interface ScreenHeaderProps {
   title: string;
@@ -18,6 +20,7 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, isTabRoot, actions }: ScreenHeaderProps): ReactElement {
+  const commonAction = useContext(HeaderActionContext);
   return (
     <Row style={[styles.header, isTabRoot && styles.tabRoot]}>
       {!isTabRoot && <IconButton label="Back" icon={ChevronLeft} color="text" onPress={navigateBack} />}
@@ -37,7 +40,7 @@ export function ScreenHeader({ title, subtitle, isTabRoot, actions }: ScreenHead
         ) : null}
       </Column>
       {actions}
-      <SuggestButton />
+      {commonAction}
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
-import type { Figure } from '@/lib/reports/report';
 import { Column } from './Layout';
 import { PinnedSummary } from './PinnedSummary';
 

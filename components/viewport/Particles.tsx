@@ -1,27 +1,8 @@
 import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Matrix4, type BufferGeometry, type InstancedMesh } from 'three';
 import { getNoise } from '@/lib/scenes/getNoise';
+import type { ParticleMotion, ParticleSeeds } from '@/lib/scenes/particleMotion';
 import { useSceneFrame } from './useSceneFrame';
-
-interface Particle {
-  x: number;
-  y: number;
-  z?: number;
-  /** The radius in metres. */
-  size: number;
-  /** The ratio of height to width. */
-  stretch?: number;
-}
-
-/** Constant pseudo-random numbers in [0, 1) that make one particle differ from the others. */
-export type ParticleSeeds = readonly [number, number, number];
-
-export interface ParticleMotion {
-  count: number;
-  lifetimeS: number;
-  /** `age` runs from 0 to 1 over `lifetimeS`, and then repeats. */
-  getParticle: (age: number, seeds: ParticleSeeds, timeS: number) => Particle;
-}
 
 interface ParticlesProps {
   motion: ParticleMotion;

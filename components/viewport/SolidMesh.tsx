@@ -1,21 +1,10 @@
 import type { ThreeElements } from '@react-three/fiber';
 import type { ReactElement } from 'react';
-import { DoubleSide, type BufferGeometry, type InstancedMesh, type Matrix4 } from 'three';
+import { DoubleSide, type InstancedMesh } from 'three';
+import type { InstancedSolid, SolidGeometry } from '@/lib/scenes/mergeSolids';
 import { useDisposal } from './useDisposal';
 
-interface Solid {
-  /** A geometry with vertex colors. It is disposed when replaced or unmounted. */
-  geometry: BufferGeometry;
-  /** `unlit` shows the vertex colors unchanged, for glowing material and markings. */
-  finish?: 'matte' | 'metal' | 'unlit';
-}
-
-export interface InstancedSolid extends Solid {
-  /** One transformation for each copy of `geometry`. */
-  matrices: readonly Matrix4[];
-}
-
-function SolidMaterial({ finish = 'matte' }: Pick<Solid, 'finish'>): ReactElement {
+function SolidMaterial({ finish = 'matte' }: Pick<SolidGeometry, 'finish'>): ReactElement {
   switch (finish) {
     case 'matte':
       return <meshLambertMaterial vertexColors side={DoubleSide} />;
@@ -31,7 +20,7 @@ export function SolidMesh({
   geometry,
   finish,
   ...meshProps
-}: Omit<ThreeElements['mesh'], 'geometry'> & Solid): ReactElement {
+}: Omit<ThreeElements['mesh'], 'geometry'> & SolidGeometry): ReactElement {
   useDisposal(geometry);
   return (
     <mesh geometry={geometry} frustumCulled={false} {...meshProps}>
@@ -61,4 +50,8 @@ export function InstancedSolidMesh({ geometry, finish, matrices }: InstancedSoli
       <SolidMaterial finish={finish} />
     </instancedMesh>
   );
+}
+
+export function InstancedSolidMeshes({ meshes }: { meshes: readonly InstancedSolid[] }): ReactElement[] {
+  return meshes.map((mesh, index) => <InstancedSolidMesh key={index} {...mesh} />);
 }

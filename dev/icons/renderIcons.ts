@@ -1,8 +1,8 @@
 import { chromium } from '@playwright/test';
 import { LAUNCH_OPTIONS } from '@/dev/playwright/browserOptions';
+import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
 import { renderDrawingSvg } from '@/lib/charts/renderDrawingSvg';
 import { DARK_COLORS, LIGHT_COLORS } from '@/lib/display/tokens';
-import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
 
 const ICON_COLORS = { ...DARK_COLORS, shell: '#E9EDF1', steel: '#7F8B99' };
 

@@ -1,5 +1,6 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveLinear, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
+import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
 import { clampValue } from '@/lib/core/arithmetic';
 import { formatEnteredNumber } from '@/lib/display/formatNumber';
 import type { ColorName } from '@/lib/display/tokens';
@@ -171,4 +172,11 @@ export function buildLineChart(chart: LineChart, width: number): Drawing {
     ...legend.shapes,
   ];
   return { width, height: legendTop + legend.height, description: chart.description, shapes };
+}
+
+/** Returns the times from `startMs` to `endMs` whose local hour is a multiple of `stepHours`. */
+export function listHourTicks(startMs: number, endMs: number, stepHours: number): number[] {
+  return eachHourOfInterval({ start: startMs, end: endMs })
+    .filter((hour) => hour.getTime() >= startMs && hour.getHours() % stepHours === 0)
+    .map((hour) => hour.getTime());
 }

@@ -31,3 +31,7 @@ export const MOLAR_MASS_KG_PER_KMOL = {
   al2o3: 101.961,
   mgo: 40.304,
 };
+
+export const THOUSAND = 1000;
+export const MILLION = 1_000_000;
+export const DAYS_PER_MONTH = 30.4375;

@@ -5,3 +5,7 @@ export function calculateCircleArea(diameter: number): number {
 export function calculateFrustumVolume(bottomDiameter: number, topDiameter: number, height: number): number {
   return (Math.PI * height * (bottomDiameter ** 2 + bottomDiameter * topDiameter + topDiameter ** 2)) / 12;
 }
+
+export function convertToRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}

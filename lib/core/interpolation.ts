@@ -32,3 +32,8 @@ export function interpolateByColumn(table: InterpolationTable, keyIndex: 0 | 1, 
 export function interpolateTable(table: InterpolationTable, x: number): number {
   return interpolateByColumn(table, 0, x);
 }
+
+/** Returns the smallest x at which the non-decreasing `table` reaches `y`, or its last x if it never does. */
+export function invertTable(table: InterpolationTable, y: number): number {
+  return interpolateByColumn(table, 1, y);
+}

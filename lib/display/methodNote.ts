@@ -1,5 +1,3 @@
-import type { ReportSection } from '@/lib/reports/report';
-
 export const EVIDENCE_LABELS = {
   published: 'Published',
   secondHand: 'Published, second-hand',
@@ -23,11 +21,4 @@ export interface MethodNote {
   /** The method, its source and how far it has been checked. */
   text: string;
   formula?: string;
-}
-
-export function buildMethodSection(notes: readonly MethodNote[]): ReportSection {
-  const paragraphs = notes.map(
-    (note) => `${note.title} (${EVIDENCE_LABELS[note.evidence].toLowerCase()}). ${note.text}`,
-  );
-  return { kind: 'text', title: 'Method', paragraphs };
 }

@@ -1,5 +1,5 @@
 import { classifyValue, type Band, type Classification } from '@/lib/core/status';
-import type { Figure, StatusLabel } from '@/lib/reports/report';
+import type { Figure, StatusLabel } from './figures';
 import { formatNumber } from './formatNumber';
 
 /** A result with limits. Screens show it with `RangeResult`. */

@@ -1,6 +1,6 @@
+import type { Advice, Figure } from '@/lib/display/figures';
 import type { InputDefinitions, InputValues } from '@/lib/inputs/inputDefinition';
 import type { InputBinding, InputGroup } from '@/lib/inputs/inputEntries';
-import type { Advice, Figure } from '@/lib/reports/report';
 
 export interface MaterialTypeOption<Type = string> {
   value: Type;

@@ -1,5 +1,5 @@
+import type { Advice } from '@/lib/display/figures';
 import { formatEnteredNumber } from '@/lib/display/formatNumber';
-import type { Advice } from '@/lib/reports/report';
 import type { Reading } from './readColumn';
 
 /** A value of the file beside the stored one. */

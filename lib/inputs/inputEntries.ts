@@ -44,3 +44,11 @@ export function bindInputs<Key extends string>(
     onChange: (value) => onPatch(buildRecord([key], () => value)),
   }));
 }
+
+/** Returns `values` with each null replaced by its entry in `defaults`. */
+export function resolveInputs<Key extends string>(
+  values: InputValues<NoInfer<Key>>,
+  defaults: Record<Key, number>,
+): Record<Key, number> {
+  return buildRecord(getKeys(defaults), (key) => values[key] ?? defaults[key]);
+}

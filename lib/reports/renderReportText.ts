@@ -1,12 +1,6 @@
+import type { Advice, Figure, TableData } from '@/lib/display/figures';
 import { appendUnit, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import {
-  GUIDANCE_NOTE,
-  type Advice,
-  type Figure,
-  type Report,
-  type ReportSection,
-  type TableData,
-} from './report';
+import { GUIDANCE_NOTE, type Report, type ReportSection } from './report';
 
 /** Plain text has no color, so amber and red are spelled out. */
 function renderAdvice({ tone, text }: Advice): string {

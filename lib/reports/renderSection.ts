@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html';
 import type { Drawing } from '@/lib/charts/drawing';
 import { renderDrawingSvg } from '@/lib/charts/renderDrawingSvg';
 import { sumBy } from '@/lib/core/arithmetic';
+import type { Figure, StatusLabel, TableColumn, TableData } from '@/lib/display/figures';
 import { LIGHT_COLORS } from '@/lib/display/tokens';
 import {
   CELL_PADDING_PT,
@@ -13,7 +14,7 @@ import {
   HEADING_HEIGHT_PT,
   LINE_HEIGHT_PT,
 } from './pageLayout';
-import type { Figure, ReportSection, StatusLabel, TableColumn, TableData } from './report';
+import type { ReportSection } from './report';
 import { wrapText } from './wrapText';
 
 /** Markup that is never split across pages. */

@@ -1,45 +1,9 @@
+import { format } from 'date-fns/format';
 import type { Drawing } from '@/lib/charts/drawing';
-import type { Tone } from '@/lib/display/tokens';
+import type { Advice, Figure, TableData } from '@/lib/display/figures';
+import { EVIDENCE_LABELS, type MethodNote } from '@/lib/display/methodNote';
 
 export const GUIDANCE_NOTE = 'For planning and guidance only. Plant SOPs and safety rules take priority.';
-
-/** A status as the user sees it: a word and a color. */
-export interface StatusLabel {
-  tone: Tone;
-  label: string;
-}
-
-/** A formatted result. Screens show it with `FigureRow`, and reports in a `figures` section. */
-export interface Figure {
-  label: string;
-  value: string;
-  unit?: string;
-  /** A second line, such as the range of a prediction. */
-  note?: string;
-  status?: StatusLabel;
-}
-
-export interface TableColumn {
-  label: string;
-  /** Numeric columns are aligned right. */
-  isNumeric?: boolean;
-  /** Relative width. Default 1. */
-  weight?: number;
-}
-
-/** Formatted rows. Screens show them with `DataTable`, and reports in a `table` section. */
-export interface TableData {
-  columns: readonly TableColumn[];
-  rows: readonly (readonly (string | StatusLabel)[])[];
-  /** Whether the last row is a total. */
-  hasTotalRow?: boolean;
-}
-
-/** A message that says what to do. Screens show it with `Notice`, and reports in an `advice` section. */
-export interface Advice {
-  tone: Tone;
-  text: string;
-}
 
 export type ReportSection = { title: string } & (
   | { kind: 'figures'; figures: readonly Figure[] }
@@ -56,4 +20,21 @@ export interface Report {
   /** What the report is about, such as the furnace name. */
   subject: string;
   sections: readonly ReportSection[];
+}
+
+/** Keeps the name under the 255-byte limit of file systems when each character takes four bytes. */
+const MAX_STEM_LENGTH = 56;
+
+/** Returns a file name such as "Burden-BF-2-2026-10-12-1320.pdf", from the letters and digits of `title`. */
+export function createFileName(title: string, createdAt: Date, extension: string): string {
+  const words = title.normalize('NFKC').match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Ironstave'];
+  const stem = [...words.join('-')].slice(0, MAX_STEM_LENGTH).join('');
+  return `${stem}-${format(createdAt, 'yyyy-MM-dd-HHmm')}.${extension}`;
+}
+
+export function buildMethodSection(notes: readonly MethodNote[]): ReportSection {
+  const paragraphs = notes.map(
+    (note) => `${note.title} (${EVIDENCE_LABELS[note.evidence].toLowerCase()}). ${note.text}`,
+  );
+  return { kind: 'text', title: 'Method', paragraphs };
 }

@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/charts/drawing';
-import { convertToRadians } from '@/lib/core/angles';
 import { clampValue } from '@/lib/core/arithmetic';
+import { convertToRadians } from '@/lib/core/geometry';
 import { interpolateLinear } from '@/lib/core/interpolation';
 
 /** Scene coordinates in metres. The y axis points up. */

@@ -1,25 +1,24 @@
 import {
   BoxGeometry,
-  BufferAttribute,
-  BufferGeometry,
   CatmullRomCurve3,
-  Color,
   CylinderGeometry,
+  LatheGeometry,
   Matrix4,
-  Quaternion,
   SphereGeometry,
   TubeGeometry,
+  Vector2,
   Vector3,
-  type ColorRepresentation,
+  type BufferGeometry,
 } from 'three';
-import { convertToRadians } from '@/lib/core/angles';
-import { sumBy } from '@/lib/core/arithmetic';
+import { convertToRadians } from '@/lib/core/geometry';
 import type { Position } from './cameraPose';
-import { sampleEvenly } from './grids';
-import { createGeometry, fillColor } from './meshArrays';
+import { mergeIndexedGeometries } from './mergeGeometries';
+import type { SceneColor } from './sceneColors';
 
-/** A point of an outline that is revolved around the y axis, in metres. */
-export type OutlinePoint = readonly [radiusM: number, y: number];
+export type Size = readonly [width: number, height: number, depth: number];
+
+/** A point of an outline that is revolved around the y axis. */
+export type OutlinePoint = readonly [radius: number, y: number];
 
 /** A range of azimuth, as in `CameraPose`, and the number of facets along it. */
 export interface Arc {
@@ -28,131 +27,184 @@ export interface Arc {
   segmentCount: number;
 }
 
-const FULL_CIRCLE: Arc = { startDeg: 0, lengthDeg: 360, segmentCount: 24 };
-const PIPE_LENGTH_SAMPLE_COUNT = 40;
-const UP = new Vector3(0, 1, 0);
-
-/** Gives every vertex of `geometry` the same `color`, so that `mergeParts` accepts it. */
-export function paintGeometry(geometry: BufferGeometry, color: ColorRepresentation): BufferGeometry {
-  const colors = new Float32Array(geometry.getAttribute('position').count * 3);
-  fillColor(colors, new Color(color));
-  return geometry.deleteAttribute('uv').setAttribute('color', new BufferAttribute(colors, 3));
+/** A 3D primitive. Its geometry is created by `mergeSolids`, at the level of detail of the scene. */
+export interface Solid {
+  color: SceneColor;
+  /** The width across the solid's length. A distant view omits thin solids. */
+  thickness: number;
+  createGeometry: (segmentCount: number) => BufferGeometry;
 }
 
-/**
- * Joins indexed `parts` with the same attributes into one geometry, which takes one draw call. `parts`
- * must not be empty. three's `mergeGeometries` makes a call per index, which is slow without a JIT.
- */
-export function mergeParts(parts: BufferGeometry[]): BufferGeometry {
-  const merged = new BufferGeometry();
-  for (const [name, { itemSize }] of Object.entries(parts[0].attributes)) {
-    const values = new Float32Array(sumBy(parts, (part) => part.attributes[name].array.length));
-    let offset = 0;
-    for (const { attributes } of parts) {
-      values.set(attributes[name].array, offset);
-      offset += attributes[name].array.length;
-    }
-    merged.setAttribute(name, new BufferAttribute(values, itemSize));
-  }
+const ORIGIN: Position = [0, 0, 0];
+/** An outline that turns by more than this angle has a sharp edge there. */
+const CREASE_ANGLE_RAD = 0.5;
+const PIPE_LENGTH_SAMPLE_COUNT = 40;
 
-  const indexes = new Uint32Array(sumBy(parts, (part) => part.index?.count ?? 0));
-  let indexCount = 0;
-  let vertexCount = 0;
-  for (const part of parts) {
-    const partIndexes = part.index?.array ?? [];
-    const { length } = partIndexes;
-    for (let index = 0; index < length; index += 1)
-      indexes[indexCount + index] = partIndexes[index] + vertexCount;
-    indexCount += length;
-    vertexCount += part.attributes.position.count;
-  }
-  return merged.setIndex(new BufferAttribute(indexes, 1));
+/** Returns the transformation of a centered unit length along y onto `from` to `to`, with x kept horizontal. */
+function getAxisMatrix(from: Position, to: Position): Matrix4 {
+  const axis = new Vector3(to[0] - from[0], to[1] - from[1], to[2] - from[2]);
+  const isVertical = axis.x === 0 && axis.z === 0;
+  const xAxis = isVertical ? new Vector3(1, 0, 0) : new Vector3(axis.z, 0, -axis.x).normalize();
+  return new Matrix4()
+    .makeBasis(xAxis, axis, xAxis.clone().cross(axis).normalize())
+    .setPosition(new Vector3(...from).addScaledVector(axis, 0.5));
 }
 
 /** Returns a box whose bottom face is centered on `base`. */
-export function createBox(base: Position, size: Position, color: ColorRepresentation): BufferGeometry {
-  return paintGeometry(new BoxGeometry(...size).translate(base[0], base[1] + size[1] / 2, base[2]), color);
+export function createBox(color: SceneColor, [x, y, z]: Position, size: Size): Solid {
+  return {
+    color,
+    thickness: [...size].sort((first, second) => first - second)[1],
+    createGeometry: () => new BoxGeometry(...size).translate(x, y + size[1] / 2, z),
+  };
 }
 
-/** Returns a closed cylinder from `start` to `end`, or a cone when `endRadiusM` differs from `radiusM`. */
-export function createCylinder(
-  start: Position,
-  end: Position,
-  radiusM: number,
-  color: ColorRepresentation,
-  { endRadiusM = radiusM, segmentCount = 12 } = {},
-): BufferGeometry {
-  const axis = new Vector3(...end).sub(new Vector3(...start));
-  const lengthM = axis.length();
-  const center = new Vector3(...start).addScaledVector(axis, 0.5);
-  const rotation = new Quaternion().setFromUnitVectors(UP, axis.normalize());
-  const geometry = new CylinderGeometry(endRadiusM, radiusM, lengthM, segmentCount).applyMatrix4(
-    new Matrix4().makeRotationFromQuaternion(rotation).setPosition(center),
+/** Returns a triangular prism along x, whose top edge ends `hipLength` short of each end. */
+export function createRidge(color: SceneColor, base: Position, size: Size, hipLength = 0): Solid {
+  const [width, height] = size;
+  function createGeometry(): BufferGeometry {
+    const geometry = new BoxGeometry(...size);
+    const positions = geometry.getAttribute('position');
+    for (let index = 0; index < positions.count; index += 1) {
+      const x = Math.sign(positions.getX(index)) * (width / 2 - hipLength);
+      if (positions.getY(index) > 0) positions.setXYZ(index, x, height / 2, 0);
+    }
+    geometry.computeVertexNormals();
+    return geometry.translate(base[0], base[1] + height / 2, base[2]);
+  }
+  return { ...createBox(color, base, size), createGeometry };
+}
+
+export function createBeam(
+  color: SceneColor,
+  from: Position,
+  to: Position,
+  width: number,
+  height = width,
+): Solid {
+  return {
+    color,
+    thickness: Math.max(width, height),
+    createGeometry: () => new BoxGeometry(width, 1, height).applyMatrix4(getAxisMatrix(from, to)),
+  };
+}
+
+/** Returns a closed cylinder from `from` to `to`, tapered when `endRadius` differs from `radius`. */
+export function createRod(
+  color: SceneColor,
+  from: Position,
+  to: Position,
+  radius: number,
+  endRadius = radius,
+): Solid {
+  return {
+    color,
+    thickness: 2 * radius,
+    createGeometry: (segmentCount) => {
+      const facetCount = Math.min(segmentCount, Math.ceil(segmentCount / 2 + 2 * radius));
+      return new CylinderGeometry(endRadius, radius, 1, facetCount).applyMatrix4(getAxisMatrix(from, to));
+    },
+  };
+}
+
+export function createCylinder(color: SceneColor, base: Position, radius: number, height: number): Solid {
+  return createRod(color, base, [base[0], base[1] + height, base[2]], radius);
+}
+
+export function createSphere(color: SceneColor, center: Position, radius: number): Solid {
+  return {
+    color,
+    thickness: 2 * radius,
+    createGeometry: (segmentCount) =>
+      new SphereGeometry(radius, Math.min(segmentCount, 12), Math.min(segmentCount / 2, 6)).translate(
+        ...center,
+      ),
+  };
+}
+
+/** Splits `outline` at its sharp edges into strips that are shaded smoothly. */
+function listSmoothStrips(outline: readonly OutlinePoint[]): Vector2[][] {
+  const points = outline.map(([radius, y]) => new Vector2(radius, y));
+  const edges = points.slice(1).map((point, index) => point.clone().sub(points[index]));
+  const strips: Vector2[][] = [];
+  edges.forEach((edge, index) => {
+    if (index === 0 || edge.angleTo(edges[index - 1]) > CREASE_ANGLE_RAD) strips.push([points[index]]);
+    strips[strips.length - 1].push(points[index + 1]);
+  });
+  return strips;
+}
+
+/** Revolves `outline`, which runs from the bottom up the outside, around the vertical through `base`. */
+export function createLathe(
+  color: SceneColor,
+  outline: readonly OutlinePoint[],
+  { base = ORIGIN, arc }: { base?: Position; arc?: Arc } = {},
+): Solid {
+  function createGeometry(circleSegmentCount: number): BufferGeometry {
+    const { startDeg = 0, lengthDeg = 360, segmentCount = circleSegmentCount } = arc ?? {};
+    const strips = listSmoothStrips(outline).map(
+      (points) =>
+        new LatheGeometry(points, segmentCount, convertToRadians(startDeg), convertToRadians(lengthDeg)),
+    );
+    return mergeIndexedGeometries(strips).translate(...base);
+  }
+  return { color, thickness: 2 * Math.max(...outline.map(([radius]) => radius)), createGeometry };
+}
+
+export function createCone(color: SceneColor, base: Position, radius: number, height: number): Solid {
+  return createLathe(
+    color,
+    [
+      [radius, 0],
+      [0, height],
+    ],
+    { base },
   );
-  return paintGeometry(geometry, color);
 }
 
-export function createSphere(center: Position, radiusM: number, color: ColorRepresentation): BufferGeometry {
-  return paintGeometry(new SphereGeometry(radiusM, 10, 6).translate(...center), color);
+/** Returns an annular wall of rectangular section, centered on `radius`. */
+export function createRing(
+  color: SceneColor,
+  base: Position,
+  radius: number,
+  width: number,
+  height: number,
+): Solid {
+  const [inner, outer] = [radius - width / 2, radius + width / 2];
+  return createLathe(
+    color,
+    [
+      [outer, 0],
+      [outer, height],
+      [inner, height],
+      [inner, 0],
+    ],
+    { base },
+  );
 }
 
 /** Returns straight pipes through `points`, with a rounded elbow at each bend. */
-export function createDuct(
-  points: readonly Position[],
-  radiusM: number,
-  color: ColorRepresentation,
-): BufferGeometry {
-  return mergeParts([
-    ...points.slice(1).map((point, index) => createCylinder(points[index], point, radiusM, color)),
-    ...points.slice(1, -1).map((point) => createSphere(point, 1.03 * radiusM, color)),
-  ]);
+export function createDuct(color: SceneColor, radius: number, ...points: Position[]): Solid[] {
+  return [
+    ...points.slice(1).map((point, index) => createRod(color, points[index], point, radius)),
+    ...points.slice(1, -1).map((point) => createSphere(color, point, 1.04 * radius)),
+  ];
 }
 
 /** Returns an open pipe along a smooth curve through `points`. */
-export function createPipe(
-  points: readonly Position[],
-  radiusM: number,
-  color: ColorRepresentation,
-): BufferGeometry {
+export function createPipe(color: SceneColor, points: readonly Position[], radius: number): Solid {
   const curve = new CatmullRomCurve3(points.map((point) => new Vector3(...point)));
   curve.arcLengthDivisions = PIPE_LENGTH_SAMPLE_COUNT;
-  return paintGeometry(new TubeGeometry(curve, 4 * points.length, radiusM, 10), color);
+  return {
+    color,
+    thickness: 2 * radius,
+    createGeometry: () => new TubeGeometry(curve, 4 * points.length, radius, 10),
+  };
 }
 
-/** Revolves `outline` around the y axis. Each corner of the outline stays a sharp edge. */
-export function createLathe(
-  outline: readonly OutlinePoint[],
-  color: ColorRepresentation,
-  { startDeg, lengthDeg, segmentCount }: Arc = FULL_CIRCLE,
-): BufferGeometry {
-  const azimuthsRad = sampleEvenly(segmentCount, (turn) => convertToRadians(startDeg + turn * lengthDeg));
-  const sines = azimuthsRad.map(Math.sin);
-  const cosines = azimuthsRad.map(Math.cos);
-  const positions: number[] = [];
-  const normals: number[] = [];
-  const indexes: number[] = [];
-  for (let band = 1; band < outline.length; band += 1) {
-    const [startRadiusM, startY] = outline[band - 1];
-    const [endRadiusM, endY] = outline[band];
-    const normalAngleRad = Math.atan2(startRadiusM - endRadiusM, endY - startY);
-    const outward = Math.cos(normalAngleRad);
-    const upward = Math.sin(normalAngleRad);
-    for (let segment = 0; segment <= segmentCount; segment += 1) {
-      const sine = sines[segment];
-      const cosine = cosines[segment];
-      const vertex = positions.length / 3;
-      positions.push(
-        startRadiusM * sine,
-        startY,
-        startRadiusM * cosine,
-        endRadiusM * sine,
-        endY,
-        endRadiusM * cosine,
-      );
-      normals.push(outward * sine, upward, outward * cosine, outward * sine, upward, outward * cosine);
-      if (segment < segmentCount)
-        indexes.push(vertex, vertex + 2, vertex + 1, vertex + 3, vertex + 1, vertex + 2);
-    }
-  }
-  return paintGeometry(createGeometry({ positions, normals, indexes }), color);
+export function transformSolid(solid: Solid, matrix: Matrix4): Solid {
+  return {
+    ...solid,
+    createGeometry: (segmentCount) => solid.createGeometry(segmentCount).applyMatrix4(matrix),
+  };
 }

@@ -10,7 +10,7 @@ import {
 } from '@/__tests__/support/importFiles';
 import { drawPdfText, TABLE_FORMATS, writeDocx, writePdf, writeTableFile } from '@/dev/files/writeTableFile';
 import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
-import { parseMaterialFile } from '@/lib/features/furnace/burden/parseMaterialFile';
+import { parseMaterialFile } from '@/lib/import/materials/parseMaterialFile';
 
 const ANALYSES = REFERENCE_MATERIALS.map(({ chargeKg, ...analysis }) => analysis);
 
@@ -145,7 +145,10 @@ describe('a refused file', () => {
     ['rowLimit', 'long.csv', () => 'Sinter,55\n'.repeat(5001)],
     ['rowLimit', 'long.xlsx', () => writeTableFile(Array(5300).fill([1]), 'xlsx')],
   ])('fails with %s for %s', async (error, fileName, createContent) => {
-    expect(await parseMaterialFile(encodeContent(createContent()), fileName)).toEqual({ isOk: false, error });
+    expect(await parseMaterialFile(encodeContent(createContent()), fileName, BURDEN_SCHEMA)).toEqual({
+      isOk: false,
+      error,
+    });
   });
 });
 

@@ -1,5 +1,6 @@
 import { readRecords, readTable } from '@/__tests__/support/importFiles';
-import { parseMaterialFile } from '@/lib/features/furnace/burden/parseMaterialFile';
+import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
+import { parseMaterialFile } from '@/lib/import/materials/parseMaterialFile';
 
 const SINTER = { name: 'Sinter', fe: 55.1, sio2: 5.6 };
 const PELLET = { name: 'Pellet', fe: 64, sio2: 4 };
@@ -76,5 +77,5 @@ describe('a Windows-1252 file', () => {
 it('refuses a table with more columns than the row limit', async () => {
   const content = `Material${';Sinter'.repeat(5000)}\nFe${';55'.repeat(5000)}`;
 
-  expect((await parseMaterialFile(Buffer.from(content), 'wide.csv')).error).toBe('rowLimit');
+  expect((await parseMaterialFile(Buffer.from(content), 'wide.csv', BURDEN_SCHEMA)).error).toBe('rowLimit');
 });

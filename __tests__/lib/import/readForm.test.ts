@@ -5,9 +5,8 @@ import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import { getFurnaceDefaults } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { buildTemplate } from '@/lib/import/buildTemplate';
 import { listFormFields } from '@/lib/import/forms/formFields';
-import { listSelectedValues } from '@/lib/import/forms/listSelectedValues';
 import { parseFormFile } from '@/lib/import/forms/parseFormFile';
-import { readForm } from '@/lib/import/forms/readForm';
+import { listSelectedValues, readForm } from '@/lib/import/forms/readForm';
 import { writeSpreadsheet } from '@/lib/import/writeSpreadsheet';
 import { bindInputs } from '@/lib/inputs/inputEntries';
 

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
-import { createFileName } from '@/lib/reports/createFileName';
 import { renderReportHtml } from '@/lib/reports/renderReportHtml';
-import { GUIDANCE_NOTE } from '@/lib/reports/report';
+import { createFileName, GUIDANCE_NOTE } from '@/lib/reports/report';
 import { wrapText } from '@/lib/reports/wrapText';
 
 const CREATED_AT = new Date(2026, 9, 12, 13, 20);

@@ -1,32 +1,38 @@
 import { Color } from 'three';
-import { createBox, createLathe, mergeParts } from '@/lib/scenes/solids';
+import { mergeSolids } from '@/lib/scenes/mergeSolids';
+import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { createBox, createLathe } from '@/lib/scenes/solids';
 
-const RED_BOX = createBox([0, 0, 0], [1, 1, 1], 'red');
-const BLUE_BOX = createBox([5, 0, 0], [1, 1, 1], 'blue');
+const RED_BOX = createBox('red', [0, 0, 0], [1, 1, 1]);
+const WHITE_BOX = createBox('white', [5, 0, 0], [1, 1, 1]);
 
-function listCorners(geometry) {
-  return [...geometry.toNonIndexed().attributes.position.array];
+function listCorners(solids) {
+  return [...mergeSolids(solids).toNonIndexed().attributes.position.array];
 }
 
-it('keeps the triangles of each merged part', () => {
-  expect(listCorners(mergeParts([RED_BOX, BLUE_BOX]))).toEqual([
-    ...listCorners(RED_BOX),
-    ...listCorners(BLUE_BOX),
-  ]);
+it('keeps the triangles of each merged solid', () => {
+  expect(listCorners([RED_BOX, WHITE_BOX])).toEqual([...listCorners([RED_BOX]), ...listCorners([WHITE_BOX])]);
 });
 
 it('paints a solid up to its last vertex', () => {
-  expect([...BLUE_BOX.attributes.color.array.slice(-3)]).toEqual(new Color('blue').toArray());
+  const colors = mergeSolids([WHITE_BOX]).attributes.color.array;
+
+  expect([...colors.slice(-3)]).toEqual(new Color(SCENE_COLORS.white).toArray().map(Math.fround));
 });
 
-it('gives a lathe the normals that its winding implies', () => {
-  const outline = [
-    [2, 0],
-    [1, 1],
-  ];
-  const lathe = createLathe(outline, 'red', { startDeg: 0, lengthDeg: 2, segmentCount: 1 });
+it('returns lathe normals that agree with the winding', () => {
+  const arc = { startDeg: 0, lengthDeg: 2, segmentCount: 1 };
+  const lathe = mergeSolids([
+    createLathe(
+      'red',
+      [
+        [2, 0],
+        [1, 1],
+      ],
+      { arc },
+    ),
+  ]);
   const faces = lathe.clone();
-
   faces.computeVertexNormals();
 
   expect([...lathe.attributes.normal.array]).toEqual(

@@ -1,10 +1,6 @@
 import { countRows, createTestDatabase } from '@/__tests__/support/createTestDatabase';
+import { addFurnace, createSampleFurnace, duplicateFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createRecipe } from '@/lib/features/furnace/recipes/recipes';
-import {
-  addFurnace,
-  createSampleFurnace,
-  duplicateFurnace,
-} from '@/lib/features/furnace/setup/createFurnace';
 import { NewerDatabaseError, prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { deleteRecord, saveRecord, UnreadableRecordError } from '@/lib/storage/records';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ProjectsTabScreen } from '@/components/projects/studies/ProjectsTabScreen';
+import { ProjectsTabScreen } from '@/components/dashboard/tools/ProjectsTabScreen';
 import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
 
 export default function ProjectsRoute(): ReactElement {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NoFurnaceState } from '@/components/furnace/setup/NoFurnaceState';
+import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
 import { TourRow } from '@/components/learning/tour/TourRow';
 import { ActionPlansCard } from '@/components/operations/action-plans/ActionPlansCard';
 import { RecentPlans } from '@/components/planners/plans/RecentPlans';

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
 import { getKeys } from '@/lib/core/records';
 import { EVIDENCE_DESCRIPTIONS, EVIDENCE_LABELS } from '@/lib/display/methodNote';
-import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 
 export function AboutScreen(): ReactElement {

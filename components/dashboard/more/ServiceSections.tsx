@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useBackupMeta } from '@/components/system/backup/backupQueries';
 import { usePremium } from '@/components/system/premium/usePremium';
-import { useQueuedRequests } from '@/components/system/requests/useQueuedRequests';
+import { useQueuedRequests } from '@/components/system/requests/requestHooks';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';

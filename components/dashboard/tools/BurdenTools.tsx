@@ -10,8 +10,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { isDefaultBurden } from '@/lib/features/furnace/burden/createBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { isDefaultBurden } from '@/lib/features/furnace/burden/isDefaultBurden';
 import { countRecipes } from '@/lib/storage/tables/furnace/recipes';
 
 const STATUS_LABELS = { green: 'In range', amber: 'Check', red: 'Act now' };

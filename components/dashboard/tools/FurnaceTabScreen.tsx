@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
 import { FurnaceIdentity } from '@/components/furnace/setup/FurnaceIdentity';
-import { NoFurnaceState } from '@/components/furnace/setup/NoFurnaceState';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';

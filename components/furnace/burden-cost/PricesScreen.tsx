@@ -3,9 +3,9 @@ import { memo, useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { CurrencyChips } from '@/components/forms/CurrencyChips';
 import { FieldLabel } from '@/components/forms/FieldLabel';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberRow } from '@/components/forms/NumberRow';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAutosave } from '@/components/forms/useAutosave';
 import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
@@ -19,6 +19,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Currency } from '@/lib/display/currencies';
+import type { Figure } from '@/lib/display/figures';
 import { formatCount, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import {
@@ -28,7 +29,6 @@ import {
 } from '@/lib/features/furnace/burden-cost/burdenCost';
 import { buildCostChart, buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
 import { PRICE_INPUT } from '@/lib/features/furnace/burden-cost/costInputs';
-import type { Figure } from '@/lib/reports/report';
 import { saveCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { useCostSettings } from './useCostSettings';

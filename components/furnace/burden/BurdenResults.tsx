@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { ResultFooter } from '@/components/forms/ResultFooter';
-import { BurdenCostRow } from '@/components/furnace/burden-cost/BurdenCostRow';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
@@ -14,20 +14,23 @@ import { BURDEN_METHOD_NOTES } from '@/lib/features/furnace/burden/burdenMethod'
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import type { BurdenEditor } from './useBurdenEditor';
 
-export function BurdenResults({
-  editor,
-  evaluation,
-}: {
+/** Rows that other tools add to the burden's result card. */
+export type BurdenResultRows = ComponentType<FurnaceProps & { evaluation: BurdenEvaluation }>;
+
+interface BurdenResultsProps {
   editor: BurdenEditor;
   evaluation: BurdenEvaluation;
-}): ReactElement {
+  ResultRows: BurdenResultRows;
+}
+
+export function BurdenResults({ editor, evaluation, ResultRows }: BurdenResultsProps): ReactElement {
   const { result, checks, status } = evaluation;
   const furnaceId = editor.furnaceBurden.furnace.id;
   return (
     <>
       <Card>
         <FigureRow figures={listHeadlineFigures(result)} />
-        <BurdenCostRow furnaceBurden={editor.furnaceBurden} evaluation={evaluation} />
+        <ResultRows furnaceBurden={editor.furnaceBurden} evaluation={evaluation} />
         <Divider />
         <RangeResult check={checks.b2} />
         <RangeResult check={checks.al2o3} />

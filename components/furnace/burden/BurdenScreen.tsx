@@ -15,12 +15,12 @@ import { buildBurdenReport } from '@/lib/features/furnace/burden/buildBurdenRepo
 import { listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { BurdenInputFields } from './BurdenInputFields';
-import { BurdenResults } from './BurdenResults';
+import { BurdenResults, type BurdenResultRows } from './BurdenResults';
 import { MaterialList } from './MaterialList';
 import { SlagSection } from './SlagSection';
 import { useBurdenEditor } from './useBurdenEditor';
 
-export function BurdenScreen(props: FurnaceProps): ReactElement {
+export function BurdenScreen(props: FurnaceProps & { ResultRows: BurdenResultRows }): ReactElement {
   const editor = useBurdenEditor(props.furnaceBurden);
   const { furnace } = editor.furnaceBurden;
   const outcome = evaluateBurden(editor.furnaceBurden);
@@ -40,7 +40,7 @@ export function BurdenScreen(props: FurnaceProps): ReactElement {
     >
       <ResultGate>
         {outcome.isOk ? (
-          <BurdenResults editor={editor} evaluation={outcome.value} />
+          <BurdenResults editor={editor} evaluation={outcome.value} ResultRows={props.ResultRows} />
         ) : (
           <Notice tone="red" title="No result" text={outcome.error} />
         )}

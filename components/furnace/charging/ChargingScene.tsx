@@ -24,6 +24,7 @@ import {
   type VesselLayout,
 } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp } from '@/lib/scenes/grids';
+import { mergeSolids } from '@/lib/scenes/mergeSolids';
 import { Distributor, TURN_DURATIONS_S } from './Distributor';
 import { SectionFaces } from './SectionFaces';
 import { StockSurface } from './StockSurface';
@@ -99,7 +100,7 @@ export default function ChargingScene({
   const layout = useMemo(() => createVesselLayout(profile, top), [profile, top]);
   return (
     <>
-      <SolidMesh geometry={buildShell(layout, getTopViewBottomY(layout))} finish="metal" />
+      <SolidMesh geometry={mergeSolids(buildShell(layout, getTopViewBottomY(layout)))} finish="metal" />
       {distribution.isOk ? (
         <Charge
           key={startMaterial}

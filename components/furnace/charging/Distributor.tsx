@@ -1,10 +1,10 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { IcosahedronGeometry, type Group } from 'three';
-import { Particles, type ParticleMotion } from '@/components/viewport/Particles';
+import { Particles } from '@/components/viewport/Particles';
 import { SolidMesh } from '@/components/viewport/SolidMesh';
 import { useDisposal } from '@/components/viewport/useDisposal';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
-import { convertToRadians } from '@/lib/core/angles';
+import { convertToRadians } from '@/lib/core/geometry';
 import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import {
@@ -14,6 +14,7 @@ import {
   createChuteStream,
 } from '@/lib/scenes/furnace/charging/buildDistributor';
 import type { RadialCurve, VesselLayout } from '@/lib/scenes/furnace/charging/vesselLayout';
+import type { ParticleMotion } from '@/lib/scenes/particleMotion';
 
 /** The animation time of one chute turn and of one dump of the bell. */
 export const TURN_DURATIONS_S = { bellless: 2, bell: 4 };

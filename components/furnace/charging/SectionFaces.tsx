@@ -3,7 +3,7 @@ import { DoubleSide, type BufferGeometry, type Mesh, type MeshBasicMaterial, typ
 import { Particles } from '@/components/viewport/Particles';
 import { useDisposal } from '@/components/viewport/useDisposal';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
-import { convertToRadians } from '@/lib/core/angles';
+import { convertToRadians } from '@/lib/core/geometry';
 import { getKeys } from '@/lib/core/records';
 import { listOreFractions } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import type {
@@ -11,9 +11,9 @@ import type {
   SectionParticles,
   SectionShape,
 } from '@/lib/scenes/furnace/charging/sectionLayers';
+import { createLumpTexture, createOreMask } from '@/lib/scenes/furnace/charging/textures';
 import { FACE_AZIMUTHS_DEG, type FaceSide } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp, createEllipse } from '@/lib/scenes/grids';
-import { createLumpTexture, createOreMask } from '@/lib/scenes/textures';
 
 const LAYER_MATERIAL = {
   vertexColors: true,

@@ -5,13 +5,13 @@ import { getPolarPosition } from '@/lib/scenes/cameraPose';
 import { LUMP_FRACTIONS } from '@/lib/scenes/furnace/charging/buildBurdenSection';
 import { SOLID_ARC } from '@/lib/scenes/furnace/charging/buildVessel';
 import type { StockState } from '@/lib/scenes/furnace/charging/chargingSequence';
+import { createLumpTexture } from '@/lib/scenes/furnace/charging/textures';
 import {
   createCellCurve,
   getInnerRadius,
   type VesselLayout,
 } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp, createGrid, sampleEvenly } from '@/lib/scenes/grids';
-import { createLumpTexture } from '@/lib/scenes/textures';
 
 /** Lighter than the section faces, so that the edge of the cut stays visible. */
 const COVERAGE_RAMP = createColorRamp([0, '#6E7989'], [1, '#EE9566']);

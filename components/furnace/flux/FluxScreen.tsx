@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
 import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
 import { createSuccess } from '@/lib/core/result';
+import type { Figure } from '@/lib/display/figures';
 import { isFluxType, MATERIAL_TYPES, type MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { buildResultChangeTable, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
@@ -35,7 +36,6 @@ import { proposeFlux, type FluxProposal } from '@/lib/features/furnace/flux/prop
 import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
 import { buildWeightChangeTable, isWeightChanged } from '@/lib/features/furnace/recipes/weightChanges';
 import { bindInputs } from '@/lib/inputs/inputEntries';
-import type { Figure } from '@/lib/reports/report';
 
 /** The slag of an unreachable target is that of no flux, which would pass for a solution without its notice. */
 function listPinnedFigures({ unreachableMessage, proposedEvaluation }: FluxProposal): Figure[] {

@@ -17,8 +17,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import { NO_RESULT_FIGURE } from '@/lib/display/figures';
 import { formatDate } from '@/lib/display/formatDate';
-import { NO_RESULT_FIGURE } from '@/lib/display/noResultFigure';
 import { listBlastAdvice } from '@/lib/features/furnace/heat-balance/blastAdvice';
 import {
   buildBaselineTable,

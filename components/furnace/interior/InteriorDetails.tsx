@@ -6,6 +6,7 @@ import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { getKeys } from '@/lib/core/records';
+import type { Figure } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateInnerHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import type { InteriorEvaluation } from '@/lib/features/furnace/interior/evaluateInterior';
@@ -16,7 +17,6 @@ import {
   type InteriorZoneId,
 } from '@/lib/features/furnace/interior/interiorZones';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
-import type { Figure } from '@/lib/reports/report';
 
 interface InteriorDetailsProps {
   interior: InteriorEvaluation;

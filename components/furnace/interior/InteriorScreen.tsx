@@ -4,12 +4,15 @@ import type { ChargingRecords } from '@/components/furnace/charging/useChargingR
 import { useMatrixAutosave } from '@/components/furnace/charging/useMatrixAutosave';
 import { useBlastEditor } from '@/components/furnace/heat-balance/useBlastEditor';
 import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
-import { useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
-import { applyLiquidLevels, evaluateInterior } from '@/lib/features/furnace/interior/evaluateInterior';
-import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
+import {
+  applyLiquidLevels,
+  evaluateInterior,
+  type LiquidLevels,
+} from '@/lib/features/furnace/interior/evaluateInterior';
+import { describeFurnace } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { InteriorExplorer } from './InteriorExplorer';
@@ -17,19 +20,22 @@ import { SampleScenarioScreen } from './SampleScenarioScreen';
 
 const TITLE = 'Furnace interior';
 
-interface InteriorScreenProps extends ChargingRecords {
+export interface InteriorScreenProps extends ChargingRecords {
+  /** The current hearth levels, when they are known. */
+  levels?: LiquidLevels | null;
   initialScenarioId?: ScenarioId;
 }
 
 function LoadedInteriorScreen({
   initialScenarioId,
+  levels,
   ...records
 }: InteriorScreenProps & { blastSettings: BlastSettings }): ReactElement {
   const blastEditor = useBlastEditor(records.furnaceBurden, records.blastSettings);
   const [matrix, updateMatrix] = useMatrixAutosave(records.matrix);
   const { furnaceBurden, settings: blastSettings } = blastEditor;
   const { furnace } = furnaceBurden;
-  const level = useHearthStatus(furnaceBurden)?.level;
+
   const interior = useMemo(
     () => evaluateInterior(furnaceBurden, matrix, blastSettings),
     [furnaceBurden, matrix, blastSettings],
@@ -39,7 +45,7 @@ function LoadedInteriorScreen({
     <Screen title={TITLE} subtitle={`${furnace.name} · ${describeFurnace(furnace)}`}>
       {interior.isOk ? (
         <InteriorExplorer
-          interior={level ? applyLiquidLevels(interior.value, level) : interior.value}
+          interior={levels ? applyLiquidLevels(interior.value, levels) : interior.value}
           furnaceId={furnace.id}
           initialScenarioId={initialScenarioId ?? null}
           inputGroups={[

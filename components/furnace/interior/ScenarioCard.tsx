@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { openActionPlan } from '@/components/operations/action-plans/openActionPlan';
+import { openActionPlan } from '@/components/navigation/openActionPlan';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

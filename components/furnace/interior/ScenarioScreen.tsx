@@ -1,15 +1,15 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { readChargingRecords } from '@/components/furnace/charging/useChargingRecords';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SCENARIO_IDS } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import { readFurnaceSelection } from '@/lib/storage/tables/furnace/furnaces';
-import { InteriorScreen } from './InteriorScreen';
+import type { InteriorScreenProps } from './InteriorScreen';
 import { SampleScenarioScreen } from './SampleScenarioScreen';
 
 /** Shows the route's scenario in its `furnaceId`, else in the selected furnace, else in the sample furnace. */
-export function ScenarioScreen(): ReactElement {
+export function ScenarioScreen({ Interior }: { Interior: ComponentType<InteriorScreenProps> }): ReactElement {
   const parameters = useLocalSearchParams<{ scenarioId: string; furnaceId?: string }>();
   const query = useDatabaseQuery(['scenarioFurnace', parameters.furnaceId], async (connection) => {
     const furnaceId = parameters.furnaceId ?? (await readFurnaceSelection(connection)).selectedFurnace?.id;
@@ -21,7 +21,7 @@ export function ScenarioScreen(): ReactElement {
     <QueryScreen key={scenarioId} title="Furnace interior" query={query}>
       {({ records }) =>
         records ? (
-          <InteriorScreen {...records} initialScenarioId={scenarioId} />
+          <Interior {...records} initialScenarioId={scenarioId} />
         ) : (
           <SampleScenarioScreen scenarioId={scenarioId} />
         )

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
 import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';

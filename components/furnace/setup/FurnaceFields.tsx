@@ -8,6 +8,8 @@ import { FormImportButton } from '@/components/import/FormImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { buildProfileDrawing } from '@/lib/features/furnace/setup/buildProfileDrawing';
@@ -97,5 +99,14 @@ export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactEl
         </ResultGate>
       )}
     </>
+  );
+}
+
+/** A screen footer, because any of the dimensions can cause `conflict` and it must stay in view. */
+export function ConflictNotice({ conflict }: { conflict: string }): ReactElement {
+  return (
+    <Column shouldFill>
+      <Notice tone="red" title="Not saved yet" text={conflict} />
+    </Column>
   );
 }

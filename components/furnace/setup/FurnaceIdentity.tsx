@@ -4,8 +4,8 @@ import { DrawingView } from '@/components/charts/DrawingView';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
-import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
-import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
+import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
+import { describeFurnace } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 
 /** The emblem, name and size of `furnace`. `children` sit at the right, or below on a narrow screen. */

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import type { Lesson } from '@/lib/features/learning/lessons/lesson';
 import { applyAnswer, clearAnswers, countCorrectAnswers } from '@/lib/features/learning/lessons/progress';
 import { updateLessonProgress, type LessonProgress } from '@/lib/storage/tables/learning/lessonProgress';
-import { QuestionCard } from './QuestionCard';
+import { QuizQuestionCard } from './QuizQuestionCard';
 
 export function SelfCheck({ lesson, progress }: { lesson: Lesson; progress?: LessonProgress }): ReactElement {
   const writeDatabase = useDatabaseWrite();
@@ -22,7 +22,7 @@ export function SelfCheck({ lesson, progress }: { lesson: Lesson; progress?: Les
         Answering every question completes the lesson.
       </AppText>
       {lesson.questions.map((question, questionIndex) => (
-        <QuestionCard
+        <QuizQuestionCard
           key={question.prompt}
           question={question}
           answerIndex={answerIndexes[questionIndex]}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
-import { addFurnace, createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace, createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { FURNACE_ID_SEGMENT, isFurnaceTool, type ToolLink } from '@/lib/features/learning/lessons/toolLink';
 import { saveFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { readFurnaceSelection } from '@/lib/storage/tables/furnace/furnaces';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { openActionPlan } from '@/components/navigation/openActionPlan';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ActionPlan, ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
 import { findActionPlan } from '@/lib/features/operations/action-plans/actionPlans';
 import { ACTION_PLAN_ICONS } from './actionPlanIcons';
-import { openActionPlan } from './openActionPlan';
 
 interface LinkProps {
   furnaceId?: string | null;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
+import { openActionPlan } from '@/components/navigation/openActionPlan';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { formatDateTime } from '@/lib/display/formatDate';
@@ -9,7 +10,6 @@ import { describeProgress } from '@/lib/features/operations/action-plans/inciden
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import { ACTION_PLAN_ICONS } from './actionPlanIcons';
 import { useFurnaceName } from './incidentQueries';
-import { openActionPlan } from './openActionPlan';
 
 /** An open incident leads to its plan, and a closed one to its record. */
 export function IncidentRow({ incident }: { incident: Incident }): ReactElement {

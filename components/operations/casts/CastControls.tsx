@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import type { CastControlsProps } from '@/components/operations/hearth/HearthRoute';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
-import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
-import type { HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import { CastSheet } from './CastSheet';
@@ -12,12 +11,6 @@ import { useCastActions } from './useCastActions';
 
 /** With more buttons in a row, "No. 1" wraps on a 320 dp screen. */
 const MAX_PREFIXED_BUTTON_COUNT = 3;
-
-interface CastControlsProps {
-  furnaceId: string;
-  log: HearthLog;
-  evaluation: HearthEvaluation;
-}
 
 /** A card per open cast, and a button per closed taphole. */
 export function CastControls({ furnaceId, log, evaluation }: CastControlsProps): ReactElement {

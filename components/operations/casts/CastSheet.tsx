@@ -4,7 +4,7 @@ import { EntrySheet } from '@/components/forms/EntrySheet';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { useEntryWrite } from '@/components/forms/useEntryWrite';
-import { TapholeSelector } from '@/components/operations/tapholes/TapholeSelector';
+import { TapholeSelector } from '@/components/operations/shifts/TapholeSelector';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { useNow } from '@/components/ui/useNow';

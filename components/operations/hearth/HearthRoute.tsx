@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { QueryScreen } from '@/components/storage/QueryScreen';
+import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import type { HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { useHearthLog } from './useHearthStatus';
 
@@ -29,4 +30,10 @@ export function HearthRoute({
       )}
     </QueryScreen>
   );
+}
+
+export interface CastControlsProps {
+  furnaceId: string;
+  log: HearthLog;
+  evaluation: HearthEvaluation;
 }

@@ -4,13 +4,13 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Siren from 'lucide-react-native/icons/siren';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { openActionPlan } from '@/components/operations/action-plans/openActionPlan';
-import { CastControls } from '@/components/operations/casts/CastControls';
+import { openActionPlan } from '@/components/navigation/openActionPlan';
+
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
@@ -26,7 +26,7 @@ import { HEARTH_METHOD_NOTES } from '@/lib/features/operations/hearth/hearthMeth
 import { AlertPermissionNotice } from './AlertPermissionNotice';
 import { HearthSettingFields, ReadingFields } from './HearthFields';
 import { HearthHeadline } from './HearthHeadline';
-import type { HearthProps } from './HearthRoute';
+import type { CastControlsProps, HearthProps } from './HearthRoute';
 import { useHearthEditor, type HearthEditor } from './useHearthEditor';
 
 function HearthResults({ editor }: { editor: HearthEditor }): ReactElement {
@@ -69,7 +69,10 @@ function HearthLinks({ furnaceId }: { furnaceId: string }): ReactElement {
   );
 }
 
-export function HearthScreen(props: HearthProps): ReactElement {
+export function HearthScreen({
+  CastControls,
+  ...props
+}: HearthProps & { CastControls: ComponentType<CastControlsProps> }): ReactElement {
   const { id: furnaceId, name } = props.furnaceBurden.furnace;
   const { isAlertEnabled } = props.log.state;
   const editor = useHearthEditor(props);

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useNow } from '@/components/ui/useNow';
+import type { StatusLabel } from '@/lib/display/figures';
 import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
-import type { StatusLabel } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
 interface HearthStatus {

@@ -2,10 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import Drill from 'lucide-react-native/icons/drill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberField } from '@/components/forms/NumberField';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAutosave } from '@/components/forms/useAutosave';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { TapholeSelector } from '@/components/operations/shifts/TapholeSelector';
 import { useShiftSettings } from '@/components/operations/shifts/useShiftSettings';
 import { LogList } from '@/components/storage/LogList';
 import { QueryScreen } from '@/components/storage/QueryScreen';
@@ -40,7 +41,6 @@ import {
   type TapholeLog,
 } from '@/lib/storage/tables/operations/tapholeLogs';
 import { TapholeConditionCard } from './TapholeConditionCard';
-import { TapholeSelector } from './TapholeSelector';
 import { TapholeSheet, type TapholeDraft } from './TapholeSheet';
 
 const TITLE = 'Taphole check';

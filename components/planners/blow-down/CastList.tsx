@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { PlanScheduleSection } from '@/components/planners/common/PlanScheduleSection';
 import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
-import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
 import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import { isCastDry, type BlowDownCast } from '@/lib/engine/planners/blow-down/scheduleCasts';
 import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
@@ -23,7 +23,7 @@ function describeCast(cast: BlowDownCast, originAt: string | null): string {
 
 export function CastList({ casts, originAt, onSelect }: CastListProps): ReactElement {
   return (
-    <ScheduleSection title="Last casts" caption="Iron · tap to change">
+    <PlanScheduleSection title="Last casts" caption="Iron · tap to change">
       {casts.map((cast) => (
         <ScheduleRow
           key={cast.castNumber}
@@ -39,6 +39,6 @@ export function CastList({ casts, originAt, onSelect }: CastListProps): ReactEle
           />
         </ScheduleRow>
       ))}
-    </ScheduleSection>
+    </PlanScheduleSection>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { CastSheet } from '@/components/planners/common/CastSheet';
+import { PlannedCastSheet } from '@/components/planners/common/PlannedCastSheet';
 import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { Card, Divider } from '@/components/ui/Card';
@@ -77,7 +77,7 @@ export function TappingStep({ wizard }: BlowDownStepProps): ReactElement {
       </Deferred>
       {wizard.strategy.shouldTapSalamander && <SalamanderSection wizard={wizard} />}
       {castNumber !== null && (
-        <CastSheet
+        <PlannedCastSheet
           wizard={wizard}
           castNumber={castNumber}
           timeH={selectedCast?.openH}

@@ -5,8 +5,8 @@ import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { OverrideSheet } from '@/components/planners/common/OverrideSheet';
 import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
+import { PlanScheduleSection } from '@/components/planners/common/PlanScheduleSection';
 import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
-import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
@@ -75,11 +75,11 @@ export function PredictionStep({ wizard }: BlowInStepProps): ReactElement {
         </FieldGrid>
       </Section>
       {result && (
-        <ScheduleSection title="Day by day" caption="Iron · tap to change">
+        <PlanScheduleSection title="Day by day" caption="Iron · tap to change">
           {result.days.map((rampDay) => (
             <DayRow key={rampDay.day} rampDay={rampDay} onSelect={setDay} />
           ))}
-        </ScheduleSection>
+        </PlanScheduleSection>
       )}
       {day !== null && (
         <OverrideSheet wizard={wizard} title={`Day ${day}`} onClose={() => setDay(null)}>

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
-import { CastSheet } from '@/components/planners/common/CastSheet';
+import { PlannedCastSheet } from '@/components/planners/common/PlannedCastSheet';
+import { PlanScheduleSection } from '@/components/planners/common/PlanScheduleSection';
 import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
-import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { Divider } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -52,7 +52,7 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
         </FieldGrid>
       </CollapsibleCard>
       {result && (
-        <ScheduleSection title="First casts" caption="Iron · tap to change">
+        <PlanScheduleSection title="First casts" caption="Iron · tap to change">
           {result.casts.map((cast) => (
             <ScheduleRow
               key={cast.castNumber}
@@ -68,11 +68,11 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
               />
             </ScheduleRow>
           ))}
-        </ScheduleSection>
+        </PlanScheduleSection>
       )}
       <Notice tone="neutral" text={SUMP_NOTE} />
       {castNumber !== null && (
-        <CastSheet
+        <PlannedCastSheet
           wizard={wizard}
           castNumber={castNumber}
           timeH={selectedCast?.timeH}

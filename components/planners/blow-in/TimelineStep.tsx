@@ -3,7 +3,7 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { ChartTabs } from '@/components/planners/common/ChartTabs';
 import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
-import { ScheduleSection } from '@/components/planners/common/ScheduleSection';
+import { PlanScheduleSection } from '@/components/planners/common/PlanScheduleSection';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { TimelineList } from '@/components/planners/common/TimelineList';
 import { ListRow } from '@/components/ui/ListRow';
@@ -32,11 +32,11 @@ export function TimelineStep({ wizard }: BlowInStepProps): ReactElement {
         <NumberField {...fields.initialBlastTempC} />
       </FieldGrid>
       {result && (
-        <ScheduleSection title="Conditions" caption="Whatever the hour">
+        <PlanScheduleSection title="Conditions" caption="Whatever the hour">
           {listHoldPoints(inputs, result).map(({ title, detail }) => (
             <ListRow key={title} title={title} subtitle={detail} />
           ))}
-        </ScheduleSection>
+        </PlanScheduleSection>
       )}
       <TimelineList
         wizard={wizard}

@@ -10,8 +10,8 @@ import {
   listChargeMaterials,
 } from '@/lib/features/planners/common/describeFilling';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
+import { PlanScheduleSection } from './PlanScheduleSection';
 import { ScheduleRow, ScheduleText } from './ScheduleRow';
-import { ScheduleSection } from './ScheduleSection';
 
 function WeightRow({ name, weightText }: { name: string; weightText: string }): ReactElement {
   return (
@@ -25,7 +25,7 @@ function WeightRow({ name, weightText }: { name: string; weightText: string }): 
 /** The numbered charges of `filling`, in charging order. */
 export function ChargeSheet({ filling, basis }: { filling: Filling; basis: PlanBasis }): ReactElement {
   return (
-    <ScheduleSection title="Charge sheet" caption="Wet kg in each charge">
+    <PlanScheduleSection title="Charge sheet" caption="Wet kg in each charge">
       {listChargedLayers(filling).map((layer) => (
         <ScheduleRow key={layer.id} label={formatChargeNumbers(layer)}>
           <ScheduleText title={LAYER_LABELS[layer.id]} />
@@ -34,6 +34,6 @@ export function ChargeSheet({ filling, basis }: { filling: Filling; basis: PlanB
           ))}
         </ScheduleRow>
       ))}
-    </ScheduleSection>
+    </PlanScheduleSection>
   );
 }

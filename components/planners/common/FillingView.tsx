@@ -24,7 +24,7 @@ import {
 } from '@/lib/features/planners/common/planChecks';
 import { ChargeSheet } from './ChargeSheet';
 import { LayerSheet } from './LayerSheet';
-import { ScheduleSection } from './ScheduleSection';
+import { PlanScheduleSection } from './PlanScheduleSection';
 import { StepResults } from './StepResults';
 import type { WizardProps } from './wizard';
 
@@ -81,11 +81,11 @@ export function FillingView({
               </Card>
             </ResultGate>
           </Section>
-          <ScheduleSection title="Layers" caption="Top first · tap to change">
+          <PlanScheduleSection title="Layers" caption="Top first · tap to change">
             {[...filling.layers].reverse().map((layer) => (
               <LayerRow key={layer.id} wizard={wizard} layer={layer} onSelect={setSelectedLayerId} />
             ))}
-          </ScheduleSection>
+          </PlanScheduleSection>
           <Deferred>
             <ChargeSheet filling={filling} basis={basis} />
           </Deferred>

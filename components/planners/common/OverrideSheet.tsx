@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';

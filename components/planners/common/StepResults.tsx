@@ -6,8 +6,8 @@ import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { createFailure } from '@/lib/core/result';
+import type { Advice } from '@/lib/display/figures';
 import { describeFailure, getStepId, sortBySeverity } from '@/lib/features/planners/common/planSteps';
-import type { Advice } from '@/lib/reports/report';
 import type { WizardProps } from './wizard';
 
 interface StepResultsProps extends WizardProps {

@@ -11,8 +11,8 @@ import {
 } from '@/lib/features/planners/common/timelineEntry';
 import { OverrideSheet } from './OverrideSheet';
 import { PlanOverrideField } from './PlanOverrideField';
+import { PlanScheduleSection } from './PlanScheduleSection';
 import { ScheduleRow, ScheduleText } from './ScheduleRow';
-import { ScheduleSection } from './ScheduleSection';
 import type { WizardProps } from './wizard';
 
 interface TimelineRowProps {
@@ -55,11 +55,11 @@ function TimelineRows({ buildEntries, originAt, onSelect }: TimelineRowsProps): 
   );
   if (entries.length === 0) return null;
   return (
-    <ScheduleSection title="Hour by hour" caption="Nm³/min · tap to change">
+    <PlanScheduleSection title="Hour by hour" caption="Nm³/min · tap to change">
       {entries.map((entry) => (
         <TimelineRow key={entry.id} row={formatTimelineRow(entry, originAt)} onSelect={selectEntry} />
       ))}
-    </ScheduleSection>
+    </PlanScheduleSection>
   );
 }
 

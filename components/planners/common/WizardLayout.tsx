@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { useReportPreview } from '@/components/reports/ReportProvider';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import type { Figure } from '@/lib/display/figures';
 import { resolvePlanState } from '@/lib/features/planners/common/planState';
 import {
   getFindingsStatus,
@@ -12,7 +13,7 @@ import {
   STEP_TITLES,
   type StepId,
 } from '@/lib/features/planners/common/planSteps';
-import type { Figure, Report } from '@/lib/reports/report';
+import type { Report } from '@/lib/reports/report';
 import { OverrideList } from './OverrideList';
 import { StepProgress } from './StepProgress';
 import type { WizardProps } from './wizard';

@@ -7,7 +7,7 @@ import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { createPlan } from '@/lib/features/planners/common/createPlan';
+import { createPlan } from '@/lib/features/planners/plans/createPlan';
 import { saveRecord } from '@/lib/storage/records';
 import { PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
 import { PLAN_KINDS } from './planKinds';

@@ -6,7 +6,7 @@ import { ItemMenu } from '@/components/ui/ItemMenu';
 import { Column, Row } from '@/components/ui/Layout';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { SPACING } from '@/lib/display/tokens';
-import { duplicatePlan } from '@/lib/features/planners/common/createPlan';
+import { duplicatePlan } from '@/lib/features/planners/plans/createPlan';
 import { deleteRecord, saveRecord, type RecordList } from '@/lib/storage/records';
 import { PLANS_TABLE, type Plan } from '@/lib/storage/tables/planners/plans';
 import { PlanRow } from './PlanRow';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';

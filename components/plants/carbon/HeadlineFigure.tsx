@@ -3,7 +3,7 @@ import { AppText } from '@/components/ui/AppText';
 import { FigureView } from '@/components/ui/Figures';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
-import type { Figure } from '@/lib/reports/report';
+import type { Figure } from '@/lib/display/figures';
 
 /** The one large figure of a card, with its status at the top right. */
 export function HeadlineFigure({ status, note, ...figure }: Figure): ReactElement {

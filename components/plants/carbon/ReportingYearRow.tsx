@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
-import { CBAM_YEARS } from '@/lib/features/plants/cbam/legalFigures';
+import { CBAM_YEARS } from '@/lib/features/plants/carbon/legalFigures';
 import { ChoiceRow } from './ChoiceRow';
 import type { CarbonEditorProps } from './useCarbonEditor';
 

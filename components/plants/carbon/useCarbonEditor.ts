@@ -1,6 +1,7 @@
 import { useAutosave, type UpdateValue } from '@/components/forms/useAutosave';
 import type { CarbonPlant, FactorKey, QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 import { SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
+import { CBAM_INPUTS, getCbamDefaults, type CbamInputKey } from '@/lib/features/plants/carbon/cbamInputs';
 import { FACTOR_INPUTS } from '@/lib/features/plants/carbon/factorInputs';
 import { getQuantityInputs } from '@/lib/features/plants/carbon/quantityInputs';
 import {
@@ -9,7 +10,6 @@ import {
   type ResolvedCarbonCase,
 } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { listUsedInputs, type CarbonBoundary } from '@/lib/features/plants/carbon/usedInputs';
-import { CBAM_INPUTS, getCbamDefaults, type CbamInputKey } from '@/lib/features/plants/cbam/cbamInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
 import { saveCarbonCase, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
-import { CourseRow } from '@/components/learning/lessons/CourseRow';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
@@ -25,7 +24,13 @@ function openPlantCase(plantCase: PlantCase): void {
   router.push(`/plants/cases/${plantCase.id}`);
 }
 
-export function PlantSectionScreen({ plant }: { plant: Plant }): ReactElement {
+export function PlantSectionScreen({
+  plant,
+  courseRow,
+}: {
+  plant: Plant;
+  courseRow: ReactNode;
+}): ReactElement {
   const { title, introduction, caseName } = PLANT_CATALOG[plant];
   const writeDatabase = useDatabaseWrite();
   const query = useDatabaseQuery(['plantCases', plant], (connection) => listPlantCases(connection, plant));
@@ -65,9 +70,7 @@ export function PlantSectionScreen({ plant }: { plant: Plant }): ReactElement {
             deleteMessage="Its blend and inputs are deleted. Burdens and carbon cases keep the numbers that they took from it."
             onOpen={openPlantCase}
           >
-            <ListCard>
-              <CourseRow courseId={plant} />
-            </ListCard>
+            <ListCard>{courseRow}</ListCard>
           </CaseList>
         </Screen>
       )}

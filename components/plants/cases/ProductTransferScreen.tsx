@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
 import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
 import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
-import { NoFurnaceState } from '@/components/furnace/setup/NoFurnaceState';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';

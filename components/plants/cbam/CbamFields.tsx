@@ -11,21 +11,21 @@ import type { CarbonEditorProps } from '@/components/plants/carbon/useCarbonEdit
 import { ListCard } from '@/components/ui/Card';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { getKeys } from '@/lib/core/records';
-import type { CbamGood } from '@/lib/engine/plants/cbam/calculateCbamGoods';
-import { describeFactorSource } from '@/lib/features/plants/carbon/usedInputs';
+import type { CbamGood } from '@/lib/engine/plants/carbon/calculateCbamGoods';
 import {
   describeLegalSource,
   LEGAL_INPUTS,
   LEGAL_KEYS_BY_GOOD,
   LOCATION_INPUTS,
   SHIPMENT_DEFAULT_SOURCES,
-} from '@/lib/features/plants/cbam/cbamInputs';
+} from '@/lib/features/plants/carbon/cbamInputs';
 import {
   CBAM_COUNTRIES,
   changeCountry,
   getLegalDefaults,
   getLegalOverrides,
-} from '@/lib/features/plants/cbam/legalFigures';
+} from '@/lib/features/plants/carbon/legalFigures';
+import { describeFactorSource } from '@/lib/features/plants/carbon/usedInputs';
 import { bindInputs } from '@/lib/inputs/inputEntries';
 import { formatInputEntry } from '@/lib/reports/buildInputsSection';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';

@@ -13,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import { INTENSITY_UNIT } from '@/lib/features/plants/carbon/carbonPlants';
+import { isProvisionalYear } from '@/lib/features/plants/carbon/legalFigures';
 import { formatNumericTable } from '@/lib/features/plants/carbon/numericTable';
 import {
   buildComparisonTable,
@@ -24,7 +25,6 @@ import {
 } from '@/lib/features/plants/cbam/cbamTables';
 import { CBAM_GOODS, getCbamStatus, type CbamEvaluation } from '@/lib/features/plants/cbam/evaluateCbam';
 import { DIFFERENCE_DECIMALS, explainDifference } from '@/lib/features/plants/cbam/explainDifference';
-import { isProvisionalYear } from '@/lib/features/plants/cbam/legalFigures';
 
 type CbamResultProps = CarbonEditorProps & { evaluation: CbamEvaluation };
 

@@ -1,8 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useShareSpreadsheet } from '@/components/import/useShareSpreadsheet';
 import type { CarbonCaseProps } from '@/components/plants/carbon/CarbonCaseRoute';
 import { useCarbonEditor } from '@/components/plants/carbon/useCarbonEditor';
@@ -11,7 +11,7 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { getKeys } from '@/lib/core/records';
-import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/cbam/calculateCbamGoods';
+import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/carbon/calculateCbamGoods';
 import {
   buildWorkingPaperReport,
   buildWorkingPaperSpreadsheet,

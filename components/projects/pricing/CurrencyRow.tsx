@@ -1,19 +1,14 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactElement } from 'react';
 import { CurrencyChips } from '@/components/forms/CurrencyChips';
-import { FormScope } from '@/components/forms/FormScope';
+import { FormScope, SubmitButton } from '@/components/forms/FormScope';
 import { NumberField } from '@/components/forms/NumberField';
-import { SubmitButton } from '@/components/forms/SubmitButton';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Currency } from '@/lib/display/currencies';
-import {
-  describeExchangeRate,
-  formatMoneyUnit,
-  type CurrencyChoice,
-} from '@/lib/features/projects/pricing/pricing';
+import { formatMoneyUnit, type Currency } from '@/lib/display/currencies';
+import { describeExchangeRate, type CurrencyChoice } from '@/lib/features/projects/pricing/pricing';
 import { EXCHANGE_RATE_INPUT } from '@/lib/features/projects/pricing/pricingInputs';
 
 interface CurrencyProps {

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -21,7 +22,8 @@ import {
   type PlanLink,
 } from '@/lib/features/projects/repairs/planLinks';
 import { saveRecord } from '@/lib/storage/records';
-import { PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
+import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
+import { listPlans, PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
 import type { RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import { FurnaceChips } from './FurnaceChips';
 
@@ -137,4 +139,12 @@ export function FurnaceLinksSection(props: FurnaceLinksProps): ReactElement {
       )}
     </Section>
   );
+}
+
+/** Returns the furnaces and plans that a repair plan can link to, or undefined until they are read. */
+export function useLinkTargets(): LinkTargets | undefined {
+  return useDatabaseQuery(['repairLinkTargets'], async (connection) => ({
+    furnaces: (await listFurnaces(connection)).records,
+    plans: (await listPlans(connection)).records,
+  })).data;
 }

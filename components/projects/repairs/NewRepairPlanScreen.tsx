@@ -16,7 +16,7 @@ import { REPAIR_UNITS, SCOPE_LABELS } from '@/lib/features/projects/repairs/repa
 import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
 import { saveRepairPlan, type RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import { FurnaceChips } from './FurnaceChips';
-import { useLinkTargets } from './useLinkTargets';
+import { useLinkTargets } from './FurnaceLinksSection';
 
 const UNIT_CHOICES = getKeys(REPAIR_UNITS).map((unit) => ({
   value: unit,

@@ -6,7 +6,7 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { useAutosave } from '@/components/forms/useAutosave';
 import { CurrencyRow } from '@/components/projects/pricing/CurrencyRow';
 import { PriceCard } from '@/components/projects/pricing/PriceCard';
-import { ScheduleSection } from '@/components/projects/schedule/ScheduleSection';
+import { TaskScheduleSection } from '@/components/projects/schedule/TaskScheduleSection';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
@@ -32,10 +32,9 @@ import {
   saveRepairPlan,
   type RepairPlan,
 } from '@/lib/storage/tables/projects/repairPlans';
-import { FurnaceLinksSection } from './FurnaceLinksSection';
+import { FurnaceLinksSection, useLinkTargets } from './FurnaceLinksSection';
 import { RepairDateFields } from './RepairDateFields';
 import { RepairResults } from './RepairResults';
-import { useLinkTargets } from './useLinkTargets';
 
 type ViewId = 'schedule' | 'costs' | 'links';
 
@@ -82,7 +81,7 @@ function RepairPlanEditor({ storedPlan }: { storedPlan: RepairPlan }): ReactElem
       {viewId === 'schedule' && (
         <>
           {schedule && <RepairDateFields schedule={schedule} updatePlan={updatePlan} />}
-          <ScheduleSection
+          <TaskScheduleSection
             editor={{
               source: evaluation.scheduleSource,
               schedule: evaluation.schedule,

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { FormScope } from '@/components/forms/FormScope';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { FormScope, SubmitButton } from '@/components/forms/FormScope';
 import { NameField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/Choices';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { SubmitButton } from '@/components/forms/FormScope';
 import { TextField } from '@/components/forms/TextField';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Screen } from '@/components/ui/Screen';

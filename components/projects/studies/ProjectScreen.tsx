@@ -8,7 +8,7 @@ import type { Choice } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TabStrip } from '@/components/ui/TabStrip';
-import { NO_RESULT_FIGURE } from '@/lib/display/noResultFigure';
+import { NO_RESULT_FIGURE } from '@/lib/display/figures';
 import { buildProjectReport } from '@/lib/features/projects/studies/buildProjectReport';
 import { evaluateProject } from '@/lib/features/projects/studies/evaluateProject';
 import { describeCapacity, listSummaryFigures } from '@/lib/features/projects/studies/studyFigures';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { ResultFooter } from '@/components/forms/ResultFooter';
-import { ScheduleSection } from '@/components/projects/schedule/ScheduleSection';
+import { TaskScheduleSection } from '@/components/projects/schedule/TaskScheduleSection';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { formatIsoDate, getScheduleDate } from '@/lib/features/projects/schedule/scheduleDates';
@@ -25,7 +25,7 @@ export function ScheduleTab({ study, updateProject }: StudyEditor): ReactElement
         value={getScheduleDate(study.project.startDate, 0)}
         onChange={(date) => updateProject((current) => ({ ...current, startDate: formatIsoDate(date) }))}
       />
-      <ScheduleSection
+      <TaskScheduleSection
         editor={{
           source: study.scheduleSource,
           schedule: study.schedule,

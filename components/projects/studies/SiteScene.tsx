@@ -1,4 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
+import { InstancedSolidMeshes } from '@/components/viewport/SolidMesh';
 import type { SiteLayout, SitePlot } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import {
@@ -6,18 +7,17 @@ import {
   buildOutlineGeometry,
   buildPlotGeometry,
 } from '@/lib/scenes/projects/studies/buildSiteGeometry';
-import { PartMeshes } from './PartMeshes';
 
 function GroundMeshes({ layout }: { layout: SiteLayout }): ReactElement {
-  return <PartMeshes meshes={buildGroundGeometry(layout)} />;
+  return <InstancedSolidMeshes meshes={buildGroundGeometry(layout)} />;
 }
 
 function PlotMeshes({ layout, plot }: { layout: SiteLayout; plot: SitePlot }): ReactElement {
-  return <PartMeshes meshes={buildPlotGeometry(layout, plot)} />;
+  return <InstancedSolidMeshes meshes={buildPlotGeometry(layout, plot)} />;
 }
 
 function OutlineMeshes({ layout, plot }: { layout: SiteLayout; plot: SitePlot }): ReactElement {
-  return <PartMeshes meshes={buildOutlineGeometry(layout, plot)} />;
+  return <InstancedSolidMeshes meshes={buildOutlineGeometry(layout, plot)} />;
 }
 
 interface SiteSceneProps {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { useQueuedRequest } from '@/components/system/requests/useQueuedRequests';
+import { useQueuedRequest } from '@/components/system/requests/requestHooks';
 import { Notice } from '@/components/ui/Notice';
 import { BACKUP_REQUEST_ID } from '@/lib/features/system/backup/createBackup';
 import { useBackupMeta } from './backupQueries';

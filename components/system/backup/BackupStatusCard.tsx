@@ -1,7 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
-import { useQueuedRequest } from '@/components/system/requests/useQueuedRequests';
+import { useQueuedRequest } from '@/components/system/requests/requestHooks';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/components/ui/ServicesContext';
 import { createBackupFile } from '@/lib/features/system/backup/createBackup';
-import { createFileName } from '@/lib/reports/createFileName';
+import { createFileName } from '@/lib/reports/report';
 import { useBackupAction } from './useBackupAction';
 
 export function ExportBackupRow(): ReactElement {

@@ -1,5 +1,5 @@
 import { useDatabase } from '@/components/storage/DatabaseProvider';
-import { useApi } from '@/components/system/requests/useApi';
+import { useApi } from '@/components/system/requests/requestHooks';
 import { useServices } from '@/components/ui/ServicesContext';
 import type { BackupContext } from '@/lib/features/system/backup/backupContext';
 

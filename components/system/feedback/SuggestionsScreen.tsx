@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { useQueuedRequest } from '@/components/system/requests/useQueuedRequests';
+import { useQueuedRequest } from '@/components/system/requests/requestHooks';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ThemeContext } from '@/components/ui/theme';
-import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
+import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
 import { buildPremiumDrawing } from '@/lib/features/system/premium/buildPremiumDrawing';
 
 interface PremiumHeroProps {

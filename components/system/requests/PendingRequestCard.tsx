@@ -16,8 +16,8 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { SPACING } from '@/lib/display/tokens';
 import { describePayload, getRequestStatus } from '@/lib/features/system/requests/describeRequest';
-import { discardRequest } from '@/lib/features/system/requests/queuedRequests';
 import { enqueueRequest, type QueuedRequest } from '@/lib/storage/tables/system/requestQueue';
+import { discardRequest } from '@/lib/storage/tables/system/suggestions';
 
 const KIND_ICONS = {
   backup: CloudUpload,

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { PendingRequestCard } from './PendingRequestCard';
-import { useQueuedRequests } from './useQueuedRequests';
+import { useQueuedRequests } from './requestHooks';
 
 const TITLE = 'Waiting to send';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { getRequestStatus } from '@/lib/features/system/requests/describeRequest';
-import { useQueuedRequests } from './useQueuedRequests';
+import { useQueuedRequests } from './requestHooks';
 
 interface SubmissionResultProps {
   requestId: string;

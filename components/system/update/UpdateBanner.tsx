@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { useApi } from '@/components/system/requests/useApi';
+import { useApi } from '@/components/system/requests/requestHooks';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';

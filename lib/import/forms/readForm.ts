@@ -7,7 +7,9 @@ import {
   type ReadingChoices,
   type SourceColumn,
 } from '@/lib/import/columnMapping';
+import type { FormChange } from '@/lib/import/importTarget';
 import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
+import type { RowSelection } from '@/lib/import/preview';
 import { readColumn, type Reading } from '@/lib/import/readColumn';
 import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
@@ -105,4 +107,13 @@ export function readForm(
     return { id: field.key, field, reading: result.readings[0], sourceText };
   });
   return { columns, questions: [...valueQuestions, ...questions], rows };
+}
+
+/** Returns the values of the selected rows. A blank clears an input only if the user selects it. */
+export function listSelectedValues(rows: readonly FormRow[], selection: RowSelection = {}): FormChange[] {
+  return rows.flatMap(({ id, field, reading }) =>
+    reading.kind === 'value' && (selection[id] ?? reading.value !== null)
+      ? { binding: field, value: reading.value }
+      : [],
+  );
 }

@@ -1,9 +1,9 @@
+import type { Advice } from '@/lib/display/figures';
 import { formatCount } from '@/lib/display/formatNumber';
 import type { BlendMaterial, BlendTarget } from '@/lib/import/importTarget';
 import { buildPreviewValue, listReadingFindings, type PreviewValue } from '@/lib/import/preview';
 import type { Reading } from '@/lib/import/readColumn';
 import type { InputDefinition, InputValues } from '@/lib/inputs/inputDefinition';
-import type { Advice } from '@/lib/reports/report';
 import { matchMaterials, normalizeName } from './matchMaterials';
 import type { ImportedMaterial } from './readMaterials';
 

@@ -1,7 +1,7 @@
 import { buildRecord, getKeys } from '@/lib/core/records';
+import type { Advice, Figure } from '@/lib/display/figures';
 import type { BlendMaterial, BlendTarget, MaterialSchema } from '@/lib/import/importTarget';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
-import type { Advice, Figure } from '@/lib/reports/report';
 
 export type BlendRecord<Key extends string> = { id: string; name: string; type?: string } & InputValues<Key>;
 

@@ -1,5 +1,5 @@
+import type { Advice } from '@/lib/display/figures';
 import { isEmptyRow, type CellRow } from '@/lib/import/cells';
-import type { Advice } from '@/lib/reports/report';
 import type { ScannedRow } from './findTableRegions';
 
 /** Returns a function that reports a row whose cells may have shifted, as after an unquoted "46,000". */

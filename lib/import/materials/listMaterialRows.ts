@@ -1,9 +1,9 @@
+import type { Advice } from '@/lib/display/figures';
 import { formatCount } from '@/lib/display/formatNumber';
 import { getCellText, UNDECODED_CHARACTER, UNDECODED_TEXT_ADVICE } from '@/lib/import/cells';
 import type { MaterialTypeOption } from '@/lib/import/importTarget';
 import { matchesWords, normalizeWords, WORD_PATTERNS } from '@/lib/import/wordPatterns';
 import { MAX_NAME_LENGTH } from '@/lib/inputs/names';
-import type { Advice } from '@/lib/reports/report';
 import type { TableColumns } from './buildColumns';
 import type { TypeFinder } from './createTypeFinder';
 import type { ScannedRow } from './findTableRegions';

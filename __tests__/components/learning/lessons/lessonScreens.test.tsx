@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestFurnace, pressButton, renderApp } from '@/__tests__/support/renderApp';
-import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { findLesson } from '@/lib/features/learning/lessons/courses';
 import { readFurnaceSelection } from '@/lib/storage/tables/furnace/furnaces';
 

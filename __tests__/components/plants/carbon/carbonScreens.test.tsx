@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FOUR_PLANT_ROUTE, resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
 import { createTestFurnace, fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
-import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { deriveLinkedValues } from '@/lib/features/plants/carbon/linkedValues';
 import { saveCarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 

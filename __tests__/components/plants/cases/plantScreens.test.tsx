@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestFurnace, fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
-import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createPlantCase } from '@/lib/features/plants/cases/createPlantCase';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { listRecipes } from '@/lib/storage/tables/furnace/recipes';

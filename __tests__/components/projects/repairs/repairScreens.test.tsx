@@ -8,7 +8,7 @@ import {
   renderApp,
 } from '@/__tests__/support/renderApp';
 import { seedPremium } from '@/__tests__/support/seedPremium';
-import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { listPlans } from '@/lib/storage/tables/planners/plans';
 import { saveRepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 

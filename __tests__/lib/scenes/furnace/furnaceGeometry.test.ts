@@ -4,11 +4,11 @@ import { listScenarioLabels } from '@/lib/features/furnace/interior/interiorCame
 import { createLayerCounter } from '@/lib/scenes/furnace/charging/buildBurdenSection';
 import { createChuteStream } from '@/lib/scenes/furnace/charging/buildDistributor';
 import { getChargeProgress, getStockState } from '@/lib/scenes/furnace/charging/chargingSequence';
+import { createOreMask } from '@/lib/scenes/furnace/charging/textures';
 import { listTuyereAzimuths } from '@/lib/scenes/furnace/interior/buildBlastSystem';
 import { buildInterior } from '@/lib/scenes/furnace/interior/buildInterior';
 import { createInteriorLayout } from '@/lib/scenes/furnace/interior/interiorLayout';
 import { SCENARIO_IDS } from '@/lib/scenes/furnace/interior/scenarioLayout';
-import { createOreMask } from '@/lib/scenes/textures';
 
 const SAMPLE_TIMES_S = [0, 0.7, 3.3, 6.4, 100];
 

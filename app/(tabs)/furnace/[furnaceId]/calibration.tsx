@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CalibrationScreen } from '@/components/furnace/heat-balance/CalibrationScreen';
+import { CalibrationScreen } from '@/components/furnace/periods/CalibrationScreen';
 import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
 
 export default function CalibrationRoute(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MatrixRoute } from '@/components/furnace/charging/MatrixRoute';
-import { InteriorScreen } from '@/components/furnace/interior/InteriorScreen';
+import { LiveInteriorScreen } from '@/components/operations/hearth/LiveInteriorScreen';
 
 export default function InteriorRoute(): ReactElement {
-  return <MatrixRoute title="Furnace interior" screen={InteriorScreen} />;
+  return <MatrixRoute title="Furnace interior" screen={LiveInteriorScreen} />;
 }

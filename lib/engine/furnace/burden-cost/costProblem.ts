@@ -34,7 +34,7 @@ export interface CostProblem {
 
 /** What a weight of one material adds to the charge. Every field is proportional to that weight. */
 export interface Contribution {
-  hotMetalT: number;
+  hmPerChargeT: number;
   slagOxidesKg: SlagOxides;
   slagKg: number;
   /** Its own carbon, less the carbon in the coke that its slag, carbonate and metal account for. */
@@ -49,7 +49,7 @@ export function calculateContributions(
   const cokeCarbonPct =
     sumBy(cokes, (coke) => calculateDryMass(coke) * coke.c) / sumBy(cokes, calculateDryMass);
   return materials.map((material) => {
-    const { hotMetalT, slagOxidesKg } = calculateChargeProducts({ ...burden, materials: [material] });
+    const { hmPerChargeT, slagOxidesKg } = calculateChargeProducts({ ...burden, materials: [material] });
     const dryKg = calculateDryMass(material);
     const slagKg = (sumOxides(slagOxidesKg) * 100) / (100 - burden.otherSlagPct);
     const causeKg: Record<BurdenCause, number> = {
@@ -62,7 +62,7 @@ export function calculateContributions(
       (cause) => (cokeCoefficients[cause] * causeKg[cause]) / CAUSE_STEPS[cause],
     );
     return {
-      hotMetalT,
+      hmPerChargeT,
       slagOxidesKg,
       slagKg,
       netCarbonKg: (dryKg * material.c - cokeKg * cokeCarbonPct) / 100,

@@ -84,10 +84,10 @@ function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearMode
     ['cokeTotal', equalTo(0)],
   ];
   const columns = new Map<Unknown, Column>([['cokeTotal', [['cokeTotal', -1]]]]);
-  contributions.forEach(({ hotMetalT, netCarbonKg }, index) =>
+  contributions.forEach(({ hmPerChargeT, netCarbonKg }, index) =>
     columns.set(index, [
-      ['hotMetal', hotMetalT],
-      ['netCarbon', (netCarbonKg - netCarbonKgPerThm * hotMetalT) / KG_PER_TONNE],
+      ['hotMetal', hmPerChargeT],
+      ['netCarbon', (netCarbonKg - netCarbonKgPerThm * hmPerChargeT) / KG_PER_TONNE],
       ['oreTotal', isOreType(candidates[index].type) ? 1 : 0],
       ['cokeTotal', candidates[index].type === 'coke' ? 1 : 0],
     ]),
@@ -101,7 +101,12 @@ function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearMode
     }
     rows.push([rowIndex, lessEq(-constantExcess)]);
   });
-  return { constraints, rows, columns, hotMetalYields: contributions.map(({ hotMetalT }) => hotMetalT) };
+  return {
+    constraints,
+    rows,
+    columns,
+    hotMetalYields: contributions.map(({ hmPerChargeT }) => hmPerChargeT),
+  };
 }
 
 /** Returns null when infeasible. A column with a null key is a slack. */
@@ -191,13 +196,16 @@ function findRelaxations(model: LinearModel): LimitRelaxation[] {
 export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, LimitRelaxation[]> {
   const { burden, candidates } = problem;
   const current = calculateContributions(problem, burden.materials);
-  const hotMetalT = sumBy(current, (contribution) => contribution.hotMetalT);
-  const model = buildModel(problem, sumBy(current, (contribution) => contribution.netCarbonKg) / hotMetalT);
+  const hmPerChargeT = sumBy(current, (contribution) => contribution.hmPerChargeT);
+  const model = buildModel(
+    problem,
+    sumBy(current, (contribution) => contribution.netCarbonKg) / hmPerChargeT,
+  );
   const currentCost = sumBy(candidates, ({ pricePerT, chargeKg }) => (pricePerT * chargeKg) / KG_PER_TONNE);
 
-  const weights = minimizeCost(model, problem, currentCost / hotMetalT);
+  const weights = minimizeCost(model, problem, currentCost / hmPerChargeT);
   if (!weights) return createFailure(findRelaxations(model));
-  const oreKg = (KG_PER_TONNE * hotMetalT) / sumWeighted(model.hotMetalYields, weights);
+  const oreKg = (KG_PER_TONNE * hmPerChargeT) / sumWeighted(model.hotMetalYields, weights);
   return createSuccess({
     chargeKg: Object.fromEntries(candidates.map(({ id }, index) => [id, (weights.get(index) ?? 0) * oreKg])),
     bindingLimits: model.constraints

@@ -28,7 +28,7 @@ const SLAG_TERMS: Record<SlagQuantity, (contribution: Contribution) => Omit<Rati
   b2: ({ slagOxidesKg }) => ({ numerator: slagOxidesKg.cao, denominator: slagOxidesKg.sio2 }),
   al2o3: ({ slagOxidesKg, slagKg }) => ({ numerator: 100 * slagOxidesKg.al2o3, denominator: slagKg }),
   mgo: ({ slagOxidesKg, slagKg }) => ({ numerator: 100 * slagOxidesKg.mgo, denominator: slagKg }),
-  slagRate: ({ slagKg, hotMetalT }) => ({ numerator: slagKg, denominator: hotMetalT }),
+  slagRate: ({ slagKg, hmPerChargeT }) => ({ numerator: slagKg, denominator: hmPerChargeT }),
 };
 
 /** Omits a limit that no charge can break. Dividing by a total keeps each share at two terms. */

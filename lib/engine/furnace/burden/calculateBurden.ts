@@ -39,7 +39,7 @@ export interface BurdenInputs {
 }
 
 export interface ChargeProducts {
-  hotMetalT: number;
+  hmPerChargeT: number;
   slagOxidesKg: SlagOxides;
 }
 
@@ -72,14 +72,15 @@ export function calculateChargeProducts(inputs: BurdenInputs): ChargeProducts {
 
   const recovery = inputs.feRecoveryPct / 100;
   const feKgPerThm = (KG_PER_TONNE * inputs.hotMetalFePct) / 100;
-  const hotMetalT = (recovery * getChargedKg('fe')) / (feKgPerThm - recovery * getCoalLessDustKgPerThm('fe'));
+  const hmPerChargeT =
+    (recovery * getChargedKg('fe')) / (feKgPerThm - recovery * getCoalLessDustKgPerThm('fe'));
 
   const netOxidesKg = buildRecord(
     SLAG_OXIDES,
-    (oxide) => getChargedKg(oxide) + hotMetalT * getCoalLessDustKgPerThm(oxide),
+    (oxide) => getChargedKg(oxide) + hmPerChargeT * getCoalLessDustKgPerThm(oxide),
   );
-  const reducedSio2Kg = (SIO2_PER_SI * hotMetalT * KG_PER_TONNE * inputs.hotMetalSiPct) / 100;
-  return { hotMetalT, slagOxidesKg: { ...netOxidesKg, sio2: netOxidesKg.sio2 - reducedSio2Kg } };
+  const reducedSio2Kg = (SIO2_PER_SI * hmPerChargeT * KG_PER_TONNE * inputs.hotMetalSiPct) / 100;
+  return { hmPerChargeT, slagOxidesKg: { ...netOxidesKg, sio2: netOxidesKg.sio2 - reducedSio2Kg } };
 }
 
 /** Returns the mass balance of one charge, per charge and per tonne of hot metal. */
@@ -89,20 +90,20 @@ export function calculateBurden(inputs: BurdenInputs): Result<BurdenResult, Burd
   );
   if (!hasIronBearingMaterial) return createFailure('noIronBearingMaterial');
 
-  const { hotMetalT, slagOxidesKg } = calculateChargeProducts(inputs);
+  const { hmPerChargeT, slagOxidesKg } = calculateChargeProducts(inputs);
   if (slagOxidesKg.sio2 <= 0) return createFailure('siliconExceedsSilica');
   if (SLAG_OXIDES.some((oxide) => slagOxidesKg[oxide] < 0)) return createFailure('dustExceedsCharge');
 
   const getRateKgPerThm = (isIncluded: (type: MaterialType) => boolean): number =>
     sumBy(inputs.materials, (material) => (isIncluded(material.type) ? calculateDryMass(material) : 0)) /
-    hotMetalT;
+    hmPerChargeT;
   const mainOxidesPct = 100 - inputs.otherSlagPct;
   const slagPerChargeKg = (sumOxides(slagOxidesKg) * 100) / mainOxidesPct;
   const cokeKgPerThm = getRateKgPerThm((type) => type === 'coke');
   return createSuccess({
-    hmPerChargeT: hotMetalT,
+    hmPerChargeT,
     slagPerChargeKg,
-    slagKgPerThm: slagPerChargeKg / hotMetalT,
+    slagKgPerThm: slagPerChargeKg / hmPerChargeT,
     oreKgPerThm: getRateKgPerThm(isOreType),
     fluxKgPerThm: getRateKgPerThm(isFluxType),
     cokeKgPerThm,

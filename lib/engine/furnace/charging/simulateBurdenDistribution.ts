@@ -1,6 +1,5 @@
-import { convertToRadians } from '@/lib/core/angles';
 import { sumBy } from '@/lib/core/arithmetic';
-import { calculateCircleArea } from '@/lib/core/geometry';
+import { calculateCircleArea, convertToRadians } from '@/lib/core/geometry';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { Batch, Batches, BatchMaterial } from './batches';
 import { listRingLandings, type FurnaceTop, type RingLanding } from './ringLandings';

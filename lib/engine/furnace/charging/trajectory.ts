@@ -1,4 +1,4 @@
-import { convertToRadians } from '@/lib/core/angles';
+import { convertToRadians } from '@/lib/core/geometry';
 
 const GRAVITY_M_PER_S2 = 9.81;
 /** The slope of a large bell, 53° from horizontal. Evidence level: practice. */

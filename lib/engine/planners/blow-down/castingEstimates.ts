@@ -1,7 +1,7 @@
 import { clampValue, roundToDecimals } from '@/lib/core/arithmetic';
 import { HOURS_PER_DAY, KG_PER_TONNE, MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
-import { calculateMinIronFlow } from '@/lib/engine/operations/hearth/estimateCastingPractice';
+import { calculateMinIronFlow } from '@/lib/engine/furnace/setup/estimateCastingPractice';
 import { HEARTH_AMBER_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
 import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';

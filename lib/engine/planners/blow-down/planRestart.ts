@@ -1,5 +1,4 @@
-import { interpolateLinear, interpolateTable } from '@/lib/core/interpolation';
-import { invertTable } from '@/lib/core/invertTable';
+import { interpolateLinear, interpolateTable, invertTable } from '@/lib/core/interpolation';
 import type { Overridable } from '@/lib/core/overridable';
 import { resolveOverride } from '@/lib/engine/planners/common/overrides';
 import type { BlowDownInputs } from './blowDownInputs';

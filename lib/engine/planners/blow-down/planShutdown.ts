@@ -1,6 +1,5 @@
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/core/constants';
-import { interpolateTable } from '@/lib/core/interpolation';
-import { invertTable } from '@/lib/core/invertTable';
+import { interpolateTable, invertTable } from '@/lib/core/interpolation';
 import type { Overridable } from '@/lib/core/overridable';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { resolveOverride } from '@/lib/engine/planners/common/overrides';

@@ -1,5 +1,4 @@
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
-import { invertTable } from '@/lib/core/invertTable';
+import { interpolateTable, invertTable, type InterpolationTable } from '@/lib/core/interpolation';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import {
   calculateInnerHeight,

@@ -49,8 +49,8 @@ function estimateFirstSilicon(cokeRatio: number): number {
  * Returns 1,380 °C for a typical new filling, more with more coke and hotter blast, and less after a
  * stop. The slopes are assumptions that keep each start type inside its usual range.
  */
-function estimateFirstTemperature(cokeRatio: number, blastTempC: number, stopDays: number): number {
-  const tempC = 1380 + 25 * (cokeRatio - 2.4) + 0.1 * (blastTempC - 750) - 15 * Math.log1p(stopDays);
+function estimateFirstTemperature(cokeRatio: number, blastTemperatureC: number, stopDays: number): number {
+  const tempC = 1380 + 25 * (cokeRatio - 2.4) + 0.1 * (blastTemperatureC - 750) - 15 * Math.log1p(stopDays);
   return clampValue(tempC, 1250, 1450);
 }
 
@@ -92,7 +92,7 @@ export function calculateBlowInPlan(inputs: BlowInInputs): Result<BlowInResult, 
   const firstTempC = resolveOverride(
     overrides,
     { quantity: 'firstTempC', target: null },
-    estimateFirstTemperature(cokeRatio, hours[Math.floor(firstCastH)].blastTempC.value, stopDays),
+    estimateFirstTemperature(cokeRatio, hours[Math.floor(firstCastH)].blastTemperatureC.value, stopDays),
   );
   const firstIron = { siPct: firstSiPct.value, tempC: firstTempC.value };
   return createSuccess({

@@ -1,6 +1,5 @@
 import { MINUTES_PER_HOUR } from '@/lib/core/constants';
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
-import { invertTable } from '@/lib/core/invertTable';
+import { interpolateTable, invertTable, type InterpolationTable } from '@/lib/core/interpolation';
 
 interface PlannedBlowIn {
   /** Indexed by hour. */

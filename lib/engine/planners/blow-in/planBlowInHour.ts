@@ -6,7 +6,7 @@ import type { BlowInInputs } from './blowInInputs';
 export interface BlowInHour {
   hour: number;
   blastNm3min: Overridable;
-  blastTempC: Overridable;
+  blastTemperatureC: Overridable;
   openTuyereCount: Overridable;
   /** The most blast that the open tuyeres take. */
   tuyereLimitNm3min: number;
@@ -53,17 +53,17 @@ export function planBlowInHour(
   );
 
   const tempRiseC = casts.totalCount > 0 ? values.blastTempRiseCPerH : 0;
-  const blastTempC = resolveOverride(
+  const blastTemperatureC = resolveOverride(
     overrides,
     { quantity: 'blastTempC', target: hour },
     previous
-      ? raiseValue(previous.blastTempC.value, tempRiseC, values.maxBlastTempC)
+      ? raiseValue(previous.blastTemperatureC.value, tempRiseC, values.maxBlastTempC)
       : values.initialBlastTempC,
   );
   return {
     hour,
     blastNm3min,
-    blastTempC,
+    blastTemperatureC,
     openTuyereCount,
     tuyereLimitNm3min,
     rampBlastNm3min: blastNm3min.value > 0 ? blastNm3min.value : previousRampNm3min,

@@ -1,6 +1,5 @@
 import { clampValue } from '@/lib/core/arithmetic';
-import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
-import { invertTable } from '@/lib/core/invertTable';
+import { interpolateTable, invertTable, type InterpolationTable } from '@/lib/core/interpolation';
 import type { Overridable } from '@/lib/core/overridable';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { HEARTH_AMBER_FRACTION } from '@/lib/engine/operations/hearth/liquidHeight';

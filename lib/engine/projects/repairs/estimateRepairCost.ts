@@ -1,11 +1,9 @@
+import { SCALED_COST_RANGE } from '@/lib/engine/projects/pricing/costRange';
 import { FACILITY_REFERENCES, SCALING_EXPONENTS } from '@/lib/engine/projects/studies/facilityReferences';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 
 export const REPAIR_SCOPES = ['repair', 'revamp', 'rebuild'] as const;
 export type RepairScope = (typeof REPAIR_SCOPES)[number];
-
-/** The accuracy of an estimate that is scaled from reference plants. */
-export const SCALED_COST_RANGE = { costLowPct: 30, costHighPct: 50 };
 
 // Evidence level: practice.
 const FURNACE_USD_PER_ANNUAL_T = { repair: [3, 10], revamp: [15, 60], rebuild: [50, 110] };

@@ -1,5 +1,5 @@
 import { sumBy } from '@/lib/core/arithmetic';
-import { THOUSAND } from '@/lib/engine/projects/studies/units';
+import { THOUSAND } from '@/lib/core/constants';
 
 /** Two repairs with published plans overran by 45 and 70 %. */
 export const OUTAGE_RANGE_FACTORS = { low: 0.85, high: 1.7 };

@@ -1,5 +1,12 @@
 import { sumBy } from '@/lib/core/arithmetic';
-import { DAYS_PER_YEAR, HOURS_PER_DAY, HOURS_PER_YEAR, MINUTES_PER_HOUR } from '@/lib/core/constants';
+import {
+  DAYS_PER_YEAR,
+  HOURS_PER_DAY,
+  HOURS_PER_YEAR,
+  MILLION,
+  MINUTES_PER_HOUR,
+  THOUSAND,
+} from '@/lib/core/constants';
 import {
   calculateGrateArea,
   calculateOvenCount,
@@ -8,7 +15,6 @@ import {
 import { FURNACE_COKE_PCT, type MaterialFlow } from './calculateMaterialFlow';
 import { FLOW_KEYS, INTERMEDIATES, type ProjectInputs } from './projectInputs';
 import { sizeFacility, type SizedFacility } from './sizeFacility';
-import { MILLION, THOUSAND } from './units';
 
 const TOP_GAS_MJ_PER_NM3 = 3.3;
 const MJ_PER_MWH = 3600;

@@ -1,9 +1,8 @@
-import { HOURS_PER_YEAR } from '@/lib/core/constants';
+import { HOURS_PER_YEAR, MILLION, THOUSAND } from '@/lib/core/constants';
 import { applyOverride, type Overridable } from '@/lib/core/overridable';
 import { FACILITY_REFERENCES } from './facilityReferences';
 import type { FacilityType } from './facilityTypes';
 import type { ProjectInputs } from './projectInputs';
-import { MILLION, THOUSAND } from './units';
 
 /** The largest usual unit, and the step that sizes are rounded up to. Evidence level: practice. */
 export const UNIT_SIZES: Record<FacilityType, { max: number; step: number }> = {

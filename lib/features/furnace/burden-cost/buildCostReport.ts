@@ -1,12 +1,11 @@
 import { formatEnteredNumber, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import { BAND_DEFAULTS, BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { buildResultChangeTable, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
 import { buildWeightChangeTable } from '@/lib/features/furnace/recipes/weightChanges';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import { listShareChanges } from './buildShareChart';

@@ -1,6 +1,6 @@
+import type { Advice } from '@/lib/display/figures';
 import { appendUnit } from '@/lib/display/formatNumber';
 import { classifyRangeCheck, describeRangeCheck } from '@/lib/display/rangeCheck';
-import type { Advice } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { calculateSavingPerThm } from './costFigures';
 import { describeExclusions } from './describeLimits';

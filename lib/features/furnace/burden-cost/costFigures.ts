@@ -1,11 +1,9 @@
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import type { Drawing } from '@/lib/charts/drawing';
 import { roundToDecimals } from '@/lib/core/arithmetic';
-import { MONEY_UNIT_AMOUNTS, type Currency, type MoneyUnit } from '@/lib/display/currencies';
+import { formatMoneyUnit, MONEY_UNIT_AMOUNTS, type Currency, type MoneyUnit } from '@/lib/display/currencies';
+import { NO_RESULT_FIGURE, type Figure } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
-import { NO_RESULT_FIGURE } from '@/lib/display/noResultFigure';
-import { formatMoneyUnit } from '@/lib/features/projects/pricing/pricing';
-import type { Figure } from '@/lib/reports/report';
 import type { BurdenCost } from './burdenCost';
 import type { CostProposal } from './proposeLeastCost';
 

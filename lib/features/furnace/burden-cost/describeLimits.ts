@@ -1,8 +1,8 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import type { TableData } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { LimitRelaxation } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
 import type { BurdenLimit, SlagQuantity } from '@/lib/engine/furnace/burden-cost/ratioConstraints';
-import type { TableData } from '@/lib/reports/report';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { isCandidate, type NamedCandidate } from './resolveCostProblem';
 

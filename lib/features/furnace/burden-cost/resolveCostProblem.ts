@@ -7,7 +7,7 @@ import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBur
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { CostInputKey, CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';

@@ -1,5 +1,5 @@
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { Burden } from '@/lib/storage/tables/furnace/burdens';
 import burdenDefaults from './burdenDefaults.json';
 

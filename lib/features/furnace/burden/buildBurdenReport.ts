@@ -1,11 +1,10 @@
 import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { ANALYSIS_KEYS, calculateDryMass } from '@/lib/engine/furnace/burden/materials';
 import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
 import { BAND_DEFAULTS, BAND_INPUTS } from './bandInputs';
@@ -17,14 +16,14 @@ import type { BurdenEvaluation } from './evaluateBurden';
 import { MATERIAL_INPUTS } from './materialInputs';
 import { getBurdenDefaults, resolveMaterial } from './resolveBurdenInputs';
 
-function buildChargeSection({ furnace, materials }: FurnaceBurden, hotMetalT: number): ReportSection {
+function buildChargeSection({ furnace, materials }: FurnaceBurden, hmPerChargeT: number): ReportSection {
   const rows = materials
     .filter((material) => material.isCharged)
     .map((material) => {
       const resolved = resolveMaterial(material, furnace);
       const formatCell = (key: MaterialInputKey): string =>
         (material[key] === null ? '*' : '') + formatNumber(resolved[key], MATERIAL_INPUTS[key].decimals);
-      const dryRate = formatNumber(calculateDryMass(resolved) / hotMetalT, 0);
+      const dryRate = formatNumber(calculateDryMass(resolved) / hmPerChargeT, 0);
       return [
         material.name,
         formatCell('chargeKg'),

@@ -1,7 +1,7 @@
 import { getKeys } from '@/lib/core/records';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { classifyRangeCheck } from '@/lib/display/rangeCheck';
-import type { Advice } from '@/lib/reports/report';
 import type { BurdenEvaluation } from './evaluateBurden';
 import type { SlagChecks } from './slagChecks';
 

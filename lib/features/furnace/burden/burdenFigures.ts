@@ -1,9 +1,9 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
+import type { Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
-import type { Figure, TableData } from '@/lib/reports/report';
 import type { BurdenEvaluation } from './evaluateBurden';
 import type { SlagChecks } from './slagChecks';
 

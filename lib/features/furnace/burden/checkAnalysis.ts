@@ -1,8 +1,8 @@
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
 import { MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { ANALYSIS_KEYS, type Analysis } from '@/lib/engine/furnace/burden/materials';
-import type { Advice } from '@/lib/reports/report';
 
 const MAX_TOTAL_PCT = 100;
 const MAX_TOTAL_WITH_FEO_PCT = 101.5;

@@ -2,7 +2,7 @@ import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { createId } from '@/lib/storage/createId';
 import { burdenSchema, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import { materialSchema, type Material } from '@/lib/storage/tables/furnace/materials';
+import { MATERIAL_INPUT_KEYS, materialSchema, type Material } from '@/lib/storage/tables/furnace/materials';
 import { MATERIAL_TYPE_LABELS } from './materialInputs';
 
 const STARTING_MATERIAL_TYPES = [
@@ -34,4 +34,10 @@ export function createStartingBurden(furnace: Furnace): FurnaceBurden {
     isCharged: type !== 'limestone',
   }));
   return { furnace, burden: burdenSchema.parse({ id: furnace.id, furnaceId: furnace.id }), materials };
+}
+
+/** Returns whether no weight, material analysis or slag analysis has been entered or confirmed. */
+export function isDefaultBurden({ burden, materials }: FurnaceBurden): boolean {
+  const materialValues = materials.flatMap((material) => MATERIAL_INPUT_KEYS.map((key) => material[key]));
+  return [...materialValues, ...Object.values(burden.overrides)].every((value) => value === null);
 }

@@ -1,10 +1,10 @@
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { ANALYSIS_KEYS, isFluxType } from '@/lib/engine/furnace/burden/materials';
 import type { BlendTarget } from '@/lib/import/importTarget';
 import { createBlendTarget } from '@/lib/import/materials/createBlendTarget';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import { describeRange } from '@/lib/inputs/validateInput';
-import type { Advice } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';

@@ -1,6 +1,7 @@
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { Status } from '@/lib/core/status';
+import type { Advice } from '@/lib/display/figures';
 import {
   calculateBurden,
   type BurdenFailure,
@@ -11,8 +12,7 @@ import {
   type SlagProperties,
 } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import { SLAG_OXIDES, type SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { Advice } from '@/lib/reports/report';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { findBandConflict, resolveSlagBands } from './bandInputs';
 import { checkAnalysis } from './checkAnalysis';

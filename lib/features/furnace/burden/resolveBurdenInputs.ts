@@ -2,7 +2,7 @@ import { roundToStep } from '@/lib/core/arithmetic';
 import type { BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
 import type { ChargeMaterial, MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { resolveInnerVolume } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { Burden, BurdenInputKey, FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { FurnaceInputs } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material, MaterialInputKey } from '@/lib/storage/tables/furnace/materials';

@@ -1,7 +1,6 @@
 import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
 import { buildOreCokeChart } from './buildOreCokeChart';
 import { TOP_INPUTS } from './chargingInputs';

@@ -1,4 +1,5 @@
 import { calculateCircleArea } from '@/lib/core/geometry';
+import type { Advice, Figure } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { BATCH_MATERIALS, type BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import {
@@ -8,7 +9,6 @@ import {
 } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { MatrixPresetId } from '@/lib/engine/furnace/charging/matrixPresets';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
-import type { Advice, Figure } from '@/lib/reports/report';
 import type { ChargingEvaluation } from './evaluateCharging';
 
 export const BATCH_LABELS: Record<BatchMaterial, string> = { coke: 'Coke', ore: 'Ore' };

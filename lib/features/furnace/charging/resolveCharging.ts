@@ -3,7 +3,7 @@ import { BULK_PROPERTIES, calculateBatches, type Batches } from '@/lib/engine/fu
 import { createPresetRings } from '@/lib/engine/furnace/charging/matrixPresets';
 import type { ChargingRing, ChuteGeometry, FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { MatrixSettings, StoredRing, TopInputKey } from '@/lib/storage/tables/furnace/chargingMatrices';
 import chargingDefaults from './chargingDefaults.json';

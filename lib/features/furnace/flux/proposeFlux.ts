@@ -13,7 +13,7 @@ import {
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/recipes/weightChanges';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { getFluxTargetDefaults } from './fluxInputs';

@@ -1,8 +1,8 @@
 import { roundToDecimals, roundToStep, sumBy } from '@/lib/core/arithmetic';
 import { getKeys } from '@/lib/core/records';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { classifyRangeCheck } from '@/lib/display/rangeCheck';
-import type { Advice } from '@/lib/reports/report';
 import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
 import type { BlastChecks } from './blastChecks';
 import type { BlastEvaluation } from './evaluateBlast';

@@ -1,8 +1,8 @@
 import { getKeys } from '@/lib/core/records';
+import type { Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { formatChange } from '@/lib/features/furnace/burden/burdenFigures';
-import type { Figure, TableData } from '@/lib/reports/report';
 import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
 import type { BlastResult } from './calculateBlast';
 import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';

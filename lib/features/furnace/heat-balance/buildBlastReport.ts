@@ -1,14 +1,12 @@
 import { formatDate } from '@/lib/display/formatDate';
 import { formatNumber } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { getBurdenDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import { listInputEntries } from '@/lib/inputs/inputEntries';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { listInputEntries, resolveInputs } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { listBlastAdvice } from './blastAdvice';

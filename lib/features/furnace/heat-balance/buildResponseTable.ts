@@ -1,6 +1,6 @@
+import type { TableData } from '@/lib/display/figures';
 import { formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
-import type { TableData } from '@/lib/reports/report';
 import type { BlastSettings, PeriodConditionKey } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';

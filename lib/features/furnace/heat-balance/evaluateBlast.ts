@@ -5,7 +5,7 @@ import { classifyRangeCheck } from '@/lib/display/rangeCheck';
 import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import {
   OPERATING_KEYS,
   type Baseline,

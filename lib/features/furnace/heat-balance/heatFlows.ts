@@ -2,9 +2,9 @@ import { buildFlowDiagram, type FlowNode } from '@/lib/charts/buildFlowDiagram';
 import type { Drawing, Paint } from '@/lib/charts/drawing';
 import { sumBy } from '@/lib/core/arithmetic';
 import { getKeys } from '@/lib/core/records';
+import type { TableData } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { HeatFlow } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
-import type { TableData } from '@/lib/reports/report';
 
 type HeatFlows = Record<HeatFlow, number>;
 

@@ -1,5 +1,6 @@
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { convertToTonnesPerMinute } from '@/lib/engine/furnace/heat-balance/calculateBlastRates';
 import {
@@ -8,8 +9,7 @@ import {
 } from '@/lib/engine/furnace/heat-balance/calibrateHeatBalance';
 import type { ModelParameters } from '@/lib/engine/furnace/heat-balance/conditions';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { Advice } from '@/lib/reports/report';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import {
   OPERATING_KEYS,
   PERIOD_CONDITION_KEYS,

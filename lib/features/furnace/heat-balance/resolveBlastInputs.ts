@@ -18,7 +18,7 @@ import {
 } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { BlastInputKey, BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { BurdenInputKey, FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import blastDefaults from './blastDefaults.json';

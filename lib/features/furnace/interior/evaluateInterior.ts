@@ -1,13 +1,13 @@
 import { createSuccess, type Result } from '@/lib/core/result';
 import { estimateCohesiveZone } from '@/lib/engine/furnace/charging/estimateCohesiveZone';
-import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
+import { estimateCastingPractice } from '@/lib/engine/furnace/setup/estimateCastingPractice';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import {
   evaluateFurnaceCharging,
   type ChargingFailure,
 } from '@/lib/features/furnace/charging/evaluateCharging';
 import { calculateBlast } from '@/lib/features/furnace/heat-balance/calculateBlast';
 import { resolveBlastInputs } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import type { InteriorModel } from '@/lib/scenes/furnace/interior/interiorLayout';
 import { createBlastSettings, type BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
@@ -18,7 +18,7 @@ const DEFAULT_IRON_FRACTION = 0.16;
 /** Drawn while the blast has no result, as a fraction of the hearth diameter. */
 const DEFAULT_RACEWAY_FRACTION = 0.13;
 
-type LiquidLevels = Pick<InteriorModel, 'ironLevelM' | 'slagLayerM'>;
+export type LiquidLevels = Pick<InteriorModel, 'ironLevelM' | 'slagLayerM'>;
 
 export interface InteriorEvaluation {
   model: InteriorModel;

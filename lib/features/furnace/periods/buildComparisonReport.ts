@@ -1,10 +1,9 @@
 import { getKeys } from '@/lib/core/records';
 import { formatEnteredNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { FuelRateComparison } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { PeriodComparison } from '@/lib/storage/tables/furnace/periodComparisons';
 import { buildCauseChart, listComparisonFigures } from './comparisonFigures';
 import { COMPARISON_METHOD_NOTES } from './comparisonMethod';

@@ -1,6 +1,7 @@
 import { buildBarChart, type ChartBar } from '@/lib/charts/buildBarChart';
 import type { Drawing } from '@/lib/charts/drawing';
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import type { Figure } from '@/lib/display/figures';
 import { formatDate } from '@/lib/display/formatDate';
 import {
   appendUnit,
@@ -9,7 +10,6 @@ import {
   MISSING_VALUE_TEXT,
 } from '@/lib/display/formatNumber';
 import type { CauseEffect, FuelRateComparison } from '@/lib/engine/furnace/periods/compareFuelRates';
-import type { Figure } from '@/lib/reports/report';
 import type { OperatingPeriod } from '@/lib/storage/tables/furnace/operatingPeriods';
 import { PERIOD_INPUTS } from './periodInputs';
 

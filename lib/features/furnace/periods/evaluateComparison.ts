@@ -1,12 +1,12 @@
 import { getKeys } from '@/lib/core/records';
+import type { Advice } from '@/lib/display/figures';
 import { appendUnit, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import {
   CAUSES,
   compareFuelRates,
   type FuelRateComparison,
 } from '@/lib/engine/furnace/periods/compareFuelRates';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { Advice } from '@/lib/reports/report';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { OperatingPeriod, PeriodValues } from '@/lib/storage/tables/furnace/operatingPeriods';
 import type { PeriodComparison } from '@/lib/storage/tables/furnace/periodComparisons';
 import { COEFFICIENT_DEFAULTS, PERIOD_INPUTS } from './periodInputs';

@@ -1,10 +1,9 @@
-import { buildMethodSection } from '@/lib/display/methodNote';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { buildRingsSection } from '@/lib/features/furnace/charging/buildChargingReport';
 import { listWallWarnings } from '@/lib/features/furnace/charging/describeCharging';
 import type { InputEntry } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report } from '@/lib/reports/report';
+import { buildMethodSection, type Report } from '@/lib/reports/report';
 import { buildGasFlowDrawing } from './buildGasFlowDrawing';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 import { listPermeabilityAdvice } from './permeabilityAdvice';

@@ -18,7 +18,7 @@ import {
   CHARGING_FAILURE_MESSAGES,
   type ChargingEvaluation,
 } from '@/lib/features/furnace/charging/evaluateCharging';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { PermeabilityTarget } from '@/lib/storage/tables/furnace/permeabilityTargets';
 import { TARGET_INPUTS } from './permeabilityInputs';
 

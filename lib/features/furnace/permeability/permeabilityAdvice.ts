@@ -1,10 +1,10 @@
+import type { Advice } from '@/lib/display/figures';
 import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import { classifyRangeCheck } from '@/lib/display/rangeCheck';
 import { INDEX_DECIMALS, type MatrixProblem } from '@/lib/engine/furnace/charging/assessMatrix';
 import { RADIAL_ZONES, type RadialZone } from '@/lib/engine/furnace/charging/calculatePermeability';
 import { findZoneCorrections, type ZoneCorrection } from '@/lib/engine/furnace/charging/findZoneCorrections';
 import { getRingName } from '@/lib/features/furnace/charging/describeCharging';
-import type { Advice } from '@/lib/reports/report';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 
 const CONSEQUENCES: Record<RadialZone, Record<'low' | 'high', string>> = {

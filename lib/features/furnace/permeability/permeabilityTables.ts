@@ -1,3 +1,4 @@
+import type { Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { INDEX_DECIMALS, type MatrixAssessment } from '@/lib/engine/furnace/charging/assessMatrix';
@@ -8,7 +9,6 @@ import {
 } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { ChargingRing } from '@/lib/engine/furnace/charging/ringLandings';
 import { getRingName, ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
-import type { Figure, TableData } from '@/lib/reports/report';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 
 export function buildZoneTable(permeability: Permeability): TableData {

@@ -1,5 +1,6 @@
 import { roundToStep } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { Figure } from '@/lib/display/figures';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { appendUnit } from '@/lib/display/formatNumber';
 import { calculateBurden, type BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
@@ -9,7 +10,7 @@ import { formatChange, listSummaryFigures } from '@/lib/features/furnace/burden/
 import { BURDEN_FAILURE_MESSAGES, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { buildBurdenInputs, type NamedBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { buildSlagChecks, type SlagChecks } from '@/lib/features/furnace/burden/slagChecks';
-import { GUIDANCE_NOTE, type Figure } from '@/lib/reports/report';
+import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Recipe } from '@/lib/storage/tables/furnace/recipes';
 import { SCALE_STEP_INPUT } from './recipeInputs';

@@ -1,5 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { buildRecord, getKeys } from '@/lib/core/records';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import {
   estimateFurnaceProfile,
   SUMP_DEPTH_PER_HEARTH_DIAMETER,
@@ -7,8 +8,8 @@ import {
   type FurnaceProfile,
 } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import { solveStackHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { FurnaceInputs } from '@/lib/storage/tables/furnace/furnaces';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
+import type { Furnace, FurnaceInputs } from '@/lib/storage/tables/furnace/furnaces';
 import { FURNACE_INPUTS } from './furnaceInputs';
 
 const DEFAULT_INNER_VOLUME_M3 = 2200;
@@ -49,4 +50,11 @@ export function getFurnaceDefaults(furnace: FurnaceInputs): Record<keyof Furnace
 export function resolveFurnaceProfile(furnace: FurnaceInputs): FurnaceProfile {
   const values = resolveInputs(furnace, getFurnaceDefaults(furnace));
   return { ...values, stackHeightM: solveStackHeight(values, values.innerVolumeM3) };
+}
+
+/** Returns a line such as "2,200 m³ · 30 tuyeres", with the volume that the user entered. */
+export function describeFurnace(furnace: Furnace): string {
+  const profile = resolveFurnaceProfile(furnace);
+  const volumeM3 = furnace.workingVolumeM3 ?? profile.innerVolumeM3;
+  return `${formatQuantity(volumeM3, 0, 'm³')} · ${formatCount(profile.tuyereCount, 'tuyere')}`;
 }

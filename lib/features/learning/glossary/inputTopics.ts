@@ -1,19 +1,56 @@
 import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import { COST_INPUTS, PRICE_INPUT, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
+import { RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
+import { BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
+import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import { MEASUREMENT_INPUTS } from '@/lib/features/furnace/heat-balance/calibrationInputs';
+import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
+import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeability/permeabilityInputs';
 import { SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
+import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
+import {
+  ALERT_LEAD_INPUT,
+  HEARTH_SETTING_INPUTS,
+  READING_INPUTS,
+} from '@/lib/features/operations/hearth/hearthInputs';
+import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs';
+import { TUYERE_NUMBER_INPUT } from '@/lib/features/operations/tuyeres/tuyereInputs';
+import {
+  BLOW_DOWN_SPECIFIC_INPUTS,
+  GAS_READING_INPUTS,
+} from '@/lib/features/planners/blow-down/blowDownInputs';
+import { ACTUAL_BLAST_INPUT, BLOW_IN_SPECIFIC_INPUTS } from '@/lib/features/planners/blow-in/blowInInputs';
+import { OVERRIDE_INPUTS } from '@/lib/features/planners/common/overrideInputs';
+import { PLAN_INPUTS } from '@/lib/features/planners/common/planInputs';
+import { CBAM_INPUTS, LEGAL_INPUTS, LOCATION_INPUTS } from '@/lib/features/plants/carbon/cbamInputs';
+import { FACTOR_INPUTS } from '@/lib/features/plants/carbon/factorInputs';
+import { MEASURE_INPUTS } from '@/lib/features/plants/carbon/measureInputs';
+import { RATE_INPUTS as CARBON_RATE_INPUTS } from '@/lib/features/plants/carbon/quantityInputs';
+import { COKE_INPUTS } from '@/lib/features/plants/cases/cokeInputs';
+import { PELLET_INPUTS } from '@/lib/features/plants/cases/pelletInputs';
+import { COAL_INPUTS, FEED_INPUTS, SHARE_INPUT } from '@/lib/features/plants/cases/plantMaterialInputs';
+import { SINTER_INPUTS } from '@/lib/features/plants/cases/sinterInputs';
+import { EXCHANGE_RATE_INPUT, PRICE_INPUTS } from '@/lib/features/projects/pricing/pricingInputs';
+import {
+  REPAIR_CAPACITY_INPUT,
+  REPAIR_ESTIMATE_INPUT,
+  REPAIR_INPUTS,
+} from '@/lib/features/projects/repairs/repairInputs';
+import { TASK_INPUTS } from '@/lib/features/projects/schedule/taskInputs';
+import {
+  BURDEN_MIX_INPUTS,
+  CAPACITY_INPUT,
+  FLOW_INPUTS,
+  RATE_INPUTS,
+} from '@/lib/features/projects/studies/capacityInputs';
+import { DESIGN_INPUTS } from '@/lib/features/projects/studies/designInputs';
+import { FACILITY_SIZE_INPUTS, FACILITY_VALUE_INPUTS } from '@/lib/features/projects/studies/facilityInputs';
+import { BUDGET_INPUTS, SITE_INPUTS, TOTAL_INPUTS } from '@/lib/features/projects/studies/studyInputs';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import { BLAST_GLOSSARY } from './blastGlossary';
-import { CARBON_GLOSSARY } from './carbonGlossary';
-import { CHARGING_GLOSSARY } from './chargingGlossary';
-import { COST_GLOSSARY } from './costGlossary';
-import { PERIODS_GLOSSARY } from './periodsGlossary';
-import { PLANS_GLOSSARY } from './plansGlossary';
-import { PLANTS_GLOSSARY } from './plantsGlossary';
-import { PROJECTS_GLOSSARY } from './projectsGlossary';
-import { SHIFT_GLOSSARY } from './shiftGlossary';
 
 /** Every input of the app. A label is unique within its topic. */
 export const INPUTS_BY_TOPIC: Record<string, InputDefinition[]> = {
@@ -22,13 +59,51 @@ export const INPUTS_BY_TOPIC: Record<string, InputDefinition[]> = {
   Burden: [...Object.values(BURDEN_INPUTS), SCALE_STEP_INPUT],
   Slag: [...Object.values(SLAG_OVERRIDE_INPUTS), ...Object.values(BAND_INPUTS)],
   Flux: Object.values(FLUX_TARGET_INPUTS),
-  ...SHIFT_GLOSSARY,
-  ...CHARGING_GLOSSARY,
-  ...BLAST_GLOSSARY,
-  ...COST_GLOSSARY,
-  ...PERIODS_GLOSSARY,
-  ...PLANS_GLOSSARY,
-  ...PLANTS_GLOSSARY,
-  ...CARBON_GLOSSARY,
-  ...PROJECTS_GLOSSARY,
+  'Hearth and casts': [
+    ...Object.values(READING_INPUTS),
+    ...Object.values(HEARTH_SETTING_INPUTS),
+    ...Object.values(CAST_INPUTS),
+    ALERT_LEAD_INPUT,
+  ],
+  'Tuyeres and tapholes': [TUYERE_NUMBER_INPUT, ...Object.values(TAPHOLE_INPUTS)],
+  'Charging matrix': [...Object.values(RING_INPUTS), ...Object.values(TOP_INPUTS)],
+  Permeability: [SIZE_INDEX_INPUT, ...Object.values(TARGET_INPUTS).flatMap(({ min, max }) => [min, max])],
+  'Blast and fuel': Object.values({
+    ...BLAST_INPUTS,
+    ...ORE_INPUTS,
+    ...MEASUREMENT_INPUTS,
+    ...BLAST_BAND_INPUTS,
+  }),
+  'Least-cost burden': [PRICE_INPUT, ...Object.values(SHARE_INPUTS), ...Object.values(COST_INPUTS)],
+  'Period comparison': Object.values(PERIOD_INPUTS),
+  'Coke coefficients': Object.values(COEFFICIENT_INPUTS),
+  Planners: [...Object.values(PLAN_INPUTS), ...Object.values(OVERRIDE_INPUTS)],
+  'Blow-in': [...Object.values(BLOW_IN_SPECIFIC_INPUTS), ACTUAL_BLAST_INPUT],
+  'Blow-down': [...Object.values(BLOW_DOWN_SPECIFIC_INPUTS), ...Object.values(GAS_READING_INPUTS)],
+  'Plant blends': [SHARE_INPUT, ...Object.values({ ...FEED_INPUTS, ...COAL_INPUTS })],
+  'Sinter plant': Object.values(SINTER_INPUTS),
+  'Coke ovens': Object.values(COKE_INPUTS),
+  'Pellet plant': Object.values(PELLET_INPUTS),
+  'Carbon footprint': Object.values(CARBON_RATE_INPUTS),
+  'Emission factors': Object.values(FACTOR_INPUTS),
+  'Reduction measures': Object.values(MEASURE_INPUTS),
+  CBAM: Object.values({ ...CBAM_INPUTS, ...LOCATION_INPUTS, ...LEGAL_INPUTS }),
+  'Project capacity': [
+    CAPACITY_INPUT,
+    ...Object.values({ ...BURDEN_MIX_INPUTS, ...RATE_INPUTS, ...FLOW_INPUTS }),
+  ],
+  'Project facilities': Object.values({
+    ...DESIGN_INPUTS,
+    ...FACILITY_SIZE_INPUTS,
+    ...FACILITY_VALUE_INPUTS,
+  }),
+  'Project totals': [
+    ...Object.values({ ...BUDGET_INPUTS, ...PRICE_INPUTS, ...SITE_INPUTS, ...TOTAL_INPUTS }),
+    EXCHANGE_RATE_INPUT,
+  ],
+  'Schedules and repairs': [
+    ...Object.values({ ...TASK_INPUTS, ...REPAIR_INPUTS }),
+    REPAIR_CAPACITY_INPUT,
+    REPAIR_ESTIMATE_INPUT,
+  ],
 };

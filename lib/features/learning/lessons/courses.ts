@@ -1,5 +1,5 @@
 import type { Drawing } from '@/lib/charts/drawing';
-import { FURNACE_EMBLEM } from '@/lib/features/furnace/setup/furnaceEmblem';
+import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
 import { COKE_BLENDING_LESSON } from '@/lib/features/learning/lessons/coke/blending';
 import { COKE_BY_PRODUCTS_LESSON } from '@/lib/features/learning/lessons/coke/byProducts';
 import { COKE_CARBONIZATION_LESSON } from '@/lib/features/learning/lessons/coke/carbonization';

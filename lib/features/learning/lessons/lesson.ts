@@ -1,6 +1,6 @@
 import type { Drawing } from '@/lib/charts/drawing';
+import type { Figure } from '@/lib/display/figures';
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
-import type { Figure } from '@/lib/reports/report';
 import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import type { ToolLink } from './toolLink';
 

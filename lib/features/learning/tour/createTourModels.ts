@@ -1,4 +1,5 @@
 import type { SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import {
   evaluateFurnaceCharging,
   type ChargingEvaluation,
@@ -7,7 +8,6 @@ import {
   createSampleInterior,
   type InteriorEvaluation,
 } from '@/lib/features/furnace/interior/evaluateInterior';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createProject } from '@/lib/features/projects/studies/editProject';
 import { evaluateProject } from '@/lib/features/projects/studies/evaluateProject';
 import { matrixSettingsSchema } from '@/lib/storage/tables/furnace/chargingMatrices';

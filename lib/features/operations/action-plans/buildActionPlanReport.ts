@@ -1,6 +1,7 @@
 import { floorToMinute, formatDuration } from '@/lib/display/clockTime';
+import type { Figure } from '@/lib/display/figures';
 import { formatDate, formatDateTime, formatTime } from '@/lib/display/formatDate';
-import { GUIDANCE_NOTE, type Figure, type Report, type ReportSection } from '@/lib/reports/report';
+import { GUIDANCE_NOTE, type Report, type ReportSection } from '@/lib/reports/report';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import type { ActionPlan } from './actionPlan';
 

@@ -1,11 +1,11 @@
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { calculateDrainedMass } from '@/lib/engine/operations/hearth/calculateDrainedMass';
 import { simulateHearth } from '@/lib/engine/operations/hearth/simulateHearth';
+import { getCastOutflows } from '@/lib/features/operations/hearth/castOutflows';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { BALANCE_WINDOW_MS, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
-import { getCastOutflows } from './castOutflows';
 
 /**
  * Returns the entered weight of a stored, closed cast, or else what the balance drained through it,

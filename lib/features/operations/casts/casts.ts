@@ -5,8 +5,8 @@ import {
   formatRelativeTime,
   toIsoString,
 } from '@/lib/display/clockTime';
+import type { StatusLabel } from '@/lib/display/figures';
 import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
-import type { StatusLabel } from '@/lib/reports/report';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
 import { saveRecord } from '@/lib/storage/records';

@@ -1,9 +1,9 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatRelativeTime } from '@/lib/display/clockTime';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { calculateMaxProductionRate } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
-import type { Advice } from '@/lib/reports/report';
 
 interface LadleAdvice extends Advice {
   maxProductionTph: number | null;

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { buildLegend } from '@/lib/charts/buildLegend';
+import { listHourTicks } from '@/lib/charts/buildLineChart';
 import type { Drawing, Shape } from '@/lib/charts/drawing';
-import { listHourTicks } from '@/lib/charts/listHourTicks';
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatTime } from '@/lib/display/formatDate';
 import { formatCount } from '@/lib/display/formatNumber';

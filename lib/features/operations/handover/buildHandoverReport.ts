@@ -1,3 +1,4 @@
+import type { Advice, TableColumn } from '@/lib/display/figures';
 import { formatDate, formatDateTime, formatTime } from '@/lib/display/formatDate';
 import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { OBSERVATION_STATUSES } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
@@ -10,7 +11,7 @@ import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
 import { getHeadlineFigure, listLevelFigures } from '@/lib/features/operations/hearth/hearthFigures';
 import { listTuyereNumbers, OBSERVATION_LABELS } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
 import { listTuyereAdvice } from '@/lib/features/operations/tuyeres/tuyereAdvice';
-import type { Advice, Report, ReportSection, TableColumn } from '@/lib/reports/report';
+import type { Report, ReportSection } from '@/lib/reports/report';
 import { buildCastTimeline } from './buildCastTimeline';
 import { formatShiftTimes } from './shifts';
 import { listCastTotals, type ShiftSummary } from './summarizeShift';

@@ -1,4 +1,5 @@
 import { sumBy } from '@/lib/core/arithmetic';
+import type { Figure } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
@@ -11,7 +12,6 @@ import {
   type TapholeFinding,
 } from '@/lib/features/operations/tapholes/evaluateTaphole';
 import { evaluateTuyeres, type TuyereEvaluation } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
-import type { Figure } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';

@@ -1,9 +1,9 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
 import type { HearthEvents, RateChange, TappedTotal } from '@/lib/engine/operations/hearth/hearthEvents';
-import { getCastOutflows } from '@/lib/features/operations/casts/castOutflows';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import type { ShiftState } from '@/lib/storage/tables/operations/shiftStates';
+import { getCastOutflows } from './castOutflows';
 import { getTappedEntry, listDryTimes, type HearthLog } from './hearthLog';
 import type { HearthSettings } from './resolveHearthSettings';
 

@@ -1,6 +1,5 @@
-import { buildLineChart, type LineChart } from '@/lib/charts/buildLineChart';
+import { buildLineChart, listHourTicks, type LineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing, Point } from '@/lib/charts/drawing';
-import { listHourTicks } from '@/lib/charts/listHourTicks';
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { interpolateLinear } from '@/lib/core/interpolation';
 import { formatTime } from '@/lib/display/formatDate';

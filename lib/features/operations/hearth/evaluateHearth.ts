@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { getWorstStatus, type Status } from '@/lib/core/status';
+import type { StatusLabel } from '@/lib/display/figures';
 import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import {
   classifyLimitTimes,
@@ -8,7 +9,6 @@ import {
   type LimitTimes,
 } from '@/lib/engine/operations/hearth/castClocks';
 import type { HearthEvents } from '@/lib/engine/operations/hearth/hearthEvents';
-import type { StatusLabel } from '@/lib/reports/report';
 import { buildHearthEvents } from './buildHearthEvents';
 import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';
 import { BALANCE_WINDOW_MS, getLastDryTime, listDryTimes, listEntryTimes, type HearthLog } from './hearthLog';

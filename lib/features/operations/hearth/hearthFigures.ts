@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatAge, formatDuration } from '@/lib/display/clockTime';
+import type { Figure } from '@/lib/display/figures';
 import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { PROJECTION_HOURS, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
-import type { Figure } from '@/lib/reports/report';
 import type { HearthEvaluation } from './evaluateHearth';
 
 /** A draining hearth has no time to the danger level, so it shows the time that closing now would leave. */

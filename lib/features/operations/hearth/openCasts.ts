@@ -1,13 +1,9 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
 import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
-import {
-  CONFIRMATION_VALIDITY_MS,
-  getLastConfirmationTime,
-  getLatestCastEnd,
-} from '@/lib/features/operations/casts/castOutflows';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import { buildHearthEvents } from './buildHearthEvents';
+import { CONFIRMATION_VALIDITY_MS, getLastConfirmationTime, getLatestCastEnd } from './castOutflows';
 import type { HearthLog } from './hearthLog';
 import type { HearthSettings } from './resolveHearthSettings';
 

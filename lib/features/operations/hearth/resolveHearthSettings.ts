@@ -3,11 +3,11 @@ import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/core/constants';
 import {
   calculateMinIronFlow,
   estimateCastingPractice,
-} from '@/lib/engine/operations/hearth/estimateCastingPractice';
+} from '@/lib/engine/furnace/setup/estimateCastingPractice';
 import type { HearthParameters } from '@/lib/engine/operations/hearth/hearthEvents';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
 import { HEARTH_SETTING_INPUTS } from './hearthInputs';

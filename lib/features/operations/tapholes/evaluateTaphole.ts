@@ -1,11 +1,11 @@
 import { HOURS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
 import type { Status } from '@/lib/core/status';
 import { floorToMinute, formatAge } from '@/lib/display/clockTime';
+import type { StatusLabel } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
-import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
+import { estimateCastingPractice } from '@/lib/engine/furnace/setup/estimateCastingPractice';
 import { classifyTaphole, type TapholeCondition } from '@/lib/engine/operations/tapholes/classifyTaphole';
 import { resolveInnerVolume } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import type { StatusLabel } from '@/lib/reports/report';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
 

@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
+import type { StatusLabel } from '@/lib/display/figures';
 import type { Tone } from '@/lib/display/tokens';
 import {
   classifyTuyeres,
@@ -7,7 +8,6 @@ import {
   type TuyereObservation,
 } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
-import type { StatusLabel } from '@/lib/reports/report';
 import type { TuyereLog } from '@/lib/storage/tables/operations/tuyereLogs';
 
 const STALE_AFTER_MS = 4 * MS_PER_HOUR;

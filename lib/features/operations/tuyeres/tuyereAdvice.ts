@@ -1,6 +1,6 @@
+import type { Advice } from '@/lib/display/figures';
 import type { TuyereObservation } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import type { ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
-import type { Advice } from '@/lib/reports/report';
 import { listTuyereNumbers, type TuyereEvaluation } from './evaluateTuyeres';
 
 interface FaultAdvice extends Advice {

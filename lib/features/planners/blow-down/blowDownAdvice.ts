@@ -1,5 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import type { Band } from '@/lib/core/status';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownFailure, BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
@@ -17,7 +18,6 @@ import {
   listRecipeAdvice,
 } from '@/lib/features/planners/common/planChecks';
 import { adviseOnCheck, type PlanFailure, type StepFindings } from '@/lib/features/planners/common/planSteps';
-import type { Advice } from '@/lib/reports/report';
 
 // Evidence level of every limit: practice.
 const USUAL_OUTAGE_DAYS = {
@@ -184,11 +184,15 @@ function listRestartAdvice({ levelFraction }: Restart): Advice[] {
   });
 }
 
-function listTimelineAdvice(inputs: BlowDownInputs, result: BlowDownResult, topTempBand: Band): Advice[] {
+function listTimelineAdvice(
+  inputs: BlowDownInputs,
+  result: BlowDownResult,
+  topTemperatureBand: Band,
+): Advice[] {
   const { ratedBlastNm3min } = inputs.basis.profile;
   const hours = result.method === 'stop' ? [...result.hours, ...result.restart.hours] : result.hours;
   return [
-    ...(result.method === 'descent' ? listSprayAdvice(inputs, result, topTempBand) : []),
+    ...(result.method === 'descent' ? listSprayAdvice(inputs, result, topTemperatureBand) : []),
     ...(result.method === 'stop' ? listRestartAdvice(result.restart) : []),
     ...adviseOnCheck(
       {
@@ -219,7 +223,7 @@ function listLastCastAdvice({ basis }: BlowDownInputs, { casts }: BlowDownResult
 export function listBlowDownFindings(
   inputs: BlowDownInputs,
   result: BlowDownResult,
-  topTempBand: Band,
+  topTemperatureBand: Band,
 ): StepFindings {
   return {
     purpose: [
@@ -232,7 +236,7 @@ export function listBlowDownFindings(
         : listChargeAdvice(inputs, result.charge, result.method === 'descent')),
       ...listLeadTimeAdvice(result),
     ],
-    timeline: listTimelineAdvice(inputs, result, topTempBand),
+    timeline: listTimelineAdvice(inputs, result, topTemperatureBand),
     tapping: [...listHearthLevelAdvice(result.casts), ...listLastCastAdvice(inputs, result)],
   };
 }

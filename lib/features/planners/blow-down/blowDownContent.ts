@@ -1,8 +1,8 @@
+import type { TableData } from '@/lib/display/figures';
 import type { MethodNote } from '@/lib/display/methodNote';
 import type { BlowDownPurpose } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
-import { FILLING_METHOD_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
-import type { TableData } from '@/lib/reports/report';
+import { FILLING_METHOD_NOTE } from '@/lib/features/planners/common/describeFilling';
 
 export const PURPOSES: Record<BlowDownPurpose, { title: string; description: string }> = {
   reline: { title: 'Reline', description: 'Down to the tuyeres, salamander tapped, quenched' },

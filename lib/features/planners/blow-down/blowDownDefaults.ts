@@ -13,7 +13,7 @@ import { getFluxTargetDefaults } from '@/lib/features/furnace/flux/fluxInputs';
 import { fitDefault, getSharedDefaults } from '@/lib/features/planners/common/getSharedDefaults';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import planDefaults from '@/lib/features/planners/common/planDefaults.json';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { BlowDownPlan } from '@/lib/storage/tables/planners/plans';
 import { BLOW_DOWN_INPUTS } from './blowDownInputs';
 

@@ -1,13 +1,13 @@
 import { roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
+import type { Figure, TableData } from '@/lib/display/figures';
 import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
-import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
+import { estimateCastingPractice } from '@/lib/engine/furnace/setup/estimateCastingPractice';
 import type { BlowDownResult, StopPlan } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import type { Salamander } from '@/lib/engine/planners/blow-down/calculateSalamander';
 import type { LightCharge } from '@/lib/engine/planners/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { formatClockTime, formatRange } from '@/lib/features/planners/common/planTime';
-import type { Figure, TableData } from '@/lib/reports/report';
 
 const DURATION_TOLERANCE = 0.3;
 

@@ -1,6 +1,5 @@
 import { formatDateTime } from '@/lib/display/formatDate';
 import { formatCount, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { BlowDownValues } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
@@ -20,7 +19,7 @@ import {
 import { formatPlanTime } from '@/lib/features/planners/common/planTime';
 import { formatOverridable } from '@/lib/features/planners/common/timelineEntry';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import { GAS_READING_KEYS, type BlowDownPlan } from '@/lib/storage/tables/planners/plans';
 import { listBlowDownCharts } from './blowDownCharts';
 import {

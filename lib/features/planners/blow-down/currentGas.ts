@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatAge } from '@/lib/display/clockTime';
+import type { Advice, Figure, StatusLabel } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { describeClassification } from '@/lib/display/rangeCheck';
-import type { Advice, Figure, StatusLabel } from '@/lib/reports/report';
 import { GAS_READING_KEYS, type BlowDownPlan, type GasReadingKey } from '@/lib/storage/tables/planners/plans';
 import { GAS_READING_INPUTS } from './blowDownInputs';
 import { classifyMeasurement, findLatestMeasurement, GAS_LABELS, type GasBands } from './gasLimits';

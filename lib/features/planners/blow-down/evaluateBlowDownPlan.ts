@@ -7,7 +7,7 @@ import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { describeFailedPlan, type PlanEvaluation } from '@/lib/features/planners/common/planEvaluation';
 import { listChecklistItems } from '@/lib/features/planners/common/planState';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { BlowDownPlan } from '@/lib/storage/tables/planners/plans';
 import { describeBlowDownFailure, listBlowDownFindings } from './blowDownAdvice';
 import { listBlowDownChecks } from './blowDownChecklist';

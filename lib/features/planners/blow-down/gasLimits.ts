@@ -1,10 +1,10 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { classifyValue, type Band, type Classification } from '@/lib/core/status';
+import type { Advice, StatusLabel, TableData } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { BAG_FILTER_MAX_TEMP_C } from '@/lib/engine/planners/blow-down/simulateDescent';
-import type { Advice, StatusLabel, TableData } from '@/lib/reports/report';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import {
   GAS_READING_KEYS,
@@ -16,7 +16,7 @@ import { GAS_READING_INPUTS } from './blowDownInputs';
 
 export interface GasBands extends Record<GasReadingKey, Band> {
   /** The top temperature that the gas cleaning takes. Unbounded without a bag filter. */
-  filterTempC: Band;
+  filterTemperatureC: Band;
 }
 
 export const GAS_LABELS: Record<GasReadingKey, string> = {
@@ -63,7 +63,7 @@ export function getGasBands(inputs: BlowDownInputs, topType: Furnace['topType'])
     hydrogenPct: createLimitBand('hydrogenPct', inputs.values.hydrogenWarningPct, HYDROGEN_VENT_PCT),
     oxygenPct: createLimitBand('oxygenPct', inputs.values.oxygenWarningPct, OXYGEN_STOP_PCT),
     topTempC: selectStrategy(inputs).method === 'descent' ? TOP_TEMP_BANDS[topType] : { greenMax, amberMax },
-    filterTempC: inputs.options.hasBagFilter ? { greenMax: BAG_FILTER_MAX_TEMP_C } : {},
+    filterTemperatureC: inputs.options.hasBagFilter ? { greenMax: BAG_FILTER_MAX_TEMP_C } : {},
   };
 }
 
@@ -72,7 +72,7 @@ export function classifyMeasurement(key: GasReadingKey, value: number, bands: Ga
   const { decimals } = GAS_READING_INPUTS[key];
   const classification = classifyValue(value, decimals, bands[key]);
   const isGreenTop = key === 'topTempC' && classification.status === 'green';
-  return isGreenTop ? classifyValue(value, decimals, bands.filterTempC) : classification;
+  return isGreenTop ? classifyValue(value, decimals, bands.filterTemperatureC) : classification;
 }
 
 /** Returns a label such as "H₂ 6.4 %" in the color of its status, or null when `reading` omits `key`. */
@@ -146,7 +146,7 @@ export function listGasAdvice({ gasReadings, lostSystems }: BlowDownPlan, bands:
         tone: classification.status,
         text: `${measurement} ${selectResponse(key, value, classification)}`,
       });
-    if (key === 'topTempC' && classifyValue(value, decimals, bands.filterTempC).status !== 'green')
+    if (key === 'topTempC' && classifyValue(value, decimals, bands.filterTemperatureC).status !== 'green')
       advice.push({
         tone: 'amber',
         text: `${measurement} The bag filter takes ${BAG_FILTER_MAX_TEMP_C} °C at most: cool the gas or keep the filter isolated.`,

@@ -1,4 +1,5 @@
 import type { Band } from '@/lib/core/status';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInInputs } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInFailure, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
@@ -10,24 +11,23 @@ import {
 } from '@/lib/features/planners/common/planChecks';
 import { adviseOnCheck, type PlanFailure, type StepFindings } from '@/lib/features/planners/common/planSteps';
 import { formatRange } from '@/lib/features/planners/common/planTime';
-import type { Advice } from '@/lib/reports/report';
 
 // Evidence level of every band: practice.
 const BANDS_BY_PURPOSE = {
   new: {
-    blastTempC: { greenMin: 650, greenMax: 800 },
+    blastTemperatureC: { greenMin: 650, greenMax: 800 },
     pluggedPct: { greenMax: 35 },
     firstCastH: { greenMin: 12, greenMax: 30 },
     firstTempC: { greenMin: 1300 },
   },
   banked: {
-    blastTempC: { greenMin: 800 },
+    blastTemperatureC: { greenMin: 800 },
     pluggedPct: { greenMin: 50, greenMax: 90 },
     firstCastH: { greenMin: 6, greenMax: 30 },
     firstTempC: { greenMin: 1250 },
   },
   longStop: {
-    blastTempC: { greenMin: 800 },
+    blastTemperatureC: { greenMin: 800 },
     pluggedPct: { greenMin: 50, greenMax: 90 },
     firstCastH: { greenMin: 2, greenMax: 8 },
     firstTempC: { greenMin: 1250 },
@@ -38,9 +38,9 @@ const TUYERES_PER_CAST_BAND = { greenMax: 2 };
 export const MIN_COAL_BLAST_TEMP_C = 950;
 export const SILICON_TOLERANCE_PCT = 1;
 
-function adviseOnBlastTemperature(blastTempC: number, band: Band): Advice[] {
+function adviseOnBlastTemperature(blastTemperatureC: number, band: Band): Advice[] {
   return adviseOnCheck(
-    { value: blastTempC, decimals: 0, band },
+    { value: blastTemperatureC, decimals: 0, band },
     {
       low: `The blast may be too cold to light the coke and heat the hearth. Heat the stoves for ${band.greenMin} °C or more.`,
       high: 'Blast above 800 °C heats a new lining too fast. Lower the blast temperature.',
@@ -76,7 +76,7 @@ function listInputAdvice({ purpose, basis, values }: BlowInInputs): Advice[] {
         high: 'Top gas with more than 1 % O₂ can explode in the gas system. Set the O₂ limit to 1 % or less.',
       },
     ),
-    ...adviseOnBlastTemperature(values.initialBlastTempC, bands.blastTempC),
+    ...adviseOnBlastTemperature(values.initialBlastTempC, bands.blastTemperatureC),
     ...adviseOnPluggedTuyeres(pluggedPct, bands.pluggedPct),
     ...adviseOnOpenedTuyeres(values.tuyeresPerCast),
   ];
@@ -118,12 +118,14 @@ function listEnteredHourAdvice(
 ): Advice[] {
   const bands = BANDS_BY_PURPOSE[purpose];
   const { tuyereCount } = basis.profile;
-  return hours.flatMap(({ hour, openTuyereCount, blastTempC }) => {
+  return hours.flatMap(({ hour, openTuyereCount, blastTemperatureC }) => {
     const isBeforeFirstCast = hour < firstCastH;
     const advice: Advice[] = [];
-    if (blastTempC.isOverridden) {
-      const band = isBeforeFirstCast ? bands.blastTempC : { greenMin: bands.blastTempC.greenMin };
-      advice.push(...adviseOnBlastTemperature(blastTempC.value, band));
+    if (blastTemperatureC.isOverridden) {
+      const band = isBeforeFirstCast
+        ? bands.blastTemperatureC
+        : { greenMin: bands.blastTemperatureC.greenMin };
+      advice.push(...adviseOnBlastTemperature(blastTemperatureC.value, band));
     }
     if (openTuyereCount.isOverridden && isBeforeFirstCast)
       advice.push(

@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
+import type { Figure } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { BLOW_IN_INPUT_KEYS, type BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
@@ -9,8 +10,7 @@ import { getFurnaceDefaults } from '@/lib/features/furnace/setup/resolveFurnaceP
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { formatClockTime } from '@/lib/features/planners/common/planTime';
 import { describeActions } from '@/lib/features/planners/common/timelineEntry';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { Figure } from '@/lib/reports/report';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Baseline, BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import { buildBlowInTimeline } from './blowInTimeline';

@@ -1,3 +1,4 @@
+import type { Advice } from '@/lib/display/figures';
 import { BULK_PROPERTIES, calculateBatches } from '@/lib/engine/furnace/charging/batches';
 import { listRingLandings } from '@/lib/engine/furnace/charging/ringLandings';
 import type { FillingLayer } from '@/lib/engine/planners/common/fillingLayers';
@@ -11,7 +12,6 @@ import {
 import { resolveBatches, resolveFurnaceTop } from '@/lib/features/furnace/charging/resolveCharging';
 import { listChargeMaterials } from '@/lib/features/planners/common/describeFilling';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
-import type { Advice } from '@/lib/reports/report';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
 
 /** Returns the findings of `matrix`. They depend on its rings only, not on the filling. */

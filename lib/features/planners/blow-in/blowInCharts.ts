@@ -31,7 +31,11 @@ export function listTimelineCharts({ hours, firstSlagH, firstCastH }: BlowInResu
       description: 'Blast temperature by hour',
       yAxis: { label: 'Blast temperature, °C' },
       series: [
-        { points: listStepPoints(hours, (entry) => entry.blastTempC.value), curve: 'step', isFilled: true },
+        {
+          points: listStepPoints(hours, (entry) => entry.blastTemperatureC.value),
+          curve: 'step',
+          isFilled: true,
+        },
       ],
     }),
     createPlanChart('Tuyeres', 'Tuyeres by hour', {

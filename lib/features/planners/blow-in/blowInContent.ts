@@ -1,5 +1,6 @@
 import type { MethodNote } from '@/lib/display/methodNote';
 import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
+import { FILLING_METHOD_NOTE } from '@/lib/features/planners/common/describeFilling';
 
 export const START_TYPES: Record<BlowInPurpose, { title: string; description: string }> = {
   new: {
@@ -65,13 +66,6 @@ export const LOW_STOCK_NOTE =
 
 export const SUMP_NOTE =
   'Tonnes are what the furnace makes. Size pits and ladles for them, but expect less iron at first: some stays below the taphole. Never granulate the first slag.';
-
-export const FILLING_METHOD_NOTE: MethodNote = {
-  title: 'Filling',
-  evidence: 'practice',
-  text: 'Layers are sized on your profile from your own coke and ore mix, and the flux of each is solved at the target silicon. The fluxed blank also carries the flux for the ash of the blank below it. A banked furnace takes the blanks that give its coke ratio. The default filling is calibrated on one published record, NMDC Nagarnar (2023).',
-  formula: 'Volume = (coke ÷ 0.50 + ore ÷ 1.80 + flux ÷ 1.50) × (1 − compression)',
-};
 
 export const BLOW_IN_METHOD_NOTES: readonly MethodNote[] = [
   FILLING_METHOD_NOTE,

@@ -1,9 +1,9 @@
 import { sumBy } from '@/lib/core/arithmetic';
+import type { Figure } from '@/lib/display/figures';
 import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { MIN_FIRST_CAST_H } from '@/lib/engine/planners/blow-in/simulateBlowIn';
 import { formatRange } from '@/lib/features/planners/common/planTime';
-import type { Figure } from '@/lib/reports/report';
 import { SILICON_TOLERANCE_PCT } from './blowInAdvice';
 
 const TIME_TOLERANCE_H = 5;

@@ -112,9 +112,9 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
     .at(inputs.values.gasConnectionH);
   const predictedEvents = listPredictedEvents(result);
   return result.hours.map((current, index) => {
-    const { hour, blastNm3min, blastTempC, openTuyereCount } = current;
+    const { hour, blastNm3min, blastTemperatureC, openTuyereCount } = current;
     const previous = result.hours[Math.max(0, index - 1)];
-    const tempText = formatNumber(blastTempC.value, 0);
+    const tempText = formatNumber(blastTemperatureC.value, 0);
     return {
       ...planHourActions(
         [
@@ -129,7 +129,7 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
       timeH: hour,
       conditions: `${appendUnit(tempText, '°C')} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
       reportCells: { 'Blast, °C': tempText, 'Open tuyeres': String(openTuyereCount.value) },
-      setPoints: { blastNm3min, blastTempC, openTuyereCount },
+      setPoints: { blastNm3min, blastTemperatureC, openTuyereCount },
     };
   });
 }

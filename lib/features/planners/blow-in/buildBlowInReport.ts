@@ -1,6 +1,5 @@
 import { formatDateTime } from '@/lib/display/formatDate';
 import { formatNumber } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { listMatrixSections } from '@/lib/features/furnace/charging/buildChargingReport';
 import { LAYER_LABELS, listFilledLayers } from '@/lib/features/planners/common/describeFilling';
@@ -17,7 +16,7 @@ import {
 import { formatClockTime } from '@/lib/features/planners/common/planTime';
 import { formatOverridable } from '@/lib/features/planners/common/timelineEntry';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import {
   EDITED_SINCE_LIGHT_UP_TEXT,

@@ -7,7 +7,7 @@ import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import planDefaults from '@/lib/features/planners/common/planDefaults.json';
 import { describeFailedPlan, type PlanEvaluation } from '@/lib/features/planners/common/planEvaluation';
 import { listChecklistItems } from '@/lib/features/planners/common/planState';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import { describeBlowInFailure, listBlowInFindings } from './blowInAdvice';
 import { listMatrixAdvice } from './blowInCharging';

@@ -1,11 +1,12 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
+import type { Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import type { MethodNote } from '@/lib/display/methodNote';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer, LayerId } from '@/lib/engine/planners/common/fillingLayers';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import type { Figure, TableData } from '@/lib/reports/report';
 import type { PlanBasis } from './planBasis';
 
 export const LAYER_LABELS: Record<LayerId, string> = {
@@ -90,3 +91,10 @@ export function listFillingFigures(filling: Filling): Figure[] {
     { label: 'Charges', value: formatNumber(filling.chargeCount, 0) },
   ];
 }
+
+export const FILLING_METHOD_NOTE: MethodNote = {
+  title: 'Filling',
+  evidence: 'practice',
+  text: 'Layers are sized on your profile from your own coke and ore mix, and the flux of each is solved at the target silicon. The fluxed blank also carries the flux for the ash of the blank below it. A banked furnace takes the blanks that give its coke ratio. The default filling is calibrated on one published record, NMDC Nagarnar (2023).',
+  formula: 'Volume = (coke ÷ 0.50 + ore ÷ 1.80 + flux ÷ 1.50) × (1 − compression)',
+};

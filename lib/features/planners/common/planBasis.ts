@@ -8,8 +8,7 @@ import {
   type NamedBurdenInputs,
   type NamedMaterial,
 } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { describeFurnace } from '@/lib/features/furnace/setup/describeFurnace';
-import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { describeFurnace, resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import {
   resolveHearthSettings,
   type HearthSettings,

@@ -1,5 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { buildRecord, getKeys } from '@/lib/core/records';
+import type { Advice, StatusLabel } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { RangeCheck } from '@/lib/display/rangeCheck';
 import { calculateB2, calculateB4 } from '@/lib/engine/furnace/burden/slagOxides';
@@ -13,7 +14,6 @@ import { BAND_DEFAULTS, findBandConflict, type SlagBands } from '@/lib/features/
 import { listSlagAdvice } from '@/lib/features/furnace/burden/burdenAdvice';
 import { buildSlagChecks, getSlagStatus, type SlagChecks } from '@/lib/features/furnace/burden/slagChecks';
 import { UNREACHABLE_MESSAGES } from '@/lib/features/furnace/flux/proposeFlux';
-import type { Advice, StatusLabel } from '@/lib/reports/report';
 import { LAYER_LABELS, listFilledLayers } from './describeFilling';
 import { adviseOnCheck } from './planSteps';
 

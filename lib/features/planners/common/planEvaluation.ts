@@ -1,5 +1,5 @@
 import { createFailure, type Result } from '@/lib/core/result';
-import type { Figure } from '@/lib/reports/report';
+import type { Figure } from '@/lib/display/figures';
 import type { ChecklistItem } from '@/lib/storage/tables/planners/plans';
 import type { PlanFailure, StepFindings } from './planSteps';
 

@@ -1,9 +1,10 @@
+import type { Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import type { Filling, FillingCase } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer } from '@/lib/engine/planners/common/fillingLayers';
 import type { PlanningValues } from '@/lib/engine/planners/common/planningInputs';
-import type { Figure, ReportSection, TableData } from '@/lib/reports/report';
+import type { ReportSection } from '@/lib/reports/report';
 import type { Plan } from '@/lib/storage/tables/planners/plans';
 import { buildFillingDrawing } from './buildFillingDrawing';
 import { buildChargeSheetTable, LAYER_LABELS, listFilledLayers, listFillingFigures } from './describeFilling';

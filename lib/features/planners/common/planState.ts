@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import type { StatusLabel } from '@/lib/display/figures';
 import { isSameOverrideKey, type OverrideKey } from '@/lib/engine/planners/common/overrides';
-import type { StatusLabel } from '@/lib/reports/report';
-import type { ChecklistItem, Plan } from '@/lib/storage/tables/planners/plans';
-import { getDefaultPlanName } from './createPlan';
+import type { BlowDownPlan, BlowInPlan, ChecklistItem, Plan } from '@/lib/storage/tables/planners/plans';
 import { areStepsValid, PLAN_STEPS, type StepFindings, type StepId } from './planSteps';
 
 const MAX_ITEM_LENGTH = 200;
@@ -69,4 +68,23 @@ export function createItemTextSchema(checklist: readonly ChecklistItem[]): z.Zod
     .min(1, 'Type what is to be checked.')
     .max(MAX_ITEM_LENGTH, `Use ${MAX_ITEM_LENGTH} characters or fewer.`)
     .refine((text) => !checklist.some((item) => item.text === text), 'This item is already on the list.');
+}
+
+const BLOW_IN_NAMES: Record<BlowInPlan['purpose'], string> = {
+  new: 'Blow-in after reline',
+  banked: 'Blow-in from banked',
+  longStop: 'Blow-in after long stop',
+};
+
+const BLOW_DOWN_NAMES: Record<BlowDownPlan['purpose'], string> = {
+  reline: 'Blow-down for reline',
+  hearth: 'Blow-down, hearth repair',
+  stack: 'Blow-down, stack repair',
+  tuyere: 'Planned stop',
+  longStop: 'Long stoppage',
+};
+
+/** Returns the name that `plan` has until the user renames it. */
+export function getDefaultPlanName(plan: Plan): string {
+  return plan.kind === 'blowIn' ? BLOW_IN_NAMES[plan.purpose] : BLOW_DOWN_NAMES[plan.purpose];
 }

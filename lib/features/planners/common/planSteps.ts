@@ -1,6 +1,6 @@
 import { classifyValue, getWorstStatus, type Status } from '@/lib/core/status';
+import type { Advice } from '@/lib/display/figures';
 import type { RangeCheck } from '@/lib/display/rangeCheck';
-import type { Advice } from '@/lib/reports/report';
 import type { Plan } from '@/lib/storage/tables/planners/plans';
 
 export const PLAN_STEPS = {

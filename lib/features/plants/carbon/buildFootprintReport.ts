@@ -1,9 +1,8 @@
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import { formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import { CARBON_PLANTS } from '@/lib/engine/plants/carbon/carbonSite';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import { FOOTPRINT_METHOD_NOTES, MEASURE_METHOD_NOTES } from './carbonMethods';
 import { SCOPE_DESCRIPTIONS } from './carbonPlants';
 import type { ModelSource } from './createFurnaceModel';

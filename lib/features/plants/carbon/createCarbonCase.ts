@@ -1,8 +1,8 @@
 import { clampValue } from '@/lib/core/arithmetic';
 import { SUPPLY_PLANTS } from '@/lib/engine/plants/carbon/carbonSite';
-import { CBAM_YEARS } from '@/lib/features/plants/cbam/legalFigures';
 import { createId } from '@/lib/storage/createId';
 import { carbonCaseSchema, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
+import { CBAM_YEARS } from './legalFigures';
 
 /** The country of the default grid factor. */
 const INITIAL_COUNTRY = 'India';

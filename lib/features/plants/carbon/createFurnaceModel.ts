@@ -5,13 +5,13 @@ import {
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import type { FurnaceModel } from '@/lib/engine/plants/carbon/applyMeasures';
 import type { CarbonFactors } from '@/lib/engine/plants/carbon/carbonSite';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
   addOreDefaults,
   DEFAULT_HEAT_BALANCE_CONDITIONS,
   resolveBlastInputs,
 } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import type { SqlConnection } from '@/lib/storage/database';
 import { readBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';

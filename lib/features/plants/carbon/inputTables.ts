@@ -1,6 +1,6 @@
+import type { Advice } from '@/lib/display/figures';
 import { formatCount } from '@/lib/display/formatNumber';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import type { Advice } from '@/lib/reports/report';
 import { SCOPE_DESCRIPTIONS } from './carbonPlants';
 import { FACTOR_INPUTS } from './factorInputs';
 import { createNumberCell, type Cell, type NumericTable } from './numericTable';

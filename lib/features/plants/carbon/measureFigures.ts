@@ -1,6 +1,7 @@
 import type { ChartBar } from '@/lib/charts/buildBarChart';
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
+import type { Figure } from '@/lib/display/figures';
 import {
   appendUnit,
   formatEnteredNumber,
@@ -10,7 +11,6 @@ import {
   MISSING_VALUE_TEXT,
 } from '@/lib/display/formatNumber';
 import type { MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
-import type { Figure } from '@/lib/reports/report';
 import { INTENSITY_UNIT } from './carbonPlants';
 import { MEASURE_INPUTS } from './measureInputs';
 import type { MeasureCombination, MeasureRanking, RankedMeasure } from './rankMeasures';

@@ -1,7 +1,8 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import type { TableData } from '@/lib/display/figures';
 import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
 import type { SpreadsheetSheet } from '@/lib/import/writeSpreadsheet';
-import type { ReportSection, TableData } from '@/lib/reports/report';
+import type { ReportSection } from '@/lib/reports/report';
 
 interface NumberCell {
   value: number;

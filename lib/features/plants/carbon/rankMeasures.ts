@@ -8,12 +8,12 @@ import {
   type MeasureKey,
 } from '@/lib/engine/plants/carbon/applyMeasures';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
+import { calculateCbamGoods } from '@/lib/engine/plants/carbon/calculateCbamGoods';
 import { getMainPlant, listSitePlants, type CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
-import { calculateCbamGoods } from '@/lib/engine/plants/cbam/calculateCbamGoods';
-import { resolveSupplierSee } from '@/lib/features/plants/cbam/legalFigures';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import { createFurnaceModel, type ModelSource } from './createFurnaceModel';
 import { evaluateFootprint } from './evaluateFootprint';
+import { resolveSupplierSee } from './legalFigures';
 import { MEASURE_DEFAULTS } from './measureInputs';
 import { getPlantOutput, type ResolvedCarbonCase } from './resolveCarbonCase';
 

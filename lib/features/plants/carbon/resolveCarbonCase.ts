@@ -11,7 +11,7 @@ import {
   type CarbonSite,
   type PlantQuantities,
 } from '@/lib/engine/plants/carbon/carbonSite';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import carbonDefaults from './carbonDefaults.json';
 import { SCOPE_DESCRIPTIONS } from './carbonPlants';

@@ -1,10 +1,10 @@
 import type { ChartBar } from '@/lib/charts/buildBarChart';
 import { classifyValue } from '@/lib/core/status';
+import type { Advice, Figure, StatusLabel } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { CarbonFootprint, RouteContributor } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import type { Footprint } from '@/lib/engine/plants/carbon/calculatePlantFootprint';
 import { CARBON_PLANTS, type CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
-import type { Advice, Figure, StatusLabel } from '@/lib/reports/report';
 import { INTENSITY_UNIT, SCOPE_DESCRIPTIONS } from './carbonPlants';
 import { RATE_INPUTS } from './quantityInputs';
 

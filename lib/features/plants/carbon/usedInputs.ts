@@ -1,3 +1,4 @@
+import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/carbon/calculateCbamGoods';
 import { calculateSupplies } from '@/lib/engine/plants/carbon/calculateSupplies';
 import {
   CARBON_PLANTS,
@@ -12,7 +13,6 @@ import {
   type QuantityKey,
 } from '@/lib/engine/plants/carbon/carbonSite';
 import { getCarbonFactorKey, listPlantStreams } from '@/lib/engine/plants/carbon/carbonStreams';
-import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/cbam/calculateCbamGoods';
 import { listQuantityKeys } from './carbonPlants';
 import { FACTOR_INPUTS } from './factorInputs';
 import { mergeLinkedFactors, type ResolvedCarbonCase } from './resolveCarbonCase';

@@ -1,10 +1,9 @@
 import { buildFlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { getKeys } from '@/lib/core/records';
 import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { PlantCase, PlantMaterial, PlantMaterialKey } from '@/lib/storage/tables/plants/plantCases';
 import { bindPlantInputs } from './bindPlantInputs';
 import { PLANT_CATALOG } from './plantCatalog';

@@ -1,8 +1,8 @@
 import { MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { sumOxides } from '@/lib/engine/furnace/burden/slagOxides';
 import type { FeedAnalysis } from '@/lib/engine/plants/cases/solveFeedMix';
-import type { Advice } from '@/lib/reports/report';
 
 /** A complete laboratory analysis can total slightly more than 100 %. */
 const MAX_TOTAL_PCT = 101.5;

@@ -1,10 +1,10 @@
 import type { FlowDiagram, FlowNode } from '@/lib/charts/buildFlowDiagram';
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE, MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
+import type { TableData } from '@/lib/display/figures';
 import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import type { Analysis } from '@/lib/engine/furnace/burden/materials';
 import type { CokeBalance, Estimate } from '@/lib/engine/plants/cases/calculateCokeBalance';
-import type { TableData } from '@/lib/reports/report';
 import type { CokeInputKey } from './cokeInputs';
 import { FEED_INPUTS } from './plantMaterialInputs';
 import type { ResolvedMaterial } from './plantMaterials';

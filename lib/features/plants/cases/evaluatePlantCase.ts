@@ -5,7 +5,7 @@ import type { PlantFailure } from '@/lib/engine/plants/cases/blend';
 import { calculateCokeBalance } from '@/lib/engine/plants/cases/calculateCokeBalance';
 import { calculatePelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
 import { calculateSinterBalance } from '@/lib/engine/plants/cases/calculateSinterBalance';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { PlantCase } from '@/lib/storage/tables/plants/plantCases';
 import { getCokeDefaults } from './cokeInputs';
 import { buildCokeResults, type CokeEvaluation } from './cokeResults';

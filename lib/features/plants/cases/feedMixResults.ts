@@ -2,10 +2,10 @@ import type { FlowDiagram, FlowLink, FlowNode } from '@/lib/charts/buildFlowDiag
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { Advice, Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateWetMass } from '@/lib/engine/plants/cases/blend';
 import type { FeedMix, FeedMixInputs } from '@/lib/engine/plants/cases/solveFeedMix';
-import type { Advice, Figure, TableData } from '@/lib/reports/report';
 import type { PlantCase } from '@/lib/storage/tables/plants/plantCases';
 import { checkFeedAnalysis } from './checkFeedAnalysis';
 import { FEED_INPUTS } from './plantMaterialInputs';

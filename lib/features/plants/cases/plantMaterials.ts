@@ -2,8 +2,7 @@ import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { averageBlend } from '@/lib/engine/plants/cases/blend';
-import { bindInputs, type InputBinding } from '@/lib/inputs/inputEntries';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { bindInputs, resolveInputs, type InputBinding } from '@/lib/inputs/inputEntries';
 import {
   PLANT_MATERIAL_KEYS,
   type Plant,

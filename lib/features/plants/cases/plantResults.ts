@@ -1,10 +1,10 @@
 import type { FlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { getWorstStatus, type Status } from '@/lib/core/status';
+import type { Advice, Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import type { Analysis } from '@/lib/engine/furnace/burden/materials';
 import type { PlantFailure } from '@/lib/engine/plants/cases/blend';
-import type { Advice, Figure, TableData } from '@/lib/reports/report';
 
 const TONNES_PER_MEGATONNE = 1_000_000;
 

@@ -1,6 +1,7 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { Advice, TableData } from '@/lib/display/figures';
 import { ANALYSIS_KEYS } from '@/lib/engine/furnace/burden/materials';
 import { listBurdenAdvice } from '@/lib/features/furnace/burden/burdenAdvice';
 import {
@@ -15,7 +16,6 @@ import {
 } from '@/lib/features/furnace/burden/evaluateBurden';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import type { Advice, TableData } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import type { PlantCase } from '@/lib/storage/tables/plants/plantCases';

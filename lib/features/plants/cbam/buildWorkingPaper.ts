@@ -1,5 +1,6 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
-import { buildMethodSection, EVIDENCE_LABELS } from '@/lib/display/methodNote';
+import type { Advice } from '@/lib/display/figures';
+import { EVIDENCE_LABELS } from '@/lib/display/methodNote';
 import { buildInputTables, describeEstimate } from '@/lib/features/plants/carbon/inputTables';
 import {
   convertToSheetRows,
@@ -9,7 +10,7 @@ import {
 } from '@/lib/features/plants/carbon/numericTable';
 import type { ResolvedCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import type { SpreadsheetSheet } from '@/lib/import/writeSpreadsheet';
-import { GUIDANCE_NOTE, type Advice, type Report } from '@/lib/reports/report';
+import { buildMethodSection, GUIDANCE_NOTE, type Report } from '@/lib/reports/report';
 import {
   buildComparisonTable,
   buildCostChart,

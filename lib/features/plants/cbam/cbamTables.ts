@@ -1,12 +1,12 @@
 import type { LineChart } from '@/lib/charts/buildLineChart';
+import type { Figure } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { MethodNote } from '@/lib/display/methodNote';
 import type { CbamCertificates } from '@/lib/engine/plants/cbam/calculateCbamCertificates';
 import { INTENSITY_UNIT } from '@/lib/features/plants/carbon/carbonPlants';
+import { isProvisionalYear } from '@/lib/features/plants/carbon/legalFigures';
 import { createNumberCell, type Cell, type NumericTable } from '@/lib/features/plants/carbon/numericTable';
-import type { Figure } from '@/lib/reports/report';
 import type { CbamEvaluation } from './evaluateCbam';
-import { isProvisionalYear } from './legalFigures';
 
 export const PROVISIONAL_NOTE =
   '* Provisional: a revision of the benchmarks is announced for 2027. Every year uses the same operation and certificate price.';

@@ -1,22 +1,27 @@
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { Advice, StatusLabel } from '@/lib/display/figures';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
-import {
-  calculateCbamCertificates,
-  type CbamCertificates,
-} from '@/lib/engine/plants/cbam/calculateCbamCertificates';
 import {
   calculateCbamGoods,
   type CbamGood,
   type CbamGoodKey,
-} from '@/lib/engine/plants/cbam/calculateCbamGoods';
+} from '@/lib/engine/plants/carbon/calculateCbamGoods';
+import {
+  calculateCbamCertificates,
+  type CbamCertificates,
+} from '@/lib/engine/plants/cbam/calculateCbamCertificates';
+import { SHIPMENT_DEFAULTS } from '@/lib/features/plants/carbon/cbamInputs';
 import { evaluateFootprint } from '@/lib/features/plants/carbon/evaluateFootprint';
+import {
+  addMarkup,
+  CBAM_YEARS,
+  resolveLegalFigures,
+  resolveSupplierSee,
+} from '@/lib/features/plants/carbon/legalFigures';
 import type { ResolvedCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { summarizeFootprint } from '@/lib/features/plants/carbon/summarizeFootprint';
 import { countDefaultInputs, listBoundaryPlants } from '@/lib/features/plants/carbon/usedInputs';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { Advice, StatusLabel } from '@/lib/reports/report';
-import { SHIPMENT_DEFAULTS } from './cbamInputs';
-import { addMarkup, CBAM_YEARS, resolveLegalFigures, resolveSupplierSee } from './legalFigures';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 
 export const CBAM_GOODS = {
   pigIron: {

@@ -1,18 +1,13 @@
 import { getKeys } from '@/lib/core/records';
-import { calculateStreamCo2 } from '@/lib/engine/plants/carbon/carbonStreams';
+import type { TableColumn } from '@/lib/display/figures';
 import {
   CBAM_CO2_PER_CARBON,
   WASTE_GAS_EXPORT_CORRECTION,
   WASTE_GAS_TCO2_PER_TJ,
-} from '@/lib/engine/plants/cbam/calculateCbamEmissions';
-import type { CbamGood } from '@/lib/engine/plants/cbam/calculateCbamGoods';
+} from '@/lib/engine/plants/carbon/calculateCbamEmissions';
+import type { CbamGood } from '@/lib/engine/plants/carbon/calculateCbamGoods';
+import { calculateStreamCo2 } from '@/lib/engine/plants/carbon/carbonStreams';
 import { INTENSITY_UNIT, SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
-import { buildInputRow, INPUT_COLUMNS } from '@/lib/features/plants/carbon/inputTables';
-import { createNumberCell, type Cell, type NumericTable } from '@/lib/features/plants/carbon/numericTable';
-import { RATE_INPUTS } from '@/lib/features/plants/carbon/quantityInputs';
-import type { ResolvedCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
-import type { TableColumn } from '@/lib/reports/report';
-import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import {
   CBAM_INPUTS,
   describeLegalSource,
@@ -20,9 +15,14 @@ import {
   LEGAL_KEYS_BY_GOOD,
   SHIPMENT_DEFAULT_SOURCES,
   SHIPMENT_DEFAULTS,
-} from './cbamInputs';
+} from '@/lib/features/plants/carbon/cbamInputs';
+import { buildInputRow, INPUT_COLUMNS } from '@/lib/features/plants/carbon/inputTables';
+import { getLegalDefaults, getLegalOverrides } from '@/lib/features/plants/carbon/legalFigures';
+import { createNumberCell, type Cell, type NumericTable } from '@/lib/features/plants/carbon/numericTable';
+import { RATE_INPUTS } from '@/lib/features/plants/carbon/quantityInputs';
+import type { ResolvedCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
+import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import { CBAM_GOODS } from './evaluateCbam';
-import { getLegalDefaults, getLegalOverrides } from './legalFigures';
 
 export const SEE_DECIMALS = 5;
 const NOT_ENTERED = 'Not entered';

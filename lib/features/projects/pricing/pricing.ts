@@ -1,25 +1,13 @@
 import { getYear } from 'date-fns/getYear';
-import { MONEY_UNIT_AMOUNTS, type Currency, type MoneyUnit } from '@/lib/display/currencies';
+import { MILLION } from '@/lib/core/constants';
+import { formatMoneyUnit, getMoneyUnit, MONEY_UNIT_AMOUNTS, type Currency } from '@/lib/display/currencies';
+import type { Figure } from '@/lib/display/figures';
 import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
-import { MILLION } from '@/lib/engine/projects/studies/units';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import { bindInputs, type InputBinding } from '@/lib/inputs/inputEntries';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
-import type { Figure, ReportSection } from '@/lib/reports/report';
+import { bindInputs, resolveInputs, type InputBinding } from '@/lib/inputs/inputEntries';
+import type { ReportSection } from '@/lib/reports/report';
 import type { PlanningRecord, PriceKey } from '@/lib/storage/tables/projects/planningSchemas';
 import { PRICE_INPUTS, REFERENCE_PRICE_YEAR } from './pricingInputs';
-
-/** The unit of a plan's costs, where that is not the million. */
-const MONEY_UNITS: Partial<Record<Currency, MoneyUnit>> = {
-  INR: 'crore',
-  JPY: 'billion',
-  KRW: 'billion',
-  VND: 'billion',
-  IDR: 'billion',
-  KZT: 'billion',
-  ARS: 'billion',
-  IRR: 'trillion',
-};
 
 export type CurrencyChoice = Pick<PlanningRecord, 'currency' | 'exchangeRate'>;
 
@@ -27,15 +15,6 @@ export interface Pricing extends CurrencyChoice, Record<PriceKey, number> {
   defaults: Record<PriceKey, number>;
   /** Converts million USD at reference prices to the money unit of `currency` at the price year. */
   priceFactor: number;
-}
-
-function getMoneyUnit(currency: Currency): MoneyUnit {
-  return MONEY_UNITS[currency] ?? 'million';
-}
-
-/** Returns a unit such as "INR crore". */
-export function formatMoneyUnit(currency: Currency, moneyUnit: MoneyUnit = getMoneyUnit(currency)): string {
-  return `${currency} ${moneyUnit}`;
 }
 
 function countUnitsPerMillionUsd({ currency, exchangeRate }: CurrencyChoice): number {

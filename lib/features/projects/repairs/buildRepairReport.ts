@@ -1,4 +1,3 @@
-import { buildMethodSection } from '@/lib/display/methodNote';
 import {
   applyMoneyUnit,
   buildPriceSection,
@@ -7,7 +6,7 @@ import {
 import { buildScheduleSections } from '@/lib/features/projects/schedule/buildScheduleSections';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Report } from '@/lib/reports/report';
+import { buildMethodSection, type Report } from '@/lib/reports/report';
 import { REPAIR_SCHEDULE_OPTIONS } from './buildRepairTemplate';
 import type { RepairEvaluation, RepairSchedule } from './evaluateRepairPlan';
 import {

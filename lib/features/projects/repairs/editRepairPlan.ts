@@ -1,5 +1,5 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
-import { MILLION } from '@/lib/engine/projects/studies/units';
+import { MILLION } from '@/lib/core/constants';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { convertEnteredCost, type CurrencyChoice } from '@/lib/features/projects/pricing/pricing';
 import { formatIsoDate, getScheduleDate } from '@/lib/features/projects/schedule/scheduleDates';

@@ -4,7 +4,7 @@ import { summarizeRepair, type RepairSummary } from '@/lib/engine/projects/repai
 import { resolvePricing, type Pricing } from '@/lib/features/projects/pricing/pricing';
 import { evaluateSchedule, type DatedSchedule } from '@/lib/features/projects/schedule/evaluateSchedule';
 import type { ScheduleSource } from '@/lib/features/projects/schedule/resolveTasks';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import { buildRepairTemplate } from './buildRepairTemplate';
 import { REPAIR_UNITS } from './repairUnits';

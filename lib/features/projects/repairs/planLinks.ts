@@ -1,4 +1,4 @@
-import { createPlan } from '@/lib/features/planners/common/createPlan';
+import { createPlan } from '@/lib/features/planners/plans/createPlan';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Plan } from '@/lib/storage/tables/planners/plans';
 import type { RepairPlan } from '@/lib/storage/tables/projects/repairPlans';

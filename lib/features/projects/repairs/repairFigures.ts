@@ -1,9 +1,10 @@
+import { formatMoneyUnit } from '@/lib/display/currencies';
+import type { Figure, TableData } from '@/lib/display/figures';
 import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import { OUTAGE_RANGE_FACTORS } from '@/lib/engine/projects/repairs/summarizeRepair';
-import { buildCostFigure, formatMoneyUnit, getMoneyDecimals } from '@/lib/features/projects/pricing/pricing';
+import { buildCostFigure, getMoneyDecimals } from '@/lib/features/projects/pricing/pricing';
 import { formatScheduleDay } from '@/lib/features/projects/schedule/scheduleDates';
 import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
-import type { Figure, TableData } from '@/lib/reports/report';
 import type { RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import type { RepairEvaluation, RepairSchedule } from './evaluateRepairPlan';
 import { REPAIR_UNITS, SCOPE_LABELS } from './repairUnits';

@@ -3,9 +3,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { DAYS_PER_MONTH } from '@/lib/core/constants';
 import { formatDate } from '@/lib/display/formatDate';
 import { formatCount } from '@/lib/display/formatNumber';
-import { DAYS_PER_MONTH } from '@/lib/engine/projects/studies/units';
 
 /** Returns the local calendar date of `date` as it is stored, such as "2027-01-09". */
 export function formatIsoDate(date: Date): string {

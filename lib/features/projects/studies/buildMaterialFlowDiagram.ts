@@ -1,9 +1,9 @@
 import { buildFlowDiagram, type FlowLink, type FlowNode } from '@/lib/charts/buildFlowDiagram';
 import type { Drawing, Paint } from '@/lib/charts/drawing';
 import { sumBy } from '@/lib/core/arithmetic';
+import { THOUSAND } from '@/lib/core/constants';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { INTERMEDIATES, type FlowKey, type Intermediate } from '@/lib/engine/projects/studies/projectInputs';
-import { THOUSAND } from '@/lib/engine/projects/studies/units';
 import { FLOW_INPUTS } from './capacityInputs';
 import type { Study } from './evaluateProject';
 import { buildStudyFigures } from './studyFigures';

@@ -1,20 +1,20 @@
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import { sumBy } from '@/lib/core/arithmetic';
 import type { Overridable } from '@/lib/core/overridable';
+import { formatMoneyUnit } from '@/lib/display/currencies';
+import type { Advice } from '@/lib/display/figures';
 import { formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
-import { buildMethodSection } from '@/lib/display/methodNote';
 import { INTERMEDIATES } from '@/lib/engine/projects/studies/projectInputs';
 import {
   buildPriceSection,
   describePriceBasis,
-  formatMoneyUnit,
   getMoneyDecimals,
 } from '@/lib/features/projects/pricing/pricing';
 import { buildScheduleSections } from '@/lib/features/projects/schedule/buildScheduleSections';
 import { CRITICAL_PATH_NOTE } from '@/lib/features/projects/schedule/scheduleMethod';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
-import type { Advice, Report, ReportSection } from '@/lib/reports/report';
+import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import { listFlowKeys } from './bindProjectInputs';
 import { buildMaterialFlowDiagram } from './buildMaterialFlowDiagram';
 import { PROJECT_SCHEDULE_OPTIONS } from './buildProjectTemplate';

@@ -1,6 +1,6 @@
+import { DAYS_PER_MONTH } from '@/lib/core/constants';
 import type { Facility } from '@/lib/engine/projects/studies/calculateProjectPlan';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
-import { DAYS_PER_MONTH } from '@/lib/engine/projects/studies/units';
 import type { ScheduleOptions } from '@/lib/features/projects/schedule/buildGanttSections';
 import type { TemplateTask } from '@/lib/features/projects/schedule/resolveTasks';
 import type { TaskPhase } from '@/lib/storage/tables/projects/planningSchemas';

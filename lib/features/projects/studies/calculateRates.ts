@@ -39,7 +39,7 @@ export function calculateRates(mix: Record<BurdenMixKey, number>): Record<RateKe
     hotMetalFePct: estimateHotMetalFe(inputs.hotMetalCPct, inputs.hotMetalSiPct),
   };
   const calculateHotMetal = (materials: NamedMaterial[]): number =>
-    calculateChargeProducts(buildBurdenInputs(values, materials)).hotMetalT;
+    calculateChargeProducts(buildBurdenInputs(values, materials)).hmPerChargeT;
 
   const ores = [
     createMaterial('sinter', mix.sinterPct),

@@ -1,11 +1,11 @@
+import { THOUSAND } from '@/lib/core/constants';
+import type { Advice } from '@/lib/display/figures';
 import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { estimateFurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import type { Facility } from '@/lib/engine/projects/studies/calculateProjectPlan';
-import { countStoves } from '@/lib/engine/projects/studies/countStoves';
+import { countStoves } from '@/lib/engine/projects/studies/facilityReferences';
 import { FACILITY_TYPES } from '@/lib/engine/projects/studies/facilityTypes';
 import { UNIT_SIZES } from '@/lib/engine/projects/studies/sizeFacility';
-import { THOUSAND } from '@/lib/engine/projects/studies/units';
-import type { Advice } from '@/lib/reports/report';
 import type { Study } from './evaluateProject';
 import { FACILITY_SIZE_INPUTS } from './facilityInputs';
 import { FACILITY_LABELS } from './facilityLabels';

@@ -1,7 +1,7 @@
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { formatQuantity } from '@/lib/display/formatNumber';
-import { SCALED_COST_RANGE } from '@/lib/engine/projects/repairs/estimateRepairCost';
+import { SCALED_COST_RANGE } from '@/lib/engine/projects/pricing/costRange';
 import {
   calculateProjectPlan,
   findProjectFailure,
@@ -14,7 +14,7 @@ import type { ProjectInputs, RateKey } from '@/lib/engine/projects/studies/proje
 import { resolvePricing, type Pricing } from '@/lib/features/projects/pricing/pricing';
 import { evaluateSchedule, type DatedSchedule } from '@/lib/features/projects/schedule/evaluateSchedule';
 import type { ScheduleSource } from '@/lib/features/projects/schedule/resolveTasks';
-import { resolveInputs } from '@/lib/inputs/resolveInputs';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import { describeRange } from '@/lib/inputs/validateInput';
 import type { Project } from '@/lib/storage/tables/projects/projects';
 import { buildProjectTemplate } from './buildProjectTemplate';

@@ -1,3 +1,6 @@
+import { DAYS_PER_MONTH, MILLION } from '@/lib/core/constants';
+import { formatMoneyUnit } from '@/lib/display/currencies';
+import type { Figure } from '@/lib/display/figures';
 import {
   formatEnteredNumber,
   formatNumber,
@@ -5,10 +8,8 @@ import {
   MISSING_VALUE_TEXT,
 } from '@/lib/display/formatNumber';
 import { sumAreaHa, type SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
-import { DAYS_PER_MONTH, MILLION } from '@/lib/engine/projects/studies/units';
-import { buildCostFigure, formatMoneyUnit } from '@/lib/features/projects/pricing/pricing';
+import { buildCostFigure } from '@/lib/features/projects/pricing/pricing';
 import { formatScheduleDay } from '@/lib/features/projects/schedule/scheduleDates';
-import type { Figure } from '@/lib/reports/report';
 import type { Project } from '@/lib/storage/tables/projects/projects';
 import { CAPACITY_INPUT } from './capacityInputs';
 import { formatFacilitySize } from './describeFacility';

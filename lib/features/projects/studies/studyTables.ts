@@ -1,11 +1,11 @@
 import type { ChartBar } from '@/lib/charts/buildBarChart';
 import { sumBy } from '@/lib/core/arithmetic';
 import { getKeys } from '@/lib/core/records';
+import type { TableData } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
 import type { CostHead } from '@/lib/engine/projects/studies/calculateBudget';
 import { splitByShift } from '@/lib/engine/projects/studies/calculateManpower';
 import { getMoneyDecimals } from '@/lib/features/projects/pricing/pricing';
-import type { TableData } from '@/lib/reports/report';
 import { formatFacilitySize } from './describeFacility';
 import type { Study } from './evaluateProject';
 import { FACILITY_LABELS } from './facilityLabels';

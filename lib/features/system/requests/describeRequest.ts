@@ -1,4 +1,4 @@
-import type { StatusLabel } from '@/lib/reports/report';
+import type { StatusLabel } from '@/lib/display/figures';
 import type { QueuedRequest, RequestFailure, RequestPayload } from '@/lib/storage/tables/system/requestQueue';
 
 const FAILURE_STATUSES: Record<RequestFailure, StatusLabel> = {

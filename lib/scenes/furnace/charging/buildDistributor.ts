@@ -1,6 +1,5 @@
 import type { BufferGeometry } from 'three';
-import type { ParticleMotion } from '@/components/viewport/Particles';
-import { convertToRadians } from '@/lib/core/angles';
+import { convertToRadians } from '@/lib/core/geometry';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import {
@@ -10,8 +9,9 @@ import {
   calculateStreamRadius,
 } from '@/lib/engine/furnace/charging/trajectory';
 import { getPolarPosition } from '@/lib/scenes/cameraPose';
-import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import { createCylinder, createLathe, mergeParts, type Arc } from '@/lib/scenes/solids';
+import { mergeSolids } from '@/lib/scenes/mergeSolids';
+import type { ParticleMotion } from '@/lib/scenes/particleMotion';
+import { createLathe, createRod, type Arc } from '@/lib/scenes/solids';
 import { SOLID_ARC } from './buildVessel';
 import { getMarkerSurface } from './chargingSequence';
 import { createCellCurve, type RadialCurve, type VesselLayout } from './vesselLayout';
@@ -27,26 +27,26 @@ export function buildChute(lengthM: number): BufferGeometry {
   const radiusM = 0.085 * lengthM;
   const ribs = RIB_POSITIONS.map((position) =>
     createLathe(
+      'shellSteel',
       [
         [radiusM, -(position + 0.04) * lengthM],
         [1.18 * radiusM, -(position + 0.04) * lengthM],
         [1.18 * radiusM, -position * lengthM],
         [radiusM, -position * lengthM],
       ],
-      SCENE_COLORS.shellSteel,
-      TROUGH_ARC,
+      { arc: TROUGH_ARC },
     ),
   );
-  return mergeParts([
+  return mergeSolids([
     createLathe(
+      'text',
       [
         [radiusM, -lengthM],
         [radiusM, 0],
       ],
-      SCENE_COLORS.text,
-      TROUGH_ARC,
+      { arc: TROUGH_ARC },
     ),
-    createCylinder([0, 0, -1.5 * radiusM], [0, 0, 1.5 * radiusM], 0.8 * radiusM, SCENE_COLORS.shellSteel),
+    createRod('shellSteel', [0, 0, -1.5 * radiusM], [0, 0, 1.5 * radiusM], 0.8 * radiusM),
     ...ribs,
   ]);
 }
@@ -56,25 +56,25 @@ export function buildBell(diameterM: number): BufferGeometry {
   const radiusM = diameterM / 2;
   const heightM = radiusM / Math.tan(convertToRadians(BELL_ANGLE_FROM_VERTICAL_DEG));
   const circle: Arc = { startDeg: 0, lengthDeg: 360, segmentCount: 48 };
-  return mergeParts([
+  return mergeSolids([
     createLathe(
+      'brightSteel',
       [
         [radiusM, -0.05 * radiusM],
         [radiusM, 0],
         [0.86 * radiusM, 0.14 * heightM],
       ],
-      SCENE_COLORS.brightSteel,
-      circle,
+      { arc: circle },
     ),
     createLathe(
+      'inputBorder',
       [
         [0.86 * radiusM, 0.14 * heightM],
         [0.05 * radiusM, 0.95 * heightM],
       ],
-      SCENE_COLORS.inputBorder,
-      circle,
+      { arc: circle },
     ),
-    createCylinder([0, 0.85 * heightM, 0], [0, 1.45 * heightM, 0], 0.07 * radiusM, SCENE_COLORS.brightSteel),
+    createRod('brightSteel', [0, 0.85 * heightM, 0], [0, 1.45 * heightM, 0], 0.07 * radiusM),
   ]);
 }
 
@@ -157,16 +157,16 @@ export function buildRingMarkers(
     const halfWidthM = (isActive ? 0.015 : 0.005) * throatRadiusM;
     const radiusM = Math.min(landing.radiusM, 0.985 * throatRadiusM);
     const y = getSurfaceY(radiusM / throatRadiusM) + 0.01 * throatRadiusM;
-    const clearColor = isActive ? SCENE_COLORS.primary : SCENE_COLORS.text;
+    const clearColor = isActive ? 'primary' : 'text';
     return createLathe(
+      landing.isHittingWall ? 'warning' : clearColor,
       [
         [radiusM + halfWidthM, y],
         [radiusM, y + 1.5 * halfWidthM],
         [radiusM - halfWidthM, y],
       ],
-      landing.isHittingWall ? SCENE_COLORS.warning : clearColor,
-      SOLID_ARC,
+      { arc: SOLID_ARC },
     );
   });
-  return mergeParts(markers);
+  return mergeSolids(markers);
 }

@@ -1,8 +1,9 @@
 import type { BufferGeometry } from 'three';
 import { interpolateLinear } from '@/lib/core/interpolation';
 import { createColorRamp, createGrid, type ColorRamp } from '@/lib/scenes/grids';
-import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import { createLathe, mergeParts, type Arc, type OutlinePoint } from '@/lib/scenes/solids';
+import { mergeIndexedGeometries } from '@/lib/scenes/mergeGeometries';
+import type { SceneColor } from '@/lib/scenes/sceneColors';
+import { createLathe, type Arc, type OutlinePoint, type Solid } from '@/lib/scenes/solids';
 import type { SectionShape } from './sectionLayers';
 import { FACE_AZIMUTHS_DEG, getInnerRadius, getOuterRadius, type VesselLayout } from './vesselLayout';
 
@@ -15,9 +16,6 @@ export const SOLID_ARC: Arc = {
 
 export const LINING_RAMP = createColorRamp([0, '#A8937A'], [1, '#756A5E']);
 const SHELL_RAMP = createColorRamp([0, '#77879B'], [1, '#8FA0B5']);
-const INNER_WALL_COLOR = '#414A58';
-/** The cone faces away from the lights, so it needs a lighter color to match the wall. */
-const INNER_CONE_COLOR = '#6B7A92';
 const SHELL_THICKNESS_FRACTION = 0.024;
 
 function listWallElevations(layout: VesselLayout, bottomY: number): number[] {
@@ -30,8 +28,8 @@ export function buildShellRing(
   y: number,
   widthM: number,
   heightM: number,
-  color: string,
-): BufferGeometry {
+  color: SceneColor,
+): Solid {
   const radiusM = getOuterRadius(layout, y);
   const outline: OutlinePoint[] = [
     [radiusM, y],
@@ -39,23 +37,23 @@ export function buildShellRing(
     [radiusM + widthM, y + heightM],
     [getOuterRadius(layout, y + heightM), y + heightM],
   ];
-  return createLathe(outline, color, SOLID_ARC);
+  return createLathe(color, outline, { arc: SOLID_ARC });
 }
 
 /** Revolves `outline`, given in throat radii above the neck, into a part of the top equipment. */
 export function buildTopPart(
   { throatRadiusM, neckY }: VesselLayout,
   outline: OutlinePoint[],
-  color: string,
-): BufferGeometry {
+  color: SceneColor,
+): Solid {
   return createLathe(
-    outline.map(([radius, height]) => [radius * throatRadiusM, neckY + height * throatRadiusM]),
     color,
+    outline.map(([radius, height]) => [radius * throatRadiusM, neckY + height * throatRadiusM]),
   );
 }
 
 /** Returns the shell above `bottomY`, with its stiffening rings, its inner face and the gearbox on its neck. */
-export function buildShell(layout: VesselLayout, bottomY: number): BufferGeometry {
+export function buildShell(layout: VesselLayout, bottomY: number): Solid[] {
   const elevations = listWallElevations(layout, bottomY);
   const innerOutline = elevations.map((y): OutlinePoint => [getInnerRadius(layout, y), y]);
   const ringSpacingM = Math.max(0.36 * layout.bellyRadiusM, layout.stockY / 20);
@@ -66,22 +64,22 @@ export function buildShell(layout: VesselLayout, bottomY: number): BufferGeometr
       layout.zeroLevelY - index * ringSpacingM,
       0.022 * layout.bellyRadiusM,
       0.035 * layout.bellyRadiusM,
-      SCENE_COLORS.darkSteel,
+      'darkSteel',
     ),
   );
   // prettier-ignore
   const gearboxOutline: OutlinePoint[] = [[0, 0], [0.44, 0], [0.44, 0.05], [0.34, 0.05], [0.34, 0.2], [0.16, 0.25], [0.16, 0.32], [0, 0.32]];
-  return mergeParts([
+  return [
     createLathe(
+      'shellSteel',
       elevations.map((y) => [getOuterRadius(layout, y), y]),
-      SCENE_COLORS.shellSteel,
-      SOLID_ARC,
+      { arc: SOLID_ARC },
     ),
-    createLathe(innerOutline.slice(0, -1), INNER_WALL_COLOR, SOLID_ARC),
-    createLathe(innerOutline.slice(-2), INNER_CONE_COLOR, SOLID_ARC),
-    buildTopPart(layout, gearboxOutline, SCENE_COLORS.shellSteel),
+    createLathe('innerWall', innerOutline.slice(0, -1), { arc: SOLID_ARC }),
+    createLathe('innerCone', innerOutline.slice(-2), { arc: SOLID_ARC }),
+    buildTopPart(layout, gearboxOutline, 'shellSteel'),
     ...rings,
-  ]);
+  ];
 }
 
 /** Returns the cut edge of the lining and the shell above `bottomY`. */
@@ -101,7 +99,7 @@ export function buildWallSection(layout: VesselLayout, bottomY: number): Section
     }));
   return {
     id: 'wall',
-    geometry: mergeParts([
+    geometry: mergeIndexedGeometries([
       buildStrip((y) => getInnerRadius(layout, y), getShellRadius, LINING_RAMP),
       buildStrip(getShellRadius, (y) => getOuterRadius(layout, y), SHELL_RAMP),
     ]),

@@ -1,7 +1,7 @@
 import type { BufferGeometry } from 'three';
-import type { ParticleMotion } from '@/components/viewport/Particles';
 import type { Point } from '@/lib/charts/drawing';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
+import type { ParticleMotion } from '@/lib/scenes/particleMotion';
 import type { FaceSide } from './vesselLayout';
 
 export interface ShapeState {

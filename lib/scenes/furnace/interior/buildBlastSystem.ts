@@ -1,15 +1,16 @@
 import { CatmullRomCurve3, Euler, Matrix4, TorusGeometry, Vector3, type BufferGeometry } from 'three';
-import type { InstancedSolid } from '@/components/viewport/SolidMesh';
 import type { Point } from '@/lib/charts/drawing';
-import { convertToRadians } from '@/lib/core/angles';
+import { convertToRadians } from '@/lib/core/geometry';
 import { interpolateLinear } from '@/lib/core/interpolation';
 import type { Position } from '@/lib/scenes/cameraPose';
 import { SOLID_ARC } from '@/lib/scenes/furnace/charging/buildVessel';
 import type { SectionShape } from '@/lib/scenes/furnace/charging/sectionLayers';
 import { getOuterRadius, type VesselLayout } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp, createEllipse, createRibbon } from '@/lib/scenes/grids';
+import { mergeIndexedGeometries } from '@/lib/scenes/mergeGeometries';
+import { mergeSolids, type InstancedSolid } from '@/lib/scenes/mergeSolids';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import { createCylinder, createPipe, mergeParts, paintGeometry } from '@/lib/scenes/solids';
+import { createPipe, createRod } from '@/lib/scenes/solids';
 
 /** Hot blast inside a steel wall. */
 const PIPE_RAMP = createColorRamp([0, '#FFC46B'], [0.5, '#F0761F'], [0.7, '#77879B'], [1, '#8FA0B5']);
@@ -56,14 +57,11 @@ export function listTuyereAzimuths(tuyereCount: number): number[] {
 export function buildBustlePipe(layout: VesselLayout): BufferGeometry {
   const { bustle, bustleRadiusM } = getBlastLayout(layout);
   const orientation = new Euler(-Math.PI / 2, convertToRadians(SOLID_ARC.startDeg - 90), 0, 'YXZ');
-  const pipe = new TorusGeometry(
-    bustle.x,
-    bustleRadiusM,
-    12,
-    36,
-    convertToRadians(SOLID_ARC.lengthDeg),
-  ).applyMatrix4(new Matrix4().makeRotationFromEuler(orientation).setPosition(0, bustle.y, 0));
-  return paintGeometry(pipe, SCENE_COLORS.inputBorder);
+  const createGeometry = (): BufferGeometry =>
+    new TorusGeometry(bustle.x, bustleRadiusM, 12, 36, convertToRadians(SOLID_ARC.lengthDeg)).applyMatrix4(
+      new Matrix4().makeRotationFromEuler(orientation).setPosition(0, bustle.y, 0),
+    );
+  return mergeSolids([{ color: 'inputBorder', thickness: 2 * bustleRadiusM, createGeometry }]);
 }
 
 export function buildTuyereStocks(layout: VesselLayout): InstancedSolid {
@@ -71,13 +69,13 @@ export function buildTuyereStocks(layout: VesselLayout): InstancedSolid {
   const [shellRadiusM, tuyereY] = stockPath[stockPath.length - 1];
   return {
     finish: 'metal',
-    geometry: mergeParts([
-      createPipe(stockPath, stockRadiusM, '#8794A5'),
-      createCylinder(
+    geometry: mergeSolids([
+      createPipe('tuyereStock', stockPath, stockRadiusM),
+      createRod(
+        'copper',
         [shellRadiusM, tuyereY, 0],
         [shellRadiusM + stockRadiusM, tuyereY, 0],
         1.5 * stockRadiusM,
-        SCENE_COLORS.copper,
       ),
     ]),
     matrices: listTuyereAzimuths(layout.profile.tuyereCount).map((azimuthDeg) =>
@@ -106,6 +104,10 @@ export function buildBlastSection(layout: VesselLayout): SectionShape {
   );
   return {
     id: 'blast',
-    geometry: mergeParts([stock, tuyere, createEllipse(bustle, bustleRadiusM, bustleRadiusM, PIPE_RAMP)]),
+    geometry: mergeIndexedGeometries([
+      stock,
+      tuyere,
+      createEllipse(bustle, bustleRadiusM, bustleRadiusM, PIPE_RAMP),
+    ]),
   };
 }

@@ -12,8 +12,8 @@ import {
   sampleEvenly,
   type ColorRamp,
 } from '@/lib/scenes/grids';
+import { mergeIndexedGeometries } from '@/lib/scenes/mergeGeometries';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import { mergeParts } from '@/lib/scenes/solids';
 import type { InteriorLayout } from './interiorLayout';
 
 export const MOLTEN_RAMP = createColorRamp(
@@ -71,7 +71,7 @@ export function buildHearthLayers(layout: InteriorLayout): SectionShape[] {
     buildLevelBand(ironY, -profile.sumpDepthM, IRON_RAMP),
     buildLevelBand(-profile.sumpDepthM, baseY, LINING_RAMP),
   ];
-  return [buildDeadman(layout), { id: 'liquids', geometry: mergeParts(bands) }];
+  return [buildDeadman(layout), { id: 'liquids', geometry: mergeIndexedGeometries(bands) }];
 }
 
 /** The bright core is as long as the raceway depth, measured from the tuyere nose. */

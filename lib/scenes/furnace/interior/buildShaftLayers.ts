@@ -10,7 +10,7 @@ import {
 import type { SectionParticles, SectionShape, ShapeState } from '@/lib/scenes/furnace/charging/sectionLayers';
 import type { RadialCurve } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp } from '@/lib/scenes/grids';
-import { mergeParts } from '@/lib/scenes/solids';
+import { mergeIndexedGeometries } from '@/lib/scenes/mergeGeometries';
 import type { InteriorLayout } from './interiorLayout';
 import { getSectionPoint } from './scenarioLayout';
 
@@ -46,7 +46,7 @@ export function buildShaftLayers(layout: InteriorLayout, getTopY: RadialCurve): 
     }),
     {
       id: 'hot-coke',
-      geometry: mergeParts([
+      geometry: mergeIndexedGeometries([
         buildBand(layout, cohesiveBand, COKE_SLIT_RAMP),
         buildBand(layout, drippingBand, DRIPPING_RAMP),
       ]),

@@ -1,5 +1,5 @@
-import type { BufferGeometry } from 'three';
-import { convertToRadians } from '@/lib/core/angles';
+import { Matrix4, type BufferGeometry } from 'three';
+import { convertToRadians } from '@/lib/core/geometry';
 import { getPolarPosition, type Position } from '@/lib/scenes/cameraPose';
 import {
   buildShell,
@@ -13,15 +13,16 @@ import {
   getStackY,
   type VesselLayout,
 } from '@/lib/scenes/furnace/charging/vesselLayout';
-import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
+import { mergeSolids } from '@/lib/scenes/mergeSolids';
 import {
   createBox,
-  createCylinder,
   createDuct,
   createLathe,
+  createRod,
   createSphere,
-  mergeParts,
+  transformSolid,
   type OutlinePoint,
+  type Solid,
 } from '@/lib/scenes/solids';
 import { getBleederPoint } from './scenarioLayout';
 
@@ -36,19 +37,20 @@ const REAR_UPTAKE_AZIMUTH_DEG = 138;
 /** The height of the gas header above the neck, in throat radii. */
 const HEADER_HEIGHT = 0.95;
 const RUNNER_WIDTH_FRACTION = 0.2;
-const FLOOR_COLOR = '#2B3441';
 
-function buildHoppers(layout: VesselLayout): BufferGeometry[] {
+function buildHoppers(layout: VesselLayout): Solid[] {
   const { throatRadiusM, neckY } = layout;
-  if (layout.top.topType === 'bell')
-    return [buildTopPart(layout, BELL_HOPPER_OUTLINE, SCENE_COLORS.brightSteel)];
+  if (layout.top.topType === 'bell') return [buildTopPart(layout, BELL_HOPPER_OUTLINE, 'brightSteel')];
   return [-0.45 * throatRadiusM, 0.45 * throatRadiusM].flatMap((x) => [
-    buildTopPart(layout, HOPPER_OUTLINE, SCENE_COLORS.brightSteel).translate(x, 0, 0),
-    createCylinder(
+    transformSolid(
+      buildTopPart(layout, HOPPER_OUTLINE, 'brightSteel'),
+      new Matrix4().makeTranslation(x, 0, 0),
+    ),
+    createRod(
+      'darkSteel',
       [0, neckY + 0.22 * throatRadiusM, 0],
       [x, neckY + 0.48 * throatRadiusM, 0],
       0.095 * throatRadiusM,
-      SCENE_COLORS.darkSteel,
     ),
   ]);
 }
@@ -64,7 +66,7 @@ function getTopPosition(
 }
 
 /** Returns a pair of gas uptakes that join under a bleeder valve. `direction` is 1 at the right and −1 at the left. */
-function buildUptakes(layout: VesselLayout, direction: number): BufferGeometry[] {
+function buildUptakes(layout: VesselLayout, direction: number): Solid[] {
   const { throatRadiusM, neckY, zeroLevelY } = layout;
   const pipeRadiusM = UPTAKE_RADIUS_FRACTION * throatRadiusM;
   const bleeder = getBleederPoint(layout);
@@ -77,36 +79,32 @@ function buildUptakes(layout: VesselLayout, direction: number): BufferGeometry[]
   const offtakeY = (zeroLevelY + neckY) / 2;
   const getOfftake = (azimuthDeg: number): Position =>
     getPolarPosition(getOuterRadius(layout, offtakeY) - 0.5 * pipeRadiusM, offtakeY, azimuthDeg);
-  const color = SCENE_COLORS.shellSteel;
+  const color = 'shellSteel';
   return [
-    createDuct([getOfftake(direction * 88), getJoint(0, riserDeg), getValvePoint(0.2)], pipeRadiusM, color),
-    createDuct(
-      [
-        getOfftake(rearDeg),
-        getJoint(0, rearDeg),
-        getJoint(HEADER_HEIGHT, rearDeg),
-        getJoint(HEADER_HEIGHT, riserDeg),
-      ],
-      pipeRadiusM,
+    ...createDuct(color, pipeRadiusM, getOfftake(direction * 88), getJoint(0, riserDeg), getValvePoint(0.2)),
+    ...createDuct(
       color,
+      pipeRadiusM,
+      getOfftake(rearDeg),
+      getJoint(0, rearDeg),
+      getJoint(HEADER_HEIGHT, rearDeg),
+      getJoint(HEADER_HEIGHT, riserDeg),
     ),
     ...[0.2, 0.55].map((height) =>
-      createCylinder(
+      createRod(
+        'darkSteel',
         getJoint(height, riserDeg),
         getJoint(height + 0.05, riserDeg),
         1.25 * pipeRadiusM,
-        SCENE_COLORS.darkSteel,
       ),
     ),
-    createCylinder(getValvePoint(0.26), getValvePoint(0.16), 1.3 * pipeRadiusM, SCENE_COLORS.darkSteel),
-    createCylinder(getValvePoint(0.16), getValvePoint(0), pipeRadiusM, SCENE_COLORS.inputBorder, {
-      endRadiusM: 0.6 * pipeRadiusM,
-    }),
+    createRod('darkSteel', getValvePoint(0.26), getValvePoint(0.16), 1.3 * pipeRadiusM),
+    createRod('inputBorder', getValvePoint(0.16), getValvePoint(0), pipeRadiusM, 0.6 * pipeRadiusM),
   ];
 }
 
 /** Returns the header that joins the rear uptakes, and the start of the downcomer to the dust catcher. */
-function buildDowncomer(layout: VesselLayout): BufferGeometry[] {
+function buildDowncomer(layout: VesselLayout): Solid[] {
   const { throatRadiusM } = layout;
   const pipeRadiusM = UPTAKE_RADIUS_FRACTION * throatRadiusM;
   const radius = getBleederPoint(layout).x / throatRadiusM;
@@ -120,46 +118,47 @@ function buildDowncomer(layout: VesselLayout): BufferGeometry[] {
     middle[2] - 0.55 * drop * throatRadiusM,
   ];
   return [
-    createCylinder(left, right, pipeRadiusM, SCENE_COLORS.shellSteel),
-    createSphere(middle, 1.45 * pipeRadiusM, SCENE_COLORS.shellSteel),
-    createCylinder(middle, getPoint(2), 1.45 * pipeRadiusM, SCENE_COLORS.shellSteel),
+    createRod('shellSteel', left, right, pipeRadiusM),
+    createSphere('shellSteel', middle, 1.45 * pipeRadiusM),
+    createRod('shellSteel', middle, getPoint(2), 1.45 * pipeRadiusM),
     ...[0.6, 1.3, 2].map((drop) =>
-      createCylinder(getPoint(drop), getPoint(drop + 0.05), 1.75 * pipeRadiusM, SCENE_COLORS.darkSteel),
+      createRod('darkSteel', getPoint(drop), getPoint(drop + 0.05), 1.75 * pipeRadiusM),
     ),
   ];
 }
 
 /** The tapholes are spread over the part of the shell that remains. The first lies in the left face. */
-function buildTapholes(layout: VesselLayout): BufferGeometry[] {
+function buildTapholes(layout: VesselLayout): Solid[] {
   const { tapholeCount } = layout.profile;
   const sizeM = RUNNER_WIDTH_FRACTION * layout.hearthRadiusM;
   const shellRadiusM = getOuterRadius(layout, 0);
   const runnerZ = shellRadiusM + 1.1 * sizeM;
-  return Array.from({ length: tapholeCount }, (_, index) =>
-    mergeParts([
-      createBox(
-        [0, -0.7 * sizeM, shellRadiusM + 0.1 * sizeM],
-        [1.3 * sizeM, 1.6 * sizeM, 0.3 * sizeM],
-        SCENE_COLORS.darkSteel,
-      ),
-      createBox([0, -0.7 * sizeM, runnerZ], [sizeM, 0.55 * sizeM, 2.2 * sizeM], SCENE_COLORS.lining),
-      createBox([0, -0.2 * sizeM, runnerZ], [0.5 * sizeM, 0.12 * sizeM, 2.1 * sizeM], SCENE_COLORS.coke),
-      createBox(
-        [0, layout.baseY, runnerZ + 0.5 * sizeM],
-        [0.6 * sizeM, -layout.baseY - 0.7 * sizeM, 0.5 * sizeM],
-        SCENE_COLORS.darkSteel,
-      ),
-    ]).rotateY(
-      convertToRadians(FACE_AZIMUTHS_DEG.left - (index * SOLID_ARC.lengthDeg) / (tapholeCount - 0.75)),
+  const runner = [
+    createBox(
+      'darkSteel',
+      [0, -0.7 * sizeM, shellRadiusM + 0.1 * sizeM],
+      [1.3 * sizeM, 1.6 * sizeM, 0.3 * sizeM],
     ),
+    createBox('lining', [0, -0.7 * sizeM, runnerZ], [sizeM, 0.55 * sizeM, 2.2 * sizeM]),
+    createBox('coke', [0, -0.2 * sizeM, runnerZ], [0.5 * sizeM, 0.12 * sizeM, 2.1 * sizeM]),
+    createBox(
+      'darkSteel',
+      [0, layout.baseY, runnerZ + 0.5 * sizeM],
+      [0.6 * sizeM, -layout.baseY - 0.7 * sizeM, 0.5 * sizeM],
+    ),
+  ];
+  const spacingDeg = SOLID_ARC.lengthDeg / (tapholeCount - 0.75);
+  const rotations = Array.from({ length: tapholeCount }, (_, index) =>
+    new Matrix4().makeRotationY(convertToRadians(FACE_AZIMUTHS_DEG.left - index * spacingDeg)),
   );
+  return rotations.flatMap((rotation) => runner.map((solid) => transformSolid(solid, rotation)));
 }
 
 /** Returns the iron that runs from the first taphole. */
 export function buildRunnerIron(layout: VesselLayout): BufferGeometry {
   const sizeM = RUNNER_WIDTH_FRACTION * layout.hearthRadiusM;
   const base: Position = [0, -0.14 * sizeM, getOuterRadius(layout, 0) + 1.15 * sizeM];
-  return createBox(base, [0.58 * sizeM, 0.14 * sizeM, 2.2 * sizeM], SCENE_COLORS.hotMetalBright).rotateY(
+  return mergeSolids([createBox('hotMetalBright', base, [0.58 * sizeM, 0.14 * sizeM, 2.2 * sizeM])]).rotateY(
     convertToRadians(FACE_AZIMUTHS_DEG.left),
   );
 }
@@ -173,16 +172,16 @@ export function buildStructure(layout: VesselLayout): BufferGeometry {
     [floorRadiusM, baseY],
     [0, baseY],
   ];
-  return mergeParts([
-    buildShell(layout, baseY),
-    createLathe(floorOutline, FLOOR_COLOR, { startDeg: 0, lengthDeg: 360, segmentCount: 64 }),
+  return mergeSolids([
+    ...buildShell(layout, baseY),
+    createLathe('floor', floorOutline, { arc: { startDeg: 0, lengthDeg: 360, segmentCount: 64 } }),
     ...PLATFORM_LEVELS.map((level) =>
       buildShellRing(
         layout,
         getStackY(layout, level),
         0.09 * bellyRadiusM,
         0.03 * bellyRadiusM,
-        SCENE_COLORS.inputBorder,
+        'inputBorder',
       ),
     ),
     ...buildHoppers(layout),

@@ -1,13 +1,13 @@
 import type { BufferGeometry } from 'three';
 import type { Point } from '@/lib/charts/drawing';
-import { convertToRadians } from '@/lib/core/angles';
+import { convertToRadians } from '@/lib/core/geometry';
 import { interpolateLinear } from '@/lib/core/interpolation';
 import { buildBand } from '@/lib/scenes/furnace/charging/buildBurdenSection';
 import type { SectionLayer, SectionParticles } from '@/lib/scenes/furnace/charging/sectionLayers';
 import { FACE_AZIMUTHS_DEG, getOuterRadius } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp, createEllipse, createGrid, createRibbon, sampleEvenly } from '@/lib/scenes/grids';
+import { mergeIndexedGeometries } from '@/lib/scenes/mergeGeometries';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
-import { mergeParts } from '@/lib/scenes/solids';
 import { MOLTEN_RAMP } from './buildHearthLayers';
 import type { InteriorLayout } from './interiorLayout';
 import type { ScenarioEffect } from './scenarioEffect';
@@ -209,7 +209,7 @@ export function buildBreakoutEffect(layout: InteriorLayout): ScenarioEffect {
         getState: (timeS) => ({ opacity: 0.85 + 0.15 * Math.cos(5 * timeS) }),
       },
       createCloud('fume', '#C98A66', impact, 1.2 * hearthRadiusM, 0.1 * hearthRadiusM),
-      { id: 'jet', side: 'right', geometry: mergeParts([erosion, jet]) },
+      { id: 'jet', side: 'right', geometry: mergeIndexedGeometries([erosion, jet]) },
       ...createJetParticles(layout),
     ],
     spill: buildPool(impact, hearthRadiusM),

@@ -2,7 +2,7 @@ import { interpolateLinear } from '@/lib/core/interpolation';
 import { buildLayeredBand } from '@/lib/scenes/furnace/charging/buildBurdenSection';
 import { getInnerRadius } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp, createEllipse, createGrid, createRibbon, sampleEvenly } from '@/lib/scenes/grids';
-import { mergeParts } from '@/lib/scenes/solids';
+import { mergeIndexedGeometries } from '@/lib/scenes/mergeGeometries';
 import type { InteriorLayout } from './interiorLayout';
 import type { ScenarioEffect } from './scenarioEffect';
 import { getChannelPoint, getScaffoldPoint } from './scenarioLayout';
@@ -35,7 +35,7 @@ export function buildChannellingEffect(layout: InteriorLayout): ScenarioEffect {
       {
         id: 'channel',
         side: 'right',
-        geometry: mergeParts([mouthGlow, channel]),
+        geometry: mergeIndexedGeometries([mouthGlow, channel]),
         getState: (timeS) => ({ opacity: 0.92 + 0.08 * Math.cos(11 * timeS) }),
       },
       {

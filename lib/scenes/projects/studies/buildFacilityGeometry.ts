@@ -1,9 +1,9 @@
 import { Matrix4 } from 'three';
-import type { InstancedSolid } from '@/components/viewport/SolidMesh';
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
+import type { InstancedSolid } from '@/lib/scenes/mergeSolids';
 import { buildFacilityModel } from '@/lib/scenes/projects/studies/models/buildFacilityModel';
+import { createBox } from '@/lib/scenes/solids';
 import { buildPartGeometry } from './buildPartGeometry';
-import { createBox } from './parts';
 import { buildTruck } from './structures';
 
 const SEGMENT_COUNT = 24;

@@ -1,9 +1,9 @@
 import { Matrix4, Vector3 } from 'three';
-import type { InstancedSolid } from '@/components/viewport/SolidMesh';
 import type { SiteLayout, SitePlot } from '@/lib/engine/projects/studies/calculateSiteLayout';
+import type { InstancedSolid } from '@/lib/scenes/mergeSolids';
+import { createCone } from '@/lib/scenes/solids';
 import { buildPartGeometry } from './buildPartGeometry';
 import { buildPlotOutline, buildSiteGround, listTrees } from './buildSiteGround';
-import { createCone, type Part } from './parts';
 import { placeModels } from './placeModels';
 
 const GROUND_SEGMENT_COUNT = 6;
@@ -14,28 +14,13 @@ const DETAIL_LEVELS = [
   { maxModelCount: Infinity, segmentCount: 6, minThickness: 3.1 },
 ];
 
-/** Returns the width of `part` in model units, as seen across its length. */
-function measureThickness(part: Part): number {
-  switch (part.kind) {
-    case 'box':
-    case 'ridge':
-      return [...part.size].sort((first, second) => first - second)[1];
-    case 'lathe':
-      return 2 * Math.max(...part.profile.map(([radius]) => radius));
-    case 'rod':
-      return 2 * part.radius;
-    case 'beam':
-      return Math.max(part.width, part.height);
-  }
-}
-
 /** Returns the models on `plot`, in metres from the center of the site. */
 export function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): InstancedSolid[] {
   const { model, centers, isRotated, scale, lengthScale } = placeModels(layout, plot);
   const [{ segmentCount, minThickness }] = DETAIL_LEVELS.filter(
     (level) => centers.length <= level.maxModelCount,
   );
-  const parts = model.parts.filter((part) => measureThickness(part) >= minThickness);
+  const parts = model.parts.filter((part) => part.thickness >= minThickness);
   const matrices = centers.map((center) =>
     new Matrix4()
       .makeRotationY(isRotated ? Math.PI / 2 : 0)

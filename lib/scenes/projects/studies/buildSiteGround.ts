@@ -1,6 +1,8 @@
 import type { Rectangle, SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import type { Position } from '@/lib/scenes/cameraPose';
-import { createBox, distributeEvenly, type Part, type PartColor } from './parts';
+import type { SceneColor } from '@/lib/scenes/sceneColors';
+import { createBox, type Solid } from '@/lib/scenes/solids';
+import { distributeEvenly } from '@/lib/scenes/spacing';
 import { getCenter } from './placeModels';
 
 /** The height between flat layers as a fraction of the site's depth. It exceeds a 16-bit depth step. */
@@ -45,15 +47,20 @@ export function listTrees(layout: SiteLayout): Tree[] {
 }
 
 /** Returns the plots, roads, railways and green belt of `layout`, to scale. The plots' tops are at y = 0. */
-export function buildSiteGround(layout: SiteLayout): Part[] {
+export function buildSiteGround(layout: SiteLayout): Solid[] {
   const layerM = LAYER_FRACTION * layout.depthM;
-  const createSlab = (color: PartColor, rectangle: Rectangle, bottomLayer: number, topLayer: number): Part =>
+  const createSlab = (
+    color: SceneColor,
+    rectangle: Rectangle,
+    bottomLayer: number,
+    topLayer: number,
+  ): Solid =>
     createBox(color, getCenter(layout, rectangle, bottomLayer * layerM), [
       rectangle.width,
       (topLayer - bottomLayer) * layerM,
       rectangle.depth,
     ]);
-  const buildTrain = (railway: Rectangle, color: PartColor): Part[] =>
+  const buildTrain = (railway: Rectangle, color: SceneColor): Solid[] =>
     distributeEvenly(12, 0.3, 0.74).map((along) =>
       createSlab(color, sliceCorridor(railway, [along, along + 0.034], [0.54, 0.86]), 0, 5),
     );
@@ -76,7 +83,7 @@ export function buildSiteGround(layout: SiteLayout): Part[] {
 }
 
 /** Returns four strips along the edges of `plot`. Their width suits the view that shows the whole plot. */
-export function buildPlotOutline(layout: SiteLayout, plot: Rectangle): Part[] {
+export function buildPlotOutline(layout: SiteLayout, plot: Rectangle): Solid[] {
   const stripM = OUTLINE_FRACTION * Math.max(plot.width, plot.depth);
   const heightM = 2 * LAYER_FRACTION * layout.depthM;
   const [x, , z] = getCenter(layout, plot);

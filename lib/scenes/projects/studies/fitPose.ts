@@ -1,4 +1,4 @@
-import { convertToRadians } from '@/lib/core/angles';
+import { convertToRadians } from '@/lib/core/geometry';
 import { getPolarPosition, type CameraPose, type Position } from '@/lib/scenes/cameraPose';
 
 type ViewDirection = Pick<CameraPose, 'azimuthDeg' | 'elevationDeg'>;

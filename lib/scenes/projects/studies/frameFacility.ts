@@ -2,8 +2,8 @@ import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { CameraPose, Position } from '@/lib/scenes/cameraPose';
 import type { SceneLabel } from '@/lib/scenes/layOutLabels';
 import { buildFacilityModel } from '@/lib/scenes/projects/studies/models/buildFacilityModel';
+import { distributeEvenly } from '@/lib/scenes/spacing';
 import { fitPose, getPictureOffset, getPicturePosition, listCorners } from './fitPose';
-import { distributeEvenly } from './parts';
 
 const VIEW = { azimuthDeg: 24, elevationDeg: 27 };
 const ORIGIN: Position = [0, 0, 0];

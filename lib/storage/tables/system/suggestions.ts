@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import type { SqlConnection } from '@/lib/storage/database';
 import { timestampSchema } from '@/lib/storage/fieldSchemas';
-import { listReadableRecords, saveRecord, type RecordList, type Table } from '@/lib/storage/records';
-import { enqueueRequest } from './requestQueue';
+import {
+  deleteRecord,
+  listReadableRecords,
+  saveRecord,
+  type RecordList,
+  type Table,
+} from '@/lib/storage/records';
+import { enqueueRequest, REQUEST_QUEUE_TABLE, type QueuedRequest } from './requestQueue';
 
 const RECENT_SUGGESTION_COUNT = 20;
 
@@ -35,4 +41,12 @@ export function listRecentSuggestions(connection: SqlConnection): Promise<Record
   return listReadableRecords(connection, SUGGESTIONS_TABLE, 'ORDER BY created_at DESC LIMIT ?', [
     RECENT_SUGGESTION_COUNT,
   ]);
+}
+
+export async function discardRequest(
+  connection: SqlConnection,
+  { id, payload }: QueuedRequest,
+): Promise<void> {
+  await deleteRecord(connection, REQUEST_QUEUE_TABLE, id);
+  if (payload.kind === 'suggestion') await deleteRecord(connection, SUGGESTIONS_TABLE, id);
 }

@@ -22,14 +22,14 @@ const burdenArbitrary = fc
   })
   .map(({ factors, ...rates }) => ({ ...scaleWeights(EXAMPLE_A, (index) => factors[index]), ...rates }));
 
-function calculateNetInputKg(burden, key, hotMetalT) {
+function calculateNetInputKg(burden, key, hmPerChargeT) {
   const chargedKg = burden.materials.reduce(
     (total, material) => total + (material.chargeKg * (100 - material.moisture) * material[key]) / 10_000,
     0,
   );
   return (
     chargedKg +
-    (hotMetalT * (burden.coalKgPerThm * burden.coal[key] - burden.dustKgPerThm * burden.dust[key])) / 100
+    (hmPerChargeT * (burden.coalKgPerThm * burden.coal[key] - burden.dustKgPerThm * burden.dust[key])) / 100
   );
 }
 
@@ -56,10 +56,10 @@ describe('Example A', () => {
 });
 
 describe('Example B', () => {
-  const { hotMetalT, slagOxidesKg } = calculateChargeProducts(EXAMPLE_B);
+  const { hmPerChargeT, slagOxidesKg } = calculateChargeProducts(EXAMPLE_B);
 
   it('returns 945.61 kg of Fe in the hot metal', () => {
-    expect(hotMetalT * 10 * EXAMPLE_B.hotMetalFePct).toBeCloseTo(945.61, 1);
+    expect(hmPerChargeT * 10 * EXAMPLE_B.hotMetalFePct).toBeCloseTo(945.61, 1);
   });
 
   it.each([

@@ -1,9 +1,9 @@
+import { estimateCastingPractice } from '@/lib/engine/furnace/setup/estimateCastingPractice';
 import { estimateFurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import {
   calculateHearthLevel,
   calculateMaxProductionRate,
 } from '@/lib/engine/operations/hearth/calculateHearthLevel';
-import { estimateCastingPractice } from '@/lib/engine/operations/hearth/estimateCastingPractice';
 
 const MINUTE_MS = 60_000;
 const NO_FLOW = { outflows: [], tappedTotal: null };

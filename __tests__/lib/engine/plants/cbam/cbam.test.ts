@@ -1,6 +1,6 @@
 import { COMMISSION_EXAMPLE } from '@/__tests__/fixtures/carbonExamples';
+import { calculateCbamEmissions } from '@/lib/engine/plants/carbon/calculateCbamEmissions';
 import { calculateCbamCertificates } from '@/lib/engine/plants/cbam/calculateCbamCertificates';
-import { calculateCbamEmissions } from '@/lib/engine/plants/cbam/calculateCbamEmissions';
 
 const SHIPMENT = {
   shipmentT: 1000,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { patchMaterials } from '@/__tests__/fixtures/fuelExamples';
 import { createInputsArbitrary, listNonFinitePaths } from '@/__tests__/support/inputArbitraries';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
@@ -9,7 +10,7 @@ import { listBlastAdvice } from '@/lib/features/furnace/heat-balance/blastAdvice
 import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import { buildResponseTable } from '@/lib/features/furnace/heat-balance/buildResponseTable';
 import { evaluateBlast } from '@/lib/features/furnace/heat-balance/evaluateBlast';
-import { createFurnace, createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 
 const sample = createSampleFurnace();

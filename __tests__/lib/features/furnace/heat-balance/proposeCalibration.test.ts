@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { patchMaterials } from '@/__tests__/fixtures/fuelExamples';
 import { createInputsArbitrary, listNonFinitePaths } from '@/__tests__/support/inputArbitraries';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { listBlastAdvice } from '@/lib/features/furnace/heat-balance/blastAdvice';
 import { buildBaselineTable } from '@/lib/features/furnace/heat-balance/blastFigures';
 import {
@@ -14,7 +15,6 @@ import {
   listCalibrationAdvice,
   proposeCalibration,
 } from '@/lib/features/furnace/heat-balance/proposeCalibration';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 
 const sample = createSampleFurnace();

@@ -1,6 +1,6 @@
 import { createTestDatabase } from '@/__tests__/support/createTestDatabase';
 import { createTestCast, DRY_CAST, getTimeMs, SMALL_FURNACE } from '@/__tests__/support/shiftRecords';
-import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { findCastError } from '@/lib/features/operations/casts/casts';
 import { readHearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { listLogPage } from '@/lib/storage/listLogPage';

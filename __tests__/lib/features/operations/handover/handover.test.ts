@@ -6,7 +6,7 @@ import {
   getTimestamp,
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
-import { addFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { buildHandoverReport } from '@/lib/features/operations/handover/buildHandoverReport';
 import { readShiftRecords } from '@/lib/features/operations/handover/readShiftRecords';
 import { findShift } from '@/lib/features/operations/handover/shifts';

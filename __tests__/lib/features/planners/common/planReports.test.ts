@@ -15,7 +15,7 @@ const OVERRIDE_TARGETS = {
   layerOreRatio: 'stack1',
   blastNm3min: 2,
   restartBlastNm3min: 0,
-  blastTempC: 4,
+  blastTemperatureC: 4,
   openTuyereCount: 3,
   castTimeH: 1,
   castOpenH: 2,

@@ -1,7 +1,6 @@
 import { createPlanFurnace, createTestPlan, evaluateBlowIn } from '@/__tests__/fixtures/planExamples';
 import { createBaseline, isEditedSinceLightUp } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { evaluateBlowInPlan } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
-import { duplicatePlan } from '@/lib/features/planners/common/createPlan';
 import { resolvePlanBasis } from '@/lib/features/planners/common/planBasis';
 import {
   editPlan,
@@ -11,6 +10,7 @@ import {
   setChecklist,
   setOverride,
 } from '@/lib/features/planners/common/planState';
+import { duplicatePlan } from '@/lib/features/planners/plans/createPlan';
 import { summarizePlan } from '@/lib/features/planners/plans/summarizePlan';
 import { planSchema } from '@/lib/storage/tables/planners/plans';
 

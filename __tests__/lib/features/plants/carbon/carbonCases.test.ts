@@ -5,6 +5,7 @@ import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { buildRecord } from '@/lib/core/records';
 import { CARBON_PLANTS } from '@/lib/engine/plants/carbon/carbonSite';
 import { listQuantityKeys } from '@/lib/features/plants/carbon/carbonPlants';
+import { CBAM_INPUTS, LEGAL_INPUTS } from '@/lib/features/plants/carbon/cbamInputs';
 import { createDefaultModelSource } from '@/lib/features/plants/carbon/createFurnaceModel';
 import { evaluateFootprint } from '@/lib/features/plants/carbon/evaluateFootprint';
 import { FACTOR_INPUTS } from '@/lib/features/plants/carbon/factorInputs';
@@ -13,7 +14,6 @@ import { RATE_INPUTS } from '@/lib/features/plants/carbon/quantityInputs';
 import { rankMeasures } from '@/lib/features/plants/carbon/rankMeasures';
 import { convertBasis, resolveCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { summarizeFootprint } from '@/lib/features/plants/carbon/summarizeFootprint';
-import { CBAM_INPUTS, LEGAL_INPUTS } from '@/lib/features/plants/cbam/cbamInputs';
 import { evaluateCbam } from '@/lib/features/plants/cbam/evaluateCbam';
 
 function evaluateCase(fields) {

@@ -1,6 +1,6 @@
 import { resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { evaluateFootprint } from '@/lib/features/plants/carbon/evaluateFootprint';
 import { deriveLinkedValues, findLinkedUpdate } from '@/lib/features/plants/carbon/linkedValues';
 import { summarizeFootprint } from '@/lib/features/plants/carbon/summarizeFootprint';

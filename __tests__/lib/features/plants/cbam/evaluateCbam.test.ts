@@ -1,9 +1,9 @@
 import { FOUR_PLANT_ROUTE, resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
-import { describeLegalSource } from '@/lib/features/plants/cbam/cbamInputs';
+import { describeLegalSource } from '@/lib/features/plants/carbon/cbamInputs';
+import { changeCountry, resolveLegalFigures } from '@/lib/features/plants/carbon/legalFigures';
 import { buildComparisonTable } from '@/lib/features/plants/cbam/cbamTables';
 import { evaluateCbam, getCbamStatus } from '@/lib/features/plants/cbam/evaluateCbam';
 import { explainDifference } from '@/lib/features/plants/cbam/explainDifference';
-import { changeCountry, resolveLegalFigures } from '@/lib/features/plants/cbam/legalFigures';
 
 function evaluateRoute(fields = {}, goodKey = 'pigIron') {
   return evaluateCbam(resolveTestCase({ ...FOUR_PLANT_ROUTE, ...fields }), goodKey).value;

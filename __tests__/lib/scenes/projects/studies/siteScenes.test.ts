@@ -9,13 +9,7 @@ import { buildPartGeometry } from '@/lib/scenes/projects/studies/buildPartGeomet
 import { buildGroundGeometry, buildPlotGeometry } from '@/lib/scenes/projects/studies/buildSiteGeometry';
 import { frameFacility } from '@/lib/scenes/projects/studies/frameFacility';
 import { buildFacilityModel } from '@/lib/scenes/projects/studies/models/buildFacilityModel';
-import {
-  createBeam,
-  createBox,
-  createCone,
-  createRidge,
-  createRod,
-} from '@/lib/scenes/projects/studies/parts';
+import { createBeam, createBox, createCone, createRidge, createRod } from '@/lib/scenes/solids';
 
 const SMALL_PHONE_WIDTH = 288;
 

@@ -11,6 +11,7 @@ import {
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import type { HeatBalanceConditions } from '@/lib/engine/furnace/heat-balance/conditions';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
   evaluateFurnaceCharging,
@@ -24,11 +25,9 @@ import {
   evaluatePermeability,
   type PermeabilityEvaluation,
 } from '@/lib/features/furnace/permeability/evaluatePermeability';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { matrixSettingsSchema } from '@/lib/storage/tables/furnace/chargingMatrices';
-import { cacheValue } from './cacheValue';
-import { unwrapResult } from './unwrapResult';
+import { cacheValue, unwrapResult } from './sampleResults';
 
 /** Returns the profile of the 2,200 m³ furnace on which every furnace lesson is worked. */
 export const resolveSampleProfile = cacheValue((): FurnaceProfile =>

@@ -3,15 +3,14 @@ import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/
 import type { Salamander } from '@/lib/engine/planners/blow-down/calculateSalamander';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
-import { createSampleFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import { evaluateBlowDownPlan } from '@/lib/features/planners/blow-down/evaluateBlowDownPlan';
 import { evaluateBlowInPlan } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
-import { createPlan } from '@/lib/features/planners/common/createPlan';
 import { resolvePlanBasis, type PlanBasis } from '@/lib/features/planners/common/planBasis';
+import { createPlan } from '@/lib/features/planners/plans/createPlan';
 import { shiftSettingsSchema } from '@/lib/storage/tables/operations/shiftSettings';
-import { cacheValue } from './cacheValue';
-import { unwrapResult } from './unwrapResult';
+import { cacheValue, unwrapResult } from './sampleResults';
 
 const resolveSampleBasis = cacheValue((): PlanBasis => {
   const sample = createSampleFurnace();

@@ -23,8 +23,7 @@ import {
 } from '@/lib/features/plants/cases/evaluatePlantCase';
 import type { PelletEvaluation } from '@/lib/features/plants/cases/pelletResults';
 import type { SinterEvaluation } from '@/lib/features/plants/cases/sinterResults';
-import { cacheValue } from './cacheValue';
-import { unwrapResult } from './unwrapResult';
+import { cacheValue, unwrapResult } from './sampleResults';
 
 /** Returns `blend` with `sharesPct` as its shares, in order. */
 export function applyBlendShares<Item extends BlendShare>(

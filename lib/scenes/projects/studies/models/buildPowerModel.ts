@@ -1,32 +1,40 @@
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
+import { buildFrame, buildShed, buildStack } from '@/lib/scenes/projects/studies/structures';
 import {
   createBeam,
   createBox,
   createCylinder,
+  createDuct,
   createLathe,
   createRod,
-  distributeEvenly,
-  listDirections,
-  type Part,
-} from '@/lib/scenes/projects/studies/parts';
-import { buildFrame, buildPipe, buildShed, buildStack } from '@/lib/scenes/projects/studies/structures';
+  type Solid,
+} from '@/lib/scenes/solids';
+import { distributeEvenly, listDirections } from '@/lib/scenes/spacing';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_POWER_MW = 60;
 
-function buildCoolingTower(x: number, z: number): Part[] {
+function buildCoolingTower(x: number, z: number): Solid[] {
   const hyperbola = distributeEvenly(9, 4, 52).map((y) => [11 * Math.hypot(1, (y - 40) / 27), y] as const);
   return [
-    createCylinder('water', [x, 0, z], 20, 0.8),
-    createLathe('concrete', [x, 0, z], ...hyperbola, [11.2, 52]),
-    createLathe('darkSteel', [x, 0, z], [11.2, 52], [10.2, 40], [0, 40]),
+    createCylinder('basinWater', [x, 0, z], 20, 0.8),
+    createLathe('lightConcrete', [...hyperbola, [11.2, 52]], { base: [x, 0, z] }),
+    createLathe(
+      'frameSteel',
+      [
+        [11.2, 52],
+        [10.2, 40],
+        [0, 40],
+      ],
+      { base: [x, 0, z] },
+    ),
     ...listDirections(16).map(([dx, dz]) =>
-      createBox('concrete', [x + 17.6 * dx, 0.8, z + 17.6 * dz], [0.9, 3.6, 0.9]),
+      createBox('lightConcrete', [x + 17.6 * dx, 0.8, z + 17.6 * dz], [0.9, 3.6, 0.9]),
     ),
   ];
 }
 
-function buildSwitchyard(z: number): Part[] {
+function buildSwitchyard(z: number): Solid[] {
   return [
     ...[20, 32, 44].flatMap((x) => [
       createBox('steel', [x, 0, z], [6, 4.5, 4.5]),
@@ -45,11 +53,11 @@ export function buildPowerModel({ size }: FacilitySize): FacilityModel {
       createRod('white', [-24, 39, -5], [-8, 39, -5], 1.8),
       ...buildFrame([-16, 0, -12], 20, 42, 4),
       ...[-16, -12, -8].map((z) => createRod('hotMetal', [-8.5, 24, z], [-7.2, 24, z], 1.1)),
-      createBeam('darkSteel', [-24, 32, -14], [-36, 8, -14], 7, 5),
-      createBeam('darkSteel', [-34, 8, -14], [-48, 6, -14], 5, 4.5),
+      createBeam('frameSteel', [-24, 32, -14], [-36, 8, -14], 7, 5),
+      createBeam('frameSteel', [-34, 8, -14], [-48, 6, -14], 5, 4.5),
       ...buildStack([-49, 0, -14], 4, 68),
-      ...buildPipe('machine', 1.4, [2, 3, -31], [2, 3, -12], [2, 19, -12], [-8, 19, -12]),
-      ...buildPipe('white', 0.8, [-14, 39, -5], [-14, 39, 2], [-14, 22, 2], [-14, 17, 12]),
+      ...createDuct('machine', 1.4, [2, 3, -31], [2, 3, -12], [2, 19, -12], [-8, 19, -12]),
+      ...createDuct('white', 0.8, [-14, 39, -5], [-14, 39, 2], [-14, 22, 2], [-14, 17, 12]),
       ...buildShed([-20, 0, 18], [48, 14, 20]),
       ...buildCoolingTower(35, -10),
       ...buildSwitchyard(24),

@@ -1,30 +1,32 @@
-import { countStoves } from '@/lib/engine/projects/studies/countStoves';
+import { countStoves } from '@/lib/engine/projects/studies/facilityReferences';
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
+import { buildShed, buildStack, createDomeOutline } from '@/lib/scenes/projects/studies/structures';
 import {
   createBox,
   createCylinder,
-  createDomeProfile,
+  createDuct,
   createLathe,
   createRod,
-  distributeEvenly,
-  type Part,
-} from '@/lib/scenes/projects/studies/parts';
-import { buildPipe, buildShed, buildStack } from '@/lib/scenes/projects/studies/structures';
+  type Solid,
+} from '@/lib/scenes/solids';
+import { distributeEvenly } from '@/lib/scenes/spacing';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_BLAST_NM3_MIN = 6000;
 const STOVE_PITCH = 16;
 
-function buildStove(x: number): Part[] {
+function buildStove(x: number): Solid[] {
   return [
-    createCylinder('concrete', [x, 0, 0], 6.6, 1.5),
-    createLathe('cladding', [x, 1.5, 0], [5.4, 0], [5.4, 31], [6.7, 34], ...createDomeProfile(6.7, 38)),
-    ...[10, 20, 30].map((y) => createCylinder('darkSteel', [x, y, 0], 5.8, 0.6)),
+    createCylinder('lightConcrete', [x, 0, 0], 6.6, 1.5),
+    createLathe('cladding', [[5.4, 0], [5.4, 31], [6.7, 34], ...createDomeOutline(6.7, 38)], {
+      base: [x, 1.5, 0],
+    }),
+    ...[10, 20, 30].map((y) => createCylinder('frameSteel', [x, y, 0], 5.8, 0.6)),
     createRod('hotMetalDark', [x, 25, 4], [x, 25, 13], 1.4),
     createBox('machine', [x, 23, 8.5], [3.6, 6.5, 1.2]),
     createRod('roof', [x, 4, 4], [x, 4, 16], 1),
-    createBox('darkSteel', [x + 4, 0, 13], [0.9, 24, 0.9]),
-    createRod('darkSteel', [x, 3, -4], [x, 3, -13], 1.4),
+    createBox('frameSteel', [x + 4, 0, 13], [0.9, 24, 0.9]),
+    createRod('frameSteel', [x, 3, -4], [x, 3, -13], 1.4),
   ];
 }
 
@@ -40,8 +42,8 @@ export function buildStovesModel({ size }: FacilitySize): FacilityModel {
       createRod('hotMetalBright', [lastX + 18, 25, 13], [lastX + 18.3, 25, 13], 1.5),
       ...buildShed([blowerX, 0, 4], [24, 13, 18]),
       createBox('steel', [blowerX - 4, 0, -11], [9, 19, 8]),
-      ...buildPipe('roof', 1.4, [blowerX, 4, 12], [blowerX, 4, 16], [lastX + 2, 4, 16]),
-      createRod('darkSteel', [firstX - 2, 3, -13], [lastX + 16, 3, -13], 2),
+      ...createDuct('roof', 1.4, [blowerX, 4, 12], [blowerX, 4, 16], [lastX + 2, 4, 16]),
+      createRod('frameSteel', [firstX - 2, 3, -13], [lastX + 16, 3, -13], 2),
       ...buildStack([lastX + 16, 0, -13], 3.6, 64),
     ],
     labels: [

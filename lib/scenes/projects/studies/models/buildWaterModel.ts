@@ -1,31 +1,32 @@
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
+import { buildShed } from '@/lib/scenes/projects/studies/structures';
 import {
   createBeam,
   createBox,
   createCylinder,
+  createDuct,
   createLathe,
   createRing,
-  distributeEvenly,
-  type Part,
-} from '@/lib/scenes/projects/studies/parts';
-import { buildPipe, buildShed } from '@/lib/scenes/projects/studies/structures';
+  type Solid,
+} from '@/lib/scenes/solids';
+import { distributeEvenly } from '@/lib/scenes/spacing';
 import type { FacilityModel } from './facilityModel';
 
 const REFERENCE_FLOW_M3_H = 800;
 
-function buildClarifier(x: number, z: number): Part[] {
+function buildClarifier(x: number, z: number): Solid[] {
   return [
-    createRing('concrete', [x, 0, z], 12, 1.2, 4.4),
-    createCylinder('water', [x, 0, z], 11.8, 3.5),
-    createCylinder('concrete', [x, 3.5, z], 2, 1.6),
+    createRing('lightConcrete', [x, 0, z], 12, 1.2, 4.4),
+    createCylinder('basinWater', [x, 0, z], 11.8, 3.5),
+    createCylinder('lightConcrete', [x, 3.5, z], 2, 1.6),
     createBeam('machine', [x - 1, 5.3, z + 0.6], [x + 11, 5.3, z - 6], 1.5, 0.7),
   ];
 }
 
-function buildCoolingCells(): Part[] {
+function buildCoolingCells(): Solid[] {
   return [
     createBox('cladding', [20, 0, -21], [40, 11, 13]),
-    ...[1.5, 3.5, 5.5].map((y) => createBox('darkSteel', [20, y, -21], [38, 1, 13.6])),
+    ...[1.5, 3.5, 5.5].map((y) => createBox('frameSteel', [20, y, -21], [38, 1, 13.6])),
     ...distributeEvenly(4, 5, 35).flatMap((x) => [
       createRing('roof', [x, 11, -21], 4, 0.6, 3),
       createCylinder('coal', [x, 11, -21], 3.8, 1.6),
@@ -37,21 +38,37 @@ function buildCoolingCells(): Part[] {
 export function buildWaterModel({ size }: FacilitySize): FacilityModel {
   return {
     parts: [
-      createBox('concrete', [-31, 0, -17], [48, 2.4, 28]),
+      createBox('lightConcrete', [-31, 0, -17], [48, 2.4, 28]),
       createBox('rawWater', [-31, 2.4, -17], [45, 0.3, 25]),
       ...[-42, -14].flatMap((x) => buildClarifier(x, 17)),
-      createBox('concrete', [16, 0, 18], [25, 3.6, 18]),
+      createBox('lightConcrete', [16, 0, 18], [25, 3.6, 18]),
       ...[8, 16, 24].flatMap((x) =>
-        [13.8, 22.2].map((z) => createBox('water', [x, 3.6, z], [6.8, 0.3, 7.2])),
+        [13.8, 22.2].map((z) => createBox('basinWater', [x, 3.6, z], [6.8, 0.3, 7.2])),
       ),
       ...buildShed([44, 0, 19], [19, 8, 13]),
-      ...buildPipe('roof', 0.9, [-42, 1.5, 5], [-42, 1.5, 1], [42, 1.5, 1], [42, 1.5, 13]),
+      ...createDuct('roof', 0.9, [-42, 1.5, 5], [-42, 1.5, 1], [42, 1.5, 1], [42, 1.5, 13]),
       ...[10, 30].flatMap((x) =>
-        buildPipe('roof', 0.8, [x, 1.5, 1], [x, 1.5, -12], [x, 9, -12], [x, 9, -15]),
+        createDuct('roof', 0.8, [x, 1.5, 1], [x, 1.5, -12], [x, 9, -12], [x, 9, -15]),
       ),
       ...buildCoolingCells(),
-      createLathe('white', [49, 0, -12], [2.2, 0], [1.8, 27], [7, 32], [7, 36]),
-      createLathe('roof', [49, 36, -12], [7.4, 0], [0, 2.6]),
+      createLathe(
+        'white',
+        [
+          [2.2, 0],
+          [1.8, 27],
+          [7, 32],
+          [7, 36],
+        ],
+        { base: [49, 0, -12] },
+      ),
+      createLathe(
+        'roof',
+        [
+          [7.4, 0],
+          [0, 2.6],
+        ],
+        { base: [49, 36, -12] },
+      ),
     ],
     labels: [
       { title: 'Reservoir', position: [-34, 2.7, -17] },

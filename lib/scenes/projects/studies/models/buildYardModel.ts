@@ -1,14 +1,14 @@
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
+import { buildConveyor, buildShed, buildTrack } from '@/lib/scenes/projects/studies/structures';
 import {
   createBeam,
   createBox,
   createCylinder,
   createRidge,
   createRod,
-  distributeEvenly,
-  type Part,
-} from '@/lib/scenes/projects/studies/parts';
-import { buildConveyor, buildShed, buildTrack } from '@/lib/scenes/projects/studies/structures';
+  type Solid,
+} from '@/lib/scenes/solids';
+import { distributeEvenly } from '@/lib/scenes/spacing';
 import type { FacilityModel } from './facilityModel';
 
 /** From the front of the model to the back. */
@@ -18,19 +18,19 @@ const BED_PITCH = 32;
 /** The stock in a bed of the model's dimensions, at a mean bulk density of 1.6 t/m³. */
 const REFERENCE_BED_KT = 25;
 
-function buildStackerReclaimer(x: number, z: number): Part[] {
+function buildStackerReclaimer(x: number, z: number): Solid[] {
   const wheel = [x + 24, 11, z + 12] as const;
   const mastTop = [x - 2, 24, z - 1] as const;
   const counterweight = [x - 14, 14, z - 7] as const;
   return [
     createBox('machine', [x, 0.8, z], [10, 4, 7]),
-    createCylinder('darkSteel', [x, 4.8, z], 3, 3),
+    createCylinder('frameSteel', [x, 4.8, z], 3, 3),
     createBeam('machine', [x, 8, z], wheel, 2),
     createBeam('machine', [x, 8, z], mastTop, 1.5),
     createBeam('machine', [x, 8, z], counterweight, 1.6),
     createBeam('white', mastTop, wheel, 0.4),
     createBeam('white', mastTop, counterweight, 0.4),
-    createBox('concrete', [x - 14, 11.5, z - 7], [4, 4, 4]),
+    createBox('lightConcrete', [x - 14, 11.5, z - 7], [4, 4, 4]),
     createRod('red', [x + 24.4, 11, z + 11], [x + 23.4, 11, z + 13.4], 3.6),
   ];
 }
@@ -44,7 +44,7 @@ export function buildYardModel({ count, size }: FacilitySize): FacilityModel {
   const beds = materials.flatMap((material, index) => [
     createRidge(material, [-22, 0, getBedZ(index)], [72, 10, 24], 12),
     createRidge(material, [46, 0, getBedZ(index)], [58, 9, 22], 11),
-    createBox('darkSteel', [5, 0, getBedZ(index) - 16], [146, 0.9, 2.6]),
+    createBox('frameSteel', [5, 0, getBedZ(index) - 16], [146, 0.9, 2.6]),
     ...buildShed([-72, 0, getBedZ(index) - 15], [8, 11, 8]),
   ]);
   const wagons = distributeEvenly(8, -26, 58).flatMap((x) => [

@@ -1,5 +1,5 @@
 import type { Position } from '@/lib/scenes/cameraPose';
-import type { Part, Size } from '@/lib/scenes/projects/studies/parts';
+import type { Size, Solid } from '@/lib/scenes/solids';
 
 interface PartLabel {
   title: string;
@@ -8,7 +8,7 @@ interface PartLabel {
 
 /** The block model of one unit, standing on y = 0 and centered on the origin. */
 export interface FacilityModel {
-  parts: Part[];
+  parts: Solid[];
   labels: PartLabel[];
   bounds: Size;
   /** 1 for a model built at true size, otherwise its size relative to the reference unit that it shows. */

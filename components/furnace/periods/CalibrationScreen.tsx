@@ -1,0 +1,167 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState, type ReactElement } from 'react';
+import { FieldGrid } from '@/components/forms/FieldGrid';
+import { SubmitButton } from '@/components/forms/FormScope';
+import { NumberField, type NumberFieldProps } from '@/components/forms/NumberField';
+import { ResultGate } from '@/components/forms/ResultGate';
+import { useAutosave } from '@/components/forms/useAutosave';
+import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import {
+  MEASUREMENT_INPUTS,
+  PERIOD_CONDITION_INPUTS,
+  type MeasurementKey,
+} from '@/lib/features/furnace/heat-balance/calibrationInputs';
+import {
+  applyCalibration,
+  getPeriodConditionDefaults,
+  proposeCalibration,
+} from '@/lib/features/furnace/heat-balance/proposeCalibration';
+import { bindInputs } from '@/lib/inputs/inputEntries';
+import {
+  measuredPeriodSchema,
+  saveBlastSettings,
+  type BlastSettings,
+} from '@/lib/storage/tables/furnace/blastSettings';
+import { CalibrationResults } from './CalibrationResults';
+import { PeriodPickerSheet } from './PeriodPickerSheet';
+import { useOperatingPeriods } from './useOperatingPeriods';
+
+const TITLE = 'Calibration';
+
+function CalibrationForm({
+  furnaceBurden: storedBurden,
+  storedSettings,
+}: FurnaceProps & { storedSettings: BlastSettings }): ReactElement {
+  const { furnaceBurden, fields: burdenFields } = useBurdenEditor(storedBurden);
+  const { furnace } = furnaceBurden;
+  const [settings, updateSettings] = useAutosave(storedSettings, saveBlastSettings);
+  const savedPeriods = useOperatingPeriods(furnace.id).data?.records ?? [];
+  const [openSheet, setOpenSheet] = useState<'periods' | 'removal' | null>(null);
+  const { measuredPeriod, baseline } = settings;
+  const outcome = proposeCalibration(furnaceBurden, settings);
+
+  const patchPeriod = (patch: Partial<BlastSettings['measuredPeriod']>): void =>
+    updateSettings((current) => ({ ...current, measuredPeriod: { ...current.measuredPeriod, ...patch } }));
+  const fields = bindInputs(
+    PERIOD_CONDITION_INPUTS,
+    measuredPeriod,
+    getPeriodConditionDefaults(furnaceBurden, settings),
+    patchPeriod,
+  );
+  const bindMeasurement = (key: MeasurementKey): NumberFieldProps => ({
+    definition: MEASUREMENT_INPUTS[key],
+    value: measuredPeriod[key],
+    defaultValue: null,
+    onChange: (value) => patchPeriod({ [key]: value }),
+  });
+
+  function setBaseline(): void {
+    if (!outcome?.isOk) return;
+    const createdAt = new Date().toISOString();
+    updateSettings((current) => applyCalibration(current, outcome.value, createdAt));
+    // An empty burden input would keep its default, which would then read as a change from the baseline.
+    for (const key of ['coalKgPerThm', 'hotMetalSiPct'] as const) {
+      if (burdenFields[key].value === null && measuredPeriod[key] !== null)
+        burdenFields[key].onChange(measuredPeriod[key]);
+    }
+    navigateBack();
+  }
+
+  function removeBaseline(): void {
+    updateSettings((current) => ({ ...current, baseline: null }));
+    setOpenSheet(null);
+    navigateBack();
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={furnace.name}
+      footer={
+        <SubmitButton
+          label={baseline ? 'Replace the baseline' : 'Set as baseline'}
+          shouldFill
+          isDisabled={!outcome?.isOk}
+          onPress={setBaseline}
+        />
+      }
+    >
+      <ResultGate>
+        <CalibrationResults
+          outcome={outcome}
+          measuredPeriod={measuredPeriod}
+          conditionBindings={Object.values(fields)}
+        />
+      </ResultGate>
+      <Section title="Measured in one steady period">
+        <FieldGrid>
+          <NumberField {...bindMeasurement('cokeKgPerThm')} />
+          <NumberField {...bindMeasurement('coUtilizationPct')} />
+          <NumberField {...bindMeasurement('topGasTemperatureC')} />
+          <NumberField {...bindMeasurement('airNm3min')} />
+        </FieldGrid>
+      </Section>
+      <Section title="Conditions in that period">
+        <AppText variant="caption" color="textSecondary">
+          Grey values are the current ones. The burden is taken as it stands now, so first reopen that
+          period’s recipe if it differed. What you enter also fills any current value that is still empty.
+        </AppText>
+        <FieldGrid>
+          <NumberField {...fields.outputTpd} />
+          <NumberField {...fields.coalKgPerThm} />
+          <NumberField {...fields.blastTemperatureC} />
+          <NumberField {...fields.oxygenEnrichmentPct} />
+          <NumberField {...fields.blastHumidityGPerNm3} />
+          <NumberField {...fields.hotMetalSiPct} />
+          <NumberField {...fields.hotMetalTemperatureC} />
+        </FieldGrid>
+      </Section>
+      {savedPeriods.length > 0 && (
+        <Button
+          label="Load a saved period"
+          icon={FolderOpen}
+          variant="secondary"
+          onPress={() => setOpenSheet('periods')}
+        />
+      )}
+      {baseline && (
+        <Button label="Remove calibration" variant="danger" onPress={() => setOpenSheet('removal')} />
+      )}
+      {openSheet === 'periods' && (
+        <PeriodPickerSheet
+          periods={savedPeriods}
+          hasUnsavedValues={Object.values(measuredPeriod).some((value) => value !== null)}
+          onSelect={(period) => patchPeriod(measuredPeriodSchema.parse(period.values))}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'removal' && (
+        <ConfirmSheet
+          title="Remove the calibration?"
+          message="The baseline is deleted, with its fitted efficiency and heat losses. The measurements on this screen stay."
+          confirmLabel="Remove"
+          onConfirm={removeBaseline}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function CalibrationScreen({ furnaceBurden }: FurnaceProps): ReactElement {
+  const query = useBlastSettings(furnaceBurden.furnace.id);
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(settings) => <CalibrationForm furnaceBurden={furnaceBurden} storedSettings={settings} />}
+    </QueryScreen>
+  );
+}

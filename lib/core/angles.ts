@@ -1,3 +1,0 @@
-export function convertToRadians(angleDeg: number): number {
-  return (angleDeg * Math.PI) / 180;
-}

@@ -1,0 +1,40 @@
+import type { BlowDownPurpose } from '@/lib/engine/planners/blow-down/blowDownInputs';
+import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
+import { getDefaultPlanName } from '@/lib/features/planners/common/planState';
+import { createCopyName } from '@/lib/inputs/names';
+import { createId } from '@/lib/storage/createId';
+import { planSchema, type Plan } from '@/lib/storage/tables/planners/plans';
+
+export type PlanScope =
+  { kind: 'blowIn'; purpose?: BlowInPurpose } | { kind: 'blowDown'; purpose?: BlowDownPurpose };
+
+/** Returns an unsaved draft with empty inputs. */
+export function createPlan(furnaceId: string, scope: PlanScope, name?: string): Plan {
+  const createdAt = new Date().toISOString();
+  const plan = planSchema.parse({
+    ...scope,
+    id: createId(),
+    furnaceId,
+    name: '',
+    createdAt,
+    updatedAt: createdAt,
+  });
+  return { ...plan, name: name ?? getDefaultPlanName(plan) };
+}
+
+/** Returns an unsaved draft with the inputs and own checklist items of `source`, and none of its records. */
+export function duplicatePlan(source: Plan): Plan {
+  const createdAt = new Date().toISOString();
+  const draftFields = {
+    id: createId(),
+    name: createCopyName(source.name),
+    step: 1,
+    state: 'draft' as const,
+    checklist: source.checklist.filter((item) => item.isCustom).map((item) => ({ ...item, done: false })),
+    createdAt,
+    updatedAt: createdAt,
+  };
+  return source.kind === 'blowIn'
+    ? { ...source, ...draftFields, baseline: null, actualBlastNm3min: [] }
+    : { ...source, ...draftFields, gasReadings: [], lostSystems: [] };
+}
