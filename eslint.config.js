@@ -1,6 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
+const { AREA_CONFIGS } = require('./dev/lint/areas');
 
 /** Returns a config that forbids `files` to import any module that matches `group`. */
 function restrictImports(files, group) {
@@ -47,6 +48,7 @@ module.exports = defineConfig([
     [...NON_APP_MODULES, ...UI_MODULES, '@/lib/*', '!@/lib/engine', '!@/lib/core', '/react*', '/expo*'],
   ),
   restrictImports(['server/**'], ['@/dev/*', '@/__tests__/*', ...UI_MODULES, '@/lib/*', '!@/lib/api']),
+  ...AREA_CONFIGS,
   {
     files: ['lib/engine/**'],
     rules: { 'no-restricted-globals': ['error', { name: 'Date', message: 'Pass times in as numbers.' }] },

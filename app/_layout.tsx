@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { FieldToolbar } from '@/components/forms/FieldToolbar';
 import { ImportProvider } from '@/components/import/ImportProvider';
@@ -8,16 +8,21 @@ import { AppStack } from '@/components/navigation/AppStack';
 import { HearthAlertScheduler } from '@/components/operations/hearth/HearthAlertScheduler';
 import { ReportProvider } from '@/components/reports/ReportProvider';
 import { DatabaseProvider } from '@/components/storage/DatabaseProvider';
+import { EditQueueProvider } from '@/components/storage/useRecord';
 import { WriteFailureProvider } from '@/components/storage/WriteFailureProvider';
 import { SuggestButton } from '@/components/system/feedback/SuggestButton';
 import { ThemeProvider } from '@/components/system/settings/ThemeProvider';
 import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
 import { HeaderActionContext } from '@/components/ui/ScreenHeader';
+import { useServices } from '@/components/ui/ServicesContext';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { errorLog } = useServices();
+  useEffect(() => errorLog.reportError('render', error), [errorLog, error]);
   return (
     <FatalErrorScreen
       icon={TriangleAlert}
@@ -30,21 +35,23 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 
 export default function RootLayout(): ReactElement {
   return (
-    <DatabaseProvider>
+    <DatabaseProvider tables={ALL_TABLES}>
       <ThemeProvider>
         <WriteFailureProvider>
-          <ToastProvider>
-            <ReportProvider>
-              <ImportProvider>
-                <HeaderActionContext value={<SuggestButton />}>
-                  <AppStack />
-                </HeaderActionContext>
-              </ImportProvider>
-              <FieldToolbar />
-              <BackgroundTasks />
-              <HearthAlertScheduler />
-            </ReportProvider>
-          </ToastProvider>
+          <EditQueueProvider>
+            <ToastProvider>
+              <ReportProvider>
+                <ImportProvider>
+                  <HeaderActionContext value={<SuggestButton />}>
+                    <AppStack />
+                  </HeaderActionContext>
+                </ImportProvider>
+                <FieldToolbar />
+                <BackgroundTasks />
+                <HearthAlertScheduler />
+              </ReportProvider>
+            </ToastProvider>
+          </EditQueueProvider>
         </WriteFailureProvider>
       </ThemeProvider>
     </DatabaseProvider>

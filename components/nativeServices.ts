@@ -1,6 +1,7 @@
 import { NativeDateTimePicker } from '@/components/forms/NativeDateTimePicker';
+import { ErrorLog } from '@/lib/services/ErrorLog';
 import { nativeClipboard } from '@/lib/services/native/nativeClipboard';
-import { nativeFiles } from '@/lib/services/native/nativeFiles';
+import { nativeErrorLogStore, nativeFiles } from '@/lib/services/native/nativeFiles';
 import { nativeHaptics } from '@/lib/services/native/nativeHaptics';
 import { nativeNetwork } from '@/lib/services/native/nativeNetwork';
 import { nativeNotifications } from '@/lib/services/native/nativeNotifications';
@@ -14,6 +15,7 @@ export const nativeServices: PlatformServices = {
   openConnection: openSqliteConnection,
   network: nativeNetwork,
   secrets: nativeSecrets,
+  errorLog: new ErrorLog(nativeErrorLogStore),
   files: nativeFiles,
   print: nativePrint,
   haptics: nativeHaptics,

@@ -5,6 +5,7 @@ import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
 import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
 import { offlineNetwork } from '@/dev/fakes/offlineNetwork';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
+import { ErrorLog } from '@/lib/services/ErrorLog';
 
 /** Returns fake services whose app database is `connection`. Each function is a jest mock. */
 export function createTestServices(connection) {
@@ -16,6 +17,7 @@ export function createTestServices(connection) {
     secrets: new FakeSecretStore(),
     billing: new FakeBilling(),
     AdSlot: FakeAdSlot,
+    errorLog: new ErrorLog({ readText: () => '', writeText: () => {} }),
     files: {
       createFile: jest.fn(async (name, mimeType) => ({ uri: `file:///cache/${name}`, name, mimeType })),
       shareFile: jest.fn(async () => {}),

@@ -55,6 +55,20 @@ export async function pressButton(name, role = 'button') {
   await advanceTime();
 }
 
+/** Presses the last match twice, 150 ms apart. */
+export async function doubleTapButton(name) {
+  const button = (await screen.findAllByRole('button', { name })).at(-1);
+  fireEvent.press(button);
+  await advanceTime(150);
+  fireEvent.press(button);
+  await advanceTime();
+}
+
+/** Replaces the text of a field key by key. */
+export async function typeKeys(label, text) {
+  for (let length = 1; length <= text.length; length += 1) await fillField(label, text.slice(0, length));
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime();

@@ -4,7 +4,6 @@ import { createCast } from '@/lib/features/operations/casts/casts';
 import { evaluateHearth } from '@/lib/features/operations/hearth/evaluateHearth';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import { shiftSettingsSchema } from '@/lib/storage/tables/operations/shiftSettings';
-import { shiftStateSchema } from '@/lib/storage/tables/operations/shiftStates';
 
 /** One taphole, 60 t/h by default, and an 80 min longest cast. */
 export const SMALL_FURNACE = createStartingBurden(
@@ -36,12 +35,21 @@ export function createTestCast({ opened, slag = null, closed = null, day = 10, .
 
 export const DRY_CAST = createTestCast({ opened: '11:00', slag: '11:15', closed: '12:00', isDry: true });
 
-export function createHearthLog({ casts = [], rates = [], state = {}, settings = {} } = {}) {
+/** The typical rate of `SMALL_FURNACE`, entered days earlier. */
+const ENTERED_RATE = {
+  id: 'rate',
+  furnaceId,
+  productionTph: 60,
+  at: getTimestamp('06:00', '01'),
+  enteredAt: getTimestamp('06:00', '01'),
+};
+
+export function createHearthLog({ casts = [], rates = [ENTERED_RATE], entries = [], settings = {} } = {}) {
   const owner = { id: furnaceId, furnaceId };
   return {
     casts,
     rates,
-    state: shiftStateSchema.parse({ ...owner, ...state }),
+    entries,
     settings: shiftSettingsSchema.parse({ ...owner, ...settings }),
   };
 }

@@ -1,7 +1,7 @@
 import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 import { ApiClient } from '@/lib/api/ApiClient';
-import { INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
+import { listBackupTables } from '@/lib/backup/snapshot';
 import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
 import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
@@ -15,6 +15,7 @@ import {
 } from '@/lib/features/system/backup/restoreBackup';
 import { attemptRequest } from '@/lib/features/system/requests/attemptRequest';
 import { sendQueuedRequest } from '@/lib/features/system/sending/sendQueuedRequest';
+import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 import { listQueuedRequests } from '@/lib/storage/tables/system/requestQueue';
 import { createTestDatabase } from './createTestDatabase';
 import { FakeApiServer } from './FakeApiServer';
@@ -24,6 +25,7 @@ export async function createTestDevice(server = new FakeApiServer()) {
   return {
     ...(await createTestDatabase()),
     server,
+    tables: ALL_TABLES,
     api: new ApiClient('https://api.example.test', server.fetch),
     secrets: new FakeSecretStore(),
     openConnection: () => openSqlJsConnection(),
@@ -74,7 +76,10 @@ export async function copyThroughFile(source) {
 }
 
 /** Returns the rows of `tableNames` by table name. */
-export async function dumpTables({ connection }, tableNames = INCLUDED_TABLE_NAMES) {
+export async function dumpTables(
+  { connection },
+  tableNames = listBackupTables(ALL_TABLES).map(({ name }) => name),
+) {
   const rowsByTable = {};
   for (const name of tableNames)
     rowsByTable[name] = await connection.getAllAsync(`SELECT * FROM ${name} ORDER BY id`, []);

@@ -127,10 +127,12 @@ export function DateTimeField({
 interface TimeFieldProps extends PickerFieldProps<number> {
   /** A picked time of day resolves to its occurrence nearest to this time. Default: now. */
   referenceMs?: number;
+  /** Whether the time may be later than now. */
+  isFuture?: boolean;
 }
 
 /** A time in epoch milliseconds that is picked without a date, so that 23:50 picked at 00:10 is yesterday. */
-export function TimeField({ referenceMs, ...field }: TimeFieldProps): ReactElement {
+export function TimeField({ referenceMs, isFuture, ...field }: TimeFieldProps): ReactElement {
   const { value, onChange } = field;
   const nowMs = useNow();
   return (
@@ -140,7 +142,9 @@ export function TimeField({ referenceMs, ...field }: TimeFieldProps): ReactEleme
         mode="time"
         value={value === null ? null : new Date(value)}
         caption={value === null ? undefined : formatRelativeDay(value, nowMs)}
-        onChange={(time) => onChange(findNearestOccurrence(time, referenceMs ?? nowMs))}
+        onChange={(time) =>
+          onChange(findNearestOccurrence(time, referenceMs ?? nowMs, isFuture ? Infinity : nowMs))
+        }
       />
     </PickerFieldFrame>
   );

@@ -10,7 +10,7 @@ interface EntrySheetProps {
   title: string;
   hasUnsavedInput: boolean;
   /** The sheet covers the app's failure banner, so it reports a failed write itself. */
-  hasWriteFailed: boolean;
+  writeError?: string | null;
   /** Disables Save for an error that no number field holds. */
   isInvalid?: boolean;
   onClose: () => void;
@@ -22,7 +22,7 @@ interface EntrySheetProps {
 export function EntrySheet({
   title,
   hasUnsavedInput,
-  hasWriteFailed,
+  writeError,
   isInvalid,
   onClose,
   onSave,
@@ -57,9 +57,9 @@ export function EntrySheet({
       <SubmitButton label="Save" size="large" shouldFill isDisabled={isInvalid} onPress={onSave} />
     </Row>
   );
-  const footer = (confirmation || buttons || hasWriteFailed) && (
+  const footer = (confirmation || buttons || writeError) && (
     <>
-      {hasWriteFailed && <FieldError message="Not saved. Free some storage on this phone, then try again." />}
+      <FieldError message={writeError} />
       {confirmation ? <Confirmation {...confirmation} onClose={() => setConfirmation(null)} /> : buttons}
     </>
   );

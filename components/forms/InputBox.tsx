@@ -1,14 +1,17 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { useColorStyles } from '@/components/ui/colorStyles';
 import { Row } from '@/components/ui/Layout';
+import { InputFocusContext } from '@/components/ui/ScreenScrollView';
 import { useColors, useThemeName } from '@/components/ui/theme';
 import { FONT_FAMILIES, RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '@/lib/display/tokens';
 
 interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   isInvalid?: boolean;
   isDashed?: boolean;
+  /** Selects the text on focus. `selectTextOnFocus` selects again on Android's next layout, and not after Next on iOS. */
+  shouldSelectOnFocus?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -17,6 +20,7 @@ interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
 export function InputBox({
   isInvalid,
   isDashed,
+  shouldSelectOnFocus,
   leading,
   trailing,
   onBlur,
@@ -26,6 +30,8 @@ export function InputBox({
   const colorStyles = useColorStyles();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
+  const notifyFocus = useContext(InputFocusContext);
+  const inputRef = useRef<TextInput>(null);
   const validBorderColor = isFocused ? 'primary' : 'inputBorder';
   const borderColor = isInvalid ? 'danger' : validBorderColor;
   return (
@@ -44,7 +50,12 @@ export function InputBox({
         keyboardAppearance={themeName}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textDefaultValue}
-        onFocus={() => setIsFocused(true)}
+        ref={inputRef}
+        onFocus={() => {
+          setIsFocused(true);
+          notifyFocus();
+          if (shouldSelectOnFocus) inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -33,7 +33,7 @@ export function NameForm({ initialName, submitLabel, onSubmit }: NameFormProps):
         onChangeText={onChange}
         errorMessage={fieldState.error?.message}
         autoFocus
-        selectTextOnFocus
+        shouldSelectOnFocus
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

@@ -36,7 +36,7 @@ export function NumberInput({
       keyboardType={definition.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       maxLength={MAX_TEXT_LENGTH}
       autoCorrect={false}
-      selectTextOnFocus
+      shouldSelectOnFocus
       isInvalid={draft.errorMessage !== null}
       isDashed={draft.text === '' && defaultValue !== null}
       trailing={

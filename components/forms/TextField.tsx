@@ -1,13 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
-import type { TextInputProps } from 'react-native';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { nameSchema } from '@/lib/inputs/names';
 import { FieldError, InputBox } from './InputBox';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
+interface TextFieldProps extends ComponentProps<typeof InputBox> {
   label: string;
   errorMessage?: string | null;
 }

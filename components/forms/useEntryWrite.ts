@@ -1,21 +1,24 @@
 import { useState } from 'react';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import type { DatabaseOperation } from '@/lib/storage/database';
+import { describeStorageError } from '@/lib/storage/describeStorageError';
 
 interface EntryWrite {
-  hasWriteFailed: boolean;
+  /** The message for the last failed write, or null. */
+  writeError: string | null;
   writeEntry: (operation: DatabaseOperation<unknown>) => void;
 }
 
 /** Writes from an `EntrySheet`, which stays open with its input when the write fails. */
 export function useEntryWrite(onSuccess: () => void): EntryWrite {
-  const writeDatabase = useDatabaseWrite();
-  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const [writeError, setWriteError] = useState<string | null>(null);
+  const writeDatabase = useDatabaseWrite((error) =>
+    setWriteError(`Not saved. ${describeStorageError(error)}`),
+  );
 
   async function runWrite(operation: DatabaseOperation<unknown>): Promise<void> {
     if (await writeDatabase(operation)) onSuccess();
-    else setHasWriteFailed(true);
   }
 
-  return { hasWriteFailed, writeEntry: (operation) => void runWrite(operation) };
+  return { writeError, writeEntry: (operation) => void runWrite(operation) };
 }

@@ -53,7 +53,7 @@ export function useNumberDraft(
     const result = validateInputText(definition, text);
     const nextValue = result.isOk ? result.value : initialValue;
     setEdit({ text, initialValue, value: nextValue });
-    if (nextValue !== value) onChange(nextValue);
+    if (nextValue !== value) onChange(nextValue, initialValue);
   });
 
   const finishEdit = useStableCallback(() => {

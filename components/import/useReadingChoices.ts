@@ -34,7 +34,10 @@ export function useReadingChoices(
   function saveMapping(): void {
     const mapping = getMappingWithAnswers(choices);
     if (Object.keys(mapping).length > 0)
-      void writeDatabase((connection) => saveRecord(connection, IMPORT_MAPPINGS_TABLE, { id, mapping }));
+      void writeDatabase(
+        (connection) => saveRecord(connection, IMPORT_MAPPINGS_TABLE, { id, mapping }),
+        JSON.stringify(mapping),
+      );
   }
 
   return {

@@ -6,18 +6,29 @@ import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import type { Database } from '@/lib/storage/database';
+import { describeStorageError } from '@/lib/storage/describeStorageError';
 import { NewerDatabaseError, prepareDatabase } from '@/lib/storage/migrateDatabase';
+import type { Table } from '@/lib/storage/records';
 
 const DATABASE_FILE_NAME = 'ironstave.db';
 
+const TablesContext = createContext<readonly Table[] | null>(null);
 const DatabaseContext = createContext<Database | null>(null);
 
 export function useDatabase(): Database {
   return useRequiredContext(DatabaseContext, 'DatabaseProvider');
 }
 
+/** Returns every table of the app. A table follows the tables that it references. */
+export function useTables(): readonly Table[] {
+  return useRequiredContext(TablesContext, 'DatabaseProvider');
+}
+
 /** Opens and migrates the database before it renders `children`. */
-export function DatabaseProvider({ children }: PropsWithChildren): ReactElement | null {
+export function DatabaseProvider({
+  tables,
+  children,
+}: PropsWithChildren<{ tables: readonly Table[] }>): ReactElement | null {
   const { openConnection } = useServices();
   const {
     data: database,
@@ -47,10 +58,14 @@ export function DatabaseProvider({ children }: PropsWithChildren): ReactElement 
       <FatalErrorScreen
         icon={DatabaseZap}
         title="Your saved work could not be opened"
-        message="Nothing has been changed or deleted. Free some storage on this phone, then try again."
+        message={`Nothing has been changed or deleted. ${describeStorageError(error)}`}
         onRetry={() => void refetch()}
       />
     );
   }
-  return database ? <DatabaseContext value={database}>{children}</DatabaseContext> : null;
+  return database ? (
+    <DatabaseContext value={database}>
+      <TablesContext value={tables}>{children}</TablesContext>
+    </DatabaseContext>
+  ) : null;
 }

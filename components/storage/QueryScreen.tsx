@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -6,12 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
+import type { LoadState } from './useDatabaseQuery';
 
 interface QueryScreenProps<Value> {
   title: string;
   isTabRoot?: boolean;
-  /** Null data means that the record does not exist. */
-  query: Pick<UseQueryResult<Value | null>, 'data' | 'isError'> & { refetch: () => unknown };
+  query: LoadState<Value>;
   children: (value: Value) => ReactElement;
 }
 

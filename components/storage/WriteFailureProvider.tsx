@@ -2,13 +2,16 @@ import { createContext, useMemo, useState, type PropsWithChildren, type ReactEle
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/components/ui/ServicesContext';
 import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
+import { describeStorageError } from '@/lib/storage/describeStorageError';
 
 interface WriteFailure {
-  /** Identifies the hook that wrote. Its next write replaces or clears the failure. */
+  /** Identifies the record or hook that wrote. Its next write replaces or clears the failure. */
   sourceId: string;
-  /** Present for an autosave. A failed user action is repeated from its own button. */
+  error: unknown;
+  /** Present for a queued edit. A failed user action is repeated from its own button. */
   retryWrite?: () => void;
 }
 
@@ -29,15 +32,18 @@ function removeFailure(failures: WriteFailure[], sourceId: string): WriteFailure
 
 /** Shows a banner over every screen until each failed write is retried or dismissed. */
 export function WriteFailureProvider({ children }: PropsWithChildren): ReactElement {
+  const { errorLog } = useServices();
   const insets = useSafeAreaInsets();
   const [failures, setFailures] = useState<WriteFailure[]>([]);
   const actions = useMemo<WriteFailures>(
     () => ({
-      reportFailure: (failure) =>
-        setFailures((current) => [...removeFailure(current, failure.sourceId), failure]),
+      reportFailure(failure) {
+        errorLog.reportError('write', failure.error);
+        setFailures((current) => [...removeFailure(current, failure.sourceId), failure]);
+      },
       clearFailure: (sourceId) => setFailures((current) => removeFailure(current, sourceId)),
     }),
-    [],
+    [errorLog],
   );
   const failure = failures.at(0);
 
@@ -49,7 +55,7 @@ export function WriteFailureProvider({ children }: PropsWithChildren): ReactElem
           <Notice
             tone="red"
             title="Your last change is not saved"
-            text="Free some storage on this phone, then try again."
+            text={describeStorageError(failure.error)}
             action={
               failure.retryWrite
                 ? { label: 'Retry', onPress: failure.retryWrite }

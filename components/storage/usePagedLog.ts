@@ -3,7 +3,7 @@ import { sumBy } from '@/lib/core/arithmetic';
 import { listLogPage, type LogCursor, type LogPage, type LogSelection } from '@/lib/storage/listLogPage';
 import type { RecordList, StoredRecord } from '@/lib/storage/records';
 import { useDatabase } from './DatabaseProvider';
-import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
+import { DATABASE_QUERY_KEY, useFocusOptions } from './useDatabaseQuery';
 
 export interface PagedLog<Item> {
   /** The records of the pages loaded so far, newest first. */
@@ -29,6 +29,7 @@ export function usePagedLog<Item extends StoredRecord>(selection: LogSelection<I
     initialPageParam: null as LogCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages<Item>,
+    ...useFocusOptions(),
   });
 
   function loadNextPage(): void {

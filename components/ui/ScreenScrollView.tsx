@@ -1,10 +1,11 @@
-import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { createContext, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
-import { Column } from './Layout';
 import { PinnedSummary } from './PinnedSummary';
+import { useFocusedInputAnchor } from './useFocusedInputAnchor';
+import { useStableCallback } from './useStableCallback';
 
 /** The scroll offset at which the first figures of the result card leave the screen. */
 const SUMMARY_SCROLL_OFFSET = 56;
@@ -14,26 +15,40 @@ const KEYBOARD_CLEARANCE = 104;
 /** Whether the screen's headline figures are showing in a `PinnedSummary`. */
 export const SummaryPinnedContext = createContext(false);
 
+/** Tells the enclosing scroll view that one of its inputs has gained the focus. */
+export const InputFocusContext = createContext(() => {});
+
 export function ScreenScrollView({
   summary,
   children,
 }: PropsWithChildren<{ summary?: readonly Figure[] }>): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   const isPinned = summary !== undefined && isScrolled;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollOffset = useRef(0);
+  const { contentRef, measureInput } = useFocusedInputAnchor((distance) => {
+    scrollOffset.current = Math.max(0, scrollOffset.current + distance);
+    scrollViewRef.current?.scrollTo({ y: scrollOffset.current, animated: false });
+  });
+  const handleInputFocus = useStableCallback(measureInput);
   return (
     <SummaryPinnedContext value={isPinned}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         testID="screen-content"
         tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.container}
-        scrollEventThrottle={32}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SUMMARY_SCROLL_OFFSET)}
+        scrollEventThrottle={16}
+        onScroll={(event) => {
+          scrollOffset.current = event.nativeEvent.contentOffset.y;
+          setIsScrolled(scrollOffset.current > SUMMARY_SCROLL_OFFSET);
+        }}
       >
-        <Column gap="md" style={styles.content}>
-          {children}
-        </Column>
+        <View ref={contentRef} onLayout={measureInput} style={styles.content}>
+          <InputFocusContext value={handleInputFocus}>{children}</InputFocusContext>
+        </View>
       </KeyboardAwareScrollView>
       {isPinned && <PinnedSummary figures={summary} />}
     </SummaryPinnedContext>
@@ -42,5 +57,5 @@ export function ScreenScrollView({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

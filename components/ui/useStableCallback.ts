@@ -1,9 +1,9 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** Returns an event handler with a constant identity that calls the latest `callback`. */
-export function useStableCallback<Parameters extends unknown[]>(
-  callback: (...parameters: Parameters) => void,
-): (...parameters: Parameters) => void {
+export function useStableCallback<Parameters extends unknown[], Result>(
+  callback: (...parameters: Parameters) => Result,
+): (...parameters: Parameters) => Result {
   const latestCallback = useRef(callback);
   useLayoutEffect(() => {
     latestCallback.current = callback;

@@ -11,7 +11,7 @@ export class FakeNotifications implements NotificationService {
   readonly scheduled = new Map<string, ScheduledNotification>();
 
   getPermission = async (): Promise<NotificationPermission> =>
-    readFakeOption('notificationPermission') === 'denied' ? 'denied' : this.permission;
+    (readFakeOption('notificationPermission') as NotificationPermission | null) ?? this.permission;
 
   requestPermission = async (): Promise<NotificationPermission> => {
     if (this.permission === 'undetermined') this.permission = 'granted';
@@ -22,7 +22,9 @@ export class FakeNotifications implements NotificationService {
     this.scheduled.set(notification.id, notification);
   };
 
-  cancelAllNotifications = async (): Promise<void> => this.scheduled.clear();
+  listScheduled = async (): Promise<ScheduledNotification[]> => [...this.scheduled.values()];
+
+  cancelNotification = async (id: string): Promise<void> => void this.scheduled.delete(id);
 
   openSettings = async (): Promise<void> => {};
 }

@@ -1,6 +1,8 @@
 import type { SqlConnection } from '@/lib/storage/database';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
-import { INCLUDED_TABLE_NAMES } from './snapshotTables';
+import type { Table } from '@/lib/storage/records';
+import { suspendSyncTriggers } from '@/lib/storage/syncState';
+import { CELLS_TABLE_NAME, insertCellBatch, listCellBatches } from './cellBatches';
 
 export const BATCH_ROW_COUNT = 250;
 
@@ -42,26 +44,49 @@ async function readBatches(connection: SqlConnection, tableName: string): Promis
   }
 }
 
-export async function readSnapshot(connection: SqlConnection): Promise<Snapshot> {
+export function listBackupTables(tables: readonly Table[]): Table[] {
+  return tables.filter((table) => !table.isDeviceOnly);
+}
+
+export async function readSnapshot(connection: SqlConnection, tables: readonly Table[]): Promise<Snapshot> {
   const batches: RowBatch[] = [];
-  for (const tableName of INCLUDED_TABLE_NAMES) batches.push(...(await readBatches(connection, tableName)));
+  for (const { name } of listBackupTables(tables)) batches.push(...(await readBatches(connection, name)));
+  for (const rowsJson of await listCellBatches(connection))
+    batches.push({ tableName: CELLS_TABLE_NAME, rowsJson });
   return { formatVersion: FORMAT_VERSION, batches };
 }
 
-export async function insertBatches(connection: SqlConnection, batches: readonly RowBatch[]): Promise<void> {
-  for (const { tableName, rowsJson } of batches) {
-    const columns = await listStoredColumns(connection, tableName);
-    const values = columns.map((column) => `value ->> '${column}'`).join(', ');
-    await connection.runAsync(
-      `INSERT INTO ${tableName} (${columns.join(', ')}) SELECT ${values} FROM json_each(?)`,
-      [rowsJson],
-    );
-  }
+async function insertBatch(connection: SqlConnection, { tableName, rowsJson }: RowBatch): Promise<void> {
+  if (tableName === CELLS_TABLE_NAME) return insertCellBatch(connection, rowsJson);
+  const columns = await listStoredColumns(connection, tableName);
+  const values = columns.map((column) => `value ->> '${column}'`).join(', ');
+  await connection.runAsync(
+    `INSERT INTO ${tableName} (${columns.join(', ')}) SELECT ${values} FROM json_each(?)`,
+    [rowsJson],
+  );
 }
 
-/** Replaces the included tables with `snapshot`, which has the current format. Call it in a transaction. */
-export async function replaceTables(connection: SqlConnection, snapshot: Snapshot): Promise<void> {
-  for (const tableName of [...INCLUDED_TABLE_NAMES].reverse())
-    await connection.runAsync(`DELETE FROM ${tableName}`, []);
-  await insertBatches(connection, snapshot.batches);
+/** Inserts `snapshot` into empty tables of its own format version. Call it in a transaction. */
+export async function insertSnapshot(
+  connection: SqlConnection,
+  { formatVersion, batches }: Snapshot,
+): Promise<void> {
+  async function insertBatches(): Promise<void> {
+    for (const batch of batches) await insertBatch(connection, batch);
+  }
+  // Format 1 has no sync triggers.
+  await (formatVersion === 1 ? insertBatches() : suspendSyncTriggers(connection, insertBatches));
+}
+
+/** Replaces the backed-up ones of `tables` with `snapshot`, which has the current format. Call it in a transaction. */
+export async function replaceTables(
+  connection: SqlConnection,
+  tables: readonly Table[],
+  snapshot: Snapshot,
+): Promise<void> {
+  await suspendSyncTriggers(connection, async () => {
+    for (const { name } of listBackupTables(tables).reverse())
+      await connection.runAsync(`DELETE FROM ${name}`, []);
+  });
+  await insertSnapshot(connection, snapshot);
 }

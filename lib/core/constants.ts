@@ -35,3 +35,5 @@ export const MOLAR_MASS_KG_PER_KMOL = {
 export const THOUSAND = 1000;
 export const MILLION = 1_000_000;
 export const DAYS_PER_MONTH = 30.4375;
+
+export const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { set } from 'date-fns/set';
-import { HOURS_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR, MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatDate, formatTime } from './formatDate';
 import { formatCount, formatQuantity } from './formatNumber';
 
@@ -16,14 +16,6 @@ export function floorToMinute(timestamp: Timestamp): number {
 
 export function toIsoString(timestamp: Timestamp): string {
   return new Date(timestamp).toISOString();
-}
-
-/** Returns the occurrence of the time of day of `time` that is nearest to `referenceMs`. */
-export function findNearestOccurrence(time: Date, referenceMs: number): number {
-  const timeOfDay = { hours: time.getHours(), minutes: time.getMinutes(), seconds: 0, milliseconds: 0 };
-  return [-1, 0, 1]
-    .map((dayOffset) => set(addDays(referenceMs, dayOffset), timeOfDay).getTime())
-    .sort((first, second) => Math.abs(first - referenceMs) - Math.abs(second - referenceMs))[0];
 }
 
 /** Returns "45 min", "2 h 5 min" or "3 days", rounded down. A negative duration is "0 min". */
@@ -59,4 +51,24 @@ export function formatRelativeTime(timestamp: Timestamp, nowMs: number): string 
 export function findFutureTimeError(timestamp: Timestamp, nowMs: number): string | null {
   if (floorToMinute(timestamp) <= nowMs) return null;
   return `${formatRelativeTime(timestamp, nowMs)} is in the future. It is ${formatTime(nowMs)} now.`;
+}
+
+/**
+ * Returns the occurrence of the time of day of `time` that is nearest to `referenceMs`. In the hour that
+ * repeats when summer time ends, an occurrence after `latestMs` gives way to its earlier twin.
+ */
+export function findNearestOccurrence(time: Date, referenceMs: number, latestMs = Infinity): number {
+  const timeOfDay = { hours: time.getHours(), minutes: time.getMinutes(), seconds: 0, milliseconds: 0 };
+  const occurrencesMs = [-1, 0, 1].flatMap((dayOffset) => {
+    const firstMs = set(addDays(referenceMs, dayOffset), timeOfDay).getTime();
+    const clockShiftMin =
+      new Date(firstMs + 2 * MS_PER_HOUR).getTimezoneOffset() - new Date(firstMs).getTimezoneOffset();
+    const secondMs = firstMs + clockShiftMin * MS_PER_MINUTE;
+    return secondMs <= latestMs && formatTime(secondMs) === formatTime(firstMs)
+      ? [firstMs, secondMs]
+      : [firstMs];
+  });
+  return occurrencesMs.sort(
+    (first, second) => Math.abs(first - referenceMs) - Math.abs(second - referenceMs),
+  )[0];
 }

@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@/lib/inputs/normalizeDigits';
 import { parseDecimalInput, type AmbiguousDecimal } from '@/lib/inputs/parseDecimalInput';
 import { getCellText, type Cell } from './cells';
 import { scaleValue } from './units';
@@ -39,7 +40,7 @@ export function parseNumberCell(cell: Cell): ParsedCell {
   // Two lines of digits are two values, not one with a thousands space.
   if (/\d *[\r\n\t]\s*\d/.test(cell)) return { kind: 'text' };
 
-  const text = getCellText(cell).replace(FORCED_TEXT_PATTERN, '$1$2');
+  const text = normalizeDigits(getCellText(cell)).replace(FORCED_TEXT_PATTERN, '$1$2');
   if (BLANK_PATTERN.test(text)) return { kind: 'blank' };
   if (ZERO_PATTERN.test(text)) return createNumberCell(0);
   if (text.length > MAX_NUMBER_LENGTH) return { kind: 'text' };
@@ -52,7 +53,8 @@ export function parseNumberCell(cell: Cell): ParsedCell {
   const parsed = parseDecimalInput(digits);
   if (parsed.kind === 'empty' || parsed.kind === 'invalid') return { kind: 'text' };
   const decimalValue = parsed.kind === 'number' ? parsed.value : parsed.decimalValue;
-  const isAmbiguous = parsed.kind === 'ambiguous' && exponent === undefined && unit !== '%';
+  const isAmbiguous =
+    parsed.kind === 'ambiguous' && exponent === undefined && unit !== '%' && !cell.includes('٫');
   return {
     kind: 'number',
     value: isAmbiguous ? parsed : scaleValue(decimalValue, 10 ** Number(exponent ?? 0)),

@@ -10,7 +10,8 @@ export interface InputEntry {
 
 /** An editable entry: the props of a `NumberField`. */
 export interface InputBinding extends InputEntry {
-  onChange: (value: number | null) => void;
+  /** `valueBeforeEdit` is the value from before the user started typing. */
+  onChange: (value: number | null, valueBeforeEdit?: number | null) => void;
 }
 
 export interface InputGroup {
@@ -30,18 +31,25 @@ export function listInputEntries<Key extends string>(
   }));
 }
 
-/** Returns one binding per definition. An edit calls `onPatch` with the changed key only. */
+/** Returns one binding per definition. An edit calls `onPatch` with the changed key only, and with the patch that reverts the edit. */
 export function bindInputs<Key extends string>(
   definitions: InputDefinitions<Key>,
   values: InputValues<NoInfer<Key>>,
   defaults: Record<NoInfer<Key>, number>,
-  onPatch: (patch: Partial<InputValues<NoInfer<Key>>>) => void,
+  onPatch: (
+    patch: Partial<InputValues<NoInfer<Key>>>,
+    revertPatch: Partial<InputValues<NoInfer<Key>>>,
+  ) => void,
 ): Record<Key, InputBinding> {
   return buildRecord(getKeys(definitions), (key) => ({
     definition: definitions[key],
     value: values[key],
     defaultValue: defaults[key],
-    onChange: (value) => onPatch(buildRecord([key], () => value)),
+    onChange: (value, valueBeforeEdit = values[key]) =>
+      onPatch(
+        buildRecord([key], () => value),
+        buildRecord([key], () => valueBeforeEdit),
+      ),
   }));
 }
 

@@ -1,4 +1,5 @@
 import { FIELD_GROUP_SEPARATOR } from '@/lib/display/formatNumber';
+import { normalizeDigits } from './normalizeDigits';
 
 /** Text such as "46,000", in which `separator` may mark decimals or thousands. */
 export interface AmbiguousDecimal {
@@ -24,14 +25,15 @@ const NUMBER_PATTERNS = [
 
 /** Parses `text` with a decimal point or comma. It never guesses between decimals and thousands. */
 export function parseDecimalInput(text: string): ParsedDecimal {
-  const normalizedText = text
+  const normalizedText = normalizeDigits(text)
     .replaceAll(FIELD_GROUP_SEPARATOR, '')
     .normalize('NFKC')
     .replace('−', '-')
     .trim();
   if (normalizedText === '') return { kind: 'empty' };
   if (!/\d/.test(normalizedText)) return { kind: 'invalid' };
-  if (AMBIGUOUS_PATTERN.test(normalizedText)) {
+  // The Arabic decimal separator never groups thousands.
+  if (AMBIGUOUS_PATTERN.test(normalizedText) && !text.includes('٫')) {
     return {
       kind: 'ambiguous',
       separator: normalizedText.includes(',') ? ',' : '.',

@@ -1,5 +1,6 @@
 import { BufferAttribute, Color, type BufferGeometry, type Matrix4 } from 'three';
 import { buildRecord, getKeys } from '@/lib/core/records';
+import { createSolidGeometry } from './createSolidGeometry';
 import { mergeIndexedGeometries } from './mergeGeometries';
 import { SCENE_COLORS, type SceneColor } from './sceneColors';
 import type { Solid } from './solids';
@@ -19,7 +20,7 @@ export interface InstancedSolid extends SolidGeometry {
 const LINEAR_COLORS = buildRecord(getKeys(SCENE_COLORS), (name) => new Color(SCENE_COLORS[name]));
 
 /** Sets every vertex of `geometry` to `color`. Each copy doubles the filled length of the array. */
-function paintGeometry(geometry: BufferGeometry, color: SceneColor): BufferGeometry {
+export function paintGeometry(geometry: BufferGeometry, color: SceneColor): BufferGeometry {
   const colors = new Float32Array(geometry.getAttribute('position').count * 3);
   LINEAR_COLORS[color].toArray(colors);
   for (let length = 3; length < colors.length; length *= 2) colors.copyWithin(length, 0, length);
@@ -28,7 +29,9 @@ function paintGeometry(geometry: BufferGeometry, color: SceneColor): BufferGeome
 
 /** Returns `solids` as one geometry with vertex colors. A full circle has `segmentCount` facets. */
 export function mergeSolids(solids: readonly Solid[], segmentCount = 24): BufferGeometry {
-  return mergeIndexedGeometries(
-    solids.map(({ color, createGeometry }) => paintGeometry(createGeometry(segmentCount), color)),
-  );
+  const geometries = solids.map((solid) => {
+    const geometry = paintGeometry(createSolidGeometry(solid, segmentCount), solid.color);
+    return solid.matrix ? geometry.applyMatrix4(solid.matrix) : geometry;
+  });
+  return mergeIndexedGeometries(geometries);
 }

@@ -43,7 +43,8 @@ export interface ClipboardService {
   writeText: (text: string) => Promise<void>;
 }
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+/** `muted` is a permission whose alert channel is off, and `inexact` one with which Android may deliver an hour late. */
+export type NotificationPermission = 'granted' | 'inexact' | 'muted' | 'denied' | 'undetermined';
 
 export interface ScheduledNotification {
   id: string;
@@ -57,8 +58,10 @@ export interface NotificationService {
   requestPermission: () => Promise<NotificationPermission>;
   /** Replaces any scheduled notification with the same id. */
   scheduleNotification: (notification: ScheduledNotification) => Promise<void>;
-  cancelAllNotifications: () => Promise<void>;
-  openSettings: () => Promise<void>;
+  /** Returns the notifications that have not been delivered, including overdue ones. */
+  listScheduled: () => Promise<Pick<ScheduledNotification, 'id' | 'at'>[]>;
+  cancelNotification: (id: string) => Promise<void>;
+  openSettings: (page: 'notifications' | 'alarms') => Promise<void>;
 }
 
 export interface SpeechService {

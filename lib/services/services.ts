@@ -11,6 +11,7 @@ import type {
   PrintService,
   SpeechService,
 } from './deviceServices';
+import { ErrorLog } from './ErrorLog';
 
 export interface NetworkService {
   fetch: HttpFetch;
@@ -29,6 +30,7 @@ export interface PlatformServices {
   openConnection: (fileName: string) => Promise<SqlConnection>;
   network: NetworkService;
   secrets: SecretStore;
+  errorLog: ErrorLog;
   files: FileService;
   print: PrintService;
   haptics: HapticsService;

@@ -10,6 +10,23 @@ export interface SqlConnection {
 
 export type DatabaseOperation<Value> = (connection: SqlConnection) => Promise<Value>;
 
+/** Runs `operation` in one transaction, which is rolled back if it throws. */
+export async function runTransaction<Value>(
+  connection: SqlConnection,
+  operation: DatabaseOperation<Value>,
+): Promise<Value> {
+  try {
+    await connection.execAsync('BEGIN IMMEDIATE');
+    const value = await operation(connection);
+    await connection.execAsync('COMMIT');
+    return value;
+  } catch (error) {
+    // ROLLBACK itself fails when SQLite has already rolled back, as it does on a full disk.
+    await Promise.allSettled([connection.execAsync('ROLLBACK')]);
+    throw error;
+  }
+}
+
 /**
  * Serializes all access to one connection. expo-sqlite's own transaction helpers either let other
  * queries interleave or open a second connection without foreign keys.
@@ -27,19 +44,8 @@ export class Database {
     return result;
   }
 
-  /** Runs `operation` in one transaction, which is rolled back if it throws. */
+  /** Like `read`, in one transaction. */
   write<Value>(operation: DatabaseOperation<Value>): Promise<Value> {
-    return this.read(async (connection) => {
-      try {
-        await connection.execAsync('BEGIN IMMEDIATE');
-        const value = await operation(connection);
-        await connection.execAsync('COMMIT');
-        return value;
-      } catch (error) {
-        // ROLLBACK itself fails when SQLite has already rolled back, as it does on a full disk.
-        await Promise.allSettled([connection.execAsync('ROLLBACK')]);
-        throw error;
-      }
-    });
+    return this.read((connection) => runTransaction(connection, operation));
   }
 }

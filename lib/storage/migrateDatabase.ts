@@ -1,8 +1,17 @@
 import { INITIAL_MIGRATION } from '@/lib/storage/migrations/001-initial';
-import { Database, type SqlConnection } from './database';
+import { convertFormat1Records } from '@/lib/storage/migrations/002-records';
+import { CREATE_TABLES_SQL, CREATE_TRIGGERS_SQL } from '@/lib/storage/migrations/002-schema';
+import { Database, type DatabaseOperation, type SqlConnection } from './database';
 
 /** Entry n − 1 upgrades format version n − 1 to n. A released entry never changes. */
-const MIGRATIONS: readonly string[] = [INITIAL_MIGRATION];
+const MIGRATIONS: readonly DatabaseOperation<void>[] = [
+  (connection) => connection.execAsync(INITIAL_MIGRATION),
+  async (connection) => {
+    await connection.execAsync(CREATE_TABLES_SQL);
+    await convertFormat1Records(connection);
+    await connection.execAsync(CREATE_TRIGGERS_SQL);
+  },
+];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 
@@ -26,8 +35,7 @@ export async function migrateDatabase(database: Database, targetVersion = FORMAT
   if (storedVersion > FORMAT_VERSION) throw new NewerDatabaseError(storedVersion);
   if (storedVersion >= targetVersion) return;
   await database.write(async (connection) => {
-    for (const migration of MIGRATIONS.slice(storedVersion, targetVersion))
-      await connection.execAsync(migration);
+    for (const migration of MIGRATIONS.slice(storedVersion, targetVersion)) await migration(connection);
     await connection.execAsync(`PRAGMA user_version = ${targetVersion}`);
   });
 }

@@ -5,11 +5,22 @@ export interface StoredRecord {
   id: string;
 }
 
-export interface Table<Item extends StoredRecord> {
+/** The one declaration of a table. Backup, duplication, deletion and sharing all read it. */
+export interface Table<Item extends StoredRecord = StoredRecord> {
   name: string;
   schema: z.ZodType<Item>;
   /** Column name by field name, for the fields that are stored as foreign keys instead of JSON. */
   foreignKeys?: Record<string, string>;
+  /** The user's name for the records, under which a restore and a furnace deletion count them. */
+  label?: string;
+  /** The records belong to this installation, and no backup holds them. */
+  isDeviceOnly?: boolean;
+  /** A duplicate of a furnace inherits the records. */
+  isDuplicated?: boolean;
+  /** The records are sent with their furnace. The migration gives such a table its sync triggers. */
+  isShared?: boolean;
+  /** The indexed time of a log record. Archiving and the routine furnace file select by it. */
+  timeColumn?: string;
 }
 
 export const FURNACE_FOREIGN_KEY = { furnaceId: 'furnace_id' };
@@ -108,11 +119,12 @@ export async function saveRecords<Item extends StoredRecord>(
   const columns = listValueColumns(table);
   const selections = columns.map((column) => `value ->> '${column}'`).join(', ');
   const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
+  const changeTests = columns.map((column) => `${column} IS NOT excluded.${column}`).join(' OR ');
   // SQLite needs a WHERE clause between SELECT and ON CONFLICT.
   await connection.runAsync(
     `INSERT INTO ${table.name} (id, ${columns.join(', ')})
      SELECT value ->> 'id', ${selections} FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET ${assignments}`,
+     ON CONFLICT (id) DO UPDATE SET ${assignments} WHERE ${changeTests}`,
     [JSON.stringify(records.map((record) => serializeRecord(table, record)))],
   );
 }
@@ -131,4 +143,41 @@ export async function deleteRecord<Item extends StoredRecord>(
   id: string,
 ): Promise<void> {
   await connection.runAsync(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
+}
+
+/** Applies `update` to the stored record `id`. A deleted record stays deleted. */
+export async function updateRecord<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  id: string,
+  update: (current: Item) => NoInfer<Item>,
+): Promise<void> {
+  const record = await findRecord(connection, table, id);
+  if (record) await saveRecord(connection, table, update(record));
+}
+
+/** Stores the difference between two lists of records. Records in neither list are untouched. */
+export async function saveRecordChanges<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  records: readonly NoInfer<Item>[],
+  previousRecords: readonly NoInfer<Item>[],
+): Promise<void> {
+  const ids = new Set(records.map(({ id }) => id));
+  for (const { id } of previousRecords) if (!ids.has(id)) await deleteRecord(connection, table, id);
+  const unchangedRecords = new Set(previousRecords);
+  await saveRecords(
+    connection,
+    table,
+    records.filter((record) => !unchangedRecords.has(record)),
+  );
+}
+
+/** Returns the one record that `table` has for `furnaceId`, or an empty one before its first save. */
+export async function readFurnaceRecord<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  furnaceId: string,
+): Promise<Item> {
+  return (await findRecord(connection, table, furnaceId)) ?? table.schema.parse({ id: furnaceId, furnaceId });
 }

@@ -1,7 +1,6 @@
 import { failEachWrite } from '@/__tests__/support/failEachWrite';
 import { createFixtureDevice } from '@/__tests__/support/formatFixtures';
 import { dumpTables } from '@/__tests__/support/testDevice';
-import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
 import { deleteRecord } from '@/lib/storage/records';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
 import { readPreferences } from '@/lib/storage/tables/system/preferences';
@@ -13,7 +12,7 @@ let furnaceId;
 let oldTables;
 
 beforeEach(async () => {
-  device = await createFixtureDevice(FORMAT_VERSION);
+  device = await createFixtureDevice(1);
   furnaceId = (await readPreferences(device.connection)).selectedFurnaceId;
   oldTables = await dumpTables(device);
 });

@@ -10,7 +10,10 @@ const EARLIER_VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => in
 
 async function dumpDatabase(connection) {
   const schema = await connection.getAllAsync('SELECT type, name, sql FROM sqlite_schema ORDER BY name', []);
-  const tableNames = schema.filter(({ type }) => type === 'table').map(({ name }) => name);
+  // `sync_state` holds a random installation id, and `sync_cells` follows from the other tables.
+  const tableNames = schema
+    .filter(({ type, name }) => type === 'table' && !name.startsWith('sync_'))
+    .map(({ name }) => name);
   return {
     schema,
     formatVersion: await connection.getAllAsync('PRAGMA user_version', []),

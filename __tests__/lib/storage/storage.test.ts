@@ -3,6 +3,7 @@ import { addFurnace, createSampleFurnace, duplicateFurnace } from '@/lib/feature
 import { createRecipe } from '@/lib/features/furnace/recipes/recipes';
 import { NewerDatabaseError, prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { deleteRecord, saveRecord, UnreadableRecordError } from '@/lib/storage/records';
+import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { FURNACES_TABLE, listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
 import { RECIPES_TABLE } from '@/lib/storage/tables/furnace/recipes';
@@ -42,7 +43,7 @@ it.each(['burdens', 'materials', 'recipes'])('cascades a furnace deletion to %s'
 });
 
 it('gives a duplicate its own materials', async () => {
-  await duplicateFurnace(connection, sample);
+  await duplicateFurnace(connection, ALL_TABLES, sample.furnace.id);
   await deleteRecord(connection, FURNACES_TABLE, sample.furnace.id);
 
   expect(await countRows(connection, 'materials')).toBe(7);

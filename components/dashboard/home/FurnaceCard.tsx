@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { isDefaultBurden } from '@/lib/features/furnace/burden/createBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { describeUnconfirmedCasts } from '@/lib/features/operations/hearth/hearthFigures';
+import { describeLevelCaveat } from '@/lib/features/operations/hearth/hearthFigures';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/system/preferences';
 
@@ -20,7 +20,7 @@ function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
   const hearth = useHearthStatus(furnaceBurden);
   const outcome = evaluateBurden(furnaceBurden);
   const burden = outcome.isOk ? outcome.value : null;
-  const castCaveat = hearth?.evaluation && describeUnconfirmedCasts(hearth.evaluation);
+  const castCaveat = hearth?.evaluation && describeLevelCaveat(hearth.evaluation);
   return (
     <>
       <FurnaceIdentity furnace={furnaceBurden.furnace}>

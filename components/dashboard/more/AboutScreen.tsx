@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import Bug from 'lucide-react-native/icons/bug';
+import { useState, type ReactElement } from 'react';
 import { DrawingView } from '@/components/charts/DrawingView';
+import { useShareText } from '@/components/reports/useShareText';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
@@ -8,12 +10,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useServices } from '@/components/ui/ServicesContext';
 import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
 import { getKeys } from '@/lib/core/records';
 import { EVIDENCE_DESCRIPTIONS, EVIDENCE_LABELS } from '@/lib/display/methodNote';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 
 export function AboutScreen(): ReactElement {
+  const { errorLog, appVersion } = useServices();
+  const shareText = useShareText();
+  const [errorText] = useState(() => errorLog.readLog());
   return (
     <Screen title="About and disclaimer">
       <Card>
@@ -43,6 +49,18 @@ export function AboutScreen(): ReactElement {
           ))}
         </ListCard>
       </Section>
+      <ListCard>
+        <ListRow
+          icon={Bug}
+          title={errorText ? 'Share the error log' : 'Error log'}
+          subtitle={
+            errorText
+              ? 'Technical details of recent failures. Nothing is sent unless you share it.'
+              : 'No errors recorded'
+          }
+          onPress={errorText ? () => shareText(`Ironstave ${appVersion}\n\n${errorText}`) : undefined}
+        />
+      </ListCard>
       <Section title="Credits">
         <ListCard>
           <ListRow

@@ -4,14 +4,13 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
 import { TourRow } from '@/components/learning/tour/TourRow';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { useThemePreference } from '@/components/system/settings/ThemeProvider';
+import { usePreferences } from '@/components/system/settings/usePreferences';
 import { ListCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { updatePreferences } from '@/lib/storage/tables/system/preferences';
 import { ServiceSections } from './ServiceSections';
 
 const THEME_CHOICES = [
@@ -21,7 +20,7 @@ const THEME_CHOICES = [
 ] as const;
 
 export function MoreScreen(): ReactElement {
-  const writeDatabase = useDatabaseWrite();
+  const { patchPreferences } = usePreferences();
   const themePreference = useThemePreference();
   return (
     <Screen title="More" isTabRoot>
@@ -47,7 +46,7 @@ export function MoreScreen(): ReactElement {
           label="Theme"
           choices={THEME_CHOICES}
           value={themePreference}
-          onChange={(theme) => void writeDatabase((connection) => updatePreferences(connection, { theme }))}
+          onChange={(theme) => patchPreferences({ theme })}
         />
       </Section>
     </Screen>

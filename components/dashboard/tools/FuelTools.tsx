@@ -18,7 +18,7 @@ import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 
-function describeBlast(furnaceBurden: FurnaceBurden, settings: BlastSettings | undefined): string {
+function describeBlast(furnaceBurden: FurnaceBurden, settings: BlastSettings | null | undefined): string {
   if (!settings) return 'Coke rate, flame and top gas';
   const outcome = evaluateBlast(furnaceBurden, settings);
   if (!outcome.isOk) return 'An input needs correcting';
@@ -26,7 +26,7 @@ function describeBlast(furnaceBurden: FurnaceBurden, settings: BlastSettings | u
   return `Fuel ${formatQuantity(fuelKgPerThm, 0, 'kg/t')} · flame ${formatQuantity(flameTemperatureC, 0, '°C')}`;
 }
 
-function describeCost(furnaceBurden: FurnaceBurden, settings: CostSettings | undefined): string {
+function describeCost(furnaceBurden: FurnaceBurden, settings: CostSettings | null | undefined): string {
   const evaluation = evaluateBurden(furnaceBurden);
   const cost =
     settings && evaluation.isOk ? calculateBurdenCost(furnaceBurden, settings, evaluation.value) : null;

@@ -30,7 +30,10 @@ function SelectedFurnace({ furnaces, furnace }: { furnaces: Furnace[]; furnace: 
           choices={furnaces.map(({ id, name }) => ({ value: id, label: name }))}
           value={furnace.id}
           onChange={(selectedFurnaceId) =>
-            void writeDatabase((connection) => updatePreferences(connection, { selectedFurnaceId }))
+            void writeDatabase(
+              (connection) => updatePreferences(connection, { selectedFurnaceId }),
+              selectedFurnaceId,
+            )
           }
         />
       )}

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
 import { useHearthLog, useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
-import { useShiftSettings } from '@/components/operations/shifts/useShiftSettings';
+import { useShiftSettings } from '@/components/operations/shifts/shiftQueries';
 import { useTuyereEvaluation } from '@/components/operations/tuyeres/useTuyereEvaluation';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { ListCard } from '@/components/ui/Card';
@@ -77,7 +77,7 @@ export function ShiftTools({ furnaceBurden }: FurnaceProps): ReactElement {
         <ListRow
           icon={Timer}
           title="Cast log"
-          subtitle={log && summarizeCasts(log.casts, nowMs)}
+          subtitle={log ? summarizeCasts(log.casts, nowMs) : undefined}
           onPress={() => openTool('casts')}
         />
         <ListRow

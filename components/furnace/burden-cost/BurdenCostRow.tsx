@@ -8,6 +8,7 @@ import { formatCount } from '@/lib/display/formatNumber';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import { calculateBurdenCost, listUnpricedNames } from '@/lib/features/furnace/burden-cost/burdenCost';
 import { buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
+import { getPrice } from '@/lib/storage/tables/furnace/costSettings';
 import { useCostSettings } from './useCostSettings';
 
 const LABEL = 'Material cost';
@@ -18,7 +19,8 @@ export function BurdenCostRow({
   evaluation,
 }: FurnaceProps & { evaluation: BurdenEvaluation }): ReactElement | null {
   const { data: settings } = useCostSettings(furnaceBurden.furnace.id);
-  if (!settings || furnaceBurden.materials.every((material) => material.pricePerT === null)) return null;
+  if (!settings || furnaceBurden.materials.every((material) => getPrice(settings, material) === null))
+    return null;
   const cost = calculateBurdenCost(furnaceBurden, settings, evaluation);
   return (
     <>

@@ -4,12 +4,12 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { useAutosave } from '@/components/forms/useAutosave';
 import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +20,12 @@ import { listCostSummaryFigures } from '@/lib/features/furnace/burden-cost/costF
 import { proposeLeastCost, type CostProposal } from '@/lib/features/furnace/burden-cost/proposeLeastCost';
 import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
 import { saveRecord } from '@/lib/storage/records';
-import { saveCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import {
+  getPrice,
+  saveCostSettings,
+  selectCostSettings,
+  type CostSettings,
+} from '@/lib/storage/tables/furnace/costSettings';
 import { RECIPES_TABLE } from '@/lib/storage/tables/furnace/recipes';
 import { bindCostInputs } from './bindCostInputs';
 import { CostLimitFields } from './CostLimitFields';
@@ -31,9 +36,10 @@ const TITLE = 'Least-cost burden';
 
 function MissingPricesState({
   furnaceBurden,
+  settings,
   unpricedNames,
-}: FurnaceProps & { unpricedNames: string[] }): ReactElement {
-  const hasAnyPrice = furnaceBurden.materials.some((material) => material.pricePerT !== null);
+}: FurnaceProps & { settings: CostSettings; unpricedNames: string[] }): ReactElement {
+  const hasAnyPrice = furnaceBurden.materials.some((material) => getPrice(settings, material) !== null);
   return (
     <EmptyState
       icon={Coins}
@@ -87,7 +93,8 @@ function ApplyButton({
 
 function LeastCostForm(props: FurnaceProps & { settings: CostSettings }): ReactElement {
   const editor = useBurdenEditor(props.furnaceBurden);
-  const [settings, updateSettings] = useAutosave(props.settings, saveCostSettings);
+  const { settings } = props;
+  const updateSettings = useRecordUpdate(selectCostSettings(settings.furnaceId));
   const { furnaceBurden } = editor;
   const { furnace } = furnaceBurden;
   const current = evaluateBurden(furnaceBurden);
@@ -105,7 +112,7 @@ function LeastCostForm(props: FurnaceProps & { settings: CostSettings }): ReactE
   if (unpricedNames.length > 0) {
     return (
       <Screen title={TITLE} subtitle={furnace.name}>
-        <MissingPricesState furnaceBurden={furnaceBurden} unpricedNames={unpricedNames} />
+        <MissingPricesState furnaceBurden={furnaceBurden} settings={settings} unpricedNames={unpricedNames} />
       </Screen>
     );
   }

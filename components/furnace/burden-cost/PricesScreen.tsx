@@ -6,10 +6,9 @@ import { FieldLabel } from '@/components/forms/FieldLabel';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberRow } from '@/components/forms/NumberRow';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { useAutosave } from '@/components/forms/useAutosave';
-import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
 import { FigureView } from '@/components/ui/Figures';
@@ -29,7 +28,8 @@ import {
 } from '@/lib/features/furnace/burden-cost/burdenCost';
 import { buildCostChart, buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
 import { PRICE_INPUT } from '@/lib/features/furnace/burden-cost/costInputs';
-import { saveCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import type { UpdateValue } from '@/lib/storage/recordSource';
+import { getPrice, selectCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { useCostSettings } from './useCostSettings';
 
@@ -67,24 +67,33 @@ function CurrencyPicker({
 
 const PriceRow = memo(function PriceRow({
   material,
-  patchMaterial,
-}: { material: Material } & Pick<BurdenEditor, 'patchMaterial'>): ReactElement {
+  pricePerT,
+  updateSettings,
+}: {
+  material: Material;
+  pricePerT: number | null;
+  updateSettings: UpdateValue<CostSettings>;
+}): ReactElement {
   return (
     <NumberRow
       title={material.name}
       subtitle={material.isCharged ? undefined : 'Not charged, so optional'}
       accessibilityLabel={`${material.name} price`}
       definition={PRICE_INPUT}
-      value={material.pricePerT}
+      value={pricePerT}
       defaultValue={null}
-      onChange={(pricePerT) => patchMaterial(material.id, { pricePerT })}
+      onChange={(value) =>
+        updateSettings((current) => ({
+          ...current,
+          pricesByMaterial: { ...current.pricesByMaterial, [material.id]: value },
+        }))
+      }
     />
   );
 });
 
-function PricesForm(props: FurnaceProps & { settings: CostSettings }): ReactElement {
-  const { furnaceBurden, patchMaterial } = useBurdenEditor(props.furnaceBurden);
-  const [settings, updateSettings] = useAutosave(props.settings, saveCostSettings);
+function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: CostSettings }): ReactElement {
+  const updateSettings = useRecordUpdate(selectCostSettings(settings.furnaceId));
   const evaluation = evaluateBurden(furnaceBurden);
   const cost = evaluation.isOk ? calculateBurdenCost(furnaceBurden, settings, evaluation.value) : null;
   const missingCount = listUnpricedNames(furnaceBurden, settings).length;
@@ -127,7 +136,12 @@ function PricesForm(props: FurnaceProps & { settings: CostSettings }): ReactElem
       <FieldLabel definition={PRICE_INPUT} label={`${settings.currency} per wet tonne, as charged`} />
       <ListCard>
         {furnaceBurden.materials.map((material) => (
-          <PriceRow key={material.id} material={material} patchMaterial={patchMaterial} />
+          <PriceRow
+            key={material.id}
+            material={material}
+            pricePerT={getPrice(settings, material)}
+            updateSettings={updateSettings}
+          />
         ))}
         <NumberRow
           title={COAL_NAME}

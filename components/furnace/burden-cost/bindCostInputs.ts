@@ -1,4 +1,3 @@
-import type { UpdateValue } from '@/components/forms/useAutosave';
 import type { BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import type { BurdenCause } from '@/lib/engine/furnace/burden-cost/costProblem';
@@ -16,6 +15,7 @@ import {
 } from '@/lib/features/furnace/burden-cost/resolveCostProblem';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
+import type { UpdateValue } from '@/lib/storage/recordSource';
 import type { CostInputKey, CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 
@@ -46,7 +46,7 @@ export function bindCostInputs(
       updateSettings((stored) => ({ ...stored, coefficients: { ...stored.coefficients, ...patch } })),
   );
   const shares = materials.flatMap((material, index) => {
-    if (!isCandidate(material)) return [];
+    if (!isCandidate(material, settings)) return [];
     const sharePct = calculateSharePct(current.inputs.materials[index], current.inputs.materials);
     const shareFields = bindInputs(SHARE_INPUTS, material, getShareDefaults(material, sharePct), (patch) =>
       editor.patchMaterial(material.id, patch),

@@ -1,9 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { readCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import type { LoadState } from '@/components/storage/useDatabaseQuery';
+import { useRecord } from '@/components/storage/useRecord';
+import { selectCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 
-export function useCostSettings(furnaceId: string): UseQueryResult<CostSettings> {
-  return useDatabaseQuery(['costSettings', furnaceId], (connection) =>
-    readCostSettings(connection, furnaceId),
-  );
+export function useCostSettings(furnaceId: string): LoadState<CostSettings> {
+  return useRecord(selectCostSettings(furnaceId));
 }

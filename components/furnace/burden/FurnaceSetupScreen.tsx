@@ -7,6 +7,7 @@ import { NameField } from '@/components/forms/TextField';
 import { ConflictNotice, FurnaceFields } from '@/components/furnace/setup/FurnaceFields';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { useFurnaceEditor } from '@/components/furnace/setup/useFurnaceEditor';
+import { useTables } from '@/components/storage/DatabaseProvider';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -19,11 +20,12 @@ import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
 
 export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElement {
   const writeDatabase = useDatabaseWrite();
+  const tables = useTables();
   const showToast = useToast();
   const { furnace, conflict, patchFurnace } = useFurnaceEditor(furnaceBurden.furnace);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  async function writeAndLeave(operation: DatabaseOperation<void>, toastText: string): Promise<void> {
+  async function writeAndLeave(operation: DatabaseOperation<unknown>, toastText: string): Promise<void> {
     setIsConfirmingDeletion(false);
     if (!(await writeDatabase(operation))) return;
     showToast({ text: toastText });
@@ -45,8 +47,8 @@ export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElemen
         isDisabled={conflict !== null}
         onPress={() =>
           void writeAndLeave(
-            (connection) => duplicateFurnace(connection, { ...furnaceBurden, furnace }),
-            'Copied the setup and burden',
+            (connection) => duplicateFurnace(connection, tables, furnace.id),
+            'Copied the setup, burden and settings',
           )
         }
       />

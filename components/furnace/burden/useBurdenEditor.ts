@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
-import { useAutosave, type UpdateValue } from '@/components/forms/useAutosave';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { getBurdenDefaults, getMaterialDefaults } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
+import type { UpdateValue } from '@/lib/storage/recordSource';
 import {
-  saveBurden,
+  selectFurnaceBurden,
   type Burden,
   type BurdenInputKey,
   type FurnaceBurden,
@@ -25,9 +26,9 @@ export interface BurdenEditor {
   inputGroups: InputGroup[];
 }
 
-/** Autosaves edits to the burden and materials of `storedBurden`. */
-export function useBurdenEditor(storedBurden: FurnaceBurden): BurdenEditor {
-  const [furnaceBurden, updateBurden] = useAutosave(storedBurden, saveBurden);
+/** Binds the inputs of `furnaceBurden`, which must come from `useFurnaceBurden`. */
+export function useBurdenEditor(furnaceBurden: FurnaceBurden): BurdenEditor {
+  const updateBurden = useRecordUpdate(selectFurnaceBurden(furnaceBurden.furnace.id));
   const { furnace, burden, materials } = furnaceBurden;
 
   const patchSection: BurdenEditor['patchSection'] = (section, patch) =>

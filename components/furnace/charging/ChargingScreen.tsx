@@ -30,8 +30,7 @@ import { ChargingView } from './ChargingView';
 import { getWeightGroup } from './getWeightGroup';
 import { MatrixEditor } from './MatrixEditor';
 import { OreCokeCard } from './OreCokeCard';
-import type { ChargingRecords } from './useChargingRecords';
-import { useMatrixAutosave } from './useMatrixAutosave';
+import { useMatrixUpdate, type ChargingRecords } from './useChargingRecords';
 
 /** Pauses the scene while `ResultGate` hides it. */
 function GatedChargingView(props: ComponentProps<typeof ChargingView>): ReactElement {
@@ -60,7 +59,8 @@ function RelatedTools({ furnaceId }: { furnaceId: string }): ReactElement {
 
 export function ChargingScreen(records: ChargingRecords): ReactElement {
   const burdenEditor = useBurdenEditor(records.furnaceBurden);
-  const [settings, updateMatrix] = useMatrixAutosave(records.matrix);
+  const settings = records.matrix;
+  const updateMatrix = useMatrixUpdate(settings.furnaceId);
   const [startMaterial, setStartMaterial] = useState<BatchMaterial>('ore');
   const { furnaceBurden } = burdenEditor;
   const { furnace } = furnaceBurden;

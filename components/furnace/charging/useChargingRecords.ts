@@ -1,10 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import type { SqlConnection } from '@/lib/storage/database';
-import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import { readChargingMatrix, type ChargingMatrix } from '@/lib/storage/tables/furnace/chargingMatrices';
+import { useFurnaceBurden } from '@/components/furnace/setup/FurnaceRoute';
+import { combineLoadStates, type LoadState } from '@/components/storage/useDatabaseQuery';
+import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
+import type { UpdateMatrix } from '@/lib/features/furnace/charging/editMatrix';
+import { selectFurnaceRecord } from '@/lib/storage/recordSource';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { CHARGING_MATRICES_TABLE, type ChargingMatrix } from '@/lib/storage/tables/furnace/chargingMatrices';
 import {
-  readPermeabilityTarget,
+  PERMEABILITY_TARGETS_TABLE,
   type PermeabilityTarget,
 } from '@/lib/storage/tables/furnace/permeabilityTargets';
 
@@ -14,18 +16,15 @@ export interface ChargingRecords {
   target: PermeabilityTarget;
 }
 
-export async function readChargingRecords(
-  connection: SqlConnection,
-  furnaceId: string,
-): Promise<ChargingRecords | null> {
-  const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
-  const matrix = await readChargingMatrix(connection, furnaceId);
-  const target = await readPermeabilityTarget(connection, furnaceId);
-  return furnaceBurden && { furnaceBurden, matrix, target };
+export function useChargingRecords(furnaceId: string): LoadState<ChargingRecords> {
+  return combineLoadStates({
+    furnaceBurden: useFurnaceBurden(furnaceId),
+    matrix: useRecord(selectFurnaceRecord(CHARGING_MATRICES_TABLE, furnaceId)),
+    target: useRecord(selectFurnaceRecord(PERMEABILITY_TARGETS_TABLE, furnaceId)),
+  });
 }
 
-export function useChargingRecords(furnaceId: string): UseQueryResult<ChargingRecords | null> {
-  return useDatabaseQuery(['chargingRecords', furnaceId], (connection) =>
-    readChargingRecords(connection, furnaceId),
-  );
+export function useMatrixUpdate(furnaceId: string): UpdateMatrix {
+  const updateMatrix = useRecordUpdate(selectFurnaceRecord(CHARGING_MATRICES_TABLE, furnaceId));
+  return (update) => updateMatrix((current) => ({ ...current, ...update(current) }));
 }

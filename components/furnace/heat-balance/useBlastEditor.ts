@@ -1,5 +1,5 @@
-import { useAutosave } from '@/components/forms/useAutosave';
 import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import { BLAST_BAND_DEFAULTS, BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
 import { BLAST_INPUTS, omitFittedInputs, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
@@ -10,8 +10,9 @@ import {
 } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
+import { selectFurnaceRecord } from '@/lib/storage/recordSource';
 import {
-  saveBlastSettings,
+  BLAST_SETTINGS_TABLE,
   type BlastBandKey,
   type BlastInputKey,
   type BlastSettings,
@@ -30,11 +31,11 @@ export interface BlastEditor {
   inputGroups: InputGroup[];
 }
 
-/** Autosaves edits to `storedSettings`, and to the inputs of `storedBurden` that the heat balance reads. */
-export function useBlastEditor(storedBurden: FurnaceBurden, storedSettings: BlastSettings): BlastEditor {
+/** Binds the inputs of `settings`, and those of `storedBurden` that the heat balance reads. */
+export function useBlastEditor(storedBurden: FurnaceBurden, settings: BlastSettings): BlastEditor {
   const burdenEditor = useBurdenEditor(storedBurden);
   const { furnaceBurden, patchMaterial } = burdenEditor;
-  const [settings, updateSettings] = useAutosave(storedSettings, saveBlastSettings);
+  const updateSettings = useRecordUpdate(selectFurnaceRecord(BLAST_SETTINGS_TABLE, settings.furnaceId));
 
   const defaults = getBlastDefaults(resolveFurnaceProfile(furnaceBurden.furnace));
   const fields = bindInputs(BLAST_INPUTS, settings.inputs, defaults, (patch) =>

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { NoLayersState } from '@/components/furnace/charging/NoLayersState';
-import type { ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
-import { useMatrixAutosave } from '@/components/furnace/charging/useMatrixAutosave';
+import { useMatrixUpdate, type ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
 import { useBlastEditor } from '@/components/furnace/heat-balance/useBlastEditor';
 import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
 import { QueryScreen } from '@/components/storage/QueryScreen';
@@ -32,7 +31,8 @@ function LoadedInteriorScreen({
   ...records
 }: InteriorScreenProps & { blastSettings: BlastSettings }): ReactElement {
   const blastEditor = useBlastEditor(records.furnaceBurden, records.blastSettings);
-  const [matrix, updateMatrix] = useMatrixAutosave(records.matrix);
+  const matrix = records.matrix;
+  const updateMatrix = useMatrixUpdate(matrix.furnaceId);
   const { furnaceBurden, settings: blastSettings } = blastEditor;
   const { furnace } = furnaceBurden;
 

@@ -4,12 +4,12 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberField, type NumberFieldProps } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { useAutosave } from '@/components/forms/useAutosave';
 import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -26,9 +26,10 @@ import {
   proposeCalibration,
 } from '@/lib/features/furnace/heat-balance/proposeCalibration';
 import { bindInputs } from '@/lib/inputs/inputEntries';
+import { selectFurnaceRecord } from '@/lib/storage/recordSource';
 import {
+  BLAST_SETTINGS_TABLE,
   measuredPeriodSchema,
-  saveBlastSettings,
   type BlastSettings,
 } from '@/lib/storage/tables/furnace/blastSettings';
 import { CalibrationResults } from './CalibrationResults';
@@ -39,11 +40,11 @@ const TITLE = 'Calibration';
 
 function CalibrationForm({
   furnaceBurden: storedBurden,
-  storedSettings,
-}: FurnaceProps & { storedSettings: BlastSettings }): ReactElement {
+  settings,
+}: FurnaceProps & { settings: BlastSettings }): ReactElement {
   const { furnaceBurden, fields: burdenFields } = useBurdenEditor(storedBurden);
   const { furnace } = furnaceBurden;
-  const [settings, updateSettings] = useAutosave(storedSettings, saveBlastSettings);
+  const updateSettings = useRecordUpdate(selectFurnaceRecord(BLAST_SETTINGS_TABLE, settings.furnaceId));
   const savedPeriods = useOperatingPeriods(furnace.id).data?.records ?? [];
   const [openSheet, setOpenSheet] = useState<'periods' | 'removal' | null>(null);
   const { measuredPeriod, baseline } = settings;
@@ -161,7 +162,7 @@ export function CalibrationScreen({ furnaceBurden }: FurnaceProps): ReactElement
   const query = useBlastSettings(furnaceBurden.furnace.id);
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(settings) => <CalibrationForm furnaceBurden={furnaceBurden} storedSettings={settings} />}
+      {(settings) => <CalibrationForm furnaceBurden={furnaceBurden} settings={settings} />}
     </QueryScreen>
   );
 }

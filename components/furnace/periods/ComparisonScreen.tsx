@@ -6,11 +6,10 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { useAutosave } from '@/components/forms/useAutosave';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider, ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
@@ -30,9 +29,9 @@ import { COMPARISON_METHOD_NOTES } from '@/lib/features/furnace/periods/comparis
 import { evaluateComparison, listComparisonAdvice } from '@/lib/features/furnace/periods/evaluateComparison';
 import { COEFFICIENT_DEFAULTS, COEFFICIENT_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
 import { bindInputs } from '@/lib/inputs/inputEntries';
+import { selectFurnaceRecord } from '@/lib/storage/recordSource';
 import {
-  readPeriodComparison,
-  savePeriodComparison,
+  PERIOD_COMPARISONS_TABLE,
   type PeriodComparison,
 } from '@/lib/storage/tables/furnace/periodComparisons';
 import { PeriodColumns } from './PeriodColumns';
@@ -41,12 +40,14 @@ const TITLE = 'Compare periods';
 
 function ComparisonForm({
   furnaceName,
-  storedComparison,
+  comparison,
 }: {
   furnaceName: string;
-  storedComparison: PeriodComparison;
+  comparison: PeriodComparison;
 }): ReactElement {
-  const [comparison, updateComparison] = useAutosave(storedComparison, savePeriodComparison);
+  const updateComparison = useRecordUpdate(
+    selectFurnaceRecord(PERIOD_COMPARISONS_TABLE, comparison.furnaceId),
+  );
   const { furnaceId } = comparison;
   const coefficientFields = bindInputs(
     COEFFICIENT_INPUTS,
@@ -117,12 +118,10 @@ function ComparisonForm({
 }
 
 export function ComparisonScreen({ furnaceBurden: { furnace } }: FurnaceProps): ReactElement {
-  const query = useDatabaseQuery(['periodComparison', furnace.id], (connection) =>
-    readPeriodComparison(connection, furnace.id),
-  );
+  const query = useRecord(selectFurnaceRecord(PERIOD_COMPARISONS_TABLE, furnace.id));
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(comparison) => <ComparisonForm furnaceName={furnace.name} storedComparison={comparison} />}
+      {(comparison) => <ComparisonForm furnaceName={furnace.name} comparison={comparison} />}
     </QueryScreen>
   );
 }

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { FieldLabel } from '@/components/forms/FieldLabel';
 import { NumberPair, type NumberCellProps } from '@/components/forms/NumberPair';
-import type { UpdateValue } from '@/components/forms/useAutosave';
 import { Card, Divider } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { getKeys } from '@/lib/core/records';
 import { PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
+import type { UpdateValue } from '@/lib/storage/recordSource';
 import type { PeriodKey } from '@/lib/storage/tables/furnace/operatingPeriods';
 import type { PeriodComparison, PeriodSide } from '@/lib/storage/tables/furnace/periodComparisons';
 import { PeriodColumnHeader } from './PeriodColumnHeader';

@@ -32,7 +32,10 @@ function SavedPeriodRow({ period }: { period: OperatingPeriod }): ReactElement {
             )
           }
           onDelete={() =>
-            void writeDatabase((connection) => deleteRecord(connection, OPERATING_PERIODS_TABLE, period.id))
+            void writeDatabase(
+              (connection) => deleteRecord(connection, OPERATING_PERIODS_TABLE, period.id),
+              period.id,
+            )
           }
         />
       }

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
-import { useAutosave } from '@/components/forms/useAutosave';
 import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { getWeightGroup } from '@/components/furnace/charging/getWeightGroup';
-import type { ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
-import { useMatrixAutosave } from '@/components/furnace/charging/useMatrixAutosave';
+import { useMatrixUpdate, type ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { BULK_PROPERTIES } from '@/lib/engine/furnace/charging/batches';
 import { RADIAL_ZONES } from '@/lib/engine/furnace/charging/calculatePermeability';
 import { listMatrixInputGroups, type UpdateMatrix } from '@/lib/features/furnace/charging/editMatrix';
@@ -14,7 +13,7 @@ import {
 import { getTargetDefaults } from '@/lib/features/furnace/permeability/evaluatePermeability';
 import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeability/permeabilityInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
-import { saveRecord } from '@/lib/storage/records';
+import { selectFurnaceRecord } from '@/lib/storage/recordSource';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
 import {
   PERMEABILITY_TARGETS_TABLE,
@@ -34,14 +33,14 @@ interface PermeabilityEditor {
   ringGroup: InputGroup;
 }
 
-/** Autosaves the targets, the material sizes and the matrix of `records`. */
+/** Binds the targets, the material sizes and the matrix of `records`. */
 export function usePermeabilityEditor(records: ChargingRecords): PermeabilityEditor {
   const burdenEditor = useBurdenEditor(records.furnaceBurden);
   const { furnaceBurden, patchMaterial } = burdenEditor;
-  const [settings, updateMatrix] = useMatrixAutosave(records.matrix);
-  const [target, updateTarget] = useAutosave(records.target, (connection, value) =>
-    saveRecord(connection, PERMEABILITY_TARGETS_TABLE, value),
-  );
+  const settings = records.matrix;
+  const updateMatrix = useMatrixUpdate(settings.furnaceId);
+  const { target } = records;
+  const updateTarget = useRecordUpdate(selectFurnaceRecord(PERMEABILITY_TARGETS_TABLE, target.furnaceId));
   const charging = useMemo(() => evaluateFurnaceCharging(furnaceBurden, settings), [furnaceBurden, settings]);
 
   const targetDefaults = getTargetDefaults(charging);

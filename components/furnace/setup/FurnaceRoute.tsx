@@ -1,18 +1,16 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { LoadState } from '@/components/storage/useDatabaseQuery';
+import { useRecord } from '@/components/storage/useRecord';
+import { selectFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
 export interface FurnaceProps {
   furnaceBurden: FurnaceBurden;
 }
 
-export function useFurnaceBurden(furnaceId: string): UseQueryResult<FurnaceBurden | null> {
-  return useDatabaseQuery(['furnaceBurden', furnaceId], (connection) =>
-    findFurnaceBurden(connection, furnaceId),
-  );
+export function useFurnaceBurden(furnaceId: string): LoadState<FurnaceBurden> {
+  return useRecord(selectFurnaceBurden(furnaceId));
 }
 
 /** Loads the furnace of the route's `furnaceId` for `screen`. `title` heads the loading and error states. */

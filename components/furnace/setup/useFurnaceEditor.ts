@@ -1,40 +1,43 @@
-import { useRef, useState } from 'react';
-import { useAutosave } from '@/components/forms/useAutosave';
+import { useState } from 'react';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { findProfileConflict } from '@/lib/features/furnace/setup/findProfileConflict';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import { saveRecord } from '@/lib/storage/records';
-import { FURNACES_TABLE, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { selectFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 
-interface FurnaceEditor {
+export interface FurnaceEditor {
   furnace: Furnace;
   /** The message for dimensions that contradict each other. Edits stay unsaved while it is set. */
   conflict: string | null;
-  patchFurnace: (patch: Partial<Furnace>) => void;
+  patchFurnace: (patch: Partial<Furnace>, revertPatch?: Partial<Furnace>) => void;
 }
 
-/** Autosaves edits to `storedFurnace` whenever its profile is consistent. */
-export function useFurnaceEditor(storedFurnace: Furnace): FurnaceEditor {
-  const [savedFurnace, updateFurnace] = useAutosave(storedFurnace, (connection, furnace) =>
-    saveRecord(connection, FURNACES_TABLE, furnace),
-  );
-  const [unsavedFurnace, setUnsavedFurnace] = useState<Furnace | null>(null);
-  // Several patches can arrive before the next render, as with "Confirm all".
-  const latestUnsavedFurnace = useRef(unsavedFurnace);
+function findConflict(furnace: Furnace): string | null {
+  return findProfileConflict(resolveFurnaceProfile(furnace));
+}
 
-  function patchFurnace(patch: Partial<Furnace>): void {
-    updateFurnace((current) => {
-      const nextFurnace = {
-        ...(latestUnsavedFurnace.current ?? current),
-        ...patch,
-        updatedAt: new Date().toISOString(),
-      };
-      const hasConflict = findProfileConflict(resolveFurnaceProfile(nextFurnace)) !== null;
-      latestUnsavedFurnace.current = hasConflict ? nextFurnace : null;
-      return hasConflict ? current : nextFurnace;
-    });
-    setUnsavedFurnace(latestUnsavedFurnace.current);
+/**
+ * Stores edits to `storedFurnace` while its profile is consistent. An edit that ends in a conflict stores
+ * the value from before the edit again, so that the "180" of a typed "1800" is not left behind.
+ */
+export function useFurnaceEditor(storedFurnace: Furnace): FurnaceEditor {
+  const updateFurnace = useRecordUpdate(selectFurnaceBurden(storedFurnace.id));
+  const [unsavedPatch, setUnsavedPatch] = useState<Partial<Furnace>>({});
+  const [consistentRevertPatch, setConsistentRevertPatch] = useState<Partial<Furnace>>({});
+  const furnace = { ...storedFurnace, ...unsavedPatch };
+
+  function patchFurnace(patch: Partial<Furnace>, revertPatch: Partial<Furnace> = {}): void {
+    const nextPatch = { ...unsavedPatch, ...patch };
+    const hasConflict = findConflict({ ...storedFurnace, ...nextPatch }) !== null;
+    // An edit that started in a conflict reverts to the value from before that conflict.
+    const fallbackPatch = findConflict({ ...storedFurnace, ...revertPatch })
+      ? consistentRevertPatch
+      : revertPatch;
+    const storedPatch = { ...(hasConflict ? fallbackPatch : nextPatch), updatedAt: new Date().toISOString() };
+    setUnsavedPatch(hasConflict ? nextPatch : {});
+    setConsistentRevertPatch(fallbackPatch);
+    updateFurnace((current) => ({ ...current, furnace: { ...current.furnace, ...storedPatch } }));
   }
 
-  const furnace = unsavedFurnace ?? savedFurnace;
-  return { furnace, conflict: findProfileConflict(resolveFurnaceProfile(furnace)), patchFurnace };
+  return { furnace, conflict: findConflict(furnace), patchFurnace };
 }

@@ -40,7 +40,7 @@ function LessonReader({ course, lesson }: { course: Course; lesson: Lesson }): R
   const lessonIndex = course.lessons.indexOf(lesson);
 
   useEffect(() => {
-    void writeDatabase((connection) => updateLessonProgress(connection, lesson.id));
+    void writeDatabase((connection) => updateLessonProgress(connection, lesson.id), lesson.id);
   }, [writeDatabase, lesson.id]);
 
   return (

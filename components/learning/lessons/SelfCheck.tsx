@@ -12,8 +12,8 @@ export function SelfCheck({ lesson, progress }: { lesson: Lesson; progress?: Les
   const writeDatabase = useDatabaseWrite();
   const answerIndexes = lesson.questions.map((_, index) => progress?.answerIndexes.at(index) ?? null);
 
-  function saveProgress(update: (current: LessonProgress) => LessonProgress): void {
-    void writeDatabase((connection) => updateLessonProgress(connection, lesson.id, update));
+  function saveProgress(update: (current: LessonProgress) => LessonProgress, actionId: string): void {
+    void writeDatabase((connection) => updateLessonProgress(connection, lesson.id, update), actionId);
   }
 
   return (
@@ -27,7 +27,10 @@ export function SelfCheck({ lesson, progress }: { lesson: Lesson; progress?: Les
           question={question}
           answerIndex={answerIndexes[questionIndex]}
           onAnswer={(optionIndex) =>
-            saveProgress((current) => applyAnswer(current, lesson, { questionIndex, optionIndex }))
+            saveProgress(
+              (current) => applyAnswer(current, lesson, { questionIndex, optionIndex }),
+              `answer/${questionIndex}`,
+            )
           }
         />
       ))}
@@ -36,7 +39,7 @@ export function SelfCheck({ lesson, progress }: { lesson: Lesson; progress?: Les
           tone="green"
           title="Lesson completed"
           text={`You got ${countCorrectAnswers(lesson, answerIndexes)} of ${lesson.questions.length} right.`}
-          action={{ label: 'Try again', onPress: () => saveProgress(clearAnswers) }}
+          action={{ label: 'Try again', onPress: () => saveProgress(clearAnswers, 'reset') }}
         />
       )}
     </Section>

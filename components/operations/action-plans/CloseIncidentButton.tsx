@@ -5,7 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/ToastProvider';
-import { closeIncident, describeProgress } from '@/lib/features/operations/action-plans/incidents';
+import {
+  closeIncident,
+  describeProgress,
+  listIncidentSteps,
+} from '@/lib/features/operations/action-plans/incidents';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 
 export function CloseIncidentButton({ incident }: { incident: Incident }): ReactElement {
@@ -36,7 +40,7 @@ export function CloseIncidentButton({ incident }: { incident: Incident }): React
           footer={<Button label="Close incident" size="large" onPress={() => void confirmClosing()} />}
         >
           <AppText color="textSecondary">
-            {`${describeProgress(incident.steps)}. The steps and their times are kept in the history, and the boxes are cleared for next time.`}
+            {`${describeProgress(listIncidentSteps(incident))}. The steps and their times are kept in the history, and the boxes are cleared for next time.`}
           </AppText>
           <NoteField placeholder="Cause, damage, follow-up" value={note} onChange={setNote} isMultiline />
         </Sheet>

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { findActionPlan } from '@/lib/features/operations/action-plans/actionPlans';
-import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
+import { describeProgress, listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import { ACTION_PLAN_ICONS } from './actionPlanIcons';
 import { useFurnaceName } from './incidentQueries';
@@ -15,7 +15,7 @@ import { useFurnaceName } from './incidentQueries';
 export function IncidentRow({ incident }: { incident: Incident }): ReactElement {
   const furnaceName = useFurnaceName(incident.furnaceId);
   const plan = findActionPlan(incident.actionPlanId);
-  const progress = [furnaceName, describeProgress(incident.steps)].filter(Boolean).join(' · ');
+  const progress = [furnaceName, describeProgress(listIncidentSteps(incident))].filter(Boolean).join(' · ');
   const row = {
     icon: plan ? ACTION_PLAN_ICONS[plan.id] : Siren,
     title: incident.title,

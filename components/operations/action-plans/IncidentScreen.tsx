@@ -16,6 +16,7 @@ import {
   buildIncidentReport,
   listIncidentFigures,
 } from '@/lib/features/operations/action-plans/buildActionPlanReport';
+import { listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
 import { deleteRecord, findRecord } from '@/lib/storage/records';
 import { INCIDENTS_TABLE, type Incident } from '@/lib/storage/tables/operations/incidents';
 import { useFurnaceName } from './incidentQueries';
@@ -47,7 +48,7 @@ function IncidentRecord({ incident }: { incident: Incident }): ReactElement {
           </>
         )}
       </Card>
-      <StepList title="Steps" steps={incident.steps} />
+      <StepList title="Steps" steps={listIncidentSteps(incident)} />
       <Button
         label="Delete incident"
         icon={Trash}

@@ -4,11 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FieldError, InputBox } from '@/components/forms/InputBox';
-import { useAutosave } from '@/components/forms/useAutosave';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -19,11 +18,11 @@ import {
   hasEditedSteps,
   MAX_STEP_COUNT,
   MAX_STEP_LENGTH,
-  readPlanEdit,
+  selectPlanEdit,
   swapSteps,
 } from '@/lib/features/operations/action-plans/planSteps';
 import { createId } from '@/lib/storage/createId';
-import { deleteRecord, saveRecord } from '@/lib/storage/records';
+import { deleteRecord } from '@/lib/storage/records';
 import {
   ACTION_PLAN_EDITS_TABLE,
   type ActionPlanEdit,
@@ -97,14 +96,18 @@ function StepField({ text, index, stepCount, updateSteps }: StepFieldProps): Rea
   );
 }
 
-function StepEditor({ plan, storedEdit }: ActionPlanProps & { storedEdit: ActionPlanEdit }): ReactElement {
+function StepEditor({ plan, edit }: ActionPlanProps & { edit: ActionPlanEdit }): ReactElement {
   const writeDatabase = useDatabaseWrite();
-  const [{ steps }, updateEdit] = useAutosave(storedEdit, (connection, edit) =>
-    saveRecord(connection, ACTION_PLAN_EDITS_TABLE, edit),
-  );
+  const { steps } = edit;
+  const updateEdit = useRecordUpdate(selectPlanEdit(plan));
   const [isConfirmingRestore, setIsConfirmingRestore] = useState(false);
   const updateSteps: StepFieldProps['updateSteps'] = (getNextSteps) =>
-    updateEdit((edit) => ({ ...edit, steps: getNextSteps(edit.steps) }));
+    updateEdit((current) => ({ ...current, steps: getNextSteps(current.steps) }));
+
+  function addStep(): void {
+    const step = { id: createId(), text: '' };
+    updateSteps((current) => [...current, step]);
+  }
 
   async function restoreOriginals(): Promise<void> {
     setIsConfirmingRestore(false);
@@ -126,7 +129,7 @@ function StepEditor({ plan, storedEdit }: ActionPlanProps & { storedEdit: Action
         icon={Plus}
         variant="secondary"
         isDisabled={steps.length >= MAX_STEP_COUNT}
-        onPress={() => updateSteps((current) => [...current, { id: createId(), text: '' }])}
+        onPress={addStep}
       />
       {hasEditedSteps(
         plan,
@@ -152,10 +155,10 @@ function StepEditor({ plan, storedEdit }: ActionPlanProps & { storedEdit: Action
 }
 
 export function StepEditorScreen({ plan }: ActionPlanProps): ReactElement {
-  const query = useDatabaseQuery(['actionPlanEdit', plan.id], (connection) => readPlanEdit(connection, plan));
+  const query = useRecord(selectPlanEdit(plan));
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(storedEdit) => <StepEditor plan={plan} storedEdit={storedEdit} />}
+      {(edit) => <StepEditor plan={plan} edit={edit} />}
     </QueryScreen>
   );
 }

@@ -7,12 +7,11 @@ import { Section } from '@/components/ui/Section';
 import { CheckboxRow, CheckMark } from '@/components/ui/SelectionRows';
 import { useNow } from '@/components/ui/useNow';
 import { formatRelativeTime } from '@/lib/display/clockTime';
-import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
-import type { Incident } from '@/lib/storage/tables/operations/incidents';
+import { describeProgress, type IncidentStep } from '@/lib/features/operations/action-plans/incidents';
 
 interface StepListProps {
   title: string;
-  steps: Incident['steps'];
+  steps: IncidentStep[];
   /** Absent for a closed incident. */
   onChange?: (stepIndex: number, isDone: boolean) => void;
 }

@@ -5,9 +5,10 @@ import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import type { Choice } from '@/components/ui/Choices';
 import type { ActionPlan } from '@/lib/features/operations/action-plans/actionPlan';
 import {
-  createIncidentSteps,
   findIncident,
+  listIncidentSteps,
   setIncidentStep,
+  type IncidentStep,
 } from '@/lib/features/operations/action-plans/incidents';
 import { readPlanEdit, resolvePlanSteps } from '@/lib/features/operations/action-plans/planSteps';
 import { readFurnaceSelection } from '@/lib/storage/tables/furnace/furnaces';
@@ -17,7 +18,7 @@ interface PlanProgress {
   isPending: boolean;
   /** When true, `steps` are the original ones: a storage failure must not hide an emergency plan. */
   isError: boolean;
-  steps: Incident['steps'];
+  steps: IncidentStep[];
   incident: Incident | null;
   furnaceId: string | null;
   furnaceName: string | undefined;
@@ -52,7 +53,7 @@ export function usePlanProgress(plan: ActionPlan): PlanProgress {
   return {
     isPending,
     isError,
-    steps: incident?.steps ?? createIncidentSteps(target.steps),
+    steps: listIncidentSteps(incident ?? { stepTexts: [...target.steps], doneAtByStep: {} }),
     incident,
     furnaceId: target.furnaceId,
     furnaceName: furnace?.name,
@@ -62,6 +63,9 @@ export function usePlanProgress(plan: ActionPlan): PlanProgress {
     ],
     selectFurnace,
     setStep: (stepIndex, isDone) =>
-      void writeDatabase((connection) => setIncidentStep(connection, target, stepIndex, isDone)),
+      void writeDatabase(
+        (connection) => setIncidentStep(connection, target, stepIndex, isDone),
+        `${target.furnaceId}/${stepIndex}`,
+      ),
   };
 }

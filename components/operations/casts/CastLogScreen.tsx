@@ -1,19 +1,23 @@
+import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { ResultFooter } from '@/components/forms/ResultFooter';
+import { HearthEntryRow } from '@/components/operations/hearth/HearthEntryRow';
 import { HearthHeadline } from '@/components/operations/hearth/HearthHeadline';
 import type { HearthProps } from '@/components/operations/hearth/HearthRoute';
 import { LastCastEndField } from '@/components/operations/hearth/LastCastEndField';
+import { PauseButtons } from '@/components/operations/hearth/PauseButtons';
 import { useHearthEditor } from '@/components/operations/hearth/useHearthEditor';
 import { LogList } from '@/components/storage/LogList';
 import { usePagedLog } from '@/components/storage/usePagedLog';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatRelativeDay } from '@/lib/display/clockTime';
@@ -23,6 +27,7 @@ import { formatCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { buildLevelChart } from '@/lib/features/operations/hearth/buildLevelChart';
 import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
+import { isTappedEntrySuperseded } from '@/lib/features/operations/hearth/hearthLog';
 import { HEARTH_METHOD_NOTES } from '@/lib/features/operations/hearth/hearthMethod';
 import { selectCasts, type Cast } from '@/lib/storage/tables/operations/casts';
 import { CastControls } from './CastControls';
@@ -63,6 +68,10 @@ export function CastLogScreen(props: HearthProps): ReactElement {
   const [edit, setEdit] = useState<{ initialCast: Cast; isNew: boolean } | null>(null);
   const chartInterval = { startMs: nowMs - CHART_HISTORY_MS, endMs: nowMs + CHART_PROJECTION_MS };
 
+  const typedEntries = props.log.entries
+    .filter(({ at }) => Date.parse(at) >= (evaluation.lastDryMs ?? -Infinity))
+    .reverse();
+
   const header = (
     <>
       <Card>
@@ -76,10 +85,33 @@ export function CastLogScreen(props: HearthProps): ReactElement {
           {describeHearth(evaluation)}
         </AppText>
         {!level && <LastCastEndField editor={editor} />}
+        <PauseButtons editor={editor} />
         <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
       </Card>
       <CastControls furnaceId={furnace.id} log={props.log} evaluation={evaluation} />
-      <LadleCard state={props.log.state} evaluation={evaluation} />
+      <LadleCard furnaceId={furnace.id} evaluation={evaluation} />
+      {typedEntries.length > 0 && (
+        <Section
+          title="Typed"
+          trailing={
+            <TextButton
+              label="All"
+              accessibilityLabel="All typed entries"
+              onPress={() => router.push(`/furnace/${furnace.id}/hearth/entries`)}
+            />
+          }
+        >
+          <ListCard>
+            {typedEntries.map((entry) => (
+              <HearthEntryRow
+                key={entry.id}
+                entry={entry}
+                isSuperseded={isTappedEntrySuperseded(props.log, entry)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
     </>
   );
 

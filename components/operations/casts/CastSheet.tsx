@@ -37,7 +37,7 @@ interface CastSheetProps {
 
 export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSheetProps): ReactElement {
   const nowMs = useNow();
-  const { hasWriteFailed, writeEntry } = useEntryWrite(onClose);
+  const { writeError, writeEntry } = useEntryWrite(onClose);
   const [cast, setCast] = useState(initialCast);
   const { tapholeNo, openedAt, slagStartedAt, closedAt } = cast;
   const { data: error } = useDatabaseQuery(
@@ -53,7 +53,7 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
     <EntrySheet
       title={isNew ? 'Add a cast' : 'Edit cast'}
       hasUnsavedInput={cast !== initialCast}
-      hasWriteFailed={hasWriteFailed}
+      writeError={writeError}
       isInvalid={Boolean(error)}
       onClose={onClose}
       onSave={() => writeEntry((connection) => saveCast(connection, cast))}

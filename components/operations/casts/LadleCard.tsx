@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TimeField } from '@/components/forms/DateTimeField';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FigureView } from '@/components/ui/Figures';
@@ -9,25 +9,29 @@ import { toIsoString } from '@/lib/display/clockTime';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { getLadleAdvice } from '@/lib/features/operations/casts/ladleAdvice';
 import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
-import { updateShiftState, type ShiftState } from '@/lib/storage/tables/operations/shiftStates';
+import { selectFurnaceRecord } from '@/lib/storage/recordSource';
+import { SHIFT_STATES_TABLE } from '@/lib/storage/tables/operations/shiftStates';
 
 export function LadleCard({
-  state,
+  furnaceId,
   evaluation,
 }: {
-  state: ShiftState;
+  furnaceId: string;
   evaluation: HearthEvaluation;
 }): ReactElement {
-  const writeDatabase = useDatabaseWrite();
-  const ladlesAtMs = state.ladlesExpectedAt === null ? null : Date.parse(state.ladlesExpectedAt);
+  const source = selectFurnaceRecord(SHIFT_STATES_TABLE, furnaceId);
+  const { data: state } = useRecord(source);
+  const updateState = useRecordUpdate(source);
+  const ladlesAtMs = state?.ladlesExpectedAt ? Date.parse(state.ladlesExpectedAt) : null;
   const advice = ladlesAtMs === null ? null : getLadleAdvice(evaluation, ladlesAtMs);
   const saveTime = (ladlesExpectedAt: string | null): void =>
-    void writeDatabase((connection) => updateShiftState(connection, state.furnaceId, { ladlesExpectedAt }));
+    updateState((current) => ({ ...current, ladlesExpectedAt }));
 
   return (
     <Card>
       <TimeField
         label="Ladles expected at"
+        isFuture
         value={ladlesAtMs}
         onChange={(timeMs) => saveTime(toIsoString(timeMs))}
         onClear={() => saveTime(null)}

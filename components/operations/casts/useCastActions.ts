@@ -1,16 +1,13 @@
-import { useRef } from 'react';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
-import { createCast, findCastError, saveCast } from '@/lib/features/operations/casts/casts';
+import { createCast, findCastError, isCastUnchanged, saveCast } from '@/lib/features/operations/casts/casts';
+import type { SqlConnection } from '@/lib/storage/database';
 import { deleteRecord } from '@/lib/storage/records';
 import { CASTS_TABLE, type Cast } from '@/lib/storage/tables/operations/casts';
-
-/** The buttons change after each event, so a second tap within this interval would hit a different one. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export interface CastActions {
   openTaphole: (tapholeNo: number) => void;
@@ -25,30 +22,30 @@ export function useCastActions(furnaceId: string): CastActions {
   const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
   const showToast = useToast();
-  const lastTapMs = useRef(0);
 
   async function recordEvent(
     eventText: string,
     previous: Cast | null,
     getCast: (now: string) => Cast,
   ): Promise<void> {
-    const tapMs = Date.now();
-    if (Math.abs(tapMs - lastTapMs.current) < DOUBLE_TAP_INTERVAL_MS) return;
-    lastTapMs.current = tapMs;
-    const nowMs = floorToMinute(tapMs);
+    const nowMs = floorToMinute(Date.now());
     const cast = getCast(toIsoString(nowMs));
     const error = await database.read((connection) => findCastError(connection, cast, nowMs));
     if (error) return showToast({ text: error.message });
+    // All events share one action id: the buttons change after each, so a double tap would hit another one.
     if (!(await writeDatabase((connection) => saveCast(connection, cast)))) return;
 
-    const undoEvent = (): void =>
-      void writeDatabase((connection) =>
-        previous ? saveCast(connection, previous) : deleteRecord(connection, CASTS_TABLE, cast.id),
-      );
+    async function undoEvent(connection: SqlConnection): Promise<void> {
+      if (!(await isCastUnchanged(connection, cast)))
+        showToast({ text: 'This cast has changed since. Correct it in the cast log.' });
+      else if (previous) await saveCast(connection, previous);
+      else await deleteRecord(connection, CASTS_TABLE, cast.id);
+    }
+
     haptics.playFeedback('success');
     showToast({
       text: `Taphole ${cast.tapholeNo}: ${eventText} at ${formatTime(nowMs)}`,
-      action: { label: 'Undo', onPress: undoEvent },
+      action: { label: 'Undo', onPress: () => void writeDatabase(undoEvent, 'undo') },
     });
   }
 

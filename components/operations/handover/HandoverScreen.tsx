@@ -2,28 +2,26 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 import { NoteField } from '@/components/forms/NoteField';
-import { useAutosave } from '@/components/forms/useAutosave';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
-import { useShiftSettings } from '@/components/operations/shifts/useShiftSettings';
+import { useShiftCalendar } from '@/components/operations/shifts/shiftQueries';
+import { ShiftTimesSheet } from '@/components/operations/shifts/ShiftTimesSheet';
 import { useReportPreview } from '@/components/reports/ReportProvider';
 import { useShareText } from '@/components/reports/useShareText';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/components/ui/useNow';
 import { MS_PER_MINUTE } from '@/lib/core/constants';
-import { formatTime } from '@/lib/display/formatDate';
 import { buildHandoverReport } from '@/lib/features/operations/handover/buildHandoverReport';
 import { readShiftRecords } from '@/lib/features/operations/handover/readShiftRecords';
-import { findShift } from '@/lib/features/operations/handover/shifts';
 import { summarizeShift, type ShiftSummary } from '@/lib/features/operations/handover/summarizeShift';
+import { findShift, type ShiftCalendar } from '@/lib/features/operations/shifts/shifts';
 import { renderReportText } from '@/lib/reports/renderReportText';
-import { saveRecord } from '@/lib/storage/records';
-import { SHIFT_NOTES_TABLE } from '@/lib/storage/tables/operations/shiftNotes';
-import { saveShiftSettings, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
+import { selectShiftNote } from '@/lib/storage/tables/operations/shiftNotes';
 import { ShiftOptionsSheet } from './ShiftOptionsSheet';
 import { ShiftOverview } from './ShiftOverview';
 import { ShiftSelector } from './ShiftSelector';
@@ -36,9 +34,9 @@ function ShiftReport({ summary, toolbar }: { summary: ShiftSummary; toolbar: Rea
   const { openReport } = useReportPreview();
   const shareText = useShareText();
   const [storedNote, ...otherNotes] = summary.records.notes;
-  const [note, updateNote] = useAutosave(storedNote, (connection, value) =>
-    saveRecord(connection, SHIFT_NOTES_TABLE, value),
-  );
+  const noteSource = selectShiftNote({ ...storedNote, text: '' });
+  const note = useRecord(noteSource).data ?? storedNote;
+  const updateNote = useRecordUpdate(noteSource);
   return (
     <Screen
       title={TITLE}
@@ -70,28 +68,25 @@ function ShiftReport({ summary, toolbar }: { summary: ShiftSummary; toolbar: Rea
         onChange={(text) => updateNote((current) => ({ ...current, text }))}
         isMultiline
       />
-      {otherNotes.map(({ id, shiftStart, text }) => (
-        <Notice key={id} tone="neutral" title={`Note from ${formatTime(shiftStart)}`} text={text} />
+      {otherNotes.map(({ id, text }) => (
+        <Notice key={id} tone="neutral" title="Another note for this shift" text={text} />
       ))}
     </Screen>
   );
 }
 
-function ShiftBrowser({
-  furnaceBurden,
-  storedSettings,
-}: FurnaceProps & { storedSettings: ShiftSettings }): ReactElement {
+function ShiftBrowser({ furnaceBurden, calendar }: FurnaceProps & { calendar: ShiftCalendar }): ReactElement {
   const { furnace } = furnaceBurden;
   const nowMs = useNow();
-  const [settings, updateSettings] = useAutosave(storedSettings, saveShiftSettings);
+
   const [selectedMs, setSelectedMs] = useState(nowMs - HANDOVER_PERIOD_MS);
-  const [isEditingOptions, setIsEditingOptions] = useState(false);
-  const shift = findShift(settings, selectedMs);
+  const [openSheet, setOpenSheet] = useState<'options' | 'times' | null>(null);
+  const shift = findShift(calendar, selectedMs);
   const query = useDatabaseQuery(['shiftRecords', furnace, shift], (connection) =>
     readShiftRecords(connection, furnace, shift),
   );
   const toolbar = (
-    <ShiftSelector shift={shift} onSelect={setSelectedMs} onOpenOptions={() => setIsEditingOptions(true)} />
+    <ShiftSelector shift={shift} onSelect={setSelectedMs} onOpenOptions={() => setOpenSheet('options')} />
   );
 
   return (
@@ -111,24 +106,26 @@ function ShiftBrowser({
           )}
         </QueryScreen>
       )}
-      {isEditingOptions && (
+      {openSheet === 'options' && (
         <ShiftOptionsSheet
           shift={shift}
-          settings={settings}
           onSelect={setSelectedMs}
-          onPatch={(patch) => updateSettings((current) => ({ ...current, ...patch }))}
-          onClose={() => setIsEditingOptions(false)}
+          onEditTimes={() => setOpenSheet('times')}
+          onClose={() => setOpenSheet(null)}
         />
+      )}
+      {openSheet === 'times' && (
+        <ShiftTimesSheet furnaceId={furnace.id} calendar={calendar} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );
 }
 
 export function HandoverScreen({ furnaceBurden }: FurnaceProps): ReactElement {
-  const query = useShiftSettings(furnaceBurden.furnace.id);
+  const query = useShiftCalendar(furnaceBurden.furnace);
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(settings) => <ShiftBrowser furnaceBurden={furnaceBurden} storedSettings={settings} />}
+      {(calendar) => <ShiftBrowser furnaceBurden={furnaceBurden} calendar={calendar} />}
     </QueryScreen>
   );
 }

@@ -1,32 +1,26 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { Button } from '@/components/ui/Button';
-import { SegmentedControl } from '@/components/ui/Choices';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/components/ui/useNow';
-import { MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { findFutureTimeError } from '@/lib/display/clockTime';
-import type { Shift } from '@/lib/features/operations/handover/shifts';
-import type { ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
-
-const LENGTH_CHOICES = [
-  { value: 8, label: '8-hour shifts' },
-  { value: 12, label: '12-hour shifts' },
-] as const;
+import type { Shift } from '@/lib/features/operations/shifts/shifts';
 
 interface ShiftOptionsSheetProps {
   shift: Shift;
-  settings: ShiftSettings;
+
   onSelect: (atMs: number) => void;
-  onPatch: (patch: Partial<ShiftSettings>) => void;
+  onEditTimes: () => void;
   onClose: () => void;
 }
 
 export function ShiftOptionsSheet({
   shift,
-  settings,
   onSelect,
-  onPatch,
+  onEditTimes,
   onClose,
 }: ShiftOptionsSheetProps): ReactElement {
   const nowMs = useNow();
@@ -52,20 +46,14 @@ export function ShiftOptionsSheet({
         onChange={selectDate}
         errorMessage={dateError}
       />
-      <DateTimeField
-        label="A shift starts at"
-        modes={['time']}
-        value={start}
-        onChange={(time) =>
-          onPatch({ shiftStartMinute: time.getHours() * MINUTES_PER_HOUR + time.getMinutes() })
-        }
-      />
-      <SegmentedControl
-        label="Shift length"
-        choices={LENGTH_CHOICES}
-        value={settings.shiftLengthH}
-        onChange={(shiftLengthH) => onPatch({ shiftLengthH })}
-      />
+      <ListCard>
+        <ListRow
+          icon={Clock}
+          title="Shift times"
+          subtitle="When the first shift starts, and its length"
+          onPress={onEditTimes}
+        />
+      </ListCard>
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { formatDateTime, formatTime } from '@/lib/display/formatDate';
 import { formatQuantity } from '@/lib/display/formatNumber';
-import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
+import { describeProgress, listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
 import { buildCastTimeline } from '@/lib/features/operations/handover/buildCastTimeline';
 import { listCastTotals, type ShiftSummary } from '@/lib/features/operations/handover/summarizeShift';
 import { summarizeLevel } from '@/lib/features/operations/hearth/hearthFigures';
@@ -51,12 +51,12 @@ export function ShiftOverview({ summary }: { summary: ShiftSummary }): ReactElem
               />
             );
           })}
-          {incidents.map(({ id, title, steps, closedAt }) => (
+          {incidents.map(({ id, title, closedAt, ...progress }) => (
             <ListRow
               key={id}
               icon={Siren}
               title={title}
-              subtitle={describeProgress(steps)}
+              subtitle={describeProgress(listIncidentSteps(progress))}
               trailing={
                 closedAt ? (
                   <StatusChip tone="neutral" label="Closed" />

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useNow } from '@/components/ui/useNow';
 import { formatDate } from '@/lib/display/formatDate';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
-import { formatShiftTimes, type Shift } from '@/lib/features/operations/handover/shifts';
+import { formatShiftTimes, type Shift } from '@/lib/features/operations/shifts/shifts';
 
 interface ShiftSelectorProps {
   shift: Shift;

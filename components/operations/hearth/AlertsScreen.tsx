@@ -1,10 +1,9 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { useAutosave } from '@/components/forms/useAutosave';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { useRecordUpdate } from '@/components/storage/useRecord';
+import { usePreferences } from '@/components/system/settings/usePreferences';
 import { ListCard } from '@/components/ui/Card';
 import { Quantity } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,31 +11,35 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SelectionRows';
-import { useServices } from '@/components/ui/ServicesContext';
 import { useNow } from '@/components/ui/useNow';
 import { formatDuration } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
 import { listHearthAlerts } from '@/lib/features/operations/hearth/hearthAlerts';
+import { selectHearthLog } from '@/lib/features/operations/hearth/hearthEntries';
 import { ALERT_LEAD_INPUT } from '@/lib/features/operations/hearth/hearthInputs';
-import { saveShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
-import { updateShiftState } from '@/lib/storage/tables/operations/shiftStates';
+import { PREFERENCES_SOURCE } from '@/lib/storage/tables/system/preferences';
 import { AlertPermissionNotice } from './AlertPermissionNotice';
 import type { HearthProps } from './HearthRoute';
 import { useNotificationPermission } from './useNotificationPermission';
 
 export function AlertsScreen({ furnaceBurden, log }: HearthProps): ReactElement {
   const { furnace } = furnaceBurden;
-  const { notifications } = useServices();
-  const nowMs = useNow();
-  const writeDatabase = useDatabaseWrite();
-  const { permission, requestPermission } = useNotificationPermission();
-  const [settings, updateSettings] = useAutosave(log.settings, saveShiftSettings);
-  const isActive = log.state.isAlertEnabled && permission === 'granted';
-  const alerts = listHearthAlerts(furnaceBurden, { ...log, settings }, nowMs);
 
-  async function setAlertEnabled(isAlertEnabled: boolean): Promise<void> {
-    if (isAlertEnabled) await requestPermission();
-    await writeDatabase((connection) => updateShiftState(connection, furnace.id, { isAlertEnabled }));
+  const nowMs = useNow();
+  const { preferences } = usePreferences();
+  const updatePreferences = useRecordUpdate(PREFERENCES_SOURCE);
+  const updateLog = useRecordUpdate(selectHearthLog(furnace.id));
+  const { permission, requestPermission } = useNotificationPermission();
+  const isAlertEnabled = preferences?.alertFurnaceIds.includes(furnace.id) ?? false;
+  const isActive = isAlertEnabled && permission === 'granted';
+  const alerts = listHearthAlerts(furnaceBurden, log, nowMs).filter(({ atMs }) => atMs > nowMs);
+
+  async function setAlertEnabled(shouldAlert: boolean): Promise<void> {
+    if (shouldAlert) await requestPermission();
+    updatePreferences((current) => {
+      const otherIds = current.alertFurnaceIds.filter((id) => id !== furnace.id);
+      return { ...current, alertFurnaceIds: shouldAlert ? [...otherIds, furnace.id] : otherIds };
+    });
   }
 
   return (
@@ -45,23 +48,19 @@ export function AlertsScreen({ furnaceBurden, log }: HearthProps): ReactElement 
         <SwitchRow
           title="Alert before amber and red"
           subtitle="Works with the app closed and with no network"
-          isChecked={log.state.isAlertEnabled}
+          isChecked={isAlertEnabled}
           onChange={(isChecked) => void setAlertEnabled(isChecked)}
         />
       </ListCard>
-      {log.state.isAlertEnabled && <AlertPermissionNotice />}
-      {isActive && Platform.OS === 'android' && (
-        <Notice
-          tone="info"
-          text="Android can deliver an alert late unless you allow “Alarms & reminders” in this app’s settings."
-          action={{ label: 'Open settings', onPress: () => void notifications.openSettings() }}
-        />
-      )}
+      {isAlertEnabled && <AlertPermissionNotice />}
+
       <NumberField
         definition={ALERT_LEAD_INPUT}
-        value={settings.alertLeadMin}
+        value={log.settings.alertLeadMin}
         defaultValue={ALERT_LEAD_INPUT.defaultValue}
-        onChange={(alertLeadMin) => updateSettings((current) => ({ ...current, alertLeadMin }))}
+        onChange={(alertLeadMin) =>
+          updateLog((current) => ({ ...current, settings: { ...current.settings, alertLeadMin } }))
+        }
       />
       {isActive && (
         <Section title="Next alerts">

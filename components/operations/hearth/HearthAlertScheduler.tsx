@@ -4,11 +4,8 @@ import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
 import { useAppStateChange } from '@/components/ui/useAppStateChange';
-import {
-  readEnabledAlerts,
-  replaceScheduledAlerts,
-  type HearthAlert,
-} from '@/lib/features/operations/hearth/hearthAlerts';
+import { readEnabledAlerts, type HearthAlert } from '@/lib/features/operations/hearth/hearthAlerts';
+import { replaceScheduledAlerts } from '@/lib/services/scheduleAlerts';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Keeps the scheduled notifications equal to the stored logs, so that any write reschedules them. */
@@ -16,6 +13,7 @@ export function HearthAlertScheduler(): null {
   const { notifications } = useServices();
   const showToast = useToast();
   const { permission } = useNotificationPermission();
+  const isAllowed = permission === 'granted' || permission === 'inexact' || permission === 'muted';
   const { data: alerts, refetch } = useDatabaseQuery(['hearthAlerts'], readEnabledAlerts);
   // The scope runs one replacement at a time, so an older one cannot finish last.
   const { mutate: scheduleAlerts } = useMutation({
@@ -24,14 +22,12 @@ export function HearthAlertScheduler(): null {
     onError: () => showToast({ text: 'Hearth alerts could not be set. Do not rely on them.' }),
   });
 
-  // An autosave refreshes queries on a timer, which does not run once the app is in the background.
-  useAppStateChange(
-    () => void refetch().then(({ data }) => data && permission === 'granted' && scheduleAlerts(data)),
-  );
+  // A write that is still running when the app leaves the foreground would not reach the effect below.
+  useAppStateChange(() => void refetch().then(({ data }) => data && isAllowed && scheduleAlerts(data)));
 
   useEffect(() => {
-    if (alerts && permission) scheduleAlerts(permission === 'granted' ? alerts : []);
-  }, [alerts, permission, scheduleAlerts]);
+    if (alerts && isAllowed) scheduleAlerts(alerts);
+  }, [alerts, isAllowed, scheduleAlerts]);
 
   return null;
 }

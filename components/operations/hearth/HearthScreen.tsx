@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ComponentType, ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
@@ -10,7 +11,7 @@ import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { openActionPlan } from '@/components/navigation/openActionPlan';
-
+import { usePreferences } from '@/components/system/settings/usePreferences';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
@@ -27,6 +28,7 @@ import { AlertPermissionNotice } from './AlertPermissionNotice';
 import { HearthSettingFields, ReadingFields } from './HearthFields';
 import { HearthHeadline } from './HearthHeadline';
 import type { CastControlsProps, HearthProps } from './HearthRoute';
+import { PauseButtons } from './PauseButtons';
 import { useHearthEditor, type HearthEditor } from './useHearthEditor';
 
 function HearthResults({ editor }: { editor: HearthEditor }): ReactElement {
@@ -45,6 +47,7 @@ function HearthResults({ editor }: { editor: HearthEditor }): ReactElement {
       <AppText color={evaluation.status === 'red' ? 'danger' : 'textSecondary'}>
         {describeHearth(evaluation)}
       </AppText>
+      <PauseButtons editor={editor} />
       <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
     </Card>
   );
@@ -58,6 +61,12 @@ function HearthLinks({ furnaceId }: { furnaceId: string }): ReactElement {
         title="Cast log"
         subtitle="Last 12 hours, weights and late ladles"
         onPress={() => router.push(`/furnace/${furnaceId}/casts`)}
+      />
+      <ListRow
+        icon={PencilLine}
+        title="Typed entries"
+        subtitle="Correct or delete a dry time or a tapped total"
+        onPress={() => router.push(`/furnace/${furnaceId}/hearth/entries`)}
       />
       <ListRow
         icon={ClipboardList}
@@ -74,7 +83,7 @@ export function HearthScreen({
   ...props
 }: HearthProps & { CastControls: ComponentType<CastControlsProps> }): ReactElement {
   const { id: furnaceId, name } = props.furnaceBurden.furnace;
-  const { isAlertEnabled } = props.log.state;
+  const isAlertEnabled = usePreferences().preferences?.alertFurnaceIds.includes(furnaceId);
   const editor = useHearthEditor(props);
   const { evaluation, conflict } = editor;
   const { level, lastDryMs, nowMs } = evaluation;

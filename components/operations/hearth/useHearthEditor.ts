@@ -1,22 +1,23 @@
-import { useAutosave } from '@/components/forms/useAutosave';
 import { useFurnaceEditor } from '@/components/furnace/setup/useFurnaceEditor';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { useNow } from '@/components/ui/useNow';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import { getFurnaceDefaults } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import {
-  saveHearthEntries,
+  createEditStamp,
+  pauseHearth,
+  selectHearthLog,
   setLastCastEnd,
   setProductionRate,
   setTappedMass,
-  type HearthEntries,
+  type EditStamp,
 } from '@/lib/features/operations/hearth/hearthEntries';
 import { HEARTH_SETTING_INPUTS, READING_INPUTS } from '@/lib/features/operations/hearth/hearthInputs';
-import { getTappedEntry, type HearthLog, type TappedKey } from '@/lib/features/operations/hearth/hearthLog';
+import { getTappedEntry, type HearthLog, type Liquid } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
-import { saveShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
 import type { HearthProps } from './HearthRoute';
 
 const { hearthPorosity, hearthDiameterM, tapholeToTuyereM } = FURNACE_INPUTS;
@@ -32,43 +33,39 @@ export interface HearthEditor {
   fields: Record<FieldKey, InputBinding>;
   inputGroups: InputGroup[];
   changeLastCastEnd: (atMs: number) => void;
+  pauseHearth: (kind: 'stopped' | 'unfollowed') => void;
 }
 
-/** Autosaves the typed reading, the hearth settings and the hearth's dimensions. */
-export function useHearthEditor({ furnaceBurden, log: storedLog }: HearthProps): HearthEditor {
+/** Binds the typed reading, the hearth settings and the hearth's dimensions. */
+export function useHearthEditor({ furnaceBurden, log }: HearthProps): HearthEditor {
   const nowMs = useNow();
   const { furnace, conflict, patchFurnace } = useFurnaceEditor(furnaceBurden.furnace);
-  const [shiftSettings, updateShiftSettings] = useAutosave(storedLog.settings, saveShiftSettings);
-  const settings = resolveHearthSettings({ ...furnaceBurden, furnace }, shiftSettings);
-  const mergeEntries = ({ state, rates }: HearthEntries): HearthLog => ({
-    casts: storedLog.casts,
-    settings: shiftSettings,
-    state,
-    rates,
-  });
-  const [entries, updateEntries] = useAutosave<HearthEntries>(storedLog, (connection, value) =>
-    saveHearthEntries(connection, mergeEntries(value), settings),
-  );
-  const log = mergeEntries(entries);
+  const updateLog = useRecordUpdate(selectHearthLog(furnace.id));
+  const settings = resolveHearthSettings({ ...furnaceBurden, furnace }, log.settings);
   const evaluation = evaluateHearth(log, settings, nowMs);
   const { level } = evaluation;
 
-  const bindTappedMass = (key: TappedKey, definition: InputDefinition, estimateT = 0): InputBinding => ({
+  function editLog(edit: (current: HearthLog, stamp: EditStamp) => HearthLog): void {
+    const stamp = createEditStamp();
+    updateLog((current) => edit(current, stamp));
+  }
+
+  const bindTappedMass = (liquid: Liquid, definition: InputDefinition, estimateT = 0): InputBinding => ({
     definition,
-    value: getTappedEntry(log, key)?.massT ?? null,
+    value: getTappedEntry(log, liquid)?.massT ?? null,
     defaultValue: estimateT,
-    onChange: (massT) => updateEntries((current) => setTappedMass(mergeEntries(current), key, massT)),
+    onChange: (massT) => editLog((current, stamp) => setTappedMass(current, liquid, massT, stamp)),
   });
   const productionTph: InputBinding = {
     definition: READING_INPUTS.productionTph,
     value: log.rates.at(-1)?.productionTph ?? null,
     defaultValue: settings.defaultProductionTph,
-    onChange: (value) => updateEntries((current) => setProductionRate(current, value)),
+    onChange: (value) => editLog((current, stamp) => setProductionRate(current, value, stamp)),
   };
   const hearthFields = {
     ...bindInputs(GEOMETRY_INPUTS, furnace, getFurnaceDefaults(furnace), patchFurnace),
-    ...bindInputs(HEARTH_SETTING_INPUTS, shiftSettings, settings.defaults, (patch) =>
-      updateShiftSettings((current) => ({ ...current, ...patch })),
+    ...bindInputs(HEARTH_SETTING_INPUTS, log.settings, settings.defaults, (patch) =>
+      updateLog((current) => ({ ...current, settings: { ...current.settings, ...patch } })),
     ),
   };
 
@@ -79,10 +76,12 @@ export function useHearthEditor({ furnaceBurden, log: storedLog }: HearthProps):
     fields: {
       ...hearthFields,
       productionTph,
-      tappedT: bindTappedMass('ironTapped', READING_INPUTS.tappedT, level?.ironTappedT),
-      slagTappedT: bindTappedMass('slagTapped', READING_INPUTS.slagTappedT, level?.slagTappedT),
+      tappedT: bindTappedMass('iron', READING_INPUTS.tappedT, level?.ironTappedT),
+      slagTappedT: bindTappedMass('slag', READING_INPUTS.slagTappedT, level?.slagTappedT),
     },
-    inputGroups: [{ title: 'Hearth', bindings: [productionTph, ...Object.values(hearthFields)] }],
-    changeLastCastEnd: (atMs) => updateEntries((current) => setLastCastEnd(current, atMs, level !== null)),
+    inputGroups: [{ title: 'Hearth', bindings: Object.values(hearthFields) }],
+    changeLastCastEnd: (atMs) =>
+      editLog((current, stamp) => setLastCastEnd(current, atMs, level !== null, stamp)),
+    pauseHearth: (kind) => editLog((current, stamp) => pauseHearth(current, kind, stamp)),
   };
 }

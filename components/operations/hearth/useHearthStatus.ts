@@ -1,10 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import type { LoadState } from '@/components/storage/useDatabaseQuery';
+import { useRecord } from '@/components/storage/useRecord';
 import { useNow } from '@/components/ui/useNow';
 import type { StatusLabel } from '@/lib/display/figures';
 import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
-import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import { selectHearthLog } from '@/lib/features/operations/hearth/hearthEntries';
+import type { HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
@@ -22,8 +23,8 @@ const UNREADABLE_STATUS: HearthStatus = {
   evaluation: null,
 };
 
-export function useHearthLog(furnaceId: string): UseQueryResult<HearthLog> {
-  return useDatabaseQuery(['hearthLog', furnaceId], (connection) => readHearthLog(connection, furnaceId));
+export function useHearthLog(furnaceId: string): LoadState<HearthLog> {
+  return useRecord(selectHearthLog(furnaceId));
 }
 
 /** Returns the hearth status of a furnace, updated every minute, or null while it loads. */

@@ -4,14 +4,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberField } from '@/components/forms/NumberField';
-import { useAutosave } from '@/components/forms/useAutosave';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { useShiftSettings } from '@/components/operations/shifts/shiftQueries';
 import { TapholeSelector } from '@/components/operations/shifts/TapholeSelector';
-import { useShiftSettings } from '@/components/operations/shifts/useShiftSettings';
 import { LogList } from '@/components/storage/LogList';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { usePagedLog } from '@/components/storage/usePagedLog';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -32,8 +32,9 @@ import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { createId } from '@/lib/storage/createId';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
+import { selectFurnaceRecord } from '@/lib/storage/recordSource';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import { saveShiftSettings, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
+import { SHIFT_SETTINGS_TABLE, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
 import {
   findHighestTapholeNo,
   listLatestTapholeLogs,
@@ -85,15 +86,9 @@ function TargetLengthRow(field: InputBinding): ReactElement {
   );
 }
 
-function TapholeChecks({
-  furnace,
-  storedSettings,
-}: {
-  furnace: Furnace;
-  storedSettings: ShiftSettings;
-}): ReactElement {
+function TapholeChecks({ furnace, settings }: { furnace: Furnace; settings: ShiftSettings }): ReactElement {
   const { tapholeCount } = resolveFurnaceProfile(furnace);
-  const [settings, updateSettings] = useAutosave(storedSettings, saveShiftSettings);
+  const updateSettings = useRecordUpdate(selectFurnaceRecord(SHIFT_SETTINGS_TABLE, settings.furnaceId));
   const parameters = useLocalSearchParams<{ tapholeNo?: string }>();
   const [tapholeNo, setTapholeNo] = useState(Number(parameters.tapholeNo) || 1);
   const [draft, setDraft] = useState<TapholeDraft | null>(null);
@@ -187,7 +182,7 @@ export function TapholeScreen({ furnaceBurden: { furnace } }: FurnaceProps): Rea
   const query = useShiftSettings(furnace.id);
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(settings) => <TapholeChecks furnace={furnace} storedSettings={settings} />}
+      {(settings) => <TapholeChecks furnace={furnace} settings={settings} />}
     </QueryScreen>
   );
 }

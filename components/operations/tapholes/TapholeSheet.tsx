@@ -32,7 +32,7 @@ export function TapholeSheet({
   onClose: () => void;
 }): ReactElement {
   const nowMs = useNow();
-  const { hasWriteFailed, writeEntry } = useEntryWrite(onClose);
+  const { writeError, writeEntry } = useEntryWrite(onClose);
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isNew = initialDraft.lengthM === null;
@@ -54,7 +54,7 @@ export function TapholeSheet({
     <EntrySheet
       title={`${isNew ? 'New' : 'Edit'} check, taphole ${draft.tapholeNo}`}
       hasUnsavedInput={draft !== initialDraft}
-      hasWriteFailed={hasWriteFailed}
+      writeError={writeError}
       isInvalid={timeError !== null}
       onClose={onClose}
       onSave={saveCheck}

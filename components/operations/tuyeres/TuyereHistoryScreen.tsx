@@ -12,30 +12,66 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { formatDateTime } from '@/lib/display/formatDate';
-import { OBSERVATION_STATUSES } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
+import { OBSERVATION_STATUSES, TUYERE_OBSERVATIONS } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { OBSERVATION_LABELS } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
-import { deleteRecord } from '@/lib/storage/records';
 import {
-  selectTuyereLogs,
-  TUYERE_LOGS_TABLE,
+  deleteObservations,
+  listRoundLogs,
+  selectTuyereRounds,
   type TuyereLog,
-} from '@/lib/storage/tables/operations/tuyereLogs';
+} from '@/lib/storage/tables/operations/tuyereRounds';
 import { OBSERVATION_ICONS } from './observationIcons';
 
-function describeEntry({ tuyereNo, observation }: TuyereLog): string {
-  return `Tuyere ${tuyereNo} · ${OBSERVATION_LABELS[observation]}`;
+function describeEntry(logs: readonly TuyereLog[]): string {
+  if (logs.length === 1) return `Tuyere ${logs[0].tuyereNo} · ${OBSERVATION_LABELS[logs[0].observation]}`;
+  const counts = TUYERE_OBSERVATIONS.flatMap((observation) => {
+    const count = logs.filter((log) => log.observation === observation).length;
+    return count > 0 ? `${count} ${observation}` : [];
+  });
+  return `Round · ${counts.join(', ')}`;
+}
+
+function EntryRow({
+  logs,
+  onDelete,
+}: {
+  logs: TuyereLog[];
+  onDelete: (logs: TuyereLog[]) => void;
+}): ReactElement | null {
+  const log = logs.find(({ observation }) => observation !== 'bright') ?? logs.at(0);
+  if (!log) return null;
+  return (
+    <ListRow
+      icon={OBSERVATION_ICONS[log.observation]}
+      iconTone={OBSERVATION_STATUSES[log.observation] ?? 'neutral'}
+      title={describeEntry(logs)}
+      subtitle={[formatDateTime(log.at), ...logs.map(({ note }) => note)].filter(Boolean).join('\n')}
+      control={
+        <IconButton label={`Delete ${describeEntry(logs)}`} icon={Trash} onPress={() => onDelete(logs)} />
+      }
+    />
+  );
 }
 
 /** The log of the route's `tuyereNo`, or without one of every tuyere, including those beyond the current count. */
 export function TuyereHistoryScreen({ furnaceBurden: { furnace } }: FurnaceProps): ReactElement {
   const tuyereNo = Number(useLocalSearchParams<{ tuyereNo?: string }>().tuyereNo) || null;
   const writeDatabase = useDatabaseWrite();
-  const log = usePagedLog(selectTuyereLogs(furnace.id, tuyereNo));
-  const [entryToDelete, setEntryToDelete] = useState<TuyereLog | null>(null);
+  const log = usePagedLog(selectTuyereRounds(furnace.id, tuyereNo));
+  const [entryToDelete, setEntryToDelete] = useState<TuyereLog[] | null>(null);
 
-  function deleteEntry({ id }: TuyereLog): void {
+  function deleteEntry(logs: TuyereLog[]): void {
+    const [{ roundId }] = logs;
     setEntryToDelete(null);
-    void writeDatabase((connection) => deleteRecord(connection, TUYERE_LOGS_TABLE, id));
+    void writeDatabase(
+      (connection) =>
+        deleteObservations(
+          connection,
+          roundId,
+          logs.map((log) => log.tuyereNo),
+        ),
+      roundId,
+    );
   }
 
   return (
@@ -46,19 +82,10 @@ export function TuyereHistoryScreen({ furnaceBurden: { furnace } }: FurnaceProps
     >
       <LogList
         log={log}
-        renderRow={(entry) => (
-          <ListRow
-            icon={OBSERVATION_ICONS[entry.observation]}
-            iconTone={OBSERVATION_STATUSES[entry.observation] ?? 'neutral'}
-            title={describeEntry(entry)}
-            subtitle={[formatDateTime(entry.at), entry.note].filter(Boolean).join('\n')}
-            control={
-              <IconButton
-                label={`Delete ${describeEntry(entry)}`}
-                icon={Trash}
-                onPress={() => setEntryToDelete(entry)}
-              />
-            }
+        renderRow={(round) => (
+          <EntryRow
+            logs={listRoundLogs(round).filter((entry) => tuyereNo === null || entry.tuyereNo === tuyereNo)}
+            onDelete={setEntryToDelete}
           />
         )}
         emptyState={
@@ -71,8 +98,8 @@ export function TuyereHistoryScreen({ furnaceBurden: { furnace } }: FurnaceProps
       />
       {entryToDelete && (
         <ConfirmSheet
-          title="Delete this observation?"
-          message={`${describeEntry(entryToDelete)}, ${formatDateTime(entryToDelete.at)}. This cannot be undone.`}
+          title={entryToDelete.length > 1 ? 'Delete this round?' : 'Delete this observation?'}
+          message={`${describeEntry(entryToDelete)}, ${formatDateTime(entryToDelete[0].at)}. This cannot be undone.`}
           confirmLabel="Delete"
           onConfirm={() => deleteEntry(entryToDelete)}
           onClose={() => setEntryToDelete(null)}

@@ -20,11 +20,11 @@ import {
 import { OBSERVATION_LABELS, type TuyereState } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
 import { TUYERE_NUMBER_INPUT } from '@/lib/features/operations/tuyeres/tuyereInputs';
 import {
-  createTuyereLog,
+  createSingleRound,
   findObservationTimeError,
   findTuyereNumberError,
 } from '@/lib/features/operations/tuyeres/tuyereRound';
-import { addTuyereLogs } from '@/lib/storage/tables/operations/tuyereLogs';
+import { addTuyereRound } from '@/lib/storage/tables/operations/tuyereRounds';
 import { OBSERVATION_ICONS } from './observationIcons';
 import { TileGrid, ToneTile } from './ToneTile';
 
@@ -80,7 +80,7 @@ export function TuyereSheet({
   onClose,
 }: TuyereSheetProps): ReactElement {
   const nowMs = useNow();
-  const { hasWriteFailed, writeEntry } = useEntryWrite(onClose);
+  const { writeError, writeEntry } = useEntryWrite(onClose);
   const [tuyereNo, setTuyereNo] = useState<number | null>(initialTuyereNo);
   const [pickedTimeMs, setPickedTimeMs] = useState<number | null>(null);
   const [note, setNote] = useState('');
@@ -90,15 +90,15 @@ export function TuyereSheet({
 
   function saveObservation(observation: TuyereObservation): void {
     if (tuyereNo === null) return;
-    const log = createTuyereLog({ furnaceId, tuyereNo, observation, note: note.trim() }, pickedTimeMs);
-    writeEntry((connection) => addTuyereLogs(connection, [log]));
+    const round = createSingleRound(furnaceId, { tuyereNo, observation, note: note.trim() }, pickedTimeMs);
+    writeEntry((connection) => addTuyereRound(connection, round));
   }
 
   return (
     <EntrySheet
       title={`Tuyere ${tuyereNo ?? ''}`}
       hasUnsavedInput={note !== ''}
-      hasWriteFailed={hasWriteFailed}
+      writeError={writeError}
       onClose={onClose}
     >
       {latestLog && (

@@ -26,7 +26,7 @@ import { createBrightRound, listRoundTuyeres } from '@/lib/features/operations/t
 import type { SqlConnection } from '@/lib/storage/database';
 import { deleteRecord } from '@/lib/storage/records';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import { addTuyereLogs, TUYERE_LOGS_TABLE } from '@/lib/storage/tables/operations/tuyereLogs';
+import { addTuyereRound, TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
 import { TileGrid, ToneTile } from './ToneTile';
 import { TuyerePlanView } from './TuyerePlanView';
 import { TuyereSheet } from './TuyereSheet';
@@ -53,13 +53,13 @@ function TuyereWatch({
   useStatusFeedback(statusLabel.tone === 'neutral' || statusLabel.tone === 'info' ? null : statusLabel.tone);
 
   async function recordBrightRound(): Promise<void> {
-    const logs = createBrightRound(furnace.id, tuyeres);
-    const deleteRound = (connection: SqlConnection): Promise<unknown> =>
-      Promise.all(logs.map(({ id }) => deleteRecord(connection, TUYERE_LOGS_TABLE, id)));
-    if (!(await writeDatabase((connection) => addTuyereLogs(connection, logs)))) return;
+    const round = createBrightRound(furnace.id, tuyeres);
+    const deleteRound = (connection: SqlConnection): Promise<void> =>
+      deleteRecord(connection, TUYERE_ROUNDS_TABLE, round.id);
+    if (!(await writeDatabase((connection) => addTuyereRound(connection, round)))) return;
     showToast({
-      text: `${formatCount(logs.length, 'tuyere')} marked bright`,
-      action: { label: 'Undo', onPress: () => void writeDatabase(deleteRound) },
+      text: `${formatCount(roundCount, 'tuyere')} marked bright`,
+      action: { label: 'Undo', onPress: () => void writeDatabase(deleteRound, 'undo') },
     });
   }
 
@@ -96,7 +96,7 @@ function TuyereWatch({
         <AppText variant="caption" color="textSecondary" align="center">
           {roundCount === tuyeres.length
             ? 'Mark all bright, then tap the exceptions.'
-            : 'A round leaves leaking, flooded and plugged tuyeres as they are. Tap one to clear it.'}
+            : 'A round leaves every marked tuyere as it is. Tap one to clear it.'}
         </AppText>
       </Card>
       {listTuyereAdvice(evaluation).map(({ observation, tone, title, text, actionPlanIds }) => (

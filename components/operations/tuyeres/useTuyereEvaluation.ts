@@ -5,7 +5,7 @@ import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumber
 import { evaluateTuyeres, type TuyereEvaluation } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import { listLatestTuyereLogs } from '@/lib/storage/tables/operations/tuyereLogs';
+import { listLatestTuyereLogs } from '@/lib/storage/tables/operations/tuyereRounds';
 
 interface TuyereQuery {
   data: TuyereEvaluation | undefined;

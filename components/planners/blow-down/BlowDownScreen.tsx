@@ -23,17 +23,11 @@ const STEP_COMPONENTS = {
   checklist: ChecklistStep,
 };
 
-export function BlowDownScreen({
-  storedPlan,
-  basis,
-}: {
-  storedPlan: BlowDownPlan;
-  basis: PlanBasis;
-}): ReactElement {
-  const wizard = useBlowDownWizard(storedPlan, basis);
-  const { plan, evaluation, result } = wizard;
+export function BlowDownScreen({ plan, basis }: { plan: BlowDownPlan; basis: PlanBasis }): ReactElement {
+  const wizard = useBlowDownWizard(plan, basis);
+  const { evaluation, result } = wizard;
   const nowMs = useNow();
-  const [isLogOpen, setIsLogOpen] = useState(storedPlan.gasReadings.length > 0);
+  const [isLogOpen, setIsLogOpen] = useState(plan.gasReadings.length > 0);
   const stepId = PLAN_STEPS.blowDown[plan.step - 1];
   const isLogShown = stepId === 'timeline' && isLogOpen;
   const Step = isLogShown ? GasLog : STEP_COMPONENTS[stepId];

@@ -28,7 +28,8 @@ export function GasLog({ wizard: { plan, editor, evaluation, fields } }: BlowDow
   const nowMs = useNow();
   const [isAdding, setIsAdding] = useState(false);
 
-  function addReading(reading: GasReading): void {
+  function addReading(values: Omit<GasReading, 'furnaceId' | 'planId'>): void {
+    const reading = { ...values, furnaceId: plan.furnaceId, planId: plan.id };
     setIsAdding(false);
     editor.updateLog((current) => ({
       ...current,

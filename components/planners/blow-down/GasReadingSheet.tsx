@@ -11,7 +11,7 @@ import { createId } from '@/lib/storage/createId';
 import { GAS_READING_KEYS, type GasReading, type GasReadingKey } from '@/lib/storage/tables/planners/plans';
 
 interface GasReadingSheetProps {
-  onSave: (reading: GasReading) => void;
+  onSave: (reading: Omit<GasReading, 'furnaceId' | 'planId'>) => void;
   onClose: () => void;
 }
 
@@ -32,7 +32,6 @@ export function GasReadingSheet({ onSave, onClose }: GasReadingSheetProps): Reac
     <EntrySheet
       title="Top gas reading"
       hasUnsavedInput={!isEmpty}
-      hasWriteFailed={false}
       isInvalid={isEmpty || timeError !== null}
       onClose={onClose}
       onSave={() => onSave({ ...values, id, at: toIsoString(timeMs), enteredAt: toIsoString(nowMs) })}

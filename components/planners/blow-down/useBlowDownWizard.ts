@@ -28,8 +28,8 @@ export interface BlowDownStepProps {
   wizard: BlowDownWizard;
 }
 
-export function useBlowDownWizard(storedPlan: BlowDownPlan, basis: PlanBasis): BlowDownWizard {
-  const [plan, editor] = usePlanEditor(storedPlan);
+export function useBlowDownWizard(plan: BlowDownPlan, basis: PlanBasis): BlowDownWizard {
+  const editor = usePlanEditor(plan);
   const evaluation = evaluateBlowDownPlan(plan, basis);
   const fields = bindInputs(BLOW_DOWN_INPUTS, plan.inputs, evaluation.defaults, editor.patchInputs);
   const strategy = selectStrategy(plan);

@@ -1,13 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { FieldLabel } from '@/components/forms/FieldLabel';
 import { NumberRow } from '@/components/forms/NumberRow';
-import type { UpdateValue } from '@/components/forms/useAutosave';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { formatNumber } from '@/lib/display/formatNumber';
-import { countLogHours, logActualBlast } from '@/lib/features/planners/blow-in/blowInBaseline';
+import {
+  countLogHours,
+  logActualBlast,
+  type ActualBlast,
+} from '@/lib/features/planners/blow-in/blowInBaseline';
 import { ACTUAL_BLAST_INPUT } from '@/lib/features/planners/blow-in/blowInInputs';
 import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
+import type { UpdateValue } from '@/lib/storage/recordSource';
 import type { Baseline, BlowInPlan } from '@/lib/storage/tables/planners/plans';
 
 /** The unit is in the heading, because it does not fit inside a row's input. */
@@ -15,7 +19,7 @@ const ROW_INPUT = { ...ACTUAL_BLAST_INPUT, unit: '' };
 
 interface ActualBlastListProps {
   baseline: Baseline;
-  actualBlastNm3min: BlowInPlan['actualBlastNm3min'];
+  actualBlastNm3min: ActualBlast;
   nowMs: number;
   onUpdate: UpdateValue<BlowInPlan>;
 }

@@ -14,10 +14,12 @@ import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/components/ui/useNow';
 import { findFutureTimeError } from '@/lib/display/clockTime';
 import {
+  clearLightUp,
   createBaseline,
   EDITED_SINCE_LIGHT_UP_TEXT,
   forecastFromBaseline,
   isEditedSinceLightUp,
+  listActualBlast,
   listForecastFigures,
 } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { buildForecastChart } from '@/lib/features/planners/blow-in/blowInCharts';
@@ -62,7 +64,7 @@ function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }
   const { plan, editor, evaluation } = wizard;
   const nowMs = useNow();
   const [isClearing, setIsClearing] = useState(false);
-  const forecast = forecastFromBaseline(baseline, plan.actualBlastNm3min);
+  const forecast = forecastFromBaseline(baseline, listActualBlast(plan));
   return (
     <>
       <ResultGate>
@@ -93,7 +95,7 @@ function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }
       />
       <ActualBlastList
         baseline={baseline}
-        actualBlastNm3min={plan.actualBlastNm3min}
+        actualBlastNm3min={listActualBlast(plan)}
         nowMs={nowMs}
         onUpdate={editor.updateLog}
       />
@@ -103,9 +105,7 @@ function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }
           title="Clear the light-up?"
           message="The plan stored at light-up and every hour of actual blast are deleted. Your inputs stay."
           confirmLabel="Clear"
-          onConfirm={() =>
-            editor.updateLog((current) => ({ ...current, baseline: null, actualBlastNm3min: [] }))
-          }
+          onConfirm={() => editor.updateLog(clearLightUp)}
           onClose={() => setIsClearing(false)}
         />
       )}

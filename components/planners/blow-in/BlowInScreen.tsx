@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ChecklistStep } from '@/components/planners/common/ChecklistStep';
 import { TimelineModeSwitch } from '@/components/planners/common/TimelineModeSwitch';
 import { WizardLayout } from '@/components/planners/common/WizardLayout';
-import { listPinnedForecast } from '@/lib/features/planners/blow-in/blowInBaseline';
+import { listActualBlast, listPinnedForecast } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { buildBlowInReport } from '@/lib/features/planners/blow-in/buildBlowInReport';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { PLAN_STEPS } from '@/lib/features/planners/common/planSteps';
@@ -28,16 +28,10 @@ const STEP_COMPONENTS = {
   checklist: ChecklistStep,
 };
 
-export function BlowInScreen({
-  storedPlan,
-  basis,
-}: {
-  storedPlan: BlowInPlan;
-  basis: PlanBasis;
-}): ReactElement {
-  const wizard = useBlowInWizard(storedPlan, basis);
-  const { plan, evaluation, result } = wizard;
-  const [isLogOpen, setIsLogOpen] = useState(storedPlan.baseline !== null);
+export function BlowInScreen({ plan, basis }: { plan: BlowInPlan; basis: PlanBasis }): ReactElement {
+  const wizard = useBlowInWizard(plan, basis);
+  const { evaluation, result } = wizard;
+  const [isLogOpen, setIsLogOpen] = useState(plan.baseline !== null);
   const stepId = PLAN_STEPS.blowIn[plan.step - 1];
   const isLogShown = stepId === 'timeline' && isLogOpen;
   const Step = isLogShown ? BlastLog : STEP_COMPONENTS[stepId];
@@ -46,7 +40,7 @@ export function BlowInScreen({
       wizard={wizard}
       buildReport={result ? () => buildBlowInReport(plan, basis, evaluation, result) : null}
       pinnedFigures={
-        isLogShown && plan.baseline ? listPinnedForecast(plan.baseline, plan.actualBlastNm3min) : undefined
+        isLogShown && plan.baseline ? listPinnedForecast(plan.baseline, listActualBlast(plan)) : undefined
       }
     >
       {stepId === 'timeline' && (

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
-import type { UpdateValue } from '@/components/forms/useAutosave';
 import { ChargingView } from '@/components/furnace/charging/ChargingView';
 import { MatrixEditor } from '@/components/furnace/charging/MatrixEditor';
 import { OreCokeCard } from '@/components/furnace/charging/OreCokeCard';
@@ -19,6 +18,7 @@ import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatri
 import { resolveFurnaceTop } from '@/lib/features/furnace/charging/resolveCharging';
 import { evaluateLayerCharging } from '@/lib/features/planners/blow-in/blowInCharging';
 import { LOW_STOCK_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
+import type { UpdateValue } from '@/lib/storage/recordSource';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
 import type { BlowInStepProps } from './useBlowInWizard';
 

@@ -27,8 +27,8 @@ export interface BlowInStepProps {
   wizard: BlowInWizard;
 }
 
-export function useBlowInWizard(storedPlan: BlowInPlan, basis: PlanBasis): BlowInWizard {
-  const [plan, editor] = usePlanEditor(storedPlan);
+export function useBlowInWizard(plan: BlowInPlan, basis: PlanBasis): BlowInWizard {
+  const editor = usePlanEditor(plan);
   const matrixAdvice = useMemo(() => listMatrixAdvice(plan.matrix, basis), [plan.matrix, basis]);
   const evaluation = evaluateBlowInPlan(plan, basis, matrixAdvice);
   const fields = bindInputs(BLOW_IN_INPUTS, plan.inputs, evaluation.defaults, editor.patchInputs);

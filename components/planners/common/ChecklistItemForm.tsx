@@ -2,8 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
-import { createItemTextSchema } from '@/lib/features/planners/common/planState';
-import type { ChecklistItem } from '@/lib/storage/tables/planners/plans';
+import { createItemTextSchema, type ChecklistItem } from '@/lib/features/planners/common/planState';
 
 interface ChecklistItemFormProps {
   checklist: readonly ChecklistItem[];

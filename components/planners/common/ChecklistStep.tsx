@@ -11,8 +11,9 @@ import { Section } from '@/components/ui/Section';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
 import { getKeys } from '@/lib/core/records';
 import { SPACING } from '@/lib/display/tokens';
+import type { ChecklistChange, ChecklistItem } from '@/lib/features/planners/common/planState';
 import { getFindingsStatus, STEP_TITLES } from '@/lib/features/planners/common/planSteps';
-import type { ChecklistItem } from '@/lib/storage/tables/planners/plans';
+import { createId } from '@/lib/storage/createId';
 import { ChecklistItemForm } from './ChecklistItemForm';
 import { ScheduleText } from './ScheduleRow';
 import { StepResults } from './StepResults';
@@ -39,20 +40,21 @@ function StateNotice({ wizard: { plan, editor, evaluation } }: WizardProps): Rea
     <Notice
       tone="amber"
       text="The plan has changed since these items were ticked. Check that they still hold."
-      action={{ label: 'Mark as done', onPress: () => editor.setChecklist(checklist, findings) }}
+      action={{ label: 'Mark as done', onPress: () => editor.changeChecklist({}, evaluation) }}
     />
   );
 }
 
 export function ChecklistStep({ wizard }: WizardProps): ReactElement {
-  const { checklist, findings } = wizard.evaluation;
+  const { checklist } = wizard.evaluation;
   const [itemToDelete, setItemToDelete] = useState<ChecklistItem | null>(null);
   const doneCount = checklist.filter((item) => item.done).length;
-  const saveChecklist = (items: ChecklistItem[]): void => wizard.editor.setChecklist(items, findings);
+  const changeChecklist = (change: ChecklistChange): void =>
+    wizard.editor.changeChecklist(change, wizard.evaluation);
 
-  function deleteItem({ text }: ChecklistItem): void {
+  function deleteItem({ id }: ChecklistItem): void {
     setItemToDelete(null);
-    saveChecklist(checklist.filter((item) => item.text !== text));
+    changeChecklist({ customChecks: { [id]: null } });
   }
 
   return (
@@ -63,7 +65,7 @@ export function ChecklistStep({ wizard }: WizardProps): ReactElement {
         <ProgressBar label="Checks done" fraction={doneCount / checklist.length} />
         <ListCard>
           {checklist.map((item) => (
-            <Row key={item.text}>
+            <Row key={item.id}>
               {item.isCustom && (
                 <IconButton
                   label={`Delete ${item.text}`}
@@ -75,9 +77,7 @@ export function ChecklistStep({ wizard }: WizardProps): ReactElement {
                 <CheckboxRow
                   title={item.text}
                   isChecked={item.done}
-                  onChange={(done) =>
-                    saveChecklist(checklist.map((other) => (other === item ? { ...item, done } : other)))
-                  }
+                  onChange={(done) => changeChecklist({ ticks: { [item.id]: done } })}
                 />
               </Column>
             </Row>
@@ -86,7 +86,7 @@ export function ChecklistStep({ wizard }: WizardProps): ReactElement {
       </Section>
       <ChecklistItemForm
         checklist={checklist}
-        onAdd={(text) => saveChecklist([...checklist, { text, done: false, isCustom: true }])}
+        onAdd={(text) => changeChecklist({ customChecks: { [createId()]: { text, position: Date.now() } } })}
       />
       {itemToDelete && (
         <ConfirmSheet

@@ -1,24 +1,24 @@
-import type { UpdateValue } from '@/components/forms/useAutosave';
-import { useUndoableAutosave } from '@/components/forms/useUndoableAutosave';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import type { OverrideKey } from '@/lib/engine/planners/common/overrides';
+import type { PlanEvaluation } from '@/lib/features/planners/common/planEvaluation';
 import {
+  changeChecklist,
   editPlan,
   openStep,
   reopenPlan,
-  setChecklist,
   setOverride,
+  type ChecklistChange,
 } from '@/lib/features/planners/common/planState';
-import type { StepFindings, StepId } from '@/lib/features/planners/common/planSteps';
-import type { SqlConnection } from '@/lib/storage/database';
-import { findRecord, saveRecord } from '@/lib/storage/records';
-import { PLANS_TABLE, type ChecklistItem, type Plan } from '@/lib/storage/tables/planners/plans';
+import type { StepId } from '@/lib/features/planners/common/planSteps';
+import type { UpdateValue } from '@/lib/storage/recordSource';
+import { selectPlan, type Plan } from '@/lib/storage/tables/planners/plans';
 
 /** The changes that a plan of either kind accepts. */
 export interface PlanActions {
   openStep: (stepId: StepId) => void;
   setOverride: (key: OverrideKey, value: number | null) => void;
   setScheduledTime: (scheduledAt: string | null) => void;
-  setChecklist: (checklist: ChecklistItem[], findings: StepFindings) => void;
+  changeChecklist: (change: ChecklistChange, evaluation: PlanEvaluation) => void;
 }
 
 export interface PlanEditor<Item extends Plan> extends PlanActions {
@@ -29,28 +29,20 @@ export interface PlanEditor<Item extends Plan> extends PlanActions {
   updateLog: UpdateValue<Item>;
 }
 
-function savePlan(connection: SqlConnection, plan: Plan): Promise<void> {
-  return saveRecord(connection, PLANS_TABLE, { ...plan, updatedAt: new Date().toISOString() });
-}
+export function usePlanEditor<Item extends Plan>(plan: Item): PlanEditor<Item> {
+  const updateRecord = useRecordUpdate(selectPlan(plan.id));
+  // A plan never changes its kind.
+  const updatePlan: UpdateValue<Item> = (update) => updateRecord((current) => update(current as Item));
 
-/** Autosaves edits to `storedPlan`. */
-export function usePlanEditor<Item extends Plan>(storedPlan: Item): [Item, PlanEditor<Item>] {
-  const [plan, updatePlan] = useUndoableAutosave(
-    storedPlan,
-    savePlan,
-    // A plan never changes its kind.
-    (connection) => findRecord(connection, PLANS_TABLE, storedPlan.id) as Promise<Item | null>,
-  );
-  const editor: PlanEditor<Item> = {
+  return {
     openStep: (stepId) => updatePlan((current) => openStep(current, stepId)),
     setOverride: (key, value) => updatePlan((current) => setOverride(current, key, value)),
-    setChecklist: (checklist, findings) =>
-      updatePlan((current) => setChecklist(current, checklist, findings)),
+    changeChecklist: (change, evaluation) =>
+      updatePlan((current) => changeChecklist(current, change, evaluation)),
     editPlan: (getChanges) => updatePlan((current) => editPlan(current, getChanges(current))),
     patchInputs: (patch) =>
       updatePlan((current) => ({ ...reopenPlan(current), inputs: { ...current.inputs, ...patch } })),
     setScheduledTime: (scheduledAt) => updatePlan((current) => ({ ...reopenPlan(current), scheduledAt })),
     updateLog: updatePlan,
   };
-  return [plan, editor];
 }

@@ -25,7 +25,9 @@ function ManagedPlanRow({ plan }: { plan: Plan }): ReactElement {
         deleteMessage="Its inputs, checklist and logged readings go with it. This cannot be undone."
         onRename={(name) => savePlan({ ...plan, name })}
         onDuplicate={() => savePlan(duplicatePlan(plan))}
-        onDelete={() => void writeDatabase((connection) => deleteRecord(connection, PLANS_TABLE, plan.id))}
+        onDelete={() =>
+          void writeDatabase((connection) => deleteRecord(connection, PLANS_TABLE, plan.id), plan.id)
+        }
       />
     </Row>
   );

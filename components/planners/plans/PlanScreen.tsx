@@ -4,13 +4,12 @@ import { useMemo, type ReactElement } from 'react';
 import { BlowDownScreen } from '@/components/planners/blow-down/BlowDownScreen';
 import { BlowInScreen } from '@/components/planners/blow-in/BlowInScreen';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useRecord } from '@/components/storage/useRecord';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { getBaseline, resolvePlanBasis, type PlanFurnace } from '@/lib/features/planners/common/planBasis';
-import { findRecord } from '@/lib/storage/records';
-import { PLANS_TABLE, type Plan } from '@/lib/storage/tables/planners/plans';
+import { selectPlan, type Plan } from '@/lib/storage/tables/planners/plans';
 import { usePlanFurnace } from './planQueries';
 
 function PlanWizard({ plan, furnace }: { plan: Plan; furnace: PlanFurnace }): ReactElement {
@@ -26,9 +25,9 @@ function PlanWizard({ plan, furnace }: { plan: Plan; furnace: PlanFurnace }): Re
     );
   }
   return plan.kind === 'blowIn' ? (
-    <BlowInScreen storedPlan={plan} basis={basis.value} />
+    <BlowInScreen plan={plan} basis={basis.value} />
   ) : (
-    <BlowDownScreen storedPlan={plan} basis={basis.value} />
+    <BlowDownScreen plan={plan} basis={basis.value} />
   );
 }
 
@@ -44,9 +43,7 @@ function PlanFurnaceLoader({ plan }: { plan: Plan }): ReactElement {
 /** Loads the plan of the route's `planId` with its furnace, and shows its wizard. */
 export function PlanScreen(): ReactElement {
   const { planId } = useLocalSearchParams<{ planId: string }>();
-  const query = useDatabaseQuery(['plan', planId], (connection) =>
-    findRecord(connection, PLANS_TABLE, planId),
-  );
+  const query = useRecord(selectPlan(planId));
   return (
     <QueryScreen title="Plan" query={query}>
       {(plan) => <PlanFurnaceLoader key={plan.id} plan={plan} />}

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { findRecord } from '@/lib/storage/records';
+import { useRecord } from '@/components/storage/useRecord';
+import { selectDatedRecord } from '@/lib/storage/recordSource';
 import { CARBON_CASES_TABLE, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 
 export interface CarbonCaseProps {
@@ -18,9 +18,7 @@ interface CarbonCaseRouteProps {
 /** Loads the case of the route's `caseId` for `screen`. */
 export function CarbonCaseRoute({ title, screen: CarbonScreen }: CarbonCaseRouteProps): ReactElement {
   const { caseId } = useLocalSearchParams<{ caseId: string }>();
-  const query = useDatabaseQuery(['carbonCase', caseId], (connection) =>
-    findRecord(connection, CARBON_CASES_TABLE, caseId),
-  );
+  const query = useRecord(selectDatedRecord(CARBON_CASES_TABLE, caseId));
   return (
     <QueryScreen title={title} query={query}>
       {(carbonCase) => <CarbonScreen key={caseId} carbonCase={carbonCase} />}

@@ -1,4 +1,4 @@
-import { useAutosave, type UpdateValue } from '@/components/forms/useAutosave';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import type { CarbonPlant, FactorKey, QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 import { SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
 import { CBAM_INPUTS, getCbamDefaults, type CbamInputKey } from '@/lib/features/plants/carbon/cbamInputs';
@@ -11,7 +11,8 @@ import {
 } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { listUsedInputs, type CarbonBoundary } from '@/lib/features/plants/carbon/usedInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
-import { saveCarbonCase, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
+import { selectDatedRecord, type UpdateValue } from '@/lib/storage/recordSource';
+import { CARBON_CASES_TABLE, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 
 export interface CarbonEditor extends ResolvedCarbonCase {
   updateCase: UpdateValue<CarbonCase>;
@@ -26,9 +27,9 @@ export interface CarbonEditorProps {
   editor: CarbonEditor;
 }
 
-/** Autosaves edits to `storedCase`, and resolves it. */
-export function useCarbonEditor(storedCase: CarbonCase): CarbonEditor {
-  const [carbonCase, updateCase] = useAutosave(storedCase, saveCarbonCase);
+/** Binds the inputs of `carbonCase`, and resolves it. */
+export function useCarbonEditor(carbonCase: CarbonCase): CarbonEditor {
+  const updateCase = useRecordUpdate(selectDatedRecord(CARBON_CASES_TABLE, carbonCase.id));
   const resolved = resolveCarbonCase(carbonCase);
 
   const bindQuantities: CarbonEditor['bindQuantities'] = (plant) =>

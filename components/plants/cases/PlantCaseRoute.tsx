@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { findRecord } from '@/lib/storage/records';
+import { useRecord } from '@/components/storage/useRecord';
+import { selectDatedRecord } from '@/lib/storage/recordSource';
 import { PLANT_CASES_TABLE, type PlantCase } from '@/lib/storage/tables/plants/plantCases';
 
 export interface PlantCaseProps {
@@ -18,9 +18,7 @@ export function PlantCaseRoute({
   screen: ComponentType<PlantCaseProps>;
 }): ReactElement {
   const { caseId } = useLocalSearchParams<{ caseId: string }>();
-  const query = useDatabaseQuery(['plantCase', caseId], (connection) =>
-    findRecord(connection, PLANT_CASES_TABLE, caseId),
-  );
+  const query = useRecord(selectDatedRecord(PLANT_CASES_TABLE, caseId));
   return (
     <QueryScreen title={title} query={query}>
       {(plantCase) => <CaseScreen key={caseId} plantCase={plantCase} />}

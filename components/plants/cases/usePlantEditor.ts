@@ -1,10 +1,15 @@
 import { useCallback } from 'react';
-import { useAutosave } from '@/components/forms/useAutosave';
+import { useRecordUpdate } from '@/components/storage/useRecord';
 import { bindPlantInputs } from '@/lib/features/plants/cases/bindPlantInputs';
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
 import { bindPlantMaterial } from '@/lib/features/plants/cases/plantMaterials';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
-import { savePlantCase, type PlantCase, type PlantMaterial } from '@/lib/storage/tables/plants/plantCases';
+import { selectDatedRecord } from '@/lib/storage/recordSource';
+import {
+  PLANT_CASES_TABLE,
+  type PlantCase,
+  type PlantMaterial,
+} from '@/lib/storage/tables/plants/plantCases';
 
 export interface PlantEditor {
   plantCase: PlantCase;
@@ -15,9 +20,9 @@ export interface PlantEditor {
   inputGroups: InputGroup[];
 }
 
-/** Autosaves edits to `storedCase`. */
-export function usePlantEditor(storedCase: PlantCase): PlantEditor {
-  const [plantCase, updateCase] = useAutosave(storedCase, savePlantCase);
+/** Binds the inputs of `plantCase`. */
+export function usePlantEditor(plantCase: PlantCase): PlantEditor {
+  const updateCase = useRecordUpdate(selectDatedRecord(PLANT_CASES_TABLE, plantCase.id));
 
   const patchInputs: PlantEditor['patchInputs'] = (patch) =>
     updateCase((current) => ({ ...current, inputs: { ...current.inputs, ...patch } }));

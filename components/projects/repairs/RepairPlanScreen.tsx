@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField, OverrideField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { useAutosave } from '@/components/forms/useAutosave';
 import { CurrencyRow } from '@/components/projects/pricing/CurrencyRow';
 import { PriceCard } from '@/components/projects/pricing/PriceCard';
 import { TaskScheduleSection } from '@/components/projects/schedule/TaskScheduleSection';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
 import { Screen } from '@/components/ui/Screen';
@@ -26,12 +25,8 @@ import {
   listRepairSummaryFigures,
 } from '@/lib/features/projects/repairs/repairFigures';
 import { TASK_INPUTS } from '@/lib/features/projects/schedule/taskInputs';
-import { findRecord } from '@/lib/storage/records';
-import {
-  REPAIR_PLANS_TABLE,
-  saveRepairPlan,
-  type RepairPlan,
-} from '@/lib/storage/tables/projects/repairPlans';
+import { selectDatedRecord } from '@/lib/storage/recordSource';
+import { REPAIR_PLANS_TABLE, type RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import { FurnaceLinksSection, useLinkTargets } from './FurnaceLinksSection';
 import { RepairDateFields } from './RepairDateFields';
 import { RepairResults } from './RepairResults';
@@ -44,8 +39,8 @@ const VIEW_CHOICES: Choice<ViewId>[] = [
 ];
 const FURNACE_VIEW_CHOICES: Choice<ViewId>[] = [...VIEW_CHOICES, { value: 'links', label: 'Furnace' }];
 
-function RepairPlanEditor({ storedPlan }: { storedPlan: RepairPlan }): ReactElement {
-  const [plan, updatePlan] = useAutosave(storedPlan, saveRepairPlan);
+function RepairPlanEditor({ plan }: { plan: RepairPlan }): ReactElement {
+  const updatePlan = useRecordUpdate(selectDatedRecord(REPAIR_PLANS_TABLE, plan.id));
   const [viewId, setViewId] = useState<ViewId>('schedule');
   const targets = useLinkTargets();
   const evaluation = evaluateRepairPlan(plan);
@@ -120,12 +115,10 @@ function RepairPlanEditor({ storedPlan }: { storedPlan: RepairPlan }): ReactElem
 
 export function RepairPlanScreen(): ReactElement {
   const { repairPlanId } = useLocalSearchParams<{ repairPlanId: string }>();
-  const query = useDatabaseQuery(['repairPlan', repairPlanId], (connection) =>
-    findRecord(connection, REPAIR_PLANS_TABLE, repairPlanId),
-  );
+  const query = useRecord(selectDatedRecord(REPAIR_PLANS_TABLE, repairPlanId));
   return (
     <QueryScreen title="Repair plan" query={query}>
-      {(plan) => <RepairPlanEditor key={repairPlanId} storedPlan={plan} />}
+      {(plan) => <RepairPlanEditor key={repairPlanId} plan={plan} />}
     </QueryScreen>
   );
 }

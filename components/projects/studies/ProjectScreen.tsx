@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useUndoableAutosave } from '@/components/forms/useUndoableAutosave';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
+import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import type { Choice } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -12,8 +11,8 @@ import { NO_RESULT_FIGURE } from '@/lib/display/figures';
 import { buildProjectReport } from '@/lib/features/projects/studies/buildProjectReport';
 import { evaluateProject } from '@/lib/features/projects/studies/evaluateProject';
 import { describeCapacity, listSummaryFigures } from '@/lib/features/projects/studies/studyFigures';
-import { findRecord } from '@/lib/storage/records';
-import { PROJECTS_TABLE, saveProject, type Project } from '@/lib/storage/tables/projects/projects';
+import { selectDatedRecord } from '@/lib/storage/recordSource';
+import { PROJECTS_TABLE, type Project } from '@/lib/storage/tables/projects/projects';
 import { BudgetTab } from './BudgetTab';
 import { CapacityTab } from './CapacityTab';
 import { FacilitiesTab } from './FacilitiesTab';
@@ -39,10 +38,8 @@ const TABS: Choice<TabId>[] = [
   { value: 'schedule', label: 'Schedule' },
 ];
 
-function ProjectEditor({ storedProject }: { storedProject: Project }): ReactElement {
-  const [project, updateProject] = useUndoableAutosave(storedProject, saveProject, (connection) =>
-    findRecord(connection, PROJECTS_TABLE, storedProject.id),
-  );
+function ProjectEditor({ project }: { project: Project }): ReactElement {
+  const updateProject = useRecordUpdate(selectDatedRecord(PROJECTS_TABLE, project.id));
   const [tabId, setTabId] = useState<TabId>('capacity');
   const outcome = evaluateProject(project);
   const study = outcome.isOk ? outcome.value : null;
@@ -72,12 +69,10 @@ function ProjectEditor({ storedProject }: { storedProject: Project }): ReactElem
 
 export function ProjectScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const query = useDatabaseQuery(['project', projectId], (connection) =>
-    findRecord(connection, PROJECTS_TABLE, projectId),
-  );
+  const query = useRecord(selectDatedRecord(PROJECTS_TABLE, projectId));
   return (
     <QueryScreen title="Feasibility study" query={query}>
-      {(project) => <ProjectEditor key={projectId} storedProject={project} />}
+      {(project) => <ProjectEditor key={projectId} project={project} />}
     </QueryScreen>
   );
 }

@@ -18,7 +18,7 @@ export function ApplyRestoreButton({ prepared }: { prepared: PreparedRestore }):
     showToast({ text: 'Your work is restored' });
   });
   const isPhoneEmpty =
-    localContents && Object.values(localContents.rowCounts).every((rowCount) => rowCount === 0);
+    localContents && Object.values(localContents.recordCounts).every((count) => count === 0);
 
   function startRestore(): void {
     setIsConfirming(false);

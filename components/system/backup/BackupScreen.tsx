@@ -24,7 +24,7 @@ export function BackupScreen(): ReactElement {
   const recoveryCode = useRecoveryCode();
 
   function patchMeta(patch: Partial<BackupMeta>): void {
-    void writeDatabase((connection) => updateBackupMeta(connection, patch));
+    void writeDatabase((connection) => updateBackupMeta(connection, patch), JSON.stringify(patch));
   }
 
   if (isPending) {

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTables } from '@/components/storage/DatabaseProvider';
 import { DATABASE_QUERY_KEY, useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import { summarizeContents, type ContentSummary } from '@/lib/features/system/backup/summarizeContents';
@@ -10,7 +11,8 @@ export function useBackupMeta(): UseQueryResult<BackupMeta | null> {
 }
 
 export function useLocalContents(): ContentSummary | undefined {
-  return useDatabaseQuery(['contentSummary'], summarizeContents).data;
+  const tables = useTables();
+  return useDatabaseQuery(['contentSummary'], (connection) => summarizeContents(connection, tables)).data;
 }
 
 /** Returns this phone's recovery code, or null while it loads or does not exist. */

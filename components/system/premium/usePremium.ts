@@ -9,6 +9,8 @@ interface PremiumState {
 }
 
 export function usePremium(): PremiumState {
-  const { data: entitlement = null, isPending } = useDatabaseQuery(['entitlement'], findCurrentEntitlement);
+  const { data: entitlement = null, isPending } = useDatabaseQuery(['entitlement'], findCurrentEntitlement, {
+    isReadWhileCovered: true,
+  });
   return { isPremium: entitlement?.premium ?? false, isLoading: isPending, entitlement };
 }

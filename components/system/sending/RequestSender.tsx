@@ -5,6 +5,7 @@ import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQu
 import { useBackupContext } from '@/components/system/backup/useBackupContext';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useAppStateChange } from '@/components/ui/useAppStateChange';
+import { ApiError } from '@/lib/api/ApiClient';
 import { clampValue } from '@/lib/core/arithmetic';
 import { attemptRequest, MAX_BACKOFF_MS } from '@/lib/features/system/requests/attemptRequest';
 import { sendQueuedRequest } from '@/lib/features/system/sending/sendQueuedRequest';
@@ -19,13 +20,18 @@ interface RequestSenderProps {
  * Each request has its own sender, so a slow or refused one delays no other.
  */
 export function RequestSender({ requestId, nextAttemptAt }: RequestSenderProps): null {
-  const { network } = useServices();
+  const { network, errorLog } = useServices();
   const context = useBackupContext();
   const invalidateQueries = useInvalidateDatabaseQueries();
   const { mutate: startAttempt, status } = useMutation({
     scope: { id: requestId },
     mutationFn: () =>
-      attemptRequest(context.database, requestId, (request) => sendQueuedRequest(context, request)),
+      attemptRequest(context.database, requestId, (request) =>
+        sendQueuedRequest(context, request).catch((error: unknown) => {
+          if (!(error instanceof ApiError)) errorLog.reportError(request.payload.kind, error);
+          throw error;
+        }),
+      ),
     onSettled: invalidateQueries,
   });
 

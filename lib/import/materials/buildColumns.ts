@@ -1,16 +1,17 @@
 import { getCellText, getColumnCells, listColumnIndexes, type CellRow } from '@/lib/import/cells';
+import type { SourceColumn } from '@/lib/import/columnMapping';
 import type { LabelMatch, LabelMatcher } from '@/lib/import/createLabelMatcher';
 import { isNumberCell, isTextCell, parseNumberCell } from '@/lib/import/parseNumberCell';
 import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
 import { isUnitRow, scanRow, type TableRegion, type Vocabulary } from './findTableRegions';
 
-export type SourceColumn = Omit<SourceColumn, 'id'>;
+export type MaterialColumn = Omit<SourceColumn, 'id'>;
 
 export interface TableColumns {
-  nameColumn?: SourceColumn;
-  typeColumn?: SourceColumn;
-  valueColumns: SourceColumn[];
+  nameColumn?: MaterialColumn;
+  typeColumn?: MaterialColumn;
+  valueColumns: MaterialColumn[];
 }
 
 /** The rows that are enough to tell which column holds the names. */
@@ -42,7 +43,7 @@ function buildColumn(
   index: number,
   unitRow: CellRow,
   matchLabel: LabelMatcher,
-): SourceColumn {
+): MaterialColumn {
   const listParts = (rows: readonly CellRow[]): string[] => [
     ...new Set(
       getColumnCells(rows, index)
@@ -74,9 +75,9 @@ function buildColumn(
 
 /** Prefers a header such as "Material", then the most material names, then any column of sample labels. */
 function findNameColumn(
-  columns: readonly SourceColumn[],
+  columns: readonly MaterialColumn[],
   { findType }: Vocabulary,
-): SourceColumn | undefined {
+): MaterialColumn | undefined {
   const firstFieldIndex = columns.findIndex((column) => column.keys.length > 0);
   const otherColumns = columns.filter((column) => column.keys.length === 0);
   const leadingColumns = columns.slice(0, Math.max(0, firstFieldIndex)).reverse();

@@ -6,7 +6,7 @@ import { IRON_OXIDES } from '@/lib/import/ironOxides';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
 import { isKnownUnit } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
-import { buildColumns } from './buildColumns';
+import { buildColumns, type MaterialColumn } from './buildColumns';
 import { createBasisCheck } from './createBasisCheck';
 import { createCellCountCheck } from './createCellCountCheck';
 import { createTypeFinder } from './createTypeFinder';
@@ -37,7 +37,7 @@ const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } };
 const WEIGHT_UNIT_PATTERN = /\b(?:weights?|quantities) (?:are )?(?:in |\()([^\s,;)]+)/i;
 
 /** H₂O is moisture, unless the table has a moisture column: then it is bound water. */
-function resolveWaterColumn(columns: readonly SourceColumn[]): readonly SourceColumn[] {
+function resolveWaterColumn(columns: readonly MaterialColumn[]): readonly MaterialColumn[] {
   if (columns.some((column) => column.keys.includes('moisture'))) return columns;
   return columns.map((column) =>
     column.keys.includes('water') ? { ...column, keys: ['moisture'] } : column,
@@ -46,10 +46,10 @@ function resolveWaterColumn(columns: readonly SourceColumn[]): readonly SourceCo
 
 /** Gives a weight column without a unit the unit of a title such as "All weights in lb". */
 function resolveWeightUnit(
-  columns: readonly SourceColumn[],
+  columns: readonly MaterialColumn[],
   weightKey: string,
   titles: readonly string[],
-): SourceColumn[] {
+): MaterialColumn[] {
   const unit = titles.flatMap((title) => WEIGHT_UNIT_PATTERN.exec(title)?.[1] ?? []).find(isKnownUnit);
   return columns.map((column) =>
     unit && column.unit === null && column.keys.includes(weightKey) ? { ...column, unit } : column,

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { FileService } from '@/lib/services/deviceServices';
+import type { TextStore } from '@/lib/services/ErrorLog';
 import { hasErrorCode } from './hasErrorCode';
 
 /** The directory picker rejects on cancellation, with one code on Android and another on iOS. */
@@ -50,4 +51,11 @@ export const nativeFiles: FileService = {
     const file = new File(uri);
     return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
   },
+};
+
+const getErrorLogFile = (): File => new File(Paths.document, 'errors.log');
+
+export const nativeErrorLogStore: TextStore = {
+  readText: () => (getErrorLogFile().exists ? getErrorLogFile().textSync() : ''),
+  writeText: (text) => getErrorLogFile().write(text),
 };

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Platform } from 'react-native';
+import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 import type { NotificationPermission, NotificationService } from '@/lib/services/deviceServices';
 
 const CHANNEL_ID = 'hearth-alerts';
@@ -22,32 +23,42 @@ async function createChannel(): Promise<void> {
   });
 }
 
-/** Android 13 reports the status "denied" before it has shown its prompt. */
-function convertPermission({
-  status,
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  return !granted && canAskAgain ? 'undetermined' : status;
+async function getPermission(): Promise<NotificationPermission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 reports the status "denied" before it has shown its prompt.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  if (status !== 'granted') return 'denied';
+  if (Platform.OS !== 'android') return 'granted';
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  if (channel && channel.importance < Notifications.AndroidImportance.DEFAULT) return 'muted';
+  return (await canScheduleExactAlarms()) ? 'granted' : 'inexact';
 }
 
 export const nativeNotifications: NotificationService = {
-  getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+  getPermission,
 
   async requestPermission() {
     await createChannel();
-    return convertPermission(await Notifications.requestPermissionsAsync());
+    await Notifications.requestPermissionsAsync();
+    return getPermission();
   },
 
   async scheduleNotification({ id, title, body, at }) {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true },
+      content: { title, body, sound: true, interruptionLevel: 'timeSensitive', data: { atMs: at.getTime() } },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
     });
   },
 
-  cancelAllNotifications: () => Notifications.cancelAllScheduledNotificationsAsync(),
-  openSettings: () => Linking.openSettings(),
+  async listScheduled() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier, content }) => ({
+      id: identifier,
+      at: new Date(Number(content.data?.atMs)),
+    }));
+  },
+  cancelNotification: Notifications.cancelScheduledNotificationAsync,
+  openSettings,
 };

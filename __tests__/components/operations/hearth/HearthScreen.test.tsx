@@ -2,14 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { countRows } from '@/__tests__/support/createTestDatabase';
+import { applyEdits, enterCastEnd } from '@/__tests__/support/hearthEdits';
 import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
-import { getTimeMs, getTimestamp, SMALL_FURNACE } from '@/__tests__/support/shiftRecords';
+import { getTimeMs, SMALL_FURNACE } from '@/__tests__/support/shiftRecords';
 import { createBackedUpDevice } from '@/__tests__/support/testDevice';
 import { pickTime, setClock } from '@/__tests__/support/timeActions';
 import { formatTime } from '@/lib/display/formatDate';
 import { createBackupFile } from '@/lib/features/system/backup/createBackup';
+import { saveRecord } from '@/lib/storage/records';
 import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
-import { updateShiftState } from '@/lib/storage/tables/operations/shiftStates';
+import { HEARTH_ENTRIES_TABLE } from '@/lib/storage/tables/operations/hearthEntries';
+import { updatePreferences } from '@/lib/storage/tables/system/preferences';
 
 /** Opens the hearth screen at 12:10, dry since 12:00. */
 async function renderDryHearth() {
@@ -197,8 +200,9 @@ it('replaces the alerts with those of a restored backup', async () => {
   await enableAlerts();
   const source = await createBackedUpDevice();
   const [furnace] = (await listFurnaces(source.connection)).records;
-  const lastCastEnd = { at: getTimestamp('12:05'), enteredAt: getTimestamp('12:05') };
-  await updateShiftState(source.connection, furnace.id, { isAlertEnabled: true, lastCastEnd });
+  const dryLog = applyEdits([enterCastEnd('12:05', '12:05')]);
+  await saveRecord(source.connection, HEARTH_ENTRIES_TABLE, { ...dryLog.entries[0], furnaceId: furnace.id });
+  await updatePreferences(source.connection, { alertFurnaceIds: [furnace.id] });
   const archive = await createBackupFile(source);
   services.files.pickFile.mockResolvedValue({
     name: 'Backup.ironstave',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestFurnace, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
 import { saveRecord } from '@/lib/storage/records';
 import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/operations/tapholeLogs';
-import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/operations/tuyereLogs';
+import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
 
 const furnaceBurden = createTestFurnace({ tuyereCount: 12, tapholeCount: 1 });
 const entry = { id: 'entry', furnaceId: furnaceBurden.furnace.id, note: '', at: '2020-01-01T12:00:00.000Z' };
@@ -31,7 +31,7 @@ it('names the tuyere count when a number exceeds it', async () => {
 
 it('keeps the history of a tuyere beyond a reduced count', async () => {
   const seedDatabase = (connection) =>
-    saveRecord(connection, TUYERE_LOGS_TABLE, { ...entry, tuyereNo: 14, observation: 'dark' });
+    saveRecord(connection, TUYERE_ROUNDS_TABLE, { ...entry, observations: { 14: 'dark' } });
 
   await renderFurnaceTool('tuyeres/history', { furnaceBurden, seed: seedDatabase });
 
@@ -68,7 +68,7 @@ it('shows the condition of a new taphole check', async () => {
 describe('after the clock is set back', () => {
   const futureEntry = { ...entry, at: '2999-01-01T12:00:00.000Z' };
   const seedTuyere = (observation) => (connection) =>
-    saveRecord(connection, TUYERE_LOGS_TABLE, { ...futureEntry, tuyereNo: 7, observation });
+    saveRecord(connection, TUYERE_ROUNDS_TABLE, { ...futureEntry, observations: { 7: observation } });
 
   it('shows a new taphole check instead of one that is dated later', async () => {
     const check = { ...futureEntry, tapholeNo: 1, lengthM: 3, drillTimeMin: 8, targetLengthM: 3 };

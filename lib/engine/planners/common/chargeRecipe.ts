@@ -92,7 +92,7 @@ export function calculateChargeRecipe(
   const fluxes = basis.availableFluxes.map((flux) => ({ ...flux, chargeKg: fluxKgPerT[flux.id].value }));
 
   const materials = [...burden.materials, ...fluxes];
-  const { hotMetalT: ironRatio, slagOxidesKg } = calculateChargeProducts({ ...burden, materials });
+  const { hmPerChargeT: ironRatio, slagOxidesKg } = calculateChargeProducts({ ...burden, materials });
   const mainOxidesPct = 100 - burden.otherSlagPct;
   const fluxRatio = sumBy(fluxes, calculateDryMass) / KG_PER_TONNE;
   const carbonRatio = sumBy(cokes, (coke) => (calculateDryMass(coke) * coke.c) / 100) / KG_PER_TONNE;

@@ -4,7 +4,7 @@ import type { Currency } from '@/lib/display/currencies';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import { resolveBurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import type { CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 
 export const COAL_NAME = 'Injected coal';
 
@@ -18,7 +18,7 @@ export interface BurdenCost {
 /** Returns the names of the charged materials and injected coal that have no price. */
 export function listUnpricedNames({ burden, materials }: FurnaceBurden, settings: CostSettings): string[] {
   const names = materials
-    .filter((material) => material.isCharged && material.pricePerT === null)
+    .filter((material) => material.isCharged && getPrice(settings, material) === null)
     .map(({ name }) => name);
   const isCoalUnpriced =
     settings.coalPricePerT === null && resolveBurdenValues(burden.inputs).coalKgPerThm > 0;
@@ -33,9 +33,9 @@ export function calculateBurdenCost(
 ): BurdenCost | null {
   if (listUnpricedNames(furnaceBurden, settings).length > 0) return null;
   const consumption = [
-    ...furnaceBurden.materials.map(({ name, pricePerT }, index) => ({
-      name,
-      pricePerT,
+    ...furnaceBurden.materials.map((material, index) => ({
+      name: material.name,
+      pricePerT: getPrice(settings, material),
       kgPerThm: inputs.materials[index].chargeKg / result.hmPerChargeT,
     })),
     { name: COAL_NAME, pricePerT: settings.coalPricePerT, kgPerThm: inputs.coalKgPerThm },

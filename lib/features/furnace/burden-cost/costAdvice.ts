@@ -42,7 +42,7 @@ export function listCostAdvice(furnaceBurden: FurnaceBurden, proposal: CostPropo
     });
   }
   advice.push(...listSlagPropertyAdvice(proposal), ...proposal.proposed.analysisWarnings);
-  const exclusionText = describeExclusions(furnaceBurden.materials);
+  const exclusionText = describeExclusions(furnaceBurden.materials, proposal.proposedSettings);
   if (exclusionText) advice.push({ tone: 'neutral', text: exclusionText });
   return advice;
 }

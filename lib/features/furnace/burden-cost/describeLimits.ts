@@ -3,6 +3,7 @@ import type { TableData } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { LimitRelaxation } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
 import type { BurdenLimit, SlagQuantity } from '@/lib/engine/furnace/burden-cost/ratioConstraints';
+import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { isCandidate, type NamedCandidate } from './resolveCostProblem';
 
@@ -81,10 +82,10 @@ export function describeRelaxations(
 }
 
 /** Names the materials that the optimizer may not charge, or returns null when there are none. */
-export function describeExclusions(materials: readonly Material[]): string | null {
+export function describeExclusions(materials: readonly Material[], settings: CostSettings): string | null {
   const exclusions = materials.flatMap((material) => {
-    const reason = material.pricePerT === null ? 'no price' : 'out of stock';
-    return isCandidate(material) ? [] : [`${material.name} (${reason})`];
+    const reason = getPrice(settings, material) === null ? 'no price' : 'out of stock';
+    return isCandidate(material, settings) ? [] : [`${material.name} (${reason})`];
   });
   return exclusions.length > 0 ? `Not considered: ${exclusions.join(', ')}.` : null;
 }

@@ -95,7 +95,7 @@ export function proposeLeastCost(
   if (!optimum.isOk) {
     const messages = [
       describeRelaxations(optimum.error, problem.candidates),
-      describeExclusions(currentBurden.materials),
+      describeExclusions(currentBurden.materials, settings),
     ];
     return createFailure(messages.filter((message) => message !== null).join('\n\n'));
   }

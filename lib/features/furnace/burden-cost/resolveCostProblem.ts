@@ -9,7 +9,7 @@ import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInput
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import type { CostInputKey, CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import { getPrice, type CostInputKey, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { COST_INPUTS, type ShareKey } from './costInputs';
@@ -60,8 +60,8 @@ export function getShareDefaults(material: Material, sharePct: number): Record<S
 }
 
 /** Returns whether the optimizer may charge `material`: it has a price, and is not a flux out of stock. */
-export function isCandidate(material: Material): material is Material & { pricePerT: number } {
-  return material.pricePerT !== null && (material.isInStock || !isFluxType(material.type));
+export function isCandidate(material: Material, settings: CostSettings): boolean {
+  return getPrice(settings, material) !== null && (material.isInStock || !isFluxType(material.type));
 }
 
 /** `current` is the evaluation of `furnaceBurden`. */
@@ -76,10 +76,16 @@ export function resolveCostProblem(
   );
   const { b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax } = resolveSlagBands(burden);
   const candidates = materials.flatMap((material, index) => {
-    if (!isCandidate(material)) return [];
+    if (!isCandidate(material, settings)) return [];
     const resolved = current.inputs.materials[index];
     const shareDefaults = getShareDefaults(material, calculateSharePct(resolved, current.inputs.materials));
-    return [{ ...resolved, ...resolveInputs(material, shareDefaults), pricePerT: material.pricePerT }];
+    return [
+      {
+        ...resolved,
+        ...resolveInputs(material, shareDefaults),
+        pricePerT: getPrice(settings, material) ?? 0,
+      },
+    ];
   });
   return {
     burden: current.inputs,

@@ -1,9 +1,10 @@
 import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createCopyName } from '@/lib/inputs/names';
-import { createId } from '@/lib/storage/createId';
+import { copyFurnaceRecords } from '@/lib/storage/copyFurnaceRecords';
 import type { SqlConnection } from '@/lib/storage/database';
+import { findRecord, saveRecord, type Table } from '@/lib/storage/records';
 import { saveFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import { copyFurnaceSettings } from '@/lib/storage/tables/furnace/furnaces';
+import { FURNACES_TABLE, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/system/preferences';
 import { createStartingBurden } from './createBurden';
 import { getMaterialDefaults } from './resolveBurdenInputs';
@@ -31,17 +32,22 @@ export async function addFurnace(connection: SqlConnection, furnaceBurden: Furna
   await updatePreferences(connection, { selectedFurnaceId: furnaceBurden.furnace.id });
 }
 
-/** Stores a copy of the setup, burden and settings of `source`, without its logs, recipes and plans. */
-export async function duplicateFurnace(connection: SqlConnection, source: FurnaceBurden): Promise<void> {
-  const furnace = createFurnace({
-    ...source.furnace,
-    name: createCopyName(source.furnace.name),
-    isSample: false,
-  });
-  await addFurnace(connection, {
-    furnace,
-    burden: { ...source.burden, id: furnace.id, furnaceId: furnace.id },
-    materials: source.materials.map((material) => ({ ...material, id: createId(), furnaceId: furnace.id })),
-  });
-  await copyFurnaceSettings(connection, source.furnace.id, furnace.id);
+/** Stores and selects a copy of furnace `sourceId` with its records in the duplicated ones of `tables`. */
+export async function duplicateFurnace(
+  connection: SqlConnection,
+  tables: readonly Table[],
+  sourceId: string,
+): Promise<Furnace> {
+  const source = await findRecord(connection, FURNACES_TABLE, sourceId);
+  if (!source) throw new Error(`Furnace ${sourceId} does not exist.`);
+  const furnace = createFurnace({ ...source, name: createCopyName(source.name), isSample: false });
+  await saveRecord(connection, FURNACES_TABLE, furnace);
+  await copyFurnaceRecords(
+    connection,
+    tables.filter((table) => table.isDuplicated),
+    sourceId,
+    furnace.id,
+  );
+  await updatePreferences(connection, { selectedFurnaceId: furnace.id });
+  return furnace;
 }

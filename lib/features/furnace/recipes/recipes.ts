@@ -27,11 +27,11 @@ export function createRecipe(furnaceBurden: FurnaceBurden, name: string): Result
   });
 }
 
-/** Restores the weight and analysis of `material`, and keeps its current price, size, limits and stock. */
+/** Restores the weight and analysis of `material`, and keeps its current size, limits and stock. */
 function restoreMaterial(material: Material, recipe: Recipe, current: FurnaceBurden): Material {
-  const { sizeIndex, pricePerT, minSharePct, maxSharePct, isInStock } =
+  const { sizeIndex, minSharePct, maxSharePct, isInStock } =
     current.materials.find(({ id }) => id === material.id) ?? material;
-  const restored = { ...material, sizeIndex, pricePerT, minSharePct, maxSharePct, isInStock };
+  const restored = { ...material, sizeIndex, minSharePct, maxSharePct, isInStock };
   if (!material.isCharged || material.chargeKg !== null) return restored;
   // A default weight follows the furnace volume, which may have changed since the recipe was saved.
   const savedKg = recipe.resolved.materials.find(({ id }) => id === material.id)?.chargeKg ?? null;

@@ -1,4 +1,5 @@
 import { buildRecord, getKeys } from '@/lib/core/records';
+import { getDeviceTimeZone } from '@/lib/display/timeZone';
 import { createId } from '@/lib/storage/createId';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { FURNACE_INPUTS } from './furnaceInputs';
@@ -11,6 +12,7 @@ export function createFurnace(fields: Partial<Furnace> = {}): Furnace {
     ...emptyInputs,
     name: '',
     topType: 'bellless',
+    timeZone: getDeviceTimeZone(),
     isSample: false,
     ...fields,
     id: createId(),

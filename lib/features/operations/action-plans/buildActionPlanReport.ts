@@ -4,8 +4,9 @@ import { formatDate, formatDateTime, formatTime } from '@/lib/display/formatDate
 import { GUIDANCE_NOTE, type Report, type ReportSection } from '@/lib/reports/report';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import type { ActionPlan } from './actionPlan';
+import { listIncidentSteps, type IncidentStep } from './incidents';
 
-export function buildStepsSection(steps: Incident['steps'], title = 'Steps'): ReportSection {
+export function buildStepsSection(steps: IncidentStep[], title = 'Steps'): ReportSection {
   return {
     kind: 'checklist',
     title,
@@ -16,11 +17,7 @@ export function buildStepsSection(steps: Incident['steps'], title = 'Steps'): Re
   };
 }
 
-export function buildActionPlanReport(
-  plan: ActionPlan,
-  steps: Incident['steps'],
-  furnaceName?: string,
-): Report {
+export function buildActionPlanReport(plan: ActionPlan, steps: IncidentStep[], furnaceName?: string): Report {
   return {
     title: plan.title,
     subject: furnaceName ? `Action plan · ${furnaceName}` : 'Action plan',
@@ -50,7 +47,7 @@ export function buildIncidentReport(incident: Incident, furnaceName?: string): R
     subject: furnaceName ? `Incident · ${furnaceName}` : 'Incident',
     sections: [
       { kind: 'figures', title: 'Times', figures: listIncidentFigures(incident) },
-      buildStepsSection(incident.steps),
+      buildStepsSection(listIncidentSteps(incident)),
       { kind: 'text', title: 'Note', paragraphs: incident.note.split('\n').filter(Boolean) },
     ],
   };

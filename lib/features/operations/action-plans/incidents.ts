@@ -1,6 +1,6 @@
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
-import { deleteRecord, saveRecord } from '@/lib/storage/records';
+import { saveRecord, updateRecord } from '@/lib/storage/records';
 import { INCIDENTS_TABLE, listOpenIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
 import type { ActionPlan } from './actionPlan';
 
@@ -21,11 +21,24 @@ export function findIncident(
   );
 }
 
-export function createIncidentSteps(steps: readonly string[]): Incident['steps'] {
-  return steps.map((text) => ({ text, doneAt: null }));
+/** Returns a text such as "2 of 9 done". */
+export function describeProgress(steps: IncidentStep[]): string {
+  return `${steps.filter((step) => step.doneAt !== null).length} of ${steps.length} done`;
 }
 
-/** Checks or unchecks a step. The first check opens an incident, and removing the last check discards it. */
+export interface IncidentStep {
+  text: string;
+  doneAt: string | null;
+}
+
+export function listIncidentSteps({
+  stepTexts,
+  doneAtByStep,
+}: Pick<Incident, 'stepTexts' | 'doneAtByStep'>): IncidentStep[] {
+  return stepTexts.map((text, index) => ({ text, doneAt: doneAtByStep[index] ?? null }));
+}
+
+/** Ticks or unticks a step. The first tick opens an incident, which then stays until it is closed or deleted. */
 export async function setIncidentStep(
   connection: SqlConnection,
   target: IncidentTarget,
@@ -38,27 +51,21 @@ export async function setIncidentStep(
     furnaceId: target.furnaceId,
     actionPlanId: target.plan.id,
     title: target.plan.title,
-    steps: createIncidentSteps(target.steps),
+    stepTexts: [...target.steps],
+    doneAtByStep: {},
     note: '',
     startedAt: now,
     closedAt: null,
   };
-  const doneAt = isDone ? now : null;
-  const steps = incident.steps.map((step, index) => (index === stepIndex ? { ...step, doneAt } : step));
-  if (steps.some((step) => step.doneAt !== null))
-    await saveRecord(connection, INCIDENTS_TABLE, { ...incident, steps });
-  else await deleteRecord(connection, INCIDENTS_TABLE, incident.id);
+  const doneAtByStep = { ...incident.doneAtByStep, [stepIndex]: isDone ? now : null };
+  await saveRecord(connection, INCIDENTS_TABLE, { ...incident, doneAtByStep });
 }
 
 export function closeIncident(connection: SqlConnection, incident: Incident, note: string): Promise<void> {
-  return saveRecord(connection, INCIDENTS_TABLE, {
-    ...incident,
+  const closedAt = new Date().toISOString();
+  return updateRecord(connection, INCIDENTS_TABLE, incident.id, (current) => ({
+    ...current,
     note: note.trim(),
-    closedAt: new Date().toISOString(),
-  });
-}
-
-/** Returns a text such as "2 of 9 done". */
-export function describeProgress(steps: Incident['steps']): string {
-  return `${steps.filter((step) => step.doneAt !== null).length} of ${steps.length} done`;
+    closedAt,
+  }));
 }

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@/lib/storage/database';
-import { findRecord } from '@/lib/storage/records';
+import { findRecord, saveRecord } from '@/lib/storage/records';
+import type { RecordSource } from '@/lib/storage/recordSource';
 import {
   ACTION_PLAN_EDITS_TABLE,
   type ActionPlanEdit,
@@ -28,4 +29,12 @@ export function hasEditedSteps(plan: ActionPlan, steps: readonly string[]): bool
 /** Returns `steps` with the entries at `index` and `index + 1` exchanged. */
 export function swapSteps(steps: ActionPlanEdit['steps'], index: number): ActionPlanEdit['steps'] {
   return [...steps.slice(0, index), steps[index + 1], steps[index], ...steps.slice(index + 2)];
+}
+
+export function selectPlanEdit(plan: ActionPlan): RecordSource<ActionPlanEdit> {
+  return {
+    key: [ACTION_PLAN_EDITS_TABLE.name, plan.id],
+    findValue: (connection) => readPlanEdit(connection, plan),
+    saveValue: (connection, edit) => saveRecord(connection, ACTION_PLAN_EDITS_TABLE, edit),
+  };
 }

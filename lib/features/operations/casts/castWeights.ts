@@ -1,33 +1,38 @@
+import { floorToMinute } from '@/lib/display/clockTime';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { calculateDrainedMass } from '@/lib/engine/operations/hearth/calculateDrainedMass';
 import { simulateHearth } from '@/lib/engine/operations/hearth/simulateHearth';
 import { getCastOutflows } from '@/lib/features/operations/hearth/castOutflows';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
-import { BALANCE_WINDOW_MS, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import type { HearthLog, Liquid } from '@/lib/features/operations/hearth/hearthLog';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { listUsableDryTimes } from '@/lib/features/operations/hearth/usableDryTimes';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 
 /**
- * Returns the entered weight of a stored, closed cast, or else what the balance drained through it,
- * which cannot exceed production. A cast with no earlier dry cast counts as flow × duration.
+ * Returns the entered weight of a stored, closed cast, or else what the balance drained through it, which
+ * cannot exceed production. Returns null when no unbroken log leads to the cast from a dry hearth.
  */
 export function getCastWeight(
   cast: Cast,
-  liquid: 'iron' | 'slag',
-  { settings, events, level }: HearthEvaluation,
-): number {
+  liquid: Liquid,
+  { log, settings, events, level }: HearthEvaluation,
+): number | null {
+  const enteredT = cast[`${liquid}T`];
+  if (enteredT !== null) return enteredT;
+  const openedMs = floorToMinute(cast.openedAt);
+  const dryTimesMs = listUsableDryTimes(log, openedMs).filter((timeMs) => timeMs <= openedMs);
+  if (dryTimesMs.length === 0) return null;
   const outflow = getCastOutflows(cast, settings)[liquid];
   if (!outflow) return 0;
-  const earlierDryTimesMs = events.dryTimesMs.filter((timeMs) => timeMs <= outflow.startMs);
-  if (cast[`${liquid}T`] !== null || earlierDryTimesMs.length === 0) return outflow.massT;
   const history =
     level && level.history[0].atMs <= outflow.startMs
       ? level.history
-      : simulateHearth(settings, events, Math.max(...earlierDryTimesMs), [outflow.endMs]);
+      : simulateHearth(settings, events, Math.max(...dryTimesMs), [outflow.endMs]);
   return calculateDrainedMass(events, history, liquid, outflow, cast.isDry);
 }
 
-/** Returns the estimates that `draft` would have in `log` with no entered weight. Its times may be invalid. */
+/** Returns what `draft` would count as in `log` with no entered weight. Its times may be invalid. */
 export function estimateDraftWeights(
   draft: Cast,
   log: HearthLog,
@@ -37,16 +42,18 @@ export function estimateDraftWeights(
   const cast = { ...draft, ironT: null, slagT: null };
   const casts = [...log.casts.filter(({ id }) => id !== cast.id), cast];
   const evaluation = evaluateHearth({ ...log, casts }, settings, nowMs);
-  return {
-    ironT: Math.max(0, getCastWeight(cast, 'iron', evaluation)),
-    slagT: Math.max(0, getCastWeight(cast, 'slag', evaluation)),
-  };
+  const estimateWeight = (liquid: Liquid): number =>
+    Math.max(
+      0,
+      getCastWeight(cast, liquid, evaluation) ?? getCastOutflows(cast, settings)[liquid]?.massT ?? 0,
+    );
+  return { ironT: estimateWeight('iron'), slagT: estimateWeight('slag') };
 }
 
-/** Returns a text such as "412 t", or "≈ 412 t" for an estimate. A cast before the balance window has none. */
-export function formatCastWeight(cast: Cast, liquid: 'iron' | 'slag', evaluation: HearthEvaluation): string {
+/** Returns a text such as "412 t", "≈ 412 t" for an estimate, or "not weighed". */
+export function formatCastWeight(cast: Cast, liquid: Liquid, evaluation: HearthEvaluation): string {
   const isEstimate = cast[`${liquid}T`] === null;
-  if (isEstimate && Date.parse(cast.openedAt) < evaluation.nowMs - BALANCE_WINDOW_MS) return 'not weighed';
-  const prefix = isEstimate ? '≈\u00A0' : '';
-  return prefix + formatQuantity(getCastWeight(cast, liquid, evaluation), 0, 't');
+  const isInLog = evaluation.log.casts.some(({ id }) => id === cast.id);
+  const massT = isEstimate && !isInLog ? null : getCastWeight(cast, liquid, evaluation);
+  return massT === null ? 'not weighed' : (isEstimate ? '≈\u00A0' : '') + formatQuantity(massT, 0, 't');
 }

@@ -1,3 +1,5 @@
+import { MS_PER_HOUR } from '@/lib/core/constants';
+import { getKeys } from '@/lib/core/records';
 import {
   findFutureTimeError,
   floorToMinute,
@@ -7,10 +9,14 @@ import {
 } from '@/lib/display/clockTime';
 import type { StatusLabel } from '@/lib/display/figures';
 import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
+import { readHearthSettings } from '@/lib/features/operations/hearth/hearthEntries';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
-import { saveRecord } from '@/lib/storage/records';
+import { findRecord, saveRecord } from '@/lib/storage/records';
 import { CASTS_TABLE, findOverlappingCast, type Cast } from '@/lib/storage/tables/operations/casts';
+import { readShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
+
+const MAX_CAST_HOURS = 12;
 
 export interface CastError {
   field: 'openedAt' | 'slagStartedAt' | 'closedAt';
@@ -29,6 +35,7 @@ export function createCast(furnaceId: string, tapholeNo: number, openedMs: numbe
     isDry: false,
     ironT: null,
     slagT: null,
+    hearth: null,
   };
 }
 
@@ -42,6 +49,13 @@ function findCastTimeError(cast: Cast, nowMs: number): CastError | null {
   const opening = `the taphole was opened at ${formatRelativeTime(openedAt, nowMs)}`;
   if (closedAt && closedAt < openedAt)
     return { field: 'closedAt', message: `The close is before ${opening}.` };
+  if (closedAt === openedAt)
+    return { field: 'closedAt', message: `A cast cannot close in the minute in which ${opening}.` };
+  if (closedAt && Date.parse(closedAt) - Date.parse(openedAt) > MAX_CAST_HOURS * MS_PER_HOUR)
+    return {
+      field: 'closedAt',
+      message: `A cast cannot last over ${MAX_CAST_HOURS} hours. Check the day on which ${opening}.`,
+    };
   if (slagStartedAt && slagStartedAt < openedAt)
     return { field: 'slagStartedAt', message: `Slag cannot start before ${opening}.` };
   if (slagStartedAt && closedAt && slagStartedAt > closedAt)
@@ -73,11 +87,11 @@ export async function findCastError(
 export async function saveCast(connection: SqlConnection, cast: Cast): Promise<void> {
   const error = await findCastError(connection, cast, floorToMinute(Date.now()));
   if (error) throw new Error(`Cast ${cast.id} has an invalid ${error.field}: ${error.message}`);
-  await saveRecord(
-    connection,
-    CASTS_TABLE,
-    cast.closedAt ? cast : { ...cast, isDry: false, ironT: null, slagT: null },
-  );
+  const hearth =
+    cast.hearth ??
+    (await readHearthSettings(connection, await readShiftSettings(connection, cast.furnaceId)));
+  const ending = cast.closedAt ? {} : { isDry: false, ironT: null, slagT: null };
+  await saveRecord(connection, CASTS_TABLE, { ...cast, ...ending, hearth });
 }
 
 export function getCastLabel({ id, closedAt, isDry }: Cast, { overdueCasts }: HearthEvaluation): StatusLabel {
@@ -102,4 +116,20 @@ export function summarizeCasts(casts: readonly Cast[], nowMs: number): string {
   return lastClosedAt
     ? `Last closed at ${formatRelativeTime(lastClosedAt, nowMs)}`
     : 'One tap for opening, slag and closing';
+}
+
+/** Applies `patch` to the stored cast `castId`, unless it was deleted. */
+export async function patchCast(
+  connection: SqlConnection,
+  castId: string,
+  patch: Partial<Cast>,
+): Promise<void> {
+  const cast = await findRecord(connection, CASTS_TABLE, castId);
+  if (cast) await saveCast(connection, { ...cast, ...patch });
+}
+
+/** Returns whether the stored cast still has the times and weights of `cast`. */
+export async function isCastUnchanged(connection: SqlConnection, cast: Cast): Promise<boolean> {
+  const stored = await findRecord(connection, CASTS_TABLE, cast.id);
+  return getKeys(cast).every((key) => key === 'hearth' || stored?.[key] === cast[key]);
 }

@@ -3,17 +3,17 @@ import { formatDate, formatDateTime, formatTime } from '@/lib/display/formatDate
 import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { OBSERVATION_STATUSES } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { buildStepsSection } from '@/lib/features/operations/action-plans/buildActionPlanReport';
-import { describeProgress } from '@/lib/features/operations/action-plans/incidents';
+import { describeProgress, listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
 import { getCastLabel } from '@/lib/features/operations/casts/casts';
 import { formatCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { buildLevelChart } from '@/lib/features/operations/hearth/buildLevelChart';
 import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
 import { getHeadlineFigure, listLevelFigures } from '@/lib/features/operations/hearth/hearthFigures';
+import { formatShiftTimes } from '@/lib/features/operations/shifts/shifts';
 import { listTuyereNumbers, OBSERVATION_LABELS } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
 import { listTuyereAdvice } from '@/lib/features/operations/tuyeres/tuyereAdvice';
 import type { Report, ReportSection } from '@/lib/reports/report';
 import { buildCastTimeline } from './buildCastTimeline';
-import { formatShiftTimes } from './shifts';
 import { listCastTotals, type ShiftSummary } from './summarizeShift';
 
 const NOTE_COLUMN = { label: 'Note', weight: 3 };
@@ -27,11 +27,12 @@ function formatOptionalTime(timestamp: string | null): string {
 }
 
 function buildIncidentSections({ incidents }: ShiftSummary): ReportSection[] {
-  const items = incidents.map(({ title, startedAt, closedAt, steps, note }): Advice => {
+  const items = incidents.map((incident): Advice => {
+    const { title, startedAt, closedAt, note } = incident;
     const state = closedAt ? `closed at ${formatTime(closedAt)}` : 'still open';
     return {
       tone: closedAt ? 'neutral' : 'red',
-      text: `${title}: started ${formatDateTime(startedAt)}, ${state}, ${describeProgress(steps)}. ${note}`.trim(),
+      text: `${title}: started ${formatDateTime(startedAt)}, ${state}, ${describeProgress(listIncidentSteps(incident))}. ${note}`.trim(),
     };
   });
   const openIncidents = incidents.filter((incident) => incident.closedAt === null);
@@ -41,7 +42,9 @@ function buildIncidentSections({ incidents }: ShiftSummary): ReportSection[] {
       title: 'Incidents',
       items: items.length > 0 ? items : [{ tone: 'neutral', text: 'None recorded.' }],
     },
-    ...openIncidents.map(({ title, steps }) => buildStepsSection(steps, `${title}: steps`)),
+    ...openIncidents.map((incident) =>
+      buildStepsSection(listIncidentSteps(incident), `${incident.title}: steps`),
+    ),
   ];
 }
 

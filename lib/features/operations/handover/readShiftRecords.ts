@@ -2,8 +2,10 @@ import { toIsoString } from '@/lib/display/clockTime';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
+import type { Shift } from '@/lib/features/operations/shifts/shifts';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listRecords, type StoredRecord, type Table } from '@/lib/storage/records';
+import { readSyncState } from '@/lib/storage/syncState';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { HEARTH_READINGS_TABLE, type HearthReading } from '@/lib/storage/tables/operations/hearthReadings';
 import { listOverlappingIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
@@ -15,10 +17,10 @@ import {
 } from '@/lib/storage/tables/operations/tapholeLogs';
 import {
   listLatestTuyereLogs,
-  TUYERE_LOGS_TABLE,
+  listRoundLogs,
+  TUYERE_ROUNDS_TABLE,
   type TuyereLog,
-} from '@/lib/storage/tables/operations/tuyereLogs';
-import type { Shift } from './shifts';
+} from '@/lib/storage/tables/operations/tuyereRounds';
 
 /** Lists are oldest first, except `latestTapholeLogs`. */
 export interface ShiftRecords {
@@ -32,7 +34,7 @@ export interface ShiftRecords {
   latestTapholeLogs: TapholeLog[][];
   tapholeLogs: TapholeLog[];
   incidents: Incident[];
-  /** At least one, which may be unsaved. A change of the shift pattern can bring several into one shift. */
+  /** This installation's note, which may be unsaved, followed by those of other phones. */
   notes: ShiftNote[];
 }
 
@@ -44,27 +46,29 @@ export async function readShiftRecords(
   const { tuyereCount, tapholeCount } = resolveFurnaceProfile(furnace);
   const start = toIsoString(shift.startMs);
   const end = toIsoString(shift.endMs);
-  const listInShift = <Item extends StoredRecord>(
-    table: Table<Item>,
-    timeColumn: string,
-    filter = 'TRUE',
-  ): Promise<Item[]> =>
+  const listInShift = <Item extends StoredRecord>(table: Table<Item>, timeColumn: string): Promise<Item[]> =>
     listRecords(
       connection,
       table,
-      `WHERE furnace_id = ? AND ${timeColumn} >= ? AND ${timeColumn} < ? AND (${filter}) ORDER BY ${timeColumn}`,
+      `WHERE furnace_id = ? AND ${timeColumn} >= ? AND ${timeColumn} < ?  ORDER BY ${timeColumn}`,
       [furnace.id, start, end],
     );
   const notes = await listInShift(SHIFT_NOTES_TABLE, 'shift_start');
+  const ownId = `${furnace.id}/${start}/${(await readSyncState(connection)).installationId}`;
+  // A note of format 1 has no installation id.
+  const ownNote = notes.find(({ id }) => id === ownId || id === `${furnace.id}/${start}`) ?? {
+    id: ownId,
+    furnaceId: furnace.id,
+    shiftStart: start,
+    text: '',
+  };
   return {
     hearthLog: await readHearthLog(connection, furnace.id, shift.startMs, end),
     readings: await listInShift(HEARTH_READINGS_TABLE, 'created_at'),
     latestTuyereLogs: await listLatestTuyereLogs(connection, furnace.id, listUnitNumbers(tuyereCount), end),
-    tuyereFindings: await listInShift(
-      TUYERE_LOGS_TABLE,
-      'at',
-      `data ->> 'observation' <> 'bright' OR data ->> 'note' <> ''`,
-    ),
+    tuyereFindings: (await listInShift(TUYERE_ROUNDS_TABLE, 'at'))
+      .flatMap(listRoundLogs)
+      .filter(({ observation, note }) => observation !== 'bright' || note !== ''),
     latestTapholeLogs: await listLatestTapholeLogs(
       connection,
       furnace.id,
@@ -73,9 +77,6 @@ export async function readShiftRecords(
     ),
     tapholeLogs: await listInShift(TAPHOLE_LOGS_TABLE, 'at'),
     incidents: await listOverlappingIncidents(connection, furnace.id, start, end),
-    notes:
-      notes.length > 0
-        ? notes
-        : [{ id: `${furnace.id}/${start}`, furnaceId: furnace.id, shiftStart: start, text: '' }],
+    notes: [ownNote, ...notes.filter((note) => note !== ownNote && note.text !== '')],
   };
 }

@@ -1,11 +1,14 @@
 import { sumBy } from '@/lib/core/arithmetic';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { Figure } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
-import { truncateHearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import type { Liquid } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { restoreHearthSettings, truncateHearthLog } from '@/lib/features/operations/hearth/truncateHearthLog';
+import type { Shift } from '@/lib/features/operations/shifts/shifts';
 import {
   evaluateTaphole,
   getDefaultTargetLength,
@@ -16,7 +19,6 @@ import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import type { ShiftRecords } from './readShiftRecords';
-import type { Shift } from './shifts';
 
 /** The state of a furnace at `asOfMs`: the end of the shift, or now while the shift is running. */
 export interface ShiftSummary {
@@ -38,7 +40,11 @@ function truncateIncident(incident: Incident, endMs: number): Incident {
   return {
     ...incident,
     closedAt: truncateTime(incident.closedAt),
-    steps: incident.steps.map((step) => ({ ...step, doneAt: truncateTime(step.doneAt) })),
+    // The note is written at the close.
+    note: truncateTime(incident.closedAt) ? incident.note : '',
+    doneAtByStep: buildRecord(getKeys(incident.doneAtByStep), (index) =>
+      truncateTime(incident.doneAtByStep[index]),
+    ),
   };
 }
 
@@ -51,7 +57,10 @@ export function summarizeShift(
   const { furnace } = furnaceBurden;
   const isRunning = nowMs < shift.endMs;
   const asOfMs = isRunning ? nowMs : shift.endMs;
-  const log = isRunning ? records.hearthLog : truncateHearthLog(records.hearthLog, asOfMs);
+  const settings = resolveHearthSettings(furnaceBurden, records.hearthLog.settings);
+  const log = isRunning
+    ? records.hearthLog
+    : truncateHearthLog(records.hearthLog, asOfMs, settings.defaultProductionTph);
   const targetLengthM = log.settings.targetLengthM ?? getDefaultTargetLength(furnace);
   return {
     furnaceName: furnace.name,
@@ -59,7 +68,7 @@ export function summarizeShift(
     asOfMs,
     records,
     casts: log.casts.filter(({ closedAt }) => closedAt === null || Date.parse(closedAt) > shift.startMs),
-    hearth: evaluateHearth(log, resolveHearthSettings(furnaceBurden, log.settings), asOfMs),
+    hearth: evaluateHearth(log, isRunning ? settings : restoreHearthSettings(log, settings), asOfMs),
     tuyeres: evaluateTuyeres(records.latestTuyereLogs, resolveFurnaceProfile(furnace).tuyereCount, asOfMs),
     tapholes: records.latestTapholeLogs.map((logs) =>
       evaluateTaphole(logs, isRunning || logs.length === 0 ? targetLengthM : logs[0].targetLengthM, asOfMs),
@@ -71,15 +80,17 @@ export function summarizeShift(
 /** A cast counts in the shift in which it closed, so that the totals of consecutive shifts add up. */
 export function listCastTotals({ casts, hearth }: ShiftSummary): Figure[] {
   const closedCasts = casts.filter((cast) => cast.closedAt !== null);
-  const getMassFigure = (label: string, liquid: 'iron' | 'slag'): Figure => ({
-    label,
-    value: formatNumber(
-      closedCasts.length > 0 ? sumBy(closedCasts, (cast) => getCastWeight(cast, liquid, hearth)) : null,
-      0,
-    ),
-    unit: 't',
-    note: closedCasts.some((cast) => cast[`${liquid}T`] === null) ? 'Estimated' : undefined,
-  });
+  function getMassFigure(label: string, liquid: Liquid): Figure {
+    const massesT = closedCasts.flatMap((cast) => getCastWeight(cast, liquid, hearth) ?? []);
+    const unknownCount = closedCasts.length - massesT.length;
+    const estimateNote = closedCasts.some((cast) => cast[`${liquid}T`] === null) ? 'Estimated' : undefined;
+    return {
+      label,
+      value: formatNumber(massesT.length > 0 ? sumBy(massesT, (massT) => massT) : null, 0),
+      unit: 't',
+      note: unknownCount > 0 ? `${unknownCount} not weighed` : estimateNote,
+    };
+  }
   const dryCount = closedCasts.filter((cast) => cast.isDry).length;
   return [
     {

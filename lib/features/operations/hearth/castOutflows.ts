@@ -39,7 +39,8 @@ export function getCastOutflows(
     return { startMs, endMs, massT: (flowTPerMin * (endMs - startMs)) / MS_PER_MINUTE };
   }
 
-  const slagStartedAt = cast.slagStartedAt ?? (cast.slagT ? cast.openedAt : null);
+  // A dry cast has run slag, whether or not its start was logged.
+  const slagStartedAt = cast.slagStartedAt ?? (cast.slagT || cast.isDry ? cast.openedAt : null);
   return {
     iron: createOutflow(cast.openedAt, cast.ironT, settings.ironFlowTPerMin),
     slag: slagStartedAt === null ? null : createOutflow(slagStartedAt, cast.slagT, settings.slagFlowTPerMin),

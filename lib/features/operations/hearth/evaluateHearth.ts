@@ -1,4 +1,3 @@
-import { MS_PER_HOUR } from '@/lib/core/constants';
 import { getWorstStatus, type Status } from '@/lib/core/status';
 import type { StatusLabel } from '@/lib/display/figures';
 import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
@@ -11,27 +10,28 @@ import {
 import type { HearthEvents } from '@/lib/engine/operations/hearth/hearthEvents';
 import { buildHearthEvents } from './buildHearthEvents';
 import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';
-import { BALANCE_WINDOW_MS, getLastDryTime, listDryTimes, listEntryTimes, type HearthLog } from './hearthLog';
+import { findPauseEntry, getLastDryTime, listEntryTimes, type HearthLog } from './hearthLog';
 import { listOpenCasts, type OpenCast } from './openCasts';
 import type { HearthSettings } from './resolveHearthSettings';
-
-/** A longer interval without an entry means that casts were probably not recorded. */
-const STALE_AFTER_MS = 4 * MS_PER_HOUR;
+import { listUsableDryTimes, STALE_AFTER_MS } from './usableDryTimes';
 
 const CLOSED_LABELS = { green: 'Normal', amber: 'Tap soon', red: 'Tap now' };
 const CASTING_LABELS = { green: 'Casting', amber: 'Level high', red: 'Reduce blast' };
 
 /** Why there is no level. */
-export type UnknownReason = 'empty' | 'stale' | 'noDryCast' | 'futureEntry';
+export type UnknownReason = 'empty' | 'stale' | 'stopped' | 'unfollowed' | 'noDryCast' | 'futureEntry';
 
 const UNKNOWN_LABELS: Record<UnknownReason, string> = {
   empty: 'No reading',
   stale: 'No recent cast',
+  stopped: 'Stopped',
+  unfollowed: 'Not followed',
   noDryCast: 'Level unknown',
   futureEntry: 'Check the clock',
 };
 
 interface HearthContext {
+  log: HearthLog;
   nowMs: number;
   settings: HearthSettings;
   events: HearthEvents;
@@ -46,41 +46,37 @@ interface HearthContext {
 }
 
 export type HearthEvaluation = HearthContext & {
-  /** Null without a recent entry. Never green without a level. */
+  /** Null when the hearth is not being followed. Never green without a level. */
   status: Status | null;
   statusLabel: StatusLabel;
   statusTimes: LimitTimes;
   checks: HearthChecks;
 } & ({ level: HearthLevel; unknownReason: null } | { level: null; unknownReason: UnknownReason });
 
-/** Returns the dry casts in the balance window from which the log runs to `nowMs` without a gap. */
-function listUsableDryTimes(log: HearthLog, nowMs: number): number[] {
-  const timesMs = [...listEntryTimes(log).filter((timeMs) => timeMs <= nowMs), nowMs];
-  const gapEndTimesMs = timesMs.filter(
-    (timeMs, index) => index > 0 && timeMs - timesMs[index - 1] > STALE_AFTER_MS,
-  );
-  const windowStartMs = nowMs - BALANCE_WINDOW_MS;
-  const startMs = Math.max(windowStartMs, ...gapEndTimesMs);
-  // Typing the last cast end states that no cast is missing between that time and the entry.
-  const { lastCastEnd } = log.state;
-  const typedDryMs =
-    lastCastEnd && Date.parse(lastCastEnd.enteredAt) >= startMs ? Date.parse(lastCastEnd.at) : null;
-  return listDryTimes(log).filter((timeMs) => timeMs >= (timeMs === typedDryMs ? windowStartMs : startMs));
-}
-
 function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownReason): HearthEvaluation {
   const { events, settings, nowMs } = context;
   const isActive = unknownReason === 'noDryCast' || unknownReason === 'futureEntry';
   const statusTimes = getEarliestLimitTimes(isActive ? listCastClocks(events, settings.tapholeCount) : []);
-  const status = isActive ? getWorstStatus(['amber', classifyLimitTimes(statusTimes, nowMs)]) : null;
+  // A hearth that was left without entries passed its red clock limit, so it stays amber until someone answers.
+  const status =
+    isActive || unknownReason === 'stale'
+      ? getWorstStatus(['amber', classifyLimitTimes(statusTimes, nowMs)])
+      : null;
   const statusLabel: StatusLabel = { tone: status ?? 'neutral', label: UNKNOWN_LABELS[unknownReason] };
   return { ...context, level: null, unknownReason, status, statusLabel, statusTimes, checks: PASSED_CHECKS };
+}
+
+function explainMissingDryCast(log: HearthLog, lastEntryMs: number, nowMs: number): UnknownReason {
+  if (nowMs - lastEntryMs <= STALE_AFTER_MS) return 'noDryCast';
+  const pauseKind = findPauseEntry(log, lastEntryMs)?.kind;
+  return pauseKind === 'stopped' || pauseKind === 'unfollowed' ? pauseKind : 'stale';
 }
 
 /** Returns the label of the entry that the user must confirm before the status can be green, or null. */
 function findConfirmationLabel(checks: HearthChecks, overdueCasts: readonly OpenCast[]): string | null {
   if (checks.tappedExcess) return 'Check tonnes';
   if (overdueCasts.length > 0) return 'Still casting?';
+  if (checks.isRateTypical) return 'Enter production';
   if (checks.isLowRateExpired) return 'Check rate';
   return checks.isRemainderMissing ? 'Not dry' : null;
 }
@@ -102,6 +98,7 @@ export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: 
   const castingTimesMs = listEntryTimes({ ...log, rates: [] });
   const latestMs = Math.max(...castingTimesMs, ...events.rateChanges.map(({ atMs }) => atMs));
   const context = {
+    log,
     nowMs,
     settings,
     events,
@@ -114,10 +111,7 @@ export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: 
   if (context.lastEntryMs === null) return createUnknownEvaluation(context, 'empty');
   if (context.futureEntryMs !== null) return createUnknownEvaluation(context, 'futureEntry');
   if (dryTimesMs.length === 0)
-    return createUnknownEvaluation(
-      context,
-      nowMs - context.lastEntryMs > STALE_AFTER_MS ? 'stale' : 'noDryCast',
-    );
+    return createUnknownEvaluation(context, explainMissingDryCast(log, context.lastEntryMs, nowMs));
 
   const level = calculateHearthLevel(settings, { ...context.events, dryTimesMs }, nowMs);
   const checks = checkHearthEntries(log, settings, context.events, level);

@@ -21,6 +21,9 @@ function describeUnknownLevel({
   nowMs,
 }: HearthEvaluation): string {
   if (lastEntryMs === null) return `The level is counted from a dry hearth. ${RESTART_ADVICE}`;
+  if (unknownReason === 'stopped')
+    return `The furnace is marked as stopped. When it restarts: ${RESTART_ADVICE}`;
+  if (unknownReason === 'unfollowed') return `This hearth is not being followed here. ${RESTART_ADVICE}`;
   if (unknownReason === 'stale')
     return `The last entry was ${formatAge(lastEntryMs, nowMs)}. If the furnace has been on blast with no cast since, treat the hearth as full. ${RESTART_ADVICE}`;
   if (futureEntryMs !== null)
@@ -70,6 +73,13 @@ function describeNextAction(
   return describeClosedHearth(level, settings.drillTimeMin);
 }
 
+function describeTypicalRate({ log, settings }: HearthEvaluation): string {
+  const typicalRate = `a typical ${formatQuantity(settings.defaultProductionTph, 0, 't/h')}`;
+  return (log.rates.at(-1)?.productionTph ?? null) === null
+    ? `This uses ${typicalRate}, and a real furnace can fill faster. Enter the production.`
+    : `Part of the time since the dry cast uses ${typicalRate}. Set when your rate started.`;
+}
+
 /** Returns the tapping advice for `evaluation`. */
 export function describeHearth(evaluation: HearthEvaluation): string {
   const { level, settings, overdueCasts, checks } = evaluation;
@@ -83,6 +93,7 @@ export function describeHearth(evaluation: HearthEvaluation): string {
     notes.push(
       `This assumes that production is still down at ${formatQuantity(level.productionTph, 0, 't/h')}.`,
     );
+  if (checks.isRateTypical) notes.push(describeTypicalRate(evaluation));
   if (checks.isLowRateExpired) notes.push('Type the production again to confirm it.');
   return notes.join(' ');
 }

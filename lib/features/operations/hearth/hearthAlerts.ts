@@ -2,11 +2,10 @@ import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute, formatDuration } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
 import { getEarliestLimitTimes } from '@/lib/engine/operations/hearth/castClocks';
-import type { NotificationService } from '@/lib/services/deviceServices';
+import type { Alert } from '@/lib/services/scheduleAlerts';
 import type { SqlConnection } from '@/lib/storage/database';
-import { listReadableRecords } from '@/lib/storage/records';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import { SHIFT_STATES_TABLE } from '@/lib/storage/tables/operations/shiftStates';
+import { readPreferences } from '@/lib/storage/tables/system/preferences';
 import { evaluateHearth } from './evaluateHearth';
 import { ALERT_LEAD_INPUT } from './hearthInputs';
 import { listEntryTimes, readHearthLog, type HearthLog } from './hearthLog';
@@ -18,12 +17,8 @@ const LIMIT_ADVICE = {
   red: 'Open a taphole, or reduce the blast in steps.',
 };
 
-export interface HearthAlert {
-  id: string;
+export interface HearthAlert extends Alert {
   limit: keyof typeof LIMIT_ADVICE;
-  title: string;
-  body: string;
-  atMs: number;
 }
 
 /** A close that was never logged postpones every level alert, so an open cast alerts at its timeout. */
@@ -38,7 +33,7 @@ function createTimeoutAlert(furnaceName: string, { cast, timeoutMs }: OpenCast):
 }
 
 /**
- * Returns the future alerts of one furnace in order of time: a warning before each limit, one at the
+ * Returns the alerts of one furnace in order of time, due ones included: a warning before each limit, one at the
  * red limit, and one per open cast. The amber limit alerts at its own time when no earlier warning is left.
  */
 export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, nowMs: number): HearthAlert[] {
@@ -51,7 +46,7 @@ export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, n
   const warningLeadMs = (log.settings.alertLeadMin ?? ALERT_LEAD_INPUT.defaultValue) * MS_PER_MINUTE;
 
   function createAlert(limit: HearthAlert['limit'], limitAtMs: number | null, leadMs: number): HearthAlert[] {
-    if (limitAtMs === null || floorToMinute(limitAtMs) - leadMs <= nowMs) return [];
+    if (limitAtMs === null) return [];
     return [
       {
         id: `${id}/${limit}/${leadMs}`,
@@ -69,12 +64,10 @@ export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, n
     ...createAlert('red', statusTimes.redAtMs, warningLeadMs),
     ...createAlert('red', statusTimes.redAtMs, 0),
   ];
-  const amberAlerts = createAlert('amber', statusTimes.amberAtMs, 0).filter((amber) =>
-    alerts.every(({ atMs }) => atMs > amber.atMs),
+  const amberAlerts = createAlert('amber', statusTimes.amberAtMs, 0).filter(
+    (amber) => amber.atMs <= nowMs || alerts.every(({ atMs }) => atMs > amber.atMs || atMs <= nowMs),
   );
-  const timeoutAlerts = evaluations[0].openCasts
-    .map((openCast) => createTimeoutAlert(name, openCast))
-    .filter(({ atMs }) => atMs > nowMs);
+  const timeoutAlerts = evaluations[0].openCasts.map((openCast) => createTimeoutAlert(name, openCast));
   return [...amberAlerts, ...alerts, ...timeoutAlerts].sort((first, second) => first.atMs - second.atMs);
 }
 
@@ -86,24 +79,9 @@ async function readFurnaceAlerts(connection: SqlConnection, furnaceId: string): 
 
 /** Returns the alerts of every furnace that has them enabled. An unreadable furnace does not affect the others. */
 export async function readEnabledAlerts(connection: SqlConnection): Promise<HearthAlert[]> {
-  const { records } = await listReadableRecords(
-    connection,
-    SHIFT_STATES_TABLE,
-    `WHERE data ->> 'isAlertEnabled'`,
-  );
+  const { alertFurnaceIds } = await readPreferences(connection);
   const results = await Promise.allSettled(
-    records.map(({ furnaceId }) => readFurnaceAlerts(connection, furnaceId)),
+    alertFurnaceIds.map((furnaceId) => readFurnaceAlerts(connection, furnaceId)),
   );
   return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
-}
-
-/** Makes `alerts` the only scheduled notifications. */
-export async function replaceScheduledAlerts(
-  notifications: NotificationService,
-  alerts: readonly HearthAlert[],
-): Promise<void> {
-  await notifications.cancelAllNotifications();
-  for (const { id, title, body, atMs } of alerts) {
-    if (atMs > Date.now()) await notifications.scheduleNotification({ id, title, body, at: new Date(atMs) });
-  }
 }

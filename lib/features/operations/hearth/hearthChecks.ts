@@ -21,12 +21,15 @@ export interface HearthChecks {
   /** The last cast was closed as not dry, yet the balance was empty at its close. */
   isRemainderMissing: boolean;
   isLowRateExpired: boolean;
+  /** Some of the time since the last dry cast has no entered production rate. */
+  isRateTypical: boolean;
 }
 
 export const PASSED_CHECKS: HearthChecks = {
   tappedExcess: null,
   isRemainderMissing: false,
   isLowRateExpired: false,
+  isRateTypical: false,
 };
 
 function findTappedExcess(events: HearthEvents, { history }: HearthLevel): TappedExcess | null {
@@ -57,6 +60,13 @@ function isLowRateExpired({ rates }: HearthLog, settings: HearthSettings, level:
   );
 }
 
+function isRateTypical(log: HearthLog, { rateChanges, initialProductionTph }: HearthEvents): boolean {
+  const lastDryMs = getLastDryTime(log) ?? -Infinity;
+  const earlierCount = rateChanges.filter(({ atMs }) => atMs <= lastDryMs).length;
+  if (earlierCount === 0 && log.rates.at(0)?.productionTph !== initialProductionTph) return true;
+  return log.rates.slice(Math.max(0, earlierCount - 1)).some(({ productionTph }) => productionTph === null);
+}
+
 export function checkHearthEntries(
   log: HearthLog,
   settings: HearthSettings,
@@ -67,5 +77,6 @@ export function checkHearthEntries(
     tappedExcess: findTappedExcess(events, level),
     isRemainderMissing: isRemainderMissing(log, level),
     isLowRateExpired: isLowRateExpired(log, settings, level),
+    isRateTypical: isRateTypical(log, events),
   };
 }

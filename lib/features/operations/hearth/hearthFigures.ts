@@ -4,6 +4,7 @@ import type { Figure } from '@/lib/display/figures';
 import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { PROJECTION_HOURS, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { HearthEvaluation } from './evaluateHearth';
+import { describeHearth } from './hearthAdvice';
 
 /** A draining hearth has no time to the danger level, so it shows the time that closing now would leave. */
 function getCountdownFigure(level: HearthLevel, hasOverdueCast: boolean): Figure {
@@ -39,8 +40,12 @@ export function listLevelFigures({ level, statusLabel }: HearthEvaluation): Figu
   ];
 }
 
-/** Returns the caveat for a level that is shown without its advice, or null. */
-export function describeUnconfirmedCasts({ level, overdueCasts }: HearthEvaluation): string | null {
+/** Returns the caveat for a status that is shown without its advice, or null. */
+export function describeLevelCaveat(evaluation: HearthEvaluation): string | null {
+  const { level, overdueCasts, unknownReason, checks } = evaluation;
+  if (unknownReason === 'stale') return describeHearth(evaluation);
+  if (checks.isRateTypical && overdueCasts.length === 0)
+    return 'The level uses a typical production rate, so it may be higher.';
   if (!level || overdueCasts.length === 0) return null;
   const numbers = overdueCasts.map(({ cast }) => cast.tapholeNo).join(', ');
   const subject = overdueCasts.length === 1 ? `Taphole ${numbers} is` : `Tapholes ${numbers} are`;

@@ -1,19 +1,21 @@
-import { MS_PER_HOUR } from '@/lib/core/constants';
+import { KG_PER_TONNE, MS_PER_HOUR } from '@/lib/core/constants';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import type { SqlConnection } from '@/lib/storage/database';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import { listCastsSince, type Cast } from '@/lib/storage/tables/operations/casts';
+import { listHearthEntries, type HearthEntry } from '@/lib/storage/tables/operations/hearthEntries';
 import { listProductionRates, type ProductionRate } from '@/lib/storage/tables/operations/productionRates';
 import { readShiftSettings, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
-import { readShiftState, type ShiftState } from '@/lib/storage/tables/operations/shiftStates';
 
 /** The balance needs a dry cast within this window, which also bounds what is read from storage. */
 export const BALANCE_WINDOW_MS = 36 * MS_PER_HOUR;
 
+export type Liquid = 'iron' | 'slag';
+
 /** The stored records that the hearth balance reads. Lists are oldest first. */
 export interface HearthLog {
   settings: ShiftSettings;
-  state: ShiftState;
+  entries: HearthEntry[];
   rates: ProductionRate[];
   casts: Cast[];
 }
@@ -28,74 +30,76 @@ export async function readHearthLog(
   const from = toIsoString(atMs - BALANCE_WINDOW_MS);
   return {
     settings: await readShiftSettings(connection, furnaceId),
-    state: await readShiftState(connection, furnaceId),
+    entries: await listHearthEntries(connection, furnaceId, from, until),
     rates: await listProductionRates(connection, furnaceId, from),
     casts: await listCastsSince(connection, furnaceId, from, until),
   };
 }
 
-export function listLoggedDryTimes(casts: readonly Cast[]): number[] {
-  return casts.flatMap(({ isDry, closedAt }) => (isDry && closedAt ? floorToMinute(closedAt) : []));
+export function listDryEntries({ entries }: HearthLog): HearthEntry[] {
+  return entries.filter(({ kind }) => kind === 'dry');
 }
 
 /** Returns the end of every dry cast, logged or typed. */
-export function listDryTimes({ casts, state }: HearthLog): number[] {
-  return [...listLoggedDryTimes(casts), ...(state.lastCastEnd ? [floorToMinute(state.lastCastEnd.at)] : [])];
+export function listDryTimes(log: HearthLog): number[] {
+  return [
+    ...log.casts.flatMap(({ isDry, closedAt }) => (isDry && closedAt ? floorToMinute(closedAt) : [])),
+    ...listDryEntries(log).map(({ at }) => floorToMinute(at)),
+  ];
 }
 
-export function getLastDryTime(log: HearthLog): number | null {
-  const dryTimesMs = listDryTimes(log);
+export function getLastDryTime(log: HearthLog, untilMs = Infinity): number | null {
+  const dryTimesMs = listDryTimes(log).filter((timeMs) => timeMs <= untilMs);
   return dryTimesMs.length > 0 ? Math.max(...dryTimesMs) : null;
 }
 
-export type TappedKey = 'ironTapped' | 'slagTapped';
-
-/** Returns a typed tapped mass, unless it was counted from a cast other than the last dry one. */
-export function getTappedEntry(log: HearthLog, key: TappedKey): ShiftState[TappedKey] {
-  const entry = log.state[key];
-  const sinceMs = entry?.since ? Date.parse(entry.since) : null;
-  return entry && sinceMs === getLastDryTime(log) ? entry : null;
+/**
+ * Returns a text that changes when a cast between the preceding dry cast and `at` is added, corrected or
+ * deleted. It is stored in `HearthEntry.castKey`, so its form is part of the stored format.
+ */
+export function getCastKey(log: HearthLog, liquid: Liquid, at: string): string {
+  const dryMs = getLastDryTime(log, Date.parse(at)) ?? -Infinity;
+  return log.casts
+    .filter(({ openedAt, closedAt }) => openedAt <= at && (!closedAt || Date.parse(closedAt) > dryMs))
+    .map((cast) => {
+      const massT = cast[`${liquid}T`];
+      const closedAt = cast.closedAt && cast.closedAt <= at ? cast.closedAt : '';
+      return `${cast.openedAt}/${closedAt}/${massT === null ? '' : Math.round(massT * KG_PER_TONNE)}`;
+    })
+    .sort()
+    .join(';');
 }
 
-/** Returns the times at which the user recorded something, in ascending order. */
-export function listEntryTimes({ casts, rates, state }: HearthLog): number[] {
+/** Returns whether the casts that the tapped mass `entry` replaced were corrected after it was typed. */
+export function isTappedEntrySuperseded(log: HearthLog, entry: HearthEntry): boolean {
+  return (
+    (entry.kind === 'iron' || entry.kind === 'slag') &&
+    entry.castKey !== getCastKey(log, entry.kind, entry.at)
+  );
+}
+
+/** Returns the latest typed mass of `liquid` since the last dry cast, unless the cast log has superseded it. */
+export function getTappedEntry(log: HearthLog, liquid: Liquid): HearthEntry | null {
+  const lastDryMs = getLastDryTime(log) ?? -Infinity;
+  const entry = log.entries.filter(({ kind, at }) => kind === liquid && Date.parse(at) >= lastDryMs).at(-1);
+  return entry && !isTappedEntrySuperseded(log, entry) ? entry : null;
+}
+
+function isPauseEntry({ kind }: HearthEntry): boolean {
+  return kind === 'stopped' || kind === 'unfollowed';
+}
+
+/** Returns the times at which the user recorded something about the liquids, in ascending order. */
+export function listEntryTimes({ casts, rates, entries }: HearthLog): number[] {
   return [
     ...casts.flatMap((cast) => [cast.openedAt, cast.slagStartedAt, cast.confirmedAt, cast.closedAt]),
-    ...[...rates, state.lastCastEnd, state.ironTapped, state.slagTapped].map((entry) => entry?.enteredAt),
+    ...[...rates, ...entries.filter((entry) => !isPauseEntry(entry))].map((entry) => entry.enteredAt),
   ]
     .flatMap((timestamp) => (timestamp ? floorToMinute(timestamp) : []))
     .sort((first, second) => first - second);
 }
 
-/** Returns `log` without the events after `untilMs`. */
-export function truncateHearthLog({ settings, state, rates, casts }: HearthLog, untilMs: number): HearthLog {
-  const isIncluded = (timestamp: string | null): boolean =>
-    timestamp !== null && floorToMinute(timestamp) <= untilMs;
-  const truncateEntry = <Entry extends { enteredAt: string }>(entry: Entry | null): Entry | null =>
-    entry && isIncluded(entry.enteredAt) ? entry : null;
-  const truncateCast = (cast: Cast): Cast => ({
-    ...cast,
-    slagStartedAt: isIncluded(cast.slagStartedAt) ? cast.slagStartedAt : null,
-    // A later closing or confirmation shows that the cast was still running at `untilMs`.
-    confirmedAt: [cast.closedAt, cast.confirmedAt].some((timestamp) => timestamp && !isIncluded(timestamp))
-      ? toIsoString(untilMs)
-      : cast.confirmedAt,
-    closedAt: null,
-    isDry: false,
-    ironT: null,
-    slagT: null,
-  });
-  return {
-    settings,
-    state: {
-      ...state,
-      lastCastEnd: truncateEntry(state.lastCastEnd),
-      ironTapped: truncateEntry(state.ironTapped),
-      slagTapped: truncateEntry(state.slagTapped),
-    },
-    rates: rates.filter((rate) => isIncluded(rate.enteredAt)),
-    casts: casts
-      .filter((cast) => isIncluded(cast.openedAt))
-      .map((cast) => (isIncluded(cast.closedAt) ? cast : truncateCast(cast))),
-  };
+/** Returns the entry that marks the furnace as stopped or not followed, if it is later than `lastEntryMs`. */
+export function findPauseEntry({ entries }: HearthLog, lastEntryMs: number): HearthEntry | null {
+  return entries.filter((entry) => isPauseEntry(entry) && Date.parse(entry.at) >= lastEntryMs).at(-1) ?? null;
 }

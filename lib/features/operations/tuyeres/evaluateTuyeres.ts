@@ -8,7 +8,7 @@ import {
   type TuyereObservation,
 } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
-import type { TuyereLog } from '@/lib/storage/tables/operations/tuyereLogs';
+import type { TuyereLog } from '@/lib/storage/tables/operations/tuyereRounds';
 
 const STALE_AFTER_MS = 4 * MS_PER_HOUR;
 /** In descending order of urgency. */

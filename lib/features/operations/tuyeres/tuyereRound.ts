@@ -1,39 +1,45 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
+import { buildRecord } from '@/lib/core/records';
 import { findFutureTimeError, floorToMinute, formatRelativeTime, toIsoString } from '@/lib/display/clockTime';
 import { formatCount } from '@/lib/display/formatNumber';
-import type { TuyereObservation } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { createId } from '@/lib/storage/createId';
-import type { TuyereLog } from '@/lib/storage/tables/operations/tuyereLogs';
+import type { TuyereLog, TuyereRound } from '@/lib/storage/tables/operations/tuyereRounds';
 import type { TuyereState } from './evaluateTuyeres';
 
-/** A round does not overwrite these: each has to be cleared on its own tuyere. */
-const PERSISTENT_OBSERVATIONS: readonly (TuyereObservation | null)[] = ['leaking', 'flooded', 'plugged'];
-
+/** Returns the tuyeres that a bright round covers. A fault or a plug has to be cleared on its own tuyere. */
 export function listRoundTuyeres(tuyeres: readonly TuyereState[]): TuyereState[] {
-  return tuyeres.filter(({ observation }) => !PERSISTENT_OBSERVATIONS.includes(observation));
+  return tuyeres.filter(({ observation }) => observation === null || observation === 'bright');
 }
 
-/** Returns the unsaved logs of an "All bright" round. */
-export function createBrightRound(furnaceId: string, tuyeres: readonly TuyereState[]): TuyereLog[] {
-  const at = new Date().toISOString();
-  return listRoundTuyeres(tuyeres).map(({ tuyereNo }) => ({
+/** Returns an unsaved "All bright" round. */
+export function createBrightRound(furnaceId: string, tuyeres: readonly TuyereState[]): TuyereRound {
+  const keys = listRoundTuyeres(tuyeres).map(({ tuyereNo }) => String(tuyereNo));
+  return {
     id: createId(),
     furnaceId,
-    tuyereNo,
-    observation: 'bright',
-    note: '',
-    at,
-  }));
+    at: new Date().toISOString(),
+    observations: buildRecord(keys, () => 'bright' as const),
+    notes: {},
+    supersededBy: {},
+  };
 }
 
 /** A picked minute is stored as its last instant, so that the observation supersedes a round in that minute. */
-export function createTuyereLog(
-  fields: Omit<TuyereLog, 'id' | 'at'>,
+export function createSingleRound(
+  furnaceId: string,
+  { tuyereNo, observation, note }: Omit<TuyereLog, 'roundId' | 'at'>,
   pickedMinuteMs: number | null,
-): TuyereLog {
+): TuyereRound {
   const atMs =
     pickedMinuteMs === null ? Date.now() : Math.min(Date.now(), pickedMinuteMs + MS_PER_MINUTE - 1);
-  return { ...fields, id: createId(), at: toIsoString(atMs) };
+  return {
+    id: createId(),
+    furnaceId,
+    at: toIsoString(atMs),
+    observations: { [tuyereNo]: observation },
+    notes: { [tuyereNo]: note },
+    supersededBy: {},
+  };
 }
 
 export function findTuyereNumberError(tuyereNo: number | null, tuyereCount: number): string | null {
@@ -45,7 +51,7 @@ export function findTuyereNumberError(tuyereNo: number | null, tuyereCount: numb
 
 /**
  * Rejects a time before `latestLog`, because the plan view would not show the new observation.
- * A `latestLog` after `nowMs` is no obstacle: `addTuyereLogs` supersedes it.
+ * A `latestLog` after `nowMs` is no obstacle: `addTuyereRound` supersedes it.
  */
 export function findObservationTimeError(
   atMs: number,

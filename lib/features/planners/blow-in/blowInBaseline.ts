@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { Figure } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { BLOW_IN_INPUT_KEYS, type BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
@@ -14,6 +15,8 @@ import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Baseline, BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import { buildBlowInTimeline } from './blowInTimeline';
+
+export type ActualBlast = readonly (number | null)[];
 
 const SPARE_LOG_HOUR_COUNT = 3;
 
@@ -79,21 +82,30 @@ export function isEditedSinceLightUp(
   );
 }
 
-export function forecastFromBaseline(
-  baseline: Baseline,
-  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
-): BlowInForecast {
+export function forecastFromBaseline(baseline: Baseline, actualBlastNm3min: ActualBlast): BlowInForecast {
   const blastNm3min = baseline.timeline.map((entry) => entry.blastNm3min);
   return forecastBlowIn({ ...baseline.predictions, blastNm3min }, actualBlastNm3min);
 }
 
 /** Returns `plan` with `blastNm3min` logged for `hour`. Null removes the entry. */
 export function logActualBlast(plan: BlowInPlan, hour: number, blastNm3min: number | null): BlowInPlan {
-  const length = Math.max(plan.actualBlastNm3min.length, hour + 1);
-  const actualBlastNm3min = Array.from({ length }, (_, index) =>
-    index === hour ? blastNm3min : (plan.actualBlastNm3min[index] ?? null),
-  );
-  return { ...plan, actualBlastNm3min };
+  return { ...plan, actualBlastByHour: { ...plan.actualBlastByHour, [hour]: blastNm3min } };
+}
+
+/** Returns the logged blast by hour since light-up, up to the last entry. Null is an hour without one. */
+export function listActualBlast({ actualBlastByHour }: BlowInPlan): ActualBlast {
+  const hours = Object.keys(actualBlastByHour)
+    .filter((hour) => actualBlastByHour[hour] !== null)
+    .map(Number);
+  return Array.from({ length: Math.max(-1, ...hours) + 1 }, (_, hour) => actualBlastByHour[hour] ?? null);
+}
+
+export function clearLightUp(plan: BlowInPlan): BlowInPlan {
+  return {
+    ...plan,
+    baseline: null,
+    actualBlastByHour: buildRecord(getKeys(plan.actualBlastByHour), () => null),
+  };
 }
 
 /** Returns the stored and the forecast time of the first slag, and then of the first cast. */
@@ -115,19 +127,12 @@ export function listForecastFigures(
   ];
 }
 
-export function listPinnedForecast(
-  baseline: Baseline,
-  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
-): Figure[] {
+export function listPinnedForecast(baseline: Baseline, actualBlastNm3min: ActualBlast): Figure[] {
   return listForecastFigures(baseline, forecastFromBaseline(baseline, actualBlastNm3min)).slice(-2);
 }
 
 /** Returns the hours to offer for entry: the elapsed ones within the plan, and a few after the last entry. */
-export function countLogHours(
-  baseline: Baseline,
-  actualBlastNm3min: BlowInPlan['actualBlastNm3min'],
-  nowMs: number,
-): number {
+export function countLogHours(baseline: Baseline, actualBlastNm3min: ActualBlast, nowMs: number): number {
   const elapsedHourCount = Math.ceil((nowMs - Date.parse(baseline.lightUpAt)) / MS_PER_HOUR);
   return Math.max(
     Math.min(elapsedHourCount, baseline.timeline.length),

@@ -1,6 +1,7 @@
 import type { MethodNote } from '@/lib/display/methodNote';
 import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
 import { FILLING_METHOD_NOTE } from '@/lib/features/planners/common/describeFilling';
+import type { CheckId } from '@/lib/features/planners/common/standardChecks';
 
 export const START_TYPES: Record<BlowInPurpose, { title: string; description: string }> = {
   new: {
@@ -11,46 +12,41 @@ export const START_TYPES: Record<BlowInPurpose, { title: string; description: st
   longStop: { title: 'After a long stop', description: 'Full of stop burden after 1 to 10 days off blast' },
 };
 
-const PREPARATION_CHECKS: Record<BlowInPurpose, string[]> = {
+const PREPARATION_CHECKS: Record<BlowInPurpose, CheckId[]> = {
   new: [
-    'Lining and stoves dried out to the supplier’s curve',
-    'Pressure test of furnace, stoves and gas system passed',
-    'Charging system proved and scales calibrated',
-    'Everyone out of the furnace, manholes closed and permits returned',
-    'Filling checked against the charge sheet and the stock rods',
-    'Plugged tuyeres evenly spaced',
+    'liningStovesDried',
+    'pressureTestFurnace',
+    'chargingSystemProved',
+    'everyoneFurnaceManholes',
+    'fillingCheckedAgainst',
+    'pluggedTuyeresEvenly',
   ],
   banked: [
-    'Pressure test of furnace, stoves and gas system passed',
-    'Any new lining dried out; no water in the hearth',
-    'Seals removed; stock level measured and topped up with coke',
-    'Passage lanced from the taphole to the tuyeres above it',
-    'Tuyeres above the taphole open, and the others firmly plugged',
+    'pressureTestFurnace',
+    'newLiningDried',
+    'sealsRemovedStock',
+    'passageLancedTaphole',
+    'tuyeresTapholeOpen',
   ],
-  longStop: [
-    'Opened joints tested for tightness and permits returned',
-    'No water in the hearth; any leaking element changed or isolated',
-    'Passage proved from the taphole to the tuyeres above it',
-    'Tuyeres above the taphole open, and the others firmly plugged',
-  ],
+  longStop: ['openedJointsTested', 'waterHearthLeaking', 'passageProvedTaphole', 'tuyeresTapholeOpen'],
 };
 
-const COMMON_CHECKS = [
-  'Coolers and tuyeres leak-tested, with full water flow',
-  'Emergency water and power proved',
-  'Gas system purged with steam or nitrogen and isolated from the network',
-  'Bleeders open and proved',
-  'Top gas O₂ and H₂ analysers calibrated',
-  'CO detectors and breathing apparatus in place; top and tuyere platform cleared',
-  'Blower tested and stoves hot',
-  'Drill, clay gun and oxygen lances ready',
-  'Runners dry, with the skimmer bypassed for the first casts',
-  'Ladles and pits dry and in position',
-  'Granulation locked out for the first slag',
-  'Gas network, steel plant and fire service informed',
+const COMMON_CHECKS: CheckId[] = [
+  'coolersTuyeresLeak',
+  'emergencyWaterPower',
+  'gasSystemPurged',
+  'bleedersOpenProved',
+  'topGasOxygen',
+  'coDetectorsBreathing',
+  'blowerTestedStoves',
+  'drillClayGun',
+  'runnersDrySkimmer',
+  'ladlesPitsDry',
+  'granulationLockedFirst',
+  'gasNetworkSteel',
 ];
 
-export function listBlowInChecks(purpose: BlowInPurpose): string[] {
+export function listBlowInChecks(purpose: BlowInPurpose): CheckId[] {
   return [...PREPARATION_CHECKS[purpose], ...COMMON_CHECKS];
 }
 

@@ -129,7 +129,7 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
       timeH: hour,
       conditions: `${appendUnit(tempText, '°C')} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
       reportCells: { 'Blast, °C': tempText, 'Open tuyeres': String(openTuyereCount.value) },
-      setPoints: { blastNm3min, blastTemperatureC, openTuyereCount },
+      setPoints: { blastNm3min, blastTempC: blastTemperatureC, openTuyereCount },
     };
   });
 }

@@ -23,6 +23,7 @@ import {
   forecastFromBaseline,
   getLightUpTime,
   isEditedSinceLightUp,
+  listActualBlast,
   listForecastFigures,
 } from './blowInBaseline';
 import { evaluateLayerCharging } from './blowInCharging';
@@ -34,7 +35,8 @@ import { buildBlowInTimeline, listHoldPoints } from './blowInTimeline';
 import { listBlowInInputKeys, type BlowInEvaluation } from './evaluateBlowInPlan';
 
 function listLogSections(plan: BlowInPlan, { values }: BlowInEvaluation): ReportSection[] {
-  const { baseline, actualBlastNm3min } = plan;
+  const { baseline } = plan;
+  const actualBlastNm3min = listActualBlast(plan);
   if (!baseline) return [];
   const forecast = forecastFromBaseline(baseline, actualBlastNm3min);
   const isEdited = isEditedSinceLightUp(baseline, plan, values);

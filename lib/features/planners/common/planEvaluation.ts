@@ -1,6 +1,6 @@
 import { createFailure, type Result } from '@/lib/core/result';
 import type { Figure } from '@/lib/display/figures';
-import type { ChecklistItem } from '@/lib/storage/tables/planners/plans';
+import type { ChecklistItem } from './planState';
 import type { PlanFailure, StepFindings } from './planSteps';
 
 /** What the wizard, the lists and the report need of a plan of either kind. */

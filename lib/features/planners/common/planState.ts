@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { StatusLabel } from '@/lib/display/figures';
 import { isSameOverrideKey, type OverrideKey } from '@/lib/engine/planners/common/overrides';
-import type { BlowDownPlan, BlowInPlan, ChecklistItem, Plan } from '@/lib/storage/tables/planners/plans';
+import type { BlowDownPlan, BlowInPlan, Plan } from '@/lib/storage/tables/planners/plans';
 import { areStepsValid, PLAN_STEPS, type StepFindings, type StepId } from './planSteps';
+import { STANDARD_CHECKS, type CheckId } from './standardChecks';
 
 const MAX_ITEM_LENGTH = 200;
 
@@ -40,24 +41,46 @@ export function setOverride<Item extends Plan>(plan: Item, key: OverrideKey, val
   return { ...reopenPlan(plan), overrides: value === null ? others : [...others, { ...key, value }] };
 }
 
-/** Returns `standardTexts` with their ticks, followed by the user's own items. */
-export function listChecklistItems(plan: Plan, standardTexts: readonly string[]): ChecklistItem[] {
-  const doneTexts = new Set(plan.checklist.filter((item) => item.done).map((item) => item.text));
-  const customItems = plan.checklist.filter((item) => item.isCustom);
-  const standardItems = standardTexts
-    .filter((text) => !customItems.some((item) => item.text === text))
-    .map((text) => ({ text, done: doneTexts.has(text), isCustom: false }));
+export interface ChecklistItem {
+  id: string;
+  text: string;
+  done: boolean;
+  isCustom: boolean;
+}
+
+/** Returns the standard checks `checkIds` with their ticks, followed by the user's own. */
+export function listChecklistItems(
+  { ticks, customChecks }: Plan,
+  checkIds: readonly CheckId[],
+): ChecklistItem[] {
+  const customItems = Object.entries(customChecks)
+    .flatMap(([id, check]) => (check ? { id, ...check } : []))
+    .sort((first, second) => first.position - second.position)
+    .map(({ id, text }) => ({ id, text, done: ticks[id] ?? false, isCustom: true }));
+  const standardItems = checkIds
+    .map((id) => ({ id, text: STANDARD_CHECKS[id], done: ticks[id] ?? false, isCustom: false }))
+    .filter(({ text }) => !customItems.some((item) => item.text === text));
   return [...standardItems, ...customItems];
 }
 
-/** Stores `checklist`. The plan is done when every item is ticked and every step is valid. */
-export function setChecklist<Item extends Plan>(
+export type ChecklistChange = Partial<Pick<Plan, 'ticks' | 'customChecks'>>;
+
+/** Merges `change` into the checklist. The plan is done when every item is ticked and every step is valid. */
+export function changeChecklist<Item extends Plan>(
   plan: Item,
-  checklist: ChecklistItem[],
-  findings: StepFindings,
+  change: ChecklistChange,
+  { checklist, findings }: { checklist: readonly ChecklistItem[]; findings: StepFindings },
 ): Item {
-  const isDone = areStepsValid(findings) && checklist.every((item) => item.done);
-  return { ...plan, checklist, state: isDone ? 'done' : 'ready' };
+  const edited = {
+    ...plan,
+    ticks: { ...plan.ticks, ...change.ticks },
+    customChecks: { ...plan.customChecks, ...change.customChecks },
+  };
+  const standardIds = checklist.filter((item) => !item.isCustom).map((item) => item.id);
+  const isTicked = [...standardIds, ...listChecklistItems(edited, []).map((item) => item.id)].every(
+    (id) => edited.ticks[id],
+  );
+  return { ...edited, state: isTicked && areStepsValid(findings) ? 'done' : 'ready' };
 }
 
 /** Returns the rule for the text of an item that is added to `checklist`. */

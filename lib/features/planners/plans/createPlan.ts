@@ -11,7 +11,7 @@ export type PlanScope =
 /** Returns an unsaved draft with empty inputs. */
 export function createPlan(furnaceId: string, scope: PlanScope, name?: string): Plan {
   const createdAt = new Date().toISOString();
-  const plan = planSchema.parse({
+  const storedPlan = planSchema.parse({
     ...scope,
     id: createId(),
     furnaceId,
@@ -19,6 +19,7 @@ export function createPlan(furnaceId: string, scope: PlanScope, name?: string): 
     createdAt,
     updatedAt: createdAt,
   });
+  const plan = storedPlan.kind === 'blowIn' ? storedPlan : { ...storedPlan, gasReadings: [] };
   return { ...plan, name: name ?? getDefaultPlanName(plan) };
 }
 
@@ -30,11 +31,11 @@ export function duplicatePlan(source: Plan): Plan {
     name: createCopyName(source.name),
     step: 1,
     state: 'draft' as const,
-    checklist: source.checklist.filter((item) => item.isCustom).map((item) => ({ ...item, done: false })),
+    ticks: {},
     createdAt,
     updatedAt: createdAt,
   };
   return source.kind === 'blowIn'
-    ? { ...source, ...draftFields, baseline: null, actualBlastNm3min: [] }
+    ? { ...source, ...draftFields, baseline: null, actualBlastByHour: {} }
     : { ...source, ...draftFields, gasReadings: [], lostSystems: [] };
 }

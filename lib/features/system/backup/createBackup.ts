@@ -43,7 +43,9 @@ export async function uploadBackup(
   if (!meta || !recoveryCode) return 'missingCode';
 
   const createdAt = new Date();
-  const content = await encodeSnapshot(await database.read(readSnapshot));
+  const content = await encodeSnapshot(
+    await database.read((connection) => readSnapshot(connection, context.tables)),
+  );
   const contentHash = await hashContent(content);
   const isUpToDate = contentHash === meta.contentHash && meta.pendingRevisionId === null;
   if (isUpToDate && !options.isManual) return null;
@@ -92,7 +94,9 @@ export async function deleteOnlineBackup(
 /** Returns the content of a backup file, which has the same format as an upload. */
 export async function createBackupFile(context: BackupContext): Promise<Uint8Array> {
   const { encryptionKey } = deriveBackupKeys(await ensureRecoveryCode(context));
-  const content = await encodeSnapshot(await context.database.read(readSnapshot));
+  const content = await encodeSnapshot(
+    await context.database.read((connection) => readSnapshot(connection, context.tables)),
+  );
   const archive = await encryptArchive(encryptionKey, { content, createdAt: new Date() });
   if (archive.length > MAX_BACKUP_FILE_BYTES) throw new BackupError('tooLarge');
   return archive;

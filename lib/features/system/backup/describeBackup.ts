@@ -1,9 +1,8 @@
 import { ApiError } from '@/lib/api/ApiClient';
 import { MAX_BACKUP_BYTES } from '@/lib/api/schemas';
 import { BackupError, type BackupErrorCode } from '@/lib/backup/BackupError';
-import type { IncludedTableName } from '@/lib/backup/snapshotTables';
-import { sumBy } from '@/lib/core/arithmetic';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { describeStorageError } from '@/lib/storage/describeStorageError';
 import type { RequestFailure } from '@/lib/storage/tables/system/requestQueue';
 import { MAX_BACKUP_FILE_BYTES } from './createBackup';
 import type { ContentSummary } from './summarizeContents';
@@ -17,7 +16,7 @@ export function formatByteSize(sizeBytes: number): string {
 
 export const BACKUP_FAILURE_ADVICE: Partial<Record<RequestFailure, string>> = {
   unreachable: 'Your work is safe on this phone. The backup goes out by itself when the connection is back.',
-  localError: 'The backup could not be prepared. Free some storage on this phone.',
+  localError: 'The backup could not be prepared. The error log in More, About has the cause.',
   serverFull:
     'Our server has no room for this backup now. Earlier backups are safe. Export a backup file meanwhile.',
   refused: 'The server did not accept this backup. Update the app and try again.',
@@ -41,21 +40,8 @@ const BACKUP_ERROR_TEXTS: Record<BackupErrorCode, string> = {
 export function describeBackupError(error: Error): string {
   if (error instanceof BackupError) return BACKUP_ERROR_TEXTS[error.code];
   if (error instanceof ApiError) return 'The server cannot be reached. Check your connection and try again.';
-  return 'This phone could not read or write the data. Free some storage and try again.';
+  return `This phone could not read or write the data. ${describeStorageError(error)}`;
 }
-
-const TABLE_NAMES_BY_LABEL: Record<string, IncludedTableName[]> = {
-  Furnaces: ['furnaces'],
-  Recipes: ['recipes'],
-  'Log entries': ['hearth_readings', 'casts', 'tuyere_logs', 'taphole_logs', 'shift_notes'],
-  Incidents: ['incidents'],
-  'Edited action plans': ['action_plan_edits'],
-  'Operating periods': ['operating_periods'],
-  Plans: ['plans'],
-  'Plant and carbon cases': ['plant_cases', 'carbon_cases'],
-  'Projects and repairs': ['projects', 'repair_plans'],
-  Lessons: ['lesson_progress'],
-};
 
 interface ContentComparison {
   label: string;
@@ -65,13 +51,7 @@ interface ContentComparison {
 
 /** Returns the record counts of each kind of work that `backup` or `local` holds. */
 export function compareContents(backup: ContentSummary, local: ContentSummary): ContentComparison[] {
-  const countRecords = ({ rowCounts }: ContentSummary, tableNames: IncludedTableName[]): number =>
-    sumBy(tableNames, (tableName) => rowCounts[tableName]);
-  return Object.entries(TABLE_NAMES_BY_LABEL)
-    .map(([label, tableNames]) => ({
-      label,
-      backupCount: countRecords(backup, tableNames),
-      localCount: countRecords(local, tableNames),
-    }))
+  return Object.entries(backup.recordCounts)
+    .map(([label, backupCount]) => ({ label, backupCount, localCount: local.recordCounts[label] }))
     .filter(({ backupCount, localCount }) => backupCount + localCount > 0);
 }

@@ -2,7 +2,7 @@ import type { Revision } from '@/lib/api/schemas';
 import { BackupError } from '@/lib/backup/BackupError';
 import { checkArchiveHeader, decryptArchive } from '@/lib/backup/encryption';
 import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
-import { insertBatches, readSnapshot, replaceTables, type Snapshot } from '@/lib/backup/snapshot';
+import { insertSnapshot, readSnapshot, replaceTables, type Snapshot } from '@/lib/backup/snapshot';
 import { decodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
 import type { PickedFile } from '@/lib/services/deviceServices';
 import { migrateDatabase, prepareDatabase } from '@/lib/storage/migrateDatabase';
@@ -38,19 +38,19 @@ export interface PreparedRestore extends ValidatedContent {
 
 /** Loads `content` into an in-memory database of its own format version, and runs the migrations on that. */
 async function validateContent(
-  { openConnection }: BackupContext,
+  { openConnection, tables }: BackupContext,
   content: Uint8Array,
 ): Promise<ValidatedContent> {
   const connection = await openConnection(':memory:');
   try {
-    const { formatVersion, batches } = await decodeSnapshot(content);
-    const stagingDatabase = await prepareDatabase(connection, formatVersion);
-    await stagingDatabase.write(() => insertBatches(connection, batches));
+    const snapshot = await decodeSnapshot(content);
+    const stagingDatabase = await prepareDatabase(connection, snapshot.formatVersion);
+    await stagingDatabase.write(() => insertSnapshot(connection, snapshot));
     await migrateDatabase(stagingDatabase);
     return {
-      snapshot: await readSnapshot(connection),
-      summary: await summarizeContents(connection),
-      unreadableCount: await countUnreadableRecords(connection),
+      snapshot: await readSnapshot(connection, tables),
+      summary: await summarizeContents(connection, tables),
+      unreadableCount: await countUnreadableRecords(connection, tables),
     };
   } catch (cause) {
     throw cause instanceof BackupError ? cause : new BackupError('invalidContent', { cause });
@@ -88,12 +88,12 @@ export async function prepareRestore(
 
 /** Replaces the local data in one transaction. After an online restore, this phone continues that backup. */
 export async function applyRestore(
-  { database, secrets }: BackupContext,
+  { database, tables, secrets }: BackupContext,
   prepared: PreparedRestore,
 ): Promise<void> {
   const { snapshot, contentHash, source } = prepared;
   await database.write(async (connection) => {
-    await replaceTables(connection, snapshot);
+    await replaceTables(connection, tables, snapshot);
     await enqueueUnsentSuggestions(connection);
     if (source.kind === 'file') return;
     const [newestRevision] = source.revisions;

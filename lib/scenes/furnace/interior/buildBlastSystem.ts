@@ -8,7 +8,7 @@ import type { SectionShape } from '@/lib/scenes/furnace/charging/sectionLayers';
 import { getOuterRadius, type VesselLayout } from '@/lib/scenes/furnace/charging/vesselLayout';
 import { createColorRamp, createEllipse, createRibbon } from '@/lib/scenes/grids';
 import { mergeIndexedGeometries } from '@/lib/scenes/mergeGeometries';
-import { mergeSolids, type InstancedSolid } from '@/lib/scenes/mergeSolids';
+import { mergeSolids, paintGeometry, type InstancedSolid } from '@/lib/scenes/mergeSolids';
 import { SCENE_COLORS } from '@/lib/scenes/sceneColors';
 import { createPipe, createRod } from '@/lib/scenes/solids';
 
@@ -57,11 +57,14 @@ export function listTuyereAzimuths(tuyereCount: number): number[] {
 export function buildBustlePipe(layout: VesselLayout): BufferGeometry {
   const { bustle, bustleRadiusM } = getBlastLayout(layout);
   const orientation = new Euler(-Math.PI / 2, convertToRadians(SOLID_ARC.startDeg - 90), 0, 'YXZ');
-  const createGeometry = (): BufferGeometry =>
-    new TorusGeometry(bustle.x, bustleRadiusM, 12, 36, convertToRadians(SOLID_ARC.lengthDeg)).applyMatrix4(
-      new Matrix4().makeRotationFromEuler(orientation).setPosition(0, bustle.y, 0),
-    );
-  return mergeSolids([{ color: 'inputBorder', thickness: 2 * bustleRadiusM, createGeometry }]);
+  const pipe = new TorusGeometry(
+    bustle.x,
+    bustleRadiusM,
+    12,
+    36,
+    convertToRadians(SOLID_ARC.lengthDeg),
+  ).applyMatrix4(new Matrix4().makeRotationFromEuler(orientation).setPosition(0, bustle.y, 0));
+  return paintGeometry(pipe, 'inputBorder');
 }
 
 export function buildTuyereStocks(layout: VesselLayout): InstancedSolid {

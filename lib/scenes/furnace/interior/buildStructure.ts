@@ -20,7 +20,6 @@ import {
   createLathe,
   createRod,
   createSphere,
-  transformSolid,
   type OutlinePoint,
   type Solid,
 } from '@/lib/scenes/solids';
@@ -42,10 +41,10 @@ function buildHoppers(layout: VesselLayout): Solid[] {
   const { throatRadiusM, neckY } = layout;
   if (layout.top.topType === 'bell') return [buildTopPart(layout, BELL_HOPPER_OUTLINE, 'brightSteel')];
   return [-0.45 * throatRadiusM, 0.45 * throatRadiusM].flatMap((x) => [
-    transformSolid(
-      buildTopPart(layout, HOPPER_OUTLINE, 'brightSteel'),
-      new Matrix4().makeTranslation(x, 0, 0),
-    ),
+    {
+      ...buildTopPart(layout, HOPPER_OUTLINE, 'brightSteel'),
+      matrix: new Matrix4().makeTranslation(x, 0, 0),
+    },
     createRod(
       'darkSteel',
       [0, neckY + 0.22 * throatRadiusM, 0],
@@ -151,7 +150,7 @@ function buildTapholes(layout: VesselLayout): Solid[] {
   const rotations = Array.from({ length: tapholeCount }, (_, index) =>
     new Matrix4().makeRotationY(convertToRadians(FACE_AZIMUTHS_DEG.left - index * spacingDeg)),
   );
-  return rotations.flatMap((rotation) => runner.map((solid) => transformSolid(solid, rotation)));
+  return rotations.flatMap((matrix) => runner.map((solid) => ({ ...solid, matrix })));
 }
 
 /** Returns the iron that runs from the first taphole. */

@@ -1,7 +1,7 @@
 import { Matrix4, Vector3 } from 'three';
 import type { SiteLayout, SitePlot } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import type { InstancedSolid } from '@/lib/scenes/mergeSolids';
-import { createCone } from '@/lib/scenes/solids';
+import { createCone, measureThickness } from '@/lib/scenes/solids';
 import { buildPartGeometry } from './buildPartGeometry';
 import { buildPlotOutline, buildSiteGround, listTrees } from './buildSiteGround';
 import { placeModels } from './placeModels';
@@ -20,7 +20,7 @@ export function buildPlotGeometry(layout: SiteLayout, plot: SitePlot): Instanced
   const [{ segmentCount, minThickness }] = DETAIL_LEVELS.filter(
     (level) => centers.length <= level.maxModelCount,
   );
-  const parts = model.parts.filter((part) => part.thickness >= minThickness);
+  const parts = model.parts.filter((part) => measureThickness(part) >= minThickness);
   const matrices = centers.map((center) =>
     new Matrix4()
       .makeRotationY(isRotated ? Math.PI / 2 : 0)

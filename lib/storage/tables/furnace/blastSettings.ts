@@ -48,12 +48,22 @@ export type CalibrationKey = (typeof CALIBRATION_KEYS)[number];
 
 export const measuredPeriodSchema = createInputsSchema(CALIBRATION_KEYS);
 
-/** A historical record: later edits to the burden or the blast do not change it. */
+/** A historical record, whose required keys are frozen at those of format 1. A later input is optional here. */
 const baselineSchema = z.object({
   createdAt: timestampSchema,
-  parameters: createNumbersSchema(MODEL_PARAMETER_KEYS),
+  parameters: createNumbersSchema(['shaftEfficiencyPct', 'lowerHeatLossMjPerThm', 'upperHeatLossMjPerThm']),
   operation: createNumbersSchema([
-    ...CALIBRATION_KEYS,
+    'outputTpd',
+    'blastTemperatureC',
+    'blastHumidityGPerNm3',
+    'oxygenEnrichmentPct',
+    'hotMetalTemperatureC',
+    'coalKgPerThm',
+    'hotMetalSiPct',
+    'cokeKgPerThm',
+    'coUtilizationPct',
+    'airNm3min',
+    'topGasTemperatureC',
     'fuelKgPerThm',
     'slagKgPerThm',
     'fluxKgPerThm',
@@ -89,6 +99,8 @@ export const BLAST_SETTINGS_TABLE: Table<BlastSettings> = {
   name: 'blast_settings',
   schema: blastSettingsSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  isDuplicated: true,
+  isShared: true,
 };
 
 export function createBlastSettings(furnaceId: string): BlastSettings {

@@ -10,6 +10,7 @@ import {
   saveRecords,
   type Table,
 } from '@/lib/storage/records';
+import type { RecordSource } from '@/lib/storage/recordSource';
 import { FURNACES_TABLE, type Furnace } from './furnaces';
 import { MATERIALS_TABLE, type Material } from './materials';
 
@@ -66,6 +67,8 @@ export const BURDENS_TABLE: Table<Burden> = {
   name: 'burdens',
   schema: burdenSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  isDuplicated: true,
+  isShared: true,
 };
 
 /** A furnace with its current burden: the starting point of every furnace calculation. */
@@ -109,4 +112,12 @@ export async function saveFurnaceBurden(
 ): Promise<void> {
   await saveRecord(connection, FURNACES_TABLE, furnaceBurden.furnace);
   await saveBurden(connection, furnaceBurden);
+}
+
+export function selectFurnaceBurden(furnaceId: string): RecordSource<FurnaceBurden> {
+  return {
+    key: ['furnaceBurden', furnaceId],
+    findValue: (connection) => findFurnaceBurden(connection, furnaceId),
+    saveValue: saveFurnaceBurden,
+  };
 }

@@ -39,6 +39,8 @@ export const CHARGING_MATRICES_TABLE: Table<ChargingMatrix> = {
   name: 'charging_matrices',
   schema: chargingMatrixSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  isDuplicated: true,
+  isShared: true,
 };
 
 /** Returns the stored matrix of `furnaceId`, or the default matrix when it has none. */

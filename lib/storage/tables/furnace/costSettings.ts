@@ -3,37 +3,75 @@ import { CURRENCIES } from '@/lib/display/currencies';
 import { BURDEN_CAUSES } from '@/lib/engine/furnace/burden-cost/costProblem';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
-import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/storage/records';
+import { FURNACE_FOREIGN_KEY, readFurnaceRecord, saveRecord, type Table } from '@/lib/storage/records';
+import type { RecordSource } from '@/lib/storage/recordSource';
+import type { Material } from './materials';
 
-const costSettingsSchema = z.object({
+const costLimitsSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
-  /** It labels the prices and converts nothing. */
-  currency: z.enum(CURRENCIES).default('USD'),
-  /** Per dry tonne. */
-  coalPricePerT: inputValueSchema,
   inputs: createInputsSchema(['slagMaxKgPerThm', 'annualOutputT']).prefault({}),
   coefficients: createInputsSchema(BURDEN_CAUSES).prefault({}),
 });
 
-export type CostSettings = z.infer<typeof costSettingsSchema>;
+const pricesSchema = z.object({
+  id: z.string(),
+  furnaceId: z.string(),
+  /** The currency labels the prices and converts nothing. */
+  currency: z.enum(CURRENCIES).default('USD'),
+  /** The price of injected coal per dry tonne. */
+  coalPricePerT: inputValueSchema,
+  /** The price per wet tonne by material id. */
+  pricesByMaterial: z.record(z.string(), z.number().nullable()).default({}),
+});
+
+type CostLimits = z.infer<typeof costLimitsSchema>;
+type Prices = z.infer<typeof pricesSchema>;
+export type CostSettings = CostLimits & Prices;
 export type CostInputKey = keyof CostSettings['inputs'];
 
-export const COST_SETTINGS_TABLE: Table<CostSettings> = {
+export const COST_SETTINGS_TABLE: Table<CostLimits> = {
   name: 'cost_settings',
-  schema: costSettingsSchema,
+  schema: costLimitsSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  isDuplicated: true,
+  isShared: true,
+};
+
+/** Prices are commercial, so they have a table of their own that is never shared. */
+export const PRICES_TABLE: Table<Prices> = {
+  name: 'prices',
+  schema: pricesSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+  isDuplicated: true,
 };
 
 export function createCostSettings(furnaceId: string): CostSettings {
-  return costSettingsSchema.parse({ id: furnaceId, furnaceId });
+  const owner = { id: furnaceId, furnaceId };
+  return { ...costLimitsSchema.parse(owner), ...pricesSchema.parse(owner) };
 }
 
-/** Returns the stored settings, or empty ones for a furnace that has none yet. */
 export async function readCostSettings(connection: SqlConnection, furnaceId: string): Promise<CostSettings> {
-  return (await findRecord(connection, COST_SETTINGS_TABLE, furnaceId)) ?? createCostSettings(furnaceId);
+  return {
+    ...(await readFurnaceRecord(connection, COST_SETTINGS_TABLE, furnaceId)),
+    ...(await readFurnaceRecord(connection, PRICES_TABLE, furnaceId)),
+  };
 }
 
-export function saveCostSettings(connection: SqlConnection, settings: CostSettings): Promise<void> {
-  return saveRecord(connection, COST_SETTINGS_TABLE, settings);
+export async function saveCostSettings(connection: SqlConnection, settings: CostSettings): Promise<void> {
+  await saveRecord(connection, COST_SETTINGS_TABLE, settings);
+  await saveRecord(connection, PRICES_TABLE, settings);
+}
+
+export function selectCostSettings(furnaceId: string): RecordSource<CostSettings> {
+  return {
+    key: ['costSettings', furnaceId],
+    findValue: (connection) => readCostSettings(connection, furnaceId),
+    saveValue: saveCostSettings,
+  };
+}
+
+/** Returns the price of `material` per wet tonne, or null. */
+export function getPrice({ pricesByMaterial }: CostSettings, material: Pick<Material, 'id'>): number | null {
+  return pricesByMaterial[material.id] ?? null;
 }

@@ -29,6 +29,8 @@ const furnaceSchema = furnaceInputsSchema.extend({
   id: z.string(),
   name: z.string(),
   topType: z.enum(['bellless', 'bell']),
+  /** The IANA zone in which the furnace's shifts and production days are counted. */
+  timeZone: z.string().default('UTC'),
   isSample: z.boolean().default(false),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -36,16 +38,12 @@ const furnaceSchema = furnaceInputsSchema.extend({
 
 export type Furnace = z.infer<typeof furnaceSchema>;
 
-export const FURNACES_TABLE: Table<Furnace> = { name: 'furnaces', schema: furnaceSchema };
-
-/** Tables with one row per furnace that a duplicate of the furnace inherits. */
-const SETTINGS_TABLE_NAMES = [
-  'charging_matrices',
-  'permeability_targets',
-  'shift_settings',
-  'blast_settings',
-  'cost_settings',
-];
+export const FURNACES_TABLE: Table<Furnace> = {
+  name: 'furnaces',
+  schema: furnaceSchema,
+  label: 'Furnaces',
+  isShared: true,
+};
 
 export function listFurnaces(connection: SqlConnection): Promise<RecordList<Furnace>> {
   return listReadableRecords(connection, FURNACES_TABLE, 'ORDER BY created_at, id');
@@ -60,17 +58,4 @@ export async function readFurnaceSelection(
   const selectedFurnace =
     furnaces.records.find(({ id }) => id === selectedFurnaceId) ?? furnaces.records.at(0) ?? null;
   return { ...furnaces, selectedFurnace };
-}
-
-export async function copyFurnaceSettings(
-  connection: SqlConnection,
-  sourceId: string,
-  targetId: string,
-): Promise<void> {
-  for (const tableName of SETTINGS_TABLE_NAMES) {
-    await connection.runAsync(
-      `INSERT INTO ${tableName} (id, furnace_id, data) SELECT ?, ?, data FROM ${tableName} WHERE id = ?`,
-      [targetId, targetId, sourceId],
-    );
-  }
 }

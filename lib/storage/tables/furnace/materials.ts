@@ -12,7 +12,7 @@ export const materialSchema = createInputsSchema([
   'sizeIndex',
   'feo',
   'boundWater',
-  'pricePerT',
+
   'minSharePct',
   'maxSharePct',
 ]).extend({
@@ -31,4 +31,6 @@ export const MATERIALS_TABLE: Table<Material> = {
   name: 'materials',
   schema: materialSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  isDuplicated: true,
+  isShared: true,
 };

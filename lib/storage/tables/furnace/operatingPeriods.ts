@@ -22,6 +22,9 @@ export const OPERATING_PERIODS_TABLE: Table<OperatingPeriod> = {
   name: 'operating_periods',
   schema: operatingPeriodSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Operating periods',
+  isDuplicated: true,
+  isShared: true,
 };
 
 /** Returns the saved periods of `furnaceId`, newest first. */

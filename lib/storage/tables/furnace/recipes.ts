@@ -1,14 +1,36 @@
 import { z } from 'zod';
-import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import { FURNACE_FOREIGN_KEY, listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
-import { BURDEN_INPUT_KEYS, burdenSchema } from './burdens';
-import { MATERIAL_INPUT_KEYS, materialSchema } from './materials';
+import { burdenSchema } from './burdens';
+import { materialSchema } from './materials';
 
+// The required keys of a recipe are frozen at those of format 1. A later input is optional here.
 const resolvedMaterialSchema = materialSchema
   .pick({ id: true, name: true, type: true })
-  .extend(createNumbersSchema(MATERIAL_INPUT_KEYS).shape);
+  .extend(createNumbersSchema(['fe', 'sio2', 'al2o3', 'cao', 'mgo', 'c', 'moisture', 'chargeKg']).shape);
+
+const resolvedInputsSchema = createNumbersSchema([
+  'coalKgPerThm',
+  'hotMetalSiPct',
+  'hotMetalCPct',
+  'hotMetalFePct',
+  'feRecoveryPct',
+  'otherSlagPct',
+  'coalFe',
+  'coalSio2',
+  'coalAl2o3',
+  'coalCao',
+  'coalMgo',
+  'coalC',
+  'dustKgPerThm',
+  'dustFe',
+  'dustSio2',
+  'dustAl2o3',
+  'dustCao',
+  'dustMgo',
+  'dustC',
+]).catchall(z.number());
 
 const resultSchema = createNumbersSchema([
   'hmPerChargeT',
@@ -20,7 +42,7 @@ const resultSchema = createNumbersSchema([
   'fuelKgPerThm',
   'b2',
   'b4',
-]).extend({ slagPct: createNumbersSchema(SLAG_OXIDES) });
+]).extend({ slagPct: createNumbersSchema(['cao', 'sio2', 'al2o3', 'mgo']) });
 
 const recipeSchema = z.object({
   id: z.string(),
@@ -33,7 +55,7 @@ const recipeSchema = z.object({
     .extend({ materials: z.array(materialSchema) }),
   /** The numbers that `result` was calculated from. */
   resolved: z.object({
-    inputs: createNumbersSchema(BURDEN_INPUT_KEYS),
+    inputs: resolvedInputsSchema,
     materials: z.array(resolvedMaterialSchema),
   }),
   result: resultSchema,
@@ -45,6 +67,8 @@ export const RECIPES_TABLE: Table<Recipe> = {
   name: 'recipes',
   schema: recipeSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Recipes',
+  isShared: true,
 };
 
 /** Returns the recipes of `furnaceId`, newest first. */

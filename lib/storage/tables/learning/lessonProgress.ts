@@ -17,6 +17,7 @@ export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 export const LESSON_PROGRESS_TABLE: Table<LessonProgress> = {
   name: 'lesson_progress',
   schema: lessonProgressSchema,
+  label: 'Lessons',
 };
 
 /** Returns the progress of every opened lesson, most recently updated first. */

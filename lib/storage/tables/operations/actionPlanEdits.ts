@@ -12,4 +12,5 @@ export type ActionPlanEdit = z.infer<typeof actionPlanEditSchema>;
 export const ACTION_PLAN_EDITS_TABLE: Table<ActionPlanEdit> = {
   name: 'action_plan_edits',
   schema: actionPlanEditSchema,
+  label: 'Edited action plans',
 };

@@ -3,6 +3,7 @@ import type { SqlConnection } from '@/lib/storage/database';
 import { inputValueSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import { MAX_TIMESTAMP, type LogSelection } from '@/lib/storage/listLogPage';
 import { FURNACE_FOREIGN_KEY, listRecords, type Table } from '@/lib/storage/records';
+import { hearthSnapshotSchema } from './hearthEntries';
 
 const castSchema = z.object({
   id: z.string(),
@@ -16,6 +17,7 @@ const castSchema = z.object({
   isDry: z.boolean(),
   ironT: inputValueSchema,
   slagT: inputValueSchema,
+  hearth: hearthSnapshotSchema,
 });
 
 export type Cast = z.infer<typeof castSchema>;
@@ -24,6 +26,9 @@ export const CASTS_TABLE: Table<Cast> = {
   name: 'casts',
   schema: castSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Log entries',
+  isShared: true,
+  timeColumn: 'opened_at',
 };
 
 export function selectCasts(furnaceId: string): LogSelection<Cast> {

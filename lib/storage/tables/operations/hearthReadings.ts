@@ -32,6 +32,9 @@ export const HEARTH_READINGS_TABLE: Table<HearthReading> = {
   name: 'hearth_readings',
   schema: hearthReadingSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Log entries',
+  isShared: true,
+  timeColumn: 'created_at',
 };
 
 export function selectHearthReadings(furnaceId: string): LogSelection<HearthReading> {

@@ -16,7 +16,9 @@ const incidentSchema = z.object({
   furnaceId: z.string().nullable(),
   actionPlanId: z.string(),
   title: z.string(),
-  steps: z.array(z.object({ text: z.string(), doneAt: timestampSchema.nullable() })),
+  stepTexts: z.array(z.string()),
+  /** When each step was ticked, by step index. */
+  doneAtByStep: z.record(z.string(), timestampSchema.nullable()).default({}),
   note: z.string(),
   startedAt: timestampSchema,
   closedAt: timestampSchema.nullable(),
@@ -28,6 +30,8 @@ export const INCIDENTS_TABLE: Table<Incident> = {
   name: 'incidents',
   schema: incidentSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Incidents',
+  isShared: true,
 };
 
 export const CLOSED_INCIDENTS: LogSelection<Incident> = {

@@ -18,6 +18,9 @@ export const PRODUCTION_RATES_TABLE: Table<ProductionRate> = {
   name: 'production_rates',
   schema: productionRateSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Log entries',
+  isShared: true,
+  timeColumn: 'at',
 };
 
 /** Returns the rate in effect at `from` and every later one, oldest first. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema } from '@/lib/storage/fieldSchemas';
-import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/storage/records';
+import { findRecord, FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
 
 export const shiftSettingsSchema = createInputsSchema([
   'slagKgPerThm',
@@ -26,6 +26,8 @@ export const SHIFT_SETTINGS_TABLE: Table<ShiftSettings> = {
   name: 'shift_settings',
   schema: shiftSettingsSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  isDuplicated: true,
+  isShared: true,
 };
 
 export async function readShiftSettings(
@@ -34,8 +36,4 @@ export async function readShiftSettings(
 ): Promise<ShiftSettings> {
   const settings = await findRecord(connection, SHIFT_SETTINGS_TABLE, furnaceId);
   return settings ?? shiftSettingsSchema.parse({ id: furnaceId, furnaceId });
-}
-
-export function saveShiftSettings(connection: SqlConnection, settings: ShiftSettings): Promise<void> {
-  return saveRecord(connection, SHIFT_SETTINGS_TABLE, settings);
 }

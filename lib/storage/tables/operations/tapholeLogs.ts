@@ -26,6 +26,9 @@ export const TAPHOLE_LOGS_TABLE: Table<TapholeLog> = {
   name: 'taphole_logs',
   schema: tapholeLogSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Log entries',
+  isShared: true,
+  timeColumn: 'at',
 };
 
 export function selectTapholeLogs(furnaceId: string, tapholeNo: number): LogSelection<TapholeLog> {

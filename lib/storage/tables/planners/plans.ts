@@ -4,7 +4,17 @@ import { BLOW_IN_INPUT_KEYS, BLOW_IN_PURPOSES } from '@/lib/engine/planners/blow
 import { OVERRIDE_QUANTITIES } from '@/lib/engine/planners/common/overrides';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
-import { FURNACE_FOREIGN_KEY, listReadableRecords, type RecordList, type Table } from '@/lib/storage/records';
+import {
+  findRecord,
+  FURNACE_FOREIGN_KEY,
+  listReadableRecords,
+  listRecords,
+  saveRecord,
+  saveRecordChanges,
+  type RecordList,
+  type Table,
+} from '@/lib/storage/records';
+import type { RecordSource } from '@/lib/storage/recordSource';
 import { burdenSchema } from '@/lib/storage/tables/furnace/burdens';
 import { matrixSettingsSchema } from '@/lib/storage/tables/furnace/chargingMatrices';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
@@ -23,7 +33,7 @@ const overrideSchema = z.object({
   value: z.number(),
 });
 
-const checklistItemSchema = z.object({ text: z.string(), done: z.boolean(), isCustom: z.boolean() });
+const customCheckSchema = z.object({ text: z.string(), position: z.number() });
 
 const basePlanSchema = z.object({
   id: z.string(),
@@ -34,8 +44,10 @@ const basePlanSchema = z.object({
   /** The user's progress. `resolvePlanState` also takes the validity of the steps into account. */
   state: z.enum(['draft', 'ready', 'done']).default('draft'),
   overrides: z.array(overrideSchema).default([]),
-  /** The user's own items, and the standard items that have been ticked. */
-  checklist: z.array(checklistItemSchema).default([]),
+  /** By the id of a standard or custom check. */
+  ticks: z.record(z.string(), z.boolean()).default({}),
+  /** The user's own checks by id. Null is a deleted one. */
+  customChecks: z.record(z.string(), customCheckSchema.nullable()).default({}),
   /** The planned clock time of hour 0. */
   scheduledAt: timestampSchema.nullable().default(null),
   createdAt: timestampSchema,
@@ -65,12 +77,14 @@ const blowInPlanSchema = basePlanSchema.extend({
   inputs: createInputsSchema(BLOW_IN_INPUT_KEYS).prefault({}),
   matrix: matrixSettingsSchema.prefault({}),
   baseline: baselineSchema.nullable().default(null),
-  /** Indexed by hour since light-up. Null is an hour without an entry, and 0 a stop. */
-  actualBlastNm3min: z.array(z.number().nullable()).default([]),
+  /** By hour since light-up. Null is an hour without an entry, and 0 a stop. */
+  actualBlastByHour: z.record(z.string(), z.number().nullable()).default({}),
 });
 
 const gasReadingSchema = createInputsSchema(GAS_READING_KEYS).extend({
   id: z.string(),
+  furnaceId: z.string(),
+  planId: z.string(),
   at: timestampSchema,
   enteredAt: timestampSchema.optional(),
 });
@@ -89,25 +103,62 @@ const blowDownPlanSchema = basePlanSchema.extend({
       hasBagFilter: z.boolean().default(false),
     })
     .prefault({}),
-  /** In order of entry. */
-  gasReadings: z.array(gasReadingSchema).default([]),
+
   lostSystems: z.array(z.enum(SAFETY_SYSTEMS)).default([]),
 });
 
 export const planSchema = z.discriminatedUnion('kind', [blowInPlanSchema, blowDownPlanSchema]);
 
-export type Plan = z.infer<typeof planSchema>;
 export type BlowInPlan = z.infer<typeof blowInPlanSchema>;
-export type BlowDownPlan = z.infer<typeof blowDownPlanSchema>;
+/** `gasReadings` are rows of their own table, in order of entry. */
+export type BlowDownPlan = z.infer<typeof blowDownPlanSchema> & { gasReadings: GasReading[] };
+export type Plan = BlowInPlan | BlowDownPlan;
+type StoredPlan = z.infer<typeof planSchema>;
 export type Baseline = z.infer<typeof baselineSchema>;
-export type ChecklistItem = z.infer<typeof checklistItemSchema>;
+
 export type GasReading = z.infer<typeof gasReadingSchema>;
 
-export const PLANS_TABLE: Table<Plan> = {
+export const PLANS_TABLE: Table<StoredPlan> = {
   name: 'plans',
   schema: planSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Plans',
+  isShared: true,
 };
+
+/** A trigger deletes the readings of a deleted plan. */
+export const GAS_READINGS_TABLE: Table<GasReading> = {
+  name: 'gas_readings',
+  schema: gasReadingSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+  isShared: true,
+};
+
+async function attachGasReadings(connection: SqlConnection, plan: StoredPlan): Promise<Plan> {
+  if (plan.kind === 'blowIn') return plan;
+  const clause = `WHERE plan_id = ? ORDER BY data ->> 'enteredAt', rowid`;
+  return { ...plan, gasReadings: await listRecords(connection, GAS_READINGS_TABLE, clause, [plan.id]) };
+}
+
+export async function findPlan(connection: SqlConnection, planId: string): Promise<Plan | null> {
+  const plan = await findRecord(connection, PLANS_TABLE, planId);
+  return plan && attachGasReadings(connection, plan);
+}
+
+/** Stores `plan` with the gas readings that differ from those of `previousPlan`. */
+export async function savePlan(connection: SqlConnection, plan: Plan, previousPlan?: Plan): Promise<void> {
+  const listReadings = (item?: Plan): GasReading[] => (item?.kind === 'blowDown' ? item.gasReadings : []);
+  await saveRecord(connection, PLANS_TABLE, { ...plan, updatedAt: new Date().toISOString() });
+  await saveRecordChanges(connection, GAS_READINGS_TABLE, listReadings(plan), listReadings(previousPlan));
+}
+
+export function selectPlan(planId: string): RecordSource<Plan> {
+  return {
+    key: ['plan', planId],
+    findValue: (connection) => findPlan(connection, planId),
+    saveValue: savePlan,
+  };
+}
 
 export interface PlanFilter {
   furnaceId?: string;
@@ -116,12 +167,19 @@ export interface PlanFilter {
 }
 
 /** Returns the plans that match `filter`, the last edited first. */
-export function listPlans(connection: SqlConnection, filter: PlanFilter = {}): Promise<RecordList<Plan>> {
+export async function listPlans(
+  connection: SqlConnection,
+  filter: PlanFilter = {},
+): Promise<RecordList<Plan>> {
   const { furnaceId = null, kind = null, limit = -1 } = filter;
-  return listReadableRecords(
+  const { records, unreadableCount } = await listReadableRecords(
     connection,
     PLANS_TABLE,
     'WHERE furnace_id IS coalesce(?, furnace_id) AND kind IS coalesce(?, kind) ORDER BY updated_at DESC, id LIMIT ?',
     [furnaceId, kind, limit],
   );
+  return {
+    records: await Promise.all(records.map((plan) => attachGasReadings(connection, plan))),
+    unreadableCount,
+  };
 }

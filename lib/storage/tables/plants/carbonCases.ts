@@ -86,6 +86,7 @@ export const CARBON_CASES_TABLE: Table<CarbonCase> = {
   name: 'carbon_cases',
   schema: carbonCaseSchema,
   foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Plant and carbon cases',
 };
 
 /** Returns the cases, last edited first. A `limit` of −1 returns all. */

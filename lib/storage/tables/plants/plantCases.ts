@@ -100,7 +100,11 @@ export const plantCaseSchema = z.object({
 
 export type PlantCase = z.infer<typeof plantCaseSchema>;
 
-export const PLANT_CASES_TABLE: Table<PlantCase> = { name: 'plant_cases', schema: plantCaseSchema };
+export const PLANT_CASES_TABLE: Table<PlantCase> = {
+  name: 'plant_cases',
+  schema: plantCaseSchema,
+  label: 'Plant and carbon cases',
+};
 
 /** Returns the cases of `plant`, last edited first. A `limit` of −1 returns all. */
 export function listPlantCases(

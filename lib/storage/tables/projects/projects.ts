@@ -31,7 +31,11 @@ export const projectSchema = planningRecordSchema.extend({
 
 export type Project = z.infer<typeof projectSchema>;
 
-export const PROJECTS_TABLE: Table<Project> = { name: 'projects', schema: projectSchema };
+export const PROJECTS_TABLE: Table<Project> = {
+  name: 'projects',
+  schema: projectSchema,
+  label: 'Projects and repairs',
+};
 
 /** Returns the projects, last edited first. */
 export function listProjects(connection: SqlConnection): Promise<RecordList<Project>> {

@@ -37,6 +37,7 @@ export const REPAIR_PLANS_TABLE: Table<RepairPlan> = {
     blowDownPlanId: 'blow_down_plan_id',
     blowInPlanId: 'blow_in_plan_id',
   },
+  label: 'Projects and repairs',
 };
 
 /** Returns the repair plans, last edited first. */

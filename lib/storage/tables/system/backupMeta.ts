@@ -23,7 +23,11 @@ const backupMetaSchema = z.object({
 
 export type BackupMeta = z.infer<typeof backupMetaSchema>;
 
-const BACKUP_META_TABLE: Table<BackupMeta> = { name: 'backup_meta', schema: backupMetaSchema };
+export const BACKUP_META_TABLE: Table<BackupMeta> = {
+  name: 'backup_meta',
+  schema: backupMetaSchema,
+  isDeviceOnly: true,
+};
 
 /** Returns null until a recovery code exists. */
 export function findBackupMeta(connection: SqlConnection): Promise<BackupMeta | null> {

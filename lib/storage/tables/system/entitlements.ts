@@ -15,7 +15,11 @@ const entitlementSchema = receiptSchema.extend({
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export const ENTITLEMENTS_TABLE: Table<Entitlement> = { name: 'entitlements', schema: entitlementSchema };
+export const ENTITLEMENTS_TABLE: Table<Entitlement> = {
+  name: 'entitlements',
+  schema: entitlementSchema,
+  isDeviceOnly: true,
+};
 
 /** Returns the entitlements, oldest first. The store replaces an unreadable one when it next reports it. */
 export async function listEntitlements(connection: SqlConnection): Promise<Entitlement[]> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { SqlConnection } from '@/lib/storage/database';
 import { findRecord, saveRecord, type Table } from '@/lib/storage/records';
+import type { RecordSource } from '@/lib/storage/recordSource';
 
 const PREFERENCES_ID = 'preferences';
 
@@ -8,6 +9,8 @@ const preferencesSchema = z.object({
   id: z.literal(PREFERENCES_ID),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   selectedFurnaceId: z.string().nullable().default(null),
+  /** The furnaces whose hearth alerts sound on this phone. */
+  alertFurnaceIds: z.array(z.string()).default([]),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -25,3 +28,9 @@ export async function updatePreferences(
 ): Promise<void> {
   await saveRecord(connection, PREFERENCES_TABLE, { ...(await readPreferences(connection)), ...patch });
 }
+
+export const PREFERENCES_SOURCE: RecordSource<Preferences> = {
+  key: [PREFERENCES_TABLE.name, PREFERENCES_ID],
+  findValue: readPreferences,
+  saveValue: (connection, preferences) => saveRecord(connection, PREFERENCES_TABLE, preferences),
+};

@@ -41,6 +41,7 @@ export type RequestFailure = NonNullable<QueuedRequest['failure']>;
 export const REQUEST_QUEUE_TABLE: Table<QueuedRequest> = {
   name: 'request_queue',
   schema: queuedRequestSchema,
+  isDeviceOnly: true,
 };
 
 /** Stores a request that is due at once. It replaces a queued request with the same `id`. */

@@ -1,5 +1,7 @@
 import { createTestDatabase } from '@/__tests__/support/createTestDatabase';
+import { applyEdits, enterCastEnd } from '@/__tests__/support/hearthEdits';
 import {
+  createHearthLog,
   createTestCast,
   DRY_CAST,
   getTimeMs,
@@ -7,17 +9,19 @@ import {
   SMALL_FURNACE,
 } from '@/__tests__/support/shiftRecords';
 import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
+import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { buildHandoverReport } from '@/lib/features/operations/handover/buildHandoverReport';
 import { readShiftRecords } from '@/lib/features/operations/handover/readShiftRecords';
-import { findShift } from '@/lib/features/operations/handover/shifts';
-import { summarizeShift } from '@/lib/features/operations/handover/summarizeShift';
+import { listCastTotals, summarizeShift } from '@/lib/features/operations/handover/summarizeShift';
+import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { findShift } from '@/lib/features/operations/shifts/shifts';
 import { renderReportText } from '@/lib/reports/renderReportText';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import { saveRecord, saveRecords } from '@/lib/storage/records';
 import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
 import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
 import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/operations/tapholeLogs';
-import { TUYERE_LOGS_TABLE } from '@/lib/storage/tables/operations/tuyereLogs';
+import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
 
 const { furnace } = SMALL_FURNACE;
 const MORNING_SHIFT = { startMs: getTimeMs('06:00'), endMs: getTimeMs('14:00') };
@@ -33,9 +37,9 @@ beforeAll(async () => {
     { ...DRY_CAST, ironT: 120 },
     createTestCast({ opened: '13:50', closed: '14:40', isDry: true, ironT: 150 }),
   ]);
-  await saveRecords(connection, TUYERE_LOGS_TABLE, [
-    { ...entry, tuyereNo: 7, observation: 'leaking' },
-    { ...entry, id: 'second', tuyereNo: 7, observation: 'bright', at: getTimestamp('15:00') },
+  await saveRecords(connection, TUYERE_ROUNDS_TABLE, [
+    { ...entry, observations: { 7: 'leaking' } },
+    { ...entry, id: 'second', observations: { 7: 'bright' }, at: getTimestamp('15:00') },
   ]);
   await saveRecord(connection, TAPHOLE_LOGS_TABLE, {
     ...entry,
@@ -48,7 +52,9 @@ beforeAll(async () => {
     ...entry,
     actionPlanId: 'slip',
     title: 'Slip',
-    steps: ['13:00', '14:30'].map((time) => ({ text: 'Step', doneAt: getTimestamp(time) })),
+    stepTexts: ['First', 'Second'],
+    doneAtByStep: { 0: getTimestamp('13:00'), 1: getTimestamp('14:30') },
+    note: 'Written at the close',
     startedAt: entry.at,
     closedAt: getTimestamp('15:00'),
   });
@@ -80,7 +86,9 @@ it.each([
   [{ shiftStartMinute: 360, shiftLengthH: 8 }, '22:00', '06:00'],
   [{ shiftStartMinute: 1170, shiftLengthH: 12 }, '19:30', '07:30'],
 ])('finds the night shift of the pattern %j across midnight', (pattern, start, end) => {
-  expect(findShift(pattern, getTimeMs('01:00', 11))).toEqual({
+  expect(
+    findShift({ timeZone: furnace.timeZone, initialTimes: pattern, changes: [] }, getTimeMs('01:00', 11)),
+  ).toEqual({
     startMs: getTimeMs(start),
     endMs: getTimeMs(end, 11),
   });
@@ -95,4 +103,69 @@ it('hands over a cast that is past its timeout as unconfirmed', () => {
   expect(renderReportText(buildHandoverReport(summary, ''), new Date())).toMatch(
     /Taphole 1 is unconfirmed[^]*Still open\?/,
   );
+});
+
+it('omits an incident note that was written after the shift', () => {
+  expect(text).not.toContain('Written at the close');
+});
+
+describe('an ended shift', () => {
+  function summarizeLog(hearthLog, furnaceBurden = SMALL_FURNACE) {
+    return summarizeShift(furnaceBurden, MORNING_SHIFT, { ...records, hearthLog }, getTimeMs('23:00'));
+  }
+  const getTotal = (summary, label) => listCastTotals(summary).find((figure) => figure.label === label);
+  const nextCast = createTestCast({ opened: '12:40', closed: '13:30', isDry: true });
+
+  it('excludes the cast that opens at its end', () => {
+    expect(summarizeLog(createHearthLog({ casts: [createTestCast({ opened: '14:00' })] })).casts).toEqual([]);
+  });
+
+  it('does not estimate a cast across a gap in the log', () => {
+    const casts = [createTestCast({ opened: '01:00', closed: '02:00', isDry: true }), DRY_CAST];
+
+    expect(getTotal(summarizeLog(createHearthLog({ casts })), 'Iron')).toMatchObject({
+      value: '–',
+      note: '1 not weighed',
+    });
+  });
+
+  it('estimates the slag of a dry cast whose slag start was not logged', () => {
+    const { hearth } = summarizeLog(createHearthLog({ casts: [DRY_CAST, nextCast] }));
+
+    expect(getCastWeight(nextCast, 'slag', hearth)).toBeCloseTo((90 * hearth.settings.slagKgPerThm) / 1000);
+  });
+
+  it('uses a rate that was backdated into it later', () => {
+    const log = createHearthLog({ casts: [DRY_CAST, nextCast] });
+    const rate = {
+      ...log.rates[0],
+      id: 'late',
+      productionTph: 30,
+      at: getTimestamp('12:00'),
+      enteredAt: getTimestamp('15:00'),
+    };
+
+    expect(
+      getCastWeight(nextCast, 'iron', summarizeLog({ ...log, rates: [...log.rates, rate] }).hearth),
+    ).toBeCloseTo(45);
+  });
+
+  it('keeps its total when a dry time is typed in a later shift', () => {
+    const log = applyEdits(
+      [enterCastEnd('12:00', '12:05'), enterCastEnd('20:00', '20:05')],
+      createHearthLog({ casts: [nextCast] }),
+    );
+
+    expect(getTotal(summarizeLog(log), 'Iron').value).toBe('90');
+  });
+
+  it('keeps its level when the hearth is configured differently later', () => {
+    const { settings } = createHearthLog();
+    const log = createHearthLog({
+      casts: [{ ...DRY_CAST, hearth: resolveHearthSettings(SMALL_FURNACE, settings) }],
+    });
+    const editedFurnace = { ...SMALL_FURNACE, furnace: { ...furnace, hearthPorosity: 0.45 } };
+
+    expect(summarizeLog(log, editedFurnace).hearth.level).toEqual(summarizeLog(log).hearth.level);
+  });
 });

@@ -9,7 +9,11 @@ import {
   LARGE_FURNACE,
 } from '@/__tests__/support/shiftRecords';
 import { describeHearth, findTappedMassWarning } from '@/lib/features/operations/hearth/hearthAdvice';
-import { findLastCastEndError } from '@/lib/features/operations/hearth/hearthEntries';
+import {
+  createEditStamp,
+  findLastCastEndError,
+  pauseHearth,
+} from '@/lib/features/operations/hearth/hearthEntries';
 
 function getStoredIronT(log, time, day = 10) {
   const { level, settings } = evaluateLog(log, getTimeMs(time, day));
@@ -37,7 +41,10 @@ describe('typed readings', () => {
   });
 
   it('applies the correction of a mistyped rate from the last cast end', () => {
-    const log = applyEdits([enterCastEnd('13:00', '14:00'), enterRate(8, '14:00'), enterRate(80, '14:03')]);
+    const log = applyEdits(
+      [enterCastEnd('13:00', '14:00'), enterRate(8, '14:00'), enterRate(80, '14:03')],
+      createHearthLog({ rates: [] }),
+    );
 
     expect(getStoredIronT(log, '14:03')).toBe(84);
   });
@@ -69,7 +76,10 @@ describe('typed readings', () => {
   });
 
   it('stores the digits of one number as one rate', () => {
-    const log = applyEdits([enterRate(8, '14:00:00'), enterRate(80, '14:00:02')]);
+    const log = applyEdits(
+      [enterRate(8, '14:00:00'), enterRate(80, '14:00:02')],
+      createHearthLog({ rates: [] }),
+    );
 
     expect(log.rates.map((rate) => rate.productionTph)).toEqual([80]);
   });
@@ -191,7 +201,7 @@ describe('cast log', () => {
 describe('unknown levels', () => {
   it.each([
     ['empty', [], '14:00', 'neutral'],
-    ['stale', [DRY_CAST], '16:01', 'neutral'],
+    ['stale', [DRY_CAST], '16:01', 'amber'],
     ['noDryCast', [createTestCast({ opened: '13:55' })], '14:00', 'amber'],
     ['noDryCast', [DRY_CAST, createTestCast({ opened: '20:00' })], '20:05', 'amber'],
     ['noDryCast', [createTestCast({ opened: '11:00', closed: '12:00' })], '13:30', 'red'],
@@ -238,4 +248,77 @@ describe('unknown levels', () => {
 
     expect(evaluateLog(log, getTimeMs('20:00')).unknownReason).toBe('stale');
   });
+});
+
+describe('the production rate', () => {
+  const evaluateRates = (edits, time) =>
+    evaluateLog(applyEdits(edits, createHearthLog({ casts: [DRY_CAST], rates: [] })), getTimeMs(time))
+      .statusLabel;
+
+  it('is never green while it is typical', () => {
+    expect(evaluateRates([], '12:10')).toEqual({ tone: 'amber', label: 'Enter production' });
+  });
+
+  it('is green once a rate covers the time since the dry cast', () => {
+    expect(evaluateRates([enterRate(70, '12:10')], '12:10').tone).toBe('green');
+  });
+
+  it('is not green when a first, lower rate starts after the dry cast', () => {
+    expect(evaluateRates([enterRate(40, '12:10')], '12:10').tone).toBe('amber');
+  });
+});
+
+describe('a typed tapped total', () => {
+  const wetCast = createTestCast({ opened: '12:40', slag: '12:45', closed: '13:20' });
+  const typedLog = applyEdits([enterTapped(80, '13:25')], createHearthLog({ casts: [DRY_CAST, wetCast] }));
+  const getTappedT = (log) => Math.round(evaluateLog(log, getTimeMs('13:30')).level.ironTappedT);
+
+  it('replaces the estimate of the cast log', () => {
+    expect(getTappedT(typedLog)).toBe(80);
+  });
+
+  it('yields to a later correction of the cast', () => {
+    expect(getTappedT({ ...typedLog, casts: [DRY_CAST, { ...wetCast, ironT: 30 }] })).toBe(30);
+  });
+
+  it('yields to the deletion of the cast', () => {
+    expect(getTappedT({ ...typedLog, casts: [DRY_CAST] })).toBe(0);
+  });
+
+  it('survives a one-minute correction of the dry time', () => {
+    const log = applyEdits([
+      enterCastEnd('12:00', '12:30'),
+      enterTapped(40, '13:00'),
+      enterCastEnd('12:01', '13:20'),
+    ]);
+
+    expect(getTappedT(log)).toBe(40);
+  });
+});
+
+describe('a hearth without entries for four hours', () => {
+  const pausedLog = pauseHearth(
+    createHearthLog({ casts: [DRY_CAST] }),
+    'stopped',
+    createEditStamp(getTimeMs('17:00')),
+  );
+
+  it('is neutral once the furnace is marked as stopped', () => {
+    expect(evaluateLog(pausedLog, getTimeMs('17:00')).statusLabel).toEqual({
+      tone: 'neutral',
+      label: 'Stopped',
+    });
+  });
+
+  it('is amber again after the next gap', () => {
+    const log = applyEdits([enterCastEnd('18:00', '18:00')], pausedLog);
+
+    expect(evaluateLog(log, getTimeMs('23:00')).status).toBe('amber');
+  });
+});
+
+it('keeps each typed dry time as its own entry', () => {
+  const log = applyEdits([enterCastEnd('08:00', '08:10'), enterCastEnd('10:00', '10:10')]);
+
+  expect(log.entries.map(({ at }) => at)).toEqual([getTimestamp('08:00'), getTimestamp('10:00')]);
 });

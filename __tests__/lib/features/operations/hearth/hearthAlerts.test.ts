@@ -10,7 +10,11 @@ import { listHearthAlerts } from '@/lib/features/operations/hearth/hearthAlerts'
 
 /** At 60 t/h the clock limits come first: amber at 13:00 and red at 13:30. */
 function listAlertsAt(time, settings = {}) {
-  return listHearthAlerts(SMALL_FURNACE, createHearthLog({ casts: [DRY_CAST], settings }), getTimeMs(time));
+  return listHearthAlerts(
+    SMALL_FURNACE,
+    createHearthLog({ casts: [DRY_CAST], settings }),
+    getTimeMs(time),
+  ).filter(({ atMs }) => atMs > getTimeMs(time));
 }
 
 it.each([

@@ -17,7 +17,7 @@ const MINUTE_MS = 60_000;
 
 /** The hearth is dry at 12:00. */
 function evaluateCast(cast, nowMs, furnaceBurden, settings = {}) {
-  return evaluateLog(createHearthLog({ casts: [DRY_CAST, cast], settings }), nowMs, furnaceBurden);
+  return evaluateLog(createHearthLog({ casts: [DRY_CAST, cast], settings, rates: [] }), nowMs, furnaceBurden);
 }
 
 function getTimeout(castFields, furnaceBurden, settings = {}) {

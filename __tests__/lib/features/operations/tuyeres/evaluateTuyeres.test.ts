@@ -41,10 +41,14 @@ it('keeps an old leak red', () => {
   expect(evaluateRound({ 3: 'leaking' }, '23:00').statusLabel.tone).toBe('red');
 });
 
-it('leaves leaking, flooded and plugged tuyeres out of a bright round', () => {
-  const { tuyeres } = evaluateRound({ 1: 'leaking', 2: 'flooded', 3: 'plugged', 4: 'dark' }, '12:00', 5);
+it('leaves every marked tuyere out of a bright round', () => {
+  const { tuyeres } = evaluateRound(
+    { 1: 'leaking', 2: 'flooded', 3: 'plugged', 4: 'dark', 5: 'blocked' },
+    '12:00',
+    6,
+  );
 
-  expect(createBrightRound('furnace', tuyeres).map((log) => log.tuyereNo)).toEqual([4, 5]);
+  expect(createBrightRound('furnace', tuyeres).observations).toEqual({ 6: 'bright' });
 });
 
 it.each([

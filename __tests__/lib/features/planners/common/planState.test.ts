@@ -3,11 +3,11 @@ import { createBaseline, isEditedSinceLightUp } from '@/lib/features/planners/bl
 import { evaluateBlowInPlan } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
 import { resolvePlanBasis } from '@/lib/features/planners/common/planBasis';
 import {
+  changeChecklist,
   editPlan,
   listChecklistItems,
   openStep,
   resolvePlanState,
-  setChecklist,
   setOverride,
 } from '@/lib/features/planners/common/planState';
 import { duplicatePlan } from '@/lib/features/planners/plans/createPlan';
@@ -16,7 +16,10 @@ import { planSchema } from '@/lib/storage/tables/planners/plans';
 
 const RED_FINDINGS = { tapping: [{ tone: 'red', text: 'Breached' }] };
 const BLANK_KEY = { quantity: 'layerCokeT', target: 'cokeBlank' };
-const CUSTOM_ITEM = { text: 'Call the laboratory', done: true, isCustom: true };
+const CUSTOM_CHECKLIST = {
+  customChecks: { own: { text: 'Call the laboratory', position: 0 } },
+  ticks: { own: true },
+};
 
 const createBlowIn = (fields) => createTestPlan(createPlanFurnace(), 'blowIn', fields);
 
@@ -30,7 +33,9 @@ describe('the state', () => {
   });
 
   it('does not become done while a step is invalid', () => {
-    expect(setChecklist(createBlowIn(), [CUSTOM_ITEM], RED_FINDINGS).state).not.toBe('done');
+    expect(
+      changeChecklist(createBlowIn(), CUSTOM_CHECKLIST, { checklist: [], findings: RED_FINDINGS }).state,
+    ).not.toBe('done');
   });
 
   it('returns from done to ready on an override', () => {
@@ -58,9 +63,9 @@ describe('a change of purpose', () => {
   });
 
   it('keeps the user’s checklist items', () => {
-    expect(listChecklistItems(createBlowIn({ checklist: [CUSTOM_ITEM] }), ['Other'])).toContainEqual(
-      CUSTOM_ITEM,
-    );
+    expect(listChecklistItems(createBlowIn(CUSTOM_CHECKLIST), [])).toMatchObject([
+      { text: 'Call the laboratory', done: true },
+    ]);
   });
 });
 
@@ -70,8 +75,8 @@ describe('a started plan', () => {
   const startedPlan = planSchema.parse({
     ...plan,
     baseline,
-    actualBlastNm3min: [900],
-    checklist: [CUSTOM_ITEM],
+    actualBlastByHour: { 0: 900 },
+    ...CUSTOM_CHECKLIST,
   });
 
   it('is not changed by a later edit of the furnace', () => {
@@ -94,10 +99,13 @@ describe('a started plan', () => {
   });
 
   it('is duplicated without its records and ticks', () => {
-    expect(duplicatePlan(startedPlan)).toMatchObject({
-      baseline: null,
-      actualBlastNm3min: [],
-      checklist: [{ ...CUSTOM_ITEM, done: false }],
-    });
+    expect(duplicatePlan(startedPlan)).toEqual(
+      expect.objectContaining({
+        baseline: null,
+        actualBlastByHour: {},
+        ticks: {},
+        customChecks: CUSTOM_CHECKLIST.customChecks,
+      }),
+    );
   });
 });

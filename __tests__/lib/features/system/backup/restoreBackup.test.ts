@@ -14,8 +14,8 @@ import {
 } from '@/__tests__/support/testDevice';
 import { encryptArchive } from '@/lib/backup/encryption';
 import { createRecoveryCode, deriveBackupKeys } from '@/lib/backup/recoveryCode';
+import { listBackupTables } from '@/lib/backup/snapshot';
 import { encodeSnapshot } from '@/lib/backup/snapshotEncoding';
-import { EXCLUDED_TABLE_NAMES, INCLUDED_TABLE_NAMES } from '@/lib/backup/snapshotTables';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import {
   applyRestore,
@@ -24,9 +24,11 @@ import {
   prepareRestore,
 } from '@/lib/features/system/backup/restoreBackup';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
+import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 import { enqueueSuggestion } from '@/lib/storage/tables/system/suggestions';
 
-const ALL_TABLE_NAMES = [...INCLUDED_TABLE_NAMES, ...EXCLUDED_TABLE_NAMES];
+const ALL_TABLE_NAMES = ALL_TABLES.map(({ name }) => name);
+const INCLUDED_TABLE_NAMES = listBackupTables(ALL_TABLES).map(({ name }) => name);
 const CODE = createRecoveryCode();
 
 /** Returns an archive that holds `row` in `tableName`. */
