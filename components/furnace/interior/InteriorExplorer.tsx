@@ -21,6 +21,8 @@ interface InteriorExplorerProps {
   interior: InteriorEvaluation;
   /** Null when `interior` is not that of a stored furnace. */
   furnaceId: string | null;
+  /** The furnace that a scenario's action plan opens for. Default: `furnaceId`. */
+  planFurnaceId?: string;
   initialScenarioId: ScenarioId | null;
   inputGroups?: readonly InputGroup[];
 }
@@ -29,6 +31,7 @@ interface InteriorExplorerProps {
 export function InteriorExplorer({
   interior,
   furnaceId,
+  planFurnaceId,
   initialScenarioId,
   inputGroups = [],
 }: InteriorExplorerProps): ReactElement {
@@ -49,7 +52,7 @@ export function InteriorExplorer({
       />
       <ScenarioChips scenarioId={scenarioId} firstId={initialScenarioId} onChange={setScenarioId} />
       {scenarioId ? (
-        <ScenarioCard scenarioId={scenarioId} furnaceId={furnaceId} />
+        <ScenarioCard scenarioId={scenarioId} furnaceId={planFurnaceId ?? furnaceId} />
       ) : (
         <InteriorDetails
           interior={interior}

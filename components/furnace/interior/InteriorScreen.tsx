@@ -40,7 +40,8 @@ function LoadedInteriorScreen({
     () => evaluateInterior(furnaceBurden, matrix, blastSettings),
     [furnaceBurden, matrix, blastSettings],
   );
-  if (!interior.isOk && initialScenarioId) return <SampleScenarioScreen scenarioId={initialScenarioId} />;
+  if (!interior.isOk && initialScenarioId)
+    return <SampleScenarioScreen scenarioId={initialScenarioId} planFurnaceId={furnace.id} />;
   return (
     <Screen title={TITLE} subtitle={`${furnace.name} · ${describeFurnace(furnace)}`}>
       {interior.isOk ? (

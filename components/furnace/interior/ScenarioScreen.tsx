@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useChargingRecords } from '@/components/furnace/charging/useChargingRecords';
+import { NO_FURNACE_ID } from '@/components/navigation/openActionPlan';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SCENARIO_IDS, type ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
@@ -20,7 +21,7 @@ function FurnaceScenario({
   scenarioId,
 }: ScenarioProps & { furnaceId: string; scenarioId: ScenarioId }): ReactElement {
   const query = useChargingRecords(furnaceId);
-  if (query.data === null) return <SampleScenarioScreen scenarioId={scenarioId} />;
+  if (query.data === null) return <SampleScenarioScreen scenarioId={scenarioId} planFurnaceId={furnaceId} />;
   return (
     <QueryScreen title={TITLE} query={query}>
       {(records) => <Interior {...records} initialScenarioId={scenarioId} />}
@@ -39,7 +40,7 @@ export function ScenarioScreen({ Interior }: ScenarioProps): ReactElement {
       {({ selectedFurnace }) => (
         <FurnaceScenario
           Interior={Interior}
-          furnaceId={parameters.furnaceId ?? selectedFurnace?.id ?? ''}
+          furnaceId={parameters.furnaceId ?? selectedFurnace?.id ?? NO_FURNACE_ID}
           scenarioId={scenarioId}
         />
       )}

@@ -5,7 +5,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
+import { NO_FURNACE_ID } from '@/components/navigation/openActionPlan';
 import { ReportButton } from '@/components/reports/ReportButton';
+import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,10 +19,12 @@ import { useNow } from '@/components/ui/useNow';
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatAge, formatRelativeTime } from '@/lib/display/clockTime';
 import { buildActionPlanReport } from '@/lib/features/operations/action-plans/buildActionPlanReport';
+import { REVIEW_NOTE } from '@/lib/features/operations/action-plans/planPhrases';
 import { hasEditedSteps } from '@/lib/features/operations/action-plans/planSteps';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import type { ActionPlanProps } from './ActionPlanRoute';
 import { ActionPlanLinks } from './ActionPlanRow';
+import { AssignFurnaceChips } from './AssignFurnaceChips';
 import { CloseIncidentButton } from './CloseIncidentButton';
 import { StatementList } from './StatementList';
 import { StepList } from './StepList';
@@ -32,7 +36,8 @@ const STALE_INCIDENT_MS = 8 * MS_PER_HOUR;
 export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
   const nowMs = useNow();
   const progress = usePlanProgress(plan);
-  const { steps, incident, furnaceId, furnaceName, furnaceChoices } = progress;
+  const { steps, incident, furnaceId, furnaceName, furnaceChoices, correction, acknowledgeCorrection } =
+    progress;
   const startText = incident && `Started ${formatRelativeTime(incident.startedAt, nowMs)}`;
   const isEdited = hasEditedSteps(
     plan,
@@ -43,7 +48,9 @@ export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
     <Screen
       title={plan.title}
       subtitle={[startText, furnaceName].filter(Boolean).join(' · ')}
-      actions={<ReportButton buildReport={() => buildActionPlanReport(plan, steps, furnaceName)} />}
+      actions={
+        <ReportButton buildReport={() => buildActionPlanReport(plan, steps, furnaceName, correction)} />
+      }
       footer={incident && <CloseIncidentButton key={incident.id} incident={incident} />}
     >
       <Notice
@@ -73,7 +80,20 @@ export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
           text={`These ticks belong to an incident that started ${formatAge(incident.startedAt, nowMs)}. If this is a new event, close that incident first.`}
         />
       )}
+      {incident && incident.furnaceId === null && (
+        <AssignFurnaceChips incident={incident} onAssigned={progress.selectFurnace} />
+      )}
       <StatementList title="Signs" statements={plan.signs} icon={Eye} />
+      {correction && (
+        <Notice
+          tone="red"
+          title="This plan has been corrected"
+          text={`${correction} The steps below are older. Check them against this.`}
+          action={
+            acknowledgeCorrection ? { label: 'I have checked', onPress: acknowledgeCorrection } : undefined
+          }
+        />
+      )}
       {progress.isPending ? (
         <LoadingState />
       ) : (
@@ -90,7 +110,10 @@ export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
             title="See it in 3D"
             subtitle="What happens inside the furnace"
             onPress={() =>
-              router.push({ pathname: `/scenarios/${plan.id}`, params: furnaceId ? { furnaceId } : {} })
+              router.push({
+                pathname: `/scenarios/${plan.id}`,
+                params: { furnaceId: furnaceId ?? NO_FURNACE_ID },
+              })
             }
           />
         )}
@@ -101,6 +124,9 @@ export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
           onPress={() => router.push(`/action-plans/${plan.id}/edit`)}
         />
       </ListCard>
+      <AppText variant="caption" color="textSecondary">
+        {REVIEW_NOTE}
+      </AppText>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
-import { openActionPlan } from '@/components/navigation/openActionPlan';
+import { NO_FURNACE_ID, openActionPlan } from '@/components/navigation/openActionPlan';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { formatDateTime } from '@/lib/display/formatDate';
@@ -27,7 +27,7 @@ export function IncidentRow({ incident }: { incident: Incident }): ReactElement 
       {...row}
       iconTone="red"
       trailing={<StatusChip tone="red" label="Open" />}
-      onPress={() => openActionPlan(incident.actionPlanId, incident.furnaceId)}
+      onPress={() => openActionPlan(incident.actionPlanId, incident.furnaceId ?? NO_FURNACE_ID)}
     />
   );
 }

@@ -19,6 +19,7 @@ import {
 import { listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
 import { deleteRecord, findRecord } from '@/lib/storage/records';
 import { INCIDENTS_TABLE, type Incident } from '@/lib/storage/tables/operations/incidents';
+import { AssignFurnaceChips } from './AssignFurnaceChips';
 import { useFurnaceName } from './incidentQueries';
 import { StepList } from './StepList';
 
@@ -48,6 +49,7 @@ function IncidentRecord({ incident }: { incident: Incident }): ReactElement {
           </>
         )}
       </Card>
+      {incident.furnaceId === null && <AssignFurnaceChips incident={incident} />}
       <StepList title="Steps" steps={listIncidentSteps(incident)} />
       <Button
         label="Delete incident"

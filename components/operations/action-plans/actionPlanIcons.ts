@@ -1,8 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import Bomb from 'lucide-react-native/icons/bomb';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Cog from 'lucide-react-native/icons/cog';
 import Droplet from 'lucide-react-native/icons/droplet';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -11,11 +17,15 @@ import Flame from 'lucide-react-native/icons/flame';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Power from 'lucide-react-native/icons/power';
+import Radar from 'lucide-react-native/icons/radar';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Siren from 'lucide-react-native/icons/siren';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import TrainTrack from 'lucide-react-native/icons/train-track';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wind from 'lucide-react-native/icons/wind';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
@@ -40,4 +50,14 @@ export const ACTION_PLAN_ICONS: Record<ActionPlanId, LucideIcon> = {
   channelling: ChevronsUp,
   scaffold: BrickWall,
   'high-top-temperature': Thermometer,
+  'stockline-probe-failure': Radar,
+  'top-gear-failure': Cog,
+  'stockhouse-stoppage': Warehouse,
+  'ladle-shortage': TrainTrack,
+  'cast-house-flooding': CloudRain,
+  'water-in-ladle': Bomb,
+  'blocked-tuyere': CircleSlash,
+  'poor-coke': CloudDrizzle,
+  'planned-stop': CircleStop,
+  restart: RotateCw,
 };

@@ -17,7 +17,17 @@ export type ActionPlanId =
   | 'slip'
   | 'channelling'
   | 'scaffold'
-  | 'high-top-temperature';
+  | 'high-top-temperature'
+  | 'stockline-probe-failure'
+  | 'top-gear-failure'
+  | 'stockhouse-stoppage'
+  | 'ladle-shortage'
+  | 'cast-house-flooding'
+  | 'water-in-ladle'
+  | 'blocked-tuyere'
+  | 'poor-coke'
+  | 'planned-stop'
+  | 'restart';
 
 /** The response to one critical situation. Evidence level: practice. */
 export interface ActionPlan {
@@ -33,6 +43,8 @@ export interface ActionPlan {
   steps: readonly string[];
   prohibitions: readonly string[];
   linkedPlanIds: readonly ActionPlanId[];
+  /** A change to the steps since release 1.0.0. A plant that edited the earlier steps is shown it. */
+  correction?: string;
   /** Whether `/scenarios/<id>` shows the situation in 3D. */
   hasScenario?: boolean;
 }

@@ -1,9 +1,13 @@
 import { matchesQuery, normalizeSearchText } from '@/lib/display/searchText';
 import type { ActionPlan } from './actionPlan';
 import { BLAST_PLANS } from './blastPlans';
+import { CAST_HOUSE_PLANS } from './castHousePlans';
+import { CHARGING_PLANS } from './chargingPlans';
 import { COOLING_PLANS } from './coolingPlans';
+import { FUEL_PLANS } from './fuelPlans';
 import { HEARTH_PLANS } from './hearthPlans';
 import { STACK_PLANS } from './stackPlans';
+import { STOP_PLANS } from './stopPlans';
 
 interface ActionPlanGroup {
   title: string;
@@ -13,8 +17,11 @@ interface ActionPlanGroup {
 const GROUPS: readonly ActionPlanGroup[] = [
   { title: 'Blast, gas and power', plans: BLAST_PLANS },
   { title: 'Tuyeres and cooling', plans: COOLING_PLANS },
-  { title: 'Hearth and cast house', plans: HEARTH_PLANS },
+  { title: 'Hearth and cast house', plans: [...HEARTH_PLANS, ...CAST_HOUSE_PLANS] },
   { title: 'Stack and top', plans: STACK_PLANS },
+  { title: 'Charging', plans: CHARGING_PLANS },
+  { title: 'Fuel and burden', plans: FUEL_PLANS },
+  { title: 'Stops', plans: STOP_PLANS },
 ];
 
 export const ACTION_PLANS = GROUPS.flatMap((group) => group.plans);

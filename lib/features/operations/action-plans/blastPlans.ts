@@ -17,7 +17,7 @@ export const BLAST_PLANS: readonly ActionPlan[] = [
       'Open the snort valve to bring the blast pressure down.',
       'Open the bleeders. Only when they are open, isolate the furnace from the gas network.',
       'Close the hot blast and cold blast valves.',
-      'Cast the furnace.',
+      'Cast only if the cast house is safe, the gun works, and runners and ladles are dry.',
       'Check every tuyere for slag, iron and water.',
     ],
     prohibitions: [
@@ -25,6 +25,7 @@ export const BLAST_PLANS: readonly ActionPlan[] = [
       'Never let the gas system fall below atmospheric pressure.',
     ],
     linkedPlanIds: ['gas-leak', 'tuyere-water-leak'],
+    correction: 'Cast only if the cast house is safe, the gun works, and runners and ladles are dry.',
   },
   {
     id: 'gas-leak',

@@ -5,6 +5,7 @@ import { GUIDANCE_NOTE, type Report, type ReportSection } from '@/lib/reports/re
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import type { ActionPlan } from './actionPlan';
 import { listIncidentSteps, type IncidentStep } from './incidents';
+import { REVIEW_NOTE } from './planPhrases';
 
 export function buildStepsSection(steps: IncidentStep[], title = 'Steps'): ReportSection {
   return {
@@ -17,7 +18,12 @@ export function buildStepsSection(steps: IncidentStep[], title = 'Steps'): Repor
   };
 }
 
-export function buildActionPlanReport(plan: ActionPlan, steps: IncidentStep[], furnaceName?: string): Report {
+export function buildActionPlanReport(
+  plan: ActionPlan,
+  steps: IncidentStep[],
+  furnaceName?: string,
+  correction: string | null = null,
+): Report {
   return {
     title: plan.title,
     subject: furnaceName ? `Action plan · ${furnaceName}` : 'Action plan',
@@ -25,9 +31,17 @@ export function buildActionPlanReport(plan: ActionPlan, steps: IncidentStep[], f
       {
         kind: 'advice',
         title: 'Safety',
-        items: [{ tone: 'red', text: `${plan.hazard} ${plan.safetyNote} ${GUIDANCE_NOTE}` }],
+        items: [
+          { tone: 'red', text: `${plan.hazard} ${plan.safetyNote} ${GUIDANCE_NOTE}` },
+          { tone: 'neutral', text: REVIEW_NOTE },
+        ],
       },
       { kind: 'text', title: 'Signs', paragraphs: plan.signs },
+      {
+        kind: 'advice',
+        title: 'Correction to these steps',
+        items: correction ? [{ tone: 'red', text: correction }] : [],
+      },
       buildStepsSection(steps),
       { kind: 'advice', title: 'Never', items: plan.prohibitions.map((text) => ({ tone: 'red', text })) },
     ],

@@ -39,14 +39,16 @@ export const COOLING_PLANS: readonly ActionPlan[] = [
       'Stop all oxygen and coal injection.',
       'Cut the blast pressure at once.',
       'Open the taphole at the same time, if it can be reached safely.',
-      'Cool the damaged parts from cover.',
+      'Cool the damaged parts from cover, keeping the water away from runners and ladles.',
       'Take the blast off.',
     ],
     prohibitions: [
       'Never wait for a dry hearth before cutting pressure.',
       'Never tighten a joint under pressure.',
+      'Never let cooling or hose water reach a runner or ladle.',
     ],
-    linkedPlanIds: ['emergency-blast-off', 'tuyere-water-leak', 'gas-leak'],
+    linkedPlanIds: ['emergency-blast-off', 'water-in-ladle', 'tuyere-water-leak', 'gas-leak'],
+    correction: 'Never let cooling or hose water reach a runner or ladle.',
   },
   {
     id: 'cooling-water-failure',

@@ -13,7 +13,13 @@ export const MAX_STEP_LENGTH = 400;
 /** Returns the plant's edit of `plan`, or an unsaved one with the original steps. */
 export async function readPlanEdit(connection: SqlConnection, plan: ActionPlan): Promise<ActionPlanEdit> {
   const edit = await findRecord(connection, ACTION_PLAN_EDITS_TABLE, plan.id);
-  return edit ?? { id: plan.id, steps: plan.steps.map((text, index) => ({ id: String(index), text })) };
+  return (
+    edit ?? {
+      id: plan.id,
+      isCorrectionAcknowledged: true,
+      steps: plan.steps.map((text, index) => ({ id: String(index), text })),
+    }
+  );
 }
 
 /** Returns the non-blank steps of `edit`, or the original steps when it has none, so that a plan is never empty. */

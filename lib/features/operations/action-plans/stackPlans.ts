@@ -1,4 +1,5 @@
 import type { ActionPlan } from './actionPlan';
+import { STOP_FURNACE } from './planPhrases';
 
 export const STACK_PLANS: readonly ActionPlan[] = [
   {
@@ -70,14 +71,20 @@ export const STACK_PLANS: readonly ActionPlan[] = [
     hazard: 'A falling scaffold can damage tuyeres and chill the hearth.',
     safetyNote: 'Keep people off the tuyere platform while it is coming down.',
     signs: ['One sector of the wall is cold', 'The burden descends unevenly'],
-    keywords: 'scab accretion build-up descent alkali zinc',
+    keywords: 'scab accretion build-up descent alkali zinc inactive wall',
     steps: [
+      'Keep people off the furnace top and the tuyere platform.',
       'Check the burden for fines, alkalis and zinc, and check that sector for overcooling or leaks.',
       'Charge extra coke first, to build a heat reserve.',
       'Increase the gas flow at the wall, and lower the slag basicity.',
     ],
-    prohibitions: ['Never dislodge a scaffold without a heat reserve.'],
+    prohibitions: [
+      'Never dislodge a scaffold without a heat reserve.',
+      'Never use explosives or water to dislodge it.',
+    ],
     linkedPlanIds: ['hanging', 'slip', 'stave-leak'],
+    correction:
+      'First keep people off the furnace top and the tuyere platform. Never use explosives or water to dislodge a scaffold.',
     hasScenario: true,
   },
   {
@@ -86,15 +93,27 @@ export const STACK_PLANS: readonly ActionPlan[] = [
     hazard: 'Spray water that reaches the hot bed makes hydrogen.',
     safetyNote: 'Keep everyone off the top, and spray only while the top is hot and the blast is on.',
     signs: ['Top gas is above 220 °C and rising', 'The stockline is more than 0.5 m low'],
-    keywords: 'hot charging failure skip conveyor stopped',
+    keywords: 'hot charging failure skip conveyor stopped stockline lost uptake',
     steps: [
+      'Evacuate the furnace top.',
+      'Stop oxygen enrichment.',
       'Verify the stock rods and the charging system.',
       'Cool the top with sprays or purge gas, and reduce the blast.',
       'Keep the top gearbox below 70 °C and the filter bags below 250 °C.',
       'Charge extra coke: 5 to 12 % when less than 3 m low, and 15 to 25 % when deeper.',
-      'Stop the furnace if charging cannot resume.',
+      `After 30 minutes without charging, or if the top stays above 350 °C, ${STOP_FURNACE}.`,
     ],
     prohibitions: ['Never leave the sprays on with a cool top or with the blast off.'],
-    linkedPlanIds: ['emergency-blast-off', 'channelling', 'cooling-furnace'],
+    linkedPlanIds: [
+      'stockline-probe-failure',
+      'top-gear-failure',
+      'stockhouse-stoppage',
+      'planned-stop',
+      'emergency-blast-off',
+      'channelling',
+      'cooling-furnace',
+    ],
+    correction:
+      'First evacuate the furnace top, and stop oxygen. Stop the furnace after 30 minutes without charging, or if the top stays above 350 °C.',
   },
 ];

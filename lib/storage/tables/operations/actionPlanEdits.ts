@@ -5,6 +5,8 @@ import type { Table } from '@/lib/storage/records';
 const actionPlanEditSchema = z.object({
   id: z.string(),
   steps: z.array(z.object({ id: z.string(), text: z.string() })),
+  /** False for steps that were edited before the plan's `correction`, until the user has read it. */
+  isCorrectionAcknowledged: z.boolean().default(false),
 });
 
 export type ActionPlanEdit = z.infer<typeof actionPlanEditSchema>;

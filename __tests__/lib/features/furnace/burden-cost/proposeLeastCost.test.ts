@@ -99,7 +99,10 @@ it('stores the default maximum share of a coke in the proposed burden', () => {
   const nutCoke = { ...createMaterial(furnaceBurden.furnace.id, 'coke'), chargeKg: 4000 };
   const materials = [...furnaceBurden.materials, nutCoke];
 
-  const { proposedBurden } = proposeLeastCost({ ...furnaceBurden, materials }, settings).value;
+  const { proposedBurden } = proposeLeastCost(
+    { ...furnaceBurden, materials },
+    setPrice(settings, nutCoke, 200),
+  ).value;
 
   expect(proposedBurden.materials.at(-1).maxSharePct).toBe(20);
 });

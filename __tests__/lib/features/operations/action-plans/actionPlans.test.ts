@@ -12,8 +12,8 @@ import { listOpenIncidents } from '@/lib/storage/tables/operations/incidents';
 const plan = findActionPlan('hanging');
 const target = { plan, furnaceId: null, steps: plan.steps };
 
-it('has 19 distinct plans', () => {
-  expect(new Set(ACTION_PLANS.map(({ id }) => id)).size).toBe(19);
+it('has 29 distinct plans', () => {
+  expect(new Set(ACTION_PLANS.map(({ id }) => id)).size).toBe(29);
 });
 
 it.each([
@@ -58,4 +58,18 @@ it('gives the duration of an incident as the difference of its displayed times',
   const incident = { startedAt: '2027-03-10T14:02:50.000Z', closedAt: '2027-03-10T14:30:10.000Z' };
 
   expect(listIncidentFigures(incident)[1].note).toMatch(/^After 28\smin$/);
+});
+
+it.each([
+  ['emergency-blast-off', /Cast only if the cast house is safe/],
+  ['taphole-will-not-open', /^Confirm a working gun, and dry ladles or pits/],
+  ['tuyere-burn-through', /Never let cooling or hose water reach a runner or ladle/],
+  ['high-top-temperature', /^Evacuate the furnace top.*Stop oxygen.*350 °C/],
+  ['scaffold', /^Keep people off.*Never use explosives/],
+  ['taphole-will-not-close', /before the last ladle fills/],
+  ['hearth-breakout', /only from a safe position.*Never enter the levels below/],
+])('includes the safety correction of %s', (id, expectedPattern) => {
+  const { steps, prohibitions } = findActionPlan(id);
+
+  expect([...steps, ...prohibitions].join(' ')).toMatch(expectedPattern);
 });

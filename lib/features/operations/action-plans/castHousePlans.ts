@@ -1,0 +1,81 @@
+import type { ActionPlan } from './actionPlan';
+import { BLAST_OFF, GENERAL_SAFETY_NOTE, REDUCE_BLAST, STOP_FURNACE } from './planPhrases';
+
+export const CAST_HOUSE_PLANS: readonly ActionPlan[] = [
+  {
+    id: 'ladle-shortage',
+    title: 'Ladle or torpedo shortage',
+    hazard: 'Slag can rise to the tuyeres.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['There are too few ladles for the next cast'],
+    keywords: 'no ladles loco SMS torpedo',
+    steps: [
+      'At once, call traffic, the steel shop and the pig caster.',
+      'Check the hearth level.',
+      `Start 30 minutes before the hearth turns amber. ${REDUCE_BLAST}`,
+      'Prepare a dry pit that is built for iron.',
+      `If no ladle will come before the hearth turns red, cast only what the remaining ladles hold, and ${STOP_FURNACE}.`,
+    ],
+    prohibitions: [
+      'Never open a taphole with nowhere for the iron to go.',
+      'Never overfill a ladle.',
+      'Never use a damp or uninspected ladle.',
+    ],
+    linkedPlanIds: ['planned-stop', 'blocked-tuyere'],
+  },
+  {
+    id: 'cast-house-flooding',
+    title: 'Rain or flood in the cast house',
+    hazard: 'Metal explodes on water.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['There is water in runners, pits or tracks'],
+    keywords: 'monsoon storm roof',
+    steps: [
+      'At once, evacuate the wet areas and the levels below them.',
+      'If water can meet metal, plug the taphole remotely, with a dry nozzle, and keep it shut.',
+      `Go by the hearth level. ${REDUCE_BLAST}`,
+      'Divert the water, and have wet electrical equipment isolated.',
+      'Dry and inspect the whole route of the iron.',
+      `If the route cannot be dry before the hearth turns amber, do not cast, and ${BLAST_OFF}.`,
+    ],
+    prohibitions: ['Never cast into anything damp.', 'Never wade near cables or gas drains.'],
+    linkedPlanIds: ['water-in-ladle', 'poor-coke', 'emergency-blast-off'],
+  },
+  {
+    id: 'water-in-ladle',
+    title: 'Water in a full ladle',
+    hazard: 'Movement can set off an explosion.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['Water is running into a ladle', 'Steam rises from a ladle'],
+    keywords: 'torpedo wet',
+    steps: [
+      'At once, evacuate the area.',
+      'Stop all rail movements.',
+      'Stop the cast and the inflow of water remotely. Keep the furnace cooling on.',
+      'Keep the exclusion zone until the plant manager confirms that the water has gone.',
+    ],
+    prohibitions: ['Never couple, move, tilt or top up the ladle.', 'Never look inside it.'],
+    linkedPlanIds: ['cast-house-flooding'],
+  },
+  {
+    id: 'blocked-tuyere',
+    title: 'Blocked or slagged tuyere',
+    hazard: 'The blowpipe can burn through.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['A peephole is dark', 'There is slag or coal inside a tuyere'],
+    keywords: 'choked jammed lance',
+    steps: [
+      'At once, evacuate the tuyere platform.',
+      'Stop the coal to that tuyere.',
+      'Check its water flows remotely.',
+      'If a blowpipe reddens, follow Tuyere or blowpipe burn-through.',
+      'With slag in several tuyeres, stop oxygen and all coal, cast at once, and add coke.',
+      'Unblock the tuyeres only during a stop.',
+    ],
+    prohibitions: [
+      'Never rod a tuyere or open its cover while the blast is on.',
+      'Never drop pressure suddenly on a full hearth, except in an emergency.',
+    ],
+    linkedPlanIds: ['tuyere-burn-through', 'tuyere-water-leak', 'chilled-hearth'],
+  },
+];

@@ -1,0 +1,11 @@
+export const REVIEW_NOTE =
+  'Model-written and not reviewed by a plant engineer. Your plant’s procedures and interlocks come first.';
+
+export const GENERAL_SAFETY_NOTE =
+  'Enter gas areas only in pairs, with CO and oxygen monitors. Never bypass an interlock. Before any repair, isolate, lock out, test for gas and get a permit.';
+
+// The three measures that many plans order, each spelled out once.
+export const REDUCE_BLAST =
+  'Reduce the blast in steps, cutting oxygen and coal with it. Stay above the plant’s minimum, and watch the tuyeres for slag.';
+export const STOP_FURNACE = 'stop the furnace: follow Planned short stop, without its lead times';
+export const BLAST_OFF = 'take the blast off: follow Emergency blast off';
