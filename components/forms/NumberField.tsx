@@ -7,11 +7,10 @@ import { formatNumber } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { FieldLabel } from './FieldLabel';
-import { FieldError } from './InputBox';
-import { NumberInput } from './NumberInput';
+import { DraftMessage, NumberInput } from './NumberInput';
 import { useNumberDraft } from './useNumberDraft';
 
-export interface NumberFieldProps extends Omit<InputBinding, 'defaultValue'> {
+export interface NumberFieldProps extends Omit<InputBinding, 'defaultValue' | 'inputId'> {
   /** Null for a measurement, which has no default. */
   defaultValue: number | null;
   /** Replaces `definition.label`. */
@@ -33,7 +32,7 @@ export function NumberField({
   const { definition } = binding;
   const label = customLabel ?? definition.label;
   const fieldName = accessibilityLabel ?? label;
-  const draft = useNumberDraft(binding, fieldName);
+  const draft = useNumberDraft({ ...binding, defaultValue }, fieldName);
   return (
     <Column gap="xs">
       <FieldLabel definition={definition} label={label} />
@@ -43,7 +42,7 @@ export function NumberField({
         accessibilityLabel={fieldName}
         defaultValue={defaultValue}
       />
-      <FieldError message={draft.errorMessage} />
+      <DraftMessage draft={draft} fieldName={fieldName} />
     </Column>
   );
 }

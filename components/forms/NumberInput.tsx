@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { formatFieldText } from '@/lib/display/formatNumber';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import { InputBox } from './InputBox';
+import { FieldError, InputBox } from './InputBox';
 import type { NumberDraft } from './useNumberDraft';
 
 /** The decimal pad has no minus key. */
@@ -45,5 +47,31 @@ export function NumberInput({
         </AppText>
       }
     />
+  );
+}
+
+/** The error or the query under a number input. */
+export function DraftMessage({
+  draft: { errorMessage, query, confirmValue },
+  fieldName,
+}: {
+  draft: NumberDraft;
+  fieldName: string;
+}): ReactElement | null {
+  if (errorMessage || !query) return <FieldError message={errorMessage} />;
+  return (
+    <Row gap="xs" justify="space-between" shouldWrap>
+      <AppText role={confirmValue ? 'alert' : undefined} variant="caption" color="warning">
+        {query}
+      </AppText>
+      {confirmValue && (
+        <TextButton
+          label="It is right"
+          accessibilityLabel={`Confirm ${fieldName}`}
+          isSmall
+          onPress={confirmValue}
+        />
+      )}
+    </Row>
   );
 }

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/ui/Layout';
-import { FieldError } from './InputBox';
 import type { NumberFieldProps } from './NumberField';
-import { NumberInput } from './NumberInput';
+import { DraftMessage, NumberInput } from './NumberInput';
 import { useNumberDraft } from './useNumberDraft';
 
 export type NumberCellProps = Omit<NumberFieldProps, 'label'> & { accessibilityLabel: string };
 
 function NumberCell({ accessibilityLabel, defaultValue, ...binding }: NumberCellProps): ReactElement {
-  const draft = useNumberDraft(binding, accessibilityLabel);
+  const draft = useNumberDraft({ ...binding, defaultValue }, accessibilityLabel);
   return (
     <Column gap="xs" shouldFill>
       <NumberInput
@@ -17,7 +16,7 @@ function NumberCell({ accessibilityLabel, defaultValue, ...binding }: NumberCell
         accessibilityLabel={accessibilityLabel}
         defaultValue={defaultValue}
       />
-      <FieldError message={draft.errorMessage} />
+      <DraftMessage draft={draft} fieldName={accessibilityLabel} />
     </Column>
   );
 }

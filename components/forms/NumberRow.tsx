@@ -6,9 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable, usePressHandler } from '@/components/ui/Touchable';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
-import { FieldError } from './InputBox';
 import type { NumberFieldProps } from './NumberField';
-import { NumberInput } from './NumberInput';
+import { DraftMessage, NumberInput } from './NumberInput';
 import { useNumberDraft } from './useNumberDraft';
 
 const INPUT_WIDTH = 116;
@@ -31,7 +30,7 @@ export function NumberRow({
   ...binding
 }: NumberRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const draft = useNumberDraft(binding, accessibilityLabel);
+  const draft = useNumberDraft({ ...binding, defaultValue }, accessibilityLabel);
   const handlePress = usePressHandler(onPress);
   const isPressable = onPress !== undefined;
   const heading = (
@@ -66,7 +65,7 @@ export function NumberRow({
           />
         </View>
       </Row>
-      <FieldError message={draft.errorMessage} />
+      <DraftMessage draft={draft} fieldName={accessibilityLabel} />
     </Column>
   );
 }

@@ -41,7 +41,7 @@ export function ResultGate({ isSecondary, children }: PropsWithChildren<ResultGa
               <AppText
                 variant="caption"
                 color="textSecondary"
-              >{`Correct ${invalidLabels.join(', ')} to see them.`}</AppText>
+              >{`Check ${invalidLabels.join(', ')} to see them.`}</AppText>
             </Column>
           </Row>
         </Card>

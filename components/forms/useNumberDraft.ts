@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { formatFieldText } from '@/lib/display/formatNumber';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
+import { findImplausibility, isPlausible } from '@/lib/inputs/plausibility';
 import { validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
 
 interface Edit {
@@ -11,23 +12,34 @@ interface Edit {
   initialValue: number | null;
   /** The value last passed to `onChange`. */
   value: number | null;
+  /** A typed value that waits for the user to confirm it. */
+  queriedValue: number | null;
 }
 
 export interface NumberDraft {
   text: string;
   errorMessage: string | null;
+  /** Says that the typed or stored value is implausible. */
+  query: string | null;
+  /** Present while the typed value is withheld until the user confirms it. */
+  confirmValue: (() => void) | null;
   changeText: (text: string) => void;
   finishEdit: () => void;
 }
 
 /**
  * Keeps the typed text of a number field, which is never rewritten, and passes valid values to
- * `onChange`. Invalid text restores the value from before the edit, so that a prefix such as the
+ * `onChange`. Invalid text, or an implausible value until it is confirmed, restores the value from before the edit, so that a prefix such as the
  * "1.2" of "1.2.3" is not stored. `onChange` must update `value` synchronously and unchanged; any
  * other change of `value` discards the draft.
  */
 export function useNumberDraft(
-  { definition, value, onChange }: Omit<InputBinding, 'defaultValue'>,
+  {
+    definition,
+    value,
+    defaultValue,
+    onChange,
+  }: Omit<InputBinding, 'defaultValue' | 'inputId'> & { defaultValue: number | null },
   label: string,
 ): NumberDraft {
   const name = useId();
@@ -39,7 +51,9 @@ export function useNumberDraft(
   const storedValidation = value === null ? null : validateInputValue(definition, value);
   const validation = edit ? validateInputText(definition, edit.text) : storedValidation;
   const errorMessage = validation && !validation.isOk ? validation.error : null;
-  const isInvalid = errorMessage !== null;
+  const queriedValue = edit?.queriedValue ?? null;
+  const query = findImplausibility(definition, edit ? queriedValue : value, defaultValue);
+  const isInvalid = errorMessage !== null || queriedValue !== null;
 
   useLayoutEffect(() => {
     if (!isInvalid) return;
@@ -51,8 +65,12 @@ export function useNumberDraft(
   const changeText = useStableCallback((text: string) => {
     const initialValue = edit ? edit.initialValue : value;
     const result = validateInputText(definition, text);
-    const nextValue = result.isOk ? result.value : initialValue;
-    setEdit({ text, initialValue, value: nextValue });
+    const typedValue = result.isOk ? result.value : initialValue;
+    const isNearInitial =
+      typedValue !== null && initialValue !== null && isPlausible(typedValue, initialValue);
+    const isQueried = !isNearInitial && findImplausibility(definition, typedValue, defaultValue) !== null;
+    const nextValue = isQueried ? initialValue : typedValue;
+    setEdit({ text, initialValue, value: nextValue, queriedValue: isQueried ? typedValue : null });
     if (nextValue !== value) onChange(nextValue, initialValue);
   });
 
@@ -60,5 +78,18 @@ export function useNumberDraft(
     if (edit) setEdit({ ...edit, initialValue: value });
   });
 
-  return { text: edit ? edit.text : storedText, errorMessage, changeText, finishEdit };
+  const confirmValue = useStableCallback(() => {
+    if (!edit) return;
+    setEdit({ ...edit, initialValue: queriedValue, value: queriedValue, queriedValue: null });
+    onChange(queriedValue, edit.initialValue);
+  });
+
+  return {
+    query,
+    confirmValue: queriedValue === null ? null : confirmValue,
+    text: edit ? edit.text : storedText,
+    errorMessage,
+    changeText,
+    finishEdit,
+  };
 }

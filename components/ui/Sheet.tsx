@@ -1,5 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +33,12 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. iOS cannot present one sheet while another is
  * closing, so a flow with several steps changes the content of a single `Sheet`.
  */
+/** Called when a sheet opens over the providing screen. */
+export const SheetOpenContext = createContext(() => {});
+
 export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>): ReactElement {
+  const notifyOpen = useEffectEvent(useContext(SheetOpenContext));
+  useEffect(() => notifyOpen(), []);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { scrollViewRef, contentRef } = useFocusedInputScroll();

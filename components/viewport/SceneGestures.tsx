@@ -13,6 +13,7 @@ interface SceneGesturesProps {
   size: ViewportSize;
   isEnabled: boolean;
   onAdjust: (change: CameraChange) => void;
+  onTap?: (point: Point) => void;
 }
 
 /** One finger rotates. Two fingers zoom about their midpoint and pan, and a double tap zooms in on its point. */
@@ -20,6 +21,7 @@ export function SceneGestures({
   size,
   isEnabled,
   onAdjust,
+  onTap,
   children,
 }: PropsWithChildren<SceneGesturesProps>): ReactElement {
   const convertToFractions = (x: number, y: number): Point => ({ x: x / size.width, y: y / size.height });
@@ -50,8 +52,14 @@ export function SceneGestures({
     .numberOfTaps(2)
     .maxDistance(2 * ACTIVATION_DISTANCE)
     .onStart(({ x, y }) => onAdjust({ zoom: DOUBLE_TAP_ZOOM, focus: convertToFractions(x, y) }));
+  const tap = Gesture.Tap()
+    .enabled(onTap !== undefined)
+    .runOnJS(true)
+    .maxDistance(ACTIVATION_DISTANCE)
+    .onStart(({ x, y }) => onTap?.({ x, y }));
+
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(rotate, pan, pinch, doubleTap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(rotate, pan, pinch, Gesture.Exclusive(doubleTap, tap))}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         {children}
       </View>

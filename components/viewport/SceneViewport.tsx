@@ -10,6 +10,7 @@ import { ThemeContext } from '@/components/ui/theme';
 import { useReducedMotion } from '@/components/ui/useReducedMotion';
 import { DARK_COLORS, RADIUS, SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import type { CameraPose, ViewportSize } from '@/lib/scenes/cameraPose';
+import { findTappedLabel, layOutLabels } from '@/lib/scenes/layOutLabels';
 import { SceneBackdrop } from './SceneBackdrop';
 import { SceneControls } from './SceneControls';
 import { SceneErrorBoundary } from './SceneErrorBoundary';
@@ -76,7 +77,22 @@ export function SceneViewport({
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
           >
             <SceneBackdrop />
-            <SceneGestures size={size} isEnabled={isInteractive} onAdjust={camera.adjustCamera}>
+            <SceneGestures
+              size={size}
+              isEnabled={isInteractive}
+              onAdjust={camera.adjustCamera}
+              onTap={
+                labelOptions.onSelectLabel &&
+                ((point) => {
+                  const { labels = [], labelLayout = 'pins' } = labelOptions;
+                  const label = findTappedLabel(
+                    layOutLabels(labels, labelLayout, camera.pose, size, 1),
+                    point,
+                  );
+                  if (label) labelOptions.onSelectLabel?.(label.id);
+                })
+              }
+            >
               <View accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
                 <View style={styles.canvas}>
                   {isFocused && width > 0 && (

@@ -12,6 +12,8 @@ export interface RangeCheck {
   /** The values at the two ends of the range bar. */
   scale: readonly [number, number];
   note?: string;
+  /** Replaces the status of a value that the evidence cannot support, such as "Uncalibrated". */
+  unratedLabel?: string;
 }
 
 export function classifyRangeCheck({ value, decimals, band }: RangeCheck): Classification {
@@ -32,6 +34,8 @@ export function describeRangeCheck(check: RangeCheck): Figure & { status: Status
     unit,
     note,
     value: formatNumber(check.value, check.decimals),
-    status: describeClassification(classifyRangeCheck(check)),
+    status: check.unratedLabel
+      ? { tone: 'neutral', label: check.unratedLabel }
+      : describeClassification(classifyRangeCheck(check)),
   };
 }

@@ -11,6 +11,8 @@ export interface InputDefinition {
   /** Precision of displayed defaults and results. A typed value keeps its own precision. */
   decimals: number;
   isInteger?: boolean;
+  /** A value far from a default of at least this size is queried as a slipped digit. */
+  queryThreshold?: number;
   /** A constant default, or the user-facing description of a default that the feature derives. */
   defaultValue: number | string;
   /** Header names that an imported file may use, in addition to `label`. */

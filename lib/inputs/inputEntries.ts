@@ -10,11 +10,15 @@ export interface InputEntry {
 
 /** An editable entry: the props of a `NumberField`. */
 export interface InputBinding extends InputEntry {
+  /** Unique within the binding's `InputGroup`. */
+  inputId: string;
   /** `valueBeforeEdit` is the value from before the user started typing. */
   onChange: (value: number | null, valueBeforeEdit?: number | null) => void;
 }
 
 export interface InputGroup {
+  /** Names the record and section that hold the inputs. Confirmed defaults are stored under it. */
+  id: string;
   title: string;
   bindings: readonly InputBinding[];
 }
@@ -42,6 +46,7 @@ export function bindInputs<Key extends string>(
   ) => void,
 ): Record<Key, InputBinding> {
   return buildRecord(getKeys(definitions), (key) => ({
+    inputId: key,
     definition: definitions[key],
     value: values[key],
     defaultValue: defaults[key],

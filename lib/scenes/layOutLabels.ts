@@ -112,3 +112,21 @@ export function layOutLabels(
   });
   return (layout === 'pins' ? placePins : placeColumn)(projectedLabels, size, fontScale);
 }
+
+/** Zones are wide bands, so a horizontal distance from an anchor counts for less. */
+const HORIZONTAL_WEIGHT = 0.5;
+const MAX_TAP_DISTANCE = 56;
+
+/** Returns the label whose anchor is nearest to the tapped `point`, or null for a tap on a label or far from all. */
+export function findTappedLabel(placedLabels: readonly PlacedLabel[], { x, y }: Point): SceneLabel | null {
+  const isOnLabel = placedLabels.some(
+    ({ left, top, width, height }) => x >= left && x <= left + width && y >= top && y <= top + height,
+  );
+  const [nearest] = placedLabels
+    .map(({ label, anchorPoint }) => ({
+      label,
+      distance: Math.hypot(HORIZONTAL_WEIGHT * (anchorPoint.x - x), anchorPoint.y - y),
+    }))
+    .sort((first, second) => first.distance - second.distance);
+  return !isOnLabel && nearest?.distance <= MAX_TAP_DISTANCE ? nearest.label : null;
+}

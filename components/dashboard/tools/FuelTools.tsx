@@ -23,6 +23,7 @@ function describeBlast(furnaceBurden: FurnaceBurden, settings: BlastSettings | n
   const outcome = evaluateBlast(furnaceBurden, settings);
   if (!outcome.isOk) return 'An input needs correcting';
   const { fuelKgPerThm, flameTemperatureC } = outcome.value.result;
+  if (!settings.baseline) return 'Not calibrated yet';
   return `Fuel ${formatQuantity(fuelKgPerThm, 0, 'kg/t')} · flame ${formatQuantity(flameTemperatureC, 0, '°C')}`;
 }
 

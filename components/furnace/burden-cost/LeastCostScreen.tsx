@@ -76,7 +76,10 @@ function ApplyButton({
       await saveRecord(connection, RECIPES_TABLE, proposedRecipe.value);
       await saveCostSettings(connection, proposedSettings);
     });
-    if (isSaved) router.replace(`/furnace/${furnaceBurden.furnace.id}/recipes/${previousRecipe.value.id}`);
+    if (isSaved)
+      router.replace(
+        `/furnace/${furnaceBurden.furnace.id}/recipes/${previousRecipe.value.id}?target=current`,
+      );
     else setIsApplying(false);
   }
 

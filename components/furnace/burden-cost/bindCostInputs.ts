@@ -54,12 +54,17 @@ export function bindCostInputs(
     return [{ material, sharePct, fields: shareFields }];
   });
   const inputGroups = [
-    { title: 'Limits and output', bindings: Object.values(fields) },
+    { id: `${furnace.id}/cost`, title: 'Limits and output', bindings: Object.values(fields) },
     ...shares.map((share) => ({
+      id: share.material.id,
       title: `${share.material.name} share`,
       bindings: Object.values(share.fields),
     })),
-    { title: 'Coke corrections', bindings: Object.values(coefficientFields) },
+    {
+      id: `${furnace.id}/costCoefficients`,
+      title: 'Coke corrections',
+      bindings: Object.values(coefficientFields),
+    },
     ...editor.inputGroups,
   ];
   return { fields, coefficientFields, shares, inputGroups };

@@ -3,8 +3,14 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { BAND_DEFAULTS, BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
+import {
+  BAND_DEFAULTS,
+  BAND_INPUTS,
+  findBandConflict,
+  resolveSlagBands,
+} from '@/lib/features/furnace/burden/bandInputs';
 import { listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { bindInputs } from '@/lib/inputs/inputEntries';
@@ -17,6 +23,7 @@ export function BandsScreen(props: FurnaceProps): ReactElement {
     patchSection('bands', patch),
   );
   const enteredFields = Object.values(fields).filter((field) => field.value !== null);
+  const bandConflict = findBandConflict(resolveSlagBands(furnaceBurden.burden));
   const outcome = evaluateBurden(furnaceBurden);
   return (
     <Screen
@@ -25,6 +32,7 @@ export function BandsScreen(props: FurnaceProps): ReactElement {
       summary={outcome.isOk ? listSummaryFigures(outcome.value) : undefined}
     >
       <SlagSummaryCard title="Current slag" outcome={outcome} />
+      {bandConflict && <Notice tone="amber" text={bandConflict} />}
       <FieldGrid>
         <NumberField {...fields.b2Min} />
         <NumberField {...fields.b2Max} />

@@ -11,9 +11,12 @@ import { useTables } from '@/components/storage/DatabaseProvider';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/components/ui/ToastProvider';
 import { duplicateFurnace } from '@/lib/features/furnace/burden/addFurnace';
+import { findProfileConflict } from '@/lib/features/furnace/setup/findProfileConflict';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { DatabaseOperation } from '@/lib/storage/database';
 import { deleteRecord } from '@/lib/storage/records';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
@@ -23,6 +26,7 @@ export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElemen
   const tables = useTables();
   const showToast = useToast();
   const { furnace, conflict, patchFurnace } = useFurnaceEditor(furnaceBurden.furnace);
+  const storedConflict = findProfileConflict(resolveFurnaceProfile(furnaceBurden.furnace));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   async function writeAndLeave(operation: DatabaseOperation<unknown>, toastText: string): Promise<void> {
@@ -38,6 +42,7 @@ export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElemen
       subtitle={furnace.name}
       footer={conflict && <ConflictNotice conflict={conflict} />}
     >
+      {storedConflict && <Notice tone="amber" text={storedConflict} />}
       <NameField label="Furnace name" value={furnace.name} onChange={(name) => patchFurnace({ name })} />
       <FurnaceFields furnace={furnace} onPatch={patchFurnace} />
       <Button

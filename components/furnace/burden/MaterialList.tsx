@@ -61,7 +61,8 @@ export function MaterialList({ editor }: { editor: BurdenEditor }): ReactElement
   }
 
   function addMaterial(type: MaterialType): void {
-    const material = createMaterial(furnace.id, type, materials);
+    // It joins the charge only when the user ticks it, so that leaving at once changes no result.
+    const material = { ...createMaterial(furnace.id, type, materials), isCharged: false };
     editor.updateBurden((current) => ({ ...current, materials: [...current.materials, material] }));
     setIsChoosingType(false);
     openMaterial(material);

@@ -56,6 +56,18 @@ function MaterialForm({ editor, material }: { editor: BurdenEditor; material: Ma
       <SlagSummaryCard title="Slag" outcome={outcome}>
         <ResultFooter inputGroups={editor.inputGroups} methodNotes={BURDEN_METHOD_NOTES} />
       </SlagSummaryCard>
+      <ListCard>
+        <CheckboxRow
+          title="In the charge"
+          subtitle={
+            material.isCharged
+              ? 'Untick to keep the analysis without charging it'
+              : 'Tick to charge it and set its weight'
+          }
+          isChecked={material.isCharged}
+          onChange={(isCharged) => patchMaterial({ isCharged })}
+        />
+      </ListCard>
       <FieldGrid>
         <NumberField {...fields.fe} />
         <NumberField {...fields.sio2} />
@@ -67,14 +79,6 @@ function MaterialForm({ editor, material }: { editor: BurdenEditor; material: Ma
         {material.isCharged && <NumberField {...fields.chargeKg} />}
       </FieldGrid>
       {finding && !isFindingShownAsResult && <Notice {...finding} />}
-      <ListCard>
-        <CheckboxRow
-          title="In the charge"
-          subtitle="Untick to keep the analysis without charging it"
-          isChecked={material.isCharged}
-          onChange={(isCharged) => patchMaterial({ isCharged })}
-        />
-      </ListCard>
       <CollapsibleCard title="Name and type" summary={MATERIAL_TYPE_LABELS[material.type]}>
         <NameField label="Material name" value={material.name} onChange={(name) => patchMaterial({ name })} />
         <ChoiceChips

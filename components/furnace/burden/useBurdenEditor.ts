@@ -59,8 +59,12 @@ export function useBurdenEditor(furnaceBurden: FurnaceBurden): BurdenEditor {
   const inputGroups = [
     ...materials
       .filter((material) => material.isCharged)
-      .map((material) => ({ title: material.name, bindings: Object.values(bindMaterial(material)) })),
-    { title: 'Coal, dust and hot metal', bindings: Object.values(fields) },
+      .map((material) => ({
+        id: material.id,
+        title: material.name,
+        bindings: Object.values(bindMaterial(material)),
+      })),
+    { id: `${furnace.id}/burden`, title: 'Coal, dust and hot metal', bindings: Object.values(fields) },
   ];
   return { furnaceBurden, updateBurden, patchSection, patchMaterial, bindMaterial, fields, inputGroups };
 }

@@ -93,7 +93,7 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
         >
           <ResultFooter
             inputGroups={[
-              ...listMatrixInputGroups(settings, top, updateMatrix),
+              ...listMatrixInputGroups(settings.id, settings, top, updateMatrix),
               getWeightGroup(burdenEditor),
             ]}
             methodNotes={CHARGING_METHOD_NOTES[top.topType]}

@@ -5,10 +5,15 @@ import type { InputGroup } from '@/lib/inputs/inputEntries';
 export function getWeightGroup({ furnaceBurden, bindMaterial }: BurdenEditor): InputGroup {
   const chargedMaterials = furnaceBurden.materials.filter((material) => material.isCharged);
   return {
+    id: `${furnaceBurden.furnace.id}/weights`,
     title: 'Charge weights',
     bindings: chargedMaterials.map((material) => {
       const binding = bindMaterial(material).chargeKg;
-      return { ...binding, definition: { ...binding.definition, label: material.name } };
+      return {
+        ...binding,
+        inputId: material.id,
+        definition: { ...binding.definition, label: material.name },
+      };
     }),
   };
 }

@@ -99,7 +99,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
     const isSaved = await writeDatabase((connection) =>
       replaceBurden(connection, previousRecipe.value, proposal.proposedBurden),
     );
-    if (isSaved) router.replace(`/furnace/${furnace.id}/recipes/${previousRecipe.value.id}`);
+    if (isSaved) router.replace(`/furnace/${furnace.id}/recipes/${previousRecipe.value.id}?target=current`);
   }
 
   return (
@@ -124,7 +124,10 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
         outcome={outcome.isOk ? createSuccess(outcome.value.proposedEvaluation) : outcome}
       >
         <ResultFooter
-          inputGroups={[{ title: 'Targets', bindings: Object.values(fields) }, ...editor.inputGroups]}
+          inputGroups={[
+            { id: `${furnace.id}/fluxTargets`, title: 'Targets', bindings: Object.values(fields) },
+            ...editor.inputGroups,
+          ]}
           methodNotes={FLUX_METHOD_NOTES}
         />
       </SlagSummaryCard>

@@ -53,8 +53,13 @@ export function useBlastEditor(storedBurden: FurnaceBurden, settings: BlastSetti
       ),
     }));
   const inputGroups = [
-    { title: 'Blast and fuel', bindings: omitFittedInputs(Object.values(fields), settings) },
+    {
+      id: `${settings.id}/blast`,
+      title: 'Blast and fuel',
+      bindings: omitFittedInputs(Object.values(fields), settings),
+    },
     ...ores.map((ore) => ({
+      id: ore.material.id,
       title: `${ore.material.name}, for the heat balance`,
       bindings: Object.values(ore.fields),
     })),

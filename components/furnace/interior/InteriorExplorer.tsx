@@ -50,7 +50,7 @@ export function InteriorExplorer({
         selectedLabelId={selectedLabelId}
         onSelectLabel={scenarioId ? undefined : setSelectedLabelId}
       />
-      <ScenarioChips scenarioId={scenarioId} firstId={initialScenarioId} onChange={setScenarioId} />
+      <ScenarioChips scenarioId={scenarioId} onChange={setScenarioId} />
       {scenarioId ? (
         <ScenarioCard scenarioId={scenarioId} furnaceId={planFurnaceId ?? furnaceId} />
       ) : (

@@ -50,7 +50,7 @@ function LoadedInteriorScreen({
           furnaceId={furnace.id}
           initialScenarioId={initialScenarioId ?? null}
           inputGroups={[
-            ...listMatrixInputGroups(matrix, interior.value.model.top, updateMatrix),
+            ...listMatrixInputGroups(matrix.id, matrix, interior.value.model.top, updateMatrix),
             ...blastEditor.inputGroups,
           ]}
         />

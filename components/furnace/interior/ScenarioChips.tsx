@@ -10,21 +10,16 @@ const CHOICES: Choice<ScenarioId | null>[] = [
 
 interface ScenarioChipsProps {
   scenarioId: ScenarioId | null;
-  /** Listed first, so that it is in view when the screen opens. */
-  firstId: ScenarioId | null;
+
   onChange: (scenarioId: ScenarioId | null) => void;
 }
 
-export function ScenarioChips({ scenarioId, firstId, onChange }: ScenarioChipsProps): ReactElement {
-  const choices = [
-    ...CHOICES.filter(({ value }) => value === firstId),
-    ...CHOICES.filter(({ value }) => value !== firstId),
-  ];
+export function ScenarioChips({ scenarioId, onChange }: ScenarioChipsProps): ReactElement {
   return (
     <ChoiceChips
       label="State of the furnace"
-      isScrollable
-      choices={choices}
+
+      choices={CHOICES}
       value={scenarioId}
       onChange={onChange}
     />

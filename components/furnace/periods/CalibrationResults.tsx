@@ -11,20 +11,20 @@ import {
   listCalibrationAdvice,
   type CalibrationProposal,
 } from '@/lib/features/furnace/heat-balance/proposeCalibration';
-import type { InputBinding } from '@/lib/inputs/inputEntries';
+import type { InputGroup } from '@/lib/inputs/inputEntries';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 
 interface CalibrationResultsProps {
   /** Null while measurements are missing. */
   outcome: Result<CalibrationProposal, string> | null;
   measuredPeriod: BlastSettings['measuredPeriod'];
-  conditionBindings: InputBinding[];
+  conditionGroup: InputGroup;
 }
 
 export function CalibrationResults({
   outcome,
   measuredPeriod,
-  conditionBindings,
+  conditionGroup,
 }: CalibrationResultsProps): ReactElement {
   const proposal = outcome?.isOk ? outcome.value : null;
   return (
@@ -32,10 +32,7 @@ export function CalibrationResults({
       <Card>
         <AppText variant="button">Shaft efficiency and heat losses</AppText>
         <FigureRow figures={listParameterFigures(proposal && proposal.parameters)} />
-        <ResultFooter
-          inputGroups={[{ title: 'Conditions in the period', bindings: conditionBindings }]}
-          methodNotes={CALIBRATION_METHOD_NOTES}
-        />
+        <ResultFooter inputGroups={[conditionGroup]} methodNotes={CALIBRATION_METHOD_NOTES} />
       </Card>
       {!outcome && (
         <Notice

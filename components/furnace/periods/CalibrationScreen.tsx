@@ -25,13 +25,10 @@ import {
   getPeriodConditionDefaults,
   proposeCalibration,
 } from '@/lib/features/furnace/heat-balance/proposeCalibration';
+import { getSavedMeasurements } from '@/lib/features/furnace/periods/evaluateComparison';
 import { bindInputs } from '@/lib/inputs/inputEntries';
 import { selectFurnaceRecord } from '@/lib/storage/recordSource';
-import {
-  BLAST_SETTINGS_TABLE,
-  measuredPeriodSchema,
-  type BlastSettings,
-} from '@/lib/storage/tables/furnace/blastSettings';
+import { BLAST_SETTINGS_TABLE, type BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { CalibrationResults } from './CalibrationResults';
 import { PeriodPickerSheet } from './PeriodPickerSheet';
 import { useOperatingPeriods } from './useOperatingPeriods';
@@ -100,7 +97,11 @@ function CalibrationForm({
         <CalibrationResults
           outcome={outcome}
           measuredPeriod={measuredPeriod}
-          conditionBindings={Object.values(fields)}
+          conditionGroup={{
+            id: `${furnace.id}/calibration`,
+            title: 'Conditions in the period',
+            bindings: Object.values(fields),
+          }}
         />
       </ResultGate>
       <Section title="Measured in one steady period">
@@ -141,7 +142,7 @@ function CalibrationForm({
         <PeriodPickerSheet
           periods={savedPeriods}
           hasUnsavedValues={Object.values(measuredPeriod).some((value) => value !== null)}
-          onSelect={(period) => patchPeriod(measuredPeriodSchema.parse(period.values))}
+          onSelect={(period) => patchPeriod(getSavedMeasurements(period.values))}
           onClose={() => setOpenSheet(null)}
         />
       )}

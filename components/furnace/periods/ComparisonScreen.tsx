@@ -85,7 +85,13 @@ function ComparisonForm({
             </Deferred>
           )}
           <ResultFooter
-            inputGroups={[{ title: 'Coke coefficients', bindings: Object.values(coefficientFields) }]}
+            inputGroups={[
+              {
+                id: `${furnaceId}/coefficients`,
+                title: 'Coke coefficients',
+                bindings: Object.values(coefficientFields),
+              },
+            ]}
             methodNotes={COMPARISON_METHOD_NOTES}
           />
         </Card>

@@ -39,11 +39,13 @@ export function PeriodColumnHeader({
   const closeSheet = (): void => setOpenSheet(null);
 
   async function savePeriod(name: string): Promise<void> {
+    // Saving under an existing name corrects that period.
+    const existing = savedPeriods.find((saved) => saved.name === name);
     const period = {
-      id: createId(),
+      id: existing?.id ?? createId(),
       furnaceId,
       name,
-      createdAt: new Date().toISOString(),
+      createdAt: existing?.createdAt ?? new Date().toISOString(),
       values: column.values,
     };
     const isSaved = await writeDatabase((connection) =>
@@ -74,6 +76,11 @@ export function PeriodColumnHeader({
       </Row>
       {openSheet === 'save' && (
         <Sheet title="Save this period" onClose={closeSheet}>
+          {savedPeriods.length > 0 && (
+            <AppText color="textSecondary">
+              A saved period with the same name is updated. Use a new name to keep both.
+            </AppText>
+          )}
           <NameForm initialName={column.name} submitLabel="Save period" onSubmit={savePeriod} />
         </Sheet>
       )}

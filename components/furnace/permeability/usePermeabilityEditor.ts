@@ -49,20 +49,21 @@ export function usePermeabilityEditor(records: ChargingRecords): PermeabilityEdi
       bindInputs(TARGET_INPUTS[zone], target[zone], targetDefaults[zone], (patch) =>
         updateTarget((current) => ({ ...current, [zone]: { ...current[zone], ...patch } })),
       ),
-    ),
+    ).map((binding) => ({ ...binding, inputId: `${zone}/${binding.inputId}` })),
   );
   const sizeFields = furnaceBurden.materials
     .filter((material) => material.isCharged)
     .map((material): InputBinding => ({
+      inputId: material.id,
       definition: { ...SIZE_INDEX_INPUT, label: material.name },
       value: material.sizeIndex,
       defaultValue: BULK_PROPERTIES[material.type].sizeMm,
       onChange: (sizeIndex) => patchMaterial(material.id, { sizeIndex }),
     }));
-  const [topGroup, ringGroup] = listMatrixInputGroups(settings, charging.top, updateMatrix);
+  const [topGroup, ringGroup] = listMatrixInputGroups(settings.id, settings, charging.top, updateMatrix);
   const inputGroups = [
-    { title: 'Targets', bindings: targetFields },
-    { title: 'Size index', bindings: sizeFields },
+    { id: `${target.id}/permeability`, title: 'Targets', bindings: targetFields },
+    { id: `${target.id}/sizes`, title: 'Size index', bindings: sizeFields },
     getWeightGroup(burdenEditor),
     topGroup,
   ];

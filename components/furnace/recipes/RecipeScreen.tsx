@@ -26,13 +26,13 @@ import {
   type ChangeTarget,
 } from '@/lib/features/furnace/recipes/stockhouseInstruction';
 import { buildWeightChangeTable } from '@/lib/features/furnace/recipes/weightChanges';
-import { deleteRecord, findRecord, saveRecord } from '@/lib/storage/records';
+import { deleteRecord, findRecord, updateRecord } from '@/lib/storage/records';
 import { RECIPES_TABLE, type Recipe } from '@/lib/storage/tables/furnace/recipes';
 import { ReopenRecipeButton } from './ReopenRecipeButton';
 
 const TARGET_CHOICES: Choice<ChangeTarget>[] = [
-  { value: 'current', label: 'Recipe → current' },
   { value: 'recipe', label: 'Current → recipe' },
+  { value: 'current', label: 'Recipe → current' },
 ];
 const TARGET_DESCRIPTIONS = {
   current: 'Old is this recipe. New is the current burden.',
@@ -52,7 +52,11 @@ function RecipeMenu({ recipe }: { recipe: Recipe }): ReactElement {
       name={recipe.name}
       deleteMessage="Its saved weights and analyses are deleted. The current burden does not change."
       onRename={(name) =>
-        void writeDatabase((connection) => saveRecord(connection, RECIPES_TABLE, { ...recipe, name }))
+        void writeDatabase(
+          (connection) =>
+            updateRecord(connection, RECIPES_TABLE, recipe.id, (current) => ({ ...current, name })),
+          name,
+        )
       }
       onDelete={() => void deleteRecipe()}
     />
@@ -65,7 +69,9 @@ function RecipeComparison({
 }: FurnaceProps & { recipe: Recipe }): ReactElement {
   const shareText = useShareText();
   const { furnaceBurden, updateBurden } = useBurdenEditor(storedBurden);
-  const [target, setTarget] = useState<ChangeTarget>('current');
+  // After a change that saved the old burden, the route asks for the change to the current one.
+  const parameters = useLocalSearchParams<{ target?: string }>();
+  const [target, setTarget] = useState<ChangeTarget>(parameters.target === 'current' ? 'current' : 'recipe');
   const outcome = buildStockhouseInstruction(furnaceBurden, recipe, target);
 
   function shareInstruction(): void {

@@ -45,7 +45,7 @@ function findImportConflict(furnace: Furnace, changes: readonly FormChange[]): s
 /** The inputs of a furnace, except its name, and the scale drawing that follows them. */
 export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactElement {
   const fields = bindInputs(FURNACE_INPUTS, furnace, getFurnaceDefaults(furnace), onPatch);
-  const inputGroups = [{ title: 'Furnace', bindings: Object.values(fields) }];
+  const inputGroups = [{ id: `${furnace.id}/setup`, title: 'Furnace', bindings: Object.values(fields) }];
   const profile = resolveFurnaceProfile(furnace);
   const conflict = findProfileConflict(profile);
   return (

@@ -26,18 +26,22 @@ export function useFurnaceEditor(storedFurnace: Furnace): FurnaceEditor {
   const [consistentRevertPatch, setConsistentRevertPatch] = useState<Partial<Furnace>>({});
   const furnace = { ...storedFurnace, ...unsavedPatch };
 
+  // A conflict that an earlier release stored must not block the other fields.
+  function findNewConflict(patch: Partial<Furnace>): string | null {
+    const conflict = findConflict({ ...storedFurnace, ...patch });
+    return conflict === findConflict(storedFurnace) ? null : conflict;
+  }
+
   function patchFurnace(patch: Partial<Furnace>, revertPatch: Partial<Furnace> = {}): void {
     const nextPatch = { ...unsavedPatch, ...patch };
-    const hasConflict = findConflict({ ...storedFurnace, ...nextPatch }) !== null;
+    const hasConflict = findNewConflict(nextPatch) !== null;
     // An edit that started in a conflict reverts to the value from before that conflict.
-    const fallbackPatch = findConflict({ ...storedFurnace, ...revertPatch })
-      ? consistentRevertPatch
-      : revertPatch;
+    const fallbackPatch = findNewConflict(revertPatch) ? consistentRevertPatch : revertPatch;
     const storedPatch = { ...(hasConflict ? fallbackPatch : nextPatch), updatedAt: new Date().toISOString() };
     setUnsavedPatch(hasConflict ? nextPatch : {});
     setConsistentRevertPatch(fallbackPatch);
     updateFurnace((current) => ({ ...current, furnace: { ...current.furnace, ...storedPatch } }));
   }
 
-  return { furnace, conflict: findConflict(furnace), patchFurnace };
+  return { furnace, conflict: findNewConflict(unsavedPatch), patchFurnace };
 }

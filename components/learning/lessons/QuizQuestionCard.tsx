@@ -71,7 +71,7 @@ export function QuizQuestionCard({ question, answerIndex, onAnswer }: QuizQuesti
       {isAnswered && (
         <Column accessible aria-live="polite" gap="xs">
           <AppText variant="button" color={isCorrect ? 'success' : 'danger'}>
-            {isCorrect ? 'Correct' : `Not quite. The answer is ${OPTION_LETTERS[correctIndex]}.`}
+            {isCorrect ? 'Correct' : `Not quite. The answer is: ${options[correctIndex]}`}
           </AppText>
           <LessonText color="textSecondary">{explanation}</LessonText>
         </Column>

@@ -14,6 +14,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
+import { SheetOpenContext } from '@/components/ui/Sheet';
 import { useColors } from '@/components/ui/theme';
 import { TOUR_STEPS } from '@/lib/features/learning/tour/tourSteps';
 import { TourSceneView } from './TourSceneView';
@@ -79,24 +80,26 @@ export function TourScreen(): ReactElement {
   const step = TOUR_STEPS[stepIndex];
   const isPlaying = player.playbackState === 'playing';
   return (
-    <Screen
-      title={step.title}
-      subtitle={`Tour · ${stepIndex + 1} of ${TOUR_STEPS.length}${hasVoice ? '' : ' · captions only'}`}
-      actions={
-        hasVoice && (
-          <IconButton
-            label={isMuted ? 'Unmute' : 'Mute'}
-            icon={isMuted ? VolumeOff : Volume2}
-            onPress={toggleMute}
-          />
-        )
-      }
-      toolbar={<ProgressBar label="Tour progress" fraction={(stepIndex + 1) / TOUR_STEPS.length} />}
-      footer={<TourControls player={player} />}
-    >
-      <TourSceneView scene={step.scene} isPaused={!isPlaying} />
-      <Captions sentences={step.sentences} highlightedIndex={isPlaying ? sentenceIndex : null} />
-      <ToolButton tool={step.tool} />
-    </Screen>
+    <SheetOpenContext value={player.pausePlayback}>
+      <Screen
+        title={step.title}
+        subtitle={`Tour · ${stepIndex + 1} of ${TOUR_STEPS.length}${hasVoice ? '' : ' · captions only'}`}
+        actions={
+          hasVoice && (
+            <IconButton
+              label={isMuted ? 'Unmute' : 'Mute'}
+              icon={isMuted ? VolumeOff : Volume2}
+              onPress={toggleMute}
+            />
+          )
+        }
+        toolbar={<ProgressBar label="Tour progress" fraction={(stepIndex + 1) / TOUR_STEPS.length} />}
+        footer={<TourControls player={player} />}
+      >
+        <TourSceneView scene={step.scene} isPaused={!isPlaying} />
+        <Captions sentences={step.sentences} highlightedIndex={isPlaying ? sentenceIndex : null} />
+        <ToolButton tool={step.tool} />
+      </Screen>
+    </SheetOpenContext>
   );
 }

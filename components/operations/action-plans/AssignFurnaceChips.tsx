@@ -18,7 +18,7 @@ interface AssignFurnaceChipsProps {
 export function AssignFurnaceChips({ incident, onAssigned }: AssignFurnaceChipsProps): ReactElement | null {
   const writeDatabase = useDatabaseWrite();
   const furnaces = useDatabaseQuery(['furnaces'], listFurnaces).data?.records ?? [];
-  const openIncidents = useOpenIncidents().data?.records ?? [];
+  const openIncidents = useOpenIncidents();
   const isAvailable = ({ id }: Furnace): boolean =>
     incident.closedAt !== null ||
     !openIncidents.some((other) => other.furnaceId === id && other.actionPlanId === incident.actionPlanId);

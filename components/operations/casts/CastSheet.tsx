@@ -7,10 +7,17 @@ import { useEntryWrite } from '@/components/forms/useEntryWrite';
 import { TapholeSelector } from '@/components/operations/shifts/TapholeSelector';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SegmentedControl } from '@/components/ui/Choices';
+import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/components/ui/useNow';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
-import { findCastError, saveCast, type CastError } from '@/lib/features/operations/casts/casts';
+import {
+  findCastError,
+  findDurationQuery,
+  patchCast,
+  saveCast,
+  type CastError,
+} from '@/lib/features/operations/casts/casts';
 import { estimateDraftWeights } from '@/lib/features/operations/casts/castWeights';
 import type { HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
@@ -38,7 +45,8 @@ interface CastSheetProps {
 export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSheetProps): ReactElement {
   const nowMs = useNow();
   const { writeError, writeEntry } = useEntryWrite(onClose);
-  const [cast, setCast] = useState(initialCast);
+  const [changes, setChanges] = useState<Partial<Cast>>({});
+  const cast = { ...initialCast, ...changes };
   const { tapholeNo, openedAt, slagStartedAt, closedAt } = cast;
   const { data: error } = useDatabaseQuery(
     ['castError', cast.id, tapholeNo, openedAt, slagStartedAt, closedAt, nowMs],
@@ -46,17 +54,25 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
   );
   const getErrorMessage = (field: CastError['field']): string | null =>
     error?.field === field ? error.message : null;
-  const patchCast = (patch: Partial<Cast>): void => setCast((current) => ({ ...current, ...patch }));
-  const fields = bindInputs(CAST_INPUTS, cast, estimateDraftWeights(cast, log, settings, nowMs), patchCast);
+  const times = `${openedAt}/${closedAt}`;
+  const [confirmedTimes, setConfirmedTimes] = useState(times);
+  const durationQuery =
+    error || times === confirmedTimes ? null : findDurationQuery(cast, settings.maxCastMin);
+  const patchDraft = (patch: Partial<Cast>): void => setChanges((current) => ({ ...current, ...patch }));
+  const fields = bindInputs(CAST_INPUTS, cast, estimateDraftWeights(cast, log, settings, nowMs), patchDraft);
 
   return (
     <EntrySheet
       title={isNew ? 'Add a cast' : 'Edit cast'}
-      hasUnsavedInput={cast !== initialCast}
+      hasUnsavedInput={Object.keys(changes).length > 0}
       writeError={writeError}
-      isInvalid={Boolean(error)}
+      isInvalid={Boolean(error || durationQuery)}
       onClose={onClose}
-      onSave={() => writeEntry((connection) => saveCast(connection, cast))}
+      onSave={() =>
+        writeEntry((connection) =>
+          isNew ? saveCast(connection, cast) : patchCast(connection, cast.id, changes),
+        )
+      }
       onDelete={
         isNew ? undefined : () => writeEntry((connection) => deleteRecord(connection, CASTS_TABLE, cast.id))
       }
@@ -64,13 +80,13 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
       <TapholeSelector
         tapholeCount={Math.max(settings.tapholeCount, initialCast.tapholeNo)}
         value={tapholeNo}
-        onChange={(value) => patchCast({ tapholeNo: value })}
+        onChange={(value) => patchDraft({ tapholeNo: value })}
       />
       <DateTimeField
         label="Opened"
         modes={['date', 'time']}
         value={new Date(openedAt)}
-        onChange={(date) => patchCast({ openedAt: toIsoString(floorToMinute(date)) })}
+        onChange={(date) => patchDraft({ openedAt: toIsoString(floorToMinute(date)) })}
         errorMessage={getErrorMessage('openedAt')}
       />
       {LATER_TIME_FIELDS.map(({ field, label }) => (
@@ -79,18 +95,29 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
           label={label}
           value={cast[field] === null ? null : Date.parse(cast[field])}
           referenceMs={Date.parse(openedAt)}
-          onChange={(timeMs) => patchCast({ [field]: toIsoString(timeMs) })}
-          onClear={() => patchCast({ [field]: null })}
+          onChange={(timeMs) => patchDraft({ [field]: toIsoString(timeMs) })}
+          onClear={() => patchDraft({ [field]: null })}
           errorMessage={getErrorMessage(field)}
         />
       ))}
+      {durationQuery && (
+        <Notice
+          tone="amber"
+          text={durationQuery}
+          action={{
+            label: 'It is right',
+            accessibilityLabel: 'Confirm the duration',
+            onPress: () => setConfirmedTimes(times),
+          }}
+        />
+      )}
       {closedAt && (
         <>
           <SegmentedControl
             label="Cast ending"
             choices={ENDING_CHOICES}
             value={cast.isDry}
-            onChange={(isDry) => patchCast({ isDry })}
+            onChange={(isDry) => patchDraft({ isDry })}
           />
           <FieldGrid>
             <NumberField {...fields.ironT} />

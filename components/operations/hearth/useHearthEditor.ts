@@ -51,12 +51,14 @@ export function useHearthEditor({ furnaceBurden, log }: HearthProps): HearthEdit
   }
 
   const bindTappedMass = (liquid: Liquid, definition: InputDefinition, estimateT = 0): InputBinding => ({
+    inputId: liquid,
     definition,
     value: getTappedEntry(log, liquid)?.massT ?? null,
     defaultValue: estimateT,
     onChange: (massT) => editLog((current, stamp) => setTappedMass(current, liquid, massT, stamp)),
   });
   const productionTph: InputBinding = {
+    inputId: 'productionTph',
     definition: READING_INPUTS.productionTph,
     value: log.rates.at(-1)?.productionTph ?? null,
     defaultValue: settings.defaultProductionTph,
@@ -79,7 +81,7 @@ export function useHearthEditor({ furnaceBurden, log }: HearthProps): HearthEdit
       tappedT: bindTappedMass('iron', READING_INPUTS.tappedT, level?.ironTappedT),
       slagTappedT: bindTappedMass('slag', READING_INPUTS.slagTappedT, level?.slagTappedT),
     },
-    inputGroups: [{ title: 'Hearth', bindings: Object.values(hearthFields) }],
+    inputGroups: [{ id: `${furnace.id}/hearth`, title: 'Hearth', bindings: Object.values(hearthFields) }],
     changeLastCastEnd: (atMs) =>
       editLog((current, stamp) => setLastCastEnd(current, atMs, level !== null, stamp)),
     pauseHearth: (kind) => editLog((current, stamp) => pauseHearth(current, kind, stamp)),

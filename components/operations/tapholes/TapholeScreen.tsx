@@ -135,6 +135,7 @@ function TapholeChecks({ furnace, settings }: { furnace: Furnace; settings: Shif
         <TapholeConditionCard logs={latestChecks} targetLengthM={targetLengthM} />
       )}
       <TargetLengthRow
+        inputId="targetLengthM"
         definition={TAPHOLE_INPUTS.targetLengthM}
         value={settings.targetLengthM}
         defaultValue={defaultTargetM}

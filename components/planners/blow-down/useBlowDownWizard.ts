@@ -41,7 +41,9 @@ export function useBlowDownWizard(plan: BlowDownPlan, basis: PlanBasis): BlowDow
     strategy,
     fields,
     result: evaluation.outcome.isOk ? evaluation.outcome.value : undefined,
-    inputGroups: [{ title: 'Blow-down', bindings: listBlowDownInputKeys(plan).map((key) => fields[key]) }],
+    inputGroups: [
+      { id: plan.id, title: 'Blow-down', bindings: listBlowDownInputKeys(plan).map((key) => fields[key]) },
+    ],
     methodNotes: BLOW_DOWN_METHOD_NOTES[strategy.method],
     patchOptions: (patch) => editor.editPlan((current) => ({ options: { ...current.options, ...patch } })),
   };

@@ -42,7 +42,7 @@ function LayerDistribution({
       <ChargingView charging={charging} startMaterial={startMaterial} />
       <OreCokeCard charging={charging}>
         <ResultFooter
-          inputGroups={listMatrixInputGroups(plan.matrix, charging.top, onChange)}
+          inputGroups={listMatrixInputGroups(plan.id, plan.matrix, charging.top, onChange)}
           methodNotes={CHARGING_METHOD_NOTES[charging.top.topType]}
         />
       </OreCokeCard>

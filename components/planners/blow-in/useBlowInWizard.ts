@@ -40,7 +40,11 @@ export function useBlowInWizard(plan: BlowInPlan, basis: PlanBasis): BlowInWizar
     fields,
     result: evaluation.outcome.isOk ? evaluation.outcome.value : undefined,
     inputGroups: [
-      { title: 'Blow-in', bindings: listBlowInInputKeys(plan.purpose).map((key) => fields[key]) },
+      {
+        id: plan.id,
+        title: 'Blow-in',
+        bindings: listBlowInInputKeys(plan.purpose).map((key) => fields[key]),
+      },
     ],
     methodNotes: BLOW_IN_METHOD_NOTES,
   };

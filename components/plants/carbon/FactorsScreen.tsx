@@ -88,7 +88,13 @@ export function FactorsScreen(props: CarbonCaseProps): ReactElement {
       <FormImportButton
         title={TITLE}
         variant="row"
-        groups={[{ title: TITLE, bindings: Object.values(editor.factorFields) }]}
+        groups={[
+          {
+            id: `${editor.carbonCase.id}/factors`,
+            title: TITLE,
+            bindings: Object.values(editor.factorFields),
+          },
+        ]}
       />
     </Screen>
   );

@@ -59,7 +59,13 @@ export function QuantityFields({ editor, plant }: CarbonEditorProps & { plant: C
         trailing={
           <FormImportButton
             title={`${title} quantities`}
-            groups={[{ title, bindings: listQuantityKeys(plant).map((key) => fields[key]) }]}
+            groups={[
+              {
+                id: `${editor.carbonCase.id}/${plant}`,
+                title,
+                bindings: listQuantityKeys(plant).map((key) => fields[key]),
+              },
+            ]}
           />
         }
       >

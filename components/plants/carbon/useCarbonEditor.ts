@@ -60,11 +60,19 @@ export function useCarbonEditor(carbonCase: CarbonCase): CarbonEditor {
     const { quantities, factorKeys } = listUsedInputs(resolved, boundary);
     const plantGroups = quantities.map(({ plant, keys }) => {
       const fields = bindQuantities(plant);
-      return { title: SCOPE_DESCRIPTIONS[plant].title, bindings: keys.map((key) => fields[key]) };
+      return {
+        id: `${carbonCase.id}/${plant}`,
+        title: SCOPE_DESCRIPTIONS[plant].title,
+        bindings: keys.map((key) => fields[key]),
+      };
     });
     return [
       ...plantGroups,
-      { title: 'Emission factors', bindings: factorKeys.map((key) => factorFields[key]) },
+      {
+        id: `${carbonCase.id}/factors`,
+        title: 'Emission factors',
+        bindings: factorKeys.map((key) => factorFields[key]),
+      },
     ];
   };
 

@@ -8,7 +8,12 @@ import {
   PLANT_MATERIAL_LABELS,
 } from '@/lib/features/plants/cases/plantCatalog';
 import { COAL_INPUTS, FEED_INPUTS, SHARE_INPUT } from '@/lib/features/plants/cases/plantMaterialInputs';
-import { MAX_BLEND_SIZE, resolvePlantMaterial } from '@/lib/features/plants/cases/plantMaterials';
+import {
+  getPlantMaterialDefaults,
+  MAX_BLEND_SIZE,
+  resolvePlantMaterial,
+} from '@/lib/features/plants/cases/plantMaterials';
+import { findImplausibleInput } from '@/lib/inputs/plausibility';
 import type { PlantMaterial, PlantMaterialType } from '@/lib/storage/tables/plants/plantCases';
 import type { PlantEditor } from './usePlantEditor';
 
@@ -41,7 +46,10 @@ export function PlantBlendImport({ editor }: { editor: PlantEditor }): ReactElem
     <BlendImportButton
       {...commonProps}
       definitions={FEED_COLUMNS}
-      checkRow={(material) => checkFeedAnalysis(resolvePlantMaterial(plant, material))}
+      checkRow={(material) =>
+        checkFeedAnalysis(resolvePlantMaterial(plant, material)) ??
+        findImplausibleInput(FEED_INPUTS, material, getPlantMaterialDefaults(plant, material.type))
+      }
     />
   );
 }

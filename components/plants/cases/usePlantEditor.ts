@@ -44,10 +44,15 @@ export function usePlantEditor(plantCase: PlantCase): PlantEditor {
     updateCase((current) => ({ ...current, blend: [...blend] }));
 
   const inputGroups = [
-    { title: PLANT_CATALOG[plantCase.plant].title, bindings: bindPlantInputs(plantCase, patchInputs) },
+    {
+      id: plantCase.id,
+      title: PLANT_CATALOG[plantCase.plant].title,
+      bindings: bindPlantInputs(plantCase, patchInputs),
+    },
     ...[...plantCase.blend, ...plantCase.additives]
       .filter((material) => material.sharePct !== 0)
       .map((material) => ({
+        id: `${plantCase.id}/${material.id}`,
         title: material.name,
         bindings: bindPlantMaterial(plantCase, material, (patch) => patchMaterial(material.id, patch)),
       })),

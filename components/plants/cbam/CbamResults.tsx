@@ -66,7 +66,11 @@ export function CbamCard({ editor, evaluation }: CbamResultProps): ReactElement 
       <ResultFooter
         inputGroups={[
           ...editor.listInputGroups(good.key),
-          { title: 'Shipment', bindings: [shipmentT, certificatePriceEur] },
+          {
+            id: `${editor.carbonCase.id}/cbam`,
+            title: 'Shipment',
+            bindings: [shipmentT, certificatePriceEur],
+          },
         ]}
         methodNotes={CBAM_METHOD_NOTES}
       />

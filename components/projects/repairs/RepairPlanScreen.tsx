@@ -48,8 +48,12 @@ function RepairPlanEditor({ plan }: { plan: RepairPlan }): ReactElement {
   const fields = bindRepairInputs(evaluation, updatePlan);
   const priceFields = bindPrices(plan, evaluation.pricing, updatePlan);
   const inputGroups = [
-    { title: 'Output', bindings: [fields.capacityMtpa, fields.productionLossPct, fields.operatingDays] },
-    { title: 'Prices', bindings: Object.values(priceFields) },
+    {
+      id: plan.id,
+      title: 'Output',
+      bindings: [fields.capacityMtpa, fields.productionLossPct, fields.operatingDays],
+    },
+    { id: `${plan.id}/prices`, title: 'Prices', bindings: Object.values(priceFields) },
   ];
   return (
     <Screen

@@ -38,8 +38,8 @@ export function BudgetTab(editor: StudyEditor): ReactElement {
   const priceFields = bindPrices(project, pricing, updateProject);
   const allowances = bindProjectInputs(BUDGET_INPUTS, project.inputs, updateProject);
   const inputGroups = [
-    { title: 'Prices', bindings: Object.values(priceFields) },
-    { title: 'Allowances', bindings: Object.values(allowances) },
+    { id: `${project.id}/prices`, title: 'Prices', bindings: Object.values(priceFields) },
+    { id: project.id, title: 'Allowances', bindings: Object.values(allowances) },
   ];
   return (
     <>

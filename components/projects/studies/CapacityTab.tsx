@@ -83,7 +83,9 @@ export function CapacityTab({ project, outcome, updateProject }: CapacityTabProp
           <Card>
             <StudySummary study={value} />
             <ResultFooter
-              inputGroups={[{ title: 'Capacity and burden', bindings: [capacity, ...mixBindings] }]}
+              inputGroups={[
+                { id: project.id, title: 'Capacity and burden', bindings: [capacity, ...mixBindings] },
+              ]}
               methodNotes={METHOD_NOTES}
             />
           </Card>

@@ -59,7 +59,7 @@ export function FacilitiesTab(editor: StudyEditor): ReactElement {
             <AppText color="textSecondary">{describeFacility(study, facility)}</AppText>
           </Column>
           <ResultFooter
-            inputGroups={[{ title: 'Design basis', bindings: designBindings }]}
+            inputGroups={[{ id: study.project.id, title: 'Design basis', bindings: designBindings }]}
             methodNotes={METHOD_NOTES}
           />
         </Card>

@@ -65,7 +65,7 @@ export function LandTab(editor: StudyEditor): ReactElement {
               <Divider />
               <FigureRow figures={listLandUseFigures(value, study.plan.landHa.value)} size="title" />
               <ResultFooter
-                inputGroups={[{ title: 'Site', bindings: [siteFactor] }]}
+                inputGroups={[{ id: study.project.id, title: 'Site', bindings: [siteFactor] }]}
                 methodNotes={[PROJECT_METHOD_NOTES.land]}
               />
             </Card>

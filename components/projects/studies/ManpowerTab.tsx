@@ -35,7 +35,7 @@ export function ManpowerTab(editor: StudyEditor): ReactElement {
             <Chart buildDrawing={(width) => buildBarChart(listShiftBars(study), width)} />
           </Deferred>
           <ResultFooter
-            inputGroups={[{ title: 'Shifts', bindings: [shiftWorkersPct] }]}
+            inputGroups={[{ id: study.project.id, title: 'Shifts', bindings: [shiftWorkersPct] }]}
             methodNotes={[PROJECT_METHOD_NOTES.manpower]}
           />
         </Card>

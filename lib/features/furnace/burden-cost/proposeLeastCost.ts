@@ -3,6 +3,7 @@ import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { isOreType } from '@/lib/engine/furnace/burden/materials';
 import { optimizeBurdenCost, type CostOptimum } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
 import type { BurdenLimit } from '@/lib/engine/furnace/burden-cost/ratioConstraints';
+import { findBandConflict, resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import {
   clearSlagOverrides,
@@ -12,7 +13,7 @@ import {
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/recipes/weightChanges';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import type { CostSettings } from '@/lib/storage/tables/furnace/costSettings';
+import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { calculateBurdenCost, listUnpricedNames, type BurdenCost } from './burdenCost';
 import { describeExclusions, describeRelaxations } from './describeLimits';
@@ -67,6 +68,10 @@ function applyOptimum(material: Material, optimum: CostOptimum, { candidates }: 
   };
 }
 
+function areAllPricesZero({ materials }: FurnaceBurden, settings: CostSettings): boolean {
+  return materials.every((material) => !getPrice(settings, material));
+}
+
 function areChangesNegligible(changes: readonly WeightChange[]): boolean {
   const toleranceKg =
     NEGLIGIBLE_CHANGE_KG + NEGLIGIBLE_CHANGE_FRACTION * sumBy(changes, (change) => change.oldKg);
@@ -87,8 +92,10 @@ export function proposeLeastCost(
   const currentCost = calculateBurdenCost(currentBurden, settings, current.value);
   if (!currentCost)
     return createFailure(`Enter a price for ${listUnpricedNames(currentBurden, settings).join(', ')}.`);
+  if (areAllPricesZero(currentBurden, settings))
+    return createFailure('Every price is 0, so no charge is cheaper than another. Enter your prices.');
   const problem = resolveCostProblem(currentBurden, settings, current.value);
-  const problemError = findProblemError(problem);
+  const problemError = findBandConflict(resolveSlagBands(currentBurden.burden)) ?? findProblemError(problem);
   if (problemError) return createFailure(problemError);
 
   const optimum = optimizeBurdenCost(problem);

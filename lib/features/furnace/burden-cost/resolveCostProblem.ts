@@ -40,9 +40,10 @@ export function getCostDefaults(
 
 /**
  * The model knows neither the strength of a coke nor the purpose of an other material, so no coke
- * may grow its share and an other material keeps its own.
+ * may grow its share and an other material keeps its own. An ore that is out of the charge stays out.
  */
-function getDefaultShareRange({ type }: Material, sharePct: number): [number, number] {
+function getDefaultShareRange({ type, isCharged }: Material, sharePct: number): [number, number] {
+  if (isOreType(type) && !isCharged) return [0, 0];
   if (isOreType(type))
     return [Math.round(sharePct) - ORE_SHARE_MARGIN_PCT, Math.round(sharePct) + ORE_SHARE_MARGIN_PCT];
   if (isFluxType(type)) return [0, Math.max(MAX_FLUX_SHARE_PCT, Math.ceil(sharePct))];

@@ -40,7 +40,12 @@ export async function duplicateFurnace(
 ): Promise<Furnace> {
   const source = await findRecord(connection, FURNACES_TABLE, sourceId);
   if (!source) throw new Error(`Furnace ${sourceId} does not exist.`);
-  const furnace = createFurnace({ ...source, name: createCopyName(source.name), isSample: false });
+  const furnace = createFurnace({
+    ...source,
+    name: createCopyName(source.name),
+    isSample: false,
+    isExercise: false,
+  });
   await saveRecord(connection, FURNACES_TABLE, furnace);
   await copyFurnaceRecords(
     connection,

@@ -4,6 +4,7 @@ import { ANALYSIS_KEYS, isFluxType } from '@/lib/engine/furnace/burden/materials
 import type { BlendTarget } from '@/lib/import/importTarget';
 import { createBlendTarget } from '@/lib/import/materials/createBlendTarget';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
+import { findImplausibleInput } from '@/lib/inputs/plausibility';
 import { describeRange } from '@/lib/inputs/validateInput';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
@@ -34,7 +35,9 @@ function checkChemistry(material: Material, furnace: Furnace): Advice | null {
       text: `${name}: these oxides look like per cent of the ash. In the file, multiply each by ash % ÷ 100.`,
     };
   const unusualKey = ANALYSIS_KEYS.find((key) => Math.abs(values[key] - defaults[key]) > MAX_DEVIATION_PCT);
-  if (advice || !unusualKey || type === 'other') return advice;
+  const implausibility = findImplausibleInput(MATERIAL_INPUTS, { ...material, chargeKg: null }, defaults);
+  if (advice || type === 'other') return advice;
+  if (implausibility || !unusualKey) return implausibility;
   return {
     tone: 'amber',
     text: `${MATERIAL_TYPE_LABELS[type]} usually has about ${formatQuantity(defaults[unusualKey], 0, '%')} ${MATERIAL_INPUTS[unusualKey].label}. Check the value and the type.`,

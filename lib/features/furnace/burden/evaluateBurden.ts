@@ -72,7 +72,6 @@ export function evaluateBurden(furnaceBurden: FurnaceBurden): Result<BurdenEvalu
   }
   const bands = resolveSlagBands(furnaceBurden.burden);
   const bandConflict = findBandConflict(bands);
-  if (bandConflict) return createFailure(bandConflict);
 
   const balance = calculateBurden(inputs);
   if (!balance.isOk) return createFailure(BURDEN_FAILURE_MESSAGES[balance.error]);
@@ -87,7 +86,7 @@ export function evaluateBurden(furnaceBurden: FurnaceBurden): Result<BurdenEvalu
     overriddenOxides,
     checks,
     status: getSlagStatus(checks),
-    analysisWarnings: findings,
+    analysisWarnings: bandConflict ? [...findings, { tone: 'amber', text: bandConflict }] : findings,
   });
 }
 

@@ -23,8 +23,11 @@ const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 };
 const LABORATORY = 'The laboratory analysis, on a dry basis.';
 const LABORATORY_OXIDE = `${LABORATORY} For coke, enter it as per cent of the coke, not of its ash.`;
 
+const MAIN_CONSTITUENT_PCT = 25;
+
 export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
   fe: {
+    queryThreshold: MAIN_CONSTITUENT_PCT,
     ...PERCENTAGE,
     defaultValue: describeMaterialDefaults('fe'),
     label: 'Fe',
@@ -36,6 +39,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
     },
   },
   sio2: {
+    queryThreshold: MAIN_CONSTITUENT_PCT,
     ...PERCENTAGE,
     defaultValue: describeMaterialDefaults('sio2'),
     label: 'SiO₂',
@@ -58,6 +62,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
     },
   },
   cao: {
+    queryThreshold: MAIN_CONSTITUENT_PCT,
     ...PERCENTAGE,
     defaultValue: describeMaterialDefaults('cao'),
     label: 'CaO',
@@ -80,6 +85,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
     },
   },
   c: {
+    queryThreshold: MAIN_CONSTITUENT_PCT,
     ...PERCENTAGE,
     defaultValue: describeMaterialDefaults('c'),
     label: 'C',
@@ -104,6 +110,7 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
     },
   },
   chargeKg: {
+    queryThreshold: 2000,
     label: 'Charge weight',
     unit: 'kg',
     min: 1,

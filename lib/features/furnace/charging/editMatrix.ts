@@ -61,6 +61,7 @@ export function bindRings(
       name,
       turns,
       angle: {
+        inputId: String(ringIndex),
         definition: { ...RING_INPUTS.angleDeg, label: `${name} angle` },
         value: angleDeg,
         defaultValue: defaultAnglesDeg[ringIndex],
@@ -89,6 +90,7 @@ export function addRing(settings: MatrixSettings, top: BelllessTop, material: Ba
 
 /** Returns every input of the matrix, for the "Uses defaults" flag. */
 export function listMatrixInputGroups(
+  ownerId: string,
   settings: MatrixSettings,
   top: FurnaceTop,
   updateMatrix: UpdateMatrix,
@@ -96,7 +98,11 @@ export function listMatrixInputGroups(
   const fields = bindTopInputs(settings, top, updateMatrix);
   const rings = top.topType === 'bellless' ? bindRings(settings, top, updateMatrix) : [];
   return [
-    { title: 'Furnace top', bindings: TOP_INPUT_KEYS[top.topType].map((key) => fields[key]) },
-    { title: 'Rings', bindings: rings.map((ring) => ring.angle) },
+    {
+      id: `${ownerId}/top`,
+      title: 'Furnace top',
+      bindings: TOP_INPUT_KEYS[top.topType].map((key) => fields[key]),
+    },
+    { id: `${ownerId}/rings`, title: 'Rings', bindings: rings.map((ring) => ring.angle) },
   ];
 }

@@ -31,8 +31,11 @@ const CHECK_ADVICE: Record<keyof BlastChecks, { low?: string; high?: string }> =
 const FLAME_FORMULA_RANGE_C = { min: 1900, max: 2300 };
 const MIN_PROVEN_COKE_KG_PER_THM = 250;
 const MAX_COAL_TOTAL_PCT = 101.5;
-/** A smaller gap between the calculated and the charged coke rate is within weighing error. */
-const MIN_COKE_GAP_KG_PER_THM = 5;
+
+const UNCALIBRATED_ADVICE: Advice = {
+  tone: 'info',
+  text: 'These figures are for a typical furnace. At a working furnace the uncalibrated coke rate was 9 % low, which would chill it. Use them to compare changes, and calibrate before you set a weight.',
+};
 
 function listCheckAdvice(checks: BlastChecks): Advice[] {
   return getKeys(checks).flatMap((key) => {
@@ -68,20 +71,6 @@ function listValidityAdvice({ inputs: { burden, conditions }, result }: BlastEva
   return advice;
 }
 
-/** It gives no charge weight, because the default heat losses can be far from those of a furnace. */
-function listUncalibratedAdvice({ result, massBalance }: BlastEvaluation): Advice[] {
-  const gapKgPerThm = Math.round(result.cokeKgPerThm) - Math.round(massBalance.cokeKgPerThm);
-  if (Math.abs(gapKgPerThm) < MIN_COKE_GAP_KG_PER_THM) return [];
-  const gapText = `${formatQuantity(Math.abs(gapKgPerThm), 0, 'kg/t')} ${gapKgPerThm > 0 ? 'more' : 'less'}`;
-  const chargedText = formatQuantity(massBalance.cokeKgPerThm, 0, 'kg/t');
-  return [
-    {
-      tone: 'info',
-      text: `The balance needs ${gapText} coke than the ${chargedText} in the burden. Calibrate before you act on that.`,
-    },
-  ];
-}
-
 /**
  * It gives a change in weight and not a weight, because a reported coke rate and the rate of the
  * burden often differ by a constant accounting error.
@@ -104,9 +93,10 @@ function listCalibratedAdvice(
 
 export function listBlastAdvice(evaluation: BlastEvaluation): Advice[] {
   const { checks, baseline } = evaluation;
+  if (!baseline) return [UNCALIBRATED_ADVICE, ...listValidityAdvice(evaluation)];
   return [
+    ...listCalibratedAdvice(evaluation, baseline),
     ...listCheckAdvice(checks),
     ...listValidityAdvice(evaluation),
-    ...(baseline ? listCalibratedAdvice(evaluation, baseline) : listUncalibratedAdvice(evaluation)),
   ];
 }

@@ -7,6 +7,10 @@ import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
 import type { BlastResult } from './calculateBlast';
 import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';
 
+/** The 90th percentile of the calibrated coke error at a working furnace. Evidence level: derived. */
+const CALIBRATED_COKE_ERROR_KG_PER_THM = 20;
+
+/** A calibrated balance leads with the change from its baseline, which is more certain than the level. */
 export function listFuelFigures({
   result,
   baseline,
@@ -18,14 +22,14 @@ export function listFuelFigures({
   ): Figure {
     const figure = { label, value: formatNumber(result[key], 0), unit };
     if (!baseline) return figure;
-    const [baselineText, , changeText] = formatChange(baseline.operation[key], result[key], 0);
-    return {
-      ...figure,
-      note: changeText === MISSING_VALUE_TEXT ? 'At baseline' : `${changeText} on ${baselineText}`,
-    };
+    const [, , changeText] = formatChange(baseline.operation[key], result[key], 0);
+    const uncertainty = key === 'airNm3min' ? '' : ` ±${CALIBRATED_COKE_ERROR_KG_PER_THM}`;
+    if (changeText === MISSING_VALUE_TEXT)
+      return { ...figure, note: `At baseline${uncertainty && `,${uncertainty}`}` };
+    return { label: `${label} change`, value: changeText, unit, note: `To ${figure.value}${uncertainty}` };
   }
   return [
-    buildFigure('Coke', 'cokeKgPerThm', 'kg/t'),
+    buildFigure(baseline ? 'Coke' : 'Typical coke', 'cokeKgPerThm', 'kg/t'),
     buildFigure('Fuel', 'fuelKgPerThm', 'kg/t'),
     buildFigure('Blast', 'airNm3min', 'Nm³/min'),
   ];

@@ -1,4 +1,4 @@
-import { buildRecord } from '@/lib/core/records';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { getWorstStatus, type Status } from '@/lib/core/status';
 import { classifyRangeCheck } from '@/lib/display/rangeCheck';
@@ -25,7 +25,8 @@ export interface BlastEvaluation {
   massBalance: BurdenResult;
   baseline: Baseline | null;
   checks: BlastChecks;
-  status: Status;
+  /** Null until the balance is calibrated: a typical furnace says nothing about this one. */
+  status: Status | null;
 }
 
 /** Resolves, calculates and checks the blast of a furnace. A failure holds the message for the user. */
@@ -47,14 +48,19 @@ export function evaluateBlast(
   const blast = calculateBlast(inputs);
   if (!blast.isOk) return createFailure(describeBlastFailure(blast.error, furnaceBurden, settings));
 
-  const checks = buildBlastChecks(blast.value, bands);
+  const ratedChecks = buildBlastChecks(blast.value, bands);
+  const checks = settings.baseline
+    ? ratedChecks
+    : buildRecord(getKeys(ratedChecks), (key) => ({ ...ratedChecks[key], unratedLabel: 'Typical' }));
   return createSuccess({
     inputs,
     result: blast.value,
     massBalance: burden.value.result,
     baseline: settings.baseline,
     checks,
-    status: getWorstStatus(Object.values(checks).map((check) => classifyRangeCheck(check).status)),
+    status:
+      settings.baseline &&
+      getWorstStatus(Object.values(checks).map((check) => classifyRangeCheck(check).status)),
   });
 }
 

@@ -149,8 +149,8 @@ export function listCalibrationAdvice(
 }
 
 /**
- * Returns `settings` with `proposal` as its baseline. The period's conditions are stored with it, so
- * that they stop following the current ones, and they fill the blast inputs that are still empty.
+ * Returns `settings` with `proposal` as its baseline. The conditions that the user typed for the period
+ * fill the blast inputs that are still empty. The others keep following the current ones.
  */
 export function applyCalibration(
   settings: BlastSettings,
@@ -161,10 +161,7 @@ export function applyCalibration(
   return {
     ...settings,
     inputs: { ...inputs, ...buildRecord(OPERATING_KEYS, (key) => inputs[key] ?? measuredPeriod[key]) },
-    measuredPeriod: {
-      ...measuredPeriod,
-      ...buildRecord(PERIOD_CONDITION_KEYS, (key) => proposal.operation[key]),
-    },
+
     baseline: { ...proposal, createdAt },
   };
 }

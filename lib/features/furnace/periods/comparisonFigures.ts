@@ -31,7 +31,8 @@ export function listComparisonFigures(result: FuelRateComparison | null): Figure
 function describeChange({ cause, change }: CauseEffect): string {
   const { label, unit, decimals } = PERIOD_INPUTS[cause];
   const roundedChange = roundToDecimals(change, decimals + 1);
-  return `${label} ${roundedChange > 0 ? '+' : ''}${appendUnit(formatEnteredNumber(roundedChange), unit)}`;
+  const name = cause === 'slagKgPerThm' ? 'Slag not from ash or Si' : label;
+  return `${name} ${roundedChange > 0 ? '+' : ''}${appendUnit(formatEnteredNumber(roundedChange), unit)}`;
 }
 
 function listVisibleEffects({ effects }: FuelRateComparison): CauseEffect[] {

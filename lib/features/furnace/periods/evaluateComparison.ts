@@ -7,6 +7,7 @@ import {
   type FuelRateComparison,
 } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
+import { measuredPeriodSchema, type BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { OperatingPeriod, PeriodValues } from '@/lib/storage/tables/furnace/operatingPeriods';
 import type { PeriodComparison } from '@/lib/storage/tables/furnace/periodComparisons';
 import { COEFFICIENT_DEFAULTS, PERIOD_INPUTS } from './periodInputs';
@@ -61,6 +62,12 @@ export function listComparisonAdvice(comparison: PeriodComparison, result: FuelR
       text: `Coke ash and silicon already account for ${appendUnit(formatSignedNumber(result.attributedSlagKgPerThm, 1), 'kg/t')} of slag, so the slag rate does not count that again.`,
     });
   }
+  if (result.effects.some(({ cause, change }) => cause === 'hotMetalSiPct' && change !== 0)) {
+    advice.push({
+      tone: 'neutral',
+      text: 'The silicon coefficient includes the hotter hearth that comes with higher silicon. Blast and fuel counts only the heat of reducing it, so its figure is smaller.',
+    });
+  }
   return advice;
 }
 
@@ -69,4 +76,9 @@ export function hasUnsavedValues(values: PeriodValues, savedPeriods: readonly Op
   const keys = getKeys(values);
   const isSaved = savedPeriods.some((period) => keys.every((key) => period.values[key] === values[key]));
   return !isSaved && keys.some((key) => values[key] !== null);
+}
+
+/** Returns the values of a saved period that a calibration also has. Its other fields are absent, not empty. */
+export function getSavedMeasurements(values: PeriodValues): Partial<BlastSettings['measuredPeriod']> {
+  return Object.fromEntries(Object.entries(values).filter(([key]) => key in measuredPeriodSchema.shape));
 }

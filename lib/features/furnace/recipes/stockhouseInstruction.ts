@@ -20,6 +20,8 @@ import { isWeightChanged, listWeightChanges, type WeightChange } from './weightC
 export type ChangeTarget = 'current' | 'recipe';
 
 export interface StockhouseInstruction {
+  /** Names the two sides of the change. */
+  description: string;
   scaleStepKg: number;
   changes: WeightChange[];
   oldResult: BurdenResult;
@@ -61,6 +63,10 @@ export function buildStockhouseInstruction(
   if (!newBalance.isOk) return createFailure(BURDEN_FAILURE_MESSAGES[newBalance.error]);
 
   return createSuccess({
+    description:
+      target === 'recipe'
+        ? `Change to the recipe “${recipe.name}”`
+        : `Change from “${recipe.name}” to the current burden`,
     scaleStepKg,
     changes: listWeightChanges(oldInputs.materials, newInputs.materials),
     oldResult: oldBalance.value,
@@ -92,6 +98,7 @@ export function formatStockhouseInstruction(
   return [
     `Stockhouse instruction: ${furnaceName}`,
     formatDateTime(createdAt),
+    instruction.description,
     '',
     `Wet kg per charge, old → new (change), rounded to ${instruction.scaleStepKg} kg`,
     ...instruction.changes.map(formatWeightLine),

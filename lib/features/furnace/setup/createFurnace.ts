@@ -14,6 +14,7 @@ export function createFurnace(fields: Partial<Furnace> = {}): Furnace {
     topType: 'bellless',
     timeZone: getDeviceTimeZone(),
     isSample: false,
+    isExercise: false,
     ...fields,
     id: createId(),
     createdAt,

@@ -56,5 +56,7 @@ export function resolveFurnaceProfile(furnace: FurnaceInputs): FurnaceProfile {
 export function describeFurnace(furnace: Furnace): string {
   const profile = resolveFurnaceProfile(furnace);
   const volumeM3 = furnace.workingVolumeM3 ?? profile.innerVolumeM3;
-  return `${formatQuantity(volumeM3, 0, 'm³')} · ${formatCount(profile.tuyereCount, 'tuyere')}`;
+  const isTypical = furnace.workingVolumeM3 === null && furnace.innerVolumeM3 === null;
+  const kind = furnace.workingVolumeM3 === null ? 'inner' : 'working';
+  return `${formatQuantity(volumeM3, 0, 'm³')} ${isTypical ? 'assumed' : kind} · ${formatCount(profile.tuyereCount, 'tuyere')}`;
 }

@@ -7,6 +7,8 @@ export interface ToolLink {
   name: string;
   /** A route pattern such as `/plants/sinter` or `/furnace/[furnaceId]/burden`. */
   route: string;
+  /** Whether `route` is a tab that needs Premium. */
+  isPremiumTab?: boolean;
 }
 
 export function isFurnaceTool(tool: ToolLink): boolean {

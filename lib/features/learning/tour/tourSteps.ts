@@ -21,7 +21,7 @@ export const TOUR_STEPS: readonly TourStep[] = [
       'This works turns ore and coal into three million tonnes of liquid iron a year.',
       'The Projects tab, part of Premium, sizes and costs a site like this from one number.',
     ],
-    tool: { name: 'Projects', route: '/projects' },
+    tool: { name: 'Projects', route: '/projects', isPremiumTab: true },
   },
   {
     title: 'Raw material yard',

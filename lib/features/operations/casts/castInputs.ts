@@ -3,6 +3,7 @@ import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 export const CAST_INPUTS: InputDefinitions<'ironT' | 'slagT'> = {
   ironT: {
     label: 'Iron weight',
+    queryThreshold: 1,
     unit: 't',
     min: 0,
     max: 4000,
@@ -16,6 +17,7 @@ export const CAST_INPUTS: InputDefinitions<'ironT' | 'slagT'> = {
   },
   slagT: {
     label: 'Slag weight',
+    queryThreshold: 1,
     unit: 't',
     min: 0,
     max: 2000,

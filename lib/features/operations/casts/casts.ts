@@ -1,4 +1,4 @@
-import { MS_PER_HOUR } from '@/lib/core/constants';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
 import { getKeys } from '@/lib/core/records';
 import {
   findFutureTimeError,
@@ -10,6 +10,7 @@ import {
 import type { StatusLabel } from '@/lib/display/figures';
 import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { readHearthSettings } from '@/lib/features/operations/hearth/hearthEntries';
+import { isPlausible } from '@/lib/inputs/plausibility';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
 import { findRecord, saveRecord } from '@/lib/storage/records';
@@ -132,4 +133,16 @@ export async function patchCast(
 export async function isCastUnchanged(connection: SqlConnection, cast: Cast): Promise<boolean> {
   const stored = await findRecord(connection, CASTS_TABLE, cast.id);
   return getKeys(cast).every((key) => key === 'hearth' || stored?.[key] === cast[key]);
+}
+
+/** A usual cast as a fraction of the longest usual one. Evidence level: practice. */
+const USUAL_DURATION_FRACTION = 0.75;
+
+/** Returns the query for a closed cast whose duration is implausible for `maxCastMin`, or null. */
+export function findDurationQuery(cast: Cast, maxCastMin: number): string | null {
+  const usualMs = USUAL_DURATION_FRACTION * maxCastMin * MS_PER_MINUTE;
+  const durationMs = cast.closedAt ? Date.parse(cast.closedAt) - Date.parse(cast.openedAt) : usualMs;
+  return isPlausible(durationMs, usualMs)
+    ? null
+    : `${formatDuration(durationMs)} is far from a usual cast of about ${formatDuration(usualMs)}.`;
 }

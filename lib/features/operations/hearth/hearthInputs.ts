@@ -6,6 +6,7 @@ const FROM_CAST_LOG = 'Estimated from the cast log, or 0 without one';
 export const READING_INPUTS = {
   productionTph: {
     label: 'Production',
+    queryThreshold: 1,
     unit: 't/h',
     min: 0,
     max: 850,
@@ -19,6 +20,7 @@ export const READING_INPUTS = {
   },
   tappedT: {
     label: 'Iron tapped since',
+    queryThreshold: 1,
     unit: 't',
     min: 0,
     max: 10_000,

@@ -29,6 +29,7 @@ const FLOW_PLANTS = {
 
 export function bindCapacity(project: Project, updateProject: UpdateProject): InputBinding {
   return {
+    inputId: 'capacityMtpa',
     definition: CAPACITY_INPUT,
     value: project.capacityMtpa,
     defaultValue: CAPACITY_INPUT.defaultValue,
@@ -85,6 +86,7 @@ export function bindFacilityValue(
 ): InputBinding {
   const definition = key === 'size' ? FACILITY_SIZE_INPUTS[facility.type] : FACILITY_VALUE_INPUTS[key];
   return {
+    inputId: key,
     definition:
       key === 'cost'
         ? applyMoneyUnit(definition, study.pricing.currency, study.plan.budget.total.calculatedValue)
@@ -102,6 +104,7 @@ export function bindTotal(
 ): InputBinding {
   const { calculatedValue } = key === 'landHa' ? plan.landHa : plan[key].total;
   return {
+    inputId: key,
     definition:
       key === 'budget'
         ? applyMoneyUnit(TOTAL_INPUTS.budget, project.currency, calculatedValue)

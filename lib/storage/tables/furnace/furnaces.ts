@@ -32,6 +32,8 @@ const furnaceSchema = furnaceInputsSchema.extend({
   /** The IANA zone in which the furnace's shifts and production days are counted. */
   timeZone: z.string().default('UTC'),
   isSample: z.boolean().default(false),
+  /** A lesson's temporary furnace, which no list shows. */
+  isExercise: z.boolean().default(false),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -46,7 +48,11 @@ export const FURNACES_TABLE: Table<Furnace> = {
 };
 
 export function listFurnaces(connection: SqlConnection): Promise<RecordList<Furnace>> {
-  return listReadableRecords(connection, FURNACES_TABLE, 'ORDER BY created_at, id');
+  return listReadableRecords(
+    connection,
+    FURNACES_TABLE,
+    `WHERE data ->> 'isExercise' IS NOT true ORDER BY created_at, id`,
+  );
 }
 
 /** Returns the furnaces and the one that the Furnace tab shows, which is null only when there is none. */

@@ -9,6 +9,7 @@ const preferencesSchema = z.object({
   id: z.literal(PREFERENCES_ID),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   selectedFurnaceId: z.string().nullable().default(null),
+  isTourMuted: z.boolean().default(false),
   /** The furnaces whose hearth alerts sound on this phone. */
   alertFurnaceIds: z.array(z.string()).default([]),
 });

@@ -189,3 +189,18 @@ it('keeps a material name as text in the report', () => {
 
   expect(html).toContain('&lt;b&gt;Ore&lt;/b&gt; share');
 });
+
+it('leaves out a cheap ore that the user switched out of the charge', () => {
+  const burden = patchMaterials(furnaceBurden, 'ore', { isCharged: false });
+
+  expect(getNewKg(proposeLeastCost(burden, setPrice(settings, findMaterial('ore'), 10)), 'ore')).toBe(0);
+});
+
+it('proposes no change when every price is 0', () => {
+  const freeSettings = furnaceBurden.materials.reduce(
+    (current, material) => setPrice(current, material, 0),
+    settings,
+  );
+
+  expect(proposeLeastCost(furnaceBurden, freeSettings).error).toMatch(/Every price is 0/);
+});

@@ -15,7 +15,9 @@ import {
   listCalibrationAdvice,
   proposeCalibration,
 } from '@/lib/features/furnace/heat-balance/proposeCalibration';
+import { getSavedMeasurements } from '@/lib/features/furnace/periods/evaluateComparison';
 import { createBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
+import { periodValuesSchema } from '@/lib/storage/tables/furnace/operatingPeriods';
 
 const sample = createSampleFurnace();
 const MEASUREMENTS = { cokeKgPerThm: 395, coUtilizationPct: 47, topGasTemperatureC: 150 };
@@ -114,5 +116,38 @@ it('returns no non-finite number across the input ranges', () => {
       expect(listNonFinitePaths(proposeCalibration(sample, settings))).toEqual([]);
     }),
     PROPERTY_OPTIONS,
+  );
+});
+
+it('fits a second calibration at the coal rate of that time', () => {
+  const sample = createSampleFurnace();
+  function calibrateAt(furnaceBurden, baseSettings, cokeKgPerThm) {
+    const settings = {
+      ...baseSettings,
+      measuredPeriod: { ...baseSettings.measuredPeriod, cokeKgPerThm, coUtilizationPct: 47 },
+    };
+    return applyCalibration(
+      settings,
+      proposeCalibration(furnaceBurden, settings).value,
+      '2027-01-01T00:00:00.000Z',
+    );
+  }
+  const moreCoal = {
+    ...sample,
+    burden: { ...sample.burden, inputs: { ...sample.burden.inputs, coalKgPerThm: 170 } },
+  };
+
+  const settings = calibrateAt(
+    moreCoal,
+    calibrateAt(sample, createBlastSettings(sample.furnace.id), 395),
+    380,
+  );
+
+  expect(evaluateBlast(moreCoal, settings).value.result.cokeKgPerThm).toBeCloseTo(380, 0);
+});
+
+it('loads no field that a saved period does not hold', () => {
+  expect(getSavedMeasurements(periodValuesSchema.parse({ cokeKgPerThm: 380 }))).not.toHaveProperty(
+    'airNm3min',
   );
 });

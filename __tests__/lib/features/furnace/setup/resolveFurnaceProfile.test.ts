@@ -5,6 +5,7 @@ import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { findProfileConflict } from '@/lib/features/furnace/setup/findProfileConflict';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import {
+  describeFurnace,
   getFurnaceDefaults,
   resolveFurnaceProfile,
 } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
@@ -49,4 +50,14 @@ it.each([
   [{ hearthDiameterM: 11, bellyDiameterM: 10 }, /at least as wide/],
 ])('reports the conflict in %j', (fields, expectedMessage) => {
   expect(findProfileConflict(resolveProfile(fields))).toMatch(expectedMessage);
+});
+
+it('rejects a working volume of 180 m³ in an inner volume of 1,750', () => {
+  expect(
+    findProfileConflict(resolveFurnaceProfile(createFurnace({ workingVolumeM3: 180, innerVolumeM3: 1750 }))),
+  ).toMatch(/about 85/);
+});
+
+it('marks the volume of a furnace that has none as assumed', () => {
+  expect(describeFurnace(createFurnace())).toMatch(/^2,200\sm³ assumed/);
 });
