@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import { FOOTPRINT_METHOD_NOTES } from '@/lib/features/plants/carbon/carbonMethods';
 import type { FootprintSummary } from '@/lib/features/plants/carbon/summarizeFootprint';
-import { countDefaultInputs } from '@/lib/features/plants/carbon/usedInputs';
+import { listDefaultSources } from '@/lib/features/plants/carbon/usedInputs';
 import { HeadlineFigure } from './HeadlineFigure';
 import type { CarbonEditorProps } from './useCarbonEditor';
 
@@ -17,7 +17,7 @@ export function FootprintCard({
   summary,
 }: CarbonEditorProps & { summary: FootprintSummary }): ReactElement {
   const noteParts = [
-    ...(countDefaultInputs(editor, summary.scope) > 0 ? ['Estimate'] : []),
+    ...(listDefaultSources(editor, summary.scope).length > 0 ? ['Estimate'] : []),
     ...summary.parts.map(({ label, value }) => `${label}\u00A0${value}`),
   ];
   return (

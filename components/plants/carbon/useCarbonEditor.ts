@@ -1,8 +1,21 @@
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useRecordUpdate } from '@/components/storage/useRecord';
-import type { CarbonPlant, FactorKey, QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
+import type { CbamGoodKey } from '@/lib/engine/plants/carbon/calculateCbamGoods';
+import {
+  CARBON_PLANTS,
+  type CarbonPlant,
+  type FactorKey,
+  type QuantityKey,
+} from '@/lib/engine/plants/carbon/carbonSite';
 import { SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
-import { CBAM_INPUTS, getCbamDefaults, type CbamInputKey } from '@/lib/features/plants/carbon/cbamInputs';
+import {
+  CBAM_INPUTS,
+  getCbamDefaults,
+  getShipmentKey,
+  type CbamInputKey,
+} from '@/lib/features/plants/carbon/cbamInputs';
 import { FACTOR_INPUTS } from '@/lib/features/plants/carbon/factorInputs';
+import { findLinkedSources, findLinkedUpdate } from '@/lib/features/plants/carbon/linkedValues';
 import { getQuantityInputs } from '@/lib/features/plants/carbon/quantityInputs';
 import {
   getPlantOutput,
@@ -11,13 +24,20 @@ import {
 } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { listUsedInputs, type CarbonBoundary } from '@/lib/features/plants/carbon/usedInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
+import { listConfirmedDefaults } from '@/lib/storage/confirmedDefaults';
 import { selectDatedRecord, type UpdateValue } from '@/lib/storage/recordSource';
-import { CARBON_CASES_TABLE, type CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
+import {
+  CARBON_CASES_TABLE,
+  type CarbonCase,
+  type LinkedValues,
+} from '@/lib/storage/tables/plants/carbonCases';
 
 export interface CarbonEditor extends ResolvedCarbonCase {
   updateCase: UpdateValue<CarbonCase>;
   bindQuantities: (plant: CarbonPlant) => Record<QuantityKey, InputBinding>;
-  bindCbamInputs: () => Record<CbamInputKey, InputBinding>;
+  /** The current figures of the burden and plant cases, when they differ from those that the case took. */
+  linkedUpdate: LinkedValues | null;
+  bindCbamInputs: (goodKey: CbamGoodKey) => Record<CbamInputKey, InputBinding>;
   factorFields: Record<FactorKey, InputBinding>;
   /** Returns the inputs that the result of `boundary` depends on, for the "Uses defaults" flag. */
   listInputGroups: (boundary: CarbonBoundary) => InputGroup[];
@@ -30,7 +50,16 @@ export interface CarbonEditorProps {
 /** Binds the inputs of `carbonCase`, and resolves it. */
 export function useCarbonEditor(carbonCase: CarbonCase): CarbonEditor {
   const updateCase = useRecordUpdate(selectDatedRecord(CARBON_CASES_TABLE, carbonCase.id));
-  const resolved = resolveCarbonCase(carbonCase);
+  const { id, furnaceId, plantCaseIds } = carbonCase;
+  const groupIds = [...CARBON_PLANTS, 'factors'].map((section) => `${id}/${section}`);
+  const { data: confirmedIds } = useDatabaseQuery(['confirmedDefaults', ...groupIds], (connection) =>
+    listConfirmedDefaults(connection, groupIds),
+  );
+  const { data: sources } = useDatabaseQuery(['linkedSources', furnaceId, plantCaseIds], (connection) =>
+    findLinkedSources(connection, { furnaceId, plantCaseIds }),
+  );
+  const linkedUpdate = sources ? findLinkedUpdate(carbonCase.linkedValues, sources) : null;
+  const resolved = { ...resolveCarbonCase(carbonCase), confirmedIds, isOutdated: linkedUpdate !== null };
 
   const bindQuantities: CarbonEditor['bindQuantities'] = (plant) =>
     bindInputs(
@@ -44,13 +73,25 @@ export function useCarbonEditor(carbonCase: CarbonCase): CarbonEditor {
         })),
     );
 
-  const bindCbamInputs: CarbonEditor['bindCbamInputs'] = () =>
-    bindInputs(CBAM_INPUTS, carbonCase.cbam.inputs, getCbamDefaults(carbonCase), (patch) =>
+  const bindCbamInputs: CarbonEditor['bindCbamInputs'] = (goodKey) => {
+    const shipmentKey = getShipmentKey(resolved.site, goodKey);
+    const { inputs } = carbonCase.cbam;
+    const patchInputs = (patch: Partial<typeof inputs>): void =>
       updateCase((current) => ({
         ...current,
         cbam: { ...current.cbam, inputs: { ...current.cbam.inputs, ...patch } },
-      })),
-    );
+      }));
+    const fields = bindInputs(CBAM_INPUTS, inputs, getCbamDefaults(carbonCase), patchInputs);
+    return {
+      ...fields,
+      shipmentT: {
+        ...fields.shipmentT,
+        inputId: shipmentKey,
+        value: inputs[shipmentKey],
+        onChange: (value) => patchInputs({ [shipmentKey]: value }),
+      },
+    };
+  };
 
   const factorFields = bindInputs(FACTOR_INPUTS, carbonCase.factors, resolved.factorDefaults, (patch) =>
     updateCase((current) => ({ ...current, factors: { ...current.factors, ...patch } })),
@@ -76,5 +117,13 @@ export function useCarbonEditor(carbonCase: CarbonCase): CarbonEditor {
     ];
   };
 
-  return { ...resolved, updateCase, bindQuantities, bindCbamInputs, factorFields, listInputGroups };
+  return {
+    ...resolved,
+    linkedUpdate,
+    updateCase,
+    bindQuantities,
+    bindCbamInputs,
+    factorFields,
+    listInputGroups,
+  };
 }

@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -88,12 +89,17 @@ function TransferPreview({
       }
     >
       {candidates.length > 1 && (
-        <ChoiceChips
-          label="Material to replace"
-          choices={candidates.map(({ id, name }) => ({ value: id, label: name }))}
-          value={material.id}
-          onChange={setMaterialId}
-        />
+        <Column gap="xs">
+          <AppText variant="caption" color="textSecondary">
+            Material to replace
+          </AppText>
+          <ChoiceChips
+            label="Material to replace"
+            choices={candidates.map(({ id, name }) => ({ value: id, label: name }))}
+            value={material.id}
+            onChange={setMaterialId}
+          />
+        </Column>
       )}
       <SlagSummaryCard title={`Slag with the new ${productName}`} outcome={outcome} />
       {transfer && (
@@ -126,13 +132,18 @@ function FurnaceSelection({
   const furnaceId = furnaces.some(({ id }) => id === selectedId) ? selectedId : initialId;
   const query = useFurnaceBurden(furnaceId);
   const toolbar = furnaces.length > 1 && (
-    <ChoiceChips
-      label="Furnace"
-      isScrollable
-      choices={furnaces.map(({ id, name }) => ({ value: id, label: name }))}
-      value={furnaceId}
-      onChange={setSelectedId}
-    />
+    <Column gap="xs">
+      <AppText variant="caption" color="textSecondary">
+        Furnace
+      </AppText>
+      <ChoiceChips
+        label="Furnace"
+        isScrollable
+        choices={furnaces.map(({ id, name }) => ({ value: id, label: name }))}
+        value={furnaceId}
+        onChange={setSelectedId}
+      />
+    </Column>
   );
   return (
     <QueryScreen title={TITLE} query={query}>

@@ -42,7 +42,7 @@ export function CbamFields({ editor, good }: CarbonEditorProps & { good: CbamGoo
   const patchCbam = (getPatch: (current: CbamSettings) => Partial<CbamSettings>): void =>
     updateCase((current) => ({ ...current, cbam: { ...current.cbam, ...getPatch(current.cbam) } }));
 
-  const fields = editor.bindCbamInputs();
+  const fields = editor.bindCbamInputs(good.key);
   const legalFields = bindInputs(
     LEGAL_INPUTS,
     getLegalOverrides(cbam, year),

@@ -33,7 +33,7 @@ export function CbamCard({ editor, evaluation }: CbamResultProps): ReactElement 
   const { label, cnCode, boundary } = CBAM_GOODS[good.key];
   const { directSee, indirectSee, defaultValueSharePct } = good.emissions;
   const [seeFigure, ...costFigures] = listCbamFigures(evaluation);
-  const { shipmentT, certificatePriceEur } = editor.bindCbamInputs();
+  const { shipmentT, certificatePriceEur } = editor.bindCbamInputs(good.key);
   const noteParts = [
     `Direct\u00A0${formatNumber(directSee, 3)}`,
     `Indirect\u00A0${formatNumber(indirectSee, 3)}`,

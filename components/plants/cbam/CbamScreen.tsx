@@ -5,6 +5,7 @@ import { SubmitButton } from '@/components/forms/FormScope';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { useShareSpreadsheet } from '@/components/import/useShareSpreadsheet';
 import type { CarbonCaseProps } from '@/components/plants/carbon/CarbonCaseRoute';
+import { LinkedUpdateNotice } from '@/components/plants/carbon/LinkedUpdateNotice';
 import { useCarbonEditor } from '@/components/plants/carbon/useCarbonEditor';
 import { useReportPreview } from '@/components/reports/ReportProvider';
 import { SegmentedControl } from '@/components/ui/Choices';
@@ -73,6 +74,7 @@ export function CbamScreen(props: CarbonCaseProps): ReactElement {
         </>
       }
     >
+      <LinkedUpdateNotice editor={editor} />
       <ResultGate>
         <CbamCard editor={editor} evaluation={evaluation} />
         {evaluation.advice.map((advice) => (

@@ -9,12 +9,14 @@ import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { Sheet } from '@/components/ui/Sheet';
 import type { UpdateRepairPlan } from '@/lib/features/projects/repairs/bindRepairInputs';
+import { linkFurnace } from '@/lib/features/projects/repairs/editRepairPlan';
 import {
   createLinkedPlan,
   PLAN_LINKS,
@@ -22,7 +24,7 @@ import {
   type PlanLink,
 } from '@/lib/features/projects/repairs/planLinks';
 import { saveRecord } from '@/lib/storage/records';
-import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
+import { listFurnaces, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { listPlans, PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
 import type { RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import { FurnaceChips } from './FurnaceChips';
@@ -54,7 +56,7 @@ function PlanLinkRow({
 
   async function linkNewPlan(): Promise<void> {
     setIsChoosing(false);
-    const plan = createLinkedPlan(furnaceId, repairPlan.scope, link.kind);
+    const plan = createLinkedPlan(furnaceId, repairPlan, link.kind);
     if (await writeDatabase((connection) => saveRecord(connection, PLANS_TABLE, plan))) linkPlan(plan.id);
   }
 
@@ -105,10 +107,19 @@ function PlanLinkRow({
 
 export function FurnaceLinksSection(props: FurnaceLinksProps): ReactElement {
   const {
-    repairPlan: { furnaceId },
+    repairPlan,
     targets: { furnaces },
     updatePlan,
   } = props;
+  const { furnaceId } = repairPlan;
+  const [pendingChoice, setPendingChoice] = useState<{ furnace: Furnace | null } | null>(null);
+
+  function applyFurnace(furnace: Furnace | null): void {
+    setPendingChoice(null);
+    const previousFurnace = furnaces.find(({ id }) => id === furnaceId) ?? null;
+    updatePlan((current) => linkFurnace(current, furnace, previousFurnace));
+  }
+
   return (
     <Section title="Blow-down and blow-in">
       {furnaces.length > 0 && (
@@ -116,12 +127,9 @@ export function FurnaceLinksSection(props: FurnaceLinksProps): ReactElement {
           furnaces={furnaces}
           furnaceId={furnaceId}
           onChange={(furnace) =>
-            updatePlan((current) => ({
-              ...current,
-              furnaceId: furnace && furnace.id,
-              blowDownPlanId: null,
-              blowInPlanId: null,
-            }))
+            PLAN_LINKS.some(({ field }) => repairPlan[field])
+              ? setPendingChoice({ furnace })
+              : applyFurnace(furnace)
           }
         />
       )}
@@ -136,6 +144,15 @@ export function FurnaceLinksSection(props: FurnaceLinksProps): ReactElement {
           {furnaces.length > 0 ? 'Choose the furnace' : 'Add the furnace in the Furnace tab'} to link its
           blow-down and blow-in plans.
         </AppText>
+      )}
+      {pendingChoice && (
+        <ConfirmSheet
+          title="Change the furnace?"
+          message="The links to its blow-down and blow-in plans are removed. The plans themselves stay with their furnace."
+          confirmLabel="Change"
+          onConfirm={() => applyFurnace(pendingChoice.furnace)}
+          onClose={() => setPendingChoice(null)}
+        />
       )}
     </Section>
   );

@@ -11,6 +11,7 @@ import { useColors } from '@/components/ui/theme';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { getKeys } from '@/lib/core/records';
 import { SPACING } from '@/lib/display/tokens';
+import { duplicateRepairPlan } from '@/lib/features/projects/repairs/editRepairPlan';
 import { evaluateRepairPlan } from '@/lib/features/projects/repairs/evaluateRepairPlan';
 import { formatOutageDates, listRepairSummaryFigures } from '@/lib/features/projects/repairs/repairFigures';
 import { REPAIR_UNITS, SCOPE_LABELS } from '@/lib/features/projects/repairs/repairUnits';
@@ -32,6 +33,7 @@ function RepairPlanRow({ plan }: { plan: RepairPlan }): ReactElement {
       subtitle={SCOPE_LABELS[plan.scope] + (schedule.isOk ? ` · ${formatOutageDates(schedule.value)}` : '')}
       recordPath={`/projects/repairs/${plan.id}`}
       table={REPAIR_PLANS_TABLE}
+      duplicateItem={duplicateRepairPlan}
       saveItem={saveRepairPlan}
       deleteMessage="Its tasks, costs and progress are deleted. Linked blow-down and blow-in plans stay."
     >

@@ -79,7 +79,7 @@ function RepairPlanEditor({ plan }: { plan: RepairPlan }): ReactElement {
       />
       {viewId === 'schedule' && (
         <>
-          {schedule && <RepairDateFields schedule={schedule} updatePlan={updatePlan} />}
+          {schedule && <RepairDateFields plan={plan} schedule={schedule} updatePlan={updatePlan} />}
           <TaskScheduleSection
             editor={{
               source: evaluation.scheduleSource,

@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { buildGanttSections } from '@/lib/features/projects/schedule/buildGanttSections';
-import { patchTaskEdit } from '@/lib/features/projects/schedule/editTasks';
+import { isEmptyTaskEdit, patchTaskEdit } from '@/lib/features/projects/schedule/editTasks';
 import { resolveTasks } from '@/lib/features/projects/schedule/resolveTasks';
 import { MAX_TASK_COUNT } from '@/lib/features/projects/schedule/taskInputs';
 import { createId } from '@/lib/storage/createId';
@@ -70,6 +70,16 @@ export function TaskScheduleSection({ editor }: { editor: ScheduleEditor }): Rea
     selectTask(id);
   }
 
+  /** Closing a task that was just added and not edited takes it back. */
+  function dismissTask(): void {
+    const isUntouched =
+      selectedTask?.edit &&
+      !selection?.initialEditor.source.edits.some(({ id }) => id === selectedTask.id) &&
+      isEmptyTaskEdit(selectedTask.edit);
+    if (isUntouched) editor.updateEdits((edits) => edits.filter(({ id }) => id !== selectedTask.id));
+    setSelection(null);
+  }
+
   function resetTasks(): void {
     setIsResetting(false);
     editor.updateEdits(() => []);
@@ -93,7 +103,14 @@ export function TaskScheduleSection({ editor }: { editor: ScheduleEditor }): Rea
           onSelectTask={selectTask}
         />
       </ResultGate>
-      {selectedTask && <TaskSheet editor={editor} task={selectedTask} onClose={() => setSelection(null)} />}
+      {selectedTask && (
+        <TaskSheet
+          editor={editor}
+          task={selectedTask}
+          onDone={() => setSelection(null)}
+          onClose={dismissTask}
+        />
+      )}
       {isResetting && (
         <ConfirmSheet
           title="Reset all tasks?"

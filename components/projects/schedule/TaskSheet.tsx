@@ -24,11 +24,12 @@ import { TaskDateFields, TaskNumberFields, TaskPredecessorList } from './TaskFie
 interface TaskSheetProps {
   editor: ScheduleEditor;
   task: Task;
+  onDone: () => void;
   onClose: () => void;
 }
 
-/** Autosaves the edits of `task`. A change that would break the schedule is refused with its reason. */
-export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactElement {
+/** Stores the edits of `task`. A change that would break the schedule is refused with its reason. */
+export function TaskSheet({ editor, task, onDone, onClose }: TaskSheetProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -48,7 +49,7 @@ export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactEleme
     patchTask(moveTaskToPhase(editor.source, task, phase)),
   );
   const deleteTask = useStableCallback(() => {
-    onClose();
+    onDone();
     patchTask({ isDeleted: true });
   });
 
@@ -62,7 +63,7 @@ export function TaskSheet({ editor, task, onClose }: TaskSheetProps): ReactEleme
       ) : null}
       <Row gap="sm">
         <Button label="Delete" variant="danger" onPress={() => setIsDeleting(true)} />
-        <SubmitButton label="Done" shouldFill onPress={onClose} />
+        <SubmitButton label="Done" shouldFill onPress={onDone} />
       </Row>
     </>
   );

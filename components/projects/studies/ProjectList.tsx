@@ -6,6 +6,7 @@ import { FigureRow } from '@/components/ui/Figures';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { formatDate } from '@/lib/display/formatDate';
+import { duplicateRecord } from '@/lib/features/projects/studies/editProject';
 import { evaluateProject } from '@/lib/features/projects/studies/evaluateProject';
 import { SKYLINE_DRAWING } from '@/lib/features/projects/studies/illustrations';
 import { describeCapacity, listSummaryFigures } from '@/lib/features/projects/studies/studyFigures';
@@ -21,6 +22,7 @@ function ProjectRow({ project }: { project: Project }): ReactElement {
       subtitle={`${describeCapacity(project)} · ${formatDate(project.updatedAt)}`}
       recordPath={`/projects/${project.id}`}
       table={PROJECTS_TABLE}
+      duplicateItem={duplicateRecord}
       saveItem={saveProject}
       deleteMessage="Its inputs, the values that you typed over and its schedule are deleted."
     >

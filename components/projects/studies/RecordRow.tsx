@@ -7,7 +7,6 @@ import { ItemMenu } from '@/components/ui/ItemMenu';
 import { Column } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/lib/display/tokens';
-import { duplicateRecord } from '@/lib/features/projects/studies/editProject';
 import type { SqlConnection } from '@/lib/storage/database';
 import { deleteRecord, type Table } from '@/lib/storage/records';
 import type { PlanningRecord } from '@/lib/storage/tables/projects/planningSchemas';
@@ -17,6 +16,7 @@ interface RecordRowProps<Item extends PlanningRecord> {
   subtitle: string;
   recordPath: string;
   table: Table<Item>;
+  duplicateItem: (record: Item) => Item;
   saveItem: (connection: SqlConnection, record: Item) => Promise<void>;
   deleteMessage: string;
 }
@@ -28,6 +28,7 @@ export function RecordRow<Item extends PlanningRecord>({
   recordPath,
   table,
   saveItem,
+  duplicateItem,
   deleteMessage,
   children,
 }: PropsWithChildren<RecordRowProps<Item>>): ReactElement {
@@ -48,9 +49,7 @@ export function RecordRow<Item extends PlanningRecord>({
           name={record.name}
           deleteMessage={deleteMessage}
           onRename={(name) => void writeDatabase((connection) => saveItem(connection, { ...record, name }))}
-          onDuplicate={() =>
-            void writeDatabase((connection) => saveItem(connection, duplicateRecord(record)))
-          }
+          onDuplicate={() => void writeDatabase((connection) => saveItem(connection, duplicateItem(record)))}
           onDelete={() => void writeDatabase((connection) => deleteRecord(connection, table, record.id))}
         />
       </View>

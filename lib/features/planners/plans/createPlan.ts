@@ -3,10 +3,21 @@ import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
 import { getDefaultPlanName } from '@/lib/features/planners/common/planState';
 import { createCopyName } from '@/lib/inputs/names';
 import { createId } from '@/lib/storage/createId';
-import { planSchema, type Plan } from '@/lib/storage/tables/planners/plans';
+import {
+  planSchema,
+  type BlowDownPlan,
+  type BlowInPlan,
+  type Plan,
+} from '@/lib/storage/tables/planners/plans';
 
 export type PlanScope =
-  { kind: 'blowIn'; purpose?: BlowInPurpose } | { kind: 'blowDown'; purpose?: BlowDownPurpose };
+  | { kind: 'blowIn'; purpose?: BlowInPurpose; inputs?: Partial<BlowInPlan['inputs']> }
+  | {
+      kind: 'blowDown';
+      purpose?: BlowDownPurpose;
+      inputs?: Partial<BlowDownPlan['inputs']>;
+      options?: Partial<BlowDownPlan['options']>;
+    };
 
 /** Returns an unsaved draft with empty inputs. */
 export function createPlan(furnaceId: string, scope: PlanScope, name?: string): Plan {

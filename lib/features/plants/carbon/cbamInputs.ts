@@ -1,4 +1,5 @@
 import type { CbamGoodKey } from '@/lib/engine/plants/carbon/calculateCbamGoods';
+import type { CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
 import { INTENSITY_UNIT } from './carbonPlants';
@@ -6,7 +7,7 @@ import cbamRules from './cbamRules.json';
 import { CBAM_YEARS, getLegalOverrides, getSupplierDefaults, type LegalFigures } from './legalFigures';
 
 type LocationKey = 'latitude' | 'longitude';
-export type CbamInputKey = Exclude<keyof CarbonCase['cbam']['inputs'], LocationKey>;
+export type CbamInputKey = Exclude<keyof CarbonCase['cbam']['inputs'], LocationKey | 'oreShipmentT'>;
 
 export const SHIPMENT_DEFAULTS = {
   shipmentT: 10_000,
@@ -19,6 +20,11 @@ export const SHIPMENT_DEFAULT_SOURCES: Record<keyof typeof SHIPMENT_DEFAULTS, st
   certificatePriceEur: 'Q3 2026, second-hand',
   paidEurPerT: 'None assumed',
 };
+
+/** Returns the stored input that holds the shipment of `goodKey`. Each good has its own. */
+export function getShipmentKey(site: CarbonSite, goodKey: CbamGoodKey): 'shipmentT' | 'oreShipmentT' {
+  return goodKey === 'sinteredOre' && site.plants.bf ? 'oreShipmentT' : 'shipmentT';
+}
 
 export function getCbamDefaults({ cbam, year }: CarbonCase): Record<CbamInputKey, number> {
   return { ...SHIPMENT_DEFAULTS, ...getSupplierDefaults(cbam, year) };

@@ -7,9 +7,9 @@ import { createNumberCell, type Cell, type NumericTable } from './numericTable';
 import { getQuantityInputs } from './quantityInputs';
 import { getPlantOutput, type ResolvedCarbonCase } from './resolveCarbonCase';
 import {
-  countDefaultInputs,
   describeFactorSource,
   describeQuantitySource,
+  listDefaultSources,
   listUsedInputs,
   type CarbonBoundary,
 } from './usedInputs';
@@ -62,10 +62,23 @@ export function buildInputTables(resolved: ResolvedCarbonCase, boundary: CarbonB
 
 /** Returns the notice that marks a result as an estimate, or null when all its inputs were entered or confirmed. */
 export function describeEstimate(resolved: ResolvedCarbonCase, boundary: CarbonBoundary): Advice | null {
-  const count = countDefaultInputs(resolved, boundary);
-  if (count === 0) return null;
+  if (resolved.isOutdated)
+    return {
+      tone: 'amber',
+      text: 'Out of date: the burden or a plant case has changed since this case took its figures.',
+    };
+  const sources = listDefaultSources(resolved, boundary);
+  const typicalCount = sources.filter((source) => source === 'typical').length;
+  const savedCount = sources.length - typicalCount;
+  const parts = [
+    ...(typicalCount > 0 ? [formatCount(typicalCount, 'typical value')] : []),
+    ...(savedCount > 0
+      ? [`${formatCount(savedCount, 'figure')} from your saved burden and plant cases`]
+      : []),
+  ];
+  if (parts.length === 0) return null;
   return {
     tone: 'amber',
-    text: `Estimate: this result rests on ${formatCount(count, 'typical value')} that you have not confirmed.`,
+    text: `Estimate: this result rests on ${parts.join(' and ')} that you have not confirmed.`,
   };
 }

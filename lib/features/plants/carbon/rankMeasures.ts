@@ -1,10 +1,14 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import {
   applyMeasures,
   HEAT_BALANCE_MEASURE_KEYS,
   MEASURE_KEYS,
+  type FurnaceModel,
+  type MeasureAmounts,
   type MeasureKey,
 } from '@/lib/engine/plants/carbon/applyMeasures';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
@@ -61,6 +65,23 @@ function listApplicableMeasures(site: CarbonSite): MeasureKey[] {
   return keys;
 }
 
+/** No furnace runs steadily below this silicon. Evidence level: practice. */
+const MIN_SILICON_PCT = 0.15;
+
+/** Returns the message for a cut that is larger than what the furnace has, or null. */
+function findAmountError(
+  { humidityCutGPerNm3, siliconCutPct }: MeasureAmounts,
+  { inputs }: FurnaceModel,
+): string | null {
+  const humidityGPerNm3 = inputs.conditions.blastHumidityGPerNm3;
+  if (humidityCutGPerNm3 > humidityGPerNm3)
+    return `The blast holds only ${formatQuantity(humidityGPerNm3, 1, 'g/Nm³')} of moisture. Use a smaller humidity cut.`;
+  const maxCutPct = roundToDecimals(Math.max(0, inputs.burden.hotMetalSiPct - MIN_SILICON_PCT), 2);
+  if (siliconCutPct > maxCutPct)
+    return `Silicon cannot stay below ${formatQuantity(MIN_SILICON_PCT, 2, '%')}. Cut it by ${formatQuantity(maxCutPct, 2, '%')} at most.`;
+  return null;
+}
+
 /** Recalculates the case once, with all its included measures. A failure holds the message for the user. */
 export function combineMeasures(
   resolved: ResolvedCarbonCase,
@@ -82,11 +103,10 @@ export function combineMeasures(
   const currentSee = site.scope === 'coke' ? null : calculateSee(site);
 
   function calculateEffect(keys: readonly MeasureKey[]): RankedMeasure['effect'] {
-    const changed = applyMeasures(
-      site,
-      buildRecord(MEASURE_KEYS, (key) => (keys.includes(key) ? amounts[key] : 0)),
-      model,
-    );
+    const selectedAmounts = buildRecord(MEASURE_KEYS, (key) => (keys.includes(key) ? amounts[key] : 0));
+    const amountError = findAmountError(selectedAmounts, model);
+    if (amountError) return createFailure(amountError);
+    const changed = applyMeasures(site, selectedAmounts, model);
     if (!changed.isOk)
       return createFailure(
         'The furnace’s heat balance has no solution that far from today. Use smaller amounts.',

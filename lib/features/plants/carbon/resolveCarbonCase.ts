@@ -22,6 +22,10 @@ export interface ResolvedCarbonCase {
   /** On the basis of the case, for all four plants. */
   quantityDefaults: Record<CarbonPlant, PlantQuantities>;
   factorDefaults: CarbonFactors;
+  /** The confirmed defaults, as `listConfirmedDefaults` returns them. */
+  confirmedIds?: readonly string[];
+  /** Whether the burden or a plant case has changed since the case took its figures. */
+  isOutdated?: boolean;
 }
 
 /** Each plant comes after those that use its product, so that their demand can be its default output. */

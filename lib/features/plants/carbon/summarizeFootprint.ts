@@ -104,7 +104,9 @@ export function summarizeFootprint(footprint: CarbonFootprint, scope: Scope): Fo
   const summary = buildSummary(scope, footprint.route, (key) => ROUTE_LABELS[key]);
   const { exportedGasTco2PerT } = footprint.route;
   const gasNote =
-    exportedGasTco2PerT > 0 ? ` Exported gas carries ${formatNumber(exportedGasTco2PerT, 2)} of it.` : '';
+    exportedGasTco2PerT > 0
+      ? ` Exported gas carries ${formatQuantity(exportedGasTco2PerT, 2, INTENSITY_UNIT)} of it.`
+      : '';
   const plantAdvice = CARBON_PLANTS.flatMap((plant) => summarizeFootprint(footprint, plant)?.advice ?? []);
   return { ...summary, boundary: summary.boundary + gasNote, advice: [...summary.advice, ...plantAdvice] };
 }

@@ -83,17 +83,6 @@ export function listUsedInputs({ site }: ResolvedCarbonCase, boundary: CarbonBou
   return { quantities, factorKeys: FACTOR_KEYS.filter((key) => factorKeys.has(key) && isCounted(key)) };
 }
 
-/** Returns how many inputs behind the result of `boundary` are defaults. A result with any is an estimate. */
-export function countDefaultInputs(resolved: ResolvedCarbonCase, boundary: CarbonBoundary): number {
-  const { inputs, factors } = resolved.carbonCase;
-  const { quantities, factorKeys } = listUsedInputs(resolved, boundary);
-  const values = [
-    ...quantities.flatMap(({ plant, keys }) => keys.map((key) => inputs[plant][key])),
-    ...factorKeys.map((key) => factors[key]),
-  ];
-  return values.filter((value) => value === null).length;
-}
-
 const LINKED_SOURCE = 'From saved work';
 
 export function describeQuantitySource(
@@ -111,4 +100,30 @@ export function describeQuantitySource(
 export function describeFactorSource({ carbonCase }: ResolvedCarbonCase, key: FactorKey): string {
   if (carbonCase.factors[key] !== null) return 'Entered';
   return mergeLinkedFactors(carbonCase)[key] === undefined ? FACTOR_INPUTS[key].defaultSource : LINKED_SOURCE;
+}
+
+/** Returns the source of each unconfirmed default behind the result of `boundary`. A result with any is an estimate. */
+export function listDefaultSources(
+  resolved: ResolvedCarbonCase,
+  boundary: CarbonBoundary,
+): ('savedWork' | 'typical')[] {
+  const { carbonCase, confirmedIds = [] } = resolved;
+  const { quantities, factorKeys } = listUsedInputs(resolved, boundary);
+  const inputs = [
+    ...quantities.flatMap(({ plant, keys }) =>
+      keys.map((key) => ({
+        id: `${plant}/${key}`,
+        value: carbonCase.inputs[plant][key],
+        source: describeQuantitySource(resolved, plant, key),
+      })),
+    ),
+    ...factorKeys.map((key) => ({
+      id: `factors/${key}`,
+      value: carbonCase.factors[key],
+      source: describeFactorSource(resolved, key),
+    })),
+  ];
+  return inputs
+    .filter(({ id, value }) => value === null && !confirmedIds.includes(`${carbonCase.id}/${id}`))
+    .map(({ source }) => (source === LINKED_SOURCE ? 'savedWork' : 'typical'));
 }

@@ -16,6 +16,7 @@ import {
 } from '@/lib/features/furnace/burden/evaluateBurden';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { getOreDefaults } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import type { PlantCase } from '@/lib/storage/tables/plants/plantCases';
@@ -75,6 +76,8 @@ export function proposeProductTransfer(
       text: 'The slag analysis that you entered belongs to the old burden. Applying clears it.',
     });
   }
+  const oldFeo = material.feo ?? getOreDefaults(material.type).feo;
+  const feoRows = feo === null ? [] : [['FeO', ...formatChange(oldFeo, feo, ANALYSIS_DECIMALS)]];
   const oldAnalysis = resolveMaterial(material, furnaceBurden.furnace);
   return createSuccess({
     ...proposed.value,
@@ -82,10 +85,13 @@ export function proposeProductTransfer(
     isChanged,
     analysisTable: {
       columns: listChangeColumns('Dry, %'),
-      rows: ANALYSIS_KEYS.map((key) => [
-        MATERIAL_INPUTS[key].label,
-        ...formatChange(oldAnalysis[key], analysis[key], ANALYSIS_DECIMALS),
-      ]),
+      rows: [
+        ...ANALYSIS_KEYS.map((key) => [
+          MATERIAL_INPUTS[key].label,
+          ...formatChange(oldAnalysis[key], analysis[key], ANALYSIS_DECIMALS),
+        ]),
+        ...feoRows,
+      ],
     },
     resultTable: buildResultChangeTable(current.value.result, proposed.value.result),
     advice,

@@ -1,8 +1,11 @@
+import { sumBy } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { Advice, StatusLabel } from '@/lib/display/figures';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import {
   calculateCbamGoods,
+  PLANTS_BY_GOOD,
   type CbamGood,
   type CbamGoodKey,
 } from '@/lib/engine/plants/carbon/calculateCbamGoods';
@@ -10,7 +13,7 @@ import {
   calculateCbamCertificates,
   type CbamCertificates,
 } from '@/lib/engine/plants/cbam/calculateCbamCertificates';
-import { SHIPMENT_DEFAULTS } from '@/lib/features/plants/carbon/cbamInputs';
+import { getShipmentKey, SHIPMENT_DEFAULTS } from '@/lib/features/plants/carbon/cbamInputs';
 import { evaluateFootprint } from '@/lib/features/plants/carbon/evaluateFootprint';
 import {
   addMarkup,
@@ -20,7 +23,7 @@ import {
 } from '@/lib/features/plants/carbon/legalFigures';
 import type { ResolvedCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { summarizeFootprint } from '@/lib/features/plants/carbon/summarizeFootprint';
-import { countDefaultInputs, listBoundaryPlants } from '@/lib/features/plants/carbon/usedInputs';
+import { listBoundaryPlants, listDefaultSources } from '@/lib/features/plants/carbon/usedInputs';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 
 export const CBAM_GOODS = {
@@ -72,6 +75,7 @@ function evaluateYear(
   const figures = resolveLegalFigures(cbam, year);
   const commonInputs = {
     ...resolveInputs(cbam.inputs, SHIPMENT_DEFAULTS),
+    shipmentT: cbam.inputs[getShipmentKey(site, goodKey)] ?? SHIPMENT_DEFAULTS.shipmentT,
     cbamFactorPct: figures.cbamFactorPct,
     precursorBenchmarkTco2PerT: figures.sinteredOreBenchmark,
   };
@@ -111,11 +115,19 @@ export function evaluateCbam(
   const advice = listBoundaryPlants(goodKey).flatMap(
     (plant) => summarizeFootprint(footprint.value, plant)?.advice ?? [],
   );
+  const { site, carbonCase } = resolved;
+  const outputT = sumBy(PLANTS_BY_GOOD[goodKey], (plant) => site.plants[plant]?.product ?? 0);
+  if ((carbonCase.cbam.inputs[getShipmentKey(site, goodKey)] ?? 0) > outputT)
+    advice.unshift({
+      tone: 'red',
+      text: `The shipment is more than the ${formatQuantity(outputT, 0, 't')} that this site makes in the year. Correct it before you use the cost.`,
+    });
   return createSuccess({ ...reportingYear, years, footprint: footprint.value, advice });
 }
 
 /** The embedded emissions are green only when they are plausible and rest on no default input. */
 export function getCbamStatus(resolved: ResolvedCarbonCase, { good, advice }: CbamEvaluation): StatusLabel {
-  if (countDefaultInputs(resolved, good.key) > 0) return { tone: 'amber', label: 'Estimate' };
+  if (resolved.isOutdated) return { tone: 'amber', label: 'Out of date' };
+  if (listDefaultSources(resolved, good.key).length > 0) return { tone: 'amber', label: 'Estimate' };
   return advice.length > 0 ? { tone: 'amber', label: 'Check inputs' } : { tone: 'green', label: 'Your data' };
 }

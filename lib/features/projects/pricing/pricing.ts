@@ -38,14 +38,15 @@ export function resolvePricing(
   return { ...prices, currency: record.currency, exchangeRate: record.exchangeRate, defaults, priceFactor };
 }
 
-/** Converts an entered `cost` to another currency. A new rate for the same currency leaves it as entered. */
+/** Converts an entered `cost` to another currency, to four digits. A new rate for the same currency leaves it as entered. */
 export function convertEnteredCost(
   cost: number | null,
   from: CurrencyChoice,
   to: CurrencyChoice,
 ): number | null {
   if (cost === null || from.currency === to.currency) return cost;
-  return (cost * countUnitsPerMillionUsd(to)) / countUnitsPerMillionUsd(from);
+  const convertedCost = (cost * countUnitsPerMillionUsd(to)) / countUnitsPerMillionUsd(from);
+  return convertedCost >= 1000 ? Math.round(convertedCost) : Number(convertedCost.toPrecision(4));
 }
 
 /** Returns the decimals that show `totalCost` to three or four digits. Its parts use the same. */

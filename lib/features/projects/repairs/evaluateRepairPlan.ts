@@ -37,6 +37,7 @@ export function evaluateRepairPlan(plan: RepairPlan): RepairEvaluation {
     startDate: plan.startDate,
     template: buildRepairTemplate(plan.unit, plan.scope, plan.costs ?? calculatedCost),
     edits: plan.tasks,
+    outageStart: plan.outageStart,
   };
   const timing = evaluateSchedule(scheduleSource);
   const schedule = timing.isOk

@@ -71,3 +71,7 @@ export function moveTaskStart({ startDate, tasks }: DatedSchedule, task: Task, d
     return createFailure(`The schedule starts on ${formatScheduleDay(startDate, 0)}. Move that date first.`);
   return createSuccess({ start: formatIsoDate(date) });
 }
+
+export function isEmptyTaskEdit({ id, isCustom, isDeleted, ...values }: TaskEdit): boolean {
+  return !isDeleted && Object.values(values).every((value) => value === null);
+}

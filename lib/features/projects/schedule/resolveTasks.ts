@@ -14,6 +14,8 @@ export interface ScheduleSource {
   startDate: string;
   template: readonly TemplateTask[];
   edits: readonly TaskEdit[];
+  /** The earliest start of every task in the outage phase. */
+  outageStart?: string | null;
 }
 
 export interface Task extends TemplateTask, ScheduleTask {
@@ -59,7 +61,7 @@ function resolvePredecessorIds(task: Task, tasksById: ReadonlyMap<string, Task>)
 }
 
 /** Returns the tasks of `template` with `edits` applied, followed by the user's own tasks. */
-export function resolveTasks({ startDate, template, edits }: ScheduleSource): Task[] {
+export function resolveTasks({ startDate, template, edits, outageStart }: ScheduleSource): Task[] {
   const editsById = new Map(edits.map((edit) => [edit.id, edit]));
   const customTasks = edits
     .filter((edit) => edit.isCustom)
@@ -67,8 +69,13 @@ export function resolveTasks({ startDate, template, edits }: ScheduleSource): Ta
   const tasks = [...template, ...customTasks].map((task) =>
     applyEdit(task, editsById.get(task.id) ?? null, startDate),
   );
+  const outageDay = outageStart ? getScheduleDay(startDate, parseISO(outageStart)) : 0;
   const tasksById = new Map(tasks.map((task) => [task.id, task]));
   return tasks
     .filter((task) => !task.edit?.isDeleted)
-    .map((task) => ({ ...task, predecessorIds: resolvePredecessorIds(task, tasksById) }));
+    .map((task) => ({
+      ...task,
+      minStartDay: task.phase === 'outage' ? Math.max(task.minStartDay, outageDay) : task.minStartDay,
+      predecessorIds: resolvePredecessorIds(task, tasksById),
+    }));
 }

@@ -59,18 +59,24 @@ export function overrideFacility(
   };
 }
 
-/** Counts the overrides outside the schedule. */
+/** Counts the typed-over values, the durations of the starting tasks included. */
 export function countOverrides(project: Project): number {
   return [
     ...Object.values(project.overrides),
     ...TOTAL_KEYS.map((key) => project[key]),
     ...project.facilities.flatMap((facility) => FACILITY_VALUE_KEYS.map((key) => facility[key])),
+    ...project.schedule.map((task) => (task.isCustom ? null : task.durationDays)),
   ].filter((value) => value !== null).length;
 }
 
 /** Replaces the overrides that `countOverrides` counts with those of `source`, or clears them. */
 export function replaceOverrides(project: Project, source: Project | null): Project {
-  return { ...project, ...overridesSchema.parse(source ?? {}) };
+  const schedule = project.schedule.map((task) =>
+    task.isCustom
+      ? task
+      : { ...task, durationDays: source?.schedule.find(({ id }) => id === task.id)?.durationDays ?? null },
+  );
+  return { ...project, ...overridesSchema.parse(source ?? {}), schedule };
 }
 
 export function changeProjectCurrency(project: Project, choice: CurrencyChoice): Project {

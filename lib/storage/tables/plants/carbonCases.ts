@@ -40,6 +40,8 @@ const cbamSchema = z.object({
     'latitude',
     'longitude',
     'shipmentT',
+    // The sintered ore of a site whose `shipmentT` is its pig iron.
+    'oreShipmentT',
     'certificatePriceEur',
     'paidEurPerT',
     'supplierDirectSee',

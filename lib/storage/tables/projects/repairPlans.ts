@@ -18,6 +18,8 @@ export const repairPlanSchema = planningRecordSchema.extend({
   unit: z.enum(FACILITY_TYPES),
   scope: z.enum(REPAIR_SCOPES),
   inputs: createInputsSchema(['operatingDays', 'productionLossPct']).prefault({}),
+  /** The entered start of the outage, before which no outage task starts. */
+  outageStart: z.iso.date().nullable().default(null),
   /** Changes to the template of `unit` and `scope`. */
   tasks: z.array(taskEditSchema).default([]),
   /** Overrides the estimate that the template's tasks share. */
