@@ -9,6 +9,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { VersionInfo } from '@/lib/api/schemas';
 import { adminRoutes } from '@/server/admin/adminRoutes';
 import { backupRoutes } from '@/server/backups/backupRoutes';
+import { startStorageWorker } from '@/server/backups/storageWorker';
 import { openDatabase } from '@/server/database/openDatabase';
 import { startMailWorker } from '@/server/mail/mailWorker';
 import { entitlementRoutes } from '@/server/stores/entitlementRoutes';
@@ -22,6 +23,9 @@ import { LOG_SERIALIZERS } from './logSerializers';
 const MAX_BODY_BYTES = 32_000;
 /** Longer than the app's timeout for the largest backup. */
 const REQUEST_TIMEOUT_MS = 300_000;
+/** Closes a connection that carries no data, such as a stalled upload. */
+const IDLE_TIMEOUT_MS = 60_000;
+const HEALTH_QUERY = { text: 'SELECT 1', query_timeout: 2000 };
 
 interface ServerOptions {
   config: Config;
@@ -39,12 +43,13 @@ function handleError(error: FastifyError, request: FastifyRequest, reply: Fastif
   return reply.code(500).send({ message: 'Internal server error.' });
 }
 
-/** Migrates the database, starts the mail worker and returns a server that is not yet listening. */
+/** Migrates the database, starts the workers and returns a server that is not yet listening. */
 export async function buildServer({ config, verifiers, logStream }: ServerOptions): Promise<FastifyInstance> {
   const server = fastify({
     logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: IDLE_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
   });
   const database = await openDatabase(config.DATABASE_URL, server.log);
@@ -56,7 +61,7 @@ export async function buildServer({ config, verifiers, logStream }: ServerOption
   await server.register(rateLimit, { max: config.REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
 
   server.get('/health', { config: { rateLimit: false } }, (_request, reply) =>
-    database.$client.query('SELECT 1').then(
+    database.$client.query(HEALTH_QUERY).then(
       () => ({ status: 'ok' }),
       () => reply.code(503).send({ status: 'database unavailable' }),
     ),
@@ -72,8 +77,9 @@ export async function buildServer({ config, verifiers, logStream }: ServerOption
   await server.register(adminRoutes, { database, config });
 
   const stopMailWorker = startMailWorker(database, config, server.log);
+  const stopStorageWorker = startStorageWorker(database, config, server.log);
   server.addHook('onClose', async () => {
-    await stopMailWorker();
+    await Promise.all([stopMailWorker(), stopStorageWorker()]);
     await database.$client.end();
   });
   return server;

@@ -14,6 +14,7 @@ const serverSchema = z.object({
   TRUSTED_PROXIES: textSchema.optional(),
   REQUESTS_PER_MINUTE: positiveIntegerSchema.default(120),
   BACKUP_STORAGE_MB: positiveIntegerSchema.default(20_000),
+  BACKUP_DAILY_MB_PER_ADDRESS: positiveIntegerSchema.optional(),
   ADMIN_USERNAME: textSchema,
   ADMIN_PASSWORD: z.string().min(MIN_PASSWORD_LENGTH),
   ADMIN_EMAIL: z.email(),

@@ -153,7 +153,9 @@ describe('with a storage limit of 1 MB', () => {
   let revisionId;
 
   beforeEach(async () => {
-    ({ api } = await startTestServer({ variables: { BACKUP_STORAGE_MB: '1' } }));
+    ({ api } = await startTestServer({
+      variables: { BACKUP_STORAGE_MB: '1', BACKUP_DAILY_MB_PER_ADDRESS: '100' },
+    }));
     revisionId = await uploadText(api, credentials, archive);
   });
 
@@ -168,7 +170,7 @@ describe('with a storage limit of 1 MB', () => {
   });
 
   it('keeps an existing backup when its replacement exceeds the limit', async () => {
-    await expect(uploadText(api, credentials, archive + archive, revisionId)).rejects.toMatchObject({
+    await expect(uploadText(api, credentials, archive.repeat(3), revisionId)).rejects.toMatchObject({
       status: 507,
     });
     expect(await api.listRevisions(credentials)).toMatchObject([{ revisionId }]);

@@ -126,16 +126,19 @@ describe('Google', () => {
     expect(await verifyThroughServer({ google }, 'google', 'token')).toBe(expectedStatus);
   });
 
-  it('refuses a purchase whose whole quantity is refunded', async () => {
-    const { google } = await createVerifier(200, {
-      purchaseStateContext: { purchaseState: 'PURCHASED' },
-      productLineItem: [
-        { productId: PREMIUM_PRODUCT_ID, productOfferDetails: { quantity: 1, refundableQuantity: 0 } },
-      ],
-    });
+  it.each([0, undefined])(
+    'refuses a purchase whose refundable quantity is %s',
+    async (refundableQuantity) => {
+      const { google } = await createVerifier(200, {
+        purchaseStateContext: { purchaseState: 'PURCHASED' },
+        productLineItem: [
+          { productId: PREMIUM_PRODUCT_ID, productOfferDetails: { quantity: 1, refundableQuantity } },
+        ],
+      });
 
-    expect(await google('token')).toBe('refused');
-  });
+      expect(await google('token')).toBe('refused');
+    },
+  );
 
   it.each([
     [400, 'refused'],
@@ -157,3 +160,7 @@ describe('Google', () => {
     ]);
   });
 });
+
+it('answers retry when a store does not answer', async () => {
+  expect(await verifyThroughServer({ apple: () => new Promise(() => {}) }, 'apple', 'receipt')).toBe('retry');
+}, 15_000);

@@ -3,10 +3,15 @@ import { z } from 'zod';
 export const PREMIUM_PRODUCT_ID = 'com.ironstave.app.premium';
 export const MAX_BACKUP_BYTES = 25_000_000;
 export const RETAINED_REVISION_COUNT = 5;
+/** The server deletes a backup this long after its last authenticated request. */
+export const BACKUP_EXPIRY_MONTHS = 24;
 const MAX_MESSAGE_LENGTH = 2000;
 const MAX_LINE_LENGTH = 120;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_RECEIPT_LENGTH = 20_000;
+
+/** An ASCII local part, and a domain in any script. */
+const EMAIL_PATTERN = /^[\w'+-]+(\.[\w'+-]+)*@([\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
 
 /** Returns the rule for typed text. PostgreSQL cannot store U+0000, so it is refused. */
 function createTextSchema(maxLength: number): z.ZodString {
@@ -30,7 +35,9 @@ export type SuggestionBody = z.infer<typeof suggestionSchema>;
 export const desktopRequestSchema = z.object({
   id: submissionIdSchema,
   name: createTextSchema(MAX_LINE_LENGTH).min(1, 'Enter your name.'),
-  email: createTextSchema(MAX_EMAIL_LENGTH).pipe(z.email('Enter an address such as name@example.com.')),
+  email: createTextSchema(MAX_EMAIL_LENGTH).pipe(
+    z.email({ pattern: EMAIL_PATTERN, error: 'Enter an address such as name@example.com.' }),
+  ),
   company: createTextSchema(MAX_LINE_LENGTH).min(1, 'Enter your plant, company or college.'),
   operatingSystem: z.enum(['Windows', 'macOS', 'Linux']),
   note: createTextSchema(MAX_MESSAGE_LENGTH),

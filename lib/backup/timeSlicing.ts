@@ -1,3 +1,8 @@
+import {
+  unstable_LowPriority as LowPriority,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 /** Leaves room in a 16 ms frame for the item that crosses the limit. */
 const TIME_SLICE_MS = 4;
 
@@ -11,7 +16,8 @@ export async function mapInTimeSlices<Item, Value>(
   for (const item of items) {
     values.push(mapItem(item, values.length));
     if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    // A timer would wait for the next display frame on a phone. React's scheduler does not.
+    await new Promise<void>((resolve) => scheduleCallback(LowPriority, () => resolve()));
     sliceStartTime = performance.now();
   }
   return values;

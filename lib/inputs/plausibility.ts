@@ -6,9 +6,14 @@ import type { InputDefinition, InputDefinitions, InputValues } from './inputDefi
 const MIN_PLAUSIBLE_RATIO = 0.5;
 const MAX_PLAUSIBLE_RATIO = 1.5;
 
-/** Returns whether `value` is from half to 1.5 times `expectedValue`. Evidence level: assumption. */
+/** Returns the limits of half and 1.5 times `expectedValue`. Evidence level: assumption. */
+export function getPlausibleBand(expectedValue: number): { greenMin: number; greenMax: number } {
+  return { greenMin: MIN_PLAUSIBLE_RATIO * expectedValue, greenMax: MAX_PLAUSIBLE_RATIO * expectedValue };
+}
+
 export function isPlausible(value: number, expectedValue: number): boolean {
-  return value >= MIN_PLAUSIBLE_RATIO * expectedValue && value <= MAX_PLAUSIBLE_RATIO * expectedValue;
+  const { greenMin, greenMax } = getPlausibleBand(expectedValue);
+  return value >= greenMin && value <= greenMax;
 }
 
 /** Returns the query for a `value` that is implausibly far from `defaultValue`, or null. Fields and import share it. */

@@ -21,6 +21,8 @@ export interface Table<Item extends StoredRecord = StoredRecord> {
   isShared?: boolean;
   /** The indexed time of a log record. Archiving and the routine furnace file select by it. */
   timeColumn?: string;
+  /** An SQL condition for the old records that archiving keeps, because today's state follows from them. */
+  keptRecordFilter?: string;
 }
 
 export const FURNACE_FOREIGN_KEY = { furnaceId: 'furnace_id' };

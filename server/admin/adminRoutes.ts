@@ -3,6 +3,7 @@ import formBody from '@fastify/formbody';
 import { Eta } from 'eta';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { findStorageWarning } from '@/server/backups/storageWorker';
 import type { Config } from '@/server/config';
 import type { ServerDatabase } from '@/server/database/openDatabase';
 import { countUnsentMail } from '@/server/mail/outbox';
@@ -46,6 +47,7 @@ export const adminRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase; conf
           rows: rows.slice(0, PAGE_SIZE),
           hasNextPage: rows.length > PAGE_SIZE,
           unsentMailCount: await countUnsentMail(database),
+          storageWarning: await findStorageWarning(database, config),
           csrfToken: reply.generateCsrf(),
           formatTime: (time: Date) =>
             `${time.toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' })} UTC`,

@@ -13,6 +13,8 @@ const MIGRATIONS_DIRECTORY = path.join(__dirname, 'migrations');
 /** An arbitrary advisory lock id that every instance shares. */
 const MIGRATION_LOCK_ID = 260_001;
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Measured in this process, so that it also holds when PostgreSQL does not answer. */
+const QUERY_TIMEOUT_MS = 30_000;
 
 /** Applies the missing migrations. The lock serializes instances that start together, and ends with the session. */
 async function applyMigrations(connectionString: string): Promise<void> {
@@ -31,7 +33,11 @@ export async function openDatabase(
   log: FastifyBaseLogger,
 ): Promise<ServerDatabase> {
   await applyMigrations(connectionString);
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
   // A lost connection emits "error" on its client, and on the pool too when idle. Unhandled, either ends the process.
   const logConnectionError = (error: Error): void => log.warn({ err: error }, 'database connection lost');
   pool.on('connect', (client) => client.on('error', logConnectionError));

@@ -8,6 +8,7 @@ export const backups = pgTable('backups', {
   deviceId: uuid('device_id').primaryKey(),
   revisionId: uuid('revision_id').notNull(),
   revisionNumber: integer('revision_number').notNull(),
+  lastSeenAt: timestamp('last_seen_at', { withTimezone: true }).notNull().defaultNow(),
 });
 
 export const backupRevisions = pgTable('backup_revisions', {

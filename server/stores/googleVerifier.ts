@@ -17,16 +17,14 @@ export function createGoogleVerifier(publisher: androidpublisher_v3.Androidpubli
       },
     );
     if (INVALID_TOKEN_STATUSES.includes(status)) return 'refused';
-    // A refundable quantity of 0 means that the whole line item has been refunded.
-    const isPremium = purchase.productLineItem?.some(
-      ({ productId, productOfferDetails }) =>
-        productId === PREMIUM_PRODUCT_ID && productOfferDetails?.refundableQuantity !== 0,
-    );
+    const lineItem = purchase.productLineItem?.find(({ productId }) => productId === PREMIUM_PRODUCT_ID);
+    // A refund leaves a refundable quantity of 0, and Google's JSON omits a number that is 0.
+    const isRefunded = lineItem?.productOfferDetails && !lineItem.productOfferDetails.refundableQuantity;
     switch (purchase.purchaseStateContext?.purchaseState) {
       case 'PURCHASED':
-        return isPremium ? 'granted' : 'refused';
+        return lineItem && !isRefunded ? 'granted' : 'refused';
       case 'PENDING':
-        return isPremium ? 'pending' : 'refused';
+        return lineItem ? 'pending' : 'refused';
       case 'CANCELLED':
         return 'refused';
       default:

@@ -11,7 +11,7 @@ import { listBackupTables } from '@/lib/backup/snapshot';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { evaluateBlowDownPlan } from '@/lib/features/planners/blow-down/evaluateBlowDownPlan';
 import { evaluateBlowInPlan } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
-import { findPlanFurnace, getBaseline, resolvePlanBasis } from '@/lib/features/planners/common/planBasis';
+import { findPlanFurnace, resolvePlanBasis } from '@/lib/features/planners/common/planBasis';
 import { evaluateFootprint } from '@/lib/features/plants/carbon/evaluateFootprint';
 import { resolveCarbonCase } from '@/lib/features/plants/carbon/resolveCarbonCase';
 import { evaluatePlantCase } from '@/lib/features/plants/cases/evaluatePlantCase';
@@ -35,7 +35,7 @@ const RELEASED_VERSIONS = [1];
 
 async function evaluatePlan({ id }, connection) {
   const plan = await findPlan(connection, id);
-  const basis = resolvePlanBasis(await findPlanFurnace(connection, plan.furnaceId), getBaseline(plan)).value;
+  const basis = resolvePlanBasis(await findPlanFurnace(connection, plan.furnaceId), plan.baseline).value;
   return (plan.kind === 'blowIn' ? evaluateBlowInPlan(plan, basis) : evaluateBlowDownPlan(plan, basis))
     .outcome;
 }

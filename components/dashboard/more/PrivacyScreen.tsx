@@ -13,7 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { RETAINED_REVISION_COUNT } from '@/lib/api/schemas';
+import { BACKUP_EXPIRY_MONTHS, RETAINED_REVISION_COUNT } from '@/lib/api/schemas';
 
 export function PrivacyScreen(): ReactElement {
   return (
@@ -29,7 +29,7 @@ export function PrivacyScreen(): ReactElement {
           <ListRow
             icon={CloudUpload}
             title="Backup, once you make one"
-            subtitle={`An encrypted copy of your work under a random id. We see its size and time, and keep the last ${RETAINED_REVISION_COUNT} until you delete them.`}
+            subtitle={`An encrypted copy of your work under a random id. We see its size and time, and keep the last ${RETAINED_REVISION_COUNT} until you delete them. The app checks in once a month. We delete a backup that no phone has asked about for ${BACKUP_EXPIRY_MONTHS} months.`}
           />
           <ListRow
             icon={MessageSquarePlus}

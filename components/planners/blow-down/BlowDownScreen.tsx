@@ -30,7 +30,7 @@ export function BlowDownScreen({ plan, basis }: { plan: BlowDownPlan; basis: Pla
   const [isLogOpen, setIsLogOpen] = useState(plan.gasReadings.length > 0);
   const stepId = PLAN_STEPS.blowDown[plan.step - 1];
   const isLogShown = stepId === 'timeline' && isLogOpen;
-  const Step = isLogShown ? GasLog : STEP_COMPONENTS[stepId];
+  const Step = STEP_COMPONENTS[stepId];
   return (
     <WizardLayout
       wizard={wizard}
@@ -40,7 +40,11 @@ export function BlowDownScreen({ plan, basis }: { plan: BlowDownPlan; basis: Pla
       {stepId === 'timeline' && (
         <TimelineModeSwitch logLabel="Gas readings" isLogOpen={isLogOpen} onChange={setIsLogOpen} />
       )}
-      <Step wizard={wizard} />
+      {isLogShown ? (
+        <GasLog plan={plan} editor={wizard.editor} gasBands={evaluation.gasBands} />
+      ) : (
+        <Step wizard={wizard} />
+      )}
     </WizardLayout>
   );
 }

@@ -15,6 +15,7 @@ import { CollapsibleCard } from '@/components/ui/Section';
 import { LIGHT_CHARGE_ID } from '@/lib/engine/planners/blow-down/lightCharge';
 import { buildChargeTable, describeChargingStart } from '@/lib/features/planners/blow-down/blowDownFigures';
 import { checkRecipeSlag } from '@/lib/features/planners/common/planChecks';
+import { StartNotice } from './StartNotice';
 import type { BlowDownStepProps } from './useBlowDownWizard';
 
 function BankingBurden({ wizard }: BlowDownStepProps): ReactElement {
@@ -88,6 +89,7 @@ export function BurdenStep({ wizard }: BlowDownStepProps): ReactElement {
       ) : (
         <LightBurden wizard={wizard} />
       )}
+      <StartNotice wizard={wizard} />
       <BurdenFieldGroups fields={wizard.fields} />
       <BasisNotice wizard={wizard} />
     </>

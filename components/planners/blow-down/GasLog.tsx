@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
+import type { PlanEditor } from '@/components/planners/common/usePlanEditor';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
@@ -10,21 +11,39 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SelectionRows';
 import { useNow } from '@/components/ui/useNow';
-import { listGasFigures, listStaleGasAdvice } from '@/lib/features/planners/blow-down/currentGas';
+import { BLOW_DOWN_INPUTS } from '@/lib/features/planners/blow-down/blowDownInputs';
+import { listCurrentGasAdvice, listGasFigures } from '@/lib/features/planners/blow-down/currentGas';
 import {
   buildLimitTable,
-  listGasAdvice,
+  DEFAULT_GAS_WARNINGS,
   SAFETY_SYSTEM_LABELS,
+  type GasBands,
 } from '@/lib/features/planners/blow-down/gasLimits';
-import { sortBySeverity } from '@/lib/features/planners/common/planSteps';
-import { SAFETY_SYSTEMS, type GasReading, type SafetySystem } from '@/lib/storage/tables/planners/plans';
+import { bindInputs } from '@/lib/inputs/inputEntries';
+import {
+  SAFETY_SYSTEMS,
+  type BlowDownPlan,
+  type GasReading,
+  type SafetySystem,
+} from '@/lib/storage/tables/planners/plans';
 import { GasReadingList } from './GasReadingList';
 import { GasReadingSheet } from './GasReadingSheet';
-import type { BlowDownStepProps } from './useBlowDownWizard';
 
-/** Measured H₂, O₂ and top temperature against their limits. */
-export function GasLog({ wizard: { plan, editor, evaluation, fields } }: BlowDownStepProps): ReactElement {
-  const { gasBands, values } = evaluation;
+interface GasLogProps {
+  plan: BlowDownPlan;
+  editor: PlanEditor<BlowDownPlan>;
+  gasBands: GasBands;
+}
+
+/** Measured H₂, O₂ and top temperature against their limits. It needs no calculated plan. */
+export function GasLog({ plan, editor, gasBands }: GasLogProps): ReactElement {
+  const { hydrogenWarningPct, oxygenWarningPct } = BLOW_DOWN_INPUTS;
+  const fields = bindInputs(
+    { hydrogenWarningPct, oxygenWarningPct },
+    plan.inputs,
+    DEFAULT_GAS_WARNINGS,
+    editor.patchInputs,
+  );
   const nowMs = useNow();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -56,11 +75,9 @@ export function GasLog({ wizard: { plan, editor, evaluation, fields } }: BlowDow
       <Card>
         <FigureRow figures={listGasFigures(plan, gasBands, nowMs)} />
       </Card>
-      {sortBySeverity([...listGasAdvice(plan, gasBands), ...listStaleGasAdvice(plan, nowMs)]).map(
-        (advice) => (
-          <Notice key={advice.text} {...advice} />
-        ),
-      )}
+      {listCurrentGasAdvice(plan, gasBands, nowMs).map((advice) => (
+        <Notice key={advice.text} {...advice} />
+      ))}
       <Button
         label="Add a reading"
         icon={Plus}
@@ -86,7 +103,7 @@ export function GasLog({ wizard: { plan, editor, evaluation, fields } }: BlowDow
           <NumberField {...fields.hydrogenWarningPct} />
           <NumberField {...fields.oxygenWarningPct} />
         </FieldGrid>
-        <DataTable {...buildLimitTable(values, gasBands)} />
+        <DataTable {...buildLimitTable(plan, gasBands)} />
       </Section>
       {isAdding && <GasReadingSheet onSave={addReading} onClose={() => setIsAdding(false)} />}
     </>

@@ -14,7 +14,7 @@ import { CollapsibleCard } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SelectionRows';
 import { listBlowDownCharts } from '@/lib/features/planners/blow-down/blowDownCharts';
 import { DESCENT_SAFETY_NOTE } from '@/lib/features/planners/blow-down/blowDownContent';
-import { listDescentTotals } from '@/lib/features/planners/blow-down/blowDownFigures';
+import { listDescentTotals, listRestartFigures } from '@/lib/features/planners/blow-down/blowDownFigures';
 import { buildBlowDownTimeline } from '@/lib/features/planners/blow-down/blowDownTimeline';
 import { formatInputEntry } from '@/lib/reports/buildInputsSection';
 import type { BlowDownStepProps } from './useBlowDownWizard';
@@ -75,6 +75,9 @@ export function TimelineStep({ wizard }: BlowDownStepProps): ReactElement {
       <StepResults wizard={wizard}>
         {result && <ChartTabs listCharts={() => listBlowDownCharts(result, basis, values)} />}
         {result?.method === 'descent' && <FigureRow figures={listDescentTotals(result)} size="title" />}
+        {result?.method === 'stop' && (
+          <FigureRow figures={listRestartFigures(result.restart, values.stopHours)} size="title" />
+        )}
       </StepResults>
       {method === 'descent' ? (
         <DescentFields wizard={wizard} />

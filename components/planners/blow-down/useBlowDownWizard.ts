@@ -1,8 +1,10 @@
 import { usePlanEditor, type PlanEditor } from '@/components/planners/common/usePlanEditor';
 import type { Wizard } from '@/components/planners/common/wizard';
+import { useNow } from '@/components/ui/useNow';
 import type { BlowDownInputKey, BlowDownOptions } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import { selectStrategy, type BlowDownStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
+import { hasStartEvidence, startBlowDown } from '@/lib/features/planners/blow-down/blowDownBaseline';
 import { BLOW_DOWN_METHOD_NOTES } from '@/lib/features/planners/blow-down/blowDownContent';
 import { listBlowDownInputKeys } from '@/lib/features/planners/blow-down/blowDownDefaults';
 import { BLOW_DOWN_INPUTS } from '@/lib/features/planners/blow-down/blowDownInputs';
@@ -29,8 +31,10 @@ export interface BlowDownStepProps {
 }
 
 export function useBlowDownWizard(plan: BlowDownPlan, basis: PlanBasis): BlowDownWizard {
-  const editor = usePlanEditor(plan);
-  const evaluation = evaluateBlowDownPlan(plan, basis);
+  const editor = usePlanEditor(plan, (current) =>
+    hasStartEvidence(current) ? startBlowDown(current, basis, new Date().toISOString()) : current,
+  );
+  const evaluation = evaluateBlowDownPlan(plan, basis, useNow());
   const fields = bindInputs(BLOW_DOWN_INPUTS, plan.inputs, evaluation.defaults, editor.patchInputs);
   const strategy = selectStrategy(plan);
   return {

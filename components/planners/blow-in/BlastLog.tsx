@@ -23,6 +23,7 @@ import {
   listForecastFigures,
 } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { buildForecastChart } from '@/lib/features/planners/blow-in/blowInCharts';
+import { listActualBlastAdvice } from '@/lib/features/planners/blow-in/blowInLimits';
 import type { Baseline } from '@/lib/storage/tables/planners/plans';
 import { ActualBlastList } from './ActualBlastList';
 import type { BlowInStepProps } from './useBlowInWizard';
@@ -78,6 +79,9 @@ function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }
           </Deferred>
         </Card>
       </ResultGate>
+      {listActualBlastAdvice(plan, wizard.basis.profile).map((advice) => (
+        <Notice key={advice.text} {...advice} />
+      ))}
       {isEditedSinceLightUp(baseline, plan, evaluation.values) && (
         <Notice tone="info" text={EDITED_SINCE_LIGHT_UP_TEXT} />
       )}

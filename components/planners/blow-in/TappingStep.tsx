@@ -12,7 +12,7 @@ import { RangeResult } from '@/components/ui/RangeResult';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInCast } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
-import { getLightUpTime } from '@/lib/features/planners/blow-in/blowInBaseline';
+import { followActualBlast, getLightUpTime } from '@/lib/features/planners/blow-in/blowInBaseline';
 import { buildCastChart } from '@/lib/features/planners/blow-in/blowInCharts';
 import { SUMP_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
 import { describeDestination } from '@/lib/features/planners/blow-in/blowInFigures';
@@ -26,9 +26,10 @@ function describeCast({ slagT, siPct, tempC }: BlowInCast): string {
 }
 
 export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
-  const { plan, fields, result } = wizard;
+  const { plan, fields } = wizard;
+  const result = wizard.result && followActualBlast(plan, wizard.result);
   const [castNumber, setCastNumber] = useState<number | null>(null);
-  const selectedCast = result?.casts.find((cast) => cast.castNumber === castNumber);
+  const selectedCast = wizard.result?.casts.find((cast) => cast.castNumber === castNumber);
   return (
     <>
       <StepResults wizard={wizard}>
@@ -52,7 +53,10 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
         </FieldGrid>
       </CollapsibleCard>
       {result && (
-        <PlanScheduleSection title="First casts" caption="Iron · tap to change">
+        <PlanScheduleSection
+          title={result === wizard.result ? 'First casts' : 'First casts, forecast'}
+          caption="Iron · tap to change"
+        >
           {result.casts.map((cast) => (
             <ScheduleRow
               key={cast.castNumber}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { describeBasis, getBaseline } from '@/lib/features/planners/common/planBasis';
+import { describeBasis } from '@/lib/features/planners/common/planBasis';
 import type { WizardProps } from './wizard';
 
 /** Says where the plan's profile and materials come from, and opens them while they can still change it. */
@@ -11,10 +11,6 @@ export function BasisNotice({ wizard: { plan, basis } }: WizardProps): ReactElem
     onPress: () => router.push(`/furnace/${plan.furnaceId}/burden`),
   };
   return (
-    <Notice
-      tone="neutral"
-      text={describeBasis(plan, basis)}
-      action={getBaseline(plan) ? undefined : action}
-    />
+    <Notice tone="neutral" text={describeBasis(plan, basis)} action={plan.baseline ? undefined : action} />
   );
 }

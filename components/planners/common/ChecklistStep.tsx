@@ -46,11 +46,27 @@ function StateNotice({ wizard: { plan, editor, evaluation } }: WizardProps): Rea
 }
 
 export function ChecklistStep({ wizard }: WizardProps): ReactElement {
-  const { checklist } = wizard.evaluation;
+  const { editor, evaluation } = wizard;
+  return (
+    <>
+      <StepResults wizard={wizard} />
+      <StateNotice wizard={wizard} />
+      <Checklist
+        checklist={evaluation.checklist}
+        onChange={(change) => editor.changeChecklist(change, evaluation)}
+      />
+    </>
+  );
+}
+
+interface ChecklistProps {
+  checklist: readonly ChecklistItem[];
+  onChange: (change: ChecklistChange) => void;
+}
+
+export function Checklist({ checklist, onChange: changeChecklist }: ChecklistProps): ReactElement {
   const [itemToDelete, setItemToDelete] = useState<ChecklistItem | null>(null);
   const doneCount = checklist.filter((item) => item.done).length;
-  const changeChecklist = (change: ChecklistChange): void =>
-    wizard.editor.changeChecklist(change, wizard.evaluation);
 
   function deleteItem({ id }: ChecklistItem): void {
     setItemToDelete(null);
@@ -59,8 +75,6 @@ export function ChecklistStep({ wizard }: WizardProps): ReactElement {
 
   return (
     <>
-      <StepResults wizard={wizard} />
-      <StateNotice wizard={wizard} />
       <Section title="Checks" trailing={<ScheduleText detail={`${doneCount} of ${checklist.length} done`} />}>
         <ProgressBar label="Checks done" fraction={doneCount / checklist.length} />
         <ListCard>

@@ -15,6 +15,7 @@ import {
   describeLayerContent,
   LAYER_LABELS,
   listFillingFigures,
+  listVolumeFigures,
 } from '@/lib/features/planners/common/describeFilling';
 import {
   checkFilling,
@@ -75,6 +76,7 @@ export function FillingView({
             <ResultGate isSecondary>
               <Card>
                 <FigureRow figures={listFillingFigures(filling)} columnCount={4} size="title" />
+                <FigureRow figures={listVolumeFigures(filling, basis.profile)} size="title" />
                 {Object.values(checkFilling(filling, purpose) ?? {}).map((check) => (
                   <RangeResult key={check.label} check={check} />
                 ))}

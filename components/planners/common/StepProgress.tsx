@@ -10,15 +10,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import type { StatusLabel } from '@/lib/display/figures';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
-import { STATE_LABELS } from '@/lib/features/planners/common/planState';
 import {
   getFindingsStatus,
   STEP_TITLES,
   type StepFindings,
   type StepId,
 } from '@/lib/features/planners/common/planSteps';
-import type { Plan } from '@/lib/storage/tables/planners/plans';
 
 const FINDING_LABELS = { amber: 'Check', red: 'Invalid' };
 
@@ -27,7 +26,7 @@ interface StepProgressProps {
   /** The open step, from 1. */
   step: number;
   findings: StepFindings;
-  state: Plan['state'];
+  status: StatusLabel;
   onOpenStep: (stepId: StepId) => void;
 }
 
@@ -50,7 +49,7 @@ export function StepProgress({
   stepIds,
   step,
   findings,
-  state,
+  status: planStatus,
   onOpenStep,
 }: StepProgressProps): ReactElement {
   const colors = useColors();
@@ -87,7 +86,7 @@ export function StepProgress({
         </AppText>
         <Icon icon={ChevronDown} size={16} color="primary" />
       </Touchable>
-      <StatusChip {...STATE_LABELS[state]} subject="Plan state" />
+      <StatusChip {...planStatus} subject="Plan state" />
       {isOpen && (
         <Sheet title="Steps" onClose={() => setIsOpen(false)}>
           <ListCard>

@@ -5,7 +5,6 @@ import { useReportPreview } from '@/components/reports/ReportProvider';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import type { Figure } from '@/lib/display/figures';
-import { resolvePlanState } from '@/lib/features/planners/common/planState';
 import {
   getFindingsStatus,
   getStepId,
@@ -77,7 +76,7 @@ export function WizardLayout({
           stepIds={stepIds}
           step={plan.step}
           findings={findings}
-          state={resolvePlanState(plan, findings)}
+          status={wizard.evaluation.status}
           onOpenStep={editor.openStep}
         />
       }

@@ -18,7 +18,10 @@ export interface PlanActions {
   openStep: (stepId: StepId) => void;
   setOverride: (key: OverrideKey, value: number | null) => void;
   setScheduledTime: (scheduledAt: string | null) => void;
-  changeChecklist: (change: ChecklistChange, evaluation: PlanEvaluation) => void;
+  changeChecklist: (
+    change: ChecklistChange,
+    evaluation: Pick<PlanEvaluation, 'checklist' | 'findings'>,
+  ) => void;
 }
 
 export interface PlanEditor<Item extends Plan> extends PlanActions {
@@ -29,7 +32,11 @@ export interface PlanEditor<Item extends Plan> extends PlanActions {
   updateLog: UpdateValue<Item>;
 }
 
-export function usePlanEditor<Item extends Plan>(plan: Item): PlanEditor<Item> {
+/** `afterLog` is applied to the plan after each change of its log or checklist. */
+export function usePlanEditor<Item extends Plan>(
+  plan: Item,
+  afterLog = (current: Item): Item => current,
+): PlanEditor<Item> {
   const updateRecord = useRecordUpdate(selectPlan(plan.id));
   // A plan never changes its kind.
   const updatePlan: UpdateValue<Item> = (update) => updateRecord((current) => update(current as Item));
@@ -38,11 +45,11 @@ export function usePlanEditor<Item extends Plan>(plan: Item): PlanEditor<Item> {
     openStep: (stepId) => updatePlan((current) => openStep(current, stepId)),
     setOverride: (key, value) => updatePlan((current) => setOverride(current, key, value)),
     changeChecklist: (change, evaluation) =>
-      updatePlan((current) => changeChecklist(current, change, evaluation)),
+      updatePlan((current) => afterLog(changeChecklist(current, change, evaluation))),
     editPlan: (getChanges) => updatePlan((current) => editPlan(current, getChanges(current))),
     patchInputs: (patch) =>
       updatePlan((current) => ({ ...reopenPlan(current), inputs: { ...current.inputs, ...patch } })),
     setScheduledTime: (scheduledAt) => updatePlan((current) => ({ ...reopenPlan(current), scheduledAt })),
-    updateLog: updatePlan,
+    updateLog: (update) => updatePlan((current) => afterLog(update(current))),
   };
 }

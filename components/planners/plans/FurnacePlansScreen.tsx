@@ -7,9 +7,8 @@ import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { createPlan } from '@/lib/features/planners/plans/createPlan';
-import { saveRecord } from '@/lib/storage/records';
-import { PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
+import { createPlan, numberPlanName } from '@/lib/features/planners/plans/createPlan';
+import { listPlans, savePlan } from '@/lib/storage/tables/planners/plans';
 import { PLAN_KINDS } from './planKinds';
 import { PlanList } from './PlanList';
 import { usePlanList } from './planQueries';
@@ -25,7 +24,10 @@ export function FurnacePlansScreen({ furnaceBurden: { furnace } }: FurnaceProps)
   async function addPlan(): Promise<void> {
     const plan = createPlan(furnace.id, { kind });
     setIsCreating(true);
-    const isSaved = await writeDatabase((connection) => saveRecord(connection, PLANS_TABLE, plan));
+    const isSaved = await writeDatabase(async (connection) => {
+      const { records } = await listPlans(connection, { furnaceId: furnace.id, kind });
+      await savePlan(connection, numberPlanName(plan, records));
+    });
     setIsCreating(false);
     if (isSaved) router.push(`/plans/${plan.id}`);
   }

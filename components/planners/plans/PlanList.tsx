@@ -7,14 +7,13 @@ import { Column, Row } from '@/components/ui/Layout';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { SPACING } from '@/lib/display/tokens';
 import { duplicatePlan } from '@/lib/features/planners/plans/createPlan';
-import { deleteRecord, saveRecord, type RecordList } from '@/lib/storage/records';
-import { PLANS_TABLE, type Plan } from '@/lib/storage/tables/planners/plans';
+import { deleteRecord, updateRecord, type RecordList } from '@/lib/storage/records';
+import { PLANS_TABLE, savePlan, type Plan } from '@/lib/storage/tables/planners/plans';
 import { PlanRow } from './PlanRow';
 
 function ManagedPlanRow({ plan }: { plan: Plan }): ReactElement {
   const writeDatabase = useDatabaseWrite();
-  const savePlan = (record: Plan): void =>
-    void writeDatabase((connection) => saveRecord(connection, PLANS_TABLE, record));
+
   return (
     <Row>
       <Column shouldFill style={styles.plan}>
@@ -23,8 +22,17 @@ function ManagedPlanRow({ plan }: { plan: Plan }): ReactElement {
       <ItemMenu
         name={plan.name}
         deleteMessage="Its inputs, checklist and logged readings go with it. This cannot be undone."
-        onRename={(name) => savePlan({ ...plan, name })}
-        onDuplicate={() => savePlan(duplicatePlan(plan))}
+        onRename={(name) =>
+          void writeDatabase((connection) =>
+            updateRecord(connection, PLANS_TABLE, plan.id, (current) => ({ ...current, name })),
+          )
+        }
+        onDuplicate={() =>
+          void writeDatabase(
+            (connection) => savePlan(connection, duplicatePlan(plan)),
+            `duplicate ${plan.id}`,
+          )
+        }
         onDelete={() =>
           void writeDatabase((connection) => deleteRecord(connection, PLANS_TABLE, plan.id), plan.id)
         }

@@ -1,29 +1,19 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Layers from 'lucide-react-native/icons/layers';
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { BlowDownScreen } from '@/components/planners/blow-down/BlowDownScreen';
 import { BlowInScreen } from '@/components/planners/blow-in/BlowInScreen';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useRecord } from '@/components/storage/useRecord';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { getBaseline, resolvePlanBasis, type PlanFurnace } from '@/lib/features/planners/common/planBasis';
+import { resolvePlanBasis, type PlanFurnace } from '@/lib/features/planners/common/planBasis';
 import { selectPlan, type Plan } from '@/lib/storage/tables/planners/plans';
 import { usePlanFurnace } from './planQueries';
+import { UncalculatedPlanScreen } from './UncalculatedPlanScreen';
 
 function PlanWizard({ plan, furnace }: { plan: Plan; furnace: PlanFurnace }): ReactElement {
-  const baseline = getBaseline(plan);
+  const { baseline } = plan;
   const basis = useMemo(() => resolvePlanBasis(furnace, baseline), [furnace, baseline]);
-  if (!basis.isOk) {
-    return (
-      <Screen title={plan.name} subtitle={furnace.furnace.name}>
-        <EmptyState icon={Layers} tone="amber" title="Correct the burden first" message={basis.error}>
-          <Button label="Open the burden" onPress={() => router.push(`/furnace/${plan.furnaceId}/burden`)} />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  if (!basis.isOk)
+    return <UncalculatedPlanScreen plan={plan} furnace={furnace.furnace} message={basis.error} />;
   return plan.kind === 'blowIn' ? (
     <BlowInScreen plan={plan} basis={basis.value} />
   ) : (

@@ -15,7 +15,7 @@ import { formatDateTime } from '@/lib/display/formatDate';
 import { SPACING } from '@/lib/display/tokens';
 import { createCopyName } from '@/lib/inputs/names';
 import { createId } from '@/lib/storage/createId';
-import { deleteRecord, saveRecord, type RecordList, type Table } from '@/lib/storage/records';
+import { deleteRecord, saveRecord, updateRecord, type RecordList, type Table } from '@/lib/storage/records';
 
 interface SavedCase {
   id: string;
@@ -39,8 +39,21 @@ function CaseRow<Case extends SavedCase>({
   onOpen,
 }: CaseRowProps<Case> & { savedCase: Case }): ReactElement {
   const writeDatabase = useDatabaseWrite();
-  const saveCase = (patch: Partial<SavedCase>): void =>
-    void writeDatabase((connection) => saveRecord(connection, table, { ...savedCase, ...patch }));
+  const renameCase = (name: string): void =>
+    void writeDatabase((connection) =>
+      updateRecord(connection, table, savedCase.id, (current) => ({ ...current, name })),
+    );
+
+  function duplicateCase(): void {
+    const copy = {
+      ...savedCase,
+      id: createId(),
+      name: createCopyName(savedCase.name),
+      updatedAt: new Date().toISOString(),
+    };
+    void writeDatabase((connection) => saveRecord(connection, table, copy), `duplicate ${savedCase.id}`);
+  }
+
   return (
     <Row>
       <Touchable onPress={() => onOpen(savedCase)} style={styles.row}>
@@ -53,14 +66,8 @@ function CaseRow<Case extends SavedCase>({
       <ItemMenu
         name={savedCase.name}
         deleteMessage={deleteMessage}
-        onRename={(name) => saveCase({ name })}
-        onDuplicate={() =>
-          saveCase({
-            id: createId(),
-            name: createCopyName(savedCase.name),
-            updatedAt: new Date().toISOString(),
-          })
-        }
+        onRename={renameCase}
+        onDuplicate={duplicateCase}
         onDelete={() => void writeDatabase((connection) => deleteRecord(connection, table, savedCase.id))}
       />
     </Row>

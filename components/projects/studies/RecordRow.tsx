@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/lib/display/tokens';
 import type { SqlConnection } from '@/lib/storage/database';
-import { deleteRecord, type Table } from '@/lib/storage/records';
+import { deleteRecord, updateRecord, type Table } from '@/lib/storage/records';
 import type { PlanningRecord } from '@/lib/storage/tables/projects/planningSchemas';
 
 interface RecordRowProps<Item extends PlanningRecord> {
@@ -48,8 +48,17 @@ export function RecordRow<Item extends PlanningRecord>({
         <ItemMenu
           name={record.name}
           deleteMessage={deleteMessage}
-          onRename={(name) => void writeDatabase((connection) => saveItem(connection, { ...record, name }))}
-          onDuplicate={() => void writeDatabase((connection) => saveItem(connection, duplicateItem(record)))}
+          onRename={(name) =>
+            void writeDatabase((connection) =>
+              updateRecord(connection, table, record.id, (current) => ({ ...current, name })),
+            )
+          }
+          onDuplicate={() =>
+            void writeDatabase(
+              (connection) => saveItem(connection, duplicateItem(record)),
+              `duplicate ${record.id}`,
+            )
+          }
           onDelete={() => void writeDatabase((connection) => deleteRecord(connection, table, record.id))}
         />
       </View>

@@ -16,7 +16,7 @@ export function BackupAlert(): ReactElement | null {
     accessibilityLabel: 'Review backup',
     onPress: () => router.push('/backup'),
   };
-  if (request?.nextAttemptAt === null || request?.failure === 'serverFull') {
+  if (request?.nextAttemptAt === null || request?.failure === 'serverFull' || meta?.isOnlineCopyMissing) {
     return (
       <Notice
         tone="amber"

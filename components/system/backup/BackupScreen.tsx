@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
@@ -63,6 +64,12 @@ export function BackupScreen(): ReactElement {
           onPress={() => router.push('/restore')}
         />
         <ExportBackupRow />
+        <ListRow
+          icon={Archive}
+          title="Archive old logs"
+          subtitle="Makes the backup smaller"
+          onPress={() => router.push('/archive')}
+        />
         {meta?.lastBackupAt && recoveryCode && <DeleteBackupRow recoveryCode={recoveryCode} />}
       </ListCard>
     </Screen>

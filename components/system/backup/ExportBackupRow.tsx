@@ -7,12 +7,13 @@ import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { createFileName } from '@/lib/reports/report';
 import { useBackupAction } from './useBackupAction';
 
-export function ExportBackupRow(): ReactElement {
+export function ExportBackupRow({ onExport }: { onExport?: () => void }): ReactElement {
   const { files } = useServices();
   const { mutate: exportFile, isPending } = useBackupAction('The file was not exported.', async (context) => {
     const fileName = createFileName('Backup', new Date(), 'ironstave');
     const archive = await createBackupFile(context);
     await files.shareFile(await files.createFile(fileName, 'application/octet-stream', archive));
+    onExport?.();
   });
   return (
     <ListRow

@@ -8,11 +8,15 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { formatDateTime } from '@/lib/display/formatDate';
-import { describeBackupError, formatByteSize } from '@/lib/features/system/backup/describeBackup';
+import {
+  describeBackupError,
+  formatByteSize,
+  listRestoreAdvice,
+} from '@/lib/features/system/backup/describeBackup';
 import { prepareRestore, type RestoreSource } from '@/lib/features/system/backup/restoreBackup';
 import { ApplyRestoreButton } from './ApplyRestoreButton';
 import { BackupContents } from './BackupContents';
-import { useRecoveryCode } from './backupQueries';
+import { useBackupMeta, useRecoveryCode } from './backupQueries';
 import { useBackupContext } from './useBackupContext';
 
 interface RestorePreviewScreenProps {
@@ -24,6 +28,7 @@ interface RestorePreviewScreenProps {
 export function RestorePreviewScreen({ source, onChangeSource }: RestorePreviewScreenProps): ReactElement {
   const context = useBackupContext();
   const storedCode = useRecoveryCode();
+  const { data: meta = null } = useBackupMeta();
   const previewId = useId();
   const {
     data: prepared,
@@ -66,13 +71,9 @@ export function RestorePreviewScreen({ source, onChangeSource }: RestorePreviewS
         />
       )}
       {prepared && <BackupContents prepared={prepared} />}
-      {source.kind === 'online' && storedCode && storedCode !== source.recoveryCode && (
-        <Notice
-          tone="amber"
-          title="This phone has another recovery code"
-          text="It changes to the code you entered. Note the present one first if you still need its backups."
-        />
-      )}
+      {listRestoreAdvice(source, storedCode, meta).map((advice) => (
+        <Notice key={advice.text} {...advice} />
+      ))}
       {source.kind === 'online' && source.revisions.length > 1 && (
         <Section title="Backups kept online">
           <ListCard>

@@ -11,12 +11,12 @@ import { useBackupMeta } from './backupQueries';
 const LAUNCH_DELAY_MS = 10_000;
 const BACKUP_INTERVAL_MS = 30 * 60 * 1000;
 
-/** After the first backup, queues one after launch, at an interval, and when the app goes to the background. */
+/** After the first backup, checks whether one is due after launch, at an interval, and when the app goes to the background. */
 export function useAutomaticBackup(): void {
   const database = useDatabase();
   const invalidateQueries = useInvalidateDatabaseQueries();
   const { data: meta } = useBackupMeta();
-  const isEnabled = Boolean(meta?.isAutomatic && meta.lastBackupAt);
+  const isEnabled = Boolean(meta?.lastBackupAt);
   const { mutate: enqueueBackup } = useMutation({
     mutationFn: () => database.write(enqueueAutomaticBackup),
     onSuccess: invalidateQueries,

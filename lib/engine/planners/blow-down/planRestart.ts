@@ -8,9 +8,13 @@ import type { BlastHour } from './planShutdown';
 /** The level is tabulated for this long at rated blast after the ramp, which covers any first cast. */
 const HOURS_AFTER_RAMP = 96;
 
+const RECOVERED_BLAST_FRACTION = 0.9;
+
 /** Blast on is hour 0. */
 export interface Restart {
   hours: BlastHour[];
+  /** The hours from blast on to 90 % of rated blast. */
+  recoveryH: number;
   /** The opening of the first cast. The calculated one is the latest: the hearth then reaches amber. */
   firstCastH: Overridable;
   /** The top of the slag at `firstCastH`, as a fraction of taphole to tuyere. */
@@ -49,6 +53,9 @@ export function planRestart({ basis, values, overrides }: BlowDownInputs): Resta
   const residualFraction = values.residualSlagM / basis.profile.tapholeToTuyereM;
   return {
     hours,
+    recoveryH:
+      hours.find((entry) => entry.blastNm3min.value >= RECOVERED_BLAST_FRACTION * ratedBlastNm3min)?.hour ??
+      hours.length,
     firstCastH,
     levelFraction: residualFraction + interpolateTable(levelByTime, firstCastH.value),
   };

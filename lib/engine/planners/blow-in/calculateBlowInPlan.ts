@@ -38,7 +38,12 @@ export interface BlowInResult extends BlowInSimulation {
 }
 
 export type BlowInFailure =
-  FillingFailure | SimulationFailure | { code: 'zeroBlast' } | { code: 'noOpenTuyere' };
+  | FillingFailure
+  | SimulationFailure
+  | { code: 'zeroBlast' }
+  | { code: 'noOpenTuyere' }
+  | { code: 'initialBlastAboveMax' }
+  | { code: 'initialTemperatureAboveMax' };
 
 /** Evidence level: practice. */
 function estimateFirstSilicon(cokeRatio: number): number {
@@ -69,6 +74,10 @@ function planCast(inputs: BlowInInputs, cast: SimulatedCast, quality: HotMetalQu
 export function calculateBlowInPlan(inputs: BlowInInputs): Result<BlowInResult, BlowInFailure> {
   const { purpose, basis, values, overrides } = inputs;
   if (values.initialBlastNm3min === 0) return createFailure({ code: 'zeroBlast' });
+  if (values.initialBlastNm3min > values.maxBlastNm3min)
+    return createFailure({ code: 'initialBlastAboveMax' });
+  if (values.initialBlastTempC > values.maxBlastTempC)
+    return createFailure({ code: 'initialTemperatureAboveMax' });
   if (values.pluggedTuyereCount >= basis.profile.tuyereCount) return createFailure({ code: 'noOpenTuyere' });
 
   const stopDays = getStopDays(inputs);

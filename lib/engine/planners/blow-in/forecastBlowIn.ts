@@ -14,6 +14,8 @@ export interface BlowInForecast {
   forecastVolumes: InterpolationTable;
   /** The end of the last hour that has an entry. */
   loggedHourCount: number;
+  /** Returns the forecast time of an event that is planned for `plannedH`. */
+  forecastTime: (plannedH: number) => number;
   firstSlagH: number;
   firstCastH: number;
 }
@@ -56,6 +58,7 @@ export function forecastBlowIn(
     plannedVolumes,
     forecastVolumes,
     loggedHourCount,
+    forecastTime,
     firstSlagH: forecastTime(plan.firstSlagH),
     firstCastH: forecastTime(plan.firstCastH),
   };

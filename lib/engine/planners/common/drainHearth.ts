@@ -10,6 +10,8 @@ export interface Liquids {
 export interface CastMasses extends Liquids {
   iron: Overridable;
   slag: Overridable;
+  /** What the hearth holds for this cast. */
+  available: Liquids;
   /** What the cast leaves in the hearth for the next one. */
   remainder: Liquids;
 }
@@ -39,6 +41,7 @@ export function drainHearth(
     slag,
     ironT: iron.value,
     slagT: slag.value,
+    available,
     remainder: {
       ironT: Math.max(0, available.ironT - iron.value),
       slagT: Math.max(0, available.slagT - slag.value),

@@ -114,9 +114,13 @@ export function sizeLayers(inputs: PlanningInputs, design: FillingDesign): Sized
   const fixedLayers = STACK_LAYER_IDS.map((id) => createLayer(id, recipes[id], 0)).filter(
     (layer) => layer.coke.isOverridden,
   );
-  const freeLayerCount = Math.max(1, STACK_LAYER_IDS.length - fixedLayers.length);
-  const freeLayerM3 = (space.totalM3 - sumVolumes(layers) - sumVolumes(fixedLayers)) / freeLayerCount;
-  return [...layers, ...STACK_LAYER_IDS.map((id) => createLayer(id, recipes[id], freeLayerM3))];
+  // An overridden layer calculates the share that it would get if it were reset.
+  const getShareM3 = (id: StackLayerId): number => {
+    const otherFixedLayers = fixedLayers.filter((layer) => layer.id !== id);
+    const freeM3 = space.totalM3 - sumVolumes(layers) - sumVolumes(otherFixedLayers);
+    return freeM3 / (STACK_LAYER_IDS.length - otherFixedLayers.length);
+  };
+  return [...layers, ...STACK_LAYER_IDS.map((id) => createLayer(id, recipes[id], getShareM3(id)))];
 }
 
 /**

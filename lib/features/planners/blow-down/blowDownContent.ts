@@ -83,7 +83,7 @@ export const BLOW_DOWN_METHOD_NOTES: Record<BlowDownStrategy['method'], readonly
     {
       title: 'Restart',
       evidence: 'practice',
-      text: 'A longer stop restarts on less blast and takes longer to reach rated blast. The first cast is due when the liquid made since blast on reaches the amber hearth level.',
+      text: 'A longer stop restarts on less blast and takes longer to reach rated blast. After more than 48 h, measured restarts took half to 2.5 times the planned time. The first cast is due when the liquid made since blast on reaches the amber hearth level.',
     },
   ],
   bank: [FILLING_METHOD_NOTE, CAST_NOTE],

@@ -6,10 +6,13 @@ import type { BlowDownResult, StopPlan } from '@/lib/engine/planners/blow-down/c
 import type { Salamander } from '@/lib/engine/planners/blow-down/calculateSalamander';
 import type { LightCharge } from '@/lib/engine/planners/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
+import type { Restart } from '@/lib/engine/planners/blow-down/planRestart';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { formatClockTime, formatRange } from '@/lib/features/planners/common/planTime';
 
 const DURATION_TOLERANCE = 0.3;
+/** The spread of measured restarts, against the planned time, after stops of more than `minStopHours`. */
+const LONG_STOP_RECOVERY = { minStopHours: 48, minRatio: 0.5, maxRatio: 2.5 };
 
 export function listBlowDownHeadlines(result: BlowDownResult, originAt: string | null): Figure[] {
   if (result.method === 'descent') {
@@ -81,6 +84,18 @@ export function listOverlapNotes(ironFlowTPerMin: number, { profile }: PlanBasis
       : 'Check that a larger drill bit gives that flow.';
   return [
     `These casts need ${formatQuantity(ironFlowTPerMin, 1, 't/min')} of iron, and a typical taphole passes ${formatQuantity(tapholeFlowTPerMin, 1, 't/min')}. ${remedy}`,
+  ];
+}
+
+export function listRestartFigures({ recoveryH, firstCastH }: Restart, stopHours: number): Figure[] {
+  const { minStopHours, minRatio, maxRatio } = LONG_STOP_RECOVERY;
+  const note =
+    stopHours > minStopHours
+      ? `expect ${formatRange(minRatio * recoveryH, maxRatio * recoveryH, 0, 'h')}`
+      : 'after blast on';
+  return [
+    { label: 'To 90 % blast', value: formatNumber(recoveryH, 0), unit: 'h', note },
+    { label: 'First cast', value: formatNumber(firstCastH.value, 1), unit: 'h', note: 'after blast on' },
   ];
 }
 

@@ -34,6 +34,7 @@ import {
   buildChargeTable,
   listDescentTotals,
   listOverlapNotes,
+  listRestartFigures,
   listSalamanderFigures,
 } from './blowDownFigures';
 import { BLOW_DOWN_INPUTS } from './blowDownInputs';
@@ -100,7 +101,7 @@ export function buildBlowDownReport(
   ];
   return {
     title: plan.name,
-    subject: describeReportSubject(plan, basis, evaluation),
+    subject: describeReportSubject(basis, evaluation),
     sections: [
       ...listSummarySections(PURPOSES[plan.purpose].title, headlineFigures, evaluation),
       { kind: 'advice', title: 'Safety', items: safetyNotes.map((text) => ({ tone: 'info', text })) },
@@ -113,7 +114,12 @@ export function buildBlowDownReport(
         title: 'Totals at blast off',
         figures: result.method === 'descent' ? listDescentTotals(result) : [],
       },
-      { kind: 'table', title: 'Top gas limits', ...buildLimitTable(values, gasBands) },
+      {
+        kind: 'figures',
+        title: 'Restart',
+        figures: result.method === 'stop' ? listRestartFigures(result.restart, values.stopHours) : [],
+      },
+      { kind: 'table', title: 'Top gas limits', ...buildLimitTable(plan, gasBands) },
       {
         kind: 'table',
         title: 'Top gas readings',

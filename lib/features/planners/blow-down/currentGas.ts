@@ -3,9 +3,16 @@ import { formatAge } from '@/lib/display/clockTime';
 import type { Advice, Figure, StatusLabel } from '@/lib/display/figures';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { describeClassification } from '@/lib/display/rangeCheck';
+import { getFindingsStatus, sortBySeverity } from '@/lib/features/planners/common/planSteps';
 import { GAS_READING_KEYS, type BlowDownPlan, type GasReadingKey } from '@/lib/storage/tables/planners/plans';
 import { GAS_READING_INPUTS } from './blowDownInputs';
-import { classifyMeasurement, findLatestMeasurement, GAS_LABELS, type GasBands } from './gasLimits';
+import {
+  classifyMeasurement,
+  findLatestMeasurement,
+  GAS_LABELS,
+  listGasAdvice,
+  type GasBands,
+} from './gasLimits';
 
 /** Evidence level: assumption. */
 const MAX_READING_AGE_MIN = 30;
@@ -47,7 +54,7 @@ export function listGasFigures(plan: BlowDownPlan, bands: GasBands, nowMs: numbe
 }
 
 /** Once the log has a reading, names the quantities whose measurement is stale or missing. */
-export function listStaleGasAdvice({ gasReadings }: BlowDownPlan, nowMs: number): Advice[] {
+function listStaleGasAdvice({ gasReadings }: BlowDownPlan, nowMs: number): Advice[] {
   const staleLabels = GAS_READING_KEYS.filter((key) => {
     const latest = findLatestMeasurement(gasReadings, key);
     return !latest || isStale(latest.at, nowMs);
@@ -55,4 +62,16 @@ export function listStaleGasAdvice({ gasReadings }: BlowDownPlan, nowMs: number)
   if (gasReadings.length === 0 || staleLabels.length === 0) return [];
   const text = `${staleLabels.join(', ')}: no reading in the last ${MAX_READING_AGE_MIN} minutes. Take one now.`;
   return [{ tone: 'amber', text }];
+}
+
+/** Returns the advice on the latest readings, red first. A finished plan needs no new reading. */
+export function listCurrentGasAdvice(plan: BlowDownPlan, bands: GasBands, nowMs: number): Advice[] {
+  const staleAdvice = plan.state === 'done' ? [] : listStaleGasAdvice(plan, nowMs);
+  return sortBySeverity([...listGasAdvice(plan, bands), ...staleAdvice]);
+}
+
+/** Returns the label that replaces the plan's state while `gasAdvice` needs attention, or null. */
+export function describeGasAlert(gasAdvice: readonly Advice[]): StatusLabel | null {
+  const tone = getFindingsStatus(gasAdvice);
+  return tone === 'green' ? null : { tone, label: tone === 'red' ? 'Gas alarm' : 'Check gas' };
 }

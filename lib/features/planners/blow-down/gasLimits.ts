@@ -2,9 +2,9 @@ import { roundToDecimals } from '@/lib/core/arithmetic';
 import { classifyValue, type Band, type Classification } from '@/lib/core/status';
 import type { Advice, StatusLabel, TableData } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
-import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { BAG_FILTER_MAX_TEMP_C } from '@/lib/engine/planners/blow-down/simulateDescent';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import {
   GAS_READING_KEYS,
@@ -13,6 +13,7 @@ import {
   type GasReadingKey,
 } from '@/lib/storage/tables/planners/plans';
 import { GAS_READING_INPUTS } from './blowDownInputs';
+import planDefaults from '../common/planDefaults.json';
 
 export interface GasBands extends Record<GasReadingKey, Band> {
   /** The top temperature that the gas cleaning takes. Unbounded without a bag filter. */
@@ -27,9 +28,9 @@ export const GAS_LABELS: Record<GasReadingKey, string> = {
 export const SAFETY_SYSTEM_LABELS = { analyser: 'Gas analyser', purge: 'Purge', spray: 'Top spray' };
 
 // Evidence level of every limit: practice.
-const HYDROGEN_VENT_PCT = 12;
+export const HYDROGEN_VENT_PCT = 12;
 const HYDROGEN_STOP_PCT = 15;
-const OXYGEN_STOP_PCT = 1;
+export const OXYGEN_STOP_PCT = 1;
 const TOP_TEMP_BANDS = {
   bellless: { amberMin: 200, greenMin: 300, greenMax: 350, amberMax: 400 },
   bell: { amberMin: 200, greenMin: 350, greenMax: 450, amberMax: 500 },
@@ -44,7 +45,8 @@ const RESPONSES = {
   oxygenWarning:
     'This is an explosion warning, not a sign of completion. Confirm it, raise the purge and reduce the blast.',
   oxygenStop: `If it is confirmed, ${CONTROLLED_STOP}.`,
-  topHigh: `Reduce the blast. Raise the spray only while H₂ is below ${HYDROGEN_VENT_PCT}\u00A0%.`,
+  topHigh: `Reduce the blast. Raise the spray only while H₂ is below ${HYDROGEN_VENT_PCT}\u00A0% and O₂ below ${OXYGEN_STOP_PCT}\u00A0%.`,
+  topHighWithoutSpray: 'Reduce the blast. Do not add spray.',
   topLow: 'Reduce the spray.',
   topTooLow: 'Water is reaching the bed if the sprays are on: cut them now.',
   systemLost: `Reduce the blast. Unless it returns at once, ${CONTROLLED_STOP}.`,
@@ -56,14 +58,24 @@ function createLimitBand(key: GasReadingKey, warningPct: number, redPct: number)
   return { greenMax: warningPct - halfDigit, amberMax: redPct - halfDigit };
 }
 
+export const DEFAULT_GAS_WARNINGS = {
+  hydrogenWarningPct: planDefaults.blowDown.hydrogenWarningPct,
+  oxygenWarningPct: planDefaults.blowDown.oxygenWarningPct,
+};
+
+function resolveGasWarnings(plan: BlowDownPlan): typeof DEFAULT_GAS_WARNINGS {
+  return resolveInputs(plan.inputs, DEFAULT_GAS_WARNINGS);
+}
+
 /** A full furnace is not sprayed and has a cool top, so its top temperature has no lower limit. */
-export function getGasBands(inputs: BlowDownInputs, topType: Furnace['topType']): GasBands {
+export function getGasBands(plan: BlowDownPlan, topType: Furnace['topType']): GasBands {
+  const { hydrogenWarningPct, oxygenWarningPct } = resolveGasWarnings(plan);
   const { greenMax, amberMax } = TOP_TEMP_BANDS[topType];
   return {
-    hydrogenPct: createLimitBand('hydrogenPct', inputs.values.hydrogenWarningPct, HYDROGEN_VENT_PCT),
-    oxygenPct: createLimitBand('oxygenPct', inputs.values.oxygenWarningPct, OXYGEN_STOP_PCT),
-    topTempC: selectStrategy(inputs).method === 'descent' ? TOP_TEMP_BANDS[topType] : { greenMax, amberMax },
-    filterTemperatureC: inputs.options.hasBagFilter ? { greenMax: BAG_FILTER_MAX_TEMP_C } : {},
+    hydrogenPct: createLimitBand('hydrogenPct', hydrogenWarningPct, HYDROGEN_VENT_PCT),
+    oxygenPct: createLimitBand('oxygenPct', oxygenWarningPct, OXYGEN_STOP_PCT),
+    topTempC: selectStrategy(plan).method === 'descent' ? TOP_TEMP_BANDS[topType] : { greenMax, amberMax },
+    filterTemperatureC: plan.options.hasBagFilter ? { greenMax: BAG_FILTER_MAX_TEMP_C } : {},
   };
 }
 
@@ -116,7 +128,12 @@ export function findLatestMeasurement(
   return null;
 }
 
-function selectResponse(key: GasReadingKey, value: number, { status, position }: Classification): string {
+function selectResponse(
+  key: GasReadingKey,
+  value: number,
+  { status, position }: Classification,
+  isSprayCut: boolean,
+): string {
   switch (key) {
     case 'hydrogenPct':
       if (status === 'amber') return RESPONSES.hydrogenWarning;
@@ -124,12 +141,15 @@ function selectResponse(key: GasReadingKey, value: number, { status, position }:
     case 'oxygenPct':
       return status === 'amber' ? RESPONSES.oxygenWarning : RESPONSES.oxygenStop;
     case 'topTempC':
-      if (position === 'high') return RESPONSES.topHigh;
+      if (position === 'high') return isSprayCut ? RESPONSES.topHighWithoutSpray : RESPONSES.topHigh;
       return status === 'amber' ? RESPONSES.topLow : RESPONSES.topTooLow;
   }
 }
 
-/** Returns the response to each lost system and to each latest measurement outside its green band. */
+/**
+ * Returns the response to each lost system and to each latest measurement outside its green band. The
+ * response to a lost system, H₂ or O₂ cuts the spray, and overrules that to a hot top.
+ */
 export function listGasAdvice({ gasReadings, lostSystems }: BlowDownPlan, bands: GasBands): Advice[] {
   const advice = lostSystems.map((system): Advice => ({
     tone: 'red',
@@ -141,10 +161,12 @@ export function listGasAdvice({ gasReadings, lostSystems }: BlowDownPlan, bands:
     const { label, decimals, unit } = GAS_READING_INPUTS[key];
     const measurement = `${label} is ${formatQuantity(value, decimals, unit)}.`;
     const classification = classifyValue(value, decimals, bands[key]);
+    // `GAS_READING_KEYS` lists the top temperature last.
+    const isSprayCut = advice.some(({ tone }) => tone === 'red');
     if (classification.status !== 'green')
       advice.push({
         tone: classification.status,
-        text: `${measurement} ${selectResponse(key, value, classification)}`,
+        text: `${measurement} ${selectResponse(key, value, classification, isSprayCut)}`,
       });
     if (key === 'topTempC' && classifyValue(value, decimals, bands.filterTemperatureC).status !== 'green')
       advice.push({
@@ -155,7 +177,8 @@ export function listGasAdvice({ gasReadings, lostSystems }: BlowDownPlan, bands:
   return advice;
 }
 
-export function buildLimitTable(values: BlowDownInputs['values'], { topTempC }: GasBands): TableData {
+export function buildLimitTable(plan: BlowDownPlan, { topTempC }: GasBands): TableData {
+  const values = resolveGasWarnings(plan);
   const lowTopRows =
     topTempC.amberMin === undefined ? [] : [[`Top under ${topTempC.amberMin}\u00A0°C`, RESPONSES.topTooLow]];
   return {

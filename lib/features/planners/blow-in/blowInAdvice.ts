@@ -141,7 +141,7 @@ function listTappingAdvice({ values }: BlowInInputs, { casts }: BlowInResult): A
   return [
     ...listHearthLevelAdvice(casts),
     ...adviseOnCheck(
-      { value: values.pitCastCount, decimals: 0, band: { greenMin: 1 } },
+      { value: values.pitCastCount, decimals: 0, band: { greenMin: 1, amberMin: 1 } },
       {
         low: 'The first iron is cold and mixed with slag, and can freeze the skimmer or a ladle. Send at least one cast to a dry pit.',
       },
@@ -202,6 +202,16 @@ export function describeBlowInFailure(failure: BlowInFailure): PlanFailure {
       return {
         stepId: 'inputs',
         text: 'The initial blast is zero, so no coke burns. Enter a blast above zero.',
+      };
+    case 'initialBlastAboveMax':
+      return {
+        stepId: 'inputs',
+        text: 'The highest blast is below the initial blast. Raise the one or lower the other.',
+      };
+    case 'initialTemperatureAboveMax':
+      return {
+        stepId: 'inputs',
+        text: 'The highest temperature is below the blast temperature at light-up. Raise the one or lower the other.',
       };
     case 'noOpenTuyere':
       return {

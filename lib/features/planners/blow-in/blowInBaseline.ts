@@ -6,13 +6,9 @@ import { BLOW_IN_INPUT_KEYS, type BlowInValues } from '@/lib/engine/planners/blo
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { forecastBlowIn, type BlowInForecast } from '@/lib/engine/planners/blow-in/forecastBlowIn';
 import { findOverrideValue } from '@/lib/engine/planners/common/overrides';
-import { getMaterialDefaults, resolveBurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { getFurnaceDefaults } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
+import { resolveFurnaceBurden, type PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { formatClockTime } from '@/lib/features/planners/common/planTime';
 import { describeActions } from '@/lib/features/planners/common/timelineEntry';
-import { resolveInputs } from '@/lib/inputs/inputEntries';
-import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Baseline, BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import { buildBlowInTimeline } from './blowInTimeline';
 
@@ -26,17 +22,6 @@ export const EDITED_SINCE_LIGHT_UP_TEXT =
 /** Returns the clock time of hour 0: the actual light-up once it is set, and before that the planned one. */
 export function getLightUpTime(plan: BlowInPlan): string | null {
   return plan.baseline?.lightUpAt ?? plan.scheduledAt;
-}
-
-function resolveFurnaceBurden({ furnace, burden, materials }: FurnaceBurden): FurnaceBurden {
-  return {
-    furnace: { ...furnace, ...resolveInputs(furnace, getFurnaceDefaults(furnace)) },
-    burden: { ...burden, inputs: resolveBurdenValues(burden.inputs) },
-    materials: materials.map((material) => ({
-      ...material,
-      ...resolveInputs(material, getMaterialDefaults(material.type, furnace)),
-    })),
-  };
 }
 
 /** Returns the record of `plan` as it stands, which later edits of the plan or the furnace never change. */
@@ -85,6 +70,22 @@ export function isEditedSinceLightUp(
 export function forecastFromBaseline(baseline: Baseline, actualBlastNm3min: ActualBlast): BlowInForecast {
   const blastNm3min = baseline.timeline.map((entry) => entry.blastNm3min);
   return forecastBlowIn({ ...baseline.predictions, blastNm3min }, actualBlastNm3min);
+}
+
+/** Returns `result` with its first slag and its casts at the times that the logged blast forecasts. */
+export function followActualBlast(plan: BlowInPlan, result: BlowInResult): BlowInResult {
+  const actualBlastNm3min = listActualBlast(plan);
+  if (actualBlastNm3min.length === 0) return result;
+  const blastNm3min = result.hours.map((entry) => entry.blastNm3min.value);
+  const { firstSlagH, firstCastH, forecastTime } = forecastBlowIn(
+    { ...result, blastNm3min },
+    actualBlastNm3min,
+  );
+  const casts = result.casts.map((cast) => ({
+    ...cast,
+    timeH: { ...cast.timeH, value: forecastTime(cast.timeH.value) },
+  }));
+  return { ...result, firstSlagH, firstCastH, casts };
 }
 
 /** Returns `plan` with `blastNm3min` logged for `hour`. Null removes the entry. */

@@ -20,6 +20,7 @@ import { buildMethodSection, type Report, type ReportSection } from '@/lib/repor
 import type { BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import {
   EDITED_SINCE_LIGHT_UP_TEXT,
+  followActualBlast,
   forecastFromBaseline,
   getLightUpTime,
   isEditedSinceLightUp,
@@ -140,7 +141,7 @@ export function buildBlowInReport(
   const originAt = getLightUpTime(plan);
   return {
     title: plan.name,
-    subject: describeReportSubject(plan, basis, evaluation),
+    subject: describeReportSubject(basis, evaluation),
     sections: [
       ...listSummarySections(
         `Prediction: ${START_TYPES[plan.purpose].title.toLowerCase()}`,
@@ -159,8 +160,8 @@ export function buildBlowInReport(
           text: `${title}. ${detail}`,
         })),
       },
+      buildCastSection(followActualBlast(plan, result), originAt),
       buildTimelineSection(buildBlowInTimeline(timelineInputs, result), originAt),
-      buildCastSection(result, originAt),
       { kind: 'text', title: 'Cast house', paragraphs: [SUMP_NOTE] },
       ...listChartSections(listRampCharts(result.days, basis.profile.ratedOutputTpd)),
       buildRampSection(result),

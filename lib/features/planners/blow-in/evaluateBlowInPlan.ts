@@ -2,18 +2,22 @@ import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolat
 import { getKeys } from '@/lib/core/records';
 import type { BlowInInputKey, BlowInPurpose, BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
 import { calculateBlowInPlan, type BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
+import { listInputFindings, listOverrideFindings } from '@/lib/features/planners/common/entryChecks';
 import { getSharedDefaults } from '@/lib/features/planners/common/getSharedDefaults';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import planDefaults from '@/lib/features/planners/common/planDefaults.json';
 import { describeFailedPlan, type PlanEvaluation } from '@/lib/features/planners/common/planEvaluation';
-import { listChecklistItems } from '@/lib/features/planners/common/planState';
+import { describePlanState, listChecklistItems } from '@/lib/features/planners/common/planState';
+import { mergeFindings } from '@/lib/features/planners/common/planSteps';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { BlowInPlan } from '@/lib/storage/tables/planners/plans';
 import { describeBlowInFailure, listBlowInFindings } from './blowInAdvice';
+import { followActualBlast } from './blowInBaseline';
 import { listMatrixAdvice } from './blowInCharging';
 import { listBlowInChecks } from './blowInContent';
 import { listBlowInHeadlines } from './blowInFigures';
 import { BLOW_IN_INPUTS } from './blowInInputs';
+import { findBlowInOverrideRule, getBlowInInputLimits, listActualBlastAdvice } from './blowInLimits';
 
 export type BlowInEvaluation = PlanEvaluation<BlowInResult, BlowInInputKey>;
 
@@ -54,6 +58,17 @@ function getBlowInDefaults(purpose: BlowInPurpose, basis: PlanBasis): BlowInValu
   };
 }
 
+/** Moves the default at one end of the blast ramp so that it does not pass a value entered at the other. */
+function fitRampDefaults(defaults: BlowInValues, entered: BlowInPlan['inputs']): BlowInValues {
+  return {
+    ...defaults,
+    initialBlastNm3min: Math.min(defaults.initialBlastNm3min, entered.maxBlastNm3min ?? Infinity),
+    maxBlastNm3min: Math.max(defaults.maxBlastNm3min, entered.initialBlastNm3min ?? 0),
+    initialBlastTempC: Math.min(defaults.initialBlastTempC, entered.maxBlastTempC ?? Infinity),
+    maxBlastTempC: Math.max(defaults.maxBlastTempC, entered.initialBlastTempC ?? 0),
+  };
+}
+
 /** Resolves, calculates and checks `plan`. A caller can pass `matrixAdvice` to reuse it between edits. */
 export function evaluateBlowInPlan(
   plan: BlowInPlan,
@@ -61,17 +76,40 @@ export function evaluateBlowInPlan(
   matrixAdvice = listMatrixAdvice(plan.matrix, basis),
 ): BlowInEvaluation {
   const { purpose, overrides } = plan;
-  const defaults = getBlowInDefaults(purpose, basis);
+  const typicalValues = getBlowInDefaults(purpose, basis);
+  const defaults = fitRampDefaults(typicalValues, plan.inputs);
   const values = resolveInputs(plan.inputs, defaults);
-  const resolved = { defaults, values, checklist: listChecklistItems(plan, listBlowInChecks(purpose)) };
-
   const inputs = { purpose, basis, values, overrides };
   const outcome = calculateBlowInPlan(inputs);
-  if (!outcome.isOk) return { ...resolved, ...describeFailedPlan(describeBlowInFailure(outcome.error)) };
+  const results = outcome.isOk
+    ? {
+        outcome,
+        findings: mergeFindings(
+          { ...listBlowInFindings(inputs, outcome.value), matrix: matrixAdvice },
+          listOverrideFindings(overrides, basis, (override) =>
+            findBlowInOverrideRule(override, inputs, outcome.value),
+          ),
+        ),
+        headlineFigures: listBlowInHeadlines(followActualBlast(plan, outcome.value)),
+      }
+    : describeFailedPlan(describeBlowInFailure(outcome.error));
+  const findings = mergeFindings(
+    results.findings,
+    listInputFindings(
+      listBlowInInputKeys(purpose),
+      BLOW_IN_INPUTS,
+      plan.inputs,
+      typicalValues,
+      getBlowInInputLimits(inputs, typicalValues),
+    ),
+    { timeline: listActualBlastAdvice(plan, basis.profile) },
+  );
   return {
-    ...resolved,
-    outcome,
-    findings: { ...listBlowInFindings(inputs, outcome.value), matrix: matrixAdvice },
-    headlineFigures: listBlowInHeadlines(outcome.value),
+    ...results,
+    defaults,
+    values,
+    findings,
+    status: describePlanState(plan, findings),
+    checklist: listChecklistItems(plan, listBlowInChecks(purpose)),
   };
 }

@@ -4,6 +4,7 @@ import type { Figure, TableData } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { MethodNote } from '@/lib/display/methodNote';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
+import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer, LayerId } from '@/lib/engine/planners/common/fillingLayers';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
@@ -98,3 +99,23 @@ export const FILLING_METHOD_NOTE: MethodNote = {
   text: 'Layers are sized on your profile from your own coke and ore mix, and the flux of each is solved at the target silicon. The fluxed blank also carries the flux for the ash of the blank below it. A banked furnace takes the blanks that give its coke ratio. The default filling is calibrated on one published record, NMDC Nagarnar (2023).',
   formula: 'Volume = (coke ÷ 0.50 + ore ÷ 1.80 + flux ÷ 1.50) × (1 − compression)',
 };
+
+/** Returns the filling's volume against the furnace's. The sump lies below the inner volume. */
+export function listVolumeFigures({ layers }: Filling, { innerVolumeM3 }: FurnaceProfile): Figure[] {
+  const totalM3 = sumBy(layers, (layer) => layer.volumeM3);
+  const sumpM3 = layers.find((layer) => layer.id === 'sump')?.volumeM3 ?? 0;
+  return [
+    {
+      label: 'Filling',
+      value: formatNumber(totalM3, 0),
+      unit: 'm³',
+      note: sumpM3 > 0 ? `${formatQuantity(sumpM3, 0, 'm³')} in the sump` : undefined,
+    },
+    {
+      label: 'Inner volume',
+      value: formatNumber(innerVolumeM3, 0),
+      unit: 'm³',
+      note: `${formatQuantity((100 * (totalM3 - sumpM3)) / innerVolumeM3, 0, '%')} filled`,
+    },
+  ];
+}

@@ -4,20 +4,27 @@ import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs'
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import { clearSlagOverrides, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import {
+  getMaterialDefaults,
+  resolveBurdenValues,
   resolveMaterial,
   type NamedBurdenInputs,
   type NamedMaterial,
 } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { describeFurnace, resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import {
+  describeFurnace,
+  getFurnaceDefaults,
+  resolveFurnaceProfile,
+} from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import {
   resolveHearthSettings,
   type HearthSettings,
 } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { SqlConnection } from '@/lib/storage/database';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { MATERIAL_INPUT_KEYS } from '@/lib/storage/tables/furnace/materials';
 import { readShiftSettings, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
-import type { Baseline, Plan } from '@/lib/storage/tables/planners/plans';
+import type { Plan } from '@/lib/storage/tables/planners/plans';
 
 /** What is stored about the furnace of a plan. */
 export interface PlanFurnace extends FurnaceBurden {
@@ -39,15 +46,14 @@ export async function findPlanFurnace(
   return furnaceBurden && { ...furnaceBurden, shiftSettings: await readShiftSettings(connection, furnaceId) };
 }
 
-export function getBaseline(plan: Plan): Baseline | null {
-  return plan.kind === 'blowIn' ? plan.baseline : null;
-}
-
 /**
  * Resolves the furnace that a plan is calculated for: the one stored in `baseline` once the plan has
  * started, and otherwise today's. A failure holds the message for the user.
  */
-export function resolvePlanBasis(furnace: PlanFurnace, baseline: Baseline | null): Result<PlanBasis, string> {
+export function resolvePlanBasis(
+  furnace: PlanFurnace,
+  baseline: Plan['baseline'],
+): Result<PlanBasis, string> {
   const furnaceBurden = baseline?.furnaceBurden ?? furnace;
   const evaluation = evaluateBurden(clearSlagOverrides(furnaceBurden));
   if (!evaluation.isOk) return evaluation;
@@ -68,13 +74,28 @@ export function resolvePlanBasis(furnace: PlanFurnace, baseline: Baseline | null
     burden,
     normalResult,
     availableFluxes,
-    hearth: resolveHearthSettings(furnaceBurden, furnace.shiftSettings),
+    hearth: {
+      ...resolveHearthSettings(furnaceBurden, furnace.shiftSettings),
+      ...(baseline && 'casting' in baseline ? baseline.casting : {}),
+    },
   });
 }
 
 export function describeBasis(plan: Plan, { furnaceBurden: { furnace, materials } }: PlanBasis): string {
   const source = `The profile and materials are those of ${furnace.name} (${describeFurnace(furnace)})`;
-  if (getBaseline(plan)) return `${source} at light-up.`;
+  if (plan.baseline) return `${source} at ${plan.kind === 'blowIn' ? 'light-up' : 'the start of this plan'}.`;
   const hasDefaults = materials.some((material) => MATERIAL_INPUT_KEYS.some((key) => material[key] === null));
   return hasDefaults ? `${source}. Some of its analyses or weights are still typical values.` : `${source}.`;
+}
+
+/** Returns `furnaceBurden` with every default filled in, for a plan to store at its start. */
+export function resolveFurnaceBurden({ furnace, burden, materials }: FurnaceBurden): FurnaceBurden {
+  return {
+    furnace: { ...furnace, ...resolveInputs(furnace, getFurnaceDefaults(furnace)) },
+    burden: { ...burden, inputs: resolveBurdenValues(burden.inputs) },
+    materials: materials.map((material) => ({
+      ...material,
+      ...resolveInputs(material, getMaterialDefaults(material.type, furnace)),
+    })),
+  };
 }

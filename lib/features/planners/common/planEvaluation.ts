@@ -1,5 +1,5 @@
 import { createFailure, type Result } from '@/lib/core/result';
-import type { Figure } from '@/lib/display/figures';
+import type { Figure, StatusLabel } from '@/lib/display/figures';
 import type { ChecklistItem } from './planState';
 import type { PlanFailure, StepFindings } from './planSteps';
 
@@ -9,6 +9,7 @@ export interface PlanEvaluation<Value = unknown, Key extends string = never> {
   values: Record<Key, number>;
   outcome: Result<Value, PlanFailure>;
   findings: StepFindings;
+  status: StatusLabel;
   /** Empty without a result. */
   headlineFigures: Figure[];
   checklist: ChecklistItem[];

@@ -7,13 +7,18 @@ import type { PlanningValues } from '@/lib/engine/planners/common/planningInputs
 import type { ReportSection } from '@/lib/reports/report';
 import type { Plan } from '@/lib/storage/tables/planners/plans';
 import { buildFillingDrawing } from './buildFillingDrawing';
-import { buildChargeSheetTable, LAYER_LABELS, listFilledLayers, listFillingFigures } from './describeFilling';
+import {
+  buildChargeSheetTable,
+  LAYER_LABELS,
+  listFilledLayers,
+  listFillingFigures,
+  listVolumeFigures,
+} from './describeFilling';
 import { describeOverride } from './describeOverride';
 import { describeBasis, type PlanBasis } from './planBasis';
 import type { PlanChart } from './planCharts';
 import { checkFilling, checkLayerSlag, describeSlagStatus } from './planChecks';
 import type { PlanEvaluation } from './planEvaluation';
-import { resolvePlanState, STATE_LABELS } from './planState';
 import { areStepsValid, listPlanAdvice } from './planSteps';
 import { formatClockTime } from './planTime';
 import {
@@ -30,10 +35,6 @@ export function listChartSections(charts: readonly PlanChart[]): ReportSection[]
 
 export function listNumericColumns(labels: readonly string[]): TableData['columns'] {
   return labels.map((label) => ({ label, isNumeric: true }));
-}
-
-export function describeReportSubject(plan: Plan, basis: PlanBasis, { findings }: PlanEvaluation): string {
-  return `${basis.furnaceBurden.furnace.name} · ${STATE_LABELS[resolvePlanState(plan, findings)].label}`;
 }
 
 /** Returns the figures and the advice that open a report. An invalid plan says so first. */
@@ -88,7 +89,11 @@ export function listFillingSections(
     {
       kind: 'figures',
       title: 'Whole filling, dry',
-      figures: [...listFillingFigures(filling), ...checkFigures],
+      figures: [
+        ...listFillingFigures(filling),
+        ...listVolumeFigures(filling, basis.profile),
+        ...checkFigures,
+      ],
     },
     {
       kind: 'table',
@@ -112,7 +117,7 @@ export function buildTimelineSection(
   const conditionLabels = [...new Set(entries.flatMap((entry) => Object.keys(entry.reportCells ?? {})))];
   return {
     kind: 'table',
-    title: entries.some(hasOverride) ? 'Timeline (* entered)' : 'Timeline',
+    title: entries.some(hasOverride) ? 'Planned timeline (* entered)' : 'Planned timeline',
     columns: [
       { label: 'Hour', isNumeric: true, weight: 0.85 },
       { label: 'Clock', weight: originAt === null ? 1 : 1.65 },
@@ -153,4 +158,8 @@ export function listClosingSections(
       }),
     },
   ];
+}
+
+export function describeReportSubject(basis: PlanBasis, { status }: PlanEvaluation): string {
+  return `${basis.furnaceBurden.furnace.name} · ${status.label}`;
 }

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import type { StatusLabel } from '@/lib/display/figures';
+import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { isSameOverrideKey, type OverrideKey } from '@/lib/engine/planners/common/overrides';
 import type { BlowDownPlan, BlowInPlan, Plan } from '@/lib/storage/tables/planners/plans';
 import { areStepsValid, PLAN_STEPS, type StepFindings, type StepId } from './planSteps';
 import { STANDARD_CHECKS, type CheckId } from './standardChecks';
 
 const MAX_ITEM_LENGTH = 200;
+/** Matches the number that tells plans with a default name apart. */
+export const PLAN_NUMBER_PATTERN = / \d{1,3}$/;
 
 export const STATE_LABELS: Record<Plan['state'], StatusLabel> = {
   draft: { tone: 'neutral', label: 'Draft' },
@@ -16,6 +19,13 @@ export const STATE_LABELS: Record<Plan['state'], StatusLabel> = {
 /** A plan is a draft until the user reaches its checklist, and whenever a step is invalid. */
 export function resolvePlanState(plan: Plan, findings: StepFindings): Plan['state'] {
   return areStepsValid(findings) ? plan.state : 'draft';
+}
+
+/** Returns the label of the plan's state. A started plan is never shown as a draft. */
+export function describePlanState(plan: Plan, findings: StepFindings): StatusLabel {
+  const state = resolvePlanState(plan, findings);
+  if (!plan.baseline || state === 'done') return STATE_LABELS[state];
+  return areStepsValid(findings) ? { tone: 'info', label: 'Running' } : { tone: 'red', label: 'Over limit' };
 }
 
 export function openStep<Item extends Plan>(plan: Item, stepId: StepId): Item {
@@ -29,10 +39,24 @@ export function reopenPlan<Item extends Plan>(plan: Item): Item {
   return plan.state === 'done' ? { ...plan, state: 'ready' } : plan;
 }
 
-/** Applies `changes`. A default name follows the purpose. */
+/** Returns a key that differs between plans whose overrides mean different things. */
+function getScopeKey(plan: Plan): string {
+  return plan.kind === 'blowIn' ? plan.purpose : `${plan.purpose}-${selectStrategy(plan).method}`;
+}
+
+/** Applies `changes`. A default name follows the purpose, and each purpose has its own overrides. */
 export function editPlan<Item extends Plan>(plan: Item, changes: Partial<Item>): Item {
   const edited: Item = { ...reopenPlan(plan), ...changes };
-  return plan.name === getDefaultPlanName(plan) ? { ...edited, name: getDefaultPlanName(edited) } : edited;
+  if (getScopeKey(edited) === getScopeKey(plan)) return edited;
+  const hasDefaultName = plan.name.replace(PLAN_NUMBER_PATTERN, '') === getDefaultPlanName(plan);
+  return {
+    ...edited,
+    name: hasDefaultName
+      ? plan.name.replace(getDefaultPlanName(plan), getDefaultPlanName(edited))
+      : plan.name,
+    overrides: plan.overridesByScope[getScopeKey(edited)] ?? [],
+    overridesByScope: { ...plan.overridesByScope, [getScopeKey(plan)]: plan.overrides },
+  };
 }
 
 /** Replaces the calculated value at `key` with `value`. Null resets it. */

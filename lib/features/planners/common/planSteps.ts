@@ -1,3 +1,4 @@
+import { getKeys } from '@/lib/core/records';
 import { classifyValue, getWorstStatus, type Status } from '@/lib/core/status';
 import type { Advice } from '@/lib/display/figures';
 import type { RangeCheck } from '@/lib/display/rangeCheck';
@@ -70,4 +71,13 @@ export function adviseOnCheck(
   const { status, position } = classifyValue(check.value, check.decimals, check.band);
   const text = position === 'within' ? undefined : texts[position];
   return text ? [{ tone: status, text }] : [];
+}
+
+/** Returns the findings of all `groups`, step by step. */
+export function mergeFindings(...groups: StepFindings[]): StepFindings {
+  const merged: StepFindings = {};
+  for (const group of groups)
+    for (const stepId of getKeys(group))
+      merged[stepId] = [...(merged[stepId] ?? []), ...(group[stepId] ?? [])];
+  return merged;
 }

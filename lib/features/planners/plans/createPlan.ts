@@ -1,6 +1,6 @@
 import type { BlowDownPurpose } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowInPurpose } from '@/lib/engine/planners/blow-in/blowInInputs';
-import { getDefaultPlanName } from '@/lib/features/planners/common/planState';
+import { getDefaultPlanName, PLAN_NUMBER_PATTERN } from '@/lib/features/planners/common/planState';
 import { createCopyName } from '@/lib/inputs/names';
 import { createId } from '@/lib/storage/createId';
 import {
@@ -43,10 +43,17 @@ export function duplicatePlan(source: Plan): Plan {
     step: 1,
     state: 'draft' as const,
     ticks: {},
+    baseline: null,
     createdAt,
     updatedAt: createdAt,
   };
   return source.kind === 'blowIn'
-    ? { ...source, ...draftFields, baseline: null, actualBlastByHour: {} }
+    ? { ...source, ...draftFields, actualBlastByHour: {} }
     : { ...source, ...draftFields, gasReadings: [], lostSystems: [] };
+}
+
+/** Returns `plan` with a number after its name, higher than that of any of the furnace's `otherPlans`. */
+export function numberPlanName(plan: Plan, otherPlans: readonly Plan[]): Plan {
+  const numbers = otherPlans.map(({ name }) => Number(PLAN_NUMBER_PATTERN.exec(name)?.[0] ?? 1));
+  return numbers.length === 0 ? plan : { ...plan, name: `${plan.name} ${Math.max(...numbers) + 1}` };
 }

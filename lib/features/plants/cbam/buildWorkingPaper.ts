@@ -84,7 +84,7 @@ function buildWorkingPaper(resolved: ResolvedCarbonCase, evaluation: CbamEvaluat
       buildWorkbookTable(good),
     ],
     costTables: [buildDifferenceTable(resolved, evaluation), buildYearTable(evaluation)],
-    inputTables: [...buildInputTables(resolved, good.key), buildLegalTable(carbonCase, good)],
+    inputTables: [...buildInputTables(resolved, good.key), buildLegalTable(resolved, good)],
   };
 }
 

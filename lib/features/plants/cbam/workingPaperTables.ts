@@ -11,6 +11,7 @@ import { INTENSITY_UNIT, SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon
 import {
   CBAM_INPUTS,
   describeLegalSource,
+  getShipmentKey,
   LEGAL_INPUTS,
   LEGAL_KEYS_BY_GOOD,
   SHIPMENT_DEFAULT_SOURCES,
@@ -179,18 +180,22 @@ export function buildWorkbookTable({ process, emissions }: CbamGood): NumericTab
   };
 }
 
-export function buildLegalTable({ cbam, year }: CarbonCase, good: CbamGood): NumericTable {
+export function buildLegalTable(
+  { carbonCase: { cbam, year }, site }: ResolvedCarbonCase,
+  good: CbamGood,
+): NumericTable {
   const overrides = getLegalOverrides(cbam, year);
   const defaults = getLegalDefaults(cbam, year);
   const legalRows = LEGAL_KEYS_BY_GOOD[good.key].map((key) =>
     buildInputRow(LEGAL_INPUTS[key], overrides[key], defaults[key], describeLegalSource(cbam, year, key)),
   );
+  const entered = { ...cbam.inputs, shipmentT: cbam.inputs[getShipmentKey(site, good.key)] };
   const shipmentRows = getKeys(SHIPMENT_DEFAULTS).map((key) =>
     buildInputRow(
       CBAM_INPUTS[key],
-      cbam.inputs[key],
+      entered[key],
       SHIPMENT_DEFAULTS[key],
-      cbam.inputs[key] === null ? SHIPMENT_DEFAULT_SOURCES[key] : 'Entered',
+      entered[key] === null ? SHIPMENT_DEFAULT_SOURCES[key] : 'Entered',
     ),
   );
   return {

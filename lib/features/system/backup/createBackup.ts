@@ -2,11 +2,18 @@ import { BackupError } from '@/lib/backup/BackupError';
 import { encryptArchive } from '@/lib/backup/encryption';
 import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { readSnapshot } from '@/lib/backup/snapshot';
-import { encodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
+import { encodeSnapshot } from '@/lib/backup/snapshotEncoding';
+import { HOURS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
 import { deleteRecord, findRecord } from '@/lib/storage/records';
-import { findBackupMeta, replaceBackupMeta, updateBackupMeta } from '@/lib/storage/tables/system/backupMeta';
+import { readSyncState } from '@/lib/storage/syncState';
+import {
+  findBackupMeta,
+  replaceBackupMeta,
+  updateBackupMeta,
+  type BackupMeta,
+} from '@/lib/storage/tables/system/backupMeta';
 import {
   enqueueRequest,
   REQUEST_QUEUE_TABLE,
@@ -19,6 +26,8 @@ import { ensureRecoveryCode, findRecoveryCode } from './recoveryCodeStore';
 export const BACKUP_REQUEST_ID = 'backup';
 export const MAX_BACKUP_FILE_BYTES = 100_000_000;
 
+const CHECK_IN_INTERVAL_MS = 30 * HOURS_PER_DAY * MS_PER_HOUR;
+
 export async function enqueueManualBackup(context: BackupContext): Promise<void> {
   await ensureRecoveryCode(context);
   await context.database.write((connection) =>
@@ -26,13 +35,42 @@ export async function enqueueManualBackup(context: BackupContext): Promise<void>
   );
 }
 
-/** Queues a backup unless one is already queued, since that one may be waiting for the user's decision. */
-export async function enqueueAutomaticBackup(connection: SqlConnection): Promise<void> {
-  if (await findRecord(connection, REQUEST_QUEUE_TABLE, BACKUP_REQUEST_ID)) return;
-  await enqueueRequest(connection, BACKUP_REQUEST_ID, { kind: 'backup', isManual: false });
+async function isAutomaticUploadDue(connection: SqlConnection, meta: BackupMeta): Promise<boolean> {
+  const { changeCount } = await readSyncState(connection);
+  return meta.pendingRevisionId !== null || (meta.isAutomatic && changeCount !== meta.changeCount);
 }
 
-/** Uploads the current data. An automatic backup of unchanged data sends nothing. */
+/**
+ * Queues a backup when the data has changed or the monthly check-in is due. One that is already queued
+ * stays, since it may be waiting for the user's decision.
+ */
+export async function enqueueAutomaticBackup(connection: SqlConnection): Promise<void> {
+  const meta = await findBackupMeta(connection);
+  if (!meta?.lastBackupAt || (await findRecord(connection, REQUEST_QUEUE_TABLE, BACKUP_REQUEST_ID))) return;
+  const isCheckInDue =
+    Math.abs(Date.now() - Date.parse(meta.checkedAt ?? meta.lastBackupAt)) > CHECK_IN_INTERVAL_MS;
+  if (isCheckInDue || (await isAutomaticUploadDue(connection, meta)))
+    await enqueueRequest(connection, BACKUP_REQUEST_ID, { kind: 'backup', isManual: false });
+}
+
+/** Asks the server for the online copy, which keeps it from expiring. A missing one resets the metadata. */
+export async function checkOnlineCopy({ api, database }: BackupContext, recoveryCode: string): Promise<void> {
+  const keys = deriveBackupKeys(recoveryCode);
+  const revisions = await api.listRevisions(keys);
+  await database.write(async (connection) => {
+    const meta = await findBackupMeta(connection);
+    if (meta?.deviceId !== keys.deviceId || !meta.lastBackupAt) return;
+    if (revisions.length > 0) return updateBackupMeta(connection, { checkedAt: new Date().toISOString() });
+    await replaceBackupMeta(connection, {
+      deviceId: meta.deviceId,
+      isCodeSaved: meta.isCodeSaved,
+      isOnlineCopyMissing: true,
+    });
+    await deleteRecord(connection, REQUEST_QUEUE_TABLE, BACKUP_REQUEST_ID);
+  });
+}
+
+/** Uploads the current data. An automatic backup with nothing to upload only checks in. */
 export async function uploadBackup(
   context: BackupContext,
   options: { isManual: boolean },
@@ -42,13 +80,17 @@ export async function uploadBackup(
   const recoveryCode = await findRecoveryCode(context);
   if (!meta || !recoveryCode) return 'missingCode';
 
+  if (!options.isManual && !(await database.read((connection) => isAutomaticUploadDue(connection, meta)))) {
+    await checkOnlineCopy(context, recoveryCode);
+    return null;
+  }
+
   const createdAt = new Date();
-  const content = await encodeSnapshot(
-    await database.read((connection) => readSnapshot(connection, context.tables)),
-  );
-  const contentHash = await hashContent(content);
-  const isUpToDate = contentHash === meta.contentHash && meta.pendingRevisionId === null;
-  if (isUpToDate && !options.isManual) return null;
+  const { changeCount, snapshot } = await database.read(async (connection) => ({
+    ...(await readSyncState(connection)),
+    snapshot: await readSnapshot(connection, context.tables),
+  }));
+  const content = await encodeSnapshot(snapshot);
 
   const keys = deriveBackupKeys(recoveryCode);
   const archive = await encryptArchive(keys.encryptionKey, { content, createdAt });
@@ -59,12 +101,18 @@ export async function uploadBackup(
 
   // A duplicate means that an earlier attempt was stored. Its content may be older, so upload again.
   const contentFields = isDuplicate
-    ? { contentHash: null }
-    : { contentHash, lastBackupAt: createdAt.toISOString(), sizeBytes: archive.length };
+    ? { changeCount: null }
+    : {
+        changeCount,
+        lastBackupAt: createdAt.toISOString(),
+        checkedAt: createdAt.toISOString(),
+        sizeBytes: archive.length,
+        isOnlineCopyMissing: false,
+      };
   await database.write((connection) =>
     updateBackupMeta(connection, { revisionId, pendingRevisionId: null, ...contentFields }),
   );
-  return isDuplicate ? uploadBackup(context, options) : null;
+  return isDuplicate ? uploadBackup(context, { isManual: true }) : null;
 }
 
 /** Resolves a conflict in favor of this phone: queues a backup that replaces the newest online revision. */
@@ -72,7 +120,7 @@ export async function overwriteOnlineBackup(context: BackupContext, recoveryCode
   const revisions = await context.api.listRevisions(deriveBackupKeys(recoveryCode));
   const revisionId = revisions.at(0)?.revisionId ?? null;
   await context.database.write((connection) =>
-    updateBackupMeta(connection, { revisionId, pendingRevisionId: null, contentHash: null }),
+    updateBackupMeta(connection, { revisionId, pendingRevisionId: null, changeCount: null }),
   );
   await enqueueManualBackup(context);
 }

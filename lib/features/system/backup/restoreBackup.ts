@@ -3,16 +3,18 @@ import { BackupError } from '@/lib/backup/BackupError';
 import { checkArchiveHeader, decryptArchive } from '@/lib/backup/encryption';
 import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { insertSnapshot, readSnapshot, replaceTables, type Snapshot } from '@/lib/backup/snapshot';
-import { decodeSnapshot, hashContent } from '@/lib/backup/snapshotEncoding';
+import { decodeSnapshot } from '@/lib/backup/snapshotEncoding';
 import type { PickedFile } from '@/lib/services/deviceServices';
+import type { SqlConnection } from '@/lib/storage/database';
 import { migrateDatabase, prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { deleteRecord } from '@/lib/storage/records';
-import { replaceBackupMeta } from '@/lib/storage/tables/system/backupMeta';
+import { readSyncState } from '@/lib/storage/syncState';
+import { findBackupMeta, replaceBackupMeta, type BackupMeta } from '@/lib/storage/tables/system/backupMeta';
 import { REQUEST_QUEUE_TABLE } from '@/lib/storage/tables/system/requestQueue';
 import { enqueueUnsentSuggestions } from '@/lib/storage/tables/system/suggestions';
 import type { BackupContext } from './backupContext';
-import { BACKUP_REQUEST_ID, MAX_BACKUP_FILE_BYTES } from './createBackup';
-import { storeRecoveryCode } from './recoveryCodeStore';
+import { BACKUP_REQUEST_ID, enqueueAutomaticBackup, MAX_BACKUP_FILE_BYTES } from './createBackup';
+import { findRecoveryCode, storeRecoveryCode } from './recoveryCodeStore';
 import { countUnreadableRecords, summarizeContents, type ContentSummary } from './summarizeContents';
 
 export type RestoreSource = { recoveryCode: string } & (
@@ -32,7 +34,7 @@ interface ValidatedContent {
 /** A backup that is ready for `applyRestore`. Preparing one changes nothing on the phone. */
 export interface PreparedRestore extends ValidatedContent {
   createdAt: Date;
-  contentHash: string;
+
   source: RestoreSource;
 }
 
@@ -83,28 +85,53 @@ export async function prepareRestore(
     source.kind === 'file' ? source.archive : await context.api.downloadBackup(keys, source.revision);
   const { content, createdAt } = await decryptArchive(keys.encryptionKey, archive);
   const validatedContent = await validateContent(context, content);
-  return { ...validatedContent, createdAt, contentHash: await hashContent(content), source };
+  return { ...validatedContent, createdAt, source };
 }
 
-/** Replaces the local data in one transaction. After an online restore, this phone continues that backup. */
-export async function applyRestore(
-  { database, tables, secrets }: BackupContext,
-  prepared: PreparedRestore,
+/** Returns whether a restore from a file leaves the phone its own code: the user has saved it, or it has a backup. */
+export function isOwnCodeInUse(meta: BackupMeta | null): boolean {
+  return Boolean(meta?.isCodeSaved || meta?.lastBackupAt);
+}
+
+/** Makes this phone continue the online backup, and uploads the restored data unless it is the newest there. */
+async function continueOnlineBackup(
+  connection: SqlConnection,
+  deviceId: string,
+  restored: Revision,
+  newest: Revision | undefined,
 ): Promise<void> {
-  const { snapshot, contentHash, source } = prepared;
+  const isCurrent = restored.revisionId === newest?.revisionId;
+  await replaceBackupMeta(connection, {
+    deviceId,
+    revisionId: newest?.revisionId,
+    lastBackupAt: newest?.createdAt,
+    checkedAt: new Date().toISOString(),
+    sizeBytes: newest?.sizeBytes,
+    changeCount: isCurrent ? (await readSyncState(connection)).changeCount : null,
+    isCodeSaved: true,
+  });
+  await deleteRecord(connection, REQUEST_QUEUE_TABLE, BACKUP_REQUEST_ID);
+  await enqueueAutomaticBackup(connection);
+}
+
+/** Replaces the local data in one transaction. The phone then backs up with the code of the source. */
+export async function applyRestore(
+  context: BackupContext,
+  { snapshot, source }: PreparedRestore,
+): Promise<void> {
+  const { api, database, tables, secrets } = context;
+  // An upload may have finished since the source was opened.
+  const revisions =
+    source.kind === 'online' ? await api.listRevisions(deriveBackupKeys(source.recoveryCode)) : [];
+  // Unreadable metadata must not prevent a restore, which replaces it.
+  const hasCode = (await findRecoveryCode(context).catch(() => null)) !== null;
   await database.write(async (connection) => {
     await replaceTables(connection, tables, snapshot);
     await enqueueUnsentSuggestions(connection);
-    if (source.kind === 'file') return;
-    const [newestRevision] = source.revisions;
-    await replaceBackupMeta(connection, {
-      deviceId: await storeRecoveryCode(secrets, source.recoveryCode),
-      revisionId: newestRevision.revisionId,
-      lastBackupAt: newestRevision.createdAt,
-      sizeBytes: newestRevision.sizeBytes,
-      contentHash: source.revision === newestRevision ? contentHash : null,
-      isCodeSaved: true,
-    });
-    await deleteRecord(connection, REQUEST_QUEUE_TABLE, BACKUP_REQUEST_ID);
+    if (source.kind === 'file' && hasCode && isOwnCodeInUse(await findBackupMeta(connection))) return;
+    const deviceId = await storeRecoveryCode(secrets, source.recoveryCode);
+    if (source.kind === 'online')
+      return continueOnlineBackup(connection, deviceId, source.revision, revisions.at(0));
+    await replaceBackupMeta(connection, { deviceId, isCodeSaved: true });
   });
 }

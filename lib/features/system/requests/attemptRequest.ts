@@ -15,6 +15,7 @@ export const MAX_BACKOFF_MS = 900_000;
 
 const RETRYABLE_FAILURES: readonly RequestFailure[] = [
   'unreachable',
+  'serverBusy',
   'undecided',
   'serverFull',
   'localError',
@@ -30,7 +31,7 @@ const FAILURE_BY_STATUS = new Map<number | null, RequestFailure>([
 
 function classifyError(error: unknown): RequestFailure {
   if (!(error instanceof ApiError)) return 'localError';
-  return FAILURE_BY_STATUS.get(error.status) ?? 'unreachable';
+  return FAILURE_BY_STATUS.get(error.status) ?? (error.status === null ? 'unreachable' : 'serverBusy');
 }
 
 function applyFailure(request: QueuedRequest, failure: RequestFailure): QueuedRequest {

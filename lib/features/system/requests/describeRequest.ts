@@ -3,6 +3,7 @@ import type { QueuedRequest, RequestFailure, RequestPayload } from '@/lib/storag
 
 const FAILURE_STATUSES: Record<RequestFailure, StatusLabel> = {
   unreachable: { tone: 'amber', label: 'Offline, will retry' },
+  serverBusy: { tone: 'amber', label: 'Server busy, will retry' },
   localError: { tone: 'amber', label: 'Failed, will retry' },
   serverFull: { tone: 'amber', label: 'Server full, will retry' },
   undecided: { tone: 'info', label: 'Waiting for the store' },

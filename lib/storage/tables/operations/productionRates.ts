@@ -21,6 +21,9 @@ export const PRODUCTION_RATES_TABLE: Table<ProductionRate> = {
   label: 'Log entries',
   isShared: true,
   timeColumn: 'at',
+  // A rate holds until the next one.
+  keptRecordFilter:
+    'id IN (SELECT id FROM (SELECT id, max(at) FROM production_rates WHERE at < :before GROUP BY furnace_id))',
 };
 
 /** Returns the rate in effect at `from` and every later one, oldest first. */

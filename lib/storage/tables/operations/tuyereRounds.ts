@@ -44,6 +44,10 @@ export const TUYERE_ROUNDS_TABLE: Table<TuyereRound> = {
   label: 'Log entries',
   isShared: true,
   timeColumn: 'at',
+  // A round that holds the last observation of a tuyere.
+  keptRecordFilter: `id IN (SELECT id FROM (
+    SELECT log.id, max(log.at) FROM tuyere_rounds AS log, json_each(log.data, '$.observations') AS entry
+    WHERE entry.value IS NOT NULL GROUP BY log.furnace_id, entry.key))`,
 };
 
 /** Returns SQL for the entry of tuyere `numberSql` in the `group` of the round `alias`. */

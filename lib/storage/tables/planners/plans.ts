@@ -44,6 +44,8 @@ const basePlanSchema = z.object({
   /** The user's progress. `resolvePlanState` also takes the validity of the steps into account. */
   state: z.enum(['draft', 'ready', 'done']).default('draft'),
   overrides: z.array(overrideSchema).default([]),
+  /** The overrides that were entered for another purpose, by its scope key. They return with it. */
+  overridesByScope: z.record(z.string(), z.array(overrideSchema)).default({}),
   /** By the id of a standard or custom check. */
   ticks: z.record(z.string(), z.boolean()).default({}),
   /** The user's own checks by id. Null is a deleted one. */
@@ -54,15 +56,17 @@ const basePlanSchema = z.object({
   updatedAt: timestampSchema,
 });
 
+/** The furnace and its burden, with every default resolved. */
+const storedBurdenSchema = z.object({
+  furnace: FURNACES_TABLE.schema,
+  burden: burdenSchema,
+  materials: z.array(materialSchema),
+});
+
 /** The plan as it stood at light-up. */
 const baselineSchema = z.object({
   lightUpAt: timestampSchema,
-  /** The furnace and its burden, with every default resolved. */
-  furnaceBurden: z.object({
-    furnace: FURNACES_TABLE.schema,
-    burden: burdenSchema,
-    materials: z.array(materialSchema),
-  }),
+  furnaceBurden: storedBurdenSchema,
   inputs: createInputsSchema(BLOW_IN_INPUT_KEYS),
   overrides: z.array(overrideSchema),
   timeline: z.array(z.object({ hour: z.int(), action: z.string(), blastNm3min: z.number() })),
@@ -89,6 +93,13 @@ const gasReadingSchema = createInputsSchema(GAS_READING_KEYS).extend({
   enteredAt: timestampSchema.optional(),
 });
 
+/** The furnace as it stood before the stop burden was charged. */
+const blowDownBaselineSchema = z.object({
+  startedAt: timestampSchema,
+  furnaceBurden: storedBurdenSchema,
+  casting: createNumbersSchema(['ironFlowTPerMin', 'residualSlagM']),
+});
+
 const blowDownPlanSchema = basePlanSchema.extend({
   kind: z.literal('blowDown'),
   purpose: z.enum(BLOW_DOWN_PURPOSES).default('reline'),
@@ -104,6 +115,7 @@ const blowDownPlanSchema = basePlanSchema.extend({
     })
     .prefault({}),
 
+  baseline: blowDownBaselineSchema.nullable().default(null),
   lostSystems: z.array(z.enum(SAFETY_SYSTEMS)).default([]),
 });
 

@@ -14,8 +14,12 @@ const backupMetaSchema = z.object({
   revisionId: z.string().nullable().default(null),
   /** The id of an upload that got no response. The retry reuses it. */
   pendingRevisionId: z.string().nullable().default(null),
-  /** The hash of the content of `revisionId`, when it is known. */
-  contentHash: z.string().nullable().default(null),
+  /** The database's change count at which it equaled `revisionId`, when that is known. */
+  changeCount: z.int().nullable().default(null),
+  /** The last time that the server confirmed the online copy. */
+  checkedAt: timestampSchema.nullable().default(null),
+  /** The online copy was deleted from another phone, or has expired. */
+  isOnlineCopyMissing: z.boolean().default(false),
   isAutomatic: z.boolean().default(true),
   /** Whether the user has confirmed that the recovery code is kept outside this phone. */
   isCodeSaved: z.boolean().default(false),

@@ -23,6 +23,7 @@ const queuedRequestSchema = z.object({
   failure: z
     .enum([
       'unreachable',
+      'serverBusy',
       'undecided',
       'refused',
       'conflict',

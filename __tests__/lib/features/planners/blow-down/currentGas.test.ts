@@ -1,5 +1,5 @@
 import { createGasReading, evaluateBlowDown, matchFinding } from '@/__tests__/fixtures/planExamples';
-import { listGasFigures, listStaleGasAdvice } from '@/lib/features/planners/blow-down/currentGas';
+import { listCurrentGasAdvice, listGasFigures } from '@/lib/features/planners/blow-down/currentGas';
 
 const SAFE_READING = createGasReading('02:00', { hydrogenPct: 3, oxygenPct: 0.1, topTempC: 330 });
 
@@ -14,7 +14,8 @@ function listTones(time, planFields) {
 }
 
 function listAdvice(time, gasReadings) {
-  return listStaleGasAdvice(evaluateBlowDown({ gasReadings }).plan, getTimeMs(time));
+  const { plan, gasBands } = evaluateBlowDown({ gasReadings });
+  return listCurrentGasAdvice(plan, gasBands, getTimeMs(time));
 }
 
 it('keeps a safe reading green for 30 minutes', () => {

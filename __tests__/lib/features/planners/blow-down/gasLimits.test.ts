@@ -1,7 +1,9 @@
 import { createGasReading, evaluateBlowDown, matchFinding } from '@/__tests__/fixtures/planExamples';
+import { listGasAdvice } from '@/lib/features/planners/blow-down/gasLimits';
 
-function listTimelineFindings(...gasReadings) {
-  return evaluateBlowDown({ gasReadings }).findings.timeline;
+function listAdvice(...gasReadings) {
+  const { plan, gasBands } = evaluateBlowDown({ gasReadings });
+  return listGasAdvice(plan, gasBands);
 }
 
 it.each([
@@ -14,17 +16,17 @@ it.each([
   [{ topTempC: 401 }, 'red', 'Reduce the blast'],
   [{ topTempC: 199 }, 'red', 'Water is reaching the bed'],
 ])('answers %j in %s with "%s"', (values, tone, expectedText) => {
-  expect(listTimelineFindings(createGasReading('02:00', values))).toEqual([matchFinding(tone, expectedText)]);
+  expect(listAdvice(createGasReading('02:00', values))).toEqual([matchFinding(tone, expectedText)]);
 });
 
 it('accepts a reading just inside every limit', () => {
-  expect(
-    listTimelineFindings(createGasReading('02:00', { hydrogenPct: 5.9, oxygenPct: 0.59, topTempC: 350 })),
-  ).toEqual([]);
+  expect(listAdvice(createGasReading('02:00', { hydrogenPct: 5.9, oxygenPct: 0.59, topTempC: 350 }))).toEqual(
+    [],
+  );
 });
 
 it('keeps a red O2 in force when a later reading omits O2', () => {
-  const findings = listTimelineFindings(
+  const findings = listAdvice(
     createGasReading('02:00', { oxygenPct: 1.2 }),
     createGasReading('02:30', { hydrogenPct: 3 }),
   );
@@ -33,7 +35,7 @@ it('keeps a red O2 in force when a later reading omits O2', () => {
 });
 
 it('goes by the time of a reading and not by the order of entry', () => {
-  const findings = listTimelineFindings(
+  const findings = listAdvice(
     createGasReading('03:00', { oxygenPct: 1.2 }),
     createGasReading('02:00', { oxygenPct: 0.1 }),
   );

@@ -10,7 +10,7 @@ import {
   resolvePlanState,
   setOverride,
 } from '@/lib/features/planners/common/planState';
-import { duplicatePlan } from '@/lib/features/planners/plans/createPlan';
+import { duplicatePlan, numberPlanName } from '@/lib/features/planners/plans/createPlan';
 import { summarizePlan } from '@/lib/features/planners/plans/summarizePlan';
 import { planSchema } from '@/lib/storage/tables/planners/plans';
 
@@ -49,13 +49,31 @@ describe('the state', () => {
   it('is listed as draft when a change to the furnace makes a step invalid', () => {
     const furnace = createPlanFurnace({ materials: { quartzite: { isInStock: false } } });
 
-    expect(summarizePlan(createBlowIn({ state: 'ready' }), furnace).state).toBe('draft');
+    expect(summarizePlan(createBlowIn({ state: 'ready' }), furnace, 0).status.label).toBe('Draft');
   });
 });
 
 describe('a change of purpose', () => {
   it('changes a default name', () => {
     expect(editPlan(createBlowIn(), { purpose: 'banked' }).name).toBe('Blow-in from banked');
+  });
+
+  it('keeps the number of a default name', () => {
+    const second = numberPlanName(createBlowIn(), [createBlowIn()]);
+
+    expect(editPlan(second, { purpose: 'banked' }).name).toBe('Blow-in from banked 2');
+  });
+
+  it('sets the overrides of the old purpose aside', () => {
+    expect(editPlan(setOverride(createBlowIn(), BLANK_KEY, 300), { purpose: 'longStop' }).overrides).toEqual(
+      [],
+    );
+  });
+
+  it('restores the overrides on a return to their purpose', () => {
+    const changed = editPlan(setOverride(createBlowIn(), BLANK_KEY, 300), { purpose: 'longStop' });
+
+    expect(editPlan(changed, { purpose: 'new' }).overrides).toEqual([{ ...BLANK_KEY, value: 300 }]);
   });
 
   it('keeps the user’s name', () => {

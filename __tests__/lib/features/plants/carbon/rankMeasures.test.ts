@@ -75,3 +75,10 @@ it('refuses an amount that saves more coke than the furnace uses', () => {
 
   expect(getEffect('hydrogenKgPerThm', fields).error).toMatch(/Use smaller amounts/);
 });
+
+it.each([
+  ['humidityCutGPerNm3', 40, 'smaller humidity cut'],
+  ['siliconCutPct', 0.5, 'Silicon cannot stay below'],
+])('rejects %s of %d', (key, amount, expectedText) => {
+  expect(getEffect(key, { measures: { [key]: amount } }).error).toContain(expectedText);
+});

@@ -147,3 +147,25 @@ it('lists the reduction for a carbon price paid as an assumption', () => {
     { value: 0, decimals: 3 },
   ]);
 });
+
+it('returns red advice for a shipment above the site’s output', () => {
+  expect(
+    evaluateRoute({ cbam: { country: 'India', inputs: { shipmentT: 15_000_000 } } }).advice[0],
+  ).toMatchObject({
+    tone: 'red',
+  });
+});
+
+it('keeps the shipment of sintered ore apart from that of pig iron', () => {
+  const fields = { cbam: { country: 'India', inputs: { shipmentT: 500, oreShipmentT: 70 } } };
+
+  expect([evaluateRoute(fields).shipmentT, evaluateRoute(fields, 'sinteredOre').shipmentT]).toEqual([
+    500, 70,
+  ]);
+});
+
+it('returns the status "Out of date" after the linked work has changed', () => {
+  const resolved = { ...resolveTestCase(FOUR_PLANT_ROUTE), isOutdated: true };
+
+  expect(getCbamStatus(resolved, evaluateRoute()).label).toBe('Out of date');
+});

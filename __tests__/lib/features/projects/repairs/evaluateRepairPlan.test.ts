@@ -118,7 +118,7 @@ it('keeps a task name as text in the report', () => {
 it('keeps the plan and clears its links when the furnace is deleted', async () => {
   const { connection } = await createTestDatabase();
   const furnace = createFurnace({ name: 'BF 2' });
-  const blowDown = createLinkedPlan(furnace.id, 'revamp', 'blowDown');
+  const blowDown = createLinkedPlan(furnace.id, createTestRepairPlan(), 'blowDown');
   const plan = createTestRepairPlan({ furnaceId: furnace.id, blowDownPlanId: blowDown.id });
   await saveRecord(connection, FURNACES_TABLE, furnace);
   await saveRecord(connection, PLANS_TABLE, blowDown);

@@ -8,13 +8,15 @@ import {
   runOnlineRestore,
 } from '@/__tests__/support/testDevice';
 import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
+import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import {
   deleteOnlineBackup,
   enqueueAutomaticBackup,
   overwriteOnlineBackup,
 } from '@/lib/features/system/backup/createBackup';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
-import { findBackupMeta } from '@/lib/storage/tables/system/backupMeta';
+import { findBackupMeta, updateBackupMeta } from '@/lib/storage/tables/system/backupMeta';
+import { listQueuedRequests } from '@/lib/storage/tables/system/requestQueue';
 
 async function runAutomaticBackup(device) {
   await enqueueAutomaticBackup(device.connection);
@@ -84,6 +86,7 @@ it('replaces a revision from another device on request', async () => {
 
 it('stops an automatic backup when the secure store has lost the code', async () => {
   const device = { ...(await createBackedUpDevice()), secrets: new FakeSecretStore() };
+  await addNamedFurnace(device.connection, 'BF 3');
 
   expect(await runAutomaticBackup(device)).toMatchObject([{ failure: 'missingCode' }]);
 });
@@ -94,4 +97,32 @@ it('keeps the recovery code when the online copy is deleted', async () => {
   await deleteOnlineBackup(device, device.recoveryCode);
 
   expect(await findRecoveryCode(device)).toBe(device.recoveryCode);
+});
+
+it('queues nothing while the data is unchanged', async () => {
+  const device = await createBackedUpDevice();
+
+  await enqueueAutomaticBackup(device.connection);
+
+  expect(await listQueuedRequests(device.connection)).toEqual([]);
+});
+
+it('finds a deleted online copy at the monthly check-in, with automatic backup off', async () => {
+  const device = await createBackedUpDevice();
+  await updateBackupMeta(device.connection, { isAutomatic: false, checkedAt: '2020-01-01T00:00:00.000Z' });
+  device.server.revisionsByDeviceId.clear();
+
+  await runAutomaticBackup(device);
+
+  expect(await findBackupMeta(device.connection)).toMatchObject({
+    lastBackupAt: null,
+    isOnlineCopyMissing: true,
+  });
+});
+
+it.each([429, 500])('reports HTTP %d as a busy server', async (status) => {
+  const device = await createBackedUpDevice();
+  device.server.errorStatusByPath[`/backup/${deriveBackupKeys(device.recoveryCode).deviceId}`] = status;
+
+  expect(await runBackup(device)).toMatchObject([{ failure: 'serverBusy' }]);
 });

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { countRows } from '@/__tests__/support/createTestDatabase';
 import { failEachWrite } from '@/__tests__/support/failEachWrite';
 import { seedPremium } from '@/__tests__/support/seedPremium';
@@ -15,7 +16,9 @@ import {
 import { encryptArchive } from '@/lib/backup/encryption';
 import { createRecoveryCode, deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { listBackupTables } from '@/lib/backup/snapshot';
-import { encodeSnapshot } from '@/lib/backup/snapshotEncoding';
+import { decodeSnapshot, encodeSnapshot } from '@/lib/backup/snapshotEncoding';
+import { createBackupFile } from '@/lib/features/system/backup/createBackup';
+import { listRestoreAdvice } from '@/lib/features/system/backup/describeBackup';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import {
   applyRestore,
@@ -25,6 +28,7 @@ import {
 } from '@/lib/features/system/backup/restoreBackup';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
 import { ALL_TABLES } from '@/lib/storage/tables/allTables';
+import { findBackupMeta } from '@/lib/storage/tables/system/backupMeta';
 import { enqueueSuggestion } from '@/lib/storage/tables/system/suggestions';
 
 const ALL_TABLE_NAMES = ALL_TABLES.map(({ name }) => name);
@@ -171,4 +175,43 @@ it('keeps all old data and the old recovery code when any one write fails', asyn
     { isRejected: true, state: oldState },
     { isRejected: false, state: { tables: await dumpTables(source), recoveryCode: source.recoveryCode } },
   ]);
+});
+
+it('uploads the restored data when a backup finished while the preview was open', async () => {
+  const device = await createBackedUpDevice();
+  const expectedTables = await dumpTables(device);
+  const prepared = await prepareRestore(device, await openOnlineSource(device, device.recoveryCode));
+  await addNamedFurnace(device.connection, 'Damage');
+  await runBackup(device);
+
+  await applyRestore(device, prepared);
+  await flushQueue(device);
+
+  const otherDevice = await createTestDevice(device.server);
+  await runOnlineRestore(otherDevice, device.recoveryCode);
+  expect(await dumpTables(otherDevice)).toEqual(expectedTables);
+});
+
+it('adopts the recovery code of a file on a phone without one', async () => {
+  const source = await createBackedUpDevice();
+  const device = await createTestDevice();
+
+  await runFileRestore(device, await createBackupFile(source), source.recoveryCode);
+
+  expect(await findRecoveryCode(device)).toBe(source.recoveryCode);
+});
+
+it('warns that a restored file replaces the newest online copy', async () => {
+  const device = await createBackedUpDevice();
+  const source = { kind: 'file', recoveryCode: device.recoveryCode };
+
+  const advice = listRestoreAdvice(source, device.recoveryCode, await findBackupMeta(device.connection));
+
+  expect(advice).toEqual([{ tone: 'amber', text: expect.stringContaining('newest online copy') }]);
+});
+
+it('rejects content that inflates a thousandfold', async () => {
+  const content = gzipSync(Buffer.alloc(30_000_000, 'a'));
+
+  await expect(decodeSnapshot(content)).rejects.toMatchObject({ code: 'invalidContent' });
 });

@@ -44,7 +44,7 @@ export const planSampleBlowDown = cacheValue((): DescentPlan & { salamander: Sal
   const basis = resolveSampleBasis();
   const plan = createPlan(basis.furnaceBurden.furnace.id, { kind: 'blowDown', purpose: 'reline' });
   if (plan.kind !== 'blowDown') throw new Error(`Expected plan kind blowDown, got ${plan.kind}`);
-  const result = unwrapResult(evaluateBlowDownPlan(plan, basis).outcome);
+  const result = unwrapResult(evaluateBlowDownPlan(plan, basis, 0).outcome);
   if (result.method !== 'descent' || !result.salamander)
     throw new Error(`Expected a descent with a salamander, got method ${result.method}`);
   return { ...result, salamander: result.salamander };
