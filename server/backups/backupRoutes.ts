@@ -98,7 +98,6 @@ export const backupRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase; con
     '/backup/:deviceId',
     {
       schema: { params, querystring: z.object({ revisionId: z.uuid().optional() }) },
-      preParsing: reserveTransfer,
     },
     async (request, reply) => {
       const { deviceId } = request.params;

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
-import { listWallWarnings } from '@/lib/features/furnace/charging/describeCharging';
+import { listChargingWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
 import {
   CHARGING_FAILURE_MESSAGES,
   evaluateFurnaceCharging,
@@ -32,7 +32,7 @@ export function SceneTools({ furnaceBurden }: FurnaceProps): ReactElement {
   const charging = records ? evaluateFurnaceCharging(furnaceBurden, records.matrix) : undefined;
   const outcome = records && charging && evaluatePermeability(charging, records.target);
   const evaluation = outcome?.isOk ? outcome.value : null;
-  const isHittingWall = charging && listWallWarnings(charging).length > 0;
+  const hasWarnings = charging && listChargingWarnings(charging).length > 0;
   return (
     <Section title="The furnace in 3D">
       <ListCard>
@@ -40,7 +40,7 @@ export function SceneTools({ furnaceBurden }: FurnaceProps): ReactElement {
           icon={Radar}
           title="Charging matrix"
           subtitle={charging ? describeMatrix(charging) : 'Rings, turns and layers'}
-          trailing={isHittingWall && <StatusChip tone="amber" label="Hits wall" />}
+          trailing={hasWarnings && <StatusChip tone="amber" label="Check" />}
           onPress={() => router.push(`/furnace/${furnaceId}/charging`)}
         />
         <ListRow

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { SolidMesh } from '@/components/viewport/SolidMesh';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
-import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import type { ChargingEvaluation } from '@/lib/features/furnace/charging/evaluateCharging';
@@ -35,7 +34,7 @@ const COKE_RAMP = createColorRamp([0, BURDEN_COLORS.coke], [1, '#39404A']);
 const ORE_RAMP = createColorRamp([0, BURDEN_COLORS.ore], [1, '#B05A36']);
 
 interface PlaybackProps {
-  startMaterial?: BatchMaterial;
+  startBatchIndex?: number;
   /** Receives the index, among the rings with turns, of the ring being charged. */
   onRingChange?: (ringIndex: number) => void;
 }
@@ -59,13 +58,13 @@ function Charge({
   layout,
   landings,
   distribution,
-  startMaterial = 'ore',
+  startBatchIndex = 1,
   onRingChange,
 }: ChargeProps): ReactElement {
   const [stepIndex, setStepIndex] = useState(0);
   useSceneFrame((timeS) => setStepIndex(Math.floor(timeS / STEP_DURATION_S)));
   const elapsedTurns = (stepIndex * STEP_DURATION_S) / TURN_DURATIONS_S[layout.top.topType];
-  const { ringIndex, ringFraction } = getChargeProgress(landings, startMaterial, elapsedTurns);
+  const { ringIndex, ringFraction } = getChargeProgress(landings, startBatchIndex, elapsedTurns);
   useEffect(() => onRingChange?.(ringIndex), [ringIndex, onRingChange]);
 
   const landing = landings[ringIndex];
@@ -93,7 +92,7 @@ function Charge({
 /** The top of the furnace while it is charged. Without layers, it shows the empty throat. */
 export default function ChargingScene({
   charging,
-  startMaterial,
+  startBatchIndex,
   onRingChange,
 }: PlaybackProps & { charging: ChargingEvaluation }): ReactElement {
   const { profile, top, landings, distribution } = charging;
@@ -103,11 +102,11 @@ export default function ChargingScene({
       <SolidMesh geometry={mergeSolids(buildShell(layout, getTopViewBottomY(layout)))} finish="metal" />
       {distribution.isOk ? (
         <Charge
-          key={startMaterial}
+          key={startBatchIndex}
           layout={layout}
           landings={listActiveLandings(landings)}
           distribution={distribution.value}
-          startMaterial={startMaterial}
+          startBatchIndex={startBatchIndex}
           onRingChange={onRingChange}
         />
       ) : (

@@ -15,14 +15,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
-import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import { buildChargingReport } from '@/lib/features/furnace/charging/buildChargingReport';
 import { CHARGING_METHOD_NOTES } from '@/lib/features/furnace/charging/chargingMethod';
+import { listChargingWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
 import {
   listBatchFigures,
   listBellLandingFigures,
   listOreCokeFigures,
-  listWallWarnings,
 } from '@/lib/features/furnace/charging/describeCharging';
 import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
 import { evaluateFurnaceCharging } from '@/lib/features/furnace/charging/evaluateCharging';
@@ -31,6 +30,7 @@ import { getWeightGroup } from './getWeightGroup';
 import { MatrixEditor } from './MatrixEditor';
 import { OreCokeCard } from './OreCokeCard';
 import { useMatrixUpdate, type ChargingRecords } from './useChargingRecords';
+import { useMatrixHistory } from './useMatrixHistory';
 
 /** Pauses the scene while `ResultGate` hides it. */
 function GatedChargingView(props: ComponentProps<typeof ChargingView>): ReactElement {
@@ -61,19 +61,24 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
   const burdenEditor = useBurdenEditor(records.furnaceBurden);
   const settings = records.matrix;
   const updateMatrix = useMatrixUpdate(settings.furnaceId);
-  const [startMaterial, setStartMaterial] = useState<BatchMaterial>('ore');
+  const { previousSettings, editMatrix, undoEdit } = useMatrixHistory(settings, updateMatrix);
+  const [startBatchIndex, setStartBatchIndex] = useState(1);
   const { furnaceBurden } = burdenEditor;
   const { furnace } = furnaceBurden;
   const charging = useMemo(() => evaluateFurnaceCharging(furnaceBurden, settings), [furnaceBurden, settings]);
+  const previous = useMemo(
+    () => previousSettings && evaluateFurnaceCharging(furnaceBurden, previousSettings),
+    [furnaceBurden, previousSettings],
+  );
   const { top, distribution } = charging;
-  const wallWarnings = listWallWarnings(charging);
-  useStatusFeedback(wallWarnings.length > 0 ? 'amber' : 'green');
+  const warnings = listChargingWarnings(charging);
+  useStatusFeedback(warnings.length > 0 ? 'amber' : 'green');
 
   return (
     <Screen
       title="Charging matrix"
       subtitle={`${furnace.name} · stockline ${appendUnit(formatEnteredNumber(top.stocklineDepthM), 'm')}`}
-      summary={distribution.isOk ? listOreCokeFigures(charging) : undefined}
+      summary={distribution.isOk ? listOreCokeFigures(charging, previous) : undefined}
       actions={
         <ReportButton
           buildReport={distribution.isOk ? () => buildChargingReport(furnace.name, settings, charging) : null}
@@ -81,9 +86,11 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
       }
     >
       <ResultGate isSecondary>
-        <GatedChargingView charging={charging} startMaterial={startMaterial} />
+        <GatedChargingView charging={charging} startBatchIndex={startBatchIndex} />
         <OreCokeCard
           charging={charging}
+          previous={previous}
+          onUndo={undoEdit}
           trailing={
             <TextButton
               label="Permeability"
@@ -100,9 +107,9 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
           />
         </OreCokeCard>
       </ResultGate>
-      <MatrixEditor settings={settings} top={top} onChange={updateMatrix} onSelectBatch={setStartMaterial} />
+      <MatrixEditor settings={settings} top={top} onChange={editMatrix} onSelectBatch={setStartBatchIndex} />
       <ResultGate isSecondary>
-        {wallWarnings.map((warning) => (
+        {warnings.map((warning) => (
           <Notice key={warning.text} {...warning} />
         ))}
         <Card>

@@ -1,7 +1,6 @@
 import { lazy, useState, type ReactElement } from 'react';
 import { useDebouncedValue } from '@/components/ui/useDebouncedValue';
 import { SceneViewport, type SceneViewportProps } from '@/components/viewport/SceneViewport';
-import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import { getChargingPose, listRingLabels } from '@/lib/features/furnace/charging/chargingCamera';
 import { describeLanding } from '@/lib/features/furnace/charging/describeCharging';
 import {
@@ -18,20 +17,20 @@ const REBUILD_DELAY_MS = 400;
 interface ChargingViewProps extends Partial<SceneViewportProps> {
   charging: ChargingEvaluation;
   /** The batch with which the animation starts. A change restarts it. */
-  startMaterial?: BatchMaterial;
+  startBatchIndex?: number;
 }
 
 /** The furnace top in cutaway, with the ring being charged as its caption. */
 export function ChargingView({
   charging: latestCharging,
-  startMaterial = 'ore',
+  startBatchIndex = 1,
   ...viewportProps
 }: ChargingViewProps): ReactElement {
   const charging = useDebouncedValue(latestCharging, REBUILD_DELAY_MS);
   const [playedRingIndex, setPlayedRingIndex] = useState<number | null>(null);
   const { distribution } = charging;
   const landings = listActiveLandings(charging.landings);
-  const ringIndex = playedRingIndex ?? getChargeProgress(landings, startMaterial, 0).ringIndex;
+  const ringIndex = playedRingIndex ?? getChargeProgress(landings, startBatchIndex, 0).ringIndex;
   const landing = landings.at(ringIndex);
   return (
     <SceneViewport
@@ -41,14 +40,18 @@ export function ChargingView({
       isAnimated={distribution.isOk}
       caption={
         distribution.isOk
-          ? landing && describeLanding(landing)
+          ? landing && describeLanding(charging.top, landing)
           : CHARGING_FAILURE_MESSAGES[distribution.error].title
       }
       labels={landing && listRingLabels(charging, ringIndex)}
       selectedLabelId={landing && String(landing.ringNumber)}
       {...viewportProps}
     >
-      <ChargingScene charging={charging} startMaterial={startMaterial} onRingChange={setPlayedRingIndex} />
+      <ChargingScene
+        charging={charging}
+        startBatchIndex={startBatchIndex}
+        onRingChange={setPlayedRingIndex}
+      />
     </SceneViewport>
   );
 }

@@ -5,7 +5,7 @@ import { SolidMesh } from '@/components/viewport/SolidMesh';
 import { useDisposal } from '@/components/viewport/useDisposal';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
 import { convertToRadians } from '@/lib/core/geometry';
-import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
+import type { BatchMaterial } from '@/lib/engine/furnace/charging/chargeMixes';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
 import {
   buildBell,

@@ -2,11 +2,14 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chart } from '@/components/charts/DrawingView';
 import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { buildOreCokeChart } from '@/lib/features/furnace/charging/buildOreCokeChart';
+import { listOreCokeFigures } from '@/lib/features/furnace/charging/describeCharging';
 import {
   CHARGING_FAILURE_MESSAGES,
   type ChargingEvaluation,
@@ -14,6 +17,9 @@ import {
 
 interface OreCokeCardProps {
   charging: ChargingEvaluation;
+  /** The same charge before the last edit of the matrix. */
+  previous: ChargingEvaluation | undefined;
+  onUndo: () => void;
   /** A `TextButton` beside the heading. */
   trailing?: ReactNode;
 }
@@ -21,20 +27,32 @@ interface OreCokeCardProps {
 /** The ore/coke chart followed by `children`, or the reason that there are no layers. */
 export function OreCokeCard({
   charging,
+  previous,
+  onUndo,
   trailing,
   children,
 }: PropsWithChildren<OreCokeCardProps>): ReactElement {
   const { distribution } = charging;
-  if (!distribution.isOk) return <Notice tone="amber" {...CHARGING_FAILURE_MESSAGES[distribution.error]} />;
+  const undoAction = previous && {
+    label: 'Undo',
+    accessibilityLabel: 'Undo the last change',
+    onPress: onUndo,
+  };
+  if (!distribution.isOk)
+    return <Notice tone="amber" {...CHARGING_FAILURE_MESSAGES[distribution.error]} action={undoAction} />;
   return (
     <Card>
       <Row justify="space-between" shouldWrap style={styles.heading}>
         <AppText variant="button" role="heading" aria-level={2}>
           Ore / coke by radius
         </AppText>
-        {trailing}
+        <Row gap="md">
+          {undoAction && <TextButton {...undoAction} />}
+          {trailing}
+        </Row>
       </Row>
-      <Chart buildDrawing={(width) => buildOreCokeChart(charging, distribution.value, width)} />
+      <Chart buildDrawing={(width) => buildOreCokeChart(charging, width, previous)} />
+      <FigureRow figures={listOreCokeFigures(charging, previous)} size="title" />
       {children}
     </Card>
   );

@@ -3,58 +3,36 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
-import { SegmentedControl } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
-import { useToast } from '@/components/ui/ToastProvider';
-import { sumBy } from '@/lib/core/arithmetic';
-import { formatCount } from '@/lib/display/formatNumber';
-import { BATCH_MATERIALS, type BatchMaterial } from '@/lib/engine/furnace/charging/batches';
-import { createPresetRings, type MatrixPresetId } from '@/lib/engine/furnace/charging/matrixPresets';
+import type { MatrixPresetId } from '@/lib/engine/furnace/charging/matrixPresets';
 import {
   listRingLandings,
   MAX_RINGS_PER_BATCH,
   type BelllessTop,
 } from '@/lib/engine/furnace/charging/ringLandings';
-import { BATCH_LABELS, PRESET_DESCRIPTIONS } from '@/lib/features/furnace/charging/describeCharging';
-import {
-  addRing,
-  bindRings,
-  type RingBinding,
-  type UpdateMatrix,
-} from '@/lib/features/furnace/charging/editMatrix';
-import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
+import { PRESET_DESCRIPTIONS } from '@/lib/features/furnace/charging/describeCharging';
+import { bindRings, type RingBinding } from '@/lib/features/furnace/charging/editMatrix';
+import { addRing, applyPreset } from '@/lib/features/furnace/charging/editSequence';
 import { PresetSheet } from './PresetSheet';
 import { RingListHeader, RingRow } from './RingRow';
+import type { BatchEditorProps } from './SequenceEditor';
 
-export interface RingEditorProps {
-  settings: MatrixSettings;
-  /** `settings` with its defaults applied. */
-  top: BelllessTop;
-  onChange: UpdateMatrix;
-  onSelectBatch?: (material: BatchMaterial) => void;
-}
-
-export function RingEditor({ settings, top, onChange, onSelectBatch }: RingEditorProps): ReactElement {
-  const showToast = useToast();
-  const [material, setMaterial] = useState<BatchMaterial>('coke');
+export function RingEditor({
+  settings,
+  top,
+  batchIndex,
+  onChange,
+  offerUndo,
+}: BatchEditorProps<BelllessTop>): ReactElement {
   const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
-  const rings = bindRings(settings, top, onChange).filter((ring) => ring.material === material);
-  const landings = listRingLandings(top).filter((landing) => landing.material === material);
+  const rings = bindRings(settings, top, batchIndex, onChange);
+  const landings = listRingLandings(top).filter((landing) => landing.batchIndex === batchIndex);
   const isFull = rings.length >= MAX_RINGS_PER_BATCH;
-  const batchChoices = BATCH_MATERIALS.map((value) => {
-    const turnCount = sumBy(top.rings, (ring) => (ring.material === value ? ring.turns : 0));
-    return { value, label: `${BATCH_LABELS[value]} · ${formatCount(turnCount, 'turn')}` };
-  });
 
-  function offerUndo(text: string): void {
-    const restoreRings = (): void => onChange((current) => ({ ...current, rings: settings.rings }));
-    showToast({ text, action: { label: 'Undo', onPress: restoreRings } });
-  }
-
-  function applyPreset(presetId: MatrixPresetId): void {
+  function selectPreset(presetId: MatrixPresetId): void {
     setIsPresetSheetOpen(false);
-    onChange((current) => ({ ...current, rings: createPresetRings(presetId, top) }));
+    onChange((current) => applyPreset(current, top, presetId));
     offerUndo(`Preset applied: ${PRESET_DESCRIPTIONS[presetId].title}`);
   }
 
@@ -63,19 +41,13 @@ export function RingEditor({ settings, top, onChange, onSelectBatch }: RingEdito
     offerUndo(`${ring.name} removed`);
   }
 
-  function selectBatch(value: BatchMaterial): void {
-    setMaterial(value);
-    onSelectBatch?.(value);
-  }
-
   return (
     <>
-      <SegmentedControl label="Batch" choices={batchChoices} value={material} onChange={selectBatch} />
       <ListCard>
         {rings.length > 0 ? (
           <RingListHeader />
         ) : (
-          <ListRow title={`No ${material} rings`} subtitle="Add a ring, or start from a preset." />
+          <ListRow title="No rings" subtitle="Add a ring, or start from a preset." />
         )}
         {rings.map((ring, index) => (
           <RingRow
@@ -92,7 +64,7 @@ export function RingEditor({ settings, top, onChange, onSelectBatch }: RingEdito
           variant="secondary"
           shouldFill
           isDisabled={isFull}
-          onPress={() => onChange((current) => addRing(current, top, material))}
+          onPress={() => onChange((current) => addRing(current, top, batchIndex))}
         />
         <Button
           label="Presets"
@@ -103,7 +75,7 @@ export function RingEditor({ settings, top, onChange, onSelectBatch }: RingEdito
         />
       </Row>
       {isPresetSheetOpen && (
-        <PresetSheet onSelect={applyPreset} onClose={() => setIsPresetSheetOpen(false)} />
+        <PresetSheet top={top} onSelect={selectPreset} onClose={() => setIsPresetSheetOpen(false)} />
       )}
     </>
   );

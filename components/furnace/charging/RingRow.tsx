@@ -6,6 +6,7 @@ import { FieldError } from '@/components/forms/InputBox';
 import { NumberInput } from '@/components/forms/NumberInput';
 import { useNumberDraft } from '@/components/forms/useNumberDraft';
 import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
@@ -78,6 +79,15 @@ export function RingRow({ ring, landing }: { ring: RingBinding; landing: RingLan
         <TurnsStepper ring={ring} />
       </Row>
       <FieldError message={draft.errorMessage} />
+      {ring.turns === 0 && (
+        <Row>
+          <TextButton
+            label="Remove this ring"
+            accessibilityLabel={`${ring.name}: remove`}
+            onPress={ring.removeRing}
+          />
+        </Row>
+      )}
     </Column>
   );
 }

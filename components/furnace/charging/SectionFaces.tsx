@@ -5,7 +5,6 @@ import { useDisposal } from '@/components/viewport/useDisposal';
 import { useSceneFrame } from '@/components/viewport/useSceneFrame';
 import { convertToRadians } from '@/lib/core/geometry';
 import { getKeys } from '@/lib/core/records';
-import { listOreFractions } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import type {
   SectionLayer,
   SectionParticles,
@@ -78,7 +77,7 @@ function ShapeMesh({ layer, renderOrder, side, lumpTexture, oreMask }: ShapeMesh
 function ShapeLayer({ layer, renderOrder }: LayerProps<SectionShape>): ReactElement[] {
   const { lumpSizeM, oreLayers } = layer;
   const lumpTexture = useMemo(() => (lumpSizeM ? createLumpTexture(lumpSizeM) : undefined), [lumpSizeM]);
-  const oreMask = useMemo(() => oreLayers && createOreMask(listOreFractions(oreLayers)), [oreLayers]);
+  const oreMask = useMemo(() => oreLayers && createOreMask(oreLayers), [oreLayers]);
   useDisposal(lumpTexture);
   useDisposal(oreMask);
   useDisposal(layer.geometry);

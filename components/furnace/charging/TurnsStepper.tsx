@@ -1,6 +1,5 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -14,24 +13,19 @@ import type { RingBinding } from '@/lib/features/furnace/charging/editMatrix';
 
 export const STEPPER_WIDTH = 122;
 
-/** Changes the turns of a ring. At zero turns, the minus button becomes the remove button. */
 export function TurnsStepper({ ring }: { ring: RingBinding }): ReactElement {
   const colors = useColors();
   const { name, turns } = ring;
-  const setTurns = useStableCallback(ring.setTurns);
-  const removeRing = useStableCallback(ring.removeRing);
+  const changeTurns = useStableCallback(ring.changeTurns);
   return (
     <Row justify="space-between" style={[styles.stepper, { borderColor: colors.inputBorder }]}>
-      {turns > 0 ? (
-        <IconButton
-          label={`${name}: one turn fewer`}
-          icon={Minus}
-          color="primary"
-          onPress={() => setTurns(turns - 1)}
-        />
-      ) : (
-        <IconButton label={`${name}: remove`} icon={Trash} color="danger" onPress={removeRing} />
-      )}
+      <IconButton
+        label={`${name}: one turn fewer`}
+        icon={Minus}
+        color="primary"
+        isDisabled={turns === 0}
+        onPress={() => changeTurns(-1)}
+      />
       <AppText variant="input" aria-live="polite" maxFontSizeMultiplier={1.15}>
         {turns}
       </AppText>
@@ -40,7 +34,7 @@ export function TurnsStepper({ ring }: { ring: RingBinding }): ReactElement {
         icon={Plus}
         color="primary"
         isDisabled={turns >= MAX_TURNS}
-        onPress={() => setTurns(turns + 1)}
+        onPress={() => changeTurns(1)}
       />
     </Row>
   );

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/ToastProvider';
 import type { ChargingRing } from '@/lib/engine/furnace/charging/ringLandings';
 import type { UpdateMatrix } from '@/lib/features/furnace/charging/editMatrix';
+import { replaceRings } from '@/lib/features/furnace/charging/editSequence';
 import type { PermeabilityEvaluation } from '@/lib/features/furnace/permeability/evaluatePermeability';
 import { getMatrixProblem } from '@/lib/features/furnace/permeability/permeabilityAdvice';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
@@ -28,9 +29,9 @@ export function SuggestMatrixButton({
   const isOnTarget = evaluation.status === 'green';
 
   const applyRings = (rings: readonly ChargingRing[]): void => {
-    const restoreRings = (): void => onChange((current) => ({ ...current, rings: settings.rings }));
+    const restoreRings = (): void => onChange((current) => ({ ...current, batches: settings.batches }));
     setRequest(null);
-    onChange((current) => ({ ...current, rings: [...rings] }));
+    onChange((current) => replaceRings(current, rings));
     showToast({ text: 'Charging matrix updated', action: { label: 'Undo', onPress: restoreRings } });
   };
 

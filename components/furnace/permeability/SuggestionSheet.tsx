@@ -5,10 +5,12 @@ import { FigureRow } from '@/components/ui/Figures';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { MatrixAssessment, MatrixProblem } from '@/lib/engine/furnace/charging/assessMatrix';
 import { calculateChargeIndex } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { ChargingRing } from '@/lib/engine/furnace/charging/ringLandings';
+import { listChargingWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
 import type { PermeabilityEvaluation } from '@/lib/features/furnace/permeability/evaluatePermeability';
 import {
   buildRingChangeTable,
@@ -26,13 +28,15 @@ interface SuggestionSheetProps extends SuggestionRequest {
   onClose: () => void;
 }
 
-function Verdict({
-  problem,
-  suggestion,
-}: {
+interface VerdictProps {
   problem: MatrixProblem;
   suggestion: MatrixAssessment | null;
-}): ReactElement {
+  /** Those that remain with the suggested rings. */
+  warnings: Advice[];
+}
+
+function Verdict({ problem, suggestion, warnings }: VerdictProps): ReactElement {
+  if (warnings.length > 0) return <Notice {...warnings[0]} title="No matrix can correct this" />;
   if (suggestion?.totalDeviationMm === 0) {
     return (
       <Notice
@@ -42,7 +46,7 @@ function Verdict({
       />
     );
   }
-  const chargeIndex = formatQuantity(calculateChargeIndex(problem.batches), 1, 'mm');
+  const chargeIndex = formatQuantity(calculateChargeIndex(problem.mixes), 1, 'mm');
   return (
     <Notice
       tone="amber"
@@ -60,7 +64,11 @@ export function SuggestionSheet({
   onClose,
 }: SuggestionSheetProps): ReactElement {
   const suggestion = useMatrixSuggestion(problem);
-  const changeTable = buildRingChangeTable(problem.top.rings, suggestion?.rings ?? []);
+  const changeTable = buildRingChangeTable(problem.top, suggestion?.rings ?? []);
+  const warnings = listChargingWarnings({
+    ...problem,
+    top: { ...problem.top, rings: suggestion?.rings ?? [] },
+  });
   const hasChanges = suggestion && changeTable.rows.length > 0;
   return (
     <Sheet
@@ -81,12 +89,12 @@ export function SuggestionSheet({
       {suggestion === undefined ? (
         <LoadingState message="Trying changes of turns and angles" />
       ) : (
-        <Verdict problem={problem} suggestion={suggestion} />
+        <Verdict problem={problem} suggestion={suggestion} warnings={warnings} />
       )}
       {hasChanges && (
         <>
           <DataTable {...changeTable} />
-          <FigureRow figures={listSuggestedFigures(evaluation, suggestion)} />
+          <FigureRow figures={listSuggestedFigures(evaluation, suggestion, warnings.length > 0)} />
         </>
       )}
     </Sheet>

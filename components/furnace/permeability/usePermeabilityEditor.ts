@@ -3,8 +3,8 @@ import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { getWeightGroup } from '@/components/furnace/charging/getWeightGroup';
 import { useMatrixUpdate, type ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
 import { useRecordUpdate } from '@/components/storage/useRecord';
-import { BULK_PROPERTIES } from '@/lib/engine/furnace/charging/batches';
 import { RADIAL_ZONES } from '@/lib/engine/furnace/charging/calculatePermeability';
+import { BULK_PROPERTIES } from '@/lib/engine/furnace/charging/chargeMixes';
 import { listMatrixInputGroups, type UpdateMatrix } from '@/lib/features/furnace/charging/editMatrix';
 import {
   evaluateFurnaceCharging,

@@ -4,10 +4,10 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { ChargingView } from '@/components/furnace/charging/ChargingView';
 import { MatrixEditor } from '@/components/furnace/charging/MatrixEditor';
 import { OreCokeCard } from '@/components/furnace/charging/OreCokeCard';
+import { useMatrixHistory, type MatrixHistory } from '@/components/furnace/charging/useMatrixHistory';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
-import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import {
   STACK_LAYER_IDS,
   type FillingLayer,
@@ -18,31 +18,33 @@ import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatri
 import { resolveFurnaceTop } from '@/lib/features/furnace/charging/resolveCharging';
 import { evaluateLayerCharging } from '@/lib/features/planners/blow-in/blowInCharging';
 import { LOW_STOCK_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
-import type { UpdateValue } from '@/lib/storage/recordSource';
-import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
 import type { BlowInStepProps } from './useBlowInWizard';
 
 const LAYER_CHOICES = STACK_LAYER_IDS.map((value, index) => ({ value, label: `Lean ${index + 1}` }));
 
 interface LayerDistributionProps extends BlowInStepProps {
   layer: FillingLayer;
-  startMaterial: BatchMaterial;
-  onChange: UpdateValue<MatrixSettings>;
+  startBatchIndex: number;
+  history: MatrixHistory;
 }
 
 function LayerDistribution({
   wizard: { plan, basis },
   layer,
-  startMaterial,
-  onChange,
+  startBatchIndex,
+  history: { previousSettings, editMatrix, undoEdit },
 }: LayerDistributionProps): ReactElement {
   const charging = evaluateLayerCharging(plan.matrix, layer, basis);
   return (
     <>
-      <ChargingView charging={charging} startMaterial={startMaterial} />
-      <OreCokeCard charging={charging}>
+      <ChargingView charging={charging} startBatchIndex={startBatchIndex} />
+      <OreCokeCard
+        charging={charging}
+        previous={previousSettings && evaluateLayerCharging(previousSettings, layer, basis)}
+        onUndo={undoEdit}
+      >
         <ResultFooter
-          inputGroups={listMatrixInputGroups(plan.id, plan.matrix, charging.top, onChange)}
+          inputGroups={listMatrixInputGroups(plan.id, plan.matrix, charging.top, editMatrix)}
           methodNotes={CHARGING_METHOD_NOTES[charging.top.topType]}
         />
       </OreCokeCard>
@@ -53,15 +55,16 @@ function LayerDistribution({
 export function MatrixStep({ wizard }: BlowInStepProps): ReactElement {
   const { plan, editor, basis, result } = wizard;
   const [layerId, setLayerId] = useState<StackLayerId>('stack4');
-  const [startMaterial, setStartMaterial] = useState<BatchMaterial>('ore');
+  const [startBatchIndex, setStartBatchIndex] = useState(1);
   const layer = result?.filling.layers.find(({ id }) => id === layerId);
   const top = resolveFurnaceTop(
     plan.matrix,
     basis.furnaceBurden.furnace.topType,
     basis.profile.throatDiameterM,
   );
-  const updateMatrix: UpdateValue<MatrixSettings> = (getNextMatrix) =>
-    editor.editPlan((current) => ({ matrix: getNextMatrix(current.matrix) }));
+  const history = useMatrixHistory(plan.matrix, (getNextMatrix) =>
+    editor.editPlan((current) => ({ matrix: getNextMatrix(current.matrix) })),
+  );
   return (
     <>
       <StepResults wizard={wizard} />
@@ -77,8 +80,8 @@ export function MatrixStep({ wizard }: BlowInStepProps): ReactElement {
             <LayerDistribution
               wizard={wizard}
               layer={layer}
-              startMaterial={startMaterial}
-              onChange={updateMatrix}
+              startBatchIndex={startBatchIndex}
+              history={history}
             />
           </ResultGate>
         </>
@@ -86,8 +89,8 @@ export function MatrixStep({ wizard }: BlowInStepProps): ReactElement {
       <MatrixEditor
         settings={plan.matrix}
         top={top}
-        onChange={updateMatrix}
-        onSelectBatch={setStartMaterial}
+        onChange={history.editMatrix}
+        onSelectBatch={setStartBatchIndex}
       />
       <Notice tone="neutral" text={LOW_STOCK_NOTE} />
     </>

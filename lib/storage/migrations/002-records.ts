@@ -38,14 +38,30 @@ function removePrices(materials: Json[]): Json[] {
   return materials.map((material) => ({ ...material, pricePerT: undefined }));
 }
 
+type StoredMatrix = { rings?: Json[] | null; inputs?: Json };
+
+/** The rings become one coke batch and one ore batch, each with its armor setting. */
+function convertMatrix({ rings, inputs = {}, ...matrix }: StoredMatrix): Json {
+  const { cokeArmorM, oreArmorM, ...topInputs } = inputs;
+  const batches = Object.entries({ coke: cokeArmorM, ore: oreArmorM }).map(([material, armorM]) => ({
+    material,
+    armorM,
+    rings: rings
+      ?.filter((ring) => ring.material === material)
+      .map(({ angleDeg, turns }) => ({ angleDeg, turns })),
+  }));
+  return { ...matrix, inputs: topInputs, batches };
+}
+
 type StoredPlan = {
+  matrix?: StoredMatrix;
   checklist?: { text: string; done: boolean; isCustom: boolean }[];
   actualBlastNm3min?: (number | null)[];
   gasReadings?: unknown;
   baseline?: { furnaceBurden: { materials: Json[] } } | null;
 };
 
-function convertPlan({ checklist = [], actualBlastNm3min, baseline, ...plan }: StoredPlan): Json {
+function convertPlan({ checklist = [], actualBlastNm3min, baseline, matrix, ...plan }: StoredPlan): Json {
   const standardIds: Record<string, string | undefined> = checkIdsByText;
   const items = checklist.map((item, position) => {
     const standardId = item.isCustom ? undefined : standardIds[item.text];
@@ -53,6 +69,7 @@ function convertPlan({ checklist = [], actualBlastNm3min, baseline, ...plan }: S
   });
   return {
     ...plan,
+    matrix: matrix && convertMatrix(matrix),
     gasReadings: undefined,
     ticks: Object.fromEntries(items.map(({ id, done }) => [id, done])),
     customChecks: Object.fromEntries(
@@ -166,6 +183,7 @@ export async function convertFormat1Records(connection: SqlConnection): Promise<
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   await connection.execAsync(MOVE_RECORDS_SQL);
   await convertRecords(connection, 'furnaces', (furnace) => ({ ...furnace, timeZone }), 'id');
+  await convertRecords(connection, 'charging_matrices', convertMatrix);
   await convertRecords(connection, 'plans', convertPlan);
   await convertRecords(connection, 'incidents', convertIncident);
   await convertRecords(connection, 'recipes', convertRecipe);

@@ -52,7 +52,7 @@ it('raises the cohesive zone on the axis with center coke', () => {
 
 it('fits as many layers into the furnace as its volume holds charges', () => {
   const layout = createLayout();
-  const { coke, ore } = createCharging().batches;
+  const { coke, ore } = createCharging().mixes;
 
   const chargeCount = createLayerCounter(layout, layout.distribution)(0.7, 0);
 
@@ -66,7 +66,14 @@ it('spaces tuyeres by the real tuyere count', () => {
 });
 
 it('makes the ore mask opaque over the ore fraction of a charge', () => {
-  const greenValues = createOreMask([0.25]).image.data.filter((_, index) => index % 4 === 1);
+  const greenValues = createOreMask({
+    chargeThicknessM: 1,
+    radiiM: [1],
+    batchLayers: [
+      { material: 'coke', thicknessM: [0.75] },
+      { material: 'ore', thicknessM: [0.25] },
+    ],
+  }).image.data.filter((_, index) => index % 4 === 1);
 
   expect(greenValues.filter((value) => value === 255).length / greenValues.length).toBe(0.25);
 });

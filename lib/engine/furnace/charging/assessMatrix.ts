@@ -1,27 +1,28 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { buildRecord } from '@/lib/core/records';
 import { classifyValue } from '@/lib/core/status';
-import type { Batches } from './batches';
 import {
   calculatePermeability,
   RADIAL_ZONES,
   type Permeability,
   type RadialZone,
 } from './calculatePermeability';
+import type { ChargeMixes } from './chargeMixes';
 import type { BelllessTop, ChargingRing } from './ringLandings';
 import { simulateBurdenDistribution, type BurdenDistribution } from './simulateBurdenDistribution';
 
 export const INDEX_DECIMALS = 1;
 /** Added to each missed target, so that a miss by rounding alone has a positive deviation. */
 const MISS_PENALTY_MM = 0.05;
-const SETUP_WORK_UNITS_PER_RING = 2;
+/** A batch costs as much as this many rings, and the set-up as much as this many iterations. */
+const WORK_OVERHEAD = 3;
 
 /** Limits of the permeability index in mm. */
 export type ZoneTargets = Record<RadialZone, { min: number; max: number }>;
 
 export interface MatrixProblem {
   top: BelllessTop;
-  batches: Batches;
+  mixes: ChargeMixes;
   targets: ZoneTargets;
 }
 
@@ -31,17 +32,17 @@ export interface MatrixAssessment {
   /** The distance of each zone's index from its target. It is 0 when the displayed index is in range. */
   deviationsMm: Record<RadialZone, number>;
   totalDeviationMm: number;
-  /** A measure of the simulation's run time, in which solving one ridge is one unit. */
+  /** A measure of the simulation's run time, in which one iteration of one ring is one unit. */
   workUnits: number;
 }
 
 /** Compares `distribution`, which `rings` form, with the targets of `problem`. */
 export function assessDistribution(
-  { batches, targets }: MatrixProblem,
+  { mixes, targets }: MatrixProblem,
   rings: readonly ChargingRing[],
   distribution: BurdenDistribution,
 ): MatrixAssessment {
-  const permeability = calculatePermeability(distribution, batches);
+  const permeability = calculatePermeability(distribution, mixes);
   const deviationsMm = buildRecord(RADIAL_ZONES, (zone) => {
     const { indexMm } = permeability[zone];
     const { min, max } = targets[zone];
@@ -53,7 +54,9 @@ export function assessDistribution(
     permeability,
     deviationsMm,
     totalDeviationMm: sumBy(RADIAL_ZONES, (zone) => deviationsMm[zone]),
-    workUnits: (distribution.chargeCount + SETUP_WORK_UNITS_PER_RING) * distribution.ringSurfacesM.length,
+    workUnits:
+      (distribution.ringLayers.length + WORK_OVERHEAD * distribution.batchLayers.length) *
+      (distribution.iterationCount + WORK_OVERHEAD),
   };
 }
 
@@ -62,6 +65,6 @@ export function assessMatrix(
   problem: MatrixProblem,
   rings: readonly ChargingRing[],
 ): MatrixAssessment | null {
-  const distribution = simulateBurdenDistribution({ ...problem.top, rings }, problem.batches);
+  const distribution = simulateBurdenDistribution({ ...problem.top, rings }, problem.mixes);
   return distribution.isOk ? assessDistribution(problem, rings, distribution.value) : null;
 }

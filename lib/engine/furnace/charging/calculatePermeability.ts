@@ -1,7 +1,7 @@
 import { clampValue, sumBy } from '@/lib/core/arithmetic';
 import { interpolateLinear } from '@/lib/core/interpolation';
 import { buildRecord } from '@/lib/core/records';
-import type { Batches } from './batches';
+import type { ChargeMixes } from './chargeMixes';
 import type { BurdenDistribution } from './simulateBurdenDistribution';
 
 /** Zones of equal area, from the axis outward. */
@@ -39,7 +39,7 @@ export function calculateZoneMean(values: readonly number[], zone: RadialZone): 
 }
 
 /** Returns the permeability index in mm of the whole charge, or 0 for an empty one. */
-export function calculateChargeIndex({ coke, ore }: Batches): number {
+export function calculateChargeIndex({ coke, ore }: ChargeMixes): number {
   const volumeM3 = coke.volumeM3 + ore.volumeM3;
   return volumeM3 > 0 ? interpolateLinear(coke.sizeMm, ore.sizeMm, ore.volumeM3 / volumeM3) : 0;
 }
@@ -47,7 +47,7 @@ export function calculateChargeIndex({ coke, ore }: Batches): number {
 /** Layers resist in series and zones in parallel, so a zone's gas share is proportional to 1/√resistance. */
 export function calculatePermeability(
   distribution: BurdenDistribution,
-  { coke, ore }: Batches,
+  { coke, ore }: ChargeMixes,
 ): Permeability {
   const zones = buildRecord(RADIAL_ZONES, (zone) => {
     const cokeThicknessM = calculateZoneMean(distribution.cokeThicknessM, zone);

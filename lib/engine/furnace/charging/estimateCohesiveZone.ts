@@ -1,5 +1,5 @@
 import { interpolateLinear } from '@/lib/core/interpolation';
-import type { Batches } from './batches';
+import type { ChargeMixes } from './chargeMixes';
 import { listOreFractions, type BurdenDistribution } from './simulateBurdenDistribution';
 
 export type CohesiveShape = 'invertedV' | 'w' | 'flat' | 'v';
@@ -42,7 +42,10 @@ function classifyShape(heights: number[]): CohesiveShape {
 }
 
 /** Returns an indicative cohesive zone, which stands higher where there is more gas per unit of ore. */
-export function estimateCohesiveZone(distribution: BurdenDistribution, { coke, ore }: Batches): CohesiveZone {
+export function estimateCohesiveZone(
+  distribution: BurdenDistribution,
+  { coke, ore }: ChargeMixes,
+): CohesiveZone {
   const getGasPerOre = (oreFraction: number): number =>
     1 /
     Math.sqrt(interpolateLinear(coke.resistancePerM, ore.resistancePerM, oreFraction)) /

@@ -1,9 +1,9 @@
 import { buildRecord } from '@/lib/core/records';
 import { assessDistribution, assessMatrix, type MatrixAssessment, type MatrixProblem } from './assessMatrix';
-import { BATCH_MATERIALS } from './batches';
 import { RADIAL_ZONES, type RadialZone } from './calculatePermeability';
+import { BATCH_MATERIALS, type BatchMaterial } from './chargeMixes';
 import { applyMatrixEdit, listCenterCokeEdits, type MatrixEdit } from './matrixEdits';
-import { calculateLandingFraction } from './ringLandings';
+import { calculateLandingFraction, type ChargingRing } from './ringLandings';
 import type { BurdenDistribution } from './simulateBurdenDistribution';
 
 /** The landing radius, as a fraction of the throat radius, at which a ring most affects each zone. */
@@ -16,21 +16,25 @@ export interface ZoneCorrection {
   assessment: MatrixAssessment;
 }
 
-/** For each batch, changes the ring nearest to `zone` by one turn in the direction that the zone needs. */
+/** For each material, changes the ring nearest to `zone` by one turn in the direction that the zone needs. */
 function listTurnEdits(
-  { top, batches }: MatrixProblem,
+  { top, mixes }: MatrixProblem,
   zone: keyof typeof ZONE_RADIUS_FRACTIONS,
   isIndexLow: boolean,
 ): TurnEdit[] {
-  const coarserMaterial = batches.coke.sizeMm >= batches.ore.sizeMm ? 'coke' : 'ore';
+  const coarserMaterial = mixes.coke.sizeMm >= mixes.ore.sizeMm ? 'coke' : 'ore';
+  // The turns of a batch's only ring do not change the layers.
+  const isAdjustable = ({ batchIndex }: ChargingRing, material: BatchMaterial): boolean =>
+    top.batches[batchIndex].material === material &&
+    top.rings.filter((ring) => ring.batchIndex === batchIndex).length > 1;
   const getDistance = (ringIndex: number): number =>
     Math.abs(calculateLandingFraction(top, top.rings[ringIndex].angleDeg) - ZONE_RADIUS_FRACTIONS[zone]);
-  return BATCH_MATERIALS.map((material) => {
+  return BATCH_MATERIALS.flatMap((material) => {
     const turnChange = (material === coarserMaterial) === isIndexLow ? 1 : -1;
     const [ringIndex] = top.rings
-      .flatMap((ring, index) => (ring.material === material && ring.turns + turnChange >= 0 ? [index] : []))
+      .flatMap((ring, index) => (isAdjustable(ring, material) && ring.turns + turnChange >= 0 ? [index] : []))
       .sort((first, second) => getDistance(first) - getDistance(second));
-    return { kind: 'turns', ringIndex, turnChange };
+    return ringIndex === undefined ? [] : { kind: 'turns', ringIndex, turnChange };
   });
 }
 

@@ -6,8 +6,9 @@ import {
   MAX_RINGS_PER_BATCH,
   MAX_TURNS,
   solveChuteAngle,
+  type BelllessTop,
+  type ChargingBatch,
   type ChargingRing,
-  type ChuteGeometry,
 } from './ringLandings';
 
 const NEW_RING_TURNS = 2;
@@ -22,26 +23,29 @@ export type MatrixEdit =
 
 /** Returns the edit that adds center coke, or none when `rings` have center coke or no room for it. */
 export function listCenterCokeEdits(
-  geometry: ChuteGeometry,
+  top: BelllessTop,
   rings: readonly ChargingRing[],
 ): Extract<MatrixEdit, { kind: 'addRing' }>[] {
-  const cokeRings = rings.filter((ring) => ring.material === 'coke');
+  const isCokeBatch = ({ material, share }: ChargingBatch): boolean => material === 'coke' && share > 0;
+  const cokeRings = rings.filter((ring) => isCokeBatch(top.batches[ring.batchIndex]));
+  const batchIndex = top.batches.findIndex(isCokeBatch);
   const hasCenterCoke = cokeRings.some(
-    (ring) => calculateLandingFraction(geometry, ring.angleDeg) < MAX_CENTER_COKE_FRACTION,
+    (ring) => calculateLandingFraction(top, ring.angleDeg) < MAX_CENTER_COKE_FRACTION,
   );
-  if (hasCenterCoke || cokeRings.length >= MAX_RINGS_PER_BATCH) return [];
-  const angleDeg = solveChuteAngle(geometry, CENTER_COKE_RADIUS_FRACTION);
-  return [{ kind: 'addRing', ring: { material: 'coke', angleDeg, turns: NEW_RING_TURNS } }];
+  if (hasCenterCoke || rings.filter((ring) => ring.batchIndex === batchIndex).length >= MAX_RINGS_PER_BATCH)
+    return [];
+  const angleDeg = solveChuteAngle(top, CENTER_COKE_RADIUS_FRACTION);
+  return [{ kind: 'addRing', ring: { batchIndex, angleDeg, turns: NEW_RING_TURNS } }];
 }
 
 /** Returns `rings` after `edit`, or null when it leaves an input range or moves a stream onto the wall. */
 export function applyMatrixEdit(
-  geometry: ChuteGeometry,
+  top: BelllessTop,
   rings: readonly ChargingRing[],
   edit: MatrixEdit,
 ): ChargingRing[] | null {
   if (edit.kind === 'addRing')
-    return listCenterCokeEdits(geometry, rings).length > 0 ? [...rings, edit.ring] : null;
+    return listCenterCokeEdits(top, rings).length > 0 ? [...rings, edit.ring] : null;
   const editedRings = [...rings];
   if (edit.kind === 'turns') {
     const turns = rings[edit.ringIndex].turns + edit.turnChange;
@@ -50,7 +54,7 @@ export function applyMatrixEdit(
   }
   for (const index of edit.ringIndexes) {
     const angleDeg = roundToDecimals(rings[index].angleDeg + edit.angleChangeDeg, 6);
-    const isOntoWall = edit.angleChangeDeg > 0 && calculateLandingFraction(geometry, angleDeg) > 1;
+    const isOntoWall = edit.angleChangeDeg > 0 && calculateLandingFraction(top, angleDeg) > 1;
     if (angleDeg < 0 || angleDeg > MAX_ANGLE_DEG || isOntoWall) return null;
     editedRings[index] = { ...rings[index], angleDeg };
   }

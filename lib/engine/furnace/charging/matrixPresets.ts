@@ -1,5 +1,11 @@
-import { BATCH_MATERIALS, type BatchMaterial } from './batches';
-import { solveChuteAngle, type ChargingRing, type ChuteGeometry } from './ringLandings';
+import type { BatchMaterial } from './chargeMixes';
+import {
+  calculateLandingFraction,
+  MAX_ANGLE_DEG,
+  solveChuteAngle,
+  type ChargingRing,
+  type ChuteGeometry,
+} from './ringLandings';
 
 export const MATRIX_PRESET_IDS = ['typical', 'strongCenter', 'openWall', 'noCenterCoke'] as const;
 export type MatrixPresetId = (typeof MATRIX_PRESET_IDS)[number];
@@ -7,8 +13,17 @@ export type MatrixPresetId = (typeof MATRIX_PRESET_IDS)[number];
 /** The landing radius of center coke as a fraction of the throat radius. */
 export const CENTER_COKE_RADIUS_FRACTION = 0.27;
 
+/** The same for the outermost ring. */
+export const WALL_RING_RADIUS_FRACTION = 0.93;
 /** Landing radii as fractions of the throat radius, from the wall inward. */
-const RING_RADIUS_FRACTIONS = [0.93, 0.88, 0.82, 0.75, 0.68, CENTER_COKE_RADIUS_FRACTION];
+const RING_RADIUS_FRACTIONS = [
+  WALL_RING_RADIUS_FRACTION,
+  0.88,
+  0.82,
+  0.75,
+  0.68,
+  CENTER_COKE_RADIUS_FRACTION,
+];
 
 /** Turns at each of `RING_RADIUS_FRACTIONS`. */
 const PRESET_TURNS: Record<MatrixPresetId, Record<BatchMaterial, number[]>> = {
@@ -18,10 +33,18 @@ const PRESET_TURNS: Record<MatrixPresetId, Record<BatchMaterial, number[]>> = {
   noCenterCoke: { coke: [3, 3, 2, 2, 2], ore: [3, 3, 3, 2] },
 };
 
-/** Returns the rings of a preset, with the angles solved for `geometry`. */
-export function createPresetRings(presetId: MatrixPresetId, geometry: ChuteGeometry): ChargingRing[] {
-  const anglesDeg = RING_RADIUS_FRACTIONS.map((fraction) => solveChuteAngle(geometry, fraction));
-  return BATCH_MATERIALS.flatMap((material) =>
-    PRESET_TURNS[presetId][material].map((turns, index) => ({ material, angleDeg: anglesDeg[index], turns })),
-  ).filter((ring) => ring.turns > 0);
+/** Returns whether the chute of `geometry` can throw as far as the outermost ring of the presets. */
+export function canReachPresets(geometry: ChuteGeometry): boolean {
+  return calculateLandingFraction(geometry, MAX_ANGLE_DEG) >= WALL_RING_RADIUS_FRACTION;
+}
+
+/** Returns the rings of the `material` batch of a preset, with the angles solved for `geometry`. */
+export function createPresetRings(
+  presetId: MatrixPresetId,
+  material: BatchMaterial,
+  geometry: ChuteGeometry,
+): Omit<ChargingRing, 'batchIndex'>[] {
+  return PRESET_TURNS[presetId][material].flatMap((turns, index) =>
+    turns > 0 ? { angleDeg: solveChuteAngle(geometry, RING_RADIUS_FRACTIONS[index]), turns } : [],
+  );
 }

@@ -1,6 +1,6 @@
 import { roundToStep } from '@/lib/core/arithmetic';
 import { findRoot } from '@/lib/core/findRoot';
-import { BATCH_MATERIALS, type BatchMaterial } from './batches';
+import type { BatchMaterial } from './chargeMixes';
 import {
   calculateBellTrajectory,
   calculateChuteTrajectory,
@@ -12,10 +12,21 @@ import {
 export const MAX_ANGLE_DEG = 55;
 export const MAX_TURNS = 20;
 export const MAX_RINGS_PER_BATCH = 12;
+export const MAX_BATCH_COUNT = 6;
 const ANGLE_STEP_DEG = 0.5;
 
-export interface ChargingRing {
+export interface ChargingBatch {
   material: BatchMaterial;
+  /** Changes only the name of the batch. */
+  isCenterCoke: boolean;
+  /** The fraction of its material. The shares of a material total 1. */
+  share: number;
+  /** The distance that a bell's movable armor stands in from the wall. */
+  armorM: number;
+}
+
+export interface ChargingRing {
+  batchIndex: number;
   /** From vertical. */
   angleDeg: number;
   turns: number;
@@ -26,29 +37,33 @@ interface Throat {
   stocklineDepthM: number;
 }
 
-export interface BelllessTop extends Throat, Chute {
+interface Sequence {
+  /** In charging order. */
+  batches: readonly ChargingBatch[];
+}
+
+export interface BelllessTop extends Throat, Sequence, Chute {
   topType: 'bellless';
   /** The rings of each batch are charged in this order. */
   rings: readonly ChargingRing[];
 }
 
-export interface BellTop extends Throat {
+export interface BellTop extends Throat, Sequence {
   topType: 'bell';
   bellDiameterM: number;
-  /** The distance that the movable armor stands in from the wall for each batch. */
-  cokeArmorM: number;
-  oreArmorM: number;
 }
 
 export type FurnaceTop = BelllessTop | BellTop;
 export type ChuteGeometry = Throat & Chute;
 
 export interface RingLanding {
+  batchIndex: number;
   material: BatchMaterial;
   /** The position of the ring in its batch, from 1. */
   ringNumber: number;
   /** Null for a bell. */
   angleDeg: number | null;
+  /** 0 in a batch without a share. */
   turns: number;
   trajectory: Trajectory;
   /** Limited by the wall or the armor. */
@@ -56,33 +71,53 @@ export interface RingLanding {
   isHittingWall: boolean;
 }
 
-function listChuteLandings(top: BelllessTop, material: BatchMaterial): RingLanding[] {
+function listChuteLandings(top: BelllessTop, batchIndex: number): RingLanding[] {
   const wallRadiusM = top.throatDiameterM / 2;
+  const { material, share } = top.batches[batchIndex];
   return top.rings
-    .filter((ring) => ring.material === material)
+    .filter((ring) => ring.batchIndex === batchIndex)
     .map(({ angleDeg, turns }, index) => {
       const trajectory = calculateChuteTrajectory(top, angleDeg, top.stocklineDepthM);
       const freeRadiusM = calculateLandingRadius(trajectory);
       const radiusM = Math.min(freeRadiusM, wallRadiusM);
       const isHittingWall = freeRadiusM > wallRadiusM;
-      return { material, ringNumber: index + 1, angleDeg, turns, trajectory, radiusM, isHittingWall };
+      return {
+        batchIndex,
+        material,
+        ringNumber: index + 1,
+        angleDeg,
+        turns: share > 0 ? turns : 0,
+        trajectory,
+        radiusM,
+        isHittingWall,
+      };
     });
 }
 
-function getBellLanding(top: BellTop, material: BatchMaterial): RingLanding {
+function getBellLanding(top: BellTop, batchIndex: number): RingLanding {
   const wallRadiusM = top.throatDiameterM / 2;
-  const armorM = material === 'coke' ? top.cokeArmorM : top.oreArmorM;
+  const { material, share, armorM } = top.batches[batchIndex];
   const trajectory = calculateBellTrajectory(top.bellDiameterM, top.stocklineDepthM);
   const freeRadiusM = calculateLandingRadius(trajectory);
   const radiusM = Math.max(0, Math.min(freeRadiusM, wallRadiusM - armorM));
-  const isHittingWall = armorM === 0 && freeRadiusM > wallRadiusM;
-  return { material, ringNumber: 1, angleDeg: null, turns: 1, trajectory, radiusM, isHittingWall };
+  // The armor guards only the normal stock level, so it does not save a stream that falls past it.
+  const isHittingWall = freeRadiusM > wallRadiusM;
+  return {
+    batchIndex,
+    material,
+    ringNumber: 1,
+    angleDeg: null,
+    turns: share > 0 ? 1 : 0,
+    trajectory,
+    radiusM,
+    isHittingWall,
+  };
 }
 
 /** Returns where each ring lands, in charging order. A bell has one ring per batch. */
 export function listRingLandings(top: FurnaceTop): RingLanding[] {
-  return BATCH_MATERIALS.flatMap((material) =>
-    top.topType === 'bell' ? getBellLanding(top, material) : listChuteLandings(top, material),
+  return top.batches.flatMap((_, index) =>
+    top.topType === 'bell' ? getBellLanding(top, index) : listChuteLandings(top, index),
   );
 }
 
@@ -92,7 +127,7 @@ export function calculateLandingFraction(geometry: ChuteGeometry, angleDeg: numb
   return calculateLandingRadius(trajectory) / (geometry.throatDiameterM / 2);
 }
 
-/** Returns the chute angle, to 0.5°, that lands nearest to `radiusFraction` of the throat radius. */
+/** Returns the chute angle, to 0.5°, that lands nearest to `radiusFraction` of the throat radius, or the largest angle. */
 export function solveChuteAngle(geometry: ChuteGeometry, radiusFraction: number): number {
   const getError = (angleDeg: number): number =>
     calculateLandingFraction(geometry, angleDeg) - radiusFraction;

@@ -1,166 +1,265 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { calculateCircleArea, convertToRadians } from '@/lib/core/geometry';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import type { Batch, Batches, BatchMaterial } from './batches';
+import type { BatchMaterial, ChargeMixes, Mix } from './chargeMixes';
 import { listRingLandings, type FurnaceTop, type RingLanding } from './ringLandings';
 
-const CELL_COUNT = 60;
-const STREAM_DEVIATION_M = 0.3;
-/** The mean absolute deviation of the stream, which rounds the crest of a ridge. */
-const CREST_WIDTH_M = STREAM_DEVIATION_M * Math.sqrt(2 / Math.PI);
-/** The surface is steady when a charge moves it by less than this fraction of the charge thickness. */
-const SURFACE_TOLERANCE = 0.0005;
+/*
+ * The surface is a smooth maximum (log-sum-exp) of one ridge per ring, so every ring shows in it. The
+ * constants are chosen, not measured. Evidence level: derived, unvalidated.
+ */
+const CELL_COUNT = 40;
+/** The spread height is the larger of these fractions of the throat diameter and of the charge thickness. */
+const SPREAD_FRACTIONS = { throatDiameter: 0.03, chargeThickness: 1 / 12 };
+/** The stream width is the sum of these fractions of the throat diameter and of the fall. */
+const STREAM_WIDTH_FRACTIONS = { throatDiameter: 0.02, fall: 0.08 };
+/** Stock rods read the surface at this fraction of the throat radius. */
+const STOCKLINE_RADIUS_FRACTION = 0.9;
 const VOLUME_TOLERANCE = 1e-4;
-const MAX_CHARGE_COUNT = 80;
-const MAX_NEWTON_STEP_COUNT = 40;
+const RELAXATION_EXPONENT = 1.3;
+const MAX_ITERATION_COUNT = 80;
 
-/** The steady layers of one charge. Each array has one value per radial cell, from the center outward. */
+export interface Layer {
+  material: BatchMaterial;
+  thicknessM: number[];
+}
+
+/** The steady layers of one charge. Each array of numbers has one value per radial cell, from the axis outward. */
 export interface BurdenDistribution {
   throatRadiusM: number;
   /** Cell centers. */
   radiiM: number[];
+  /** The totals of the coke batches and of the ore batches. */
   cokeThicknessM: number[];
   oreThicknessM: number[];
-  /** The top of the ore layer, relative to its mean height. */
+  /** One per batch that has a share, in charging order. */
+  batchLayers: Layer[];
+  /** One per ring that has turns, in charging order. */
+  ringLayers: Layer[];
+  /** The top of the last layer, relative to the stockline. */
   surfaceM: number[];
-  /** The surface after each ring that has turns, charged on `surfaceM`, in charging order. */
-  ringSurfacesM: number[][];
   /** The descent of the stock per charge. */
   chargeThicknessM: number;
-  /** The number of charges simulated to reach the steady surface. */
-  chargeCount: number;
+  iterationCount: number;
 }
 
-export type DistributionFailure = 'noCoke' | 'noOre' | 'noCokeTurns' | 'noOreTurns';
+export type DistributionFailure =
+  'noCoke' | 'noOre' | 'noCokeBatch' | 'noOreBatch' | 'noCokeTurns' | 'noOreTurns';
 
-interface Ridge {
+interface Grid {
+  radiiM: number[];
+  areasM2: number[];
+  throatAreaM2: number;
+  chargeThicknessM: number;
+  spreadHeightM: number;
+}
+
+interface RingState {
   volumeM3: number;
-  /** The depth of the ridge's surface below its apex, per cell. */
-  dropsM: number[];
-  /** The apex height in the previous charge, from which Newton's method starts. */
-  apexM: number;
+  /** exp(−drop of the ring's ridge ÷ spread height), per cell. */
+  kernel: number[];
+  /** The unknown of the iteration. */
+  weight: number;
 }
 
-function createRidges(landings: RingLanding[], batch: Batch, radiiM: number[]): Ridge[] {
-  const turnCount = sumBy(landings, (landing) => landing.turns);
-  const innerSlope = Math.tan(convertToRadians(batch.innerSlopeDeg));
-  const outerSlope = Math.tan(convertToRadians(batch.outerSlopeDeg));
-  return landings.map((landing) => ({
-    volumeM3: (batch.volumeM3 * landing.turns) / turnCount,
-    // A hyperbola whose asymptotes are the two slopes.
-    dropsM: radiiM.map((radiusM) => {
-      const offsetM = radiusM - landing.radiusM;
-      const distanceM = Math.sqrt(offsetM * offsetM + CREST_WIDTH_M * CREST_WIDTH_M);
-      return ((outerSlope + innerSlope) * distanceM + (outerSlope - innerSlope) * offsetM) / 2;
-    }),
-    apexM: 0,
-  }));
+interface BatchState {
+  material: BatchMaterial;
+  rings: RingState[];
 }
 
-/** Returns the apex height at which `ridge` holds its volume above `surfaceM`. The volume is convex in it. */
-function solveApexHeight(ridge: Ridge, surfaceM: number[], areasM2: number[]): number {
-  const { dropsM, volumeM3 } = ridge;
-  let { apexM } = ridge;
-  for (let stepIndex = 0; stepIndex < MAX_NEWTON_STEP_COUNT; stepIndex += 1) {
-    let excessM3 = -volumeM3;
-    let coveredAreaM2 = 0;
-    for (let cell = 0; cell < CELL_COUNT; cell += 1) {
-      const thicknessM = apexM - dropsM[cell] - surfaceM[cell];
-      if (thicknessM <= 0) continue;
-      excessM3 += thicknessM * areasM2[cell];
-      coveredAreaM2 += areasM2[cell];
-    }
-    if (coveredAreaM2 === 0) {
-      apexM = Math.min(...surfaceM.map((heightM, cell) => heightM + dropsM[cell])) + CREST_WIDTH_M;
-      continue;
-    }
-    apexM -= excessM3 / coveredAreaM2;
-    if (Math.abs(excessM3) < VOLUME_TOLERANCE * volumeM3) break;
-  }
-  return apexM;
+function createGrid(throatDiameterM: number, { coke, ore }: ChargeMixes, cellCount: number): Grid {
+  const cellWidthM = throatDiameterM / 2 / cellCount;
+  const radiiM = Array.from({ length: cellCount }, (_, cell) => (cell + 0.5) * cellWidthM);
+  const throatAreaM2 = calculateCircleArea(throatDiameterM);
+  const chargeThicknessM = (coke.volumeM3 + ore.volumeM3) / throatAreaM2;
+  return {
+    radiiM,
+    areasM2: radiiM.map((radiusM) => 2 * Math.PI * radiusM * cellWidthM),
+    throatAreaM2,
+    chargeThicknessM,
+    spreadHeightM: Math.max(
+      SPREAD_FRACTIONS.throatDiameter * throatDiameterM,
+      SPREAD_FRACTIONS.chargeThickness * chargeThicknessM,
+    ),
+  };
 }
 
-/** Returns the surface after each of `ridges` is charged on `baseM`, and updates the apex of each. */
-function depositRidges(ridges: Ridge[], baseM: number[], areasM2: number[]): number[][] {
-  const surfacesM: number[][] = [];
-  for (const ridge of ridges) {
-    const surfaceM = (surfacesM.at(-1) ?? baseM).slice();
-    ridge.apexM = solveApexHeight(ridge, surfaceM, areasM2);
-    const { apexM, dropsM } = ridge;
-    for (let cell = 0; cell < CELL_COUNT; cell += 1) {
-      const heightM = apexM - dropsM[cell];
-      if (heightM > surfaceM[cell]) surfaceM[cell] = heightM;
-    }
-    surfacesM.push(surfaceM);
-  }
-  return surfacesM;
+/** The ridge is a hyperbola, rounded by the stream width, whose asymptotes are the two slopes of `mix`. */
+function calculateKernel(landing: RingLanding, mix: Mix, throatDiameterM: number, grid: Grid): number[] {
+  const widthM =
+    STREAM_WIDTH_FRACTIONS.throatDiameter * throatDiameterM +
+    STREAM_WIDTH_FRACTIONS.fall * landing.trajectory.startHeightM;
+  const innerSlope = Math.tan(convertToRadians(mix.innerSlopeDeg));
+  const outerSlope = Math.tan(convertToRadians(mix.outerSlopeDeg));
+  return grid.radiiM.map((radiusM) => {
+    const offsetM = radiusM - landing.radiusM;
+    const dropM =
+      (offsetM < 0 ? innerSlope : outerSlope) * (Math.sqrt(offsetM * offsetM + widthM * widthM) - widthM);
+    return Math.exp(-dropM / grid.spreadHeightM);
+  });
 }
 
-export function findDistributionFailure(
-  landings: readonly RingLanding[],
-  batches: Batches,
-): DistributionFailure | null {
-  const hasTurns = (material: BatchMaterial): boolean =>
-    landings.some((landing) => landing.material === material && landing.turns > 0);
-  if (batches.coke.volumeM3 === 0) return 'noCoke';
-  if (batches.ore.volumeM3 === 0) return 'noOre';
-  if (!hasTurns('coke')) return 'noCokeTurns';
-  return hasTurns('ore') ? null : 'noOreTurns';
+/** Returns the batches that have a share. Each starts with the weight that a level layer of it would have. */
+function createBatchStates(
+  top: FurnaceTop,
+  landings: RingLanding[],
+  mixes: ChargeMixes,
+  grid: Grid,
+): BatchState[] {
+  const getLevel = (volumeM3: number): number => Math.exp(volumeM3 / grid.throatAreaM2 / grid.spreadHeightM);
+  let chargedM3 = 0;
+  return top.batches.flatMap(({ material, share }, batchIndex) => {
+    const batchLandings = landings.filter(
+      (landing) => landing.batchIndex === batchIndex && landing.turns > 0,
+    );
+    const turnCount = sumBy(batchLandings, (landing) => landing.turns);
+    const volumeM3 = share * mixes[material].volumeM3;
+    const weight = getLevel(chargedM3 + volumeM3) - getLevel(chargedM3);
+    chargedM3 += volumeM3;
+    const rings = batchLandings.map((landing) => ({
+      volumeM3: (volumeM3 * landing.turns) / turnCount,
+      kernel: calculateKernel(landing, mixes[material], top.throatDiameterM, grid),
+      weight: (weight * landing.turns) / turnCount,
+    }));
+    return share > 0 ? { material, rings } : [];
+  });
+}
+
+function sumKernels({ rings }: BatchState, cellCount: number): number[] {
+  const sums = new Array<number>(cellCount).fill(0);
+  for (const { kernel, weight } of rings)
+    for (let cell = 0; cell < cellCount; cell += 1) sums[cell] += weight * kernel[cell];
+  return sums;
 }
 
 /**
- * Charges coke and ore on a uniformly descending surface until it repeats. Each ring raises a ridge
- * that holds its share of the batch by turns. The model omits coke push and size segregation.
+ * Stacks `batches` on the surface that one charge raises by the same height everywhere. A ring's layer is
+ * its weighted kernel times its batch's `scalesM`. `levels` is exp(top surface ÷ spread height).
  */
-export function simulateBurdenDistribution(
-  top: FurnaceTop,
-  batches: Batches,
-): Result<BurdenDistribution, DistributionFailure> {
-  const landings = listRingLandings(top).filter((landing) => landing.turns > 0);
-  const cokeLandings = landings.filter((landing) => landing.material === 'coke');
-  const oreLandings = landings.filter((landing) => landing.material === 'ore');
-  const failure = findDistributionFailure(landings, batches);
-  if (failure) return createFailure(failure);
+function stackBatches(batches: BatchState[], grid: Grid): { scalesM: number[][]; levels: number[] } {
+  const { radiiM, chargeThicknessM, spreadHeightM } = grid;
+  const cellCount = radiiM.length;
+  const batchSums = batches.map((batch) => sumKernels(batch, cellCount));
+  const growth = Math.expm1(chargeThicknessM / spreadHeightM);
+  const levels = new Array<number>(cellCount).fill(0);
+  for (const sums of batchSums)
+    for (let cell = 0; cell < cellCount; cell += 1) levels[cell] += sums[cell] / growth;
+  const scalesM = batchSums.map((sums) =>
+    sums.map((sum, cell) => {
+      const thicknessM = spreadHeightM * Math.log1p(sum / levels[cell]);
+      levels[cell] += sum;
+      return thicknessM / sum;
+    }),
+  );
+  return { scalesM, levels };
+}
 
-  const throatRadiusM = top.throatDiameterM / 2;
-  const cellWidthM = throatRadiusM / CELL_COUNT;
-  const radiiM = Array.from({ length: CELL_COUNT }, (_, cell) => (cell + 0.5) * cellWidthM);
-  const areasM2 = radiiM.map((radiusM) => 2 * Math.PI * radiusM * cellWidthM);
-  const ridges = [
-    ...createRidges(cokeLandings, batches.coke, radiiM),
-    ...createRidges(oreLandings, batches.ore, radiiM),
-  ];
-  const chargeThicknessM =
-    (batches.coke.volumeM3 + batches.ore.volumeM3) / calculateCircleArea(top.throatDiameterM);
+/** Returns, for each ring in order, the volume that it should hold ÷ the volume that it holds. */
+function listVolumeRatios(batches: BatchState[], scalesM: number[][], { areasM2 }: Grid): number[] {
+  return batches.flatMap(({ rings }, batchIndex) => {
+    const cellVolumesM3 = scalesM[batchIndex].map((scaleM, cell) => scaleM * areasM2[cell]);
+    return rings.map(({ volumeM3, kernel, weight }) => {
+      let totalM3 = 0;
+      for (let cell = 0; cell < kernel.length; cell += 1) totalM3 += cellVolumesM3[cell] * kernel[cell];
+      return volumeM3 / (weight * totalM3);
+    });
+  });
+}
 
-  let baseM = radiiM.map(() => 0);
-  for (let chargeCount = 1; ; chargeCount += 1) {
-    const ringSurfacesM = depositRidges(ridges, baseM, areasM2);
-    const cokeTopM = ringSurfacesM[cokeLandings.length - 1];
-    const oreTopM = ringSurfacesM[ridges.length - 1];
-    const surfaceM = oreTopM.map((heightM) => heightM - chargeThicknessM);
-    const isSteady = surfaceM.every(
-      (heightM, cell) => Math.abs(heightM - baseM[cell]) < SURFACE_TOLERANCE * chargeThicknessM,
-    );
-    if (isSteady || chargeCount === MAX_CHARGE_COUNT) {
-      const cokeThicknessM = cokeTopM.map((heightM, cell) => heightM - baseM[cell]);
-      const oreThicknessM = oreTopM.map((heightM, cell) => heightM - cokeTopM[cell]);
-      return createSuccess({
-        throatRadiusM,
-        radiiM,
-        cokeThicknessM,
-        oreThicknessM,
-        surfaceM,
-        ringSurfacesM,
-        chargeThicknessM,
-        chargeCount,
-      });
-    }
-    baseM = surfaceM;
+/** Adjusts the weights of `batches` until each ring holds its volume. */
+function solveWeights(
+  batches: BatchState[],
+  grid: Grid,
+): ReturnType<typeof stackBatches> & { iterationCount: number } {
+  const rings = batches.flatMap((batch) => batch.rings);
+  for (let iterationCount = 1; ; iterationCount += 1) {
+    const stack = stackBatches(batches, grid);
+    const ratios = listVolumeRatios(batches, stack.scalesM, grid);
+    if (
+      iterationCount === MAX_ITERATION_COUNT ||
+      ratios.every((ratio) => Math.abs(ratio - 1) < VOLUME_TOLERANCE)
+    )
+      return { ...stack, iterationCount };
+    for (const [index, ring] of rings.entries()) ring.weight *= ratios[index] ** RELAXATION_EXPONENT;
   }
 }
 
-/** Returns ore ÷ (ore + coke) by thickness, per cell. A cell that receives nothing counts as 0. */
+export function findDistributionFailure(
+  { batches }: FurnaceTop,
+  landings: readonly RingLanding[],
+  mixes: ChargeMixes,
+): DistributionFailure | null {
+  if (mixes.coke.volumeM3 === 0) return 'noCoke';
+  if (mixes.ore.oreT === 0) return 'noOre';
+  const hasBatch = (material: BatchMaterial): boolean =>
+    batches.some((batch) => batch.material === material && batch.share > 0);
+  if (!hasBatch('coke')) return 'noCokeBatch';
+  if (!hasBatch('ore')) return 'noOreBatch';
+  const emptyBatch = batches.find(
+    ({ share }, index) =>
+      share > 0 && !landings.some(({ batchIndex, turns }) => batchIndex === index && turns > 0),
+  );
+  return emptyBatch ? (emptyBatch.material === 'coke' ? 'noCokeTurns' : 'noOreTurns') : null;
+}
+
+/**
+ * Returns the steady layers that the batches of `top` form under uniform descent. Batch order counts,
+ * and ring order within a batch does not. The model omits coke push and size segregation.
+ */
+export function simulateBurdenDistribution(
+  top: FurnaceTop,
+  mixes: ChargeMixes,
+  cellCount = CELL_COUNT,
+): Result<BurdenDistribution, DistributionFailure> {
+  const landings = listRingLandings(top);
+  const failure = findDistributionFailure(top, landings, mixes);
+  if (failure) return createFailure(failure);
+
+  const grid = createGrid(top.throatDiameterM, mixes, cellCount);
+  const batches = createBatchStates(top, landings, mixes, grid);
+  const { scalesM, levels, iterationCount } = solveWeights(batches, grid);
+  const batchLayers = batches.map((batch, index) => ({
+    material: batch.material,
+    thicknessM: sumKernels(batch, cellCount).map((sum, cell) => sum * scalesM[index][cell]),
+  }));
+  const sumLayers = (material: BatchMaterial): number[] =>
+    batchLayers
+      .filter((layer) => layer.material === material)
+      .map((layer) => layer.thicknessM)
+      .reduce((totalsM, thicknessM) => totalsM.map((totalM, cell) => totalM + thicknessM[cell]));
+  const stocklineLevel = levels[Math.floor(STOCKLINE_RADIUS_FRACTION * cellCount)];
+  return createSuccess({
+    throatRadiusM: top.throatDiameterM / 2,
+    radiiM: grid.radiiM,
+    cokeThicknessM: sumLayers('coke'),
+    oreThicknessM: sumLayers('ore'),
+    batchLayers,
+    ringLayers: batches.flatMap(({ material, rings }, index) =>
+      rings.map(({ kernel, weight }) => ({
+        material,
+        thicknessM: kernel.map((value, cell) => weight * value * scalesM[index][cell]),
+      })),
+    ),
+    surfaceM: levels.map((level) => grid.spreadHeightM * Math.log(level / stocklineLevel)),
+    chargeThicknessM: grid.chargeThicknessM,
+    iterationCount,
+  });
+}
+
+/** Returns ore ÷ (ore + coke) by thickness, per cell. */
 export function listOreFractions({ cokeThicknessM, oreThicknessM }: BurdenDistribution): number[] {
-  return oreThicknessM.map((oreM, cell) => (oreM > 0 ? oreM / (oreM + cokeThicknessM[cell]) : 0));
+  return oreThicknessM.map((oreM, cell) => oreM / (oreM + cokeThicknessM[cell]));
+}
+
+/** Returns the depth below the top of the charge, and the thickness, of each ore batch. */
+export function listOreBands({
+  batchLayers,
+  radiiM,
+}: BurdenDistribution): { depthM: number[]; thicknessM: number[] }[] {
+  return batchLayers.flatMap(({ material, thicknessM }, index) => {
+    const depthM = radiiM.map((_, cell) =>
+      sumBy(batchLayers.slice(index + 1), (layer) => layer.thicknessM[cell]),
+    );
+    return material === 'ore' ? { depthM, thicknessM } : [];
+  });
 }

@@ -1,10 +1,16 @@
 import { assessMatrix, type MatrixAssessment, type MatrixProblem } from './assessMatrix';
-import { BATCH_MATERIALS } from './batches';
 import { applyMatrixEdit, listCenterCokeEdits, type MatrixEdit } from './matrixEdits';
-import type { ChargingRing } from './ringLandings';
+import { WALL_RING_RADIUS_FRACTION } from './matrixPresets';
+import {
+  calculateLandingFraction,
+  solveChuteAngle,
+  type BelllessTop,
+  type ChargingRing,
+} from './ringLandings';
 
-/** Bounds the search to under one second under `node --jitless`, whatever the size of the matrix. */
-const MAX_WORK_UNITS = 30_000;
+/** Bounds the search to under two seconds under `node --jitless`, whatever the size of the matrix. */
+const MAX_WORK_UNITS = 120_000;
+const MAX_REVERT_WORK_UNITS = 40_000;
 const MIN_GAIN_MM = 0.01;
 /** An edit is repeated while it gains at least this fraction of what the best edit of the round gained. */
 const MIN_RELATIVE_GAIN = 0.5;
@@ -16,8 +22,8 @@ type SearchSteps<Value> = Generator<void, Value>;
 function listEdits({ top }: MatrixProblem, rings: readonly ChargingRing[]): MatrixEdit[] {
   const indexes = rings.map((_, index) => index);
   const activeIndexes = indexes.filter((index) => rings[index].turns > 0);
-  const batchIndexes = BATCH_MATERIALS.map((material) =>
-    activeIndexes.filter((index) => rings[index].material === material),
+  const batchIndexes = top.batches.map((_, batchIndex) =>
+    activeIndexes.filter((index) => rings[index].batchIndex === batchIndex),
   );
   const listAngleEdits = (ringIndexes: number[], changesDeg: number[]): MatrixEdit[] =>
     changesDeg.map((angleChangeDeg) => ({ kind: 'angle', ringIndexes, angleChangeDeg }));
@@ -48,6 +54,10 @@ class MatrixSearch {
 
   private get hasBudget(): boolean {
     return this.workUnits < MAX_WORK_UNITS;
+  }
+
+  private get hasRevertBudget(): boolean {
+    return this.workUnits < MAX_WORK_UNITS + MAX_REVERT_WORK_UNITS;
   }
 
   private *assessRings(rings: readonly ChargingRing[] | null): SearchSteps<MatrixAssessment | null> {
@@ -91,7 +101,7 @@ class MatrixSearch {
   /** Restores each original ring whose change the result does not need. */
   *revertUnneededEdits(): SearchSteps<void> {
     for (const [ringIndex, originalRing] of this.problem.top.rings.entries()) {
-      if (this.best.rings[ringIndex] === originalRing) continue;
+      if (!this.hasRevertBudget || this.best.rings[ringIndex] === originalRing) continue;
       const assessment = yield* this.assessRings(
         this.best.rings.map((ring, index) => (index === ringIndex ? originalRing : ring)),
       );
@@ -100,12 +110,24 @@ class MatrixSearch {
   }
 }
 
+/** Returns `top` with each ring that hits the wall moved to the outermost ring of the presets. */
+function clearWall(top: BelllessTop): BelllessTop {
+  const angleDeg = solveChuteAngle(top, WALL_RING_RADIUS_FRACTION);
+  return {
+    ...top,
+    rings: top.rings.map((ring) =>
+      ring.turns > 0 && calculateLandingFraction(top, ring.angleDeg) > 1 ? { ...ring, angleDeg } : ring,
+    ),
+  };
+}
+
 /**
- * Searches greedily for a small change of turns and angles that meets `problem.targets`. It yields after
+ * Searches greedily for a small change of turns and angles that clears the wall and meets the targets. It yields after
  * each simulation, so that the caller can keep the screen responsive. It returns the closest matrix
  * found, whose rings keep their indexes, or null when the current matrix gives no layers.
  */
-export function* suggestChargingMatrix(problem: MatrixProblem): SearchSteps<MatrixAssessment | null> {
+export function* suggestChargingMatrix(original: MatrixProblem): SearchSteps<MatrixAssessment | null> {
+  const problem = { ...original, top: clearWall(original.top) };
   const current = assessMatrix(problem, problem.top.rings);
   if (!current) return null;
   const search = new MatrixSearch(problem, current);

@@ -1,30 +1,33 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
-import type { Drawing } from '@/lib/charts/drawing';
+import type { Drawing, Point } from '@/lib/charts/drawing';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { getZoneBounds, RADIAL_ZONES } from '@/lib/engine/furnace/charging/calculatePermeability';
-import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { formatOreCokeRatio, getOreCokeRatio, listOreCokeFigures, ZONE_LABELS } from './describeCharging';
 import type { ChargingEvaluation } from './evaluateCharging';
 
-export function buildOreCokeChart(
-  charging: ChargingEvaluation,
-  distribution: BurdenDistribution,
-  width: number,
-): Drawing {
-  const { radiiM, oreThicknessM, cokeThicknessM, throatRadiusM } = distribution;
-  const points = radiiM.map((x, cell) => ({
+function listRatioPoints(charging: ChargingEvaluation | undefined): Point[] {
+  if (!charging?.distribution.isOk) return [];
+  const { radiiM, oreThicknessM, cokeThicknessM } = charging.distribution.value;
+  return radiiM.map((x, cell) => ({
     x,
     y: getOreCokeRatio(charging, oreThicknessM[cell], cokeThicknessM[cell]),
   }));
+}
+
+/** Draws `previous`, the matrix before the last edit, as a faint line. */
+export function buildOreCokeChart(
+  charging: ChargingEvaluation,
+  width: number,
+  previous?: ChargingEvaluation,
+): Drawing {
+  const throatRadiusM = charging.top.throatDiameterM / 2;
+  const points = listRatioPoints(charging);
+  const previousPoints = listRatioPoints(previous);
   const zoneRadiiM = RADIAL_ZONES.map(getZoneBounds).map(
     ([start, end]) => (throatRadiusM * (start + end)) / 2,
   );
-  const chargeRatio = getOreCokeRatio(
-    charging,
-    charging.batches.ore.volumeM3,
-    charging.batches.coke.volumeM3,
-  );
-  const middleTick = Math.ceil(Math.max(1, ...points.map((point) => point.y)) / 2);
+  const chargeRatio = getOreCokeRatio(charging, charging.mixes.ore.volumeM3, charging.mixes.coke.volumeM3);
+  const middleTick = Math.ceil(Math.max(1, ...[...points, ...previousPoints].map((point) => point.y)) / 2);
   const zoneRatios = listOreCokeFigures(charging).map(({ label, value }) => `${label} ${value}`);
   return buildLineChart(
     {
@@ -48,6 +51,9 @@ export function buildOreCokeChart(
           color: 'steel',
           isDashed: true,
         },
+        ...(previousPoints.length > 0
+          ? [{ label: 'Before', points: previousPoints, curve: 'smooth', color: 'rangeBand' } as const]
+          : []),
         { points, curve: 'smooth', isFilled: true },
       ],
       plotHeight: 84,

@@ -38,7 +38,7 @@ export function listRingLabels(
   const getSurfaceY = createCellCurve(getMarkerSurface(distribution.value, ringIndex), stockY);
   const activeLandings = listActiveLandings(landings);
   const batchLandings = activeLandings.filter(
-    ({ material }) => material === activeLandings[ringIndex].material,
+    ({ batchIndex }) => batchIndex === activeLandings[ringIndex].batchIndex,
   );
   return batchLandings.map(({ ringNumber, angleDeg, radiusM }, index) => {
     const direction = index % 2 === 0 ? -1 : 1;

@@ -1,5 +1,5 @@
 import { MAX_ANGLE_DEG, MAX_TURNS } from '@/lib/engine/furnace/charging/ringLandings';
-import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { TopInputKey } from '@/lib/storage/tables/furnace/chargingMatrices';
 import chargingDefaults from './chargingDefaults.json';
 
@@ -15,7 +15,7 @@ export const RING_INPUTS: InputDefinitions<'angleDeg' | 'turns'> = {
     min: 0,
     max: MAX_ANGLE_DEG,
     decimals: 1,
-    defaultValue: 'Solved so that the ring lands at a typical share of the throat radius',
+    defaultValue: 'Solved for a typical landing radius, with a typical chute and stockline',
     help: {
       meaning: 'The tilt of the chute for one ring, measured from vertical. At 0° it points straight down.',
       source: `${CHARGING_PROGRAM} If it gives angles from horizontal, take them from 90°.`,
@@ -38,14 +38,36 @@ export const RING_INPUTS: InputDefinitions<'angleDeg' | 'turns'> = {
   },
 };
 
-function defineArmorInput(label: string, batchName: string, defaultValue: number): InputDefinition {
-  const help = {
-    meaning: `How far the movable armour stands in from the wall while ${batchName} is dumped. Use 0 if there is none.`,
-    source: CHARGING_PROGRAM,
-    effect: `Once it reaches the stream, it moves the ${batchName} ridge toward the centre.`,
-  };
-  return { label, unit: 'm', min: 0, max: 1.5, decimals: 2, defaultValue, help };
-}
+export const BATCH_INPUTS: InputDefinitions<'sharePct' | 'armorM'> = {
+  sharePct: {
+    label: 'Share',
+    unit: '%',
+    min: 0,
+    max: 100,
+    decimals: 0,
+    defaultValue: 'What the other batches of the same material leave',
+    help: {
+      meaning:
+        'The part of the charge’s coke, or of its ore, that this batch holds. The shares of each are scaled to total 100 %.',
+      source: CHARGING_PROGRAM,
+      effect: 'A larger share puts more of that material where this batch lands. A batch at 0 % is skipped.',
+    },
+  },
+  armorM: {
+    label: 'Armour',
+    unit: 'm',
+    min: 0,
+    max: 1.5,
+    decimals: 2,
+    defaultValue: 0,
+    help: {
+      meaning:
+        'How far the movable armour stands in from the wall while this batch is dumped. Use 0 if there is none.',
+      source: CHARGING_PROGRAM,
+      effect: 'Once it reaches the stream, it moves the batch toward the centre.',
+    },
+  },
+};
 
 export const TOP_INPUTS: InputDefinitions<TopInputKey> = {
   stocklineDepthM: {
@@ -58,7 +80,7 @@ export const TOP_INPUTS: InputDefinitions<TopInputKey> = {
     aliases: ['Stockline', 'Stock level'],
     help: {
       meaning:
-        'The distance down to the mean burden surface from the tip of the vertical chute, or from the rim of the open bell.',
+        'The distance down to the burden near the wall, at 0.9 of the radius, from the tip of the vertical chute, or from the rim of the open bell.',
       source: 'The stock rods or radar. Correct the reading if your zero level is elsewhere.',
       effect: 'A deeper stockline lets every ring land nearer the wall.',
     },
@@ -125,9 +147,7 @@ export const TOP_INPUTS: InputDefinitions<TopInputKey> = {
     help: {
       meaning: 'The diameter of the large bell at its rim.',
       source: TOP_DRAWING,
-      effect: 'A larger bell drops both batches nearer the wall.',
+      effect: 'A larger bell drops every batch nearer the wall.',
     },
   },
-  cokeArmorM: defineArmorInput('Armour for coke', 'coke', defaults.cokeArmorM),
-  oreArmorM: defineArmorInput('Armour for ore', 'ore', defaults.oreArmorM),
 };

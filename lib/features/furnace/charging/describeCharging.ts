@@ -1,14 +1,20 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
 import { calculateCircleArea } from '@/lib/core/geometry';
-import type { Advice, Figure } from '@/lib/display/figures';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
-import { BATCH_MATERIALS, type BatchMaterial } from '@/lib/engine/furnace/charging/batches';
+import type { Figure } from '@/lib/display/figures';
+import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import {
   calculateZoneMean,
   RADIAL_ZONES,
   type RadialZone,
 } from '@/lib/engine/furnace/charging/calculatePermeability';
+import { calculateOreCokeRatio, type BatchMaterial } from '@/lib/engine/furnace/charging/chargeMixes';
 import type { MatrixPresetId } from '@/lib/engine/furnace/charging/matrixPresets';
-import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
+import type {
+  BelllessTop,
+  ChargingBatch,
+  FurnaceTop,
+  RingLanding,
+} from '@/lib/engine/furnace/charging/ringLandings';
 import type { ChargingEvaluation } from './evaluateCharging';
 
 export const BATCH_LABELS: Record<BatchMaterial, string> = { coke: 'Coke', ore: 'Ore' };
@@ -27,82 +33,89 @@ export const PRESET_DESCRIPTIONS: Record<MatrixPresetId, { title: string; subtit
   noCenterCoke: { title: 'No centre coke', subtitle: 'Even layers for gas use, with little central flow' },
 };
 
+const ORE_COKE_DECIMALS = 2;
+
+/** Returns a name such as "Ore", "Ore 2" or "Centre coke". A number tells batches of one kind apart. */
+export function getBatchName(batches: readonly ChargingBatch[], batchIndex: number): string {
+  const labels = batches.map(({ material, isCenterCoke }) =>
+    isCenterCoke ? 'Centre coke' : BATCH_LABELS[material],
+  );
+  const label = labels[batchIndex];
+  const batchNumber = labels.slice(0, batchIndex + 1).filter((other) => other === label).length;
+  return labels.indexOf(label) === labels.lastIndexOf(label) ? label : `${label} ${batchNumber}`;
+}
+
 /** Returns a name such as "Ore ring 2" for the ring at `ringIndex` of the whole matrix. */
-export function getRingName(rings: readonly { material: BatchMaterial }[], ringIndex: number): string {
-  const { material } = rings[ringIndex];
-  const ringNumber = rings.slice(0, ringIndex + 1).filter((ring) => ring.material === material).length;
-  return `${BATCH_LABELS[material]} ring ${ringNumber}`;
+export function getRingName({ batches, rings }: BelllessTop, ringIndex: number): string {
+  const { batchIndex } = rings[ringIndex];
+  const ringNumber = rings.slice(0, ringIndex + 1).filter((ring) => ring.batchIndex === batchIndex).length;
+  return `${getBatchName(batches, batchIndex)} ring ${ringNumber}`;
 }
 
 /** Returns a caption such as "Ore · ring 2 · 39.0°". */
-export function describeLanding({ material, ringNumber, angleDeg }: RingLanding): string {
+export function describeLanding(
+  { batches }: FurnaceTop,
+  { batchIndex, ringNumber, angleDeg }: RingLanding,
+): string {
   const source =
     angleDeg === null ? 'large bell' : `ring ${ringNumber} · ${formatQuantity(angleDeg, 1, '°')}`;
-  return `${BATCH_LABELS[material]} · ${source}`;
+  return `${getBatchName(batches, batchIndex)} · ${source}`;
 }
 
 /** Returns the ore/coke mass ratio of two layer thicknesses, limited to `MAX_ORE_COKE_RATIO`. */
-export function getOreCokeRatio({ batches }: ChargingEvaluation, oreM: number, cokeM: number): number {
-  const oreT = (oreM * batches.ore.massT) / batches.ore.volumeM3;
-  const cokeT = (cokeM * batches.coke.massT) / batches.coke.volumeM3;
-  return oreT > 0 ? Math.min(MAX_ORE_COKE_RATIO, oreT / cokeT) : 0;
+export function getOreCokeRatio({ mixes }: ChargingEvaluation, oreM: number, cokeM: number): number {
+  return Math.min(MAX_ORE_COKE_RATIO, calculateOreCokeRatio(mixes, cokeM, oreM));
 }
 
-export function formatOreCokeRatio(ratio: number, decimals = 1): string {
+export function formatOreCokeRatio(ratio: number, decimals = ORE_COKE_DECIMALS): string {
   return ratio >= MAX_ORE_COKE_RATIO ? `≥${MAX_ORE_COKE_RATIO}` : formatNumber(ratio, decimals);
 }
 
-/** Returns the ore/coke ratio of each zone, or no figures when there are no layers. */
-export function listOreCokeFigures(charging: ChargingEvaluation): Figure[] {
+/** Returns the ore/coke ratio of each zone from the axis outward, or none when there are no layers. */
+export function listZoneRatios(charging: ChargingEvaluation): number[] {
   if (!charging.distribution.isOk) return [];
   const { oreThicknessM, cokeThicknessM } = charging.distribution.value;
-  return RADIAL_ZONES.map((zone) => ({
-    label: `${ZONE_LABELS[zone]} O/C`,
-    value: formatOreCokeRatio(
-      getOreCokeRatio(
-        charging,
-        calculateZoneMean(oreThicknessM, zone),
-        calculateZoneMean(cokeThicknessM, zone),
-      ),
+  return RADIAL_ZONES.map((zone) =>
+    getOreCokeRatio(
+      charging,
+      calculateZoneMean(oreThicknessM, zone),
+      calculateZoneMean(cokeThicknessM, zone),
     ),
+  );
+}
+
+/** Returns the ore/coke ratio of each zone, with its change from `previous` as the note. */
+export function listOreCokeFigures(charging: ChargingEvaluation, previous?: ChargingEvaluation): Figure[] {
+  const previousRatios = previous ? listZoneRatios(previous) : [];
+  const roundRatio = (ratio: number): number => roundToDecimals(ratio, ORE_COKE_DECIMALS);
+  return listZoneRatios(charging).map((ratio, index) => ({
+    label: `${ZONE_LABELS[RADIAL_ZONES[index]]} O/C`,
+    value: formatOreCokeRatio(ratio),
+    note:
+      previousRatios.length > 0
+        ? `${formatSignedNumber(roundRatio(ratio) - roundRatio(previousRatios[index]), ORE_COKE_DECIMALS)} change`
+        : undefined,
   }));
 }
 
-export function listBatchFigures({ batches, top }: ChargingEvaluation): Figure[] {
-  return BATCH_MATERIALS.map((material) => {
-    const { massT, volumeM3 } = batches[material];
+export function listBatchFigures({ mixes, top }: ChargingEvaluation): Figure[] {
+  return top.batches.map(({ material, share }, index) => {
+    const volumeM3 = share * mixes[material].volumeM3;
     const thicknessM = volumeM3 / calculateCircleArea(top.throatDiameterM);
     return {
-      label: `${BATCH_LABELS[material]} batch`,
+      label: `${getBatchName(top.batches, index)} batch`,
       value: formatNumber(volumeM3, 1),
       unit: 'm³',
-      note: `${formatQuantity(massT, 1, 't')} · ${formatQuantity(thicknessM, 2, 'm')} layer`,
+      note: `${formatQuantity(share * mixes[material].massT, 1, 't')} · ${formatQuantity(thicknessM, 2, 'm')} layer`,
     };
-  });
-}
-
-/** Returns one warning for each batch whose stream hits the wall above the stock. */
-export function listWallWarnings({ landings, top }: Pick<ChargingEvaluation, 'landings' | 'top'>): Advice[] {
-  return BATCH_MATERIALS.flatMap((material): Advice[] => {
-    const ringNumbers = landings
-      .filter((landing) => landing.material === material && landing.isHittingWall && landing.turns > 0)
-      .map((landing) => landing.ringNumber);
-    if (ringNumbers.length === 0) return [];
-    const isBell = top.topType === 'bell';
-    const source = isBell
-      ? 'the bell'
-      : `${ringNumbers.length === 1 ? 'ring' : 'rings'} ${ringNumbers.join(', ')}`;
-    const remedy = isBell ? 'Raise the stock level.' : 'Reduce the angle or raise the stock level.';
-    const text = `${BATCH_LABELS[material]} from ${source} hits the wall above the stock, which wears the throat armour and breaks the burden. ${remedy}`;
-    return [{ tone: 'amber', text }];
   });
 }
 
 /** Returns the landing radius of each batch of a bell top. A chute's radii are listed with its rings. */
 export function listBellLandingFigures({ top, landings }: ChargingEvaluation): Figure[] {
   if (top.topType !== 'bell') return [];
-  return landings.map(({ material, radiusM }) => ({
-    label: `${BATCH_LABELS[material]} lands at`,
+  return landings.map(({ batchIndex, radiusM }) => ({
+    label: `${getBatchName(top.batches, batchIndex)} lands at`,
     value: formatNumber(radiusM, 2),
     unit: 'm',
   }));

@@ -1,32 +1,29 @@
-import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
-import {
-  solveChuteAngle,
-  type BelllessTop,
-  type ChargingRing,
-  type FurnaceTop,
-} from '@/lib/engine/furnace/charging/ringLandings';
+import { clampValue } from '@/lib/core/arithmetic';
+import { MAX_TURNS, type BelllessTop, type FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
 import type { MatrixSettings, StoredRing, TopInputKey } from '@/lib/storage/tables/furnace/chargingMatrices';
-import { RING_INPUTS, TOP_INPUTS } from './chargingInputs';
-import { getRingName } from './describeCharging';
-import { getTopDefaults, listDefaultAngles, listEditableRings } from './resolveCharging';
+import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from './chargingInputs';
+import { getBatchName } from './describeCharging';
+import { updateBatch } from './editSequence';
+import { getDefaultSharePct, getTopDefaults, listEditableRings, type EditableRing } from './resolveCharging';
 
-export type UpdateMatrix = (getNextSettings: (current: MatrixSettings) => MatrixSettings) => void;
+/** Consecutive updates with the same `editId`, such as the keys typed into one field, are one edit. */
+export type UpdateMatrix = (
+  getNextSettings: (current: MatrixSettings) => MatrixSettings,
+  editId?: string,
+) => void;
 
 /** The inputs that apply to each type of top. */
 export const TOP_INPUT_KEYS: Record<FurnaceTop['topType'], TopInputKey[]> = {
   bellless: ['stocklineDepthM', 'chuteLengthM', 'rotationRpm', 'chuteFriction', 'entrySpeedMps'],
-  bell: ['stocklineDepthM', 'bellDiameterM', 'cokeArmorM', 'oreArmorM'],
+  bell: ['stocklineDepthM', 'bellDiameterM'],
 };
 
-const NEW_RING = { turns: 2, angleStepDeg: 2.5, firstRadiusFraction: 0.88 };
-
 export interface RingBinding {
-  material: BatchMaterial;
   name: string;
   angle: InputBinding;
   turns: number;
-  setTurns: (turns: number) => void;
+  changeTurns: (turnChange: number) => void;
   removeRing: () => void;
 }
 
@@ -36,56 +33,89 @@ export function bindTopInputs(
   updateMatrix: UpdateMatrix,
 ): Record<TopInputKey, InputBinding> {
   return bindInputs(TOP_INPUTS, settings.inputs, getTopDefaults(top.throatDiameterM), (patch) =>
-    updateMatrix((current) => ({ ...current, inputs: { ...current.inputs, ...patch } })),
+    updateMatrix(
+      (current) => ({ ...current, inputs: { ...current.inputs, ...patch } }),
+      Object.keys(patch).join(),
+    ),
+  );
+}
+
+export function bindBatchInputs(
+  { batches }: MatrixSettings,
+  top: FurnaceTop,
+  batchIndex: number,
+  updateMatrix: UpdateMatrix,
+): Record<keyof typeof BATCH_INPUTS, InputBinding> {
+  const batch = batches[batchIndex];
+  const name = getBatchName(top.batches, batchIndex).toLowerCase();
+  const definitions = {
+    sharePct: { ...BATCH_INPUTS.sharePct, label: `Share of ${name}` },
+    armorM: { ...BATCH_INPUTS.armorM, label: `Armour for ${name}` },
+  };
+  const withoutShare = batches.map((other) => (other === batch ? { ...batch, sharePct: null } : other));
+  return bindInputs(
+    definitions,
+    batch,
+    { sharePct: getDefaultSharePct(withoutShare, batch.material), armorM: 0 },
+    (patch) =>
+      updateMatrix(
+        (current) => updateBatch(current, batchIndex, () => patch),
+        `${batchIndex}/${Object.keys(patch).join()}`,
+      ),
   );
 }
 
 export function bindRings(
   settings: MatrixSettings,
   top: BelllessTop,
+  batchIndex: number,
   updateMatrix: UpdateMatrix,
 ): RingBinding[] {
-  const rings = listEditableRings(settings, top);
-  const defaultAnglesDeg = listDefaultAngles(rings, top);
-  return rings.map(({ material, angleDeg, turns }, ringIndex) => {
-    const patchRing = (patch: Partial<StoredRing>): void =>
-      updateMatrix((current) => ({
-        ...current,
-        rings: listEditableRings(current, top).map((ring, index) =>
-          index === ringIndex ? { ...ring, ...patch } : ring,
-        ),
-      }));
-    const name = getRingName(rings, ringIndex);
-    return {
-      material,
-      name,
-      turns,
-      angle: {
-        inputId: String(ringIndex),
-        definition: { ...RING_INPUTS.angleDeg, label: `${name} angle` },
-        value: angleDeg,
-        defaultValue: defaultAnglesDeg[ringIndex],
-        onChange: (value) => patchRing({ angleDeg: value }),
-      },
-      setTurns: (value) => patchRing({ turns: value }),
-      // A default angle depends on the ring's position, so the remaining rings store their resolved angles.
-      removeRing: () =>
-        updateMatrix((current) => ({
-          ...current,
-          rings: top.rings.filter((_, index) => index !== ringIndex),
+  const updateRings = (update: (rings: EditableRing[]) => StoredRing[], editId?: string): void =>
+    updateMatrix(
+      (current) =>
+        updateBatch(current, batchIndex, (batch) => ({
+          rings: update(listEditableRings(batch, top.throatDiameterM)).map(({ angleDeg, turns }) => ({
+            angleDeg,
+            turns,
+          })),
         })),
-    };
-  });
-}
-
-/** Returns `settings` with one more ring of `material`, inside the last ring of that batch. */
-export function addRing(settings: MatrixSettings, top: BelllessTop, material: BatchMaterial): MatrixSettings {
-  const lastRing = top.rings.filter((ring) => ring.material === material).at(-1);
-  const angleDeg = lastRing
-    ? Math.max(0, lastRing.angleDeg - NEW_RING.angleStepDeg)
-    : solveChuteAngle(top, NEW_RING.firstRadiusFraction);
-  const ring: ChargingRing = { material, angleDeg, turns: NEW_RING.turns };
-  return { ...settings, rings: [...listEditableRings(settings, top), ring] };
+      editId,
+    );
+  return listEditableRings(settings.batches[batchIndex], top.throatDiameterM).map(
+    ({ angleDeg, defaultAngleDeg, turns }, ringIndex) => {
+      const name = `${getBatchName(top.batches, batchIndex)} ring ${ringIndex + 1}`;
+      const patchRing = (getPatch: (ring: StoredRing) => Partial<StoredRing>, editId: string): void =>
+        updateRings(
+          (rings) =>
+            rings.map((ring, index) => (index === ringIndex ? { ...ring, ...getPatch(ring) } : ring)),
+          editId,
+        );
+      return {
+        name,
+        turns,
+        angle: {
+          inputId: `${batchIndex}/${ringIndex}`,
+          definition: { ...RING_INPUTS.angleDeg, label: `${name} angle` },
+          value: angleDeg,
+          defaultValue: defaultAngleDeg,
+          onChange: (value) => patchRing(() => ({ angleDeg: value }), `${name} angle`),
+        },
+        changeTurns: (turnChange) =>
+          patchRing(
+            (ring) => ({ turns: clampValue(ring.turns + turnChange, 0, MAX_TURNS) }),
+            `${name} turns`,
+          ),
+        // A default angle depends on the ring's position, so the remaining rings store their resolved angles.
+        removeRing: () =>
+          updateRings((rings) =>
+            rings
+              .filter((_, index) => index !== ringIndex)
+              .map((ring) => ({ ...ring, angleDeg: ring.angleDeg ?? ring.defaultAngleDeg })),
+          ),
+      };
+    },
+  );
 }
 
 /** Returns every input of the matrix, for the "Uses defaults" flag. */
@@ -96,13 +126,17 @@ export function listMatrixInputGroups(
   updateMatrix: UpdateMatrix,
 ): InputGroup[] {
   const fields = bindTopInputs(settings, top, updateMatrix);
-  const rings = top.topType === 'bellless' ? bindRings(settings, top, updateMatrix) : [];
+  const batchBindings = top.batches.flatMap((_, index) =>
+    top.topType === 'bell'
+      ? { ...bindBatchInputs(settings, top, index, updateMatrix).armorM, inputId: `${index}/armorM` }
+      : bindRings(settings, top, index, updateMatrix).map((ring) => ring.angle),
+  );
   return [
     {
       id: `${ownerId}/top`,
       title: 'Furnace top',
       bindings: TOP_INPUT_KEYS[top.topType].map((key) => fields[key]),
     },
-    { id: `${ownerId}/rings`, title: 'Rings', bindings: rings.map((ring) => ring.angle) },
+    { id: `${ownerId}/rings`, title: top.topType === 'bell' ? 'Armour' : 'Rings', bindings: batchBindings },
   ];
 }

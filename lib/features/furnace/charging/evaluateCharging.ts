@@ -1,5 +1,5 @@
 import { createFailure, type Result } from '@/lib/core/result';
-import type { Batches } from '@/lib/engine/furnace/charging/batches';
+import type { ChargeMixes } from '@/lib/engine/furnace/charging/chargeMixes';
 import {
   listRingLandings,
   type FurnaceTop,
@@ -15,14 +15,14 @@ import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceP
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
-import { resolveBatches, resolveFurnaceTop } from './resolveCharging';
+import { resolveChargeMixes, resolveFurnaceTop } from './resolveCharging';
 
 export type ChargingFailure = DistributionFailure | 'bellTooWide';
 
 export interface ChargingEvaluation {
   profile: FurnaceProfile;
   top: FurnaceTop;
-  batches: Batches;
+  mixes: ChargeMixes;
   /** Available even when a batch is empty or has no turns. */
   landings: RingLanding[];
   distribution: Result<BurdenDistribution, ChargingFailure>;
@@ -37,13 +37,15 @@ export const CHARGING_FAILURE_MESSAGES: Record<ChargingFailure, { title: string;
     title: 'No ore in the charge',
     text: 'The layers come from the burden. Add sinter, pellet or lump ore to it, or switch one back in.',
   },
+  noCokeBatch: { title: 'No batch holds the coke', text: 'Give a coke batch a share above 0 %.' },
+  noOreBatch: { title: 'No batch holds the ore', text: 'Give an ore batch a share above 0 %.' },
   noCokeTurns: {
-    title: 'The coke has no turns',
-    text: 'Give at least one coke ring a turn, or start from a preset.',
+    title: 'A coke batch has no turns',
+    text: 'Give each coke batch a ring with a turn, or start from a preset.',
   },
   noOreTurns: {
-    title: 'The ore has no turns',
-    text: 'Give at least one ore ring a turn, or start from a preset.',
+    title: 'An ore batch has no turns',
+    text: 'Give each ore batch a ring with a turn, or start from a preset.',
   },
   bellTooWide: {
     title: 'The bell does not fit',
@@ -56,8 +58,8 @@ function isBellTooWide(top: FurnaceTop): boolean {
 }
 
 /** Returns the reason that `top` and `batches` give no layers, or null. It runs no simulation. */
-export function findChargingFailure(top: FurnaceTop, batches: Batches): ChargingFailure | null {
-  return isBellTooWide(top) ? 'bellTooWide' : findDistributionFailure(listRingLandings(top), batches);
+export function findChargingFailure(top: FurnaceTop, mixes: ChargeMixes): ChargingFailure | null {
+  return isBellTooWide(top) ? 'bellTooWide' : findDistributionFailure(top, listRingLandings(top), mixes);
 }
 
 /** Resolves `settings` and simulates the layers that `batches` form. */
@@ -65,14 +67,14 @@ export function evaluateCharging(
   settings: MatrixSettings,
   topType: FurnaceTop['topType'],
   profile: FurnaceProfile,
-  batches: Batches,
+  mixes: ChargeMixes,
 ): ChargingEvaluation {
   const top = resolveFurnaceTop(settings, topType, profile.throatDiameterM);
   if (isBellTooWide(top)) {
-    return { profile, top, batches, landings: [], distribution: createFailure('bellTooWide') };
+    return { profile, top, mixes, landings: [], distribution: createFailure('bellTooWide') };
   }
-  const distribution = simulateBurdenDistribution(top, batches);
-  return { profile, top, batches, landings: listRingLandings(top), distribution };
+  const distribution = simulateBurdenDistribution(top, mixes);
+  return { profile, top, mixes, landings: listRingLandings(top), distribution };
 }
 
 /** Evaluates `settings` with the furnace's own profile and current burden. */
@@ -85,6 +87,6 @@ export function evaluateFurnaceCharging(
     settings,
     furnace.topType,
     resolveFurnaceProfile(furnace),
-    resolveBatches(furnaceBurden),
+    resolveChargeMixes(furnaceBurden),
   );
 }

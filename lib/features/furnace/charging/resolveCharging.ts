@@ -1,11 +1,21 @@
-import { roundToDecimals } from '@/lib/core/arithmetic';
-import { BULK_PROPERTIES, calculateBatches, type Batches } from '@/lib/engine/furnace/charging/batches';
+import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import {
+  BULK_PROPERTIES,
+  calculateChargeMixes,
+  type BatchMaterial,
+  type ChargeMixes,
+} from '@/lib/engine/furnace/charging/chargeMixes';
 import { createPresetRings } from '@/lib/engine/furnace/charging/matrixPresets';
-import type { ChargingRing, ChuteGeometry, FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
+import type { ChargingBatch, ChargingRing, FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import type { MatrixSettings, StoredRing, TopInputKey } from '@/lib/storage/tables/furnace/chargingMatrices';
+import type {
+  MatrixSettings,
+  StoredBatch,
+  StoredRing,
+  TopInputKey,
+} from '@/lib/storage/tables/furnace/chargingMatrices';
 import chargingDefaults from './chargingDefaults.json';
 
 export function getTopDefaults(throatDiameterM: number): Record<TopInputKey, number> {
@@ -18,25 +28,53 @@ export function getTopDefaults(throatDiameterM: number): Record<TopInputKey, num
   };
 }
 
-/** Returns the rings as the editor shows them: the stored ones, or the default rings with empty angles. */
-export function listEditableRings({ rings }: MatrixSettings, geometry: ChuteGeometry): StoredRing[] {
-  return rings ?? createPresetRings('typical', geometry).map((ring) => ({ ...ring, angleDeg: null }));
+/**
+ * Returns the typical rings of `material`. Their angles are solved for the default chute and stockline,
+ * so that a change of either moves the rings as it would in the furnace.
+ */
+function listDefaultRings(
+  material: BatchMaterial,
+  throatDiameterM: number,
+): Omit<ChargingRing, 'batchIndex'>[] {
+  return createPresetRings('typical', material, { ...getTopDefaults(throatDiameterM), throatDiameterM });
 }
 
-/** Returns, for each of `rings`, the angle of the default ring at the same position in its batch. */
-export function listDefaultAngles(rings: readonly StoredRing[], geometry: ChuteGeometry): number[] {
-  const defaultRings = createPresetRings('typical', geometry);
-  return rings.map(({ material }, index) => {
-    const batchIndex = rings.slice(0, index).filter((ring) => ring.material === material).length;
-    const batchRings = defaultRings.filter((ring) => ring.material === material);
-    return batchRings[Math.min(batchIndex, batchRings.length - 1)].angleDeg;
+export interface EditableRing extends StoredRing {
+  /** The angle of the default ring at the same position. */
+  defaultAngleDeg: number;
+}
+
+/** Returns the rings of `batch` as the editor shows them: the stored ones, or the default rings with empty angles. */
+export function listEditableRings({ material, rings }: StoredBatch, throatDiameterM: number): EditableRing[] {
+  const defaultRings = listDefaultRings(material, throatDiameterM);
+  return (rings ?? defaultRings.map(({ turns }) => ({ angleDeg: null, turns }))).map((ring, index) => ({
+    ...ring,
+    defaultAngleDeg: defaultRings[Math.min(index, defaultRings.length - 1)].angleDeg,
+  }));
+}
+
+/** Returns the share of a batch of `material` that has none entered: an equal part of what the others leave. */
+export function getDefaultSharePct(batches: readonly StoredBatch[], material: BatchMaterial): number {
+  const shares = batches.filter((batch) => batch.material === material).map((batch) => batch.sharePct);
+  const emptyCount = shares.filter((sharePct) => sharePct === null).length;
+  return Math.max(0, 100 - sumBy(shares, (sharePct) => sharePct ?? 0)) / Math.max(1, emptyCount);
+}
+
+function resolveSequence(batches: readonly StoredBatch[]): ChargingBatch[] {
+  const sharesPct = batches.map(
+    ({ material, sharePct }) => sharePct ?? getDefaultSharePct(batches, material),
+  );
+  return batches.map(({ material, isCenterCoke, armorM }, index) => {
+    const totalPct = sumBy([...batches.keys()], (other) =>
+      batches[other].material === material ? sharesPct[other] : 0,
+    );
+    return {
+      material,
+      isCenterCoke,
+      armorM: armorM ?? 0,
+      share: totalPct > 0 ? sharesPct[index] / totalPct : 0,
+    };
   });
-}
-
-function resolveRings(settings: MatrixSettings, geometry: ChuteGeometry): ChargingRing[] {
-  const rings = listEditableRings(settings, geometry);
-  const defaultAnglesDeg = listDefaultAngles(rings, geometry);
-  return rings.map((ring, index) => ({ ...ring, angleDeg: ring.angleDeg ?? defaultAnglesDeg[index] }));
 }
 
 /** Applies the defaults to `settings`. */
@@ -45,18 +83,28 @@ export function resolveFurnaceTop(
   topType: FurnaceTop['topType'],
   throatDiameterM: number,
 ): FurnaceTop {
-  const values = { ...resolveInputs(settings.inputs, getTopDefaults(throatDiameterM)), throatDiameterM };
-  return topType === 'bell'
-    ? { ...values, topType }
-    : { ...values, topType, rings: resolveRings(settings, values) };
+  const values = {
+    ...resolveInputs(settings.inputs, getTopDefaults(throatDiameterM)),
+    throatDiameterM,
+    batches: resolveSequence(settings.batches),
+  };
+  if (topType === 'bell') return { ...values, topType };
+  const rings = settings.batches.flatMap((batch, batchIndex) =>
+    listEditableRings(batch, throatDiameterM).map(({ angleDeg, defaultAngleDeg, turns }) => ({
+      batchIndex,
+      angleDeg: angleDeg ?? defaultAngleDeg,
+      turns,
+    })),
+  );
+  return { ...values, topType, rings };
 }
 
-/** Returns the coke and ore batches of the furnace's current burden. */
-export function resolveBatches({
+/** Returns the coke and ore mixes of the furnace's current burden. */
+export function resolveChargeMixes({
   furnace,
   materials,
-}: Pick<FurnaceBurden, 'furnace' | 'materials'>): Batches {
-  return calculateBatches(
+}: Pick<FurnaceBurden, 'furnace' | 'materials'>): ChargeMixes {
+  return calculateChargeMixes(
     materials.map((material) => ({
       type: material.type,
       chargeKg: resolveMaterial(material, furnace).chargeKg,

@@ -35,7 +35,7 @@ export function evaluateInterior(
   matrix: MatrixSettings,
   blastSettings: BlastSettings,
 ): Result<InteriorEvaluation, ChargingFailure> {
-  const { profile, top, batches, landings, distribution } = evaluateFurnaceCharging(furnaceBurden, matrix);
+  const { profile, top, mixes, landings, distribution } = evaluateFurnaceCharging(furnaceBurden, matrix);
   if (!distribution.isOk) return distribution;
   const blastInputs = resolveBlastInputs(furnaceBurden, blastSettings);
   const blastOutcome = calculateBlast(blastInputs);
@@ -47,7 +47,7 @@ export function evaluateInterior(
       top,
       landings,
       distribution: distribution.value,
-      cohesiveZone: estimateCohesiveZone(distribution.value, batches),
+      cohesiveZone: estimateCohesiveZone(distribution.value, mixes),
       ironLevelM: defaultIronLevelM,
       slagLayerM: estimateCastingPractice(profile.innerVolumeM3).residualSlagM + defaultIronLevelM,
       racewayDepthM: blast?.racewayDepthM ?? DEFAULT_RACEWAY_FRACTION * profile.hearthDiameterM,

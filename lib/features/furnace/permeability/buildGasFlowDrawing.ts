@@ -6,7 +6,10 @@ import {
   RADIAL_ZONES,
   type RadialZone,
 } from '@/lib/engine/furnace/charging/calculatePermeability';
-import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
+import {
+  listOreBands,
+  type BurdenDistribution,
+} from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 
@@ -18,10 +21,8 @@ const LAYERS_TOP_Y = 68;
 const LAYERS_BOTTOM_Y = 190;
 const LEGEND_TOP_Y = LAYERS_BOTTOM_Y + 24;
 
-function buildLayerShapes(
-  { surfaceM, oreThicknessM, chargeThicknessM }: BurdenDistribution,
-  width: number,
-): Shape[] {
+function buildLayerShapes(distribution: BurdenDistribution, width: number): Shape[] {
+  const { surfaceM, chargeThicknessM } = distribution;
   const highestM = Math.max(...surfaceM);
   const pixelsPerM =
     (LAYERS_BOTTOM_Y - LAYERS_TOP_Y) / (highestM - Math.min(...surfaceM) + CHARGE_COUNT * chargeThicknessM);
@@ -30,23 +31,34 @@ function buildLayerShapes(
       x: (width * cell) / (surfaceM.length - 1),
       y: LAYERS_TOP_Y + (highestM - heightM + getDepthM(cell)) * pixelsPerM,
     }));
-  const buildBandPath = (topDepthM: number, getThicknessM: (cell: number) => number): string =>
+  const buildBandPath = (
+    getTopDepthM: (cell: number) => number,
+    getThicknessM: (cell: number) => number,
+  ): string =>
     buildPolygonPath([
-      ...listPoints(() => topDepthM),
-      ...listPoints((cell) => topDepthM + getThicknessM(cell)).reverse(),
+      ...listPoints(getTopDepthM),
+      ...listPoints((cell) => getTopDepthM(cell) + getThicknessM(cell)).reverse(),
     ]);
   return [
     {
       kind: 'path',
-      d: buildBandPath(0, () => CHARGE_COUNT * chargeThicknessM),
+      d: buildBandPath(
+        () => 0,
+        () => CHARGE_COUNT * chargeThicknessM,
+      ),
       fill: 'coke',
       stroke: 'rangeBand',
     },
-    ...Array.from({ length: CHARGE_COUNT }, (_, index): Shape => ({
-      kind: 'path',
-      d: buildBandPath(index * chargeThicknessM, (cell) => oreThicknessM[cell]),
-      fill: 'ore',
-    })),
+    ...listOreBands(distribution).flatMap(({ depthM, thicknessM }) =>
+      Array.from({ length: CHARGE_COUNT }, (_, index): Shape => ({
+        kind: 'path',
+        d: buildBandPath(
+          (cell) => index * chargeThicknessM + depthM[cell],
+          (cell) => thicknessM[cell],
+        ),
+        fill: 'ore',
+      })),
+    ),
   ];
 }
 

@@ -1,6 +1,5 @@
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { buildRingsSection } from '@/lib/features/furnace/charging/buildChargingReport';
-import { listWallWarnings } from '@/lib/features/furnace/charging/describeCharging';
 import type { InputEntry } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report } from '@/lib/reports/report';
@@ -28,7 +27,7 @@ export function buildPermeabilityReport(
       {
         kind: 'advice',
         title: 'Advice',
-        items: [...listPermeabilityAdvice(evaluation), ...listWallWarnings(charging)],
+        items: listPermeabilityAdvice(evaluation),
       },
       {
         kind: 'chart',

@@ -2,6 +2,7 @@ import { roundToDecimals } from '@/lib/core/arithmetic';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { getWorstStatus, type Status } from '@/lib/core/status';
+import type { Advice } from '@/lib/display/figures';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import { INDEX_DECIMALS, type ZoneTargets } from '@/lib/engine/furnace/charging/assessMatrix';
 import {
@@ -13,6 +14,7 @@ import {
 } from '@/lib/engine/furnace/charging/calculatePermeability';
 import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import chargingDefaults from '@/lib/features/furnace/charging/chargingDefaults.json';
+import { listChargingWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
 import { ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
 import {
   CHARGING_FAILURE_MESSAGES,
@@ -31,12 +33,14 @@ export interface PermeabilityEvaluation {
   permeability: Permeability;
   targets: ZoneTargets;
   checks: Record<RadialZone, RangeCheck>;
+  /** While there is one, no zone counts as on target. */
+  warnings: Advice[];
   status: Status;
 }
 
 /** The default targets are multiples of the whole charge's index, rounded as they are displayed. */
-export function getTargetDefaults({ top, batches }: ChargingEvaluation): ZoneTargets {
-  const chargeIndexMm = calculateChargeIndex(batches);
+export function getTargetDefaults({ top, mixes }: ChargingEvaluation): ZoneTargets {
+  const chargeIndexMm = calculateChargeIndex(mixes);
   return buildRecord(RADIAL_ZONES, (zone) =>
     buildRecord(['min', 'max'], (limit) =>
       roundToDecimals(
@@ -77,7 +81,7 @@ export function evaluatePermeability(
   charging: ChargingEvaluation,
   target: Pick<PermeabilityTarget, RadialZone>,
 ): Result<PermeabilityEvaluation, string> {
-  const { distribution, batches } = charging;
+  const { distribution, mixes } = charging;
   if (!distribution.isOk) return createFailure(CHARGING_FAILURE_MESSAGES[distribution.error].title);
   const defaults = getTargetDefaults(charging);
   const targets = buildRecord(RADIAL_ZONES, (zone) => resolveInputs(target[zone], defaults[zone]));
@@ -86,8 +90,20 @@ export function evaluatePermeability(
     const { min, max } = TARGET_INPUTS[conflictZone];
     return createFailure(`“${min.label}” is higher than “${max.label}”. Correct one of them.`);
   }
-  const permeability = calculatePermeability(distribution.value, batches);
+  const permeability = calculatePermeability(distribution.value, mixes);
+  const warnings = listChargingWarnings(charging);
   const checks = buildZoneChecks(permeability, targets);
-  const status = getWorstStatus(RADIAL_ZONES.map((zone) => classifyRangeCheck(checks[zone]).status));
-  return createSuccess({ charging, distribution: distribution.value, permeability, targets, checks, status });
+  const statuses = RADIAL_ZONES.map((zone) => classifyRangeCheck(checks[zone]).status);
+  const status = getWorstStatus([...statuses, warnings.length > 0 ? 'amber' : 'green']);
+  for (const [index, zone] of RADIAL_ZONES.entries())
+    if (warnings.length > 0 && statuses[index] === 'green') checks[zone].unratedLabel = 'See warning';
+  return createSuccess({
+    charging,
+    distribution: distribution.value,
+    permeability,
+    targets,
+    checks,
+    warnings,
+    status,
+  });
 }

@@ -4,7 +4,7 @@ import { classifyRangeCheck } from '@/lib/display/rangeCheck';
 import { INDEX_DECIMALS, type MatrixProblem } from '@/lib/engine/furnace/charging/assessMatrix';
 import { RADIAL_ZONES, type RadialZone } from '@/lib/engine/furnace/charging/calculatePermeability';
 import { findZoneCorrections, type ZoneCorrection } from '@/lib/engine/furnace/charging/findZoneCorrections';
-import { getRingName } from '@/lib/features/furnace/charging/describeCharging';
+import { getBatchName, getRingName } from '@/lib/features/furnace/charging/describeCharging';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 
 const CONSEQUENCES: Record<RadialZone, Record<'low' | 'high', string>> = {
@@ -33,22 +33,22 @@ function describeCorrection(
 ): string {
   const outcome = `that takes it to ${formatQuantity(assessment.permeability[zone].indexMm, INDEX_DECIMALS, 'mm')}.`;
   if (edit.kind === 'addRing') {
-    return `Add a coke ring at ${formatQuantity(edit.ring.angleDeg, 1, '°')} with ${formatCount(edit.ring.turns, 'turn')}: ${outcome}`;
+    return `Add a ${getBatchName(top.batches, edit.ring.batchIndex).toLowerCase()} ring at ${formatQuantity(edit.ring.angleDeg, 1, '°')} with ${formatCount(edit.ring.turns, 'turn')}: ${outcome}`;
   }
-  const ringName = getRingName(top.rings, edit.ringIndex).toLowerCase();
+  const ringName = getRingName(top, edit.ringIndex).toLowerCase();
   const angle = formatQuantity(top.rings[edit.ringIndex].angleDeg, 1, '°');
   return `${edit.turnChange > 0 ? 'Add a turn to' : 'Take a turn off'} ${ringName} (${angle}): ${outcome}`;
 }
 
 /** Returns the input of the matrix search, or null for a bell top. */
 export function getMatrixProblem({
-  charging: { top, batches },
+  charging: { top, mixes },
   targets,
 }: PermeabilityEvaluation): MatrixProblem | null {
-  return top.topType === 'bellless' ? { top, batches, targets } : null;
+  return top.topType === 'bellless' ? { top, mixes, targets } : null;
 }
 
-/** Returns, for each zone that is off target, the consequence and a simulated change of one ring. */
+/** Returns the warnings and, for each zone that is off target, the consequence and a simulated change of one ring. */
 export function listPermeabilityAdvice(evaluation: PermeabilityEvaluation): Advice[] {
   if (evaluation.status === 'green') return [];
   const problem = getMatrixProblem(evaluation);
@@ -60,10 +60,11 @@ export function listPermeabilityAdvice(evaluation: PermeabilityEvaluation): Advi
     return correction ? describeCorrection(problem, zone, correction) : NO_SINGLE_RING_REMEDY;
   }
 
-  return RADIAL_ZONES.flatMap((zone) => {
+  const zoneAdvice = RADIAL_ZONES.flatMap((zone) => {
     const { status, position } = classifyRangeCheck(evaluation.checks[zone]);
     return position === 'within'
       ? []
       : [{ tone: status, text: `${CONSEQUENCES[zone][position]} ${describeRemedy(zone)}` }];
   });
+  return [...evaluation.warnings, ...zoneAdvice];
 }

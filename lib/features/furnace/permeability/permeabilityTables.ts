@@ -7,7 +7,7 @@ import {
   type Permeability,
   type ZonePermeability,
 } from '@/lib/engine/furnace/charging/calculatePermeability';
-import type { ChargingRing } from '@/lib/engine/furnace/charging/ringLandings';
+import type { BelllessTop, ChargingRing } from '@/lib/engine/furnace/charging/ringLandings';
 import { getRingName, ZONE_LABELS } from '@/lib/features/furnace/charging/describeCharging';
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 
@@ -30,11 +30,8 @@ export function buildZoneTable(permeability: Permeability): TableData {
   };
 }
 
-/** Returns the rings that differ between `currentRings` and `suggestedRings`, as angle × turns. */
-export function buildRingChangeTable(
-  currentRings: readonly ChargingRing[],
-  suggestedRings: readonly ChargingRing[],
-): TableData {
+/** Returns the rings that differ between `top` and `suggestedRings`, as angle × turns. */
+export function buildRingChangeTable(top: BelllessTop, suggestedRings: readonly ChargingRing[]): TableData {
   const describeRing = (ring?: ChargingRing): string =>
     ring ? `${formatQuantity(ring.angleDeg, 1, '°')} × ${ring.turns}` : MISSING_VALUE_TEXT;
   return {
@@ -45,8 +42,8 @@ export function buildRingChangeTable(
     ],
     rows: suggestedRings
       .map((ring, index) => [
-        getRingName(suggestedRings, index),
-        describeRing(currentRings.at(index)),
+        getRingName({ ...top, rings: suggestedRings }, index),
+        describeRing(top.rings.at(index)),
         describeRing(ring),
       ])
       .filter(([, currentText, suggestedText]) => currentText !== suggestedText),
@@ -57,11 +54,13 @@ export function buildRingChangeTable(
 export function listSuggestedFigures(
   { checks }: PermeabilityEvaluation,
   suggestion: MatrixAssessment,
+  hasWarnings: boolean,
 ): Figure[] {
   return RADIAL_ZONES.map((zone) =>
     describeRangeCheck({
       ...checks[zone],
       value: suggestion.permeability[zone].indexMm,
+      unratedLabel: hasWarnings ? 'See warning' : undefined,
       note: `Now ${formatNumber(checks[zone].value, INDEX_DECIMALS)}`,
     }),
   );

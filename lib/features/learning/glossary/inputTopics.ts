@@ -2,7 +2,7 @@ import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { COST_INPUTS, PRICE_INPUT, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
-import { RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
+import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
 import { BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
 import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
@@ -66,7 +66,11 @@ export const INPUTS_BY_TOPIC: Record<string, InputDefinition[]> = {
     ALERT_LEAD_INPUT,
   ],
   'Tuyeres and tapholes': [TUYERE_NUMBER_INPUT, ...Object.values(TAPHOLE_INPUTS)],
-  'Charging matrix': [...Object.values(RING_INPUTS), ...Object.values(TOP_INPUTS)],
+  'Charging matrix': [
+    ...Object.values(RING_INPUTS),
+    ...Object.values(BATCH_INPUTS),
+    ...Object.values(TOP_INPUTS),
+  ],
   Permeability: [SIZE_INDEX_INPUT, ...Object.values(TARGET_INPUTS).flatMap(({ min, max }) => [min, max])],
   'Blast and fuel': Object.values({
     ...BLAST_INPUTS,

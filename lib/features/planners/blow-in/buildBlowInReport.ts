@@ -2,6 +2,7 @@ import { formatDateTime } from '@/lib/display/formatDate';
 import { formatNumber } from '@/lib/display/formatNumber';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { listMatrixSections } from '@/lib/features/furnace/charging/buildChargingReport';
+import { listStreamWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
 import { LAYER_LABELS, listFilledLayers } from '@/lib/features/planners/common/describeFilling';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import {
@@ -72,13 +73,14 @@ function listDistributionSections(
 ): ReportSection[] {
   const layers = listFilledLayers(filling);
   const topLayer = layers[layers.length - 1];
+  const charging = evaluateLayerCharging(plan.matrix, topLayer, basis);
   return [
     {
       kind: 'text',
       title: `Distribution of ${LAYER_LABELS[topLayer.id].toLowerCase()}`,
       paragraphs: [LOW_STOCK_NOTE],
     },
-    ...listMatrixSections(evaluateLayerCharging(plan.matrix, topLayer, basis)),
+    ...listMatrixSections(charging, listStreamWarnings(charging.top)),
   ];
 }
 

@@ -151,7 +151,7 @@ export function buildRingMarkers(
 ): BufferGeometry {
   const getSurfaceY = createCellCurve(getMarkerSurface(distribution, ringIndex), stockY);
   const activeLanding = landings[ringIndex];
-  const batchLandings = landings.filter(({ material }) => material === activeLanding.material);
+  const batchLandings = landings.filter(({ batchIndex }) => batchIndex === activeLanding.batchIndex);
   const markers = batchLandings.map((landing) => {
     const isActive = landing === activeLanding;
     const halfWidthM = (isActive ? 0.015 : 0.005) * throatRadiusM;

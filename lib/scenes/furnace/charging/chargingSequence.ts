@@ -1,11 +1,10 @@
 import { clampValue, sumBy } from '@/lib/core/arithmetic';
 import { interpolateLinear } from '@/lib/core/interpolation';
-import type { BatchMaterial } from '@/lib/engine/furnace/charging/batches';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
-import type { BurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
+import type { BurdenDistribution, Layer } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 
 /** A layer thinner than this does not hide the layer under it. */
-const COVERING_THICKNESS_M = 0.04;
+const COVERING_THICKNESS_M = 0.15;
 /** The animation starts this far into a batch, so that a still picture shows a partly formed layer. */
 const START_FRACTION = 0.45;
 
@@ -18,7 +17,7 @@ export interface ChargeProgress {
 
 /** Each array has one value per radial cell. */
 export interface StockState {
-  /** Relative to the mean stock level. */
+  /** Relative to the stockline. */
   surfaceM: number[];
   /** 1 where ore is on top, and 0 where coke is. */
   oreCoverage: number[];
@@ -30,18 +29,17 @@ export function listActiveLandings(landings: readonly RingLanding[]): RingLandin
   return landings.filter((landing) => landing.turns > 0);
 }
 
-/** Returns the position in the repeating charge, `elapsedTurns` after the start within `startMaterial`. */
+/** Returns the position in the repeating charge, `elapsedTurns` after the start within batch `startBatchIndex`. */
 export function getChargeProgress(
   landings: readonly RingLanding[],
-  startMaterial: BatchMaterial,
+  startBatchIndex: number,
   elapsedTurns: number,
 ): ChargeProgress {
   const totalTurns = sumBy(landings, (landing) => landing.turns);
-  const cokeTurns = sumBy(landings, (landing) => (landing.material === 'coke' ? landing.turns : 0));
-  const startTurn =
-    startMaterial === 'coke'
-      ? START_FRACTION * cokeTurns
-      : interpolateLinear(cokeTurns, totalTurns, START_FRACTION);
+  const startTurn = sumBy(landings, ({ batchIndex, turns }) => {
+    if (batchIndex === startBatchIndex) return START_FRACTION * turns;
+    return batchIndex < startBatchIndex ? turns : 0;
+  });
   let remainingTurns = (startTurn + elapsedTurns) % totalTurns;
   for (const [ringIndex, { turns }] of landings.entries()) {
     if (remainingTurns < turns) return { ringIndex, ringFraction: remainingTurns / turns };
@@ -59,20 +57,28 @@ export function getStockState(
   distribution: BurdenDistribution,
   { ringIndex, ringFraction }: ChargeProgress,
 ): StockState {
-  const { surfaceM, ringSurfacesM, radiiM, cokeThicknessM, oreThicknessM } = distribution;
-  const startSurfaceM = ringIndex === 0 ? surfaceM : ringSurfacesM[ringIndex - 1];
-  const depositsM = ringSurfacesM[ringIndex].map(
-    (heightM, cell) => interpolateLinear(startSurfaceM[cell], heightM, ringFraction) - surfaceM[cell],
-  );
+  const { surfaceM, ringLayers, radiiM } = distribution;
+  const depositsM = radiiM.map(() => 0);
+  const oreCoverage = radiiM.map(() => 0);
+  const coverSurface = ({ material, thicknessM }: Layer, fraction: number): void => {
+    for (const [cell, cellM] of thicknessM.entries())
+      oreCoverage[cell] = interpolateLinear(
+        oreCoverage[cell],
+        material === 'ore' ? 1 : 0,
+        getCoverage(fraction * cellM),
+      );
+  };
+  for (const layer of distribution.batchLayers) coverSurface(layer, 1);
+  for (const [index, layer] of ringLayers.slice(0, ringIndex + 1).entries()) {
+    const fraction = index === ringIndex ? ringFraction : 1;
+    coverSurface(layer, fraction);
+    for (const [cell, cellM] of layer.thicknessM.entries()) depositsM[cell] += fraction * cellM;
+  }
   const descentM =
     sumBy([...radiiM.keys()], (cell) => depositsM[cell] * radiiM[cell]) / sumBy(radiiM, (radiusM) => radiusM);
   return {
     surfaceM: depositsM.map((depositM, cell) => surfaceM[cell] + depositM - descentM),
-    oreCoverage: depositsM.map((depositM, cell) => {
-      const previousOreCoverage =
-        getCoverage(oreThicknessM[cell]) * (1 - getCoverage(Math.min(depositM, cokeThicknessM[cell])));
-      return Math.max(previousOreCoverage, getCoverage(depositM - cokeThicknessM[cell]));
-    }),
+    oreCoverage,
     descent: descentM / distribution.chargeThicknessM,
   };
 }

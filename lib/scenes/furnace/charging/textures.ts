@@ -1,4 +1,8 @@
 import { DataTexture, LinearFilter, LinearMipmapLinearFilter, RepeatWrapping } from 'three';
+import {
+  listOreBands,
+  type BurdenDistribution,
+} from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { getNoise } from '@/lib/scenes/getNoise';
 import { createCellCurve } from './vesselLayout';
 
@@ -63,17 +67,21 @@ export function createLumpTexture(lumpSizeM: number): DataTexture {
   return texture;
 }
 
-/** Returns the alpha map of one charge: opaque in the ore layer, clear in the coke layer under it. */
-export function createOreMask(oreFractions: readonly number[]): DataTexture {
-  const getOreFraction = createCellCurve(oreFractions);
-  const pixels = new Uint32Array(MASK_WIDTH * MASK_HEIGHT);
-  const opaquePixel = packGray(1);
-  for (let column = 0; column < MASK_WIDTH; column += 1) {
-    const oreRowCount = MASK_HEIGHT * getOreFraction((column + 0.5) / MASK_WIDTH);
-    for (let row = 0; row < oreRowCount; row += 1) {
-      pixels[row * MASK_WIDTH + column] = row + 1 <= oreRowCount ? opaquePixel : packGray(oreRowCount - row);
+/** Returns the alpha map of one charge from its top down: opaque in the ore layers, clear in the coke layers. */
+export function createOreMask(distribution: BurdenDistribution): DataTexture {
+  const rowsPerM = MASK_HEIGHT / distribution.chargeThicknessM;
+  const coverage = new Float32Array(MASK_WIDTH * MASK_HEIGHT);
+  for (const { depthM, thicknessM } of listOreBands(distribution)) {
+    const [getDepthM, getThicknessM] = [createCellCurve(depthM), createCellCurve(thicknessM)];
+    for (let column = 0; column < MASK_WIDTH; column += 1) {
+      const fraction = (column + 0.5) / MASK_WIDTH;
+      const topRow = rowsPerM * getDepthM(fraction);
+      const bottomRow = Math.min(MASK_HEIGHT, topRow + rowsPerM * getThicknessM(fraction));
+      for (let row = Math.floor(topRow); row < bottomRow; row += 1)
+        coverage[row * MASK_WIDTH + column] += Math.min(row + 1, bottomRow) - Math.max(row, topRow);
     }
   }
+  const pixels = Uint32Array.from(coverage, (value) => packGray(Math.min(1, value)));
   const texture = createTexture(pixels, MASK_WIDTH);
   texture.channel = 1;
   return texture;

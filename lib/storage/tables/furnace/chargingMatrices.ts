@@ -1,21 +1,31 @@
 import { z } from 'zod';
-import { BATCH_MATERIALS } from '@/lib/engine/furnace/charging/batches';
+import { BATCH_MATERIALS } from '@/lib/engine/furnace/charging/chargeMixes';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
 import { findRecord, FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
 
 const ringSchema = z.object({
-  material: z.enum(BATCH_MATERIALS),
   angleDeg: inputValueSchema,
   turns: z.int().min(0),
 });
 
 export type StoredRing = z.infer<typeof ringSchema>;
 
-/** A matrix as entered, without its owner. `matrixSettingsSchema.parse({})` is the default matrix. */
-export const matrixSettingsSchema = z.object({
+export const batchSchema = z.object({
+  material: z.enum(BATCH_MATERIALS),
+  isCenterCoke: z.boolean().default(false),
+  /** The shares of a material are scaled to total 100. */
+  sharePct: inputValueSchema,
+  armorM: inputValueSchema,
   /** Null selects the default rings, which scale to the furnace. */
   rings: z.array(ringSchema).nullable().default(null),
+});
+
+export type StoredBatch = z.infer<typeof batchSchema>;
+
+/** A matrix as entered, without its owner. `matrixSettingsSchema.parse({})` is the default matrix. */
+export const matrixSettingsSchema = z.object({
+  batches: z.array(batchSchema).prefault([{ material: 'coke' }, { material: 'ore' }]),
   inputs: createInputsSchema([
     'stocklineDepthM',
     'chuteLengthM',
@@ -23,8 +33,6 @@ export const matrixSettingsSchema = z.object({
     'entrySpeedMps',
     'rotationRpm',
     'bellDiameterM',
-    'cokeArmorM',
-    'oreArmorM',
   ]).prefault({}),
 });
 

@@ -1,11 +1,11 @@
 import { createCharging, createPermeability } from '@/__tests__/fixtures/chargingExamples';
-import { calculateErgunResistance } from '@/lib/engine/furnace/charging/batches';
 import {
   calculateChargeIndex,
   calculatePermeability,
 } from '@/lib/engine/furnace/charging/calculatePermeability';
+import { calculateErgunResistance } from '@/lib/engine/furnace/charging/chargeMixes';
 
-const BATCHES = { coke: { sizeMm: 40, resistancePerM: 100 }, ore: { sizeMm: 10, resistancePerM: 400 } };
+const MIXES = { coke: { sizeMm: 40, resistancePerM: 100 }, ore: { sizeMm: 10, resistancePerM: 400 } };
 
 it.each([
   ['coke', 40, 233],
@@ -17,18 +17,18 @@ it.each([
 });
 
 it('gives the default 2,200 m³ charge an index of 26.2 mm', () => {
-  expect(calculateChargeIndex(createCharging().batches)).toBeCloseTo(26.2, 1);
+  expect(calculateChargeIndex(createCharging().mixes)).toBeCloseTo(26.2, 1);
 });
 
 it('weights the sizes by layer thickness', () => {
-  const permeability = calculatePermeability({ cokeThicknessM: [0.6], oreThicknessM: [0.4] }, BATCHES);
+  const permeability = calculatePermeability({ cokeThicknessM: [0.6], oreThicknessM: [0.4] }, MIXES);
 
   expect(permeability.middle.indexMm).toBeCloseTo(0.6 * 40 + 0.4 * 10);
 });
 
 it('divides the gas by the inverse square root of resistance', () => {
   // Coke fills a quarter of the area, so the center is 3/4 coke: 175 per metre against 400 elsewhere.
-  const { centre, wall } = calculatePermeability({ cokeThicknessM: [1, 0], oreThicknessM: [0, 1] }, BATCHES);
+  const { centre, wall } = calculatePermeability({ cokeThicknessM: [1, 0], oreThicknessM: [0, 1] }, MIXES);
 
   expect(centre.gasSharePct / wall.gasSharePct).toBeCloseTo(Math.sqrt(400 / 175));
 });

@@ -28,7 +28,7 @@ it('solves the default coke angles at 4,000 m³ within one step of the reference
 it('stops a stream at the wall and flags it', () => {
   const { landings } = createCharging({
     throatDiameterM: 8,
-    rings: [{ material: 'coke', angleDeg: 55, turns: 1 }],
+    rings: [{ batchIndex: 0, angleDeg: 55, turns: 1 }],
   });
 
   expect(landings[0]).toMatchObject({ radiusM: 4, isHittingWall: true });
@@ -38,7 +38,10 @@ it('moves only the ore inward with the ore armor of a bell top', () => {
   const bell = { topType: 'bell', throatDiameterM: 8 };
   const [freeCoke] = createCharging(bell).landings;
 
-  const { landings } = createCharging({ ...bell, inputs: { oreArmorM: 1 } });
+  const { landings } = createCharging({
+    ...bell,
+    batches: [{ material: 'coke' }, { material: 'ore', armorM: 1 }],
+  });
 
   expect(landings.map((landing) => landing.radiusM)).toEqual([freeCoke.radiusM, 3]);
 });

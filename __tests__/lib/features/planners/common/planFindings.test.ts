@@ -11,6 +11,7 @@ import { BLOW_IN_PURPOSES } from '@/lib/engine/planners/blow-in/blowInInputs';
 import { BLOW_DOWN_INPUTS } from '@/lib/features/planners/blow-down/blowDownInputs';
 import { BLOW_IN_INPUTS } from '@/lib/features/planners/blow-in/blowInInputs';
 import { validateInputValue } from '@/lib/inputs/validateInput';
+import { matrixSettingsSchema } from '@/lib/storage/tables/furnace/chargingMatrices';
 
 const furnaceArbitrary = fc.record({
   innerVolumeM3: fc.integer({ min: 250, max: 6000 }),
@@ -81,7 +82,13 @@ it.each([
     'too heavy for a stop',
     { purpose: 'longStop', overrides: [createOverride('layerOreRatio', 'stack1', 4.3)] },
   ],
-  ['matrix', 'no turns', { matrix: { rings: [], inputs: {} } }],
+  [
+    'matrix',
+    'no turns',
+    {
+      matrix: matrixSettingsSchema.parse({ batches: [{ material: 'coke', rings: [] }, { material: 'ore' }] }),
+    },
+  ],
   ['timeline', 'above the furnace’s rated', { overrides: [createOverride('blastNm3min', 3, 9000)] }],
   ['tapping', 'Slag rises', { overrides: [createOverride('castTimeH', 1, 26)] }],
 ])('makes the blow-in step %s invalid with "%s"', (stepId, expectedText, example) => {

@@ -47,7 +47,7 @@ export const FURNACE_CHARGING_LESSON: Lesson = {
       heading: 'Through a gas lock',
       paragraphs: [
         'The top is under pressure, so each batch enters through a lock hopper that is sealed, pressurised and then opened to the furnace. Older furnaces lower a cone, the bell, and the batch slides off into one ring near the wall. Movable armour can deflect it a little inward.',
-        'A bell-less top pours the batch down a chute that turns about eight times a minute and can be tilted. A small angle from the vertical drops material near the centre, and a large angle throws it toward the wall. The table of angles, with the number of turns at each, is the charging matrix.',
+        'A bell-less top pours the batch down a chute that turns about eight times a minute and can be tilted. A small angle from the vertical drops material near the centre, and a large angle throws it toward the wall. The table of angles, with the number of turns at each, is the charging matrix. Many plants split a charge into more batches, such as coke, centre coke and two of ore, each with its own rings.',
       ],
     },
     {
@@ -96,6 +96,7 @@ export const FURNACE_CHARGING_LESSON: Lesson = {
         'Round pellets settle at a flatter slope and roll further than sinter, so they can cover the centre coke.',
     },
   ],
-  exercise: 'Remove the turns of the innermost coke ring and watch ore fill the centre. Then put them back.',
+  exercise:
+    'Remove the turns of the innermost coke ring and watch the centre’s ore/coke rise against the faint line. Then tap Undo.',
   tool: { name: 'Charging matrix', route: '/furnace/[furnaceId]/charging' },
 };

@@ -1,5 +1,5 @@
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
-import { calculateErgunResistance } from '@/lib/engine/furnace/charging/batches';
+import { calculateErgunResistance } from '@/lib/engine/furnace/charging/chargeMixes';
 import { buildGasFlowDrawing } from '@/lib/features/furnace/permeability/buildGasFlowDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSamplePermeability } from '@/lib/features/learning/lessons/samples/sampleFurnace';

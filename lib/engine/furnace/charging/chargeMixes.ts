@@ -2,7 +2,7 @@ import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE, MM_PER_M } from '@/lib/core/constants';
 import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 
-/** The two batches of a charge, in charging order. */
+/** What a batch can hold. */
 export const BATCH_MATERIALS = ['coke', 'ore'] as const;
 export type BatchMaterial = (typeof BATCH_MATERIALS)[number];
 
@@ -50,11 +50,18 @@ export interface SizedMaterial {
   chargeKg: number;
   /** Mean particle size in mm. */
   sizeIndex: number;
+  /** Nut coke is charged in the ore batches, and counts as coke in ore/coke. */
+  isNutCoke?: boolean;
+  /** The mass that counts in ore/coke. Default: `chargeKg`. */
+  ratioKg?: number;
 }
 
-/** Properties other than mass and volume are means by volume, and 0 for an empty batch. */
-export interface Batch {
+/** All that the batches of one material hold. Properties other than masses and volume are means by volume. */
+export interface Mix {
   massT: number;
+  /** The masses that count in ore/coke. */
+  cokeT: number;
+  oreT: number;
   volumeM3: number;
   sizeMm: number;
   resistancePerM: number;
@@ -62,7 +69,7 @@ export interface Batch {
   outerSlopeDeg: number;
 }
 
-export type Batches = Record<BatchMaterial, Batch>;
+export type ChargeMixes = Record<BatchMaterial, Mix>;
 
 /** Returns the inertial term of Ergun's equation, 1.75·(1 − ε)/(ε³·φ·d), in 1/m. */
 export function calculateErgunResistance({ type, sizeIndex }: Omit<SizedMaterial, 'chargeKg'>): number {
@@ -74,12 +81,18 @@ function calculateBulkVolume({ type, chargeKg }: SizedMaterial): number {
   return chargeKg / KG_PER_TONNE / BULK_PROPERTIES[type].densityTPerM3;
 }
 
-function mixBatch(materials: readonly SizedMaterial[]): Batch {
+function mixMaterials(materials: readonly SizedMaterial[]): Mix {
+  const sumRatioMassT = (isCoke: boolean): number =>
+    sumBy(materials, ({ type, chargeKg, ratioKg = chargeKg }) =>
+      (type === 'coke') === isCoke ? ratioKg : 0,
+    ) / KG_PER_TONNE;
   const volumeM3 = sumBy(materials, calculateBulkVolume);
   const getMean = (getValue: (material: SizedMaterial) => number): number =>
     sumBy(materials, (material) => (getValue(material) * calculateBulkVolume(material)) / volumeM3);
   return {
     massT: sumBy(materials, (material) => material.chargeKg) / KG_PER_TONNE,
+    cokeT: sumRatioMassT(true),
+    oreT: sumRatioMassT(false),
     volumeM3,
     sizeMm: getMean((material) => material.sizeIndex),
     resistancePerM: getMean(calculateErgunResistance),
@@ -88,11 +101,23 @@ function mixBatch(materials: readonly SizedMaterial[]): Batch {
   };
 }
 
-/** Divides one charge into its batches. Every material other than coke is charged with the ore. */
-export function calculateBatches(materials: readonly SizedMaterial[]): Batches {
+/** Divides one charge into the coke and the ore mix. Every material other than lump coke is charged with the ore. */
+export function calculateChargeMixes(materials: readonly SizedMaterial[]): ChargeMixes {
   const chargedMaterials = materials.filter((material) => material.chargeKg > 0);
+  const isLumpCoke = ({ type, isNutCoke }: SizedMaterial): boolean => type === 'coke' && !isNutCoke;
   return {
-    coke: mixBatch(chargedMaterials.filter((material) => material.type === 'coke')),
-    ore: mixBatch(chargedMaterials.filter((material) => material.type !== 'coke')),
+    coke: mixMaterials(chargedMaterials.filter(isLumpCoke)),
+    ore: mixMaterials(chargedMaterials.filter((material) => !isLumpCoke(material))),
   };
+}
+
+/** Returns ore ÷ coke by mass in layers of `cokeThicknessM` and `oreThicknessM`, or in those volumes. */
+export function calculateOreCokeRatio(
+  { coke, ore }: ChargeMixes,
+  cokeThicknessM: number,
+  oreThicknessM: number,
+): number {
+  const cokeT = (cokeThicknessM * coke.cokeT) / coke.volumeM3 + (oreThicknessM * ore.cokeT) / ore.volumeM3;
+  const oreT = (oreThicknessM * ore.oreT) / ore.volumeM3;
+  return oreT > 0 ? oreT / cokeT : 0;
 }
