@@ -47,7 +47,10 @@ module.exports = defineConfig([
     ['lib/engine/**'],
     [...NON_APP_MODULES, ...UI_MODULES, '@/lib/*', '!@/lib/engine', '!@/lib/core', '/react*', '/expo*'],
   ),
-  restrictImports(['server/**'], ['@/dev/*', '@/__tests__/*', ...UI_MODULES, '@/lib/*', '!@/lib/api']),
+  restrictImports(
+    ['server/**'],
+    ['@/dev/*', '@/__tests__/*', ...UI_MODULES, '@/lib/*', '!@/lib/api', '!@/lib/core'],
+  ),
   ...AREA_CONFIGS,
   {
     files: ['lib/engine/**'],

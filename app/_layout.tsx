@@ -12,6 +12,7 @@ import { EditQueueProvider } from '@/components/storage/useRecord';
 import { WriteFailureProvider } from '@/components/storage/WriteFailureProvider';
 import { SuggestButton } from '@/components/system/feedback/SuggestButton';
 import { ThemeProvider } from '@/components/system/settings/ThemeProvider';
+import { UnitsProvider } from '@/components/system/settings/UnitsProvider';
 import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
 import { HeaderActionContext } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/components/ui/ServicesContext';
@@ -39,18 +40,20 @@ export default function RootLayout(): ReactElement {
       <ThemeProvider>
         <WriteFailureProvider>
           <EditQueueProvider>
-            <ToastProvider>
-              <ReportProvider>
-                <ImportProvider>
-                  <HeaderActionContext value={<SuggestButton />}>
-                    <AppStack />
-                  </HeaderActionContext>
-                </ImportProvider>
-                <FieldToolbar />
-                <BackgroundTasks />
-                <HearthAlertScheduler />
-              </ReportProvider>
-            </ToastProvider>
+            <UnitsProvider>
+              <ToastProvider>
+                <ReportProvider>
+                  <ImportProvider>
+                    <HeaderActionContext value={<SuggestButton />}>
+                      <AppStack />
+                    </HeaderActionContext>
+                  </ImportProvider>
+                  <FieldToolbar />
+                  <BackgroundTasks />
+                  <HearthAlertScheduler />
+                </ReportProvider>
+              </ToastProvider>
+            </UnitsProvider>
           </EditQueueProvider>
         </WriteFailureProvider>
       </ThemeProvider>

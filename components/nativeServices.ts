@@ -9,9 +9,11 @@ import { nativePrint } from '@/lib/services/native/nativePrint';
 import { nativeSecrets } from '@/lib/services/native/nativeSecrets';
 import { nativeSpeech } from '@/lib/services/native/nativeSpeech';
 import { openSqliteConnection } from '@/lib/services/native/openSqliteConnection';
+import { readRegionFormat } from '@/lib/services/readRegionFormat';
 import type { PlatformServices } from '@/lib/services/services';
 
 export const nativeServices: PlatformServices = {
+  region: readRegionFormat(),
   openConnection: openSqliteConnection,
   network: nativeNetwork,
   secrets: nativeSecrets,

@@ -5,6 +5,7 @@ import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
 import { FakeSecretStore } from '@/dev/fakes/FakeSecretStore';
 import { offlineNetwork } from '@/dev/fakes/offlineNetwork';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
+import { DEFAULT_REGION } from '@/lib/display/displaySettings';
 import { ErrorLog } from '@/lib/services/ErrorLog';
 
 /** Returns fake services whose app database is `connection`. Each function is a jest mock. */
@@ -14,6 +15,7 @@ export function createTestServices(connection) {
     apiBaseUrl: 'https://api.example.test',
     appVersion: '1.9.0',
     network: offlineNetwork,
+    region: DEFAULT_REGION,
     secrets: new FakeSecretStore(),
     billing: new FakeBilling(),
     AdSlot: FakeAdSlot,

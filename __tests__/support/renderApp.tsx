@@ -16,8 +16,11 @@ export async function advanceTime(durationMs = 50) {
  * Renders the whole app at `initialUrl` on a new database.
  * `seed(connection)` fills the database first, and `services` replaces some of the fakes.
  */
-export async function renderApp(initialUrl, { seed = async (_connection) => {}, services = {} } = {}) {
-  const { connection } = await createTestDatabase();
+export async function renderApp(
+  initialUrl,
+  { seed = async (_connection) => {}, services = {}, openDatabase = createTestDatabase } = {},
+) {
+  const { connection } = await openDatabase();
   await seed(connection);
   const allServices = { ...createTestServices(connection), ...services };
   renderRouter('app', {

@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -14,5 +14,5 @@ configure({ asyncUtilTimeout: 5000 });
 
 // React Native's mock of `TextInput` lacks this method.
 beforeEach(() => {
-  require('react-native').TextInput.prototype.setSelection = jest.fn();
+  jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
 });

@@ -3,9 +3,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable, usePressHandler } from '@/components/ui/Touchable';
+import { useUnits } from '@/components/ui/UnitsContext';
 import { formatNumber } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
+import { convertToDisplayUnit } from '@/lib/display/units';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
+import { getInputRule } from '@/lib/inputs/validateInput';
 import { FieldLabel } from './FieldLabel';
 import { DraftMessage, NumberInput } from './NumberInput';
 import { useNumberDraft } from './useNumberDraft';
@@ -78,6 +81,7 @@ function OverrideStatus({ isOverridden, fieldName, resetLabel, onReset }: Overri
 /** A field for a calculated value, passed as `defaultValue`. A typed override is marked and can be reset. */
 export function OverrideField(props: NumberFieldProps): ReactElement {
   const { definition, value, defaultValue, onChange } = props;
+  const { choices } = useUnits();
   const fieldName = props.accessibilityLabel ?? props.label ?? definition.label;
   return (
     <Column gap="xs">
@@ -86,7 +90,9 @@ export function OverrideField(props: NumberFieldProps): ReactElement {
         isOverridden={value !== null}
         fieldName={fieldName}
         resetLabel={
-          defaultValue === null ? 'Reset' : `Reset to ${formatNumber(defaultValue, definition.decimals)}`
+          defaultValue === null
+            ? 'Reset'
+            : `Reset to ${formatNumber(convertToDisplayUnit(defaultValue, definition.unit, choices), getInputRule(definition, choices).decimals)}`
         }
         onReset={() => onChange(null)}
       />

@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { useUnits } from '@/components/ui/UnitsContext';
 import { formatFieldText } from '@/lib/display/formatNumber';
+import { convertToDisplayUnit, findConversion, type UnitLabel } from '@/lib/display/units';
+import type { Unit } from '@/lib/display/unitTable';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { getInputRule } from '@/lib/inputs/validateInput';
 import { FieldError, InputBox } from './InputBox';
+import { UnitSheet } from './UnitSheet';
 import type { NumberDraft } from './useNumberDraft';
 
 /** The decimal pad has no minus key. */
@@ -18,6 +24,45 @@ interface NumberInputProps {
   accessibilityLabel: string;
   /** Shown in grey while the text is empty. Null for a measurement, which has no default. */
   defaultValue: number | null;
+  /** For a row that is too narrow for the unit, and whose heading names it. */
+  isUnitHidden?: boolean;
+}
+
+/** Extends the unit to a 48 dp target. */
+const UNIT_HIT_SLOP = { left: 12, right: 12 };
+
+/** The unit at the end of an input. Tapping a convertible one opens its choice. */
+function UnitButton({ unit, label }: { unit: Unit; label: UnitLabel }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const quantity = findConversion(unit)?.quantity;
+  // A long unit takes two lines, so that the number keeps its room.
+  const lines = label.length > 7 ? label.replace(/ (?=\()|(?<=^[^ ]+\/)(?=[^ ]+$|\()| /, '\n') : label;
+  const text = (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      align="right"
+      maxFontSizeMultiplier={1.3}
+      style={[styles.unit, lines !== label && styles.twoLines]}
+    >
+      {lines}
+    </AppText>
+  );
+  if (!quantity) return text;
+  return (
+    <>
+      <Touchable
+        aria-label={`Change the unit ${label}`}
+        tabIndex={-1}
+        hitSlop={UNIT_HIT_SLOP}
+        onPress={() => setIsOpen(true)}
+        style={styles.unitButton}
+      >
+        {text}
+      </Touchable>
+      {isOpen && <UnitSheet quantity={quantity} onClose={() => setIsOpen(false)} />}
+    </>
+  );
 }
 
 /** The input box of a number field, without its label and error. */
@@ -26,26 +71,29 @@ export function NumberInput({
   draft,
   accessibilityLabel,
   defaultValue,
+  isUnitHidden,
 }: NumberInputProps): ReactElement {
+  const { choices } = useUnits();
+  const { min, decimals, unitLabel } = getInputRule(definition, choices);
   return (
     <InputBox
       aria-label={accessibilityLabel}
-      accessibilityHint={definition.unit}
+      accessibilityHint={unitLabel}
       value={draft.text}
       onChangeText={draft.changeText}
       onBlur={draft.finishEdit}
-      placeholder={defaultValue === null ? undefined : formatFieldText(defaultValue, definition.decimals)}
-      keyboardType={definition.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      placeholder={
+        defaultValue === null
+          ? undefined
+          : formatFieldText(convertToDisplayUnit(defaultValue, definition.unit, choices), decimals)
+      }
+      keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       maxLength={MAX_TEXT_LENGTH}
       autoCorrect={false}
       shouldSelectOnFocus
       isInvalid={draft.errorMessage !== null}
       isDashed={draft.text === '' && defaultValue !== null}
-      trailing={
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {definition.unit}
-        </AppText>
-      }
+      trailing={!isUnitHidden && <UnitButton unit={definition.unit} label={unitLabel} />}
     />
   );
 }
@@ -75,3 +123,9 @@ export function DraftMessage({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  unitButton: { alignSelf: 'stretch', justifyContent: 'center' },
+  unit: { flexShrink: 0 },
+  twoLines: { fontSize: 11, lineHeight: 13 },
+});

@@ -18,6 +18,8 @@ interface NumberRowProps extends Omit<NumberFieldProps, 'label'> {
   accessibilityLabel: string;
   /** Makes the title open the item's details. */
   onPress?: () => void;
+  /** For a long unit that the list's heading names. */
+  isUnitHidden?: boolean;
 }
 
 /** A `ListCard` row with a name at the left and one number input at the right. */
@@ -26,6 +28,7 @@ export function NumberRow({
   subtitle,
   accessibilityLabel,
   onPress,
+  isUnitHidden,
   defaultValue,
   ...binding
 }: NumberRowProps): ReactElement {
@@ -62,6 +65,7 @@ export function NumberRow({
             draft={draft}
             accessibilityLabel={accessibilityLabel}
             defaultValue={defaultValue}
+            isUnitHidden={isUnitHidden}
           />
         </View>
       </Row>

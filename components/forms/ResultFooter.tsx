@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useColors } from '@/components/ui/theme';
+import { convertProse } from '@/lib/display/convertProse';
 import { attachUnitSigns } from '@/lib/display/formatNumber';
 import { EVIDENCE_DESCRIPTIONS, EVIDENCE_LABELS, type MethodNote } from '@/lib/display/methodNote';
 import { RADIUS, SPACING } from '@/lib/display/tokens';
@@ -26,7 +27,7 @@ function MethodNoteView({ title, evidence, text, formula }: MethodNote): ReactEl
         <AppText variant="button">{title}</AppText>
         <StatusChip tone={evidence === 'published' ? 'info' : 'neutral'} label={EVIDENCE_LABELS[evidence]} />
       </Row>
-      <AppText color="textSecondary">{attachUnitSigns(text)}</AppText>
+      <AppText color="textSecondary">{attachUnitSigns(convertProse(text))}</AppText>
       {formula ? (
         <AppText variant="caption" style={[styles.formula, { backgroundColor: colors.surfaceMuted }]}>
           {formula}

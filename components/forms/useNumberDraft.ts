@@ -1,13 +1,17 @@
 import { useId, useLayoutEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { useUnits } from '@/components/ui/UnitsContext';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { formatFieldText } from '@/lib/display/formatNumber';
+import { convertEnteredValue, getUnitLabel } from '@/lib/display/units';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { findImplausibility, isPlausible } from '@/lib/inputs/plausibility';
 import { validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
 
 interface Edit {
   text: string;
+  /** The unit in which `text` was typed. */
+  unitLabel: string;
   /** The value before the user started typing. */
   initialValue: number | null;
   /** The value last passed to `onChange`. */
@@ -45,11 +49,15 @@ export function useNumberDraft(
   const name = useId();
   const { setError, clearErrors } = useFormContext();
   const [edit, setEdit] = useState<Edit | null>(null);
-  if (edit && edit.value !== value) setEdit(null);
+  const { choices } = useUnits();
+  const { decimals, unit } = definition;
+  const unitLabel = getUnitLabel(unit, choices);
+  if (edit && (edit.value !== value || edit.unitLabel !== unitLabel)) setEdit(null);
 
-  const storedText = value === null ? '' : formatFieldText(value);
+  const storedText =
+    value === null ? '' : formatFieldText(convertEnteredValue(value, decimals, unit, choices));
   const storedValidation = value === null ? null : validateInputValue(definition, value);
-  const validation = edit ? validateInputText(definition, edit.text) : storedValidation;
+  const validation = edit ? validateInputText(definition, edit.text, choices) : storedValidation;
   const errorMessage = validation && !validation.isOk ? validation.error : null;
   const queriedValue = edit?.queriedValue ?? null;
   const query = findImplausibility(definition, edit ? queriedValue : value, defaultValue);
@@ -64,13 +72,13 @@ export function useNumberDraft(
   // Stable handlers let a field skip rendering while the user types in another one.
   const changeText = useStableCallback((text: string) => {
     const initialValue = edit ? edit.initialValue : value;
-    const result = validateInputText(definition, text);
+    const result = validateInputText(definition, text, choices);
     const typedValue = result.isOk ? result.value : initialValue;
     const isNearInitial =
       typedValue !== null && initialValue !== null && isPlausible(typedValue, initialValue);
     const isQueried = !isNearInitial && findImplausibility(definition, typedValue, defaultValue) !== null;
     const nextValue = isQueried ? initialValue : typedValue;
-    setEdit({ text, initialValue, value: nextValue, queriedValue: isQueried ? typedValue : null });
+    setEdit({ text, unitLabel, initialValue, value: nextValue, queriedValue: isQueried ? typedValue : null });
     if (nextValue !== value) onChange(nextValue, initialValue);
   });
 

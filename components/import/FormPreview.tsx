@@ -37,7 +37,7 @@ function FormRowView({
         onChange={onSelect}
       >
         <ValueChange
-          value={buildPreviewValue(reading, field.value)}
+          value={buildPreviewValue(reading, field.value, field.definition)}
           unit={field.definition.unit}
           align="right"
         />

@@ -11,7 +11,7 @@ import { getCellText } from '@/lib/import/cells';
 import { canMapColumn, type MappedColumn } from '@/lib/import/columnMapping';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
-import { describeRange } from '@/lib/inputs/validateInput';
+import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
 
 interface MappingSheetProps {
   title: string;
@@ -76,7 +76,7 @@ export function MappingSheet({
             <RadioRow
               key={key}
               title={definitions[key].label}
-              subtitle={describeRange(definitions[key])}
+              subtitle={describeRange(getInputRule(definitions[key]))}
               isChecked={editedColumn.key === key}
               onSelect={() => mapColumn(editedColumn, key)}
             />

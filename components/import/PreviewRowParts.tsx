@@ -11,6 +11,8 @@ import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { Advice } from '@/lib/display/figures';
 import { appendUnit } from '@/lib/display/formatNumber';
 import { SPACING, TONE_COLORS, TOUCH_TARGET, type ColorName } from '@/lib/display/tokens';
+import { getUnitLabel } from '@/lib/display/units';
+import type { Unit } from '@/lib/display/unitTable';
 import type { PreviewValue } from '@/lib/import/preview';
 
 interface RowCheckboxProps {
@@ -68,7 +70,7 @@ export function ValueChange({
   align,
 }: {
   value: PreviewValue;
-  unit: string;
+  unit: Unit;
   align?: 'right';
 }): ReactElement {
   const { state, text, isDefault, oldText } = value;
@@ -84,7 +86,7 @@ export function ValueChange({
         {text}
         {isNumber && (
           <AppText variant="caption" color="textSecondary">
-            {appendUnit('', unit)}
+            {appendUnit('', getUnitLabel(unit))}
           </AppText>
         )}
       </AppText>

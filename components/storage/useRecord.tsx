@@ -7,6 +7,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { useUnits } from '@/components/ui/UnitsContext';
 import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { applyUpdates, EditQueue } from '@/lib/storage/EditQueue';
@@ -50,11 +51,17 @@ function skipSubscription(): () => void {
   return () => {};
 }
 
-/** Returns `value` with the object identities of the previous render wherever the two are equal. */
+/**
+ * Returns `value` with the object identities of the previous render wherever the two are equal. After a
+ * change of units it returns a copy, so that everything derived from it is formatted again.
+ */
 function useSharedStructure<Value>(value: Value): Value {
-  const [previousValue, setPreviousValue] = useState(value);
-  const sharedValue = replaceEqualDeep(previousValue, value);
-  if (sharedValue !== previousValue) setPreviousValue(sharedValue);
+  const { choices } = useUnits();
+  const [previous, setPrevious] = useState({ value, choices });
+  const sharedValue =
+    choices === previous.choices ? replaceEqualDeep(previous.value, value) : structuredClone(value);
+  if (sharedValue !== previous.value || choices !== previous.choices)
+    setPrevious({ value: sharedValue, choices });
   return sharedValue;
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampValue } from '@/lib/core/arithmetic';
 import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
-import { describeRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
+import { convertRangeCheck, describeRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import { SPACING, TONE_COLORS, type Tone } from '@/lib/display/tokens';
 import { AppText } from './AppText';
 import { useColorStyles } from './colorStyles';
@@ -62,17 +62,22 @@ function RangeScale({ scaleMin, scaleMax, greenMin, greenMax, decimals }: RangeS
 
 function RangeBar({ check, tone }: { check: RangeCheck; tone: Tone }): ReactElement {
   const { background } = useColorStyles();
-  const [scaleMin, scaleMax] = check.scale;
+  const {
+    scale: [scaleMin, scaleMax],
+    value,
+    band,
+    decimals,
+  } = convertRangeCheck(check);
   const markerColor = tone === 'green' ? 'text' : TONE_COLORS[tone].foreground;
-  const markerPct = getOffsetPct(check.value, scaleMin, scaleMax);
+  const markerPct = getOffsetPct(value, scaleMin, scaleMax);
   return (
     <View aria-hidden style={[styles.track, background.surfaceMuted]}>
       <RangeScale
         scaleMin={scaleMin}
         scaleMax={scaleMax}
-        greenMin={check.band.greenMin}
-        greenMax={check.band.greenMax}
-        decimals={check.decimals}
+        greenMin={band.greenMin}
+        greenMax={band.greenMax}
+        decimals={decimals}
       />
       <View style={[styles.marker, background[markerColor], { left: `${markerPct}%` }]} />
     </View>

@@ -3,12 +3,14 @@ import { ErrorLog } from '@/lib/services/ErrorLog';
 import { nativeClipboard } from '@/lib/services/native/nativeClipboard';
 import { nativeSpeech } from '@/lib/services/native/nativeSpeech';
 import { openSqliteConnection } from '@/lib/services/native/openSqliteConnection';
+import { readRegionFormat } from '@/lib/services/readRegionFormat';
 import type { PlatformServices } from '@/lib/services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { browserPrint } from './browserPrint';
 
 export const browserServices: PlatformServices = {
+  region: readRegionFormat(),
   openConnection: openSqliteConnection,
   network: {
     fetch: (url, request) => fetch(url, request),

@@ -33,6 +33,19 @@ test('charging matrix', async ({ page }) => {
   await captureReport(page, 'charging/report');
 });
 
+test('charging sequence', async ({ page }) => {
+  await pressButton(page, /^Charging matrix/);
+  await pressButton(page, 'Add a batch');
+  await captureScreen(page, 'charging/add-batch');
+  await pressButton(page, /^Centre coke/);
+  await pressButton(page, 'Add a batch');
+  await pressButton(page, /^Ore/);
+  await waitForScene(page);
+  await captureScreen(page, 'charging/sequence');
+  await pressButton(page, 'Report');
+  await captureReport(page, 'charging/sequence-report');
+});
+
 test('permeability', async ({ page }) => {
   await pressButton(page, /^Charging matrix/);
   await applyPreset(page, /^No centre coke/);

@@ -2,14 +2,17 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveLinear, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
 import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
 import { clampValue } from '@/lib/core/arithmetic';
-import { formatEnteredNumber } from '@/lib/display/formatNumber';
+import { formatEnteredNumber, formatHeading } from '@/lib/display/formatNumber';
 import type { ColorName } from '@/lib/display/tokens';
+import { convertToDisplayUnit, convertToStoredUnit } from '@/lib/display/units';
+import type { Unit } from '@/lib/display/unitTable';
 import { buildLegend } from './buildLegend';
 import { estimateTextWidth, type Drawing, type Point, type Shape } from './drawing';
 
 interface ChartAxis {
-  /** The quantity and its unit, such as "Blast, Nm³/min". */
   label: string;
+  /** The stored unit of the values. The axis shows the user's unit, with round ticks in it. */
+  unit?: Unit;
   /** Default: the extent of the data; the y axis also includes 0. */
   domain?: readonly [number, number];
   ticks?: readonly number[];
@@ -59,9 +62,25 @@ function getDomain(axis: ChartAxis, values: number[]): readonly [number, number]
   return [min, max > min ? max : min + 1];
 }
 
-function listTicks(axis: ChartAxis, scale: Scale): { value: number; text: string }[] {
-  const formatTick = axis.formatTick ?? formatEnteredNumber;
-  return (axis.ticks ?? scale.ticks(TICK_COUNT)).map((value) => ({ value, text: formatTick(value) }));
+/** Returns the scale of `axis`, which takes stored values, and its ticks. `isRounded` extends it to round ends. */
+function createAxisScale(
+  axis: ChartAxis,
+  values: number[],
+  range: [number, number],
+  isRounded: boolean,
+): { scale: Scale; ticks: { value: number; text: string }[] } {
+  const { unit = '', formatTick } = axis;
+  const displayScale = scaleLinear(
+    getDomain(axis, values).map((value) => convertToDisplayUnit(value, unit)),
+    range,
+  );
+  if (isRounded) displayScale.nice(TICK_COUNT);
+  const convertToStored = (value: number): number => convertToStoredUnit(value, unit);
+  const ticks = (axis.ticks ?? displayScale.ticks(TICK_COUNT).map(convertToStored)).map((value) => ({
+    value,
+    text: formatTick?.(value) ?? formatEnteredNumber(convertToDisplayUnit(value, unit)),
+  }));
+  return { scale: scaleLinear(displayScale.domain().map(convertToStored), range), ticks };
 }
 
 /** Returns the x nearest to `centerX` at which centered `text` stays inside `width`. */
@@ -131,14 +150,12 @@ export function buildLineChart(chart: LineChart, width: number): Drawing {
   const top = 26 + xMarkers.length * TEXT_ROW_HEIGHT;
   const bottom = top + plotHeight;
   const yValues = [0, ...points.map((point) => point.y), ...yMarkers.map((marker) => marker.value)];
-  const yScale = scaleLinear(getDomain(yAxis, yValues), [bottom, top]);
-  if (!yAxis.ticks) yScale.nice(TICK_COUNT);
-  const yTicks = listTicks(yAxis, yScale);
+  const { scale: yScale, ticks: yTicks } = createAxisScale(yAxis, yValues, [bottom, top], !yAxis.ticks);
 
   const left = Math.max(0, ...yTicks.map((tick) => estimateTextWidth(tick.text))) + 10;
   const right = width - 6;
   const xValues = [...points.map((point) => point.x), ...xMarkers.map((marker) => marker.value)];
-  const xScale = scaleLinear(getDomain(xAxis, xValues), [left, right]);
+  const { scale: xScale, ticks: xTicks } = createAxisScale(xAxis, xValues, [left, right], false);
 
   const legendTop = bottom + 2 * TEXT_ROW_HEIGHT + 8;
   const legendItems = series.flatMap(({ label, color = 'primary', isDashed }) =>
@@ -147,12 +164,12 @@ export function buildLineChart(chart: LineChart, width: number): Drawing {
   const legend = buildLegend(legendItems, legendTop, width);
 
   const shapes: Shape[] = [
-    { kind: 'text', x: 0, y: 12, text: yAxis.label },
+    { kind: 'text', x: 0, y: 12, text: formatHeading(yAxis.label, yAxis.unit ?? '') },
     ...yTicks.flatMap(({ value, text }): Shape[] => [
       { kind: 'line', x1: left, y1: yScale(value), x2: right, y2: yScale(value), stroke: 'border' },
       { kind: 'text', x: left - 8, y: yScale(value) + 4, text, anchor: 'end' },
     ]),
-    ...listTicks(xAxis, xScale).map(({ value, text }): Shape => ({
+    ...xTicks.map(({ value, text }): Shape => ({
       kind: 'text',
       x: fitTextCenter(text, xScale(value), width),
       y: bottom + TEXT_ROW_HEIGHT + 1,
@@ -163,7 +180,7 @@ export function buildLineChart(chart: LineChart, width: number): Drawing {
       kind: 'text',
       x: (left + right) / 2,
       y: bottom + 2 * TEXT_ROW_HEIGHT + 3,
-      text: xAxis.label,
+      text: formatHeading(xAxis.label, xAxis.unit ?? ''),
       anchor: 'middle',
     },
     ...series.flatMap((entry) => buildSeriesShapes(entry, xScale, yScale)),

@@ -10,7 +10,7 @@ export function interpolateLinear(start: number, end: number, fraction: number):
  * Returns the other coordinate at the first point where column `keyIndex` of `table` reaches `key`.
  * That column must not decrease. Outside the table, the end values hold.
  */
-export function interpolateByColumn(table: InterpolationTable, keyIndex: 0 | 1, key: number): number {
+function interpolateByColumn(table: InterpolationTable, keyIndex: 0 | 1, key: number): number {
   let upperIndex = 0;
   let endIndex = table.length;
   while (upperIndex < endIndex) {

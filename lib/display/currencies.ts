@@ -49,6 +49,9 @@ export function getMoneyUnit(currency: Currency): MoneyUnit {
 }
 
 /** Returns a unit such as "INR crore". */
-export function formatMoneyUnit(currency: Currency, moneyUnit: MoneyUnit = getMoneyUnit(currency)): string {
+export function formatMoneyUnit(
+  currency: Currency,
+  moneyUnit: MoneyUnit = getMoneyUnit(currency),
+): `${Currency} ${MoneyUnit}` {
   return `${currency} ${moneyUnit}`;
 }

@@ -1,4 +1,5 @@
 import type { Tone } from './tokens';
+import type { UnitLabel } from './units';
 
 /** A status as the user sees it: a word and a color. */
 export interface StatusLabel {
@@ -10,7 +11,8 @@ export interface StatusLabel {
 export interface Figure {
   label: string;
   value: string;
-  unit?: string;
+  /** `describeValue` returns it together with `value`. */
+  unit?: UnitLabel;
   /** A second line, such as the range of a prediction. */
   note?: string;
   status?: StatusLabel;

@@ -1,15 +1,23 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
+import { convertEnteredValue, convertToDisplayUnit, getUnitLabel } from '@/lib/display/units';
 import { listFormFields } from '@/lib/import/forms/formFields';
-import { describeRange } from '@/lib/inputs/validateInput';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
 import type { BlendTarget, FormTarget, ImportTarget } from './importTarget';
 import type { SpreadsheetSheet } from './writeSpreadsheet';
 
+function convertCell(value: number | null, { decimals, unit }: InputDefinition): number | null {
+  return value === null ? null : convertEnteredValue(value, decimals, unit);
+}
+
 function buildBlendTemplate({ definitions, materials, types }: BlendTarget): SpreadsheetSheet {
-  const headers = Object.values(definitions).map(({ label, unit }) => (unit ? `${label} (${unit})` : label));
+  const headers = Object.values(definitions).map(({ label, unit }) =>
+    unit ? `${label} (${getUnitLabel(unit)})` : label,
+  );
   const rows = materials.map(({ name, type, values }) => [
     name,
     ...(types ? [types.find(({ value }) => value === type)?.label ?? null] : []),
-    ...Object.keys(definitions).map((key) => values[key]),
+    ...Object.keys(definitions).map((key) => convertCell(values[key], definitions[key])),
   ]);
   return { name: 'Materials', rows: [['Material', ...(types ? ['Type'] : []), ...headers], ...rows] };
 }
@@ -18,10 +26,10 @@ function buildFormTemplate({ groups }: FormTarget): SpreadsheetSheet {
   const rows = listFormFields(groups).map(({ groupTitle, definition, value, defaultValue }) => [
     groupTitle,
     definition.label,
-    value,
-    definition.unit,
-    roundToDecimals(defaultValue, definition.decimals),
-    describeRange(definition),
+    convertCell(value, definition),
+    getUnitLabel(definition.unit),
+    roundToDecimals(convertToDisplayUnit(defaultValue, definition.unit), getInputRule(definition).decimals),
+    describeRange(getInputRule(definition)),
   ]);
   return { name: 'Inputs', rows: [['Group', 'Input', 'Value', 'Unit', 'Typical', 'Allowed'], ...rows] };
 }

@@ -3,7 +3,7 @@ import { getCellText, type Cell } from './cells';
 import { normalizeLabel, type LabelMatch } from './createLabelMatcher';
 import { isIronOxide } from './ironOxides';
 import { isNumberCell } from './parseNumberCell';
-import { findUnitFactor } from './units';
+import { findSourceConversion } from './units';
 
 /** A labeled series of cells: a column of a material table, or a row of a form. */
 export interface SourceColumn extends LabelMatch {
@@ -63,7 +63,7 @@ export function canMapColumn(
   definitions: InputDefinitions<string>,
 ): boolean {
   if (!Object.hasOwn(definitions, key) || (key === 'fe' && column.keys.some(isIronOxide))) return false;
-  return findUnitFactor(column.unit, definitions[key].unit) !== null;
+  return findSourceConversion(column.unit, definitions[key].unit) !== null;
 }
 
 /** Gives each field at most one column. The user's mapping comes first; a tie becomes a question. */

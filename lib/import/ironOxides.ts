@@ -9,7 +9,7 @@ export const IRON_OXIDES = {
     feFraction: 0.6994,
   },
   ferrousOxide: { label: 'FeO', unit: '%', aliases: ['Ferrous oxide'], feFraction: 0.7773 },
-};
+} as const;
 
 export type IronOxide = keyof typeof IRON_OXIDES;
 

@@ -1,5 +1,7 @@
 import type { Advice } from '@/lib/display/figures';
 import { formatEnteredNumber } from '@/lib/display/formatNumber';
+import { convertEnteredValue } from '@/lib/display/units';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import type { Reading } from './readColumn';
 
 /** A value of the file beside the stored one. */
@@ -16,13 +18,15 @@ export type RowSelection = Partial<Record<string, boolean>>;
 
 const MAX_LISTED_NAME_COUNT = 6;
 
-function formatValue(value: number | null): string {
-  return value === null ? 'typical' : formatEnteredNumber(value);
-}
-
 /** `oldValue` is undefined where nothing is stored yet, and null for a stored empty input. */
-export function buildPreviewValue(reading: Reading, oldValue: number | null | undefined): PreviewValue {
-  const oldText = oldValue === undefined ? null : formatValue(oldValue);
+export function buildPreviewValue(
+  reading: Reading,
+  oldValue: number | null | undefined,
+  { decimals, unit }: InputDefinition,
+): PreviewValue {
+  const formatStored = (value: number | null): string =>
+    value === null ? 'typical' : formatEnteredNumber(convertEnteredValue(value, decimals, unit));
+  const oldText = oldValue === undefined ? null : formatStored(oldValue);
   if (reading.kind !== 'value')
     return {
       state: reading.kind,
@@ -32,7 +36,7 @@ export function buildPreviewValue(reading: Reading, oldValue: number | null | un
     };
   return {
     state: reading.value === oldValue ? 'unchanged' : 'changed',
-    text: formatValue(reading.value),
+    text: formatStored(reading.value),
     isDefault: reading.value === null,
     oldText,
   };

@@ -1,11 +1,19 @@
-import { appendUnit, formatEnteredNumber, formatFieldText } from '@/lib/display/formatNumber';
+import { SI_UNITS } from '@/lib/display/displaySettings';
+import { formatEnteredQuantity, formatFieldText } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import type { AmbiguousDecimal } from '@/lib/inputs/parseDecimalInput';
-import { describeRange, validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
+import {
+  describeRange,
+  getInputRule,
+  isInRange,
+  parseTypedText,
+  validateInputValue,
+} from '@/lib/inputs/validateInput';
 import { getCellText, UNDECODED_CHARACTER, UNDECODED_TEXT_ADVICE, type Cell } from './cells';
 import type { Answers, Question, SourceColumn } from './columnMapping';
 import { parseNumberCell } from './parseNumberCell';
-import { findUnitFactor, scaleValue } from './units';
+import { findSourceConversion, scaleValue, type SourceConversion } from './units';
 
 /** `value` is in the field's unit and range, and null for a blank. `pending` waits for an answer. */
 export type Reading =
@@ -20,27 +28,25 @@ const MAX_DETECTION_LIMIT_PCT = 0.5;
 function resolveByRange(
   number: AmbiguousDecimal,
   definition: InputDefinition,
-  factor: number,
+  { factor, offset }: SourceConversion,
 ): number | null {
   const { decimalValue, groupedValue, separator } = number;
   const range = {
-    ...definition,
-    min: definition.min / factor,
-    max: definition.max / factor,
-    isInteger: false,
+    decimals: definition.decimals,
+    unitLabel: '' as const,
+    min: definition.min / factor + offset,
+    max: definition.max / factor + offset,
   };
-  const validCount = [decimalValue, groupedValue].filter(
-    (value) => validateInputValue(range, value).isOk,
-  ).length;
+  const validCount = [decimalValue, groupedValue].filter((value) => isInRange(range, value)).length;
   if (validCount === 0) return decimalValue;
-  const typedReading = validateInputText(range, decimalValue.toFixed(3).replace('.', separator));
+  const typedReading = parseTypedText(range, decimalValue.toFixed(3).replace('.', separator));
   return validCount === 1 && typedReading.isOk ? typedReading.value : null;
 }
 
 function checkValue(value: number, cell: Cell, definition: InputDefinition): Reading {
   if (validateInputValue(definition, value).isOk) return { kind: 'value', value };
-  const quantity = appendUnit(formatEnteredNumber(value), definition.unit);
-  const rule = `${definition.isInteger ? 'a whole number from ' : ''}${describeRange(definition)}`;
+  const quantity = formatEnteredQuantity(value, definition);
+  const rule = `${definition.isInteger ? 'a whole number from ' : ''}${describeRange(getInputRule(definition))}`;
   return {
     kind: 'invalid',
     message: `${definition.label} “${getCellText(cell)}” reads as ${quantity}. It must be ${rule}.`,
@@ -54,11 +60,17 @@ export function readColumn(
   answers: Answers,
 ): { readings: Reading[]; questions: Question[] } {
   const { label } = definition;
+  const unitLabel = getUnitLabel(definition.unit);
+  const columnConversion = findSourceConversion(column.unit, definition.unit);
   const questions = new Map<string, Question>();
 
-  function resolveAmbiguity(number: AmbiguousDecimal, cell: Cell, factor: number): number | null {
+  function resolveAmbiguity(
+    number: AmbiguousDecimal,
+    cell: Cell,
+    conversion: SourceConversion,
+  ): number | null {
     const id = `number:${column.id}:${number.separator}`;
-    const rangeReading = resolveByRange(number, definition, factor);
+    const rangeReading = resolveByRange(number, definition, conversion);
     if (rangeReading === null && !questions.has(id)) {
       questions.set(id, {
         id,
@@ -85,14 +97,20 @@ export function readColumn(
         String(cell).includes(UNDECODED_CHARACTER) ? UNDECODED_TEXT_ADVICE : 'is not a single number',
       );
     const unit = parsed.unit ?? column.unit;
-    const factor = findUnitFactor(unit, definition.unit);
-    if (factor === null)
-      return rejectCell(`is in ${unit}, which does not convert to ${definition.unit || 'a plain number'}`);
+    const conversion = unit === column.unit ? columnConversion : findSourceConversion(unit, definition.unit);
+    if (conversion === null)
+      return rejectCell(`is in ${unit}, which does not convert to ${unitLabel || 'a plain number'}`);
     const number =
-      typeof parsed.value === 'number' ? parsed.value : resolveAmbiguity(parsed.value, cell, factor);
+      typeof parsed.value === 'number' ? parsed.value : resolveAmbiguity(parsed.value, cell, conversion);
     if (number === null) return { kind: 'pending' };
-    const value = scaleValue(number, factor);
-    if (!parsed.isUpperLimit) return checkValue(value, cell, definition);
+    const value = scaleValue(number - conversion.offset, conversion.factor);
+    if (!parsed.isUpperLimit) {
+      const reading = checkValue(value, cell, definition);
+      const isUnitAssumed = unit === null && unitLabel !== getUnitLabel(definition.unit, SI_UNITS);
+      return isUnitAssumed && reading.kind === 'value'
+        ? { ...reading, note: `${label} has no unit in the file, and is read in ${unitLabel}.` }
+        : reading;
+    }
     if (definition.unit !== '%' || value > MAX_DETECTION_LIMIT_PCT)
       return rejectCell('is a limit, not a result');
     const reading = checkValue(value / 2, cell, definition);

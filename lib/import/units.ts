@@ -1,4 +1,8 @@
+import { getKeys } from '@/lib/core/records';
+import { getDisplaySettings, SI_UNITS } from '@/lib/display/displaySettings';
 import { normalizeSearchText } from '@/lib/display/searchText';
+import { findConversion, getDisplayUnit, getUnitLabel } from '@/lib/display/units';
+import { UNIT_CONVERSIONS, UNIT_SYSTEMS, type DisplayUnit, type Unit } from '@/lib/display/unitTable';
 
 /** Each quantity maps the normalized spellings of a unit, joined by spaces, to the size of that unit. */
 const QUANTITIES: Record<string, number>[] = [
@@ -10,7 +14,7 @@ const QUANTITIES: Record<string, number>[] = [
   {
     'kg kgs kilogram kilograms kg/charge kg/ch kg/batch kg/批 千克 公斤': 1,
     't mt ton tons tonne tonnes t/charge t/ch t/batch tonnes/charge t/批 吨': 1000,
-    'lb lbs pound pounds': 0.45359237,
+    'lb lbs pound pounds lb/charge': 0.45359237,
     g: 0.001,
     kt: 1e6,
     megatonne: 1e9,
@@ -24,7 +28,7 @@ const QUANTITIES: Record<string, number>[] = [
   { 'nm3/min m3/min': 60, 'nm3/h nm3/hr m3/h m3/hr': 1 },
   { 'min mins minutes': 1, 'h hr hrs hour hours': 60, 'd day days': 1440 },
   { '°c degc celsius': 1 },
-  { '°f degf': 1 },
+
   { kpa: 1, bar: 100, mpa: 1000, 'kg/cm2': 98.0665 },
   { nm3: 1, knm3: 1000 },
   { 'nm3/t nm3/thm': 1 },
@@ -53,14 +57,70 @@ export function normalizeUnit(text: string): string {
     .replace(/[\s_.,:^()[\]-]/g, '');
 }
 
-export function isKnownUnit(text: string): boolean {
+/** Other spellings of the units that the app displays. */
+const DISPLAY_ALIASES: Record<string, string> = {
+  degf: '°f',
+  fahrenheit: '°f',
+  inch: 'in',
+  inches: 'in',
+  psig: 'psi',
+  'kg/cm2g': 'kg/cm2',
+  'kgf/cm2': 'kg/cm2',
+  barg: 'bar',
+  mmh2o: 'mmwc',
+  netton: 'nt',
+  nettons: 'nt',
+  shortton: 'nt',
+  shorttons: 'nt',
+  nthm: 'nt',
+  'nthm/d': 'nt/d',
+  'nt/day': 'nt/d',
+  'nt/hr': 'nt/h',
+  ntpd: 'nt/d',
+  'lb/nthm': 'lb/nt',
+  'lbs/nthm': 'lb/nt',
+  'lbs/nt': 'lb/nt',
+  'lb/ton': 'lb/nt',
+  'lbs/ton': 'lb/nt',
+  'scf/nthm': 'scf/nt',
+  'grains/scf': 'gr/scf',
+  usgpm: 'gpm',
+};
+
+function normalizeDisplayUnit(text: string): string {
   const unit = normalizeUnit(text);
-  return UNITS.has(unit) || COUNT_UNITS.includes(unit);
+  return DISPLAY_ALIASES[unit] ?? unit;
 }
 
-/** Returns the factor from `sourceUnit` to `targetUnit`, or null if there is none. Null states no unit. */
-export function findUnitFactor(sourceUnit: string | null, targetUnit: string): number | null {
-  if (sourceUnit === null || sourceUnit === targetUnit) return 1;
+/** Returns every unit in which the app can display the stored `unit`, by its normalized spelling. */
+function listDisplayUnits(unit: Unit): [string, DisplayUnit][] {
+  const quantity = findConversion(unit)?.quantity;
+  if (!quantity) return [];
+  return UNIT_SYSTEMS.flatMap((system) => {
+    const getUnit = (scfTemperatureF: 60 | 70): DisplayUnit =>
+      getDisplayUnit(unit, { systems: { [quantity]: system }, scfTemperatureF });
+    // A standard cubic foot without its temperature is the user's.
+    const ownUnit = getUnit(getDisplaySettings().scfTemperatureF);
+    return [{ ...ownUnit, label: ownUnit.label.replace(/ \(\d+\s°F\)/, '') }, getUnit(60), getUnit(70)].map(
+      (entry): [string, DisplayUnit] => [normalizeDisplayUnit(entry.label), entry],
+    );
+  });
+}
+
+/** "in" is left out, because a header such as "Fe in %" holds it as a word. */
+const DISPLAY_SPELLINGS = new Set(
+  getKeys(UNIT_CONVERSIONS).flatMap((unit) =>
+    listDisplayUnits(unit).flatMap(([spelling]) => (spelling === 'in' ? [] : spelling)),
+  ),
+);
+
+export function isKnownUnit(text: string): boolean {
+  const unit = normalizeUnit(text);
+  return UNITS.has(unit) || DISPLAY_SPELLINGS.has(normalizeDisplayUnit(text)) || COUNT_UNITS.includes(unit);
+}
+
+/** Returns the factor from `sourceUnit` to `targetUnit` by their sizes, or null if there is none. */
+function findUnitFactor(sourceUnit: string, targetUnit: string): number | null {
   const [sourceName, targetName] = [normalizeUnit(sourceUnit), normalizeUnit(targetUnit)];
   if (sourceName === targetName) return 1;
   if (targetName === '' && COUNT_UNITS.includes(sourceName)) return 1;
@@ -69,7 +129,39 @@ export function findUnitFactor(sourceUnit: string | null, targetUnit: string): n
   return source && source.quantity === target?.quantity ? source.size / target.size : null;
 }
 
+/** stored = (value − `offset`) × `factor`. */
+export interface SourceConversion {
+  factor: number;
+  offset: number;
+}
+
+/** Returns the conversion from `sourceUnit` to the stored `unit`, or null. A value without a unit is in the user's. */
+export function findSourceConversion(sourceUnit: string | null, unit: Unit): SourceConversion | null {
+  const invertUnit = ({ factor, offset = 0 }: DisplayUnit): SourceConversion => ({
+    factor: 1 / factor,
+    offset,
+  });
+  if (sourceUnit === null) return invertUnit(getDisplayUnit(unit));
+  // To someone who works in net tons, a "ton" is one.
+  const isNetTon = /^tons?$/.test(normalizeUnit(sourceUnit)) && getUnitLabel('t') !== 't';
+  const spelling = isNetTon ? 'nt' : normalizeDisplayUnit(sourceUnit);
+  const findDisplayUnit = (storedUnit: Unit): DisplayUnit | undefined =>
+    listDisplayUnits(storedUnit).find(([other]) => other === spelling)?.[1];
+  const ownUnit = findDisplayUnit(unit);
+  if (ownUnit) return invertUnit(ownUnit);
+  const targetLabel = getUnitLabel(unit, SI_UNITS);
+  const factor = isNetTon ? null : findUnitFactor(sourceUnit, targetLabel);
+  if (factor !== null) return { factor, offset: 0 };
+  // The unit of another size of the same quantity, such as NT for a weight in kg.
+  for (const otherUnit of getKeys(UNIT_CONVERSIONS)) {
+    const displayUnit = findDisplayUnit(otherUnit);
+    const otherFactor = displayUnit && findUnitFactor(getUnitLabel(otherUnit, SI_UNITS), targetLabel);
+    if (displayUnit && otherFactor) return { factor: otherFactor / displayUnit.factor, offset: 0 };
+  }
+  return null;
+}
+
 /** Multiplies without the binary rounding residue: 0.5582 × 100 is 55.82. */
 export function scaleValue(value: number, factor: number): number {
-  return factor === 1 ? value : Number((value * factor).toPrecision(12));
+  return factor === 1 ? value : Number((value * factor).toPrecision(15));
 }

@@ -1,11 +1,13 @@
+import type { Unit } from '@/lib/display/unitTable';
+
 /**
  * The single declaration of a numeric input. Its field, validation rule, default, glossary entry,
  * import mapping and report row all read it.
  */
 export interface InputDefinition {
   label: string;
-  /** Empty for a dimensionless value. */
-  unit: string;
+  /** The stored unit, which names the quantity. `min`, `max` and `decimals` are in it. Empty for a plain number. */
+  unit: Unit;
   min: number;
   max: number;
   /** Precision of displayed defaults and results. A typed value keeps its own precision. */
@@ -29,3 +31,5 @@ export type InputDefinitions<Key extends string> = Record<Key, InputDefinition>;
 
 /** Stored values. Null is an empty field, which differs from 0. */
 export type InputValues<Key extends string> = Record<Key, number | null>;
+
+export type InputRange = Pick<InputDefinition, 'unit' | 'min' | 'max' | 'decimals'>;

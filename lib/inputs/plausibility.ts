@@ -1,6 +1,6 @@
 import { getKeys } from '@/lib/core/records';
 import type { Advice } from '@/lib/display/figures';
-import { appendUnit, formatEnteredNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatEnteredQuantity, formatQuantity } from '@/lib/display/formatNumber';
 import type { InputDefinition, InputDefinitions, InputValues } from './inputDefinition';
 
 const MIN_PLAUSIBLE_RATIO = 0.5;
@@ -30,7 +30,7 @@ export function findImplausibility(
     isPlausible(value, defaultValue)
   )
     return null;
-  return `${appendUnit(formatEnteredNumber(value), unit)} is far from the expected ${formatQuantity(defaultValue, decimals, unit)}.`;
+  return `${formatEnteredQuantity(value, { decimals, unit })} is far from the expected ${formatQuantity(defaultValue, decimals, unit)}.`;
 }
 
 /** Returns the query for the first implausible one of `values`, with its label, or null. */

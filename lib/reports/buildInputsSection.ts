@@ -1,10 +1,19 @@
-import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
+import { appendUnit, formatEnteredNumber, formatValue } from '@/lib/display/formatNumber';
+import { convertEnteredValue, getUnitLabel } from '@/lib/display/units';
 import type { InputEntry } from '@/lib/inputs/inputEntries';
 import type { ReportSection } from './report';
 
 /** Returns the entered value with its own precision, or the default with that of the definition. */
 export function formatInputEntry({ definition, value, defaultValue }: InputEntry): string {
-  return value === null ? formatNumber(defaultValue, definition.decimals) : formatEnteredNumber(value);
+  const { decimals, unit } = definition;
+  return value === null
+    ? formatValue(defaultValue, decimals, unit)
+    : formatEnteredNumber(convertEnteredValue(value, decimals, unit));
+}
+
+/** Like `formatInputEntry`, with the unit. */
+export function formatInputQuantity(entry: InputEntry): string {
+  return appendUnit(formatInputEntry(entry), getUnitLabel(entry.definition.unit));
 }
 
 /** Returns a table of `entries` that says which were entered and which are defaults. */
@@ -21,7 +30,7 @@ export function buildInputsSection(title: string, entries: readonly InputEntry[]
     rows: entries.map((entry) => [
       entry.definition.label,
       formatInputEntry(entry),
-      entry.definition.unit,
+      getUnitLabel(entry.definition.unit),
       entry.value === null ? 'Typical value' : 'Entered',
     ]),
   };

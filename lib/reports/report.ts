@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { Drawing } from '@/lib/charts/drawing';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice, Figure, TableData } from '@/lib/display/figures';
 import { EVIDENCE_LABELS, type MethodNote } from '@/lib/display/methodNote';
 
@@ -34,7 +35,7 @@ export function createFileName(title: string, createdAt: Date, extension: string
 
 export function buildMethodSection(notes: readonly MethodNote[]): ReportSection {
   const paragraphs = notes.map(
-    (note) => `${note.title} (${EVIDENCE_LABELS[note.evidence].toLowerCase()}). ${note.text}`,
+    (note) => `${note.title} (${EVIDENCE_LABELS[note.evidence].toLowerCase()}). ${convertProse(note.text)}`,
   );
   return { kind: 'text', title: 'Method', paragraphs };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { HttpFetch } from '@/lib/api/ApiClient';
+import type { RegionFormat } from '@/lib/display/displaySettings';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { Billing } from './billing';
 import type {
@@ -31,6 +32,7 @@ export interface PlatformServices {
   network: NetworkService;
   secrets: SecretStore;
   errorLog: ErrorLog;
+  region: RegionFormat;
   files: FileService;
   print: PrintService;
   haptics: HapticsService;

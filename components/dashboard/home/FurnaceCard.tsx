@@ -9,7 +9,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { describeValue, formatNumber } from '@/lib/display/formatNumber';
 import { isDefaultBurden } from '@/lib/features/furnace/burden/createBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { describeLevelCaveat } from '@/lib/features/operations/hearth/hearthFigures';
@@ -33,11 +33,10 @@ function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
             ? { label: 'Hearth level', value: formatNumber(hearth.level.levelPct, 0), unit: '%' }
             : {
                 label: 'Slag rate',
-                value: formatNumber(burden && burden.result.slagKgPerThm, 0),
-                unit: 'kg/t',
+                ...describeValue(burden && burden.result.slagKgPerThm, 0, 'kg/t'),
               },
           { label: 'Slag B2', value: formatNumber(burden && burden.slag.b2, 2) },
-          { label: 'Coke rate', value: formatNumber(burden && burden.result.cokeKgPerThm, 0), unit: 'kg/t' },
+          { label: 'Coke rate', ...describeValue(burden && burden.result.cokeKgPerThm, 0, 'kg/t') },
         ]}
       />
       {castCaveat && (

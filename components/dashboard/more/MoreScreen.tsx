@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import BookA from 'lucide-react-native/icons/book-a';
 import Info from 'lucide-react-native/icons/info';
+import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
 import { TourRow } from '@/components/learning/tour/TourRow';
@@ -42,6 +43,14 @@ export function MoreScreen(): ReactElement {
       </ListCard>
       <ServiceSections />
       <Section title="Appearance">
+        <ListCard>
+          <ListRow
+            icon={Ruler}
+            title="Units"
+            subtitle="SI, India, US or your own mix"
+            onPress={() => router.push('/more/units')}
+          />
+        </ListCard>
         <SegmentedControl
           label="Theme"
           choices={THEME_CHOICES}

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Drawing } from '@/lib/charts/drawing';
+import { convertProse } from '@/lib/display/convertProse';
 import { SPACING } from '@/lib/display/tokens';
 import { describeCarbonCase } from '@/lib/features/plants/carbon/evaluateFootprint';
 import { describePlantCase } from '@/lib/features/plants/cases/evaluatePlantCase';
@@ -93,7 +94,7 @@ export function PlantsTabScreen(): ReactElement {
           })}
           <SectionCard
             title="Carbon and CBAM"
-            summary="CO₂ per tonne, where to cut and the EU cost"
+            summary={convertProse('CO₂ per tonne, where to cut and the EU cost')}
             emblem={CARBON_EMBLEM}
             href="/plants/carbon"
             latestCase={

@@ -17,9 +17,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Currency } from '@/lib/display/currencies';
 import type { Figure } from '@/lib/display/figures';
-import { formatCount, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { describeValue, formatCount } from '@/lib/display/formatNumber';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import {
   calculateBurdenCost,
@@ -34,7 +35,7 @@ import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { useCostSettings } from './useCostSettings';
 
 const TITLE = 'Prices';
-const COST_LABEL = 'Cost per tonne of hot metal';
+const COST_LABEL = 'Cost of hot metal';
 
 function CurrencyPicker({
   currency,
@@ -101,8 +102,7 @@ function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: Cost
     ? { ...buildCostFigure(COST_LABEL, cost), note: 'Charged materials and injected coal' }
     : {
         label: COST_LABEL,
-        value: MISSING_VALUE_TEXT,
-        unit: `${settings.currency}/t`,
+        ...describeValue(null, 0, `${settings.currency}/t`),
         note: `${formatCount(missingCount, 'price')} still to enter`,
       };
 
@@ -133,7 +133,10 @@ function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: Cost
         currency={settings.currency}
         onChange={(currency) => updateSettings((current) => ({ ...current, currency }))}
       />
-      <FieldLabel definition={PRICE_INPUT} label={`${settings.currency} per wet tonne, as charged`} />
+      <FieldLabel
+        definition={PRICE_INPUT}
+        label={convertProse(`${settings.currency} per wet tonne, as charged`)}
+      />
       <ListCard>
         {furnaceBurden.materials.map((material) => (
           <PriceRow
@@ -145,7 +148,7 @@ function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: Cost
         ))}
         <NumberRow
           title={COAL_NAME}
-          subtitle="Per dry tonne"
+          subtitle={convertProse('Per dry tonne')}
           accessibilityLabel={`${COAL_NAME} price`}
           definition={PRICE_INPUT}
           value={settings.coalPricePerT}

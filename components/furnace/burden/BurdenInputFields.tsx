@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { CollapsibleCard } from '@/components/ui/Section';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { BurdenEditor } from './useBurdenEditor';
 
 export function BurdenInputFields({ fields }: Pick<BurdenEditor, 'fields'>): ReactElement {
@@ -27,7 +27,7 @@ export function BurdenInputFields({ fields }: Pick<BurdenEditor, 'fields'>): Rea
       </CollapsibleCard>
       <CollapsibleCard
         title="Dust and hot metal"
-        summary={`Dust ${formatInputEntry(fields.dustKgPerThm)} kg/t · Fe ${formatInputEntry(fields.hotMetalFePct)} %`}
+        summary={`Dust ${formatInputQuantity(fields.dustKgPerThm)} · Fe ${formatInputEntry(fields.hotMetalFePct)} %`}
       >
         <FieldGrid>
           <NumberField {...fields.hotMetalCPct} />

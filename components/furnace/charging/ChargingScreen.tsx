@@ -14,8 +14,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
-import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
+import { formatEnteredQuantity } from '@/lib/display/formatNumber';
 import { buildChargingReport } from '@/lib/features/furnace/charging/buildChargingReport';
+import { TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { CHARGING_METHOD_NOTES } from '@/lib/features/furnace/charging/chargingMethod';
 import { listChargingWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
 import {
@@ -77,7 +78,7 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
   return (
     <Screen
       title="Charging matrix"
-      subtitle={`${furnace.name} · stockline ${appendUnit(formatEnteredNumber(top.stocklineDepthM), 'm')}`}
+      subtitle={`${furnace.name} · stockline ${formatEnteredQuantity(top.stocklineDepthM, TOP_INPUTS.stocklineDepthM)}`}
       summary={distribution.isOk ? listOreCokeFigures(charging, previous) : undefined}
       actions={
         <ReportButton

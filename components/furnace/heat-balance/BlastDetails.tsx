@@ -10,6 +10,7 @@ import { DataTable } from '@/components/ui/DataTable';
 import { FigureRow } from '@/components/ui/Figures';
 import { RangeResult } from '@/components/ui/RangeResult';
 import { Section } from '@/components/ui/Section';
+import { formatHeading } from '@/lib/display/formatNumber';
 import {
   listRistFigures,
   listTopGasFigures,
@@ -51,7 +52,7 @@ function HeatView({ evaluation: { result } }: ViewProps): ReactElement {
   return (
     <>
       <Card>
-        <AppText variant="button">Heat in and out, MJ/t</AppText>
+        <AppText variant="button">{formatHeading('Heat in and out', 'MJ/t')}</AppText>
         <Chart buildDrawing={(width) => buildHeatDiagram(result.heatFlowsMjPerThm, width)} />
       </Card>
       <DataTable {...buildHeatTable(result.heatFlowsMjPerThm)} />

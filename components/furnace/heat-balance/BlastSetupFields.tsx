@@ -4,7 +4,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { BlastEditor } from './useBlastEditor';
 
 /** The inputs that rarely change, in collapsed groups. */
@@ -15,7 +15,7 @@ export function BlastSetupFields({ editor }: { editor: BlastEditor }): ReactElem
     <Section title="More inputs">
       <CollapsibleCard
         title="Tuyeres and blast"
-        summary={`${formatInputEntry(fields.openTuyereCount)} × ${formatInputEntry(fields.tuyereDiameterMm)} mm · ${formatInputEntry(fields.blastPressureKpa)} kPa`}
+        summary={`${formatInputEntry(fields.openTuyereCount)} × ${formatInputQuantity(fields.tuyereDiameterMm)} · ${formatInputQuantity(fields.blastPressureKpa)}`}
       >
         <FieldGrid>
           <NumberField {...fields.openTuyereCount} />
@@ -26,7 +26,7 @@ export function BlastSetupFields({ editor }: { editor: BlastEditor }): ReactElem
       </CollapsibleCard>
       <CollapsibleCard
         title="Heat and efficiency"
-        summary={`Hot metal ${formatInputEntry(fields.hotMetalTemperatureC)} °C`}
+        summary={`Hot metal ${formatInputQuantity(fields.hotMetalTemperatureC)}`}
       >
         <NumberField {...fields.hotMetalTemperatureC} />
         {isCalibrated ? (
@@ -69,7 +69,7 @@ export function BlastSetupFields({ editor }: { editor: BlastEditor }): ReactElem
       </CollapsibleCard>
       <CollapsibleCard
         title="Green ranges"
-        summary={`Flame ${formatInputEntry(bandFields.flameMinC)} to ${formatInputEntry(bandFields.flameMaxC)} °C`}
+        summary={`Flame ${formatInputEntry(bandFields.flameMinC)} to ${formatInputQuantity(bandFields.flameMaxC)}`}
       >
         <FieldGrid>
           <NumberField {...bandFields.flameMinC} />

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { getKeys } from '@/lib/core/records';
 import type { Figure } from '@/lib/display/figures';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { describeValue, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateInnerHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import type { InteriorEvaluation } from '@/lib/features/furnace/interior/evaluateInterior';
 import { INTERIOR_METHOD_NOTES } from '@/lib/features/furnace/interior/interiorMethod';
@@ -27,12 +27,12 @@ interface InteriorDetailsProps {
 
 function listFigures({ model: { profile, distribution }, blast }: InteriorEvaluation): Figure[] {
   return [
-    { label: 'Inner height', value: formatNumber(calculateInnerHeight(profile), 1), unit: 'm' },
-    { label: 'Hearth Ø', value: formatNumber(profile.hearthDiameterM, 2), unit: 'm' },
-    { label: 'One charge', value: formatNumber(distribution.chargeThicknessM, 2), unit: 'm' },
+    { label: 'Inner height', ...describeValue(calculateInnerHeight(profile), 1, 'm') },
+    { label: 'Hearth Ø', ...describeValue(profile.hearthDiameterM, 2, 'm') },
+    { label: 'One charge', ...describeValue(distribution.chargeThicknessM, 2, 'm') },
     { label: 'Tuyeres', value: formatNumber(profile.tuyereCount, 0) },
     { label: 'Tapholes', value: formatNumber(profile.tapholeCount, 0) },
-    { label: 'Raceway', value: formatNumber(blast?.racewayDepthM ?? null, 1), unit: 'm' },
+    { label: 'Raceway', ...describeValue(blast?.racewayDepthM ?? null, 1, 'm') },
   ];
 }
 

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { convertProse } from '@/lib/display/convertProse';
 import type { InteriorEvaluation } from '@/lib/features/furnace/interior/evaluateInterior';
 import { INTERIOR_ZONES, type InteriorZoneId } from '@/lib/features/furnace/interior/interiorZones';
 
@@ -31,7 +32,7 @@ export function ZoneSheet({ zoneId, interior, furnaceId, onClose }: ZoneSheetPro
     >
       {detail ? <AppText variant="result">{detail}</AppText> : null}
       <AppText>{explanation}</AppText>
-      <Notice tone="info" text={practice} />
+      <Notice tone="info" text={convertProse(practice)} />
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { CollapsibleCard } from '@/components/ui/Section';
+import { formatHeading } from '@/lib/display/formatNumber';
 import { CAUSES } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { buildComparisonReport } from '@/lib/features/furnace/periods/buildComparisonReport';
 import {
@@ -79,7 +80,7 @@ function ComparisonForm({
           {result && (
             <Deferred>
               <AppText variant="captionStrong" color="textSecondary">
-                Effect on coke, kg/t
+                {formatHeading('Effect on coke', 'kg/t')}
               </AppText>
               <Chart buildDrawing={(width) => buildCauseChart(result, width)} />
             </Deferred>

@@ -19,7 +19,7 @@ import { ItemMenu } from '@/components/ui/ItemMenu';
 import { Screen } from '@/components/ui/Screen';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { buildResultChangeTable } from '@/lib/features/furnace/burden/burdenFigures';
-import { SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
+import { getDefaultScaleStep, SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
 import {
   buildStockhouseInstruction,
   formatStockhouseInstruction,
@@ -112,7 +112,7 @@ function RecipeComparison({
       <NumberField
         definition={SCALE_STEP_INPUT}
         value={furnaceBurden.burden.scaleStepKg}
-        defaultValue={SCALE_STEP_INPUT.defaultValue}
+        defaultValue={getDefaultScaleStep()}
         onChange={(scaleStepKg) =>
           updateBurden((current) => ({ ...current, burden: { ...current.burden, scaleStepKg } }))
         }

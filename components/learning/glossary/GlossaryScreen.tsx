@@ -8,6 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { convertProse } from '@/lib/display/convertProse';
+import { formatHeading } from '@/lib/display/formatNumber';
 import {
   buildGlossary,
   GLOSSARY_TOPICS,
@@ -30,7 +32,7 @@ function GlossaryRow({
   if (!definition) return <ListRow title={label} subtitle={meaning} />;
   return (
     <ListRow
-      title={definition.unit ? `${label}, ${definition.unit}` : label}
+      title={formatHeading(convertProse(label), definition.unit)}
       subtitle={`${topic} · ${meaning}`}
       onPress={() => onOpen(definition)}
     />

@@ -7,7 +7,7 @@ import { FigureRow } from '@/components/ui/Figures';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
-import type { Lesson } from '@/lib/features/learning/lessons/lesson';
+import { buildLessonExample, listKeyFigures, type Lesson } from '@/lib/features/learning/lessons/lesson';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import { ExampleCard } from './ExampleCard';
 import { IllustrationView } from './IllustrationView';
@@ -57,14 +57,14 @@ export function LessonArticle({ lesson }: { lesson: Lesson }): ReactElement {
       <PlantAdviceCard text={lesson.plantAdvice} />
       <Section title="Key figures">
         <Card>
-          <FigureRow figures={lesson.keyFigures} columnCount={2} size="title" />
+          <FigureRow figures={listKeyFigures(lesson)} columnCount={2} size="title" />
         </Card>
         <AppText variant="caption" color="textSecondary">
           Typical practice unless a source is named. {GUIDANCE_NOTE}
         </AppText>
       </Section>
       <Section title="Worked example">
-        <ExampleCard example={lesson.buildExample()} />
+        <ExampleCard example={buildLessonExample(lesson)} />
       </Section>
     </>
   );

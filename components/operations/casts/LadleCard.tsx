@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { FigureView } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { toIsoString } from '@/lib/display/clockTime';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { describeValue } from '@/lib/display/formatNumber';
 import { getLadleAdvice } from '@/lib/features/operations/casts/ladleAdvice';
 import type { HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
 import { selectFurnaceRecord } from '@/lib/storage/recordSource';
@@ -39,8 +39,7 @@ export function LadleCard({
       {advice && advice.maxProductionTph !== null && (
         <FigureView
           label="Highest production that stays below red"
-          value={formatNumber(advice.maxProductionTph, 0)}
-          unit="t/h"
+          {...describeValue(advice.maxProductionTph, 0, 't/h')}
         />
       )}
       {advice ? (

@@ -5,7 +5,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { findTappedMassWarning } from '@/lib/features/operations/hearth/hearthAdvice';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import { LastCastEndField } from './LastCastEndField';
 import { RateChangeNotice } from './RateChangeNotice';
 import type { HearthEditor } from './useHearthEditor';
@@ -39,7 +39,7 @@ export function HearthSettingFields({
     <>
       <CollapsibleCard
         title="Hearth and slag"
-        summary={`Tuyeres at ${formatInputEntry(fields.tapholeToTuyereM)} m · slag ${formatInputEntry(fields.slagKgPerThm)} kg/t`}
+        summary={`Tuyeres at ${formatInputQuantity(fields.tapholeToTuyereM)} · slag ${formatInputQuantity(fields.slagKgPerThm)}`}
       >
         <FieldGrid>
           <NumberField {...fields.tapholeToTuyereM} />
@@ -51,7 +51,7 @@ export function HearthSettingFields({
       </CollapsibleCard>
       <CollapsibleCard
         title="Casting"
-        summary={`Iron ${formatInputEntry(fields.ironFlowTPerMin)} t/min · ${formatInputEntry(fields.drillTimeMin)} min to open`}
+        summary={`Iron ${formatInputQuantity(fields.ironFlowTPerMin)} · ${formatInputEntry(fields.drillTimeMin)} min to open`}
       >
         <FieldGrid>
           <NumberField {...fields.ironFlowTPerMin} />

@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { convertProse } from '@/lib/display/convertProse';
 import { formatDateTime, formatTime } from '@/lib/display/formatDate';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { deleteReading } from '@/lib/features/operations/hearth/hearthEntries';
@@ -67,7 +68,9 @@ export function ReadingsScreen({ furnaceBurden: { furnace } }: FurnaceProps): Re
           <EmptyState
             icon={ClipboardList}
             title="No readings yet"
-            message="A reading is saved whenever you change the production, the last cast end or the tonnes tapped."
+            message={convertProse(
+              'A reading is saved whenever you change the production, the last cast end or the tonnes tapped.',
+            )}
           />
         }
       />

@@ -8,7 +8,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { formatAge } from '@/lib/display/clockTime';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { describeValue } from '@/lib/display/formatNumber';
 import { buildLengthChart } from '@/lib/features/operations/tapholes/buildLengthChart';
 import { evaluateTaphole } from '@/lib/features/operations/tapholes/evaluateTaphole';
 import type { TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
@@ -29,8 +29,8 @@ export function TapholeConditionCard({
       <Row gap="xs" align="flex-start" justify="space-between" shouldWrap>
         <FigureView
           label={`Length, ${formatAge(logs[0].at, nowMs)}`}
-          value={formatNumber(logs[0].lengthM, 2)}
-          unit="m"
+          {...describeValue(logs[0].lengthM, 2, 'm')}
+
           size="headline"
         />
         <StatusChip tone={tone} label={label} subject="Taphole" />

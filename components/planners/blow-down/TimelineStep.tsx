@@ -12,11 +12,12 @@ import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SelectionRows';
+import { convertProse } from '@/lib/display/convertProse';
 import { listBlowDownCharts } from '@/lib/features/planners/blow-down/blowDownCharts';
 import { DESCENT_SAFETY_NOTE } from '@/lib/features/planners/blow-down/blowDownContent';
 import { listDescentTotals, listRestartFigures } from '@/lib/features/planners/blow-down/blowDownFigures';
 import { buildBlowDownTimeline } from '@/lib/features/planners/blow-down/blowDownTimeline';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { BlowDownStepProps } from './useBlowDownWizard';
 
 function DescentFields({ wizard }: BlowDownStepProps): ReactElement {
@@ -48,13 +49,13 @@ function DescentFields({ wizard }: BlowDownStepProps): ReactElement {
       </CollapsibleCard>
       <CollapsibleCard
         title="Gas route"
-        summary={`To the bleeders by a level of ${formatInputEntry(fields.ventDepthM)} m`}
+        summary={`To the bleeders by a level of ${formatInputQuantity(fields.ventDepthM)}`}
       >
         <NumberField {...fields.ventDepthM} />
         <ListCard>
           <SwitchRow
             title="Bag filter"
-            subtitle="Takes 250 °C at most"
+            subtitle={convertProse('Takes 250 °C at most')}
             isChecked={plan.options.hasBagFilter}
             onChange={(hasBagFilter) => patchOptions({ hasBagFilter })}
           />

@@ -3,7 +3,7 @@ import { FieldLabel } from '@/components/forms/FieldLabel';
 import { NumberRow } from '@/components/forms/NumberRow';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { formatHeading, formatValue } from '@/lib/display/formatNumber';
 import {
   countLogHours,
   logActualBlast,
@@ -13,9 +13,6 @@ import { ACTUAL_BLAST_INPUT } from '@/lib/features/planners/blow-in/blowInInputs
 import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
 import type { UpdateValue } from '@/lib/storage/recordSource';
 import type { Baseline, BlowInPlan } from '@/lib/storage/tables/planners/plans';
-
-/** The unit is in the heading, because it does not fit inside a row's input. */
-const ROW_INPUT = { ...ACTUAL_BLAST_INPUT, unit: '' };
 
 interface ActualBlastListProps {
   baseline: Baseline;
@@ -31,13 +28,14 @@ interface HourRowProps extends Pick<ActualBlastListProps, 'baseline' | 'onUpdate
 
 const HourRow = memo(function HourRow({ baseline, hour, value, onUpdate }: HourRowProps): ReactElement {
   const { lightUpAt, timeline } = baseline;
-  const plannedText = `plan ${formatNumber(timeline.at(hour)?.blastNm3min ?? null, 0)}`;
+  const plannedText = `plan ${formatValue(timeline.at(hour)?.blastNm3min ?? null, 0, 'Nm³/min')}`;
   return (
     <NumberRow
       title={`${formatTimeOfDay(lightUpAt, hour)}–${formatTimeOfDay(lightUpAt, hour + 1)}`}
       subtitle={`Hour ${hour} · ${value === 0 ? 'stopped' : plannedText}`}
       accessibilityLabel={`Actual blast, hour ${hour}`}
-      definition={ROW_INPUT}
+      definition={ACTUAL_BLAST_INPUT}
+      isUnitHidden
       value={value}
       defaultValue={null}
       onChange={(blastNm3min) => onUpdate((plan) => logActualBlast(plan, hour, blastNm3min))}
@@ -54,7 +52,7 @@ export function ActualBlastList({
   const hourCount = countLogHours(baseline, actualBlastNm3min, nowMs);
   return (
     <Section
-      title="Blast, Nm³/min"
+      title={formatHeading('Blast', 'Nm³/min')}
       trailing={<FieldLabel definition={ACTUAL_BLAST_INPUT} label="0 is a stop" />}
     >
       <ListCard>

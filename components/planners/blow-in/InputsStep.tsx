@@ -6,7 +6,7 @@ import { BasisNotice } from '@/components/planners/common/BasisNotice';
 import { BurdenFieldGroups, CombustionFieldGroup } from '@/components/planners/common/BurdenFieldGroups';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { BlowInStepProps } from './useBlowInWizard';
 
 export function InputsStep({ wizard }: BlowInStepProps): ReactElement {
@@ -26,7 +26,7 @@ export function InputsStep({ wizard }: BlowInStepProps): ReactElement {
         </FieldGrid>
         <CollapsibleCard
           title="Limits of the ramp"
-          summary={`Up to ${formatInputEntry(fields.maxBlastNm3min)} Nm³/min and ${formatInputEntry(fields.maxBlastTempC)} °C`}
+          summary={`Up to ${formatInputQuantity(fields.maxBlastNm3min)} and ${formatInputQuantity(fields.maxBlastTempC)}`}
         >
           <FieldGrid>
             <NumberField {...fields.maxBlastNm3min} />

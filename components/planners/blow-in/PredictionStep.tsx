@@ -12,7 +12,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { FigureRow } from '@/components/ui/Figures';
 import { Section } from '@/components/ui/Section';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
 import { listRampCharts } from '@/lib/features/planners/blow-in/blowInCharts';
 import { RAMP_PACES } from '@/lib/features/planners/blow-in/blowInContent';
@@ -31,7 +31,7 @@ function DayRow({ rampDay, onSelect }: { rampDay: RampDay; onSelect: (day: numbe
     >
       <ScheduleText
         isRoutine
-        title={`Coke ${formatNumber(cokeKgPerThm, 0)} · coal ${formatQuantity(coalKgPerThm, 0, 'kg/t')}`}
+        title={`Coke ${formatValue(cokeKgPerThm, 0, 'kg/t')} · coal ${formatQuantity(coalKgPerThm, 0, 'kg/t')}`}
         detail={`Si ${formatQuantity(siPct, 1, '%')} · ${formatQuantity(tempC, 0, '°C')}`}
       />
     </ScheduleRow>

@@ -18,7 +18,7 @@ import { SUMP_NOTE } from '@/lib/features/planners/blow-in/blowInContent';
 import { describeDestination } from '@/lib/features/planners/blow-in/blowInFigures';
 import { checkHearthLevel } from '@/lib/features/planners/common/planChecks';
 import { formatTimeOfDay } from '@/lib/features/planners/common/planTime';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { BlowInStepProps } from './useBlowInWizard';
 
 function describeCast({ slagT, siPct, tempC }: BlowInCast): string {
@@ -45,7 +45,7 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
       </FieldGrid>
       <CollapsibleCard
         title="First cast and number of casts"
-        summary={`${formatInputEntry(fields.firstCastIronTPerM3)} t/m³ · ${formatInputEntry(fields.castCount)} casts`}
+        summary={`${formatInputQuantity(fields.firstCastIronTPerM3)} · ${formatInputEntry(fields.castCount)} casts`}
       >
         <FieldGrid>
           <NumberField {...fields.firstCastIronTPerM3} />

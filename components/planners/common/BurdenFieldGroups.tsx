@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { CollapsibleCard } from '@/components/ui/Section';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { Wizard } from './wizard';
 
 /** The collapsed slag and charge inputs that both planners have. */
@@ -36,7 +36,7 @@ export function BurdenFieldGroups({ fields }: Pick<Wizard, 'fields'>): ReactElem
       </CollapsibleCard>
       <CollapsibleCard
         title="Charge size and packing"
-        summary={`${formatInputEntry(fields.cokePerChargeT)} t of coke · compression ${formatInputEntry(fields.compressionPct)} %`}
+        summary={`${formatInputQuantity(fields.cokePerChargeT)} of coke · compression ${formatInputEntry(fields.compressionPct)} %`}
       >
         <FieldGrid>
           <NumberField {...fields.cokePerChargeT} />
@@ -55,7 +55,7 @@ export function CombustionFieldGroup({ fields }: Pick<Wizard, 'fields'>): ReactE
   return (
     <CollapsibleCard
       title="Coke burning"
-      summary={`O₂ ${formatInputEntry(fields.oxygenPct)} % · humidity ${formatInputEntry(fields.humidityGPerNm3)} g/Nm³`}
+      summary={`O₂ ${formatInputEntry(fields.oxygenPct)} % · humidity ${formatInputQuantity(fields.humidityGPerNm3)}`}
     >
       <FieldGrid>
         <NumberField {...fields.oxygenPct} />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { formatValue } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import {
   formatChargeNumbers,
@@ -25,12 +26,12 @@ function WeightRow({ name, weightText }: { name: string; weightText: string }): 
 /** The numbered charges of `filling`, in charging order. */
 export function ChargeSheet({ filling, basis }: { filling: Filling; basis: PlanBasis }): ReactElement {
   return (
-    <PlanScheduleSection title="Charge sheet" caption="Wet kg in each charge">
+    <PlanScheduleSection title="Charge sheet" caption={`Wet ${getUnitLabel('kg')} in each charge`}>
       {listChargedLayers(filling).map((layer) => (
         <ScheduleRow key={layer.id} label={formatChargeNumbers(layer)}>
           <ScheduleText title={LAYER_LABELS[layer.id]} />
           {listChargeMaterials(layer, basis).map(({ id, name, chargeKg }) => (
-            <WeightRow key={id} name={name} weightText={formatNumber(chargeKg, 0)} />
+            <WeightRow key={id} name={name} weightText={formatValue(chargeKg, 0, 'kg')} />
           ))}
         </ScheduleRow>
       ))}

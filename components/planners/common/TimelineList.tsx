@@ -3,6 +3,7 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { Deferred } from '@/components/ui/Deferred';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { getKeys } from '@/lib/core/records';
+import { getUnitLabel } from '@/lib/display/units';
 import {
   formatTimelineHour,
   formatTimelineRow,
@@ -55,7 +56,7 @@ function TimelineRows({ buildEntries, originAt, onSelect }: TimelineRowsProps): 
   );
   if (entries.length === 0) return null;
   return (
-    <PlanScheduleSection title="Hour by hour" caption="Nm³/min · tap to change">
+    <PlanScheduleSection title="Hour by hour" caption={`${getUnitLabel('Nm³/min')} · tap to change`}>
       {entries.map((entry) => (
         <TimelineRow key={entry.id} row={formatTimelineRow(entry, originAt)} onSelect={selectEntry} />
       ))}

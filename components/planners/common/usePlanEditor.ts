@@ -32,10 +32,14 @@ export interface PlanEditor<Item extends Plan> extends PlanActions {
   updateLog: UpdateValue<Item>;
 }
 
+function keepPlan<Item extends Plan>(plan: Item): Item {
+  return plan;
+}
+
 /** `afterLog` is applied to the plan after each change of its log or checklist. */
 export function usePlanEditor<Item extends Plan>(
   plan: Item,
-  afterLog = (current: Item): Item => current,
+  afterLog: (current: Item) => Item = keepPlan,
 ): PlanEditor<Item> {
   const updateRecord = useRecordUpdate(selectPlan(plan.id));
   // A plan never changes its kind.

@@ -6,6 +6,7 @@ import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { convertProse } from '@/lib/display/convertProse';
 import { describeCarbonCase } from '@/lib/features/plants/carbon/evaluateFootprint';
 import { CARBON_EMBLEM } from '@/lib/features/plants/cases/plantEmblems';
 import { CARBON_CASES_TABLE, listCarbonCases } from '@/lib/storage/tables/plants/carbonCases';
@@ -34,7 +35,9 @@ export function CarbonSectionScreen(): ReactElement {
             cases={cases}
             table={CARBON_CASES_TABLE}
             emblem={CARBON_EMBLEM}
-            introduction="One set of figures gives the CO₂ per tonne of each plant and the route, where to cut first, and the EU CBAM cost."
+            introduction={convertProse(
+              'One set of figures gives the CO₂ per tonne of each plant and the route, where to cut first, and the EU CBAM cost.',
+            )}
             describeCase={describeCarbonCase}
             deleteMessage="Its quantities, factors, measures and CBAM details are deleted. Plant cases and burdens stay."
             onOpen={(carbonCase) => router.push(`/plants/carbon/${carbonCase.id}`)}

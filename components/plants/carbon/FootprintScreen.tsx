@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import { convertProse } from '@/lib/display/convertProse';
 import { getMainPlant } from '@/lib/engine/plants/carbon/carbonSite';
 import { buildFootprintReport } from '@/lib/features/plants/carbon/buildFootprintReport';
 import { SCOPE_CHOICES, SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
@@ -81,7 +82,9 @@ export function FootprintScreen(props: CarbonCaseProps): ReactElement {
         <Notice
           tone="info"
           title="Start with the output"
-          text={`Enter the tonnes of ${SCOPE_DESCRIPTIONS[caseScope].productName} made, then what went in. Zero output gives no figure per tonne.`}
+          text={convertProse(
+            `Enter the tonnes of ${SCOPE_DESCRIPTIONS[caseScope].productName} made, then what went in. Zero output gives no figure per tonne.`,
+          )}
         />
       )}
       {!isAwaitingOutput && (summary || !outcome.isOk) && (

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
 import { MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
+import { getUnitLabel } from '@/lib/display/units';
 import type { MeasureKey } from '@/lib/engine/plants/carbon/applyMeasures';
 import { MEASURE_INPUTS } from '@/lib/features/plants/carbon/measureInputs';
 import type { CarbonEditor } from './useCarbonEditor';
@@ -61,7 +62,11 @@ export const MeasureCard = memo(function MeasureCard({
           />
         </Column>
         <Column style={styles.change}>
-          <FigureView label="CO₂, alone" value={isWithheld ? MISSING_VALUE_TEXT : changeText} unit="kg/t" />
+          <FigureView
+            label="CO₂, alone"
+            value={isWithheld ? MISSING_VALUE_TEXT : changeText}
+            unit={getUnitLabel('kg/t product')}
+          />
         </Column>
       </Row>
     </ListCard>

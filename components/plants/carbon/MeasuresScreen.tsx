@@ -12,6 +12,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
+import { convertProse } from '@/lib/display/convertProse';
+import { getUnitLabel } from '@/lib/display/units';
 import { buildFootprintReport } from '@/lib/features/plants/carbon/buildFootprintReport';
 import { MEASURE_METHOD_NOTES } from '@/lib/features/plants/carbon/carbonMethods';
 import { SCOPE_DESCRIPTIONS } from '@/lib/features/plants/carbon/carbonPlants';
@@ -54,7 +56,7 @@ function RankingCard({ editor, combination, ranking }: RankingCardProps): ReactE
       )}
       <Divider />
       <AppText variant="caption" color="textSecondary">
-        {`Each alone, kg of CO₂ per tonne of ${SCOPE_DESCRIPTIONS[plant].productName}`}
+        {`Each alone, ${getUnitLabel('kg per tonne')} of CO₂ ${convertProse('per tonne')} of ${SCOPE_DESCRIPTIONS[plant].productName}`}
       </AppText>
       <Deferred>
         {ranking && (

@@ -9,6 +9,7 @@ import { Quantity } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { getUnitLabel } from '@/lib/display/units';
 import type { ModelSource } from '@/lib/features/plants/carbon/createFurnaceModel';
 import {
   describeMeasureAmount,
@@ -46,7 +47,9 @@ function TopMeasures({
             key={measure.key}
             title={MEASURE_INPUTS[measure.key].title}
             subtitle={`${describeMeasureAmount(measure)} · ${describeMeasureEffect(measure)[0]}`}
-            trailing={<Quantity value={formatFootprintChange(measure.effect)} unit="kg/t" />}
+            trailing={
+              <Quantity value={formatFootprintChange(measure.effect)} unit={getUnitLabel('kg/t product')} />
+            }
             onPress={openMeasures}
           />
         ))}

@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
 import { useStableCallback } from '@/components/ui/useStableCallback';
+import { convertProse } from '@/lib/display/convertProse';
 import type { CarbonPlant, QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 import {
   listQuantityKeys,
@@ -71,7 +72,7 @@ export function QuantityFields({ editor, plant }: CarbonEditorProps & { plant: C
       >
         <SegmentedControl
           label="Enter quantities as"
-          choices={BASIS_CHOICES}
+          choices={BASIS_CHOICES.map(({ value, label }) => ({ value, label: convertProse(label) }))}
           value={carbonCase.basis}
           onChange={changeBasis}
         />

@@ -4,7 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { FigureRow } from '@/components/ui/Figures';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import { describeValue, formatNumber } from '@/lib/display/formatNumber';
 import type { RouteFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import { calculateSupplies } from '@/lib/engine/plants/carbon/calculateSupplies';
 import type { SupplyPlant } from '@/lib/engine/plants/carbon/carbonSite';
@@ -58,9 +59,9 @@ export function SupplyFields({
           {isBought && route && (
             <>
               <HeadlineFigure
-                label={`Bought ${productName}, per tonne of hot metal`}
-                value={formatNumber(boughtTco2PerT, 2)}
-                unit={INTENSITY_UNIT}
+                label={convertProse(`Bought ${productName}, per tonne of hot metal`)}
+                {...describeValue(boughtTco2PerT, 2, INTENSITY_UNIT)}
+
                 note={`of the route’s ${formatNumber(route.totalTco2PerT, 2)}`}
               />
               <Divider />
@@ -70,8 +71,8 @@ export function SupplyFields({
           <FigureRow
             size="title"
             figures={[
-              { label: 'From this site', value: formatNumber(ownT, decimals), unit: 't' },
-              { label: 'Bought', value: formatNumber(boughtT, decimals), unit: 't' },
+              { label: 'From this site', ...describeValue(ownT, decimals, 't') },
+              { label: 'Bought', ...describeValue(boughtT, decimals, 't') },
             ]}
           />
           <AppText variant="caption" color="textSecondary">

@@ -6,7 +6,7 @@ import { COKE_INPUTS, getCokeDefaults } from '@/lib/features/plants/cases/cokeIn
 import { getPelletDefaults, PELLET_INPUTS } from '@/lib/features/plants/cases/pelletInputs';
 import { SINTER_DEFAULTS, SINTER_INPUTS } from '@/lib/features/plants/cases/sinterInputs';
 import { bindInputs } from '@/lib/inputs/inputEntries';
-import { formatInputEntry } from '@/lib/reports/buildInputsSection';
+import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { PlantEditor } from './usePlantEditor';
 
 type FieldsProps = Pick<PlantEditor, 'plantCase' | 'patchInputs'>;
@@ -23,7 +23,7 @@ function SinterFields({ plantCase, patchInputs }: FieldsProps): ReactElement {
       </FieldGrid>
       <CollapsibleCard
         title="Machine"
-        summary={`${formatInputEntry(fields.strandAreaM2)} m² · bed ${formatInputEntry(fields.bedDepthMm)} mm`}
+        summary={`${formatInputQuantity(fields.strandAreaM2)} · bed ${formatInputQuantity(fields.bedDepthMm)}`}
       >
         <FieldGrid>
           <NumberField {...fields.strandAreaM2} />
@@ -61,7 +61,7 @@ function CokeFields({ plantCase, patchInputs }: FieldsProps): ReactElement {
       </FieldGrid>
       <CollapsibleCard
         title="By-products and energy"
-        summary={`Gas ${formatInputEntry(fields.gasNm3PerT)} Nm³/t · tar ${formatInputEntry(fields.tarPct)} %`}
+        summary={`Gas ${formatInputQuantity(fields.gasNm3PerT)} · tar ${formatInputEntry(fields.tarPct)} %`}
       >
         <FieldGrid>
           <NumberField {...fields.gasNm3PerT} />
@@ -111,7 +111,7 @@ function PelletFields({ plantCase, patchInputs }: FieldsProps): ReactElement {
       </FieldGrid>
       <CollapsibleCard
         title="Machine"
-        summary={`${formatInputEntry(fields.grateAreaM2)} m² · grate factor ${formatInputEntry(fields.grateFactorTPerM2D)}`}
+        summary={`${formatInputQuantity(fields.grateAreaM2)} · grate factor ${formatInputEntry(fields.grateFactorTPerM2D)}`}
       >
         <FieldGrid>
           <NumberField {...fields.grateAreaM2} />
@@ -121,7 +121,7 @@ function PelletFields({ plantCase, patchInputs }: FieldsProps): ReactElement {
       </CollapsibleCard>
       <CollapsibleCard
         title="Firing and energy"
-        summary={`${formatInputEntry(fields.heatGjPerT)} GJ/t · ${formatInputEntry(fields.electricityKwhPerT)} kWh/t`}
+        summary={`${formatInputQuantity(fields.heatGjPerT)} · ${formatInputEntry(fields.electricityKwhPerT)} kWh/t`}
       >
         <FieldGrid>
           <NumberField {...fields.heatGjPerT} />

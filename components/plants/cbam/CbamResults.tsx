@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
-import { INTENSITY_UNIT } from '@/lib/features/plants/carbon/carbonPlants';
+import { getUnitLabel } from '@/lib/display/units';
 import { isProvisionalYear } from '@/lib/features/plants/carbon/legalFigures';
 import { formatNumericTable } from '@/lib/features/plants/carbon/numericTable';
 import {
@@ -92,7 +92,10 @@ export function CbamDetails({ editor, evaluation }: CbamResultProps): ReactEleme
           <ListRow
             title="Footprint"
             trailing={
-              <Quantity value={formatNumber(footprintTco2PerT, DIFFERENCE_DECIMALS)} unit={INTENSITY_UNIT} />
+              <Quantity
+                value={formatNumber(footprintTco2PerT, DIFFERENCE_DECIMALS)}
+                unit={getUnitLabel('tonne CO₂/tonne')}
+              />
             }
           />
           {steps.map(({ title, reason, tco2PerT }) => (
@@ -107,7 +110,12 @@ export function CbamDetails({ editor, evaluation }: CbamResultProps): ReactEleme
           ))}
           <ListRow
             title="CBAM embedded"
-            trailing={<Quantity value={formatNumber(see, DIFFERENCE_DECIMALS)} unit={INTENSITY_UNIT} />}
+            trailing={
+              <Quantity
+                value={formatNumber(see, DIFFERENCE_DECIMALS)}
+                unit={getUnitLabel('tonne CO₂/tonne')}
+              />
+            }
           />
         </ListCard>
       </Section>

@@ -12,6 +12,7 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { getKeys } from '@/lib/core/records';
+import { formatInSi } from '@/lib/display/displaySettings';
 import { PLANTS_BY_GOOD, type CbamGoodKey } from '@/lib/engine/plants/carbon/calculateCbamGoods';
 import {
   buildWorkingPaperReport,
@@ -62,14 +63,16 @@ export function CbamScreen(props: CarbonCaseProps): ReactElement {
             variant="secondary"
             shouldFill
             isBusy={isSharing}
-            onPress={() => shareSpreadsheet(buildWorkingPaperSpreadsheet(editor, evaluation))}
+            onPress={() =>
+              shareSpreadsheet(formatInSi(() => buildWorkingPaperSpreadsheet(editor, evaluation)))
+            }
           />
           <SubmitButton
             label="PDF"
             accessibilityLabel="Working paper PDF"
             icon={FileText}
             shouldFill
-            onPress={() => openReport(buildWorkingPaperReport(editor, evaluation))}
+            onPress={() => openReport(formatInSi(() => buildWorkingPaperReport(editor, evaluation)))}
           />
         </>
       }

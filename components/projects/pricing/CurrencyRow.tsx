@@ -49,7 +49,7 @@ function CurrencySheet({ value, onChange, onClose }: CurrencyProps & { onClose: 
         {currency !== 'USD' && (
           <NumberField
             key={currency}
-            definition={{ ...EXCHANGE_RATE_INPUT, unit: `${currency} ${EXCHANGE_RATE_INPUT.unit}` }}
+            definition={{ ...EXCHANGE_RATE_INPUT, unit: `${currency} per USD` }}
             value={typedRate}
             defaultValue={null}
             onChange={setTypedRate}

@@ -9,6 +9,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import type { Result } from '@/lib/core/result';
+import { convertProse } from '@/lib/display/convertProse';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import {
   bindCapacity,
@@ -36,7 +37,7 @@ function FlowCard({ study }: { study: Study }): ReactElement {
   return (
     <Card>
       <AppText variant="caption" color="textSecondary">
-        Thousand dry tonnes a year
+        {convertProse('Thousand dry tonnes a year')}
       </AppText>
       <Chart buildDrawing={(width) => buildMaterialFlowDiagram(study, width)} />
       <Divider />
@@ -53,7 +54,7 @@ function FlowSection(editor: StudyEditor): ReactElement {
         <FlowCard study={editor.study} />
       </ResultGate>
       <CollapsibleCard
-        title="Rates per tonne"
+        title={convertProse('Rates per tonne')}
         summary={`Ore ${formatQuantity(oreKgPerThm, 0, 'kg/t')} · slag ${formatQuantity(slagKgPerThm, 0, 'kg/t')}`}
       >
         <BindingGrid bindings={bindRates(editor)} isOverride />

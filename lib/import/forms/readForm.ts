@@ -1,4 +1,5 @@
 import { appendUnit } from '@/lib/display/formatNumber';
+import { createUnitLabel } from '@/lib/display/units';
 import { getCellText, listColumnIndexes, type Cell } from '@/lib/import/cells';
 import {
   mapColumns,
@@ -103,7 +104,9 @@ export function readForm(
     const result = readColumn(column, field.definition, choices.answers);
     questions.push(...result.questions);
     const valueText = getCellText(column.cells[0]) || 'blank';
-    const sourceText = /\d$/.test(valueText) ? appendUnit(valueText, column.unit ?? '') : valueText;
+    const sourceText = /\d$/.test(valueText)
+      ? appendUnit(valueText, createUnitLabel(column.unit ?? ''))
+      : valueText;
     return { id: field.key, field, reading: result.readings[0], sourceText };
   });
   return { columns, questions: [...valueQuestions, ...questions], rows };

@@ -107,7 +107,7 @@ export function listRowValues(
   return Object.entries(target.definitions).flatMap(([key, definition]) => {
     const reading = row.readings[key];
     if (!reading || (reading.kind === 'value' && !(key in row.change.values))) return [];
-    return { ...buildPreviewValue(reading, row.storedMaterial?.values[key]), definition };
+    return { ...buildPreviewValue(reading, row.storedMaterial?.values[key], definition), definition };
   });
 }
 

@@ -33,7 +33,7 @@ interface SourceContext extends Vocabulary {
   weightKey: string;
 }
 
-const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } };
+const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } } as const;
 const WEIGHT_UNIT_PATTERN = /\b(?:weights?|quantities) (?:are )?(?:in |\()([^\s,;)]+)/i;
 
 /** H₂O is moisture, unless the table has a moisture column: then it is bound water. */

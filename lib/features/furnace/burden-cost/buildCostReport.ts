@@ -1,4 +1,5 @@
 import { formatEnteredNumber, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { convertEnteredValue, getUnitLabel } from '@/lib/display/units';
 import { BAND_DEFAULTS, BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { buildResultChangeTable, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
@@ -20,21 +21,24 @@ import { getCostDefaults } from './resolveCostProblem';
 
 function buildPriceSection({ currency, coalPricePerT }: CostSettings, proposal: CostProposal): ReportSection {
   const shareLabels = ['Minimum, %', 'Maximum, %', 'Old, %', 'New, %'];
+  const unit = `${currency}/t` as const;
+  const formatPrice = (pricePerT: number): string =>
+    formatEnteredNumber(convertEnteredValue(pricePerT, 2, unit));
   const rows = listShareChanges(proposal).map((change) => [
     change.name,
-    formatEnteredNumber(change.pricePerT),
+    formatPrice(change.pricePerT),
     ...[change.minSharePct, change.maxSharePct, change.oldSharePct, change.newSharePct].map((pct) =>
       formatNumber(pct, 1),
     ),
   ]);
   if (coalPricePerT !== null)
-    rows.push([COAL_NAME, formatEnteredNumber(coalPricePerT), ...shareLabels.map(() => MISSING_VALUE_TEXT)]);
+    rows.push([COAL_NAME, formatPrice(coalPricePerT), ...shareLabels.map(() => MISSING_VALUE_TEXT)]);
   return {
     kind: 'table',
     title: 'Prices and shares',
     columns: [
       { label: 'Material', weight: 1.8 },
-      ...[`${currency}/t`, ...shareLabels].map((label) => ({ label, isNumeric: true })),
+      ...[getUnitLabel(unit), ...shareLabels].map((label) => ({ label, isNumeric: true })),
     ],
     rows,
   };

@@ -3,7 +3,7 @@ import type { Drawing } from '@/lib/charts/drawing';
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { formatMoneyUnit, MONEY_UNIT_AMOUNTS, type Currency, type MoneyUnit } from '@/lib/display/currencies';
 import { NO_RESULT_FIGURE, type Figure } from '@/lib/display/figures';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { describeValue, formatValue } from '@/lib/display/formatNumber';
 import type { BurdenCost } from './burdenCost';
 import type { CostProposal } from './proposeLeastCost';
 
@@ -20,8 +20,8 @@ export function buildCostFigure(
   label: string,
   cost: BurdenCost,
   decimals = getCostDecimals(cost),
-): Figure & { unit: string } {
-  return { label, value: formatNumber(cost.totalPerThm, decimals), unit: `${cost.currency}/t` };
+): Required<Pick<Figure, 'label' | 'value' | 'unit'>> {
+  return { label, ...describeValue(cost.totalPerThm, decimals, `${cost.currency}/t`) };
 }
 
 /** Returns the difference of the two costs as displayed. It is negative when the proposal costs more. */
@@ -41,11 +41,10 @@ function buildAnnualFigure(amount: number, currency: Currency): Figure {
   const moneyUnit = (currency === 'INR' ? RUPEE_UNITS : LARGE_AMOUNT_UNITS).find(
     (unit) => amount >= MONEY_UNIT_AMOUNTS[unit],
   );
-  if (!moneyUnit) return { label: 'Per year', value: formatNumber(amount, 0), unit: currency };
+  if (!moneyUnit) return { label: 'Per year', ...describeValue(amount, 0, currency) };
   return {
     label: 'Per year',
-    value: formatNumber(amount / MONEY_UNIT_AMOUNTS[moneyUnit], 2),
-    unit: formatMoneyUnit(currency, moneyUnit),
+    ...describeValue(amount / MONEY_UNIT_AMOUNTS[moneyUnit], 2, formatMoneyUnit(currency, moneyUnit)),
   };
 }
 
@@ -55,8 +54,7 @@ export function listSavingFigures(proposal: CostProposal): Figure[] {
   return [
     {
       label: savingPerThm < 0 ? 'Extra cost' : 'Saving',
-      value: formatNumber(Math.abs(savingPerThm), getCostDecimals(currentCost)),
-      unit: `${currentCost.currency}/t`,
+      ...describeValue(Math.abs(savingPerThm), getCostDecimals(currentCost), `${currentCost.currency}/t`),
     },
     buildAnnualFigure(Math.abs(savingPerThm) * problem.annualOutputT, currentCost.currency),
   ];
@@ -67,7 +65,7 @@ export function listCostSummaryFigures(proposal: CostProposal | null): Figure[] 
   if (!proposal) return [NO_RESULT_FIGURE];
   return [
     ...listSavingFigures(proposal),
-    { label: 'Slag', value: formatNumber(proposal.proposed.result.slagKgPerThm, 0), unit: 'kg/t' },
+    { label: 'Slag', ...describeValue(proposal.proposed.result.slagKgPerThm, 0, 'kg/t') },
   ];
 }
 
@@ -88,7 +86,7 @@ export function buildCostChart(cost: BurdenCost, width: number): Drawing {
     .map(({ name, costPerThm }) => ({
       label: name,
       value: costPerThm,
-      valueText: formatNumber(costPerThm, getCostDecimals(cost)),
+      valueText: formatValue(costPerThm, getCostDecimals(cost), `${cost.currency}/t`),
     }))
     .sort((first, second) => second.value - first.value);
   return buildBarChart(bars, width);

@@ -29,7 +29,7 @@ const SHARE = {
   decimals: 1,
   defaultValue:
     'An ore may move 10 points from its current share, a flux may be 0 to 10 %, no coke may grow its share, and other materials keep theirs',
-};
+} as const;
 const SHARE_BASIS =
   'by wet weight. A coke is a share of all coke; anything else is a share of sinter, pellet and lump ore together.';
 const SHARE_EFFECT = 'How far the cheapest charge may move from the current one.';

@@ -1,6 +1,7 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import type { TableData } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import type { Unit } from '@/lib/display/unitTable';
 import type { LimitRelaxation } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
 import type { BurdenLimit, SlagQuantity } from '@/lib/engine/furnace/burden-cost/ratioConstraints';
 import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
@@ -9,7 +10,7 @@ import { isCandidate, type NamedCandidate } from './resolveCostProblem';
 
 interface LimitFormat {
   label: string;
-  unit: string;
+  unit: Unit;
   decimals: number;
 }
 

@@ -1,4 +1,4 @@
-import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { InputDefinition, InputDefinitions, InputRange } from '@/lib/inputs/inputDefinition';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { Burden } from '@/lib/storage/tables/furnace/burdens';
 import burdenDefaults from './burdenDefaults.json';
@@ -8,11 +8,11 @@ export type SlagBands = Record<BandKey, number>;
 
 export const BAND_DEFAULTS: SlagBands = burdenDefaults.bands;
 
-const B2 = { unit: '', min: 0.5, max: 2, decimals: 2 };
-const OXIDE = { unit: '%', min: 0, max: 40, decimals: 1 };
-const VISCOSITY = { unit: 'Pa·s', min: 0.05, max: 3, decimals: 2 };
+const B2 = { unit: '', min: 0.5, max: 2, decimals: 2 } as const;
+const OXIDE = { unit: '%', min: 0, max: 40, decimals: 1 } as const;
+const VISCOSITY = { unit: 'Pa·s', min: 0.05, max: 3, decimals: 2 } as const;
 
-function defineBandInput(key: BandKey, label: string, range: typeof B2, meaning: string): InputDefinition {
+function defineBandInput(key: BandKey, label: string, range: InputRange, meaning: string): InputDefinition {
   const help = {
     meaning,
     source: 'Your plant’s operating standard for this furnace.',

@@ -1,5 +1,7 @@
-import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import { formatNumber, formatValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import { getUnitLabel } from '@/lib/display/units';
 import { ANALYSIS_KEYS, calculateDryMass } from '@/lib/engine/furnace/burden/materials';
 import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
@@ -22,8 +24,9 @@ function buildChargeSection({ furnace, materials }: FurnaceBurden, hmPerChargeT:
     .map((material) => {
       const resolved = resolveMaterial(material, furnace);
       const formatCell = (key: MaterialInputKey): string =>
-        (material[key] === null ? '*' : '') + formatNumber(resolved[key], MATERIAL_INPUTS[key].decimals);
-      const dryRate = formatNumber(calculateDryMass(resolved) / hmPerChargeT, 0);
+        (material[key] === null ? '*' : '') +
+        formatValue(resolved[key], MATERIAL_INPUTS[key].decimals, MATERIAL_INPUTS[key].unit);
+      const dryRate = formatValue(calculateDryMass(resolved) / hmPerChargeT, 0, 'kg/t');
       return [
         material.name,
         formatCell('chargeKg'),
@@ -37,8 +40,8 @@ function buildChargeSection({ furnace, materials }: FurnaceBurden, hmPerChargeT:
     title: 'Charge and analyses in % (* typical value)',
     columns: [
       { label: 'Material', weight: 1.9 },
-      { label: 'Wet kg', isNumeric: true, weight: 1.25 },
-      { label: 'Dry kg/t', isNumeric: true, weight: 1.25 },
+      { label: `Wet ${getUnitLabel('kg')}`, isNumeric: true, weight: 1.25 },
+      { label: `Dry ${getUnitLabel('kg/t')}`, isNumeric: true, weight: 1.25 },
       ...ANALYSIS_KEYS.map((key) => ({ label: MATERIAL_INPUTS[key].label, isNumeric: true })),
       { label: 'Moisture', isNumeric: true, weight: 1.3 },
     ],
@@ -76,7 +79,7 @@ export function buildBurdenReport(furnaceBurden: FurnaceBurden, evaluation: Burd
     sections: [
       {
         kind: 'figures',
-        title: 'Per charge and per tonne of hot metal',
+        title: convertProse('Per charge and per tonne of hot metal'),
         figures: [...listHeadlineFigures(evaluation.result), ...listDetailFigures(evaluation)],
       },
       { kind: 'figures', title: 'Slag checks', figures: slagFigures },

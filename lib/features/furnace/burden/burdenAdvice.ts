@@ -1,6 +1,7 @@
 import { getKeys } from '@/lib/core/records';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
-import { formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatRange } from '@/lib/display/formatNumber';
 import { classifyRangeCheck } from '@/lib/display/rangeCheck';
 import type { BurdenEvaluation } from './evaluateBurden';
 import type { SlagChecks } from './slagChecks';
@@ -47,7 +48,7 @@ export function listSlagAdvice(checks: SlagChecks): Advice[] {
     const isMgoSaturated =
       key === 'mgoToAl2o3' && position === 'low' && checks.mgo.value >= MAX_USEFUL_MGO_PCT;
     const text = isMgoSaturated ? ALUMINA_DILUTION_ADVICE : SLAG_ADVICE[key][position];
-    return text ? [{ tone: status, text }] : [];
+    return text ? [{ tone: status, text: convertProse(text) }] : [];
   });
 }
 
@@ -59,7 +60,7 @@ export function listBurdenAdvice({ checks, result, analysisWarnings }: BurdenEva
     const fuelRate = formatQuantity(result.fuelKgPerThm, 0, 'kg/t');
     advice.push({
       tone: 'amber',
-      text: `A fuel rate of ${fuelRate} is outside the usual ${min} to ${max}. Check the coke and ore weights.`,
+      text: `A fuel rate of ${fuelRate} is outside the usual ${formatRange(min, max, 0, 'kg/t')}. Check the coke and ore weights.`,
     });
   }
   return advice;

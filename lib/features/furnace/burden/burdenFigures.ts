@@ -1,17 +1,26 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Figure, TableData } from '@/lib/display/figures';
-import { formatNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import {
+  describeValue,
+  formatHeading,
+  formatNumber,
+  formatSignedNumber,
+  MISSING_VALUE_TEXT,
+} from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import { convertToDisplayUnit, getDisplayDecimals } from '@/lib/display/units';
+import type { Unit } from '@/lib/display/unitTable';
 import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import type { BurdenEvaluation } from './evaluateBurden';
 import type { SlagChecks } from './slagChecks';
 
 export function listHeadlineFigures(result: BurdenResult): Figure[] {
   return [
-    { label: 'Hot metal', value: formatNumber(result.hmPerChargeT, 1), unit: 't' },
-    { label: 'Slag', value: formatNumber(result.slagKgPerThm, 0), unit: 'kg/t' },
-    { label: 'Coke', value: formatNumber(result.cokeKgPerThm, 0), unit: 'kg/t' },
+    { label: 'Hot metal', ...describeValue(result.hmPerChargeT, 1, 't') },
+    { label: 'Slag', ...describeValue(result.slagKgPerThm, 0, 'kg/t') },
+    { label: 'Coke', ...describeValue(result.cokeKgPerThm, 0, 'kg/t') },
   ];
 }
 
@@ -27,19 +36,16 @@ export function listSummaryFigures({
   checks,
   result,
 }: Pick<BurdenEvaluation, 'checks' | 'result'>): Figure[] {
-  return [
-    ...listSlagFigures(checks),
-    { label: 'Slag', value: formatNumber(result.slagKgPerThm, 0), unit: 'kg/t' },
-  ];
+  return [...listSlagFigures(checks), { label: 'Slag', ...describeValue(result.slagKgPerThm, 0, 'kg/t') }];
 }
 
 /** Returns the results without a range bar, including those whose check does not apply to this slag. */
 export function listDetailFigures({ result, slag, checks }: BurdenEvaluation): Figure[] {
   const figures: Figure[] = [
-    { label: 'Fuel rate', value: formatNumber(result.fuelKgPerThm, 0), unit: 'kg/t' },
-    { label: 'Ore rate', value: formatNumber(result.oreKgPerThm, 0), unit: 'kg/t' },
-    { label: 'Flux rate', value: formatNumber(result.fluxKgPerThm, 0), unit: 'kg/t' },
-    { label: 'Slag/charge', value: formatNumber(result.slagPerChargeKg / KG_PER_TONNE, 1), unit: 't' },
+    { label: 'Fuel rate', ...describeValue(result.fuelKgPerThm, 0, 'kg/t') },
+    { label: 'Ore rate', ...describeValue(result.oreKgPerThm, 0, 'kg/t') },
+    { label: 'Flux rate', ...describeValue(result.fluxKgPerThm, 0, 'kg/t') },
+    { label: 'Slag/charge', ...describeValue(result.slagPerChargeKg / KG_PER_TONNE, 1, 't') },
     { label: 'Basicity B4', value: formatNumber(slag.b4, 2) },
   ];
   if (!checks.mgoToAl2o3) figures.push({ label: 'MgO/Al₂O₃', value: formatNumber(slag.mgoToAl2o3, 2) });
@@ -48,19 +54,29 @@ export function listDetailFigures({ result, slag, checks }: BurdenEvaluation): F
     figures.push({
       label: 'Viscosity',
       value: MISSING_VALUE_TEXT,
-      note: checks.liquidus ? 'Not fully liquid at 1,500 °C' : 'Out of range',
+      note: checks.liquidus ? convertProse('Not fully liquid at 1,500 °C') : 'Out of range',
     });
   }
   return figures;
 }
 
 /** Returns the two values and their difference. The difference is that of the values as displayed. */
-export function formatChange(oldValue: number, newValue: number, decimals: number): [string, string, string] {
-  const difference = roundToDecimals(newValue, decimals) - roundToDecimals(oldValue, decimals);
+export function formatChange(
+  oldValue: number,
+  newValue: number,
+  decimals: number,
+  unit: Unit = '',
+): [string, string, string] {
+  const displayDecimals = getDisplayDecimals(decimals, unit);
+  const [oldDisplayed, newDisplayed] = [oldValue, newValue].map((value) =>
+    roundToDecimals(convertToDisplayUnit(value, unit), displayDecimals),
+  );
   return [
-    formatNumber(oldValue, decimals),
-    formatNumber(newValue, decimals),
-    difference === 0 ? MISSING_VALUE_TEXT : formatSignedNumber(difference, decimals),
+    formatNumber(oldDisplayed, displayDecimals),
+    formatNumber(newDisplayed, displayDecimals),
+    newDisplayed === oldDisplayed
+      ? MISSING_VALUE_TEXT
+      : formatSignedNumber(newDisplayed - oldDisplayed, displayDecimals),
   ];
 }
 
@@ -76,20 +92,24 @@ export function listChangeColumns(subjectLabel: string): TableData['columns'] {
 export function buildResultChangeTable(oldResult: BurdenResult, newResult: BurdenResult): TableData {
   const buildRow = (
     label: string,
+    unit: Unit,
     decimals: number,
     getValue: (result: BurdenResult) => number,
-  ): string[] => [label, ...formatChange(getValue(oldResult), getValue(newResult), decimals)];
+  ): string[] => [
+    formatHeading(label, unit),
+    ...formatChange(getValue(oldResult), getValue(newResult), decimals, unit),
+  ];
   return {
     columns: listChangeColumns('Calculated'),
     rows: [
-      buildRow('B2', 2, (result) => result.b2),
-      buildRow('B4', 2, (result) => result.b4),
-      buildRow('Al₂O₃, %', 1, (result) => result.slagPct.al2o3),
-      buildRow('MgO, %', 1, (result) => result.slagPct.mgo),
-      buildRow('Slag, kg/t', 0, (result) => result.slagKgPerThm),
-      buildRow('Coke, kg/t', 0, (result) => result.cokeKgPerThm),
-      buildRow('Fuel, kg/t', 0, (result) => result.fuelKgPerThm),
-      buildRow('Hot metal, t', 1, (result) => result.hmPerChargeT),
+      buildRow('B2', '', 2, (result) => result.b2),
+      buildRow('B4', '', 2, (result) => result.b4),
+      buildRow('Al₂O₃', '%', 1, (result) => result.slagPct.al2o3),
+      buildRow('MgO', '%', 1, (result) => result.slagPct.mgo),
+      buildRow('Slag', 'kg/t', 0, (result) => result.slagKgPerThm),
+      buildRow('Coke', 'kg/t', 0, (result) => result.cokeKgPerThm),
+      buildRow('Fuel', 'kg/t', 0, (result) => result.fuelKgPerThm),
+      buildRow('Hot metal', 't', 1, (result) => result.hmPerChargeT),
     ],
   };
 }

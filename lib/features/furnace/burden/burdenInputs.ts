@@ -7,7 +7,7 @@ import burdenDefaults from './burdenDefaults.json';
 import { MATERIAL_INPUTS } from './materialInputs';
 
 const defaults = burdenDefaults.inputs;
-const PERCENTAGE = { unit: '%', decimals: 2 };
+const PERCENTAGE = { unit: '%', decimals: 2 } as const;
 const CAST_ANALYSIS = 'The hot metal analysis of recent casts.';
 
 const STREAM_HELP = {

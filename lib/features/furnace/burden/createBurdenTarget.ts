@@ -5,7 +5,7 @@ import type { BlendTarget } from '@/lib/import/importTarget';
 import { createBlendTarget } from '@/lib/import/materials/createBlendTarget';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import { findImplausibleInput } from '@/lib/inputs/plausibility';
-import { describeRange } from '@/lib/inputs/validateInput';
+import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
@@ -52,7 +52,10 @@ function checkWeight(
 ): Advice | null {
   if (chargeKg === null) return null;
   if (chargeKg > 0 && chargeKg < MATERIAL_INPUTS.chargeKg.min)
-    return { tone: 'red', text: `The weight must be 0, or ${describeRange(MATERIAL_INPUTS.chargeKg)}.` };
+    return {
+      tone: 'red',
+      text: `The weight must be 0, or ${describeRange(getInputRule(MATERIAL_INPUTS.chargeKg))}.`,
+    };
   if (!storedMaterial)
     return chargeKg > 0
       ? null

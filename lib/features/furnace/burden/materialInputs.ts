@@ -19,7 +19,7 @@ function describeMaterialDefaults(key: Exclude<MaterialInputKey, 'chargeKg'>): s
   return describeDefaultsByType(MATERIAL_TYPE_LABELS, (type) => burdenDefaults.materials[type][key]);
 }
 
-const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 };
+const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 } as const;
 const LABORATORY = 'The laboratory analysis, on a dry basis.';
 const LABORATORY_OXIDE = `${LABORATORY} For coke, enter it as per cent of the coke, not of its ash.`;
 

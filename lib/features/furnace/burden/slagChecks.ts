@@ -1,5 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { getWorstStatus, type Band, type Status } from '@/lib/core/status';
+import { convertProse } from '@/lib/display/convertProse';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import type { SlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import type { SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
@@ -86,7 +87,7 @@ export function buildSlagChecks(
       slag.viscosityPaS === null
         ? null
         : {
-            label: 'Viscosity, 1,500 °C',
+            label: convertProse('Viscosity, 1,500 °C'),
             value: slag.viscosityPaS,
             decimals: 2,
             unit: 'Pa·s',

@@ -1,5 +1,11 @@
 import type { Advice, TableData } from '@/lib/display/figures';
-import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import {
+  formatHeading,
+  formatNumber,
+  formatQuantity,
+  formatValue,
+  MISSING_VALUE_TEXT,
+} from '@/lib/display/formatNumber';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { MatrixSettings } from '@/lib/storage/tables/furnace/chargingMatrices';
@@ -20,14 +26,14 @@ export function buildRingsSection({ top, landings }: ChargingEvaluation): Report
       { label: 'Ring', weight: 2 },
       { label: 'Angle from vertical, °', isNumeric: true, weight: 1.5 },
       { label: 'Turns', isNumeric: true },
-      { label: 'Landing radius, m', isNumeric: true, weight: 1.5 },
+      { label: formatHeading('Landing radius', 'm'), isNumeric: true, weight: 1.5 },
       { label: 'Stream', weight: 1.2 },
     ],
     rows: landings.map(({ batchIndex, ringNumber, angleDeg, turns, radiusM, isHittingWall }) => [
       `${getBatchName(top.batches, batchIndex)}, ring ${ringNumber}`,
       angleDeg === null ? MISSING_VALUE_TEXT : formatNumber(angleDeg, 1),
       angleDeg === null ? MISSING_VALUE_TEXT : formatNumber(turns, 0),
-      formatNumber(radiusM, 2),
+      formatValue(radiusM, 2, 'm'),
       isHittingWall ? { tone: 'amber', label: 'Hits wall' } : { tone: 'green', label: 'Clears wall' },
     ]),
   };

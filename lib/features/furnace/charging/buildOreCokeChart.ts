@@ -39,7 +39,7 @@ export function buildOreCokeChart(
         formatTick: (radiusM) => ZONE_LABELS[RADIAL_ZONES[zoneRadiiM.indexOf(radiusM)]],
       },
       yAxis: {
-        label: 'O/C, t of ore per t of coke',
+        label: 'Ore / coke by weight',
         domain: [0, 2 * middleTick],
         ticks: [0, middleTick, 2 * middleTick],
         formatTick: (ratio) => formatOreCokeRatio(ratio, 0),

@@ -1,7 +1,7 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { calculateCircleArea } from '@/lib/core/geometry';
 import type { Figure } from '@/lib/display/figures';
-import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
+import { describeValue, formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
 import {
   calculateZoneMean,
   RADIAL_ZONES,
@@ -17,7 +17,7 @@ import type {
 } from '@/lib/engine/furnace/charging/ringLandings';
 import type { ChargingEvaluation } from './evaluateCharging';
 
-export const BATCH_LABELS: Record<BatchMaterial, string> = { coke: 'Coke', ore: 'Ore' };
+const BATCH_LABELS: Record<BatchMaterial, string> = { coke: 'Coke', ore: 'Ore' };
 export const ZONE_LABELS: Record<RadialZone, string> = { centre: 'Centre', middle: 'Middle', wall: 'Wall' };
 
 /** Ore ÷ coke is infinite where coke is absent, so it is displayed up to this value. */
@@ -72,7 +72,7 @@ export function formatOreCokeRatio(ratio: number, decimals = ORE_COKE_DECIMALS):
 }
 
 /** Returns the ore/coke ratio of each zone from the axis outward, or none when there are no layers. */
-export function listZoneRatios(charging: ChargingEvaluation): number[] {
+function listZoneRatios(charging: ChargingEvaluation): number[] {
   if (!charging.distribution.isOk) return [];
   const { oreThicknessM, cokeThicknessM } = charging.distribution.value;
   return RADIAL_ZONES.map((zone) =>
@@ -104,8 +104,8 @@ export function listBatchFigures({ mixes, top }: ChargingEvaluation): Figure[] {
     const thicknessM = volumeM3 / calculateCircleArea(top.throatDiameterM);
     return {
       label: `${getBatchName(top.batches, index)} batch`,
-      value: formatNumber(volumeM3, 1),
-      unit: 'm³',
+      ...describeValue(volumeM3, 1, 'm³'),
+
       note: `${formatQuantity(share * mixes[material].massT, 1, 't')} · ${formatQuantity(thicknessM, 2, 'm')} layer`,
     };
   });
@@ -116,7 +116,6 @@ export function listBellLandingFigures({ top, landings }: ChargingEvaluation): F
   if (top.topType !== 'bell') return [];
   return landings.map(({ batchIndex, radiusM }) => ({
     label: `${getBatchName(top.batches, batchIndex)} lands at`,
-    value: formatNumber(radiusM, 2),
-    unit: 'm',
+    ...describeValue(radiusM, 2, 'm'),
   }));
 }

@@ -1,5 +1,6 @@
 import { roundToDecimals, roundToStep, sumBy } from '@/lib/core/arithmetic';
 import { getKeys } from '@/lib/core/records';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { classifyRangeCheck } from '@/lib/display/rangeCheck';
@@ -50,7 +51,9 @@ function listValidityAdvice({ inputs: { burden, conditions }, result }: BlastEva
   if (result.cokeKgPerThm < MIN_PROVEN_COKE_KG_PER_THM) {
     advice.push({
       tone: 'amber',
-      text: `The heat balances, but below about ${MIN_PROVEN_COKE_KG_PER_THM} kg/t there is too little coke to keep the burden open to gas.`,
+      text: convertProse(
+        `The heat balances, but below about ${MIN_PROVEN_COKE_KG_PER_THM} kg/t there is too little coke to keep the burden open to gas.`,
+      ),
     });
   }
   const coalTotalPct =
@@ -65,7 +68,9 @@ function listValidityAdvice({ inputs: { burden, conditions }, result }: BlastEva
   if (flameC < FLAME_FORMULA_RANGE_C.min || flameC > FLAME_FORMULA_RANGE_C.max) {
     advice.push({
       tone: 'neutral',
-      text: 'The flame formula holds from 1,900 to 2,300\u00A0°C. Outside that, read it as a direction only.',
+      text: convertProse(
+        'The flame formula holds from 1,900 to 2,300\u00A0°C. Outside that, read it as a direction only.',
+      ),
     });
   }
   return advice;

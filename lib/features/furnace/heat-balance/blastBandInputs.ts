@@ -1,4 +1,4 @@
-import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { InputDefinition, InputDefinitions, InputRange } from '@/lib/inputs/inputDefinition';
 import type { BlastBandKey } from '@/lib/storage/tables/furnace/blastSettings';
 import blastDefaults from './blastDefaults.json';
 
@@ -6,17 +6,22 @@ export type BlastBands = Record<BlastBandKey, number>;
 
 export const BLAST_BAND_DEFAULTS: BlastBands = blastDefaults.bands;
 
-const FLAME = { quantity: 'flame temperature', unit: '°C', min: 1700, max: 2600 };
-const TOP_GAS = { quantity: 'top gas temperature', unit: '°C', min: 60, max: 500 };
-const VELOCITY = { quantity: 'tuyere velocity', unit: 'm/s', min: 60, max: 400 };
-const UTILIZATION = { quantity: 'CO utilisation', unit: '%', min: 20, max: 60 };
-const BOSH_GAS = { quantity: 'flow of bosh gas per m² of hearth', unit: 'm/min', min: 30, max: 120 };
+const FLAME = { quantity: 'flame temperature', unit: '°C', min: 1700, max: 2600 } as const;
+const TOP_GAS = { quantity: 'top gas temperature', unit: '°C', min: 60, max: 500 } as const;
+const VELOCITY = { quantity: 'tuyere velocity', unit: 'm/s', min: 60, max: 400 } as const;
+const UTILIZATION = { quantity: 'CO utilisation', unit: '%', min: 20, max: 60 } as const;
+const BOSH_GAS = {
+  quantity: 'flow of bosh gas per unit of hearth area',
+  unit: 'm/min',
+  min: 30,
+  max: 120,
+} as const;
 
 function defineLimit(
   key: BlastBandKey,
   label: string,
   end: 'lowest' | 'highest',
-  { quantity, ...range }: typeof FLAME,
+  { quantity, ...range }: Omit<InputRange, 'decimals'> & { quantity: string },
 ): InputDefinition {
   const help = {
     meaning: `The ${end} ${quantity} that is in range.`,

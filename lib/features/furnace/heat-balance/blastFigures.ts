@@ -1,7 +1,15 @@
 import { getKeys } from '@/lib/core/records';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Figure, TableData } from '@/lib/display/figures';
-import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import {
+  describeValue,
+  formatHeading,
+  formatNumber,
+  formatValue,
+  MISSING_VALUE_TEXT,
+} from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { Unit } from '@/lib/display/unitTable';
 import { formatChange } from '@/lib/features/furnace/burden/burdenFigures';
 import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
 import type { BlastResult } from './calculateBlast';
@@ -18,15 +26,21 @@ export function listFuelFigures({
   function buildFigure(
     label: string,
     key: 'cokeKgPerThm' | 'fuelKgPerThm' | 'airNm3min',
-    unit: string,
+    unit: Unit,
   ): Figure {
-    const figure = { label, value: formatNumber(result[key], 0), unit };
+    const figure = { label, ...describeValue(result[key], 0, unit) };
     if (!baseline) return figure;
-    const [, , changeText] = formatChange(baseline.operation[key], result[key], 0);
-    const uncertainty = key === 'airNm3min' ? '' : ` ±${CALIBRATED_COKE_ERROR_KG_PER_THM}`;
+    const [, , changeText] = formatChange(baseline.operation[key], result[key], 0, unit);
+    const uncertainty =
+      key === 'airNm3min' ? '' : ` ±${formatValue(CALIBRATED_COKE_ERROR_KG_PER_THM, 0, unit)}`;
     if (changeText === MISSING_VALUE_TEXT)
       return { ...figure, note: `At baseline${uncertainty && `,${uncertainty}`}` };
-    return { label: `${label} change`, value: changeText, unit, note: `To ${figure.value}${uncertainty}` };
+    return {
+      label: `${label} change`,
+      value: changeText,
+      unit: figure.unit,
+      note: `To ${figure.value}${uncertainty}`,
+    };
   }
   return [
     buildFigure(baseline ? 'Coke' : 'Typical coke', 'cokeKgPerThm', 'kg/t'),
@@ -43,12 +57,12 @@ export function listBlastSummaryFigures(evaluation: BlastEvaluation): Figure[] {
 
 export function listTuyereFigures(result: BlastResult): Figure[] {
   return [
-    { label: 'Bosh gas', value: formatNumber(result.boshGasNm3min, 0), unit: 'Nm³/min' },
-    { label: 'Oxygen flow', value: formatNumber(result.oxygenNm3h, 0), unit: 'Nm³/h' },
-    { label: 'Air per tonne', value: formatNumber(result.airNm3PerThm, 0), unit: 'Nm³/t' },
-    { label: 'Oxygen per tonne', value: formatNumber(result.oxygenNm3PerThm, 0), unit: 'Nm³/t' },
+    { label: 'Bosh gas', ...describeValue(result.boshGasNm3min, 0, 'Nm³/min') },
+    { label: 'Oxygen flow', ...describeValue(result.oxygenNm3h, 0, 'Nm³/h') },
+    { label: convertProse('Air per tonne'), ...describeValue(result.airNm3PerThm, 0, 'Nm³/t') },
+    { label: convertProse('Oxygen per tonne'), ...describeValue(result.oxygenNm3PerThm, 0, 'Nm³/t') },
     { label: 'Energy per tuyere', value: formatNumber(result.blastEnergyKw, 0), unit: 'kW' },
-    { label: 'Raceway, roughly', value: formatNumber(result.racewayDepthM, 1), unit: 'm' },
+    { label: 'Raceway, roughly', ...describeValue(result.racewayDepthM, 1, 'm') },
   ];
 }
 
@@ -58,7 +72,7 @@ export function listTopGasFigures({ topGasPct, topGasNm3PerThm }: BlastResult): 
     { label: 'CO₂', value: formatNumber(topGasPct.co2, 1), unit: '%' },
     { label: 'H₂', value: formatNumber(topGasPct.h2, 1), unit: '%' },
     { label: 'N₂', value: formatNumber(topGasPct.n2, 1), unit: '%' },
-    { label: 'Volume', value: formatNumber(topGasNm3PerThm, 0), unit: 'Nm³/t' },
+    { label: 'Volume', ...describeValue(topGasNm3PerThm, 0, 'Nm³/t') },
   ];
 }
 
@@ -76,33 +90,31 @@ export function listParameterFigures(parameters: Baseline['parameters'] | null):
     { label: 'Efficiency', value: formatNumber(parameters && parameters.shaftEfficiencyPct, 1), unit: '%' },
     {
       label: 'Lower loss',
-      value: formatNumber(parameters && parameters.lowerHeatLossMjPerThm, 0),
-      unit: 'MJ/t',
+      ...describeValue(parameters && parameters.lowerHeatLossMjPerThm, 0, 'MJ/t'),
     },
     {
       label: 'Upper loss',
-      value: formatNumber(parameters && parameters.upperHeatLossMjPerThm, 0),
-      unit: 'MJ/t',
+      ...describeValue(parameters && parameters.upperHeatLossMjPerThm, 0, 'MJ/t'),
     },
   ];
 }
 
-const OPERATION_ROWS: Record<keyof Baseline['operation'], [label: string, decimals: number]> = {
-  cokeKgPerThm: ['Coke, kg/t', 1],
-  coalKgPerThm: ['Coal, kg/t', 1],
-  fuelKgPerThm: ['Fuel, kg/t', 1],
-  outputTpd: ['Output, t/d', 0],
-  blastTemperatureC: ['Blast, °C', 0],
-  oxygenEnrichmentPct: ['Oxygen, %', 2],
-  blastHumidityGPerNm3: ['Humidity, g/Nm³', 1],
-  hotMetalSiPct: ['Silicon, %', 2],
-  hotMetalTemperatureC: ['Hot metal, °C', 0],
-  fluxKgPerThm: ['Flux, kg/t', 0],
-  slagKgPerThm: ['Slag, kg/t', 0],
-  airNm3min: ['Blast, Nm³/min', 0],
-  flameTemperatureC: ['Flame, °C', 0],
-  topGasTemperatureC: ['Top gas, °C', 0],
-  coUtilizationPct: ['Utilisation, %', 1],
+const OPERATION_ROWS: Record<keyof Baseline['operation'], [label: string, unit: Unit, decimals: number]> = {
+  cokeKgPerThm: ['Coke', 'kg/t', 1],
+  coalKgPerThm: ['Coal', 'kg/t', 1],
+  fuelKgPerThm: ['Fuel', 'kg/t', 1],
+  outputTpd: ['Output', 't/d', 0],
+  blastTemperatureC: ['Blast', '°C', 0],
+  oxygenEnrichmentPct: ['Oxygen', '%', 2],
+  blastHumidityGPerNm3: ['Humidity', 'g/Nm³', 1],
+  hotMetalSiPct: ['Silicon', '%', 2],
+  hotMetalTemperatureC: ['Hot metal', '°C', 0],
+  fluxKgPerThm: ['Flux', 'kg/t', 0],
+  slagKgPerThm: ['Slag', 'kg/t', 0],
+  airNm3min: ['Blast', 'Nm³/min', 0],
+  flameTemperatureC: ['Flame', '°C', 0],
+  topGasTemperatureC: ['Top gas', '°C', 0],
+  coUtilizationPct: ['Utilisation', '%', 1],
 };
 
 /** Returns a row for each input and result that differs from `baseline` as displayed. */
@@ -116,13 +128,16 @@ export function buildBaselineTable(baseline: Baseline, evaluation: BlastEvaluati
       { label: 'Change', isNumeric: true, weight: 1.1 },
     ],
     rows: getKeys(OPERATION_ROWS).flatMap((key) => {
-      const [label, decimals] = OPERATION_ROWS[key];
+      const [label, unit, decimals] = OPERATION_ROWS[key];
       const [baselineText, currentText, changeText] = formatChange(
         baseline.operation[key],
         operation[key],
         decimals,
+        unit,
       );
-      return baselineText === currentText ? [] : [[label, baselineText, currentText, changeText]];
+      return baselineText === currentText
+        ? []
+        : [[formatHeading(label, unit), baselineText, currentText, changeText]];
     }),
   };
 }

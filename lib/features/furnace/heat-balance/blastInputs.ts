@@ -9,7 +9,7 @@ import blastDefaults from './blastDefaults.json';
 import type { OreInputKey } from './resolveBlastInputs';
 
 const defaults = blastDefaults.conditions;
-const HEAT_LOSS = { unit: 'MJ/t', min: 0, max: 3000, decimals: 0 };
+const HEAT_LOSS = { unit: 'MJ/t', min: 0, max: 3000, decimals: 0 } as const;
 const FROM_CALIBRATION = '“Calibrate to my furnace” works it out from one measured period.';
 
 function defineFuelAnalysis(
@@ -76,9 +76,9 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
     defaultValue: defaults.blastHumidityGPerNm3,
     aliases: ['Blast moisture'],
     help: {
-      meaning: 'Water in the blast, natural and added as steam, per Nm³ of dry air.',
+      meaning: 'Water in the blast, natural and added as steam, per unit of dry air.',
       source: 'The hygrometer in the cold blast main.',
-      effect: '10 g more costs about 6 kg of coke per tonne and cools the flame.',
+      effect: '10 g/Nm³ more costs about 6 kg of coke per tonne and cools the flame.',
     },
   },
   hotMetalTemperatureC: {
@@ -97,13 +97,13 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
   },
   blastPressureKpa: {
     label: 'Blast pressure',
-    unit: 'kPa',
+    unit: 'kPa gauge',
     min: 20,
     max: 600,
     decimals: 0,
     defaultValue: '150 kPa at 250 m³, rising to 420 kPa from 4,000 m³',
     help: {
-      meaning: 'The gauge pressure of the hot blast. 1 bar is 100 kPa, and 1 kg/cm² is 98 kPa.',
+      meaning: 'The gauge pressure of the hot blast.',
       source: 'The gauge on the bustle pipe.',
       effect: 'Higher pressure compresses the blast and lowers tuyere velocity.',
     },

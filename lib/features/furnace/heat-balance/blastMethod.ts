@@ -3,7 +3,7 @@ import type { MethodNote } from '@/lib/display/methodNote';
 const HEAT_BALANCE_NOTE: MethodNote = {
   title: 'Heat balance',
   evidence: 'derived',
-  text: 'Rist’s two-zone balance with NIST-JANAF constants, split at a reserve zone of 950 °C. The carbon, oxygen and heat balances of the lower zone give the dry coke and the dry air; the upper zone gives the top gas. Iron counts as metallic where its analysis has no room for oxygen. At a working 630 m³ furnace the uncalibrated coke rate was 9 % low, and the calibrated one within 20 kg/t nine times in ten. Silicon costs only its heat of reduction here, about 1.6 kg of coke per 0.1 %; the 4 kg in Compare periods includes the hotter hearth that comes with it.',
+  text: 'Rist’s two-zone balance with NIST-JANAF constants, split at a reserve zone of 950 °C. The carbon, oxygen and heat balances of the lower zone give the dry coke and the dry air; the upper zone gives the top gas. Iron counts as metallic where its analysis has no room for oxygen. At a working 630 m³ furnace the uncalibrated coke rate was 9 % low, and the calibrated one within 20 kg/t nine times in ten. Silicon costs only its heat of reduction here, about 1.6 kg/t of coke per 0.1 %; the 4 kg/t in Compare periods includes the hotter hearth that comes with it.',
 };
 
 const CALIBRATION_NOTE: MethodNote = {

@@ -1,6 +1,7 @@
 import { formatDate } from '@/lib/display/formatDate';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { formatHeading, formatNumber, formatValue } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import { getUnitLabel } from '@/lib/display/units';
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { getBurdenDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
@@ -40,7 +41,14 @@ function listBaselineSections(evaluation: BlastEvaluation): ReportSection[] {
 }
 
 function buildMaterialSection({ furnace, materials }: FurnaceBurden): ReportSection {
-  const numericLabels = ['Wet kg', 'Fe, %', 'C, %', 'FeO, %', 'Moisture, %', 'Bound water, %'];
+  const numericLabels = [
+    `Wet ${getUnitLabel('kg')}`,
+    'Fe, %',
+    'C, %',
+    'FeO, %',
+    'Moisture, %',
+    'Bound water, %',
+  ];
   return {
     kind: 'table',
     title: 'Charge',
@@ -55,7 +63,7 @@ function buildMaterialSection({ furnace, materials }: FurnaceBurden): ReportSect
         const { feo, boundWater } = resolveInputs(material, getOreDefaults(material.type));
         return [
           material.name,
-          formatNumber(chargeKg, 0),
+          formatValue(chargeKg, 0, 'kg'),
           ...[fe, c, feo, moisture, boundWater].map((pct) => formatNumber(pct, 1)),
         ];
       }),
@@ -89,7 +97,7 @@ export function buildBlastReport(
       { kind: 'figures', title: 'Dry top gas', figures: listTopGasFigures(result) },
       {
         kind: 'chart',
-        title: 'Heat in and out, MJ/t',
+        title: formatHeading('Heat in and out', 'MJ/t'),
         buildDrawing: (width) => buildHeatDiagram(result.heatFlowsMjPerThm, width),
       },
       { kind: 'table', title: 'Heat balance', ...buildHeatTable(result.heatFlowsMjPerThm) },

@@ -1,5 +1,6 @@
+import { convertProse } from '@/lib/display/convertProse';
 import type { TableData } from '@/lib/display/figures';
-import { formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { formatHeading, formatSignedValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import type { BlastSettings, PeriodConditionKey } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
@@ -10,7 +11,7 @@ const INPUT_STEPS: { label: string; key: PeriodConditionKey; step: number }[] = 
   { label: 'Coal +10\u00A0kg/t', key: 'coalKgPerThm', step: 10 },
   { label: 'Blast +50\u00A0°C', key: 'blastTemperatureC', step: 50 },
   { label: 'Oxygen +1\u00A0%', key: 'oxygenEnrichmentPct', step: 1 },
-  { label: 'Humidity +5\u00A0g', key: 'blastHumidityGPerNm3', step: 5 },
+  { label: 'Humidity +5\u00A0g/Nm³', key: 'blastHumidityGPerNm3', step: 5 },
   { label: 'Silicon +0.1\u00A0%', key: 'hotMetalSiPct', step: 0.1 },
   { label: 'Hot metal +10\u00A0°C', key: 'hotMetalTemperatureC', step: 10 },
 ];
@@ -26,9 +27,9 @@ export function buildResponseTable(
   return {
     columns: [
       { label: 'One change', weight: 2.3 },
-      { label: 'Coke, kg/t', isNumeric: true },
-      { label: 'Flame, °C', isNumeric: true },
-      { label: 'Top gas, °C', isNumeric: true },
+      { label: formatHeading('Coke', 'kg/t'), isNumeric: true },
+      { label: formatHeading('Flame', '°C'), isNumeric: true },
+      { label: formatHeading('Top gas', '°C'), isNumeric: true },
     ],
     rows: INPUT_STEPS.map(({ label, key, step }) => {
       const stepped = calculateHeatBalance(resolveWithChanges({ [key]: operation[key] + step }));
@@ -37,10 +38,14 @@ export function buildResponseTable(
         decimals: number,
       ): string =>
         stepped.isOk
-          ? formatSignedNumber(stepped.value[resultKey] - operation[resultKey], decimals)
+          ? formatSignedValue(
+              stepped.value[resultKey] - operation[resultKey],
+              decimals,
+              resultKey === 'cokeKgPerThm' ? 'kg/t' : '°C difference',
+            )
           : MISSING_VALUE_TEXT;
       return [
-        label,
+        convertProse(label),
         formatResponse('cokeKgPerThm', 1),
         formatResponse('flameTemperatureC', 0),
         formatResponse('topGasTemperatureC', 0),

@@ -1,5 +1,5 @@
 import { getKeys } from '@/lib/core/records';
-import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
+import { formatEnteredQuantity } from '@/lib/display/formatNumber';
 import type { FeedFailure } from '@/lib/engine/furnace/heat-balance/calculateFurnaceFeed';
 import {
   calculateHeatBalance,
@@ -48,9 +48,9 @@ function describeLikelyInput(furnaceBurden: FurnaceBurden, settings: BlastSettin
     .sort((first, second) => second.deviation - first.deviation)
     .find(({ key }) => calculateHeatBalance(resolveWithChanges({ [key]: null })).isOk);
   if (!likely) return null;
-  const { label, unit } = DEFINITIONS[likely.key];
-  const formatValue = (value: number): string => appendUnit(formatEnteredNumber(value), unit);
-  return `The likely input is ${label}, at ${formatValue(likely.value)}: its typical ${formatValue(likely.defaultValue)} has a solution.`;
+  const { label, unit, decimals } = DEFINITIONS[likely.key];
+  const formatInput = (value: number): string => formatEnteredQuantity(value, { decimals, unit });
+  return `The likely input is ${label}, at ${formatInput(likely.value)}: its typical ${formatInput(likely.defaultValue)} has a solution.`;
 }
 
 export function describeBlastFailure(

@@ -3,7 +3,8 @@ import type { Drawing, Paint } from '@/lib/charts/drawing';
 import { sumBy } from '@/lib/core/arithmetic';
 import { getKeys } from '@/lib/core/records';
 import type { TableData } from '@/lib/display/figures';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatHeading, formatQuantity, formatValue } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import type { HeatFlow } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 
 type HeatFlows = Record<HeatFlow, number>;
@@ -47,7 +48,7 @@ export function buildHeatDiagram(flowsMj: HeatFlows, width: number): Drawing {
   const buildNode = ({ label, heatMj }: (typeof groups)[number]): FlowNode => ({
     id: label,
     label,
-    valueText: formatNumber(Math.abs(heatMj), 0),
+    valueText: formatValue(Math.abs(heatMj), 0, 'MJ/t'),
   });
   const furnace: FlowNode = {
     id: FURNACE_NODE_ID,
@@ -61,7 +62,7 @@ export function buildHeatDiagram(flowsMj: HeatFlows, width: number): Drawing {
   };
   return buildFlowDiagram(
     {
-      title: 'Heat in and out, MJ per tonne of hot metal',
+      title: `${formatHeading('Heat in and out', 'MJ/t')} of hot metal`,
       rows: [sources.map(buildNode), [furnace], sinks.map(buildNode)],
       links: [
         ...sources.map(({ label, color, heatMj }) => ({
@@ -85,17 +86,17 @@ export function buildHeatDiagram(flowsMj: HeatFlows, width: number): Drawing {
 /** Reduction by gas can release or take heat. It is always listed under heat out, as in the diagram. */
 export function buildHeatTable(flowsMj: HeatFlows): TableData {
   const { combustion, hotBlast, ...heatOutMj } = flowsMj;
-  const totalText = formatNumber(combustion + hotBlast, 0);
+  const totalText = formatValue(combustion + hotBlast, 0, 'MJ/t');
   return {
     columns: [
-      { label: 'MJ/t', weight: 3.4 },
+      { label: getUnitLabel('MJ/t'), weight: 3.4 },
       { label: 'In', isNumeric: true },
       { label: 'Out', isNumeric: true },
     ],
     rows: [
-      [FLOW_LABELS.combustion, formatNumber(combustion, 0), ''],
-      [FLOW_LABELS.hotBlast, formatNumber(hotBlast, 0), ''],
-      ...getKeys(heatOutMj).map((flow) => [FLOW_LABELS[flow], '', formatNumber(-heatOutMj[flow], 0)]),
+      [FLOW_LABELS.combustion, formatValue(combustion, 0, 'MJ/t'), ''],
+      [FLOW_LABELS.hotBlast, formatValue(hotBlast, 0, 'MJ/t'), ''],
+      ...getKeys(heatOutMj).map((flow) => [FLOW_LABELS[flow], '', formatValue(-heatOutMj[flow], 0, 'MJ/t')]),
       ['Total', totalText, totalText],
     ],
     hasTotalRow: true,

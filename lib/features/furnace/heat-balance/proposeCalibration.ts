@@ -1,5 +1,6 @@
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { convertToTonnesPerMinute } from '@/lib/engine/furnace/heat-balance/calculateBlastRates';
@@ -124,7 +125,9 @@ export function listCalibrationAdvice(
   ) {
     advice.push({
       tone: 'amber',
-      text: 'This fit is unusual: most furnaces have an efficiency of 75 to 100 % and a lower loss of 100 to 1,200 MJ/t. Check the measurements and the carbon in coke and coal.',
+      text: convertProse(
+        'This fit is unusual: most furnaces have an efficiency of 75 to 100 % and a lower loss of 100 to 1,200 MJ/t. Check the measurements and the carbon in coke and coal.',
+      ),
     });
   }
   if (parameters.upperHeatLossMjPerThm < 0) {

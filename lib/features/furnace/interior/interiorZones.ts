@@ -1,4 +1,5 @@
 import type { Point } from '@/lib/charts/drawing';
+import { convertProse } from '@/lib/display/convertProse';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { CohesiveShape } from '@/lib/engine/furnace/charging/estimateCohesiveZone';
 import { getStackY } from '@/lib/scenes/furnace/charging/vesselLayout';
@@ -41,7 +42,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
       'Ore and coke are still solid, and keep their layers as they sink for four to five hours. Carbon monoxide and hydrogen take oxygen from the ore here: hematite becomes magnetite, then wustite, and some becomes iron.',
     practice: 'Fines fill the gaps between lumps and raise the pressure drop, so screen the burden well.',
     tool: { label: 'Open permeability', path: 'permeability' },
-    getDetail: () => 'Up to 1,150 °C',
+    getDetail: () => convertProse('Up to 1,150 °C'),
     getAnchor: (layout) => getSectionPoint(layout, 0.62, getStackY(layout, 0.82)),
   },
   cohesive: {
@@ -51,7 +52,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
     practice:
       'It stands higher where there is more gas per unit of ore, so the charging matrix sets its shape. The shape drawn is indicative.',
     tool: MATRIX_TOOL,
-    getDetail: () => '1,150–1,400 °C',
+    getDetail: () => convertProse('1,150–1,400 °C'),
     getAnchor: (layout) =>
       getSectionPoint(layout, 0.46, (layout.getSofteningY(0.46) + layout.getMeltingY(0.46)) / 2),
   },
@@ -61,7 +62,7 @@ export const INTERIOR_ZONES: Record<InteriorZoneId, InteriorZone> = {
       'Coke is the only solid left. Iron and slag trickle down through it against the rising gas. The last iron oxide is reduced by carbon, and the iron picks up carbon and silicon.',
     practice: 'Too much slag or gas for the coke bed holds the liquids up, and the furnace hangs.',
     tool: { label: 'Open the burden', path: 'burden' },
-    getDetail: () => 'Above 1,400 °C',
+    getDetail: () => convertProse('Above 1,400 °C'),
     getAnchor: (layout) => getSectionPoint(layout, 0.46, (3 * layout.getMeltingY(0.46) + layout.tuyereY) / 4),
   },
   deadman: {

@@ -1,5 +1,11 @@
 import { getKeys } from '@/lib/core/records';
-import { formatEnteredNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import {
+  formatEnteredNumber,
+  formatHeading,
+  formatSignedValue,
+  MISSING_VALUE_TEXT,
+} from '@/lib/display/formatNumber';
+import { convertEnteredValue } from '@/lib/display/units';
 import type { FuelRateComparison } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
@@ -14,8 +20,6 @@ function buildDataSection(
   { base, compared }: PeriodComparison,
   { effects }: FuelRateComparison,
 ): ReportSection {
-  const formatValue = (value: number | null): string =>
-    value === null ? MISSING_VALUE_TEXT : formatEnteredNumber(value);
   return {
     kind: 'table',
     title: 'Operating data',
@@ -23,16 +27,18 @@ function buildDataSection(
       { label: 'Figure', weight: 1.6 },
       { label: base.name, isNumeric: true },
       { label: compared.name, isNumeric: true },
-      { label: 'Coke effect, kg/t', isNumeric: true },
+      { label: formatHeading('Coke effect', 'kg/t'), isNumeric: true },
     ],
     rows: getKeys(PERIOD_INPUTS).map((key) => {
-      const { label, unit } = PERIOD_INPUTS[key];
+      const { label, unit, decimals } = PERIOD_INPUTS[key];
+      const formatCell = (value: number | null): string =>
+        value === null ? MISSING_VALUE_TEXT : formatEnteredNumber(convertEnteredValue(value, decimals, unit));
       const effect = effects.find(({ cause }) => cause === key);
       return [
-        `${label}, ${unit}`,
-        formatValue(base.values[key]),
-        formatValue(compared.values[key]),
-        effect ? formatSignedNumber(effect.cokeKgPerThm, 1) : MISSING_VALUE_TEXT,
+        formatHeading(label, unit),
+        formatCell(base.values[key]),
+        formatCell(compared.values[key]),
+        effect ? formatSignedValue(effect.cokeKgPerThm, 1, 'kg/t') : MISSING_VALUE_TEXT,
       ];
     }),
   };
@@ -51,7 +57,7 @@ export function buildComparisonReport(
       buildDataSection(comparison, result),
       {
         kind: 'chart',
-        title: 'Causes, in kg of coke per tonne',
+        title: formatHeading('Causes, as coke', 'kg/t'),
         buildDrawing: (width) => buildCauseChart(result, width),
       },
       { kind: 'advice', title: 'Notes', items: listComparisonAdvice(comparison, result) },

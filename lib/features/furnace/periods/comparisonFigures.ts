@@ -4,11 +4,12 @@ import { roundToDecimals } from '@/lib/core/arithmetic';
 import type { Figure } from '@/lib/display/figures';
 import { formatDate } from '@/lib/display/formatDate';
 import {
-  appendUnit,
-  formatEnteredNumber,
-  formatSignedNumber,
+  formatEnteredQuantity,
+  formatSignedQuantity,
+  formatSignedValue,
   MISSING_VALUE_TEXT,
 } from '@/lib/display/formatNumber';
+import { getDifferenceUnit, getUnitLabel } from '@/lib/display/units';
 import type { CauseEffect, FuelRateComparison } from '@/lib/engine/furnace/periods/compareFuelRates';
 import type { OperatingPeriod } from '@/lib/storage/tables/furnace/operatingPeriods';
 import { PERIOD_INPUTS } from './periodInputs';
@@ -17,8 +18,8 @@ import { PERIOD_INPUTS } from './periodInputs';
 export function listComparisonFigures(result: FuelRateComparison | null): Figure[] {
   const buildFigure = (label: string, kgPerThm: number | undefined): Figure => ({
     label,
-    value: kgPerThm === undefined ? MISSING_VALUE_TEXT : formatSignedNumber(kgPerThm, 1),
-    unit: 'kg/t',
+    value: kgPerThm === undefined ? MISSING_VALUE_TEXT : formatSignedValue(kgPerThm, 1, 'kg/t'),
+    unit: getUnitLabel('kg/t'),
   });
   return [
     buildFigure('Coke change', result?.cokeChangeKgPerThm),
@@ -32,7 +33,7 @@ function describeChange({ cause, change }: CauseEffect): string {
   const { label, unit, decimals } = PERIOD_INPUTS[cause];
   const roundedChange = roundToDecimals(change, decimals + 1);
   const name = cause === 'slagKgPerThm' ? 'Slag not from ash or Si' : label;
-  return `${name} ${roundedChange > 0 ? '+' : ''}${appendUnit(formatEnteredNumber(roundedChange), unit)}`;
+  return `${name} ${roundedChange > 0 ? '+' : ''}${formatEnteredQuantity(roundedChange, { decimals, unit: getDifferenceUnit(unit) })}`;
 }
 
 function listVisibleEffects({ effects }: FuelRateComparison): CauseEffect[] {
@@ -44,7 +45,7 @@ export function describeComparison(result: FuelRateComparison | null): string {
   if (!result) return 'Why did the coke rate change? Enter it for both periods, then whatever else you know.';
   const largest = listVisibleEffects(result).at(0);
   if (!largest) return 'No cause differs yet. Fill in both columns for each figure that you know.';
-  return `The largest cause is ${describeChange(largest)}, worth ${appendUnit(formatSignedNumber(largest.cokeKgPerThm, 1), 'kg/t')} of coke.`;
+  return `The largest cause is ${describeChange(largest)}, worth ${formatSignedQuantity(largest.cokeKgPerThm, 1, 'kg/t')} of coke.`;
 }
 
 /** Lays out the causes by descending magnitude, followed by the remainder. */
@@ -53,7 +54,7 @@ export function buildCauseChart(result: FuelRateComparison, width: number): Draw
     label,
     value,
     color,
-    valueText: formatSignedNumber(value, 1),
+    valueText: formatSignedValue(value, 1, 'kg/t'),
   });
   return buildBarChart(
     [
@@ -70,6 +71,6 @@ export function describeSavedPeriod({ values, createdAt }: OperatingPeriod): str
   const cokeText =
     values.cokeKgPerThm === null
       ? 'No coke rate'
-      : `Coke ${appendUnit(formatEnteredNumber(values.cokeKgPerThm), 'kg/t')}`;
+      : `Coke ${formatEnteredQuantity(values.cokeKgPerThm, PERIOD_INPUTS.cokeKgPerThm)}`;
   return `${cokeText} · saved ${formatDate(createdAt)}`;
 }

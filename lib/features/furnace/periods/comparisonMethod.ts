@@ -9,7 +9,7 @@ export const COMPARISON_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Ash, raw flux and metal',
     evidence: 'practice',
-    text: '1 % of coke ash costs 4 to 7 kg of coke, and 100 kg of scrap or HBI saves 25 to 35 kg. The raw flux coefficient is what the heat balance of this app gives for calcining alone.',
+    text: '1 % of coke ash costs 4 to 7 kg/t of coke, and 100 kg/t of scrap or HBI saves 25 to 35 kg/t. The raw flux coefficient is what the heat balance of this app gives for calcining alone.',
   },
   {
     title: 'Nothing counted twice',

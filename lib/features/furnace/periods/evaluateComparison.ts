@@ -1,6 +1,6 @@
 import { getKeys } from '@/lib/core/records';
 import type { Advice } from '@/lib/display/figures';
-import { appendUnit, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
+import { formatQuantity, formatSignedQuantity } from '@/lib/display/formatNumber';
 import {
   CAUSES,
   compareFuelRates,
@@ -59,7 +59,7 @@ export function listComparisonAdvice(comparison: PeriodComparison, result: FuelR
   if (isSlagCompared && Math.abs(result.attributedSlagKgPerThm) >= MIN_NOTABLE_SLAG_KG_PER_THM) {
     advice.push({
       tone: 'neutral',
-      text: `Coke ash and silicon already account for ${appendUnit(formatSignedNumber(result.attributedSlagKgPerThm, 1), 'kg/t')} of slag, so the slag rate does not count that again.`,
+      text: `Coke ash and silicon already account for ${formatSignedQuantity(result.attributedSlagKgPerThm, 1, 'kg/t')} of slag, so the slag rate does not count that again.`,
     });
   }
   if (result.effects.some(({ cause, change }) => cause === 'hotMetalSiPct' && change !== 0)) {

@@ -1,5 +1,8 @@
 import { buildRecord } from '@/lib/core/records';
-import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import { SI_UNITS } from '@/lib/display/displaySettings';
+import { appendUnit } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import {
   CAUSE_STEPS,
   CAUSES,
@@ -14,7 +17,7 @@ import type { PeriodKey } from '@/lib/storage/tables/furnace/operatingPeriods';
 import cokeCoefficients from './cokeCoefficients.json';
 
 const MEASURED = { defaultValue: NO_DEFAULT_TEXT };
-const RATE = { ...MEASURED, unit: 'kg/t', min: 0, decimals: 0 };
+const RATE = { ...MEASURED, unit: 'kg/t', min: 0, decimals: 0 } as const;
 
 export const PERIOD_INPUTS: InputDefinitions<PeriodKey> = {
   cokeKgPerThm: MEASUREMENT_INPUTS.cokeKgPerThm,
@@ -50,12 +53,12 @@ export const PERIOD_INPUTS: InputDefinitions<PeriodKey> = {
   topPressureKpa: {
     ...MEASURED,
     label: 'Top pressure',
-    unit: 'kPa',
+    unit: 'kPa gauge',
     min: 5,
     max: 400,
     decimals: 0,
     help: {
-      meaning: 'The gauge pressure at the furnace top. 1 bar is 100 kPa.',
+      meaning: 'The gauge pressure at the furnace top.',
       source: 'The control room log.',
       effect: 'Higher pressure slows the gas, so that it does more work on the ore.',
     },
@@ -106,10 +109,13 @@ const SHORT_LABELS: Record<Cause, string> = {
 };
 
 export const COEFFICIENT_INPUTS: InputDefinitions<Cause> = buildRecord(CAUSES, (cause) => {
-  const { label, unit } = PERIOD_INPUTS[cause];
-  const stepText = appendUnit(formatEnteredNumber(CAUSE_STEPS[cause]), unit);
+  const { label } = PERIOD_INPUTS[cause];
+  const stepText = appendUnit(String(CAUSE_STEPS[cause]), getUnitLabel(PERIOD_INPUTS[cause].unit, SI_UNITS));
   return {
-    label: `${SHORT_LABELS[cause]} +${stepText}`,
+    // The label names the step, so it follows the user's unit.
+    get label(): string {
+      return convertProse(`${SHORT_LABELS[cause]} +${stepText}`);
+    },
     unit: 'kg/t',
     min: -30,
     max: 30,

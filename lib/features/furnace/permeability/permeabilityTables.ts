@@ -1,6 +1,7 @@
 import type { Figure, TableData } from '@/lib/display/figures';
-import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { formatHeading, formatQuantity, formatValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import type { Unit } from '@/lib/display/unitTable';
 import { INDEX_DECIMALS, type MatrixAssessment } from '@/lib/engine/furnace/charging/assessMatrix';
 import {
   RADIAL_ZONES,
@@ -12,9 +13,9 @@ import { getRingName, ZONE_LABELS } from '@/lib/features/furnace/charging/descri
 import type { PermeabilityEvaluation } from './evaluatePermeability';
 
 export function buildZoneTable(permeability: Permeability): TableData {
-  const buildRow = (label: string, key: keyof ZonePermeability, decimals: number): string[] => [
-    label,
-    ...RADIAL_ZONES.map((zone) => formatNumber(permeability[zone][key], decimals)),
+  const buildRow = (label: string, key: keyof ZonePermeability, decimals: number, unit: Unit): string[] => [
+    formatHeading(label, unit),
+    ...RADIAL_ZONES.map((zone) => formatValue(permeability[zone][key], decimals, unit)),
   ];
   return {
     columns: [
@@ -22,10 +23,10 @@ export function buildZoneTable(permeability: Permeability): TableData {
       ...RADIAL_ZONES.map((zone) => ({ label: ZONE_LABELS[zone], isNumeric: true })),
     ],
     rows: [
-      buildRow('Coke layer, m', 'cokeThicknessM', 2),
-      buildRow('Ore layer, m', 'oreThicknessM', 2),
-      buildRow('Resistance, 1/m', 'resistancePerM', 0),
-      buildRow('Gas share, %', 'gasSharePct', 1),
+      buildRow('Coke layer', 'cokeThicknessM', 2, 'm'),
+      buildRow('Ore layer', 'oreThicknessM', 2, 'm'),
+      buildRow('Resistance', 'resistancePerM', 0, 'per m'),
+      buildRow('Gas share', 'gasSharePct', 1, '%'),
     ],
   };
 }
@@ -61,7 +62,7 @@ export function listSuggestedFigures(
       ...checks[zone],
       value: suggestion.permeability[zone].indexMm,
       unratedLabel: hasWarnings ? 'See warning' : undefined,
-      note: `Now ${formatNumber(checks[zone].value, INDEX_DECIMALS)}`,
+      note: `Now ${formatValue(checks[zone].value, INDEX_DECIMALS, 'mm')}`,
     }),
   );
 }

@@ -2,7 +2,8 @@ import { roundToStep } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import type { Figure } from '@/lib/display/figures';
 import { formatDateTime } from '@/lib/display/formatDate';
-import { appendUnit } from '@/lib/display/formatNumber';
+import { appendUnit, formatEnteredQuantity } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import { calculateBurden, type BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { calculateSlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
@@ -13,7 +14,7 @@ import { buildSlagChecks, type SlagChecks } from '@/lib/features/furnace/burden/
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Recipe } from '@/lib/storage/tables/furnace/recipes';
-import { SCALE_STEP_INPUT } from './recipeInputs';
+import { getDefaultScaleStep, SCALE_STEP_INPUT } from './recipeInputs';
 import { isWeightChanged, listWeightChanges, type WeightChange } from './weightChanges';
 
 /** Which side of the comparison the stockhouse changes to. */
@@ -48,7 +49,7 @@ export function buildStockhouseInstruction(
 ): Result<StockhouseInstruction, string> {
   const evaluation = evaluateBurden(current);
   if (!evaluation.isOk) return evaluation;
-  const scaleStepKg = current.burden.scaleStepKg ?? SCALE_STEP_INPUT.defaultValue;
+  const scaleStepKg = current.burden.scaleStepKg ?? getDefaultScaleStep();
   const currentInputs = roundWeights(evaluation.value.inputs, scaleStepKg);
   const recipeInputs = roundWeights(
     buildBurdenInputs(recipe.resolved.inputs, recipe.resolved.materials),
@@ -79,7 +80,7 @@ export function buildStockhouseInstruction(
 }
 
 function formatWeightLine(change: WeightChange): string {
-  const [oldText, newText, differenceText] = formatChange(change.oldKg, change.newKg, 0);
+  const [oldText, newText, differenceText] = formatChange(change.oldKg, change.newKg, 0, 'kg');
   return isWeightChanged(change)
     ? `${change.name}: ${oldText} → ${newText} (${differenceText})`
     : `${change.name}: ${newText} (no change)`;
@@ -100,7 +101,7 @@ export function formatStockhouseInstruction(
     formatDateTime(createdAt),
     instruction.description,
     '',
-    `Wet kg per charge, old → new (change), rounded to ${instruction.scaleStepKg} kg`,
+    `Wet ${getUnitLabel('kg')} per charge, old → new (change), rounded to ${formatEnteredQuantity(instruction.scaleStepKg, SCALE_STEP_INPUT)}`,
     ...instruction.changes.map(formatWeightLine),
     '',
     'Calculated with the new weights',

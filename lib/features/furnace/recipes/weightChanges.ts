@@ -1,5 +1,6 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import type { TableData } from '@/lib/display/figures';
+import { getUnitLabel } from '@/lib/display/units';
 import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { formatChange, listChangeColumns } from '@/lib/features/furnace/burden/burdenFigures';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
@@ -36,8 +37,8 @@ export function buildWeightChangeTable(changes: readonly WeightChange[]): TableD
     newKg: sumBy(changes, (change) => change.newKg),
   };
   return {
-    columns: listChangeColumns('Wet kg'),
-    rows: [...changes, total].map(({ name, oldKg, newKg }) => [name, ...formatChange(oldKg, newKg, 0)]),
+    columns: listChangeColumns(`Wet ${getUnitLabel('kg')}`),
+    rows: [...changes, total].map(({ name, oldKg, newKg }) => [name, ...formatChange(oldKg, newKg, 0, 'kg')]),
     hasTotalRow: true,
   };
 }

@@ -1,3 +1,4 @@
+import { convertProse } from '@/lib/display/convertProse';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 
@@ -24,7 +25,9 @@ export function findProfileConflict(profile: FurnaceProfile): string | null {
     return `These dimensions are too large for an inner volume of ${innerVolume}: they leave no room for the stack.`;
   }
   if (profile.stackHeightM > MAX_STACK_HEIGHT_M) {
-    return `These diameters are too small for an inner volume of ${innerVolume}: the stack would be over ${MAX_STACK_HEIGHT_M} m tall.`;
+    return convertProse(
+      `These diameters are too small for an inner volume of ${innerVolume}: the stack would be over ${MAX_STACK_HEIGHT_M} m tall.`,
+    );
   }
   return null;
 }

@@ -3,8 +3,8 @@ import type { FurnaceInputs } from '@/lib/storage/tables/furnace/furnaces';
 
 const FROM_VOLUME = 'Estimated from the furnace volume';
 const PROFILE_DRAWING = 'The furnace profile drawing.';
-const LENGTH = { unit: 'm', decimals: 2, defaultValue: FROM_VOLUME };
-const COUNT = { unit: '', decimals: 0, isInteger: true, defaultValue: FROM_VOLUME };
+const LENGTH = { unit: 'm', decimals: 2, defaultValue: FROM_VOLUME } as const;
+const COUNT = { unit: '', decimals: 0, isInteger: true, defaultValue: FROM_VOLUME } as const;
 const STACK_EFFECT = 'The drawing and the stack height, which adjusts so that the volume still holds.';
 
 export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
@@ -182,7 +182,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
     min: 50,
     max: 20_000,
     decimals: 0,
-    defaultValue: '2.8 t/d per m³ of inner volume at 650 m³, and 2.15 to 2.25 above 2,000 m³',
+    defaultValue: '2.8 t/(m³·d) of inner volume at 650 m³, and 2.15 to 2.25 t/(m³·d) above 2,000 m³',
     aliases: ['Daily output', 'Production'],
     help: {
       meaning: 'The hot metal that the furnace makes in a normal day.',
@@ -196,7 +196,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
     min: 100,
     max: 12_000,
     decimals: 0,
-    defaultValue: '2.6 Nm³/min per m³ at 300 m³, falling to 1.4 at 6,000 m³',
+    defaultValue: '780 Nm³/min at 300 m³, rising to 8,400 Nm³/min at 6,000 m³',
     aliases: ['Blast volume', 'Wind rate'],
     help: {
       meaning: 'The blast flow at full production.',

@@ -1,5 +1,7 @@
 import type { Drawing } from '@/lib/charts/drawing';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Figure } from '@/lib/display/figures';
+import { createUnitLabel } from '@/lib/display/units';
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
 import type { ToolLink } from './toolLink';
@@ -37,7 +39,8 @@ export interface Lesson {
   sections: { heading: string; paragraphs: string[] }[];
   /** What to observe or ask about in a working plant. */
   plantAdvice: string;
-  keyFigures: Figure[];
+  /** Fixed figures, which stay metric like the prose. */
+  keyFigures: (Omit<Figure, 'unit'> & { unit?: string })[];
   /** Runs the engine, so it is called only for the open lesson. */
   buildExample: () => WorkedExample;
   questions: Question[];
@@ -65,4 +68,22 @@ function listLessonTexts(lesson: Lesson): string[] {
 
 export function estimateReadingMinutes(lesson: Lesson): number {
   return Math.round(countWords(listLessonTexts(lesson)) / WORDS_PER_MINUTE) + EXAMPLE_DURATION_MIN;
+}
+
+export function listKeyFigures({ keyFigures }: Lesson): Figure[] {
+  return keyFigures.map(({ unit = '', ...figure }) => ({ ...figure, unit: createUnitLabel(unit) }));
+}
+
+/** Returns the worked example of `lesson`, with the fixed quantities of its text in the user's units too. */
+export function buildLessonExample(lesson: Lesson): WorkedExample {
+  const { problem, steps, conclusion } = lesson.buildExample();
+  return {
+    problem: convertProse(problem),
+    steps: steps.map(({ label, working, result }) => ({
+      label: convertProse(label),
+      working: convertProse(working),
+      result,
+    })),
+    conclusion: convertProse(conclusion),
+  };
 }

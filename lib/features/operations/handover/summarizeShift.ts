@@ -1,7 +1,7 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import type { Figure } from '@/lib/display/figures';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { describeValue, formatNumber } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
@@ -86,8 +86,8 @@ export function listCastTotals({ casts, hearth }: ShiftSummary): Figure[] {
     const estimateNote = closedCasts.some((cast) => cast[`${liquid}T`] === null) ? 'Estimated' : undefined;
     return {
       label,
-      value: formatNumber(massesT.length > 0 ? sumBy(massesT, (massT) => massT) : null, 0),
-      unit: 't',
+      ...describeValue(massesT.length > 0 ? sumBy(massesT, (massT) => massT) : null, 0, 't'),
+
       note: unknownCount > 0 ? `${unknownCount} not weighed` : estimateNote,
     };
   }

@@ -1,4 +1,5 @@
 import { getWorstStatus, type Status } from '@/lib/core/status';
+import { convertProse } from '@/lib/display/convertProse';
 import type { StatusLabel } from '@/lib/display/figures';
 import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import {
@@ -74,7 +75,7 @@ function explainMissingDryCast(log: HearthLog, lastEntryMs: number, nowMs: numbe
 
 /** Returns the label of the entry that the user must confirm before the status can be green, or null. */
 function findConfirmationLabel(checks: HearthChecks, overdueCasts: readonly OpenCast[]): string | null {
-  if (checks.tappedExcess) return 'Check tonnes';
+  if (checks.tappedExcess) return convertProse('Check tonnes');
   if (overdueCasts.length > 0) return 'Still casting?';
   if (checks.isRateTypical) return 'Enter production';
   if (checks.isLowRateExpired) return 'Check rate';

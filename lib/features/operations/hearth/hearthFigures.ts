@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatAge, formatDuration } from '@/lib/display/clockTime';
 import type { Figure } from '@/lib/display/figures';
-import { formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { describeValue, formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { PROJECTION_HOURS, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { HearthEvaluation } from './evaluateHearth';
 import { describeHearth } from './hearthAdvice';
@@ -35,8 +35,8 @@ export function listLevelFigures({ level, statusLabel }: HearthEvaluation): Figu
       unit: '%',
       status: statusLabel,
     },
-    { label: 'Iron', value: formatNumber(level && level.ironLevelM, 2), unit: 'm' },
-    { label: 'Slag', value: formatNumber(level && level.slagLayerM, 2), unit: 'm' },
+    { label: 'Iron', ...describeValue(level && level.ironLevelM, 2, 'm') },
+    { label: 'Slag', ...describeValue(level && level.slagLayerM, 2, 'm') },
   ];
 }
 

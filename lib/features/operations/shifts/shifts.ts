@@ -56,7 +56,7 @@ export function getCurrentShiftTimes({ initialTimes, changes }: ShiftCalendar): 
  * Returns the starts of shifts, or with `isDaily` of the first shift of each day, from three days before
  * `atMs` to two days after it. A change of the times moves only the starts that come after it.
  */
-export function listShiftStarts(
+function listShiftStarts(
   { timeZone, initialTimes, changes }: ShiftCalendar,
   atMs: number,
   isDaily = false,

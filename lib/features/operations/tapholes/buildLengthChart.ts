@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { formatDayTime } from '@/lib/display/formatDate';
 import { formatCount } from '@/lib/display/formatNumber';
 import { LENGTH_BAND_PCT } from '@/lib/engine/operations/tapholes/classifyTaphole';
 import type { TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
@@ -22,10 +22,11 @@ export function buildLengthChart(logs: readonly TapholeLog[], targetLengthM: num
         // The margin at the left keeps the line clear of the limit labels.
         domain: [-0.3 * lastIndex, lastIndex],
         ticks: [0, lastIndex],
-        formatTick: (index) => format(checks[index].at, 'd MMM HH:mm'),
+        formatTick: (index) => formatDayTime(checks[index].at),
       },
       yAxis: {
-        label: 'Length, m',
+        label: 'Length',
+        unit: 'm',
         domain: [Math.min(getLimit(75), ...lengthsM), Math.max(getLimit(115), ...lengthsM)],
       },
       series: [{ points: lengthsM.map((y, x) => ({ x, y })), hasDots: true }],

@@ -1,5 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import type { Band } from '@/lib/core/status';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
@@ -70,7 +71,7 @@ function listTargetLevelAdvice({ purpose, values }: BlowDownInputs, { targetDept
     { value: targetDepthM.value, decimals: 1, band: { greenMin: roundToDecimals(minDepthM, 1) } },
     {
       low: isStackRepair
-        ? 'The stock would not clear the damage. End 1 to 2 m below its lowest point.'
+        ? convertProse('The stock would not clear the damage. End 1 to 2 m below its lowest point.')
         : 'The stock ends well above the tuyeres, and the rest must be dug out. Reset the target level.',
     },
   );
@@ -88,8 +89,9 @@ function listChargeAdvice(
   const reductionBand = isDescent
     ? DESCENT_REDUCTION_PCT
     : { greenMin: roundToDecimals(oreReductionPct.calculatedValue, 1) };
-  const siliconText =
-    'The hearth drains best at 0.7 to 1.2 % Si, with iron above 1,490 °C. Change Target Si.';
+  const siliconText = convertProse(
+    'The hearth drains best at 0.7 to 1.2 % Si, with iron above 1,490 °C. Change Target Si.',
+  );
   return [
     ...listRecipeAdvice(charge.recipe, values),
     ...adviseOnCheck(
@@ -121,18 +123,22 @@ function listSprayAdvice({ options }: BlowDownInputs, plan: DescentPlan, band: B
   const topTempsC = hours.flatMap((entry) => entry.topTempC ?? []);
   const highestC = Math.max(...topTempsC);
   const lowestC = Math.min(...topTempsC);
-  const aimText = `Aim for ${band.greenMin} to ${band.greenMax} °C`;
+  const aimText = convertProse(`Aim for ${band.greenMin} to ${band.greenMax} °C`);
   const advice = [
     ...adviseOnCheck(
       { value: highestC, decimals: 0, band },
       {
-        high: `The top reaches ${formatQuantity(highestC, 0, '°C')}; its limit is ${band.amberMax} °C. ${aimText} with more spray or less blast.`,
+        high: convertProse(
+          `The top reaches ${formatQuantity(highestC, 0, '°C')}; its limit is ${band.amberMax} °C. ${aimText} with more spray or less blast.`,
+        ),
       },
     ),
     ...adviseOnCheck(
       { value: lowestC, decimals: 0, band },
       {
-        low: `The top falls to ${formatQuantity(lowestC, 0, '°C')}; below ${band.amberMin} °C water reaches the bed. ${aimText} with less spray.`,
+        low: convertProse(
+          `The top falls to ${formatQuantity(lowestC, 0, '°C')}; below ${band.amberMin} °C water reaches the bed. ${aimText} with less spray.`,
+        ),
       },
     ),
     ...adviseOnCheck(
@@ -155,7 +161,9 @@ function listSprayAdvice({ options }: BlowDownInputs, plan: DescentPlan, band: B
   if (options.hasBagFilter && Math.round(highestC) > BAG_FILTER_MAX_TEMP_C)
     advice.push({
       tone: 'amber',
-      text: `The bag filter takes ${BAG_FILTER_MAX_TEMP_C} °C at most, so hotter gas is planned to the bleeders. Isolate the filter first, or cool the gas ahead of it.`,
+      text: convertProse(
+        `The bag filter takes ${BAG_FILTER_MAX_TEMP_C} °C at most, so hotter gas is planned to the bleeders. Isolate the filter first, or cool the gas ahead of it.`,
+      ),
     });
   return advice;
 }
@@ -215,7 +223,9 @@ function listLastCastAdvice({ basis }: BlowDownInputs, { casts }: BlowDownResult
   return [
     {
       tone: levelFraction > MAX_BLAST_OFF_LEVEL_FRACTION ? 'red' : 'amber',
-      text: `The hearth is not dry at blast off: it holds ${formatQuantity(ironT, 0, 't')} of iron and ${formatQuantity(slagT, 0, 't')} of slag, and slag can run into the tuyeres. Open earlier, tap faster or reset the tonnes that you entered.`,
+      text: convertProse(
+        `The hearth is not dry at blast off: it holds ${formatQuantity(ironT, 0, 't')} of iron and ${formatQuantity(slagT, 0, 't')} of slag, and slag can run into the tuyeres. Open earlier, tap faster or reset the tonnes that you entered.`,
+      ),
     },
   ];
 }

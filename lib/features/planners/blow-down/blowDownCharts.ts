@@ -1,3 +1,4 @@
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowDownValues } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
@@ -29,9 +30,9 @@ function listDescentCharts(plan: DescentPlan, { profile }: PlanBasis): PlanChart
       markers,
     }),
     createPlanChart('Spray', 'Top spray', {
-      description: `Top spray by hour, with a peak of ${Math.round(plan.peakSprayTph)} t/h`,
+      description: `Top spray by hour, with a peak of ${formatQuantity(plan.peakSprayTph, 0, 't/h')}`,
       xAxis: { label: DESCENT_TIME_LABEL },
-      yAxis: { label: 'Spray, t/h' },
+      yAxis: { label: 'Spray', unit: 't/h' },
       series: [
         {
           points: listStepPoints(hours, (entry) => entry.sprayTph.value, durationH),

@@ -1,3 +1,4 @@
+import { convertProse } from '@/lib/display/convertProse';
 import type { TableData } from '@/lib/display/figures';
 import type { MethodNote } from '@/lib/display/methodNote';
 import type { BlowDownPurpose } from '@/lib/engine/planners/blow-down/blowDownInputs';
@@ -40,7 +41,7 @@ export function buildStrategyTable({
   return {
     columns: [{ label: 'Strategy' }, { label: 'For this purpose', weight: 2 }],
     rows: [
-      ['Stock', TARGET_LEVEL_TEXTS[targetLevel]],
+      ['Stock', convertProse(TARGET_LEVEL_TEXTS[targetLevel])],
       ['Salamander', shouldTapSalamander ? 'Tapped' : 'Stays in the hearth'],
       ['Cooling', COOLING_TEXTS[cooling]],
     ],

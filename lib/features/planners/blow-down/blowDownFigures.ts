@@ -1,6 +1,15 @@
 import { roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
 import type { Figure, TableData } from '@/lib/display/figures';
-import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import {
+  describeValue,
+  formatCount,
+  formatHeading,
+  formatNumber,
+  formatQuantity,
+  formatRange,
+  formatValue,
+} from '@/lib/display/formatNumber';
+import type { Unit } from '@/lib/display/unitTable';
 import { estimateCastingPractice } from '@/lib/engine/furnace/setup/estimateCastingPractice';
 import type { BlowDownResult, StopPlan } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import type { Salamander } from '@/lib/engine/planners/blow-down/calculateSalamander';
@@ -8,7 +17,7 @@ import type { LightCharge } from '@/lib/engine/planners/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
 import type { Restart } from '@/lib/engine/planners/blow-down/planRestart';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
-import { formatClockTime, formatRange } from '@/lib/features/planners/common/planTime';
+import { formatClockTime } from '@/lib/features/planners/common/planTime';
 
 const DURATION_TOLERANCE = 0.3;
 /** The spread of measured restarts, against the planned time, after stops of more than `minStopHours`. */
@@ -24,12 +33,12 @@ export function listBlowDownHeadlines(result: BlowDownResult, originAt: string |
         unit: 'h',
         note: formatRange(durationH * (1 - DURATION_TOLERANCE), durationH * (1 + DURATION_TOLERANCE), 0, 'h'),
       },
-      { label: 'Level', value: formatNumber(targetDepthM.value, 1), unit: 'm', note: 'at blast off' },
+      { label: 'Level', ...describeValue(targetDepthM.value, 1, 'm'), note: 'at blast off' },
       {
         label: 'Peak spray',
-        value: formatNumber(peakSprayTph, 0),
-        unit: 't/h',
-        note: `provide ${formatNumber(sprayCapacityTph.calculatedValue, 0)}`,
+        ...describeValue(peakSprayTph, 0, 't/h'),
+
+        note: `provide ${formatValue(sprayCapacityTph.calculatedValue, 0, 't/h')}`,
       },
     ];
   }
@@ -38,30 +47,30 @@ export function listBlowDownHeadlines(result: BlowDownResult, originAt: string |
     value: formatNumber(-result.leadTimeH.value, 1),
     unit: 'h',
     note: formatClockTime(originAt, -result.leadTimeH.value) ?? 'to blast off',
-  };
+  } as const;
   if (result.method === 'bank') {
     const { cokeT, cokeRatio, chargeCount } = result.filling;
     return [
       {
         label: 'Coke held',
-        value: formatNumber(cokeT, 0),
-        unit: 't',
+        ...describeValue(cokeT, 0, 't'),
+
         note: formatCount(chargeCount, 'charge'),
       },
       start,
-      { label: 'Coke ratio', value: formatNumber(cokeRatio, 2), unit: 't/t', note: 'whole filling' },
+      { label: 'Coke ratio', ...describeValue(cokeRatio, 2, 't/t'), note: 'whole filling' },
     ];
   }
   const { extraCokeT, chargeCount, cokeKgPerThm } = result.charge;
   return [
     {
       label: 'Extra coke',
-      value: formatNumber(extraCokeT, 0),
-      unit: 't',
+      ...describeValue(extraCokeT, 0, 't'),
+
       note: formatCount(chargeCount, 'charge'),
     },
     start,
-    { label: 'Coke rate', value: formatNumber(cokeKgPerThm.value, 0), unit: 'kg/t', note: 'no coal' },
+    { label: 'Coke rate', ...describeValue(cokeKgPerThm.value, 0, 'kg/t'), note: 'no coal' },
   ];
 }
 
@@ -101,8 +110,8 @@ export function listRestartFigures({ recoveryH, firstCastH }: Restart, stopHours
 
 export function listDescentTotals({ blastVolumeNm3, sprayWaterT }: DescentPlan): Figure[] {
   return [
-    { label: 'Cumulative blast', value: formatNumber(roundToStep(blastVolumeNm3, 1000), 0), unit: 'Nm³' },
-    { label: 'Spray water', value: formatNumber(sprayWaterT, 0), unit: 't' },
+    { label: 'Cumulative blast', ...describeValue(roundToStep(blastVolumeNm3, 1000), 0, 'Nm³') },
+    { label: 'Spray water', ...describeValue(sprayWaterT, 0, 't') },
   ];
 }
 
@@ -110,8 +119,8 @@ export function listSalamanderFigures({ minT, maxT, ladleCount, pitVolumeM3, dep
   return [
     {
       label: 'Prepare for',
-      value: formatNumber(maxT.value, 0),
-      unit: 't',
+      ...describeValue(maxT.value, 0, 't'),
+
       note: formatRange(minT, maxT.value, 0, 't'),
     },
     {
@@ -119,7 +128,7 @@ export function listSalamanderFigures({ minT, maxT, ladleCount, pitVolumeM3, dep
       value: formatNumber(ladleCount, 0),
       note: `or ${formatQuantity(pitVolumeM3, 0, 'm³')} of pit`,
     },
-    { label: 'Pool depth', value: formatNumber(depthM, 1), unit: 'm', note: 'below taphole' },
+    { label: 'Pool depth', ...describeValue(depthM, 1, 'm'), note: 'below taphole' },
   ];
 }
 
@@ -132,10 +141,10 @@ export function buildChargeTable(
   const weightsKg = new Map(
     charge.recipe.materials.map(({ id, chargeKg }) => [id, chargeKg * cokePerChargeT]),
   );
-  const buildRow = (label: string, normal: number, light: number, decimals = 0): string[] => [
-    label,
-    formatNumber(normal, decimals),
-    formatNumber(light, decimals),
+  const buildRow = (label: string, unit: Unit, normal: number, light: number, decimals = 0): string[] => [
+    formatHeading(label, unit),
+    formatValue(normal, decimals, unit),
+    formatValue(light, decimals, unit),
   ];
   return {
     columns: [
@@ -146,10 +155,10 @@ export function buildChargeTable(
     rows: [
       ...burden.materials
         .filter(({ id, chargeKg }) => chargeKg > 0 || (weightsKg.get(id) ?? 0) > 0)
-        .map(({ id, name, chargeKg }) => buildRow(`${name}, kg`, chargeKg, weightsKg.get(id) ?? 0)),
-      buildRow('Ore/coke', normalResult.oreKgPerThm / normalResult.cokeKgPerThm, charge.oreRatio, 2),
-      buildRow('Coke rate, kg/t', normalResult.cokeKgPerThm, charge.cokeKgPerThm.value),
-      buildRow('Coal rate, kg/t', burden.coalKgPerThm, 0),
+        .map(({ id, name, chargeKg }) => buildRow(name, 'kg', chargeKg, weightsKg.get(id) ?? 0)),
+      buildRow('Ore/coke', '', normalResult.oreKgPerThm / normalResult.cokeKgPerThm, charge.oreRatio, 2),
+      buildRow('Coke rate', 'kg/t', normalResult.cokeKgPerThm, charge.cokeKgPerThm.value),
+      buildRow('Coal rate', 'kg/t', burden.coalKgPerThm, 0),
     ],
   };
 }

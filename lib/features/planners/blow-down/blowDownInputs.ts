@@ -20,9 +20,9 @@ const SCHEDULE_SOURCE = 'The maintenance schedule.';
 const SURVEY_SOURCE = 'The lining survey and the thermocouple wear model.';
 const MEASUREMENT_SOURCE = 'The top gas analyser and the uptake thermocouples.';
 
-const BLAST_PCT = { unit: '%', min: 0, max: 110, decimals: 0 };
-const DEPTH = { unit: 'm', min: 0, max: 60, decimals: 1 };
-const LIQUID_FRACTION = { unit: '', min: 0.1, max: 1, decimals: 2 };
+const BLAST_PCT = { unit: '%', min: 0, max: 110, decimals: 0 } as const;
+const DEPTH = { unit: 'm', min: 0, max: 60, decimals: 1 } as const;
+const LIQUID_FRACTION = { unit: '', min: 0.1, max: 1, decimals: 2 } as const;
 const NOT_PREDICTED = 'None: it must be measured';
 const FROM_HEARTH_SETTINGS = 'That of the furnace’s hearth level settings';
 

@@ -1,4 +1,11 @@
-import { formatCount, formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import {
+  formatCount,
+  formatEnteredNumber,
+  formatHeading,
+  formatQuantity,
+  formatValue,
+} from '@/lib/display/formatNumber';
 import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type {
   BankPlan,
@@ -69,9 +76,9 @@ function describeDescentHour({ depthM, topTempC, sprayTph, gasRoute }: DescentHo
 
 function listDescentCells({ depthM, topTempC, sprayTph, gasRoute }: DescentHour): Record<string, string> {
   return {
-    'Level, m': formatNumber(depthM, 1),
-    'Top, °C': formatNumber(topTempC, 0),
-    'Spray, t/h': formatNumber(sprayTph.value, 0),
+    [formatHeading('Level', 'm')]: formatValue(depthM, 1, 'm'),
+    [formatHeading('Top', '°C')]: formatValue(topTempC, 0, '°C'),
+    [formatHeading('Spray', 't/h')]: formatValue(sprayTph.value, 0, 't/h'),
     'Gas to': gasRoute === 'network' ? 'network' : 'vent',
   };
 }
@@ -189,7 +196,9 @@ function listRestartEntries({ values }: TimelineInputs, { restart }: StopPlan): 
   const endActions = [
     {
       title: 'Full blast if descent is even',
-      detail: 'Restart coal only with blast above 950\u00A0°C, bright tuyeres and a dry, hot cast.',
+      detail: convertProse(
+        'Restart coal only with blast above 950\u00A0°C, bright tuyeres and a dry, hot cast.',
+      ),
     },
   ];
   const eventsByHour: Partial<Record<number, TimelineAction[]>> = {

@@ -1,5 +1,5 @@
 import { formatDateTime } from '@/lib/display/formatDate';
-import { formatCount, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { formatCount, formatHeading, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import type { BlowDownValues } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
@@ -72,14 +72,14 @@ function listTappingSections(
         { label: 'Cast', weight: 0.7 },
         { label: 'Open', weight: 2.3 },
         { label: 'Close', weight: 2.3 },
-        ...listNumericColumns(['Iron, t', 'Slag, t', 'Ladles', 'Level, %']),
+        ...listNumericColumns([formatHeading('Iron', 't'), formatHeading('Slag', 't'), 'Ladles', 'Level, %']),
       ],
       rows: casts.map((cast) => [
         String(cast.castNumber),
         (cast.openH.isOverridden ? '*' : '') + formatPlanTime(originAt, cast.openH.value),
         formatPlanTime(originAt, cast.closeH) + (isCastDry(cast) ? '' : ', not dry'),
-        formatOverridable(cast.iron, 0),
-        formatOverridable(cast.slag, 0),
+        formatOverridable(cast.iron, 0, 't'),
+        formatOverridable(cast.slag, 0, 't'),
         formatNumber(cast.ladleCount, 0),
         formatNumber(100 * cast.levelFraction, 0),
       ]),

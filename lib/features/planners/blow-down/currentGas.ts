@@ -1,8 +1,9 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatAge } from '@/lib/display/clockTime';
 import type { Advice, Figure, StatusLabel } from '@/lib/display/figures';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { formatValue } from '@/lib/display/formatNumber';
 import { describeClassification } from '@/lib/display/rangeCheck';
+import { getUnitLabel } from '@/lib/display/units';
 import { getFindingsStatus, sortBySeverity } from '@/lib/features/planners/common/planSteps';
 import { GAS_READING_KEYS, type BlowDownPlan, type GasReadingKey } from '@/lib/storage/tables/planners/plans';
 import { GAS_READING_INPUTS } from './blowDownInputs';
@@ -31,7 +32,8 @@ function describeCurrentMeasurement(
   nowMs: number,
 ): Pick<Figure, 'value' | 'note' | 'status'> {
   const latest = findLatestMeasurement(gasReadings, key);
-  const value = formatNumber(latest && latest.value, GAS_READING_INPUTS[key].decimals);
+  const { decimals, unit } = GAS_READING_INPUTS[key];
+  const value = formatValue(latest && latest.value, decimals, unit);
   if (!latest) return { value, note: 'No reading' };
 
   const describeStatus = (): StatusLabel => {
@@ -49,7 +51,7 @@ export function listGasFigures(plan: BlowDownPlan, bands: GasBands, nowMs: numbe
   return GAS_READING_KEYS.map((key) => ({
     ...describeCurrentMeasurement(plan, key, bands, nowMs),
     label: GAS_LABELS[key],
-    unit: GAS_READING_INPUTS[key].unit,
+    unit: getUnitLabel(GAS_READING_INPUTS[key].unit),
   }));
 }
 

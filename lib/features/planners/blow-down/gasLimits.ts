@@ -1,9 +1,11 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { classifyValue, type Band, type Classification } from '@/lib/core/status';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice, StatusLabel, TableData } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { BAG_FILTER_MAX_TEMP_C } from '@/lib/engine/planners/blow-down/simulateDescent';
+import planDefaults from '@/lib/features/planners/common/planDefaults.json';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import {
@@ -13,7 +15,6 @@ import {
   type GasReadingKey,
 } from '@/lib/storage/tables/planners/plans';
 import { GAS_READING_INPUTS } from './blowDownInputs';
-import planDefaults from '../common/planDefaults.json';
 
 export interface GasBands extends Record<GasReadingKey, Band> {
   /** The top temperature that the gas cleaning takes. Unbounded without a bag filter. */
@@ -171,7 +172,9 @@ export function listGasAdvice({ gasReadings, lostSystems }: BlowDownPlan, bands:
     if (key === 'topTempC' && classifyValue(value, decimals, bands.filterTemperatureC).status !== 'green')
       advice.push({
         tone: 'amber',
-        text: `${measurement} The bag filter takes ${BAG_FILTER_MAX_TEMP_C} °C at most: cool the gas or keep the filter isolated.`,
+        text: convertProse(
+          `${measurement} The bag filter takes ${BAG_FILTER_MAX_TEMP_C} °C at most: cool the gas or keep the filter isolated.`,
+        ),
       });
   }
   return advice;
@@ -180,7 +183,9 @@ export function listGasAdvice({ gasReadings, lostSystems }: BlowDownPlan, bands:
 export function buildLimitTable(plan: BlowDownPlan, { topTempC }: GasBands): TableData {
   const values = resolveGasWarnings(plan);
   const lowTopRows =
-    topTempC.amberMin === undefined ? [] : [[`Top under ${topTempC.amberMin}\u00A0°C`, RESPONSES.topTooLow]];
+    topTempC.amberMin === undefined
+      ? []
+      : [[convertProse(`Top under ${topTempC.amberMin}\u00A0°C`), RESPONSES.topTooLow]];
   return {
     columns: [{ label: 'Limit' }, { label: 'Response', weight: 2.4 }],
     rows: [
@@ -190,8 +195,8 @@ export function buildLimitTable(plan: BlowDownPlan, { topTempC }: GasBands): Tab
       [`O₂ ${values.oxygenWarningPct} %`, RESPONSES.oxygenWarning],
       [`O₂ ${OXYGEN_STOP_PCT} %`, RESPONSES.oxygenStop],
       [
-        `Top over ${topTempC.greenMax}\u00A0°C`,
-        `${RESPONSES.topHigh} Never pass ${topTempC.amberMax}\u00A0°C.`,
+        convertProse(`Top over ${topTempC.greenMax}\u00A0°C`),
+        convertProse(`${RESPONSES.topHigh} Never pass ${topTempC.amberMax}\u00A0°C.`),
       ],
       ...lowTopRows,
       ['Analyser, purge or spray lost', RESPONSES.systemLost],

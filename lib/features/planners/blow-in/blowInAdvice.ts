@@ -1,6 +1,7 @@
 import type { Band } from '@/lib/core/status';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
-import { formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatRange } from '@/lib/display/formatNumber';
 import type { BlowInInputs } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInFailure, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { MAX_BLOW_IN_HOURS } from '@/lib/engine/planners/blow-in/simulateBlowIn';
@@ -10,7 +11,6 @@ import {
   listHearthLevelAdvice,
 } from '@/lib/features/planners/common/planChecks';
 import { adviseOnCheck, type PlanFailure, type StepFindings } from '@/lib/features/planners/common/planSteps';
-import { formatRange } from '@/lib/features/planners/common/planTime';
 
 // Evidence level of every band: practice.
 const BANDS_BY_PURPOSE = {
@@ -42,8 +42,10 @@ function adviseOnBlastTemperature(blastTemperatureC: number, band: Band): Advice
   return adviseOnCheck(
     { value: blastTemperatureC, decimals: 0, band },
     {
-      low: `The blast may be too cold to light the coke and heat the hearth. Heat the stoves for ${band.greenMin} °C or more.`,
-      high: 'Blast above 800 °C heats a new lining too fast. Lower the blast temperature.',
+      low: convertProse(
+        `The blast may be too cold to light the coke and heat the hearth. Heat the stoves for ${band.greenMin} °C or more.`,
+      ),
+      high: convertProse('Blast above 800 °C heats a new lining too fast. Lower the blast temperature.'),
     },
   );
 }
@@ -174,7 +176,9 @@ function listPredictionAdvice({ purpose, values }: BlowInInputs, result: BlowInR
         band: values.maxCoalKgPerThm > 0 ? { greenMin: MIN_COAL_BLAST_TEMP_C } : {},
       },
       {
-        low: `Coal needs blast above ${MIN_COAL_BLAST_TEMP_C} °C. Raise the highest temperature, or set the highest coal rate to 0.`,
+        low: convertProse(
+          `Coal needs blast above ${MIN_COAL_BLAST_TEMP_C} °C. Raise the highest temperature, or set the highest coal rate to 0.`,
+        ),
       },
     ),
     ...adviseOnCheck(

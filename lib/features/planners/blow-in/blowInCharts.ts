@@ -1,5 +1,6 @@
 import type { Point } from '@/lib/charts/drawing';
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
 import type { BlowInForecast } from '@/lib/engine/planners/blow-in/forecastBlowIn';
@@ -29,7 +30,7 @@ export function listTimelineCharts({ hours, firstSlagH, firstCastH }: BlowInResu
     createPlanChart('Heat', 'Blast temperature by hour', {
       ...frame,
       description: 'Blast temperature by hour',
-      yAxis: { label: 'Blast temperature, °C' },
+      yAxis: { label: 'Blast temperature', unit: '°C' },
       series: [
         {
           points: listStepPoints(hours, (entry) => entry.blastTemperatureC.value),
@@ -59,7 +60,7 @@ export function buildCastChart({ casts }: BlowInResult): PlanChart {
   return createPlanChart('Casts', 'Iron and slag by cast', {
     description: 'Iron and slag in each of the first casts',
     xAxis: { label: TIME_LABEL },
-    yAxis: { label: 'Per cast, t' },
+    yAxis: { label: 'Per cast', unit: 't' },
     series: [
       { label: 'Iron', points: listPoints('ironT'), color: 'hotMetal', hasDots: true, isFilled: true },
       { label: 'Slag', points: listPoints('slagT'), color: 'slag', hasDots: true },
@@ -73,18 +74,18 @@ export function listRampCharts(days: readonly RampDay[], ratedOutputTpd: number)
   const highestOutputT = Math.max(ratedOutputTpd, ...days.map((day) => day.outputT.value));
   return [
     createPlanChart('Production', 'Production by day', {
-      description: `Hot metal by day, from ${Math.round(days[0].outputT.value)} t on day 1`,
+      description: `Hot metal by day, from ${formatQuantity(days[0].outputT.value, 0, 't')} on day 1`,
       xAxis: DAY_AXIS,
-      yAxis: { label: 'Hot metal, t/d', domain: [0, OUTPUT_AXIS_FACTOR * highestOutputT] },
+      yAxis: { label: 'Hot metal', unit: 't/d', domain: [0, OUTPUT_AXIS_FACTOR * highestOutputT] },
       series: [
         { points: listPoints((day) => day.outputT.value), color: 'hotMetal', isFilled: true, hasDots: true },
       ],
       markers: [{ axis: 'y', value: ratedOutputTpd, label: 'Rated', color: 'textSecondary' }],
     }),
     createPlanChart('Coke rate', 'Coke and coal rate by day', {
-      description: `Coke rate by day, from ${Math.round(days[0].cokeKgPerThm)} kg/t on day 1`,
+      description: `Coke rate by day, from ${formatQuantity(days[0].cokeKgPerThm, 0, 'kg/t')} on day 1`,
       xAxis: DAY_AXIS,
-      yAxis: { label: 'Fuel, kg/t' },
+      yAxis: { label: 'Fuel', unit: 'kg/t' },
       series: [
         { label: 'Coke', points: listPoints((day) => day.cokeKgPerThm), color: 'text', hasDots: true },
         { label: 'Coal', points: listPoints((day) => day.coalKgPerThm), isDashed: true },
@@ -108,7 +109,7 @@ export function buildForecastChart(forecast: BlowInForecast, plannedFirstCastH: 
   return createPlanChart('Forecast', 'Cumulative blast', {
     description: 'Cumulative blast as planned, as logged and as forecast',
     xAxis: { label: TIME_LABEL },
-    yAxis: { label: 'Cumulative blast, million Nm³' },
+    yAxis: { label: 'Cumulative blast', unit: 'million Nm³' },
     series: [
       { label: 'Stored plan', points: listPoints(plannedVolumes), color: 'rangeBand' },
       { label: 'Actual', points: listPoints(forecastVolumes.slice(0, loggedHourCount + 1)), isFilled: true },

@@ -61,7 +61,7 @@ export const LOW_STOCK_NOTE =
   'This distribution holds at the set stockline. Lower layers fall further and land nearer the wall, so check the stream while filling.';
 
 export const SUMP_NOTE =
-  'Tonnes are what the furnace makes. Size pits and ladles for them, but expect less iron at first: some stays below the taphole. Never granulate the first slag.';
+  'These weights are what the furnace makes. Size pits and ladles for them, but expect less iron at first: some stays below the taphole. Never granulate the first slag.';
 
 export const BLOW_IN_METHOD_NOTES: readonly MethodNote[] = [
   FILLING_METHOD_NOTE,
@@ -74,7 +74,7 @@ export const BLOW_IN_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'First silicon and temperature',
     evidence: 'practice',
-    text: 'Silicon follows the coke ratio of the whole filling, within 2 to 5 %, ±1. Temperature starts from 1,380 ± 60 °C, rises with coke and blast temperature, and falls with the length of the stop. Those three slopes are assumptions.',
+    text: 'Silicon follows the coke ratio of the whole filling, within 2 to 5 %, ±1. Temperature starts from 1,380 °C ± 60 °C, rises with coke and blast temperature, and falls with the length of the stop. Those three slopes are assumptions.',
     formula: 'Si = 3.0 + 0.8 × (coke ratio − 2)',
   },
   {

@@ -1,9 +1,9 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import type { Figure } from '@/lib/display/figures';
-import { formatCount, formatNumber } from '@/lib/display/formatNumber';
+import { describeValue, formatCount, formatNumber, formatRange } from '@/lib/display/formatNumber';
+import type { Unit } from '@/lib/display/unitTable';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { MIN_FIRST_CAST_H } from '@/lib/engine/planners/blow-in/simulateBlowIn';
-import { formatRange } from '@/lib/features/planners/common/planTime';
 import { SILICON_TOLERANCE_PCT } from './blowInAdvice';
 
 const TIME_TOLERANCE_H = 5;
@@ -20,10 +20,10 @@ function describePrediction(
   value: number,
   tolerance: number,
   decimals: number,
-  unit: string,
+  unit: Unit,
 ): Figure {
   const note = formatRange(Math.max(0, value - tolerance), value + tolerance, decimals, unit);
-  return { label, value: formatNumber(value, decimals), unit, note };
+  return { label, ...describeValue(value, decimals, unit), note };
 }
 
 function describeTime(label: string, timeH: number, earliestH: number): Figure {
@@ -49,11 +49,12 @@ export function listPredictionFigures({ firstTempC, days }: BlowInResult): Figur
     describePrediction('First iron', firstTempC.value, TEMPERATURE_TOLERANCE_C, 0, '°C'),
     {
       label: `Iron in ${days.length} days`,
-      value: formatNumber(
+      ...describeValue(
         sumBy(days, (day) => day.outputT.value),
         0,
+        't',
       ),
-      unit: 't',
+
       note: 'from the first cast',
     },
   ];

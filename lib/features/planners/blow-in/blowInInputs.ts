@@ -9,7 +9,7 @@ const defaults = planDefaults.blowIn;
 const PROCEDURE_SOURCE = 'Your plant’s blow-in procedure, or its last blow-in.';
 const LOG_SOURCE = 'The control room log.';
 
-const COUNT = { unit: '', min: 0, decimals: 0, isInteger: true };
+const COUNT = { unit: '', min: 0, decimals: 0, isInteger: true } as const;
 
 export const BLOW_IN_SPECIFIC_INPUTS: InputDefinitions<Exclude<BlowInInputKey, PlanningInputKey>> = {
   bankedDays: {

@@ -1,10 +1,13 @@
+import { convertProse } from '@/lib/display/convertProse';
 import {
   appendUnit,
   formatCount,
   formatEnteredNumber,
-  formatNumber,
+  formatHeading,
   formatQuantity,
+  formatValue,
 } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import type { BlowInInputs } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import type { BlowInHour } from '@/lib/engine/planners/blow-in/planBlowInHour';
@@ -46,7 +49,9 @@ export function listHoldPoints(inputs: TimelineInputs, { days }: BlowInResult): 
     },
     {
       title: 'Start coal',
-      detail: `Only with blast above ${MIN_COAL_BLAST_TEMP_C}\u00A0°C, bright tuyeres and regular, dry casts. ${coalTiming}`,
+      detail: convertProse(
+        `Only with blast above ${MIN_COAL_BLAST_TEMP_C}\u00A0°C, bright tuyeres and regular, dry casts. ${coalTiming}`,
+      ),
     },
   ];
 }
@@ -114,7 +119,7 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
   return result.hours.map((current, index) => {
     const { hour, blastNm3min, blastTemperatureC, openTuyereCount } = current;
     const previous = result.hours[Math.max(0, index - 1)];
-    const tempText = formatNumber(blastTemperatureC.value, 0);
+    const tempText = formatValue(blastTemperatureC.value, 0, '°C');
     return {
       ...planHourActions(
         [
@@ -127,8 +132,11 @@ export function buildBlowInTimeline(inputs: TimelineInputs, result: BlowInResult
       id: String(hour),
       hour,
       timeH: hour,
-      conditions: `${appendUnit(tempText, '°C')} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
-      reportCells: { 'Blast, °C': tempText, 'Open tuyeres': String(openTuyereCount.value) },
+      conditions: `${appendUnit(tempText, getUnitLabel('°C'))} · ${formatCount(openTuyereCount.value, 'tuyere')}`,
+      reportCells: {
+        [formatHeading('Blast', '°C')]: tempText,
+        'Open tuyeres': String(openTuyereCount.value),
+      },
       setPoints: { blastNm3min, blastTempC: blastTemperatureC, openTuyereCount },
     };
   });

@@ -1,5 +1,6 @@
 import { formatDateTime } from '@/lib/display/formatDate';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { formatHeading, formatNumber, formatValue } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { listMatrixSections } from '@/lib/features/furnace/charging/buildChargingReport';
 import { listStreamWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
@@ -53,14 +54,19 @@ function listLogSections(plan: BlowInPlan, { values }: BlowInEvaluation): Report
     {
       kind: 'table',
       title: 'Blast log',
-      columns: listNumericColumns(['Hour', 'Clock', 'Stored plan, Nm³/min', 'Actual, Nm³/min']),
+      columns: listNumericColumns([
+        'Hour',
+        'Clock',
+        formatHeading('Stored plan', 'Nm³/min'),
+        formatHeading('Actual', 'Nm³/min'),
+      ]),
       rows: actualBlastNm3min
         .slice(0, forecast.loggedHourCount)
         .map((blastNm3min, hour) => [
           String(hour),
           formatClockTime(baseline.lightUpAt, hour) ?? '',
-          formatNumber(baseline.timeline.at(hour)?.blastNm3min ?? null, 0),
-          formatNumber(blastNm3min, 0),
+          formatValue(baseline.timeline.at(hour)?.blastNm3min ?? null, 0, 'Nm³/min'),
+          formatValue(blastNm3min, 0, 'Nm³/min'),
         ]),
     },
   ];
@@ -91,17 +97,22 @@ function buildCastSection({ casts }: BlowInResult, originAt: string | null): Rep
     columns: [
       ...listNumericColumns(['Cast', 'Hour']),
       { label: 'Clock', weight: 1.7 },
-      ...listNumericColumns(['Iron, t', 'Slag, t', 'Si, %', '°C']),
+      ...listNumericColumns([
+        formatHeading('Iron', 't'),
+        formatHeading('Slag', 't'),
+        'Si, %',
+        getUnitLabel('°C'),
+      ]),
       { label: 'Iron goes to', weight: 2.5 },
     ],
     rows: casts.map((cast) => [
       String(cast.castNumber),
       formatOverridable(cast.timeH, 1),
       formatClockTime(originAt, cast.timeH.value) ?? '',
-      formatOverridable(cast.iron, 0),
-      formatOverridable(cast.slag, 0),
+      formatOverridable(cast.iron, 0, 't'),
+      formatOverridable(cast.slag, 0, 't'),
       formatNumber(cast.siPct, 1),
-      formatNumber(cast.tempC, 0),
+      formatValue(cast.tempC, 0, '°C'),
       describeDestination(cast),
     ]),
   };
@@ -113,21 +124,21 @@ function buildRampSection({ days }: BlowInResult): ReportSection {
     title: 'Ramp-up (* entered)',
     columns: listNumericColumns([
       'Day',
-      'Output, t',
+      formatHeading('Output', 't'),
       'Ore/coke',
-      'Coke, kg/t',
-      'Coal, kg/t',
+      formatHeading('Coke', 'kg/t'),
+      formatHeading('Coal', 'kg/t'),
       'Si, %',
-      'Iron, °C',
+      formatHeading('Iron', '°C'),
     ]),
     rows: days.map((day) => [
       String(day.day),
-      formatOverridable(day.outputT, 0),
+      formatOverridable(day.outputT, 0, 't'),
       formatOverridable(day.oreRatio, 2),
-      formatNumber(day.cokeKgPerThm, 0),
-      formatNumber(day.coalKgPerThm, 0),
+      formatValue(day.cokeKgPerThm, 0, 'kg/t'),
+      formatValue(day.coalKgPerThm, 0, 'kg/t'),
       formatNumber(day.siPct, 1),
-      formatNumber(day.tempC, 0),
+      formatValue(day.tempC, 0, '°C'),
     ]),
   };
 }

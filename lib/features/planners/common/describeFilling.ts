@@ -1,7 +1,13 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import type { Figure, TableData } from '@/lib/display/figures';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import {
+  describeValue,
+  formatHeading,
+  formatNumber,
+  formatQuantity,
+  formatValue,
+} from '@/lib/display/formatNumber';
 import type { MethodNote } from '@/lib/display/methodNote';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
@@ -42,7 +48,7 @@ export function describeLayerContent(layer: FillingLayer): string {
   const masses = { coke: layer.cokeT, ore: layer.oreT, flux: layer.fluxT };
   return Object.entries(masses)
     .filter(([name, massT]) => massT > 0 || name === 'coke')
-    .map(([name, massT]) => formatQuantity(massT, 0, `t\u00A0${name}`))
+    .map(([name, massT]) => `${formatQuantity(massT, 0, 't')}\u00A0${name}`)
     .join(' · ');
 }
 
@@ -70,15 +76,15 @@ export function buildChargeSheetTable(filling: Filling, basis: PlanBasis): Table
       const totalKg = sumBy(charges, ({ layer, weightsKg }) => layer.chargeCount * (weightsKg.get(id) ?? 0));
       return [
         name,
-        ...charges.map(({ weightsKg }) => formatNumber(weightsKg.get(id) ?? null, 0)),
-        formatNumber(totalKg / KG_PER_TONNE, 0),
+        ...charges.map(({ weightsKg }) => formatValue(weightsKg.get(id) ?? null, 0, 'kg')),
+        formatValue(totalKg / KG_PER_TONNE, 0, 't'),
       ];
     });
   return {
     columns: [
       { label: 'Material', weight: 1.4 },
       ...charges.map(({ layer }) => ({ label: LAYER_LABELS[layer.id], isNumeric: true })),
-      { label: 'In all, t', isNumeric: true },
+      { label: formatHeading('In all', 't'), isNumeric: true },
     ],
     rows: [['Charges', ...charges.map(({ layer }) => formatChargeNumbers(layer)), ''], ...materialRows],
   };
@@ -86,9 +92,9 @@ export function buildChargeSheetTable(filling: Filling, basis: PlanBasis): Table
 
 export function listFillingFigures(filling: Filling): Figure[] {
   return [
-    { label: 'Coke', value: formatNumber(filling.cokeT, 0), unit: 't' },
-    { label: 'Ore', value: formatNumber(filling.oreT, 0), unit: 't' },
-    { label: 'Flux', value: formatNumber(filling.fluxT, 0), unit: 't' },
+    { label: 'Coke', ...describeValue(filling.cokeT, 0, 't') },
+    { label: 'Ore', ...describeValue(filling.oreT, 0, 't') },
+    { label: 'Flux', ...describeValue(filling.fluxT, 0, 't') },
     { label: 'Charges', value: formatNumber(filling.chargeCount, 0) },
   ];
 }
@@ -107,14 +113,14 @@ export function listVolumeFigures({ layers }: Filling, { innerVolumeM3 }: Furnac
   return [
     {
       label: 'Filling',
-      value: formatNumber(totalM3, 0),
-      unit: 'm³',
+      ...describeValue(totalM3, 0, 'm³'),
+
       note: sumpM3 > 0 ? `${formatQuantity(sumpM3, 0, 'm³')} in the sump` : undefined,
     },
     {
       label: 'Inner volume',
-      value: formatNumber(innerVolumeM3, 0),
-      unit: 'm³',
+      ...describeValue(innerVolumeM3, 0, 'm³'),
+
       note: `${formatQuantity((100 * (totalM3 - sumpM3)) / innerVolumeM3, 0, '%')} filled`,
     },
   ];

@@ -1,4 +1,4 @@
-import { appendUnit, formatEnteredNumber } from '@/lib/display/formatNumber';
+import { formatEnteredNumber, formatEnteredQuantity } from '@/lib/display/formatNumber';
 import type { Override, OverrideQuantity } from '@/lib/engine/planners/common/overrides';
 import { LAYER_LABELS } from './describeFilling';
 import { OVERRIDE_INPUTS } from './overrideInputs';
@@ -22,7 +22,7 @@ export function describeOverride(
   const definition = OVERRIDE_INPUTS[quantity];
   const name =
     basis.burden.materials.find((material) => material.id === materialId)?.name ?? definition.label;
-  const valueText = appendUnit(formatEnteredNumber(value), definition.unit);
+  const valueText = formatEnteredQuantity(value, definition);
   if (target === null) return { label: name, valueText };
   const targetLabel =
     typeof target === 'number'

@@ -3,7 +3,7 @@ import type { Overridable } from '@/lib/core/overridable';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { classifyValue, type Band } from '@/lib/core/status';
 import type { Advice } from '@/lib/display/figures';
-import { appendUnit, formatEnteredNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatEnteredQuantity, formatQuantity } from '@/lib/display/formatNumber';
 import type { Override } from '@/lib/engine/planners/common/overrides';
 import type { InputDefinition, InputDefinitions, InputValues } from '@/lib/inputs/inputDefinition';
 import { getPlausibleBand } from '@/lib/inputs/plausibility';
@@ -55,7 +55,7 @@ function adviseOnEntry(
   const [usualLimit, hardLimit] =
     position === 'low' ? [band.greenMin, band.amberMin] : [band.greenMax, band.amberMax];
   const side = position === 'low' ? 'below' : 'above';
-  const entry = `${label} is ${appendUnit(formatEnteredNumber(value), unit)}.`;
+  const entry = `${label} is ${formatEnteredQuantity(value, { decimals, unit })}.`;
   const text =
     status === 'red'
       ? `${entry} A value ${side} ${formatQuantity(hardLimit, decimals, unit)} is impossible or unsafe here. Correct it.`

@@ -3,11 +3,11 @@ import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 
 const OVERRIDE_SOURCE = 'The plan calculates it. Type a value to replace the calculated one.';
 
-export const BLAST_RANGE = { unit: 'Nm³/min', min: 0, max: 12_000, decimals: 0 };
-export const BLAST_TEMPERATURE_RANGE = { unit: '°C', min: 300, max: 1350, decimals: 0 };
-const ORE_RATIO_RANGE = { unit: 't/t', min: 0.1, max: 6, decimals: 2 };
-const CAST_MASS_RANGE = { unit: 't', min: 0, max: 5000, decimals: 0 };
-const SPRAY_RANGE = { unit: 't/h', min: 0, max: 1000, decimals: 0 };
+export const BLAST_RANGE = { unit: 'Nm³/min', min: 0, max: 12_000, decimals: 0 } as const;
+export const BLAST_TEMPERATURE_RANGE = { unit: '°C', min: 300, max: 1350, decimals: 0 } as const;
+const ORE_RATIO_RANGE = { unit: 't/t', min: 0.1, max: 6, decimals: 2 } as const;
+const CAST_MASS_RANGE = { unit: 't', min: 0, max: 5000, decimals: 0 } as const;
+const SPRAY_RANGE = { unit: 't/h', min: 0, max: 1000, decimals: 0 } as const;
 
 export const OVERRIDE_INPUTS: InputDefinitions<OverrideQuantity> = {
   layerCokeT: {

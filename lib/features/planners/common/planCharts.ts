@@ -1,6 +1,7 @@
 import { buildLineChart, type LineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing, Point } from '@/lib/charts/drawing';
 import type { Overridable } from '@/lib/core/overridable';
+import { formatQuantity } from '@/lib/display/formatNumber';
 
 /** A drawing with the short `label` of its tab on screen and its `title` in a report. */
 export interface PlanChart {
@@ -29,9 +30,9 @@ export function buildBlastChart(
   endH?: number,
 ): LineChart {
   return {
-    description: `Blast by hour, from ${Math.round(hours[0].blastNm3min.value)} Nm³/min`,
+    description: `Blast by hour, from ${formatQuantity(hours[0].blastNm3min.value, 0, 'Nm³/min')}`,
     xAxis: { label: timeLabel },
-    yAxis: { label: 'Blast, Nm³/min' },
+    yAxis: { label: 'Blast', unit: 'Nm³/min' },
     series: [
       {
         points: listStepPoints(hours, (entry) => entry.blastNm3min.value, endH),

@@ -92,7 +92,7 @@ export function checkFilling(
   if (purpose === 'longStop') return null;
   const greenMin = roundToDecimals(filling.bankingCokeRatio?.calculatedValue ?? NEW_LINING_COKE_RATIO.min, 2);
   const greenMax = Math.max(NEW_LINING_COKE_RATIO.max, greenMin);
-  const ratio = { decimals: 2, unit: 't/t' };
+  const ratio = { decimals: 2, unit: 't/t' } as const;
   return {
     cokeRatio: {
       ...ratio,

@@ -1,6 +1,7 @@
 import type { Figure, TableData } from '@/lib/display/figures';
-import { formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { formatHeading, formatNumber, formatValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import { getUnitLabel } from '@/lib/display/units';
 import type { Filling, FillingCase } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer } from '@/lib/engine/planners/common/fillingLayers';
 import type { PlanningValues } from '@/lib/engine/planners/common/planningInputs';
@@ -61,10 +62,10 @@ function buildLayerRow(layer: FillingLayer, values: PlanningValues): TableData['
   const checks = checkLayerSlag(layer, values);
   return [
     LAYER_LABELS[layer.id],
-    formatNumber(layer.volumeM3, 0),
-    formatOverridable(layer.coke, 0),
-    formatNumber(layer.oreT, 0),
-    formatNumber(layer.fluxT, 0),
+    formatValue(layer.volumeM3, 0, 'm³'),
+    formatOverridable(layer.coke, 0, 't'),
+    formatValue(layer.oreT, 0, 't'),
+    formatValue(layer.fluxT, 0, 't'),
     formatNumber(checks && checks.b2.value, 2),
     formatNumber(checks && checks.al2o3.value, 1),
     formatNumber(checks && checks.mgo.value, 1),
@@ -100,12 +101,24 @@ export function listFillingSections(
       title: 'Layers from the bottom up, dry (* entered)',
       columns: [
         { label: 'Layer', weight: 1.9 },
-        ...listNumericColumns(['m³', 'Coke, t', 'Ore, t', 'Flux, t', 'B2', 'Al₂O₃ %', 'MgO %']),
+        ...listNumericColumns([
+          getUnitLabel('m³'),
+          formatHeading('Coke', 't'),
+          formatHeading('Ore', 't'),
+          formatHeading('Flux', 't'),
+          'B2',
+          'Al₂O₃ %',
+          'MgO %',
+        ]),
         { label: 'Check', weight: 1.5 },
       ],
       rows: layers.map((layer) => buildLayerRow(layer, values)),
     },
-    { kind: 'table', title: 'Charge sheet, wet kg in each charge', ...buildChargeSheetTable(filling, basis) },
+    {
+      kind: 'table',
+      title: `Charge sheet, wet ${getUnitLabel('kg')} in each charge`,
+      ...buildChargeSheetTable(filling, basis),
+    },
   ];
 }
 
@@ -121,7 +134,7 @@ export function buildTimelineSection(
     columns: [
       { label: 'Hour', isNumeric: true, weight: 0.85 },
       { label: 'Clock', weight: originAt === null ? 1 : 1.65 },
-      { label: 'Blast, Nm³/min', isNumeric: true, weight: 1.2 },
+      { label: formatHeading('Blast', 'Nm³/min'), isNumeric: true, weight: 1.2 },
       ...conditionLabels.map((label) => ({ label, isNumeric: true, weight: 1.15 })),
       { label: 'Action', weight: 7 - conditionLabels.length },
       { label: 'Actual' },
@@ -129,7 +142,7 @@ export function buildTimelineSection(
     rows: entries.map((entry) => [
       (hasOverride(entry) ? '*' : '') + formatTimelineHour(entry.timeH),
       formatClockTime(originAt, entry.timeH) ?? '',
-      formatNumber(entry.blastNm3min, 0),
+      formatValue(entry.blastNm3min, 0, 'Nm³/min'),
       ...conditionLabels.map((label) => entry.reportCells?.[label] ?? ''),
       describeActions(entry.actions),
       '',

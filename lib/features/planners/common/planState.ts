@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { convertProse } from '@/lib/display/convertProse';
 import type { StatusLabel } from '@/lib/display/figures';
-import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { isSameOverrideKey, type OverrideKey } from '@/lib/engine/planners/common/overrides';
 import type { BlowDownPlan, BlowInPlan, Plan } from '@/lib/storage/tables/planners/plans';
 import { areStepsValid, PLAN_STEPS, type StepFindings, type StepId } from './planSteps';
@@ -41,7 +41,9 @@ export function reopenPlan<Item extends Plan>(plan: Item): Item {
 
 /** Returns a key that differs between plans whose overrides mean different things. */
 function getScopeKey(plan: Plan): string {
-  return plan.kind === 'blowIn' ? plan.purpose : `${plan.purpose}-${selectStrategy(plan).method}`;
+  return plan.kind === 'blowDown' && plan.purpose === 'longStop' && plan.options.isBanked
+    ? 'banked'
+    : plan.purpose;
 }
 
 /** Applies `changes`. A default name follows the purpose, and each purpose has its own overrides. */
@@ -82,7 +84,7 @@ export function listChecklistItems(
     .sort((first, second) => first.position - second.position)
     .map(({ id, text }) => ({ id, text, done: ticks[id] ?? false, isCustom: true }));
   const standardItems = checkIds
-    .map((id) => ({ id, text: STANDARD_CHECKS[id], done: ticks[id] ?? false, isCustom: false }))
+    .map((id) => ({ id, text: convertProse(STANDARD_CHECKS[id]), done: ticks[id] ?? false, isCustom: false }))
     .filter(({ text }) => !customItems.some((item) => item.text === text));
   return [...standardItems, ...customItems];
 }

@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
 import { roundToStep } from '@/lib/core/arithmetic';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
-import { formatTime } from '@/lib/display/formatDate';
-import { appendUnit, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatDayTime, formatTime } from '@/lib/display/formatDate';
+import { formatQuantity } from '@/lib/display/formatNumber';
 
 /** Returns the epoch milliseconds `timeH` after `originAt`, to the nearest minute. */
 function addPlanHours(originAt: string, timeH: number): number {
@@ -11,7 +10,7 @@ function addPlanHours(originAt: string, timeH: number): number {
 
 /** Returns a text such as "12 Oct 03:20", or undefined for a plan without a clock time. */
 export function formatClockTime(originAt: string | null, timeH: number): string | undefined {
-  return originAt === null ? undefined : format(addPlanHours(originAt, timeH), 'd MMM HH:mm');
+  return originAt === null ? undefined : formatDayTime(addPlanHours(originAt, timeH));
 }
 
 /** Like `formatClockTime`, without the date. */
@@ -23,8 +22,4 @@ export function formatTimeOfDay(originAt: string | null, timeH: number): string 
 export function formatPlanTime(originAt: string | null, timeH: number): string {
   const hoursText = formatQuantity(timeH, 1, 'h');
   return originAt === null ? hoursText : `${hoursText} (${formatClockTime(originAt, timeH)})`;
-}
-
-export function formatRange(min: number, max: number, decimals: number, unit: string): string {
-  return appendUnit(`${formatNumber(min, decimals)}–${formatNumber(max, decimals)}`, unit);
 }

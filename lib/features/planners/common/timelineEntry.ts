@@ -1,7 +1,8 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import type { Overridable } from '@/lib/core/overridable';
 import { getKeys } from '@/lib/core/records';
-import { appendUnit, formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
+import { appendUnit, formatEnteredNumber, formatValue } from '@/lib/display/formatNumber';
+import type { Unit } from '@/lib/display/unitTable';
 import type { OverrideQuantity } from '@/lib/engine/planners/common/overrides';
 import { formatTimeOfDay } from './planTime';
 
@@ -59,15 +60,19 @@ export function formatTimelineRow(entry: TimelineEntry, originAt: string | null)
     conditions,
     label: appendUnit(formatTimelineHour(timeH), 'h'),
     clockTime: formatTimeOfDay(originAt, timeH),
-    value: blastNm3min === null ? undefined : formatNumber(blastNm3min, 0),
+    value: blastNm3min === null ? undefined : formatValue(blastNm3min, 0, 'Nm³/min'),
     isOverridden: hasOverride(entry),
     isEditable: getKeys(entry.setPoints).length > 0,
   };
 }
 
 /** Returns the value for a report, with an asterisk when the user has entered it. */
-export function formatOverridable({ value, isOverridden }: Overridable, decimals: number): string {
-  return (isOverridden ? '*' : '') + formatNumber(value, decimals);
+export function formatOverridable(
+  { value, isOverridden }: Overridable,
+  decimals: number,
+  unit: Unit = '',
+): string {
+  return (isOverridden ? '*' : '') + formatValue(value, decimals, unit);
 }
 
 export function describeActions(actions: readonly TimelineAction[]): string {

@@ -1,5 +1,6 @@
 import { buildBarChart } from '@/lib/charts/buildBarChart';
-import { formatSignedNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import { formatHeading, formatSignedValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import type { CarbonFootprint } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import { CARBON_PLANTS } from '@/lib/engine/plants/carbon/carbonSite';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
@@ -16,7 +17,9 @@ import { summarizeFootprint } from './summarizeFootprint';
 
 function formatEffect(effect: RankedMeasure['effect']): string[] {
   const changes = effect.isOk ? [effect.value.footprintKgPerT, effect.value.cbamKgPerT] : [null, null];
-  return changes.map((kgPerT) => (kgPerT === null ? MISSING_VALUE_TEXT : formatSignedNumber(kgPerT, 0)));
+  return changes.map((kgPerT) =>
+    kgPerT === null ? MISSING_VALUE_TEXT : formatSignedValue(kgPerT, 0, 'kg/t product'),
+  );
 }
 
 function buildMeasuresSection({ carbonCase }: ResolvedCarbonCase, ranking: MeasureRanking): ReportSection {
@@ -28,7 +31,7 @@ function buildMeasuresSection({ carbonCase }: ResolvedCarbonCase, ranking: Measu
   ]);
   return {
     kind: 'table',
-    title: 'Where to cut first, kg of CO₂ per tonne',
+    title: formatHeading('Where to cut first: CO₂', 'kg/t product'),
     columns: [
       { label: 'Measure', weight: 2.5 },
       ...['Amount', 'Footprint', 'CBAM', 'Selected'].map((label) => ({ label, isNumeric: true })),
@@ -61,12 +64,12 @@ export function buildFootprintReport(
       { kind: 'advice', title: 'Notes', items: [...(estimate ? [estimate] : []), ...main.advice] },
       {
         kind: 'chart',
-        title: `Contributors, tCO₂ per tonne of ${main.productName}`,
+        title: convertProse(`Contributors, tCO₂ per tonne of ${main.productName}`),
         buildDrawing: (width) => buildBarChart(main.bars, width),
       },
       {
         kind: 'table',
-        title: 'Results and boundaries, tCO₂ per tonne of each product',
+        title: convertProse('Results and boundaries, tCO₂ per tonne of each product'),
         columns: [
           { label: 'Scope', weight: 1.5 },
           { label: 'Total' },

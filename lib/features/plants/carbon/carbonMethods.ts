@@ -33,11 +33,11 @@ export const MEASURE_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Equipment and hydrogen',
     evidence: 'published',
-    text: 'A top-gas turbine gives 15 to 40 kWh/t (Institute for Industrial Productivity). Dry quenching saves 0.11 to 0.14 tCO₂ per tonne of coke (Tata Steel), and cooler heat recovery 24 kg per tonne of sinter (UN CTCN); both avoid fuel at boilers outside the plants. Hydrogen replaces 3 to 4 kg of coke per kg (doi:10.1007/s12613-022-2474-8). For dry quenching and hydrogen we take the middle of the range.',
+    text: 'A top-gas turbine gives 15 to 40 kWh/t (Institute for Industrial Productivity). Dry quenching saves 0.11 to 0.14 tCO₂ per tonne of coke (Tata Steel), and cooler heat recovery 24 kg per tonne of sinter (UN CTCN); both avoid fuel at boilers outside the plants. Hydrogen replaces 3 to 4 times its weight of coke (doi:10.1007/s12613-022-2474-8). For dry quenching and hydrogen we take the middle of the range.',
   },
   {
     title: 'Scrap and HBI',
     evidence: 'practice',
-    text: '100 kg saves 25 to 35 kg of coke, and the sinter and pellets whose iron it replaces. Making HBI or hydrogen is outside the boundary.',
+    text: '100 kg/t saves 25 to 35 kg/t of coke, and the sinter and pellets whose iron it replaces. Making HBI or hydrogen is outside the boundary.',
   },
 ];

@@ -2,7 +2,6 @@ import type { CbamGoodKey } from '@/lib/engine/plants/carbon/calculateCbamGoods'
 import type { CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
-import { INTENSITY_UNIT } from './carbonPlants';
 import cbamRules from './cbamRules.json';
 import { CBAM_YEARS, getLegalOverrides, getSupplierDefaults, type LegalFigures } from './legalFigures';
 
@@ -33,7 +32,7 @@ export function getCbamDefaults({ cbam, year }: CarbonCase): Record<CbamInputKey
 function defineSupplierSee(label: string, meaning: string): InputDefinition {
   return {
     label,
-    unit: INTENSITY_UNIT,
+    unit: 'tonne CO₂/tonne',
     min: 0,
     max: 5,
     decimals: 3,
@@ -49,7 +48,7 @@ function defineSupplierSee(label: string, meaning: string): InputDefinition {
 export const CBAM_INPUTS: InputDefinitions<CbamInputKey> = {
   shipmentT: {
     label: 'Shipped to the EU',
-    unit: 't',
+    unit: 'tonne',
     min: 0,
     max: 100_000_000,
     decimals: 0,
@@ -131,13 +130,22 @@ const LEGAL_SOURCE = 'The Official Journal of the EU. The app holds the figures 
 
 function defineBenchmark(label: string, defaultValue: number, meaning: string): LegalDefinition {
   const help = { meaning, source: LEGAL_SOURCE, effect: 'Free allocation, in this year and the later ones.' };
-  return { label, unit: INTENSITY_UNIT, min: 0, max: 3, decimals: 3, defaultValue, act: BENCHMARK_ACT, help };
+  return {
+    label,
+    unit: 'tonne CO₂/tonne',
+    min: 0,
+    max: 3,
+    decimals: 3,
+    defaultValue,
+    act: BENCHMARK_ACT,
+    help,
+  };
 }
 
 function defineDefaultValue(label: string, good: string): LegalDefinition {
   return {
     label,
-    unit: INTENSITY_UNIT,
+    unit: 'tonne CO₂/tonne',
     min: 0,
     max: 15,
     decimals: 3,

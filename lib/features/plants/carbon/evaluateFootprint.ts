@@ -1,5 +1,6 @@
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { createFailure, type Result } from '@/lib/core/result';
+import { convertProse } from '@/lib/display/convertProse';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import {
   calculateCarbonFootprint,
@@ -15,10 +16,12 @@ function describeCarbonFailure(failure: CarbonFailure): string {
   switch (failure.code) {
     case 'zeroOutput': {
       const { title, productName } = SCOPE_DESCRIPTIONS[failure.plant];
-      return `${title}: output is zero, so there is no figure per tonne. Enter the tonnes of ${productName} made.`;
+      return convertProse(
+        `${title}: output is zero, so there is no figure per tonne. Enter the tonnes of ${productName} made.`,
+      );
     }
     case 'carbonOutExceedsIn': {
-      const formatCarbon = (tPerT: number): string => formatQuantity(tPerT * KG_PER_TONNE, 0, 'kg/t');
+      const formatCarbon = (tPerT: number): string => formatQuantity(tPerT * KG_PER_TONNE, 0, 'kg/t product');
       const hint = failure.plant === 'coke' ? 'coking coal, tar and gas' : 'coke, coal and gas';
       return `${SCOPE_DESCRIPTIONS[failure.plant].title}: more carbon leaves (${formatCarbon(failure.carbonOutTPerT)}) than enters (${formatCarbon(failure.carbonInTPerT)}). Check ${hint} to other users, and their carbon contents.`;
     }

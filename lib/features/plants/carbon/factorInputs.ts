@@ -25,7 +25,7 @@ function defineCarbonContent(material: string, defaultSource: string): FactorDra
     help: {
       meaning: `Total carbon in dry ${material}. Fixed carbon from a proximate analysis is lower, and is not the same thing.`,
       source: 'An elemental analysis, or the supplier’s certificate.',
-      effect: 'Each tonne of carbon stands for 3.67 t of CO₂.',
+      effect: 'Each tonne of carbon stands for 3.67 tonnes of CO₂.',
     },
   };
 }
@@ -55,7 +55,7 @@ function defineHeatingValue(gas: string, min: number, max: number): FactorDraft 
     decimals: 1,
     defaultSource: PRACTICE,
     help: {
-      meaning: 'The net heating value of the gas. 1,000 kcal is 4.19 MJ.',
+      meaning: 'The net heating value of the gas.',
       source: 'The calorimeter or the gas analysis.',
       effect: 'It turns the metered volume into energy, and so into CO₂.',
     },

@@ -1,5 +1,11 @@
 import type { Advice } from '@/lib/display/figures';
 import { formatCount } from '@/lib/display/formatNumber';
+import {
+  convertEnteredValue,
+  convertToDisplayUnit,
+  getDisplayDecimals,
+  getUnitLabel,
+} from '@/lib/display/units';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { SCOPE_DESCRIPTIONS } from './carbonPlants';
 import { FACTOR_INPUTS } from './factorInputs';
@@ -28,9 +34,12 @@ export function buildInputRow(
   defaultValue: number,
   source: string,
 ): Cell[] {
+  const { label, decimals, unit } = definition;
   const valueCell =
-    value === null ? createNumberCell(defaultValue, definition.decimals) : createNumberCell(value);
-  return [definition.label, valueCell, definition.unit, source];
+    value === null
+      ? createNumberCell(convertToDisplayUnit(defaultValue, unit), getDisplayDecimals(decimals, unit))
+      : createNumberCell(convertEnteredValue(value, decimals, unit));
+  return [label, valueCell, getUnitLabel(unit), source];
 }
 
 /** Returns the quantities and factors behind the result of `boundary`, each with its source. */

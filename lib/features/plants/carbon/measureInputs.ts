@@ -14,7 +14,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
   blastTemperatureRiseC: {
     title: 'Raise the hot blast',
     label: 'Blast temperature rise',
-    unit: '°C',
+    unit: '°C difference',
     min: 0,
     max: 250,
     decimals: 0,
@@ -28,7 +28,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
   extraCoalKgPerThm: {
     title: 'Inject more coal',
     label: 'Extra injected coal',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 100,
     decimals: 0,
@@ -71,7 +71,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
   scrapKgPerThm: {
     title: 'Charge scrap or HBI',
     label: 'Extra scrap or HBI',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 250,
     decimals: 0,
@@ -79,13 +79,13 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
     help: {
       meaning: 'Metallic iron added per tonne of hot metal. The CO₂ of making HBI is outside this boundary.',
       source: 'What the charging system and the market allow.',
-      effect: '100 kg saves about 30 kg of coke, and a tenth of the sinter and pellets.',
+      effect: '100 kg/t saves about 30 kg/t of coke, and a tenth of the sinter and pellets.',
     },
   },
   hydrogenKgPerThm: {
     title: 'Inject green hydrogen',
     label: 'Hydrogen injection',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 20,
     decimals: 0,
@@ -93,7 +93,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
     help: {
       meaning: 'Hydrogen at the tuyeres per tonne of hot metal. It is taken as made without CO₂.',
       source: 'The supply that you could contract.',
-      effect: 'Each kg replaces about 3.5 kg of coke, up to 20 kg/t.',
+      effect: 'It replaces about 3.5 times its weight of coke, up to 20 kg/t.',
     },
   },
   turbineKwhPerThm: {
@@ -121,7 +121,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
     help: {
       meaning: 'The share of your own coke that would move from wet to dry quenching.',
       source: 'The batteries that still quench with water.',
-      effect: 'Its steam avoids about 0.125 t of CO₂ per tonne of coke. Coke ovens are outside CBAM.',
+      effect: 'Its steam avoids about 0.125 tonnes of CO₂ per tonne of coke. Coke ovens are outside CBAM.',
     },
   },
   coolerRecoveryPct: {
@@ -136,13 +136,13 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
       meaning: 'The share of your own sinter whose cooler would get a waste heat boiler.',
       source: 'The coolers that have none today.',
       effect:
-        'It recovers 0.25 GJ and avoids 24 kg of CO₂ per tonne of sinter. The CBAM figure here takes no deduction for exported heat.',
+        'It recovers 0.25 GJ/t and avoids 24 kg of CO₂ per tonne of sinter. The CBAM figure here takes no deduction for exported heat.',
     },
   },
   breezeCutKgPerT: {
     title: 'Cut sinter fuel',
     label: 'Breeze cut',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 25,
     decimals: 0,

@@ -1,4 +1,5 @@
 import { buildRecord } from '@/lib/core/records';
+import type { Unit } from '@/lib/display/unitTable';
 import { QUANTITY_KEYS, type QuantityKey } from '@/lib/engine/plants/carbon/carbonSite';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CarbonCase } from '@/lib/storage/tables/plants/carbonCases';
@@ -12,7 +13,7 @@ function defineMass(label: string, max: number, meaning: string, effect = ADDS_C
   const help = { meaning, source: 'Weighers and stock changes for the period, less moisture.', effect };
   return {
     label,
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max,
     decimals: max > 500 ? 0 : 1,
@@ -24,12 +25,12 @@ function defineMass(label: string, max: number, meaning: string, effect = ADDS_C
 function defineGas(label: string, max: number, meaning: string, effect = ADDS_CARBON): InputDefinition {
   const help = {
     meaning,
-    source: 'The gas meter. As a total it is in kNm³, which is thousands of Nm³.',
+    source: 'The gas meter. A total is in thousands.',
     effect,
   };
   return {
     label,
-    unit: 'Nm³/t',
+    unit: 'Nm³/t product',
     min: 0,
     max,
     decimals: max > 500 ? 0 : 1,
@@ -151,7 +152,7 @@ export const RATE_INPUTS: InputDefinitions<QuantityKey> = {
   ),
   otherCredit: {
     label: 'Other CO₂ credit',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 2000,
     decimals: 0,
@@ -165,7 +166,11 @@ export const RATE_INPUTS: InputDefinitions<QuantityKey> = {
 };
 
 /** A rate multiplied by thousands of tonnes of product gives the total in these units. */
-const TOTAL_UNITS: Partial<Record<string, string>> = { 'kg/t': 't', 'Nm³/t': 'kNm³', 'kWh/t': 'MWh' };
+const TOTAL_UNITS: Partial<Record<Unit, Unit>> = {
+  'kg/t product': 't',
+  'Nm³/t product': 'kNm³',
+  'kWh/t': 'MWh',
+};
 
 /** Below this output, whole tonnes are too coarse to show or confirm a default. */
 const MIN_WHOLE_TONNE_OUTPUT_T = 10_000;

@@ -1,7 +1,8 @@
 import type { ChartBar } from '@/lib/charts/buildBarChart';
 import { classifyValue } from '@/lib/core/status';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice, Figure, StatusLabel } from '@/lib/display/figures';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { describeValue, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { CarbonFootprint, RouteContributor } from '@/lib/engine/plants/carbon/calculateCarbonFootprint';
 import type { Footprint } from '@/lib/engine/plants/carbon/calculatePlantFootprint';
 import { CARBON_PLANTS, type CarbonSite } from '@/lib/engine/plants/carbon/carbonSite';
@@ -37,7 +38,7 @@ const ROUTE_LABELS: Record<RouteContributor, string> = {
 const MIN_CHARTED_TCO2_PER_T = 0.0005;
 
 function createFigure(label: string, tco2PerT: number): Figure {
-  return { label, value: formatNumber(tco2PerT, 2), unit: INTENSITY_UNIT };
+  return { label, ...describeValue(tco2PerT, 2, INTENSITY_UNIT) };
 }
 
 function checkPlausibility(
@@ -73,7 +74,7 @@ function buildSummary<Key extends string>(
   if (creditTco2PerT > 0) parts.push(createFigure('After credits', totalTco2PerT - creditTco2PerT));
   return {
     scope,
-    total: { ...createFigure(`Per tonne of ${productName}`, totalTco2PerT), status },
+    total: { ...createFigure(convertProse(`Per tonne of ${productName}`), totalTco2PerT), status },
     parts,
     bars: footprint.contributions
       .filter(({ tco2PerT }) => Math.abs(tco2PerT) >= MIN_CHARTED_TCO2_PER_T)

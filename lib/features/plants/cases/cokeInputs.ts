@@ -105,11 +105,11 @@ export const COKE_INPUTS: InputDefinitions<CokeInputKey> = {
   },
   gasNm3PerT: {
     label: 'Gas yield',
-    unit: 'Nm³/t',
+    unit: 'Nm³/t product',
     min: 0,
     max: 600,
     decimals: 0,
-    defaultValue: 'About 300 Nm³/t, scaled to the volatile matter',
+    defaultValue: 'About 300 Nm³/t of coal, scaled to the volatile matter',
     help: {
       meaning: 'Clean coke oven gas per tonne of dry coal.',
       source: 'The gas meter after the by-product plant.',
@@ -124,7 +124,7 @@ export const COKE_INPUTS: InputDefinitions<CokeInputKey> = {
     decimals: 1,
     defaultValue: CONSTANT_DEFAULTS.gasHeatingValueMjPerNm3,
     help: {
-      meaning: 'The net heating value of the clean gas. 4,180 kcal is 17.5 MJ.',
+      meaning: 'The net heating value of the clean gas.',
       source: 'The gas calorimeter.',
       effect: 'How much gas the ovens burn themselves.',
     },

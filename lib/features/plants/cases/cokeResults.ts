@@ -1,8 +1,10 @@
 import type { FlowDiagram, FlowNode } from '@/lib/charts/buildFlowDiagram';
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE, MOLAR_MASS_KG_PER_KMOL } from '@/lib/core/constants';
-import type { TableData } from '@/lib/display/figures';
-import { formatCount, formatNumber } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import type { Figure, TableData } from '@/lib/display/figures';
+import { describeValue, formatCount, formatNumber, formatValue } from '@/lib/display/formatNumber';
+import { getUnitLabel } from '@/lib/display/units';
 import type { Analysis } from '@/lib/engine/furnace/burden/materials';
 import type { CokeBalance, Estimate } from '@/lib/engine/plants/cases/calculateCokeBalance';
 import type { CokeInputKey } from './cokeInputs';
@@ -38,7 +40,9 @@ function listCokeChecks({ inputs, balance }: CokeEvaluation): PlantCheck[] {
       band: { greenMax: maxAshPct },
       scale: [maxAshPct - 4, maxAshPct + 3],
       advice: {
-        high: 'Ash is above the specification. Each extra point costs the furnace 4 to 7 kg of coke per tonne. Blend in lower-ash coal.',
+        high: convertProse(
+          'Ash is above the specification. Each extra point costs the furnace 4 to 7 kg of coke per tonne. Blend in lower-ash coal.',
+        ),
       },
     },
     {
@@ -131,7 +135,7 @@ function buildCokeFlow({ inputs, balance }: CokeEvaluation): FlowDiagram {
   const rawGasTpd = sumBy(byProducts, (product) => product.massTpd);
   const pushesText = formatCount(Math.round(balance.pushesPerDay), 'push', 'pushes');
   return {
-    title: 'Tonnes per day',
+    title: convertProse('Tonnes per day'),
     rows: [
       [createNode('Wet coal', balance.wetCoalTpd)],
       [{ id: 'ovens', label: formatCount(inputs.ovenCount, 'oven'), valueText: pushesText, kind: 'process' }],
@@ -170,13 +174,13 @@ function buildYieldTable(balance: CokeBalance): TableData {
   return {
     columns: [
       { label: 'Stream', weight: 1.8 },
-      { label: 'kg/t', isNumeric: true },
-      { label: 't/d', isNumeric: true },
+      { label: getUnitLabel('kg/t product'), isNumeric: true },
+      { label: getUnitLabel('t/d'), isNumeric: true },
     ],
     rows: streams.map(([label, massTpd]) => [
       label,
-      formatNumber((KG_PER_TONNE * massTpd) / balance.dryCoalTpd, 0),
-      formatNumber(massTpd, 0),
+      formatValue((KG_PER_TONNE * massTpd) / balance.dryCoalTpd, 0, 'kg/t product'),
+      formatValue(massTpd, 0, 't/d'),
     ]),
     hasTotalRow: true,
   };
@@ -185,8 +189,12 @@ function buildYieldTable(balance: CokeBalance): TableData {
 export function buildCokeResults(evaluation: CokeEvaluation): PlantResults {
   const { inputs, balance } = evaluation;
   const productAnalysis = calculateCokeAnalysis(evaluation);
-  const cokeYield = { label: 'Yield', value: formatNumber(100 * balance.yieldFraction, 1), unit: '%' };
-  const headlineFigures = [
+  const cokeYield = {
+    label: 'Yield',
+    value: formatNumber(100 * balance.yieldFraction, 1),
+    unit: '%',
+  } as const;
+  const headlineFigures: Figure[] = [
     describeDailyOutput(balance.outputTpd),
     { label: 'Ash', value: formatNumber(balance.ashPct, 1), unit: '%' },
     { label: 'CSR', value: formatRange(balance.csr) },
@@ -203,12 +211,12 @@ export function buildCokeResults(evaluation: CokeEvaluation): PlantResults {
       { label: 'Pushes', value: formatNumber(balance.pushesPerDay, 1), unit: '/d' },
       cokeYield,
       describeAnnualOutput(balance.outputTpy),
-      { label: 'Dry coal', value: formatNumber(balance.dryCoalTpd, 0), unit: 't/d' },
-      { label: 'Gas made', value: formatNumber(inputs.gasNm3PerT, 0), unit: 'Nm³/t', note: 'of dry coal' },
+      { label: 'Dry coal', ...describeValue(balance.dryCoalTpd, 0, 't/d') },
+      { label: 'Gas made', ...describeValue(inputs.gasNm3PerT, 0, 'Nm³/t product'), note: 'of dry coal' },
       {
         label: 'Spare gas',
-        value: formatNumber(balance.surplusGasNm3PerT, 0),
-        unit: 'Nm³/t',
+        ...describeValue(balance.surplusGasNm3PerT, 0, 'Nm³/t product'),
+
         note: 'of dry coal',
       },
     ],
@@ -223,7 +231,7 @@ export function buildCokeResults(evaluation: CokeEvaluation): PlantResults {
           ]
         : [],
     flowDiagram: buildCokeFlow(evaluation),
-    balanceTitle: 'Yield per tonne of dry coal',
+    balanceTitle: convertProse('Yield per tonne of dry coal'),
     balanceTable: buildYieldTable(balance),
     productAnalysis,
   };

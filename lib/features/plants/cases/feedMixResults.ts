@@ -2,8 +2,15 @@ import type { FlowDiagram, FlowLink, FlowNode } from '@/lib/charts/buildFlowDiag
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { convertProse } from '@/lib/display/convertProse';
 import type { Advice, Figure, TableData } from '@/lib/display/figures';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import {
+  describeValue,
+  formatHeading,
+  formatNumber,
+  formatQuantity,
+  formatValue,
+} from '@/lib/display/formatNumber';
 import { calculateWetMass } from '@/lib/engine/plants/cases/blend';
 import type { FeedMix, FeedMixInputs } from '@/lib/engine/plants/cases/solveFeedMix';
 import type { PlantCase } from '@/lib/storage/tables/plants/plantCases';
@@ -72,7 +79,7 @@ export function listMixSummaryFigures(mix: FeedMix): Figure[] {
   return [
     { label: 'Fe', value: formatNumber(mix.productPct.fe, 1), unit: '%' },
     { label: 'B2', value: formatNumber(mix.b2, 2) },
-    { label: 'Flux', value: formatNumber(mix.limestoneKg + mix.dolomiteKg, 0), unit: 'kg/t' },
+    { label: 'Flux', ...describeValue(mix.limestoneKg + mix.dolomiteKg, 0, 'kg/t product') },
   ];
 }
 
@@ -91,13 +98,13 @@ export function buildMixTable(feeds: ResolvedFeeds, mix: FeedMix, additives: rea
   return {
     columns: [
       { label: 'Material', weight: 1.8 },
-      { label: 'Dry, kg', isNumeric: true },
-      { label: 'Wet, kg', isNumeric: true },
+      { label: formatHeading('Dry', 'kg per tonne'), isNumeric: true },
+      { label: formatHeading('Wet', 'kg per tonne'), isNumeric: true },
     ],
     rows: [...entries, total].map(({ name, dryKg, wetKg }) => [
       name,
-      formatNumber(dryKg, 1),
-      formatNumber(wetKg, 1),
+      formatValue(dryKg, 1, 'kg per tonne'),
+      formatValue(wetKg, 1, 'kg per tonne'),
     ]),
     hasTotalRow: true,
   };
@@ -134,7 +141,7 @@ export function buildMixFlow(flow: MixFlow): FlowDiagram {
   const feeds = [...flow.feeds, { label: 'Moisture', kgPerT: waterKg, color: 'primary' } as const];
   const lossKg = wetMixKg - returnFinesKg - KG_PER_TONNE;
   return {
-    title: 'Tonnes per day',
+    title: convertProse('Tonnes per day'),
     rows: [
       feeds.map(({ label, kgPerT }) => createNode(label, label, kgPerT)),
       [createNode('mixer', flow.mixerLabel, wetMixKg, 'process')],

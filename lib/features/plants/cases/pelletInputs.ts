@@ -59,7 +59,7 @@ export const PELLET_INPUTS: InputDefinitions<PelletInputKey> = {
   },
   bentoniteKgPerT: {
     label: 'Binder rate',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 40,
     decimals: 1,
@@ -72,11 +72,11 @@ export const PELLET_INPUTS: InputDefinitions<PelletInputKey> = {
   },
   solidFuelKgPerT: {
     label: 'Solid fuel rate',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 40,
     decimals: 1,
-    defaultValue: '15 kg/t for hematite, none for magnetite',
+    defaultValue: '15 kg per tonne for hematite, none for magnetite',
     help: {
       meaning: 'Dry anthracite or breeze ground into the mix, per tonne of pellets.',
       source: 'The fuel weigh feeder, divided by output.',
@@ -89,7 +89,7 @@ export const PELLET_INPUTS: InputDefinitions<PelletInputKey> = {
     min: 0,
     max: 3,
     decimals: 2,
-    defaultValue: '1.15 GJ/t for hematite, 0.45 for magnetite',
+    defaultValue: '1.15 GJ/t for hematite, 0.45 GJ/t for magnetite',
     help: {
       meaning: 'Heat from the burners and the solid fuel together, per tonne of pellets.',
       source: 'The plant’s monthly energy report.',
@@ -137,7 +137,7 @@ export const PELLET_INPUTS: InputDefinitions<PelletInputKey> = {
   },
   grateFactorTPerM2D: {
     label: 'Grate factor',
-    unit: 't/m²·d',
+    unit: 't/(m²·d)',
     min: 5,
     max: 50,
     decimals: 1,

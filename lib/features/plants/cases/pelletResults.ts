@@ -1,6 +1,7 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { interpolateLinear } from '@/lib/core/interpolation';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import { describeValue, formatQuantity } from '@/lib/display/formatNumber';
 import type { PelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
 import {
   buildMixFlow,
@@ -77,7 +78,7 @@ function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
       label: 'Binder',
       value: inputs.bentoniteKgPerT,
       decimals: 1,
-      unit: 'kg/t',
+      unit: 'kg/t product',
       band: { greenMin: 5, greenMax: 10 },
       scale: [0, 15],
       advice: {
@@ -89,7 +90,7 @@ function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
       label: 'Carbon in the mix',
       value: balance.solidCarbonKg,
       decimals: 1,
-      unit: 'kg/t',
+      unit: 'kg/t product',
       band: { greenMax: 14 },
       scale: [0, 22],
       advice: {
@@ -101,7 +102,7 @@ function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
       label: 'Grate load',
       value: inputs.grateFactorTPerM2D,
       decimals: 1,
-      unit: 't/m²·d',
+      unit: 't/(m²·d)',
       band: { greenMin: 18, greenMax: 33 },
       scale: [10, 41],
       advice: {
@@ -121,8 +122,8 @@ export function buildPelletResults(evaluation: PelletEvaluation): PlantResults {
     summaryFigures: [output, fe, b2, flux],
     productFigures: listChemistryFigures(balance),
     operatingFigures: [
-      { label: 'Burner fuel', value: formatNumber(balance.burnerHeatGj, 2), unit: 'GJ/t' },
-      { label: 'Green balls', value: formatNumber(balance.greenBallsKg, 0), unit: 'kg/t' },
+      { label: 'Burner fuel', ...describeValue(balance.burnerHeatGj, 2, 'GJ/t') },
+      { label: 'Green balls', ...describeValue(balance.greenBallsKg, 0, 'kg/t product') },
       describeAnnualOutput(balance.outputTpy),
     ],
     checks: listPelletChecks(evaluation),
@@ -142,10 +143,10 @@ export function buildPelletResults(evaluation: PelletEvaluation): PlantResults {
       returnFinesKg: 0,
       mixerLabel: 'Balling discs',
       machineLabel: 'Indurating grate',
-      machineText: formatQuantity(inputs.grateFactorTPerM2D, 1, 't/m²·d'),
+      machineText: formatQuantity(inputs.grateFactorTPerM2D, 1, 't/(m²·d)'),
       productLabel: 'Pellets',
     }),
-    balanceTitle: 'Mix per tonne of pellets',
+    balanceTitle: convertProse('Mix per tonne of pellets'),
     balanceTable: buildMixTable(inputs, balance, [
       { material: inputs.bentonite, dryKg: inputs.bentoniteKgPerT },
       { material: inputs.solidFuel, dryKg: inputs.solidFuelKgPerT },

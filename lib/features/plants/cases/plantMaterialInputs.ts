@@ -8,7 +8,7 @@ import type { PlantMaterialKey, PlantMaterialType } from '@/lib/storage/tables/p
 import { PLANT_MATERIAL_LABELS } from './plantCatalog';
 import plantDefaults from './plantDefaults.json';
 
-const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 };
+const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 } as const;
 const LABORATORY = 'The laboratory analysis, on a dry basis.';
 
 const MATERIAL_DEFAULTS: Record<

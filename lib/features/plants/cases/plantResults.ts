@@ -1,7 +1,7 @@
 import type { FlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { getWorstStatus, type Status } from '@/lib/core/status';
 import type { Advice, Figure, TableData } from '@/lib/display/figures';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { describeValue, formatQuantity } from '@/lib/display/formatNumber';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import type { Analysis } from '@/lib/engine/furnace/burden/materials';
 import type { PlantFailure } from '@/lib/engine/plants/cases/blend';
@@ -62,9 +62,9 @@ export function formatDailyTonnes(massTpd: number): string {
 }
 
 export function describeDailyOutput(outputTpd: number): Figure {
-  return { label: 'Daily output', value: formatNumber(outputTpd, 0), unit: 't' };
+  return { label: 'Daily output', ...describeValue(outputTpd, 0, 't') };
 }
 
 export function describeAnnualOutput(outputTpy: number): Figure {
-  return { label: 'Per year', value: formatNumber(outputTpy / TONNES_PER_MEGATONNE, 2), unit: 'Mt' };
+  return { label: 'Per year', ...describeValue(outputTpy / TONNES_PER_MEGATONNE, 2, 'Mt') };
 }

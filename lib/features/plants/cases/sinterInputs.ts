@@ -33,7 +33,7 @@ export const SINTER_INPUTS: InputDefinitions<keyof typeof SINTER_DEFAULTS> = {
   },
   breezeKgPerT: {
     label: 'Breeze rate',
-    unit: 'kg/t',
+    unit: 'kg/t product',
     min: 0,
     max: 150,
     decimals: 0,

@@ -1,4 +1,5 @@
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import { describeValue, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { SinterBalance } from '@/lib/engine/plants/cases/calculateSinterBalance';
 import {
   buildMixFlow,
@@ -65,7 +66,7 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       label: 'Breeze',
       value: inputs.breezeKgPerT,
       decimals: 0,
-      unit: 'kg/t',
+      unit: 'kg/t product',
       band: { greenMin: 40, greenMax: 65 },
       scale: [20, 85],
       advice: {
@@ -101,7 +102,7 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       label: 'Productivity',
       value: balance.productivityTPerM2H,
       decimals: 2,
-      unit: 't/m²·h',
+      unit: 't/(m²·h)',
       band: { greenMin: 1, greenMax: 1.8 },
       scale: [0.5, 2.3],
       advice: {
@@ -121,11 +122,11 @@ export function buildSinterResults(evaluation: SinterEvaluation): PlantResults {
     summaryFigures: [output, fe, b2, flux],
     productFigures: listChemistryFigures(balance),
     operatingFigures: [
-      { label: 'Strand speed', value: formatNumber(balance.strandSpeedMPerMin, 2), unit: 'm/min' },
+      { label: 'Strand speed', ...describeValue(balance.strandSpeedMPerMin, 2, 'm/min') },
       { label: 'Burn-through', value: formatNumber(balance.sinteringTimeMin, 0), unit: 'min' },
       describeAnnualOutput(balance.outputTpy),
-      { label: 'Return fines', value: formatNumber(balance.returnFinesKg, 0), unit: 'kg/t' },
-      { label: 'Wet mix', value: formatNumber(balance.wetMixKg, 0), unit: 'kg/t' },
+      { label: 'Return fines', ...describeValue(balance.returnFinesKg, 0, 'kg/t product') },
+      { label: 'Wet mix', ...describeValue(balance.wetMixKg, 0, 'kg/t product') },
       { label: 'Yield on mix', value: formatNumber(100 * balance.yieldFraction, 1), unit: '%' },
     ],
     checks: listSinterChecks(evaluation),
@@ -144,7 +145,7 @@ export function buildSinterResults(evaluation: SinterEvaluation): PlantResults {
       machineText: formatQuantity(balance.strandSpeedMPerMin, 2, 'm/min'),
       productLabel: 'Sinter',
     }),
-    balanceTitle: 'Mix per tonne of sinter',
+    balanceTitle: convertProse('Mix per tonne of sinter'),
     balanceTable: buildMixTable(inputs, balance, [{ material: inputs.breeze, dryKg: inputs.breezeKgPerT }]),
     productAnalysis: { ...balance.productPct, c: 0 },
   };

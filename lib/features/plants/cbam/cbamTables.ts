@@ -2,8 +2,8 @@ import type { LineChart } from '@/lib/charts/buildLineChart';
 import type { Figure } from '@/lib/display/figures';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { MethodNote } from '@/lib/display/methodNote';
+import { getUnitLabel } from '@/lib/display/units';
 import type { CbamCertificates } from '@/lib/engine/plants/cbam/calculateCbamCertificates';
-import { INTENSITY_UNIT } from '@/lib/features/plants/carbon/carbonPlants';
 import { isProvisionalYear } from '@/lib/features/plants/carbon/legalFigures';
 import { createNumberCell, type Cell, type NumericTable } from '@/lib/features/plants/carbon/numericTable';
 import type { CbamEvaluation } from './evaluateCbam';
@@ -44,7 +44,7 @@ export const CBAM_METHOD_NOTES: readonly MethodNote[] = [
 /** Returns the embedded emissions, then the cost per tonne on actual data and on default values. */
 export function listCbamFigures({ onActualData, onDefaultValues }: CbamEvaluation): Figure[] {
   return [
-    { label: 'Embedded', value: formatNumber(onActualData.see, 3), unit: INTENSITY_UNIT },
+    { label: 'Embedded', value: formatNumber(onActualData.see, 3), unit: getUnitLabel('tonne CO₂/tonne') },
     { label: 'Actual data', value: formatNumber(onActualData.costEurPerT, 2), unit: '€/t' },
     { label: 'Default values', value: formatNumber(onDefaultValues.costEurPerT, 2), unit: '€/t' },
   ];
@@ -76,7 +76,7 @@ export function buildComparisonTable(
         : []),
       buildRow('Certificates per t', 'certificatesPerT', decimals),
       buildRow('Cost, €/t', 'costEurPerT', 2),
-      buildRow(`Certificates for ${formatQuantity(shipmentT, 0, 't')}`, 'certificateCount', 0),
+      buildRow(`Certificates for ${formatQuantity(shipmentT, 0, 'tonne')}`, 'certificateCount', 0),
       buildRow('Shipment cost, €', 'costEur', 0),
     ],
     hasTotalRow: true,

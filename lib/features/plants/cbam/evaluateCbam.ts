@@ -120,7 +120,7 @@ export function evaluateCbam(
   if ((carbonCase.cbam.inputs[getShipmentKey(site, goodKey)] ?? 0) > outputT)
     advice.unshift({
       tone: 'red',
-      text: `The shipment is more than the ${formatQuantity(outputT, 0, 't')} that this site makes in the year. Correct it before you use the cost.`,
+      text: `The shipment is more than the ${formatQuantity(outputT, 0, 'tonne')} that this site makes in the year. Correct it before you use the cost.`,
     });
   return createSuccess({ ...reportingYear, years, footprint: footprint.value, advice });
 }

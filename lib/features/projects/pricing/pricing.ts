@@ -2,7 +2,7 @@ import { getYear } from 'date-fns/getYear';
 import { MILLION } from '@/lib/core/constants';
 import { formatMoneyUnit, getMoneyUnit, MONEY_UNIT_AMOUNTS, type Currency } from '@/lib/display/currencies';
 import type { Figure } from '@/lib/display/figures';
-import { formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
+import { describeValue, formatEnteredNumber, formatNumber } from '@/lib/display/formatNumber';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { bindInputs, resolveInputs, type InputBinding } from '@/lib/inputs/inputEntries';
 import type { ReportSection } from '@/lib/reports/report';
@@ -76,8 +76,8 @@ function getHeadlineDecimals(cost: number): number {
 export function buildCostFigure(label: string, cost: number, pricing: Pricing): Figure {
   return {
     label,
-    value: formatNumber(cost, getHeadlineDecimals(cost)),
-    unit: formatMoneyUnit(pricing.currency),
+    ...describeValue(cost, getHeadlineDecimals(cost), formatMoneyUnit(pricing.currency)),
+
     note: `Range ${formatCostRange(cost, pricing)}`,
   };
 }

@@ -4,7 +4,12 @@ import type { PriceKey } from '@/lib/storage/tables/projects/planningSchemas';
 /** The year of the reference costs. */
 export const REFERENCE_PRICE_YEAR = 2020;
 
-const RANGE_INPUT = { unit: '%', min: 0, decimals: 0, defaultValue: 'The accuracy of a first estimate' };
+const RANGE_INPUT = {
+  unit: '%',
+  min: 0,
+  decimals: 0,
+  defaultValue: 'The accuracy of a first estimate',
+} as const;
 const RANGE_SOURCE = 'Your estimating standard. Narrow it once you hold quotations.';
 
 export const PRICE_INPUTS = {

@@ -1,6 +1,7 @@
 import { formatMoneyUnit } from '@/lib/display/currencies';
 import type { Figure, TableData } from '@/lib/display/figures';
-import { formatCount, formatNumber } from '@/lib/display/formatNumber';
+import { describeValue, formatCount, formatNumber, formatValue } from '@/lib/display/formatNumber';
+import type { Unit } from '@/lib/display/unitTable';
 import { OUTAGE_RANGE_FACTORS } from '@/lib/engine/projects/repairs/summarizeRepair';
 import { buildCostFigure, getMoneyDecimals } from '@/lib/features/projects/pricing/pricing';
 import { formatScheduleDay } from '@/lib/features/projects/schedule/scheduleDates';
@@ -9,8 +10,10 @@ import type { RepairPlan } from '@/lib/storage/tables/projects/repairPlans';
 import type { RepairEvaluation, RepairSchedule } from './evaluateRepairPlan';
 import { REPAIR_UNITS, SCOPE_LABELS } from './repairUnits';
 
-function formatOutageRange(value: number, decimals: number): string {
-  return `${formatNumber(value * OUTAGE_RANGE_FACTORS.low, decimals)}–${formatNumber(value * OUTAGE_RANGE_FACTORS.high, decimals)}`;
+function formatOutageRange(value: number, decimals: number, unit: Unit): string {
+  return [OUTAGE_RANGE_FACTORS.low, OUTAGE_RANGE_FACTORS.high]
+    .map((factor) => formatValue(factor * value, decimals, unit))
+    .join('–');
 }
 
 export function describeRepairScope({ unit, scope }: RepairPlan): string {
@@ -33,15 +36,15 @@ export function buildRepairFigures(
       label: 'Outage',
       value: formatNumber(outageDays, 0),
       unit: 'days',
-      note: `Range ${formatOutageRange(outageDays, 0)}`,
+      note: `Range ${formatOutageRange(outageDays, 0, 'days')}`,
     },
     lostProduction: {
       label: `${REPAIR_UNITS[plan.unit].product} loss`,
-      value: formatNumber(lostProductionKt, lossDecimals),
-      unit: 'kt',
+      ...describeValue(lostProductionKt, lossDecimals, 'kt'),
+
       note:
         lostProductionKt > 0
-          ? `Range ${formatOutageRange(lostProductionKt, lossDecimals)}`
+          ? `Range ${formatOutageRange(lostProductionKt, lossDecimals, 'kt')}`
           : 'Production goes on',
     },
     cost: buildCostFigure('Cost', cost, pricing),

@@ -1,5 +1,5 @@
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { describeRange } from '@/lib/inputs/validateInput';
+import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
 import { taskEditSchema, type TaskEdit, type TaskPhase } from '@/lib/storage/tables/projects/planningSchemas';
 import { evaluateSchedule, type DatedSchedule, type TimedTask } from './evaluateSchedule';
 import { resolveTasks, type ScheduleSource, type Task } from './resolveTasks';
@@ -51,7 +51,7 @@ export function moveTaskEnd(source: ScheduleSource, task: TimedTask, endDate: Da
   const durationDays = getScheduleDay(source.startDate, endDate) - task.startDay + 1;
   if (durationDays > TASK_INPUTS.durationDays.max) {
     return createFailure(
-      `A task can last ${describeRange(TASK_INPUTS.durationDays)}. Choose an earlier end.`,
+      `A task can last ${describeRange(getInputRule(TASK_INPUTS.durationDays))}. Choose an earlier end.`,
     );
   }
   return validatePatch(source, task.id, { durationDays });

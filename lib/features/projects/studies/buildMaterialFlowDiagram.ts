@@ -2,7 +2,8 @@ import { buildFlowDiagram, type FlowLink, type FlowNode } from '@/lib/charts/bui
 import type { Drawing, Paint } from '@/lib/charts/drawing';
 import { sumBy } from '@/lib/core/arithmetic';
 import { THOUSAND } from '@/lib/core/constants';
-import { formatNumber } from '@/lib/display/formatNumber';
+import { convertProse } from '@/lib/display/convertProse';
+import { formatValue } from '@/lib/display/formatNumber';
 import { INTERMEDIATES, type FlowKey, type Intermediate } from '@/lib/engine/projects/studies/projectInputs';
 import { FLOW_INPUTS } from './capacityInputs';
 import type { Study } from './evaluateProject';
@@ -47,7 +48,7 @@ export function buildMaterialFlowDiagram(study: Study, width: number): Drawing {
       outflows.length > 0 ? outflows : links.filter((link) => link.targetId === id),
       (link) => link.value,
     );
-    return totalKt > 0 ? [{ id, label, kind, valueText: formatNumber(totalKt, 0) }] : [];
+    return totalKt > 0 ? [{ id, label, kind, valueText: formatValue(totalKt, 0, 'kt/y') }] : [];
   };
   const createIntermediateNodes = (key: Intermediate): FlowNode[] => {
     const name = FLOW_INPUTS[key].label.toLowerCase();
@@ -77,5 +78,8 @@ export function buildMaterialFlowDiagram(study: Study, width: number): Drawing {
     ],
     [...createNodes('hotMetal', 'Hot metal', 'product'), ...createNodes('slag', 'Slag')],
   ];
-  return buildFlowDiagram({ title: 'Material flow in thousand dry tonnes a year', rows, links }, width);
+  return buildFlowDiagram(
+    { title: convertProse('Material flow in thousand dry tonnes a year'), rows, links },
+    width,
+  );
 }

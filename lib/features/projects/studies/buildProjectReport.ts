@@ -1,9 +1,11 @@
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import { sumBy } from '@/lib/core/arithmetic';
 import type { Overridable } from '@/lib/core/overridable';
+import { convertProse } from '@/lib/display/convertProse';
 import { formatMoneyUnit } from '@/lib/display/currencies';
 import type { Advice } from '@/lib/display/figures';
-import { formatEnteredNumber, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatEnteredNumber, formatHeading, formatQuantity, formatValue } from '@/lib/display/formatNumber';
+import { convertEnteredValue, getUnitLabel } from '@/lib/display/units';
 import { INTERMEDIATES } from '@/lib/engine/projects/studies/projectInputs';
 import {
   buildPriceSection,
@@ -19,7 +21,7 @@ import { listFlowKeys } from './bindProjectInputs';
 import { buildMaterialFlowDiagram } from './buildMaterialFlowDiagram';
 import { PROJECT_SCHEDULE_OPTIONS } from './buildProjectTemplate';
 import { buildSitePlan, formatDimensions } from './buildSitePlan';
-import { BURDEN_MIX_INPUTS, FLOW_INPUTS, RATE_INPUTS } from './capacityInputs';
+import { BURDEN_MIX_INPUTS, CAPACITY_INPUT, FLOW_INPUTS, RATE_INPUTS } from './capacityInputs';
 import { describeFacility, describeFacilitySize, listFacilityAdvice } from './describeFacility';
 import { DESIGN_INPUTS } from './designInputs';
 import { getProjectDefaults, type Study } from './evaluateProject';
@@ -39,7 +41,7 @@ function listTotalOverrideAdvice({ plan, pricing }: Study): Advice[] {
     { label: 'budget', total: plan.budget.total, unit: formatMoneyUnit(pricing.currency) },
     { label: 'site area', total: plan.landHa, unit: 'ha' },
     { label: 'manpower', total: plan.manpower.total, unit: 'people' },
-  ];
+  ] as const;
   return totals
     .filter(({ total }) => total.value !== total.calculatedValue)
     .map(({ label, total, unit }) => ({
@@ -71,14 +73,14 @@ function buildFlowSection(study: Study): ReportSection {
     columns: [
       { label: 'Material' },
       { label: 'Source' },
-      { label: 'kt/y', isNumeric: true },
-      { label: 'kg/t of hot metal', isNumeric: true },
+      { label: getUnitLabel('kt/y'), isNumeric: true },
+      { label: `${getUnitLabel('kg/t')} of hot metal`, isNumeric: true },
     ],
     rows: listFlowKeys(study).map((key) => [
       FLOW_INPUTS[key].label,
       madeKeys.includes(key) ? 'Made on site' : 'Bought',
-      getOverrideMark(annualKt[key]) + formatNumber(annualKt[key].value, 0),
-      formatNumber(annualKt[key].value / study.inputs.capacityMtpa, 0),
+      getOverrideMark(annualKt[key]) + formatValue(annualKt[key].value, 0, 'kt/y'),
+      formatValue(annualKt[key].value / study.inputs.capacityMtpa, 0, 'kg/t'),
     ]),
   };
 }
@@ -86,12 +88,13 @@ function buildFlowSection(study: Study): ReportSection {
 function buildFacilitySections(study: Study): ReportSection[] {
   const { facilities, budget } = study.plan;
   const quantities = [
-    { key: 'powerMw', label: 'Power, MW', decimals: 1 },
-    { key: 'waterM3h', label: 'Water, m³/h', decimals: 0 },
-    { key: 'areaHa', label: 'Plot, ha', decimals: 1 },
-    { key: 'headcount', label: 'People', decimals: 0 },
+    { key: 'powerMw', label: 'Power', unit: 'MW', decimals: 1 },
+    { key: 'waterM3h', label: 'Water', unit: 'm³/h', decimals: 0 },
+    { key: 'areaHa', label: 'Plot', unit: 'ha', decimals: 1 },
+    { key: 'headcount', label: 'People', unit: '', decimals: 0 },
     {
       key: 'cost',
+      unit: '',
       label: formatMoneyUnit(study.pricing.currency),
       decimals: getMoneyDecimals(budget.total.calculatedValue),
     },
@@ -116,22 +119,23 @@ function buildFacilitySections(study: Study): ReportSection[] {
       title: 'Needs of each facility (* entered)',
       columns: [
         { label: 'Facility', weight: 1.5 },
-        ...quantities.map(({ label }) => ({ label, isNumeric: true })),
+        ...quantities.map(({ label, unit }) => ({ label: formatHeading(label, unit), isNumeric: true })),
       ],
       rows: [
         ...facilities.map((facility) => [
           FACILITY_LABELS[facility.type].name,
           ...quantities.map(
-            ({ key, decimals }) =>
-              getOverrideMark(facility[key]) + formatNumber(facility[key].value, decimals),
+            ({ key, decimals, unit }) =>
+              getOverrideMark(facility[key]) + formatValue(facility[key].value, decimals, unit),
           ),
         ]),
         [
           'All facilities',
-          ...quantities.map(({ key, decimals }) =>
-            formatNumber(
+          ...quantities.map(({ key, decimals, unit }) =>
+            formatValue(
               sumBy(facilities, (facility) => facility[key].value),
               decimals,
+              unit,
             ),
           ),
         ],
@@ -157,7 +161,11 @@ export function buildProjectReport(study: Study): Report {
   const { project, inputs, pricing, schedule } = study;
   const figures = buildStudyFigures(study);
   const defaults = getProjectDefaults(project.inputs);
-  const capacity = { label: 'Hot metal', value: formatEnteredNumber(inputs.capacityMtpa), unit: 'Mt/y' };
+  const capacity = {
+    label: 'Hot metal',
+    value: formatEnteredNumber(convertEnteredValue(inputs.capacityMtpa, CAPACITY_INPUT.decimals, 'Mt/y')),
+    unit: getUnitLabel('Mt/y'),
+  };
   const budgetTotal = `${figures.budget.value} ${figures.budget.unit} in all`;
   return {
     title: 'Iron complex feasibility study',
@@ -180,7 +188,7 @@ export function buildProjectReport(study: Study): Report {
       { kind: 'advice', title: 'Basis', items: listAdvice(study) },
       {
         kind: 'chart',
-        title: 'Material flow, thousand dry tonnes a year',
+        title: convertProse('Material flow, thousand dry tonnes a year'),
         buildDrawing: (width) => buildMaterialFlowDiagram(study, width),
       },
       {

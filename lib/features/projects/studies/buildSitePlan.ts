@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { buildLegend } from '@/lib/charts/buildLegend';
 import { estimateTextWidth, type Drawing, type Shape } from '@/lib/charts/drawing';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import type { ColorName } from '@/lib/display/tokens';
 import type { Rectangle, SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
@@ -18,7 +18,7 @@ const LEGEND_ITEMS = [
 ] as const;
 
 export function formatDimensions(widthM: number, depthM: number): string {
-  return `${formatNumber(widthM, 0)} × ${formatQuantity(depthM, 0, 'm')}`;
+  return `${formatValue(widthM, 0, 'm')} × ${formatQuantity(depthM, 0, 'm')}`;
 }
 
 export function describeSiteLayout(layout: SiteLayout): string {

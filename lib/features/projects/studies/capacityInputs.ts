@@ -17,7 +17,7 @@ export const CAPACITY_INPUT = {
   },
 } satisfies InputDefinition;
 
-const SHARE = { unit: '%', min: 0, max: 100, decimals: 0 };
+const SHARE = { unit: '%', min: 0, max: 100, decimals: 0 } as const;
 const MIX_SOURCE = 'The ore that you can contract, and the furnace supplier’s design basis.';
 
 export const BURDEN_MIX_INPUTS: InputDefinitions<BurdenMixKey> = {

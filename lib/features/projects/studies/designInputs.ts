@@ -2,7 +2,7 @@ import type { DesignKey } from '@/lib/engine/projects/studies/projectInputs';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import defaults from './projectDefaults.json';
 
-const DAYS = { unit: 'd/y', min: 200, max: 365, decimals: 0 };
+const DAYS = { unit: 'd/y', min: 200, max: 365, decimals: 0 } as const;
 const SUPPLIER = 'The supplier’s guarantee, or a plant that runs on similar raw materials.';
 const MAINTENANCE_PLAN = 'The maintenance plan.';
 
@@ -19,7 +19,7 @@ export const DESIGN_INPUTS: InputDefinitions<DesignKey> = {
   },
   productivityTPerM3D: {
     label: 'Furnace productivity',
-    unit: 't/m³·d',
+    unit: 't/(m³·d)',
     min: 1,
     max: 4,
     decimals: 2,
@@ -31,7 +31,8 @@ export const DESIGN_INPUTS: InputDefinitions<DesignKey> = {
     },
   },
   blastNm3PerT: {
-    label: 'Blast per tonne',
+    label: 'Blast rate',
+    aliases: ['Blast per tonne'],
     unit: 'Nm³/t',
     min: 700,
     max: 1800,
@@ -44,7 +45,8 @@ export const DESIGN_INPUTS: InputDefinitions<DesignKey> = {
     },
   },
   topGasNm3PerT: {
-    label: 'Top gas per tonne',
+    label: 'Top gas rate',
+    aliases: ['Top gas per tonne'],
     unit: 'Nm³/t',
     min: 1100,
     max: 2500,
@@ -81,7 +83,7 @@ export const DESIGN_INPUTS: InputDefinitions<DesignKey> = {
   },
   productivityTPerM2H: {
     label: 'Sinter productivity',
-    unit: 't/m²·h',
+    unit: 't/(m²·h)',
     min: 0.7,
     max: 2,
     decimals: 2,
@@ -94,7 +96,7 @@ export const DESIGN_INPUTS: InputDefinitions<DesignKey> = {
   },
   grateFactorTPerM2D: {
     label: 'Grate factor',
-    unit: 't/m²·d',
+    unit: 't/(m²·d)',
     min: 12,
     max: 40,
     decimals: 1,

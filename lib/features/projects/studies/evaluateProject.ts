@@ -15,7 +15,7 @@ import { resolvePricing, type Pricing } from '@/lib/features/projects/pricing/pr
 import { evaluateSchedule, type DatedSchedule } from '@/lib/features/projects/schedule/evaluateSchedule';
 import type { ScheduleSource } from '@/lib/features/projects/schedule/resolveTasks';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
-import { describeRange } from '@/lib/inputs/validateInput';
+import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
 import type { Project } from '@/lib/storage/tables/projects/projects';
 import { buildProjectTemplate } from './buildProjectTemplate';
 import { calculateRates } from './calculateRates';
@@ -36,7 +36,7 @@ export interface Study {
 }
 
 const FAILURE_MESSAGES: Record<ProjectFailure, string> = {
-  capacityOutOfRange: `The hot metal capacity is outside ${describeRange(CAPACITY_INPUT)}. Enter one in that range.`,
+  capacityOutOfRange: `The hot metal capacity is outside ${describeRange(getInputRule(CAPACITY_INPUT))}. Enter one in that range.`,
   burdenOver100: 'Sinter and pellets add up to more than 100 % of the burden. Lower one of them.',
 };
 

@@ -1,3 +1,4 @@
+import type { Unit } from '@/lib/display/unitTable';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import type { FacilityValueKey } from '@/lib/engine/projects/studies/projectInputs';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
@@ -7,7 +8,7 @@ const OFFER = 'A supplier’s offer, or a similar plant.';
 
 function defineSize(
   label: string,
-  unit: string,
+  unit: Unit,
   [min, max]: [number, number],
   meaning: string,
 ): InputDefinition {
@@ -51,12 +52,7 @@ export const FACILITY_SIZE_INPUTS: InputDefinitions<FacilityType> = {
     [100, 15_000],
     'The blast that one blower and its stoves deliver.',
   ),
-  gasCleaning: defineSize(
-    'Gas per line',
-    'kNm³/h',
-    [10, 1500],
-    'The top gas that one line cleans, in thousand Nm³ an hour.',
-  ),
+  gasCleaning: defineSize('Gas per line', 'kNm³/h', [10, 1500], 'The top gas that one line cleans.'),
   castHouse: defineSize(
     'Hot metal handled',
     't/d',

@@ -4,7 +4,7 @@ export const PROJECT_METHOD_NOTES = {
   flow: {
     title: 'Material flow',
     evidence: 'derived',
-    text: 'The app’s burden, flux, sinter, pellet and coke balances run on typical analyses and your burden mix. Quantities are dry and exclude handling losses. Coke breeze, 10 % of the oven coke, fuels the sinter plant and is not drawn. Unless you choose, pellets are bought below 600 kt a year, and sinter and coke below 200.',
+    text: 'The app’s burden, flux, sinter, pellet and coke balances run on typical analyses and your burden mix. Quantities are dry and exclude handling losses. Coke breeze, 10 % of the oven coke, fuels the sinter plant and is not drawn. Unless you choose, pellets are bought below 600 kt a year, and sinter and coke below 200 kt.',
   },
   utilities: {
     title: 'Power and water',

@@ -2,7 +2,8 @@ import { DAYS_PER_MONTH, MILLION } from '@/lib/core/constants';
 import { formatMoneyUnit } from '@/lib/display/currencies';
 import type { Figure } from '@/lib/display/figures';
 import {
-  formatEnteredNumber,
+  describeValue,
+  formatEnteredQuantity,
   formatNumber,
   formatQuantity,
   MISSING_VALUE_TEXT,
@@ -45,8 +46,7 @@ export function buildStudyFigures({ inputs, plan, pricing, schedule }: Study): R
     people: { label: 'People', value: formatNumber(plan.manpower.total.value, 0) },
     productivity: {
       label: 'Hot metal per person',
-      value: formatNumber((inputs.capacityMtpa * MILLION) / plan.manpower.total.value, 0),
-      unit: 't/y',
+      ...describeValue((inputs.capacityMtpa * MILLION) / plan.manpower.total.value, 0, 't/y'),
     },
     duration: {
       label: 'Duration',
@@ -66,7 +66,7 @@ export function buildStudyFigures({ inputs, plan, pricing, schedule }: Study): R
       value: formatNumber(Math.abs(importMw), 1),
       unit: 'MW',
     },
-    water: { label: 'Make-up water', value: formatNumber(plan.waterM3h, 0), unit: 'm³/h' },
+    water: { label: 'Make-up water', ...describeValue(plan.waterM3h, 0, 'm³/h') },
   };
 }
 
@@ -98,5 +98,5 @@ export function listSummaryFigures(study: Study): Figure[] {
 }
 
 export function describeCapacity({ capacityMtpa }: Project): string {
-  return `${formatEnteredNumber(capacityMtpa ?? CAPACITY_INPUT.defaultValue)} Mt/y of hot metal`;
+  return `${formatEnteredQuantity(capacityMtpa ?? CAPACITY_INPUT.defaultValue, CAPACITY_INPUT)} of hot metal`;
 }

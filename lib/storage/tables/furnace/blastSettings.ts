@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
-import { findRecord, FURNACE_FOREIGN_KEY, saveRecord, type Table } from '@/lib/storage/records';
+import { findRecord, FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
 
 /** The blast inputs that a calibration period has its own values for. */
 export const OPERATING_KEYS = [
@@ -113,8 +113,4 @@ export async function readBlastSettings(
   furnaceId: string,
 ): Promise<BlastSettings> {
   return (await findRecord(connection, BLAST_SETTINGS_TABLE, furnaceId)) ?? createBlastSettings(furnaceId);
-}
-
-export function saveBlastSettings(connection: SqlConnection, settings: BlastSettings): Promise<void> {
-  return saveRecord(connection, BLAST_SETTINGS_TABLE, settings);
 }

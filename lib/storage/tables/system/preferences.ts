@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { getKeys } from '@/lib/core/records';
+import { QUANTITY_LABELS, UNIT_SYSTEMS } from '@/lib/display/unitTable';
 import type { SqlConnection } from '@/lib/storage/database';
 import { findRecord, saveRecord, type Table } from '@/lib/storage/records';
 import type { RecordSource } from '@/lib/storage/recordSource';
@@ -9,6 +11,12 @@ const preferencesSchema = z.object({
   id: z.literal(PREFERENCES_ID),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   selectedFurnaceId: z.string().nullable().default(null),
+  units: z
+    .object({
+      systems: z.partialRecord(z.enum(getKeys(QUANTITY_LABELS)), z.enum(UNIT_SYSTEMS)).default({}),
+      scfTemperatureF: z.literal([60, 70]).default(60),
+    })
+    .prefault({}),
   isTourMuted: z.boolean().default(false),
   /** The furnaces whose hearth alerts sound on this phone. */
   alertFurnaceIds: z.array(z.string()).default([]),

@@ -1,6 +1,6 @@
 import { buildFlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { MJ_PER_GJ } from '@/lib/core/constants';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSampleCoke } from '@/lib/features/learning/lessons/samples/samplePlants';
 import { buildCokeResults } from '@/lib/features/plants/cases/cokeResults';
@@ -12,17 +12,17 @@ function buildExample(): WorkedExample {
   const surplusGjPerDay =
     (balance.surplusGasNm3PerT * balance.dryCoalTpd * gasHeatingValueMjPerNm3) / MJ_PER_GJ;
   return {
-    problem: `The sample battery makes ${formatQuantity(gasNm3PerT, 1, 'Nm³')} of gas from a tonne of coal and is heated with its own gas. How much is left for the works?`,
+    problem: `The sample battery makes ${formatQuantity(gasNm3PerT, 1, 'Nm³/t product')} of gas on its coal and is heated with its own gas. How much is left for the works?`,
     steps: [
       {
         label: 'Gas burnt',
         working: `${formatQuantity(underfiringGjPerT * MJ_PER_GJ, 0, 'MJ/t')} ÷ ${formatQuantity(gasHeatingValueMjPerNm3, 1, 'MJ/Nm³')}`,
-        result: formatQuantity(burntGasNm3PerT, 1, 'Nm³/t'),
+        result: formatQuantity(burntGasNm3PerT, 1, 'Nm³/t product'),
       },
       {
         label: 'Gas left',
-        working: `${formatNumber(gasNm3PerT, 1)} − ${formatNumber(burntGasNm3PerT, 1)}`,
-        result: formatQuantity(balance.surplusGasNm3PerT, 1, 'Nm³/t'),
+        working: `${formatValue(gasNm3PerT, 1, 'Nm³/t product')} − ${formatValue(burntGasNm3PerT, 1, 'Nm³/t product')}`,
+        result: formatQuantity(balance.surplusGasNm3PerT, 1, 'Nm³/t product'),
       },
       {
         label: 'Energy exported',

@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatNumber, formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import { calculateCokeCapacity, calculateOvenCount } from '@/lib/engine/plants/cases/plantCapacity';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSampleCoke } from '@/lib/features/learning/lessons/samples/samplePlants';
@@ -10,7 +10,7 @@ function buildExample(): WorkedExample {
   const ovenOutputTpy = calculateCokeCapacity(1, duty);
   return {
     problem:
-      'A works makes 2 million tonnes of hot metal a year with 400 kg of coke for each. How many ovens does it need?',
+      'A works makes 2,000,000 t of hot metal a year with 400 kg/t of coke. How many ovens does it need?',
     steps: [
       { label: 'Coke needed', working: '2,000,000 t × 0.40', result: formatQuantity(demandTpy, 0, 't/y') },
       {
@@ -25,7 +25,7 @@ function buildExample(): WorkedExample {
       },
       {
         label: 'Ovens',
-        working: `${formatNumber(demandTpy, 0)} ÷ ${formatNumber(ovenOutputTpy, 0)}, rounded up`,
+        working: `${formatValue(demandTpy, 0, 't/y')} ÷ ${formatValue(ovenOutputTpy, 0, 't/y')}, rounded up`,
         result: formatNumber(calculateOvenCount(demandTpy, duty), 0),
       },
     ],

@@ -28,7 +28,7 @@ function buildExample(): WorkedExample {
         result: formatQuantity(lowStockRadiusM, 2, 'm'),
       },
     ],
-    conclusion: `One metre of lost stockline moves the ore about ${formatQuantity(lowStockRadiusM - normalRadiusM, 1, 'm')} toward the wall with no change to the matrix. These paths are calculated, so plants measure the real ones during a stop.`,
+    conclusion: `Losing 1 m of stockline moves the ore about ${formatQuantity(lowStockRadiusM - normalRadiusM, 1, 'm')} toward the wall with no change to the matrix. These paths are calculated, so plants measure the real ones during a stop.`,
   };
 }
 

@@ -1,4 +1,4 @@
-import { appendUnit, formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/formatNumber';
+import { formatQuantity, formatSignedQuantity, formatValue } from '@/lib/display/formatNumber';
 import type { HeatBalanceConditions } from '@/lib/engine/furnace/heat-balance/conditions';
 import { buildHeatDiagram } from '@/lib/features/furnace/heat-balance/heatFlows';
 import { DEFAULT_HEAT_BALANCE_CONDITIONS } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
@@ -9,10 +9,7 @@ function buildExample(): WorkedExample {
   const { blastTemperatureC, blastHumidityGPerNm3, lowerHeatLossMjPerThm } = DEFAULT_HEAT_BALANCE_CONDITIONS;
   const { cokeKgPerThm } = calculateSampleHeatBalance();
   const formatCokeChange = (changes: Partial<HeatBalanceConditions>): string =>
-    appendUnit(
-      formatSignedNumber(calculateSampleHeatBalance(changes).cokeKgPerThm - cokeKgPerThm, 1),
-      'kg/tHM',
-    );
+    formatSignedQuantity(calculateSampleHeatBalance(changes).cokeKgPerThm - cokeKgPerThm, 1, 'kg/tHM');
   return {
     problem: `The sample furnace needs ${formatQuantity(cokeKgPerThm, 0, 'kg/tHM')} of coke. How much more keeps the iron just as hot after each of these upsets?`,
     steps: [
@@ -28,7 +25,7 @@ function buildExample(): WorkedExample {
       },
       {
         label: 'Slag skin falls off',
-        working: `Lower wall loss 200 MJ/tHM above the usual ${formatNumber(lowerHeatLossMjPerThm, 0)}`,
+        working: `Lower wall loss 200 MJ/t above the usual ${formatValue(lowerHeatLossMjPerThm, 0, 'MJ/t')}`,
         result: formatCokeChange({ lowerHeatLossMjPerThm: lowerHeatLossMjPerThm + 200 }),
       },
     ],

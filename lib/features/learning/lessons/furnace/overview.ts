@@ -35,12 +35,12 @@ function buildExample(): WorkedExample {
       },
       {
         label: 'Air in',
-        working: `${formatQuantity(airNm3PerThm, 0, 'Nm³/tHM')} × ${output} ÷ 1,440 min`,
+        working: `${formatQuantity(airNm3PerThm, 0, 'Nm³/t')} × ${output} ÷ 1,440 min`,
         result: formatQuantity(airNm3PerThm * convertToTonnesPerMinute(ratedOutputTpd), 0, 'Nm³/min'),
       },
     ],
     conclusion:
-      'A normal cubic metre (Nm³) is gas measured at 0 °C and atmospheric pressure. One of air weighs 1.29 kg, so the furnace takes in more air, by weight, than it makes iron.',
+      'Gas volumes are stated at a fixed temperature and atmospheric pressure. Air is light, yet the furnace takes in more air, by weight, than it makes iron.',
   };
 }
 

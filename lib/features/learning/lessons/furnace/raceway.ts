@@ -1,6 +1,6 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing, Point } from '@/lib/charts/drawing';
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleHeatBalance } from '@/lib/features/learning/lessons/samples/sampleFurnace';
 
@@ -14,7 +14,7 @@ function buildFlameChart(width: number): Drawing {
     {
       description: 'Flame temperature falls with coal injection and rises with oxygen enrichment.',
       xAxis: { label: 'Injected coal, kg/tHM' },
-      yAxis: { label: 'Flame temperature, °C', domain: [1900, 2400] },
+      yAxis: { label: 'Flame temperature', unit: '°C', domain: [1900, 2400] },
       series: [
         { label: '3 % enrichment', points: listPoints(3), hasDots: true },
         { label: '1 % enrichment', points: listPoints(1), color: 'ore', isDashed: true, hasDots: true },
@@ -34,7 +34,7 @@ function buildExample(): WorkedExample {
     steps: [
       {
         label: 'Coke saved',
-        working: `${formatNumber(base.cokeKgPerThm, 1)} − ${formatNumber(withCoal.cokeKgPerThm, 1)}`,
+        working: `${formatValue(base.cokeKgPerThm, 1, 'kg/t')} − ${formatValue(withCoal.cokeKgPerThm, 1, 'kg/t')}`,
         result: formatQuantity(base.cokeKgPerThm - withCoal.cokeKgPerThm, 0, 'kg/tHM'),
       },
       {

@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatNumber, formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import { buildRistDiagram } from '@/lib/features/furnace/heat-balance/buildRistDiagram';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { calculateSampleHeatBalance } from '@/lib/features/learning/lessons/samples/sampleFurnace';
@@ -28,7 +28,7 @@ function buildExample(): WorkedExample {
       },
       {
         label: 'Extra coke',
-        working: `${formatNumber(degraded.cokeKgPerThm, 1)} − ${formatNumber(normal.cokeKgPerThm, 1)}`,
+        working: `${formatValue(degraded.cokeKgPerThm, 1, 'kg/t')} − ${formatValue(normal.cokeKgPerThm, 1, 'kg/t')}`,
         result: formatQuantity(degraded.cokeKgPerThm - normal.cokeKgPerThm, 1, 'kg/tHM'),
       },
     ],

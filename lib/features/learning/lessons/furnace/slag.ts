@@ -1,6 +1,6 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
-import { appendUnit, formatNumber } from '@/lib/display/formatNumber';
+import { appendUnit, formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { calculateSlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import { calculateSlagViscosity } from '@/lib/engine/furnace/burden/calculateSlagViscosity';
 import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
@@ -16,7 +16,7 @@ function buildViscosityChart(width: number): Drawing {
   return buildLineChart(
     {
       description: 'Slag viscosity falls as temperature rises.',
-      xAxis: { label: 'Slag temperature, °C', ticks: [1440, 1480, 1520, 1560] },
+      xAxis: { label: 'Slag temperature', unit: '°C', ticks: [1440, 1480, 1520, 1560] },
       yAxis: { label: 'Viscosity, Pa·s' },
       series: [{ points, hasDots: true, isFilled: true }],
     },
@@ -36,7 +36,7 @@ function buildExample(): WorkedExample {
       {
         label: 'Liquidus',
         working: 'From a fit to measured four-oxide slags',
-        result: appendUnit(formatNumber(liquidusC, 0), '°C'),
+        result: formatQuantity(liquidusC, 0, '°C'),
       },
       {
         label: 'Viscosity',

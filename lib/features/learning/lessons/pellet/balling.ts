@@ -8,7 +8,7 @@ function buildExample(): WorkedExample {
   const after = calculatePelletVariant({ bentoniteKgPerT: 14 });
   return {
     problem:
-      'The filters are leaving the cake too wet, and the shift doubles the bentonite from 7 to 14 kg/t to cope. What does that do to the pellet?',
+      'The filters are leaving the cake too wet, and the shift doubles the bentonite from 7 to 14 kg per tonne to cope. What does that do to the pellet?',
     steps: [
       {
         label: 'Silica',

@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import { buildIndurationDrawing } from '@/lib/features/learning/lessons/drawings/buildIndurationDrawing';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSamplePellet } from '@/lib/features/learning/lessons/samples/samplePlants';
@@ -7,22 +7,22 @@ function buildExample(): WorkedExample {
   const { inputs, balance } = evaluateSamplePellet();
   const solidFuelHeatGj = inputs.heatGjPerT - balance.burnerHeatGj;
   return {
-    problem: `The sample blend needs ${formatQuantity(inputs.heatGjPerT, 1, 'GJ')} for a tonne of pellets. How much water must go, and what must the burners supply?`,
+    problem: `The sample blend needs ${formatQuantity(inputs.heatGjPerT, 1, 'GJ/t')} of pellets. How much water must go, and what must the burners supply?`,
     steps: [
       {
         label: 'Water to remove',
-        working: `${formatQuantity(balance.greenBallsKg, 0, 'kg')} of green balls × ${formatQuantity(inputs.ballMoisturePct, 1, '%')}`,
-        result: formatQuantity(balance.greenBallsKg - balance.totalKg, 0, 'kg'),
+        working: `${formatQuantity(balance.greenBallsKg, 0, 'kg per tonne')} of green balls × ${formatQuantity(inputs.ballMoisturePct, 1, '%')}`,
+        result: formatQuantity(balance.greenBallsKg - balance.totalKg, 0, 'kg per tonne'),
       },
       {
         label: 'Heat from the mix',
-        working: `${formatQuantity(balance.solidCarbonKg, 1, 'kg')} of carbon burning inside the balls`,
-        result: formatQuantity(solidFuelHeatGj, 1, 'GJ'),
+        working: `${formatQuantity(balance.solidCarbonKg, 1, 'kg per tonne')} of carbon burning inside the balls`,
+        result: formatQuantity(solidFuelHeatGj, 1, 'GJ/t'),
       },
       {
         label: 'Heat from burners',
-        working: `${formatNumber(inputs.heatGjPerT, 1)} − ${formatNumber(solidFuelHeatGj, 1)}`,
-        result: formatQuantity(balance.burnerHeatGj, 1, 'GJ'),
+        working: `${formatValue(inputs.heatGjPerT, 1, 'GJ/t')} − ${formatValue(solidFuelHeatGj, 1, 'GJ/t')}`,
+        result: formatQuantity(balance.burnerHeatGj, 1, 'GJ/t'),
       },
     ],
     conclusion: `Carbon in the mix supplies ${formatQuantity((100 * solidFuelHeatGj) / inputs.heatGjPerT, 0, '%')} of the heat, and releases it evenly through the bed, including the bottom that the burners reach last.`,

@@ -1,5 +1,6 @@
 import { buildLineChart } from '@/lib/charts/buildLineChart';
 import type { Drawing } from '@/lib/charts/drawing';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { PelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
@@ -23,7 +24,7 @@ function buildFeedChart(width: number): Drawing {
     {
       description: 'The ore needed for a tonne of pellets falls as the share of magnetite rises.',
       xAxis: { label: 'Magnetite in the blend, %' },
-      yAxis: { label: 'Dry ore per tonne of pellets, kg', domain: [920, 1020] },
+      yAxis: { label: 'Dry ore per tonne of pellets', unit: 'kg', domain: [920, 1020] },
       series: [{ points, hasDots: true }],
     },
     width,
@@ -39,21 +40,21 @@ function buildExample(): WorkedExample {
       {
         label: 'Hematite needed',
         working: `It loses ${formatQuantity(hematite.blendAnalysis.loi, 1, '%')} on ignition`,
-        result: formatQuantity(hematite.blendKg, 0, 'kg'),
+        result: formatQuantity(hematite.blendKg, 0, 'kg per tonne'),
       },
       {
         label: 'Iron in its pellets',
-        working: `${formatQuantity(hematite.blendKg, 0, 'kg')} × ${formatQuantity(hematite.blendAnalysis.fe, 1, '%')} ÷ 1,000 kg`,
+        working: `${formatQuantity(hematite.blendKg, 0, 'kg per tonne')} × ${formatQuantity(hematite.blendAnalysis.fe, 1, '%')} ÷ ${formatQuantity(KG_PER_TONNE, 0, 'kg per tonne')}`,
         result: formatQuantity(hematite.productPct.fe, 1, '%'),
       },
       {
         label: 'Magnetite needed',
-        working: `Its ${formatQuantity(magnetite.blendAnalysis.feo, 0, '%')} of FeO gains 0.111 kg per kg`,
-        result: formatQuantity(magnetite.blendKg, 0, 'kg'),
+        working: `Its ${formatQuantity(magnetite.blendAnalysis.feo, 0, '%')} of FeO gains 0.111 kg/kg`,
+        result: formatQuantity(magnetite.blendKg, 0, 'kg per tonne'),
       },
       {
         label: 'Iron in those pellets',
-        working: `${formatQuantity(magnetite.blendKg, 0, 'kg')} × ${formatQuantity(magnetite.blendAnalysis.fe, 1, '%')} ÷ 1,000 kg`,
+        working: `${formatQuantity(magnetite.blendKg, 0, 'kg per tonne')} × ${formatQuantity(magnetite.blendAnalysis.fe, 1, '%')} ÷ ${formatQuantity(KG_PER_TONNE, 0, 'kg per tonne')}`,
         result: formatQuantity(magnetite.productPct.fe, 1, '%'),
       },
     ],

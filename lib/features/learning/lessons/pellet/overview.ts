@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import { calculateGrateArea } from '@/lib/engine/plants/cases/plantCapacity';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import { evaluateSamplePellet } from '@/lib/features/learning/lessons/samples/samplePlants';
@@ -21,7 +21,7 @@ function buildExample(): WorkedExample {
       },
       {
         label: 'Grate for the works',
-        working: `${formatNumber(demandTpy, 0)} ÷ (${inputs.grateFactorTPerM2D} × ${inputs.operatingDays})`,
+        working: `${formatValue(demandTpy, 0, 't/y')} ÷ (${formatValue(inputs.grateFactorTPerM2D, 0, 't/(m²·d)')} × ${inputs.operatingDays})`,
         result: formatQuantity(calculateGrateArea(demandTpy, inputs), 0, 'm²'),
       },
     ],

@@ -16,7 +16,7 @@ function buildFluxChart(width: number): Drawing {
     {
       description: 'The flux in a tonne of pellets rises with their basicity.',
       xAxis: { label: 'Pellet basicity B2', formatTick: (value) => formatNumber(value, 1) },
-      yAxis: { label: 'Flux, kg/t' },
+      yAxis: { label: 'Flux', unit: 'kg/t' },
       series: [{ points, hasDots: true }],
       markers: [
         { axis: 'x', value: 0.3, label: '0.3', color: 'warning' },
@@ -35,13 +35,13 @@ function buildExample(): WorkedExample {
     steps: [
       {
         label: 'Limestone',
-        working: `Up from ${formatQuantity(acid.limestoneKg, 0, 'kg/t')}`,
-        result: formatQuantity(fluxed.limestoneKg, 0, 'kg/t'),
+        working: `Up from ${formatQuantity(acid.limestoneKg, 0, 'kg/t product')}`,
+        result: formatQuantity(fluxed.limestoneKg, 0, 'kg/t product'),
       },
       {
         label: 'Dolomite',
-        working: `Up from ${formatQuantity(acid.dolomiteKg, 0, 'kg/t')}`,
-        result: formatQuantity(fluxed.dolomiteKg, 0, 'kg/t'),
+        working: `Up from ${formatQuantity(acid.dolomiteKg, 0, 'kg/t product')}`,
+        result: formatQuantity(fluxed.dolomiteKg, 0, 'kg/t product'),
       },
       {
         label: 'Lime in the pellet',

@@ -34,13 +34,13 @@ function buildExample(): WorkedExample {
       },
       {
         label: 'Limestone',
-        working: `Up from ${formatQuantity(before.limestoneKg, 0, 'kg')}`,
-        result: formatQuantity(after.limestoneKg, 0, 'kg'),
+        working: `Up from ${formatQuantity(before.limestoneKg, 0, 'kg per tonne')}`,
+        result: formatQuantity(after.limestoneKg, 0, 'kg per tonne'),
       },
       {
         label: 'Ore blend',
-        working: `Down from ${formatQuantity(before.blendKg, 0, 'kg')}`,
-        result: formatQuantity(after.blendKg, 0, 'kg'),
+        working: `Down from ${formatQuantity(before.blendKg, 0, 'kg per tonne')}`,
+        result: formatQuantity(after.blendKg, 0, 'kg per tonne'),
       },
       {
         label: 'Iron content',

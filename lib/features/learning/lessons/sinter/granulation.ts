@@ -12,20 +12,20 @@ function buildExample(): WorkedExample {
       {
         label: 'Fresh dry feed',
         working: 'Blend, flux and breeze',
-        result: formatQuantity(balance.totalKg, 0, 'kg'),
+        result: formatQuantity(balance.totalKg, 0, 'kg per tonne'),
       },
       {
         label: 'With return fines',
-        working: `${formatQuantity(balance.totalKg, 0, 'kg')} ÷ ${formatNumber(1 - inputs.returnFinesPct / 100, 2)}`,
-        result: formatQuantity(dryMixKg, 0, 'kg'),
+        working: `${formatQuantity(balance.totalKg, 0, 'kg per tonne')} ÷ ${formatNumber(1 - inputs.returnFinesPct / 100, 2)}`,
+        result: formatQuantity(dryMixKg, 0, 'kg per tonne'),
       },
       {
         label: 'With water',
-        working: `${formatQuantity(dryMixKg, 0, 'kg')} ÷ ${formatNumber(1 - inputs.mixMoisturePct / 100, 2)}`,
-        result: formatQuantity(balance.wetMixKg, 0, 'kg'),
+        working: `${formatQuantity(dryMixKg, 0, 'kg per tonne')} ÷ ${formatNumber(1 - inputs.mixMoisturePct / 100, 2)}`,
+        result: formatQuantity(balance.wetMixKg, 0, 'kg per tonne'),
       },
     ],
-    conclusion: `Only ${formatQuantity(100 * balance.yieldFraction, 0, '%')} of what is laid on the strand leaves as product, and the bed must boil off ${formatQuantity(balance.wetMixKg - dryMixKg, 0, 'kg')} of water for every tonne.`,
+    conclusion: `Only ${formatQuantity(100 * balance.yieldFraction, 0, '%')} of what is laid on the strand leaves as product, and the bed must boil off ${formatQuantity(balance.wetMixKg - dryMixKg, 0, 'kg per tonne')} of water for every tonne.`,
   };
 }
 

@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import { calculateStrandArea } from '@/lib/engine/plants/cases/plantCapacity';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 
@@ -9,7 +9,7 @@ function buildExample(): WorkedExample {
   const areaM2 = calculateStrandArea(sinterTpy, { productivityTPerM2H: 1.25, operatingDays: 330 });
   return {
     problem:
-      'A works makes 2 million tonnes of hot metal a year and charges 1.2 t of sinter for each. How large a strand does it need?',
+      'A works makes 2,000,000 t of hot metal a year and charges 1.2 tonnes of sinter for each tonne. How large a strand does it need?',
     steps: [
       {
         label: 'Sinter charged',
@@ -23,7 +23,7 @@ function buildExample(): WorkedExample {
       },
       {
         label: 'Strand area',
-        working: `${formatNumber(sinterTpy, 0)} ÷ (330 days × 24 h × 1.25 t per m² and hour)`,
+        working: `${formatValue(sinterTpy, 0, 't/y')} ÷ (330 days × 24 h × 1.25 t/(m²·h))`,
         result: formatQuantity(areaM2, 0, 'm²'),
       },
     ],

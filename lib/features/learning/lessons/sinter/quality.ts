@@ -1,5 +1,5 @@
 import { buildFlowDiagram } from '@/lib/charts/buildFlowDiagram';
-import { MM_PER_M } from '@/lib/core/constants';
+import { KG_PER_TONNE, MM_PER_M } from '@/lib/core/constants';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import type { Lesson, WorkedExample } from '@/lib/features/learning/lessons/lesson';
 import {
@@ -16,7 +16,7 @@ function buildExample(): WorkedExample {
     steps: [
       {
         label: 'Yield',
-        working: `1,000 kg ÷ ${formatQuantity(balance.wetMixKg, 0, 'kg')} of wet mix`,
+        working: `${formatQuantity(KG_PER_TONNE, 0, 'kg per tonne')} ÷ ${formatQuantity(balance.wetMixKg, 0, 'kg per tonne')} of wet mix`,
         result: formatNumber(balance.yieldFraction, 3),
       },
       {
