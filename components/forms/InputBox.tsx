@@ -53,7 +53,7 @@ export function InputBox({
         ref={inputRef}
         onFocus={() => {
           setIsFocused(true);
-          notifyFocus();
+          if (inputRef.current) notifyFocus(inputRef.current);
           if (shouldSelectOnFocus) inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
         }}
         onBlur={(event) => {

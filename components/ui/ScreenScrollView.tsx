@@ -1,5 +1,5 @@
 import { createContext, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
@@ -16,7 +16,7 @@ const KEYBOARD_CLEARANCE = 104;
 export const SummaryPinnedContext = createContext(false);
 
 /** Tells the enclosing scroll view that one of its inputs has gained the focus. */
-export const InputFocusContext = createContext(() => {});
+export const InputFocusContext = createContext((_input: TextInput) => {});
 
 export function ScreenScrollView({
   summary,
@@ -26,11 +26,11 @@ export function ScreenScrollView({
   const isPinned = summary !== undefined && isScrolled;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollOffset = useRef(0);
-  const { contentRef, measureInput } = useFocusedInputAnchor((distance) => {
+  const { contentRef, anchorInput, measureInput } = useFocusedInputAnchor((distance) => {
     scrollOffset.current = Math.max(0, scrollOffset.current + distance);
     scrollViewRef.current?.scrollTo({ y: scrollOffset.current, animated: false });
   });
-  const handleInputFocus = useStableCallback(measureInput);
+  const handleInputFocus = useStableCallback(anchorInput);
   return (
     <SummaryPinnedContext value={isPinned}>
       <KeyboardAwareScrollView

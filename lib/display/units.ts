@@ -72,9 +72,10 @@ export function convertEnteredValue(
   unit: Unit,
   choices?: UnitChoices,
 ): number {
+  if (getDisplayUnit(unit, choices).factor === 1) return storedValue;
   const value = convertToDisplayUnit(storedValue, unit, choices);
   const typedValue = roundToDecimals(value, MAX_ENTERED_DECIMALS);
-  const isAsTyped = value === storedValue || convertToStoredUnit(typedValue, unit, choices) === storedValue;
+  const isAsTyped = convertToStoredUnit(typedValue, unit, choices) === storedValue;
   return isAsTyped ? typedValue : roundToDecimals(value, getDisplayDecimals(decimals, unit, choices));
 }
 

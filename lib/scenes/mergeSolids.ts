@@ -1,5 +1,4 @@
 import { BufferAttribute, Color, type BufferGeometry, type Matrix4 } from 'three';
-import { buildRecord, getKeys } from '@/lib/core/records';
 import { createSolidGeometry } from './createSolidGeometry';
 import { mergeIndexedGeometries } from './mergeGeometries';
 import { SCENE_COLORS, type SceneColor } from './sceneColors';
@@ -17,12 +16,10 @@ export interface InstancedSolid extends SolidGeometry {
   matrices: readonly Matrix4[];
 }
 
-const LINEAR_COLORS = buildRecord(getKeys(SCENE_COLORS), (name) => new Color(SCENE_COLORS[name]));
-
 /** Sets every vertex of `geometry` to `color`. Each copy doubles the filled length of the array. */
 export function paintGeometry(geometry: BufferGeometry, color: SceneColor): BufferGeometry {
   const colors = new Float32Array(geometry.getAttribute('position').count * 3);
-  LINEAR_COLORS[color].toArray(colors);
+  new Color(SCENE_COLORS[color]).toArray(colors);
   for (let length = 3; length < colors.length; length *= 2) colors.copyWithin(length, 0, length);
   return geometry.deleteAttribute('uv').setAttribute('color', new BufferAttribute(colors, 3));
 }

@@ -1,5 +1,4 @@
 import { renderHook } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
 import { useFocusedInputAnchor } from '@/components/ui/useFocusedInputAnchor';
 
 function measurePositions(inputs) {
@@ -8,8 +7,8 @@ function measurePositions(inputs) {
   current.contentRef.current = {};
   for (const [input, y] of inputs) {
     input.measureLayout = (_content, onSuccess) => onSuccess(0, y);
-    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);
-    current.measureInput();
+    if (input.isFocused) current.measureInput();
+    else current.anchorInput(Object.assign(input, { isFocused: () => true }));
   }
   return scrollBy.mock.calls;
 }

@@ -52,7 +52,8 @@ function SelectedFurnace({ furnaces, furnace }: { furnaces: Furnace[]; furnace: 
 }
 
 export function FurnaceTabScreen(): ReactElement {
-  const query = useDatabaseQuery(['furnaceSelection'], readFurnaceSelection);
+  // Read while covered, so that the tab never opens on the previous furnace after one is added.
+  const query = useDatabaseQuery(['furnaceSelection'], readFurnaceSelection, { isReadWhileCovered: true });
   return (
     <QueryScreen title={TITLE} isTabRoot query={query}>
       {({ records, unreadableCount, selectedFurnace }) => (

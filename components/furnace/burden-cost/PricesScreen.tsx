@@ -35,7 +35,7 @@ import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { useCostSettings } from './useCostSettings';
 
 const TITLE = 'Prices';
-const COST_LABEL = 'Cost of hot metal';
+const COST_LABEL = 'Cost per tonne of hot metal';
 
 function CurrencyPicker({
   currency,
@@ -99,9 +99,9 @@ function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: Cost
   const cost = evaluation.isOk ? calculateBurdenCost(furnaceBurden, settings, evaluation.value) : null;
   const missingCount = listUnpricedNames(furnaceBurden, settings).length;
   const figure: Figure = cost
-    ? { ...buildCostFigure(COST_LABEL, cost), note: 'Charged materials and injected coal' }
+    ? { ...buildCostFigure(convertProse(COST_LABEL), cost), note: 'Charged materials and injected coal' }
     : {
-        label: COST_LABEL,
+        label: convertProse(COST_LABEL),
         ...describeValue(null, 0, `${settings.currency}/t`),
         note: `${formatCount(missingCount, 'price')} still to enter`,
       };

@@ -1,19 +1,11 @@
 import { IMPORT_MAPPINGS_TABLE } from '@/lib/import/importMappings';
 import { CONFIRMED_DEFAULTS_TABLE } from '@/lib/storage/confirmedDefaults';
 import type { Table } from '@/lib/storage/records';
-import { BLAST_SETTINGS_TABLE } from '@/lib/storage/tables/furnace/blastSettings';
-import { BURDENS_TABLE } from '@/lib/storage/tables/furnace/burdens';
-import { CHARGING_MATRICES_TABLE } from '@/lib/storage/tables/furnace/chargingMatrices';
-import { COST_SETTINGS_TABLE, PRICES_TABLE } from '@/lib/storage/tables/furnace/costSettings';
-import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
-import { MATERIALS_TABLE } from '@/lib/storage/tables/furnace/materials';
-import { OPERATING_PERIODS_TABLE } from '@/lib/storage/tables/furnace/operatingPeriods';
-import { PERIOD_COMPARISONS_TABLE } from '@/lib/storage/tables/furnace/periodComparisons';
-import { PERMEABILITY_TARGETS_TABLE } from '@/lib/storage/tables/furnace/permeabilityTargets';
-import { RECIPES_TABLE } from '@/lib/storage/tables/furnace/recipes';
+import { FURNACE_TABLES } from '@/lib/storage/tables/furnace/furnaceTables';
 import { LESSON_PROGRESS_TABLE } from '@/lib/storage/tables/learning/lessonProgress';
 import { ACTION_PLAN_EDITS_TABLE } from '@/lib/storage/tables/operations/actionPlanEdits';
 import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
+import { COOLING_AND_WEAR_TABLES } from '@/lib/storage/tables/operations/coolingAndWearTables';
 import { HEARTH_ENTRIES_TABLE } from '@/lib/storage/tables/operations/hearthEntries';
 import { HEARTH_READINGS_TABLE } from '@/lib/storage/tables/operations/hearthReadings';
 import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
@@ -39,17 +31,8 @@ import { SUGGESTIONS_TABLE } from '@/lib/storage/tables/system/suggestions';
 export const ALL_TABLES: readonly Table[] = [
   PREFERENCES_TABLE,
   CONFIRMED_DEFAULTS_TABLE,
-  FURNACES_TABLE,
-  BURDENS_TABLE,
-  MATERIALS_TABLE,
-  CHARGING_MATRICES_TABLE,
-  PERMEABILITY_TARGETS_TABLE,
-  BLAST_SETTINGS_TABLE,
-  COST_SETTINGS_TABLE,
-  PRICES_TABLE,
-  PERIOD_COMPARISONS_TABLE,
-  RECIPES_TABLE,
-  OPERATING_PERIODS_TABLE,
+  ...FURNACE_TABLES,
+  ...COOLING_AND_WEAR_TABLES,
   SHIFT_SETTINGS_TABLE,
   SHIFT_PATTERNS_TABLE,
   SHIFT_STATES_TABLE,

@@ -1,24 +1,3 @@
-import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
-import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
-import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
-import { COST_INPUTS, PRICE_INPUT, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
-import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
-import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
-import { BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
-import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
-import { MEASUREMENT_INPUTS } from '@/lib/features/furnace/heat-balance/calibrationInputs';
-import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
-import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeability/permeabilityInputs';
-import { SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
-import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
-import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
-import {
-  ALERT_LEAD_INPUT,
-  HEARTH_SETTING_INPUTS,
-  READING_INPUTS,
-} from '@/lib/features/operations/hearth/hearthInputs';
-import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs';
-import { TUYERE_NUMBER_INPUT } from '@/lib/features/operations/tuyeres/tuyereInputs';
 import {
   BLOW_DOWN_SPECIFIC_INPUTS,
   GAS_READING_INPUTS,
@@ -51,36 +30,15 @@ import { DESIGN_INPUTS } from '@/lib/features/projects/studies/designInputs';
 import { FACILITY_SIZE_INPUTS, FACILITY_VALUE_INPUTS } from '@/lib/features/projects/studies/facilityInputs';
 import { BUDGET_INPUTS, SITE_INPUTS, TOTAL_INPUTS } from '@/lib/features/projects/studies/studyInputs';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { COOLING_AND_WEAR_TOPICS } from './coolingAndWearTopics';
+import { FURNACE_TOPICS } from './furnaceTopics';
+import { OPERATIONS_TOPICS } from './operationsTopics';
 
 /** Every input of the app. A label is unique within its topic. */
 export const INPUTS_BY_TOPIC: Record<string, InputDefinition[]> = {
-  Furnace: Object.values(FURNACE_INPUTS),
-  Materials: Object.values(MATERIAL_INPUTS),
-  Burden: [...Object.values(BURDEN_INPUTS), SCALE_STEP_INPUT],
-  Slag: [...Object.values(SLAG_OVERRIDE_INPUTS), ...Object.values(BAND_INPUTS)],
-  Flux: Object.values(FLUX_TARGET_INPUTS),
-  'Hearth and casts': [
-    ...Object.values(READING_INPUTS),
-    ...Object.values(HEARTH_SETTING_INPUTS),
-    ...Object.values(CAST_INPUTS),
-    ALERT_LEAD_INPUT,
-  ],
-  'Tuyeres and tapholes': [TUYERE_NUMBER_INPUT, ...Object.values(TAPHOLE_INPUTS)],
-  'Charging matrix': [
-    ...Object.values(RING_INPUTS),
-    ...Object.values(BATCH_INPUTS),
-    ...Object.values(TOP_INPUTS),
-  ],
-  Permeability: [SIZE_INDEX_INPUT, ...Object.values(TARGET_INPUTS).flatMap(({ min, max }) => [min, max])],
-  'Blast and fuel': Object.values({
-    ...BLAST_INPUTS,
-    ...ORE_INPUTS,
-    ...MEASUREMENT_INPUTS,
-    ...BLAST_BAND_INPUTS,
-  }),
-  'Least-cost burden': [PRICE_INPUT, ...Object.values(SHARE_INPUTS), ...Object.values(COST_INPUTS)],
-  'Period comparison': Object.values(PERIOD_INPUTS),
-  'Coke coefficients': Object.values(COEFFICIENT_INPUTS),
+  ...FURNACE_TOPICS,
+  ...OPERATIONS_TOPICS,
+  ...COOLING_AND_WEAR_TOPICS,
   Planners: [...Object.values(PLAN_INPUTS), ...Object.values(OVERRIDE_INPUTS)],
   'Blow-in': [...Object.values(BLOW_IN_SPECIFIC_INPUTS), ACTUAL_BLAST_INPUT],
   'Blow-down': [...Object.values(BLOW_DOWN_SPECIFIC_INPUTS), ...Object.values(GAS_READING_INPUTS)],

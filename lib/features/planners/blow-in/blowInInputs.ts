@@ -187,7 +187,7 @@ export const BLOW_IN_SPECIFIC_INPUTS: InputDefinitions<Exclude<BlowInInputKey, P
     decimals: 3,
     defaultValue: '0.04, or 0.02 when banked, because much of that hearth is cold',
     help: {
-      meaning: 'The iron made by the first cast, per m³ of inner volume.',
+      meaning: 'The iron made by the first cast, per unit of inner volume.',
       source: PROCEDURE_SOURCE,
       effect: 'The time of the first cast, unless the hearth reaches its amber level earlier.',
     },

@@ -1,0 +1,37 @@
+import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
+import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import { COST_INPUTS, PRICE_INPUT, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
+import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
+import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
+import { BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
+import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import { MEASUREMENT_INPUTS } from '@/lib/features/furnace/heat-balance/calibrationInputs';
+import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
+import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeability/permeabilityInputs';
+import { SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
+import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+
+export const FURNACE_TOPICS: Record<string, InputDefinition[]> = {
+  Furnace: Object.values(FURNACE_INPUTS),
+  Materials: Object.values(MATERIAL_INPUTS),
+  Burden: [...Object.values(BURDEN_INPUTS), SCALE_STEP_INPUT],
+  Slag: [...Object.values(SLAG_OVERRIDE_INPUTS), ...Object.values(BAND_INPUTS)],
+  Flux: Object.values(FLUX_TARGET_INPUTS),
+  'Charging matrix': [
+    ...Object.values(RING_INPUTS),
+    ...Object.values(BATCH_INPUTS),
+    ...Object.values(TOP_INPUTS),
+  ],
+  Permeability: [SIZE_INDEX_INPUT, ...Object.values(TARGET_INPUTS).flatMap(({ min, max }) => [min, max])],
+  'Blast and fuel': Object.values({
+    ...BLAST_INPUTS,
+    ...ORE_INPUTS,
+    ...MEASUREMENT_INPUTS,
+    ...BLAST_BAND_INPUTS,
+  }),
+  'Least-cost burden': [PRICE_INPUT, ...Object.values(SHARE_INPUTS), ...Object.values(COST_INPUTS)],
+  'Period comparison': Object.values(PERIOD_INPUTS),
+  'Coke coefficients': Object.values(COEFFICIENT_INPUTS),
+};
