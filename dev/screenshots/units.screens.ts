@@ -31,6 +31,7 @@ test('US units', async ({ page }) => {
 });
 
 test('archive', async ({ page }) => {
-  await page.goto('/archive');
+  await page.goto('/backup');
+  await pressButton(page, /^Archive old logs/);
   await captureScreen(page, 'backup/archive');
 });
