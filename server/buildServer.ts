@@ -6,6 +6,7 @@ import fastify, {
   type FastifyRequest,
 } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { PRIVACY_POLICY } from '@/lib/api/privacyPolicy';
 import type { VersionInfo } from '@/lib/api/schemas';
 import { adminRoutes } from '@/server/admin/adminRoutes';
 import { backupRoutes } from '@/server/backups/backupRoutes';
@@ -18,6 +19,7 @@ import { submissionRoutes } from '@/server/submissions/submissionRoutes';
 import type { Config } from './config';
 import { HttpError } from './HttpError';
 import { LOG_SERIALIZERS } from './logSerializers';
+import { HTML_CONTENT_TYPE, renderTemplate } from './renderTemplate';
 
 /** The limit for every route except the backup upload. */
 const MAX_BODY_BYTES = 32_000;
@@ -71,6 +73,13 @@ export async function buildServer({ config, verifiers, logStream }: ServerOption
     minSupported: config.MIN_SUPPORTED_VERSION,
     storeUrls: { ios: config.APP_STORE_URL, android: config.PLAY_STORE_URL },
   }));
+  if (config.privacy) {
+    const { PRIVACY_OPERATOR: operator, PRIVACY_CONTACT_EMAIL: contactEmail } = config.privacy;
+    const html = renderTemplate('privacy', { ...PRIVACY_POLICY, operator, contactEmail });
+    server.get('/privacy', (_request, reply) => reply.type(HTML_CONTENT_TYPE).send(html));
+  } else {
+    server.log.warn('/privacy is not served without PRIVACY_OPERATOR and PRIVACY_CONTACT_EMAIL');
+  }
   await server.register(backupRoutes, { database, config });
   await server.register(submissionRoutes, { database, config });
   await server.register(entitlementRoutes, { verifiers });

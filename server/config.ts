@@ -35,6 +35,7 @@ const appleSchema = z.object({
   APPLE_ROOT_CERTIFICATE: textSchema,
 });
 
+const privacySchema = z.object({ PRIVACY_OPERATOR: textSchema, PRIVACY_CONTACT_EMAIL: z.email() });
 const googleSchema = z.object({ GOOGLE_CLIENT_EMAIL: z.email(), GOOGLE_PRIVATE_KEY: textSchema });
 
 export type AppleConfig = z.infer<typeof appleSchema>;
@@ -42,6 +43,7 @@ export type GoogleConfig = z.infer<typeof googleSchema>;
 export type Config = z.infer<typeof serverSchema> & {
   apple: AppleConfig | null;
   google: GoogleConfig | null;
+  privacy: z.infer<typeof privacySchema> | null;
 };
 
 type Variables = Record<string, string | undefined>;
@@ -65,5 +67,6 @@ export function parseConfig(variables: Variables): Config {
     ...parseVariables(serverSchema, variables),
     apple: parseOptionalGroup(appleSchema, variables),
     google: parseOptionalGroup(googleSchema, variables),
+    privacy: parseOptionalGroup(privacySchema, variables),
   };
 }

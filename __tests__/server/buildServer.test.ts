@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   createCredentials,
   downloadTexts,
@@ -6,8 +7,9 @@ import {
   uploadText,
 } from '@/__tests__/support/testServer';
 import { DEV_VARIABLES } from '@/dev/server/buildDevServer';
-import { createTemporaryDatabase } from '@/dev/server/temporaryDatabase';
+import { createTemporaryDatabase, runSql } from '@/dev/server/temporaryDatabase';
 import { parseConfig } from '@/server/config';
+import { openDatabase } from '@/server/database/openDatabase';
 
 const VARIABLES = {
   ...DEV_VARIABLES,
@@ -56,4 +58,29 @@ it('shares an empty database between instances that start together', async () =>
   await uploadText(first.api, credentials, 'shared');
 
   expect(await downloadTexts(second.api, credentials)).toEqual(['shared']);
+});
+
+it('serves the privacy policy with its operator as text', async () => {
+  const { url } = await startTestServer({ variables: { PRIVACY_OPERATOR: 'Iron <b> Ltd' } });
+
+  expect(await (await fetch(`${url}/privacy`)).text()).toContain('operated by Iron &lt;b&gt; Ltd');
+});
+
+it('keeps a backup of schema version 1, and counts its expiry from the migration', async () => {
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  registerCleanup(dropDatabase);
+  await runSql(
+    databaseUrl,
+    `${readFileSync('server/database/migrations/0000_initial.sql', 'utf8')};
+    CREATE SCHEMA drizzle;
+    CREATE TABLE drizzle.__drizzle_migrations (id serial PRIMARY KEY, hash text NOT NULL, created_at bigint);
+    INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', 1798761600000);
+    INSERT INTO backups VALUES (gen_random_uuid(), gen_random_uuid(), 1)`,
+  );
+
+  await (await openDatabase(databaseUrl, console)).$client.end();
+
+  expect(
+    await runSql(databaseUrl, `SELECT last_seen_at > now() - interval '1 hour' AS is_recent FROM backups`),
+  ).toEqual([{ is_recent: true }]);
 });

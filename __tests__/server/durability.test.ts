@@ -97,7 +97,16 @@ it('reports 503 on the health route only while PostgreSQL is down', async () => 
   expect(await getHealthStatus()).toBe(200);
 });
 
-it('finishes an open upload before it exits on SIGTERM', async () => {
+it('reports 503 on the health route while PostgreSQL is frozen', async () => {
+  await getHealthStatus();
+  cluster.signalCluster('SIGSTOP');
+  registerCleanup(() => cluster.signalCluster('SIGCONT'));
+
+  expect(await getHealthStatus()).toBe(503);
+});
+
+/** Returns an upload whose headers the server has accepted, and whose body is not yet sent. */
+async function startUpload() {
   const { deviceId, accessToken } = createCredentials();
   const request = createRequest(`${server.url}/backup/${deviceId}?revisionId=${crypto.randomUUID()}`, {
     method: 'PUT',
@@ -108,6 +117,19 @@ it('finishes an open upload before it exits on SIGTERM', async () => {
     },
   });
   await once(request, 'continue');
+  return request;
+}
+
+it('exits on SIGTERM while an upload is stalled', async () => {
+  const connectionError = once(await startUpload(), 'error');
+
+  const [exitCode] = await Promise.all([server.stopProcess('SIGTERM'), connectionError]);
+
+  expect(exitCode).toBe(0);
+});
+
+it('finishes an open upload before it exits on SIGTERM', async () => {
+  const request = await startUpload();
 
   const exitCode = server.stopProcess('SIGTERM');
   await waitUntil(async () => (await getHealthStatus()) !== 200);

@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -31,6 +31,13 @@ export async function startPostgresCluster() {
     runPgCtl('start', '--log=postgres.log', '--options', `-h '' -p 5432 -k '${directory}'`);
   // Immediate mode skips the shutdown checkpoint, so the next start runs crash recovery.
   const crashCluster = () => runPgCtl('stop', '--mode=immediate');
+  /** Sends `signal` to the postmaster and to each of its processes. */
+  function signalCluster(signal) {
+    const [postmasterId] = readFileSync(path.join(directory, 'data/postmaster.pid'), 'utf8').split('\n');
+    const childIds = readOutput('pgrep', '-P', postmasterId).split('\n');
+    for (const processId of [postmasterId, ...childIds]) process.kill(Number(processId), signal);
+  }
+
   registerCleanup(() => crashCluster().finally(() => rmSync(directory, { recursive: true })));
 
   await runPgCtl('initdb', '--options', '--username=postgres --auth=trust --encoding=UTF8 --no-sync');
@@ -39,5 +46,6 @@ export async function startPostgresCluster() {
     databaseUrl: `postgres://postgres@localhost:5432/postgres?host=${directory}`,
     startCluster,
     crashCluster,
+    signalCluster,
   };
 }

@@ -6,6 +6,8 @@ import type { StoreVerifier, StoreVerifiers } from '@/server/stores/storeVerifie
 
 /** Every required variable except DATABASE_URL and SMTP_URL. */
 export const DEV_VARIABLES = {
+  PRIVACY_OPERATOR: 'The development server',
+  PRIVACY_CONTACT_EMAIL: 'privacy@example.test',
   ADMIN_USERNAME: 'admin',
   ADMIN_PASSWORD: 'development-password',
   ADMIN_EMAIL: 'admin@example.test',

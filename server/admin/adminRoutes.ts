@@ -1,12 +1,11 @@
-import path from 'node:path';
 import formBody from '@fastify/formbody';
-import { Eta } from 'eta';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { findStorageWarning } from '@/server/backups/storageWorker';
 import type { Config } from '@/server/config';
 import type { ServerDatabase } from '@/server/database/openDatabase';
 import { countUnsentMail } from '@/server/mail/outbox';
+import { HTML_CONTENT_TYPE, renderTemplate } from '@/server/renderTemplate';
 import {
   decideDesktopRequest,
   listDesktopRequests,
@@ -28,7 +27,6 @@ export const adminRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase; conf
   server,
   { database, config },
 ) => {
-  const templates = new Eta({ views: path.join(__dirname, 'templates'), cache: true });
   const rateLimit = { max: ADMIN_REQUESTS_PER_MINUTE };
   await server.register(formBody);
   await protectAdminSite(server, config);
@@ -41,7 +39,7 @@ export const adminRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase; conf
         const { page } = request.query;
         // One extra row shows whether another page follows.
         const rows = await listRows(database, { offset: (page - 1) * PAGE_SIZE, limit: PAGE_SIZE + 1 });
-        const html = templates.render(templateName, {
+        const html = renderTemplate(templateName, {
           url,
           page,
           rows: rows.slice(0, PAGE_SIZE),
@@ -52,7 +50,7 @@ export const adminRoutes: FastifyPluginAsyncZod<{ database: ServerDatabase; conf
           formatTime: (time: Date) =>
             `${time.toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' })} UTC`,
         });
-        return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html);
+        return reply.type(HTML_CONTENT_TYPE).header('cache-control', 'no-store').send(html);
       },
     );
   }
