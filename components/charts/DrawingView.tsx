@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useColors } from '@/components/ui/theme';
 import { DEFAULT_FONT_SIZE, resolveShapeStyle, type Drawing, type Shape } from '@/lib/charts/drawing';
@@ -71,18 +71,35 @@ export function DrawingView({ drawing, scale = 1 }: { drawing: Drawing; scale?: 
   );
 }
 
+interface ChartSize {
+  /** The width at which to lay out the drawing. */
+  width: number;
+  scale: number;
+  measureWidth: (event: LayoutChangeEvent) => void;
+}
+
 /**
- * Lays out a drawing at the width of its container, which is assumed to be a card until measured.
+ * Returns the size of a drawing that fills its container, which is assumed to be a card until measured.
  * With large system text it is laid out narrower and enlarged, so that its labels grow too.
  */
-export function Chart({ buildDrawing }: { buildDrawing: (width: number) => Drawing }): ReactElement {
+export function useChartSize(): ChartSize {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const width = measuredWidth || windowWidth - CARD_INSET;
   const scale = Math.max(1, Math.min(fontScale, width / MIN_LAYOUT_WIDTH));
+  return {
+    width: width / scale,
+    scale,
+    measureWidth: (event) => setMeasuredWidth(event.nativeEvent.layout.width),
+  };
+}
+
+/** Lays out a drawing at the width of its container. */
+export function Chart({ buildDrawing }: { buildDrawing: (width: number) => Drawing }): ReactElement {
+  const { width, scale, measureWidth } = useChartSize();
   return (
-    <View onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
-      <DrawingView drawing={buildDrawing(width / scale)} scale={scale} />
+    <View onLayout={measureWidth}>
+      <DrawingView drawing={buildDrawing(width)} scale={scale} />
     </View>
   );
 }

@@ -1,23 +1,10 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveLinear, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
 import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
-import { clampValue } from '@/lib/core/arithmetic';
-import { formatEnteredNumber, formatHeading } from '@/lib/display/formatNumber';
+import { formatHeading } from '@/lib/display/formatNumber';
 import type { ColorName } from '@/lib/display/tokens';
-import { convertToDisplayUnit, convertToStoredUnit } from '@/lib/display/units';
-import type { Unit } from '@/lib/display/unitTable';
+import { createAxisScale, fitTextCenter, type ChartAxis, type Scale } from './axisScale';
 import { buildLegend } from './buildLegend';
 import { estimateTextWidth, type Drawing, type Point, type Shape } from './drawing';
-
-interface ChartAxis {
-  label: string;
-  /** The stored unit of the values. The axis shows the user's unit, with round ticks in it. */
-  unit?: Unit;
-  /** Default: the extent of the data; the y axis also includes 0. */
-  domain?: readonly [number, number];
-  ticks?: readonly number[];
-  formatTick?: (value: number) => string;
-}
 
 interface ChartSeries {
   /** A series with a label appears in the legend. */
@@ -47,47 +34,9 @@ export interface LineChart {
   plotHeight?: number;
 }
 
-type Scale = ScaleLinear<number, number>;
-
 const CURVES = { linear: curveLinear, smooth: curveMonotoneX, step: curveStepAfter };
 const DEFAULT_PLOT_HEIGHT = 120;
-const TICK_COUNT = 4;
 const TEXT_ROW_HEIGHT = 16;
-
-function getDomain(axis: ChartAxis, values: number[]): readonly [number, number] {
-  if (axis.domain) return axis.domain;
-  if (values.length === 0) return [0, 1];
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  return [min, max > min ? max : min + 1];
-}
-
-/** Returns the scale of `axis`, which takes stored values, and its ticks. `isRounded` extends it to round ends. */
-function createAxisScale(
-  axis: ChartAxis,
-  values: number[],
-  range: [number, number],
-  isRounded: boolean,
-): { scale: Scale; ticks: { value: number; text: string }[] } {
-  const { unit = '', formatTick } = axis;
-  const displayScale = scaleLinear(
-    getDomain(axis, values).map((value) => convertToDisplayUnit(value, unit)),
-    range,
-  );
-  if (isRounded) displayScale.nice(TICK_COUNT);
-  const convertToStored = (value: number): number => convertToStoredUnit(value, unit);
-  const ticks = (axis.ticks ?? displayScale.ticks(TICK_COUNT).map(convertToStored)).map((value) => ({
-    value,
-    text: formatTick?.(value) ?? formatEnteredNumber(convertToDisplayUnit(value, unit)),
-  }));
-  return { scale: scaleLinear(displayScale.domain().map(convertToStored), range), ticks };
-}
-
-/** Returns the x nearest to `centerX` at which centered `text` stays inside `width`. */
-function fitTextCenter(text: string, centerX: number, width: number): number {
-  const halfWidth = estimateTextWidth(text) / 2;
-  return clampValue(centerX, halfWidth, width - halfWidth - 1);
-}
 
 function buildSeriesShapes(series: ChartSeries, xScale: Scale, yScale: Scale): Shape[] {
   const { color = 'primary', isDashed } = series;

@@ -92,3 +92,14 @@ export function resolveShapeStyle(style: ShapeStyle, colors: Colors, gradientId:
     opacity: style.opacity ?? 1,
   };
 }
+
+/** Returns SVG path data for a disc at each of `points`. One path draws faster than a circle for each. */
+export function buildDotsPath(points: readonly Point[], radius: number): string {
+  const arc = `a${radius},${radius} 0 1 0`;
+  return points
+    .map(
+      ({ x, y }) =>
+        `M${(x - radius).toFixed(1)},${y.toFixed(1)}${arc} ${2 * radius},0${arc} ${-2 * radius},0`,
+    )
+    .join('');
+}
