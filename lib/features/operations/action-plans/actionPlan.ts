@@ -1,3 +1,5 @@
+import type { CorrectionKind } from '@/lib/storage/tables/operations/correctionKind';
+
 export type ActionPlanId =
   | 'emergency-blast-off'
   | 'gas-leak'
@@ -27,7 +29,28 @@ export type ActionPlanId =
   | 'blocked-tuyere'
   | 'poor-coke'
   | 'planned-stop'
-  | 'restart';
+  | 'restart'
+  | 'coal-injection-loss'
+  | 'oxygen-loss'
+  | 'hot-furnace'
+  | 'high-sulphur'
+  | 'gas-cleaning-trip'
+  | 'bleeder-open'
+  | 'stove-valve-failure'
+  | 'stove-overheating'
+  | 'instrument-air-loss'
+  | 'nitrogen-loss'
+  | 'control-system-failure'
+  | 'gun-or-drill-failure'
+  | 'granulation-failure'
+  | 'shell-hot-spot'
+  | 'tuyere-change';
+
+export interface PlanStep {
+  text: string;
+  /** The shift correction that calculates the quantity of this step. */
+  correctionKind: CorrectionKind | null;
+}
 
 /** The response to one critical situation. Evidence level: practice. */
 export interface ActionPlan {
@@ -47,4 +70,9 @@ export interface ActionPlan {
   correction?: string;
   /** Whether `/scenarios/<id>` shows the situation in 3D. */
   hasScenario?: boolean;
+}
+
+/** A built-in plan as its source file declares it. A step without a correction is a string. */
+export interface ActionPlanDefinition extends Omit<ActionPlan, 'steps'> {
+  steps: readonly (string | PlanStep)[];
 }

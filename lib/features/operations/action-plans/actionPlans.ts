@@ -1,17 +1,26 @@
 import { matchesQuery, normalizeSearchText } from '@/lib/display/searchText';
-import type { ActionPlan } from './actionPlan';
+import type { ActionPlan, ActionPlanDefinition } from './actionPlan';
 import { BLAST_PLANS } from './blastPlans';
 import { CAST_HOUSE_PLANS } from './castHousePlans';
 import { CHARGING_PLANS } from './chargingPlans';
 import { COOLING_PLANS } from './coolingPlans';
 import { FUEL_PLANS } from './fuelPlans';
+import { GAS_PLANS } from './gasPlans';
 import { HEARTH_PLANS } from './hearthPlans';
 import { STACK_PLANS } from './stackPlans';
 import { STOP_PLANS } from './stopPlans';
+import { UTILITY_PLANS } from './utilityPlans';
 
 interface ActionPlanGroup {
   title: string;
   plans: readonly ActionPlan[];
+}
+
+function createPlan(definition: ActionPlanDefinition): ActionPlan {
+  return {
+    ...definition,
+    steps: definition.steps.map((step) => (typeof step === 'string' ? step : step.text)),
+  };
 }
 
 const GROUPS: readonly ActionPlanGroup[] = [
@@ -21,8 +30,10 @@ const GROUPS: readonly ActionPlanGroup[] = [
   { title: 'Stack and top', plans: STACK_PLANS },
   { title: 'Charging', plans: CHARGING_PLANS },
   { title: 'Fuel and burden', plans: FUEL_PLANS },
+  { title: 'Gas plant and stoves', plans: GAS_PLANS },
+  { title: 'Services', plans: UTILITY_PLANS },
   { title: 'Stops', plans: STOP_PLANS },
-];
+].map(({ title, plans }) => ({ title, plans: plans.map(createPlan) }));
 
 export const ACTION_PLANS = GROUPS.flatMap((group) => group.plans);
 

@@ -1,6 +1,6 @@
-import type { ActionPlan } from './actionPlan';
+import type { ActionPlanDefinition } from './actionPlan';
 
-export const BLAST_PLANS: readonly ActionPlan[] = [
+export const BLAST_PLANS: readonly ActionPlanDefinition[] = [
   {
     id: 'emergency-blast-off',
     title: 'Emergency blast off',

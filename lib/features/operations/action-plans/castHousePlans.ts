@@ -1,7 +1,29 @@
-import type { ActionPlan } from './actionPlan';
-import { BLAST_OFF, GENERAL_SAFETY_NOTE, REDUCE_BLAST, STOP_FURNACE } from './planPhrases';
+import type { ActionPlanDefinition } from './actionPlan';
+import { BLAST_OFF, GENERAL_SAFETY_NOTE, IN_STEPS, REDUCE_BLAST, STOP_FURNACE } from './planPhrases';
 
-export const CAST_HOUSE_PLANS: readonly ActionPlan[] = [
+export const CAST_HOUSE_PLANS: readonly ActionPlanDefinition[] = [
+  {
+    id: 'gun-or-drill-failure',
+    title: 'Mud gun or drill failure',
+    hazard: 'It may be impossible to stop a cast.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['The gun does not swing, or its ram does not move', 'The drill does not travel'],
+    keywords: 'clay hydraulic opener',
+    steps: [
+      'If the gun fails during a cast, at once move people away from the runners.',
+      `While that cast runs, reduce the blast ${IN_STEPS}`,
+      'Call for spare ladles, and try the gun’s emergency drive.',
+      `If the gun still fails, act before the ladles fill, and ${BLAST_OFF}.`,
+      'If the taphole is shut, cast from another one whose gun and drill work.',
+      `If no taphole is ready within 15 minutes, reduce the blast as the hearth level requires, ${IN_STEPS}`,
+    ],
+    prohibitions: [
+      'Never open a taphole without a proven gun.',
+      'Never plug by hand while the blast is on.',
+      'Never stand where the gun or drill swings.',
+    ],
+    linkedPlanIds: ['taphole-will-not-close', 'taphole-will-not-open', 'emergency-blast-off'],
+  },
   {
     id: 'ladle-shortage',
     title: 'Ladle or torpedo shortage',
@@ -22,6 +44,27 @@ export const CAST_HOUSE_PLANS: readonly ActionPlan[] = [
       'Never use a damp or uninspected ladle.',
     ],
     linkedPlanIds: ['planned-stop', 'blocked-tuyere'],
+  },
+  {
+    id: 'granulation-failure',
+    title: 'Slag granulation failure',
+    hazard: 'Iron in the slag, or pooled water, can explode.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['Granulation water flow falls', 'Bangs from the granulator or pit', 'There is iron in the slag'],
+    keywords: 'INBA SGP pump',
+    steps: [
+      'At once, evacuate the granulator and the slag pits.',
+      'Divert the slag to a dry pit or pot. If there is none, plug the taphole.',
+      `Reduce the blast as the hearth level requires, ${IN_STEPS}`,
+      'From a distance, look for iron carried over with the slag.',
+      'Prove the water flow before slag returns to the granulator.',
+    ],
+    prohibitions: [
+      'Never granulate slag that carries iron.',
+      'Never restart the water onto pooled slag.',
+      'Never enter the steam: it can hold H₂S.',
+    ],
+    linkedPlanIds: ['hearth-breakout'],
   },
   {
     id: 'cast-house-flooding',
@@ -56,26 +99,5 @@ export const CAST_HOUSE_PLANS: readonly ActionPlan[] = [
     ],
     prohibitions: ['Never couple, move, tilt or top up the ladle.', 'Never look inside it.'],
     linkedPlanIds: ['cast-house-flooding'],
-  },
-  {
-    id: 'blocked-tuyere',
-    title: 'Blocked or slagged tuyere',
-    hazard: 'The blowpipe can burn through.',
-    safetyNote: GENERAL_SAFETY_NOTE,
-    signs: ['A peephole is dark', 'There is slag or coal inside a tuyere'],
-    keywords: 'choked jammed lance',
-    steps: [
-      'At once, evacuate the tuyere platform.',
-      'Stop the coal to that tuyere.',
-      'Check its water flows remotely.',
-      'If a blowpipe reddens, follow Tuyere or blowpipe burn-through.',
-      'With slag in several tuyeres, stop oxygen and all coal, cast at once, and add coke.',
-      'Unblock the tuyeres only during a stop.',
-    ],
-    prohibitions: [
-      'Never rod a tuyere or open its cover while the blast is on.',
-      'Never drop pressure suddenly on a full hearth, except in an emergency.',
-    ],
-    linkedPlanIds: ['tuyere-burn-through', 'tuyere-water-leak', 'chilled-hearth'],
   },
 ];

@@ -1,7 +1,7 @@
-import type { ActionPlan } from './actionPlan';
+import type { ActionPlanDefinition } from './actionPlan';
 import { GENERAL_SAFETY_NOTE, REDUCE_BLAST, STOP_FURNACE } from './planPhrases';
 
-export const CHARGING_PLANS: readonly ActionPlan[] = [
+export const CHARGING_PLANS: readonly ActionPlanDefinition[] = [
   {
     id: 'stockline-probe-failure',
     title: 'Stockline reading lost',

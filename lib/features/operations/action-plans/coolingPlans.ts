@@ -1,6 +1,7 @@
-import type { ActionPlan } from './actionPlan';
+import type { ActionPlanDefinition } from './actionPlan';
+import { BLAST_OFF, GENERAL_SAFETY_NOTE, IN_STEPS, STOP_FURNACE } from './planPhrases';
 
-export const COOLING_PLANS: readonly ActionPlan[] = [
+export const COOLING_PLANS: readonly ActionPlanDefinition[] = [
   {
     id: 'tuyere-water-leak',
     title: 'Tuyere water leak',
@@ -51,6 +52,27 @@ export const COOLING_PLANS: readonly ActionPlan[] = [
     correction: 'Never let cooling or hose water reach a runner or ladle.',
   },
   {
+    id: 'blocked-tuyere',
+    title: 'Blocked or slagged tuyere',
+    hazard: 'The blowpipe can burn through.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['A peephole is dark', 'There is slag or coal inside a tuyere'],
+    keywords: 'choked jammed lance',
+    steps: [
+      'At once, evacuate the tuyere platform.',
+      'Stop the coal to that tuyere.',
+      'Check its water flows remotely.',
+      'If a blowpipe reddens, follow Tuyere or blowpipe burn-through.',
+      'With slag in several tuyeres, stop oxygen and all coal, cast at once, and add coke.',
+      'Unblock the tuyeres only during a stop.',
+    ],
+    prohibitions: [
+      'Never rod a tuyere or open its cover while the blast is on.',
+      'Never drop pressure suddenly on a full hearth, except in an emergency.',
+    ],
+    linkedPlanIds: ['tuyere-burn-through', 'tuyere-water-leak', 'chilled-hearth'],
+  },
+  {
     id: 'cooling-water-failure',
     title: 'Cooling water failure',
     hazard: 'Even a short failure can burn coolers, which then leak.',
@@ -86,5 +108,27 @@ export const COOLING_PLANS: readonly ActionPlan[] = [
     ],
     prohibitions: ['Never trap water between shut valves.', 'Never mask the leak with more fuel.'],
     linkedPlanIds: ['cooling-furnace', 'cooling-water-failure', 'chilled-hearth'],
+  },
+  {
+    id: 'shell-hot-spot',
+    title: 'Shell hot spot',
+    hazard: 'The shell can open.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['Burnt paint or a hot patch on the shell, above the hearth'],
+    keywords: 'bosh stack glowing',
+    steps: [
+      'At once, cordon off the area.',
+      `If the shell is red, bulging or blowing, evacuate, and ${BLAST_OFF}.`,
+      `Otherwise reduce the blast ${IN_STEPS}`,
+      'Check that cooler’s water from outside the cordon.',
+      'Spray the spot from cover as your plant’s procedure says, and only where water cannot reach cracks, runners or ladles.',
+      'Measure the spot remotely every 15 minutes.',
+      `If it is still heating, ${STOP_FURNACE}.`,
+    ],
+    prohibitions: [
+      'Never weld, drill or grout the shell while the blast is on.',
+      'Never send full water flow into a hot, dry cooler.',
+    ],
+    linkedPlanIds: ['stave-leak', 'hearth-hot-spot', 'emergency-blast-off', 'planned-stop'],
   },
 ];

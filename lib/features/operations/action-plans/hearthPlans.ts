@@ -1,6 +1,6 @@
-import type { ActionPlan } from './actionPlan';
+import type { ActionPlanDefinition } from './actionPlan';
 
-export const HEARTH_PLANS: readonly ActionPlan[] = [
+export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
   {
     id: 'hearth-breakout',
     title: 'Hearth or runner breakout',

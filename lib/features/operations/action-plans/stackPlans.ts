@@ -1,7 +1,7 @@
-import type { ActionPlan } from './actionPlan';
+import type { ActionPlanDefinition } from './actionPlan';
 import { STOP_FURNACE } from './planPhrases';
 
-export const STACK_PLANS: readonly ActionPlan[] = [
+export const STACK_PLANS: readonly ActionPlanDefinition[] = [
   {
     id: 'hanging',
     title: 'Hanging',

@@ -1,7 +1,7 @@
-import type { ActionPlan } from './actionPlan';
-import { GENERAL_SAFETY_NOTE } from './planPhrases';
+import type { ActionPlanDefinition } from './actionPlan';
+import { GENERAL_SAFETY_NOTE, STOP_FURNACE } from './planPhrases';
 
-export const STOP_PLANS: readonly ActionPlan[] = [
+export const STOP_PLANS: readonly ActionPlanDefinition[] = [
   {
     id: 'planned-stop',
     title: 'Planned short stop',
@@ -49,5 +49,28 @@ export const STOP_PLANS: readonly ActionPlan[] = [
       'Never hurry after an unprepared stop.',
     ],
     linkedPlanIds: ['chilled-hearth', 'hanging'],
+  },
+  {
+    id: 'tuyere-change',
+    title: 'Tuyere change',
+    hazard: 'Flame, coke and steam can blow out.',
+    safetyNote: GENERAL_SAFETY_NOTE,
+    signs: ['A tuyere is leaking or burnt'],
+    keywords: 'replace cooler backdraft',
+    steps: [
+      'Cast dry. Allow 30 to 90 minutes for the change.',
+      `Then ${STOP_FURNACE}. Close a leaking tuyere’s water as the blast comes off.`,
+      'Confirm that there is no pressure, that the burden has settled, and that oxygen and coal are isolated.',
+      'Draw the gas away from the tuyeres as your plant’s procedure says.',
+      'Put on heat protection, and test for CO.',
+      'Work from the side, in the order that your plant’s procedure gives: seal the opening with clay, remove the blowpipe and change the tuyere.',
+      'Prove the new tuyere’s water flow and joints. Only then follow Restart after a stop.',
+    ],
+    prohibitions: [
+      'Never stand in line with the tuyere.',
+      'Never loosen anything that is under pressure.',
+      'Never open up while water may lie inside the furnace.',
+    ],
+    linkedPlanIds: ['tuyere-water-leak', 'planned-stop', 'restart'],
   },
 ];

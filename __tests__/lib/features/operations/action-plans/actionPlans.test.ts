@@ -12,8 +12,8 @@ import { listOpenIncidents } from '@/lib/storage/tables/operations/incidents';
 const plan = findActionPlan('hanging');
 const target = { plan, furnaceId: null, steps: plan.steps };
 
-it('has 29 distinct plans', () => {
-  expect(new Set(ACTION_PLANS.map(({ id }) => id)).size).toBe(29);
+it('has 44 distinct plans', () => {
+  expect(new Set(ACTION_PLANS.map(({ id }) => id)).size).toBe(44);
 });
 
 it.each([
