@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { expect } from '@playwright/test';
 import {
   fillField,
@@ -10,14 +11,13 @@ import {
 import { connectToServer, readRecoveryCode, sendDesktopRequest, test } from '@/dev/playwright/serverTest';
 import { decryptArchive } from '@/lib/backup/encryption';
 import { deriveBackupKeys, recoveryCodeSchema } from '@/lib/backup/recoveryCode';
-import { decodeSnapshot } from '@/lib/backup/snapshotEncoding';
 
 /** Returns every row that the app holds, by exporting a backup file. */
 async function exportSnapshot(page, recoveryCode) {
   await page.goto('/backup');
   const archive = await readSharedContent(page, /^Export a backup file/);
   const { encryptionKey } = deriveBackupKeys(recoveryCodeSchema.parse(recoveryCode));
-  return decodeSnapshot((await decryptArchive(encryptionKey, archive)).content);
+  return gunzipSync((await decryptArchive(encryptionKey, archive)).content).toString();
 }
 
 test('a backup through the server restores identical data in a fresh profile', async ({

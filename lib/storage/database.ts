@@ -14,11 +14,12 @@ export type DatabaseOperation<Value> = (connection: SqlConnection) => Promise<Va
 export async function runTransaction<Value>(
   connection: SqlConnection,
   operation: DatabaseOperation<Value>,
+  endStatement: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
 ): Promise<Value> {
   try {
     await connection.execAsync('BEGIN IMMEDIATE');
     const value = await operation(connection);
-    await connection.execAsync('COMMIT');
+    await connection.execAsync(endStatement);
     return value;
   } catch (error) {
     // ROLLBACK itself fails when SQLite has already rolled back, as it does on a full disk.
@@ -47,5 +48,10 @@ export class Database {
   /** Like `read`, in one transaction. */
   write<Value>(operation: DatabaseOperation<Value>): Promise<Value> {
     return this.read((connection) => runTransaction(connection, operation));
+  }
+
+  /** Like `write`, but always rolls back: it returns what `operation` would do, and stores nothing. */
+  dryRun<Value>(operation: DatabaseOperation<Value>): Promise<Value> {
+    return this.read((connection) => runTransaction(connection, operation, 'ROLLBACK'));
   }
 }

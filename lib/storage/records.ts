@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { SqlConnection, SqlValue } from './database';
+import { keepUnknownFields } from './unknownFields';
 
 export interface StoredRecord {
   id: string;
@@ -54,10 +55,11 @@ function parseRow<Item extends StoredRecord>(table: Table<Item>, row: Row): Item
   }
 }
 
-/** Validates `record` and returns its values by column name. */
+/** Validates `record` and returns its values by column name. `storedData` is the JSON that it replaces. */
 function serializeRecord<Item extends StoredRecord>(
   table: Table<Item>,
   record: Item,
+  storedData?: string,
 ): Record<string, SqlValue> {
   const columns: Record<string, SqlValue> = {};
   const data: Record<string, unknown> = {};
@@ -66,7 +68,15 @@ function serializeRecord<Item extends StoredRecord>(
     if (column) columns[column] = value;
     else if (field !== 'id') data[field] = value;
   }
-  return { ...columns, id: record.id, data: JSON.stringify(data) };
+  const json = JSON.stringify(data);
+  const row = { ...columns, id: record.id, data: json };
+  if (storedData === undefined || storedData === json) return row;
+  const storedRecord = parseRow(table, { ...row, data: storedData });
+  if (!storedRecord) return row;
+  return {
+    ...row,
+    data: JSON.stringify(keepUnknownFields(table.name, data, JSON.parse(storedData), storedRecord)),
+  };
 }
 
 /**
@@ -112,12 +122,13 @@ export async function findRecord<Item extends StoredRecord>(
   return records.at(0) ?? null;
 }
 
-/** Inserts each of `records`, or replaces the fields of the record with its id, in one statement. */
-export async function saveRecords<Item extends StoredRecord>(
+/** Inserts or updates `rows`, which hold values by column name, in one statement. */
+export async function upsertRows(
   connection: SqlConnection,
-  table: Table<Item>,
-  records: readonly NoInfer<Item>[],
+  table: Table,
+  rows: readonly Record<string, SqlValue>[],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const columns = listValueColumns(table);
   const selections = columns.map((column) => `value ->> '${column}'`).join(', ');
   const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
@@ -127,8 +138,50 @@ export async function saveRecords<Item extends StoredRecord>(
     `INSERT INTO ${table.name} (id, ${columns.join(', ')})
      SELECT value ->> 'id', ${selections} FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments} WHERE ${changeTests}`,
-    [JSON.stringify(records.map((record) => serializeRecord(table, record)))],
+    [JSON.stringify(rows)],
   );
+}
+
+/** Returns the last stored JSON of the shared `records` by id, also of a deleted one. */
+async function readStoredData(
+  connection: SqlConnection,
+  table: Table,
+  records: readonly StoredRecord[],
+): Promise<Map<string, string>> {
+  const rows = await connection.getAllAsync<{ id: string; data: string }>(
+    `SELECT record_id AS id, deleted_data AS data FROM sync_records
+     WHERE record_id IN (SELECT value FROM json_each(?1)) AND table_name = ?2 AND deleted_data IS NOT NULL
+     UNION ALL SELECT id, data FROM ${table.name} WHERE id IN (SELECT value FROM json_each(?1))`,
+    [JSON.stringify(records.map(({ id }) => id)), table.name],
+  );
+  return new Map(rows.map(({ id, data }) => [id, data]));
+}
+
+/** Returns the empty record if `record` is the one record that `table` has per furnace. */
+function findEmptyRecord<Item extends StoredRecord>(table: Table<Item>, record: Item): Item | undefined {
+  if (!('furnaceId' in record) || record.furnaceId !== record.id) return undefined;
+  return table.schema.safeParse({ id: record.id, furnaceId: record.id }).data;
+}
+
+/**
+ * Inserts each of `records`, or replaces the fields of the record with its id. A shared record keeps the
+ * fields that a later release sent. The one record per furnace is first stored empty, so that its untouched
+ * defaults do not count as edits in a merge.
+ */
+export async function saveRecords<Item extends StoredRecord>(
+  connection: SqlConnection,
+  table: Table<Item>,
+  records: readonly NoInfer<Item>[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const storedData = table.isShared ? await readStoredData(connection, table, records) : null;
+  const emptyRecords = records.flatMap((record) =>
+    storedData?.has(record.id) === false ? (findEmptyRecord(table, record) ?? []) : [],
+  );
+  const rows = [...emptyRecords, ...records].map((record) =>
+    serializeRecord(table, record, storedData?.get(record.id)),
+  );
+  await upsertRows(connection, table, rows);
 }
 
 export function saveRecord<Item extends StoredRecord>(

@@ -15,12 +15,13 @@ export async function readSyncState(connection: SqlConnection): Promise<SyncStat
   return state;
 }
 
-/** Runs `operation` without recording its changes in `sync_cells`. Call it in a transaction. */
-export async function suspendSyncTriggers(
+/** Runs `operation` without recording its changes in `sync_records`. Call it in a transaction. */
+export async function suspendSyncTriggers<Value>(
   connection: SqlConnection,
-  operation: DatabaseOperation<void>,
-): Promise<void> {
+  operation: DatabaseOperation<Value>,
+): Promise<Value> {
   await connection.runAsync('UPDATE sync_state SET is_suspended = 1', []);
-  await operation(connection);
+  const value = await operation(connection);
   await connection.runAsync('UPDATE sync_state SET is_suspended = 0', []);
+  return value;
 }

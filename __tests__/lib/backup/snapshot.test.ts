@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createTestDatabase } from '@/__tests__/support/createTestDatabase';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { readSnapshot, replaceTables } from '@/lib/backup/snapshot';
-import { decodeSnapshot, encodeSnapshot } from '@/lib/backup/snapshotEncoding';
+import { encodeSnapshot, openSnapshot } from '@/lib/backup/snapshotEncoding';
 import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 
 const TABLE_NAMES = ALL_TABLES.map(({ name }) => name);
@@ -24,7 +24,7 @@ async function copyThroughSnapshot(notes) {
   await replaceTables(
     target.connection,
     ALL_TABLES,
-    await decodeSnapshot(await encodeSnapshot(await readSnapshot(source.connection, ALL_TABLES))),
+    await openSnapshot(await encodeSnapshot(await readSnapshot(source.connection, ALL_TABLES))),
   );
   const rows = await target.connection.getAllAsync('SELECT data FROM settings ORDER BY rowid', []);
   return rows.map((row) => JSON.parse(row.data).note);

@@ -1,4 +1,5 @@
 import { readFormatFixture } from '@/__tests__/support/formatFixtures';
+import { dumpTables } from '@/__tests__/support/testDevice';
 import { openSqlJsConnection } from '@/dev/fakes/openSqlJsConnection';
 import { getDeviceTimeZone } from '@/lib/display/timeZone';
 import { listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
@@ -7,6 +8,7 @@ import { listActualBlast } from '@/lib/features/planners/blow-in/blowInBaseline'
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import { prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { listRecords } from '@/lib/storage/records';
+import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 import { getPrice, readCostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
 import {
@@ -132,9 +134,8 @@ it('moves every price to the prices table', async () => {
 it('leaves no price in a shared table', async () => {
   await prepareDatabase(connection);
 
-  expect(
-    await connection.getAllAsync(`SELECT path FROM sync_cells WHERE path || value LIKE '%pricePerT%'`, []),
-  ).toEqual([]);
+  const sharedNames = ALL_TABLES.filter(({ isShared }) => isShared).map(({ name }) => name);
+  expect(JSON.stringify(await dumpTables({ connection }, sharedNames))).not.toContain('pricePerT');
 });
 
 it('keeps the ticks, hourly blast and gas readings of every plan', async () => {

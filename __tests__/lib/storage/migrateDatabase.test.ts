@@ -10,7 +10,7 @@ const EARLIER_VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => in
 
 async function dumpDatabase(connection) {
   const schema = await connection.getAllAsync('SELECT type, name, sql FROM sqlite_schema ORDER BY name', []);
-  // `sync_state` holds a random installation id, and `sync_cells` follows from the other tables.
+  // `sync_state` holds a random installation id, and `sync_records` follows from the other tables.
   const tableNames = schema
     .filter(({ type, name }) => type === 'table' && !name.startsWith('sync_'))
     .map(({ name }) => name);

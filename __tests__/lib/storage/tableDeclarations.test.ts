@@ -2,6 +2,7 @@ import { createFixtureDevice } from '@/__tests__/support/formatFixtures';
 import { copyThroughFile } from '@/__tests__/support/testDevice';
 import { duplicateFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { readFurnaceRecord, updateRecord } from '@/lib/storage/records';
+import { readSyncedRecords } from '@/lib/storage/syncedRecords';
 import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 import { BURDENS_TABLE, findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { getPrice, readCostSettings } from '@/lib/storage/tables/furnace/costSettings';
@@ -16,13 +17,6 @@ async function hasTrigger(name) {
   return (
     (await connection.getAllAsync(`SELECT 1 FROM sqlite_schema WHERE type = 'trigger' AND name = ?`, [name]))
       .length > 0
-  );
-}
-
-function listCells(tableName, recordId) {
-  return connection.getAllAsync(
-    'SELECT path, value, version FROM sync_cells WHERE table_name = ? AND record_id = ?',
-    [tableName, recordId],
   );
 }
 
@@ -47,18 +41,19 @@ it('versions only the field that an edit changes', async () => {
     inputs: { ...burden.inputs, coalKgPerThm: 171 },
   }));
 
-  expect((await listCells('burdens', furnaceId)).filter(({ version }) => version > 1)).toMatchObject([
-    { path: 'inputs.coalKgPerThm', value: '171' },
-  ]);
+  const records = await readSyncedRecords(connection, { table: BURDENS_TABLE, furnaceId }, [furnaceId]);
+  expect(Object.keys(records.get(furnaceId).versions)).toEqual(['inputs.coalKgPerThm']);
 });
 
 it('keeps the field versions through a backup and restore', async () => {
   const device = await createFixtureDevice(1);
-  const listAllCells = (owner) => owner.connection.getAllAsync('SELECT * FROM sync_cells', []);
+  await device.connection.runAsync('DELETE FROM materials WHERE rowid = 1', []);
+  await device.connection.runAsync(`UPDATE casts SET data = json_set(data, '$.ironT', 412)`, []);
+  const listSyncRows = (owner) => owner.connection.getAllAsync('SELECT * FROM sync_records', []);
 
   const { target } = await copyThroughFile(device);
 
-  expect(await listAllCells(target)).toEqual(await listAllCells(device));
+  expect(await listSyncRows(target)).toEqual(await listSyncRows(device));
 });
 
 describe('a duplicated furnace', () => {

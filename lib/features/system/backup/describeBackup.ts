@@ -1,7 +1,7 @@
 import { ApiError } from '@/lib/api/ApiClient';
 import { MAX_BACKUP_BYTES, RETAINED_REVISION_COUNT } from '@/lib/api/schemas';
 import { BackupError, type BackupErrorCode } from '@/lib/backup/BackupError';
-import { MAX_TEXT_BYTES } from '@/lib/backup/snapshotEncoding';
+import { MAX_TEXT_BYTES } from '@/lib/backup/compressedLines';
 import type { Advice } from '@/lib/display/figures';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { formatQuantity } from '@/lib/display/formatNumber';

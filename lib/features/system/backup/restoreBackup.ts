@@ -2,11 +2,11 @@ import type { Revision } from '@/lib/api/schemas';
 import { BackupError } from '@/lib/backup/BackupError';
 import { checkArchiveHeader, decryptArchive } from '@/lib/backup/encryption';
 import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
-import { insertSnapshot, readSnapshot, replaceTables, type Snapshot } from '@/lib/backup/snapshot';
-import { decodeSnapshot } from '@/lib/backup/snapshotEncoding';
+import { insertSnapshot, readSnapshot, replaceTables } from '@/lib/backup/snapshot';
+import { encodeSnapshot, openSnapshot } from '@/lib/backup/snapshotEncoding';
 import type { PickedFile } from '@/lib/services/deviceServices';
 import type { SqlConnection } from '@/lib/storage/database';
-import { migrateDatabase, prepareDatabase } from '@/lib/storage/migrateDatabase';
+import { FORMAT_VERSION, migrateDatabase, prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { deleteRecord } from '@/lib/storage/records';
 import { readSyncState } from '@/lib/storage/syncState';
 import { findBackupMeta, replaceBackupMeta, type BackupMeta } from '@/lib/storage/tables/system/backupMeta';
@@ -24,8 +24,8 @@ export type RestoreSource = { recoveryCode: string } & (
 );
 
 interface ValidatedContent {
-  /** In the current format version. */
-  snapshot: Snapshot;
+  /** The encoded snapshot, in the current format version. */
+  content: Uint8Array;
   summary: ContentSummary;
   /** Records that do not match their schema. They are restored unchanged. */
   unreadableCount: number;
@@ -45,12 +45,13 @@ async function validateContent(
 ): Promise<ValidatedContent> {
   const connection = await openConnection(':memory:');
   try {
-    const snapshot = await decodeSnapshot(content);
+    const snapshot = await openSnapshot(content);
     const stagingDatabase = await prepareDatabase(connection, snapshot.formatVersion);
     await stagingDatabase.write(() => insertSnapshot(connection, snapshot));
     await migrateDatabase(stagingDatabase);
+    const isMigrated = snapshot.formatVersion < FORMAT_VERSION;
     return {
-      snapshot: await readSnapshot(connection, tables),
+      content: isMigrated ? await encodeSnapshot(await readSnapshot(connection, tables)) : content,
       summary: await summarizeContents(connection, tables),
       unreadableCount: await countUnreadableRecords(connection, tables),
     };
@@ -117,7 +118,7 @@ async function continueOnlineBackup(
 /** Replaces the local data in one transaction. The phone then backs up with the code of the source. */
 export async function applyRestore(
   context: BackupContext,
-  { snapshot, source }: PreparedRestore,
+  { content, source }: PreparedRestore,
 ): Promise<void> {
   const { api, database, tables, secrets } = context;
   // An upload may have finished since the source was opened.
@@ -126,7 +127,7 @@ export async function applyRestore(
   // Unreadable metadata must not prevent a restore, which replaces it.
   const hasCode = (await findRecoveryCode(context).catch(() => null)) !== null;
   await database.write(async (connection) => {
-    await replaceTables(connection, tables, snapshot);
+    await replaceTables(connection, tables, await openSnapshot(content));
     await enqueueUnsentSuggestions(connection);
     if (source.kind === 'file' && hasCode && isOwnCodeInUse(await findBackupMeta(connection))) return;
     const deviceId = await storeRecoveryCode(secrets, source.recoveryCode);

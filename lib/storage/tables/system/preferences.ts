@@ -20,6 +20,10 @@ const preferencesSchema = z.object({
   isTourMuted: z.boolean().default(false),
   /** The furnaces whose hearth alerts sound on this phone. */
   alertFurnaceIds: z.array(z.string()).default([]),
+  /** Marks the records that this phone creates, and the files that it sends. A sync trigger reads it. */
+  userName: z.string().default(''),
+  /** By furnace id: the time before which its logs were archived, and how many records that removed. */
+  archives: z.record(z.string(), z.object({ before: z.string(), recordCount: z.int() })).default({}),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -25,16 +25,14 @@ async function archiveRounds(...rounds) {
   return {
     count,
     roundIds: await listIds('SELECT id FROM tuyere_rounds ORDER BY at'),
-    cellIds: await listIds(
-      `SELECT DISTINCT record_id AS id FROM sync_cells WHERE table_name = 'tuyere_rounds'`,
-    ),
+    syncIds: await listIds(`SELECT record_id AS id FROM sync_records WHERE table_name = 'tuyere_rounds'`),
   };
 }
 
 it('removes old records without leaving a deletion for other phones', async () => {
   const result = await archiveRounds(['old', 2024, { 1: 'dark' }], ['new', 2026, { 1: 'bright' }]);
 
-  expect(result).toEqual({ count: 1, roundIds: ['new'], cellIds: ['new'] });
+  expect(result).toEqual({ count: 1, roundIds: ['new'], syncIds: ['new'] });
 });
 
 it('keeps the old round in which a tuyere was last seen plugged', async () => {

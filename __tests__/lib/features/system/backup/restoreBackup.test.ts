@@ -16,7 +16,7 @@ import {
 import { encryptArchive } from '@/lib/backup/encryption';
 import { createRecoveryCode, deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { listBackupTables } from '@/lib/backup/snapshot';
-import { decodeSnapshot, encodeSnapshot } from '@/lib/backup/snapshotEncoding';
+import { encodeSnapshot } from '@/lib/backup/snapshotEncoding';
 import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { listRestoreAdvice } from '@/lib/features/system/backup/describeBackup';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
@@ -212,6 +212,13 @@ it('warns that a restored file replaces the newest online copy', async () => {
 
 it('rejects content that inflates a thousandfold', async () => {
   const content = gzipSync(Buffer.alloc(30_000_000, 'a'));
+  const archive = await encryptArchive(deriveBackupKeys(CODE).encryptionKey, {
+    content,
+    createdAt: new Date(),
+  });
 
-  await expect(decodeSnapshot(content)).rejects.toMatchObject({ code: 'invalidContent' });
+  await expect(runFileRestore(await createTestDevice(), archive, CODE)).rejects.toMatchObject({
+    code: 'invalidContent',
+    cause: expect.any(RangeError),
+  });
 });
