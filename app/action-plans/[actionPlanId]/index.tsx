@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { ActionPlanRoute } from '@/components/operations/action-plans/ActionPlanRoute';
-import { ActionPlanScreen } from '@/components/operations/action-plans/ActionPlanScreen';
-
-export default function ActionPlanStepsRoute(): ReactElement {
-  return <ActionPlanRoute screen={ActionPlanScreen} />;
-}
+export { ActionPlanScreen as default } from '@/components/operations/action-plans/ActionPlanScreen';

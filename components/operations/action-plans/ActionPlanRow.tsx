@@ -4,7 +4,8 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ActionPlan, ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
 import { findActionPlan } from '@/lib/features/operations/action-plans/actionPlans';
-import { ACTION_PLAN_ICONS } from './actionPlanIcons';
+import { getActionPlanIcon } from './actionPlanIcons';
+import { useActionPlans } from './useActionPlans';
 
 interface LinkProps {
   furnaceId?: string | null;
@@ -15,7 +16,7 @@ interface LinkProps {
 export function ActionPlanRow({ plan, furnaceId, subtitle }: LinkProps & { plan: ActionPlan }): ReactElement {
   return (
     <ListRow
-      icon={ACTION_PLAN_ICONS[plan.id]}
+      icon={getActionPlanIcon(plan.id)}
       title={plan.title}
       subtitle={subtitle ?? plan.signs[0]}
       onPress={() => openActionPlan(plan.id, furnaceId)}
@@ -27,7 +28,8 @@ export function ActionPlanLinks({
   actionPlanIds,
   ...link
 }: LinkProps & { actionPlanIds: readonly ActionPlanId[] }): ReactElement {
-  const plans = actionPlanIds.flatMap((id) => findActionPlan(id) ?? []);
+  const { plans: allPlans } = useActionPlans();
+  const plans = actionPlanIds.flatMap((id) => findActionPlan(id, allPlans) ?? []);
   return (
     <ListCard>
       {plans.map((plan) => (

@@ -1,132 +1,153 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Box from 'lucide-react-native/icons/box';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactElement } from 'react';
-import { NO_FURNACE_ID } from '@/components/navigation/openActionPlan';
+import type { ReactElement, ReactNode } from 'react';
+import { NO_FURNACE_ID, openActionPlan } from '@/components/navigation/openActionPlan';
 import { ReportButton } from '@/components/reports/ReportButton';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/components/ui/useNow';
-import { MS_PER_HOUR } from '@/lib/core/constants';
-import { formatAge, formatRelativeTime } from '@/lib/display/clockTime';
+import { formatRelativeTime } from '@/lib/display/clockTime';
+import { findActionPlan } from '@/lib/features/operations/action-plans/actionPlans';
 import { buildActionPlanReport } from '@/lib/features/operations/action-plans/buildActionPlanReport';
-import { REVIEW_NOTE } from '@/lib/features/operations/action-plans/planPhrases';
-import { hasEditedSteps } from '@/lib/features/operations/action-plans/planSteps';
+import { findRevisionNote } from '@/lib/features/operations/action-plans/incidents';
+import { describePlan } from '@/lib/features/operations/action-plans/planLabels';
+import { listFollowedPlans } from '@/lib/features/operations/action-plans/planLinks';
+import {
+  createFallbackState,
+  readPlanState,
+  type PlanState,
+} from '@/lib/features/operations/action-plans/readPlanState';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
-import type { ActionPlanProps } from './ActionPlanRoute';
+import type { CorrectionKind } from '@/lib/storage/tables/operations/correctionKind';
+import { getActionPlanIcon } from './actionPlanIcons';
 import { ActionPlanLinks } from './ActionPlanRow';
 import { AssignFurnaceChips } from './AssignFurnaceChips';
 import { CloseIncidentButton } from './CloseIncidentButton';
+import { PlanNotices } from './PlanNotices';
 import { StatementList } from './StatementList';
+import { StepLink } from './StepLink';
 import { StepList } from './StepList';
 import { usePlanProgress } from './usePlanProgress';
 
-/** The checks of an older open incident may belong to an earlier event. */
-const STALE_INCIDENT_MS = 8 * MS_PER_HOUR;
+interface ActionPlanScreenProps {
+  /** Renders the `StepLink` of a step that needs a quantity. `furnaceId` is null when the plan has no furnace. */
+  renderCorrectionLink?: (correctionKind: CorrectionKind, furnaceId: string | null) => ReactNode;
+}
 
-export function ActionPlanScreen({ plan }: ActionPlanProps): ReactElement {
+function PlanView({
+  state,
+  renderCorrectionLink,
+}: ActionPlanScreenProps & { state: PlanState }): ReactElement {
   const nowMs = useNow();
-  const progress = usePlanProgress(plan);
-  const { steps, incident, furnaceId, furnaceName, furnaceChoices, correction, acknowledgeCorrection } =
-    progress;
+  const { shownPlan, steps, incident, furnaceId, furnaceName, furnaceChoices, selectFurnace, setStep } =
+    usePlanProgress(state);
+  const { id, title, hazard, safetyNote, linkedPlanIds } = shownPlan;
   const startText = incident && `Started ${formatRelativeTime(incident.startedAt, nowMs)}`;
-  const isEdited = hasEditedSteps(
-    plan,
-    steps.map((step) => step.text),
-  );
+  const linkFurnaceId = furnaceId ?? NO_FURNACE_ID;
+  const revisionNote = findRevisionNote(state.plan, incident);
+
+  function renderStepLinks(stepIndex: number): ReactNode {
+    const { text, correctionKind } = shownPlan.steps[stepIndex];
+    return (
+      <>
+        {correctionKind && renderCorrectionLink?.(correctionKind, furnaceId)}
+        {listFollowedPlans(text, state.allPlans).map((plan) => (
+          <StepLink
+            key={plan.id}
+            icon={getActionPlanIcon(plan.id)}
+            title={plan.title}
+            onPress={() => openActionPlan(plan.id, linkFurnaceId)}
+          />
+        ))}
+      </>
+    );
+  }
 
   return (
     <Screen
-      title={plan.title}
+      title={title}
       subtitle={[startText, furnaceName].filter(Boolean).join(' · ')}
       actions={
-        <ReportButton buildReport={() => buildActionPlanReport(plan, steps, furnaceName, correction)} />
+        <ReportButton
+          buildReport={() => buildActionPlanReport(shownPlan, steps, furnaceName, revisionNote)}
+        />
       }
       footer={incident && <CloseIncidentButton key={incident.id} incident={incident} />}
     >
-      <Notice
-        tone="red"
-        icon={ShieldAlert}
-        title={plan.hazard}
-        text={`${plan.safetyNote} ${GUIDANCE_NOTE}`}
-      />
+      <Notice tone="red" icon={ShieldAlert} title={hazard} text={`${safetyNote} ${GUIDANCE_NOTE}`} />
+      <AppText variant="caption" color="textSecondary">
+        {describePlan(shownPlan)}
+      </AppText>
       {furnaceChoices.length > 1 && (
         <ChoiceChips
           label="Furnace"
           isScrollable
           choices={furnaceChoices}
           value={furnaceId}
-          onChange={progress.selectFurnace}
+          onChange={selectFurnace}
         />
       )}
-      {progress.isError && (
-        <Notice
-          tone="amber"
-          text="Your plant’s edits and saved ticks could not be read. These are the original steps."
-        />
-      )}
-      {incident && nowMs - Date.parse(incident.startedAt) > STALE_INCIDENT_MS && (
-        <Notice
-          tone="amber"
-          text={`These ticks belong to an incident that started ${formatAge(incident.startedAt, nowMs)}. If this is a new event, close that incident first.`}
-        />
-      )}
+      <PlanNotices state={state} incident={incident} />
       {incident && incident.furnaceId === null && (
-        <AssignFurnaceChips incident={incident} onAssigned={progress.selectFurnace} />
+        <AssignFurnaceChips incident={incident} onAssigned={selectFurnace} />
       )}
-      <StatementList title="Signs" statements={plan.signs} icon={Eye} />
-      {correction && (
-        <Notice
-          tone="red"
-          title="This plan has been corrected"
-          text={`${correction} The steps below are older. Check them against this.`}
-          action={
-            acknowledgeCorrection ? { label: 'I have checked', onPress: acknowledgeCorrection } : undefined
-          }
-        />
-      )}
-      {progress.isPending ? (
-        <LoadingState />
+      <StatementList title="Signs" statements={shownPlan.signs} icon={Eye} />
+      {steps.length > 0 ? (
+        <StepList steps={steps} onChange={setStep} renderLinks={renderStepLinks} />
       ) : (
-        <StepList title={isEdited ? 'Steps, as edited' : 'Steps'} steps={steps} onChange={progress.setStep} />
+        <Notice tone="amber" title="No steps yet" text="Edit this plan to write its steps." />
       )}
-      <StatementList title="Never" statements={plan.prohibitions} icon={Ban} iconColor="danger" />
-      <Section title="Linked plans">
-        <ActionPlanLinks actionPlanIds={plan.linkedPlanIds} furnaceId={furnaceId} />
-      </Section>
-      <ListCard>
-        {plan.hasScenario && (
+      <StatementList title="Never" statements={shownPlan.prohibitions} icon={Ban} iconColor="danger" />
+      {linkedPlanIds.length > 0 && (
+        <Section title="Linked plans">
+          <ActionPlanLinks actionPlanIds={linkedPlanIds} furnaceId={linkFurnaceId} />
+        </Section>
+      )}
+      {findActionPlan(id, state.allPlans) && (
+        <ListCard>
+          {shownPlan.hasScenario && (
+            <ListRow
+              icon={Box}
+              title="See it in 3D"
+              subtitle="What happens inside the furnace"
+              onPress={() =>
+                router.push({ pathname: `/scenarios/${id}`, params: { furnaceId: linkFurnaceId } })
+              }
+            />
+          )}
           <ListRow
-            icon={Box}
-            title="See it in 3D"
-            subtitle="What happens inside the furnace"
-            onPress={() =>
-              router.push({
-                pathname: `/scenarios/${plan.id}`,
-                params: { furnaceId: furnaceId ?? NO_FURNACE_ID },
-              })
-            }
+            icon={Pencil}
+            title="Edit this plan"
+            subtitle="Match its steps, signs and Never list to your plant"
+            onPress={() => router.push(`/action-plans/${id}/edit`)}
           />
-        )}
-        <ListRow
-          icon={Pencil}
-          title="Edit the steps"
-          subtitle="Match your plant’s SOP"
-          onPress={() => router.push(`/action-plans/${plan.id}/edit`)}
-        />
-      </ListCard>
-      <AppText variant="caption" color="textSecondary">
-        {REVIEW_NOTE}
-      </AppText>
+        </ListCard>
+      )}
     </Screen>
+  );
+}
+
+export function ActionPlanScreen(props: ActionPlanScreenProps): ReactElement {
+  const { actionPlanId } = useLocalSearchParams<{ actionPlanId: string }>();
+  const query = useDatabaseQuery(['planState', actionPlanId], (connection) =>
+    readPlanState(connection, actionPlanId),
+  );
+  const builtInPlan = findActionPlan(actionPlanId);
+  if (query.isError && builtInPlan) return <PlanView {...props} state={createFallbackState(builtInPlan)} />;
+  return (
+    <QueryScreen title={builtInPlan?.title ?? 'Action plan'} query={query}>
+      {(state) => <PlanView key={actionPlanId} {...props} state={state} />}
+    </QueryScreen>
   );
 }

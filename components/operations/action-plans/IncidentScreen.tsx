@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { navigateBack } from '@/components/navigation/navigateBack';
@@ -14,6 +15,7 @@ import { FigureRow } from '@/components/ui/Figures';
 import { Screen } from '@/components/ui/Screen';
 import {
   buildIncidentReport,
+  getIncidentOriginNote,
   listIncidentFigures,
 } from '@/lib/features/operations/action-plans/buildActionPlanReport';
 import { listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
@@ -21,6 +23,7 @@ import { deleteRecord, findRecord } from '@/lib/storage/records';
 import { INCIDENTS_TABLE, type Incident } from '@/lib/storage/tables/operations/incidents';
 import { AssignFurnaceChips } from './AssignFurnaceChips';
 import { useFurnaceName } from './incidentQueries';
+import { StatementList } from './StatementList';
 import { StepList } from './StepList';
 
 function IncidentRecord({ incident }: { incident: Incident }): ReactElement {
@@ -50,7 +53,16 @@ function IncidentRecord({ incident }: { incident: Incident }): ReactElement {
         )}
       </Card>
       {incident.furnaceId === null && <AssignFurnaceChips incident={incident} />}
-      <StepList title="Steps" steps={listIncidentSteps(incident)} />
+      <StepList steps={listIncidentSteps(incident)} />
+      <StatementList
+        title="Never"
+        statements={incident.planSnapshot?.prohibitions ?? []}
+        icon={Ban}
+        iconColor="danger"
+      />
+      <AppText variant="caption" color="textSecondary">
+        {getIncidentOriginNote(incident)}
+      </AppText>
       <Button
         label="Delete incident"
         icon={Trash}

@@ -16,12 +16,18 @@ interface StatementListProps {
 }
 
 /** A section of short statements, each with `icon` as its bullet. */
-export function StatementList({ title, statements, icon, iconColor }: StatementListProps): ReactElement {
+export function StatementList({
+  title,
+  statements,
+  icon,
+  iconColor,
+}: StatementListProps): ReactElement | null {
+  if (statements.length === 0) return null;
   return (
     <Section title={title}>
       <Card style={styles.card}>
-        {statements.map((statement) => (
-          <Row key={statement} gap="md" align="flex-start">
+        {statements.map((statement, index) => (
+          <Row key={index} gap="md" align="flex-start">
             <Column style={styles.bullet}>
               <Icon icon={icon} size={18} color={iconColor} />
             </Column>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,17 +10,17 @@ import { formatRelativeTime } from '@/lib/display/clockTime';
 import { describeProgress, type IncidentStep } from '@/lib/features/operations/action-plans/incidents';
 
 interface StepListProps {
-  title: string;
   steps: IncidentStep[];
   /** Absent for a closed incident. */
   onChange?: (stepIndex: number, isDone: boolean) => void;
+  renderLinks?: (stepIndex: number) => ReactNode;
 }
 
-export function StepList({ title, steps, onChange }: StepListProps): ReactElement {
+export function StepList({ steps, onChange, renderLinks }: StepListProps): ReactElement {
   const nowMs = useNow();
   return (
     <Section
-      title={title}
+      title="Steps"
       trailing={
         <AppText variant="caption" color="textSecondary">
           {describeProgress(steps)}
@@ -36,14 +36,16 @@ export function StepList({ title, steps, onChange }: StepListProps): ReactElemen
             </AppText>
           );
           return onChange ? (
-            <CheckboxRow
-              key={index}
-              leading={leading}
-              title={text}
-              subtitle={subtitle}
-              isChecked={doneAt !== null}
-              onChange={(isDone) => onChange(index, isDone)}
-            />
+            <View key={index}>
+              <CheckboxRow
+                leading={leading}
+                title={text}
+                subtitle={subtitle}
+                isChecked={doneAt !== null}
+                onChange={(isDone) => onChange(index, isDone)}
+              />
+              {renderLinks?.(index)}
+            </View>
           ) : (
             <ListRow
               key={index}

@@ -28,6 +28,7 @@ import Heater from 'lucide-react-native/icons/heater';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Power from 'lucide-react-native/icons/power';
 import Radar from 'lucide-react-native/icons/radar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -45,7 +46,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
 
-export const ACTION_PLAN_ICONS: Record<ActionPlanId, LucideIcon> = {
+const ACTION_PLAN_ICONS: Record<ActionPlanId, LucideIcon> = {
   'emergency-blast-off': Power,
   'gas-leak': Wind,
   'power-failure': ZapOff,
@@ -91,3 +92,9 @@ export const ACTION_PLAN_ICONS: Record<ActionPlanId, LucideIcon> = {
   'shell-hot-spot': ScanEye,
   'tuyere-change': Wrench,
 };
+
+/** Returns the icon of a built-in plan, or the one for the plant's own plans. */
+export function getActionPlanIcon(planId: string): LucideIcon {
+  const icons: Partial<Record<string, LucideIcon>> = ACTION_PLAN_ICONS;
+  return icons[planId] ?? NotebookPen;
+}

@@ -1,11 +1,24 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderApp } from '@/__tests__/support/renderApp';
+import { renderRouter } from 'expo-router/testing-library';
+import { Text } from 'react-native';
+import { createTestDatabase } from '@/__tests__/support/createTestDatabase';
+import { createTestServices } from '@/__tests__/support/createTestServices';
+import {
+  createTestFurnace,
+  fillField,
+  pressButton,
+  renderApp,
+  typeKeys,
+} from '@/__tests__/support/renderApp';
+import { AppProviders } from '@/components/AppProviders';
+import { ActionPlanScreen } from '@/components/operations/action-plans/ActionPlanScreen';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 
 const FIRST_STEP = /Clear the tuyere platform, the stack/;
 
 async function editFirstStep() {
   await renderApp('/action-plans/hanging');
-  await pressButton(/^Edit the steps/);
+  await pressButton(/^Edit this plan/);
   await fillField('Step 1', 'Sound the horn.');
 }
 
@@ -55,6 +68,7 @@ it('restores the original steps', async () => {
 
   await pressButton('Restore the original steps');
   await pressButton('Restore');
+  await pressButton('Back');
 
   expect(await screen.findByRole('checkbox', { name: FIRST_STEP })).toBeOnTheScreen();
 });
@@ -66,4 +80,50 @@ it('shows the original steps when the stored edit is unreadable', async () => {
   await renderApp('/action-plans/hanging', { seed: seedDatabase });
 
   expect(await screen.findByRole('checkbox', { name: FIRST_STEP })).toBeOnTheScreen();
+});
+
+it('opens the plan that a step names', async () => {
+  await renderApp('/action-plans/high-sulphur');
+
+  await pressButton('Cooling furnace');
+
+  expect(await screen.findByRole('checkbox', { name: /Look for water leaks/ })).toBeOnTheScreen();
+});
+
+it('renders the route’s correction link for a step that needs a quantity', async () => {
+  const furnaceBurden = createTestFurnace();
+  const PlanRoute = () => (
+    <ActionPlanScreen renderCorrectionLink={(kind, furnaceId) => <Text>{`${kind} for ${furnaceId}`}</Text>} />
+  );
+  const { connection } = await createTestDatabase();
+  await addFurnace(connection, furnaceBurden);
+  const services = createTestServices(connection);
+
+  renderRouter(
+    { appDir: 'app', overrides: { 'action-plans/[actionPlanId]/index': PlanRoute } },
+    {
+      initialUrl: '/action-plans/cooling-furnace',
+      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    },
+  );
+
+  expect(await screen.findByText(`coldFurnace for ${furnaceBurden.furnace.id}`)).toBeOnTheScreen();
+});
+
+it('offers the most urgent plans when a search matches nothing', async () => {
+  await renderApp('/action-plans');
+
+  await typeKeys('Search by symptom', 'earthquake');
+
+  expect(screen.getByText('No plan found')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Emergency blast off/ })).toBeOnTheScreen();
+});
+
+it('shows a built-in plan when storage cannot be read', async () => {
+  await renderApp('/action-plans/hanging', {
+    seed: (connection) => connection.runAsync('DROP TABLE action_plan_edits', []),
+  });
+
+  expect(await screen.findByRole('checkbox', { name: FIRST_STEP })).toBeOnTheScreen();
+  expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import type { CorrectionKind } from '@/lib/storage/tables/operations/correctionKind';
+import type { PlanOrigin } from '@/lib/storage/tables/operations/incidents';
 
 export type ActionPlanId =
   | 'emergency-blast-off'
@@ -54,7 +55,9 @@ export interface PlanStep {
 
 /** The response to one critical situation. Evidence level: practice. */
 export interface ActionPlan {
-  id: ActionPlanId;
+  /** An `ActionPlanId`, or the record id of a plan of the plant's own. */
+  id: string;
+  origin: PlanOrigin;
   title: string;
   /** The main danger to people, which heads the safety note. */
   hazard: string;
@@ -63,16 +66,19 @@ export interface ActionPlan {
   /** Other words that a user may search for. */
   keywords: string;
   /** In the order in which they must be done. */
-  steps: readonly string[];
+  steps: readonly PlanStep[];
   prohibitions: readonly string[];
   linkedPlanIds: readonly ActionPlanId[];
-  /** A change to the steps since release 1.0.0. A plant that edited the earlier steps is shown it. */
-  correction?: string;
+  /** The safety changes to the steps since release 1.0.0, for users whose copy of the steps is older. */
+  revisionNote?: string;
+  /** Whether the plant edited the steps before `revisionNote`, and has not acknowledged it. */
+  isRevisionPending?: boolean;
   /** Whether `/scenarios/<id>` shows the situation in 3D. */
   hasScenario?: boolean;
 }
 
 /** A built-in plan as its source file declares it. A step without a correction is a string. */
-export interface ActionPlanDefinition extends Omit<ActionPlan, 'steps'> {
+export interface ActionPlanDefinition extends Omit<ActionPlan, 'origin' | 'steps' | 'isRevisionPending'> {
+  id: ActionPlanId;
   steps: readonly (string | PlanStep)[];
 }

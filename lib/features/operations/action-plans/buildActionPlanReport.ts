@@ -5,7 +5,7 @@ import { GUIDANCE_NOTE, type Report, type ReportSection } from '@/lib/reports/re
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import type { ActionPlan } from './actionPlan';
 import { listIncidentSteps, type IncidentStep } from './incidents';
-import { REVIEW_NOTE } from './planPhrases';
+import { describePlan, ORIGIN_NOTES } from './planLabels';
 
 export function buildStepsSection(steps: IncidentStep[], title = 'Steps'): ReportSection {
   return {
@@ -18,11 +18,15 @@ export function buildStepsSection(steps: IncidentStep[], title = 'Steps'): Repor
   };
 }
 
+function buildProhibitionsSection(prohibitions: readonly string[]): ReportSection {
+  return { kind: 'advice', title: 'Never', items: prohibitions.map((text) => ({ tone: 'red', text })) };
+}
+
 export function buildActionPlanReport(
   plan: ActionPlan,
   steps: IncidentStep[],
   furnaceName?: string,
-  correction: string | null = null,
+  revisionNote: string | null = null,
 ): Report {
   return {
     title: plan.title,
@@ -32,18 +36,18 @@ export function buildActionPlanReport(
         kind: 'advice',
         title: 'Safety',
         items: [
-          { tone: 'red', text: `${plan.hazard} ${plan.safetyNote} ${GUIDANCE_NOTE}` },
-          { tone: 'neutral', text: REVIEW_NOTE },
+          { tone: 'red', text: `${plan.hazard} ${plan.safetyNote} ${GUIDANCE_NOTE}`.trim() },
+          { tone: 'neutral', text: describePlan(plan) },
         ],
       },
       { kind: 'text', title: 'Signs', paragraphs: plan.signs },
       {
         kind: 'advice',
         title: 'Correction to these steps',
-        items: correction ? [{ tone: 'red', text: correction }] : [],
+        items: revisionNote ? [{ tone: 'red', text: revisionNote }] : [],
       },
       buildStepsSection(steps),
-      { kind: 'advice', title: 'Never', items: plan.prohibitions.map((text) => ({ tone: 'red', text })) },
+      buildProhibitionsSection(plan.prohibitions),
     ],
   };
 }
@@ -55,6 +59,10 @@ export function listIncidentFigures({ startedAt, closedAt }: Incident): Figure[]
   return [started, { label: 'Closed', value: formatTime(closedAt), note: `After ${duration}` }];
 }
 
+export function getIncidentOriginNote({ planSnapshot }: Incident): string {
+  return ORIGIN_NOTES[planSnapshot?.origin ?? 'builtIn'];
+}
+
 export function buildIncidentReport(incident: Incident, furnaceName?: string): Report {
   return {
     title: incident.title,
@@ -62,7 +70,9 @@ export function buildIncidentReport(incident: Incident, furnaceName?: string): R
     sections: [
       { kind: 'figures', title: 'Times', figures: listIncidentFigures(incident) },
       buildStepsSection(listIncidentSteps(incident)),
+      buildProhibitionsSection(incident.planSnapshot?.prohibitions ?? []),
       { kind: 'text', title: 'Note', paragraphs: incident.note.split('\n').filter(Boolean) },
+      { kind: 'text', title: 'About this plan', paragraphs: [getIncidentOriginNote(incident)] },
     ],
   };
 }

@@ -1,5 +1,5 @@
 import type { ActionPlanDefinition } from './actionPlan';
-import { BLAST_OFF, GENERAL_SAFETY_NOTE, IN_STEPS, REDUCE_BLAST, STOP_FURNACE } from './planPhrases';
+import { BLAST_OFF, GENERAL_SAFETY_NOTE, IN_STEPS, STOP_FURNACE } from './planPhrases';
 
 export const CAST_HOUSE_PLANS: readonly ActionPlanDefinition[] = [
   {
@@ -8,7 +8,7 @@ export const CAST_HOUSE_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'It may be impossible to stop a cast.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['The gun does not swing, or its ram does not move', 'The drill does not travel'],
-    keywords: 'clay hydraulic opener',
+    keywords: 'clay hydraulic opener machine stuck stop',
     steps: [
       'If the gun fails during a cast, at once move people away from the runners.',
       `While that cast runs, reduce the blast ${IN_STEPS}`,
@@ -30,13 +30,13 @@ export const CAST_HOUSE_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Slag can rise to the tuyeres.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['There are too few ladles for the next cast'],
-    keywords: 'no ladles loco SMS torpedo',
+    keywords: 'no ladles or torpedoes available, loco derailed, SMS steel shop delay, pig casting machine',
     steps: [
       'At once, call traffic, the steel shop and the pig caster.',
       'Check the hearth level.',
-      `Start 30 minutes before the hearth turns amber. ${REDUCE_BLAST}`,
+      `From 30 minutes before the hearth level turns amber, reduce the blast ${IN_STEPS}`,
       'Prepare a dry pit that is built for iron.',
-      `If no ladle will come before the hearth turns red, cast only what the remaining ladles hold, and ${STOP_FURNACE}.`,
+      `If no ladle will come before the hearth turns red, cast only what the remaining ladles hold, and ${STOP_FURNACE} or its dry cast.`,
     ],
     prohibitions: [
       'Never open a taphole with nowhere for the iron to go.',
@@ -51,7 +51,7 @@ export const CAST_HOUSE_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Iron in the slag, or pooled water, can explode.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Granulation water flow falls', 'Bangs from the granulator or pit', 'There is iron in the slag'],
-    keywords: 'INBA SGP pump',
+    keywords: 'INBA SGP granulator pump explosion',
     steps: [
       'At once, evacuate the granulator and the slag pits.',
       'Divert the slag to a dry pit or pot. If there is none, plug the taphole.',
@@ -72,11 +72,11 @@ export const CAST_HOUSE_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Metal explodes on water.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['There is water in runners, pits or tracks'],
-    keywords: 'monsoon storm roof',
+    keywords: 'monsoon storm roof leak waterlogged, wet or damp runner or pit',
     steps: [
       'At once, evacuate the wet areas and the levels below them.',
       'If water can meet metal, plug the taphole remotely, with a dry nozzle, and keep it shut.',
-      `Go by the hearth level. ${REDUCE_BLAST}`,
+      `While the taphole is shut, reduce the blast as the hearth level requires, ${IN_STEPS}`,
       'Divert the water, and have wet electrical equipment isolated.',
       'Dry and inspect the whole route of the iron.',
       `If the route cannot be dry before the hearth turns amber, do not cast, and ${BLAST_OFF}.`,
@@ -95,6 +95,7 @@ export const CAST_HOUSE_PLANS: readonly ActionPlanDefinition[] = [
       'At once, evacuate the area.',
       'Stop all rail movements.',
       'Stop the cast and the inflow of water remotely. Keep the furnace cooling on.',
+      `While the furnace cannot be cast, reduce the blast as the hearth level requires, ${IN_STEPS}`,
       'Keep the exclusion zone until the plant manager confirms that the water has gone.',
     ],
     prohibitions: ['Never couple, move, tilt or top up the ladle.', 'Never look inside it.'],

@@ -8,7 +8,7 @@ export const FUEL_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'The hearth can chill hours later.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Coal flow stops', 'Flame temperature jumps, although the furnace is losing heat'],
-    keywords: 'PCI mill trip',
+    keywords: 'pulverised coal mill or grinding stop, injection cut off, high flame temperature',
     steps: [
       'At once, stop oxygen enrichment.',
       'Confirm that the coal valves have shut, and that cooling flows to the lances.',
@@ -37,7 +37,7 @@ export const FUEL_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Blast can enter the oxygen line.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Oxygen flow falls', 'Flame temperature falls'],
-    keywords: 'O2 enrichment ASU',
+    keywords: 'enrichment ASU oxygen plant supply cut stop low pressure',
     steps: [
       'At once, confirm that the oxygen valves have shut.',
       {
@@ -62,7 +62,7 @@ export const FUEL_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'The furnace can chill or hang.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Coke moisture or fines rise', 'The top cools', 'Blast pressure rises'],
-    keywords: 'monsoon CSR M40',
+    keywords: 'monsoon rain CSR CRI M40 M10, bad or poor quality, low strength, wet ore or sinter',
     steps: [
       { text: 'From the next charge, correct the coke weights for moisture.', correctionKind: 'wetMaterial' },
       'Within 1 hour, sample the coke and check the screens.',
@@ -83,7 +83,7 @@ export const FUEL_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'A hot furnace can hang, and overcorrection chills it.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Silicon and hot metal temperature are high on two casts', 'The burden descends slowly'],
-    keywords: 'high silicon overheated',
+    keywords: 'overheated overheating, excess heat, kish graphite',
     steps: [
       'Within 30 minutes, check the charge weights, and whether extra coke is passing through the furnace.',
       'If extra coke explains the heat, a stop is near or a water leak is suspected, leave the fuel as it is.',
@@ -106,7 +106,7 @@ export const FUEL_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'It may be the first sign of a chill.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Hot metal sulphur is above its specification'],
-    keywords: 'sulfur off-grade',
+    keywords: 'off-grade off spec desulphurisation',
     steps: [
       'At once, tell the steel shop, and take another sample.',
       'If silicon or metal temperature is low, leave this plan and follow Cooling furnace.',

@@ -8,14 +8,14 @@ export const GAS_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Furnace gas can come back through the water pipes.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Scrubber water is lost', 'The filter or the top gas turbine trips'],
-    keywords: 'GCP TRT venturi bag',
+    keywords: 'GCP TRT scrubber pump venturi bag house ESP precipitator plant dust catcher water seal',
     steps: [
       'At once, evacuate the gas plant, its pump house and the area around its drains.',
       'Warn gas control.',
       'Stop oxygen and coal injection.',
       `Reduce the blast in steps. ${BLAST_LIMITS}`,
       'After a turbine trip, confirm that its bypass has opened.',
-      `If scrubber water, a water seal or the gas path is lost, do not wait for the steps above. Shut the gas to the stoves, and ${BLAST_OFF}.`,
+      `If scrubber water, a water seal or the gas path is lost, at once ${BLAST_OFF}. Shut the gas to the stoves.`,
     ],
     prohibitions: [
       'Never approach a burst water line without breathing apparatus.',
@@ -29,7 +29,7 @@ export const GAS_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Gas, flame and hot coke can fall over a wide area.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['A roar at the furnace top', 'Top pressure swings'],
-    keywords: 'relief overpressure',
+    keywords: 'relief explosion valve lifted blowing not closing overpressure, high top pressure',
     steps: [
       'At once, evacuate the furnace top, the ground below it and the area downwind.',
       'Stop charging, oxygen and coal injection.',
@@ -51,7 +51,8 @@ export const GAS_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Gas and blast can mix and explode.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['A stove changeover stalls', 'The burner flame is lost', 'A valve loses its cooling water'],
-    keywords: 'cowper burner flameout',
+    keywords:
+      'cowper change over burner flameout, hot blast or chimney valve stuck or leaking, low blast temperature',
     steps: [
       'At once, evacuate the stove area.',
       'Halt the changeover, keeping a path open for the blast.',
@@ -78,7 +79,7 @@ export const GAS_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'The shell can burst.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['The dome, waste gas or shell temperature is above its limit'],
-    keywords: 'cowper bustle hot spot',
+    keywords: 'cowper bustle pipe hot spot red glowing high',
     steps: [
       'At once, evacuate the area.',
       `If the main, or a stove that is on blast, is red, bulging or blowing, ${BLAST_OFF}.`,

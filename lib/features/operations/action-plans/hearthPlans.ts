@@ -1,4 +1,5 @@
 import type { ActionPlanDefinition } from './actionPlan';
+import { BLAST_LIMITS, BLAST_OFF, IN_STEPS, REDUCE_BLAST } from './planPhrases';
 
 export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
   {
@@ -7,18 +8,18 @@ export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Molten metal explodes on water or damp ground.',
     safetyNote: 'Get everyone away, including from the levels below the cast house.',
     signs: ['Metal or slag escapes through the shell or a runner'],
-    keywords: 'break out iron spill trough leak fire skimmer',
+    keywords: 'hot metal iron spill trough launder leak burst puncture fire skimmer',
     steps: [
       'Raise the alarm.',
       'Evacuate the cast house and the area around and below the hearth.',
-      'Count heads.',
-      'For a hearth breakout, carry out the emergency blast off.',
-      'For a runner breakout, plug the taphole only from a safe position. Otherwise carry out the emergency blast off.',
+      'Have heads counted. Do not wait for the count before the next step.',
+      `For a hearth breakout, ${BLAST_OFF}.`,
+      `For a runner breakout, plug the taphole only from a safe position. Otherwise ${BLAST_OFF}.`,
       'Call the fire service, and tell them that molten metal is loose.',
     ],
     prohibitions: ['Never put water on molten metal.', 'Never enter the levels below the cast house.'],
     linkedPlanIds: ['emergency-blast-off', 'taphole-will-not-close', 'gas-leak'],
-    correction:
+    revisionNote:
       'For a runner breakout, plug the taphole only from a safe position. Otherwise carry out the emergency blast off. Never enter the levels below the cast house.',
     hasScenario: true,
   },
@@ -28,18 +29,19 @@ export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'A hot spot can become a breakout.',
     safetyNote: 'A red shell or gas at cracks means stop now: go straight to the emergency blast off.',
     signs: ['Hearth wall temperature rises', 'Heat flux to the hearth cooling rises'],
-    keywords: 'thermocouple rising high red shell crack erosion',
+    keywords: 'thermocouple bottom pad sidewall red shell crack erosion wear carbon block',
     steps: [
-      'Cordon off that side of the hearth.',
+      'Cordon off that side of the hearth, and the levels below it.',
       'Cross-check the reading against neighbouring thermocouples and the cooling water.',
       'Raise the cooling in that sector.',
       'Reduce output and cast dry.',
-      'Plug the tuyeres above the spot, and add titanium to the burden.',
-      'Keep watching the shell. If it turns red or gas shows at cracks, stop the furnace at once.',
+      'Add titanium to the burden. Plug the tuyeres above the spot, with the blast off.',
+      `Keep watching the shell from outside the cordon. If it turns red or gas shows at cracks, evacuate, and at once ${BLAST_OFF}.`,
     ],
     prohibitions: ['Never clear the alarm on one reading.'],
     linkedPlanIds: ['emergency-blast-off', 'hearth-breakout'],
-    correction: 'Take the blast off before the last ladle fills, or at once if coke blocks the gun.',
+    revisionNote:
+      'Plug tuyeres only with the blast off. If the shell turns red or gas shows at cracks, evacuate and carry out the emergency blast off.',
   },
   {
     id: 'taphole-will-not-open',
@@ -47,18 +49,24 @@ export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Rising slag can flood and burn the tuyeres.',
     safetyNote: 'Keep people out of line with the tuyeres and the taphole.',
     signs: ['No flow from the taphole', 'Hearth level and blast pressure rise', 'Slag shows at the tuyeres'],
-    keywords: 'hard hole late cast delay full flooded flooding rising high cannot tap drill',
+    keywords:
+      'hard hole, late or delayed cast, hearth full, cannot tap, tapping, drill, lancing, stuck, blocked, choked',
     steps: [
       'Confirm a working gun, and dry ladles or pits. Without them, follow Ladle or torpedo shortage.',
       'Open another taphole, if there is one with ladles under it.',
-      'Otherwise cut oxygen, coal and blast in steps, as the hearth level requires.',
+      `Otherwise reduce the blast as the hearth level requires, ${IN_STEPS}`,
       'Lance the taphole along its set angle.',
-
-      'Watch the tuyeres for slag.',
+      'Keep watching the tuyeres. If slag enters one, follow Blocked or slagged tuyere.',
     ],
     prohibitions: ['Never drop pressure suddenly on a full hearth.', 'Never drill a wet hole through.'],
-    linkedPlanIds: ['ladle-shortage', 'tuyere-burn-through', 'chilled-hearth'],
-    correction:
+    linkedPlanIds: [
+      'ladle-shortage',
+      'gun-or-drill-failure',
+      'blocked-tuyere',
+      'tuyere-burn-through',
+      'chilled-hearth',
+    ],
+    revisionNote:
       'Before you open or lance a taphole: confirm a working gun, and dry ladles or pits. Without them, follow Ladle or torpedo shortage.',
   },
   {
@@ -67,16 +75,18 @@ export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Iron can overflow the runners and ladles.',
     safetyNote: 'Keep an escape route open that does not cross a runner.',
     signs: ['The runner overflows', 'Clay escapes around the gun nozzle'],
-    keywords: 'mud gun plug failure wild cast runaway coke rush',
+    keywords:
+      'plug plugging failure, wild cast, runaway, coke rush, cannot stop the cast, short hole blowing',
     steps: [
       'Clear the cast house.',
-      'Reduce the blast to slow the flow.',
+      `To slow the flow, reduce the blast ${IN_STEPS}`,
       'Bring spare ladles under the spouts.',
       'Plug again, with a clean, dry nozzle.',
-      'If that fails, take the blast off before the last ladle fills. If coke blocks the gun, take it off at once.',
+      'If that fails, take the blast off before the last ladle fills. If coke blocks the gun, take it off at once. In both cases, follow Emergency blast off.',
     ],
     prohibitions: ['Never cross the runner.'],
-    linkedPlanIds: ['emergency-blast-off', 'hearth-breakout'],
+    linkedPlanIds: ['emergency-blast-off', 'gun-or-drill-failure', 'hearth-breakout'],
+    revisionNote: 'Take the blast off before the last ladle fills, or at once if coke blocks the gun.',
   },
   {
     id: 'cooling-furnace',
@@ -84,12 +94,12 @@ export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'A hidden water leak may be the cause.',
     safetyNote: 'Extra coke takes hours to reach the hearth, so act on the first signs.',
     signs: ['Silicon and hot metal temperature fall', 'Tuyeres look dull', 'The burden descends fast'],
-    keywords: 'cold low falling si viscous slag',
+    keywords: 'cold furnace, cold metal or cast, losing heat, viscous or black slag',
     steps: [
       'Look for water leaks and for weighing errors in the stockhouse.',
       'Raise the blast temperature and cut the steam.',
-      'Reduce the blast.',
-      'Charge extra coke and lower the slag basicity.',
+      REDUCE_BLAST,
+      { text: 'Charge extra coke and lower the slag basicity.', correctionKind: 'coldFurnace' },
       'Cast the furnace dry.',
     ],
     prohibitions: ['Never wait for the metal to fall to 1,400 °C before acting.'],
@@ -101,14 +111,14 @@ export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Water trapped inside can explode during recovery.',
     safetyNote: 'Keep the exclusion zone until every leak is found and stopped.',
     signs: ['The furnace cannot be tapped', 'Tuyeres are dark, or have slag in them'],
-    keywords: 'frozen cold chill flooded flooding',
+    keywords: 'furnace frozen freezing solid cold chill flooded',
     steps: [
       'Set an exclusion zone, and keep it while water may be inside the furnace.',
       'Find and stop every water leak.',
-      'Stop coal and oxygen, and reduce the blast.',
+      `Stop coal and oxygen, and reduce the blast in steps. ${BLAST_LIMITS}`,
       'Get senior approval for the recovery plan.',
       'Charge coke blanks.',
-      'Lance a path from the taphole to the tuyeres above it, and plug the other tuyeres.',
+      'Only with the blast off and no water left inside, lance a path from the taphole to the tuyeres above it, and plug the other tuyeres.',
       'Cast often, to dry pits.',
       'Reopen tuyeres gradually, next to working ones only.',
     ],
@@ -118,5 +128,6 @@ export const HEARTH_PLANS: readonly ActionPlanDefinition[] = [
     ],
     linkedPlanIds: ['cooling-water-failure', 'tuyere-water-leak', 'stave-leak'],
     hasScenario: true,
+    revisionNote: 'Lance and plug the tuyeres only with the blast off and no water left inside the furnace.',
   },
 ];

@@ -1,6 +1,3 @@
-export const REVIEW_NOTE =
-  'Model-written and not reviewed by a plant engineer. Your plant’s procedures and interlocks come first.';
-
 export const GENERAL_SAFETY_NOTE =
   'Enter gas areas only in pairs, with CO and oxygen monitors. Never bypass an interlock. Before any repair, isolate, lock out, test for gas and get a permit.';
 

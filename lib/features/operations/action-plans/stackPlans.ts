@@ -1,5 +1,5 @@
 import type { ActionPlanDefinition } from './actionPlan';
-import { STOP_FURNACE } from './planPhrases';
+import { BLAST_LIMITS, REDUCE_BLAST, STOP_FURNACE } from './planPhrases';
 
 export const STACK_PLANS: readonly ActionPlanDefinition[] = [
   {
@@ -8,16 +8,17 @@ export const STACK_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'A hanging burden can slip without warning.',
     safetyNote: 'A slip can throw gas and hot material from the top and push slag into the tuyeres.',
     signs: ['The stock rods stop', 'Blast pressure rises'],
-    keywords: 'burden not moving descent stopped stuck rising high bridge',
+    keywords:
+      'hang, furnace or burden not descending, not moving, descent stop, stuck, bridge, high pressure drop, tight, poor permeability',
     steps: [
       'Clear the tuyere platform, the stack and the top.',
       'Confirm that the stock rods are working.',
       'Stop charging, oxygen and coal injection.',
-      'Reduce the blast.',
+      `Reduce the blast in steps. ${BLAST_LIMITS}`,
       'Cast the furnace dry.',
       'Shut off the top sprays.',
-      'On the supervisor’s order, make a controlled pressure drop to bring the burden down.',
-      'Charge extra coke, and restore the blast in steps.',
+      'Only with the hearth dry, and on the supervisor’s order, make a controlled pressure drop to bring the burden down.',
+      { text: 'Charge extra coke, and restore the blast in steps.', correctionKind: 'injectionLoss' },
     ],
     prohibitions: [
       'Never raise the blast.',
@@ -33,17 +34,17 @@ export const STACK_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Another slip may follow.',
     safetyNote: 'The bleeders can lift and throw out gas and hot material.',
     signs: ['The stock rods drop suddenly', 'Top pressure spikes'],
-    keywords: 'slipping collapse burden fall bang bleeder',
+    keywords: 'furnace collapse sudden burden fall bang jerk',
     steps: [
       'Clear the top and the tuyere platform.',
-      'Reduce the blast.',
-      'Check from the control room that the bleeders have reseated.',
-      'Check each tuyere before its coal injection continues.',
+      REDUCE_BLAST,
+      'Check from the control room that the bleeders have reseated. If one has not, follow Bleeder opens.',
+      'Check each tuyere before its coal injection continues. Do it remotely while another slip may follow.',
       'Cast the furnace.',
-      'Charge extra coke and lighten the burden.',
+      { text: 'Charge extra coke and lighten the burden.', correctionKind: 'coldFurnace' },
     ],
     prohibitions: ['Never take one drop as recovery.'],
-    linkedPlanIds: ['hanging', 'high-top-temperature', 'cooling-furnace'],
+    linkedPlanIds: ['hanging', 'bleeder-open', 'high-top-temperature', 'cooling-furnace'],
     hasScenario: true,
   },
   {
@@ -52,18 +53,20 @@ export const STACK_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'A blow-through can overheat the top and lift the bleeders.',
     safetyNote: 'Keep everyone off the furnace top.',
     signs: ['One sector of the top is hot', 'Top pressure spikes', 'Gas utilisation is poor'],
-    keywords: 'channeling chimney blow-through temperature low eta co',
+    keywords: 'furnace chimney blow-through, uneven temperature, low eta CO',
     steps: [
-      'Reduce the blast.',
+      'Clear the furnace top and the ground below the bleeders.',
+      REDUCE_BLAST,
       'If it is severe, stop oxygen and coal injection.',
       'Control the top temperature with sprays or purge gas.',
       'Correct the burden distribution to cover the channel.',
-      'Charge extra coke.',
+      { text: 'Charge extra coke.', correctionKind: 'coldFurnace' },
       'Cast the furnace.',
     ],
     prohibitions: ['Never restore the blast quickly.'],
     linkedPlanIds: ['high-top-temperature', 'slip', 'cooling-furnace'],
     hasScenario: true,
+    revisionNote: 'First clear the furnace top and the ground below the bleeders.',
   },
   {
     id: 'scaffold',
@@ -71,11 +74,11 @@ export const STACK_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'A falling scaffold can damage tuyeres and chill the hearth.',
     safetyNote: 'Keep people off the tuyere platform while it is coming down.',
     signs: ['One sector of the wall is cold', 'The burden descends unevenly'],
-    keywords: 'scab accretion build-up descent alkali zinc inactive wall',
+    keywords: 'furnace scab accretion build-up buildup descent alkali zinc inactive wall',
     steps: [
       'Keep people off the furnace top and the tuyere platform.',
       'Check the burden for fines, alkalis and zinc, and check that sector for overcooling or leaks.',
-      'Charge extra coke first, to build a heat reserve.',
+      { text: 'Charge extra coke first, to build a heat reserve.', correctionKind: 'coldFurnace' },
       'Increase the gas flow at the wall, and lower the slag basicity.',
     ],
     prohibitions: [
@@ -83,7 +86,7 @@ export const STACK_PLANS: readonly ActionPlanDefinition[] = [
       'Never use explosives or water to dislodge it.',
     ],
     linkedPlanIds: ['hanging', 'slip', 'stave-leak'],
-    correction:
+    revisionNote:
       'First keep people off the furnace top and the tuyere platform. Never use explosives or water to dislodge a scaffold.',
     hasScenario: true,
   },
@@ -93,12 +96,13 @@ export const STACK_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Spray water that reaches the hot bed makes hydrogen.',
     safetyNote: 'Keep everyone off the top, and spray only while the top is hot and the blast is on.',
     signs: ['Top gas is above 220 °C and rising', 'The stockline is more than 0.5 m low'],
-    keywords: 'hot charging failure skip conveyor stopped stockline lost uptake',
+    keywords: 'hot top, charging failure, stockline lost, uptake offtake, sprays',
     steps: [
       'Evacuate the furnace top.',
       'Stop oxygen enrichment.',
       'Verify the stock rods and the charging system.',
-      'Cool the top with sprays or purge gas, and reduce the blast.',
+      'Cool the top with sprays or purge gas.',
+      REDUCE_BLAST,
       'Keep the top gearbox below 70 °C and the filter bags below 250 °C.',
       'Charge extra coke: 5 to 12 % when less than 3 m low, and 15 to 25 % when deeper.',
       `After 30 minutes without charging, or if the top stays above 350 °C, ${STOP_FURNACE}.`,
@@ -113,7 +117,7 @@ export const STACK_PLANS: readonly ActionPlanDefinition[] = [
       'channelling',
       'cooling-furnace',
     ],
-    correction:
+    revisionNote:
       'First evacuate the furnace top, and stop oxygen. Stop the furnace after 30 minutes without charging, or if the top stays above 350 °C.',
   },
 ];

@@ -8,7 +8,7 @@ export const UTILITY_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Valves may move without a command.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Instrument air pressure falls', 'Valves drift'],
-    keywords: 'compressor pneumatic',
+    keywords: 'compressor compressed pneumatic',
     steps: [
       'At once, start the standby air supply. If the pressure recovers, find the cause and go no further.',
       'If the pressure keeps falling, stop oxygen, coal injection, charging and stove firing. Confirm that each has stopped.',
@@ -28,7 +28,7 @@ export const UTILITY_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Coal can ignite, and furnace gas can flow back.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Nitrogen pressure is low', 'The top gearbox warms'],
-    keywords: 'N2 inert purge',
+    keywords: 'inert purge gas supply',
     steps: [
       'At once, evacuate the furnace top and the coal plant.',
       'Call for the nitrogen reserve.',
@@ -51,7 +51,7 @@ export const UTILITY_PLANS: readonly ActionPlanDefinition[] = [
     hazard: 'Automatic trips may not work.',
     safetyNote: GENERAL_SAFETY_NOTE,
     signs: ['Screens freeze', 'Commands have no effect'],
-    keywords: 'PLC DCS SCADA HMI',
+    keywords: 'PLC DCS SCADA HMI computer automation server network UPS frozen blank hang down',
     steps: [
       'At once, call the blower house and gas control.',
       'Stop oxygen, coal injection, charging, the top sprays and stove firing by the hardwired controls.',

@@ -1,18 +1,33 @@
 import { z } from 'zod';
 import type { Table } from '@/lib/storage/records';
+import { correctionKindSchema } from './correctionKind';
 
-/** A plant's own steps for the action plan whose id is `id`. */
-const actionPlanEditSchema = z.object({
+const planItemSchema = z.object({
   id: z.string(),
-  steps: z.array(z.object({ id: z.string(), text: z.string() })),
-  /** False for steps that were edited before the plan's `correction`, until the user has read it. */
-  isCorrectionAcknowledged: z.boolean().default(false),
+  text: z.string(),
+  /** Absent in a step of format 1, and in signs and prohibitions. */
+  correctionKind: correctionKindSchema.nullish(),
 });
 
+/** Null while the plant has not edited the list, which then follows the built-in plan. */
+const planListSchema = z.array(planItemSchema).nullable();
+
+/** The plant's version of the built-in plan whose id is `id`, or with `details`, a plan of its own. */
+const actionPlanEditSchema = z.object({
+  id: z.string(),
+  details: z.object({ title: z.string(), hazard: z.string(), keywords: z.string() }).nullable().default(null),
+  steps: planListSchema,
+  signs: planListSchema.default(null),
+  prohibitions: planListSchema.default(null),
+  /** False for steps that were edited before the plan's `revisionNote`, until the user has read it. */
+  isRevisionAcknowledged: z.boolean().default(false),
+});
+
+export type PlanItem = z.infer<typeof planItemSchema>;
 export type ActionPlanEdit = z.infer<typeof actionPlanEditSchema>;
 
 export const ACTION_PLAN_EDITS_TABLE: Table<ActionPlanEdit> = {
   name: 'action_plan_edits',
   schema: actionPlanEditSchema,
-  label: 'Edited action plans',
+  label: 'Edited and own action plans',
 };

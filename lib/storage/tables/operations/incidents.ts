@@ -9,14 +9,32 @@ import {
   type RecordList,
   type Table,
 } from '@/lib/storage/records';
+import { correctionKindSchema } from './correctionKind';
 
-/** One run of an action plan. It keeps the title and steps that it started with. */
+/** Who wrote a plan's text: the app, the app with the plant's changes, or the plant. */
+const planOriginSchema = z.enum(['builtIn', 'edited', 'plant']);
+
+export type PlanOrigin = z.infer<typeof planOriginSchema>;
+
+const planSnapshotSchema = z.object({
+  origin: planOriginSchema,
+  hazard: z.string(),
+  safetyNote: z.string(),
+  signs: z.array(z.string()),
+  prohibitions: z.array(z.string()),
+  /** By step index. */
+  correctionKinds: z.array(correctionKindSchema.nullable()),
+});
+
+/** One run of an action plan. It keeps the text that it started with. */
 const incidentSchema = z.object({
   id: z.string(),
   furnaceId: z.string().nullable(),
   actionPlanId: z.string(),
   title: z.string(),
   stepTexts: z.array(z.string()),
+  /** The rest of the plan's text. Absent in an incident of format 1. */
+  planSnapshot: planSnapshotSchema.optional(),
   /** When each step was ticked, by step index. */
   doneAtByStep: z.record(z.string(), timestampSchema.nullable()).default({}),
   note: z.string(),

@@ -7,7 +7,7 @@ import { saveRecord } from '@/lib/storage/records';
 import { ACTION_PLAN_EDITS_TABLE } from '@/lib/storage/tables/operations/actionPlanEdits';
 import { listOpenIncidents } from '@/lib/storage/tables/operations/incidents';
 
-describe('a plan that was edited before its correction', () => {
+describe('a plan that was edited before its revision', () => {
   beforeEach(() =>
     renderApp('/action-plans/emergency-blast-off', {
       seed: (connection) =>
@@ -18,13 +18,13 @@ describe('a plan that was edited before its correction', () => {
     }),
   );
 
-  it('shows the correction with the plant’s steps', async () => {
+  it('shows the revision note with the plant’s steps', async () => {
     await screen.findByText(/Our own step/);
 
     expect(screen.getByText(/Cast only if the cast house is safe/)).toBeOnTheScreen();
   });
 
-  it('hides the correction once it is acknowledged', async () => {
+  it('hides the revision note once it is acknowledged', async () => {
     await pressButton('I have checked');
 
     expect(screen.queryByText('This plan has been corrected')).toBeNull();
@@ -40,7 +40,7 @@ describe('an open incident', () => {
       async seed(connection) {
         await addFurnace(connection, first);
         await addFurnace(connection, second);
-        await setIncidentStep(connection, { plan, furnaceId, steps: plan.steps }, 0, true);
+        await setIncidentStep(connection, { plan, furnaceId }, 0, true);
       },
     });
   }
