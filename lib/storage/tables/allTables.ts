@@ -4,11 +4,18 @@ import type { Table } from '@/lib/storage/records';
 import { FURNACE_TABLES } from '@/lib/storage/tables/furnace/furnaceTables';
 import { LESSON_PROGRESS_TABLE } from '@/lib/storage/tables/learning/lessonProgress';
 import { ACTION_PLAN_EDITS_TABLE } from '@/lib/storage/tables/operations/actionPlanEdits';
+import { BURDEN_CHANGES_TABLE } from '@/lib/storage/tables/operations/burdenChanges';
 import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
+import { CAST_SAMPLES_TABLE } from '@/lib/storage/tables/operations/castSamples';
 import { COOLING_AND_WEAR_TABLES } from '@/lib/storage/tables/operations/coolingAndWearTables';
+import { DAY_RECORDS_TABLE } from '@/lib/storage/tables/operations/dayRecords';
+import { DELAYS_TABLE } from '@/lib/storage/tables/operations/delays';
 import { HEARTH_ENTRIES_TABLE } from '@/lib/storage/tables/operations/hearthEntries';
 import { HEARTH_READINGS_TABLE } from '@/lib/storage/tables/operations/hearthReadings';
 import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
+import { LADLE_WEIGHTS_TABLE } from '@/lib/storage/tables/operations/ladleWeights';
+import { LOG_SETTINGS_TABLE } from '@/lib/storage/tables/operations/logSettings';
+import { MONTHLY_TARGETS_TABLE } from '@/lib/storage/tables/operations/monthlyTargets';
 import { PRODUCTION_RATES_TABLE } from '@/lib/storage/tables/operations/productionRates';
 import { SHIFT_NOTES_TABLE } from '@/lib/storage/tables/operations/shiftNotes';
 import { SHIFT_PATTERNS_TABLE } from '@/lib/storage/tables/operations/shiftPatterns';
@@ -16,6 +23,7 @@ import { SHIFT_SETTINGS_TABLE } from '@/lib/storage/tables/operations/shiftSetti
 import { SHIFT_STATES_TABLE } from '@/lib/storage/tables/operations/shiftStates';
 import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/operations/tapholeLogs';
 import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
+import { WATCH_ITEMS_TABLE } from '@/lib/storage/tables/operations/watchItems';
 import { GAS_READINGS_TABLE, PLANS_TABLE } from '@/lib/storage/tables/planners/plans';
 import { CARBON_CASES_TABLE } from '@/lib/storage/tables/plants/carbonCases';
 import { PLANT_CASES_TABLE } from '@/lib/storage/tables/plants/plantCases';
@@ -40,6 +48,14 @@ export const ALL_TABLES: readonly Table[] = [
   HEARTH_READINGS_TABLE,
   PRODUCTION_RATES_TABLE,
   CASTS_TABLE,
+  LOG_SETTINGS_TABLE,
+  CAST_SAMPLES_TABLE,
+  LADLE_WEIGHTS_TABLE,
+  DELAYS_TABLE,
+  DAY_RECORDS_TABLE,
+  MONTHLY_TARGETS_TABLE,
+  BURDEN_CHANGES_TABLE,
+  WATCH_ITEMS_TABLE,
   TUYERE_ROUNDS_TABLE,
   TAPHOLE_LOGS_TABLE,
   SHIFT_NOTES_TABLE,

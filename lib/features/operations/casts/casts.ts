@@ -28,6 +28,7 @@ export function createCast(furnaceId: string, tapholeNo: number, openedMs: numbe
   return {
     id: createId(),
     furnaceId,
+    castNo: null,
     tapholeNo,
     openedAt: toIsoString(openedMs),
     slagStartedAt: null,

@@ -8,6 +8,8 @@ import { hearthSnapshotSchema } from './hearthEntries';
 const castSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
+  /** The plant's own number, which may hold letters. */
+  castNo: z.string().nullable().default(null),
   tapholeNo: z.int(),
   openedAt: timestampSchema,
   slagStartedAt: timestampSchema.nullable(),
@@ -18,6 +20,7 @@ const castSchema = z.object({
   ironT: inputValueSchema,
   slagT: inputValueSchema,
   hearth: hearthSnapshotSchema,
+  importId: z.string().nullish(),
 });
 
 export type Cast = z.infer<typeof castSchema>;

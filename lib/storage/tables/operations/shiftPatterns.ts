@@ -9,6 +9,7 @@ const shiftPatternSchema = z.object({
   changedAt: timestampSchema,
   shiftStartMinute: z.int(),
   shiftLengthH: z.literal([8, 12]),
+  isDayNamedByEnd: z.boolean().nullish(),
 });
 
 export type ShiftPattern = z.infer<typeof shiftPatternSchema>;

@@ -15,9 +15,11 @@ export const shiftSettingsSchema = createInputsSchema([
 ]).extend({
   id: z.string(),
   furnaceId: z.string(),
-  /** The local time at which one of the day's shifts starts, in minutes after midnight. */
+  /** The local time at which the first shift of the production day starts, in minutes after midnight. */
   shiftStartMinute: z.int().default(360),
   shiftLengthH: z.literal([8, 12]).default(8),
+  /** A production day takes the date on which it ends, not the one on which it starts. */
+  isDayNamedByEnd: z.boolean().nullish(),
 });
 
 export type ShiftSettings = z.infer<typeof shiftSettingsSchema>;

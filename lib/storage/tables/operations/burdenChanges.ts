@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { FUELS } from '@/lib/engine/operations/days/fuels';
+import type { SqlConnection } from '@/lib/storage/database';
+import { createInputsSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
+import { FURNACE_FOREIGN_KEY, listRecords, type Table } from '@/lib/storage/records';
+
+/** What the log keeps of a burden. Rates are dry, and the ore mix is in per cent of the wet ore. */
+export const burdenSummarySchema = createInputsSchema([
+  'hmPerChargeT',
+  ...FUELS.map((fuel) => `${fuel}KgPerThm` as const),
+  'cokeMoisturePct',
+  'nutCokeMoisturePct',
+  'sinterPct',
+  'pelletPct',
+  'lumpOrePct',
+  'fluxKgPerThm',
+  'slagKgPerThm',
+  'slagB2',
+]);
+export type BurdenSummary = z.infer<typeof burdenSummarySchema>;
+
+const burdenChangeSchema = z.object({
+  id: z.string(),
+  furnaceId: z.string(),
+  /** When the changed burden was first charged. */
+  at: timestampSchema,
+  before: burdenSummarySchema,
+  after: burdenSummarySchema,
+  /** The hours at normal blast from the stockline to the tuyeres. */
+  transitH: z.number(),
+});
+export type BurdenChange = z.infer<typeof burdenChangeSchema>;
+
+export const BURDEN_CHANGES_TABLE: Table<BurdenChange> = {
+  name: 'burden_changes',
+  schema: burdenChangeSchema,
+  foreignKeys: FURNACE_FOREIGN_KEY,
+  label: 'Log entries',
+  isShared: true,
+  timeColumn: 'at',
+};
+
+/** Returns the first `limit` changes from `from` onward, oldest first. A negative `limit` returns all. */
+export function listBurdenChanges(
+  connection: SqlConnection,
+  furnaceId: string,
+  from: string,
+  limit = -1,
+): Promise<BurdenChange[]> {
+  return listRecords(
+    connection,
+    BURDEN_CHANGES_TABLE,
+    'WHERE furnace_id = ? AND at >= ? ORDER BY at, id LIMIT ?',
+    [furnaceId, from, limit],
+  );
+}
