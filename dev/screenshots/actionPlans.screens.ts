@@ -62,6 +62,8 @@ test('a plan of the plant’s own', async ({ page }) => {
   await getField(page, 'Step 1').waitFor();
   await captureScreen(page, 'action-plans/own-editor');
   await pressButton(page, 'Back');
+  await getButton(page, /^Dust catcher/).waitFor();
+  await captureScreen(page, 'action-plans/own-list');
   await pressButton(page, /^Dust catcher/);
   await captureScreen(page, 'action-plans/own-empty');
   await pressButton(page, /^Edit this plan/);
@@ -84,7 +86,4 @@ test('a plan of the plant’s own', async ({ page }) => {
   await pressButton(page, 'Delete');
   await pressButton(page, /^Dust catcher/);
   await captureScreen(page, 'action-plans/own-deleted');
-  await pressButton(page, 'Close incident');
-  await pressButton(page, 'Close incident');
-  await captureScreen(page, 'action-plans/own-deleted-closed');
 });

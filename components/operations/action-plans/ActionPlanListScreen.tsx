@@ -74,7 +74,7 @@ export function ActionPlanListScreen(): ReactElement {
         </>
       }
       toolbar={<SearchField label="Search by symptom" value={query} onChange={setQuery} />}
-      contentKey={isSearching ? 'results' : 'all'}
+      contentKey={query.trim()}
     >
       <UnreadableNotice count={unreadableCount} />
       {isSearching ? (

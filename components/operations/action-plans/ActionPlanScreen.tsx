@@ -55,6 +55,7 @@ function PlanView({
   const { id, title, hazard, safetyNote, linkedPlanIds } = shownPlan;
   const startText = incident && `Started ${formatRelativeTime(incident.startedAt, nowMs)}`;
   const linkFurnaceId = furnaceId ?? NO_FURNACE_ID;
+  const isOnThisPhone = findActionPlan(id, state.allPlans) !== null;
   const revisionNote = findRevisionNote(state.plan, incident);
 
   function renderStepLinks(stepIndex: number): ReactNode {
@@ -83,9 +84,9 @@ function PlanView({
           buildReport={() => buildActionPlanReport(shownPlan, steps, furnaceName, revisionNote)}
         />
       }
-      footer={incident && <CloseIncidentButton key={incident.id} incident={incident} />}
+      footer={incident && <CloseIncidentButton key={incident.id} incident={incident} onClosed={isOnThisPhone ? undefined : navigateBack} />}
     >
-      <Notice tone="red" icon={ShieldAlert} title={hazard} text={`${safetyNote} ${GUIDANCE_NOTE}`} />
+      <Notice tone="red" icon={ShieldAlert} title={hazard} text={safetyNote} />
       <AppText variant="caption" color="textSecondary">
         {describePlan(shownPlan)}
       </AppText>
@@ -114,7 +115,7 @@ function PlanView({
           <ActionPlanLinks actionPlanIds={linkedPlanIds} furnaceId={linkFurnaceId} />
         </Section>
       )}
-      {findActionPlan(id, state.allPlans) && (
+      {isOnThisPhone && (
         <ListCard>
           {shownPlan.hasScenario && (
             <ListRow
@@ -129,11 +130,12 @@ function PlanView({
           <ListRow
             icon={Pencil}
             title="Edit this plan"
-            subtitle="Match its steps, signs and Never list to your plant"
+            subtitle="Its steps, signs and Never list"
             onPress={() => router.push(`/action-plans/${id}/edit`)}
           />
         </ListCard>
       )}
+<AppText variant="caption" color="textSecondary">{GUIDANCE_NOTE}</AppText>
     </Screen>
   );
 }

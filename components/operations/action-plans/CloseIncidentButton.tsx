@@ -12,7 +12,12 @@ import {
 } from '@/lib/features/operations/action-plans/incidents';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
 
-export function CloseIncidentButton({ incident }: { incident: Incident }): ReactElement {
+interface CloseIncidentButtonProps {
+  incident: Incident;
+  onClosed?: () => void;
+}
+
+export function CloseIncidentButton({ incident, onClosed }: CloseIncidentButtonProps): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -20,8 +25,9 @@ export function CloseIncidentButton({ incident }: { incident: Incident }): React
 
   async function confirmClosing(): Promise<void> {
     setIsConfirming(false);
-    if (await writeDatabase((connection) => closeIncident(connection, incident, note)))
-      showToast({ text: 'Saved in the incident history' });
+    if (!(await writeDatabase((connection) => closeIncident(connection, incident, note)))) return;
+    showToast({ text: 'Saved in the incident history' });
+    onClosed?.();
   }
 
   return (

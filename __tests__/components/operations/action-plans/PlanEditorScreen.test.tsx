@@ -132,4 +132,16 @@ describe('a plan of the plant’s own', () => {
 
     expect(await screen.findByRole('checkbox', { name: /Get outside/ })).toBeChecked();
   });
+
+  it('returns to the list when the incident of a deleted plan is closed', async () => {
+    await openNewPlan();
+    await pressButton(/Get outside/, 'checkbox');
+    await deletePlan();
+    await pressButton(/^Earthquake/);
+
+    await pressButton('Close incident');
+    await pressButton('Close incident');
+
+    expect(await screen.findByLabelText('Search by symptom')).toBeOnTheScreen();
+  });
 });

@@ -15,7 +15,7 @@ export const COOLING_PLANS: readonly ActionPlanDefinition[] = [
       'Confirm the leak from the water flows and top gas H₂.',
       'Throttle its water as your plant’s procedure says, keeping water pressure above blast pressure.',
       'Watch the tuyere from cover.',
-      'Cast the furnace, if its water cannot reach the runners or ladles.',
+      'Cast the furnace, if the leaking water cannot reach the runners or ladles.',
       { text: 'Charge extra coke to make up the lost heat.', correctionKind: 'coldFurnace' },
       'Take the blast off, closing that tuyere’s water as the blast comes off.',
       'Change the tuyere: follow Tuyere change.',

@@ -59,12 +59,12 @@ export const STOP_PLANS: readonly ActionPlanDefinition[] = [
     signs: ['A tuyere is leaking or burnt'],
     keywords: 'replace replacement cooler blowpipe backdraft',
     steps: [
-      'Cast dry. Allow 30 to 90 minutes for the change.',
-      `Then ${STOP_FURNACE}. Close a leaking tuyere’s water as the blast comes off.`,
+      'If flame or coke is blowing out, do not wait for a cast: follow Tuyere or blowpipe burn-through first.',
+      `If the blast is still on, cast dry and ${STOP_FURNACE}. Close a leaking tuyere’s water as the blast comes off.`,
       'Confirm that there is no pressure, that the burden has settled, and that oxygen and coal are isolated.',
       'Draw the gas away from the tuyeres as your plant’s procedure says.',
       'Put on heat protection, and test for CO.',
-      'Work from the side, in the order that your plant’s procedure gives: seal the opening with clay, remove the blowpipe and change the tuyere.',
+      'Work from the side, in the order that your plant’s procedure gives: seal the opening with clay, remove the blowpipe and change the tuyere. Allow 30 to 90 minutes.',
       'Prove the new tuyere’s water flow and joints. Only then follow Restart after a stop.',
     ],
     prohibitions: [
