@@ -5,6 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement, ReactNode } from 'react';
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { NO_FURNACE_ID, openActionPlan } from '@/components/navigation/openActionPlan';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
