@@ -1,4 +1,11 @@
-import { fillField, getButton, getField, pressButton } from '@/dev/playwright/appActions';
+import {
+  addFurnace,
+  fillField,
+  getButton,
+  getField,
+  openSampleFurnace,
+  pressButton,
+} from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { setClock } from '@/dev/playwright/clockActions';
 import { captureReport, captureScreen } from './captureScreen';
@@ -86,4 +93,15 @@ test('a plan of the plant’s own', async ({ page }) => {
   await pressButton(page, 'Delete');
   await pressButton(page, /^Dust catcher/);
   await captureScreen(page, 'action-plans/own-deleted');
+});
+
+test('a plan on two furnaces', async ({ page }) => {
+  await openSampleFurnace(page);
+  await addFurnace(page, { 'Furnace name': 'BF 1', 'Inner volume': '1000' });
+  await page.goto('/action-plans/coal-injection-loss');
+  await page.getByRole('checkbox').first().click();
+  await page.getByRole('radio', { name: 'BF 1 · open' }).waitFor();
+  await captureScreen(page, 'action-plans/two-furnaces');
+  await page.getByRole('radio', { checked: false }).click();
+  await page.getByText('0 of 8 done').waitFor();
 });
