@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { getButton, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { dragFingers } from '@/dev/playwright/touchActions';
+import { INTERIOR_ZONES } from '@/lib/features/furnace/interior/interiorZones';
 
 test.use({ hasTouch: true, contextOptions: { reducedMotion: 'reduce' } });
 
@@ -42,6 +43,16 @@ test('a drag that starts on a label rotates the scene', async ({ page }) => {
 
 test('a tap on a label explains its zone', async ({ page }) => {
   await getLabel(page, /^Deadman/).tap();
+
+  await expect(page.getByText(/A cone of coke between the raceways/)).toBeVisible();
+});
+
+test('a tap on a zone’s dot opens that zone', async ({ page }) => {
+  await getLabel(page, /^Deadman/).waitFor();
+  const dots = await page.getByTestId('scene-picture').locator('circle').all();
+  const { x, y, width, height } = await dots[Object.keys(INTERIOR_ZONES).indexOf('deadman')].boundingBox();
+
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
 
   await expect(page.getByText(/A cone of coke between the raceways/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
+import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
+import { listOperatingPeriods } from '@/lib/storage/tables/furnace/operatingPeriods';
 
 async function saveBasePeriod() {
   await fillField('Coke rate before', '380');
@@ -39,3 +40,24 @@ it('asks before a saved period replaces typed values', async () => {
 
   expect(screen.getByText('Replace what you typed?')).toBeOnTheScreen();
 });
+
+it.each([
+  ['the same name', 'March', ['March']],
+  ['a new name', 'April', ['April', 'March']],
+])(
+  'stores the corrected values of a period that is saved again under %s',
+  async (_description, name, expectedNames) => {
+    const { connection, furnaceId } = await renderFurnaceTool('comparison');
+    await saveBasePeriod();
+    await advanceTime(1000);
+    await fillField('Coke rate before', '390');
+
+    await pressButton('Save the period before');
+    await fillField('Name', name);
+    await pressButton('Save period');
+
+    const { records } = await listOperatingPeriods(connection, furnaceId);
+    expect(records.map((period) => period.name).sort()).toEqual(expectedNames);
+    expect(records.find((period) => period.name === name).values.cokeKgPerThm).toBe(390);
+  },
+);

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { advanceTime, pressButton, renderApp } from '@/__tests__/support/renderApp';
 import { TOUR_STEPS } from '@/lib/features/learning/tour/tourSteps';
+
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
 const [FIRST_SENTENCE, SECOND_SENTENCE] = TOUR_STEPS[0].sentences;
 
@@ -62,4 +65,46 @@ it('returns to the same step from a tool that was opened on the sample furnace',
   await pressButton('Back');
 
   expect(screen.getByText('Tour · 2 of 11')).toBeOnTheScreen();
+});
+
+it('stays muted when it is opened again', async () => {
+  const speech = await playTour();
+  await pressButton('Mute');
+  await pressButton('Back');
+  speech.speakText.mockClear();
+
+  await pressButton(/Guided 3D tour/);
+  await pressButton('Play');
+
+  expect(screen.getByRole('button', { name: 'Unmute' })).toBeOnTheScreen();
+  expect(speech.speakText).not.toHaveBeenCalled();
+});
+
+it('pauses when a sheet opens over it', async () => {
+  const speech = await playTour();
+
+  await pressButton(/^Suggest/);
+  await pressButton('Close');
+
+  expect(speech.stopSpeech).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+describe('the keep-awake lock', () => {
+  beforeEach(() => jest.clearAllMocks());
+
+  it('is held during playback', async () => {
+    await playTour();
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledWith('tour');
+    expect(deactivateKeepAwake).not.toHaveBeenCalledWith('tour');
+  });
+
+  it.each(['Pause', 'Back'])('is released on "%s"', async (buttonName) => {
+    await playTour();
+
+    await pressButton(buttonName);
+
+    expect(deactivateKeepAwake).toHaveBeenCalledWith('tour');
+  });
 });

@@ -24,7 +24,8 @@ it('starts a case from the saved burden', async () => {
   expect(await screen.findByLabelText('Injected coal')).toHaveProp('placeholder', '175');
 });
 
-it('takes a changed burden only on Update', async () => {
+/** Renders a case that was linked to a burden with 150 kg/t of coal, which now has 175 kg/t. */
+async function renderOutdatedCase() {
   const furnaceBurden = createTestFurnace();
   const linkedValues = deriveLinkedValues({ furnaceBurden, plantCases: [] }).value;
   const { carbonCase } = resolveTestCase({
@@ -40,10 +41,26 @@ it('takes a changed burden only on Update', async () => {
       await saveCarbonCase(connection, carbonCase);
     },
   });
+}
+
+it('takes a changed burden only on Update', async () => {
+  await renderOutdatedCase();
   expect(await screen.findByLabelText('Injected coal')).toHaveProp('placeholder', '150');
 
   await pressButton('Update');
 
+  expect(screen.getByLabelText('Injected coal')).toHaveProp('placeholder', '175');
+});
+
+it('takes a changed burden on Update after every default is confirmed', async () => {
+  await renderOutdatedCase();
+  await pressButton(/Uses defaults/);
+  await pressButton('Confirm all');
+  expect(screen.queryByText(/Uses defaults/)).toBeNull();
+
+  await pressButton('Update');
+
+  expect(screen.getByLabelText('Injected coal')).toHaveDisplayValue('');
   expect(screen.getByLabelText('Injected coal')).toHaveProp('placeholder', '175');
 });
 

@@ -6,9 +6,8 @@ import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { listRecipes } from '@/lib/storage/tables/furnace/recipes';
 import { listPlantCases, savePlantCase } from '@/lib/storage/tables/plants/plantCases';
 
-async function renderPlantCase(plant) {
+async function renderPlantCase(plant, furnaceBurden = createTestFurnace()) {
   const plantCase = createPlantCase(plant, 'May mix');
-  const furnaceBurden = createTestFurnace();
   const app = await renderApp(`/plants/cases/${plantCase.id}`, {
     async seed(connection) {
       await addFurnace(connection, furnaceBurden);
@@ -52,6 +51,17 @@ it('shows the effect on the slag without changing the burden', async () => {
 
   expect(await screen.findByLabelText('B2: Too high, red')).toBeOnTheScreen();
   expect((await findSinter(app)).cao).toBeNull();
+});
+
+it('previews the entered FeO that the analysis replaces', async () => {
+  const furnaceBurden = createTestFurnace();
+  furnaceBurden.materials.find(({ type }) => type === 'sinter').feo = 11.5;
+  await renderPlantCase('sinter', furnaceBurden);
+
+  await pressButton('Use in burden');
+
+  expect(await screen.findByText('FeO')).toBeOnTheScreen();
+  expect(screen.getByText('11.50')).toBeOnTheScreen();
 });
 
 it('applies the analysis and keeps the old burden as a recipe', async () => {
