@@ -85,7 +85,15 @@ function PlanView({
           buildReport={() => buildActionPlanReport(shownPlan, steps, furnaceName, revisionNote)}
         />
       }
-      footer={incident && <CloseIncidentButton key={incident.id} incident={incident} onClosed={isOnThisPhone ? undefined : navigateBack} />}
+      footer={
+        incident && (
+          <CloseIncidentButton
+            key={incident.id}
+            incident={incident}
+            onClosed={isOnThisPhone ? undefined : navigateBack}
+          />
+        )
+      }
     >
       <Notice tone="red" icon={ShieldAlert} title={hazard} text={safetyNote} />
       <AppText variant="caption" color="textSecondary">
@@ -136,7 +144,9 @@ function PlanView({
           />
         </ListCard>
       )}
-<AppText variant="caption" color="textSecondary">{GUIDANCE_NOTE}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {GUIDANCE_NOTE}
+      </AppText>
     </Screen>
   );
 }

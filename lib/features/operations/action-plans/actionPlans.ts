@@ -74,7 +74,7 @@ export function groupActionPlans(plans: readonly ActionPlan[]): ActionPlanGroup[
 }
 
 /** Returns the searchable text of `plan`. Its steps and hazard are left out, because they name other situations. */
-export function describePlanForSearch({ title, keywords, signs }: ActionPlan): SearchDocument {
+function describePlanForSearch({ title, keywords, signs }: ActionPlan): SearchDocument {
   return { title, keywords, text: signs.join('. ') };
 }
 
