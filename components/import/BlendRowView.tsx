@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { SPACING } from '@/lib/display/tokens';
 import type { BlendTarget } from '@/lib/import/importTarget';
 import { listRowValues, type BlendRow } from '@/lib/import/materials/buildBlendRows';
+import { formatCalendarDay } from '@/lib/import/readDates';
 import { Findings, RowCheckbox, ValueChange } from './PreviewRowParts';
 
 interface RowProps {
@@ -29,7 +30,10 @@ function describeDestination({ row: { change, storedMaterial, nameInFile }, targ
   const storedName = storedMaterial?.name === nameInFile ? 'yours' : `“${storedMaterial?.name}”`;
   const action = storedMaterial ? `Updates ${storedName}` : 'New material';
   const isRenamed = change.name !== (storedMaterial?.name ?? nameInFile);
-  return [typeLabel, isRenamed ? `${action}, named “${change.name}”` : action].filter(Boolean).join(' · ');
+  const date = change.analyzedOn && formatCalendarDay(change.analyzedOn);
+  return [date, typeLabel, isRenamed ? `${action}, named “${change.name}”` : action]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function RowDetails({ row, target }: RowProps): ReactElement {

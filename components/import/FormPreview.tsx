@@ -72,6 +72,11 @@ export function FormPreview({
   const selectedValues = listSelectedValues(rows, selection);
   const changes = selectedValues.filter(({ binding, value }) => value !== binding.value);
 
+  function applyChanges(): () => void {
+    for (const { binding, value } of changes) binding.onChange(value);
+    return () => changes.forEach(({ binding }) => binding.onChange(binding.value));
+  }
+
   return (
     <PreviewScreen
       targetTitle={target.title}
@@ -100,8 +105,7 @@ export function FormPreview({
       selectedCount={selectedValues.length}
       changedCount={changes.length}
       conflict={target.findConflict?.(changes) ?? null}
-      onApply={() => changes.forEach(({ binding, value }) => binding.onChange(value))}
-      onUndo={() => changes.forEach(({ binding }) => binding.onChange(binding.value))}
+      onApply={applyChanges}
     />
   );
 }

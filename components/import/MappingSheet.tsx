@@ -31,14 +31,10 @@ function listExamples({ cells }: MappedColumn): string {
     .join(' · ');
 }
 
-function describeMapping(
-  { key, isIronSource }: MappedColumn,
-  definitions: InputDefinitions<string>,
-): StatusLabel {
-  if (key !== null) return { tone: 'info', label: definitions[key].label };
-  return isIronSource
-    ? { tone: 'info', label: 'Converted to Fe' }
-    : { tone: 'neutral', label: 'Not matched' };
+function describeMapping({ key }: MappedColumn, definitions: InputDefinitions<string>): StatusLabel {
+  return key === null
+    ? { tone: 'neutral', label: 'Not matched' }
+    : { tone: 'info', label: definitions[key].label };
 }
 
 /** Lists the columns, unmatched ones first, and then the fields that a chosen column can fill. */

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -23,6 +23,8 @@ interface PreviewScreenProps<Item> {
   sourceCard: ReactNode;
   /** The effect of the import on the results, shown before and after Apply. */
   outcomeCard?: ReactNode;
+  /** Controls for the selection as a whole, shown above the rows. */
+  selectionControls?: ReactNode;
   questions: readonly Question[];
   editor: ChoiceEditor;
   rows: readonly Item[];
@@ -31,8 +33,8 @@ interface PreviewScreenProps<Item> {
   changedCount: number;
   /** Why the selection cannot be applied, or null. */
   conflict: string | null;
-  onApply: () => void;
-  onUndo: () => void;
+  /** Applies the selection, and returns the function that undoes it. */
+  onApply: () => () => void;
 }
 
 /** The second step of an import: the rows to check, then Apply, then Undo or Done. */
@@ -40,22 +42,26 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
   const { targetTitle, itemName, outcomeCard, questions, editor, rows, changedCount, conflict } = props;
   const { haptics } = useServices();
   const showToast = useToast();
-  const [isApplied, setIsApplied] = useState(false);
+  const [applied, setApplied] = useState<{ undo: () => void } | null>(null);
+  const isApplied = useRef(false);
   const { answers } = editor.choices;
   const openCount = questions.filter((question) => !isAnswered(question, answers)).length;
   const changedItems = formatCount(changedCount, itemName);
 
   function applyImport(): void {
-    props.onApply();
+    // A second tap can arrive before the screen has changed.
+    if (isApplied.current) return;
+    isApplied.current = true;
+    setApplied({ undo: props.onApply() });
     editor.saveMapping();
     haptics.playFeedback('success');
-    setIsApplied(true);
   }
 
   function undoImport(): void {
-    props.onUndo();
+    applied?.undo();
+    isApplied.current = false;
     showToast({ text: 'Import undone. Your earlier values are back.' });
-    setIsApplied(false);
+    setApplied(null);
   }
 
   function describeBlocker(): string | null {
@@ -66,7 +72,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
     return changedCount === 0 ? 'The file matches your current values.' : null;
   }
 
-  if (isApplied) {
+  if (applied) {
     return (
       <Screen
         title="Import"
@@ -135,6 +141,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
                 {formatNumber(props.selectedCount, 0)} of {formatNumber(rows.length, 0)} selected
               </AppText>
             </Row>
+            {props.selectionControls}
           </>
         }
         emptyState={

@@ -31,7 +31,9 @@ export function RowEditSheet({ row, target, onSave, onClose }: RowEditSheetProps
 
   function selectDestination(materialId: string | null): void {
     const material = target.materials.find(({ id }) => id === materialId);
-    setEdit({ materialId, name: material?.name ?? row.nameInFile, type: material?.type ?? edit.type });
+    const isTypeSingle = target.types?.some(({ value, isSingle }) => isSingle && value === edit.type);
+    const newType = isTypeSingle ? target.defaultType : edit.type;
+    setEdit({ materialId, name: material?.name ?? row.nameInFile, type: material?.type ?? newType });
   }
 
   return (
@@ -70,7 +72,7 @@ export function RowEditSheet({ row, target, onSave, onClose }: RowEditSheetProps
           </AppText>
           <ChoiceChips
             label="Type"
-            choices={target.types}
+            choices={target.types.filter(({ isSingle }) => !isSingle)}
             value={edit.type ?? null}
             onChange={(type) => setEdit({ ...edit, type })}
           />

@@ -1,5 +1,6 @@
 import Columns from 'lucide-react-native/icons/columns-3';
 import FileText from 'lucide-react-native/icons/file-text';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Table from 'lucide-react-native/icons/table-2';
 import { useState, type ReactElement } from 'react';
 import { TextButton } from '@/components/ui/Button';
@@ -8,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { Sheet } from '@/components/ui/Sheet';
-import { listMappingWarnings, type MappedColumn } from '@/lib/import/columnMapping';
+import { listAssumedUnits, listMappingWarnings, type MappedColumn } from '@/lib/import/columnMapping';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import { formatNameList } from '@/lib/import/preview';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
@@ -42,9 +43,8 @@ export function SourceCard<Item extends { name: string }>({
   const listedColumns = columns.filter(
     ({ key, cells }) => key !== null || cells.some((cell) => parseNumberCell(cell).kind !== 'blank'),
   );
-  const unmappedLabels = listedColumns
-    .filter(({ key, isIronSource }) => key === null && !isIronSource)
-    .map(({ label }) => label);
+  const unmappedLabels = listedColumns.filter(({ key }) => key === null).map(({ label }) => label);
+  const assumedUnits = listAssumedUnits(columns, definitions);
   const mappingNotes = [
     editor.isRemembered && 'As you matched them last time.',
     unmappedLabels.length > 0 && `Not matched: ${formatNameList(unmappedLabels)}`,
@@ -86,6 +86,9 @@ export function SourceCard<Item extends { name: string }>({
       {listMappingWarnings(columns, definitions).map((text, index) => (
         <Notice key={index} tone="amber" text={text} />
       ))}
+      {assumedUnits.length > 0 && (
+        <Notice tone="info" icon={Ruler} title="No unit in the file" text={assumedUnits.join('\n')} />
+      )}
       {openSheet === 'tables' && (
         <Sheet title="Choose a table" onClose={closeSheet}>
           <ListCard>

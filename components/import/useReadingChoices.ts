@@ -7,7 +7,12 @@ import {
   type ReadingChoices,
   type SourceColumn,
 } from '@/lib/import/columnMapping';
-import { IMPORT_MAPPINGS_TABLE, type ImportMapping } from '@/lib/import/importMappings';
+import {
+  findColumnMapping,
+  getColumnMappingId,
+  IMPORT_MAPPINGS_TABLE,
+  type ImportMapping,
+} from '@/lib/import/importMappings';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { saveRecord } from '@/lib/storage/records';
 
@@ -27,8 +32,9 @@ export function useReadingChoices(
   savedMappings: readonly ImportMapping[],
 ): ChoiceEditor {
   const writeDatabase = useDatabaseWrite();
-  const id = `${Object.keys(definitions).join(' ')} < ${getHeaderSignature(columns)}`;
-  const [savedMapping] = useState(() => savedMappings.find((record) => record.id === id)?.mapping);
+  const [fieldKeys, signature] = [Object.keys(definitions), getHeaderSignature(columns)];
+  const id = getColumnMappingId(fieldKeys, signature);
+  const [savedMapping] = useState(() => findColumnMapping(savedMappings, fieldKeys, signature)?.mapping);
   const [choices, setChoices] = useState<ReadingChoices>({ mapping: savedMapping ?? {}, answers: {} });
 
   function saveMapping(): void {

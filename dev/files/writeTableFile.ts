@@ -1,6 +1,6 @@
 import { utils, write } from '@e965/xlsx';
 import escapeHtml from 'escape-html';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import type { Cell } from '@/lib/import/cells';
 
@@ -57,6 +57,27 @@ export function writeDocx(bodyXml: string): Uint8Array {
       `<w:document xmlns:w="${namespace}"><w:body>${bodyXml}</w:body></w:document>`,
     ),
   });
+}
+
+/** Returns an xlsx file with `rowsXml` as the rows of its only sheet. */
+export function writeXlsx(rowsXml: string): Uint8Array {
+  return zipSync({
+    'xl/workbook.xml': strToU8('<workbook><sheets><sheet name="Sheet1" r:id="rId1"/></sheets></workbook>'),
+    'xl/_rels/workbook.xml.rels': strToU8(
+      '<Relationships><Relationship Id="rId1" Type="relationships/worksheet" Target="worksheets/sheet1.xml"/></Relationships>',
+    ),
+    'xl/worksheets/sheet1.xml': strToU8(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`),
+  });
+}
+
+/** Returns an ods file with `rowsXml` as the rows of its only sheet. */
+export function writeOds(rowsXml: string): Uint8Array {
+  const entries = unzipSync(writeTableFile([['']], 'ods'));
+  const content = strFromU8(entries['content.xml']).replace(
+    /<table:table-row.*<\/table:table-row>/s,
+    rowsXml,
+  );
+  return zipSync({ ...entries, 'content.xml': strToU8(content) });
 }
 
 function writeDocxTable(rows: Cell[][]): Uint8Array {

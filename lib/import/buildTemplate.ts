@@ -10,16 +10,20 @@ function convertCell(value: number | null, { decimals, unit }: InputDefinition):
   return value === null ? null : convertEnteredValue(value, decimals, unit);
 }
 
-function buildBlendTemplate({ definitions, materials, types }: BlendTarget): SpreadsheetSheet {
+function buildBlendTemplate({ definitions, materials, types, hasDates }: BlendTarget): SpreadsheetSheet {
   const headers = Object.values(definitions).map(({ label, unit }) =>
     unit ? `${label} (${getUnitLabel(unit)})` : label,
   );
-  const rows = materials.map(({ name, type, values }) => [
+  const rows = materials.map(({ name, type, values, analyzedOn }) => [
     name,
     ...(types ? [types.find(({ value }) => value === type)?.label ?? null] : []),
-    ...Object.keys(definitions).map((key) => convertCell(values[key], definitions[key])),
+    ...(hasDates ? [analyzedOn ?? null] : []),
+    ...Object.keys(definitions).map((key) => convertCell(values[key] ?? null, definitions[key])),
   ]);
-  return { name: 'Materials', rows: [['Material', ...(types ? ['Type'] : []), ...headers], ...rows] };
+  return {
+    name: 'Materials',
+    rows: [['Material', ...(types ? ['Type'] : []), ...(hasDates ? ['Date'] : []), ...headers], ...rows],
+  };
 }
 
 function buildFormTemplate({ groups }: FormTarget): SpreadsheetSheet {

@@ -10,6 +10,8 @@ export interface SourceTable {
   titles?: readonly string[];
   /** Whether a cell's column is known only by counting, so that a missing or extra cell shifts the rest. */
   isCounted?: boolean;
+  /** Whether only spaces separate the cells, so that a blank cell leaves no trace. */
+  isSpaced?: boolean;
 }
 
 export interface ReadProgress {

@@ -1,8 +1,8 @@
+import { findConversion, getUnitLabel } from '@/lib/display/units';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { getCellText, type Cell } from './cells';
 import { normalizeLabel, type LabelMatch } from './createLabelMatcher';
-import { isIronOxide } from './ironOxides';
-import { isNumberCell } from './parseNumberCell';
+import { isNumberCell, parseNumberCell } from './parseNumberCell';
 import { findSourceConversion } from './units';
 
 /** A labeled series of cells: a column of a material table, or a row of a form. */
@@ -16,8 +16,6 @@ export interface SourceColumn extends LabelMatch {
 export interface MappedColumn extends SourceColumn {
   /** The field that it fills, or null. */
   key: string | null;
-  /** Whether it is an iron oxide from which Fe is calculated. */
-  isIronSource?: boolean;
 }
 
 /** The field key by column id, as the user set it. Null leaves the column out. */
@@ -39,6 +37,7 @@ export interface ReadingChoices {
 }
 
 const TIE_QUESTION_PREFIX = 'column:';
+const IRON_OXIDE_KEYS = ['feo', 'fe2o3', 'totalFe2o3'];
 
 export function assignColumnIds<Column extends { label: string }>(
   columns: readonly Column[],
@@ -62,7 +61,11 @@ export function canMapColumn(
   key: string,
   definitions: InputDefinitions<string>,
 ): boolean {
-  if (!Object.hasOwn(definitions, key) || (key === 'fe' && column.keys.some(isIronOxide))) return false;
+  if (
+    !Object.hasOwn(definitions, key) ||
+    (key === 'fe' && column.keys.some((other) => IRON_OXIDE_KEYS.includes(other)))
+  )
+    return false;
   return findSourceConversion(column.unit, definitions[key].unit) !== null;
 }
 
@@ -137,9 +140,25 @@ export function listMappingWarnings(
     const mappableCount = keys.filter((key) => canMapColumn(column, key, definitions)).length;
     if (mappableCount > 1)
       return `“${column.label}” is left out, because it could be ${mappableCount} different inputs. Match it above.`;
-    const unit = definitions[keys[0]].unit || 'a plain number';
+    const unit = getUnitLabel(definitions[keys[0]].unit) || 'a plain number';
     return mappableCount === 0
       ? `“${column.label}” is left out, because ${column.unit} does not convert to ${unit}.`
       : [];
+  });
+}
+
+/** Says, for each column with a value that has no unit, in which of the user's units it is read. */
+export function listAssumedUnits(
+  columns: readonly MappedColumn[],
+  definitions: InputDefinitions<string>,
+): string[] {
+  const lacksUnit = (cell: Cell): boolean => {
+    const parsed = parseNumberCell(cell);
+    return parsed.kind === 'number' && parsed.unit === null;
+  };
+  return columns.flatMap(({ key, label, unit, cells }) => {
+    const storedUnit = key === null ? undefined : definitions[key]?.unit;
+    if (unit !== null || !storedUnit || !findConversion(storedUnit) || !cells.some(lacksUnit)) return [];
+    return `“${label}” is read in ${getUnitLabel(storedUnit)}.`;
   });
 }

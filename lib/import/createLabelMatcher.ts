@@ -1,9 +1,13 @@
 import { normalizeSearchText } from '@/lib/display/searchText';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
-import { getCellText, type Cell } from './cells';
+import type { Cell } from './cells';
+import { splitHeadingUnit } from './splitHeadingUnit';
 import { isKnownUnit, normalizeUnit } from './units';
+import { listWords, type WordRole } from './vocabulary';
+import { CJK_CHARACTERS, getWordPattern, joinWords, removeWords } from './wordPatterns';
 
-export type FieldNames = Record<string, Pick<InputDefinition, 'label' | 'unit' | 'aliases'>>;
+type FieldName = Pick<InputDefinition, 'label' | 'unit' | 'aliases'>;
+export type FieldNames = Record<string, FieldName>;
 
 export interface LabelMatch {
   /** The keys of the fields that the label names. */
@@ -12,13 +16,18 @@ export interface LabelMatch {
 }
 
 export type LabelMatcher = (cell: Cell) => LabelMatch;
+/** Returns the keys of the fields with exactly this name. */
+type KeyLookup = (name: string) => string[];
 
 const NO_MATCH: LabelMatch = { keys: [], unit: null };
 const MAX_LABEL_LENGTH = 100;
-/** Words that do not change which quantity a label names. */
-const FILLER_PATTERN =
-  /\b(content|avg|average|mean|actual|result|value|in|on dry basis|dry basis|db)\b|含量/g;
-const DRY_PATTERN = /\bdry\b/g;
+/** The Cyrillic letters that are typed in a formula for the Latin letters that they look like. */
+const LOOKALIKES = { cyrillic: 'авекмнорстх', latin: 'abekmhopctx' };
+/** "Silica (SiO2)" and "Iron as Fe2O3". It captures the word and the formula. */
+const EXPLAINED_NAME_PATTERN = /^(.+?)(?:[(（]| as )(.+)$/i;
+/** "ω(SiO2)" is the mass fraction of SiO₂. It captures the formula. */
+const MASS_FRACTION_PATTERN = /^[wω] ?[(（](.+)$/i;
+const CJK_TEXT_PATTERN = new RegExp(`[${CJK_CHARACTERS}]+`, 'g');
 
 /** Folds case, subscripts, spacing and punctuation, and the zero that is often typed for the O in "SiO2". */
 export function normalizeLabel(text: string): string {
@@ -27,16 +36,65 @@ export function normalizeLabel(text: string): string {
     .replaceAll('0', 'o');
 }
 
-function indexNames(
-  fields: FieldNames,
-  listNames: (field: FieldNames[string]) => readonly string[],
-): Map<string, string[]> {
-  const keysByName = new Map<string, string[]>();
-  for (const [key, field] of Object.entries(fields)) {
-    for (const name of new Set(listNames(field).map(normalizeLabel)))
-      keysByName.set(name, [...(keysByName.get(name) ?? []), key]);
+function foldName(name: string): string {
+  return normalizeLabel(name).replace(
+    /[а-я]/g,
+    (letter) => LOOKALIKES.latin[LOOKALIKES.cyrillic.indexOf(letter)] ?? letter,
+  );
+}
+
+function listAliases({ label, aliases = [] }: FieldName): string[] {
+  return [...aliases, ...[label, ...aliases].flatMap((name) => listWords('headings', name))];
+}
+
+/** A field's own label beats another field's alias. */
+function createKeyLookup(fields: FieldNames): KeyLookup {
+  const indexNames = (listNames: (field: FieldName) => string[]): Map<string, string[]> => {
+    const keysByName = new Map<string, string[]>();
+    for (const [key, field] of Object.entries(fields)) {
+      for (const name of new Set(listNames(field).map(foldName)))
+        keysByName.set(name, [...(keysByName.get(name) ?? []), key]);
+    }
+    return keysByName;
+  };
+  const keysByName = new Map([...indexNames(listAliases), ...indexNames((field) => [field.label])]);
+  return (name) => keysByName.get(foldName(name)) ?? [];
+}
+
+function removeRoles(name: string, roles: readonly WordRole[]): string {
+  const words = joinWords(name, /[^\p{L}\p{M}\p{N}%°+±]+/gu);
+  return roles.reduce((remaining, role) => removeWords(remaining, getWordPattern(role)), words);
+}
+
+/** Tries each way in which `name` can name a field, and returns the keys of the first that does. */
+function findKeys(name: string, fields: FieldNames, lookUpKeys: KeyLookup): string[] {
+  // Words such as "content" and "average" do not change which quantity a name names.
+  const lookUpCore = (text: string): string[] => lookUpKeys(removeRoles(text, ['filler']));
+  const attempts = [
+    () => lookUpKeys(name),
+    () => lookUpCore(name),
+    () => lookUpCore(MASS_FRACTION_PATTERN.exec(name)?.[1] ?? ''),
+    // The formula decides, provided that the word names a field too.
+    () => {
+      const [, word = '', formula = ''] = EXPLAINED_NAME_PATTERN.exec(name) ?? [];
+      return lookUpCore(word).length > 0 ? lookUpCore(formula) : [];
+    },
+    // Both halves of a heading such as "水分 Moisture" must agree.
+    () => {
+      const cjkKeys = lookUpCore(name.match(CJK_TEXT_PATTERN)?.join('') ?? '');
+      return cjkKeys.filter((key) => lookUpCore(name.replace(CJK_TEXT_PATTERN, '')).includes(key));
+    },
+    // The basis of an analysis is converted, but a dry weight is not the weight.
+    () =>
+      lookUpKeys(removeRoles(name, ['wetBasis', 'ignitedBasis', 'filler', 'dryBasis'])).filter(
+        (key) => fields[key].unit === '%',
+      ),
+  ];
+  for (const attempt of attempts) {
+    const keys = attempt();
+    if (keys.length > 0) return keys;
   }
-  return keysByName;
+  return [];
 }
 
 /**
@@ -44,67 +102,27 @@ function indexNames(
  * states. The whole label must match, so "FeO", "Fe (met)" and "CaO/SiO₂" name neither Fe nor CaO.
  */
 export function createLabelMatcher(fields: FieldNames): LabelMatcher {
-  const keysByLabel = indexNames(fields, (field) => [field.label]);
-  const keysByAlias = indexNames(fields, (field) => field.aliases ?? []);
-  const fieldUnits = new Set(
-    Object.values(fields)
-      .map((field) => normalizeUnit(field.unit))
-      .filter(Boolean),
-  );
-  const matches = new Map<string, LabelMatch>();
+  const lookUpKeys = createKeyLookup(fields);
+  const fieldUnits = new Set(Object.values(fields).map((field) => normalizeUnit(field.unit)));
+  const isUnit = (text: string): boolean =>
+    text !== '' && (isKnownUnit(text) || fieldUnits.has(normalizeUnit(text)));
 
-  function getKeys(name: string): string[] | undefined {
-    const normalizedName = normalizeLabel(name);
-    return keysByLabel.get(normalizedName) ?? keysByAlias.get(normalizedName);
-  }
-
-  function findKeys(name: string): string[] {
-    const coreName = name.replace(FILLER_PATTERN, '');
-    // In "Silica (SiO2)" and "Iron as Fe2O3", the formula decides.
-    const [, word, formula] = /^(.+?)(?:\(| as )(.+)$/.exec(coreName) ?? [];
-    // An analysis is entered on a dry basis, but a weight is not.
-    const getDryKeys = (): string[] =>
-      (getKeys(coreName.replace(DRY_PATTERN, '')) ?? []).filter((key) => fields[key].unit === '%');
-    return (
-      getKeys(name) ??
-      getKeys(coreName) ??
-      (formula && getKeys(word) ? getKeys(formula) : undefined) ??
-      getDryKeys()
-    );
-  }
-
-  /** Lists each way to end `label` with a unit, longest unit first. */
-  function splitUnits(label: string): { name: string; unit: string }[] {
-    return [...label.matchAll(/[ ,/([-]+|(?=%)/g)]
-      .map((separator) => ({
-        name: label.slice(0, separator.index),
-        unit: label
-          .slice(separator.index + separator[0].length)
-          .replace(/[()[\]:*]/g, '')
-          .trim(),
-      }))
-      .map((split) => (/^%[ ,]*(dry|db|dry basis)$/i.test(split.unit) ? { ...split, unit: '%' } : split))
-      .filter(({ unit }) => isKnownUnit(unit) || fieldUnits.has(normalizeUnit(unit)));
-  }
-
-  function matchLabel(text: string): LabelMatch {
-    const label = getCellText(text)
-      .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
-      .replaceAll('_', ' ')
-      .replace(/^\(?(?:wt\.? ?)?%\)? ?(?:of )?(.+)$/i, '$1 %');
-    const splits = splitUnits(label);
-    for (const { name, unit } of [{ name: text, unit: null }, { name: label, unit: null }, ...splits]) {
-      const keys = findKeys(name.toLowerCase());
+  function matchLabel(label: string): LabelMatch {
+    const splits = splitHeadingUnit(label, isUnit);
+    for (const { name, unit } of [{ name: label, unit: null }, ...splits]) {
+      const keys = findKeys(name, fields, lookUpKeys);
       if (keys.length > 0) return { keys, unit };
     }
     return { keys: [], unit: splits.at(0)?.unit ?? null };
   }
 
+  // Detection asks about the same cell many times.
+  const matchesByLabel = new Map<string, LabelMatch>();
   return (cell) => {
-    if (typeof cell === 'number' || cell.length > MAX_LABEL_LENGTH || /^[\d\s.,-]*$/.test(cell))
+    if (typeof cell === 'number' || cell.length > MAX_LABEL_LENGTH || /^[\d\s.,:/-]*$/.test(cell))
       return NO_MATCH;
-    const match = matches.get(cell) ?? matchLabel(cell);
-    matches.set(cell, match);
+    const match = matchesByLabel.get(cell) ?? matchLabel(cell);
+    matchesByLabel.set(cell, match);
     return match;
   };
 }

@@ -1,7 +1,7 @@
 import { BYTES_PER_MB } from '@/lib/core/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { isEmptyRow, type ProgressListener, type SourceTable } from './cells';
-import { IMPORT_LIMITS, isOverFileLimit, type ImportFailure } from './importFailure';
+import { UNDECODED_CHARACTER, type ProgressListener, type SourceTable } from './cells';
+import { IMPORT_LIMITS, isOverFileLimit, type ImportFailure, type ImportLimits } from './importFailure';
 
 export type ParseResult = Result<SourceTable[], ImportFailure>;
 
@@ -27,60 +27,72 @@ async function inspectArchive(bytes: Uint8Array): Promise<{ paths: string[]; unp
 async function parseBytes(
   bytes: Uint8Array,
   fileName: string,
+  limits: ImportLimits,
   onProgress?: ProgressListener,
 ): Promise<ParseResult> {
+  // SheetJS holds a whole workbook in memory, so what it reads never gets the higher limits of a log.
+  const parseWorkbook = async (content: Uint8Array | string, unpackedBytes = 0): Promise<ParseResult> =>
+    isOverFileLimit(bytes.length) || unpackedBytes > IMPORT_LIMITS.unpackedMb * BYTES_PER_MB
+      ? createFailure('formatLimit')
+      : (await import('./parsers/parseSpreadsheet')).parseSpreadsheet(content, onProgress, limits);
+
   const head = String.fromCharCode(...bytes.subarray(0, HEAD_BYTE_COUNT));
   if (head.startsWith(SIGNATURES.zip)) {
     const { paths, unpackedBytes } = await inspectArchive(bytes);
-    if (unpackedBytes > IMPORT_LIMITS.unpackedMb * BYTES_PER_MB) return createFailure('unpackedSizeLimit');
+    if (unpackedBytes > limits.unpackedMb * BYTES_PER_MB) return createFailure('unpackedSizeLimit');
+    if (paths.includes('xl/workbook.xml'))
+      return (await import('./parsers/parseXlsx')).parseXlsx(bytes, limits, onProgress);
     return paths.some((path) => path.startsWith('word/'))
       ? (await import('./parsers/parseWordDocument')).parseWordDocument(bytes, fileName)
-      : (await import('./parsers/parseSpreadsheet')).parseSpreadsheet(bytes, onProgress);
+      : parseWorkbook(bytes, unpackedBytes);
   }
   if (head.includes(SIGNATURES.pdf))
     return (await import('./parsers/parsePdf')).parsePdf(bytes, fileName, onProgress);
   if (/\.doc$/i.test(fileName)) return createFailure('legacyWord');
-  if (head.startsWith(SIGNATURES.compoundFile))
-    return (await import('./parsers/parseSpreadsheet')).parseSpreadsheet(bytes, onProgress);
+  if (head.startsWith(SIGNATURES.compoundFile)) return parseWorkbook(bytes);
 
   const text = (await import('@exodus/bytes/encoding-lite.js')).legacyHookDecode(bytes);
   if (text.trim() === '') return createFailure('empty');
   return /^\s*<[a-z!?]/i.test(text)
-    ? (await import('./parsers/parseSpreadsheet')).parseSpreadsheet(text.trim(), onProgress)
-    : (await import('./parsers/parseDelimitedText')).parseDelimitedText(text, fileName);
+    ? parseWorkbook(text.trim())
+    : (await import('./parsers/parseDelimitedText')).parseDelimitedText(text, fileName, limits);
 }
 
-/** The limit also holds for columns, because a table may be transposed. */
-function isOverRowLimit({ rows }: SourceTable): boolean {
-  return (
-    rows.length > IMPORT_LIMITS.rowCount ||
-    rows.some((row) => row.length > IMPORT_LIMITS.rowCount && !isEmptyRow(row.slice(IMPORT_LIMITS.rowCount)))
-  );
+/** The row limit also holds for columns, because a table may be transposed. */
+function findExceededLimit({ rows }: SourceTable, limits: ImportLimits): ImportFailure | null {
+  const columnCount = rows.reduce((count, row) => Math.max(count, row.length), 0);
+  const rowCount = rows.filter((row) => row.length > 0).length;
+  if (Math.max(rowCount, columnCount) > limits.rowCount) return 'rowLimit';
+  return rowCount * columnCount > limits.cellCount ? 'cellLimit' : null;
 }
 
-/** Reads a file of any supported format as rows of cells. Only the parser for that format is loaded. */
-async function readSourceTables(
-  bytes: Uint8Array,
-  fileName: string,
-  onProgress?: ProgressListener,
-): Promise<ParseResult> {
-  if (isOverFileLimit(bytes.length)) return createFailure('fileSizeLimit');
-  const result = await parseBytes(bytes, fileName, onProgress).catch(() => createFailure('unreadable'));
-  return result.isOk && result.value.some(isOverRowLimit) ? createFailure('rowLimit') : result;
+function hasUndecodedText({ rows }: SourceTable): boolean {
+  return rows.some((row) => row.some((cell) => String(cell).includes(UNDECODED_CHARACTER)));
 }
 
-/** Reads a file and returns the tables that `detectTables` finds in it. Finding none is a failure. */
+/**
+ * Reads a file of any supported format as rows of cells, and returns the tables that `detectTables`
+ * finds in them. Finding none is a failure. Only the parser for the file's format is loaded.
+ */
 export async function findFileTables<Table>(
   bytes: Uint8Array,
   fileName: string,
-  detectTables: (sources: readonly SourceTable[]) => Table[],
+  detectTables: (sources: readonly SourceTable[]) => Table[] | Promise<Table[]>,
   onProgress?: ProgressListener,
+  limits = IMPORT_LIMITS,
 ): Promise<Result<Table[], ImportFailure>> {
-  const sources = await readSourceTables(bytes, fileName, onProgress);
+  if (isOverFileLimit(bytes.length, limits)) return createFailure('fileSizeLimit');
+  const sources = await parseBytes(bytes, fileName, limits, onProgress).catch(() =>
+    createFailure('unreadable' as const),
+  );
   if (!sources.isOk) return sources;
+  const exceededLimit = sources.value.map((source) => findExceededLimit(source, limits)).find(Boolean);
+  if (exceededLimit) return createFailure(exceededLimit);
   await onProgress?.({ fraction: 0.9, message: 'Looking for the table' });
-  const tables = detectTables(
+  const tables = await detectTables(
     sources.value.map((source) => ({ ...source, titles: [...(source.titles ?? []), source.name, fileName] })),
   );
-  return tables.length > 0 ? createSuccess(tables) : createFailure('noTable');
+  if (tables.length > 0) return createSuccess(tables);
+  const isLegacyText = /\.(csv|tsv|txt)$/i.test(fileName) && sources.value.some(hasUndecodedText);
+  return createFailure(isLegacyText ? 'legacyEncoding' : 'noTable');
 }

@@ -1,11 +1,47 @@
 import { BYTES_PER_MB } from '@/lib/core/constants';
 import { formatNumber } from '@/lib/display/formatNumber';
 
-export const IMPORT_LIMITS = { fileMb: 10, unpackedMb: 50, rowCount: 5000, pageCount: 30 };
+export const IMPORT_LIMITS = {
+  fileMb: 10,
+  unpackedMb: 50,
+  rowCount: 5000,
+  cellCount: 500_000,
+  pageCount: 30,
+};
+
+export type ImportLimits = typeof IMPORT_LIMITS;
+
+export interface FailureMessage {
+  title: string;
+  message: string;
+}
 
 const NO_TABLE = 'No recognisable table found';
 const TOO_LARGE = 'This file is too large';
 const COPY_TABLE = 'Copy the table that you need into a new file, or paste it.';
+
+/** Returns the message for a file over each of `limits`. `advice` says how to make the file smaller. */
+export function describeLimits(
+  limits: ImportLimits,
+  advice: string,
+): Record<`${'fileSize' | 'unpackedSize' | 'row' | 'cell' | 'page'}Limit`, FailureMessage> {
+  const describeLimit = (limit: string): FailureMessage => ({
+    title: TOO_LARGE,
+    message: `The limit is ${limit}. ${advice}`,
+  });
+  return {
+    fileSizeLimit: describeLimit(`${limits.fileMb} MB`),
+    unpackedSizeLimit: describeLimit(`${limits.unpackedMb} MB once unpacked`),
+    rowLimit: describeLimit(`${formatNumber(limits.rowCount, 0)} rows or columns in a table`),
+    cellLimit: describeLimit(
+      `${formatNumber(limits.cellCount, 0)} cells, counted to the last used row and column`,
+    ),
+    pageLimit: {
+      title: TOO_LARGE,
+      message: `The limit is ${limits.pageCount} pages. Print only the pages that you need to a new PDF.`,
+    },
+  };
+}
 
 export const IMPORT_FAILURES = {
   noTable: {
@@ -44,23 +80,20 @@ export const IMPORT_FAILURES = {
     title: 'That could not be opened',
     message: 'If the file is in online storage, download it to this phone first. Then try again.',
   },
-  fileSizeLimit: { title: TOO_LARGE, message: `The limit is ${IMPORT_LIMITS.fileMb} MB. ${COPY_TABLE}` },
-  unpackedSizeLimit: {
-    title: TOO_LARGE,
-    message: `The limit is ${IMPORT_LIMITS.unpackedMb} MB once unpacked. ${COPY_TABLE}`,
+  legacyEncoding: {
+    title: NO_TABLE,
+    message:
+      'The file is in an older text encoding, so its headings cannot be read. Save it as xlsx or “CSV UTF-8”.',
   },
-  rowLimit: {
+  formatLimit: {
     title: TOO_LARGE,
-    message: `The limit is ${formatNumber(IMPORT_LIMITS.rowCount, 0)} rows or columns in a table. ${COPY_TABLE}`,
+    message: 'A table of this size can be read only from xlsx or csv. Save it as one of those.',
   },
-  pageLimit: {
-    title: TOO_LARGE,
-    message: `The limit is ${IMPORT_LIMITS.pageCount} pages. Print only the pages that you need to a new PDF.`,
-  },
+  ...describeLimits(IMPORT_LIMITS, COPY_TABLE),
 };
 
 export type ImportFailure = keyof typeof IMPORT_FAILURES;
 
-export function isOverFileLimit(sizeBytes: number): boolean {
-  return sizeBytes > IMPORT_LIMITS.fileMb * BYTES_PER_MB;
+export function isOverFileLimit(sizeBytes: number, limits = IMPORT_LIMITS): boolean {
+  return sizeBytes > limits.fileMb * BYTES_PER_MB;
 }

@@ -7,6 +7,18 @@ export interface MaterialTypeOption<Type = string> {
   label: string;
   /** Words that identify the type in a material name. */
   keywords: readonly string[];
+  /** The type under which a material of this one may have been stored, as nut coke under coke. */
+  parentType?: Type;
+  /** The target has exactly one material of the type, which every row of the type fills. */
+  isSingle?: boolean;
+  /** Its fines are screened out, so a row such as "Sinter return fines" is not the material itself. */
+  isScreened?: boolean;
+  /** Its oxides may be given as per cent of its ash. */
+  isFuel?: boolean;
+  /** Its carbon is the total, which fixed carbon must not fill. */
+  hasTotalCarbon?: boolean;
+  /** The fields that a material of the type does not have. */
+  ignoredKeys?: readonly string[];
 }
 
 /** What table detection needs to know about a list of materials. */
@@ -14,8 +26,12 @@ export interface MaterialSchema<Key extends string = string, Type = string> {
   definitions: InputDefinitions<Key>;
   /** The weight or share column. A file without it keeps the stored values. */
   weightKey: NoInfer<Key>;
-  /** In order of precedence. The last one applies when no keyword matches. */
+  /** In order of precedence. */
   types?: readonly MaterialTypeOption<Type>[];
+  /** The type of a material whose name has no keyword. */
+  defaultType?: Type;
+  /** Whether a material stores the date of its analysis. */
+  hasDates?: boolean;
 }
 
 /** A row of a burden or blend, reduced to the fields that an import can change. */
@@ -24,20 +40,36 @@ export interface BlendMaterial {
   id: string | null;
   name: string;
   type?: string;
+  /** A material that is not in use has a weight of 0. In a change, only the values that it sets. */
   values: InputValues<string>;
+  /** An ISO date. */
+  analyzedOn?: string | null;
+}
+
+export interface MaterialChange extends BlendMaterial {
+  id: string;
+  isNew: boolean;
+}
+
+/** The headline results of a burden or blend, and what the user must know about them. */
+export interface BlendOutcome {
+  figures: Figure[];
+  advice: Advice[];
 }
 
 export interface BlendTarget extends MaterialSchema {
   kind: 'blend';
+  /** The id of the furnace or case, under which the destinations that the user chooses are remembered. */
+  id: string;
   title: string;
   materials: readonly BlendMaterial[];
-  maxMaterialCount: number;
-  /** Each change holds only the values that it sets. An empty list restores the original materials. */
-  applyChanges: (changes: readonly BlendMaterial[]) => void;
-  /** Checks the material that results from `change`. Red advice excludes it from the import. */
+  /** How many more materials the list can hold. */
+  freeMaterialCount: number;
+  /** Applies `changes` to the stored record, and returns the function that undoes them. */
+  applyChanges: (changes: readonly MaterialChange[]) => () => void;
+  /** Checks the material that results from `change`. Amber advice deselects it, and red excludes it. */
   checkChange: (change: BlendMaterial) => Advice[];
-  /** Returns the headline results that `changes` would give. */
-  listOutcomeFigures: (changes: readonly BlendMaterial[]) => Figure[];
+  evaluateChanges: (changes: readonly MaterialChange[]) => BlendOutcome;
 }
 
 export interface FormChange {

@@ -41,7 +41,8 @@ export function parseNumberCell(cell: Cell): ParsedCell {
   if (/\d *[\r\n\t]\s*\d/.test(cell)) return { kind: 'text' };
 
   const text = normalizeDigits(getCellText(cell)).replace(FORCED_TEXT_PATTERN, '$1$2');
-  if (BLANK_PATTERN.test(text)) return { kind: 'blank' };
+  // "Na" is the heading of sodium.
+  if (text !== 'Na' && BLANK_PATTERN.test(text)) return { kind: 'blank' };
   if (ZERO_PATTERN.test(text)) return createNumberCell(0);
   if (text.length > MAX_NUMBER_LENGTH) return { kind: 'text' };
   const match = NUMBER_PATTERN.exec(

@@ -1,4 +1,3 @@
-import { SI_UNITS } from '@/lib/display/displaySettings';
 import { formatEnteredQuantity, formatFieldText } from '@/lib/display/formatNumber';
 import { getUnitLabel } from '@/lib/display/units';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
@@ -104,13 +103,7 @@ export function readColumn(
       typeof parsed.value === 'number' ? parsed.value : resolveAmbiguity(parsed.value, cell, conversion);
     if (number === null) return { kind: 'pending' };
     const value = scaleValue(number - conversion.offset, conversion.factor);
-    if (!parsed.isUpperLimit) {
-      const reading = checkValue(value, cell, definition);
-      const isUnitAssumed = unit === null && unitLabel !== getUnitLabel(definition.unit, SI_UNITS);
-      return isUnitAssumed && reading.kind === 'value'
-        ? { ...reading, note: `${label} has no unit in the file, and is read in ${unitLabel}.` }
-        : reading;
-    }
+    if (!parsed.isUpperLimit) return checkValue(value, cell, definition);
     if (definition.unit !== '%' || value > MAX_DETECTION_LIMIT_PCT)
       return rejectCell('is a limit, not a result');
     const reading = checkValue(value / 2, cell, definition);

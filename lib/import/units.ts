@@ -3,17 +3,18 @@ import { getDisplaySettings, SI_UNITS } from '@/lib/display/displaySettings';
 import { normalizeSearchText } from '@/lib/display/searchText';
 import { findConversion, getDisplayUnit, getUnitLabel } from '@/lib/display/units';
 import { UNIT_CONVERSIONS, UNIT_SYSTEMS, type DisplayUnit, type Unit } from '@/lib/display/unitTable';
+import { listVocabulary } from './vocabulary';
 
 /** Each quantity maps the normalized spellings of a unit, joined by spaces, to the size of that unit. */
 const QUANTITIES: Record<string, number>[] = [
   {
     '% wt% %wt mass% %mass %bymass %bywt %w/w w/w% %m/m pct percent percentage': 1,
-    'ppm mg/kg': 1e-4,
+    'ppm mg/kg g/t': 1e-4,
     fraction: 100,
   },
   {
-    'kg kgs kilogram kilograms kg/charge kg/ch kg/batch kg/批 千克 公斤': 1,
-    't mt ton tons tonne tonnes t/charge t/ch t/batch tonnes/charge t/批 吨': 1000,
+    'kg kgs kilogram kilograms kg/charge kg/ch kg/batch': 1,
+    't mt ton tons tonne tonnes t/charge t/ch t/batch tonnes/charge': 1000,
     'lb lbs pound pounds lb/charge': 0.45359237,
     g: 0.001,
     kt: 1e6,
@@ -27,8 +28,7 @@ const QUANTITIES: Record<string, number>[] = [
   { 't/y t/a t/yr t/year tpa': 1, 'kt/y ktpa': 1000, 'megatonne/y megatonne/a mtpa': 1e6 },
   { 'nm3/min m3/min': 60, 'nm3/h nm3/hr m3/h m3/hr': 1 },
   { 'min mins minutes': 1, 'h hr hrs hour hours': 60, 'd day days': 1440 },
-  { '°c degc celsius': 1 },
-
+  { '°c degc degoc celsius': 1 },
   { kpa: 1, bar: 100, mpa: 1000, 'kg/cm2': 98.0665 },
   { nm3: 1, knm3: 1000 },
   { 'nm3/t nm3/thm': 1 },
@@ -49,12 +49,23 @@ const UNITS = new Map(
   ),
 );
 
-/** Folds case, brackets, spacing and superscripts, so that "(Nm³ per min)" equals "nm3/min". */
+const UNITS_BY_TRANSLATION = new Map(
+  listVocabulary('units').flatMap(([unit, spellings]) =>
+    spellings.map((spelling) => [normalizeSearchText(spelling), unit] as const),
+  ),
+);
+
+function translateUnit(unit: string): string {
+  return UNITS_BY_TRANSLATION.get(unit) ?? unit;
+}
+
+/** Folds case, brackets, spacing, superscripts and language, so that "(Nm³ per min)" equals "nm3/min". */
 export function normalizeUnit(text: string): string {
   // "Mt" is a million tonnes, but "MT" is one metric tonne.
-  return normalizeSearchText(text.replace('º', '°').replace(/\bMt\b/, 'megatonne'))
+  const unit = normalizeSearchText(text.replace('º', '°').replace(/\bMt\b/, 'megatonne'))
     .replace(/[\s_]per[\s_](?!cent)/g, '/')
     .replace(/[\s_.,:^()[\]-]/g, '');
+  return translateUnit(unit).split('/').map(translateUnit).join('/');
 }
 
 /** Other spellings of the units that the app displays. */

@@ -1,53 +1,89 @@
 import { normalizeSearchText } from '@/lib/display/searchText';
-import { getCellText, type Cell } from './cells';
+import { getCellText, UNDECODED_CHARACTER, type Cell } from './cells';
+import { listWords, type WordRole } from './vocabulary';
 
-/** Each pattern is tested against the result of `normalizeWords`. */
-export const WORD_PATTERNS = {
-  nameHeader:
-    /^(name|description|commodity|product|particulars|(\S+ )?materials?( name| description)?|name of material)$|名称|^(原料|物料|品名|品种)$/,
-  sampleHeader: /^(samples?|item|components?|parameters?|elements?|constituents?|lot|date|shift)\b/,
-  typeHeader: /^((material )?type|category|类型|类别)$/,
-  unitLabel: /^(units?|uom|单位)$/,
-  /** The heading of the only column of values, as on a certificate. */
-  valueLabel:
-    /^((test|observed|measured|actual) )?(results?|values?|actual|content|assay|analysis|wt|percent(age)?|数值|结果|含量)$/,
-  average: /\b((weighted|wt|wtd|daily|monthly) )?(averages?|avg|mean)\b|平均值?/,
-  summary:
-    /\b(total|totals|totale|tot|subtotal|sum|summe|gesamt|toplam|overall|mtd|ytd|min|max|minimum|maximum|median|range|count|std|stdev|sd|deviation|variance|spec|specification|limits?|norms?|guaranteed?|target|tolerance|uncertainty|method|lod|loq)\b|итого|всего|合计|总计|小计|最大|最小|标准/,
-  /** As a material's name, such as "Ore burden", this is the sum of the rows above. */
-  subtotalName: /\bburden\b/,
-  /** Beside a material's name, this says that the row is not a measurement. */
-  limitLabel:
-    /^(min|max|minimum|maximum|spec|specification|limits?|norms?|guaranteed?|plan|budget|target|sd|std)$/,
-  note: /^(notes?|remarks?|comments?|page)\b|^(备注|注)/,
-  /** A furnace product. A charged slag has a name such as "LD slag", which does not match. */
-  product:
-    /^((table|bf|blast furnace|expected|calculated|final|analysis of|composition of) )*(slag|hot ?metal|pig iron|hm)\b|^(炉渣|铁水|生铁)/,
-  /** Above or below a field's name in a header, these make it another quantity. */
-  qualifier:
-    /\b(metallic|met|combined|bound|inherent|free|slag|hot metal|ash|min|max|minimum|maximum|spec|specification|limits?|norms?|guaranteed?|target|sd|std|previous|yesterday|ratio|temp|temperature)\b/,
-  /** A title or material name whose oxides are per cent of the ash. */
-  ashBasis:
-    /\bash (chemical )?(analysis|analyses|composition|chemistry|constituents|basis)\b|\b(of|in) (the )?ash\b|\b(coke|coal) ash$|灰成分/,
-  fuel: /\b(coke|coal|breeze|anthracite|fuel)\b/,
-  wetBasis: /\b(wet|natural|moist) basis\b|\bas received\b|收到基|湿基/,
-  dryBasis: /\b(dry|dried|db)\b|干基/,
-  moisture: /\bmoisture\b|水分/,
+/** Kana and Chinese characters, which are written without spaces. */
+export const CJK_CHARACTERS = '\\u3040-\\u30FF\\u3400-\\u9FFF';
+export const CJK_PATTERN = new RegExp(`[${CJK_CHARACTERS}]`);
+const CJK_RUN_PATTERN = new RegExp(`[${CJK_CHARACTERS}]+(?: +[${CJK_CHARACTERS}]+)*`, 'g');
+
+/** Where in a cell the words of a role must stand. Those of any other role may stand anywhere. */
+const POSITIONS: Partial<Record<WordRole, 'whole' | 'start'>> = {
+  nameHeader: 'whole',
+  typeHeader: 'whole',
+  groupHeader: 'whole',
+  availabilityHeader: 'whole',
+  unavailable: 'whole',
+  unitLabel: 'whole',
+  valueLabel: 'whole',
+  limitLabel: 'whole',
+  sampleHeader: 'start',
+  note: 'start',
 };
 
 /**
- * Returns the words of `cell` in lower case, without digits, accents or punctuation.
- * U+FFFD is a letter that a legacy code page lost, so it does not split a word.
+ * Returns `text` in lower case and without accents, with one space in place of each match of
+ * `separatorPattern`. A run of CJK characters is one word, however it is spaced.
  */
-export function normalizeWords(cell: Cell | undefined): string {
-  if (typeof cell !== 'string' || /^[\d\s.,-]*$/.test(cell)) return '';
-  return normalizeSearchText(getCellText(cell))
-    .replaceAll('\uFFFD', '')
-    .replace(/[^\p{L}\p{M}]+/gu, ' ')
-    .trim();
+export function joinWords(text: string, separatorPattern: RegExp): string {
+  return (
+    normalizeSearchText(text)
+      // It is a letter that a legacy code page lost, so it does not split a word.
+      .replaceAll(UNDECODED_CHARACTER, '')
+      .replace(CJK_RUN_PATTERN, (run) => ` ${run.replaceAll(' ', '')} `)
+      .replace(separatorPattern, ' ')
+      .trim()
+  );
 }
 
-export function matchesWords(cell: Cell | undefined, patternName: keyof typeof WORD_PATTERNS): boolean {
+/** Returns the words of `cell` in lower case, without digits, accents or punctuation. */
+export function normalizeWords(cell: Cell | undefined): string {
+  if (typeof cell !== 'string' || /^[\d\s.,:-]*$/.test(cell)) return '';
+  return joinWords(getCellText(cell), /[^\p{L}\p{M}]+/gu);
+}
+
+/** Returns the source of a pattern for any of `words` of the vocabulary in the result of `normalizeWords`. */
+export function buildWordSource(words: readonly string[]): string {
+  const sources = [...words]
+    .sort((first, second) => second.length - first.length)
+    .map((word) => {
+      const source = joinWords(word, /[^\p{L}\p{M}*]+/gu).replace(/ ?\* ?/g, (wildcard) =>
+        CJK_PATTERN.test(word) ? '.*' : wildcard.replace('*', '\\S*'),
+      );
+      return CJK_PATTERN.test(word) ? source : `(?:^| )${source}${word.length > 2 ? 's?' : ''}(?= |$)`;
+    });
+  return `(?:${sources.join('|')})`;
+}
+
+function buildRoleSource(role: WordRole): string {
+  const source = buildWordSource(listWords('words', role));
+  // A charged slag has a name such as "LD slag", which does not match.
+  if (role === 'product') return `^${buildRoleSource('productPrefix')}*${source}`;
+  if (POSITIONS[role] === 'whole') return `^${source}$`;
+  return POSITIONS[role] === 'start' ? `^${source}` : source;
+}
+
+/** A pattern is compiled on first use, because every module is evaluated at start-up. */
+const PATTERNS_BY_ROLE = new Map<WordRole, RegExp>();
+
+/** Returns the pattern that finds the words of `role` in the result of `normalizeWords`. */
+export function getWordPattern(role: WordRole): RegExp {
+  const pattern = PATTERNS_BY_ROLE.get(role) ?? new RegExp(buildRoleSource(role));
+  PATTERNS_BY_ROLE.set(role, pattern);
+  return pattern;
+}
+
+export function matchesWords(cell: Cell | undefined, role: WordRole): boolean {
   const words = normalizeWords(cell);
-  return words !== '' && WORD_PATTERNS[patternName].test(words);
+  return words !== '' && getWordPattern(role).test(words);
+}
+
+/** Returns normalized `words` without any match of `pattern`. */
+export function removeWords(words: string, pattern: RegExp): string {
+  return words.split(pattern).join(' ').replace(/ +/g, ' ').trim();
+}
+
+/** Returns whether `text` consists only of words of `role`. */
+export function isWholly(text: string, role: WordRole): boolean {
+  return matchesWords(text, role) && removeWords(normalizeWords(text), getWordPattern(role)) === '';
 }

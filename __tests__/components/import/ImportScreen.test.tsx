@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { failEachWrite } from '@/__tests__/support/failEachWrite';
 import { createPickedFile } from '@/__tests__/support/importFiles';
 import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
@@ -130,6 +130,41 @@ describe('into a burden', () => {
     await pressButton(/^Apply/);
 
     expect(await readSinter()).toMatchObject({ cao: 11 });
+  });
+
+  it('remembers the destination that the user chose for a name', async () => {
+    await pasteTable('Material;Fe\nRedhill;61');
+    await pressButton('Edit Redhill');
+    fireEvent.press(within(screen.getByLabelText('Import into')).getByRole('radio', { name: 'Lump ore' }));
+    await pressButton('Use this');
+    await pressButton(/^Apply/);
+    await pressButton('Done');
+
+    await pressButton('Import materials');
+    await pasteTable('Material;Fe\nRedhill;60');
+
+    expect(screen.getByText('Lump ore · Updates “Lump ore”')).toBeOnTheScreen();
+  });
+
+  it('shows the coke rate beside its earlier value', async () => {
+    await pasteTable('Material;Weight kg\nBF coke;17000');
+
+    expect(screen.getByText('was 381')).toBeOnTheScreen();
+  });
+
+  it('takes out the materials that a charge sheet omits when the user says so', async () => {
+    await pasteTable('Material;Weight kg\nSinter;66000\nCoke;16000');
+
+    await pressButton(/^Take out what/, 'checkbox');
+    await pressButton(/^Apply/);
+
+    expect((await readBurden()).materials.filter((material) => material.isCharged)).toHaveLength(2);
+  });
+
+  it('states once in which unit a column without one is read', async () => {
+    await pasteTable('Material;Weight\nSinter;45000\nCoke;16500');
+
+    expect(screen.getAllByText(/is read in kg/)).toHaveLength(1);
   });
 
   it('reports text without a table', async () => {

@@ -20,6 +20,15 @@ describe('a header', () => {
     ['Total iron (Fe)', 'fe'],
     ['Fe (% dry)', 'fe'],
     ['TFe/%', 'fe'],
+    ['ω(TFe)/%', 'fe'],
+    ['Teor de Fe (%)', 'fe'],
+    ['Массовая доля SiO2, %', 'sio2'],
+    ['水分 Moisture', 'moisture'],
+    ['Humedad', 'moisture'],
+    ['Масса, т', 'chargeKg'],
+    ['FeO', 'feo'],
+    ['Fe₂O₃', 'fe2o3'],
+    ['Iron as Fe2O3', 'fe2o3'],
     ['Si O₂ [%]', 'sio2'],
     ['Si02', 'sio2'],
     ['Silica as SiO2', 'sio2'],
@@ -31,9 +40,6 @@ describe('a header', () => {
   });
 
   it.each([
-    'FeO',
-    'Fe₂O₃',
-    'Iron as Fe2O3',
     'Fe2+',
     'Fe (met)',
     'Fe min',

@@ -35,12 +35,11 @@ describe('the sample files', () => {
     expect(await readRecords(readFixture(fileName), { fileName })).toEqual(expected);
   });
 
-  it('lists FeO, LOI and size as unmapped', async () => {
+  it('lists the serial number, LOI and size as unmapped', async () => {
     const { columns } = await readTable(readFixture('title-and-notes.xlsx'));
 
     expect(columns.filter(({ key }) => key === null).map(({ label }) => label)).toEqual([
       'S.No',
-      '%FeO',
       '%LOI',
       'Size',
     ]);

@@ -9,7 +9,7 @@ import { readColumn } from '@/lib/import/readColumn';
 
 const { definitions } = BURDEN_SCHEMA;
 const PERCENT_KEYS = ['fe', 'sio2', 'al2o3', 'cao', 'mgo', 'c', 'moisture'];
-const NAMES = ['Sinter', 'Pellet A', 'CLO', 'Nut coke', '石灰石', 'Olivine', 'Mix 7'];
+const NAMES = ['Sinter', 'Pellet A', 'CLO', 'Quartz 2', '石灰石', 'Olivine', 'Mix 7'];
 const MANY_RUNS = { ...PROPERTY_OPTIONS, numRuns: 500 };
 
 function readWeight(text) {

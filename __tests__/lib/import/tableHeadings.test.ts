@@ -26,10 +26,16 @@ it('selects sinter under a title that mentions the ash analysis of the coke', as
 it.each([
   ['a title', 'Analysis on wet basis'],
   ['a group heading', ';As received;As received;As received'],
-])('deselects a wet analysis that is identified by %s', async (_description, heading) => {
-  const { materials } = await readTable(`${heading}\nMaterial;Fe;SiO2;Moisture\nLump ore;59;3;5`);
+])('converts a wet analysis that is identified by %s', async (_description, heading) => {
+  const records = await readRecords(`${heading}\nMaterial;Fe;SiO2;Moisture\nLump ore;57;3.8;5`);
 
-  expect(materials).toMatchObject([createDeselectedRow('dry basis')]);
+  expect(records).toMatchObject([{ fe: 60, sio2: 4, moisture: 5 }]);
+});
+
+it('deselects a wet analysis without a moisture', async () => {
+  const { materials } = await readTable('Analysis on wet basis\nMaterial;Fe;SiO2\nLump ore;59;3');
+
+  expect(materials).toMatchObject([createDeselectedRow('gives no moisture')]);
 });
 
 it.each(['Moisture on wet basis', 'Samples as received, analysis on dry basis', ';;;As received'])(

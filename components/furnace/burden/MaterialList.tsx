@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { NumberRow } from '@/components/forms/NumberRow';
-import { ImportButton } from '@/components/import/ImportButton';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,12 +9,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { MATERIAL_TYPES, type MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { createMaterial } from '@/lib/features/furnace/burden/createBurden';
-import { createBurdenTarget } from '@/lib/features/furnace/burden/createBurdenTarget';
 import { describeMaterial } from '@/lib/features/furnace/burden/describeMaterial';
 import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
 import { getMaterialDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
+import { BurdenImportButton } from './BurdenImportButton';
 import type { BurdenEditor } from './useBurdenEditor';
 
 function openMaterial(material: Material): void {
@@ -56,10 +55,6 @@ export function MaterialList({ editor }: { editor: BurdenEditor }): ReactElement
   const { furnace, materials } = editor.furnaceBurden;
   const [isChoosingType, setIsChoosingType] = useState(false);
 
-  function replaceMaterials(nextMaterials: Material[]): void {
-    editor.updateBurden((current) => ({ ...current, materials: nextMaterials }));
-  }
-
   function addMaterial(type: MaterialType): void {
     // It joins the charge only when the user ticks it, so that leaving at once changes no result.
     const material = { ...createMaterial(furnace.id, type, materials), isCharged: false };
@@ -73,10 +68,7 @@ export function MaterialList({ editor }: { editor: BurdenEditor }): ReactElement
       title="Materials"
       trailing={
         <>
-          <ImportButton
-            title="materials"
-            createTarget={() => createBurdenTarget(editor.furnaceBurden, replaceMaterials)}
-          />
+          <BurdenImportButton editor={editor} />
           <TextButton label="Add" accessibilityLabel="Add material" onPress={() => setIsChoosingType(true)} />
         </>
       }

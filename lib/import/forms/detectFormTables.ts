@@ -24,10 +24,11 @@ export interface FormTable {
   headingUnits: (string | null)[];
 }
 
-/** Splits a typed line such as "Hearth diameter: 10.5 m" into its label and value. */
+/** Splits a typed line such as "Hearth diameter: 10.5 m", with or without its colon, into its label and value. */
 function splitLabeledValue(row: CellRow): CellRow {
   const texts = new Set(row.map(getCellText).filter(Boolean));
-  const match = texts.size === 1 ? /^([^:=]+)[:=](.+)$/.exec([...texts][0]) : null;
+  const [line = ''] = texts.size === 1 ? texts : [];
+  const match = /^([^:=]+)[:=](.+)$/.exec(line) ?? /^(.+?) (\d.*)$/.exec(line);
   return match ? [match[1], match[2].trim()] : row;
 }
 

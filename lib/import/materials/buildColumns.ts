@@ -1,8 +1,10 @@
 import { getCellText, getColumnCells, listColumnIndexes, type CellRow } from '@/lib/import/cells';
 import type { SourceColumn } from '@/lib/import/columnMapping';
 import type { LabelMatch, LabelMatcher } from '@/lib/import/createLabelMatcher';
+import { parseDateCell } from '@/lib/import/parseDateCell';
 import { isNumberCell, isTextCell, parseNumberCell } from '@/lib/import/parseNumberCell';
 import { isKnownUnit } from '@/lib/import/units';
+import type { WordRole } from '@/lib/import/vocabulary';
 import { matchesWords } from '@/lib/import/wordPatterns';
 import { isUnitRow, scanRow, type TableRegion, type Vocabulary } from './findTableRegions';
 
@@ -11,13 +13,17 @@ export type MaterialColumn = Omit<SourceColumn, 'id'>;
 export interface TableColumns {
   nameColumn?: MaterialColumn;
   typeColumn?: MaterialColumn;
+  /** A column such as "Group", which gives the type of a material whose name does not. */
+  groupColumn?: MaterialColumn;
+  dateColumn?: MaterialColumn;
+  availabilityColumn?: MaterialColumn;
   valueColumns: MaterialColumn[];
 }
 
 /** The rows that are enough to tell which column holds the names. */
 const NAME_SAMPLE_SIZE = 50;
 /** A group heading that matches one of these distinguishes its columns, so it is part of their labels. */
-const LABEL_GROUP_PATTERNS = ['qualifier', 'wetBasis', 'dryBasis'] as const;
+const LABEL_GROUP_PATTERNS = ['qualifier', 'wetBasis', 'dryBasis', 'ignitedBasis'] as const;
 
 /** Matches the longest run of a column's header `parts` that the other parts do not contradict. */
 function matchHeaderParts(
@@ -98,6 +104,10 @@ function findNameColumn(
   );
 }
 
+function isSwitchColumn({ cells }: MaterialColumn): boolean {
+  return cells.some(isTextCell) && cells.every((cell) => /^\s*(on|off)?\s*$/i.test(String(cell)));
+}
+
 /** Joins the header rows of `region` into one label per column, and finds the name and type columns. */
 export function buildColumns(region: TableRegion, vocabulary: Vocabulary): TableColumns {
   const unitRow =
@@ -108,12 +118,22 @@ export function buildColumns(region: TableRegion, vocabulary: Vocabulary): Table
   const columns = listColumnIndexes([region.groupRow, ...region.headerRows]).map((index) =>
     buildColumn(region, index, unitRow, vocabulary.matchLabel),
   );
-  const typeColumn = columns.find((column) => matchesWords(column.label, 'typeHeader'));
-  const otherColumns = columns.filter((column) => column !== typeColumn);
+  const findColumn = (role: WordRole): MaterialColumn | undefined =>
+    columns.find(({ keys, label }) => keys.length === 0 && matchesWords(label, role));
+  const [typeColumn, groupColumn] = [findColumn('typeHeader'), findColumn('groupHeader')];
+  const availabilityColumn = findColumn('availabilityHeader') ?? columns.find(isSwitchColumn);
+  const dateColumn =
+    findColumn('date') ?? columns.find(({ cells }) => cells.slice(0, NAME_SAMPLE_SIZE).some(parseDateCell));
+  const otherColumns = columns.filter(
+    (column) => ![typeColumn, groupColumn, availabilityColumn].includes(column),
+  );
   const nameColumn = findNameColumn(otherColumns, vocabulary);
   return {
-    nameColumn: nameColumn ?? typeColumn,
+    nameColumn: nameColumn ?? typeColumn ?? groupColumn,
     typeColumn: nameColumn && typeColumn,
+    groupColumn,
+    dateColumn,
+    availabilityColumn,
     valueColumns: otherColumns
       .filter((column) => column !== nameColumn && (column.label !== '' || column.cells.some(isNumberCell)))
       .map((column) => ({ ...column, label: column.label || 'No heading' })),

@@ -6,6 +6,7 @@ import type { ScannedRow } from './findTableRegions';
 export function createCellCountCheck(
   headerRows: readonly CellRow[],
   bodyRows: readonly ScannedRow[],
+  isSpaced = false,
 ): (row: ScannedRow) => Advice[] {
   const headerCount = Math.max(...headerRows.map((row) => row.length));
   const dataRows = bodyRows.filter((row) => row.numberCount > 0);
@@ -18,6 +19,13 @@ export function createCellCountCheck(
   return ({ cells, texts }) => {
     if (cells.length === headerCount) return [];
     const finding = `The row “${texts[0] ?? cells[0]}” has ${cells.length} cells under ${headerCount} headings.`;
+    if (isSpaced)
+      return [
+        {
+          tone: 'red',
+          text: `${finding} Spaces do not show which value is which. Type a dash for each blank, or import the file itself.`,
+        },
+      ];
     if (cells.length < headerCount) {
       const lacksCells = !headerRows.every((row) => isEmptyRow(row.slice(cells.length)));
       return lacksCells ? [{ tone: 'amber', text: `${finding} Check that each value is in its place.` }] : [];

@@ -2,28 +2,32 @@ import { transposeRows, type SourceTable } from '@/lib/import/cells';
 import { assignColumnIds, getHeaderSignature, type SourceColumn } from '@/lib/import/columnMapping';
 import { createLabelMatcher } from '@/lib/import/createLabelMatcher';
 import type { MaterialSchema } from '@/lib/import/importTarget';
-import { IRON_OXIDES } from '@/lib/import/ironOxides';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
+import { splitSpacedRows } from '@/lib/import/splitSpacedRows';
 import { isKnownUnit } from '@/lib/import/units';
-import { matchesWords } from '@/lib/import/wordPatterns';
+import { isWholly, matchesWords } from '@/lib/import/wordPatterns';
 import { buildColumns, type MaterialColumn } from './buildColumns';
-import { createBasisCheck } from './createBasisCheck';
 import { createCellCountCheck } from './createCellCountCheck';
-import { createTypeFinder } from './createTypeFinder';
+import { createGenericNameTest, createTypeFinder } from './createTypeFinder';
 import { findColumnSections } from './findColumnSections';
 import {
   findTableRegions,
   scanRow,
+  scanRows,
   type ScannedRow,
   type TableRegion,
   type Vocabulary,
 } from './findTableRegions';
 import { listMaterialRows, type MaterialRow } from './listMaterialRows';
+import { getSourceDefinitions } from './sourceForms';
 import { splitAdjacentTables } from './splitAdjacentTables';
+import { stackMaterialColumns } from './stackMaterialColumns';
 
 export interface MaterialTable {
   /** The sheet or file that it is in. */
   name: string;
+  /** The text above it that applies to all its columns, nearest first. */
+  titles: string[];
   columns: SourceColumn[];
   rows: MaterialRow[];
 }
@@ -34,6 +38,8 @@ interface SourceContext extends Vocabulary {
 }
 
 const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } } as const;
+const HEADING_ROLES = ['nameHeader', 'sampleHeader', 'typeHeader', 'valueLabel', 'unitLabel'] as const;
+const ORE_KEYS = ['sio2', 'al2o3', 'cao', 'mgo', 'al', 'ca', 'mg'];
 const WEIGHT_UNIT_PATTERN = /\b(?:weights?|quantities) (?:are )?(?:in |\()([^\s,;)]+)/i;
 
 /** H₂O is moisture, unless the table has a moisture column: then it is bound water. */
@@ -42,6 +48,21 @@ function resolveWaterColumn(columns: readonly MaterialColumn[]): readonly Materi
   return columns.map((column) =>
     column.keys.includes('water') ? { ...column, keys: ['moisture'] } : column,
   );
+}
+
+/** Beside ash, "V" is volatile matter and not vanadium. */
+function resolveVolatileColumn(columns: readonly MaterialColumn[]): readonly MaterialColumn[] {
+  const hasKey = (key: string): boolean => columns.some((column) => column.keys.includes(key));
+  if (!hasKey('ash') || hasKey('volatileMatter')) return columns;
+  return columns.map((column) =>
+    column.keys.includes('v') ? { ...column, keys: ['volatileMatter'] } : column,
+  );
+}
+
+/** Silicon without any other slag former is an analysis of hot metal. */
+function isMetalAnalysis(columns: readonly MaterialColumn[]): boolean {
+  const keys = columns.flatMap((column) => column.keys);
+  return keys.includes('si') && !keys.some((key) => ORE_KEYS.includes(key));
 }
 
 /** Gives a weight column without a unit the unit of a title such as "All weights in lb". */
@@ -62,12 +83,16 @@ function buildTable(region: TableRegion, context: SourceContext): MaterialTable[
   const tableColumns = buildColumns(region, context);
   const titles = [...region.titles, ...(source.titles ?? [])];
   const columns = assignColumnIds(
-    resolveWeightUnit(resolveWaterColumn(tableColumns.valueColumns), weightKey, titles),
+    resolveWeightUnit(
+      resolveVolatileColumn(resolveWaterColumn(tableColumns.valueColumns)),
+      weightKey,
+      titles,
+    ),
   );
   const nameHeader = tableColumns.nameColumn?.label;
-  const isProductTable = [nameHeader, ...titles.slice(0, 2), source.name].some((title) =>
-    matchesWords(title, 'product'),
-  );
+  const isProductTable =
+    isMetalAnalysis(columns) ||
+    [nameHeader, ...titles.slice(0, 2), source.name].some((title) => matchesWords(title, 'product'));
   const rows = listMaterialRows(region.bodyRows, tableColumns, {
     findType,
     titleType: isProductTable ? undefined : findType([nameHeader, ...titles].find(findType)),
@@ -77,8 +102,9 @@ function buildTable(region: TableRegion, context: SourceContext): MaterialTable[
   // A template that has no values yet is still a table.
   const isTable = columns.length > 0 && (rows.length > 0 || matchesWords(nameHeader, 'nameHeader'));
   if (!isTable) return [];
-  const checkBasis = createBasisCheck(columns, titles, region.groupRow.length > 0);
-  return [{ name: source.name, columns, rows: rows.map(checkBasis) }];
+  // A group row is the first title, and "As received" in it applies only to the columns below it.
+  const hasGroupRow = region.groupRow.length > 0;
+  return [{ name: source.name, titles: titles.slice(hasGroupRow ? 1 : 0), columns, rows }];
 }
 
 /** Finds the tables that have a row for each material. */
@@ -87,7 +113,7 @@ function findRowTables(rows: readonly ScannedRow[], context: SourceContext): Mat
   return regions.flatMap((region) => {
     const tables = buildTable(region, context);
     if (!context.source.isCounted) return tables;
-    const checkCellCount = createCellCountCheck(region.headerRows, region.bodyRows);
+    const checkCellCount = createCellCountCheck(region.headerRows, region.bodyRows, context.source.isSpaced);
     for (const row of tables.flatMap((table) => table.rows))
       row.findings.push(...checkCellCount(region.bodyRows[row.cellIndex]));
     return tables;
@@ -107,11 +133,15 @@ function findColumnTables(rows: readonly ScannedRow[], context: SourceContext): 
       }));
     if (!context.source.isCounted) return tables;
     const [firstRow, ...otherRows] = section.rows.filter((row) => row.cells.length > 1);
-    const checkCellCount = createCellCountCheck([firstRow.cells], otherRows);
+    const checkCellCount = createCellCountCheck([firstRow.cells], otherRows, context.source.isSpaced);
     const findings = otherRows.filter((row) => row.numberCount > 0).flatMap(checkCellCount);
     for (const row of tables.flatMap((table) => table.rows)) row.findings.push(...findings);
     return tables;
   });
+}
+
+function statesBasis({ titles }: MaterialTable): boolean {
+  return titles.some((title) => matchesWords(title, 'ashBasis') || matchesWords(title, 'wetBasis'));
 }
 
 /** Joins consecutive tables that repeat one header, as on each page of a PDF. */
@@ -121,6 +151,7 @@ function joinRepeatedTables(tables: readonly MaterialTable[]): MaterialTable[] {
     const previous = joinedTables.at(-1);
     if (
       previous?.name !== table.name ||
+      statesBasis(table) !== statesBasis(previous) ||
       getHeaderSignature(previous.columns) !== getHeaderSignature(table.columns)
     ) {
       joinedTables.push({ ...table });
@@ -155,11 +186,22 @@ export function detectMaterialTable(
   schema: MaterialSchema,
 ): MaterialTable[] {
   const vocabulary = {
-    matchLabel: createLabelMatcher({ ...schema.definitions, ...IRON_OXIDES, ...WATER_FIELD }),
+    matchLabel: createLabelMatcher({ ...getSourceDefinitions(schema), ...WATER_FIELD }),
     findType: createTypeFinder(schema.types),
   };
-  const tables = sources.flatMap((source) => {
-    const rows = source.rows.map(scanRow).filter((row) => row.texts.length + row.numberCount > 0);
+  const isGenericName = createGenericNameTest(schema.types);
+  const typeLabels = new Set(schema.types?.map(({ label }) => label.toLowerCase()));
+  const spacedVocabulary = {
+    isField: (text: string) => vocabulary.matchLabel(text).keys.length > 0,
+    isHeading: (text: string) =>
+      (HEADING_ROLES.some((role) => isWholly(text, role)) && !matchesWords(text, 'serialHeader')) ||
+      isWholly(text, 'serialHeader') ||
+      typeLabels.has(text.toLowerCase()) ||
+      (!text.includes(' ') && isGenericName(text)),
+  };
+  const tables = sources.flatMap((unsplitSource) => {
+    const source = splitSpacedRows(unsplitSource, spacedVocabulary);
+    const rows = scanRows(stackMaterialColumns(source.rows, vocabulary));
     const context = { ...vocabulary, source, weightKey: schema.weightKey };
     return [...findRowTables(rows, context), ...findColumnTables(rows, context)];
   });

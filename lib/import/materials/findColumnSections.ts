@@ -1,3 +1,5 @@
+import { isEmptyCell } from '@/lib/import/cells';
+import { isNumberCell } from '@/lib/import/parseNumberCell';
 import { isProductTitle, type ScannedRow, type Vocabulary } from './findTableRegions';
 
 /** Consecutive rows that each start with a field, so that the materials run across. */
@@ -27,13 +29,45 @@ function findNameRowIndex(precedingRows: readonly ScannedRow[], { findType }: Vo
   return namesIndex >= 0 ? namesIndex : Math.max(0, textIndex);
 }
 
-/** Splits `rows` at each heading that follows the values of a field. */
+/**
+ * Returns whether the block of rows from `startIndex` to the next gap is about something other than
+ * the materials of `section`: it repeats one of their fields, or has several values for only the first.
+ */
+function isOtherBlock(
+  rows: readonly ScannedRow[],
+  startIndex: number,
+  section: ColumnSection,
+  { matchLabel }: Vocabulary,
+): boolean {
+  const getKey = ({ texts }: ScannedRow): string | undefined => matchLabel(texts[0] ?? '').keys[0];
+  let endIndex = startIndex + 1;
+  while (endIndex < rows.length && !rows[endIndex].followsGap) endIndex += 1;
+  const blockRows = rows.slice(startIndex, endIndex).filter((row) => row.numberCount > 0);
+  const sectionKeys = new Set(section.rows.map(getKey).filter(Boolean));
+  if (blockRows.some((row) => sectionKeys.has(getKey(row)))) return true;
+  const firstIndex = Math.min(
+    ...section.rows.filter((row) => row.numberCount > 0).map(({ cells }) => cells.findIndex(isNumberCell)),
+  );
+  const hasOneValue = ({ cells }: ScannedRow): boolean =>
+    isNumberCell(cells[firstIndex] ?? '') && isEmptyCell(cells[firstIndex + 1]);
+  return (
+    blockRows.length > 1 &&
+    blockRows.every(hasOneValue) &&
+    section.rows.some((row) => row.numberCount > 1 && !hasOneValue(row))
+  );
+}
+
+/** Splits `rows` at each heading, and each block about something else, that follows the values of a field. */
 export function findColumnSections(rows: readonly ScannedRow[], vocabulary: Vocabulary): ColumnSection[] {
   const sections: ColumnSection[] = [];
   let section: ColumnSection | null = null;
   let precedingRows: ScannedRow[] = [];
-  for (const row of rows) {
-    if (section && isHeading(row, vocabulary)) section = null;
+  for (const [index, row] of rows.entries()) {
+    if (
+      section &&
+      (isHeading(row, vocabulary) || (row.followsGap && isOtherBlock(rows, index, section, vocabulary)))
+    )
+      section = null;
     if (!section && namesField(row, vocabulary)) {
       section = {
         titles: precedingRows.map(({ texts }) => texts.join(' ')).reverse(),

@@ -1,4 +1,4 @@
-import { getCellText, isEmptyCell, type CellRow } from '@/lib/import/cells';
+import { getCellText, isEmptyCell, isEmptyRow, type CellRow } from '@/lib/import/cells';
 import type { LabelMatcher } from '@/lib/import/createLabelMatcher';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import { isKnownUnit } from '@/lib/import/units';
@@ -16,6 +16,8 @@ export interface ScannedRow {
   /** Its distinct texts. A merged cell counts once. */
   texts: string[];
   numberCount: number;
+  /** Whether an empty row stands above it. */
+  followsGap?: boolean;
 }
 
 export interface TableRegion {
@@ -38,6 +40,13 @@ export function scanRow(cells: CellRow): ScannedRow {
     if (kind === 'text') texts.add(getCellText(cell));
   }
   return { cells, texts: [...texts], numberCount };
+}
+
+/** Scans the rows that hold something. */
+export function scanRows(rows: readonly CellRow[]): ScannedRow[] {
+  return rows
+    .map((cells, index) => ({ ...scanRow(cells), followsGap: index > 0 && isEmptyRow(rows[index - 1]) }))
+    .filter((row) => row.texts.length + row.numberCount > 0);
 }
 
 /** A header names two fields, or one field and the material, and has more fields than numbers. */

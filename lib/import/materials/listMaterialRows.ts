@@ -1,8 +1,16 @@
 import type { Advice } from '@/lib/display/figures';
 import { formatCount } from '@/lib/display/formatNumber';
-import { getCellText, UNDECODED_CHARACTER, UNDECODED_TEXT_ADVICE } from '@/lib/import/cells';
+import { getCellText, UNDECODED_CHARACTER, type Cell } from '@/lib/import/cells';
 import type { MaterialTypeOption } from '@/lib/import/importTarget';
-import { matchesWords, normalizeWords, WORD_PATTERNS } from '@/lib/import/wordPatterns';
+import { listWords, type WordRole } from '@/lib/import/vocabulary';
+import {
+  CJK_PATTERN,
+  getWordPattern,
+  isWholly,
+  matchesWords,
+  normalizeWords,
+  removeWords,
+} from '@/lib/import/wordPatterns';
 import { MAX_NAME_LENGTH } from '@/lib/inputs/names';
 import type { TableColumns } from './buildColumns';
 import type { TypeFinder } from './createTypeFinder';
@@ -17,6 +25,7 @@ export interface MaterialRow {
   isTypeStated: boolean;
   /** False for a sample that an average replaces, a statistic, and an unnamed row among named ones. */
   isSuggested: boolean;
+  dateCell: Cell;
   findings: Advice[];
 }
 
@@ -39,9 +48,25 @@ interface RowContext {
   hasWeights: boolean;
 }
 
-const AVERAGE_WORDS_PATTERN = new RegExp(`[(\\s-]*(${WORD_PATTERNS.average.source})[.)]*( of)?`, 'i');
 const DITTO_PATTERN = /^(-? ?do ?-?|ditto|["“”〃]{1,2})$/i;
 const SAMPLE_WORDS_PATTERN = /\b([a-d] shift|shift [a-d]|shift|sample( [a-z]\b)?|lot|no)\b/g;
+
+/** Returns `name` without words such as "(daily average)", and otherwise as it is written. */
+function removeAverageWords(name: string): string {
+  const keptWords = removeWords(normalizeWords(name), getWordPattern('average')).split(' ');
+  const isKept = (word: string): boolean =>
+    word !== 'of' &&
+    (/\d/.test(word) ||
+      normalizeWords(word)
+        .split(' ')
+        .some((part) => part !== '' && keptWords.includes(part)));
+  const cjkWords = listWords('words', 'average').filter((word) => CJK_PATTERN.test(word));
+  const text = cjkWords.reduce((remaining, word) => remaining.replace(word, ' '), name);
+  return text
+    .split(/[\s()]+/)
+    .filter(isKept)
+    .join(' ');
+}
 
 /** Drops notes, totals, statistics and furnace products, and reads subheadings. */
 function labelRows(
@@ -58,28 +83,37 @@ function labelRows(
     const statedType = findType(columns.typeColumn?.cells[cellIndex]);
     if (statedType) return { cellIndex, name, type: statedType, isTypeStated: true };
     const type = findType(name);
+    const groupType = findType(columns.groupColumn?.cells[cellIndex]);
     // "Total" and "Average" are also written under the date or the serial number.
     const labels = [...new Set([name, texts[0]])].map(normalizeWords);
-    const hasLabel = (pattern: RegExp): boolean => labels.some((label) => pattern.test(label));
-    if (hasLabel(WORD_PATTERNS.note)) return [];
+    const hasLabel = (role: WordRole): boolean => labels.some((label) => getWordPattern(role).test(label));
+    if (hasLabel('note')) return [];
     if (numberCount === 0 && texts.length === 1) sectionType = findType(texts[0]);
     if (numberCount === 0 && (texts.length <= 1 || !type)) return [];
     const isSummary =
-      hasLabel(WORD_PATTERNS.summary) ||
-      matchesWords(name, 'subtotalName') ||
-      matchesWords(texts[1], 'limitLabel');
-    const startsWithStatistic = labels.some((label) => label.search(WORD_PATTERNS.summary) === 0);
-    if ((startsWithStatistic && !type) || hasLabel(WORD_PATTERNS.product)) return [];
-    const isAverage =
-      hasLabel(WORD_PATTERNS.average) || /^(average|avg|mean)$/.test(normalizeWords(texts[1]));
-    return { cellIndex, name, type, isTypeStated: false, sectionType, isAverage, isSummary };
+      hasLabel('summary') || matchesWords(name, 'subtotalName') || matchesWords(texts[1], 'limitLabel');
+    const startsWithStatistic = labels.some((label) => label.search(getWordPattern('summary')) === 0);
+    if ((startsWithStatistic && !type) || hasLabel('product')) return [];
+    const isAverage = hasLabel('average') || isWholly(texts[1] ?? '', 'average');
+    return {
+      cellIndex,
+      name,
+      type: type ?? (isAverage ? undefined : groupType),
+      isTypeStated: false,
+      sectionType,
+      isAverage,
+      isSummary,
+    };
   });
 }
 
 /** Returns the words that name the material of `row`, or '' for a date, sample number or "Result". */
 function getMaterialWords({ name, type }: LabeledRow): string {
   if (!type && (name.length <= 1 || /\d/.test(name) || matchesWords(name, 'valueLabel'))) return '';
-  return normalizeWords(name.replace(AVERAGE_WORDS_PATTERN, '')).replace(SAMPLE_WORDS_PATTERN, '').trim();
+  return removeWords(normalizeWords(name), getWordPattern('average'))
+    .replace(/^of /, '')
+    .replace(SAMPLE_WORDS_PATTERN, '')
+    .trim();
 }
 
 /** Returns the rows of `precedingRows` that `average` summarizes, or null if it spans several materials. */
@@ -109,9 +143,12 @@ export function listMaterialRows(
   function addRow(row: LabeledRow, note?: string): void {
     const headingType = hasNames || row.isSummary ? undefined : (row.sectionType ?? titleType);
     const name = headingType?.label ?? (row.name || `Row ${row.cellIndex + 1}`);
+    const availability = columns.availabilityColumn?.cells[row.cellIndex];
+    const isUnavailable = matchesWords(availability, 'unavailable') || getCellText(availability) === '0';
+    const isUnreadable = name.includes(UNDECODED_CHARACTER) && normalizeWords(name) === '';
     const notes = [
       note,
-      name.includes(UNDECODED_CHARACTER) ? `Its name ${UNDECODED_TEXT_ADVICE}.` : undefined,
+      isUnavailable ? 'The file marks it as not in use.' : undefined,
       headingType && `${row.name ? `“${row.name}” in the file; n` : 'N'}amed from its heading.`,
     ];
     materialRows.set(row, {
@@ -119,7 +156,8 @@ export function listMaterialRows(
       name: name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH - 1)}…` : name,
       type: (row.type ?? headingType)?.value,
       isTypeStated: row.isTypeStated,
-      isSuggested: !row.isSummary && (row.name !== '' || !hasNames),
+      isSuggested: !row.isSummary && !isUnavailable && !isUnreadable && (row.name !== '' || !hasNames),
+      dateCell: columns.dateColumn?.cells[row.cellIndex] ?? '',
       findings: notes.flatMap((text) => (text ? { tone: 'neutral', text } : [])),
     });
   }
@@ -138,7 +176,9 @@ export function listMaterialRows(
     const namedRow = [row, ...samples].find((candidate) => getMaterialWords(candidate) !== '');
     const isNumbered =
       namedRow !== row && samples.some((sample) => sample.name !== '' && sample.name !== namedRow?.name);
-    const name = namedRow?.name.replace(isNumbered ? /[\s#-]*\d.*$/ : AVERAGE_WORDS_PATTERN, '').trim();
+    const name = isNumbered
+      ? namedRow?.name.replace(/[\s#-]*\d.*$/, '')
+      : removeAverageWords(namedRow?.name ?? '');
     addRow(
       { ...row, name: name || row.name || 'Average', type: namedRow?.type },
       samples.length > 0 ? `The file’s average of ${formatCount(samples.length, 'sample')}.` : undefined,

@@ -3,7 +3,7 @@ import { matchesWords } from '@/lib/import/wordPatterns';
 import { scanRow, type TableRegion, type Vocabulary } from './findTableRegions';
 
 /** Returns the indexes at which the first "Material" or "Date" heading of `header` occurs. */
-function listTableStartIndexes(header: CellRow): number[] {
+export function listTableStartIndexes(header: CellRow): number[] {
   const heading = header.find(
     (cell) => matchesWords(cell, 'nameHeader') || matchesWords(cell, 'sampleHeader'),
   );

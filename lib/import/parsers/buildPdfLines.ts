@@ -1,11 +1,17 @@
 import { convertToSuperscript } from '@/lib/import/cells';
-import { isNumberCell } from '@/lib/import/parseNumberCell';
+import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
+import { CJK_PATTERN } from '@/lib/import/wordPatterns';
 import type { PdfGlyph } from './readPdfGlyphs';
+import { splitTightCells } from './splitTightCells';
 
-export interface PdfCell {
+export interface PdfText {
   text: string;
   left: number;
   right: number;
+}
+
+export interface PdfCell extends PdfText {
+  words: PdfText[];
 }
 
 export interface PdfLine {
@@ -16,7 +22,7 @@ export interface PdfLine {
   isData: boolean;
 }
 
-interface Word extends PdfCell {
+interface Word extends PdfText {
   /** The width of the space glyph that follows it, or 0. */
   spaceWidth: number;
 }
@@ -26,6 +32,7 @@ const BASELINE_TOLERANCE = 0.45;
 const SUPERSCRIPT_RISE = 0.2;
 const MAX_LETTER_GAP = 0.15;
 const MAX_SPACE_WIDTH = 0.62;
+const MAX_NAME_SPACING = 3.2;
 const IMPLIED_SPACE_WIDTH = 0.25;
 const CENTERED_WRAP_DISTANCE = 0.8;
 const LINE_WRAP_DISTANCE = 1.4;
@@ -72,10 +79,18 @@ function joinGlyphs(glyphs: readonly PdfGlyph[], size: number): Word[] {
   return words;
 }
 
-/** Two numbers are separate cells however close they are, unless the second is a group of thousands. */
+/** Two numbers or dashes are separate cells however close they are, unless the second is a group of thousands. */
 function areSeparateNumbers(first: string, second: string): boolean {
   const isGrouped = /^\d{1,3}$/.test(first) && /^\d{3}([.,]\d+)?$/.test(second);
-  return !isGrouped && isNumberCell(first) && isNumberCell(second);
+  return !isGrouped && !isTextCell(first) && !isTextCell(second);
+}
+
+/** A short Chinese or Japanese name is spaced out to the width of a longer one. */
+function isSpacedName(first: PdfText, second: PdfText, size: number): boolean {
+  const isOneCharacter = ({ text }: PdfText): boolean => text.length === 1 && CJK_PATTERN.test(text);
+  return (
+    isOneCharacter(first) && isOneCharacter(second) && second.left - first.right < MAX_NAME_SPACING * size
+  );
 }
 
 function joinWords(words: readonly Word[], size: number, hasSpaceGlyphs: boolean): PdfCell[] {
@@ -86,15 +101,17 @@ function joinWords(words: readonly Word[], size: number, hasSpaceGlyphs: boolean
     const spaceWidth = hasSpaceGlyphs
       ? Math.min(previous?.spaceWidth ?? 0, MAX_SPACE_WIDTH * size)
       : IMPLIED_SPACE_WIDTH * size;
-    if (
+    const isAdjacent =
       cell &&
       left - cell.right < spaceWidth + MAX_LETTER_GAP * size &&
-      !areSeparateNumbers(previous.text, text)
-    ) {
-      cell.text += ` ${text}`;
+      !areSeparateNumbers(previous.text, text);
+    const isSpaced = cell && isSpacedName(previous, words[index], size);
+    if (cell && (isAdjacent || isSpaced)) {
+      cell.text += isSpaced ? text : ` ${text}`;
       cell.right = right;
+      cell.words.push(words[index]);
     } else {
-      cells.push({ text, left, right });
+      cells.push({ text, left, right, words: [words[index]] });
     }
   });
   return cells;
@@ -134,5 +151,5 @@ export function buildPdfLines(glyphs: readonly PdfGlyph[]): PdfLine[] {
       isData: cells.length > 1 && numberCount > 0 && numberCount >= MIN_NUMBER_SHARE * wordCount,
     };
   });
-  return joinWrappedLines(lines.filter((line) => line.cells.length > 0));
+  return joinWrappedLines(splitTightCells(lines.filter((line) => line.cells.length > 0)));
 }

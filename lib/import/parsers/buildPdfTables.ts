@@ -1,6 +1,7 @@
 import type { SourceTable } from '@/lib/import/cells';
 import { isNumberCell, isTextCell } from '@/lib/import/parseNumberCell';
 import type { PdfCell, PdfLine } from './buildPdfLines';
+import { measureOverlap } from './splitTightCells';
 
 /** Titles and headers, followed by the lines that share their columns. It can span pages. */
 interface Block {
@@ -42,11 +43,6 @@ function splitBlocks(lines: readonly PdfLine[]): Block[] {
   }
   blocks[blocks.length - 1].bodyLines.push(...textLines);
   return blocks;
-}
-
-/** Returns the width that `cell` shares with `column`, which is negative for the gap between them. */
-function measureOverlap(column: Column, cell: PdfCell): number {
-  return Math.min(column.right, cell.right) - Math.max(column.left, cell.left);
 }
 
 function widenColumn(column: Column, { left, right }: Column | PdfCell): void {

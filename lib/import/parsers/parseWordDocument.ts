@@ -1,8 +1,9 @@
 import mammoth from 'mammoth';
-import { createSuccess } from '@/lib/core/result';
+import { createFailure, createSuccess } from '@/lib/core/result';
 import { convertToSuperscript, type SourceTable } from '@/lib/import/cells';
 import type { ParseResult } from '@/lib/import/findFileTables';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
+import { readArchiveEntry } from './archiveXml';
 
 /** The fields of mammoth's document elements that this parser reads. */
 interface WordElement {
@@ -16,6 +17,18 @@ interface WordElement {
 }
 
 const MAX_TITLE_COUNT = 8;
+/** mammoth holds a document as a tree, at about 0.7 kB for each tag. This is some 20 pages of tables. */
+const MAX_TAG_COUNT = 150_000;
+const TAG_START_BYTE = '<'.charCodeAt(0);
+
+function isOverTagLimit(xml: Uint8Array): boolean {
+  let tagIndex = -1;
+  for (let tagCount = 0; tagCount <= MAX_TAG_COUNT; tagCount += 1) {
+    tagIndex = xml.indexOf(TAG_START_BYTE, tagIndex + 1);
+    if (tagIndex < 0) return false;
+  }
+  return true;
+}
 
 function getElementText(element: WordElement): string {
   if (element.type === 'tab') return '\t';
@@ -60,6 +73,8 @@ async function readBodyElements(bytes: Uint8Array): Promise<WordElement[]> {
 
 /** Reads each table of a docx file, and then its paragraphs as tab-separated rows. */
 export async function parseWordDocument(bytes: Uint8Array, name: string): Promise<ParseResult> {
+  if (isOverTagLimit(readArchiveEntry(bytes, 'word/document.xml') ?? new Uint8Array()))
+    return createFailure('formatLimit');
   const tables: SourceTable[] = [];
   const paragraphRows: string[][] = [];
   let titles: string[] = [];

@@ -1,110 +1,136 @@
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { Advice } from '@/lib/display/figures';
-import { formatQuantity } from '@/lib/display/formatNumber';
-import { ANALYSIS_KEYS, isFluxType } from '@/lib/engine/furnace/burden/materials';
-import type { BlendTarget } from '@/lib/import/importTarget';
-import { createBlendTarget } from '@/lib/import/materials/createBlendTarget';
-import { resolveInputs } from '@/lib/inputs/inputEntries';
-import { findImplausibleInput } from '@/lib/inputs/plausibility';
-import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
-import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import type { Material } from '@/lib/storage/tables/furnace/materials';
-import { listSlagFigures } from './burdenFigures';
-import { BURDEN_SCHEMA } from './burdenSchema';
-import { checkAnalysis } from './checkAnalysis';
-import { createMaterial } from './createBurden';
-import { evaluateBurden } from './evaluateBurden';
-import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from './materialInputs';
-import { getMaterialDefaults, resolveMaterial } from './resolveBurdenInputs';
+import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
+import { applyUndoably } from '@/lib/import/applyUndoably';
+import type { BlendMaterial, BlendOutcome, BlendTarget, MaterialChange } from '@/lib/import/importTarget';
+import { describeRange, getInputRule, validateInputValue } from '@/lib/inputs/validateInput';
+import type { UpdateValue } from '@/lib/storage/recordSource';
+import type { BurdenInputKey, FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { MATERIAL_INPUT_KEYS, materialSchema, type Material } from '@/lib/storage/tables/furnace/materials';
+import { listHeadlineFigures, listSlagFigures } from './burdenFigures';
+import { BURDEN_INPUTS } from './burdenInputs';
+import { BURDEN_SCHEMA, STREAM_TYPES } from './burdenSchema';
+import { checkChemistry, checkWeight } from './checkImportedMaterial';
+import { clearSlagOverrides, evaluateBurden } from './evaluateBurden';
 
-/** Coke has about 7 % SiO₂, and its ash about 55 %. */
-const MAX_COKE_SIO2_PCT = 30;
-/** A value this many percentage points from the default suggests a wrong column, scale or type. */
-const MAX_DEVIATION_PCT = 20;
-/** A larger change suggests the weight of a sample or a delivery. Flux weights do vary this much. */
-const MAX_WEIGHT_RATIO = 5;
+type Stream = keyof typeof STREAM_TYPES;
 
-function checkChemistry(material: Material, furnace: Furnace): Advice | null {
-  const { name, type } = material;
-  const defaults = getMaterialDefaults(type, furnace);
-  const values = resolveInputs(material, defaults);
-  const advice = checkAnalysis(name, values);
-  if (advice?.tone === 'red' && type === 'coke' && values.sio2 > MAX_COKE_SIO2_PCT)
+const MAX_MATERIAL_COUNT = 100;
+/** A new analysis or charge sheet seldom moves the coke rate by more than this share of it. */
+const MAX_USUAL_COKE_CHANGE = 0.1;
+const STREAM_KEYS: Record<Stream, Record<string, BurdenInputKey>> = {
+  coal: { fe: 'coalFe', sio2: 'coalSio2', al2o3: 'coalAl2o3', cao: 'coalCao', mgo: 'coalMgo', c: 'coalC' },
+  dust: { fe: 'dustFe', sio2: 'dustSio2', al2o3: 'dustAl2o3', cao: 'dustCao', mgo: 'dustMgo', c: 'dustC' },
+};
+
+function findStream({ type }: BlendMaterial): Stream | undefined {
+  return getKeys(STREAM_TYPES).find((stream) => stream === type);
+}
+
+/** The import sees a material that is out of the charge as 0 kg. */
+function listBlendMaterials({ burden, materials }: FurnaceBurden): BlendMaterial[] {
+  const streams = getKeys(STREAM_TYPES).map((stream) => ({
+    id: stream,
+    name: STREAM_TYPES[stream].label,
+    type: stream,
+    values: buildRecord(getKeys(STREAM_KEYS[stream]), (key) => burden.inputs[STREAM_KEYS[stream][key]]),
+  }));
+  const charged = materials.map((material) => ({
+    id: material.id,
+    name: material.name,
+    type: material.type,
+    values: {
+      ...buildRecord(MATERIAL_INPUT_KEYS, (key) => material[key]),
+      chargeKg: material.isCharged ? material.chargeKg : 0,
+    },
+  }));
+  return [...charged, ...streams];
+}
+
+function createChangedMaterial({ furnace, materials }: FurnaceBurden, change: BlendMaterial): Material {
+  const { id, name, type } = change;
+  const { chargeKg, ...values } = change.values;
+  // A new material starts out of the charge, so a file without weights never adds weight to it.
+  const material = materials.find((stored) => stored.id === id) ?? {
+    id: id ?? '',
+    furnaceId: furnace.id,
+    isCharged: false,
+  };
+  const weight =
+    typeof chargeKg === 'number' && (chargeKg > 0 ? { chargeKg, isCharged: true } : { isCharged: false });
+  return materialSchema.parse({ ...material, ...values, ...weight, name, type });
+}
+
+/** A material that has been deleted since the file was read stays deleted. */
+function applyChange(furnaceBurden: FurnaceBurden, change: MaterialChange): FurnaceBurden {
+  const { burden, materials } = furnaceBurden;
+  const stream = findStream(change);
+  if (stream) {
+    const entries = Object.entries(change.values).map(([key, value]) => [STREAM_KEYS[stream][key], value]);
     return {
-      tone: 'red',
-      text: `${name}: these oxides look like per cent of the ash. In the file, multiply each by ash % ÷ 100.`,
+      ...furnaceBurden,
+      burden: { ...burden, inputs: { ...burden.inputs, ...Object.fromEntries(entries) } },
     };
-  const unusualKey = ANALYSIS_KEYS.find((key) => Math.abs(values[key] - defaults[key]) > MAX_DEVIATION_PCT);
-  const implausibility = findImplausibleInput(MATERIAL_INPUTS, { ...material, chargeKg: null }, defaults);
-  if (advice || type === 'other') return advice;
-  if (implausibility || !unusualKey) return implausibility;
+  }
+  const changed = createChangedMaterial(furnaceBurden, change);
+  const updated = materials.map((material) => (material.id === change.id ? changed : material));
   return {
-    tone: 'amber',
-    text: `${MATERIAL_TYPE_LABELS[type]} usually has about ${formatQuantity(defaults[unusualKey], 0, '%')} ${MATERIAL_INPUTS[unusualKey].label}. Check the value and the type.`,
+    ...furnaceBurden,
+    materials: change.isNew && !updated.includes(changed) ? [...updated, changed] : updated,
   };
 }
 
-/** Explains what the weight of `row` does to the charge, and warns of one that may be in another unit. */
-function checkWeight(
-  { chargeKg }: Material,
-  storedMaterial: Material | undefined,
-  furnace: Furnace,
-): Advice | null {
-  if (chargeKg === null) return null;
-  if (chargeKg > 0 && chargeKg < MATERIAL_INPUTS.chargeKg.min)
-    return {
-      tone: 'red',
-      text: `The weight must be 0, or ${describeRange(getInputRule(MATERIAL_INPUTS.chargeKg))}.`,
-    };
-  if (!storedMaterial)
-    return chargeKg > 0
-      ? null
-      : { tone: 'neutral', text: 'It has no weight, so it is added switched out of the charge.' };
-  const oldKg = resolveMaterial(storedMaterial, furnace).chargeKg;
-  if (oldKg === chargeKg) return null;
-  if (oldKg === 0 || chargeKg === 0)
-    return {
-      tone: 'neutral',
-      text: `This weight switches it ${chargeKg > 0 ? 'into' : 'out of'} the charge.`,
-    };
-  if (isFluxType(storedMaterial.type) || Math.max(chargeKg / oldKg, oldKg / chargeKg) <= MAX_WEIGHT_RATIO)
-    return null;
-  return {
-    tone: 'amber',
-    text: `You now charge ${formatQuantity(oldKg, 0, 'kg')}. Check that this is the weight of one charge.`,
-  };
+function checkStream(stream: Stream, { values }: BlendMaterial): Advice[] {
+  return Object.entries(values).flatMap(([key, value]) => {
+    const definition = BURDEN_INPUTS[STREAM_KEYS[stream][key]];
+    const result = value === null ? null : validateInputValue(definition, value);
+    return result?.isOk === false
+      ? { tone: 'red', text: `${definition.label} must be ${describeRange(getInputRule(definition))}.` }
+      : [];
+  });
 }
 
-/**
- * Returns the import target for a burden. The import sees a material that is out of the charge as 0 kg.
- * A new material starts out of the charge, so a file without weights never adds weight to it.
- */
+function checkChange(furnaceBurden: FurnaceBurden, change: BlendMaterial): Advice[] {
+  const stream = findStream(change);
+  if (stream) return checkStream(stream, change);
+  const { furnace, materials } = furnaceBurden;
+  const material = createChangedMaterial(furnaceBurden, change);
+  const storedMaterial = materials.find(({ id }) => id === change.id);
+  return [
+    checkChemistry(material, furnace),
+    checkWeight(change.values.chargeKg ?? null, storedMaterial, furnace),
+  ].filter((advice) => advice !== null);
+}
+
+/** The slag is the calculated one, because an entered slag analysis would hide what the import does. */
+function evaluateOutcome(oldBurden: FurnaceBurden, newBurden: FurnaceBurden): BlendOutcome {
+  const [before, after] = [oldBurden, newBurden].map((burden) => evaluateBurden(clearSlagOverrides(burden)));
+  if (!after.isOk) return { figures: [], advice: [{ tone: 'red', text: after.error }] };
+  const { result, checks } = after.value;
+  const figures = [...listHeadlineFigures(result), ...listSlagFigures(checks)];
+  const oldCokeKg = before.isOk ? before.value.result.cokeKgPerThm : result.cokeKgPerThm;
+  if (Math.abs(result.cokeKgPerThm - oldCokeKg) <= MAX_USUAL_COKE_CHANGE * oldCokeKg)
+    return { figures, advice: [] };
+  const text = `The coke rate goes from ${formatValue(oldCokeKg, 0, 'kg/t')} to ${formatQuantity(result.cokeKgPerThm, 0, 'kg/t')}. Check that no material is counted twice or left out.`;
+  return { figures, advice: [{ tone: 'amber', text }] };
+}
+
+/** Returns the import target for a burden. Its changes go through `updateBurden`, so they apply to the stored one. */
 export function createBurdenTarget(
   furnaceBurden: FurnaceBurden,
-  onChange: (materials: Material[]) => void,
+  updateBurden: UpdateValue<FurnaceBurden>,
 ): BlendTarget {
   const { furnace, materials } = furnaceBurden;
-  const findStoredMaterial = (row: Material): Material | undefined =>
-    materials.find(({ id }) => id === row.id);
-
-  function restoreChargeFlag(row: Material): Material {
-    if (row.chargeKg !== 0) return { ...row, isCharged: true };
-    return { ...row, isCharged: false, chargeKg: findStoredMaterial(row)?.chargeKg ?? null };
-  }
-
-  return createBlendTarget({
+  return {
     ...BURDEN_SCHEMA,
+    kind: 'blend',
+    id: furnace.id,
     title: `${furnace.name} burden`,
-    rows: materials.map((material) => (material.isCharged ? material : { ...material, chargeKg: 0 })),
-    createRow: (name, type) => ({ ...createMaterial(furnace.id, type), name, chargeKg: 0 }),
-    onChange: (rows) => onChange(rows.map(restoreChargeFlag)),
-    checkRow: (row) =>
-      [checkChemistry(row, furnace), checkWeight(row, findStoredMaterial(row), furnace)].filter(
-        (advice) => advice !== null,
-      ),
-    listFigures(rows) {
-      const outcome = evaluateBurden({ ...furnaceBurden, materials: rows.map(restoreChargeFlag) });
-      return outcome.isOk ? listSlagFigures(outcome.value.checks) : [];
-    },
-  });
+    materials: listBlendMaterials(furnaceBurden),
+    freeMaterialCount: Math.max(0, MAX_MATERIAL_COUNT - materials.length),
+    applyChanges: (changes) =>
+      applyUndoably(furnaceBurden, updateBurden, (current) => changes.reduce(applyChange, current)),
+    checkChange: (change) => checkChange(furnaceBurden, change),
+    evaluateChanges: (changes) => evaluateOutcome(furnaceBurden, changes.reduce(applyChange, furnaceBurden)),
+  };
 }

@@ -77,19 +77,3 @@ export const PLANT_MATERIAL_LABELS: Record<PlantMaterialType, string> = {
   semiSoftCoal: 'Semi-soft coal',
   lowVolatileCoal: 'Low-volatile coal',
 };
-
-/** Words in an imported material's name that identify its type. */
-export const PLANT_MATERIAL_KEYWORDS: Partial<Record<PlantMaterialType, readonly string[]>> = {
-  oreFines: ['fines', 'ore'],
-  hematite: ['hematite', 'haematite', 'pellet feed', 'concentrate'],
-  magnetite: ['magnetite'],
-  sinterFines: ['sinter fines', 'return'],
-  millScale: ['scale'],
-  flueDust: ['flue', 'sludge', 'gcp'],
-  steelSlag: ['slag'],
-  burntLime: ['burnt', 'quicklime', 'calcined'],
-  hardCoal: ['hard', 'hcc', 'prime'],
-  semiHardCoal: ['semi hard', 'shcc', 'medium'],
-  semiSoftCoal: ['soft', 'sscc'],
-  lowVolatileCoal: ['low volatile', 'low vol'],
-};
