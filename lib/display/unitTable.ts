@@ -156,7 +156,17 @@ export const UNIT_CONVERSIONS = {
     ...defineUs('heatLoad', 'MMBtu/h', 3.6 * BTU_PER_KJ),
     india: defineUnit('Gcal/h', 3.6 * KCAL_PER_KJ),
   }),
+  'kW heat': setLabel('kW', {
+    ...defineUs('heatLoad', 'kBtu/h', 3.6 * BTU_PER_KJ),
+    india: defineUnit('Mcal/h', 3.6 * KCAL_PER_KJ),
+  }),
+  'W/(m·K)': {
+    ...defineUs('heatFlux', 'Btu/(ft·h·°F)', (3.6 * BTU_PER_KJ) / FT_PER_M / 1.8),
+    india: defineUnit('kcal/(m·h·°C)', 3.6 * KCAL_PER_KJ),
+  },
   'm³/h': defineUs('waterFlow', 'gpm', GALLONS_PER_M3 / 60),
+  'm³ water': setLabel('m³', defineUs('waterFlow', 'gal', GALLONS_PER_M3)),
+  'kg/h': defineUs('mass', 'lb/h', LB_PER_KG),
   't/m³': defineUs('density', 'lb/ft³', (1000 * LB_PER_KG) / FT3_PER_M3),
   'm/s': defineUs('velocity', 'ft/s', FT_PER_M),
   'm/min': defineUs('velocity', 'ft/min', FT_PER_M),

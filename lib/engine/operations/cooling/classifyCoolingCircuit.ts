@@ -117,13 +117,14 @@ function listStandingAlarms(
   return alarms;
 }
 
-/** Returns whether the flow and both temperatures were read, and give a load that every limit can be applied to. */
+/** Returns whether every value was read, and the water gives a load that every limit can be applied to. */
 export function isCompleteReading(reading: CircuitReading, model: CircuitModel): boolean {
   const isFluxChecked = model.areaM2 !== null || model.limits.fluxAmberKwPerM2 === null;
   const hasWaterValues = reading.flowM3h !== null && reading.inletC !== null && reading.outletC !== null;
   return (
     isFluxChecked &&
     hasWaterValues &&
+    (!model.hasBodySensor || reading.bodyC !== null) &&
     getUsableLoad(measureCircuit(reading, model.thermometerErrorC)) !== null
   );
 }

@@ -20,6 +20,7 @@ export interface CircuitModel {
   pipes: Pipes | null;
   /** The greater of each thermometer's accuracy and half its resolution. */
   thermometerErrorC: number;
+  hasBodySensor: boolean;
   limits: CoolingLimits;
 }
 

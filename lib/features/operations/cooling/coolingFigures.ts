@@ -1,0 +1,112 @@
+import { THOUSAND } from '@/lib/core/constants';
+import { convertProse } from '@/lib/display/convertProse';
+import type { Figure, TableData } from '@/lib/display/figures';
+import {
+  describeValue,
+  formatHeading,
+  formatNumber,
+  formatQuantity,
+  formatValue,
+} from '@/lib/display/formatNumber';
+import type { WallZone } from '@/lib/engine/operations/cooling/coolingZones';
+import { calculateWaterVelocity } from '@/lib/engine/operations/cooling/heatLoad';
+import { ZONE_LABELS } from './coolingLabels';
+import type { CircuitEvaluation, CoolingTotal, ZoneLoad } from './evaluateCooling';
+import type { LoopEvaluation } from './evaluateLoop';
+
+/** In kW/m². Evidence level: practice. */
+export const USUAL_FLUXES: Record<WallZone, { min: number; max: number }> = {
+  upperStack: { min: 4, max: 12 },
+  middleStack: { min: 8, max: 25 },
+  lowerStack: { min: 15, max: 35 },
+  belly: { min: 20, max: 40 },
+  bosh: { min: 15, max: 35 },
+  hearthWall: { min: 3, max: 10 },
+  bottom: { min: 1, max: 5 },
+};
+export const USUAL_TUYERE_LOAD_KW = { min: 80, max: 250 };
+
+export function listTotalFigures(total: CoolingTotal | null): Figure[] {
+  const suffix = total?.isPartial ? ', partial' : '';
+  return [
+    { label: `Heat load${suffix}`, ...describeValue(total && total.loadKw / THOUSAND, 1, 'MW heat') },
+    { label: `Loss${suffix}`, ...describeValue(total && total.lossMjPerT, 0, 'MJ/t') },
+  ];
+}
+
+/** Returns what the loss per tonne is based on and can be compared with. */
+export function describeLoss({ outputTpd, isPartial, balanceRatio }: CoolingTotal): string {
+  const basis = `The loss is at ${formatQuantity(outputTpd, 0, 't/d')}.`;
+  if (isPartial)
+    return `${basis} Some of the furnace has no usable reading, so the total is not compared with the heat balance.`;
+  const usual = convertProse('200 to 450 MJ/t is usual above 1,000 m³, and more in a smaller furnace.');
+  if (balanceRatio === null) return `${basis} ${usual} Calibrate the heat balance to compare the two.`;
+  return `${basis} It is ${formatNumber(balanceRatio, 2)} of the heat balance’s calibrated loss, which also holds uncooled losses. ${usual}`;
+}
+
+export function buildZoneTable(zones: readonly ZoneLoad[]): TableData {
+  return {
+    columns: [
+      { label: 'Zone', weight: 1.4 },
+      { label: formatHeading('Load', 'MW heat'), isNumeric: true },
+      { label: formatHeading('Flux', 'kW/m²'), isNumeric: true, weight: 1.2 },
+    ],
+    rows: [...zones]
+      .reverse()
+      .map(({ zone, loadKw, fluxKwPerM2, isComplete }) => [
+        isComplete || loadKw === null ? ZONE_LABELS[zone] : `${ZONE_LABELS[zone]}, partial`,
+        formatValue(loadKw && loadKw / THOUSAND, 2, 'MW heat'),
+        formatValue(fluxKwPerM2, 1, 'kW/m²'),
+      ]),
+  };
+}
+
+/** Returns the flux of a wall circuit, or the load per tuyere. */
+export function describeIntensity({ circuit, values, loadKw, fluxKwPerM2 }: CircuitEvaluation): Figure {
+  return circuit.zone === 'tuyeres'
+    ? {
+        label: 'Load per tuyere',
+        ...describeValue(loadKw && loadKw / (values.tuyereCount ?? 1), 0, 'kW heat'),
+      }
+    : { label: 'Flux', ...describeValue(fluxKwPerM2, 1, 'kW/m²') };
+}
+
+/** Returns "± 18 %", "Rough, ± 29 %", or why the load has no value. */
+export function describeUncertainty({ condition: { latest } }: CircuitEvaluation): string {
+  if (!latest?.load) return '';
+  const { quality, uncertainty } = latest.load;
+  if (quality === 'refused') return 'Check the thermometers';
+  if (uncertainty === null) return 'As imported';
+  return `${quality === 'rough' ? 'Rough, ' : ''}±\u00A0${formatQuantity(100 * uncertainty, 0, '%')}`;
+}
+
+export function listCircuitFigures({
+  condition: { latest },
+  model: { pipes },
+  loadKw,
+}: CircuitEvaluation): Figure[] {
+  const { flowM3h = null, outletC = null, bodyC = null } = latest?.reading ?? {};
+  const velocityMPerS = pipes && flowM3h !== null ? calculateWaterVelocity(flowM3h, pipes) : null;
+  return [
+    { label: 'Heat load', ...describeValue(loadKw, 0, 'kW heat') },
+    { label: 'Flow', ...describeValue(flowM3h, 0, 'm³/h') },
+    { label: 'Rise', ...describeValue(latest?.riseC ?? null, 1, '°C difference') },
+    { label: 'Outlet', ...describeValue(outletC, 1, '°C') },
+    {
+      label: 'Velocity',
+      ...describeValue(velocityMPerS, 2, 'm/s'),
+      note: pipes ? undefined : 'Needs the pipes',
+    },
+    ...(bodyC === null ? [] : [{ label: 'Body', ...describeValue(bodyC, 0, '°C') }]),
+  ];
+}
+
+export function listBalanceFigures({ condition: { balance } }: LoopEvaluation): Figure[] {
+  return [
+    {
+      label: 'Loss',
+      ...describeValue(balance?.lossKgPerH ?? null, 0, 'kg/h'),
+      note: balance ? `±\u00A0${formatQuantity(balance.uncertaintyKgPerH, 0, 'kg/h')}` : undefined,
+    },
+  ];
+}
