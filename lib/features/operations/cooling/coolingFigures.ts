@@ -13,6 +13,7 @@ import { calculateWaterVelocity } from '@/lib/engine/operations/cooling/heatLoad
 import { ZONE_LABELS } from './coolingLabels';
 import type { CircuitEvaluation, CoolingTotal, ZoneLoad } from './evaluateCooling';
 import type { LoopEvaluation } from './evaluateLoop';
+import { calculateDesignFlow } from './resolveCircuits';
 
 /** In kW/m². Evidence level: practice. */
 export const USUAL_FLUXES: Record<WallZone, { min: number; max: number }> = {
@@ -101,12 +102,33 @@ export function listCircuitFigures({
   ];
 }
 
-export function listBalanceFigures({ condition: { balance } }: LoopEvaluation): Figure[] {
+export function describeLoopLoss({ condition: { balance } }: LoopEvaluation): Omit<Figure, 'label'> {
+  return {
+    ...describeValue(balance?.lossKgPerH ?? null, 0, 'kg/h'),
+    note: balance ? `±\u00A0${formatQuantity(balance.uncertaintyKgPerH, 0, 'kg/h')}` : undefined,
+  };
+}
+
+type DesignFlow = ReturnType<typeof calculateDesignFlow>;
+
+export function listDesignFigures(design: DesignFlow, flowM3h: number | null): Figure[] {
+  const isShort = design !== null && flowM3h !== null && Math.round(flowM3h) < Math.round(design.flowM3h);
   return [
+    { label: 'Required flow', ...describeValue(design?.flowM3h ?? null, 0, 'm³/h') },
     {
-      label: 'Loss',
-      ...describeValue(balance?.lossKgPerH ?? null, 0, 'kg/h'),
-      note: balance ? `±\u00A0${formatQuantity(balance.uncertaintyKgPerH, 0, 'kg/h')}` : undefined,
+      label: 'Last flow',
+      ...describeValue(flowM3h, 0, 'm³/h'),
+      note: isShort ? 'Below the required flow' : undefined,
     },
   ];
+}
+
+export function describeDesignFlow(design: DesignFlow): string {
+  if (!design) return 'Enter the circuit’s area first.';
+  const { loadKw, forLoadM3h, forVelocityM3h } = design;
+  const velocityText =
+    forVelocityM3h === null
+      ? 'Velocity is not checked: it needs the pipes and a minimum.'
+      : `The minimum velocity needs ${formatQuantity(forVelocityM3h, 0, 'm³/h')}.`;
+  return `A load of ${formatQuantity(loadKw, 0, 'kW heat')} needs ${formatQuantity(forLoadM3h, 0, 'm³/h')}. ${velocityText}`;
 }

@@ -130,38 +130,37 @@ export function describePattern(pattern: WallPattern, furnaceId: string): RoundF
 
 function listSupplyFindings(
   { loops, tank: { holdUp } }: CoolingEvaluation,
-  { furnace, hasWetTuyere }: CoolingRecords,
+  { furnace }: CoolingRecords,
 ): RoundFinding[] {
   const routes = getCoolingRoutes(furnace.id);
-  const loopFindings = loops.flatMap(({ loop, statusLabel, text, condition }): RoundFinding[] => {
-    const finding = { id: loop.id, route: `${routes.loops}?loopId=${loop.id}` };
-    if (isAlarm(statusLabel)) {
-      const actionPlanIds: ActionPlanId[] = condition.reasons.includes('signs')
-        ? ['stave-leak', 'tuyere-water-leak']
-        : ['stave-leak'];
-      const title = `${loop.name}: ${statusLabel.label.toLowerCase()}`;
+  const loopFindings = loops.flatMap(
+    ({ loop, statusLabel, text, condition, actionPlanIds }): RoundFinding[] => {
+      const finding = { id: loop.id, route: `${routes.loops}?loopId=${loop.id}` };
+      if (isAlarm(statusLabel)) {
+        const title = `${loop.name}: ${statusLabel.label.toLowerCase()}`;
+        return [
+          {
+            ...finding,
+            tone: statusLabel.tone,
+            title,
+            text,
+            actionPlanIds,
+          },
+        ];
+      }
+      if (condition.age !== 'overdue' && condition.age !== 'future') return [];
+      const title = `${loop.name}: ${condition.age === 'overdue' ? 'reading overdue' : 'dated ahead of the clock'}`;
       return [
         {
           ...finding,
-          tone: statusLabel.tone,
+          tone: 'amber',
           title,
-          text,
-          actionPlanIds: hasWetTuyere ? actionPlanIds.reverse() : actionPlanIds,
+          text: 'A leak since its last reading would not show.',
+          actionPlanIds: [],
         },
       ];
-    }
-    if (condition.age !== 'overdue' && condition.age !== 'future') return [];
-    const title = `${loop.name}: ${condition.age === 'overdue' ? 'reading overdue' : 'dated ahead of the clock'}`;
-    return [
-      {
-        ...finding,
-        tone: 'amber',
-        title,
-        text: 'A leak since its last reading would not show.',
-        actionPlanIds: [],
-      },
-    ];
-  });
+    },
+  );
   if (!holdUp || !isAlarm(holdUp.statusLabel)) return loopFindings;
   const { tone, label } = holdUp.statusLabel;
   const title = `Emergency tank: ${label.toLowerCase()}`;

@@ -25,6 +25,7 @@ import {
 } from '@/lib/engine/operations/cooling/measureCircuit';
 import { isFutureTime, MAX_READING_AGE_MS } from '@/lib/engine/operations/cooling/readingAge';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import type { CoolingCircuit } from '@/lib/storage/tables/operations/coolingSetup';
 import { HEARTH_WALL_INPUT } from './coolingInputs';
 import { evaluateLoop, type LoopEvaluation } from './evaluateLoop';
 import { evaluateTank, type TankEvaluation } from './evaluateTank';
@@ -191,12 +192,13 @@ function listWallSeries(circuits: readonly CircuitEvaluation[], nowMs: number): 
   );
 }
 
+export function isPatternAt(pattern: WallPattern, { zone, quadrant }: CoolingCircuit): boolean {
+  return 'zone' in pattern && pattern.zone === zone && pattern.quadrant === quadrant;
+}
+
 function markPattern(evaluation: CircuitEvaluation, patterns: readonly WallPattern[]): CircuitEvaluation {
   const { circuit, statusLabel } = evaluation;
-  const pattern = patterns.find(
-    (candidate) =>
-      'zone' in candidate && candidate.zone === circuit.zone && candidate.quadrant === circuit.quadrant,
-  );
+  const pattern = patterns.find((candidate) => isPatternAt(candidate, circuit));
   if (!pattern || circuit.isIsolated || isAlarm(statusLabel)) return evaluation;
   return {
     ...evaluation,

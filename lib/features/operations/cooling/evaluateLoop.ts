@@ -15,6 +15,7 @@ import {
   LOOP_TEMPERATURE_RANGE_C,
   type WaterLoop,
 } from '@/lib/engine/operations/cooling/leakBalance';
+import type { ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
 import type { StoredLoopReading } from '@/lib/storage/tables/operations/coolingRounds';
 import type { StoredWaterLoop } from '@/lib/storage/tables/operations/coolingSetup';
 import { LOOP_READING_INPUTS } from './waterSupplyInputs';
@@ -27,6 +28,7 @@ export interface LoopEvaluation {
   statusLabel: StatusLabel;
   /** What the balance says, and what to do. */
   text: string;
+  actionPlanIds: ActionPlanId[];
   /** Null unless a loss is detected. */
   cokeKgPerT: number | null;
 }
@@ -93,12 +95,29 @@ function describeLoopStatus({ status, reasons, age, balance }: LoopCondition): S
   return { tone: 'neutral', label: labels[age] };
 }
 
+function listLeakPlans(reasons: readonly LeakReason[], hasWetTuyere: boolean): ActionPlanId[] {
+  if (hasWetTuyere) return ['tuyere-water-leak', 'stave-leak'];
+  if (reasons.includes('signs')) return ['stave-leak', 'tuyere-water-leak'];
+  return reasons.length > 0 ? ['stave-leak'] : [];
+}
+
 export function evaluateLoop(
   loop: StoredWaterLoop,
   readings: readonly StoredLoopReading[],
-  { hasWetTuyere, outputTpd, nowMs }: { hasWetTuyere: boolean; outputTpd: number; nowMs: number },
+  {
+    hasWetTuyere,
+    isBlastOff,
+    outputTpd,
+    nowMs,
+  }: { hasWetTuyere: boolean; isBlastOff: boolean; outputTpd: number; nowMs: number },
 ): LoopEvaluation {
-  const ownCondition = classifyWaterLoop(resolveLoop(loop), readings.map(convertToLoopReading), nowMs);
+  const states = readings.map((reading) =>
+    convertToLoopReading({
+      ...reading,
+      isBlastOff: reading.isBlastOff || (isBlastOff && reading === readings.at(-1)),
+    }),
+  );
+  const ownCondition = classifyWaterLoop(resolveLoop(loop), states, nowMs);
   const condition: LoopCondition = hasWetTuyere
     ? { ...ownCondition, status: 'red', reasons: [...new Set(['signs' as const, ...ownCondition.reasons])] }
     : ownCondition;
@@ -117,6 +136,7 @@ export function evaluateLoop(
     condition,
     statusLabel: describeLoopStatus(condition),
     text: sentences.filter(Boolean).join(' '),
+    actionPlanIds: listLeakPlans(reasons, hasWetTuyere),
     cokeKgPerT: isLoss ? calculateLeakCokeRate(balance.excessKgPerH, outputTpd) : null,
   };
 }

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { toIsoString } from '@/lib/display/clockTime';
 import { PATTERN_DAY_COUNT } from '@/lib/engine/operations/cooling/findWallPatterns';
 import type { CircuitReading } from '@/lib/engine/operations/cooling/measureCircuit';
@@ -15,6 +16,7 @@ import {
   type StoredLoopReading,
 } from '@/lib/storage/tables/operations/coolingRounds';
 import { COOLING_SETTINGS_TABLE, listCoolingCircuits } from '@/lib/storage/tables/operations/coolingSetup';
+import { listDelays } from '@/lib/storage/tables/operations/delays';
 import type { ChannelValues } from '@/lib/storage/tables/operations/roundRecords';
 import { listLatestTuyereLogs } from '@/lib/storage/tables/operations/tuyereRounds';
 import type { CoolingSetup } from './resolveCircuits';
@@ -27,6 +29,8 @@ export interface CoolingRecords extends CoolingSetup {
   blastSettings: BlastSettings;
   /** The tuyere watch shows a leaking tuyere. */
   hasWetTuyere: boolean;
+  /** The delay log has the blast off now. */
+  isBlastOff: boolean;
 }
 
 export async function readCoolingSetup(connection: SqlConnection, furnace: Furnace): Promise<CoolingSetup> {
@@ -41,6 +45,22 @@ async function findWetTuyere(connection: SqlConnection, furnace: Furnace, until:
   const tuyereNumbers = listUnitNumbers(resolveFurnaceProfile(furnace).tuyereCount);
   const logs = await listLatestTuyereLogs(connection, furnace.id, tuyereNumbers, until);
   return logs.some(({ observation }) => observation === 'leaking');
+}
+
+/** Returns whether the delay log has the blast off at any time from `fromMs` to the minute of `untilMs`. */
+export async function hasLoggedStop(
+  connection: SqlConnection,
+  furnaceId: string,
+  fromMs: number,
+  untilMs: number,
+): Promise<boolean> {
+  const delays = await listDelays(
+    connection,
+    furnaceId,
+    toIsoString(fromMs),
+    toIsoString(untilMs + MS_PER_MINUTE),
+  );
+  return delays.some(({ kind }) => kind === 'off');
 }
 
 /** Reads what the state at `nowMs` follows from. A past report passes `until`, to leave out later records. */
@@ -61,6 +81,7 @@ export async function readCoolingRecords(
       loops.map(({ id }) => listRecentLoopReadings(connection, furnace.id, id, until)),
     ),
     blastSettings: await readBlastSettings(connection, furnace.id),
+    isBlastOff: loops.length > 0 && (await hasLoggedStop(connection, furnace.id, nowMs, nowMs)),
     hasWetTuyere: loops.length > 0 && (await findWetTuyere(connection, furnace, until)),
   };
 }

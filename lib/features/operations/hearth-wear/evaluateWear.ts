@@ -43,7 +43,7 @@ export interface WearSector {
 export interface WearEvaluation {
   points: WearPointEvaluation[];
   sectors: WearSector[];
-  /** The point with the least carbon for its limits, so that a thin bottom is not hidden by a thinner wall. */
+
   thinnest: WearPointEvaluation | null;
   signs: DangerSign[];
   level: WearLevel | null;
@@ -172,15 +172,21 @@ export function evaluateWear(records: WearRecords, nowMs: number): WearEvaluatio
       lastRoundMs: records.lastRoundMs ?? 0,
       nowMs,
     };
-    return { point, model, limits, history, condition: classifyHearthWear(model, history, context) };
+    const condition = classifyHearthWear(model, history, context);
+    return {
+      point,
+      model,
+      limits,
+      history,
+      condition: records.isNearStop ? { ...condition, skullM: null } : condition,
+    };
   });
   const points = classified.map((entry, index) => ({
     ...entry,
     statusLabel: describePointStatus(entry.condition, settings.isConfirmed),
     nearbyRisks: listNearbyRisks(classified, index, profile, tapholeAngles),
   }));
-  const getMargin = ({ condition, limits }: WearPointEvaluation): number =>
-    (condition.remaining?.carbonMm ?? Infinity) / (limits.carbonMm.amber ?? 1);
+  const getCarbon = ({ condition }: WearPointEvaluation): number => condition.remaining?.carbonMm ?? Infinity;
   const signs = listCurrentSigns(events, nowMs);
   return {
     points,
@@ -188,7 +194,7 @@ export function evaluateWear(records: WearRecords, nowMs: number): WearEvaluatio
     thinnest:
       points
         .filter(({ condition }) => condition.remaining)
-        .sort((first, second) => getMargin(first) - getMargin(second))
+        .sort((first, second) => getCarbon(first) - getCarbon(second))
         .at(0) ?? null,
     signs,
     level: signs.length > 0 ? 'stop' : getWorstLevel(points.map(({ condition }) => condition.level)),

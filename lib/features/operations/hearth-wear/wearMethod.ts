@@ -16,7 +16,7 @@ export const WEAR_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Remaining carbon',
     evidence: 'derived',
-    text: 'It is the least of the as-built carbon, any measured thickness and every low bound of the campaign, rounded down to 10 mm. It rises only after a recorded repair, exclusion or correction. The worn face is the least of the estimates, and skull is what today’s reading shows beyond it. The headline is the point with the least carbon for its limit. Nothing is interpolated between points, and no safe date is forecast.',
+    text: 'It is the least of the as-built carbon, any measured thickness and every low bound of the campaign, rounded down to 10 mm. It rises only after a recorded repair, exclusion or correction. The worn face is the least of the estimates, and skull is what today’s reading shows beyond it.  Nothing is interpolated between points, and no safe date is forecast.',
   },
   {
     title: 'Limits and faults',

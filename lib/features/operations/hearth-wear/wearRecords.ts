@@ -2,13 +2,14 @@ import type { TimeRange } from '@/lib/charts/trendRange';
 import { MS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { toIsoString } from '@/lib/display/clockTime';
-import { isFutureTime, listClockViews } from '@/lib/engine/operations/cooling/readingAge';
+import { isFutureTime, listClockViews, MAX_READING_AGE_MS } from '@/lib/engine/operations/cooling/readingAge';
 import type { WearReading } from '@/lib/engine/operations/hearth-wear/analyzeWearReading';
 import {
   EMPTY_WEAR_HISTORY,
   extendWearHistory,
   type WearHistory,
 } from '@/lib/engine/operations/hearth-wear/wearHistory';
+import { hasLoggedStop } from '@/lib/features/operations/cooling/readCoolingRecords';
 import { createId } from '@/lib/storage/createId';
 import type { DatabaseOperation, SqlConnection } from '@/lib/storage/database';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
@@ -37,9 +38,11 @@ export interface WearRecords extends WearSetup {
   histories: Readonly<Record<string, WearHistory>>;
   /** The time of the last round that holds no past highs. */
   lastRoundMs: number | null;
+  /** The delay log has the blast off within two days of a current reading. */
+  isNearStop: boolean;
 }
 
-type WearSources = Omit<WearRecords, 'histories' | 'lastRoundMs'>;
+type WearSources = Omit<WearRecords, 'histories' | 'lastRoundMs' | 'isNearStop'>;
 type HistoryIndex = NonNullable<WearSettings['historyIndex']>;
 
 /** Raise it with any change to which readings `extendWearHistory` keeps, so that stored indexes are rebuilt. */
@@ -48,6 +51,7 @@ const HISTORY_METHOD_VERSION = 1;
 const INDEX_LAG_MS = 3 * MS_PER_DAY;
 /** An imported round holds one day, which a clock change can lengthen. */
 const MAX_ROUND_SPAN_MS = 25 * MS_PER_HOUR;
+const STOP_SETTLING_MS = 2 * MS_PER_DAY;
 const MAX_TIME_MS = Date.parse(MAX_TIMESTAMP);
 
 export async function readWearSetup(connection: SqlConnection, furnace: Furnace): Promise<WearSetup> {
@@ -165,7 +169,13 @@ export async function readWearRecords(
   const timesMs = Object.values(histories).flatMap(
     ({ recent }) => listClockViews(recent, nowMs)[0].at(-1)?.atMs ?? [],
   );
-  return { ...sources, histories, lastRoundMs: timesMs.length > 0 ? Math.max(...timesMs) : null };
+  const isNearStop = await hasLoggedStop(
+    connection,
+    furnace.id,
+    nowMs - MAX_READING_AGE_MS - STOP_SETTLING_MS,
+    nowMs,
+  );
+  return { ...sources, histories, isNearStop, lastRoundMs: timesMs.length > 0 ? Math.max(...timesMs) : null };
 }
 
 /** Returns `operation` followed by the update of the history index. Every write of the tool's tables uses it. */
