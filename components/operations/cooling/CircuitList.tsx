@@ -6,7 +6,7 @@ import { ChoiceChips } from '@/components/ui/Choices';
 import { Section } from '@/components/ui/Section';
 import type { CoolingZone } from '@/lib/engine/operations/cooling/coolingZones';
 import { describeIntensity, describeUncertainty } from '@/lib/features/operations/cooling/coolingFigures';
-import { getCoolingRoutes, ZONE_LABELS } from '@/lib/features/operations/cooling/coolingLabels';
+import { COOLING_ZONE_LABELS, getCoolingRoutes } from '@/lib/features/operations/cooling/coolingLabels';
 import { buildCircuitTrend } from '@/lib/features/operations/cooling/coolingTrends';
 import type { CircuitEvaluation } from '@/lib/features/operations/cooling/evaluateCooling';
 import { compareUrgency, isAlarm } from '@/lib/features/operations/cooling/roundStatus';
@@ -45,7 +45,7 @@ export function CircuitList({ circuits }: { circuits: readonly CircuitEvaluation
     <Section title="Circuits">
       <ChoiceChips
         label="Zone"
-        choices={zones.map((value) => ({ value, label: ZONE_LABELS[value] }))}
+        choices={zones.map((value) => ({ value, label: COOLING_ZONE_LABELS[value] }))}
         value={zone}
         onChange={setChosenZone}
       />

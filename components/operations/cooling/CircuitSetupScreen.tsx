@@ -14,7 +14,7 @@ import { CheckboxRow } from '@/components/ui/SelectionRows';
 import { formatCount, formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import { createCircuit } from '@/lib/features/operations/cooling/circuitLayout';
 import { HEARTH_WALL_INPUT } from '@/lib/features/operations/cooling/coolingInputs';
-import { COOLER_LABELS, ZONE_LABELS } from '@/lib/features/operations/cooling/coolingLabels';
+import { COOLER_LABELS, COOLING_ZONE_LABELS } from '@/lib/features/operations/cooling/coolingLabels';
 import {
   resolveCircuits,
   type CoolingSetup,
@@ -81,7 +81,7 @@ function CircuitSetup({
         />
       </ListCard>
       {[...new Set(circuits.map(({ circuit }) => circuit.zone))].map((zone) => (
-        <Section key={zone} title={ZONE_LABELS[zone]}>
+        <Section key={zone} title={COOLING_ZONE_LABELS[zone]}>
           <ListCard>
             {circuits
               .filter(({ circuit }) => circuit.zone === zone)

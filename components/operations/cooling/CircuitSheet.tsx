@@ -16,7 +16,7 @@ import {
   listZoneCoolers,
 } from '@/lib/features/operations/cooling/circuitLayout';
 import { CIRCUIT_INPUTS, COOLING_READING_INPUTS } from '@/lib/features/operations/cooling/coolingInputs';
-import { COOLER_LABELS, ZONE_LABELS } from '@/lib/features/operations/cooling/coolingLabels';
+import { COOLER_LABELS, COOLING_ZONE_LABELS } from '@/lib/features/operations/cooling/coolingLabels';
 import { resolveCircuits, type CoolingSetup } from '@/lib/features/operations/cooling/resolveCircuits';
 import { findNameError } from '@/lib/features/operations/cooling/roundStatus';
 import { deleteRecord, saveRecords } from '@/lib/storage/records';
@@ -119,7 +119,7 @@ export function CircuitSheet({ setup, initialCircuit, onClose }: CircuitSheetPro
       />
       <ChoiceField
         label="Zone"
-        choices={COOLING_ZONES.map((value) => ({ value, label: ZONE_LABELS[value] }))}
+        choices={COOLING_ZONES.map((value) => ({ value, label: COOLING_ZONE_LABELS[value] }))}
         value={circuit.zone}
         onChange={changeZone}
       />

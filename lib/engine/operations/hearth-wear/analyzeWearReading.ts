@@ -90,7 +90,7 @@ export function validateThermocoupleReadings(
   return findPairFault(point) ?? (hotC - coldC < PAIR_LIMITS.minDifferenceC ? 'smallDifference' : null);
 }
 
-function calculateIsotherm(lining: Lining, sensor: Sensor, source: FluxSource): Isotherm {
+export function calculateIsotherm(lining: Lining, sensor: Sensor, source: FluxSource): Isotherm {
   const fluxWPerM2 = calculateHeatFlux(lining, sensor, source);
   const estimateM = calculateIsothermDepth(lining, sensor, fluxWPerM2);
   const lowBoundM = Math.min(estimateM, calculateIsothermLowerBound(lining, sensor, source));

@@ -9,8 +9,10 @@ import { FURNACE_BLOW_DOWN_LESSON } from '@/lib/features/learning/lessons/furnac
 import { FURNACE_BLOW_IN_LESSON } from '@/lib/features/learning/lessons/furnace/blowIn';
 import { FURNACE_BURDEN_LESSON } from '@/lib/features/learning/lessons/furnace/burden';
 import { FURNACE_CHARGING_LESSON } from '@/lib/features/learning/lessons/furnace/charging';
+import { FURNACE_COOLING_LESSON } from '@/lib/features/learning/lessons/furnace/cooling';
 import { FURNACE_GAS_FLOW_LESSON } from '@/lib/features/learning/lessons/furnace/gasFlow';
 import { FURNACE_HEARTH_LESSON } from '@/lib/features/learning/lessons/furnace/hearth';
+import { FURNACE_HEARTH_WEAR_LESSON } from '@/lib/features/learning/lessons/furnace/hearthWear';
 import { FURNACE_HEAT_LESSON } from '@/lib/features/learning/lessons/furnace/heat';
 import { FURNACE_IRREGULARITIES_LESSON } from '@/lib/features/learning/lessons/furnace/irregularities';
 import { FURNACE_OVERVIEW_LESSON } from '@/lib/features/learning/lessons/furnace/overview';
@@ -61,6 +63,8 @@ export const COURSES: readonly Course[] = [
       FURNACE_CHARGING_LESSON,
       FURNACE_GAS_FLOW_LESSON,
       FURNACE_HEARTH_LESSON,
+      FURNACE_COOLING_LESSON,
+      FURNACE_HEARTH_WEAR_LESSON,
       FURNACE_IRREGULARITIES_LESSON,
       FURNACE_SAFETY_LESSON,
       FURNACE_BLOW_IN_LESSON,

@@ -6,7 +6,7 @@ import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
 import { TONE_COLORS, type Tone } from '@/lib/display/tokens';
 import { convertToDisplayUnit, getUnitLabel } from '@/lib/display/units';
 import { QUADRANTS, type CoolingZone, type Quadrant } from '@/lib/engine/operations/cooling/coolingZones';
-import { formatPlace, ZONE_LABELS } from './coolingLabels';
+import { COOLING_ZONE_LABELS, formatPlace } from './coolingLabels';
 import type { CircuitEvaluation } from './evaluateCooling';
 import { compareUrgency, isAlarm } from './roundStatus';
 
@@ -69,7 +69,7 @@ function formatCellValue(fluxKwPerM2: number | null): string {
 }
 
 export function describeMapScale(rings: readonly (readonly MapCell[])[]): string {
-  const zoneNames = rings.map(([{ zone }]) => ZONE_LABELS[zone].toLowerCase()).join(', ');
+  const zoneNames = rings.map(([{ zone }]) => COOLING_ZONE_LABELS[zone].toLowerCase()).join(', ');
   return `${getDisplayDivisor() > 1 ? 'Thousands of' : 'Flux in'} ${getUnitLabel('kW/m²')}. From the centre: ${zoneNames}.`;
 }
 

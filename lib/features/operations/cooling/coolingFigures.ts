@@ -10,7 +10,7 @@ import {
 } from '@/lib/display/formatNumber';
 import type { WallZone } from '@/lib/engine/operations/cooling/coolingZones';
 import { calculateWaterVelocity } from '@/lib/engine/operations/cooling/heatLoad';
-import { ZONE_LABELS } from './coolingLabels';
+import { COOLING_ZONE_LABELS } from './coolingLabels';
 import type { CircuitEvaluation, CoolingTotal, ZoneLoad } from './evaluateCooling';
 import type { LoopEvaluation } from './evaluateLoop';
 import { calculateDesignFlow } from './resolveCircuits';
@@ -55,7 +55,7 @@ export function buildZoneTable(zones: readonly ZoneLoad[]): TableData {
     rows: [...zones]
       .reverse()
       .map(({ zone, loadKw, fluxKwPerM2, isComplete }) => [
-        isComplete || loadKw === null ? ZONE_LABELS[zone] : `${ZONE_LABELS[zone]}, partial`,
+        isComplete || loadKw === null ? COOLING_ZONE_LABELS[zone] : `${COOLING_ZONE_LABELS[zone]}, partial`,
         formatValue(loadKw && loadKw / THOUSAND, 2, 'MW heat'),
         formatValue(fluxKwPerM2, 1, 'kW/m²'),
       ]),

@@ -2,7 +2,7 @@ import { buildRecord } from '@/lib/core/records';
 import type { CoolerType } from '@/lib/engine/operations/cooling/coolingLimits';
 import type { CoolingZone, Quadrant } from '@/lib/engine/operations/cooling/coolingZones';
 
-export const ZONE_LABELS: Record<CoolingZone, string> = {
+export const COOLING_ZONE_LABELS: Record<CoolingZone, string> = {
   bottom: 'Bottom',
   hearthWall: 'Hearth wall',
   tuyeres: 'Tuyeres',
@@ -25,7 +25,7 @@ export const COOLER_LABELS: Record<CoolerType, string> = {
 
 /** Returns "Belly, east", or "Belly" for the whole ring. */
 export function formatPlace(zone: CoolingZone, quadrant: Quadrant | null): string {
-  return quadrant ? `${ZONE_LABELS[zone]}, ${quadrant}` : ZONE_LABELS[zone];
+  return quadrant ? `${COOLING_ZONE_LABELS[zone]}, ${quadrant}` : COOLING_ZONE_LABELS[zone];
 }
 
 export function getCoolingRoutes(

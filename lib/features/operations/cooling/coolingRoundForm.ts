@@ -3,7 +3,7 @@ import { createId } from '@/lib/storage/createId';
 import { COOLING_CHANNELS, type CoolingRound } from '@/lib/storage/tables/operations/coolingRounds';
 import type { RoundReadings } from '@/lib/storage/tables/operations/roundRecords';
 import { COOLING_READING_INPUTS } from './coolingInputs';
-import { ZONE_LABELS } from './coolingLabels';
+import { COOLING_ZONE_LABELS } from './coolingLabels';
 import type { CircuitEvaluation } from './evaluateCooling';
 import { setChannelValue, type RoundFormItem } from './roundForm';
 
@@ -41,7 +41,7 @@ export function listCoolingFormItems(
             }
           : [],
       );
-      return { key, name, group: ZONE_LABELS[zone], fields };
+      return { key, name, group: COOLING_ZONE_LABELS[zone], fields };
     });
 }
 

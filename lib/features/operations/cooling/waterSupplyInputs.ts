@@ -3,7 +3,7 @@ import type { StoredLoopReading } from '@/lib/storage/tables/operations/coolingR
 
 const MEASURED = 'None: it is a measurement';
 const FROM_DRAWINGS = 'None: it comes from your drawings';
-const LOOP_TEMPERATURE = { unit: '°C', min: 1, max: 99, decimals: 1, defaultValue: MEASURED } as const;
+const LOOP_TEMPERATURE = { unit: '°C', min: 0, max: 100, decimals: 1, defaultValue: MEASURED } as const;
 
 export const LOOP_INPUTS: InputDefinitions<'volumeM3' | 'tankAreaM2' | 'normalLossKgPerH'> = {
   volumeM3: {

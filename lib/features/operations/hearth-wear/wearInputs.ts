@@ -30,7 +30,7 @@ export const WEAR_READING_INPUTS: InputDefinitions<(typeof WEAR_CHANNELS)[number
   hotC: {
     ...SENSOR_TEMPERATURE,
     label: 'Hot sensor',
-    aliases: ['Hot', 'Inner', 'Inner sensor', 'Deep', 'T2', 'Sensor 2', 'Temperature', 'Temp'],
+    aliases: ['Hot', 'Inner', 'Inner sensor', 'Deep', 'T2', 'Sensor 2'],
     help: {
       meaning: 'The temperature at the thermocouple that is nearer the iron, or at a lone one.',
       source: 'The control system.',

@@ -7,6 +7,7 @@ const BOSH = {
   areaM2: 29.6,
   pipes: { count: 12, boreM: 0.05 },
   thermometerErrorC: 0.5,
+  hasBodySensor: false,
   limits: getDefaultCoolingLimits('bosh', 'copperStave', false),
 };
 const HEARTH = { ...BOSH, pipes: null, limits: getDefaultCoolingLimits('hearthWall', 'hearthCooler', false) };
@@ -98,4 +99,8 @@ describe('a red flux', () => {
 
 it('keeps a red body temperature that the next round omits', () => {
   expect(classifyReadings([createReading({ bodyC: 160 }, 8), createReading()]).status).toBe('red');
+});
+
+it('is not green when a body sensor was not read', () => {
+  expect(classifyReadings([createReading()], { ...BOSH, hasBodySensor: true }).status).toBeNull();
 });
