@@ -9,6 +9,7 @@ export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
 export const BYTES_PER_MB = 1_000_000;
 export const ZERO_CELSIUS_K = 273.15;
+export const NM3_PER_KMOL = 22.414;
 
 export const IRON_DENSITY_T_PER_M3 = 7.0;
 export const SLAG_DENSITY_T_PER_M3 = 2.6;

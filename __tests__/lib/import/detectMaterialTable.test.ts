@@ -121,7 +121,7 @@ it.each([
   ['ROM', 'ore'],
   ['Iron ore pellets', 'pellet'],
   ['Limestone lump', 'limestone'],
-  ['Nut coke', 'coke'],
+  ['Nut coke', 'nutCoke'],
   ['Mn ore', 'other'],
   ['Chrome', undefined],
   ['烧结矿', 'sinter'],

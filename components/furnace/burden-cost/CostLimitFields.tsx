@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { isCokeType } from '@/lib/engine/furnace/burden/materials';
 import { SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import type { CostBindings } from './bindCostInputs';
 
@@ -45,7 +46,7 @@ function ShareFields({ shares }: Pick<CostBindings, 'shares'>): ReactElement {
       </Row>
       {shares.map(({ material, sharePct, fields }) => (
         <Column key={material.id} gap="xs">
-          <ShareHeading name={material.name} isCoke={material.type === 'coke'} sharePct={sharePct} />
+          <ShareHeading name={material.name} isCoke={isCokeType(material.type)} sharePct={sharePct} />
           <NumberPair
             left={{ ...fields.minSharePct, accessibilityLabel: `${material.name} minimum share` }}
             right={{ ...fields.maxSharePct, accessibilityLabel: `${material.name} maximum share` }}

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import {
-  BAND_DEFAULTS,
   BAND_INPUTS,
   findBandConflict,
+  getBandDefaults,
   resolveSlagBands,
 } from '@/lib/features/furnace/burden/bandInputs';
 import { listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
@@ -19,11 +19,14 @@ import { useBurdenEditor } from './useBurdenEditor';
 
 export function BandsScreen(props: FurnaceProps): ReactElement {
   const { furnaceBurden, patchSection } = useBurdenEditor(props.furnaceBurden);
-  const fields = bindInputs(BAND_INPUTS, furnaceBurden.burden.bands, BAND_DEFAULTS, (patch) =>
-    patchSection('bands', patch),
+  const fields = bindInputs(
+    BAND_INPUTS,
+    furnaceBurden.burden.bands,
+    { ...getBandDefaults(furnaceBurden.furnace.kind), mgoToAl2o3Min: 0, mgoToAl2o3Max: 1 },
+    (patch) => patchSection('bands', patch),
   );
   const enteredFields = Object.values(fields).filter((field) => field.value !== null);
-  const bandConflict = findBandConflict(resolveSlagBands(furnaceBurden.burden));
+  const bandConflict = findBandConflict(resolveSlagBands(furnaceBurden));
   const outcome = evaluateBurden(furnaceBurden);
   return (
     <Screen

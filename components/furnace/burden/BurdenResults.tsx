@@ -29,7 +29,7 @@ export function BurdenResults({ editor, evaluation, ResultRows }: BurdenResultsP
   return (
     <>
       <Card>
-        <FigureRow figures={listHeadlineFigures(result)} />
+        <FigureRow figures={listHeadlineFigures(evaluation)} />
         <ResultRows furnaceBurden={editor.furnaceBurden} evaluation={evaluation} />
         <Divider />
         <RangeResult check={checks.b2} />

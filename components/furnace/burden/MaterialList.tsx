@@ -11,7 +11,7 @@ import { MATERIAL_TYPES, type MaterialType } from '@/lib/engine/furnace/burden/m
 import { createMaterial } from '@/lib/features/furnace/burden/createBurden';
 import { describeMaterial } from '@/lib/features/furnace/burden/describeMaterial';
 import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
-import { getMaterialDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { getMaterialDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { BurdenImportButton } from './BurdenImportButton';

@@ -23,7 +23,7 @@ import { BURDEN_METHOD_NOTES } from '@/lib/features/furnace/burden/burdenMethod'
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
-import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { SlagSummaryCard } from './SlagSummaryCard';
 import { useBurdenEditor, type BurdenEditor } from './useBurdenEditor';

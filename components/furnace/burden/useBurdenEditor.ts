@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 import { useRecordUpdate } from '@/components/storage/useRecord';
-import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { BURDEN_INPUTS, listUsedBurdenKeys } from '@/lib/features/furnace/burden/burdenInputs';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
-import { getBurdenDefaults, getMaterialDefaults } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveBurden } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { getMaterialDefaults } from '@/lib/features/furnace/burden/resolveMaterial';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
 import type { UpdateValue } from '@/lib/storage/recordSource';
 import {
@@ -53,9 +54,8 @@ export function useBurdenEditor(furnaceBurden: FurnaceBurden): BurdenEditor {
       patchMaterial(material.id, patch),
     );
 
-  const fields = bindInputs(BURDEN_INPUTS, burden.inputs, getBurdenDefaults(burden.inputs), (patch) =>
-    patchSection('inputs', patch),
-  );
+  const { defaults, values } = resolveBurden(furnaceBurden);
+  const fields = bindInputs(BURDEN_INPUTS, burden.inputs, defaults, (patch) => patchSection('inputs', patch));
   const inputGroups = [
     ...materials
       .filter((material) => material.isCharged)
@@ -64,7 +64,11 @@ export function useBurdenEditor(furnaceBurden: FurnaceBurden): BurdenEditor {
         title: material.name,
         bindings: Object.values(bindMaterial(material)),
       })),
-    { id: `${furnace.id}/burden`, title: 'Coal, dust and hot metal', bindings: Object.values(fields) },
+    {
+      id: `${furnace.id}/burden`,
+      title: 'Coal, dust and hot metal',
+      bindings: listUsedBurdenKeys(burden.inputs, values).main.map((key) => fields[key]),
+    },
   ];
   return { furnaceBurden, updateBurden, patchSection, patchMaterial, bindMaterial, fields, inputGroups };
 }

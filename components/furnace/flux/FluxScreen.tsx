@@ -20,12 +20,11 @@ import { CheckboxRow } from '@/components/ui/SelectionRows';
 import { createSuccess } from '@/lib/core/result';
 import type { Figure } from '@/lib/display/figures';
 import { isFluxType, MATERIAL_TYPES, type MaterialType } from '@/lib/engine/furnace/burden/materials';
-import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { buildResultChangeTable, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { createMaterial } from '@/lib/features/furnace/burden/createBurden';
 import { describeMaterial } from '@/lib/features/furnace/burden/describeMaterial';
 import { MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
-import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { listFluxAdvice } from '@/lib/features/furnace/flux/fluxAdvice';
 import {
   FLUX_METHOD_NOTES,
@@ -85,7 +84,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const editor = useBurdenEditor(props.furnaceBurden);
   const { furnace, burden } = editor.furnaceBurden;
-  const targetDefaults = getFluxTargetDefaults(resolveSlagBands(burden));
+  const targetDefaults = getFluxTargetDefaults(editor.furnaceBurden);
   const fields = bindInputs(FLUX_TARGET_INPUTS, burden.fluxTargets, targetDefaults, (patch) =>
     editor.patchSection('fluxTargets', patch),
   );

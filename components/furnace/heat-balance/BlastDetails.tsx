@@ -31,19 +31,22 @@ interface ViewProps extends FurnaceProps {
   evaluation: BlastEvaluation;
 }
 
-function GasView({ evaluation: { result, checks } }: ViewProps): ReactElement {
+function GasView({ evaluation }: ViewProps): ReactElement {
+  const { result, checks, isCharcoal } = evaluation;
   return (
     <>
       <Card>
         <RangeResult check={checks.velocity} />
-        <RangeResult check={checks.boshGas} />
+        {checks.boshGas && <RangeResult check={checks.boshGas} />}
         <Divider />
-        <FigureRow figures={listTuyereFigures(result)} columnCount={2} size="title" />
+        <FigureRow figures={listTuyereFigures(evaluation)} columnCount={2} size="title" />
       </Card>
-      <Card>
-        <AppText variant="button">Dry top gas</AppText>
-        <FigureRow figures={listTopGasFigures(result)} size="title" />
-      </Card>
+      {!isCharcoal && (
+        <Card>
+          <AppText variant="button">Dry top gas</AppText>
+          <FigureRow figures={listTopGasFigures(result)} size="title" />
+        </Card>
+      )}
     </>
   );
 }

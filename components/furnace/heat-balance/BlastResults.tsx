@@ -21,7 +21,7 @@ export function BlastResults({ evaluation, inputGroups }: BlastResultsProps): Re
       <Divider />
       <RangeResult check={checks.flame} />
       <RangeResult check={checks.topGas} />
-      <RangeResult check={checks.utilization} />
+      {checks.utilization && <RangeResult check={checks.utilization} />}
       <ResultFooter inputGroups={inputGroups} methodNotes={BLAST_METHOD_NOTES} />
     </Card>
   );

@@ -1,19 +1,22 @@
+import type { NumberFieldProps } from '@/components/forms/NumberField';
 import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { useRecordUpdate } from '@/components/storage/useRecord';
-import { isFluxType } from '@/lib/engine/furnace/burden/materials';
-import { BLAST_BAND_DEFAULTS, BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
+import { isCokeType, isFluxType, isMetallicType } from '@/lib/engine/furnace/burden/materials';
+import {
+  BLAST_BAND_INPUTS,
+  BOSH_GAS_LIMIT_INPUT,
+  getBlastBandDefaults,
+} from '@/lib/features/furnace/heat-balance/blastBandInputs';
 import { BLAST_INPUTS, omitFittedInputs, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import {
   getBlastDefaults,
   getOreDefaults,
   type OreInputKey,
 } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
-import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
 import { selectFurnaceRecord } from '@/lib/storage/recordSource';
 import {
   BLAST_SETTINGS_TABLE,
-  type BlastBandKey,
   type BlastInputKey,
   type BlastSettings,
 } from '@/lib/storage/tables/furnace/blastSettings';
@@ -24,7 +27,9 @@ export interface BlastEditor {
   furnaceBurden: FurnaceBurden;
   settings: BlastSettings;
   fields: Record<BlastInputKey, InputBinding>;
-  bandFields: Record<BlastBandKey, InputBinding>;
+  bandFields: Record<keyof typeof BLAST_BAND_INPUTS, InputBinding> & {
+    boshGasIndexMaxMPerMin: NumberFieldProps;
+  };
   burdenFields: BurdenEditor['fields'];
   ores: { material: Material; fields: Record<OreInputKey, InputBinding> }[];
   /** Every input of the heat balance, for the "Uses defaults" flag. */
@@ -37,18 +42,29 @@ export function useBlastEditor(storedBurden: FurnaceBurden, settings: BlastSetti
   const { furnaceBurden, patchMaterial } = burdenEditor;
   const updateSettings = useRecordUpdate(selectFurnaceRecord(BLAST_SETTINGS_TABLE, settings.furnaceId));
 
-  const defaults = getBlastDefaults(resolveFurnaceProfile(furnaceBurden.furnace));
+  const defaults = getBlastDefaults(furnaceBurden);
+  const { kind } = furnaceBurden.furnace;
   const fields = bindInputs(BLAST_INPUTS, settings.inputs, defaults, (patch) =>
     updateSettings((current) => ({ ...current, inputs: { ...current.inputs, ...patch } })),
   );
-  const bandFields = bindInputs(BLAST_BAND_INPUTS, settings.bands, BLAST_BAND_DEFAULTS, (patch) =>
-    updateSettings((current) => ({ ...current, bands: { ...current.bands, ...patch } })),
-  );
+  const patchBands = (patch: Partial<BlastSettings['bands']>): void =>
+    updateSettings((current) => ({ ...current, bands: { ...current.bands, ...patch } }));
+  const bandFields = {
+    ...bindInputs(BLAST_BAND_INPUTS, settings.bands, getBlastBandDefaults(kind), patchBands),
+    boshGasIndexMaxMPerMin: {
+      definition: BOSH_GAS_LIMIT_INPUT,
+      value: settings.bands.boshGasIndexMaxMPerMin,
+      defaultValue: null,
+      onChange: (boshGasIndexMaxMPerMin: number | null) => patchBands({ boshGasIndexMaxMPerMin }),
+    },
+  };
   const ores = furnaceBurden.materials
-    .filter(({ isCharged, type }) => isCharged && type !== 'coke' && !isFluxType(type))
+    .filter(
+      ({ isCharged, type }) => isCharged && !isCokeType(type) && !isFluxType(type) && !isMetallicType(type),
+    )
     .map((material) => ({
       material,
-      fields: bindInputs(ORE_INPUTS, material, getOreDefaults(material.type), (patch) =>
+      fields: bindInputs(ORE_INPUTS, material, getOreDefaults(material.type, kind), (patch) =>
         patchMaterial(material.id, patch),
       ),
     }));

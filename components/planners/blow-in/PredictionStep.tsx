@@ -16,11 +16,19 @@ import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
 import { listRampCharts } from '@/lib/features/planners/blow-in/blowInCharts';
 import { RAMP_PACES } from '@/lib/features/planners/blow-in/blowInContent';
-import { listPredictionFigures } from '@/lib/features/planners/blow-in/blowInFigures';
+import { getRampCoalLabel, listPredictionFigures } from '@/lib/features/planners/blow-in/blowInFigures';
 import { listPlanAdvice } from '@/lib/features/planners/common/planSteps';
 import type { BlowInStepProps } from './useBlowInWizard';
 
-function DayRow({ rampDay, onSelect }: { rampDay: RampDay; onSelect: (day: number) => void }): ReactElement {
+function DayRow({
+  rampDay,
+  coalLabel,
+  onSelect,
+}: {
+  rampDay: RampDay;
+  coalLabel: string;
+  onSelect: (day: number) => void;
+}): ReactElement {
   const { day, outputT, oreRatio, cokeKgPerThm, coalKgPerThm, siPct, tempC } = rampDay;
   return (
     <ScheduleRow
@@ -31,7 +39,7 @@ function DayRow({ rampDay, onSelect }: { rampDay: RampDay; onSelect: (day: numbe
     >
       <ScheduleText
         isRoutine
-        title={`Coke ${formatValue(cokeKgPerThm, 0, 'kg/t')} · coal ${formatQuantity(coalKgPerThm, 0, 'kg/t')}`}
+        title={`Coke ${formatValue(cokeKgPerThm, 0, 'kg/t')} · ${coalLabel} ${formatQuantity(coalKgPerThm, 0, 'kg/t')}`}
         detail={`Si ${formatQuantity(siPct, 1, '%')} · ${formatQuantity(tempC, 0, '°C')}`}
       />
     </ScheduleRow>
@@ -61,7 +69,7 @@ export function PredictionStep({ wizard }: BlowInStepProps): ReactElement {
         />
         {result && (
           <ResultGate isSecondary>
-            {listRampCharts(result.days, basis.profile.ratedOutputTpd).map((chart) => (
+            {listRampCharts(result.days, basis).map((chart) => (
               <Card key={chart.label}>
                 <Chart buildDrawing={chart.buildDrawing} />
               </Card>
@@ -77,7 +85,12 @@ export function PredictionStep({ wizard }: BlowInStepProps): ReactElement {
       {result && (
         <PlanScheduleSection title="Day by day" caption="Iron · tap to change">
           {result.days.map((rampDay) => (
-            <DayRow key={rampDay.day} rampDay={rampDay} onSelect={setDay} />
+            <DayRow
+              key={rampDay.day}
+              rampDay={rampDay}
+              coalLabel={getRampCoalLabel(basis).toLowerCase()}
+              onSelect={setDay}
+            />
           ))}
         </PlanScheduleSection>
       )}

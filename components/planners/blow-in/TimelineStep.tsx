@@ -33,7 +33,7 @@ export function TimelineStep({ wizard }: BlowInStepProps): ReactElement {
       </FieldGrid>
       {result && (
         <PlanScheduleSection title="Conditions" caption="Whatever the hour">
-          {listHoldPoints(inputs, result).map(({ title, detail }) => (
+          {listHoldPoints(inputs, result, wizard.basis).map(({ title, detail }) => (
             <ListRow key={title} title={title} subtitle={detail} />
           ))}
         </PlanScheduleSection>

@@ -15,6 +15,7 @@ import { evaluatePlantCase } from '@/lib/features/plants/cases/evaluatePlantCase
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
 import { getPlantStatus } from '@/lib/features/plants/cases/plantResults';
 import { BlendList, PlantMaterialRow } from './BlendList';
+import { PlantBandFields } from './PlantBandFields';
 import type { PlantCaseProps } from './PlantCaseRoute';
 import { PlantFields } from './PlantFields';
 import { PlantDetails, PlantOverview } from './PlantResultViews';
@@ -50,6 +51,7 @@ export function PlantCaseScreen(props: PlantCaseProps): ReactElement {
       <BlendList editor={editor} />
       <Section title="Plant settings">
         <PlantFields plantCase={plantCase} patchInputs={editor.patchInputs} />
+        {results && <PlantBandFields editor={editor} checks={results.checks} />}
       </Section>
       <Deferred>
         {results && (

@@ -15,11 +15,17 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { CollapsibleCard } from '@/components/ui/Section';
 import { checkFeedAnalysis } from '@/lib/features/plants/cases/checkFeedAnalysis';
 import { evaluatePlantCase } from '@/lib/features/plants/cases/evaluatePlantCase';
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
-import { bindPlantMaterial, resolvePlantMaterial } from '@/lib/features/plants/cases/plantMaterials';
+import {
+  bindFeedMinors,
+  bindPlantMaterial,
+  resolvePlantMaterial,
+} from '@/lib/features/plants/cases/plantMaterials';
 import { PLANT_METHOD_NOTES } from '@/lib/features/plants/cases/plantMethods';
+import { formatInputEntry } from '@/lib/reports/buildInputsSection';
 import type { PlantMaterial } from '@/lib/storage/tables/plants/plantCases';
 import type { PlantCaseProps } from './PlantCaseRoute';
 import { PlantHeadline } from './PlantHeadline';
@@ -38,6 +44,8 @@ function PlantMaterialForm({
   const outcome = evaluatePlantCase(plantCase);
   const finding = checkFeedAnalysis(resolvePlantMaterial(plant, material));
   const patchMaterial = (patch: Partial<PlantMaterial>): void => editor.patchMaterial(material.id, patch);
+
+  const minorFields = bindFeedMinors(plantCase, material, patchMaterial);
 
   function removeMaterial(): void {
     editor.replaceBlend(blend.filter(({ id }) => id !== material.id));
@@ -67,6 +75,20 @@ function PlantMaterialForm({
         ))}
       </FieldGrid>
       {finding && outcome.isOk && <Notice {...finding} />}
+      {minorFields.length > 0 && (
+        <CollapsibleCard
+          title="Minor elements"
+          summary={minorFields
+            .map((field) => `${field.definition.label} ${formatInputEntry(field)}`)
+            .join(' · ')}
+        >
+          <FieldGrid>
+            {minorFields.map((field) => (
+              <NumberField key={field.inputId} {...field} />
+            ))}
+          </FieldGrid>
+        </CollapsibleCard>
+      )}
       <NameField label="Material name" value={material.name} onChange={(name) => patchMaterial({ name })} />
       {blend.includes(material) && (
         <Button

@@ -18,6 +18,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
+import { useNow } from '@/components/ui/useNow';
+import { formatCalendarDate } from '@/lib/features/furnace/burden/analysisDate';
 import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
 import { proposeProductTransfer } from '@/lib/features/plants/cases/proposeProductTransfer';
@@ -37,6 +39,7 @@ function TransferPreview({
   const showToast = useToast();
   const candidates = furnaceBurden.materials.filter(({ type }) => type === plantCase.plant);
   const [materialId, setMaterialId] = useState(candidates.find(({ isCharged }) => isCharged)?.id);
+  const nowMs = useNow();
   const [isApplying, setIsApplying] = useState(false);
   const material = candidates.find(({ id }) => id === materialId) ?? candidates.at(0);
   const screenProps = { title: TITLE, subtitle: `${furnace.name} · ${plantCase.name}`, toolbar };
@@ -59,7 +62,7 @@ function TransferPreview({
     );
   }
 
-  const outcome = proposeProductTransfer(plantCase, furnaceBurden, material);
+  const outcome = proposeProductTransfer(plantCase, furnaceBurden, material, formatCalendarDate(nowMs));
   const transfer = outcome.isOk ? outcome.value : null;
 
   async function applyTransfer(): Promise<void> {

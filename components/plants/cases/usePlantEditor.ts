@@ -1,20 +1,23 @@
 import { useCallback } from 'react';
 import { useRecordUpdate } from '@/components/storage/useRecord';
 import { bindPlantInputs } from '@/lib/features/plants/cases/bindPlantInputs';
+import { getStoredBand } from '@/lib/features/plants/cases/plantBands';
 import { PLANT_CATALOG } from '@/lib/features/plants/cases/plantCatalog';
-import { bindPlantMaterial } from '@/lib/features/plants/cases/plantMaterials';
+import { bindFeedMinors, bindPlantMaterial } from '@/lib/features/plants/cases/plantMaterials';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
 import { selectDatedRecord } from '@/lib/storage/recordSource';
 import {
   PLANT_CASES_TABLE,
   type PlantCase,
   type PlantMaterial,
+  type StoredBand,
 } from '@/lib/storage/tables/plants/plantCases';
 
 export interface PlantEditor {
   plantCase: PlantCase;
   patchInputs: (patch: Partial<PlantCase['inputs']>) => void;
   patchMaterial: (materialId: string, patch: Partial<PlantMaterial>) => void;
+  patchBand: (checkId: string, patch: Partial<StoredBand>) => void;
   replaceBlend: (blend: readonly PlantMaterial[]) => void;
   /** Every input of the balance, for the "Uses defaults" flag. */
   inputGroups: InputGroup[];
@@ -40,6 +43,12 @@ export function usePlantEditor(plantCase: PlantCase): PlantEditor {
     [updateCase],
   );
 
+  const patchBand: PlantEditor['patchBand'] = (checkId, patch) =>
+    updateCase((current) => ({
+      ...current,
+      bands: { ...current.bands, [checkId]: { ...getStoredBand(current, checkId), ...patch } },
+    }));
+
   const replaceBlend: PlantEditor['replaceBlend'] = (blend) =>
     updateCase((current) => ({ ...current, blend: [...blend] }));
 
@@ -54,8 +63,10 @@ export function usePlantEditor(plantCase: PlantCase): PlantEditor {
       .map((material) => ({
         id: `${plantCase.id}/${material.id}`,
         title: material.name,
-        bindings: bindPlantMaterial(plantCase, material, (patch) => patchMaterial(material.id, patch)),
+        bindings: [bindPlantMaterial, bindFeedMinors].flatMap((bindPart) =>
+          bindPart(plantCase, material, (patch) => patchMaterial(material.id, patch)),
+        ),
       })),
   ];
-  return { plantCase, patchInputs, patchMaterial, replaceBlend, inputGroups };
+  return { plantCase, patchInputs, patchMaterial, patchBand, replaceBlend, inputGroups };
 }

@@ -1,9 +1,14 @@
 import { sumBy } from '@/lib/core/arithmetic';
-import { isOreType, type ChargeMaterial, type MaterialType } from '@/lib/engine/furnace/burden/materials';
+import {
+  isCokeType,
+  isOreType,
+  type ChargeMaterial,
+  type MaterialType,
+} from '@/lib/engine/furnace/burden/materials';
 
 /** A coke is a share of all coke. Any other material is a share of the sinter, pellet and lump ore together. */
 export function isInShareBasis(type: MaterialType, otherType: MaterialType): boolean {
-  return type === 'coke' ? otherType === 'coke' : isOreType(otherType);
+  return isCokeType(type) ? isCokeType(otherType) : isOreType(otherType);
 }
 
 /** Returns the wet weight of `material` as per cent of its basis in `materials`, or 0 when that basis is empty. */

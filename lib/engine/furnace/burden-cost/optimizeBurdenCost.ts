@@ -2,7 +2,8 @@ import { equalTo, greaterEq, lessEq, solve, type Constraint } from 'yalps';
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { isOreType } from '@/lib/engine/furnace/burden/materials';
+import type { ChemistryMaterial } from '@/lib/engine/furnace/burden/calculateMinorElements';
+import { isCokeType, isOreType } from '@/lib/engine/furnace/burden/materials';
 import { calculateContributions, type CostProblem } from './costProblem';
 import {
   calculateExcess,
@@ -17,6 +18,8 @@ export interface CostOptimum {
   /** Wet kg per charge by material id, for the same hot metal per charge as the current burden. */
   chargeKg: Record<string, number>;
   bindingLimits: BurdenLimit[];
+  /** Of the charged materials, without injectants. */
+  costPerThm: number;
 }
 
 export interface LimitRelaxation {
@@ -52,13 +55,19 @@ const MIN_HOT_METAL_PER_ORE = 0.01;
 
 /**
  * Excesses that count as equally large violations: about 0.02 of B2, 0.2 points of an oxide, 5 kg/t
- * of slag and 1 point of a share. Each is that step times the usual denominator per tonne of ore.
+ * of slag, 1 point of a share, and a usual step of each minor element. Each is that step times the usual denominator per tonne of ore.
  */
 const UNIT_EXCESS: Record<BurdenLimit['quantity'], number> = {
   b2: 0.02 * 73,
   al2o3: 0.2 * 206,
   mgo: 0.2 * 206,
   slagRate: 5 * 0.606,
+  p: 0.005 * 0.606,
+  mn: 0.02 * 0.606,
+  sLoad: 0.1 * 0.606,
+  alkaliLoad: 0.1 * 0.606,
+  znLoad: 0.01 * 0.606,
+  tio2Load: 0.25 * 0.606,
   share: 1,
 };
 
@@ -89,7 +98,7 @@ function buildModel(problem: CostProblem, netCarbonKgPerThm: number): LinearMode
       ['hotMetal', hmPerChargeT],
       ['netCarbon', (netCarbonKg - netCarbonKgPerThm * hmPerChargeT) / KG_PER_TONNE],
       ['oreTotal', isOreType(candidates[index].type) ? 1 : 0],
-      ['cokeTotal', candidates[index].type === 'coke' ? 1 : 0],
+      ['cokeTotal', isCokeType(candidates[index].type) ? 1 : 0],
     ]),
   );
   constraints.forEach(({ limit, terms }, rowIndex) => {
@@ -188,12 +197,11 @@ function findRelaxations(model: LinearModel): LimitRelaxation[] {
     });
 }
 
-/**
- * Returns the cheapest charge that meets every limit of `problem` with the same net carbon per tonne
- * of hot metal as the current burden. A failure lists relaxations that together make it feasible; the
- * list is empty when no relaxation does.
- */
-export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, LimitRelaxation[]> {
+/** `weights` is null when no charge meets the limits. `initialCostPerThm` only seeds the search. */
+function solveProblem(
+  problem: CostProblem,
+  initialCostPerThm?: number,
+): { model: LinearModel; weights: Weights | null; hmPerChargeT: number } {
   const { burden, candidates } = problem;
   const current = calculateContributions(problem, burden.materials);
   const hmPerChargeT = sumBy(current, (contribution) => contribution.hmPerChargeT);
@@ -202,12 +210,63 @@ export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, Li
     sumBy(current, (contribution) => contribution.netCarbonKg) / hmPerChargeT,
   );
   const currentCost = sumBy(candidates, ({ pricePerT, chargeKg }) => (pricePerT * chargeKg) / KG_PER_TONNE);
+  return {
+    model,
+    weights: minimizeCost(model, problem, initialCostPerThm ?? currentCost / hmPerChargeT),
+    hmPerChargeT,
+  };
+}
 
-  const weights = minimizeCost(model, problem, currentCost / hmPerChargeT);
+function calculateCostPerThm(
+  { candidates }: CostProblem,
+  { hotMetalYields }: LinearModel,
+  weights: Weights,
+): number {
+  return (
+    sumWeighted(
+      candidates.map(({ pricePerT }) => pricePerT),
+      weights,
+    ) / sumWeighted(hotMetalYields, weights)
+  );
+}
+
+/**
+ * Returns the price per wet tonne at which `sharePct` of `offer` leaves the cost at `optimumCostPerThm`:
+ * (optimum − cost with the offer free) ÷ its wet tonnes per tonne of hot metal. A negative price means that it
+ * is not worth taking free. It is null when no charge with that share meets the limits. Evidence level: derived.
+ */
+export function calculateBreakEvenPrice(
+  problem: CostProblem,
+  optimumCostPerThm: number,
+  offer: ChemistryMaterial,
+  sharePct: number,
+): number | null {
+  const candidates = [
+    { ...offer, pricePerT: 0, minSharePct: sharePct, maxSharePct: sharePct },
+    ...problem.candidates.filter(({ id }) => id !== offer.id),
+  ];
+  const offerProblem = { ...problem, candidates };
+  const { model, weights } = solveProblem(offerProblem, optimumCostPerThm);
+  const offerWeight = weights?.get(0);
+  if (!weights || !offerWeight) return null;
+  const offerTPerThm = offerWeight / sumWeighted(model.hotMetalYields, weights);
+  return (optimumCostPerThm - calculateCostPerThm(offerProblem, model, weights)) / offerTPerThm;
+}
+
+/**
+ * Returns the cheapest charge that meets every limit of `problem` with the same net carbon per tonne
+ * of hot metal as the current burden. A failure lists relaxations that together make it feasible; the
+ * list is empty when no relaxation does.
+ */
+export function optimizeBurdenCost(problem: CostProblem): Result<CostOptimum, LimitRelaxation[]> {
+  const { candidates } = problem;
+  const { model, weights, hmPerChargeT } = solveProblem(problem);
   if (!weights) return createFailure(findRelaxations(model));
+
   const oreKg = (KG_PER_TONNE * hmPerChargeT) / sumWeighted(model.hotMetalYields, weights);
   return createSuccess({
     chargeKg: Object.fromEntries(candidates.map(({ id }, index) => [id, (weights.get(index) ?? 0) * oreKg])),
+    costPerThm: calculateCostPerThm(problem, model, weights),
     bindingLimits: model.constraints
       .filter(
         (constraint) =>

@@ -1,12 +1,20 @@
 import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE } from '@/lib/core/constants';
+import { isCokeType } from '@/lib/engine/furnace/burden/materials';
 import { isInShareBasis } from './burdenShares';
-import type { Contribution, CostCandidate, CostProblem } from './costProblem';
+import {
+  calculateMinorContribution,
+  type Contribution,
+  type CostCandidate,
+  type CostProblem,
+  type MinorQuantity,
+} from './costProblem';
 
 export type SlagQuantity = 'b2' | 'al2o3' | 'mgo' | 'slagRate';
 type LimitSide = 'min' | 'max';
 
 export type BurdenLimit = { side: LimitSide; bound: number } & (
-  { quantity: SlagQuantity } | { quantity: 'share'; materialId: string }
+  { quantity: SlagQuantity | MinorQuantity } | { quantity: 'share'; materialId: string }
 );
 
 /** An unknown of the linear program: the weight of the candidate with that index, or the total of a share basis. */
@@ -36,7 +44,7 @@ function listShareConstraints(candidate: CostCandidate, index: number): RatioCon
   const { id: materialId, type, minSharePct, maxSharePct } = candidate;
   const terms: RatioTerm[] = [
     { unknown: index, numerator: 100, denominator: 0 },
-    { unknown: type === 'coke' ? 'cokeTotal' : 'oreTotal', numerator: 0, denominator: 1 },
+    { unknown: isCokeType(type) ? 'cokeTotal' : 'oreTotal', numerator: 0, denominator: 1 },
   ];
   const buildConstraint = (side: LimitSide, bound: number): RatioConstraint => ({
     limit: { quantity: 'share', materialId, side, bound },
@@ -48,11 +56,31 @@ function listShareConstraints(candidate: CostCandidate, index: number): RatioCon
   return constraints;
 }
 
-/** `contributions` holds one entry per candidate of `problem`, each for the same weight. */
-export function listRatioConstraints(
-  { slagLimits, candidates }: CostProblem,
+function listMinorElementConstraints(
+  { burden, candidates, minorLimits }: CostProblem,
   contributions: readonly Contribution[],
 ): RatioConstraint[] {
+  return minorLimits.map((limit) => ({
+    limit,
+    terms: contributions.map(({ hmPerChargeT }, index) => ({
+      unknown: index,
+      numerator: calculateMinorContribution(
+        burden,
+        { ...candidates[index], chargeKg: KG_PER_TONNE },
+        hmPerChargeT,
+        limit.quantity,
+      ),
+      denominator: hmPerChargeT,
+    })),
+  }));
+}
+
+/** `contributions` holds one entry per candidate of `problem`, each for one wet tonne. */
+export function listRatioConstraints(
+  problem: CostProblem,
+  contributions: readonly Contribution[],
+): RatioConstraint[] {
+  const { slagLimits, candidates } = problem;
   const buildConstraint = (quantity: SlagQuantity, side: LimitSide, bound: number): RatioConstraint => ({
     limit: { quantity, side, bound },
     terms: contributions.map((contribution, index) => ({
@@ -67,6 +95,7 @@ export function listRatioConstraints(
     buildConstraint('mgo', 'min', slagLimits.mgoMinPct),
     buildConstraint('mgo', 'max', slagLimits.mgoMaxPct),
     buildConstraint('slagRate', 'max', slagLimits.slagMaxKgPerThm),
+    ...listMinorElementConstraints(problem, contributions),
     ...candidates.flatMap(listShareConstraints),
   ];
 }

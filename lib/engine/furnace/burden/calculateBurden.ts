@@ -2,10 +2,14 @@ import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE, SIO2_PER_SI } from '@/lib/core/constants';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import type { Injectant } from './injectants';
 import {
   calculateDryMass,
+  isCokeType,
   isFluxType,
+  isMetallicType,
   isOreType,
+  sumDryMass,
   type Analysis,
   type ChargeMaterial,
   type MaterialType,
@@ -27,6 +31,8 @@ export interface BurdenInputs {
   coal: Analysis;
   /** Dry. */
   coalKgPerThm: number;
+  /** They bring no ash. Each has a rate above 0. */
+  injectants: readonly Injectant[];
   dust: Analysis;
   /** Dry. */
   dustKgPerThm: number;
@@ -50,7 +56,12 @@ export interface BurdenResult {
   slagKgPerThm: number;
   oreKgPerThm: number;
   fluxKgPerThm: number;
+  /** With nut coke and charcoal. */
   cokeKgPerThm: number;
+  nutCokeKgPerThm: number;
+  /** Scrap and HBI. */
+  metallicsKgPerThm: number;
+  /** Coke, coal and the other injectants, each by its own mass. */
   fuelKgPerThm: number;
   slagPct: SlagOxides;
   b2: number;
@@ -95,11 +106,10 @@ export function calculateBurden(inputs: BurdenInputs): Result<BurdenResult, Burd
   if (SLAG_OXIDES.some((oxide) => slagOxidesKg[oxide] < 0)) return createFailure('dustExceedsCharge');
 
   const getRateKgPerThm = (isIncluded: (type: MaterialType) => boolean): number =>
-    sumBy(inputs.materials, (material) => (isIncluded(material.type) ? calculateDryMass(material) : 0)) /
-    hmPerChargeT;
+    sumDryMass(inputs.materials, isIncluded) / hmPerChargeT;
   const mainOxidesPct = 100 - inputs.otherSlagPct;
   const slagPerChargeKg = (sumOxides(slagOxidesKg) * 100) / mainOxidesPct;
-  const cokeKgPerThm = getRateKgPerThm((type) => type === 'coke');
+  const cokeKgPerThm = getRateKgPerThm(isCokeType);
   return createSuccess({
     hmPerChargeT,
     slagPerChargeKg,
@@ -107,7 +117,9 @@ export function calculateBurden(inputs: BurdenInputs): Result<BurdenResult, Burd
     oreKgPerThm: getRateKgPerThm(isOreType),
     fluxKgPerThm: getRateKgPerThm(isFluxType),
     cokeKgPerThm,
-    fuelKgPerThm: cokeKgPerThm + inputs.coalKgPerThm,
+    nutCokeKgPerThm: getRateKgPerThm((type) => type === 'nutCoke'),
+    metallicsKgPerThm: getRateKgPerThm(isMetallicType),
+    fuelKgPerThm: cokeKgPerThm + inputs.coalKgPerThm + sumBy(inputs.injectants, ({ kgPerThm }) => kgPerThm),
     slagPct: normalizeOxides(slagOxidesKg, mainOxidesPct),
     b2: calculateB2(slagOxidesKg),
     b4: calculateB4(slagOxidesKg),

@@ -1,6 +1,6 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE, MM_PER_M } from '@/lib/core/constants';
-import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
+import { isCokeType, type MaterialType } from '@/lib/engine/furnace/burden/materials';
 
 /** What a batch can hold. */
 export const BATCH_MATERIALS = ['coke', 'ore'] as const;
@@ -19,16 +19,20 @@ const LUMP_SHAPE = { innerSlopeDeg: 28, outerSlopeDeg: 32, sphericity: 0.7, void
 const FLUX: BulkProperties = { ...LUMP_SHAPE, densityTPerM3: 1.6, sizeMm: 25 };
 const LUMP_ORE: BulkProperties = { ...LUMP_SHAPE, densityTPerM3: 2.4, sizeMm: 18 };
 
+const COKE: BulkProperties = {
+  densityTPerM3: 0.5,
+  innerSlopeDeg: 28,
+  outerSlopeDeg: 33,
+  sizeMm: 40,
+  sphericity: 0.75,
+  voidage: 0.5,
+};
+
 /** Evidence level: practice. */
 export const BULK_PROPERTIES: Record<MaterialType, BulkProperties> = {
-  coke: {
-    densityTPerM3: 0.5,
-    innerSlopeDeg: 28,
-    outerSlopeDeg: 33,
-    sizeMm: 40,
-    sphericity: 0.75,
-    voidage: 0.5,
-  },
+  coke: COKE,
+  nutCoke: { ...COKE, densityTPerM3: 0.55, sizeMm: 20 },
+  charcoal: { ...COKE, densityTPerM3: 0.25, sizeMm: 30 },
   sinter: { ...LUMP_SHAPE, densityTPerM3: 1.85, sizeMm: 13, sphericity: 0.65, voidage: 0.45 },
   pellet: {
     densityTPerM3: 2.15,
@@ -42,6 +46,8 @@ export const BULK_PROPERTIES: Record<MaterialType, BulkProperties> = {
   limestone: FLUX,
   dolomite: FLUX,
   quartzite: FLUX,
+  scrap: { ...LUMP_SHAPE, densityTPerM3: 2, sizeMm: 40 },
+  hbi: { ...LUMP_SHAPE, densityTPerM3: 2.6, sizeMm: 50 },
   other: LUMP_ORE,
 };
 
@@ -50,8 +56,7 @@ export interface SizedMaterial {
   chargeKg: number;
   /** Mean particle size in mm. */
   sizeIndex: number;
-  /** Nut coke is charged in the ore batches, and counts as coke in ore/coke. */
-  isNutCoke?: boolean;
+
   /** The mass that counts in ore/coke. Default: `chargeKg`. */
   ratioKg?: number;
 }
@@ -84,7 +89,7 @@ function calculateBulkVolume({ type, chargeKg }: SizedMaterial): number {
 function mixMaterials(materials: readonly SizedMaterial[]): Mix {
   const sumRatioMassT = (isCoke: boolean): number =>
     sumBy(materials, ({ type, chargeKg, ratioKg = chargeKg }) =>
-      (type === 'coke') === isCoke ? ratioKg : 0,
+      isCokeType(type) === isCoke ? ratioKg : 0,
     ) / KG_PER_TONNE;
   const volumeM3 = sumBy(materials, calculateBulkVolume);
   const getMean = (getValue: (material: SizedMaterial) => number): number =>
@@ -101,10 +106,10 @@ function mixMaterials(materials: readonly SizedMaterial[]): Mix {
   };
 }
 
-/** Divides one charge into the coke and the ore mix. Every material other than lump coke is charged with the ore. */
+/** Divides one charge into the coke and the ore mix. Nut coke is charged with the ore, and counts as coke in ore/coke. */
 export function calculateChargeMixes(materials: readonly SizedMaterial[]): ChargeMixes {
   const chargedMaterials = materials.filter((material) => material.chargeKg > 0);
-  const isLumpCoke = ({ type, isNutCoke }: SizedMaterial): boolean => type === 'coke' && !isNutCoke;
+  const isLumpCoke = ({ type }: SizedMaterial): boolean => isCokeType(type) && type !== 'nutCoke';
   return {
     coke: mixMaterials(chargedMaterials.filter(isLumpCoke)),
     ore: mixMaterials(chargedMaterials.filter((material) => !isLumpCoke(material))),

@@ -1,11 +1,6 @@
 import { HOURS_PER_DAY, MINUTES_PER_HOUR, MM_PER_M } from '@/lib/core/constants';
 import { calculateCircleArea } from '@/lib/core/geometry';
-import {
-  calculateBlastEnergy,
-  calculateBoshGas,
-  calculateTuyereVelocity,
-  estimateRacewayDepth,
-} from './blastFormulas';
+import { calculateBlastEnergy, calculateTuyereVelocity, estimateRacewayDepth } from './blastFormulas';
 import type { HeatBalanceInputs, HeatBalanceResult } from './calculateHeatBalance';
 
 export interface BlowingSetup {
@@ -45,10 +40,9 @@ export function calculateBlastRates(
   const flowsPerMinute = {
     airNm3: balance.airNm3PerThm * outputTPerMin,
     oxygenNm3: balance.oxygenNm3PerThm * outputTPerMin,
-    coalKg: burden.coalKgPerThm * outputTPerMin,
   };
   const blastNm3min = flowsPerMinute.airNm3 + flowsPerMinute.oxygenNm3;
-  const boshGasNm3min = calculateBoshGas(flowsPerMinute, conditions);
+  const boshGasNm3min = balance.boshGasNm3PerThm * outputTPerMin;
   const tuyereAreaM2 = openTuyereCount * calculateCircleArea(setup.tuyereDiameterMm / MM_PER_M);
   const tuyereVelocityMPerS = calculateTuyereVelocity(blastNm3min, tuyereAreaM2, {
     blastTemperatureC: conditions.blastTemperatureC,

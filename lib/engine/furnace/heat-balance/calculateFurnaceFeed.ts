@@ -7,7 +7,8 @@ import {
   type BurdenInputs,
 } from '@/lib/engine/furnace/burden/calculateBurden';
 import { inferCarbonateCo2Pct, inferMetallicFePct } from '@/lib/engine/furnace/burden/inferredConstituents';
-import { calculateDryMass, type ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
+import { sumInjectants, type InjectantTotals } from '@/lib/engine/furnace/burden/injectants';
+import { calculateDryMass, isCokeType, type ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
 import { sumOxides } from '@/lib/engine/furnace/burden/slagOxides';
 
 /** `feo` and `boundWater` are dry mass per cent. */
@@ -38,6 +39,8 @@ export interface FurnaceFeed {
   slagKg: number;
   coalKg: number;
   coalCarbonKmol: number;
+  /** Without coal. */
+  injectants: InjectantTotals;
   dustKg: number;
 }
 
@@ -65,8 +68,8 @@ export function calculateFurnaceFeed(burden: HeatBalanceBurden): Result<FurnaceF
     MOLAR_MASS.h2o;
   const getHotMetalKg = (pct: number): number => (KG_PER_TONNE * pct) / 100;
 
-  const cokes = burden.materials.filter((material) => material.type === 'coke');
-  const others = burden.materials.filter((material) => material.type !== 'coke');
+  const cokes = burden.materials.filter((material) => isCokeType(material.type));
+  const others = burden.materials.filter((material) => !isCokeType(material.type));
   const cokeCarbonKg = sumKgPerThm(cokes, (coke) => coke.c);
   if (cokeCarbonKg === 0) return createFailure('noCoke');
   const cokeSlagKg = (sumKgPerThm(cokes, sumOxides) * 100) / (100 - burden.otherSlagPct);
@@ -94,6 +97,7 @@ export function calculateFurnaceFeed(burden: HeatBalanceBurden): Result<FurnaceF
     slagKg: slagKgPerThm - cokeSlagKg,
     dustKg: burden.dustKgPerThm,
     coalKg: burden.coalKgPerThm,
+    injectants: sumInjectants(burden.injectants),
     coalCarbonKmol: (burden.coalKgPerThm * burden.coal.c) / 100 / MOLAR_MASS.c,
   });
 }

@@ -1,7 +1,10 @@
+import { NM3_PER_KMOL } from '@/lib/core/constants';
 import { findRoot } from '@/lib/core/findRoot';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { calculateFlameTemperature } from './blastFormulas';
+import type { BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
+import { isCharcoalCharge } from '@/lib/engine/furnace/burden/materials';
+import { calculateBoshGas, calculateFlameTemperature } from './blastFormulas';
 import {
   calculateFurnaceFeed,
   type FeedFailure,
@@ -9,15 +12,26 @@ import {
   type HeatBalanceBurden,
 } from './calculateFurnaceFeed';
 import { calculateLowerZone, type LowerZone, type OperatingPoint } from './calculateLowerZone';
+import { calculateRacewayBalance, type RacewayBalance } from './calculateRacewayBalance';
 import { calculateRistLine, type RistLine } from './calculateRistLine';
 import { calculateUpperZone, createTopGasEnthalpyCurve, type UpperZone } from './calculateUpperZone';
 import { calculateOxygenPerAir, type HeatBalanceConditions } from './conditions';
-import { NM3_PER_KMOL, REFERENCE_TEMPERATURE_C, RESERVE_ZONE_TEMPERATURE_C } from './thermochemistry';
+import { REFERENCE_TEMPERATURE_C } from './thermochemistry';
 
 export interface HeatBalanceInputs {
   /** Its coke weight sets only the coke analysis: the balance solves for the coke rate. */
   burden: HeatBalanceBurden;
   conditions: HeatBalanceConditions;
+  /** Default: `selectFlameMethod(burden)`. Both sides of a comparison must use one method. */
+  flameMethod?: FlameMethod;
+}
+
+/** The empirical formulas for flame and bosh gas, or the raceway balance, which is about 85 °C lower. */
+export type FlameMethod = 'formula' | 'raceway';
+
+/** The empirical formulas know only coke and coal. */
+export function selectFlameMethod({ injectants, materials }: BurdenInputs): FlameMethod {
+  return injectants.length > 0 || isCharcoalCharge(materials) ? 'raceway' : 'formula';
 }
 
 export type HeatFlow =
@@ -39,8 +53,13 @@ export interface HeatBalanceResult {
   slagKgPerThm: number;
   airNm3PerThm: number;
   oxygenNm3PerThm: number;
-  /** Raceway adiabatic flame temperature (RAFT). */
+  flameMethod: FlameMethod;
+  /** Raceway adiabatic flame temperature (RAFT), by `flameMethod`. */
   flameTemperatureC: number;
+  /** By `flameMethod`. */
+  boshGasNm3PerThm: number;
+  /** Never null when `flameMethod` is `raceway`. */
+  raceway: RacewayBalance | null;
   topGasNm3PerThm: number;
   topGasPct: Record<'co' | 'co2' | 'h2' | 'n2', number>;
   topGasTemperatureC: number;
@@ -56,6 +75,7 @@ export type HeatBalanceFailure =
   | FeedFailure
   | 'cokeBelowCarburization'
   | 'noBlastNeeded'
+  | 'injectantsExceedBlast'
   | 'negativeDirectReduction'
   | 'reducingGasExhausted'
   | 'topGasTooCold'
@@ -98,7 +118,7 @@ function combineHeatFlows(
     directReduction: -(heatOutMj.directReduction + heatOutMj.siliconReduction),
     hotMetal: -heatOutMj.hotMetal,
     slag: -heatOutMj.slag,
-    steamAndCoal: -(heatOutMj.steamReduction + heatOutMj.coalCracking),
+    steamAndCoal: -(heatOutMj.steamReduction + heatOutMj.fuelCracking),
     dryingAndCalcination: -(upperZone.dryingMj + upperZone.calcinationMj + heatOutMj.calcination),
     topGas: -(upperZone.heatSurplusMj - upperHeatLossMjPerThm),
     wallLosses: -(lowerHeatLossMjPerThm + upperHeatLossMjPerThm),
@@ -109,6 +129,7 @@ function combineHeatFlows(
 export function calculateHeatBalance({
   burden,
   conditions,
+  flameMethod = selectFlameMethod(burden),
 }: HeatBalanceInputs): Result<HeatBalanceResult, HeatBalanceFailure> {
   const feedResult = calculateFurnaceFeed(burden);
   if (!feedResult.isOk) return feedResult;
@@ -122,6 +143,9 @@ export function calculateHeatBalance({
   const { directReductionKmol, indirectReductionKmol } = lowerZone;
   if (directReductionKmol < 0) return createFailure('negativeDirectReduction');
 
+  const raceway = calculateRacewayBalance(lowerZone);
+  if (flameMethod === 'raceway' && !raceway) return createFailure('injectantsExceedBlast');
+
   const upperZone = calculateUpperZone(feed, lowerZone, cokeKg);
   const { topGasKmol } = upperZone;
   if (topGasKmol.co <= 0) return createFailure('reducingGasExhausted');
@@ -130,19 +154,27 @@ export function calculateHeatBalance({
   const topGasTemperatureC = findRoot(
     (temperatureC) => calculateTopGasMj(temperatureC) - topGasMj,
     REFERENCE_TEMPERATURE_C,
-    RESERVE_ZONE_TEMPERATURE_C,
+    conditions.reserveZoneC,
   );
   if (topGasTemperatureC === null) return createFailure(topGasMj < 0 ? 'topGasTooCold' : 'topGasTooHot');
 
   const oxygenNm3 = airNm3 * calculateOxygenPerAir(conditions);
+  const tuyereFlows = { airNm3, oxygenNm3, coalKg: feed.coalKg };
+  const flame = (flameMethod === 'raceway' && raceway) || {
+    temperatureC: calculateFlameTemperature(tuyereFlows, conditions),
+    boshGasNm3: calculateBoshGas(tuyereFlows, conditions),
+  };
   const dryTopGasKmol = topGasKmol.co + topGasKmol.co2 + topGasKmol.h2 + topGasKmol.n2;
   return createSuccess({
     cokeKgPerThm: cokeKg,
-    fuelKgPerThm: cokeKg + feed.coalKg,
+    fuelKgPerThm: cokeKg + feed.coalKg + feed.injectants.massKg,
     slagKgPerThm: lowerZone.slagKg,
     airNm3PerThm: airNm3,
     oxygenNm3PerThm: oxygenNm3,
-    flameTemperatureC: calculateFlameTemperature({ airNm3, oxygenNm3, coalKg: feed.coalKg }, conditions),
+    flameMethod,
+    flameTemperatureC: flame.temperatureC,
+    boshGasNm3PerThm: flame.boshGasNm3,
+    raceway,
     topGasNm3PerThm: dryTopGasKmol * NM3_PER_KMOL,
     topGasPct: buildRecord(
       ['co', 'co2', 'h2', 'n2'],

@@ -17,6 +17,8 @@ export interface HeatBalanceConditions extends ModelParameters {
   oxygenEnrichmentPct: number;
   oxygenPurityPct: number;
   hotMetalTemperatureC: number;
+  /** From 800 to 950 °C. */
+  reserveZoneC: number;
   coalHPct: number;
   coalNPct: number;
   coalOPct: number;

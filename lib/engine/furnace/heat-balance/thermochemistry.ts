@@ -1,15 +1,11 @@
 import { KG_PER_TONNE, MOLAR_MASS_KG_PER_KMOL, ZERO_CELSIUS_K } from '@/lib/core/constants';
-import { getKeys } from '@/lib/core/records';
+import { interpolateLinear } from '@/lib/core/interpolation';
+import { buildRecord, getKeys } from '@/lib/core/records';
 
 /** Every enthalpy is referred to this temperature. */
 export const REFERENCE_TEMPERATURE_C = 25;
-/** The boundary between the lower and the upper zone, where gas and solids are equally hot. */
-export const RESERVE_ZONE_TEMPERATURE_C = 950;
-export const NM3_PER_KMOL = 22.414;
 
 export const OXYGEN_PER_FE_IN_WUSTITE = 1.056;
-/** The oxidized fraction of each gas in equilibrium with iron and wustite in the reserve zone. */
-export const WUSTITE_EQUILIBRIUM_FRACTION = { co: 0.3006, h2: 0.3851 };
 
 /** Magnitudes from the NIST-JANAF tables. */
 export const REACTION_HEAT_MJ_PER_KMOL = {
@@ -26,13 +22,37 @@ export const REACTION_HEAT_MJ_PER_KMOL = {
   boundWaterRelease: 55.5,
 };
 
-/** The sensible heat of solids at the reserve zone temperature. */
-export const RESERVE_ZONE_ENTHALPY = {
-  wustiteMjPerKmol: 50.31,
-  ironMjPerKmol: 35.86,
-  carbonMjPerKmol: 16.66,
-  gangueMjPerKg: 0.925,
+/** The boundary between the lower and the upper zone, where gas and solids are equally hot. */
+export interface ReserveZoneConstants {
+  /** The oxidized fraction of each gas in equilibrium with iron and wustite. */
+  coFraction: number;
+  h2Fraction: number;
+  /** The sensible heat of solids. */
+  wustiteMjPerKmol: number;
+  ironMjPerKmol: number;
+  carbonMjPerKmol: number;
+  gangueMjPerKg: number;
+}
+
+/** Charcoal reacts at a lower temperature than coke. Evidence level: practice. */
+export const RESERVE_ZONE_C = { charcoal: 800, coke: 950 };
+
+const RESERVE_ZONE_CONSTANTS: Record<keyof ReserveZoneConstants, [atCharcoal: number, atCoke: number]> = {
+  coFraction: [0.353, 0.3006],
+  h2Fraction: [0.336, 0.3851],
+  wustiteMjPerKmol: [41.58, 50.31],
+  ironMjPerKmol: [28.6, 35.86],
+  carbonMjPerKmol: [13.45, 16.66],
+  gangueMjPerKg: [0.775, 0.925],
 };
+
+/** Interpolates the constants of a reserve zone at `temperatureC`, from 800 to 950 °C. Evidence level: derived. */
+export function getReserveZoneConstants(temperatureC: number): ReserveZoneConstants {
+  const fraction = (RESERVE_ZONE_C.coke - temperatureC) / (RESERVE_ZONE_C.coke - RESERVE_ZONE_C.charcoal);
+  return buildRecord(getKeys(RESERVE_ZONE_CONSTANTS), (key) =>
+    interpolateLinear(RESERVE_ZONE_CONSTANTS[key][1], RESERVE_ZONE_CONSTANTS[key][0], fraction),
+  );
+}
 
 /** `[a, b, c]` of the fit a·x + b·x² + c·x³ in MJ/kmol, with x = (°C − 25) / 1000. */
 const GAS_ENTHALPY_COEFFICIENTS = {

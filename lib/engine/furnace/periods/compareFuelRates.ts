@@ -8,6 +8,11 @@ import { getKeys } from '@/lib/core/records';
  */
 export const CAUSE_STEPS = {
   coalKgPerThm: 10,
+  naturalGasKgPerThm: 10,
+  cokeOvenGasKgPerThm: 10,
+  hydrogenKgPerThm: 10,
+  oilKgPerThm: 10,
+  tarKgPerThm: 10,
   blastTemperatureC: 100,
   blastHumidityGPerNm3: 10,
   oxygenEnrichmentPct: 1,

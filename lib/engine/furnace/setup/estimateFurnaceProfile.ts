@@ -5,6 +5,10 @@ import { solveStackHeight, type FurnaceGeometry } from './furnaceGeometry';
 export const WORKING_VOLUME_FRACTION = 0.85;
 export const SUMP_DEPTH_PER_HEARTH_DIAMETER = 0.2;
 
+/** The inner volumes of the furnaces to which the dimensions are fitted. */
+export const FITTED_VOLUME_M3 = { min: 250, max: 5600 };
+const MIN_TUYERE_COUNT = 4;
+
 export interface FurnaceProfile extends FurnaceGeometry {
   innerVolumeM3: number;
   workingVolumeM3: number;
@@ -65,7 +69,7 @@ export function estimateFurnaceProfile(innerVolumeM3: number): FurnaceProfile {
     workingVolumeM3: innerVolumeM3 * WORKING_VOLUME_FRACTION,
     tapholeToTuyereM: 0.71 * innerVolumeM3 ** 0.217,
     sumpDepthM: SUMP_DEPTH_PER_HEARTH_DIAMETER * geometry.hearthDiameterM,
-    tuyereCount: Math.round(0.7 * innerVolumeM3 ** 0.472),
+    tuyereCount: Math.max(MIN_TUYERE_COUNT, Math.round(0.7 * innerVolumeM3 ** 0.472)),
     tapholeCount: Math.floor(interpolateTable(TAPHOLE_COUNT, innerVolumeM3)),
     hearthPorosity: interpolateTable(HEARTH_POROSITY, innerVolumeM3),
     ratedOutputTpd: innerVolumeM3 * interpolateTable(OUTPUT_TPD_PER_M3, innerVolumeM3),

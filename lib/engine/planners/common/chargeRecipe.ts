@@ -4,6 +4,7 @@ import type { Overridable } from '@/lib/core/overridable';
 import { calculateChargeProducts, type BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
 import {
   calculateDryMass,
+  isCokeType,
   isOreType,
   type ChargeMaterial,
   type MaterialType,
@@ -63,8 +64,8 @@ function scaleMaterials(
 }
 
 /**
- * Balances the furnace's own coke and ore mix at `oreRatio`, at the plan's silicon and with no coal
- * or dust. The flux is solved for the plan's slag targets; `fluxTarget` identifies its overrides,
+ * Balances the furnace's own coke and ore mix at `oreRatio`, at the plan's silicon and with no
+ * injection, scrap or dust. The flux is solved for the plan's slag targets; `fluxTarget` identifies its overrides,
  * and null leaves the charge unfluxed.
  */
 export function calculateChargeRecipe(
@@ -72,11 +73,12 @@ export function calculateChargeRecipe(
   oreRatio: number,
   fluxTarget: string | null,
 ): ChargeRecipe {
-  const cokes = scaleMaterials(basis.burden, (type) => type === 'coke', 1);
+  const cokes = scaleMaterials(basis.burden, isCokeType, 1);
   const burden: BurdenInputs = {
     ...basis.burden,
     materials: [...cokes, ...scaleMaterials(basis.burden, isOreType, oreRatio)],
     coalKgPerThm: 0,
+    injectants: [],
     dustKgPerThm: 0,
     hotMetalSiPct: values.siPct,
     hotMetalFePct: calculateHotMetalFe(basis.burden, values.siPct),

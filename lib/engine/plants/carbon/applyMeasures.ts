@@ -1,13 +1,14 @@
 import { clampValue, sumBy } from '@/lib/core/arithmetic';
-import { KG_PER_TONNE } from '@/lib/core/constants';
+import { KG_PER_TONNE, NM3_PER_KMOL } from '@/lib/core/constants';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { createHydrogenInjectant } from '@/lib/engine/furnace/burden/injectants';
 import {
   calculateHeatBalance,
   type HeatBalanceFailure,
   type HeatBalanceInputs,
   type HeatBalanceResult,
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
-import { NM3_PER_KMOL, REACTION_HEAT_MJ_PER_KMOL } from '@/lib/engine/furnace/heat-balance/thermochemistry';
+import { REACTION_HEAT_MJ_PER_KMOL } from '@/lib/engine/furnace/heat-balance/thermochemistry';
 import { calculateSupplies } from './calculateSupplies';
 import type { CarbonSite, PlantQuantities } from './carbonSite';
 
@@ -17,12 +18,12 @@ export const HEAT_BALANCE_MEASURE_KEYS = [
   'extraCoalKgPerThm',
   'humidityCutGPerNm3',
   'siliconCutPct',
+  'hydrogenKgPerThm',
 ] as const;
 
 export const MEASURE_KEYS = [
   ...HEAT_BALANCE_MEASURE_KEYS,
   'scrapKgPerThm',
-  'hydrogenKgPerThm',
   'turbineKwhPerThm',
   'dryQuenchingPct',
   'coolerRecoveryPct',
@@ -37,7 +38,7 @@ export type MeasureAmounts = Record<MeasureKey, number>;
 
 /** The middle of each published or practice range. */
 const COKE_SAVED_PER_SCRAP = 0.3;
-const COKE_SAVED_PER_HYDROGEN = 3.5;
+
 const DRY_QUENCHING_TCO2_PER_T = 0.125;
 const COOLER_RECOVERY_TCO2_PER_T = 0.024;
 const STOVE_EFFICIENCY = 0.8;
@@ -69,6 +70,10 @@ function solveChangedFurnace(
     burden: {
       ...burden,
       coalKgPerThm: burden.coalKgPerThm + amounts.extraCoalKgPerThm,
+      injectants: [
+        ...burden.injectants,
+        ...(amounts.hydrogenKgPerThm > 0 ? [createHydrogenInjectant(amounts.hydrogenKgPerThm)] : []),
+      ],
       hotMetalSiPct: Math.max(0, burden.hotMetalSiPct - amounts.siliconCutPct),
     },
     conditions: {
@@ -131,10 +136,7 @@ export function applyMeasures(
   const { factors } = site;
   const response = {
     savedCokeKg:
-      model.result.cokeKgPerThm -
-      changed.value.cokeKgPerThm +
-      COKE_SAVED_PER_SCRAP * amounts.scrapKgPerThm +
-      COKE_SAVED_PER_HYDROGEN * amounts.hydrogenKgPerThm,
+      model.result.cokeKgPerThm - changed.value.cokeKgPerThm + COKE_SAVED_PER_SCRAP * amounts.scrapKgPerThm,
     extraGasNm3:
       (calculateSurplusGasEnergy(changed.value) - calculateSurplusGasEnergy(model.result)) /
       factors.furnaceGasMjPerNm3,

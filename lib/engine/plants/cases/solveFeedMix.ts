@@ -6,7 +6,22 @@ import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { calculateB2, SLAG_OXIDES, type SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';
 import { averageBlend, checkBlendTotal, type BlendShare, type PlantFailure } from './blend';
 
-export const FEED_ANALYSIS_KEYS = ['fe', 'feo', 'sio2', 'al2o3', 'cao', 'mgo', 'loi', 'c'] as const;
+/** The minor constituents that stay in the product. Most sulfur burns off. */
+export const FEED_MINOR_KEYS = ['p', 'mn', 'tio2'] as const;
+
+export type FeedMinorKey = (typeof FEED_MINOR_KEYS)[number];
+
+export const FEED_ANALYSIS_KEYS = [
+  'fe',
+  'feo',
+  'sio2',
+  'al2o3',
+  'cao',
+  'mgo',
+  'loi',
+  'c',
+  ...FEED_MINOR_KEYS,
+] as const;
 
 /**
  * Dry mass per cent. `fe` is total iron. `loi` is the loss on ignition before any gain from FeO
@@ -38,7 +53,7 @@ export interface FeedMix {
   /** The blend, the fluxes and the additives. */
   totalKg: number;
   blendAnalysis: FeedAnalysis;
-  productPct: SlagOxides & { fe: number; feo: number };
+  productPct: SlagOxides & Record<'fe' | 'feo' | FeedMinorKey, number>;
   b2: number;
 }
 
@@ -106,7 +121,7 @@ export function solveFeedMix(
     ...additives,
   ];
   const productPct = buildRecord(
-    ['fe', ...SLAG_OXIDES],
+    ['fe', ...SLAG_OXIDES, ...FEED_MINOR_KEYS],
     (key) => sumBy(feeds, ({ analysis, massKg }) => massKg * analysis[key]) / KG_PER_TONNE,
   );
   if (productPct.sio2 <= 0) return createFailure({ code: 'noSilica' });

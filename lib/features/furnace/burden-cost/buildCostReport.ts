@@ -1,7 +1,9 @@
+import { getKeys } from '@/lib/core/records';
 import { formatEnteredNumber, formatNumber, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { convertEnteredValue, getUnitLabel } from '@/lib/display/units';
-import { BAND_DEFAULTS, BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
+import { listBandEntries } from '@/lib/features/furnace/burden/bandInputs';
 import { buildResultChangeTable, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
+import { MINOR_BAND_INPUTS } from '@/lib/features/furnace/burden/minorBandInputs';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
 import { buildWeightChangeTable } from '@/lib/features/furnace/recipes/weightChanges';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
@@ -17,7 +19,7 @@ import { BURDEN_COEFFICIENT_INPUTS, COST_INPUTS } from './costInputs';
 import { COST_METHOD_NOTES } from './costMethod';
 import { buildBindingLimitTable } from './describeLimits';
 import type { CostProposal } from './proposeLeastCost';
-import { getCostDefaults } from './resolveCostProblem';
+import { getCostDefaults, MINOR_LIMIT_BANDS } from './resolveCostProblem';
 
 function buildPriceSection({ currency, coalPricePerT }: CostSettings, proposal: CostProposal): ReportSection {
   const shareLabels = ['Minimum, %', 'Maximum, %', 'Old, %', 'New, %'];
@@ -51,7 +53,7 @@ export function buildCostReport(
 ): Report {
   const { furnace, burden } = furnaceBurden;
   const { current, proposed, problem } = proposal;
-  const { b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax } = BAND_INPUTS;
+
   return {
     title: 'Least-cost burden',
     subject: furnace.name,
@@ -76,7 +78,11 @@ export function buildCostReport(
       },
       buildPriceSection(settings, proposal),
       buildInputsSection('Limits and output', [
-        ...listInputEntries({ b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax }, burden.bands, BAND_DEFAULTS),
+        ...listBandEntries(furnaceBurden, ['b2Min', 'b2Max', 'al2o3GreenMax', 'mgoMin', 'mgoMax']),
+        ...getKeys(MINOR_LIMIT_BANDS).flatMap((key) => {
+          const value = burden.bands[key];
+          return value === null ? [] : { definition: MINOR_BAND_INPUTS[key], value, defaultValue: value };
+        }),
         ...listInputEntries(COST_INPUTS, settings.inputs, getCostDefaults(furnace, current)),
       ]),
       buildInputsSection(

@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { buildLegend } from '@/lib/charts/buildLegend';
 import { estimateTextWidth, truncateText, type Drawing, type Shape } from '@/lib/charts/drawing';
 import { formatNumber, formatQuantity } from '@/lib/display/formatNumber';
+import { isCokeType } from '@/lib/engine/furnace/burden/materials';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import type { CostProposal } from './proposeLeastCost';
@@ -74,8 +75,8 @@ function buildRowShapes(change: ShareChange, top: number, width: number): Shape[
 
 /** Lays out the old and new share of each material that may move, against its allowed range. */
 export function buildShareChart(proposal: CostProposal, width: number): Drawing {
-  const hasCokeChoice = proposal.problem.candidates.filter(({ type }) => type === 'coke').length > 1;
-  const changes = listShareChanges(proposal).filter(({ type }) => type !== 'coke' || hasCokeChoice);
+  const hasCokeChoice = proposal.problem.candidates.filter(({ type }) => isCokeType(type)).length > 1;
+  const changes = listShareChanges(proposal).filter(({ type }) => !isCokeType(type) || hasCokeChoice);
   const legendItems = [
     { label: 'Now', color: 'text' },
     { label: 'Cheapest', color: 'primary' },

@@ -1,28 +1,54 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import type { Currency } from '@/lib/display/currencies';
+import type { BurdenInputs } from '@/lib/engine/furnace/burden/calculateBurden';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
-import { resolveBurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
+import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 
 export const COAL_NAME = 'Injected coal';
 
-/** Materials and injected coal, per tonne of hot metal. */
+/** Materials and injected fuels, per tonne of hot metal. */
 export interface BurdenCost {
   currency: Currency;
   totalPerThm: number;
   items: { name: string; costPerThm: number }[];
 }
 
-/** Returns the names of the charged materials and injected coal that have no price. */
-export function listUnpricedNames({ burden, materials }: FurnaceBurden, settings: CostSettings): string[] {
-  const names = materials
-    .filter((material) => material.isCharged && getPrice(settings, material) === null)
-    .map(({ name }) => name);
-  const isCoalUnpriced =
-    settings.coalPricePerT === null && resolveBurdenValues(burden.inputs).coalKgPerThm > 0;
-  return isCoalUnpriced ? [...names, COAL_NAME] : names;
+interface Consumption {
+  name: string;
+  pricePerT: number | null;
+  kgPerThm: number;
+}
+
+function listInjectedFuels(
+  { coalKgPerThm, injectants }: BurdenInputs,
+  settings: CostSettings,
+): Consumption[] {
+  return [
+    ...(coalKgPerThm > 0
+      ? [{ name: COAL_NAME, pricePerT: settings.coalPricePerT, kgPerThm: coalKgPerThm }]
+      : []),
+    ...injectants.map(({ kind, kgPerThm }) => ({
+      name: INJECTANT_LABELS[kind],
+      pricePerT: settings.pricesByInjectant[kind],
+      kgPerThm,
+    })),
+  ];
+}
+
+/** Returns the names of the charged materials and injected fuels that have no price. */
+export function listUnpricedNames(furnaceBurden: FurnaceBurden, settings: CostSettings): string[] {
+  return [
+    ...furnaceBurden.materials.filter(
+      (material) => material.isCharged && getPrice(settings, material) === null,
+    ),
+    ...listInjectedFuels(resolveBurdenInputs(furnaceBurden), settings).filter(
+      ({ pricePerT }) => pricePerT === null,
+    ),
+  ].map(({ name }) => name);
 }
 
 /** Returns the cost of `furnaceBurden`, whose mass balance is `evaluation`, or null while a price is missing. */
@@ -31,15 +57,15 @@ export function calculateBurdenCost(
   settings: CostSettings,
   { inputs, result }: BurdenEvaluation,
 ): BurdenCost | null {
-  if (listUnpricedNames(furnaceBurden, settings).length > 0) return null;
-  const consumption = [
+  const consumption: Consumption[] = [
     ...furnaceBurden.materials.map((material, index) => ({
       name: material.name,
       pricePerT: getPrice(settings, material),
       kgPerThm: inputs.materials[index].chargeKg / result.hmPerChargeT,
     })),
-    { name: COAL_NAME, pricePerT: settings.coalPricePerT, kgPerThm: inputs.coalKgPerThm },
+    ...listInjectedFuels(inputs, settings),
   ];
+  if (consumption.some(({ pricePerT, kgPerThm }) => pricePerT === null && kgPerThm > 0)) return null;
   const items = consumption.flatMap(({ name, pricePerT, kgPerThm }) =>
     pricePerT !== null && kgPerThm > 0 ? [{ name, costPerThm: (pricePerT * kgPerThm) / KG_PER_TONNE }] : [],
   );

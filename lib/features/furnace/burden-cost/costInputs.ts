@@ -13,7 +13,7 @@ export const PRICE_INPUT: InputDefinition = {
   defaultValue: 'None: no typical price holds for your plant',
   help: {
     meaning:
-      'The cost of one tonne as it is weighed into the furnace, moisture included. Injected coal is per dry tonne.',
+      'The cost of one tonne as it is weighed into the furnace, moisture included. Injected fuels are per dry tonne.',
     source:
       'The cost office. Include freight and screening losses, and use the works cost of your own sinter and coke.',
     effect: 'The cost per tonne of hot metal and the cheapest charge.',
@@ -28,7 +28,7 @@ const SHARE = {
   max: 100,
   decimals: 1,
   defaultValue:
-    'An ore may move 10 points from its current share, a flux may be 0 to 10 %, no coke may grow its share, and other materials keep theirs',
+    'An ore may move 10 points from its current share, a flux may be 0 to 10 %, nut coke may reach 25 %, no other fuel, scrap or HBI may grow its share, and other materials keep theirs',
 } as const;
 const SHARE_BASIS =
   'by wet weight. A coke is a share of all coke; anything else is a share of sinter, pellet and lump ore together.';
@@ -55,6 +55,8 @@ export const SHARE_INPUTS: InputDefinitions<ShareKey> = {
   },
 };
 
+export const DEFAULT_OFFER_SHARE_PCT = 1;
+
 export const COST_INPUTS: InputDefinitions<CostInputKey> = {
   slagMaxKgPerThm: {
     label: 'Slag rate ceiling',
@@ -67,6 +69,20 @@ export const COST_INPUTS: InputDefinitions<CostInputKey> = {
       meaning: 'The most slag per tonne of hot metal that the cheapest charge may make.',
       source: 'What the hearth, the tapholes and the granulation plant have handled well.',
       effect: 'A lower ceiling rules out lean ores and heavy fluxing.',
+    },
+  },
+  offerSharePct: {
+    label: 'Share to price',
+    unit: '%',
+    min: 0.1,
+    max: 100,
+    decimals: 1,
+    defaultValue: DEFAULT_OFFER_SHARE_PCT,
+    help: {
+      meaning:
+        'The share of an unused material for which its break-even price holds, on the basis of the share limits.',
+      source: 'The tonnage on offer, against what the furnace takes.',
+      effect: 'A larger share meets more limits, so its break-even price is the same or lower.',
     },
   },
   annualOutputT: {

@@ -4,6 +4,7 @@ import { formatQuantity } from '@/lib/display/formatNumber';
 import type { Unit } from '@/lib/display/unitTable';
 import type { LimitRelaxation } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
 import type { BurdenLimit, SlagQuantity } from '@/lib/engine/furnace/burden-cost/ratioConstraints';
+import { MINOR_QUANTITIES } from '@/lib/features/furnace/burden/minorQuantities';
 import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { isCandidate, type NamedCandidate } from './resolveCostProblem';
@@ -32,7 +33,7 @@ function findCandidate(
 }
 
 function getLimitFormat(limit: BurdenLimit, candidates: readonly NamedCandidate[]): LimitFormat {
-  if (limit.quantity !== 'share') return SLAG_FORMATS[limit.quantity];
+  if (limit.quantity !== 'share') return { ...SLAG_FORMATS, ...MINOR_QUANTITIES }[limit.quantity];
   return { label: `${findCandidate(limit, candidates)?.name} share`, unit: '%', decimals: 1 };
 }
 

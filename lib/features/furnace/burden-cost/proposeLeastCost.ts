@@ -1,9 +1,13 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { isOreType } from '@/lib/engine/furnace/burden/materials';
-import { optimizeBurdenCost, type CostOptimum } from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
+import { isCokeType, isFluxType, isOreType } from '@/lib/engine/furnace/burden/materials';
+import {
+  optimizeBurdenCost,
+  type CostOptimum,
+  type LimitRelaxation,
+} from '@/lib/engine/furnace/burden-cost/optimizeBurdenCost';
 import type { BurdenLimit } from '@/lib/engine/furnace/burden-cost/ratioConstraints';
-import { findBandConflict, resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
+import { findBandConflict } from '@/lib/features/furnace/burden/bandInputs';
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import {
   clearSlagOverrides,
@@ -11,6 +15,7 @@ import {
   type BurdenEvaluation,
 } from '@/lib/features/furnace/burden/evaluateBurden';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import { solveWithChemistry } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/recipes/weightChanges';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
@@ -32,6 +37,8 @@ export interface CostProposal {
   proposedBurden: FurnaceBurden;
   proposedSettings: CostSettings;
   bindingLimits: BurdenLimit[];
+  /** The unrounded cost of the charged materials, against which break-even prices are measured. */
+  optimumCostPerThm: number;
   weightChanges: WeightChange[];
   isAlreadyCheapest: boolean;
 }
@@ -42,7 +49,7 @@ const NEGLIGIBLE_CHANGE_KG = 2;
 
 function findProblemError({ burden, candidates }: NamedCostProblem): string | null {
   const charged = burden.materials.filter((material) => material.chargeKg > 0);
-  if (!charged.some((material) => material.type === 'coke' && material.c > 0)) {
+  if (!charged.some((material) => isCokeType(material.type) && material.c > 0)) {
     return 'The current charge has no coke, so it sets no thermal level to keep. Add coke to the burden.';
   }
   if (!charged.some((material) => isOreType(material.type))) {
@@ -56,7 +63,7 @@ function findProblemError({ burden, candidates }: NamedCostProblem): string | nu
 function applyOptimum(material: Material, optimum: CostOptimum, { candidates }: NamedCostProblem): Material {
   const candidate = candidates.find(({ id }) => id === material.id);
   if (!candidate) return { ...material, isCharged: false };
-  const shouldStoreLimits = isOreType(material.type) || material.type === 'coke';
+  const shouldStoreLimits = !isFluxType(material.type) && material.type !== 'other';
   const { minSharePct, maxSharePct } = shouldStoreLimits ? candidate : material;
   const chargeKg = Math.round(optimum.chargeKg[material.id]);
   return {
@@ -66,6 +73,13 @@ function applyOptimum(material: Material, optimum: CostOptimum, { candidates }: 
     isCharged: chargeKg > 0,
     chargeKg: chargeKg > 0 ? chargeKg : material.chargeKg,
   };
+}
+
+function solveCostProblem(
+  problem: NamedCostProblem,
+): Result<CostOptimum & { problem: NamedCostProblem }, LimitRelaxation[]> {
+  const optimum = optimizeBurdenCost(problem);
+  return optimum.isOk ? createSuccess({ ...optimum.value, problem }) : optimum;
 }
 
 function areAllPricesZero({ materials }: FurnaceBurden, settings: CostSettings): boolean {
@@ -95,10 +109,18 @@ export function proposeLeastCost(
   if (areAllPricesZero(currentBurden, settings))
     return createFailure('Every price is 0, so no charge is cheaper than another. Enter your prices.');
   const problem = resolveCostProblem(currentBurden, settings, current.value);
-  const problemError = findBandConflict(resolveSlagBands(currentBurden.burden)) ?? findProblemError(problem);
+  const problemError = findBandConflict(current.value.bands) ?? findProblemError(problem);
   if (problemError) return createFailure(problemError);
 
-  const optimum = optimizeBurdenCost(problem);
+  const buildBurden = (solution: CostOptimum): FurnaceBurden => ({
+    ...currentBurden,
+    materials: currentBurden.materials.map((material) => applyOptimum(material, solution, problem)),
+  });
+  const optimum = solveWithChemistry(
+    problem.burden,
+    (burden) => solveCostProblem({ ...problem, burden }),
+    buildBurden,
+  );
   if (!optimum.isOk) {
     const messages = [
       describeRelaxations(optimum.error, problem.candidates),
@@ -110,8 +132,7 @@ export function proposeLeastCost(
     return createFailure('These limits lead to a weight that no charge can hold. Lower the maximum shares.');
   }
 
-  const materials = currentBurden.materials.map((material) => applyOptimum(material, optimum.value, problem));
-  const proposedBurden = { ...currentBurden, materials };
+  const proposedBurden = buildBurden(optimum.value);
   const proposed = evaluateBurden(proposedBurden);
   if (!proposed.isOk) return createFailure(proposed.error);
   const proposedCost = calculateBurdenCost(proposedBurden, settings, proposed.value);
@@ -119,7 +140,8 @@ export function proposeLeastCost(
 
   const weightChanges = listWeightChanges(current.value.inputs.materials, proposed.value.inputs.materials);
   return createSuccess({
-    problem,
+    problem: optimum.value.problem,
+    optimumCostPerThm: optimum.value.costPerThm,
     current: current.value,
     currentCost,
     proposed: proposed.value,

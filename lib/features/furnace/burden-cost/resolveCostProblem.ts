@@ -1,30 +1,34 @@
 import { clampValue, roundToDecimals, roundToStep } from '@/lib/core/arithmetic';
+import { getKeys } from '@/lib/core/records';
 import { isFluxType, isOreType } from '@/lib/engine/furnace/burden/materials';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
-import type { CostCandidate, CostProblem } from '@/lib/engine/furnace/burden-cost/costProblem';
-import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
+import type { CostCandidate, CostProblem, MinorLimit } from '@/lib/engine/furnace/burden-cost/costProblem';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
-import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import type { NamedChemistryInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
-import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Burden, FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { getPrice, type CostInputKey, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
-import { COST_INPUTS, type ShareKey } from './costInputs';
+import { COST_INPUTS, DEFAULT_OFFER_SHARE_PCT, type ShareKey } from './costInputs';
 
 // Evidence level: practice.
 const ORE_SHARE_MARGIN_PCT = 10;
 const MAX_FLUX_SHARE_PCT = 10;
+const MAX_NUT_COKE_SHARE_PCT = 25;
 const SLAG_MARGIN_KG_PER_THM = 20;
 const OPERATING_DAYS_PER_YEAR = 350;
 
 export type NamedCandidate = CostCandidate & NamedMaterial;
 
 export interface NamedCostProblem extends CostProblem {
+  burden: NamedChemistryInputs;
   candidates: readonly NamedCandidate[];
   annualOutputT: number;
+  offerSharePct: number;
 }
 
 export function getCostDefaults(
@@ -34,21 +38,23 @@ export function getCostDefaults(
   const { min, max } = COST_INPUTS.slagMaxKgPerThm;
   return {
     slagMaxKgPerThm: clampValue(roundToStep(result.slagKgPerThm + SLAG_MARGIN_KG_PER_THM, 10), min, max),
+    offerSharePct: DEFAULT_OFFER_SHARE_PCT,
     annualOutputT: resolveFurnaceProfile(furnace).ratedOutputTpd * OPERATING_DAYS_PER_YEAR,
   };
 }
 
 /**
- * The model knows neither the strength of a coke nor the purpose of an other material, so no coke
- * may grow its share and an other material keeps its own. An ore that is out of the charge stays out.
+ * The model knows neither the strength of a coke nor the purpose of an other material, so no lump coke,
+ * scrap or HBI may grow its share and an other material keeps its own. An ore that is out of the charge stays out.
  */
 function getDefaultShareRange({ type, isCharged }: Material, sharePct: number): [number, number] {
   if (isOreType(type) && !isCharged) return [0, 0];
   if (isOreType(type))
     return [Math.round(sharePct) - ORE_SHARE_MARGIN_PCT, Math.round(sharePct) + ORE_SHARE_MARGIN_PCT];
   if (isFluxType(type)) return [0, Math.max(MAX_FLUX_SHARE_PCT, Math.ceil(sharePct))];
+  if (type === 'nutCoke' && isCharged) return [0, Math.max(MAX_NUT_COKE_SHARE_PCT, Math.ceil(sharePct))];
   const shareTenths = roundToDecimals(10 * sharePct, 1);
-  return [type === 'coke' ? 0 : Math.floor(shareTenths) / 10, Math.ceil(shareTenths) / 10];
+  return [type !== 'other' ? 0 : Math.floor(shareTenths) / 10, Math.ceil(shareTenths) / 10];
 }
 
 /** Returns the default limits of `material`, whose current share is `sharePct`. Neither crosses an entered limit. */
@@ -65,17 +71,36 @@ export function isCandidate(material: Material, settings: CostSettings): boolean
   return getPrice(settings, material) !== null && (material.isInStock || !isFluxType(material.type));
 }
 
+/** The bands that become limits once the user enters them. */
+export const MINOR_LIMIT_BANDS = {
+  pGreenMax: { quantity: 'p', side: 'max' },
+  sLoadGreenMax: { quantity: 'sLoad', side: 'max' },
+  mnGreenMin: { quantity: 'mn', side: 'min' },
+  mnGreenMax: { quantity: 'mn', side: 'max' },
+  alkaliLoadGreenMax: { quantity: 'alkaliLoad', side: 'max' },
+  znLoadGreenMax: { quantity: 'znLoad', side: 'max' },
+  tio2LoadGreenMin: { quantity: 'tio2Load', side: 'min' },
+  tio2LoadGreenMax: { quantity: 'tio2Load', side: 'max' },
+} as const;
+
+function listMinorLimits({ bands }: Burden): MinorLimit[] {
+  return getKeys(MINOR_LIMIT_BANDS).flatMap((key) =>
+    bands[key] === null ? [] : { ...MINOR_LIMIT_BANDS[key], bound: bands[key] },
+  );
+}
+
 /** `current` is the evaluation of `furnaceBurden`. */
 export function resolveCostProblem(
-  { furnace, burden, materials }: FurnaceBurden,
+  furnaceBurden: FurnaceBurden,
   settings: CostSettings,
   current: BurdenEvaluation,
 ): NamedCostProblem {
-  const { slagMaxKgPerThm, annualOutputT } = resolveInputs(
+  const { furnace, burden, materials } = furnaceBurden;
+  const { slagMaxKgPerThm, annualOutputT, offerSharePct } = resolveInputs(
     settings.inputs,
     getCostDefaults(furnace, current),
   );
-  const { b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax } = resolveSlagBands(burden);
+  const { b2Min, b2Max, al2o3GreenMax, mgoMin, mgoMax } = current.bands;
   const candidates = materials.flatMap((material, index) => {
     if (!isCandidate(material, settings)) return [];
     const resolved = current.inputs.materials[index];
@@ -99,10 +124,12 @@ export function resolveCostProblem(
       mgoMaxPct: mgoMax,
       slagMaxKgPerThm,
     },
+    minorLimits: listMinorLimits(burden),
     cokeCoefficients: resolveInputs<keyof CostSettings['coefficients']>(
       settings.coefficients,
       COEFFICIENT_DEFAULTS,
     ),
     annualOutputT,
+    offerSharePct,
   };
 }

@@ -7,7 +7,7 @@ import { saveFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furn
 import { FURNACES_TABLE, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/system/preferences';
 import { createStartingBurden } from './createBurden';
-import { getMaterialDefaults } from './resolveBurdenInputs';
+import { getMaterialDefaults } from './resolveMaterial';
 
 /** Returns the unsaved sample furnace, with the default materials entered as its own. */
 export function createSampleFurnace(): FurnaceBurden {

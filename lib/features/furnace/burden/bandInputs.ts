@@ -1,27 +1,46 @@
-import type { InputDefinition, InputDefinitions, InputRange } from '@/lib/inputs/inputDefinition';
-import { resolveInputs } from '@/lib/inputs/inputEntries';
-import type { Burden } from '@/lib/storage/tables/furnace/burdens';
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import { buildRecord } from '@/lib/core/records';
+import type { Band } from '@/lib/core/status';
+import type {
+  InputDefinition,
+  InputDefinitions,
+  InputRange,
+  InputValues,
+} from '@/lib/inputs/inputDefinition';
+import type { InputEntry } from '@/lib/inputs/inputEntries';
+import { RATIO_BAND_KEYS, SLAG_BAND_KEYS, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { FurnaceKind } from '@/lib/storage/tables/furnace/furnaces';
 import burdenDefaults from './burdenDefaults.json';
+import { KIND_DEFAULTS } from './kindDefaults';
 
-type BandKey = keyof Burden['bands'];
-export type SlagBands = Record<BandKey, number>;
+type BandKey = (typeof SLAG_BAND_KEYS)[number];
+type RatioKey = (typeof RATIO_BAND_KEYS)[number];
 
-export const BAND_DEFAULTS: SlagBands = burdenDefaults.bands;
+/** A null ratio limit follows the slag's Al2O3. */
+export type SlagBands = Record<BandKey, number> & InputValues<RatioKey>;
+
+/** The bands of a furnace on sinter and coal. */
+export const BAND_DEFAULTS: SlagBands = { ...burdenDefaults.bands, mgoToAl2o3Min: null, mgoToAl2o3Max: null };
 
 const B2 = { unit: '', min: 0.5, max: 2, decimals: 2 } as const;
 const OXIDE = { unit: '%', min: 0, max: 40, decimals: 1 } as const;
+const FUEL = { unit: 'kg/t', min: 300, max: 1500, decimals: 0 } as const;
 const VISCOSITY = { unit: 'Pa·s', min: 0.05, max: 3, decimals: 2 } as const;
 
+export const BAND_HELP = {
+  source: 'Your plant’s operating standard for this furnace.',
+  effect: 'The colour of the status and its advice. It changes no calculated value.',
+};
+
 function defineBandInput(key: BandKey, label: string, range: InputRange, meaning: string): InputDefinition {
-  const help = {
-    meaning,
-    source: 'Your plant’s operating standard for this furnace.',
-    effect: 'The colour of the status and its advice. It changes no calculated value.',
-  };
-  return { ...range, label, defaultValue: BAND_DEFAULTS[key], help };
+  return { ...range, label, defaultValue: BAND_DEFAULTS[key], help: { meaning, ...BAND_HELP } };
 }
 
-export const BAND_INPUTS: InputDefinitions<BandKey> = {
+function defineRatioInput(label: string, meaning: string, defaultValue: string): InputDefinition {
+  return { label, unit: '', min: 0, max: 3, decimals: 2, defaultValue, help: { meaning, ...BAND_HELP } };
+}
+
+export const BAND_INPUTS: InputDefinitions<BandKey | RatioKey> = {
   b2Min: defineBandInput('b2Min', 'B2 green from', B2, 'The lowest basicity that is in range.'),
   b2Max: defineBandInput('b2Max', 'B2 green up to', B2, 'The highest basicity that is in range.'),
   b2Margin: defineBandInput(
@@ -44,6 +63,28 @@ export const BAND_INPUTS: InputDefinitions<BandKey> = {
   ),
   mgoMin: defineBandInput('mgoMin', 'MgO green from', OXIDE, 'The lowest slag magnesia that is in range.'),
   mgoMax: defineBandInput('mgoMax', 'MgO green up to', OXIDE, 'The highest slag magnesia that is in range.'),
+  mgoToAl2o3Min: defineRatioInput(
+    'MgO/Al₂O₃ green from',
+    'The lowest MgO ÷ Al₂O₃ that is in range.',
+    '0.40 from 15 % Al₂O₃, and 0.45 from 17 %',
+  ),
+  mgoToAl2o3Max: defineRatioInput(
+    'MgO/Al₂O₃ green up to',
+    'The highest MgO ÷ Al₂O₃ that is in range.',
+    '0.50 from 15 % Al₂O₃, and 0.55 from 17 %',
+  ),
+  fuelMinKgPerThm: defineBandInput(
+    'fuelMinKgPerThm',
+    'Fuel rate usual from',
+    FUEL,
+    'The fuel rate below which the burden asks you to check its weights.',
+  ),
+  fuelMaxKgPerThm: defineBandInput(
+    'fuelMaxKgPerThm',
+    'Fuel rate usual up to',
+    FUEL,
+    'The fuel rate above which the burden asks you to check its weights.',
+  ),
   liquidusMaxC: defineBandInput(
     'liquidusMaxC',
     'Liquidus green up to',
@@ -68,16 +109,62 @@ const ORDERED_LIMITS = [
   ['b2Min', 'b2Max'],
   ['al2o3GreenMax', 'al2o3AmberMax'],
   ['mgoMin', 'mgoMax'],
+  ['mgoToAl2o3Min', 'mgoToAl2o3Max'],
+  ['fuelMinKgPerThm', 'fuelMaxKgPerThm'],
   ['viscosityMinPaS', 'viscosityMaxPaS'],
 ] as const;
 
-export function resolveSlagBands(burden: Burden): SlagBands {
-  return resolveInputs(burden.bands, BAND_DEFAULTS);
+export function getBandDefaults(kind: FurnaceKind): SlagBands {
+  const { bands, ratioBand } = KIND_DEFAULTS[kind];
+  return {
+    ...BAND_DEFAULTS,
+    ...bands,
+    mgoToAl2o3Min: ratioBand?.greenMin ?? null,
+    mgoToAl2o3Max: ratioBand?.greenMax ?? null,
+  };
+}
+
+export function resolveSlagBands({ furnace, burden }: Pick<FurnaceBurden, 'furnace' | 'burden'>): SlagBands {
+  const defaults = getBandDefaults(furnace.kind);
+  return {
+    ...buildRecord(SLAG_BAND_KEYS, (key) => burden.bands[key] ?? defaults[key]),
+    ...buildRecord(RATIO_BAND_KEYS, (key) => burden.bands[key] ?? defaults[key]),
+  };
+}
+
+/**
+ * Returns the MgO/Al2O3 band for a slag of `al2o3Pct`. An empty limit follows published guidance (Shen 2020), which
+ * starts at 15 % Al2O3, unless that would cross the other limit.
+ */
+export function resolveRatioBand(
+  { mgoToAl2o3Min, mgoToAl2o3Max }: InputValues<RatioKey>,
+  al2o3Pct: number,
+): Band {
+  const displayedPct = roundToDecimals(al2o3Pct, 1);
+  if (displayedPct < 15)
+    return { greenMin: mgoToAl2o3Min ?? undefined, greenMax: mgoToAl2o3Max ?? undefined };
+  const [min, max] = displayedPct < 17 ? [0.4, 0.5] : [0.45, 0.55];
+  return {
+    greenMin: mgoToAl2o3Min ?? Math.min(min, mgoToAl2o3Max ?? min),
+    greenMax: mgoToAl2o3Max ?? Math.max(max, mgoToAl2o3Min ?? max),
+  };
 }
 
 /** Returns the message for a lower limit above its upper limit, or null. */
 export function findBandConflict(bands: SlagBands): string | null {
-  const conflict = ORDERED_LIMITS.find(([lowerKey, upperKey]) => bands[lowerKey] > bands[upperKey]);
+  const conflict = ORDERED_LIMITS.find(
+    ([lowerKey, upperKey]) => (bands[lowerKey] ?? 0) > (bands[upperKey] ?? Infinity),
+  );
   if (!conflict) return null;
   return `In the slag bands, “${BAND_INPUTS[conflict[0]].label}” is higher than “${BAND_INPUTS[conflict[1]].label}”. Correct one of them.`;
+}
+
+/** Returns the entries of the bands `keys`, for a report. */
+export function listBandEntries({ furnace, burden }: FurnaceBurden, keys: readonly BandKey[]): InputEntry[] {
+  const defaults = getBandDefaults(furnace.kind);
+  return keys.map((key) => ({
+    definition: BAND_INPUTS[key],
+    value: burden.bands[key],
+    defaultValue: defaults[key],
+  }));
 }

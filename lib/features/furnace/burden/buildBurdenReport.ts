@@ -4,19 +4,18 @@ import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { getUnitLabel } from '@/lib/display/units';
 import { ANALYSIS_KEYS, calculateDryMass } from '@/lib/engine/furnace/burden/materials';
 import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
-import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
-import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { SLAG_BAND_KEYS, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
-import { BAND_DEFAULTS, BAND_INPUTS } from './bandInputs';
+import { listBandEntries } from './bandInputs';
 import { listBurdenAdvice } from './burdenAdvice';
 import { listDetailFigures, listHeadlineFigures } from './burdenFigures';
-import { BURDEN_INPUTS } from './burdenInputs';
+import { listBurdenEntries } from './burdenInputs';
 import { BURDEN_METHOD_NOTES } from './burdenMethod';
 import type { BurdenEvaluation } from './evaluateBurden';
 import { MATERIAL_INPUTS } from './materialInputs';
-import { getBurdenDefaults, resolveMaterial } from './resolveBurdenInputs';
+import { resolveMaterial } from './resolveMaterial';
 
 function buildChargeSection({ furnace, materials }: FurnaceBurden, hmPerChargeT: number): ReportSection {
   const rows = materials
@@ -69,7 +68,7 @@ function buildSlagSection({ result, slag, overriddenOxides }: BurdenEvaluation):
 }
 
 export function buildBurdenReport(furnaceBurden: FurnaceBurden, evaluation: BurdenEvaluation): Report {
-  const { furnace, burden } = furnaceBurden;
+  const { furnace } = furnaceBurden;
   const slagFigures = Object.values(evaluation.checks)
     .filter((check) => check !== null)
     .map(describeRangeCheck);
@@ -80,17 +79,14 @@ export function buildBurdenReport(furnaceBurden: FurnaceBurden, evaluation: Burd
       {
         kind: 'figures',
         title: convertProse('Per charge and per tonne of hot metal'),
-        figures: [...listHeadlineFigures(evaluation.result), ...listDetailFigures(evaluation)],
+        figures: [...listHeadlineFigures(evaluation), ...listDetailFigures(evaluation)],
       },
       { kind: 'figures', title: 'Slag checks', figures: slagFigures },
       { kind: 'advice', title: 'Advice', items: listBurdenAdvice(evaluation) },
       buildChargeSection(furnaceBurden, evaluation.result.hmPerChargeT),
       buildSlagSection(evaluation),
-      buildInputsSection(
-        'Coal, dust and hot metal',
-        listInputEntries(BURDEN_INPUTS, burden.inputs, getBurdenDefaults(burden.inputs)),
-      ),
-      buildInputsSection('Slag bands', listInputEntries(BAND_INPUTS, burden.bands, BAND_DEFAULTS)),
+      buildInputsSection('Coal, dust and hot metal', listBurdenEntries(furnaceBurden, 'main')),
+      buildInputsSection('Slag bands', listBandEntries(furnaceBurden, SLAG_BAND_KEYS)),
       buildMethodSection(BURDEN_METHOD_NOTES),
     ],
   };

@@ -3,13 +3,18 @@ import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
 import { formatQuantity, formatRange } from '@/lib/display/formatNumber';
 import { classifyRangeCheck } from '@/lib/display/rangeCheck';
+import { sumDryMass } from '@/lib/engine/furnace/burden/materials';
 import type { BurdenEvaluation } from './evaluateBurden';
+import { MATERIAL_TYPE_LABELS } from './materialInputs';
+import type { MinorChecks } from './minorChecks';
+import type { MinorCheckKey } from './minorQuantities';
 import type { SlagChecks } from './slagChecks';
 
 /** Above this slag MgO, more MgO raises the liquidus of a high-alumina slag. */
 const MAX_USEFUL_MGO_PCT = 10;
-/** A fuel rate outside this range points to a mistyped weight. Evidence level: practice. */
-const PLAUSIBLE_FUEL_KG_PER_THM = { min: 430, max: 800 };
+/** Evidence level of both: practice. */
+const MAX_NUT_COKE_PCT = 25;
+const MAX_METALLIC_KG_PER_THM = { scrap: 150, hbi: 200 };
 
 const SLAG_ADVICE: Record<keyof SlagChecks, { low?: string; high: string }> = {
   b2: {
@@ -42,7 +47,7 @@ const ALUMINA_DILUTION_ADVICE =
 export function listSlagAdvice(checks: SlagChecks): Advice[] {
   return getKeys(checks).flatMap((key) => {
     const check = checks[key];
-    if (!check) return [];
+    if (!check || check.unratedLabel) return [];
     const { status, position } = classifyRangeCheck(check);
     if (position === 'within') return [];
     const isMgoSaturated =
@@ -52,16 +57,73 @@ export function listSlagAdvice(checks: SlagChecks): Advice[] {
   });
 }
 
-/** Returns what to do about each amber or red result of `evaluation`. */
-export function listBurdenAdvice({ checks, result, analysisWarnings }: BurdenEvaluation): Advice[] {
-  const advice = [...listSlagAdvice(checks), ...analysisWarnings];
-  const { min, max } = PLAUSIBLE_FUEL_KG_PER_THM;
-  if (result.fuelKgPerThm < min || result.fuelKgPerThm > max) {
-    const fuelRate = formatQuantity(result.fuelKgPerThm, 0, 'kg/t');
-    advice.push({
-      tone: 'amber',
-      text: `A fuel rate of ${fuelRate} is outside the usual ${formatRange(min, max, 0, 'kg/t')}. Check the coke and ore weights.`,
-    });
+const MINOR_ADVICE: Record<MinorCheckKey, { low?: string; high: string }> = {
+  p: {
+    high: 'Phosphorus is high, and the furnace cannot remove it. Use ore and coke with less P, and recycle less steel slag.',
+  },
+  s: {
+    high: 'Hot metal sulphur is high. Check first for a cooling furnace. Then raise B2, or cut the sulphur in the fuel.',
+  },
+  mn: {
+    low: 'Manganese is below the specification. Charge manganese ore.',
+    high: 'Manganese is high. Cut manganese ore and steel slag.',
+  },
+  ti: {
+    high: 'Titanium is high; hearth protection needs only 0.08 to 0.15 %. If casts run badly, lower silicon or TiO₂.',
+  },
+  sLoad: { high: 'The sulphur load is high. Use coke or coal with less sulphur, or make more slag.' },
+  alkaliLoad: {
+    high: 'Alkalis weaken coke and build scaffolds. Cut the largest source, and lower B2 for a while, accepting more sulphur.',
+  },
+  znLoad: {
+    high: 'Zinc builds scaffolds and damages the lining. Recycle less dust and sludge, and keep the centre open. Basicity does not help.',
+  },
+  tio2Load: {
+    low: 'The TiO₂ load is below your minimum for hearth protection. Charge a titanium-bearing ore.',
+    high: 'This much TiO₂ makes slag and iron sluggish. 5 to 10 kg/t protects the hearth, and 10 to 20 kg/t treats a hot spot for a limited time.',
+  },
+};
+
+export function listMinorAdvice(checks: MinorChecks): Advice[] {
+  return getKeys(checks).flatMap((key) => {
+    const check = checks[key];
+    if (!check || check.unratedLabel) return [];
+    const { status, position } = classifyRangeCheck(check);
+    const text = position === 'within' ? undefined : MINOR_ADVICE[key][position];
+    return text ? [{ tone: status, text: convertProse(text) }] : [];
+  });
+}
+
+function listRateWarnings({ inputs, result, bands }: BurdenEvaluation): string[] {
+  const warnings: string[] = [];
+  const fuelKgPerThm = Math.round(result.fuelKgPerThm);
+  if (fuelKgPerThm < bands.fuelMinKgPerThm || fuelKgPerThm > bands.fuelMaxKgPerThm) {
+    const range = formatRange(bands.fuelMinKgPerThm, bands.fuelMaxKgPerThm, 0, 'kg/t');
+    warnings.push(
+      `A fuel rate of ${formatQuantity(fuelKgPerThm, 0, 'kg/t')} is outside the usual ${range}. Check the coke and ore weights.`,
+    );
   }
-  return advice;
+  const nutCokePct = Math.round((100 * result.nutCokeKgPerThm) / result.cokeKgPerThm);
+  if (nutCokePct > MAX_NUT_COKE_PCT)
+    warnings.push(
+      `Nut coke is ${nutCokePct} % of all coke. Above about ${MAX_NUT_COKE_PCT} %, the coke layers get too thin to carry the gas.`,
+    );
+  for (const type of getKeys(MAX_METALLIC_KG_PER_THM)) {
+    const maxKgPerThm = MAX_METALLIC_KG_PER_THM[type];
+    if (sumDryMass(inputs.materials, (otherType) => otherType === type) / result.hmPerChargeT > maxKgPerThm)
+      warnings.push(
+        `${MATERIAL_TYPE_LABELS[type]} is above the usual limit of ${formatQuantity(maxKgPerThm, 0, 'kg/t')}. Watch the top gas temperature, which falls with the fuel rate.`,
+      );
+  }
+  return warnings;
+}
+
+/** Returns what to do about each amber or red result of `evaluation`. */
+export function listBurdenAdvice(evaluation: BurdenEvaluation): Advice[] {
+  return [
+    ...listSlagAdvice(evaluation.checks),
+    ...listMinorAdvice(evaluation.minorChecks),
+    ...evaluation.analysisWarnings,
+    ...listRateWarnings(evaluation).map((text): Advice => ({ tone: 'amber', text })),
+  ];
 }

@@ -12,15 +12,21 @@ import {
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { convertToDisplayUnit, getDisplayDecimals } from '@/lib/display/units';
 import type { Unit } from '@/lib/display/unitTable';
-import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
+import type { BurdenInputs, BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
+import { isCharcoalCharge } from '@/lib/engine/furnace/burden/materials';
 import type { BurdenEvaluation } from './evaluateBurden';
 import type { SlagChecks } from './slagChecks';
 
-export function listHeadlineFigures(result: BurdenResult): Figure[] {
+/** Returns the name of the charged fuel. */
+export function getFuelLabel({ materials }: BurdenInputs): string {
+  return isCharcoalCharge(materials) ? 'Charcoal' : 'Coke';
+}
+
+export function listHeadlineFigures({ inputs, result }: BurdenEvaluation): Figure[] {
   return [
     { label: 'Hot metal', ...describeValue(result.hmPerChargeT, 1, 't') },
     { label: 'Slag', ...describeValue(result.slagKgPerThm, 0, 'kg/t') },
-    { label: 'Coke', ...describeValue(result.cokeKgPerThm, 0, 'kg/t') },
+    { label: getFuelLabel(inputs), ...describeValue(result.cokeKgPerThm, 0, 'kg/t') },
   ];
 }
 
@@ -48,6 +54,14 @@ export function listDetailFigures({ result, slag, checks }: BurdenEvaluation): F
     { label: 'Slag/charge', ...describeValue(result.slagPerChargeKg / KG_PER_TONNE, 1, 't') },
     { label: 'Basicity B4', value: formatNumber(slag.b4, 2) },
   ];
+  if (result.nutCokeKgPerThm > 0)
+    figures.push({
+      label: 'Nut coke',
+      ...describeValue(result.nutCokeKgPerThm, 0, 'kg/t'),
+      note: 'Part of the coke',
+    });
+  if (result.metallicsKgPerThm > 0)
+    figures.push({ label: 'Scrap, HBI', ...describeValue(result.metallicsKgPerThm, 0, 'kg/t') });
   if (!checks.mgoToAl2o3) figures.push({ label: 'MgO/Al₂O₃', value: formatNumber(slag.mgoToAl2o3, 2) });
   if (!checks.liquidus) figures.push({ label: 'Liquidus', value: MISSING_VALUE_TEXT, note: 'Out of range' });
   if (!checks.viscosity) {

@@ -1,18 +1,31 @@
-import { buildRecord } from '@/lib/core/records';
-import type { Analysis } from '@/lib/engine/furnace/burden/materials';
+import { roundToDecimals } from '@/lib/core/arithmetic';
+import { buildRecord, getKeys } from '@/lib/core/records';
+import { ASH_OXIDE_KEYS, PROXIMATE_KEYS } from '@/lib/engine/furnace/burden/fuelAnalysis';
+import { INJECTANT_KINDS } from '@/lib/engine/furnace/burden/injectants';
+import { MINOR_KEYS } from '@/lib/engine/furnace/burden/materials';
 import { SLAG_OXIDES, type SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
-import type { BurdenInputKey } from '@/lib/storage/tables/furnace/burdens';
-import burdenDefaults from './burdenDefaults.json';
+import type { InputEntry } from '@/lib/inputs/inputEntries';
+import {
+  buildStream,
+  COAL_KEYS,
+  DUST_KEYS,
+  INJECTANT_ANALYSIS_KEYS,
+  INJECTANT_RATE_KEYS,
+} from '@/lib/storage/tables/furnace/burdenKeys';
+import type { Burden, BurdenInputKey, FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { INJECTANT_ANALYSIS_INPUTS, INJECTANT_RATE_INPUTS } from './injectantInputs';
 import { MATERIAL_INPUTS } from './materialInputs';
+import { FULL_MATERIAL_INPUTS, PROXIMATE_INPUTS } from './minorInputs';
+import { DEFAULT_BURDEN_VALUES, resolveBurden, type BurdenValues } from './resolveBurdenInputs';
 
-const defaults = burdenDefaults.inputs;
+const defaults = DEFAULT_BURDEN_VALUES;
 const PERCENTAGE = { unit: '%', decimals: 2 } as const;
 const CAST_ANALYSIS = 'The hot metal analysis of recent casts.';
 
 const STREAM_HELP = {
   Coal: {
-    source: 'The coal analysis. Multiply an ash analysis by the ash fraction first.',
+    source: 'The coal analysis. An empty oxide follows the ash and its analysis.',
     effect: 'It enters through the tuyeres and is added to the balance.',
   },
   Dust: {
@@ -21,23 +34,38 @@ const STREAM_HELP = {
   },
 };
 
+type ConstituentKey = keyof typeof COAL_KEYS;
+
+const MAX_COAL_PCT: Partial<Record<ConstituentKey, number>> = {
+  fe: 10,
+  sio2: 25,
+  al2o3: 15,
+  cao: 10,
+  mgo: 10,
+};
+
 function defineStreamAnalysis(
   stream: keyof typeof STREAM_HELP,
-  key: keyof Analysis,
+  key: ConstituentKey,
   defaultValue: number,
-  max: number,
 ): InputDefinition {
-  const constituent = MATERIAL_INPUTS[key].label;
-  const meaning = `${constituent} as per cent of the dry ${stream.toLowerCase()}.`;
+  const { label, max, decimals } = FULL_MATERIAL_INPUTS[key];
   return {
-    ...PERCENTAGE,
-    label: `${stream} ${constituent}`,
+    label: `${stream} ${label}`,
+    unit: '%',
     min: 0,
-    max,
-    defaultValue,
-    help: { meaning, ...STREAM_HELP[stream] },
+    max: (stream === 'Coal' && MAX_COAL_PCT[key]) || max,
+    decimals,
+    defaultValue: roundToDecimals(defaultValue, decimals),
+    help: { meaning: `${label} as per cent of the dry ${stream.toLowerCase()}.`, ...STREAM_HELP[stream] },
   };
 }
+
+const COAL_DEFINITIONS = buildStream(COAL_KEYS, (key): InputDefinition => {
+  const definition = defineStreamAnalysis('Coal', key, defaults[COAL_KEYS[key]]);
+  const ashOxide = ASH_OXIDE_KEYS.find((oxide) => oxide === key);
+  return ashOxide ? { ...definition, help: PROXIMATE_INPUTS[ashOxide].help } : definition;
+});
 
 export const BURDEN_INPUTS: InputDefinitions<BurdenInputKey> = {
   coalKgPerThm: {
@@ -46,7 +74,7 @@ export const BURDEN_INPUTS: InputDefinitions<BurdenInputKey> = {
     min: 0,
     max: 300,
     decimals: 0,
-    defaultValue: defaults.coalKgPerThm,
+    defaultValue: '150 kg/t in a furnace on sinter and coal, otherwise 0',
     aliases: ['PCI', 'PCI rate', 'Coal rate'],
     help: {
       meaning: 'Dry pulverised coal blown in at the tuyeres, per tonne of hot metal.',
@@ -84,7 +112,8 @@ export const BURDEN_INPUTS: InputDefinitions<BurdenInputKey> = {
     label: 'Hot metal Fe',
     min: 85,
     max: 98,
-    defaultValue: '100 % less carbon, silicon and 0.3 % of other elements',
+    defaultValue:
+      '100 % less carbon, silicon and 0.3 % of other elements. Once you enter a minor element, those are calculated',
     help: {
       meaning: 'Iron in the hot metal.',
       source: `${CAST_ANALYSIS} Take 100 less all other elements.`,
@@ -109,7 +138,7 @@ export const BURDEN_INPUTS: InputDefinitions<BurdenInputKey> = {
     min: 0,
     max: 30,
     decimals: 1,
-    defaultValue: defaults.otherSlagPct,
+    defaultValue: '3 %. Once you enter a minor element, it is calculated',
     help: {
       meaning:
         'Everything in the slag besides CaO, SiO₂, Al₂O₃ and MgO: FeO, MnO, TiO₂, alkalis and sulphur.',
@@ -117,12 +146,35 @@ export const BURDEN_INPUTS: InputDefinitions<BurdenInputKey> = {
       effect: 'The slag rate and each oxide’s percentage, but not basicity.',
     },
   },
-  coalFe: defineStreamAnalysis('Coal', 'fe', defaults.coalFe, 10),
-  coalSio2: defineStreamAnalysis('Coal', 'sio2', defaults.coalSio2, 25),
-  coalAl2o3: defineStreamAnalysis('Coal', 'al2o3', defaults.coalAl2o3, 15),
-  coalCao: defineStreamAnalysis('Coal', 'cao', defaults.coalCao, 10),
-  coalMgo: defineStreamAnalysis('Coal', 'mgo', defaults.coalMgo, 10),
-  coalC: defineStreamAnalysis('Coal', 'c', defaults.coalC, 100),
+  ...COAL_DEFINITIONS,
+  coalC: {
+    ...COAL_DEFINITIONS.coalC,
+    aliases: ['Coal total carbon'],
+    help: {
+      meaning:
+        'Total carbon as per cent of the dry coal. It is higher than fixed carbon, because the volatile matter holds carbon too.',
+      source: 'The ultimate analysis. The proximate analysis does not give it.',
+      effect: 'More of it replaces more coke.',
+    },
+  },
+  coalAsh: {
+    ...COAL_DEFINITIONS.coalAsh,
+    label: 'Coal ash',
+    help: {
+      ...PROXIMATE_INPUTS.ash.help,
+      effect: 'More ash makes more slag and lowers basicity. It enters cold and takes heat.',
+    },
+  },
+  coalVolatileMatter: {
+    ...COAL_DEFINITIONS.coalVolatileMatter,
+    label: 'Coal volatile matter',
+    help: {
+      ...PROXIMATE_INPUTS.volatileMatter.help,
+      effect: 'It gives the fixed carbon, against which Coal C is checked. It changes no result.',
+    },
+  },
+  ...INJECTANT_RATE_INPUTS,
+  ...INJECTANT_ANALYSIS_INPUTS,
   dustKgPerThm: {
     label: 'Dust',
     unit: 'kg/t',
@@ -137,12 +189,7 @@ export const BURDEN_INPUTS: InputDefinitions<BurdenInputKey> = {
       effect: 'Iron, carbon and oxides that never reach the hearth.',
     },
   },
-  dustFe: defineStreamAnalysis('Dust', 'fe', defaults.dustFe, 100),
-  dustSio2: defineStreamAnalysis('Dust', 'sio2', defaults.dustSio2, 100),
-  dustAl2o3: defineStreamAnalysis('Dust', 'al2o3', defaults.dustAl2o3, 100),
-  dustCao: defineStreamAnalysis('Dust', 'cao', defaults.dustCao, 100),
-  dustMgo: defineStreamAnalysis('Dust', 'mgo', defaults.dustMgo, 100),
-  dustC: defineStreamAnalysis('Dust', 'c', defaults.dustC, 100),
+  ...buildStream(DUST_KEYS, (key) => defineStreamAnalysis('Dust', key, defaults[DUST_KEYS[key]])),
 };
 
 export const SLAG_OVERRIDE_INPUTS: InputDefinitions<SlagOxide> = buildRecord(SLAG_OXIDES, (oxide) => ({
@@ -160,3 +207,39 @@ export const SLAG_OVERRIDE_INPUTS: InputDefinitions<SlagOxide> = buildRecord(SLA
       'Basicity, liquidus, viscosity and their status. The slag rate and the flux balance stay calculated.',
   },
 }));
+
+const MINOR_STREAM_KEYS: readonly BurdenInputKey[] = MINOR_KEYS.flatMap((key) => [
+  COAL_KEYS[key],
+  DUST_KEYS[key],
+]);
+
+/** Returns the inputs that the results read: no analysis of a fuel that is not injected, and no unused ash analysis. */
+export function listUsedBurdenKeys(
+  entered: Burden['inputs'],
+  values: BurdenValues,
+): Record<'main' | 'minor', BurdenInputKey[]> {
+  const unusedKeys = new Set<BurdenInputKey>(values.coalKgPerThm > 0 ? [] : Object.values(COAL_KEYS));
+  for (const key of PROXIMATE_KEYS) if (entered[COAL_KEYS[key]] === null) unusedKeys.add(COAL_KEYS[key]);
+  for (const kind of INJECTANT_KINDS) {
+    if (values[INJECTANT_RATE_KEYS[kind]] > 0) continue;
+    unusedKeys.add(INJECTANT_RATE_KEYS[kind]);
+    if (kind !== 'hydrogen')
+      for (const key of Object.values(INJECTANT_ANALYSIS_KEYS[kind])) unusedKeys.add(key);
+  }
+  const usedKeys = getKeys(BURDEN_INPUTS).filter((key) => !unusedKeys.has(key));
+  return {
+    main: usedKeys.filter((key) => !MINOR_STREAM_KEYS.includes(key)),
+    minor: usedKeys.filter((key) => MINOR_STREAM_KEYS.includes(key)),
+  };
+}
+
+/** Returns the entries of the main or minor inputs that the results of `furnaceBurden` read, for a report. */
+export function listBurdenEntries(furnaceBurden: FurnaceBurden, part: 'main' | 'minor'): InputEntry[] {
+  const entered = furnaceBurden.burden.inputs;
+  const { defaults: defaultValues, values } = resolveBurden(furnaceBurden);
+  return listUsedBurdenKeys(entered, values)[part].map((key) => ({
+    definition: BURDEN_INPUTS[key],
+    value: entered[key],
+    defaultValue: defaultValues[key],
+  }));
+}

@@ -8,7 +8,7 @@ import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { checkAnalysis } from './checkAnalysis';
 import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from './materialInputs';
-import { getMaterialDefaults, resolveMaterial } from './resolveBurdenInputs';
+import { getMaterialDefaults, resolveMaterial } from './resolveMaterial';
 
 /** A value this many percentage points from the default suggests a wrong column, scale or type. */
 const MAX_DEVIATION_PCT = 20;

@@ -9,9 +9,13 @@ export const MATERIAL_TYPE_LABELS: Record<MaterialType, string> = {
   pellet: 'Pellet',
   ore: 'Lump ore',
   coke: 'Coke',
+  nutCoke: 'Nut coke',
+  charcoal: 'Charcoal',
   limestone: 'Limestone',
   dolomite: 'Dolomite',
   quartzite: 'Quartzite',
+  scrap: 'Scrap',
+  hbi: 'HBI',
   other: 'Other',
 };
 
@@ -21,7 +25,7 @@ function describeMaterialDefaults(key: Exclude<MaterialInputKey, 'chargeKg'>): s
 
 const PERCENTAGE = { unit: '%', min: 0, max: 100, decimals: 2 } as const;
 const LABORATORY = 'The laboratory analysis, on a dry basis.';
-const LABORATORY_OXIDE = `${LABORATORY} For coke, enter it as per cent of the coke, not of its ash.`;
+const LABORATORY_OXIDE = `${LABORATORY} For a fuel it is per cent of the fuel, and follows the ash analysis while empty.`;
 
 const MAIN_CONSTITUENT_PCT = 25;
 
@@ -91,7 +95,8 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
     label: 'C',
     aliases: ['Carbon', 'Fixed carbon', 'Fixed C', 'FC', 'C fix', '固定碳'],
     help: {
-      meaning: 'Carbon that burns as fuel. Leave out the carbon in the carbonate of a flux.',
+      meaning:
+        'Carbon that burns as fuel: for coke and charcoal, the fixed carbon. Leave out the carbon in the carbonate of a flux.',
       source: LABORATORY,
       effect: 'The heat and carbon balances. It does not change the slag.',
     },
@@ -129,7 +134,8 @@ export const MATERIAL_INPUTS: InputDefinitions<MaterialInputKey> = {
       '批重',
     ],
     help: {
-      meaning: 'The wet weight of the material in one charge. To charge none, switch the material out.',
+      meaning:
+        'The wet weight of the material in one charge. To charge none, move the material to the stock.',
       source: 'The stockhouse set point.',
       effect: 'Every result of the burden.',
     },

@@ -1,10 +1,9 @@
-import { roundToDecimals } from '@/lib/core/arithmetic';
-import { getWorstStatus, type Band, type Status } from '@/lib/core/status';
+import { getWorstStatus, type Status } from '@/lib/core/status';
 import { convertProse } from '@/lib/display/convertProse';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import type { SlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import type { SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
-import type { SlagBands } from './bandInputs';
+import { resolveRatioBand, type SlagBands } from './bandInputs';
 
 /** A null check has no value or no applicable band. */
 export interface SlagChecks {
@@ -16,13 +15,6 @@ export interface SlagChecks {
   viscosity: RangeCheck | null;
 }
 
-/** Published guidance (Shen 2020). It does not cover slag below 15 % Al2O3. */
-function getMgoToAl2o3Band(al2o3Pct: number): Band | null {
-  const displayedPct = roundToDecimals(al2o3Pct, 1);
-  if (displayedPct < 15) return null;
-  return displayedPct < 17 ? { greenMin: 0.4, greenMax: 0.5 } : { greenMin: 0.45, greenMax: 0.55 };
-}
-
 /** Checks `slag` against `bands`. A check that depends on one of `overriddenOxides` is marked as entered. */
 export function buildSlagChecks(
   slag: SlagProperties,
@@ -32,7 +24,7 @@ export function buildSlagChecks(
   const getNote = (...oxides: SlagOxide[]): string | undefined =>
     oxides.some((oxide) => overriddenOxides.includes(oxide)) ? 'entered' : undefined;
   const { b2Min, b2Max, b2Margin, al2o3GreenMax, al2o3AmberMax, mgoMin, mgoMax } = bands;
-  const ratioBand = getMgoToAl2o3Band(slag.compositionPct.al2o3);
+  const ratioBand = resolveRatioBand(bands, slag.compositionPct.al2o3);
   return {
     b2: {
       label: 'Basicity B2',
@@ -62,7 +54,7 @@ export function buildSlagChecks(
       scale: [mgoMin - 3, mgoMax + 3],
     },
     mgoToAl2o3:
-      slag.mgoToAl2o3 === null || ratioBand === null
+      slag.mgoToAl2o3 === null || (ratioBand.greenMin ?? ratioBand.greenMax) === undefined
         ? null
         : {
             label: 'MgO/Al₂O₃',
@@ -70,7 +62,7 @@ export function buildSlagChecks(
             decimals: 2,
             unit: '',
             band: ratioBand,
-            scale: [0.25, 0.7],
+            scale: [Math.max(0, (ratioBand.greenMin ?? 0) - 0.2), (ratioBand.greenMax ?? 1) + 0.15],
           },
     liquidus:
       slag.liquidusC === null
@@ -100,4 +92,15 @@ export function buildSlagChecks(
 /** Returns the worst status of B2, Al2O3 and MgO. */
 export function getSlagStatus({ b2, al2o3, mgo }: SlagChecks): Status {
   return getWorstStatus([b2, al2o3, mgo].map((check) => classifyRangeCheck(check).status));
+}
+
+/** Evidence level: practice. */
+const MAX_RELIABLE_TIO2_PCT = 3;
+
+/** Takes the status off the liquidus and viscosity of a slag with `tio2Pct`, where four oxides no longer describe it. */
+export function markTitaniaSlag(checks: SlagChecks, tio2Pct: number): SlagChecks {
+  if (tio2Pct <= MAX_RELIABLE_TIO2_PCT) return checks;
+  const markCheck = (check: RangeCheck | null): RangeCheck | null =>
+    check && { ...check, note: 'high TiO₂', unratedLabel: 'Unreliable' };
+  return { ...checks, liquidus: markCheck(checks.liquidus), viscosity: markCheck(checks.viscosity) };
 }

@@ -7,7 +7,7 @@ import {
 } from '@/lib/engine/furnace/charging/chargeMixes';
 import { createPresetRings } from '@/lib/engine/furnace/charging/matrixPresets';
 import type { ChargingBatch, ChargingRing, FurnaceTop } from '@/lib/engine/furnace/charging/ringLandings';
-import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type {

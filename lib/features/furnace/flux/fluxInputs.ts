@@ -1,10 +1,12 @@
 import { clampValue, roundToDecimals } from '@/lib/core/arithmetic';
 import type { MethodNote } from '@/lib/display/methodNote';
 import type { FluxTargets } from '@/lib/engine/furnace/flux/solveFluxBalance';
-import { BAND_DEFAULTS, type SlagBands } from '@/lib/features/furnace/burden/bandInputs';
+import { BAND_DEFAULTS, resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import burdenDefaults from '@/lib/features/furnace/burden/burdenDefaults.json';
 import { MASS_BALANCE_NOTE } from '@/lib/features/furnace/burden/burdenMethod';
+import { KIND_DEFAULTS } from '@/lib/features/furnace/burden/kindDefaults';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
 const PLANT_STANDARD = 'Your plant’s slag standard.';
 const AL2O3_MARGIN_PCT = BAND_DEFAULTS.al2o3GreenMax - burdenDefaults.fluxTargets.al2o3CeilingPct;
@@ -16,7 +18,7 @@ export const FLUX_TARGET_INPUTS: InputDefinitions<keyof FluxTargets> = {
     min: 0.5,
     max: 2,
     decimals: 2,
-    defaultValue: '1.10, kept inside the furnace’s green band',
+    defaultValue: '1.10, or 0.85 with charcoal, kept inside the furnace’s green band',
     help: {
       meaning: 'The slag basicity, CaO ÷ SiO₂, that the fluxes must give.',
       source: PLANT_STANDARD,
@@ -29,7 +31,7 @@ export const FLUX_TARGET_INPUTS: InputDefinitions<keyof FluxTargets> = {
     min: 0,
     max: 40,
     decimals: 1,
-    defaultValue: '8 %, kept inside the furnace’s green band',
+    defaultValue: '8 %, or 3.5 % with charcoal, kept inside the furnace’s green band',
     help: {
       meaning: 'The slag magnesia that the fluxes must give.',
       source: PLANT_STANDARD,
@@ -51,11 +53,16 @@ export const FLUX_TARGET_INPUTS: InputDefinitions<keyof FluxTargets> = {
   },
 };
 
-/** Returns default targets that lie inside the green `bands` of the furnace. */
-export function getFluxTargetDefaults(bands: SlagBands): FluxTargets {
+/** Returns default targets that lie inside the green bands of the furnace. */
+export function getFluxTargetDefaults(furnaceBurden: FurnaceBurden): FluxTargets {
+  const bands = resolveSlagBands(furnaceBurden);
+  const { b2, mgoPct } = {
+    ...burdenDefaults.fluxTargets,
+    ...KIND_DEFAULTS[furnaceBurden.furnace.kind].fluxTargets,
+  };
   return {
-    b2: clampValue(burdenDefaults.fluxTargets.b2, bands.b2Min, bands.b2Max),
-    mgoPct: clampValue(burdenDefaults.fluxTargets.mgoPct, bands.mgoMin, bands.mgoMax),
+    b2: clampValue(b2, bands.b2Min, bands.b2Max),
+    mgoPct: clampValue(mgoPct, bands.mgoMin, bands.mgoMax),
     al2o3CeilingPct: Math.max(0, roundToDecimals(bands.al2o3GreenMax - AL2O3_MARGIN_PCT, 1)),
   };
 }

@@ -3,7 +3,6 @@ import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import { solveBurdenFlux } from '@/lib/engine/furnace/flux/solveBurdenFlux';
 import type { FluxFailure, FluxMasses } from '@/lib/engine/furnace/flux/solveFluxBalance';
-import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import {
   clearSlagOverrides,
@@ -11,7 +10,8 @@ import {
   type BurdenEvaluation,
 } from '@/lib/features/furnace/burden/evaluateBurden';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
-import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { solveWithChemistry } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/recipes/weightChanges';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
@@ -70,16 +70,21 @@ export function proposeFlux(furnaceBurden: FurnaceBurden): Result<FluxProposal, 
     .find((finding) => finding?.tone === 'red');
   if (analysisError) return createFailure(analysisError.text);
 
-  const targets = resolveInputs(burden.fluxTargets, getFluxTargetDefaults(resolveSlagBands(burden)));
-  const solution = solveBurdenFlux(current.value.inputs, availableFluxes, targets);
+  const targets = resolveInputs(burden.fluxTargets, getFluxTargetDefaults(currentBurden));
+  const applyMasses = (fluxMasses: FluxMasses): FurnaceBurden => ({
+    ...currentBurden,
+    materials: materials.map((material) => applyFluxMass(material, fluxMasses)),
+  });
+  const solution = solveWithChemistry(
+    current.value.inputs,
+    (inputs) => solveBurdenFlux(inputs, availableFluxes, targets),
+    applyMasses,
+  );
   const masses = solution.isOk ? solution.value : {};
   if (Object.values(masses).some((massKg) => massKg > MATERIAL_INPUTS.chargeKg.max))
     return createFailure(EXCESSIVE_FLUX_MESSAGE);
 
-  const proposedBurden = {
-    ...currentBurden,
-    materials: materials.map((material) => applyFluxMass(material, masses)),
-  };
+  const proposedBurden = applyMasses(masses);
   const proposed = evaluateBurden(proposedBurden);
   if (!proposed.isOk) return proposed;
 

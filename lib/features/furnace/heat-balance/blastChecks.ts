@@ -2,24 +2,27 @@ import type { RangeCheck } from '@/lib/display/rangeCheck';
 import type { BlastBands } from './blastBandInputs';
 import type { BlastResult } from './calculateBlast';
 
-export type BlastChecks = Record<'flame' | 'topGas' | 'utilization' | 'velocity' | 'boshGas', RangeCheck>;
+/** `utilization` is null with charcoal, whose volatile matter the top gas lacks, and `boshGas` without a limit. */
+export type BlastChecks = Record<'flame' | 'topGas' | 'velocity', RangeCheck> &
+  Record<'utilization' | 'boshGas', RangeCheck | null>;
 
-/** How far a temperature may leave its green band before it turns red. Evidence level: practice. */
-const AMBER_MARGIN_C = { flame: 100, coldTopGas: 20, hotTopGas: 100 };
-
-export function buildBlastChecks(result: BlastResult, bands: BlastBands): BlastChecks {
-  const { flameMinC, flameMaxC, topGasMinC, topGasMaxC, velocityMinMPerS, velocityMaxMPerS } = bands;
+export function buildBlastChecks(result: BlastResult, bands: BlastBands, isCharcoal: boolean): BlastChecks {
+  const isRaceway = result.flameMethod === 'raceway';
+  const [flameMinC, flameMaxC] = isRaceway
+    ? [bands.racewayMinC, bands.racewayMaxC]
+    : [bands.flameMinC, bands.flameMaxC];
+  const { boshGasIndexMaxMPerMin, topGasMinC, topGasMaxC, velocityMinMPerS, velocityMaxMPerS } = bands;
   return {
     flame: {
-      label: 'Flame',
+      label: isRaceway ? 'Raceway' : 'Flame',
       value: result.flameTemperatureC,
       decimals: 0,
       unit: '°C',
       band: {
         greenMin: flameMinC,
         greenMax: flameMaxC,
-        amberMin: flameMinC - AMBER_MARGIN_C.flame,
-        amberMax: flameMaxC + AMBER_MARGIN_C.flame,
+        amberMin: flameMinC - bands.flameMarginC,
+        amberMax: flameMaxC + bands.flameMarginC,
       },
       scale: [flameMinC - 200, flameMaxC + 200],
     },
@@ -31,19 +34,21 @@ export function buildBlastChecks(result: BlastResult, bands: BlastBands): BlastC
       band: {
         greenMin: topGasMinC,
         greenMax: topGasMaxC,
-        amberMin: topGasMinC - AMBER_MARGIN_C.coldTopGas,
-        amberMax: topGasMaxC + AMBER_MARGIN_C.hotTopGas,
+        amberMin: topGasMinC - bands.coldTopGasMarginC,
+        amberMax: topGasMaxC + bands.hotTopGasMarginC,
       },
       scale: [topGasMinC - 90, topGasMaxC + 90],
     },
-    utilization: {
-      label: 'CO utilisation',
-      value: result.coUtilizationPct,
-      decimals: 1,
-      unit: '%',
-      band: { greenMin: bands.utilizationMinPct },
-      scale: [bands.utilizationMinPct - 10, bands.utilizationMinPct + 10],
-    },
+    utilization: isCharcoal
+      ? null
+      : {
+          label: 'CO utilisation',
+          value: result.coUtilizationPct,
+          decimals: 1,
+          unit: '%',
+          band: { greenMin: bands.utilizationMinPct },
+          scale: [bands.utilizationMinPct - 10, bands.utilizationMinPct + 10],
+        },
     velocity: {
       label: 'Tuyere velocity',
       value: result.tuyereVelocityMPerS,
@@ -52,13 +57,20 @@ export function buildBlastChecks(result: BlastResult, bands: BlastBands): BlastC
       band: { greenMin: velocityMinMPerS, greenMax: velocityMaxMPerS },
       scale: [velocityMinMPerS - 60, velocityMaxMPerS + 60],
     },
-    boshGas: {
-      label: 'Bosh gas index',
-      value: result.boshGasIndexMPerMin,
-      decimals: 0,
-      unit: 'm/min',
-      band: { greenMax: bands.boshGasIndexMaxMPerMin },
-      scale: [bands.boshGasIndexMaxMPerMin - 30, bands.boshGasIndexMaxMPerMin + 15],
-    },
+    boshGas:
+      boshGasIndexMaxMPerMin === null
+        ? null
+        : {
+            label: 'Bosh gas index',
+            value: result.boshGasIndexMPerMin,
+            decimals: 0,
+            unit: 'm/min',
+            band: { greenMax: boshGasIndexMaxMPerMin },
+            scale: [boshGasIndexMaxMPerMin - 30, boshGasIndexMaxMPerMin + 15],
+          },
   };
+}
+
+export function listBlastChecks(checks: BlastChecks): RangeCheck[] {
+  return Object.values(checks).filter((check) => check !== null);
 }

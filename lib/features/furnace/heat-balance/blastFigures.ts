@@ -10,8 +10,10 @@ import {
 } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import type { Unit } from '@/lib/display/unitTable';
-import { formatChange } from '@/lib/features/furnace/burden/burdenFigures';
+import { formatChange, getFuelLabel } from '@/lib/features/furnace/burden/burdenFigures';
+import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
 import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
+import { buildStream, INJECTANT_RATE_KEYS } from '@/lib/storage/tables/furnace/burdenKeys';
 import type { BlastResult } from './calculateBlast';
 import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';
 
@@ -20,9 +22,10 @@ const CALIBRATED_COKE_ERROR_KG_PER_THM = 20;
 
 /** A calibrated balance leads with the change from its baseline, which is more certain than the level. */
 export function listFuelFigures({
+  inputs,
   result,
   baseline,
-}: Pick<BlastEvaluation, 'result' | 'baseline'>): Figure[] {
+}: Pick<BlastEvaluation, 'inputs' | 'result' | 'baseline'>): Figure[] {
   function buildFigure(
     label: string,
     key: 'cokeKgPerThm' | 'fuelKgPerThm' | 'airNm3min',
@@ -42,8 +45,9 @@ export function listFuelFigures({
       note: `To ${figure.value}${uncertainty}`,
     };
   }
+  const fuelLabel = getFuelLabel(inputs.burden);
   return [
-    buildFigure(baseline ? 'Coke' : 'Typical coke', 'cokeKgPerThm', 'kg/t'),
+    buildFigure(baseline ? fuelLabel : `Typical ${fuelLabel.toLowerCase()}`, 'cokeKgPerThm', 'kg/t'),
     buildFigure('Fuel', 'fuelKgPerThm', 'kg/t'),
     buildFigure('Blast', 'airNm3min', 'Nm³/min'),
   ];
@@ -52,12 +56,14 @@ export function listFuelFigures({
 export function listBlastSummaryFigures(evaluation: BlastEvaluation): Figure[] {
   const [coke, fuel] = listFuelFigures(evaluation);
   const { flame, topGas } = evaluation.checks;
-  return [coke, fuel, { ...describeRangeCheck(flame), label: 'Flame' }, describeRangeCheck(topGas)];
+  return [coke, fuel, describeRangeCheck(flame), describeRangeCheck(topGas)];
 }
 
-export function listTuyereFigures(result: BlastResult): Figure[] {
+export function listTuyereFigures({ result, checks }: BlastEvaluation): Figure[] {
+  const indexFigure = { label: 'Bosh gas index', ...describeValue(result.boshGasIndexMPerMin, 0, 'm/min') };
   return [
     { label: 'Bosh gas', ...describeValue(result.boshGasNm3min, 0, 'Nm³/min') },
+    ...(checks.boshGas ? [] : [indexFigure]),
     { label: 'Oxygen flow', ...describeValue(result.oxygenNm3h, 0, 'Nm³/h') },
     { label: convertProse('Air per tonne'), ...describeValue(result.airNm3PerThm, 0, 'Nm³/t') },
     { label: convertProse('Oxygen per tonne'), ...describeValue(result.oxygenNm3PerThm, 0, 'Nm³/t') },
@@ -99,9 +105,16 @@ export function listParameterFigures(parameters: Baseline['parameters'] | null):
   ];
 }
 
-const OPERATION_ROWS: Record<keyof Baseline['operation'], [label: string, unit: Unit, decimals: number]> = {
+type Operation = Baseline['operation'];
+type OperationRow = [label: string, unit: Unit, decimals: number];
+
+const OPERATION_ROWS: Record<
+  Exclude<keyof Operation, 'flameMethod' | 'racewayTemperatureC'>,
+  OperationRow
+> = {
   cokeKgPerThm: ['Coke', 'kg/t', 1],
   coalKgPerThm: ['Coal', 'kg/t', 1],
+  ...buildStream(INJECTANT_RATE_KEYS, (kind): OperationRow => [INJECTANT_LABELS[kind], 'kg/t', 1]),
   fuelKgPerThm: ['Fuel', 'kg/t', 1],
   outputTpd: ['Output', 't/d', 0],
   blastTemperatureC: ['Blast', '°C', 0],
@@ -117,9 +130,19 @@ const OPERATION_ROWS: Record<keyof Baseline['operation'], [label: string, unit: 
   coUtilizationPct: ['Utilisation', '%', 1],
 };
 
+/** Returns both flame temperatures by one method, or null when the baseline has none by the raceway balance. */
+function pairFlameTemperatures(base: Operation, now: Operation): [number, number] | null {
+  if ((base.flameMethod ?? 'formula') === now.flameMethod)
+    return [base.flameTemperatureC, now.flameTemperatureC];
+  return base.racewayTemperatureC && now.racewayTemperatureC
+    ? [base.racewayTemperatureC, now.racewayTemperatureC]
+    : null;
+}
+
 /** Returns a row for each input and result that differs from `baseline` as displayed. */
 export function buildBaselineTable(baseline: Baseline, evaluation: BlastEvaluation): TableData {
   const operation = summarizeOperation(evaluation);
+  const isRaceway = [baseline.operation, operation].some(({ flameMethod }) => flameMethod === 'raceway');
   return {
     columns: [
       { label: 'Figure', weight: 1.7 },
@@ -129,15 +152,14 @@ export function buildBaselineTable(baseline: Baseline, evaluation: BlastEvaluati
     ],
     rows: getKeys(OPERATION_ROWS).flatMap((key) => {
       const [label, unit, decimals] = OPERATION_ROWS[key];
-      const [baselineText, currentText, changeText] = formatChange(
-        baseline.operation[key],
-        operation[key],
-        decimals,
-        unit,
-      );
-      return baselineText === currentText
-        ? []
-        : [[formatHeading(label, unit), baselineText, currentText, changeText]];
+      const isFlame = key === 'flameTemperatureC';
+      const values = isFlame
+        ? pairFlameTemperatures(baseline.operation, operation)
+        : [baseline.operation[key] ?? 0, operation[key]];
+      if (!values || (key === 'coUtilizationPct' && evaluation.isCharcoal)) return [];
+      const [baselineText, currentText, changeText] = formatChange(values[0], values[1], decimals, unit);
+      const heading = formatHeading(isFlame && isRaceway ? 'Raceway' : label, unit);
+      return baselineText === currentText ? [] : [[heading, baselineText, currentText, changeText]];
     }),
   };
 }

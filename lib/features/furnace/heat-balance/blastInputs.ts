@@ -1,3 +1,4 @@
+import { RESERVE_ZONE_C } from '@/lib/engine/furnace/heat-balance/thermochemistry';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { InputEntry } from '@/lib/inputs/inputEntries';
 import {
@@ -27,7 +28,7 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
   outputTpd: {
     label: 'Daily output',
     unit: 't/d',
-    min: 50,
+    min: 20,
     max: 20_000,
     decimals: 0,
     defaultValue: 'The rated output of the furnace',
@@ -44,7 +45,7 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
     min: 500,
     max: 1400,
     decimals: 0,
-    defaultValue: defaults.blastTemperatureC,
+    defaultValue: '1,180 °C, or 1,100 °C on pellets and gas and 750 °C with charcoal',
     aliases: ['HBT', 'Hot blast temperature'],
     help: {
       meaning: 'The temperature of the hot blast as it reaches the tuyeres.',
@@ -58,7 +59,7 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
     min: 0,
     max: 20,
     decimals: 2,
-    defaultValue: defaults.oxygenEnrichmentPct,
+    defaultValue: '3.74 %, or 7 % on pellets and gas and none with charcoal',
     aliases: ['O2 enrichment'],
     help: {
       meaning:
@@ -87,7 +88,7 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
     min: 1300,
     max: 1600,
     decimals: 0,
-    defaultValue: defaults.hotMetalTemperatureC,
+    defaultValue: '1,490 °C, or 1,400 °C with charcoal',
     aliases: ['HMT'],
     help: {
       meaning: 'The temperature of the iron at the taphole. Slag is taken as 40 °C hotter.',
@@ -111,7 +112,7 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
   tuyereDiameterMm: {
     label: 'Tuyere diameter',
     unit: 'mm',
-    min: 40,
+    min: 25,
     max: 300,
     decimals: 0,
     defaultValue: 'Sized for 220 m/s at the rated output',
@@ -169,13 +170,16 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
     'Nitrogen as per cent of the dry injected coal.',
     'It adds a little to the top gas.',
   ),
-  coalAshPct: defineFuelAnalysis(
-    'Coal ash',
-    defaults.coalAshPct,
-    35,
-    'Ash as per cent of the dry injected coal.',
-    'It enters cold and takes heat. Its slag comes from the coal oxides on the burden screen.',
-  ),
+  coalAshPct: {
+    ...defineFuelAnalysis(
+      'Coal ash, for heat',
+      defaults.coalAshPct,
+      35,
+      'The ash that enters cold with the coal, as per cent of the dry coal.',
+      'It takes heat. Its slag comes from the coal analysis on the burden screen.',
+    ),
+    defaultValue: 'The coal ash of the burden',
+  },
   coalMoisturePct: defineFuelAnalysis(
     'Coal moisture',
     defaults.coalMoisturePct,
@@ -197,6 +201,20 @@ export const BLAST_INPUTS: InputDefinitions<BlastInputKey> = {
     'Nitrogen as per cent of the dry coke.',
     'It adds a little to the top gas.',
   ),
+  reserveZoneC: {
+    label: 'Reserve zone',
+    unit: '°C',
+    min: RESERVE_ZONE_C.charcoal,
+    max: RESERVE_ZONE_C.coke,
+    decimals: 0,
+    defaultValue: '950 °C, or 800 °C when charcoal is over half of the charged fuel',
+    help: {
+      meaning:
+        'The temperature at which the fuel starts to react with CO₂, and gas and burden are equally hot.',
+      source: 'A vertical probe. More reactive fuel lowers it.',
+      effect: 'A lower one uses the gas better, and saves fuel.',
+    },
+  },
   shaftEfficiencyPct: {
     label: 'Shaft efficiency',
     unit: '%',
@@ -252,7 +270,7 @@ export const ORE_INPUTS: InputDefinitions<OreInputKey> = {
     min: 0,
     max: 15,
     decimals: 1,
-    defaultValue: '3.5 % for lump ore, otherwise 0',
+    defaultValue: '3.5 % for lump ore, or 1.5 % in a charcoal furnace, otherwise 0',
     aliases: ['Combined water'],
     help: {
       meaning: 'Water held in the minerals of a dry ore, which only heat drives off.',

@@ -22,6 +22,17 @@ export const BLAST_METHOD_NOTES: readonly MethodNote[] = [
     text: 'RAFT = 1,559 + 0.839 × blast °C − 6.033 × humidity + 4,972 × oxygen − 3,150 × coal, with humidity in g, oxygen in Nm³ and coal in kg per Nm³ of air. It holds from 1,900 to 2,300 °C. Plant formulas differ by up to 155 °C, so set the green range to suit this one.',
   },
   {
+    title: 'Raceway balance',
+    evidence: 'derived',
+    text: 'With gas, hydrogen, oil, tar or charcoal, the flame temperature and bosh gas come from a heat balance of the raceway, in which coke arrives at 1,500 °C and everything leaves as CO, H₂ and N₂. It reads 80 to 90 °C below the formula, so it has its own green range. Each injectant enters with its elements and its heat of cracking. No plant log with these fuels was available: calibrate, and read differences.',
+    formula: 'Heat of gas = blast + 110.53 × CO + 29.4 × coke C − 241.83 × H₂O − cracking',
+  },
+  {
+    title: 'Charcoal',
+    evidence: 'practice',
+    text: 'When charcoal is over half of the charged fuel, the reserve zone is at 800 °C and only fixed carbon counts. This has not been checked against a working furnace.',
+  },
+  {
     title: 'Tuyeres and bosh gas',
     evidence: 'secondHand',
     text: 'Velocity is the hot, compressed flow of air and oxygen over the open tuyere area. Energy is the kinetic power of one jet. The bosh gas index is bosh gas per m² of hearth. Raceway depth is a rough fit and has no status.',
@@ -32,6 +43,6 @@ export const BLAST_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Green ranges',
     evidence: 'practice',
-    text: 'The ranges are editable. The flame turns red 100 °C outside its range, and the top gas 20 °C below or 100 °C above.',
+    text: 'Every range and margin is editable. The bosh gas index has no status until you enter a limit, because two working furnaces were above the usual one on almost every day.',
   },
 ];

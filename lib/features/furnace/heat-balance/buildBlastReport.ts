@@ -2,16 +2,16 @@ import { formatDate } from '@/lib/display/formatDate';
 import { formatHeading, formatNumber, formatValue } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { getUnitLabel } from '@/lib/display/units';
-import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
-import { getBurdenDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { listBurdenEntries } from '@/lib/features/furnace/burden/burdenInputs';
+import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { listInputEntries, resolveInputs } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { listBlastAdvice } from './blastAdvice';
-import { BLAST_BAND_DEFAULTS, BLAST_BAND_INPUTS } from './blastBandInputs';
+import { BLAST_BAND_INPUTS, getBlastBandDefaults } from './blastBandInputs';
+import { listBlastChecks } from './blastChecks';
 import {
   buildBaselineTable,
   listFuelFigures,
@@ -60,7 +60,7 @@ function buildMaterialSection({ furnace, materials }: FurnaceBurden): ReportSect
       .filter((material) => material.isCharged)
       .map((material) => {
         const { chargeKg, fe, c, moisture } = resolveMaterial(material, furnace);
-        const { feo, boundWater } = resolveInputs(material, getOreDefaults(material.type));
+        const { feo, boundWater } = resolveInputs(material, getOreDefaults(material.type, furnace.kind));
         return [
           material.name,
           formatValue(chargeKg, 0, 'kg'),
@@ -75,13 +75,9 @@ export function buildBlastReport(
   settings: BlastSettings,
   evaluation: BlastEvaluation,
 ): Report {
-  const { furnace, burden } = furnaceBurden;
+  const { furnace } = furnaceBurden;
   const { result, checks, baseline } = evaluation;
-  const blastEntries = listInputEntries(
-    BLAST_INPUTS,
-    settings.inputs,
-    getBlastDefaults(resolveFurnaceProfile(furnace)),
-  );
+  const blastEntries = listInputEntries(BLAST_INPUTS, settings.inputs, getBlastDefaults(furnaceBurden));
   return {
     title: 'Blast and fuel',
     subject: furnace.name,
@@ -89,12 +85,14 @@ export function buildBlastReport(
       {
         kind: 'figures',
         title: baseline ? 'Calibrated balance' : 'Balance, not calibrated to this furnace',
-        figures: [...listFuelFigures(evaluation), ...Object.values(checks).map(describeRangeCheck)],
+        figures: [...listFuelFigures(evaluation), ...listBlastChecks(checks).map(describeRangeCheck)],
       },
       { kind: 'advice', title: 'Advice', items: listBlastAdvice(evaluation) },
       ...listBaselineSections(evaluation),
-      { kind: 'figures', title: 'Tuyeres', figures: listTuyereFigures(result) },
-      { kind: 'figures', title: 'Dry top gas', figures: listTopGasFigures(result) },
+      { kind: 'figures', title: 'Tuyeres', figures: listTuyereFigures(evaluation) },
+      ...(evaluation.isCharcoal
+        ? []
+        : [{ kind: 'figures', title: 'Dry top gas', figures: listTopGasFigures(result) } as const]),
       {
         kind: 'chart',
         title: formatHeading('Heat in and out', 'MJ/t'),
@@ -113,13 +111,10 @@ export function buildBlastReport(
       },
       buildMaterialSection(furnaceBurden),
       buildInputsSection('Blast, tuyeres and fuel analysis', omitFittedInputs(blastEntries, settings)),
-      buildInputsSection(
-        'Coal, dust and hot metal',
-        listInputEntries(BURDEN_INPUTS, burden.inputs, getBurdenDefaults(burden.inputs)),
-      ),
+      buildInputsSection('Injection, dust and hot metal', listBurdenEntries(furnaceBurden, 'main')),
       buildInputsSection(
         'Green ranges',
-        listInputEntries(BLAST_BAND_INPUTS, settings.bands, BLAST_BAND_DEFAULTS),
+        listInputEntries(BLAST_BAND_INPUTS, settings.bands, getBlastBandDefaults(furnace.kind)),
       ),
       buildMethodSection(BLAST_METHOD_NOTES),
     ],

@@ -2,7 +2,10 @@ import { convertProse } from '@/lib/display/convertProse';
 import type { TableData } from '@/lib/display/figures';
 import { formatHeading, formatSignedValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { calculateHeatBalance } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
+import { getFuelLabel } from '@/lib/features/furnace/burden/burdenFigures';
+import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
 import type { BlastSettings, PeriodConditionKey } from '@/lib/storage/tables/furnace/blastSettings';
+import { INJECTANT_RATE_KEYS } from '@/lib/storage/tables/furnace/burdenKeys';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';
 import { createBlastResolver } from './resolveBlastInputs';
@@ -24,15 +27,23 @@ export function buildResponseTable(
 ): TableData {
   const operation = summarizeOperation(evaluation);
   const resolveWithChanges = createBlastResolver(furnaceBurden, settings);
+  const injectantSteps = evaluation.inputs.burden.injectants.map(({ kind }) => {
+    const step = kind === 'hydrogen' ? 1 : 10;
+    return { label: `${INJECTANT_LABELS[kind]} +${step}\u00A0kg/t`, key: INJECTANT_RATE_KEYS[kind], step };
+  });
+  const { flameMethod } = evaluation.result;
   return {
     columns: [
       { label: 'One change', weight: 2.3 },
-      { label: formatHeading('Coke', 'kg/t'), isNumeric: true },
-      { label: formatHeading('Flame', '°C'), isNumeric: true },
+      { label: formatHeading(getFuelLabel(evaluation.inputs.burden), 'kg/t'), isNumeric: true },
+      { label: formatHeading(evaluation.checks.flame.label, '°C'), isNumeric: true },
       { label: formatHeading('Top gas', '°C'), isNumeric: true },
     ],
-    rows: INPUT_STEPS.map(({ label, key, step }) => {
-      const stepped = calculateHeatBalance(resolveWithChanges({ [key]: operation[key] + step }));
+    rows: [...injectantSteps, ...INPUT_STEPS].map(({ label, key, step }) => {
+      const stepped = calculateHeatBalance({
+        ...resolveWithChanges({ [key]: operation[key] + step }),
+        flameMethod,
+      });
       const formatResponse = (
         resultKey: 'cokeKgPerThm' | 'flameTemperatureC' | 'topGasTemperatureC',
         decimals: number,

@@ -1,4 +1,5 @@
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { INJECTANT_RATE_INPUTS } from '@/lib/features/furnace/burden/injectantInputs';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CalibrationKey, PeriodConditionKey } from '@/lib/storage/tables/furnace/blastSettings';
 import { BLAST_INPUTS } from './blastInputs';
@@ -16,7 +17,7 @@ export const MEASUREMENT_INPUTS: InputDefinitions<MeasurementKey> = {
     decimals: 1,
     defaultValue: NO_DEFAULT_TEXT,
     help: {
-      meaning: 'All the dry coke charged, nut coke included, per tonne of hot metal.',
+      meaning: 'All the dry coke charged, nut coke and charcoal included, per tonne of hot metal.',
       source: 'The production report for a steady period of a week or more.',
       effect: 'It is the figure that a calibration matches and that a comparison explains.',
     },
@@ -38,7 +39,7 @@ export const MEASUREMENT_INPUTS: InputDefinitions<MeasurementKey> = {
   airNm3min: {
     label: 'Blast volume',
     unit: 'Nm³/min',
-    min: 50,
+    min: 20,
     max: 15_000,
     decimals: 0,
     defaultValue: NO_DEFAULT_TEXT,
@@ -67,6 +68,7 @@ export const MEASUREMENT_INPUTS: InputDefinitions<MeasurementKey> = {
 export const PERIOD_CONDITION_INPUTS: InputDefinitions<PeriodConditionKey> = {
   outputTpd: BLAST_INPUTS.outputTpd,
   coalKgPerThm: BURDEN_INPUTS.coalKgPerThm,
+  ...INJECTANT_RATE_INPUTS,
   blastTemperatureC: BLAST_INPUTS.blastTemperatureC,
   oxygenEnrichmentPct: BLAST_INPUTS.oxygenEnrichmentPct,
   blastHumidityGPerNm3: BLAST_INPUTS.blastHumidityGPerNm3,

@@ -7,21 +7,25 @@ import {
 } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { BURDEN_FAILURE_MESSAGES } from '@/lib/features/furnace/burden/evaluateBurden';
+import { resolveBurden } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { BLAST_INPUTS } from './blastInputs';
-import { createBlastResolver } from './resolveBlastInputs';
+import { createBlastResolver, getBlastDefaults } from './resolveBlastInputs';
 
 export const FEED_FAILURE_MESSAGES: Record<FeedFailure, string> = {
   ...BURDEN_FAILURE_MESSAGES,
-  noCoke: 'The charge has no coke with carbon in it. Add coke to the burden, or switch it back in.',
+  noCoke:
+    'The charge has no coke with carbon in it. Add coke or charcoal to the burden, or charge it from the stock.',
 };
 
 const FAILURE_MESSAGES: Record<HeatBalanceFailure, string> = {
   ...FEED_FAILURE_MESSAGES,
   cokeBelowCarburization:
-    'The other fuel leaves no room for coke. Check the injected coal and the carbon in the other materials.',
-  noBlastNeeded: 'The balance closes with no blast at all. Check the injected coal and its oxygen.',
+    'The other fuel leaves no room for coke. Check the injected fuels and the carbon in the other materials.',
+  noBlastNeeded: 'The balance closes with no blast at all. Check the injected fuels and their oxygen.',
+  injectantsExceedBlast:
+    'The injected fuels need more oxygen than the blast brings. Lower their rates, and check their analyses.',
   negativeDirectReduction:
     'The gas would take more oxygen than the ore holds. Check the shaft efficiency, the lower heat loss and any scrap in the charge.',
   reducingGasExhausted:
@@ -37,10 +41,11 @@ const DEFINITIONS = { ...BLAST_INPUTS, ...BURDEN_INPUTS };
 /** Names the entered input, farthest from its default, whose default alone gives the balance a solution. */
 function describeLikelyInput(furnaceBurden: FurnaceBurden, settings: BlastSettings): string | null {
   const values = { ...settings.inputs, ...furnaceBurden.burden.inputs };
+  const defaults = { ...getBlastDefaults(furnaceBurden), ...resolveBurden(furnaceBurden).defaults };
   const candidates = getKeys(DEFINITIONS).flatMap((key) => {
-    const { defaultValue, min, max } = DEFINITIONS[key];
-    const value = values[key];
-    if (value === null || typeof defaultValue !== 'number' || value === defaultValue) return [];
+    const { min, max } = DEFINITIONS[key];
+    const [value, defaultValue] = [values[key], defaults[key]];
+    if (value === null || value === defaultValue) return [];
     return [{ key, value, defaultValue, deviation: Math.abs(value - defaultValue) / (max - min) }];
   });
   const resolveWithChanges = createBlastResolver(furnaceBurden, settings);

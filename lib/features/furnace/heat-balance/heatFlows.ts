@@ -14,7 +14,7 @@ const FLOW_LABELS: Record<HeatFlow, string> = {
   hotBlast: 'Hot blast',
   gasReduction: 'Reduction by gas',
   directReduction: 'Direct reduction, Fe and Si',
-  steamAndCoal: 'Splitting steam and coal',
+  steamAndCoal: 'Splitting steam and fuel',
   dryingAndCalcination: 'Drying and calcining',
   hotMetal: 'Hot metal',
   slag: 'Slag',

@@ -3,6 +3,7 @@ import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { isCharcoalCharge } from '@/lib/engine/furnace/burden/materials';
 import { convertToTonnesPerMinute } from '@/lib/engine/furnace/heat-balance/calculateBlastRates';
 import {
   calibrateHeatBalance,
@@ -10,6 +11,7 @@ import {
 } from '@/lib/engine/furnace/heat-balance/calibrateHeatBalance';
 import type { ModelParameters } from '@/lib/engine/furnace/heat-balance/conditions';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import {
   OPERATING_KEYS,
@@ -21,7 +23,7 @@ import {
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { calculateBlast } from './calculateBlast';
 import { FEED_FAILURE_MESSAGES } from './describeBlastFailure';
-import { summarizeOperation } from './evaluateBlast';
+import { getInjectantRates, summarizeOperation } from './evaluateBlast';
 import { resolveBlastInputs } from './resolveBlastInputs';
 
 export type CalibrationProposal = Omit<Baseline, 'createdAt'>;
@@ -38,8 +40,18 @@ export function getPeriodConditionDefaults(
   settings: BlastSettings,
 ): Record<PeriodConditionKey, number> {
   const { burden, conditions } = resolveBlastInputs(furnaceBurden, settings);
-  const values = { ...burden, ...conditions };
+  const values = { ...burden, ...getInjectantRates(burden), ...conditions };
   return buildRecord(PERIOD_CONDITION_KEYS, (key) => values[key]);
+}
+
+/** With charcoal, the analyzer also reads volatile matter that the balance lacks, so CO utilization is left out. */
+export function getUsableMeasurements(
+  furnaceBurden: FurnaceBurden,
+  { measuredPeriod }: BlastSettings,
+): BlastSettings['measuredPeriod'] {
+  return isCharcoalCharge(resolveBurdenInputs(furnaceBurden).materials)
+    ? { ...measuredPeriod, coUtilizationPct: null }
+    : measuredPeriod;
 }
 
 function getMeasuredPoint(period: BlastSettings['measuredPeriod'], outputTpd: number): MeasuredPoint | null {
@@ -83,7 +95,10 @@ export function proposeCalibration(
     settings.measuredPeriod,
     getPeriodConditionDefaults(furnaceBurden, settings),
   );
-  const measured = getMeasuredPoint(settings.measuredPeriod, periodConditions.outputTpd);
+  const measured = getMeasuredPoint(
+    getUsableMeasurements(furnaceBurden, settings),
+    periodConditions.outputTpd,
+  );
   if (!measured) return null;
 
   const inputs = resolveBlastInputs(furnaceBurden, { ...settings, baseline: null }, periodConditions);
@@ -139,7 +154,7 @@ export function listCalibrationAdvice(
   if (period.coUtilizationPct === null) {
     advice.push({
       tone: 'amber',
-      text: 'This rests on the blast meter, which is often 10 % off. Enter CO utilisation if you have it.',
+      text: 'This rests on the blast meter, which is often 10 % off. With coke, enter CO utilisation if you have it.',
     });
   } else if (period.airNm3min !== null) {
     const mismatchPct = 100 * (period.airNm3min / operation.airNm3min - 1);

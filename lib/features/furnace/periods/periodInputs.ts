@@ -10,9 +10,11 @@ import {
   type CokeCoefficients,
 } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { INJECTANT_LABELS, INJECTANT_RATE_INPUTS } from '@/lib/features/furnace/burden/injectantInputs';
 import { BLAST_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import { MEASUREMENT_INPUTS, NO_DEFAULT_TEXT } from '@/lib/features/furnace/heat-balance/calibrationInputs';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
+import { buildStream, INJECTANT_RATE_KEYS } from '@/lib/storage/tables/furnace/burdenKeys';
 import type { PeriodKey } from '@/lib/storage/tables/furnace/operatingPeriods';
 import cokeCoefficients from './cokeCoefficients.json';
 
@@ -22,6 +24,10 @@ const RATE = { ...MEASURED, unit: 'kg/t', min: 0, decimals: 0 } as const;
 export const PERIOD_INPUTS: InputDefinitions<PeriodKey> = {
   cokeKgPerThm: MEASUREMENT_INPUTS.cokeKgPerThm,
   coalKgPerThm: { ...BURDEN_INPUTS.coalKgPerThm, ...MEASURED },
+  ...buildStream(INJECTANT_RATE_KEYS, (kind) => ({
+    ...INJECTANT_RATE_INPUTS[INJECTANT_RATE_KEYS[kind]],
+    ...MEASURED,
+  })),
   blastTemperatureC: { ...BLAST_INPUTS.blastTemperatureC, ...MEASURED },
   blastHumidityGPerNm3: { ...BLAST_INPUTS.blastHumidityGPerNm3, ...MEASURED },
   oxygenEnrichmentPct: { ...BLAST_INPUTS.oxygenEnrichmentPct, ...MEASURED },
@@ -97,6 +103,7 @@ export const COEFFICIENT_DEFAULTS: CokeCoefficients = cokeCoefficients;
 
 const SHORT_LABELS: Record<Cause, string> = {
   coalKgPerThm: 'Coal',
+  ...buildStream(INJECTANT_RATE_KEYS, (kind) => INJECTANT_LABELS[kind]),
   blastTemperatureC: 'Blast',
   blastHumidityGPerNm3: 'Humidity',
   oxygenEnrichmentPct: 'Oxygen',
@@ -117,7 +124,7 @@ export const COEFFICIENT_INPUTS: InputDefinitions<Cause> = buildRecord(CAUSES, (
       return convertProse(`${SHORT_LABELS[cause]} +${stepText}`);
     },
     unit: 'kg/t',
-    min: -30,
+    min: -45,
     max: 30,
     decimals: 1,
     defaultValue: COEFFICIENT_DEFAULTS[cause],

@@ -1,6 +1,7 @@
 import { createSuccess, type Result } from '@/lib/core/result';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { getMaterialDefaults, resolveBurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveBurden } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { getMaterialDefaults } from '@/lib/features/furnace/burden/resolveMaterial';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
 import { saveRecord } from '@/lib/storage/records';
@@ -20,7 +21,7 @@ export function createRecipe(furnaceBurden: FurnaceBurden, name: string): Result
     createdAt: new Date().toISOString(),
     entered: { inputs: burden.inputs, overrides: burden.overrides, materials },
     resolved: {
-      inputs: resolveBurdenValues(burden.inputs),
+      inputs: resolveBurden(furnaceBurden).values,
       materials: [...evaluation.value.inputs.materials],
     },
     result: evaluation.value.result,

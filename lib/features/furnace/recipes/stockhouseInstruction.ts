@@ -9,7 +9,11 @@ import { calculateSlagProperties } from '@/lib/engine/furnace/burden/calculateSl
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { formatChange, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { BURDEN_FAILURE_MESSAGES, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { buildBurdenInputs, type NamedBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import {
+  buildBurdenInputs,
+  DEFAULT_BURDEN_VALUES,
+  type NamedBurdenInputs,
+} from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { buildSlagChecks, type SlagChecks } from '@/lib/features/furnace/burden/slagChecks';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
@@ -52,7 +56,7 @@ export function buildStockhouseInstruction(
   const scaleStepKg = current.burden.scaleStepKg ?? getDefaultScaleStep();
   const currentInputs = roundWeights(evaluation.value.inputs, scaleStepKg);
   const recipeInputs = roundWeights(
-    buildBurdenInputs(recipe.resolved.inputs, recipe.resolved.materials),
+    buildBurdenInputs({ ...DEFAULT_BURDEN_VALUES, ...recipe.resolved.inputs }, recipe.resolved.materials),
     scaleStepKg,
   );
   const [oldInputs, newInputs] =
@@ -72,10 +76,7 @@ export function buildStockhouseInstruction(
     changes: listWeightChanges(oldInputs.materials, newInputs.materials),
     oldResult: oldBalance.value,
     result: newBalance.value,
-    checks: buildSlagChecks(
-      calculateSlagProperties(newBalance.value.slagPct),
-      resolveSlagBands(current.burden),
-    ),
+    checks: buildSlagChecks(calculateSlagProperties(newBalance.value.slagPct), resolveSlagBands(current)),
   });
 }
 

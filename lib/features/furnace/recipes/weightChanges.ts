@@ -3,7 +3,7 @@ import type { TableData } from '@/lib/display/figures';
 import { getUnitLabel } from '@/lib/display/units';
 import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { formatChange, listChangeColumns } from '@/lib/features/furnace/burden/burdenFigures';
-import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 
 /** Wet weights per charge. A material that is absent from one side weighs 0 kg there. */
 export interface WeightChange {

@@ -11,6 +11,7 @@ export function createFurnace(fields: Partial<Furnace> = {}): Furnace {
   return {
     ...emptyInputs,
     name: '',
+    kind: 'sinterCoal',
     topType: 'bellless',
     timeZone: getDeviceTimeZone(),
     isSample: false,

@@ -11,7 +11,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   workingVolumeM3: {
     label: 'Working volume',
     unit: 'm³',
-    min: 85,
+    min: 25,
     max: 5950,
     decimals: 0,
     defaultValue: '85 % of the inner volume',
@@ -25,7 +25,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   innerVolumeM3: {
     label: 'Inner volume',
     unit: 'm³',
-    min: 100,
+    min: 30,
     max: 7000,
     decimals: 0,
     defaultValue: 'Working volume ÷ 0.85',
@@ -39,7 +39,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   hearthDiameterM: {
     ...LENGTH,
     label: 'Hearth diameter',
-    min: 2,
+    min: 1.2,
     max: 18,
     aliases: ['Hearth dia'],
     help: {
@@ -51,7 +51,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   tuyereCount: {
     ...COUNT,
     label: 'Tuyeres',
-    min: 4,
+    min: 2,
     max: 50,
     aliases: ['Tuyere count', 'Number of tuyeres', 'No of tuyeres'],
     help: {
@@ -75,7 +75,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   bellyDiameterM: {
     ...LENGTH,
     label: 'Belly diameter',
-    min: 2,
+    min: 1.4,
     max: 21,
     help: {
       meaning: 'The inside diameter at the widest part of the furnace.',
@@ -86,7 +86,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   throatDiameterM: {
     ...LENGTH,
     label: 'Throat diameter',
-    min: 1.5,
+    min: 1,
     max: 14,
     help: {
       meaning: 'The inside diameter at the stockline.',
@@ -97,7 +97,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   hearthHeightM: {
     ...LENGTH,
     label: 'Hearth height',
-    min: 1.3,
+    min: 0.9,
     max: 8,
     help: {
       meaning: 'The height from the taphole to the bottom of the bosh.',
@@ -141,7 +141,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   tapholeToTuyereM: {
     ...LENGTH,
     label: 'Taphole to tuyere',
-    min: 1,
+    min: 0.7,
     max: 7,
     aliases: ['Tuyere height'],
     help: {
@@ -179,7 +179,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   ratedOutputTpd: {
     label: 'Rated output',
     unit: 't/d',
-    min: 50,
+    min: 20,
     max: 20_000,
     decimals: 0,
     defaultValue: '2.8 t/(m³·d) of inner volume at 650 m³, and 2.15 to 2.25 t/(m³·d) above 2,000 m³',
@@ -193,7 +193,7 @@ export const FURNACE_INPUTS: InputDefinitions<keyof FurnaceInputs> = {
   ratedBlastNm3min: {
     label: 'Rated blast',
     unit: 'Nm³/min',
-    min: 100,
+    min: 20,
     max: 12_000,
     decimals: 0,
     defaultValue: '780 Nm³/min at 300 m³, rising to 8,400 Nm³/min at 6,000 m³',

@@ -9,23 +9,27 @@ import {
 } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import { solveStackHeight } from '@/lib/engine/furnace/setup/furnaceGeometry';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
-import type { Furnace, FurnaceInputs } from '@/lib/storage/tables/furnace/furnaces';
+import type { Furnace, FurnaceInputs, FurnaceKind } from '@/lib/storage/tables/furnace/furnaces';
 import { FURNACE_INPUTS } from './furnaceInputs';
 
-const DEFAULT_INNER_VOLUME_M3 = 2200;
+const DEFAULT_INNER_VOLUME_M3: Record<FurnaceKind, number> = {
+  sinterCoal: 2200,
+  pelletGas: 2200,
+  charcoal: 250,
+};
 /** Bounds that keep a default consistent with an entered neighboring dimension. */
 const MIN_HEARTH_ABOVE_TUYERES_M = 0.1;
 const MIN_BELLY_TO_HEARTH_RATIO = 1.05;
 
-export function resolveInnerVolume({ innerVolumeM3, workingVolumeM3 }: FurnaceInputs): number {
+export function resolveInnerVolume({ innerVolumeM3, workingVolumeM3, kind }: Furnace): number {
   if (innerVolumeM3 !== null) return innerVolumeM3;
   return workingVolumeM3 === null
-    ? DEFAULT_INNER_VOLUME_M3
+    ? DEFAULT_INNER_VOLUME_M3[kind]
     : Math.round(workingVolumeM3 / WORKING_VOLUME_FRACTION);
 }
 
 /** Returns the default of every furnace input, rounded as it is displayed. */
-export function getFurnaceDefaults(furnace: FurnaceInputs): Record<keyof FurnaceInputs, number> {
+export function getFurnaceDefaults(furnace: Furnace): Record<keyof FurnaceInputs, number> {
   const estimate = estimateFurnaceProfile(resolveInnerVolume(furnace));
   const hearthDiameterM = furnace.hearthDiameterM ?? estimate.hearthDiameterM;
   const defaults = {
@@ -47,7 +51,7 @@ export function getFurnaceDefaults(furnace: FurnaceInputs): Record<keyof Furnace
 }
 
 /** Returns the complete profile of `furnace`, with the stack height that holds its inner volume. */
-export function resolveFurnaceProfile(furnace: FurnaceInputs): FurnaceProfile {
+export function resolveFurnaceProfile(furnace: Furnace): FurnaceProfile {
   const values = resolveInputs(furnace, getFurnaceDefaults(furnace));
   return { ...values, stackHeightM: solveStackHeight(values, values.innerVolumeM3) };
 }

@@ -1,10 +1,12 @@
 import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
-import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import { GAS_VOLUME_INPUT } from '@/lib/features/furnace/burden/injectantInputs';
+import { MINOR_BAND_INPUTS } from '@/lib/features/furnace/burden/minorBandInputs';
+import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
 import { COST_INPUTS, PRICE_INPUT, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
-import { BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
+import { BLAST_BAND_INPUTS, BOSH_GAS_LIMIT_INPUT } from '@/lib/features/furnace/heat-balance/blastBandInputs';
 import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import { MEASUREMENT_INPUTS } from '@/lib/features/furnace/heat-balance/calibrationInputs';
 import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
@@ -15,9 +17,10 @@ import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 
 export const FURNACE_TOPICS: Record<string, InputDefinition[]> = {
   Furnace: Object.values(FURNACE_INPUTS),
-  Materials: Object.values(MATERIAL_INPUTS),
-  Burden: [...Object.values(BURDEN_INPUTS), SCALE_STEP_INPUT],
+  Materials: Object.values(FULL_MATERIAL_INPUTS),
+  Burden: [...Object.values(BURDEN_INPUTS), GAS_VOLUME_INPUT, SCALE_STEP_INPUT],
   Slag: [...Object.values(SLAG_OVERRIDE_INPUTS), ...Object.values(BAND_INPUTS)],
+  'Hot metal and loads': Object.values(MINOR_BAND_INPUTS),
   Flux: Object.values(FLUX_TARGET_INPUTS),
   'Charging matrix': [
     ...Object.values(RING_INPUTS),
@@ -30,6 +33,7 @@ export const FURNACE_TOPICS: Record<string, InputDefinition[]> = {
     ...ORE_INPUTS,
     ...MEASUREMENT_INPUTS,
     ...BLAST_BAND_INPUTS,
+    boshGasLimit: BOSH_GAS_LIMIT_INPUT,
   }),
   'Least-cost burden': [PRICE_INPUT, ...Object.values(SHARE_INPUTS), ...Object.values(COST_INPUTS)],
   'Period comparison': Object.values(PERIOD_INPUTS),

@@ -11,7 +11,12 @@ import { MEASURE_INPUTS } from '@/lib/features/plants/carbon/measureInputs';
 import { RATE_INPUTS as CARBON_RATE_INPUTS } from '@/lib/features/plants/carbon/quantityInputs';
 import { COKE_INPUTS } from '@/lib/features/plants/cases/cokeInputs';
 import { PELLET_INPUTS } from '@/lib/features/plants/cases/pelletInputs';
-import { COAL_INPUTS, FEED_INPUTS, SHARE_INPUT } from '@/lib/features/plants/cases/plantMaterialInputs';
+import {
+  COAL_INPUTS,
+  FEED_INPUTS,
+  FEED_MINOR_INPUTS,
+  SHARE_INPUT,
+} from '@/lib/features/plants/cases/plantMaterialInputs';
 import { SINTER_INPUTS } from '@/lib/features/plants/cases/sinterInputs';
 import { EXCHANGE_RATE_INPUT, PRICE_INPUTS } from '@/lib/features/projects/pricing/pricingInputs';
 import {
@@ -42,7 +47,7 @@ export const INPUTS_BY_TOPIC: Record<string, InputDefinition[]> = {
   Planners: [...Object.values(PLAN_INPUTS), ...Object.values(OVERRIDE_INPUTS)],
   'Blow-in': [...Object.values(BLOW_IN_SPECIFIC_INPUTS), ACTUAL_BLAST_INPUT],
   'Blow-down': [...Object.values(BLOW_DOWN_SPECIFIC_INPUTS), ...Object.values(GAS_READING_INPUTS)],
-  'Plant blends': [SHARE_INPUT, ...Object.values({ ...FEED_INPUTS, ...COAL_INPUTS })],
+  'Plant blends': [SHARE_INPUT, ...Object.values({ ...FEED_INPUTS, ...FEED_MINOR_INPUTS, ...COAL_INPUTS })],
   'Sinter plant': Object.values(SINTER_INPUTS),
   'Coke ovens': Object.values(COKE_INPUTS),
   'Pellet plant': Object.values(PELLET_INPUTS),

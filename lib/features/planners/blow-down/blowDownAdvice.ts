@@ -11,6 +11,8 @@ import type { Restart } from '@/lib/engine/planners/blow-down/planRestart';
 import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
 import { BAG_FILTER_MAX_TEMP_C, MAX_DESCENT_HOURS } from '@/lib/engine/planners/blow-down/simulateDescent';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
+import { calculateReplacedCoke } from '@/lib/engine/planners/common/stopBurden';
+import { getInjectionName } from '@/lib/features/planners/common/planBasis';
 import {
   checkHearthLevel,
   describeFillingFailure,
@@ -83,7 +85,7 @@ function listChargeAdvice(
   isDescent: boolean,
 ): Advice[] {
   const allCokeKgPerThm = Math.floor(
-    basis.normalResult.cokeKgPerThm + values.coalReplacementRatio * basis.burden.coalKgPerThm,
+    basis.normalResult.cokeKgPerThm + calculateReplacedCoke({ basis, values }),
   );
   const { oreReductionPct, cokeKgPerThm } = charge;
   const reductionBand = isDescent
@@ -108,7 +110,7 @@ function listChargeAdvice(
         band: { greenMin: Math.floor(cokeKgPerThm.calculatedValue), amberMin: allCokeKgPerThm },
       },
       {
-        low: `Without coal, the furnace needs ${formatQuantity(allCokeKgPerThm, 0, 'kg/t')} of coke before any reserve. Raise the coke rate to ${formatQuantity(cokeKgPerThm.calculatedValue, 0, 'kg/t')}, or the hearth may chill.`,
+        low: `Without ${getInjectionName(basis)}, the furnace needs ${formatQuantity(allCokeKgPerThm, 0, 'kg/t')} of coke before any reserve. Raise the coke rate to ${formatQuantity(cokeKgPerThm.calculatedValue, 0, 'kg/t')}, or the hearth may chill.`,
       },
     ),
     ...adviseOnCheck(

@@ -51,8 +51,8 @@ export function buildStrategyTable({
 const STOP_BURDEN_NOTE: MethodNote = {
   title: 'Light burden',
   evidence: 'practice',
-  text: 'Your normal burden is lightened first, and its coal is then replaced by coke. Its flux is solved for the target slag. The burden descends at the volume that rated output consumes, in proportion to the blast.',
-  formula: 'Coke rate = (coke ÷ (1 − reduction) + 0.9 × coal) × (1 + allowance)',
+  text: 'Your normal burden is lightened first, and coke then replaces its injected fuel. For each kilogram that is 1.02 kg for natural gas, 0.83 for coke oven gas, 2.38 for hydrogen and 1.1 for oil or tar, from the heat balance. Ore replaces scrap and HBI, with 0.35 kg of coke for each kilogram. Its flux is solved for the target slag. The burden descends at the volume that rated output consumes, in proportion to the blast.',
+  formula: 'Coke rate = (coke ÷ (1 − reduction) + 0.9 × coal + coke for other fuels) × (1 + allowance)',
 };
 
 const CAST_NOTE: MethodNote = {

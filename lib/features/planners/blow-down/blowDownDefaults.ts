@@ -68,14 +68,15 @@ export function listBlowDownInputKeys(scope: BlowDownScope): BlowDownInputKey[] 
 type SlagDefaults = typeof planDefaults.fillingSlag & { siPct: number };
 
 /** A banking burden makes a blow-in slag. Any other keeps the alumina limits of normal operation. */
-function getSlagDefaults(plan: BlowDownPlan, { furnaceBurden: { burden } }: PlanBasis): SlagDefaults {
+function getSlagDefaults(plan: BlowDownPlan, { furnaceBurden }: PlanBasis): SlagDefaults {
   if (selectStrategy(plan).method === 'bank')
     return { ...planDefaults.fillingSlag, siPct: planDefaults.blowInByPurpose.banked.siPct };
-  const bands = resolveSlagBands(burden);
+  const bands = resolveSlagBands(furnaceBurden);
   return {
     ...planDefaults.lightChargeSlag,
     siPct: LIGHT_CHARGE_SI_PCT,
-    al2o3CeilingPct: resolveInputs(burden.fluxTargets, getFluxTargetDefaults(bands)).al2o3CeilingPct,
+    al2o3CeilingPct: resolveInputs(furnaceBurden.burden.fluxTargets, getFluxTargetDefaults(furnaceBurden))
+      .al2o3CeilingPct,
     al2o3GreenMax: bands.al2o3GreenMax,
     al2o3AmberMax: bands.al2o3AmberMax,
   };

@@ -16,6 +16,7 @@ import type { Salamander } from '@/lib/engine/planners/blow-down/calculateSalama
 import type { LightCharge } from '@/lib/engine/planners/blow-down/lightCharge';
 import type { DescentPlan } from '@/lib/engine/planners/blow-down/planDescent';
 import type { Restart } from '@/lib/engine/planners/blow-down/planRestart';
+import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { formatClockTime } from '@/lib/features/planners/common/planTime';
 
@@ -70,7 +71,7 @@ export function listBlowDownHeadlines(result: BlowDownResult, originAt: string |
       note: formatCount(chargeCount, 'charge'),
     },
     start,
-    { label: 'Coke rate', ...describeValue(cokeKgPerThm.value, 0, 'kg/t'), note: 'no coal' },
+    { label: 'Coke rate', ...describeValue(cokeKgPerThm.value, 0, 'kg/t'), note: 'no injection' },
   ];
 }
 
@@ -159,6 +160,7 @@ export function buildChargeTable(
       buildRow('Ore/coke', '', normalResult.oreKgPerThm / normalResult.cokeKgPerThm, charge.oreRatio, 2),
       buildRow('Coke rate', 'kg/t', normalResult.cokeKgPerThm, charge.cokeKgPerThm.value),
       buildRow('Coal rate', 'kg/t', burden.coalKgPerThm, 0),
+      ...burden.injectants.map(({ kind, kgPerThm }) => buildRow(INJECTANT_LABELS[kind], 'kg/t', kgPerThm, 0)),
     ],
   };
 }

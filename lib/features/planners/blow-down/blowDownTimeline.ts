@@ -53,7 +53,7 @@ function listDescentEvents(current: DescentHour, previous: DescentHour | undefin
   if (!previous)
     events.push({
       title: 'Charge the coke cover and stop charging',
-      detail: 'Oxygen and coal off. Purge on, top cleared.',
+      detail: 'Oxygen and injection off. Purge on, top cleared.',
     });
   else if (current.zone !== previous.zone)
     events.push({
@@ -115,7 +115,7 @@ function listDescentEntries(inputs: TimelineInputs, plan: DescentPlan): Timeline
       [
         {
           title: 'Start the light burden',
-          detail: `${formatCount(plan.charge.chargeCount, 'charge')}. Take coal off as they reach the tuyeres.`,
+          detail: `${formatCount(plan.charge.chargeCount, 'charge')}. Take injection off as they reach the tuyeres.`,
         },
       ],
       { leadTimeH: plan.leadTimeH },
@@ -155,7 +155,7 @@ function listShutdownEntries(plan: StopPlan | BankPlan): TimelineEntry[] {
           ),
         };
   const lastHourAction = {
-    title: 'Stop oxygen and coal',
+    title: 'Stop oxygen and injection',
     detail: 'Reduce the blast in steps during the last cast.',
   };
   const hourEntries = plan.hours.map(({ hour, blastNm3min }, index): TimelineEntry => ({
@@ -197,7 +197,7 @@ function listRestartEntries({ values }: TimelineInputs, { restart }: StopPlan): 
     {
       title: 'Full blast if descent is even',
       detail: convertProse(
-        'Restart coal only with blast above 950\u00A0°C, bright tuyeres and a dry, hot cast.',
+        'Restart injection only with blast above 950\u00A0°C, bright tuyeres and a dry, hot cast.',
       ),
     },
   ];

@@ -4,12 +4,14 @@ import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
 import type { BlowInForecast } from '@/lib/engine/planners/blow-in/forecastBlowIn';
+import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
 import {
   buildBlastChart,
   createPlanChart,
   listStepPoints,
   type PlanChart,
 } from '@/lib/features/planners/common/planCharts';
+import { getRampCoalLabel } from './blowInFigures';
 
 const TIME_LABEL = 'Hours after light-up';
 const DAY_AXIS = { label: 'Days from the first cast', ticks: [1, 4, 7, 10, 14] };
@@ -68,7 +70,8 @@ export function buildCastChart({ casts }: BlowInResult): PlanChart {
   });
 }
 
-export function listRampCharts(days: readonly RampDay[], ratedOutputTpd: number): PlanChart[] {
+export function listRampCharts(days: readonly RampDay[], basis: PlanningBasis): PlanChart[] {
+  const { ratedOutputTpd } = basis.profile;
   const listPoints = (getValue: (day: RampDay) => number): Point[] =>
     days.map((day) => ({ x: day.day, y: getValue(day) }));
   const highestOutputT = Math.max(ratedOutputTpd, ...days.map((day) => day.outputT.value));
@@ -88,7 +91,7 @@ export function listRampCharts(days: readonly RampDay[], ratedOutputTpd: number)
       yAxis: { label: 'Fuel', unit: 'kg/t' },
       series: [
         { label: 'Coke', points: listPoints((day) => day.cokeKgPerThm), color: 'text', hasDots: true },
-        { label: 'Coal', points: listPoints((day) => day.coalKgPerThm), isDashed: true },
+        { label: getRampCoalLabel(basis), points: listPoints((day) => day.coalKgPerThm), isDashed: true },
       ],
     }),
   ];

@@ -80,7 +80,7 @@ export const BLOW_IN_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Ramp-up',
     evidence: 'derived',
-    text: 'Published ramps have time constants of 1.5 to 18 days. Ore/coke moves from the top layer’s to your normal burden’s in 14 days. Coal makes up the fuel once coke falls below the lowest fuel rate.',
+    text: 'Published ramps have time constants of 1.5 to 18 days. Ore/coke moves from the top layer’s to your normal burden’s in 14 days. Coal makes up the fuel once coke falls below the lowest fuel rate. Other injected fuels are counted as the coal that replaces as much coke.',
     formula: 'Output ÷ rated = 1 − 0.70 × exp(−days ÷ ramp-up time)',
   },
 ];

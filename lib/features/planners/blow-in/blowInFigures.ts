@@ -4,6 +4,7 @@ import { describeValue, formatCount, formatNumber, formatRange } from '@/lib/dis
 import type { Unit } from '@/lib/display/unitTable';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import { MIN_FIRST_CAST_H } from '@/lib/engine/planners/blow-in/simulateBlowIn';
+import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
 import { SILICON_TOLERANCE_PCT } from './blowInAdvice';
 
 const TIME_TOLERANCE_H = 5;
@@ -64,4 +65,9 @@ export function listPredictionFigures({ firstTempC, days }: BlowInResult): Figur
 export function describeDestination({ destination, ladleCount }: BlowInCast): string {
   const label = DESTINATION_LABELS[destination];
   return destination === 'pit' ? label : `${label}, ${formatCount(ladleCount, 'ladle')}`;
+}
+
+/** The ramp-up counts every injected fuel as the coal that replaces as much coke. */
+export function getRampCoalLabel({ burden }: PlanningBasis): string {
+  return burden.injectants.length > 0 ? 'Injection as coal' : 'Coal';
 }

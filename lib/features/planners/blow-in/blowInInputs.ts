@@ -261,9 +261,10 @@ export const BLOW_IN_SPECIFIC_INPUTS: InputDefinitions<Exclude<BlowInInputKey, P
     max: 300,
     decimals: 0,
     aliases: ['PCI', 'PCI rate'],
-    defaultValue: 'The furnace’s normal coal rate',
+    defaultValue: 'The furnace’s normal coal rate, with other injected fuels counted as coal',
     help: {
-      meaning: 'The most coal that is injected during the ramp-up. Type 0 without injection.',
+      meaning:
+        'The most coal that is injected during the ramp-up. Gas, oil or tar counts as the coal that replaces as much coke. Type 0 without injection.',
       source: PROCEDURE_SOURCE,
       effect: 'The lowest coke rate.',
     },

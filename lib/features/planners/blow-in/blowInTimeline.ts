@@ -11,6 +11,8 @@ import { getUnitLabel } from '@/lib/display/units';
 import type { BlowInInputs } from '@/lib/engine/planners/blow-in/blowInInputs';
 import type { BlowInCast, BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
 import type { BlowInHour } from '@/lib/engine/planners/blow-in/planBlowInHour';
+import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
+import { getInjectionName } from '@/lib/features/planners/common/planBasis';
 import {
   planHourActions,
   type TimelineAction,
@@ -32,7 +34,11 @@ function describeTuyereCondition({ purpose }: TimelineInputs): string {
 }
 
 /** Returns the three steps that wait for a condition, whatever the hour. */
-export function listHoldPoints(inputs: TimelineInputs, { days }: BlowInResult): Required<TimelineAction>[] {
+export function listHoldPoints(
+  inputs: TimelineInputs,
+  { days }: BlowInResult,
+  basis: PlanningBasis,
+): Required<TimelineAction>[] {
   const { gasConnectionH, tuyeresPerCast } = inputs.values;
   const coalDay = days.find((day) => day.coalKgPerThm >= 1)?.day;
   const coalTiming = coalDay
@@ -48,7 +54,7 @@ export function listHoldPoints(inputs: TimelineInputs, { days }: BlowInResult): 
       detail: `${describeTuyereCondition(inputs)} At most ${tuyeresPerCast} per cast.`,
     },
     {
-      title: 'Start coal',
+      title: `Start ${getInjectionName(basis)}`,
       detail: convertProse(
         `Only with blast above ${MIN_COAL_BLAST_TEMP_C}\u00A0°C, bright tuyeres and regular, dry casts. ${coalTiming}`,
       ),

@@ -2,6 +2,7 @@ import { formatDateTime } from '@/lib/display/formatDate';
 import { formatHeading, formatNumber, formatValue } from '@/lib/display/formatNumber';
 import { getUnitLabel } from '@/lib/display/units';
 import type { BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
+import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
 import { listMatrixSections } from '@/lib/features/furnace/charging/buildChargingReport';
 import { listStreamWarnings } from '@/lib/features/furnace/charging/chargingWarnings';
 import { LAYER_LABELS, listFilledLayers } from '@/lib/features/planners/common/describeFilling';
@@ -32,7 +33,7 @@ import {
 import { evaluateLayerCharging } from './blowInCharging';
 import { buildForecastChart, listRampCharts, listTimelineCharts } from './blowInCharts';
 import { BLOW_IN_METHOD_NOTES, LOW_STOCK_NOTE, START_TYPES, SUMP_NOTE } from './blowInContent';
-import { describeDestination, listPredictionFigures } from './blowInFigures';
+import { describeDestination, getRampCoalLabel, listPredictionFigures } from './blowInFigures';
 import { BLOW_IN_INPUTS } from './blowInInputs';
 import { buildBlowInTimeline, listHoldPoints } from './blowInTimeline';
 import { listBlowInInputKeys, type BlowInEvaluation } from './evaluateBlowInPlan';
@@ -118,7 +119,7 @@ function buildCastSection({ casts }: BlowInResult, originAt: string | null): Rep
   };
 }
 
-function buildRampSection({ days }: BlowInResult): ReportSection {
+function buildRampSection({ days }: BlowInResult, basis: PlanningBasis): ReportSection {
   return {
     kind: 'table',
     title: 'Ramp-up (* entered)',
@@ -127,7 +128,7 @@ function buildRampSection({ days }: BlowInResult): ReportSection {
       formatHeading('Output', 't'),
       'Ore/coke',
       formatHeading('Coke', 'kg/t'),
-      formatHeading('Coal', 'kg/t'),
+      formatHeading(getRampCoalLabel(basis), 'kg/t'),
       'Si, %',
       formatHeading('Iron', '°C'),
     ]),
@@ -168,7 +169,7 @@ export function buildBlowInReport(
       {
         kind: 'advice',
         title: 'Conditions, whatever the hour',
-        items: listHoldPoints(timelineInputs, result).map(({ title, detail }) => ({
+        items: listHoldPoints(timelineInputs, result, basis).map(({ title, detail }) => ({
           tone: 'info',
           text: `${title}. ${detail}`,
         })),
@@ -176,8 +177,8 @@ export function buildBlowInReport(
       buildCastSection(followActualBlast(plan, result), originAt),
       buildTimelineSection(buildBlowInTimeline(timelineInputs, result), originAt),
       { kind: 'text', title: 'Cast house', paragraphs: [SUMP_NOTE] },
-      ...listChartSections(listRampCharts(result.days, basis.profile.ratedOutputTpd)),
-      buildRampSection(result),
+      ...listChartSections(listRampCharts(result.days, basis)),
+      buildRampSection(result, basis),
       ...listClosingSections(plan, basis, evaluation),
       buildInputsSection(
         'Inputs',

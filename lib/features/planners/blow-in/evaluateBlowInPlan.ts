@@ -1,9 +1,11 @@
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import { getKeys } from '@/lib/core/records';
+import { estimateReplacedCoke } from '@/lib/engine/furnace/burden/injectants';
 import type { BlowInInputKey, BlowInPurpose, BlowInValues } from '@/lib/engine/planners/blow-in/blowInInputs';
 import { calculateBlowInPlan, type BlowInResult } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
+import { getKindConditions } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import { listInputFindings, listOverrideFindings } from '@/lib/features/planners/common/entryChecks';
-import { getSharedDefaults } from '@/lib/features/planners/common/getSharedDefaults';
+import { fitDefault, getSharedDefaults } from '@/lib/features/planners/common/getSharedDefaults';
 import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import planDefaults from '@/lib/features/planners/common/planDefaults.json';
 import { describeFailedPlan, type PlanEvaluation } from '@/lib/features/planners/common/planEvaluation';
@@ -43,6 +45,10 @@ export function listBlowInInputKeys(purpose: BlowInPurpose): BlowInInputKey[] {
 function getBlowInDefaults(purpose: BlowInPurpose, basis: PlanBasis): BlowInValues {
   const { innerVolumeM3, ratedBlastNm3min, tuyereCount } = basis.profile;
   const { pluggedFraction, ...purposeDefaults } = planDefaults.blowInByPurpose[purpose];
+  const { blastTemperatureC } = getKindConditions(basis.furnaceBurden.furnace.kind);
+  const coalEquivalentKgPerThm =
+    basis.burden.coalKgPerThm +
+    estimateReplacedCoke(basis.burden.injectants) / planDefaults.shared.coalReplacementRatio;
   return {
     ...getSharedDefaults(basis),
     ...planDefaults.fillingSlag,
@@ -54,7 +60,9 @@ function getBlowInDefaults(purpose: BlowInPurpose, basis: PlanBasis): BlowInValu
     blastRiseNm3min: Math.round(ratedBlastNm3min * HOURLY_RISE_FRACTION),
     maxBlastNm3min: Math.round(ratedBlastNm3min * MAX_BLAST_FRACTION),
     pluggedTuyereCount: Math.round(tuyereCount * pluggedFraction),
-    maxCoalKgPerThm: Math.round(basis.burden.coalKgPerThm),
+    initialBlastTempC: Math.min(purposeDefaults.initialBlastTempC, blastTemperatureC),
+    maxBlastTempC: Math.min(planDefaults.blowIn.maxBlastTempC, blastTemperatureC),
+    maxCoalKgPerThm: fitDefault(BLOW_IN_INPUTS.maxCoalKgPerThm, coalEquivalentKgPerThm),
   };
 }
 

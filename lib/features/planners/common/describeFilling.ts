@@ -13,7 +13,7 @@ import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import type { FillingLayer, LayerId } from '@/lib/engine/planners/common/fillingLayers';
-import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import type { PlanBasis } from './planBasis';
 
 export const LAYER_LABELS: Record<LayerId, string> = {

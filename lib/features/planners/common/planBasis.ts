@@ -1,15 +1,14 @@
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { isFluxType } from '@/lib/engine/furnace/burden/materials';
+import { isCharcoalCharge, isFluxType } from '@/lib/engine/furnace/burden/materials';
 import type { PlanningBasis } from '@/lib/engine/planners/common/planningInputs';
 import { checkAnalysis } from '@/lib/features/furnace/burden/checkAnalysis';
 import { clearSlagOverrides, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import { resolveBurden, type NamedBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
-  getMaterialDefaults,
-  resolveBurdenValues,
   resolveMaterial,
-  type NamedBurdenInputs,
+  resolveMaterialDefaults,
   type NamedMaterial,
-} from '@/lib/features/furnace/burden/resolveBurdenInputs';
+} from '@/lib/features/furnace/burden/resolveMaterial';
 import {
   describeFurnace,
   getFurnaceDefaults,
@@ -59,7 +58,9 @@ export function resolvePlanBasis(
   if (!evaluation.isOk) return evaluation;
   const { inputs: burden, result: normalResult } = evaluation.value;
   if (normalResult.cokeKgPerThm === 0 || normalResult.oreKgPerThm === 0)
-    return createFailure('A plan needs coke, and sinter, pellet or lump ore, in the furnace’s charge.');
+    return createFailure(
+      'A plan needs coke or charcoal, and sinter, pellet or lump ore, in the furnace’s charge.',
+    );
 
   const availableFluxes = furnaceBurden.materials
     .filter((material) => isFluxType(material.type) && material.isInStock)
@@ -81,7 +82,19 @@ export function resolvePlanBasis(
   });
 }
 
-export function describeBasis(plan: Plan, { furnaceBurden: { furnace, materials } }: PlanBasis): string {
+/** Returns the user's word for what the furnace injects. */
+export function getInjectionName({ burden }: PlanningBasis): string {
+  return burden.injectants.length > 0 ? 'injection' : 'coal';
+}
+
+export function describeBasis(plan: Plan, basis: PlanBasis): string {
+  const source = describeSource(plan, basis);
+  return isCharcoalCharge(basis.burden.materials)
+    ? `${source} Charcoal counts as coke here. The typical values and limits come from coke furnaces, so enter those of your own procedure.`
+    : source;
+}
+
+function describeSource(plan: Plan, { furnaceBurden: { furnace, materials } }: PlanBasis): string {
   const source = `The profile and materials are those of ${furnace.name} (${describeFurnace(furnace)})`;
   if (plan.baseline) return `${source} at ${plan.kind === 'blowIn' ? 'light-up' : 'the start of this plan'}.`;
   const hasDefaults = materials.some((material) => MATERIAL_INPUT_KEYS.some((key) => material[key] === null));
@@ -89,13 +102,14 @@ export function describeBasis(plan: Plan, { furnaceBurden: { furnace, materials 
 }
 
 /** Returns `furnaceBurden` with every default filled in, for a plan to store at its start. */
-export function resolveFurnaceBurden({ furnace, burden, materials }: FurnaceBurden): FurnaceBurden {
+export function resolveFurnaceBurden(furnaceBurden: FurnaceBurden): FurnaceBurden {
+  const { furnace, burden, materials } = furnaceBurden;
   return {
     furnace: { ...furnace, ...resolveInputs(furnace, getFurnaceDefaults(furnace)) },
-    burden: { ...burden, inputs: resolveBurdenValues(burden.inputs) },
+    burden: { ...burden, inputs: resolveBurden(furnaceBurden).values },
     materials: materials.map((material) => ({
       ...material,
-      ...resolveInputs(material, getMaterialDefaults(material.type, furnace)),
+      ...resolveInputs(material, resolveMaterialDefaults(material, furnace)),
     })),
   };
 }

@@ -14,6 +14,7 @@ import { BAND_DEFAULTS, findBandConflict, type SlagBands } from '@/lib/features/
 import { listSlagAdvice } from '@/lib/features/furnace/burden/burdenAdvice';
 import { buildSlagChecks, getSlagStatus, type SlagChecks } from '@/lib/features/furnace/burden/slagChecks';
 import { UNREACHABLE_MESSAGES } from '@/lib/features/furnace/flux/proposeFlux';
+import { SLAG_BAND_KEYS } from '@/lib/storage/tables/furnace/burdens';
 import { LAYER_LABELS, listFilledLayers } from './describeFilling';
 import { adviseOnCheck } from './planSteps';
 
@@ -23,7 +24,7 @@ const NEW_LINING_COKE_RATIO = { min: 2, max: 3.6 };
 const MIN_COKE_FRACTION = 0.85;
 
 function getSlagBands(planBands: Partial<SlagBands>): SlagBands {
-  return buildRecord(getKeys(BAND_DEFAULTS), (key) => planBands[key] ?? BAND_DEFAULTS[key]);
+  return { ...BAND_DEFAULTS, ...buildRecord(SLAG_BAND_KEYS, (key) => planBands[key] ?? BAND_DEFAULTS[key]) };
 }
 
 /** Returns the B2, Al2O3 and MgO checks of `recipe` against the plan's own bands. */

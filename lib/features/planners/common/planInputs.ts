@@ -35,7 +35,7 @@ export const PLAN_INPUTS: InputDefinitions<PlanningInputKey> = {
   cokePerChargeT: {
     label: 'Coke per charge',
     unit: 't',
-    min: 0.2,
+    min: 0.1,
     max: 80,
     decimals: 2,
     aliases: ['Coke batch', 'Coke base'],
@@ -62,10 +62,10 @@ export const PLAN_INPUTS: InputDefinitions<PlanningInputKey> = {
   cokeDensityTPerM3: {
     label: 'Coke density',
     unit: 't/m³',
-    min: 0.35,
+    min: 0.15,
     max: 0.7,
     decimals: 2,
-    defaultValue: defaults.cokeDensityTPerM3,
+    defaultValue: '0.50 t/m³ for coke, 0.55 t/m³ for nut coke and 0.25 t/m³ for charcoal',
     help: {
       meaning: 'The dry bulk density of loose coke.',
       source: MATERIAL_SOURCE,

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '@/lib/core/arithmetic';
 import type { Filling } from '@/lib/engine/planners/common/calculateFilling';
 import type { CastMasses } from '@/lib/engine/planners/common/drainHearth';
 import { STACK_LAYER_IDS } from '@/lib/engine/planners/common/fillingLayers';
@@ -40,7 +41,10 @@ export function getBurdenLimits(defaults: PlanningValues): Partial<Record<Planni
     mgoMax: mgoLimits,
     cokePerChargeT: {},
     stocklineDepthM: {},
-    cokeDensityTPerM3: { greenMin: 0.4, greenMax: 0.6 },
+    cokeDensityTPerM3: {
+      greenMin: roundToDecimals(0.8 * defaults.cokeDensityTPerM3, 2),
+      greenMax: roundToDecimals(1.2 * defaults.cokeDensityTPerM3, 2),
+    },
     oreDensityTPerM3: { greenMin: 1.5, greenMax: 2.5 },
     fluxDensityTPerM3: { greenMin: 1.2, greenMax: 1.9 },
     compressionPct: {},

@@ -26,14 +26,14 @@ export const MEASURE_METHOD_NOTES: readonly MethodNote[] = [
     text: 'The whole case is recalculated for each measure, and once more for the ticked ones together, because effects do not add. The ranking is by CO₂ at the amounts shown. It does not weigh cost.',
   },
   {
-    title: 'Blast, coal and silicon',
+    title: 'Blast, coal, hydrogen and silicon',
     evidence: 'derived',
-    text: 'The two-zone heat balance gives the change in coke and in the top gas left after the stoves, which we take as 80 % efficient. It uses the linked furnace, or a typical one, with this case’s carbon contents.',
+    text: 'The two-zone heat balance gives the change in coke and in the top gas left after the stoves, which we take as 80 % efficient. It uses the linked furnace, or a typical one, with this case’s carbon contents. Hydrogen is the least certain: read its effect as ±30 %. One paper gives 3 to 4 times its weight of coke (doi:10.1007/s12613-022-2474-8), and this balance less.',
   },
   {
-    title: 'Equipment and hydrogen',
+    title: 'Equipment',
     evidence: 'published',
-    text: 'A top-gas turbine gives 15 to 40 kWh/t (Institute for Industrial Productivity). Dry quenching saves 0.11 to 0.14 tCO₂ per tonne of coke (Tata Steel), and cooler heat recovery 24 kg per tonne of sinter (UN CTCN); both avoid fuel at boilers outside the plants. Hydrogen replaces 3 to 4 times its weight of coke (doi:10.1007/s12613-022-2474-8). For dry quenching and hydrogen we take the middle of the range.',
+    text: 'A top-gas turbine gives 15 to 40 kWh/t (Institute for Industrial Productivity). Dry quenching saves 0.11 to 0.14 tCO₂ per tonne of coke (Tata Steel), and cooler heat recovery 24 kg per tonne of sinter (UN CTCN); both avoid fuel at boilers outside the plants. For dry quenching we take the middle of the range.',
   },
   {
     title: 'Scrap and HBI',

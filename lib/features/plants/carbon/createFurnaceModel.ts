@@ -57,7 +57,9 @@ export function createFurnaceModel(
       ...burden,
       coal: { ...burden.coal, c: factors.injectedCoalCarbonPct },
       materials: burden.materials.map((material) =>
-        material.type === 'coke' ? { ...material, c: factors.cokeCarbonPct } : material,
+        material.type === 'coke' || material.type === 'nutCoke'
+          ? { ...material, c: factors.cokeCarbonPct }
+          : material,
       ),
     },
   };

@@ -1,11 +1,8 @@
-import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
+import { roundToDecimals } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE, MJ_PER_GJ } from '@/lib/core/constants';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import { calculateDryMass, type MaterialType } from '@/lib/engine/furnace/burden/materials';
-import type { CarbonFactors, PlantQuantities } from '@/lib/engine/plants/carbon/carbonSite';
-import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import type { CarbonFactors } from '@/lib/engine/plants/carbon/carbonSite';
 import {
   evaluateCokeCase,
   evaluatePelletCase,
@@ -20,9 +17,9 @@ import { PLANT_CASES_TABLE, type PlantCase } from '@/lib/storage/tables/plants/p
 import carbonDefaults from './carbonDefaults.json';
 import { FACTOR_INPUTS } from './factorInputs';
 import { RATE_INPUTS } from './quantityInputs';
+import { readBurdenValues, type SourceValues } from './readBurdenValues';
 
-/** Evidence level of both: practice. */
-const FURNACE_DAYS_PER_YEAR = 350;
+/** Evidence level: practice. */
 const ASH_FREE_COKING_COAL_CARBON_FRACTION = 0.88;
 
 export interface LinkedSources {
@@ -31,41 +28,7 @@ export interface LinkedSources {
   plantCases: PlantCase[];
 }
 
-type SourceValues = Result<{ rates: Partial<PlantQuantities>; factors: Partial<CarbonFactors> }, string>;
-
-function readBurdenValues(furnaceBurden: FurnaceBurden): SourceValues {
-  const evaluation = evaluateBurden(furnaceBurden);
-  if (!evaluation.isOk) return evaluation;
-  const { inputs, result } = evaluation.value;
-  const materials = inputs.materials.map((material) => ({
-    ...material,
-    kgPerThm: calculateDryMass(material) / result.hmPerChargeT,
-  }));
-  const sumRate = (type: MaterialType): number =>
-    sumBy(materials, (material) => (material.type === type ? material.kgPerThm : 0));
-  const sumCarbonKg = (isCoke: boolean): number =>
-    sumBy(
-      materials.filter(({ type }) => (type === 'coke') === isCoke),
-      ({ kgPerThm, c }) => (kgPerThm * c) / 100,
-    );
-  return createSuccess({
-    rates: {
-      product: resolveFurnaceProfile(furnaceBurden.furnace).ratedOutputTpd * FURNACE_DAYS_PER_YEAR,
-      ...buildRecord(['coke', 'sinter', 'pellet', 'limestone', 'dolomite'], sumRate),
-      injectedCoal: inputs.coalKgPerThm,
-      dust: inputs.dustKgPerThm,
-      otherCarbon: sumCarbonKg(false),
-    },
-    factors: {
-      ...(result.cokeKgPerThm > 0 && { cokeCarbonPct: (100 * sumCarbonKg(true)) / result.cokeKgPerThm }),
-      injectedCoalCarbonPct: inputs.coal.c,
-      dustCarbonPct: inputs.dust.c,
-      hotMetalCarbonPct: inputs.hotMetalCPct,
-    },
-  });
-}
-
-function readSinterValues(plantCase: PlantCase, gasMjPerNm3: number): SourceValues {
+function readSinterValues(plantCase: PlantCase, gasFactors: CarbonFactors): Result<SourceValues, string> {
   const evaluation = evaluateSinterCase(plantCase);
   if (!evaluation.isOk) return evaluation;
   const { inputs, balance } = evaluation.value;
@@ -76,7 +39,7 @@ function readSinterValues(plantCase: PlantCase, gasMjPerNm3: number): SourceValu
       coke: inputs.breezeKgPerT,
       limestone: balance.limestoneKg,
       dolomite: balance.dolomiteKg,
-      cokeOvenGas: (inputs.ignitionGjPerT * MJ_PER_GJ) / gasMjPerNm3,
+      cokeOvenGas: (inputs.ignitionGjPerT * MJ_PER_GJ) / gasFactors.cokeOvenGasMjPerNm3,
       // `otherCarbon` holds the carbon of the whole blend, including that of its dust.
       recycledDust: 0,
       otherCarbon: (balance.blendKg * balance.blendAnalysis.c) / 100,
@@ -85,7 +48,7 @@ function readSinterValues(plantCase: PlantCase, gasMjPerNm3: number): SourceValu
   });
 }
 
-function readPelletValues(plantCase: PlantCase): SourceValues {
+function readPelletValues(plantCase: PlantCase, gasFactors: CarbonFactors): Result<SourceValues, string> {
   const evaluation = evaluatePelletCase(plantCase);
   if (!evaluation.isOk) return evaluation;
   const { inputs, balance } = evaluation.value;
@@ -93,7 +56,7 @@ function readPelletValues(plantCase: PlantCase): SourceValues {
     rates: {
       product: balance.outputTpy,
       electricity: inputs.electricityKwhPerT,
-      naturalGas: (balance.burnerHeatGj * MJ_PER_GJ) / carbonDefaults.factors.naturalGasMjPerNm3,
+      naturalGas: (balance.burnerHeatGj * MJ_PER_GJ) / gasFactors.naturalGasMjPerNm3,
       anthracite: inputs.solidFuelKgPerT,
       limestone: balance.limestoneKg,
       dolomite: balance.dolomiteKg,
@@ -103,7 +66,7 @@ function readPelletValues(plantCase: PlantCase): SourceValues {
   });
 }
 
-function readCokeValues(plantCase: PlantCase): SourceValues {
+function readCokeValues(plantCase: PlantCase): Result<SourceValues, string> {
   const evaluation = evaluateCokeCase(plantCase);
   if (!evaluation.isOk) return evaluation;
   const { inputs, balance } = evaluation.value;
@@ -141,15 +104,20 @@ export function deriveLinkedValues({
   const readers = { pellet: readPelletValues, sinter: readSinterValues, coke: readCokeValues };
   const cokeCase = plantCases.find(({ plant }) => plant === 'coke');
   const cokeValues = cokeCase && readCokeValues(cokeCase);
-  const gasFactors = { ...carbonDefaults.factors, ...(cokeValues?.isOk && cokeValues.value.factors) };
+  const burdenValues = furnaceBurden && readBurdenValues(furnaceBurden);
+  const gasFactors = {
+    ...carbonDefaults.factors,
+    ...(cokeValues?.isOk && cokeValues.value.factors),
+    ...(burdenValues?.isOk && burdenValues.value.factors),
+  };
   const entries = [
     ...plantCases.map((plantCase) => ({
       plant: plantCase.plant,
       name: plantCase.name,
-      values: readers[plantCase.plant](plantCase, gasFactors.cokeOvenGasMjPerNm3),
+      values: readers[plantCase.plant](plantCase, gasFactors),
     })),
-    ...(furnaceBurden
-      ? [{ plant: 'bf', name: furnaceBurden.furnace.name, values: readBurdenValues(furnaceBurden) } as const]
+    ...(furnaceBurden && burdenValues
+      ? [{ plant: 'bf', name: furnaceBurden.furnace.name, values: burdenValues } as const]
       : []),
   ];
 
@@ -180,7 +148,7 @@ function hasChangedValue<Key extends string>(
   stored: Partial<Record<Key, number>> = {},
   current: Partial<Record<Key, number>> = {},
 ): boolean {
-  return getKeys(current).some((key) => current[key] !== stored[key]);
+  return getKeys({ ...stored, ...current }).some((key) => current[key] !== stored[key]);
 }
 
 /** Returns `stored` updated from `sources`, or null when they give nothing new. Values from a deleted source stay. */

@@ -27,13 +27,16 @@ export function formatFootprintChange(effect: RankedMeasure['effect']): string {
 }
 
 /** Returns phrases such as "Saves 6.1 kg of coke" and "CBAM −12 kg/t", or the reason that there is no effect. */
-export function describeMeasureEffect({ effect }: RankedMeasure): string[] {
+export function describeMeasureEffect({ key, effect }: RankedMeasure): string[] {
   if (!effect.isOk) return [effect.error];
   const { savedCokeKgPerThm } = effect.value;
   const cbamKgPerT = roundToDecimals(effect.value.cbamKgPerT ?? 0, 0);
   const cbamText = `CBAM\u00A0${cbamKgPerT === 0 ? 'unchanged' : formatSignedQuantity(cbamKgPerT, 0, 'kg/t product')}`;
   return savedCokeKgPerThm > 0
-    ? [`Saves ${formatQuantity(savedCokeKgPerThm, 1, 'kg per tonne')} of coke`, cbamText]
+    ? [
+        `Saves ${formatQuantity(savedCokeKgPerThm, 1, 'kg per tonne')} of coke${key === 'hydrogenKgPerThm' ? ', ±30\u00A0%' : ''}`,
+        cbamText,
+      ]
     : [cbamText];
 }
 

@@ -93,7 +93,7 @@ export const MEASURE_INPUTS: Record<MeasureKey, MeasureDefinition> = {
     help: {
       meaning: 'Hydrogen at the tuyeres per tonne of hot metal. It is taken as made without CO₂.',
       source: 'The supply that you could contract.',
-      effect: 'It replaces about 3.5 times its weight of coke, up to 20 kg/t.',
+      effect: 'The heat balance gives the coke that it saves: about 2.4 times its weight, ±30 %.',
     },
   },
   turbineKwhPerThm: {

@@ -55,7 +55,7 @@ interface MeasureEvaluation extends MeasureCombination {
 function listApplicableMeasures(site: CarbonSite): MeasureKey[] {
   const { bf, coke, sinter, pellet } = site.plants;
   const keys: MeasureKey[] = [];
-  if (bf && bf.coke > 0) keys.push(...HEAT_BALANCE_MEASURE_KEYS, 'scrapKgPerThm', 'hydrogenKgPerThm');
+  if (bf && bf.coke > 0) keys.push(...HEAT_BALANCE_MEASURE_KEYS, 'scrapKgPerThm');
   if (bf && bf.electricity > 0) keys.push('turbineKwhPerThm');
   if (coke) keys.push('dryQuenchingPct');
   if (sinter) keys.push('coolerRecoveryPct');

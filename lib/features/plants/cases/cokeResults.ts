@@ -7,8 +7,8 @@ import { describeValue, formatCount, formatNumber, formatValue } from '@/lib/dis
 import { getUnitLabel } from '@/lib/display/units';
 import type { Analysis } from '@/lib/engine/furnace/burden/materials';
 import type { CokeBalance, Estimate } from '@/lib/engine/plants/cases/calculateCokeBalance';
+import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
 import type { CokeInputKey } from './cokeInputs';
-import { FEED_INPUTS } from './plantMaterialInputs';
 import type { ResolvedMaterial } from './plantMaterials';
 import {
   describeAnnualOutput,
@@ -81,6 +81,7 @@ function listCokeChecks({ inputs, balance }: CokeEvaluation): PlantCheck[] {
       },
     },
     {
+      bandId: 'volatiles',
       label: 'Blend volatiles',
       value: balance.blendAnalysis.volatileMatter,
       decimals: 1,
@@ -95,7 +96,7 @@ function listCokeChecks({ inputs, balance }: CokeEvaluation): PlantCheck[] {
   ];
 }
 
-function calculateCokeAnalysis({ inputs, balance }: CokeEvaluation): Analysis {
+function calculateCokeAnalysis({ inputs, balance }: CokeEvaluation): Analysis & { s: number } {
   const ashFraction = balance.ashPct / 100;
   return {
     fe: ashFraction * inputs.ashFe2o3Pct * FE_PER_FE2O3,
@@ -104,6 +105,7 @@ function calculateCokeAnalysis({ inputs, balance }: CokeEvaluation): Analysis {
     cao: ashFraction * inputs.ashCaoPct,
     mgo: ashFraction * inputs.ashMgoPct,
     c: balance.carbonPct,
+    s: balance.sulfurPct,
   };
 }
 
@@ -202,8 +204,8 @@ export function buildCokeResults(evaluation: CokeEvaluation): PlantResults {
   return {
     headlineFigures,
     summaryFigures: [...headlineFigures, cokeYield],
-    productFigures: (['c', 'fe', 'sio2', 'al2o3', 'cao', 'mgo'] as const).map((key) => ({
-      label: FEED_INPUTS[key].label,
+    productFigures: (['c', 'fe', 'sio2', 'al2o3', 'cao', 'mgo', 's'] as const).map((key) => ({
+      label: FULL_MATERIAL_INPUTS[key].label,
       value: formatNumber(productAnalysis[key], 2),
       unit: '%',
     })),

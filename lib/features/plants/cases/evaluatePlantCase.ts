@@ -12,6 +12,7 @@ import { buildCokeResults, type CokeEvaluation } from './cokeResults';
 import { resolveFeeds } from './feedMixResults';
 import { getPelletDefaults } from './pelletInputs';
 import { buildPelletResults, type PelletEvaluation } from './pelletResults';
+import { applyPlantBands } from './plantBands';
 import { resolveAdditive, resolveBlend } from './plantMaterials';
 import { describePlantFailure, type PlantResults } from './plantResults';
 import { SINTER_DEFAULTS } from './sinterInputs';
@@ -70,8 +71,7 @@ function mapOutcome<Evaluation>(
   return outcome.isOk ? createSuccess(buildResults(outcome.value)) : outcome;
 }
 
-/** Resolves, calculates and checks a case of any plant. A failure holds the message for the user. */
-export function evaluatePlantCase(plantCase: PlantCase): Result<PlantResults, string> {
+function calculatePlantResults(plantCase: PlantCase): Result<PlantResults, string> {
   switch (plantCase.plant) {
     case 'sinter':
       return mapOutcome(evaluateSinterCase(plantCase), buildSinterResults);
@@ -80,6 +80,11 @@ export function evaluatePlantCase(plantCase: PlantCase): Result<PlantResults, st
     case 'pellet':
       return mapOutcome(evaluatePelletCase(plantCase), buildPelletResults);
   }
+}
+
+/** Resolves, calculates and checks a case of any plant. A failure holds the message for the user. */
+export function evaluatePlantCase(plantCase: PlantCase): Result<PlantResults, string> {
+  return mapOutcome(calculatePlantResults(plantCase), (results) => applyPlantBands(plantCase, results));
 }
 
 /** Returns the headline figures in one line, such as "Daily output 9,240 t · Fe 55.5 % · B2 1.90". */

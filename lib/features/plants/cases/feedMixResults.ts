@@ -12,10 +12,10 @@ import {
   formatValue,
 } from '@/lib/display/formatNumber';
 import { calculateWetMass } from '@/lib/engine/plants/cases/blend';
-import type { FeedMix, FeedMixInputs } from '@/lib/engine/plants/cases/solveFeedMix';
+import { FEED_MINOR_KEYS, type FeedMix, type FeedMixInputs } from '@/lib/engine/plants/cases/solveFeedMix';
 import type { PlantCase } from '@/lib/storage/tables/plants/plantCases';
 import { checkFeedAnalysis } from './checkFeedAnalysis';
-import { FEED_INPUTS } from './plantMaterialInputs';
+import { FEED_INPUTS, FEED_MINOR_INPUTS } from './plantMaterialInputs';
 import { resolveAdditive, resolveBlend, resolvePlantMaterial, type ResolvedMaterial } from './plantMaterials';
 import { formatDailyTonnes } from './plantResults';
 
@@ -68,9 +68,10 @@ export function listMissedTargets(inputs: FeedMixInputs, { b2, productPct }: Fee
 }
 
 export function listChemistryFigures({ productPct }: FeedMix): Figure[] {
-  return (['fe', 'feo', 'sio2', 'al2o3', 'cao', 'mgo'] as const).map((key) => ({
-    label: FEED_INPUTS[key].label,
-    value: formatNumber(productPct[key], 2),
+  const definitions = { ...FEED_INPUTS, ...FEED_MINOR_INPUTS };
+  return (['fe', 'feo', 'sio2', 'al2o3', 'cao', 'mgo', ...FEED_MINOR_KEYS] as const).map((key) => ({
+    label: definitions[key].label,
+    value: formatNumber(productPct[key], definitions[key].decimals),
     unit: '%',
   }));
 }

@@ -37,15 +37,22 @@ const SWELLING_ADVICE =
 function buildBasicityCheck(b2: number): PlantCheck {
   const check = { label: 'Basicity B2', value: b2, decimals: 2, unit: '', scale: [0, 1.6] } as const;
   if (b2 < (ACID_MAX_B2 + FLUXED_MIN_B2) / 2) {
-    return { ...check, note: 'acid', band: { greenMax: ACID_MAX_B2 }, advice: { high: SWELLING_ADVICE } };
+    return {
+      ...check,
+      bandId: 'acidB2',
+      note: 'acid',
+      band: { greenMax: ACID_MAX_B2 },
+      advice: { high: SWELLING_ADVICE },
+    };
   }
   return {
     ...check,
+    bandId: 'fluxedB2',
     note: 'fluxed',
     band: { greenMin: FLUXED_MIN_B2, greenMax: 1.3 },
     advice: {
       low: SWELLING_ADVICE,
-      high: 'Above B2 1.3 pellets stick together on the grate. Lower the target.',
+      high: 'At high basicity pellets stick together on the grate. Lower the target.',
     },
   };
 }
@@ -58,6 +65,7 @@ function buildHeatCheck(heatGjPerT: number, blendFeoPct: number): PlantCheck {
       2,
     );
   return {
+    bandId: 'heat',
     label: 'Heat',
     value: heatGjPerT,
     decimals: 2,
@@ -75,6 +83,7 @@ function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
   return [
     buildBasicityCheck(balance.b2),
     {
+      bandId: 'binder',
       label: 'Binder',
       value: inputs.bentoniteKgPerT,
       decimals: 1,
@@ -87,6 +96,7 @@ function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
       },
     },
     {
+      bandId: 'carbon',
       label: 'Carbon in the mix',
       value: balance.solidCarbonKg,
       decimals: 1,
@@ -99,6 +109,7 @@ function listPelletChecks({ inputs, balance }: PelletEvaluation): PlantCheck[] {
     },
     buildHeatCheck(inputs.heatGjPerT, balance.blendAnalysis.feo),
     {
+      bandId: 'grateLoad',
       label: 'Grate load',
       value: inputs.grateFactorTPerM2D,
       decimals: 1,

@@ -1,6 +1,12 @@
+import { buildRecord } from '@/lib/core/records';
+import type { MinorKey } from '@/lib/engine/furnace/burden/materials';
 import type { CoalAnalysis } from '@/lib/engine/plants/cases/calculateCokeBalance';
-import type { FeedAnalysis } from '@/lib/engine/plants/cases/solveFeedMix';
-import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import {
+  FEED_MINOR_KEYS,
+  type FeedAnalysis,
+  type FeedMinorKey,
+} from '@/lib/engine/plants/cases/solveFeedMix';
+import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
 import { describeDefaultsByType } from '@/lib/inputs/describeDefaultsByType';
 import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
@@ -21,8 +27,11 @@ function describeMaterialDefaults(key: PlantMaterialKey): string {
 }
 
 /** Returns the burden's definition of `key` with the defaults and the `effect` that it has in a plant. */
-function adaptBurdenInput(key: PlantMaterialKey & MaterialInputKey, effect: string): InputDefinition {
-  const definition = MATERIAL_INPUTS[key];
+function adaptBurdenInput(
+  key: PlantMaterialKey & (MaterialInputKey | MinorKey),
+  effect: string,
+): InputDefinition {
+  const definition = FULL_MATERIAL_INPUTS[key];
   return { ...definition, defaultValue: describeMaterialDefaults(key), help: { ...definition.help, effect } };
 }
 
@@ -41,7 +50,7 @@ export const SHARE_INPUT: InputDefinition = {
 
 const MOISTURE_INPUT = adaptBurdenInput('moisture', 'The wet weight to feed. Chemistry does not change.');
 
-export const FEED_INPUTS: InputDefinitions<keyof FeedAnalysis | 'moisture'> = {
+export const FEED_INPUTS: InputDefinitions<Exclude<keyof FeedAnalysis, FeedMinorKey> | 'moisture'> = {
   fe: adaptBurdenInput('fe', 'The iron content of the product.'),
   feo: {
     ...PERCENTAGE,
@@ -73,6 +82,10 @@ export const FEED_INPUTS: InputDefinitions<keyof FeedAnalysis | 'moisture'> = {
   c: adaptBurdenInput('c', 'Pellet burner fuel and the carbon footprint.'),
   moisture: MOISTURE_INPUT,
 };
+
+export const FEED_MINOR_INPUTS: InputDefinitions<FeedMinorKey> = buildRecord(FEED_MINOR_KEYS, (key) =>
+  adaptBurdenInput(key, 'All of it stays in the product, and goes on to the furnace.'),
+);
 
 export const COAL_INPUTS: InputDefinitions<keyof CoalAnalysis | 'moisture'> = {
   ash: {

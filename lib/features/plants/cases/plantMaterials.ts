@@ -12,7 +12,7 @@ import {
   type PlantMaterialType,
 } from '@/lib/storage/tables/plants/plantCases';
 import plantDefaults from './plantDefaults.json';
-import { COAL_INPUTS, FEED_INPUTS, SHARE_INPUT } from './plantMaterialInputs';
+import { COAL_INPUTS, FEED_INPUTS, FEED_MINOR_INPUTS, SHARE_INPUT } from './plantMaterialInputs';
 
 type MaterialValues = Record<PlantMaterialKey, number>;
 export type ResolvedMaterial = MaterialValues & Pick<PlantMaterial, 'id' | 'name'>;
@@ -94,4 +94,16 @@ export function describePlantMaterial(plant: Plant, material: MaterialValues): s
     .slice(0, 3)
     .map((key) => `${FEED_INPUTS[key].label}\u00A0${formatNumber(material[key], 1)}`)
     .join(' · ');
+}
+
+/** Returns the bindings of the minor elements of `material`. A coking coal has none. */
+export function bindFeedMinors(
+  { plant }: PlantCase,
+  material: PlantMaterial,
+  onPatch: (patch: Partial<PlantMaterial>) => void,
+): InputBinding[] {
+  if (plant === 'coke') return [];
+  return Object.values(
+    bindInputs(FEED_MINOR_INPUTS, material, getPlantMaterialDefaults(plant, material.type), onPatch),
+  );
 }

@@ -4,7 +4,7 @@ import type { Plant } from '@/lib/storage/tables/plants/plantCases';
 const OXIDE_BALANCE_NOTE: MethodNote = {
   title: 'Mix and flux',
   evidence: 'derived',
-  text: 'Iron and oxides in the dry feeds all stay in the product, and fuel leaves only its ash. Limestone and dolomite are solved for basicity first and MgO second, and neither can be negative. Dust losses are left out.',
+  text: 'Iron, oxides, P, Mn and TiO₂ in the dry feeds all stay in the product, and fuel leaves only its ash. Limestone and dolomite are solved for basicity first and MgO second, and neither can be negative. Dust losses are left out.',
   formula: 'Product = Σ dry mass × (1 − loss on ignition) + 0.111 × FeO oxidised',
 };
 

@@ -1,15 +1,19 @@
 import type { FlowDiagram } from '@/lib/charts/buildFlowDiagram';
-import { getWorstStatus, type Status } from '@/lib/core/status';
+import { getWorstStatus, type Band, type Status } from '@/lib/core/status';
 import type { Advice, Figure, TableData } from '@/lib/display/figures';
 import { describeValue, formatQuantity } from '@/lib/display/formatNumber';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
-import type { Analysis } from '@/lib/engine/furnace/burden/materials';
+import type { Analysis, MinorAnalysis } from '@/lib/engine/furnace/burden/materials';
 import type { PlantFailure } from '@/lib/engine/plants/cases/blend';
 
 const TONNES_PER_MEGATONNE = 1_000_000;
 
 export interface PlantCheck extends RangeCheck {
   advice: { low?: string; high?: string };
+  /** The key of the user's own band. Absent where the limit is an input of the case. */
+  bandId?: string;
+  /** The band before the user's limits. */
+  defaultBand?: Band;
 }
 
 /** What the screen and the report show for any of the three plants. */
@@ -26,7 +30,7 @@ export interface PlantResults {
   balanceTitle: string;
   balanceTable: TableData;
   /** The product as a furnace material. */
-  productAnalysis: Analysis & { feo?: number };
+  productAnalysis: Analysis & Partial<MinorAnalysis> & { feo?: number };
 }
 
 export function listPlantAdvice({ warnings, checks }: PlantResults): Advice[] {

@@ -27,6 +27,7 @@ export interface SinterEvaluation {
 function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
   return [
     {
+      bandId: 'b2',
       label: 'Basicity B2',
       value: balance.b2,
       decimals: 2,
@@ -34,11 +35,12 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       band: { greenMin: 1.7, greenMax: 2.2 },
       scale: [1.2, 2.7],
       advice: {
-        low: 'Below B2 1.7 the sinter is glassy and weak, and makes more fines. Raise the target.',
-        high: 'Above B2 2.2 flux dilutes the iron. Lower the target unless the furnace takes much acid burden.',
+        low: 'At low basicity the sinter is glassy and weak, and makes more fines. Raise the target.',
+        high: 'At high basicity flux dilutes the iron. Lower the target unless the furnace takes much acid burden.',
       },
     },
     {
+      bandId: 'mgo',
       label: 'MgO',
       value: balance.productPct.mgo,
       decimals: 2,
@@ -51,6 +53,7 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       },
     },
     {
+      bandId: 'feo',
       label: 'FeO',
       value: balance.productPct.feo,
       decimals: 1,
@@ -63,6 +66,7 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       },
     },
     {
+      bandId: 'breeze',
       label: 'Breeze',
       value: inputs.breezeKgPerT,
       decimals: 0,
@@ -75,6 +79,7 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       },
     },
     {
+      bandId: 'returnFines',
       label: 'Fines in the mix',
       value: inputs.returnFinesPct,
       decimals: 0,
@@ -87,6 +92,7 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       },
     },
     {
+      bandId: 'moisture',
       label: 'Water in the mix',
       value: inputs.mixMoisturePct,
       decimals: 1,
@@ -99,6 +105,7 @@ function listSinterChecks({ inputs, balance }: SinterEvaluation): PlantCheck[] {
       },
     },
     {
+      bandId: 'productivity',
       label: 'Productivity',
       value: balance.productivityTPerM2H,
       decimals: 2,

@@ -4,11 +4,8 @@ import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { solveBurdenFlux } from '@/lib/engine/furnace/flux/solveBurdenFlux';
 import type { BurdenMixKey, RateKey } from '@/lib/engine/projects/studies/projectInputs';
 import burdenDefaults from '@/lib/features/furnace/burden/burdenDefaults.json';
-import {
-  buildBurdenInputs,
-  estimateHotMetalFe,
-  type NamedMaterial,
-} from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { buildBurdenInputs, DEFAULT_BURDEN_VALUES } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { createPlantCase } from '@/lib/features/plants/cases/createPlantCase';
 import {
   evaluateCokeCase,
@@ -32,12 +29,8 @@ function createMaterial(type: MaterialType, dryMassKg: number): NamedMaterial {
 
 /** Returns the rates of the burden and plant balances for `mix`, whose shares must not exceed 100 %. */
 export function calculateRates(mix: Record<BurdenMixKey, number>): Record<RateKey, number> {
-  const { inputs, fluxTargets } = burdenDefaults;
-  const values = {
-    ...inputs,
-    coalKgPerThm: mix.coalKgPerThm,
-    hotMetalFePct: estimateHotMetalFe(inputs.hotMetalCPct, inputs.hotMetalSiPct),
-  };
+  const { fluxTargets } = burdenDefaults;
+  const values = { ...DEFAULT_BURDEN_VALUES, coalKgPerThm: mix.coalKgPerThm };
   const calculateHotMetal = (materials: NamedMaterial[]): number =>
     calculateChargeProducts(buildBurdenInputs(values, materials)).hmPerChargeT;
 

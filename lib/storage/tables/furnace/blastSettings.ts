@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { buildRecord } from '@/lib/core/records';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import { findRecord, FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
+import { INJECTANT_RATE_KEYS } from './burdenKeys';
 
 /** The blast inputs that a calibration period has its own values for. */
 export const OPERATING_KEYS = [
@@ -32,9 +34,17 @@ const blastInputsSchema = createInputsSchema([
   'coalMoisturePct',
   'cokeHPct',
   'cokeNPct',
+  'reserveZoneC',
 ]);
 
-export const PERIOD_CONDITION_KEYS = [...OPERATING_KEYS, 'coalKgPerThm', 'hotMetalSiPct'] as const;
+/** The burden inputs that a calibration period has its own values for. */
+export const PERIOD_BURDEN_KEYS = [
+  'coalKgPerThm',
+  'hotMetalSiPct',
+  ...Object.values(INJECTANT_RATE_KEYS),
+] as const;
+
+export const PERIOD_CONDITION_KEYS = [...OPERATING_KEYS, ...PERIOD_BURDEN_KEYS] as const;
 export type PeriodConditionKey = (typeof PERIOD_CONDITION_KEYS)[number];
 
 const CALIBRATION_KEYS = [
@@ -68,7 +78,11 @@ const baselineSchema = z.object({
     'slagKgPerThm',
     'fluxKgPerThm',
     'flameTemperatureC',
-  ]),
+  ]).extend({
+    ...buildRecord(Object.values(INJECTANT_RATE_KEYS), () => z.number().optional()),
+    flameMethod: z.enum(['formula', 'raceway']).optional(),
+    racewayTemperatureC: z.number().nullish(),
+  }),
 });
 
 const blastSettingsSchema = z.object({
@@ -78,6 +92,11 @@ const blastSettingsSchema = z.object({
   bands: createInputsSchema([
     'flameMinC',
     'flameMaxC',
+    'racewayMinC',
+    'racewayMaxC',
+    'flameMarginC',
+    'coldTopGasMarginC',
+    'hotTopGasMarginC',
     'topGasMinC',
     'topGasMaxC',
     'velocityMinMPerS',

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { PARTITION_KEYS } from '@/lib/engine/furnace/burden/calculateMinorElements';
 import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
 import type { SqlConnection } from '@/lib/storage/database';
-import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
+import { createInputsSchema, inputValueSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import {
   findRecord,
   FURNACE_FOREIGN_KEY,
@@ -11,31 +12,51 @@ import {
   type Table,
 } from '@/lib/storage/records';
 import type { RecordSource } from '@/lib/storage/recordSource';
+import { BURDEN_INPUT_KEYS } from './burdenKeys';
 import { FURNACES_TABLE, type Furnace } from './furnaces';
 import { MATERIALS_TABLE, type Material } from './materials';
 
-export const BURDEN_INPUT_KEYS = [
-  'coalKgPerThm',
-  'hotMetalSiPct',
-  'hotMetalCPct',
-  'hotMetalFePct',
-  'feRecoveryPct',
-  'otherSlagPct',
-  'coalFe',
-  'coalSio2',
-  'coalAl2o3',
-  'coalCao',
-  'coalMgo',
-  'coalC',
-  'dustKgPerThm',
-  'dustFe',
-  'dustSio2',
-  'dustAl2o3',
-  'dustCao',
-  'dustMgo',
-  'dustC',
-] as const;
 export type BurdenInputKey = (typeof BURDEN_INPUT_KEYS)[number];
+
+export const SLAG_BAND_KEYS = [
+  'b2Min',
+  'b2Max',
+  'b2Margin',
+  'al2o3GreenMax',
+  'al2o3AmberMax',
+  'mgoMin',
+  'mgoMax',
+  'liquidusMaxC',
+  'viscosityMinPaS',
+  'viscosityMaxPaS',
+  'fuelMinKgPerThm',
+  'fuelMaxKgPerThm',
+] as const;
+
+/** Their defaults follow the slag's Al2O3. */
+export const RATIO_BAND_KEYS = ['mgoToAl2o3Min', 'mgoToAl2o3Max'] as const;
+
+/** Hot metal in per cent, and loads in kg per tonne. */
+export const MINOR_BAND_KEYS = [
+  'pGreenMax',
+  'pAmberMax',
+  'sGreenMax',
+  'sAmberMax',
+  'mnGreenMin',
+  'mnGreenMax',
+  'mnAmberMax',
+  'tiGreenMax',
+  'tiAmberMax',
+  'sLoadGreenMax',
+  'sLoadAmberMax',
+  'alkaliLoadGreenMax',
+  'alkaliLoadAmberMax',
+  'znLoadGreenMax',
+  'znLoadAmberMax',
+  'tio2LoadGreenMin',
+  'tio2LoadGreenMax',
+  'tio2LoadAmberMax',
+] as const;
 
 export const burdenSchema = z.object({
   id: z.string(),
@@ -45,20 +66,18 @@ export const burdenSchema = z.object({
   inputs: createInputsSchema(BURDEN_INPUT_KEYS).prefault({}),
   /** Entered slag analysis in per cent, which replaces the calculated one. */
   overrides: createInputsSchema(SLAG_OXIDES).prefault({}),
-  bands: createInputsSchema([
-    'b2Min',
-    'b2Max',
-    'b2Margin',
-    'al2o3GreenMax',
-    'al2o3AmberMax',
-    'mgoMin',
-    'mgoMax',
-    'liquidusMaxC',
-    'viscosityMinPaS',
-    'viscosityMaxPaS',
-  ]).prefault({}),
+  bands: createInputsSchema([...SLAG_BAND_KEYS, ...RATIO_BAND_KEYS, ...MINOR_BAND_KEYS]).prefault({}),
   fluxTargets: createInputsSchema(['b2', 'mgoPct', 'al2o3CeilingPct']).prefault({}),
   scaleStepKg: inputValueSchema,
+  /** The calibration form: a week's mean analyses in per cent. It affects results only through `calibration`. */
+  weekAnalysis: createInputsSchema([...PARTITION_KEYS, 'slagAlkali'])
+    .nullable()
+    .default(null),
+  /** A null factor is not calibrated. */
+  calibration: z
+    .object({ createdAt: timestampSchema, factors: createInputsSchema(PARTITION_KEYS) })
+    .nullable()
+    .default(null),
 });
 
 export type Burden = z.infer<typeof burdenSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CURRENCIES } from '@/lib/display/currencies';
+import { INJECTANT_KINDS } from '@/lib/engine/furnace/burden/injectants';
 import { BURDEN_CAUSES } from '@/lib/engine/furnace/burden-cost/costProblem';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, inputValueSchema } from '@/lib/storage/fieldSchemas';
@@ -10,7 +11,7 @@ import type { Material } from './materials';
 const costLimitsSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
-  inputs: createInputsSchema(['slagMaxKgPerThm', 'annualOutputT']).prefault({}),
+  inputs: createInputsSchema(['slagMaxKgPerThm', 'annualOutputT', 'offerSharePct']).prefault({}),
   coefficients: createInputsSchema(BURDEN_CAUSES).prefault({}),
 });
 
@@ -21,6 +22,8 @@ const pricesSchema = z.object({
   currency: z.enum(CURRENCIES).default('USD'),
   /** The price of injected coal per dry tonne. */
   coalPricePerT: inputValueSchema,
+  /** The price per tonne of each other injectant. */
+  pricesByInjectant: createInputsSchema(INJECTANT_KINDS).prefault({}),
   /** The price per wet tonne by material id. */
   pricesByMaterial: z.record(z.string(), z.number().nullable()).default({}),
 });

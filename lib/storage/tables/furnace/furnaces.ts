@@ -25,9 +25,15 @@ const furnaceInputsSchema = createInputsSchema([
 
 export type FurnaceInputs = z.infer<typeof furnaceInputsSchema>;
 
+/** A kind selects the default burden, blast and bands. */
+export const FURNACE_KINDS = ['sinterCoal', 'pelletGas', 'charcoal'] as const;
+
+export type FurnaceKind = (typeof FURNACE_KINDS)[number];
+
 const furnaceSchema = furnaceInputsSchema.extend({
   id: z.string(),
   name: z.string(),
+  kind: z.enum(FURNACE_KINDS).default('sinterCoal'),
   topType: z.enum(['bellless', 'bell']),
   /** The IANA zone in which the furnace's shifts and production days are counted. */
   timeZone: z.string().default('UTC'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { ANALYSIS_KEYS, MATERIAL_TYPES } from '@/lib/engine/furnace/burden/materials';
+import { PROXIMATE_KEYS } from '@/lib/engine/furnace/burden/fuelAnalysis';
+import { ANALYSIS_KEYS, MATERIAL_TYPES, MINOR_KEYS } from '@/lib/engine/furnace/burden/materials';
 import { createInputsSchema } from '@/lib/storage/fieldSchemas';
 import { FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
 
@@ -9,6 +10,8 @@ export type MaterialInputKey = (typeof MATERIAL_INPUT_KEYS)[number];
 
 export const materialSchema = createInputsSchema([
   ...MATERIAL_INPUT_KEYS,
+  ...MINOR_KEYS,
+  ...PROXIMATE_KEYS,
   'sizeIndex',
   'feo',
   'boundWater',
@@ -20,6 +23,9 @@ export const materialSchema = createInputsSchema([
   furnaceId: z.string(),
   name: z.string(),
   type: z.enum(MATERIAL_TYPES),
+  /** The calendar date of the analysis, such as "2027-01-09". */
+  analyzedOn: z.iso.date().nullable().default(null),
+  /** A material that is not charged waits in the stock list. */
   isCharged: z.boolean().default(true),
   /** Whether the flux balance may use this flux. */
   isInStock: z.boolean().default(true),

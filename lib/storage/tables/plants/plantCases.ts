@@ -87,12 +87,18 @@ const plantInputsSchema = createInputsSchema([
   'maxCri',
 ]);
 
+const bandSchema = createInputsSchema(['greenMin', 'greenMax']);
+
+export type StoredBand = z.infer<typeof bandSchema>;
+
 export const plantCaseSchema = z.object({
   id: z.string(),
   plant: z.enum(PLANTS),
   name: z.string(),
   updatedAt: timestampSchema,
   inputs: plantInputsSchema.prefault({}),
+  /** The user's own limits, by the band id of a check. */
+  bands: z.record(z.string(), bandSchema).default({}),
   blend: z.array(plantMaterialSchema),
   /** Fluxes, binder and solid fuel. Their masses are solved or set per tonne, so they have no share. */
   additives: z.array(plantMaterialSchema),

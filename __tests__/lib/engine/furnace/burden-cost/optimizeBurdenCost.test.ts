@@ -26,6 +26,7 @@ const EXAMPLE_PROBLEM = {
     return { ...material, pricePerT: PRICE_BY_TYPE[material.type], minSharePct, maxSharePct };
   }),
   slagLimits: { b2Min: 1, b2Max: 1.2, al2o3MaxPct: 18, mgoMinPct: 7, mgoMaxPct: 10, slagMaxKgPerThm: 360 },
+  minorLimits: [],
   cokeCoefficients: { slagKgPerThm: 10 * COKE_PER_KG_OF_SLAG, rawFluxKgPerThm: 0, metallicIronKgPerThm: 0 },
 };
 

@@ -12,7 +12,7 @@ import {
 import { estimateCohesiveZone } from '@/lib/engine/furnace/charging/estimateCohesiveZone';
 import { simulateBurdenDistribution } from '@/lib/engine/furnace/charging/simulateBurdenDistribution';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
-import { resolveMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 
 const COKE_RINGS = '38.5×3 37×3 34.5×2 32×2 29×2 12×4';
@@ -79,6 +79,10 @@ describe('the reference example of 2,200 m³', () => {
 });
 
 describe('the reference example of 4,000 m³ with four batches and 8 % nut coke', () => {
+  // The example gives its nut coke the bulk density of lump coke.
+  beforeEach(() => void jest.replaceProperty(BULK_PROPERTIES.nutCoke, 'densityTPerM3', 0.5));
+  afterEach(() => void jest.restoreAllMocks());
+
   function measureExample(centerSharePct) {
     const { furnace, materials } = createStartingBurden(createFurnace({ innerVolumeM3: 4000 }));
     const mixes = calculateChargeMixes(
@@ -87,7 +91,7 @@ describe('the reference example of 4,000 m³ with four batches and 8 % nut coke'
         if (type !== 'coke') return { type, chargeKg, sizeIndex: BULK_PROPERTIES[type].sizeMm };
         return [
           { type, chargeKg: 0.92 * chargeKg, sizeIndex: 40 },
-          { type, chargeKg: 0.08 * chargeKg, sizeIndex: 25, isNutCoke: true },
+          { type: 'nutCoke', chargeKg: 0.08 * chargeKg, sizeIndex: 25 },
         ];
       }),
     );

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { EXAMPLE_A } from '@/__tests__/fixtures/burdenExamples';
 import { createOverride, evaluateBlowDown } from '@/__tests__/fixtures/planExamples';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { BLOW_DOWN_PURPOSES } from '@/lib/engine/planners/blow-down/blowDownInputs';
@@ -84,7 +85,10 @@ describe('a planned stop', () => {
 
   it('turns 380 kg/t of coke and 160 of coal into 571 for 36 h', () => {
     const inputs = {
-      basis: { normalResult: { cokeKgPerThm: 380, oreKgPerThm: 1600 }, burden: { coalKgPerThm: 160 } },
+      basis: {
+        normalResult: { cokeKgPerThm: 380, oreKgPerThm: 1600, metallicsKgPerThm: 0 },
+        burden: { ...EXAMPLE_A, coalKgPerThm: 160 },
+      },
       values: { coalReplacementRatio: 0.9, cokeAllowancePct: 0 },
       overrides: [],
     };

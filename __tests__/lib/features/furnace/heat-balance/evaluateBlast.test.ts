@@ -8,6 +8,7 @@ import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { listBlastAdvice } from '@/lib/features/furnace/heat-balance/blastAdvice';
+import { listBlastChecks } from '@/lib/features/furnace/heat-balance/blastChecks';
 import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import { buildResponseTable } from '@/lib/features/furnace/heat-balance/buildResponseTable';
 import { evaluateBlast } from '@/lib/features/furnace/heat-balance/evaluateBlast';
@@ -35,8 +36,8 @@ it.each([100, 250, 650, 2200, 4000, 6000])(
   (innerVolumeM3) => {
     const outcome = evaluateInputs({}, createStartingBurden(createFurnace({ innerVolumeM3 })));
 
-    expect(Object.values(outcome.value.checks).map((check) => classifyRangeCheck(check).status)).toEqual(
-      Array(5).fill('green'),
+    expect(listBlastChecks(outcome.value.checks).map((check) => classifyRangeCheck(check).status)).toEqual(
+      Array(4).fill('green'),
     );
   },
 );
@@ -100,8 +101,8 @@ describe('an uncalibrated balance', () => {
   const evaluation = evaluateBlast(furnaceBurden, createBlastSettings(furnaceBurden.furnace.id)).value;
 
   it('has no status', () => {
-    expect(Object.values(evaluation.checks).map((check) => describeRangeCheck(check).status.tone)).toEqual(
-      Array(5).fill('neutral'),
+    expect(listBlastChecks(evaluation.checks).map((check) => describeRangeCheck(check).status.tone)).toEqual(
+      Array(4).fill('neutral'),
     );
   });
 

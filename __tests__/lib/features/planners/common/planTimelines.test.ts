@@ -27,9 +27,9 @@ it('moves the gas test past a planned stop', () => {
 });
 
 it('states the start of coal as a condition', () => {
-  const { plan, values, result } = evaluateBlowIn();
+  const { plan, values, result, basis } = evaluateBlowIn();
 
-  expect(listHoldPoints({ ...plan, values }, result)[2].detail).toMatch(/^Only with blast above 950/);
+  expect(listHoldPoints({ ...plan, values }, result, basis)[2].detail).toMatch(/^Only with blast above 950/);
 });
 
 it('shuts the sprays before a stop in the middle of a blow-down', () => {
