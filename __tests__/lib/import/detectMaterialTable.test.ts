@@ -121,7 +121,7 @@ it.each([
   ['ROM', 'ore'],
   ['Iron ore pellets', 'pellet'],
   ['Limestone lump', 'limestone'],
-  ['Nut coke', 'nutCoke'],
+  ['Nut coke', 'coke'],
   ['Mn ore', 'other'],
   ['Chrome', undefined],
   ['烧结矿', 'sinter'],

@@ -9,7 +9,7 @@ import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { RangeResult } from '@/components/ui/RangeResult';
 import { listBurdenAdvice } from '@/lib/features/furnace/burden/burdenAdvice';
-import { listHeadlineFigures } from '@/lib/features/furnace/burden/burdenFigures';
+import { getFuelLabel, listHeadlineFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { BURDEN_METHOD_NOTES } from '@/lib/features/furnace/burden/burdenMethod';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import type { BurdenEditor } from './useBurdenEditor';
@@ -29,7 +29,7 @@ export function BurdenResults({ editor, evaluation, ResultRows }: BurdenResultsP
   return (
     <>
       <Card>
-        <FigureRow figures={listHeadlineFigures(evaluation)} />
+        <FigureRow figures={listHeadlineFigures(evaluation.result, getFuelLabel(evaluation.inputs))} />
         <ResultRows furnaceBurden={editor.furnaceBurden} evaluation={evaluation} />
         <Divider />
         <RangeResult check={checks.b2} />

@@ -10,7 +10,7 @@ import { SLAG_BAND_KEYS, type FurnaceBurden } from '@/lib/storage/tables/furnace
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
 import { listBandEntries } from './bandInputs';
 import { listBurdenAdvice } from './burdenAdvice';
-import { listDetailFigures, listHeadlineFigures } from './burdenFigures';
+import { getFuelLabel, listDetailFigures, listHeadlineFigures } from './burdenFigures';
 import { listBurdenEntries } from './burdenInputs';
 import { BURDEN_METHOD_NOTES } from './burdenMethod';
 import type { BurdenEvaluation } from './evaluateBurden';
@@ -79,7 +79,10 @@ export function buildBurdenReport(furnaceBurden: FurnaceBurden, evaluation: Burd
       {
         kind: 'figures',
         title: convertProse('Per charge and per tonne of hot metal'),
-        figures: [...listHeadlineFigures(evaluation), ...listDetailFigures(evaluation)],
+        figures: [
+          ...listHeadlineFigures(evaluation.result, getFuelLabel(evaluation.inputs)),
+          ...listDetailFigures(evaluation),
+        ],
       },
       { kind: 'figures', title: 'Slag checks', figures: slagFigures },
       { kind: 'advice', title: 'Advice', items: listBurdenAdvice(evaluation) },

@@ -22,11 +22,11 @@ export function getFuelLabel({ materials }: BurdenInputs): string {
   return isCharcoalCharge(materials) ? 'Charcoal' : 'Coke';
 }
 
-export function listHeadlineFigures({ inputs, result }: BurdenEvaluation): Figure[] {
+export function listHeadlineFigures(result: BurdenResult, fuelLabel = 'Coke'): Figure[] {
   return [
     { label: 'Hot metal', ...describeValue(result.hmPerChargeT, 1, 't') },
     { label: 'Slag', ...describeValue(result.slagKgPerThm, 0, 'kg/t') },
-    { label: getFuelLabel(inputs), ...describeValue(result.cokeKgPerThm, 0, 'kg/t') },
+    { label: fuelLabel, ...describeValue(result.cokeKgPerThm, 0, 'kg/t') },
   ];
 }
 
