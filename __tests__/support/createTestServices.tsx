@@ -26,6 +26,7 @@ export function createTestServices(connection) {
       saveFile: jest.fn(async () => true),
       shareText: jest.fn(async () => {}),
       pickFile: jest.fn(async () => null),
+      openIncomingFile: jest.fn(),
     },
     print: {
       createPdf: jest.fn(async (name) => ({

@@ -35,4 +35,9 @@ export const browserFiles: FileService = {
       });
       input.click();
     }),
+  openIncomingFile: (uri) => ({
+    name: uri,
+    sizeBytes: 0,
+    readBytes: () => Promise.reject(new Error(`A browser cannot read ${uri}.`)),
+  }),
 };

@@ -24,7 +24,7 @@ function* generateChunks(lines: Iterable<string>): Generator<Uint8Array> {
 /** Returns `lines` gzipped, without blocking the JS thread. Equal lines give equal bytes. */
 export async function compressLines(lines: Iterable<string>): Promise<Uint8Array> {
   const outputChunks: Uint8Array[] = [];
-  const gzip = new Gzip({ level: 1, mtime: 0 }, (chunk) => outputChunks.push(chunk));
+  const gzip = new Gzip({ level: 6, mtime: 0 }, (chunk) => outputChunks.push(chunk));
   await mapInTimeSlices(generateChunks(lines), (chunk) => gzip.push(chunk));
   gzip.push(new Uint8Array(), true);
   return concatBytes(...outputChunks);

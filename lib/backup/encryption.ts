@@ -55,10 +55,13 @@ export async function encryptArchive(
   return concatBytes(header, ...segments);
 }
 
+export function hasArchiveSignature(bytes: Uint8Array): boolean {
+  return equalBytes(bytes.subarray(0, SIGNATURE.length), SIGNATURE);
+}
+
 /** Throws a `BackupError` unless `archive` starts with a header that this release can read. */
 export function checkArchiveHeader(archive: Uint8Array): void {
-  if (archive.length <= HEADER_BYTES || !equalBytes(archive.subarray(0, SIGNATURE.length), SIGNATURE))
-    throw new BackupError('notBackup');
+  if (archive.length <= HEADER_BYTES || !hasArchiveSignature(archive)) throw new BackupError('notBackup');
   if (archive[VERSION_OFFSET] > ARCHIVE_VERSION) throw new BackupError('newerFormat');
 }
 

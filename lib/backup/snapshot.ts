@@ -106,11 +106,16 @@ async function insertSyncRows(connection: SqlConnection, { tableName, rowsJson }
   );
 }
 
+interface InsertOptions {
+  isTableIncluded?: (tableName: string) => boolean;
+  afterBatch?: (tableName: string) => Promise<void>;
+}
+
 /** Inserts `snapshot` into empty tables of its own format version. Call it in a transaction. */
 export async function insertSnapshot(
   connection: SqlConnection,
   { formatVersion, readBatch }: SnapshotReader,
-  isTableIncluded: (tableName: string) => boolean = () => true,
+  { isTableIncluded = () => true, afterBatch }: InsertOptions = {},
 ): Promise<void> {
   // Format 1 has no sync tables.
   const hasSyncTables = formatVersion > 1;
@@ -119,6 +124,7 @@ export async function insertSnapshot(
       if (!isTableIncluded(batch.tableName)) continue;
       await insertRows(connection, batch);
       if (hasSyncTables) await insertSyncRows(connection, batch);
+      await afterBatch?.(batch.tableName);
     }
   }
   if (!hasSyncTables) return insertBatches();
@@ -139,5 +145,5 @@ export async function replaceTables(
   await suspendSyncTriggers(connection, async () => {
     for (const name of [...tableNames].reverse()) await connection.runAsync(`DELETE FROM ${name}`, []);
   });
-  await insertSnapshot(connection, snapshot, (name) => tableNames.includes(name));
+  await insertSnapshot(connection, snapshot, { isTableIncluded: (name) => tableNames.includes(name) });
 }

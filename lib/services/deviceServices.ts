@@ -21,6 +21,8 @@ export interface FileService {
   shareText: (text: string) => Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Returns the file at `uri`, which another app handed to this one. It can be read once. */
+  openIncomingFile: (uri: string) => PickedFile;
 }
 
 export interface PdfViewProps {

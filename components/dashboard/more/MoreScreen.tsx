@@ -3,6 +3,8 @@ import BookA from 'lucide-react-native/icons/book-a';
 import Info from 'lucide-react-native/icons/info';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
+import { OpenReceivedFileRow, SendFurnaceRow } from '@/components/dashboard/sharing/SharingActions';
+import { UserNameRow } from '@/components/dashboard/sharing/UserName';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
 import { TourRow } from '@/components/learning/tour/TourRow';
 import { useThemePreference } from '@/components/system/settings/ThemeProvider';
@@ -41,6 +43,13 @@ export function MoreScreen(): ReactElement {
           onPress={() => router.push('/more/about')}
         />
       </ListCard>
+      <Section title="Between phones">
+        <ListCard>
+          <SendFurnaceRow />
+          <OpenReceivedFileRow />
+          <UserNameRow />
+        </ListCard>
+      </Section>
       <ServiceSections />
       <Section title="Appearance">
         <ListCard>

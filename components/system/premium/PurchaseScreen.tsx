@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useDatabase } from '@/components/storage/DatabaseProvider';
 import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQuery';
 import { AppText } from '@/components/ui/AppText';
@@ -47,9 +47,11 @@ const NOTICES = {
 export interface PurchaseScreenProps {
   title: string;
   isTabRoot?: boolean;
+  /** A safety warning of the locked content, which the lock must not hide. */
+  warning?: ReactNode;
 }
 
-export function PurchaseScreen(screenProps: PurchaseScreenProps): ReactElement {
+export function PurchaseScreen({ warning, ...screenProps }: PurchaseScreenProps): ReactElement {
   const { billing } = useServices();
   const database = useDatabase();
   const invalidateQueries = useInvalidateDatabaseQueries();
@@ -96,6 +98,7 @@ export function PurchaseScreen(screenProps: PurchaseScreenProps): ReactElement {
         </Column>
       }
     >
+      {warning}
       {noticeKey && <Notice {...NOTICES[noticeKey]} />}
       <PremiumHero icon={Lock} title="Ironstave Premium" message="Pay once. No subscription." />
       <PremiumBenefits />

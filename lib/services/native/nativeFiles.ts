@@ -8,6 +8,8 @@ import { hasErrorCode } from './hasErrorCode';
 
 /** The directory picker rejects on cancellation, with one code on Android and another on iOS. */
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+/** iOS hands over a copy in the app's own Inbox directory, which stays there until the app deletes it. */
+const IOS_INBOX_PATTERN = /^file:.*\/Documents\/Inbox\/[^/]+$/;
 
 /** Returns `name`, with a number before its extension if `directory` has it. iOS throws on a duplicate. */
 function findUnusedName(directory: Directory, name: string): string {
@@ -50,6 +52,15 @@ export const nativeFiles: FileService = {
     const [{ name, uri }] = result.assets;
     const file = new File(uri);
     return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  },
+  openIncomingFile(uri) {
+    const file = new File(uri);
+    async function readBytes(): Promise<Uint8Array> {
+      const bytes = await file.bytes();
+      if (IOS_INBOX_PATTERN.test(uri)) file.delete();
+      return bytes;
+    }
+    return { name: file.name, sizeBytes: file.size, readBytes };
   },
 };
 

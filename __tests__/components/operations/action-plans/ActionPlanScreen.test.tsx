@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 import { createTestDatabase } from '@/__tests__/support/createTestDatabase';
-import { createTestServices } from '@/__tests__/support/createTestServices';
 import {
   createTestFurnace,
   fillField,
@@ -10,7 +8,7 @@ import {
   renderApp,
   typeKeys,
 } from '@/__tests__/support/renderApp';
-import { AppProviders } from '@/components/AppProviders';
+import { renderRoute } from '@/__tests__/support/renderRoute';
 import { ActionPlanScreen } from '@/components/operations/action-plans/ActionPlanScreen';
 import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 
@@ -97,15 +95,8 @@ it('renders the route’s correction link for a step that needs a quantity', asy
   );
   const { connection } = await createTestDatabase();
   await addFurnace(connection, furnaceBurden);
-  const services = createTestServices(connection);
 
-  renderRouter(
-    { appDir: 'app', overrides: { 'action-plans/[actionPlanId]/index': PlanRoute } },
-    {
-      initialUrl: '/action-plans/cooling-furnace',
-      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
-    },
-  );
+  await renderRoute(connection, 'action-plans/[actionPlanId]', PlanRoute, '/action-plans/cooling-furnace');
 
   expect(await screen.findByText(`coldFurnace for ${furnaceBurden.furnace.id}`)).toBeOnTheScreen();
 });

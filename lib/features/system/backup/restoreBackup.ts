@@ -2,11 +2,10 @@ import type { Revision } from '@/lib/api/schemas';
 import { BackupError } from '@/lib/backup/BackupError';
 import { checkArchiveHeader, decryptArchive } from '@/lib/backup/encryption';
 import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
-import { insertSnapshot, readSnapshot, replaceTables } from '@/lib/backup/snapshot';
-import { encodeSnapshot, openSnapshot } from '@/lib/backup/snapshotEncoding';
+import { replaceTables } from '@/lib/backup/snapshot';
+import { openSnapshot } from '@/lib/backup/snapshotEncoding';
 import type { PickedFile } from '@/lib/services/deviceServices';
 import type { SqlConnection } from '@/lib/storage/database';
-import { FORMAT_VERSION, migrateDatabase, prepareDatabase } from '@/lib/storage/migrateDatabase';
 import { deleteRecord } from '@/lib/storage/records';
 import { readSyncState } from '@/lib/storage/syncState';
 import { findBackupMeta, replaceBackupMeta, type BackupMeta } from '@/lib/storage/tables/system/backupMeta';
@@ -15,7 +14,7 @@ import { enqueueUnsentSuggestions } from '@/lib/storage/tables/system/suggestion
 import type { BackupContext } from './backupContext';
 import { BACKUP_REQUEST_ID, enqueueAutomaticBackup, MAX_BACKUP_FILE_BYTES } from './createBackup';
 import { findRecoveryCode, storeRecoveryCode } from './recoveryCodeStore';
-import { countUnreadableRecords, summarizeContents, type ContentSummary } from './summarizeContents';
+import { validateContent, type ValidatedContent } from './validateContent';
 
 export type RestoreSource = { recoveryCode: string } & (
   | { kind: 'file'; fileName: string; archive: Uint8Array }
@@ -23,43 +22,11 @@ export type RestoreSource = { recoveryCode: string } & (
   | { kind: 'online'; revisions: Revision[]; revision: Revision }
 );
 
-interface ValidatedContent {
-  /** The encoded snapshot, in the current format version. */
-  content: Uint8Array;
-  summary: ContentSummary;
-  /** Records that do not match their schema. They are restored unchanged. */
-  unreadableCount: number;
-}
-
 /** A backup that is ready for `applyRestore`. Preparing one changes nothing on the phone. */
 export interface PreparedRestore extends ValidatedContent {
   createdAt: Date;
 
   source: RestoreSource;
-}
-
-/** Loads `content` into an in-memory database of its own format version, and runs the migrations on that. */
-async function validateContent(
-  { openConnection, tables }: BackupContext,
-  content: Uint8Array,
-): Promise<ValidatedContent> {
-  const connection = await openConnection(':memory:');
-  try {
-    const snapshot = await openSnapshot(content);
-    const stagingDatabase = await prepareDatabase(connection, snapshot.formatVersion);
-    await stagingDatabase.write(() => insertSnapshot(connection, snapshot));
-    await migrateDatabase(stagingDatabase);
-    const isMigrated = snapshot.formatVersion < FORMAT_VERSION;
-    return {
-      content: isMigrated ? await encodeSnapshot(await readSnapshot(connection, tables)) : content,
-      summary: await summarizeContents(connection, tables),
-      unreadableCount: await countUnreadableRecords(connection, tables),
-    };
-  } catch (cause) {
-    throw cause instanceof BackupError ? cause : new BackupError('invalidContent', { cause });
-  } finally {
-    await connection.closeAsync();
-  }
 }
 
 /** A `file` past the size limit is refused before it is read. */

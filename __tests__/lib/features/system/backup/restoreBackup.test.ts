@@ -94,6 +94,19 @@ it.each(['{}', 'not JSON'])('restores and counts a record whose data was already
   expect(await dumpTables(target)).toEqual(await dumpTables(source));
 });
 
+it('counts the records of a log that spans many batches, and the unreadable ones', async () => {
+  const source = await createBackedUpDevice();
+  await source.connection.execAsync(`
+    WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 600)
+    INSERT INTO shift_notes (id, furnace_id, data)
+    SELECT n, id, json_object('shiftStart', '2027-01-09T06:00:00.000Z', 'text', iif(n % 100, '', NULL))
+    FROM numbers, furnaces`);
+
+  const { prepared } = await copyThroughFile(source);
+
+  expect([prepared.summary.recordCounts['Log entries'], prepared.unreadableCount]).toEqual([600, 6]);
+});
+
 it('sends a suggestion that was unsent at the time of the backup', async () => {
   const source = await createTestDevice();
   const suggestion = { id: crypto.randomUUID(), screen: '/', text: 'Add stoves' };

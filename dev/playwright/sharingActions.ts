@@ -1,0 +1,49 @@
+import type { Browser, Page } from '@playwright/test';
+import { fillField, getButton, pressButton, readSharedContent } from './appActions';
+import { pickTime } from './clockActions';
+
+/** Returns the routine file of the selected furnace. */
+export async function sendFurnace(page: Page): Promise<Buffer> {
+  await page.goto('/send');
+  return readSharedContent(page, 'Send file');
+}
+
+/** Opens `buffer` from More, under the name that a messaging app might give it. */
+export async function openReceivedFile(page: Page, buffer: Buffer): Promise<void> {
+  await page.goto('/more');
+  const chooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, /^Open a received file/);
+  await (
+    await chooserPromise
+  ).setFiles({ name: 'DOC-0007.bin', mimeType: 'application/octet-stream', buffer });
+}
+
+/** Accepts `file`, and ends on the Furnace tab. */
+export async function acceptFurnace(page: Page, file: Buffer): Promise<void> {
+  await openReceivedFile(page, file);
+  await pressButton(page, 'Accept handover');
+  await pressButton(page, 'Open the furnace');
+  await getButton(page, 'Furnace setup').waitFor();
+}
+
+/** Opens a browser profile with a database of its own, whose user is `userName`. */
+export async function openProfile(browser: Browser, userName: string): Promise<Page> {
+  const page = await (await browser.newContext()).newPage();
+  await page.goto('/more');
+  await pressButton(page, /^Your name/);
+  await fillField(page, 'Your name (optional)', userName);
+  await pressButton(page, 'Done');
+  return page;
+}
+
+/** From the Furnace tab, logs a finished dry cast on taphole 1 between two times of today. */
+export async function logCast(page: Page, opened: string, closed: string): Promise<void> {
+  await pressButton(page, /^Cast log/);
+  await pressButton(page, 'Add a cast');
+  await pickTime(page, 'Opened', opened);
+  await pickTime(page, 'Closed', closed);
+  await page.getByRole('radio', { name: 'Dry', exact: true }).click();
+  await pressButton(page, 'Save');
+  await getButton(page, 'Save').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Back');
+}

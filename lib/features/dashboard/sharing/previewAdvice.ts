@@ -1,0 +1,75 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
+import { formatAge, formatDuration, formatRelativeTime } from '@/lib/display/clockTime';
+import type { Advice } from '@/lib/display/figures';
+import { formatCount } from '@/lib/display/formatNumber';
+import type { CastConflict } from './castConflicts';
+import type { FurnaceFileHeader } from './furnaceFile';
+import { REPLACED_BURDEN_NAME } from './keepReplacedBurden';
+import type { FurnacePreview } from './receiveFurnace';
+
+const CLOCK_TOLERANCE_MS = 5 * MS_PER_MINUTE;
+/** About one cast. An older file may lack entries that change the hearth level. */
+const STALE_FILE_AGE_MS = 2 * MS_PER_HOUR;
+
+type TitledAdvice = Advice & { title: string };
+
+/** Returns a text such as "Sent 13:56 by A shift". */
+export function describeSender({ senderName, sentAt }: FurnaceFileHeader, nowMs: number): string {
+  const time = formatRelativeTime(sentAt, nowMs);
+  return senderName ? `Sent ${time} by ${senderName}` : `Sent ${time}`;
+}
+
+function listAgeAdvice({ sentAt }: FurnaceFileHeader, nowMs: number): TitledAdvice[] {
+  const ageMs = nowMs - Date.parse(sentAt);
+  if (ageMs < -CLOCK_TOLERANCE_MS) {
+    const text = `The sender’s clock is at least ${formatDuration(-ageMs)} ahead of yours. Check both: the hearth level depends on them.`;
+    return [{ tone: 'amber', title: 'The clocks disagree', text }];
+  }
+  if (ageMs < STALE_FILE_AGE_MS) return [];
+  const text = 'It lacks whatever was logged since. Your own newer entries stay.';
+  return [{ tone: 'amber', title: `This file was made ${formatAge(sentAt, nowMs)}`, text }];
+}
+
+function listConflictAdvice(conflicts: readonly CastConflict[], nowMs: number): TitledAdvice[] {
+  if (conflicts.length === 0) return [];
+  const [{ kind, openedAt }] = conflicts;
+  const fault = kind === 'inverted' ? 'closes before it opens' : 'overlaps another on its taphole';
+  const rest =
+    conflicts.length > 1 ? ` So do the times of ${formatCount(conflicts.length - 1, 'earlier cast')}.` : '';
+  const text = `With the entries of both phones, the cast opened at ${formatRelativeTime(openedAt, nowMs)} ${fault}. It needs correcting in the cast log.${rest}`;
+  return [{ tone: 'amber', title: 'Cast times disagree', text }];
+}
+
+/** Returns what may make the state that is taken over wrong. */
+export function listStateAdvice({ header, castConflicts }: FurnacePreview, nowMs: number): TitledAdvice[] {
+  return [...listAgeAdvice(header, nowMs), ...listConflictAdvice(castConflicts, nowMs)];
+}
+
+/** Returns what the merge keeps, leaves out or locks. */
+export function listMergeAdvice(preview: FurnacePreview, isPremium: boolean): TitledAdvice[] {
+  const { isBurdenKept, missingCount, foreignCount, takeover } = preview;
+  const planCount = isPremium ? 0 : (takeover?.plans.length ?? 0);
+  const advice: (TitledAdvice | false)[] = [
+    isBurdenKept && {
+      tone: 'info',
+      title: 'Your burden is kept',
+      text: `The one that this file replaces goes to Recipes as “${REPLACED_BURDEN_NAME}”.`,
+    },
+    missingCount > 0 && {
+      tone: 'info',
+      title: `At least ${formatCount(missingCount, 'older entry is', 'older entries are')} not in this file`,
+      text: 'Trends and monthly totals need them. Ask the sender for the whole history.',
+    },
+    foreignCount > 0 && {
+      tone: 'amber',
+      title: `${formatCount(foreignCount, 'entry is', 'entries are')} left out`,
+      text: 'On this phone, another furnace holds them. A file never changes another furnace.',
+    },
+    planCount > 0 && {
+      tone: 'neutral',
+      title: `${formatCount(planCount, 'plan needs', 'plans need')} Premium`,
+      text: 'A locked plan is kept and passed on with the furnace.',
+    },
+  ];
+  return advice.filter((item) => item !== false);
+}

@@ -1,0 +1,83 @@
+import { HOURS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
+import { toIsoString } from '@/lib/display/clockTime';
+import type { SqlConnection, SqlValue } from '@/lib/storage/database';
+import type { Table } from '@/lib/storage/records';
+import { getOwnerColumn } from '@/lib/storage/syncedRecords';
+
+/** A routine file holds the setup and what the next shift needs of the logs. */
+export type FileExtent = 'routine' | 'whole';
+
+export const ROUTINE_DAY_COUNT = 7;
+/** The most recently changed records that a routine file holds whatever their age. */
+const RECENT_CHANGE_COUNT = 1000;
+/** The newest records of each log, so that a log that has been idle still shows its last state. */
+const LATEST_RECORD_COUNT = 30;
+/** A record is open while one of these columns is null. */
+const END_COLUMNS = ['closed_at', 'ended_at'];
+
+async function listIds(connection: SqlConnection, sql: string, parameters: SqlValue[]): Promise<string[]> {
+  return (await connection.getAllAsync<{ id: string }>(sql, parameters)).map(({ id }) => id);
+}
+
+/** Returns the ids of the recent, newest, open and kept records of the log `table`, and of `changedIds`. */
+async function listRoutineLogIds(
+  connection: SqlConnection,
+  { name, timeColumn, keptRecordFilter = 'false' }: Table,
+  furnaceId: string,
+  changedIds: readonly string[],
+): Promise<string[]> {
+  const columns = await listIds(connection, 'SELECT name AS id FROM pragma_table_xinfo(?)', [name]);
+  const selectOwn = `SELECT rowid FROM ${name} WHERE furnace_id = :furnaceId`;
+  const selections = [
+    `${selectOwn} AND ${timeColumn} >= :before`,
+    `SELECT * FROM (${selectOwn} ORDER BY ${timeColumn} DESC LIMIT ${LATEST_RECORD_COUNT})`,
+    `${selectOwn} AND (${keptRecordFilter})`,
+    ...END_COLUMNS.filter((column) => columns.includes(column)).map(
+      (column) => `${selectOwn} AND ${column} IS NULL`,
+    ),
+    `SELECT rowid FROM ${name} WHERE id IN (SELECT value FROM json_each(:changedIds))`,
+  ];
+  return listIds(
+    connection,
+    `SELECT id FROM ${name} WHERE rowid IN (${selections.join(' UNION ')}) ORDER BY rowid`,
+    [
+      furnaceId,
+      toIsoString(Date.now() - ROUTINE_DAY_COUNT * HOURS_PER_DAY * MS_PER_HOUR),
+      JSON.stringify(changedIds),
+    ],
+  );
+}
+
+/** Returns the ids of the records to send by table, in the order of `tables`. Deleted records are included. */
+export async function selectSentRecords(
+  connection: SqlConnection,
+  tables: readonly Table[],
+  furnaceId: string,
+  extent: FileExtent,
+): Promise<Map<Table, string[]>> {
+  const changes = await connection.getAllAsync<{ id: string; tableName: string }>(
+    `SELECT record_id AS id, table_name AS tableName FROM sync_records WHERE furnace_id = ? AND deleted_data IS NULL
+     ORDER BY sequence DESC, version DESC LIMIT ${RECENT_CHANGE_COUNT}`,
+    [furnaceId],
+  );
+  const idsByTable = new Map<Table, string[]>();
+  for (const table of tables.filter(({ isShared }) => isShared)) {
+    const isPartial = extent === 'routine' && table.timeColumn !== undefined;
+    const changedIds = changes.filter(({ tableName }) => tableName === table.name).map(({ id }) => id);
+    const ids = isPartial
+      ? await listRoutineLogIds(connection, table, furnaceId, changedIds)
+      : await listIds(
+          connection,
+          `SELECT id FROM ${table.name} WHERE ${getOwnerColumn(table)} = ? ORDER BY rowid`,
+          [furnaceId],
+        );
+    const deletedIds = await listIds(
+      connection,
+      `SELECT record_id AS id FROM sync_records WHERE furnace_id = ? AND table_name = ? AND deleted_data IS NOT NULL
+       ORDER BY sequence DESC LIMIT ?`,
+      [furnaceId, table.name, isPartial ? RECENT_CHANGE_COUNT : -1],
+    );
+    idsByTable.set(table, [...ids, ...deletedIds]);
+  }
+  return idsByTable;
+}

@@ -1,0 +1,158 @@
+import { formatRelativeTime } from '@/lib/display/clockTime';
+import type { Advice, StatusLabel } from '@/lib/display/figures';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { summarizeCasts } from '@/lib/features/operations/casts/casts';
+import { evaluateHearth } from '@/lib/features/operations/hearth/evaluateHearth';
+import { summarizeLevel } from '@/lib/features/operations/hearth/hearthFigures';
+import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
+import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
+import {
+  evaluateTaphole,
+  getDefaultTargetLength,
+  getWorstFinding,
+} from '@/lib/features/operations/tapholes/evaluateTaphole';
+import { evaluateTuyeres, listTuyereNumbers } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
+import { listCurrentGasAdvice } from '@/lib/features/planners/blow-down/currentGas';
+import { getGasBands } from '@/lib/features/planners/blow-down/gasLimits';
+import type { SqlConnection } from '@/lib/storage/database';
+import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
+import { UnreadableRecordError } from '@/lib/storage/records';
+import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { listOpenIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
+import { listLatestTapholeLogs, type TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
+import { listLatestTuyereLogs, type TuyereLog } from '@/lib/storage/tables/operations/tuyereRounds';
+import { listPlans, type Plan } from '@/lib/storage/tables/planners/plans';
+
+/** The records that tell the state of a furnace. They are evaluated at the time of display. */
+export interface TakeoverRecords {
+  furnaceBurden: FurnaceBurden;
+  hearthLog: HearthLog;
+  tuyereLogs: TuyereLog[];
+  tapholeLogs: TapholeLog[][];
+  incidents: Incident[];
+  plans: Plan[];
+}
+
+export interface TakeoverRow {
+  id: string;
+  topic: 'hearth' | 'tuyeres' | 'tapholes' | 'incident';
+  title: string;
+  subtitle: string;
+  status: StatusLabel | null;
+}
+
+/** Returns null when one of the records cannot be read. */
+export async function readTakeoverRecords(
+  connection: SqlConnection,
+  furnaceId: string,
+): Promise<TakeoverRecords | null> {
+  try {
+    const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
+    if (!furnaceBurden) return null;
+    const { tuyereCount, tapholeCount } = resolveFurnaceProfile(furnaceBurden.furnace);
+    return {
+      furnaceBurden,
+      hearthLog: await readHearthLog(connection, furnaceId),
+      tuyereLogs: await listLatestTuyereLogs(
+        connection,
+        furnaceId,
+        listUnitNumbers(tuyereCount),
+        MAX_TIMESTAMP,
+      ),
+      tapholeLogs: await listLatestTapholeLogs(
+        connection,
+        furnaceId,
+        listUnitNumbers(tapholeCount),
+        MAX_TIMESTAMP,
+      ),
+      incidents: (await listOpenIncidents(connection)).records.filter(
+        (incident) => incident.furnaceId === furnaceId,
+      ),
+      plans: (await listPlans(connection, { furnaceId })).records,
+    };
+  } catch (error) {
+    if (error instanceof UnreadableRecordError) return null;
+    throw error;
+  }
+}
+
+function describeHearthRow({ furnaceBurden, hearthLog }: TakeoverRecords, nowMs: number): TakeoverRow {
+  const evaluation = evaluateHearth(
+    hearthLog,
+    resolveHearthSettings(furnaceBurden, hearthLog.settings),
+    nowMs,
+  );
+  const casting = hearthLog.casts.length > 0 ? `\n${summarizeCasts(hearthLog.casts, nowMs)}` : '';
+  const subtitle = summarizeLevel(evaluation) + casting;
+  return { id: 'hearth', topic: 'hearth', title: 'Hearth', subtitle, status: evaluation.statusLabel };
+}
+
+function describeTuyereRows({ furnaceBurden, tuyereLogs }: TakeoverRecords, nowMs: number): TakeoverRow[] {
+  const { tuyereCount } = resolveFurnaceProfile(furnaceBurden.furnace);
+  const { tuyeres, statusLabel, lastEntryMs } = evaluateTuyeres(tuyereLogs, tuyereCount, nowMs);
+  if (lastEntryMs === null) return [];
+  const faults = new Set(
+    tuyeres.flatMap(({ observation }) => (observation === 'bright' ? [] : (observation ?? []))),
+  );
+  const findings = [...faults].map((fault) => `No. ${listTuyereNumbers(tuyeres, fault).join(', ')} ${fault}`);
+  const subtitle = [...findings, `Seen at ${formatRelativeTime(lastEntryMs, nowMs)}`].join('\n');
+  return [{ id: 'tuyeres', topic: 'tuyeres', title: 'Tuyeres', subtitle, status: statusLabel }];
+}
+
+function describeTapholeRows(
+  { furnaceBurden, hearthLog, tapholeLogs }: TakeoverRecords,
+  nowMs: number,
+): TakeoverRow[] {
+  if (tapholeLogs.flat().length === 0) return [];
+  const targetLengthM = hearthLog.settings.targetLengthM ?? getDefaultTargetLength(furnaceBurden.furnace);
+  const { tone, label, reason, tapholeNo } = getWorstFinding(
+    tapholeLogs.map((logs, index) => ({
+      ...evaluateTaphole(logs, targetLengthM, nowMs),
+      tapholeNo: index + 1,
+    })),
+  );
+  return [
+    {
+      id: 'tapholes',
+      topic: 'tapholes',
+      title: `Taphole ${tapholeNo}`,
+      subtitle: reason,
+      status: { tone, label },
+    },
+  ];
+}
+
+/** Returns the rows of "You are taking over". A log that was never started has none, except the hearth. */
+export function describeTakeover(records: TakeoverRecords, nowMs: number): TakeoverRow[] {
+  const incidentRows = records.incidents.map(({ id, title, startedAt }): TakeoverRow => ({
+    id,
+    topic: 'incident',
+    title,
+    subtitle: `Since ${formatRelativeTime(startedAt, nowMs)}`,
+    status: { tone: 'red', label: 'Open' },
+  }));
+  return [
+    ...incidentRows,
+    describeHearthRow(records, nowMs),
+    ...describeTuyereRows(records, nowMs),
+    ...describeTapholeRows(records, nowMs),
+  ];
+}
+
+/** Returns the red gas advice of `plans`, which is shown with or without Premium. */
+export function listGasWarnings(
+  plans: readonly Plan[],
+  furnace: Furnace,
+  nowMs: number,
+): (Advice & { title: string })[] {
+  return plans.flatMap((plan) => {
+    if (plan.kind !== 'blowDown') return [];
+    const advice = listCurrentGasAdvice(plan, getGasBands(plan, furnace.topType), nowMs).filter(
+      ({ tone }) => tone === 'red',
+    );
+    if (advice.length === 0) return [];
+    return { tone: 'red', title: `Gas alarm: ${plan.name}`, text: advice.map(({ text }) => text).join('\n') };
+  });
+}
