@@ -15,42 +15,99 @@ import { TOUCH_TARGET } from '@/lib/display/tokens';
 import type { InputBinding, InputGroup } from '@/lib/inputs/inputEntries';
 import { confirmDefaults, listConfirmedDefaults } from '@/lib/storage/confirmedDefaults';
 
-function DefaultsGroup({
-  group,
-  onConfirm,
-}: {
-  group: InputGroup;
+interface DefaultsListProps {
+  groups: readonly InputGroup[];
+  /** Names each input's group under it, for a list that mixes groups. */
+  shouldNameGroups?: boolean;
   onConfirm: (groups: InputGroup[]) => void;
-}): ReactElement {
-  const { title, bindings } = group;
+}
+
+function DefaultsList({ groups, shouldNameGroups, onConfirm }: DefaultsListProps): ReactElement {
   return (
-    <Column gap="sm">
-      <AppText variant="button">{title}</AppText>
-      <ListCard>
-        {bindings.map((binding, index) => {
+    <ListCard>
+      {groups.flatMap((group, groupIndex) =>
+        group.bindings.map((binding, index) => {
           const { label, decimals, unit } = binding.definition;
+          const valueText = formatQuantity(binding.defaultValue, decimals, unit);
           return (
             <ListRow
-              key={index}
+              key={`${groupIndex}/${index}`}
               title={label}
-              subtitle={formatQuantity(binding.defaultValue, decimals, unit)}
+              subtitle={shouldNameGroups ? `${valueText} · ${group.title}` : valueText}
               trailing={
                 <TextButton
                   label="Confirm"
-                  accessibilityLabel={`Confirm ${title}, ${label}`}
+                  accessibilityLabel={`Confirm ${group.title}, ${label}`}
                   onPress={() => onConfirm([{ ...group, bindings: [binding] }])}
                 />
               }
             />
           );
-        })}
-      </ListCard>
-    </Column>
+        }),
+      )}
+    </ListCard>
+  );
+}
+
+/** Returns the `groups` that have a binding for which `isIncluded` holds, with only those bindings. */
+function filterBindings(
+  groups: readonly InputGroup[],
+  isIncluded: (group: InputGroup, binding: InputBinding) => boolean,
+): InputGroup[] {
+  return groups
+    .map((group) => ({ ...group, bindings: group.bindings.filter((binding) => isIncluded(group, binding)) }))
+    .filter((group) => group.bindings.length > 0);
+}
+
+function matchesInputId(id: string, group: InputGroup, { inputId }: InputBinding): boolean {
+  return id === inputId || id === `${group.id}/${inputId}`;
+}
+
+interface DefaultsFlagProps {
+  groups: readonly InputGroup[];
+  /** The few inputs that matter most, in order, each as "group id/input id" or as an input id in any group. */
+  keyInputIds?: readonly string[];
+}
+
+function DefaultsSections({
+  groups,
+  keyInputIds = [],
+  onConfirm,
+}: DefaultsFlagProps & Pick<DefaultsListProps, 'onConfirm'>): ReactElement {
+  const keyGroups = keyInputIds.flatMap((id) =>
+    filterBindings(groups, (group, binding) => matchesInputId(id, group, binding)),
+  );
+  const otherGroups = filterBindings(
+    groups,
+    (group, binding) => !keyInputIds.some((id) => matchesInputId(id, group, binding)),
+  );
+  return (
+    <>
+      {keyGroups.length > 0 && (
+        <Column gap="sm">
+          <AppText variant="section" role="heading" aria-level={3}>
+            These matter most
+          </AppText>
+          <DefaultsList groups={keyGroups} shouldNameGroups={groups.length > 1} onConfirm={onConfirm} />
+        </Column>
+      )}
+      {keyGroups.length > 0 && otherGroups.length > 0 && (
+        <AppText variant="section" role="heading" aria-level={3}>
+          The rest
+        </AppText>
+      )}
+      {otherGroups.map((group, index) => (
+        <Column key={index} gap="sm">
+          <AppText variant="button">{group.title}</AppText>
+          <DefaultsList groups={[group]} onConfirm={onConfirm} />
+        </Column>
+      ))}
+    </>
   );
 }
 
 /** The "Uses defaults" chip. It lists the empty inputs of `groups`, to confirm singly or together. */
-export function DefaultsFlag({ groups }: { groups: readonly InputGroup[] }): ReactElement | null {
+export function DefaultsFlag({ groups, keyInputIds }: DefaultsFlagProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const writeDatabase = useDatabaseWrite();
   const groupIds = groups.map(({ id }) => id);
@@ -59,12 +116,7 @@ export function DefaultsFlag({ groups }: { groups: readonly InputGroup[] }): Rea
   );
   const isUnconfirmed = (group: InputGroup, { value, inputId }: InputBinding): boolean =>
     value === null && !confirmedIds.includes(`${group.id}/${inputId}`);
-  const defaultedGroups = groups
-    .map((group) => ({
-      ...group,
-      bindings: group.bindings.filter((binding) => isUnconfirmed(group, binding)),
-    }))
-    .filter((group) => group.bindings.length > 0);
+  const defaultedGroups = filterBindings(groups, isUnconfirmed);
   const defaultedBindings = defaultedGroups.flatMap((group) => group.bindings);
   if (defaultedBindings.length === 0) {
     if (isOpen) setIsOpen(false);
@@ -98,9 +150,7 @@ export function DefaultsFlag({ groups }: { groups: readonly InputGroup[] }): Rea
             These inputs are empty, so the results rest on typical values. Type your own, or confirm the ones
             that match your plant. A confirmed value still follows what it is derived from.
           </AppText>
-          {defaultedGroups.map((group, index) => (
-            <DefaultsGroup key={index} group={group} onConfirm={confirmGroups} />
-          ))}
+          <DefaultsSections groups={defaultedGroups} keyInputIds={keyInputIds} onConfirm={confirmGroups} />
         </Sheet>
       )}
     </>

@@ -40,11 +40,13 @@ function MethodNoteView({ title, evidence, text, formula }: MethodNote): ReactEl
 interface ResultFooterProps {
   /** Every input that the results depend on. */
   inputGroups: readonly InputGroup[];
+  /** The inputs that "Uses defaults" lists first. See `DefaultsFlag`. */
+  keyInputIds?: readonly string[];
   methodNotes: readonly MethodNote[];
 }
 
 /** The last row of a result card: "Uses defaults" and "How is this calculated?". */
-export function ResultFooter({ inputGroups, methodNotes }: ResultFooterProps): ReactElement {
+export function ResultFooter({ inputGroups, keyInputIds, methodNotes }: ResultFooterProps): ReactElement {
   const { width } = useWindowDimensions();
   const [isMethodOpen, setIsMethodOpen] = useState(false);
   const evidenceLevels = [...new Set(methodNotes.map((note) => note.evidence))];
@@ -54,7 +56,7 @@ export function ResultFooter({ inputGroups, methodNotes }: ResultFooterProps): R
   ];
   return (
     <Row justify="space-between" shouldWrap style={styles.footer}>
-      <DefaultsFlag groups={inputGroups} />
+      <DefaultsFlag groups={inputGroups} keyInputIds={keyInputIds} />
       <TextButton
         label={width < MIN_FULL_LABEL_WIDTH ? 'Method' : METHOD_LABEL}
         accessibilityLabel={METHOD_LABEL}

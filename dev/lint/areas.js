@@ -12,6 +12,7 @@ const SUBJECTS_BY_AREA = {
     'charging',
     'permeability',
     'interior',
+    'trials',
   ],
   operations: [
     'shifts',

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Layers from 'lucide-react-native/icons/layers';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import TestTubeDiagonal from 'lucide-react-native/icons/test-tube-diagonal';
 import type { ReactElement } from 'react';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
@@ -13,6 +15,7 @@ import { formatCount, formatNumber, formatQuantity } from '@/lib/display/formatN
 import { isDefaultBurden } from '@/lib/features/furnace/burden/createBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { countRecipes } from '@/lib/storage/tables/furnace/recipes';
+import { findTrial } from '@/lib/storage/tables/furnace/trials';
 
 const STATUS_LABELS = { green: 'In range', amber: 'Check', red: 'Act now' };
 const NO_RESULT_TEXT = 'The burden needs correcting';
@@ -22,6 +25,11 @@ export function BurdenTools({ furnaceBurden }: FurnaceProps): ReactElement {
   const { data: recipeCount } = useDatabaseQuery(['recipeCount', furnaceId], (connection) =>
     countRecipes(connection, furnaceId),
   );
+  const { data: hasTrial } = useDatabaseQuery(
+    ['hasTrial', furnaceId],
+    async (connection) => (await findTrial(connection, furnaceId)) !== null,
+  );
+  const stockCount = furnaceBurden.materials.filter((material) => !material.isCharged).length;
   const evaluation = evaluateBurden(furnaceBurden);
   const burden = evaluation.isOk ? evaluation.value : null;
   return (
@@ -43,6 +51,24 @@ export function BurdenTools({ furnaceBurden }: FurnaceProps): ReactElement {
             )
           }
           onPress={() => router.push(`/furnace/${furnaceId}/burden`)}
+        />
+        {hasTrial && (
+          <ListRow
+            icon={TestTubeDiagonal}
+            title="A trial is waiting"
+            subtitle="It changes nothing until you keep it"
+            onPress={() => router.push(`/furnace/${furnaceId}/burden`)}
+          />
+        )}
+        <ListRow
+          icon={PackageOpen}
+          title="Stock"
+          subtitle={
+            stockCount > 0
+              ? `${formatCount(stockCount, 'material')} not in the charge`
+              : 'Materials that are not in the charge'
+          }
+          onPress={() => router.push(`/furnace/${furnaceId}/stock`)}
         />
         <ListRow
           icon={FlaskConical}

@@ -24,7 +24,7 @@ function describeBlast(furnaceBurden: FurnaceBurden, settings: BlastSettings | n
   if (!outcome.isOk) return 'An input needs correcting';
   const { fuelKgPerThm, flameTemperatureC } = outcome.value.result;
   if (!settings.baseline) return 'Not calibrated yet';
-  return `Fuel ${formatQuantity(fuelKgPerThm, 0, 'kg/t')} · flame ${formatQuantity(flameTemperatureC, 0, '°C')}`;
+  return `Fuel ${formatQuantity(fuelKgPerThm, 0, 'kg/t')} · ${outcome.value.checks.flame.label.toLowerCase()} ${formatQuantity(flameTemperatureC, 0, '°C')}`;
 }
 
 function describeCost(furnaceBurden: FurnaceBurden, settings: CostSettings | null | undefined): string {

@@ -12,7 +12,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
-import { formatQuantity } from '@/lib/display/formatNumber';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import { isCokeType } from '@/lib/engine/furnace/burden/materials';
 import { SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import type { CostBindings } from './bindCostInputs';
@@ -67,7 +67,8 @@ export function CostLimitFields({
   /** Repeated below the limits, because the result card is out of view while they are edited. */
   failureText: string | null;
 }): ReactElement {
-  const { fields, coefficientFields, shares } = bindings;
+  const { fields, coefficientFields, minorLimitFields, shares } = bindings;
+  const limitCount = minorLimitFields.filter((field) => field.value !== null).length;
   return (
     <Section title="Prices and limits">
       <FieldGrid>
@@ -76,6 +77,24 @@ export function CostLimitFields({
       </FieldGrid>
       <CollapsibleCard title="Share limits" summary="The least and most of each material">
         <ShareFields shares={shares} />
+      </CollapsibleCard>
+      <CollapsibleCard
+        title="Hot metal and load limits"
+        summary={
+          limitCount > 0
+            ? `${formatCount(limitCount, 'limit')} in force`
+            : 'None yet: P, Mn, sulphur, alkali, zinc, TiO₂'
+        }
+      >
+        <AppText variant="caption" color="textSecondary">
+          An empty limit is off. These are the furnace’s own bands, so they change on the burden too. To hold
+          hot metal sulphur, limit its load.
+        </AppText>
+        <FieldGrid>
+          {minorLimitFields.map((field) => (
+            <NumberField key={field.definition.label} {...field} />
+          ))}
+        </FieldGrid>
       </CollapsibleCard>
       {failureText && <Notice tone="red" text={failureText} />}
       <CollapsibleCard title="Coke corrections" summary="For slag, raw flux and metallic iron">
@@ -89,7 +108,7 @@ export function CostLimitFields({
         <ListRow
           icon={Coins}
           title="Prices"
-          subtitle="Materials, coal and currency"
+          subtitle="Materials, injected fuels and currency"
           onPress={() => router.push(`/furnace/${furnaceId}/prices`)}
         />
         <ListRow

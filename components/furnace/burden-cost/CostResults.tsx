@@ -12,13 +12,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { createSuccess, type Result } from '@/lib/core/result';
 import { buildResultChangeTable } from '@/lib/features/furnace/burden/burdenFigures';
+import { buildMinorChangeTable } from '@/lib/features/furnace/burden/resultViews';
+import { buildWeightChangeTable } from '@/lib/features/furnace/burden/weightChanges';
 import { buildShareChart } from '@/lib/features/furnace/burden-cost/buildShareChart';
 import { listCostAdvice } from '@/lib/features/furnace/burden-cost/costAdvice';
 import { listCostFigures, listSavingFigures } from '@/lib/features/furnace/burden-cost/costFigures';
 import { COST_METHOD_NOTES } from '@/lib/features/furnace/burden-cost/costMethod';
 import { buildBindingLimitTable } from '@/lib/features/furnace/burden-cost/describeLimits';
 import type { CostProposal } from '@/lib/features/furnace/burden-cost/proposeLeastCost';
-import { buildWeightChangeTable } from '@/lib/features/furnace/recipes/weightChanges';
+import { listKeyShareIds } from '@/lib/features/furnace/burden-cost/resolveCostProblem';
 import type { InputGroup } from '@/lib/inputs/inputEntries';
 
 interface CostSummaryProps extends FurnaceProps {
@@ -38,7 +40,11 @@ export function CostSummary({ furnaceBurden, outcome, inputGroups }: CostSummary
             <Deferred>
               <Chart buildDrawing={(width) => buildShareChart(proposal, width)} />
             </Deferred>
-            <ResultFooter inputGroups={inputGroups} methodNotes={COST_METHOD_NOTES} />
+            <ResultFooter
+              inputGroups={inputGroups}
+              keyInputIds={['slagMaxKgPerThm', ...listKeyShareIds(proposal.problem)]}
+              methodNotes={COST_METHOD_NOTES}
+            />
           </Card>
           {listCostAdvice(furnaceBurden, proposal).map((advice, index) => (
             <Notice key={index} {...advice} />
@@ -63,6 +69,7 @@ export function CostDetails({ proposal }: { proposal: CostProposal }): ReactElem
           <DataTable {...buildWeightChangeTable(proposal.weightChanges)} />
           <SlagSummaryCard title="New slag" outcome={createSuccess(proposal.proposed)} />
           <DataTable {...buildResultChangeTable(proposal.current.result, proposal.proposed.result)} />
+          <DataTable {...buildMinorChangeTable(proposal.current, proposal.proposed)} />
         </Section>
       )}
     </>

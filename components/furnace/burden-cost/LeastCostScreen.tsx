@@ -28,6 +28,7 @@ import {
 } from '@/lib/storage/tables/furnace/costSettings';
 import { RECIPES_TABLE } from '@/lib/storage/tables/furnace/recipes';
 import { bindCostInputs } from './bindCostInputs';
+import { BreakEvenSection } from './BreakEvenSection';
 import { CostLimitFields } from './CostLimitFields';
 import { CostDetails, CostSummary } from './CostResults';
 import { useCostSettings } from './useCostSettings';
@@ -144,6 +145,7 @@ function LeastCostForm(props: FurnaceProps & { settings: CostSettings }): ReactE
           <CostDetails proposal={proposal} />
         </ResultGate>
       )}
+      <BreakEvenSection proposal={proposal} shareField={bindings.fields.offerSharePct} />
     </Screen>
   );
 }

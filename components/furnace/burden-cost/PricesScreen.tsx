@@ -17,11 +17,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { KG_PER_TONNE } from '@/lib/core/constants';
 import { convertProse } from '@/lib/display/convertProse';
 import type { Currency } from '@/lib/display/currencies';
 import type { Figure } from '@/lib/display/figures';
-import { describeValue, formatCount } from '@/lib/display/formatNumber';
+import { describeValue, formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { convertToStoredUnit } from '@/lib/display/units';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
+import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
   calculateBurdenCost,
   COAL_NAME,
@@ -93,13 +97,21 @@ const PriceRow = memo(function PriceRow({
   );
 });
 
+/** A gas is bought by volume, so its row says how much of it the priced weight is. */
+function describePriceBasis(densityKgPerNm3: number | null): string {
+  const basis = convertProse('Per tonne');
+  if (densityKgPerNm3 === null) return basis;
+  const pricedT = 1 / convertToStoredUnit(1, '/t');
+  return `${basis}, which is ${formatQuantity((KG_PER_TONNE * pricedT) / densityKgPerNm3, 0, 'Nm³')}`;
+}
+
 function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: CostSettings }): ReactElement {
   const updateSettings = useRecordUpdate(selectCostSettings(settings.furnaceId));
   const evaluation = evaluateBurden(furnaceBurden);
   const cost = evaluation.isOk ? calculateBurdenCost(furnaceBurden, settings, evaluation.value) : null;
   const missingCount = listUnpricedNames(furnaceBurden, settings).length;
   const figure: Figure = cost
-    ? { ...buildCostFigure(convertProse(COST_LABEL), cost), note: 'Charged materials and injected coal' }
+    ? { ...buildCostFigure(convertProse(COST_LABEL), cost), note: 'Charged materials and injected fuels' }
     : {
         label: convertProse(COST_LABEL),
         ...describeValue(null, 0, `${settings.currency}/t`),
@@ -155,6 +167,23 @@ function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: Cost
           defaultValue={null}
           onChange={(coalPricePerT) => updateSettings((current) => ({ ...current, coalPricePerT }))}
         />
+        {resolveBurdenInputs(furnaceBurden).injectants.map(({ kind, densityKgPerNm3 }) => (
+          <NumberRow
+            key={kind}
+            title={INJECTANT_LABELS[kind]}
+            subtitle={describePriceBasis(densityKgPerNm3)}
+            accessibilityLabel={`${INJECTANT_LABELS[kind]} price`}
+            definition={PRICE_INPUT}
+            value={settings.pricesByInjectant[kind]}
+            defaultValue={null}
+            onChange={(pricePerT) =>
+              updateSettings((current) => ({
+                ...current,
+                pricesByInjectant: { ...current.pricesByInjectant, [kind]: pricePerT },
+              }))
+            }
+          />
+        ))}
       </ListCard>
       {cost && (
         <Section title={`Where it goes, ${cost.currency}/t`}>

@@ -1,7 +1,10 @@
+import type { NumberFieldProps } from '@/components/forms/NumberField';
 import type { BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { getKeys } from '@/lib/core/records';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import type { BurdenCause } from '@/lib/engine/furnace/burden-cost/costProblem';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
+import { MINOR_BAND_INPUTS } from '@/lib/features/furnace/burden/minorBandInputs';
 import {
   BURDEN_COEFFICIENT_INPUTS,
   COST_INPUTS,
@@ -12,6 +15,7 @@ import {
   getCostDefaults,
   getShareDefaults,
   isCandidate,
+  MINOR_LIMIT_BANDS,
 } from '@/lib/features/furnace/burden-cost/resolveCostProblem';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
@@ -22,6 +26,8 @@ import type { Material } from '@/lib/storage/tables/furnace/materials';
 export interface CostBindings {
   fields: Record<CostInputKey, InputBinding>;
   coefficientFields: Record<BurdenCause, InputBinding>;
+  /** The bands that limit the optimizer once they are entered. */
+  minorLimitFields: NumberFieldProps[];
   shares: { material: Material; sharePct: number; fields: Record<ShareKey, InputBinding> }[];
   /** Every input of the optimizer, for the "Uses defaults" flag. */
   inputGroups: InputGroup[];
@@ -34,7 +40,7 @@ export function bindCostInputs(
   settings: CostSettings,
   updateSettings: UpdateValue<CostSettings>,
 ): CostBindings {
-  const { furnace, materials } = editor.furnaceBurden;
+  const { furnace, burden, materials } = editor.furnaceBurden;
   const fields = bindInputs(COST_INPUTS, settings.inputs, getCostDefaults(furnace, current), (patch) =>
     updateSettings((stored) => ({ ...stored, inputs: { ...stored.inputs, ...patch } })),
   );
@@ -53,6 +59,12 @@ export function bindCostInputs(
     );
     return [{ material, sharePct, fields: shareFields }];
   });
+  const minorLimitFields = getKeys(MINOR_LIMIT_BANDS).map((key): NumberFieldProps => ({
+    definition: MINOR_BAND_INPUTS[key],
+    value: burden.bands[key],
+    defaultValue: null,
+    onChange: (value) => editor.patchSection('bands', { [key]: value }),
+  }));
   const inputGroups = [
     { id: `${furnace.id}/cost`, title: 'Limits and output', bindings: Object.values(fields) },
     ...shares.map((share) => ({
@@ -67,5 +79,5 @@ export function bindCostInputs(
     },
     ...editor.inputGroups,
   ];
-  return { fields, coefficientFields, shares, inputGroups };
+  return { fields, coefficientFields, minorLimitFields, shares, inputGroups };
 }

@@ -1,58 +1,112 @@
-import type { ReactElement } from 'react';
-import { FieldGrid } from '@/components/forms/FieldGrid';
-import { NumberField } from '@/components/forms/NumberField';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ResultGate } from '@/components/forms/ResultGate';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import {
-  BAND_INPUTS,
-  findBandConflict,
-  getBandDefaults,
-  resolveSlagBands,
-} from '@/lib/features/furnace/burden/bandInputs';
-import { listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
+import { buildRecord } from '@/lib/core/records';
+import { findBandConflict, resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
+import {
+  findMinorBandConflict,
+  getMinorBandDefaults,
+  MINOR_BAND_INPUTS,
+  resolveMinorBands,
+} from '@/lib/features/furnace/burden/minorBandInputs';
+import {
+  listMinorFigures,
+  listViewFigures,
+  RESULT_VIEW_CHOICES,
+  type ResultView,
+} from '@/lib/features/furnace/burden/resultViews';
 import { bindInputs } from '@/lib/inputs/inputEntries';
+import {
+  MINOR_BAND_KEYS,
+  RATIO_BAND_KEYS,
+  SLAG_BAND_KEYS,
+  type Burden,
+} from '@/lib/storage/tables/furnace/burdens';
+import { LoadBandFields, MetalBandFields, SlagBandFields } from './BandFields';
 import { SlagSummaryCard } from './SlagSummaryCard';
-import { useBurdenEditor } from './useBurdenEditor';
+import { useBurdenEditor, type BurdenEditor } from './useBurdenEditor';
 
-export function BandsScreen(props: FurnaceProps): ReactElement {
-  const { furnaceBurden, patchSection } = useBurdenEditor(props.furnaceBurden);
-  const fields = bindInputs(
-    BAND_INPUTS,
-    furnaceBurden.burden.bands,
-    { ...getBandDefaults(furnaceBurden.furnace.kind), mgoToAl2o3Min: 0, mgoToAl2o3Max: 1 },
-    (patch) => patchSection('bands', patch),
+const TITLES: Record<ResultView, string> = {
+  slag: 'Slag bands',
+  metal: 'Hot metal specification',
+  loads: 'Load limits',
+};
+
+const BAND_KEYS_BY_VIEW: Record<ResultView, readonly (keyof Burden['bands'])[]> = {
+  slag: [...SLAG_BAND_KEYS, ...RATIO_BAND_KEYS],
+  metal: MINOR_BAND_KEYS.filter((key) => MINOR_BAND_INPUTS[key].unit === '%'),
+  loads: MINOR_BAND_KEYS.filter((key) => MINOR_BAND_INPUTS[key].unit !== '%'),
+};
+
+interface BandsScreenProps extends FurnaceProps {
+  /** Returns what another tool adds above the fields of `view`, such as ranges from the furnace's log. */
+  renderExtras?: (view: ResultView, editor: BurdenEditor) => ReactNode;
+}
+
+export function BandsScreen({ furnaceBurden, renderExtras }: BandsScreenProps): ReactElement {
+  const editor = useBurdenEditor(furnaceBurden);
+  const parameters = useLocalSearchParams<{ view?: string }>();
+  const [view, setView] = useState<ResultView>(parameters.view === 'metal' ? 'metal' : 'slag');
+  const { bands } = furnaceBurden.burden;
+  const minorFields = bindInputs(MINOR_BAND_INPUTS, bands, getMinorBandDefaults(furnaceBurden), (patch) =>
+    editor.patchSection('bands', patch),
   );
-  const enteredFields = Object.values(fields).filter((field) => field.value !== null);
-  const bandConflict = findBandConflict(resolveSlagBands(furnaceBurden));
+  const conflict =
+    view === 'slag'
+      ? findBandConflict(resolveSlagBands(furnaceBurden))
+      : findMinorBandConflict(resolveMinorBands(furnaceBurden));
   const outcome = evaluateBurden(furnaceBurden);
+  const viewKeys = BAND_KEYS_BY_VIEW[view];
+
   return (
     <Screen
-      title="Slag bands"
+      title={TITLES[view]}
       subtitle={furnaceBurden.furnace.name}
-      summary={outcome.isOk ? listSummaryFigures(outcome.value) : undefined}
+      toolbar={
+        <SegmentedControl label="Bands" choices={RESULT_VIEW_CHOICES} value={view} onChange={setView} />
+      }
+      contentKey={view}
+      summary={outcome.isOk ? listViewFigures(outcome.value, view) : undefined}
     >
-      <SlagSummaryCard title="Current slag" outcome={outcome} />
-      {bandConflict && <Notice tone="amber" text={bandConflict} />}
-      <FieldGrid>
-        <NumberField {...fields.b2Min} />
-        <NumberField {...fields.b2Max} />
-        <NumberField {...fields.al2o3GreenMax} />
-        <NumberField {...fields.al2o3AmberMax} />
-        <NumberField {...fields.mgoMin} />
-        <NumberField {...fields.mgoMax} />
-        <NumberField {...fields.viscosityMinPaS} />
-        <NumberField {...fields.viscosityMaxPaS} />
-        <NumberField {...fields.b2Margin} />
-        <NumberField {...fields.liquidusMaxC} />
-      </FieldGrid>
-      {enteredFields.length > 0 && (
+      {view !== 'slag' && outcome.isOk ? (
+        <ResultGate>
+          <Card>
+            <AppText variant="button">{view === 'metal' ? 'Current hot metal' : 'Current loads'}</AppText>
+            <FigureRow figures={listMinorFigures(outcome.value, view)} columnCount={2} />
+          </Card>
+        </ResultGate>
+      ) : (
+        <SlagSummaryCard title="Current slag" outcome={outcome} />
+      )}
+      {conflict && <Notice tone="amber" text={conflict} />}
+      {renderExtras?.(view, editor)}
+      {view === 'slag' && (
+        <SlagBandFields
+          editor={editor}
+          al2o3Pct={outcome.isOk ? outcome.value.slag.compositionPct.al2o3 : 0}
+        />
+      )}
+      {view === 'metal' && <MetalBandFields fields={minorFields} />}
+      {view === 'loads' && <LoadBandFields fields={minorFields} />}
+      {viewKeys.some((key) => bands[key] !== null) && (
         <Button
           label="Use the typical bands"
           variant="secondary"
-          onPress={() => enteredFields.forEach((field) => field.onChange(null))}
+          onPress={() =>
+            editor.patchSection(
+              'bands',
+              buildRecord(viewKeys, () => null),
+            )
+          }
         />
       )}
     </Screen>

@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/components/ui/ToastProvider';
 import { duplicateFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { findProfileConflict } from '@/lib/features/furnace/setup/findProfileConflict';
+import { FURNACE_KIND_DESCRIPTIONS } from '@/lib/features/furnace/setup/furnaceKinds';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { DatabaseOperation } from '@/lib/storage/database';
 import { deleteRecord } from '@/lib/storage/records';
@@ -39,7 +40,7 @@ export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElemen
   return (
     <Screen
       title="Furnace setup"
-      subtitle={furnace.name}
+      subtitle={`${furnace.name} · ${FURNACE_KIND_DESCRIPTIONS[furnace.kind].title.toLowerCase()}`}
       footer={conflict && <ConflictNotice conflict={conflict} />}
     >
       {storedConflict && <Notice tone="amber" text={storedConflict} />}

@@ -1,47 +1,51 @@
 import { router } from 'expo-router';
+import Percent from 'lucide-react-native/icons/percent';
 import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { NumberRow } from '@/components/forms/NumberRow';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
+import { FigureRow } from '@/components/ui/Figures';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
-import { StatusChip } from '@/components/ui/StatusChip';
-import { MATERIAL_TYPES, type MaterialType } from '@/lib/engine/furnace/burden/materials';
-import { createMaterial } from '@/lib/features/furnace/burden/createBurden';
+import { useNow } from '@/components/ui/useNow';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { SPACING } from '@/lib/display/tokens';
+import type { ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
+import { describeAnalysisDate } from '@/lib/features/furnace/burden/analysisDate';
+import { describeChargeShare, listChargeTotals } from '@/lib/features/furnace/burden/describeCharge';
 import { describeMaterial } from '@/lib/features/furnace/burden/describeMaterial';
-import { MATERIAL_INPUTS, MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
+import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
+import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { getMaterialDefaults, resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
+import { addCurrentValues } from '@/lib/features/furnace/setup/currentValues';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
+import { AddMaterialSheet, openMaterial } from './AddMaterialSheet';
 import { BurdenImportButton } from './BurdenImportButton';
+import { ChargeMixSheet } from './ChargeMixSheet';
 import type { BurdenEditor } from './useBurdenEditor';
-
-function openMaterial(material: Material): void {
-  router.push(`/furnace/${material.furnaceId}/materials/${material.id}`);
-}
+import { useCurrentBurden } from './useCurrentBurden';
 
 interface MaterialRowProps {
   material: Material;
   furnace: Furnace;
+  subtitle: string;
   patchMaterial: BurdenEditor['patchMaterial'];
 }
 
 const MaterialRow = memo(function MaterialRow({
   material,
   furnace,
+  subtitle,
   patchMaterial,
 }: MaterialRowProps): ReactElement {
-  const rowProps = {
-    title: material.name,
-    subtitle: describeMaterial(resolveMaterial(material, furnace)),
-    onPress: () => openMaterial(material),
-  };
-  if (!material.isCharged)
-    return <ListRow {...rowProps} trailing={<StatusChip tone="neutral" label="Not charged" />} />;
   return (
     <NumberRow
-      {...rowProps}
+      title={material.name}
+      subtitle={subtitle}
+      onPress={() => openMaterial(material)}
       accessibilityLabel={`${material.name} weight`}
       definition={MATERIAL_INPUTS.chargeKg}
       value={material.chargeKg}
@@ -51,54 +55,105 @@ const MaterialRow = memo(function MaterialRow({
   );
 });
 
-export function MaterialList({ editor }: { editor: BurdenEditor }): ReactElement {
+/** The charged materials with their shares and totals. */
+export function MaterialList({
+  editor,
+  evaluation,
+}: {
+  editor: BurdenEditor;
+  evaluation: BurdenEvaluation | null;
+}): ReactElement {
   const { furnace, materials } = editor.furnaceBurden;
-  const [isChoosingType, setIsChoosingType] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'add' | 'mix' | null>(null);
+  const nowMs = useNow();
+  const currentMaterials = useCurrentBurden()?.evaluation.inputs.materials;
+  const resolvedMaterials =
+    evaluation?.inputs.materials ?? materials.map((material) => resolveMaterial(material, furnace));
+  const hasCharge = materials.some((material) => material.isCharged);
+  const stockCount = materials.filter((material) => !material.isCharged).length;
+  const openStock = (): void => router.push(`/furnace/${furnace.id}/stock`);
 
-  function addMaterial(type: MaterialType): void {
-    // It joins the charge only when the user ticks it, so that leaving at once changes no result.
-    const material = { ...createMaterial(furnace.id, type, materials), isCharged: false };
-    editor.updateBurden((current) => ({ ...current, materials: [...current.materials, material] }));
-    setIsChoosingType(false);
-    openMaterial(material);
+  function describeRow({ id, analyzedOn }: Material, resolved: ChargeMaterial): string {
+    const currentKg =
+      currentMaterials && (currentMaterials.find((material) => material.id === id)?.chargeKg ?? 0);
+    const share = describeChargeShare(
+      resolved,
+      resolvedMaterials,
+      evaluation && evaluation.result.hmPerChargeT,
+    );
+    return [
+      [share, describeMaterial(resolved, 1)].filter(Boolean).join(' · '),
+      analyzedOn && describeAnalysisDate(analyzedOn, nowMs),
+      currentKg !== undefined &&
+        currentKg !== resolved.chargeKg &&
+        `Was ${formatQuantity(currentKg, 0, 'kg')}`,
+    ]
+      .filter(Boolean)
+      .join('\n');
   }
 
   return (
     <Section
-      title="Materials"
+      title="Charge"
       trailing={
         <>
           <BurdenImportButton editor={editor} />
-          <TextButton label="Add" accessibilityLabel="Add material" onPress={() => setIsChoosingType(true)} />
+          <TextButton label="Add" accessibilityLabel="Add material" onPress={() => setOpenSheet('add')} />
+          <TextButton
+            label={`Stock ${stockCount || ''}`.trim()}
+            accessibilityLabel={`Stock, ${formatCount(stockCount, 'material')}`}
+            onPress={openStock}
+          />
         </>
       }
     >
       <ListCard>
-        {materials.map((material) => (
-          <MaterialRow
-            key={material.id}
-            material={material}
-            furnace={furnace}
-            patchMaterial={editor.patchMaterial}
-          />
-        ))}
-        {materials.length === 0 && (
+        {materials.map(
+          (material, index) =>
+            material.isCharged && (
+              <MaterialRow
+                key={material.id}
+                material={material}
+                furnace={furnace}
+                subtitle={describeRow(material, resolvedMaterials[index])}
+                patchMaterial={editor.patchMaterial}
+              />
+            ),
+        )}
+        {hasCharge ? (
+          <Column style={styles.totals}>
+            <FigureRow
+              figures={addCurrentValues(
+                listChargeTotals(resolvedMaterials),
+                currentMaterials && listChargeTotals(currentMaterials),
+              )}
+              size="title"
+            />
+          </Column>
+        ) : (
           <ListRow
-            title="No materials"
-            subtitle="Add sinter, pellet or lump ore, and coke."
-            onPress={() => setIsChoosingType(true)}
+            title="Nothing is charged"
+            subtitle="Charge an ore and a fuel from the stock."
+            onPress={openStock}
+          />
+        )}
+        {evaluation && (
+          <ListRow
+            icon={Percent}
+            title="Enter as shares"
+            subtitle="Ore per charge, per cent of each ore, fuel rate"
+            onPress={() => setOpenSheet('mix')}
           />
         )}
       </ListCard>
-      {isChoosingType && (
-        <Sheet title="Add a material" onClose={() => setIsChoosingType(false)}>
-          <ListCard>
-            {MATERIAL_TYPES.map((type) => (
-              <ListRow key={type} title={MATERIAL_TYPE_LABELS[type]} onPress={() => addMaterial(type)} />
-            ))}
-          </ListCard>
-        </Sheet>
+      {openSheet === 'add' && <AddMaterialSheet editor={editor} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'mix' && evaluation && (
+        <ChargeMixSheet editor={editor} evaluation={evaluation} onClose={() => setOpenSheet(null)} />
       )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -5,15 +5,20 @@ import { SubmitButton } from '@/components/forms/FormScope';
 import { TextField } from '@/components/forms/TextField';
 import { ConflictNotice, FurnaceFields } from '@/components/furnace/setup/FurnaceFields';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { RadioRow } from '@/components/ui/SelectionRows';
 import { useToast } from '@/components/ui/ToastProvider';
 import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
 import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { findProfileConflict } from '@/lib/features/furnace/setup/findProfileConflict';
+import { FURNACE_KIND_DESCRIPTIONS } from '@/lib/features/furnace/setup/furnaceKinds';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { nameSchema } from '@/lib/inputs/names';
-import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { FURNACE_KINDS, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 
 export function NewFurnaceScreen(): ReactElement {
   const writeDatabase = useDatabaseWrite();
@@ -62,6 +67,23 @@ export function NewFurnaceScreen(): ReactElement {
         onChangeText={(name) => patchFurnace({ name })}
         errorMessage={isSubmitted ? parsedName.error?.issues[0].message : null}
       />
+      <Column gap="xs">
+        <AppText variant="caption" color="textSecondary">
+          Kind of furnace. It sets the starting burden, blast and bands.
+        </AppText>
+        <Column role="radiogroup" aria-label="Kind of furnace">
+          <ListCard>
+            {FURNACE_KINDS.map((kind) => (
+              <RadioRow
+                key={kind}
+                {...FURNACE_KIND_DESCRIPTIONS[kind]}
+                isChecked={furnace.kind === kind}
+                onSelect={() => patchFurnace({ kind })}
+              />
+            ))}
+          </ListCard>
+        </Column>
+      </Column>
       <FurnaceFields furnace={furnace} onPatch={patchFurnace} />
       <DiscardGuard
         hasUnsavedInput={furnace !== emptyFurnace && !isSaved}

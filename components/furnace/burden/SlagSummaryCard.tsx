@@ -11,6 +11,8 @@ import { formatQuantity } from '@/lib/display/formatNumber';
 import { listSlagFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
 import { getSlagStatus } from '@/lib/features/furnace/burden/slagChecks';
+import { addCurrentValues } from '@/lib/features/furnace/setup/currentValues';
+import { useCurrentBurden } from './useCurrentBurden';
 
 interface SlagSummaryCardProps {
   title: string;
@@ -24,6 +26,7 @@ export function SlagSummaryCard({
   children,
 }: PropsWithChildren<SlagSummaryCardProps>): ReactElement {
   useStatusFeedback(outcome.isOk ? getSlagStatus(outcome.value.checks) : null);
+  const current = useCurrentBurden();
   if (!outcome.isOk) return <Notice tone="red" title="No result" text={outcome.error} />;
   return (
     <ResultGate>
@@ -34,7 +37,12 @@ export function SlagSummaryCard({
             {formatQuantity(outcome.value.result.slagKgPerThm, 0, 'kg/t')}
           </AppText>
         </Row>
-        <FigureRow figures={listSlagFigures(outcome.value.checks)} />
+        <FigureRow
+          figures={addCurrentValues(
+            listSlagFigures(outcome.value.checks),
+            current && listSlagFigures(current.evaluation.checks),
+          )}
+        />
         {children}
       </Card>
     </ResultGate>

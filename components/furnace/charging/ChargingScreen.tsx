@@ -6,6 +6,7 @@ import { useInvalidFieldLabels } from '@/components/forms/FormScope';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useTrial } from '@/components/furnace/setup/TrialContext';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { TextButton } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
@@ -14,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
+import type { Figure } from '@/lib/display/figures';
 import { formatEnteredQuantity } from '@/lib/display/formatNumber';
 import { buildChargingReport } from '@/lib/features/furnace/charging/buildChargingReport';
 import { TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
@@ -25,12 +27,16 @@ import {
   listOreCokeFigures,
 } from '@/lib/features/furnace/charging/describeCharging';
 import { listMatrixInputGroups } from '@/lib/features/furnace/charging/editMatrix';
-import { evaluateFurnaceCharging } from '@/lib/features/furnace/charging/evaluateCharging';
+import {
+  evaluateFurnaceCharging,
+  type ChargingEvaluation,
+} from '@/lib/features/furnace/charging/evaluateCharging';
+import { addCurrentValues, markTrialReport } from '@/lib/features/furnace/setup/currentValues';
 import { ChargingView } from './ChargingView';
-import { getWeightGroup } from './getWeightGroup';
+import { getWeightGroup, KEY_TOP_INPUT_IDS } from './getWeightGroup';
 import { MatrixEditor } from './MatrixEditor';
 import { OreCokeCard } from './OreCokeCard';
-import { useMatrixUpdate, type ChargingRecords } from './useChargingRecords';
+import { useCurrentCharging, useMatrixUpdate, type ChargingRecords } from './useChargingRecords';
 import { useMatrixHistory } from './useMatrixHistory';
 
 /** Pauses the scene while `ResultGate` hides it. */
@@ -39,7 +45,12 @@ function GatedChargingView(props: ComponentProps<typeof ChargingView>): ReactEle
   return <ChargingView {...props} isPaused={isWithheld || undefined} />;
 }
 
+function listDetailFigures(charging: ChargingEvaluation): Figure[] {
+  return [...listBatchFigures(charging), ...listBellLandingFigures(charging)];
+}
+
 function RelatedTools({ furnaceId }: { furnaceId: string }): ReactElement {
+  const isTrial = useTrial().current !== null;
   return (
     <ListCard>
       <ListRow
@@ -48,12 +59,14 @@ function RelatedTools({ furnaceId }: { furnaceId: string }): ReactElement {
         subtitle="They come from the burden"
         onPress={() => router.push(`/furnace/${furnaceId}/burden`)}
       />
-      <ListRow
-        icon={Cylinder}
-        title="See it inside the furnace"
-        subtitle="The cohesive zone follows this matrix"
-        onPress={() => router.push(`/furnace/${furnaceId}/interior`)}
-      />
+      {!isTrial && (
+        <ListRow
+          icon={Cylinder}
+          title="See it inside the furnace"
+          subtitle="The cohesive zone follows this matrix"
+          onPress={() => router.push(`/furnace/${furnaceId}/interior`)}
+        />
+      )}
     </ListCard>
   );
 }
@@ -71,6 +84,8 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
     () => previousSettings && evaluateFurnaceCharging(furnaceBurden, previousSettings),
     [furnaceBurden, previousSettings],
   );
+  const trial = useTrial();
+  const current = useCurrentCharging();
   const { top, distribution } = charging;
   const warnings = listChargingWarnings(charging);
   useStatusFeedback(warnings.length > 0 ? 'amber' : 'green');
@@ -79,10 +94,16 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
     <Screen
       title="Charging matrix"
       subtitle={`${furnace.name} · stockline ${formatEnteredQuantity(top.stocklineDepthM, TOP_INPUTS.stocklineDepthM)}`}
+      toolbar={trial.toolbar}
+      footer={trial.footer}
       summary={distribution.isOk ? listOreCokeFigures(charging, previous) : undefined}
       actions={
         <ReportButton
-          buildReport={distribution.isOk ? () => buildChargingReport(furnace.name, settings, charging) : null}
+          buildReport={
+            distribution.isOk
+              ? () => markTrialReport(buildChargingReport(furnace.name, settings, charging), trial.current)
+              : null
+          }
         />
       }
     >
@@ -91,6 +112,7 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
         <OreCokeCard
           charging={charging}
           previous={previous}
+          current={current}
           onUndo={undoEdit}
           trailing={
             <TextButton
@@ -104,10 +126,12 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
               ...listMatrixInputGroups(settings.id, settings, top, updateMatrix),
               getWeightGroup(burdenEditor),
             ]}
+            keyInputIds={KEY_TOP_INPUT_IDS}
             methodNotes={CHARGING_METHOD_NOTES[top.topType]}
           />
         </OreCokeCard>
       </ResultGate>
+      {trial.startButton}
       <MatrixEditor settings={settings} top={top} onChange={editMatrix} onSelectBatch={setStartBatchIndex} />
       <ResultGate isSecondary>
         {warnings.map((warning) => (
@@ -115,7 +139,7 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
         ))}
         <Card>
           <FigureRow
-            figures={[...listBatchFigures(charging), ...listBellLandingFigures(charging)]}
+            figures={addCurrentValues(listDetailFigures(charging), current && listDetailFigures(current))}
             columnCount={2}
           />
         </Card>

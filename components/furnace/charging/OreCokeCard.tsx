@@ -14,11 +14,14 @@ import {
   CHARGING_FAILURE_MESSAGES,
   type ChargingEvaluation,
 } from '@/lib/features/furnace/charging/evaluateCharging';
+import { addCurrentValues } from '@/lib/features/furnace/setup/currentValues';
 
 interface OreCokeCardProps {
   charging: ChargingEvaluation;
   /** The same charge before the last edit of the matrix. */
   previous: ChargingEvaluation | undefined;
+  /** The furnace without the trial. It takes the place of `previous` in the chart and the figures. */
+  current?: ChargingEvaluation;
   onUndo: () => void;
   /** A `TextButton` beside the heading. */
   trailing?: ReactNode;
@@ -28,6 +31,7 @@ interface OreCokeCardProps {
 export function OreCokeCard({
   charging,
   previous,
+  current,
   onUndo,
   trailing,
   children,
@@ -51,8 +55,15 @@ export function OreCokeCard({
           {trailing}
         </Row>
       </Row>
-      <Chart buildDrawing={(width) => buildOreCokeChart(charging, width, previous)} />
-      <FigureRow figures={listOreCokeFigures(charging, previous)} size="title" />
+      <Chart buildDrawing={(width) => buildOreCokeChart(charging, width, current ?? previous)} />
+      <FigureRow
+        figures={
+          current
+            ? addCurrentValues(listOreCokeFigures(charging), listOreCokeFigures(current))
+            : listOreCokeFigures(charging, previous)
+        }
+        size="title"
+      />
       {children}
     </Card>
   );

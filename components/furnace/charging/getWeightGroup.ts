@@ -17,3 +17,6 @@ export function getWeightGroup({ furnaceBurden, bindMaterial }: BurdenEditor): I
     }),
   };
 }
+
+/** The inputs of the top that move the landing radii most. */
+export const KEY_TOP_INPUT_IDS = ['stocklineDepthM', 'chuteLengthM', 'bellDiameterM'];

@@ -9,6 +9,8 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
 import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { useTrial } from '@/components/furnace/setup/TrialContext';
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { ListCard } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
@@ -17,6 +19,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
+import { getKeys } from '@/lib/core/records';
 import { createSuccess } from '@/lib/core/result';
 import type { Figure } from '@/lib/display/figures';
 import { isFluxType, MATERIAL_TYPES, type MaterialType } from '@/lib/engine/furnace/burden/materials';
@@ -25,6 +28,7 @@ import { createMaterial } from '@/lib/features/furnace/burden/createBurden';
 import { describeMaterial } from '@/lib/features/furnace/burden/describeMaterial';
 import { MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
+import { buildWeightChangeTable, isWeightChanged } from '@/lib/features/furnace/burden/weightChanges';
 import { listFluxAdvice } from '@/lib/features/furnace/flux/fluxAdvice';
 import {
   FLUX_METHOD_NOTES,
@@ -33,7 +37,6 @@ import {
 } from '@/lib/features/furnace/flux/fluxInputs';
 import { proposeFlux, type FluxProposal } from '@/lib/features/furnace/flux/proposeFlux';
 import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
-import { buildWeightChangeTable, isWeightChanged } from '@/lib/features/furnace/recipes/weightChanges';
 import { bindInputs } from '@/lib/inputs/inputEntries';
 
 /** The slag of an unreachable target is that of no flux, which would pass for a solution without its notice. */
@@ -83,6 +86,7 @@ function FluxStock({ editor }: { editor: BurdenEditor }): ReactElement {
 export function FluxScreen(props: FurnaceProps): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const editor = useBurdenEditor(props.furnaceBurden);
+  const trial = useTrial();
   const { furnace, burden } = editor.furnaceBurden;
   const targetDefaults = getFluxTargetDefaults(editor.furnaceBurden);
   const fields = bindInputs(FLUX_TARGET_INPUTS, burden.fluxTargets, targetDefaults, (patch) =>
@@ -93,6 +97,11 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
   const canApply = proposal?.unreachableMessage === null && proposal.fluxChanges.some(isWeightChanged);
 
   async function applyProposal(): Promise<void> {
+    if (proposal && trial.current) {
+      editor.updateBurden((current) => ({ ...current, materials: proposal.proposedBurden.materials }));
+      navigateBack();
+      return;
+    }
     const previousRecipe = createRecipe(editor.furnaceBurden, 'Before flux correction');
     if (!proposal || !previousRecipe.isOk) return;
     const isSaved = await writeDatabase((connection) =>
@@ -105,10 +114,11 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
     <Screen
       title="Flux balance"
       subtitle={furnace.name}
+      toolbar={trial.toolbar}
       summary={proposal ? listPinnedFigures(proposal) : undefined}
       footer={
         <SubmitButton
-          label="Apply to burden"
+          label={trial.current ? 'Apply to the trial' : 'Apply to burden'}
           shouldFill
           isDisabled={!canApply}
           onPress={() => void applyProposal()}
@@ -127,6 +137,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
             { id: `${furnace.id}/fluxTargets`, title: 'Targets', bindings: Object.values(fields) },
             ...editor.inputGroups,
           ]}
+          keyInputIds={[...getKeys(fields), 'hotMetalSiPct']}
           methodNotes={FLUX_METHOD_NOTES}
         />
       </SlagSummaryCard>

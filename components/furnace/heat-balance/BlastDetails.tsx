@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { ResultGate } from '@/components/forms/ResultGate';
+import { ComparedResult } from '@/components/furnace/setup/ComparedResult';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
@@ -8,7 +9,6 @@ import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
 import { FigureRow } from '@/components/ui/Figures';
-import { RangeResult } from '@/components/ui/RangeResult';
 import { Section } from '@/components/ui/Section';
 import { formatHeading } from '@/lib/display/formatNumber';
 import {
@@ -24,27 +24,40 @@ import {
 } from '@/lib/features/furnace/heat-balance/buildRistDiagram';
 import type { BlastEvaluation } from '@/lib/features/furnace/heat-balance/evaluateBlast';
 import { buildHeatDiagram, buildHeatTable } from '@/lib/features/furnace/heat-balance/heatFlows';
+import { addCurrentValues } from '@/lib/features/furnace/setup/currentValues';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 
 interface ViewProps extends FurnaceProps {
   settings: BlastSettings;
   evaluation: BlastEvaluation;
+  /** The result without the trial. */
+  current: BlastEvaluation | null;
 }
 
-function GasView({ evaluation }: ViewProps): ReactElement {
+function GasView({ evaluation, current }: ViewProps): ReactElement {
   const { result, checks, isCharcoal } = evaluation;
   return (
     <>
       <Card>
-        <RangeResult check={checks.velocity} />
-        {checks.boshGas && <RangeResult check={checks.boshGas} />}
+        <ComparedResult check={checks.velocity} current={current?.checks.velocity} />
+        {checks.boshGas && <ComparedResult check={checks.boshGas} current={current?.checks.boshGas} />}
         <Divider />
-        <FigureRow figures={listTuyereFigures(evaluation)} columnCount={2} size="title" />
+        <FigureRow
+          figures={addCurrentValues(listTuyereFigures(evaluation), current && listTuyereFigures(current))}
+          columnCount={2}
+          size="title"
+        />
       </Card>
       {!isCharcoal && (
         <Card>
           <AppText variant="button">Dry top gas</AppText>
-          <FigureRow figures={listTopGasFigures(result)} size="title" />
+          <FigureRow
+            figures={addCurrentValues(
+              listTopGasFigures(result),
+              current && listTopGasFigures(current.result),
+            )}
+            size="title"
+          />
         </Card>
       )}
     </>
@@ -63,11 +76,14 @@ function HeatView({ evaluation: { result } }: ViewProps): ReactElement {
   );
 }
 
-function RistView({ evaluation }: ViewProps): ReactElement {
+function RistView({ evaluation, current }: ViewProps): ReactElement {
   const [extent, setExtent] = useState<RistExtent>('shaft');
   return (
     <Card>
-      <FigureRow figures={listRistFigures(evaluation)} size="title" />
+      <FigureRow
+        figures={addCurrentValues(listRistFigures(evaluation), current && listRistFigures(current))}
+        size="title"
+      />
       <Divider />
       <Chart buildDrawing={(width) => buildRistDiagram(evaluation.result.ristLine, extent, width)} />
       <AppText variant="caption" color="textSecondary">

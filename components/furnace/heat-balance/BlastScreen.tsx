@@ -6,7 +6,9 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultGate } from '@/components/forms/ResultGate';
+import { InjectantFields } from '@/components/furnace/burden/InjectantFields';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { useTrial } from '@/components/furnace/setup/TrialContext';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { AppText } from '@/components/ui/AppText';
@@ -25,7 +27,9 @@ import {
   listBlastSummaryFigures,
 } from '@/lib/features/furnace/heat-balance/blastFigures';
 import { buildBlastReport } from '@/lib/features/furnace/heat-balance/buildBlastReport';
-import { evaluateBlast, type BlastEvaluation } from '@/lib/features/furnace/heat-balance/evaluateBlast';
+import type { BlastEvaluation } from '@/lib/features/furnace/heat-balance/evaluateBlast';
+import { evaluateBlastPair } from '@/lib/features/furnace/heat-balance/evaluateBlastPair';
+import { markTrialReport } from '@/lib/features/furnace/setup/currentValues';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { BlastDetails } from './BlastDetails';
 import { BlastResults } from './BlastResults';
@@ -69,10 +73,12 @@ function BaselineChange({ evaluation }: { evaluation: BlastEvaluation }): ReactE
 
 function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElement {
   const editor = useBlastEditor(props.furnaceBurden, props.settings);
-  const { furnaceBurden, settings, fields, burdenFields } = editor;
+  const { furnaceBurden, settings, fields, burdenEditor } = editor;
+  const burdenFields = burdenEditor.fields;
+  const trial = useTrial();
   const { furnace } = furnaceBurden;
   const { baseline } = settings;
-  const outcome = evaluateBlast(furnaceBurden, settings);
+  const { outcome, currentEvaluation } = evaluateBlastPair(furnaceBurden, settings, trial.current);
   const evaluation = outcome.isOk ? outcome.value : null;
   useStatusFeedback(evaluation && evaluation.status);
 
@@ -80,29 +86,39 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
     <Screen
       title={TITLE}
       subtitle={furnace.name}
-      summary={evaluation ? listBlastSummaryFigures(evaluation) : [NO_RESULT_FIGURE]}
+      toolbar={trial.toolbar}
+      footer={trial.footer}
+      summary={evaluation ? listBlastSummaryFigures(evaluation, currentEvaluation) : [NO_RESULT_FIGURE]}
       actions={
         <ReportButton
-          buildReport={evaluation && (() => buildBlastReport(furnaceBurden, settings, evaluation))}
+          buildReport={
+            evaluation &&
+            (() => markTrialReport(buildBlastReport(furnaceBurden, settings, evaluation), trial.current))
+          }
         />
       }
     >
       <OutcomeGate outcome={outcome}>
-        {(value) => <BlastResults evaluation={value} inputGroups={editor.inputGroups} />}
+        {(value) => (
+          <BlastResults evaluation={value} current={currentEvaluation} inputGroups={editor.inputGroups} />
+        )}
       </OutcomeGate>
-      <ListCard>
-        <ListRow
-          icon={Crosshair}
-          iconTone={baseline ? 'green' : 'info'}
-          title={baseline ? 'Calibrated to your furnace' : 'Calibrate to my furnace'}
-          subtitle={
-            baseline
-              ? `Baseline set on ${formatDate(baseline.createdAt)}`
-              : 'Until then, this is a typical furnace'
-          }
-          onPress={() => router.push(`/furnace/${furnace.id}/calibration`)}
-        />
-      </ListCard>
+      {!trial.current && (
+        <ListCard>
+          <ListRow
+            icon={Crosshair}
+            iconTone={baseline ? 'green' : 'info'}
+            title={baseline ? 'Calibrated to your furnace' : 'Calibrate to my furnace'}
+            subtitle={
+              baseline
+                ? `Baseline set on ${formatDate(baseline.createdAt)}`
+                : 'Until then, this is a typical furnace'
+            }
+            onPress={() => router.push(`/furnace/${furnace.id}/calibration`)}
+          />
+        </ListCard>
+      )}
+      {trial.startButton}
       <Section title="Operating point">
         <FieldGrid>
           <NumberField {...fields.outputTpd} />
@@ -112,14 +128,20 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
           <NumberField {...fields.blastHumidityGPerNm3} />
           <NumberField {...burdenFields.hotMetalSiPct} />
         </FieldGrid>
+        <InjectantFields editor={burdenEditor} />
         <AppText variant="caption" color="textSecondary">
-          Injected coal and silicon are shared with the burden, and change there too.
+          Injected fuels and silicon are shared with the burden, and change there too.
         </AppText>
       </Section>
       {evaluation && <BlastAdvice evaluation={evaluation} />}
       {evaluation && <BaselineChange evaluation={evaluation} />}
-      <BlastDetails furnaceBurden={furnaceBurden} settings={settings} evaluation={evaluation} />
-      <BlastSetupFields editor={editor} />
+      <BlastDetails
+        furnaceBurden={furnaceBurden}
+        settings={settings}
+        evaluation={evaluation}
+        current={currentEvaluation}
+      />
+      <BlastSetupFields editor={editor} flameMethod={evaluation?.result.flameMethod} />
       <ListCard>
         <ListRow
           icon={Layers}

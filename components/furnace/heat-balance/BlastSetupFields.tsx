@@ -4,12 +4,24 @@ import { NumberField } from '@/components/forms/NumberField';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
+import type { FlameMethod } from '@/lib/engine/furnace/heat-balance/calculateHeatBalance';
 import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { BlastEditor } from './useBlastEditor';
 
 /** The inputs that rarely change, in collapsed groups. */
-export function BlastSetupFields({ editor }: { editor: BlastEditor }): ReactElement {
-  const { fields, bandFields, burdenFields, ores } = editor;
+export function BlastSetupFields({
+  editor,
+  flameMethod,
+}: {
+  editor: BlastEditor;
+  flameMethod: FlameMethod | undefined;
+}): ReactElement {
+  const { fields, bandFields, ores } = editor;
+  const burdenFields = editor.burdenEditor.fields;
+  const [flameMin, flameMax] =
+    flameMethod === 'raceway'
+      ? [bandFields.racewayMinC, bandFields.racewayMaxC]
+      : [bandFields.flameMinC, bandFields.flameMaxC];
   const isCalibrated = editor.settings.baseline !== null;
   return (
     <Section title="More inputs">
@@ -28,7 +40,10 @@ export function BlastSetupFields({ editor }: { editor: BlastEditor }): ReactElem
         title="Heat and efficiency"
         summary={`Hot metal ${formatInputQuantity(fields.hotMetalTemperatureC)}`}
       >
-        <NumberField {...fields.hotMetalTemperatureC} />
+        <FieldGrid>
+          <NumberField {...fields.hotMetalTemperatureC} />
+          <NumberField {...fields.reserveZoneC} />
+        </FieldGrid>
         {isCalibrated ? (
           <AppText variant="caption" color="textSecondary">
             Shaft efficiency and heat losses come from your calibration.
@@ -69,17 +84,22 @@ export function BlastSetupFields({ editor }: { editor: BlastEditor }): ReactElem
       </CollapsibleCard>
       <CollapsibleCard
         title="Green ranges"
-        summary={`Flame ${formatInputEntry(bandFields.flameMinC)} to ${formatInputQuantity(bandFields.flameMaxC)}`}
+        summary={`${flameMethod === 'raceway' ? 'Raceway' : 'Flame'} ${formatInputEntry(flameMin)} to ${formatInputQuantity(flameMax)}`}
       >
         <FieldGrid>
           <NumberField {...bandFields.flameMinC} />
           <NumberField {...bandFields.flameMaxC} />
+          <NumberField {...bandFields.racewayMinC} />
+          <NumberField {...bandFields.racewayMaxC} />
           <NumberField {...bandFields.topGasMinC} />
           <NumberField {...bandFields.topGasMaxC} />
           <NumberField {...bandFields.velocityMinMPerS} />
           <NumberField {...bandFields.velocityMaxMPerS} />
           <NumberField {...bandFields.utilizationMinPct} />
           <NumberField {...bandFields.boshGasIndexMaxMPerMin} />
+          <NumberField {...bandFields.coldTopGasMarginC} />
+          <NumberField {...bandFields.hotTopGasMarginC} />
+          <NumberField {...bandFields.flameMarginC} />
         </FieldGrid>
       </CollapsibleCard>
     </Section>

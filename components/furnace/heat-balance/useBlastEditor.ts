@@ -1,5 +1,6 @@
 import type { NumberFieldProps } from '@/components/forms/NumberField';
 import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useFurnaceSources } from '@/components/furnace/setup/TrialContext';
 import { useRecordUpdate } from '@/components/storage/useRecord';
 import { isCokeType, isFluxType, isMetallicType } from '@/lib/engine/furnace/burden/materials';
 import {
@@ -14,12 +15,7 @@ import {
   type OreInputKey,
 } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
-import { selectFurnaceRecord } from '@/lib/storage/recordSource';
-import {
-  BLAST_SETTINGS_TABLE,
-  type BlastInputKey,
-  type BlastSettings,
-} from '@/lib/storage/tables/furnace/blastSettings';
+import type { BlastInputKey, BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 
@@ -30,7 +26,7 @@ export interface BlastEditor {
   bandFields: Record<keyof typeof BLAST_BAND_INPUTS, InputBinding> & {
     boshGasIndexMaxMPerMin: NumberFieldProps;
   };
-  burdenFields: BurdenEditor['fields'];
+  burdenEditor: BurdenEditor;
   ores: { material: Material; fields: Record<OreInputKey, InputBinding> }[];
   /** Every input of the heat balance, for the "Uses defaults" flag. */
   inputGroups: InputGroup[];
@@ -40,7 +36,7 @@ export interface BlastEditor {
 export function useBlastEditor(storedBurden: FurnaceBurden, settings: BlastSettings): BlastEditor {
   const burdenEditor = useBurdenEditor(storedBurden);
   const { furnaceBurden, patchMaterial } = burdenEditor;
-  const updateSettings = useRecordUpdate(selectFurnaceRecord(BLAST_SETTINGS_TABLE, settings.furnaceId));
+  const updateSettings = useRecordUpdate(useFurnaceSources(settings.furnaceId).blastSettings);
 
   const defaults = getBlastDefaults(furnaceBurden);
   const { kind } = furnaceBurden.furnace;
@@ -86,7 +82,7 @@ export function useBlastEditor(storedBurden: FurnaceBurden, settings: BlastSetti
     settings,
     fields,
     bandFields,
-    burdenFields: burdenEditor.fields,
+    burdenEditor,
     ores,
     inputGroups,
   };

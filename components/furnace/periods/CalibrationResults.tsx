@@ -32,7 +32,11 @@ export function CalibrationResults({
       <Card>
         <AppText variant="button">Shaft efficiency and heat losses</AppText>
         <FigureRow figures={listParameterFigures(proposal && proposal.parameters)} />
-        <ResultFooter inputGroups={[conditionGroup]} methodNotes={CALIBRATION_METHOD_NOTES} />
+        <ResultFooter
+          inputGroups={[conditionGroup]}
+          keyInputIds={['coalKgPerThm', 'naturalGasKgPerThm', 'blastTemperatureC', 'oxygenEnrichmentPct']}
+          methodNotes={CALIBRATION_METHOD_NOTES}
+        />
       </Card>
       {!outcome && (
         <Notice

@@ -14,7 +14,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { CollapsibleCard, Section } from '@/components/ui/Section';
+import { isCharcoalCharge } from '@/lib/engine/furnace/burden/materials';
+import { INJECTANT_RATE_INPUTS } from '@/lib/features/furnace/burden/injectantInputs';
+import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
   MEASUREMENT_INPUTS,
   PERIOD_CONDITION_INPUTS,
@@ -23,12 +26,18 @@ import {
 import {
   applyCalibration,
   getPeriodConditionDefaults,
+  getUsableMeasurements,
   proposeCalibration,
 } from '@/lib/features/furnace/heat-balance/proposeCalibration';
 import { getSavedMeasurements } from '@/lib/features/furnace/periods/evaluateComparison';
 import { bindInputs } from '@/lib/inputs/inputEntries';
 import { selectFurnaceRecord } from '@/lib/storage/recordSource';
-import { BLAST_SETTINGS_TABLE, type BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
+import {
+  BLAST_SETTINGS_TABLE,
+  PERIOD_BURDEN_KEYS,
+  type BlastSettings,
+} from '@/lib/storage/tables/furnace/blastSettings';
+import { INJECTANT_RATE_KEYS } from '@/lib/storage/tables/furnace/burdenKeys';
 import { CalibrationResults } from './CalibrationResults';
 import { PeriodPickerSheet } from './PeriodPickerSheet';
 import { useOperatingPeriods } from './useOperatingPeriods';
@@ -45,6 +54,7 @@ function CalibrationForm({
   const savedPeriods = useOperatingPeriods(furnace.id).data?.records ?? [];
   const [openSheet, setOpenSheet] = useState<'periods' | 'removal' | null>(null);
   const { measuredPeriod, baseline } = settings;
+  const isCharcoal = isCharcoalCharge(resolveBurdenInputs(furnaceBurden).materials);
   const outcome = proposeCalibration(furnaceBurden, settings);
 
   const patchPeriod = (patch: Partial<BlastSettings['measuredPeriod']>): void =>
@@ -55,6 +65,7 @@ function CalibrationForm({
     getPeriodConditionDefaults(furnaceBurden, settings),
     patchPeriod,
   );
+  const injectantFields = Object.values(INJECTANT_RATE_KEYS).map((key) => fields[key]);
   const bindMeasurement = (key: MeasurementKey): NumberFieldProps => ({
     definition: MEASUREMENT_INPUTS[key],
     value: measuredPeriod[key],
@@ -67,7 +78,7 @@ function CalibrationForm({
     const createdAt = new Date().toISOString();
     updateSettings((current) => applyCalibration(current, outcome.value, createdAt));
     // An empty burden input would keep its default, which would then read as a change from the baseline.
-    for (const key of ['coalKgPerThm', 'hotMetalSiPct'] as const) {
+    for (const key of PERIOD_BURDEN_KEYS) {
       if (burdenFields[key].value === null && measuredPeriod[key] !== null)
         burdenFields[key].onChange(measuredPeriod[key]);
     }
@@ -96,18 +107,20 @@ function CalibrationForm({
       <ResultGate>
         <CalibrationResults
           outcome={outcome}
-          measuredPeriod={measuredPeriod}
+          measuredPeriod={getUsableMeasurements(furnaceBurden, settings)}
           conditionGroup={{
             id: `${furnace.id}/calibration`,
             title: 'Conditions in the period',
-            bindings: Object.values(fields),
+            bindings: Object.values(fields).filter(
+              (field) => !(field.inputId in INJECTANT_RATE_INPUTS) || field.defaultValue > 0,
+            ),
           }}
         />
       </ResultGate>
       <Section title="Measured in one steady period">
         <FieldGrid>
           <NumberField {...bindMeasurement('cokeKgPerThm')} />
-          <NumberField {...bindMeasurement('coUtilizationPct')} />
+          {!isCharcoal && <NumberField {...bindMeasurement('coUtilizationPct')} />}
           <NumberField {...bindMeasurement('topGasTemperatureC')} />
           <NumberField {...bindMeasurement('airNm3min')} />
         </FieldGrid>
@@ -126,6 +139,17 @@ function CalibrationForm({
           <NumberField {...fields.hotMetalSiPct} />
           <NumberField {...fields.hotMetalTemperatureC} />
         </FieldGrid>
+        <CollapsibleCard
+          title="Gas, hydrogen, oil and tar"
+          summary="Injected in that period"
+          isInitiallyExpanded={injectantFields.some(({ value, defaultValue }) => (value ?? defaultValue) > 0)}
+        >
+          <FieldGrid>
+            {injectantFields.map((field) => (
+              <NumberField key={field.inputId} {...field} />
+            ))}
+          </FieldGrid>
+        </CollapsibleCard>
       </Section>
       {savedPeriods.length > 0 && (
         <Button

@@ -93,6 +93,7 @@ function ComparisonForm({
                 bindings: Object.values(coefficientFields),
               },
             ]}
+            keyInputIds={['coalKgPerThm', 'blastTemperatureC', 'hotMetalSiPct', 'cokeAshPct']}
             methodNotes={COMPARISON_METHOD_NOTES}
           />
         </Card>

@@ -8,22 +8,26 @@ import { NumberField } from '@/components/forms/NumberField';
 import { NumberRow } from '@/components/forms/NumberRow';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultFooter } from '@/components/forms/ResultFooter';
+import { KEY_TOP_INPUT_IDS } from '@/components/furnace/charging/getWeightGroup';
 import { NoLayersState } from '@/components/furnace/charging/NoLayersState';
-import type { ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
+import { useCurrentCharging, type ChargingRecords } from '@/components/furnace/charging/useChargingRecords';
+import { ComparedResult } from '@/components/furnace/setup/ComparedResult';
+import { useTrial } from '@/components/furnace/setup/TrialContext';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { ListRow } from '@/components/ui/ListRow';
-import { RangeResult } from '@/components/ui/RangeResult';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
+import { RADIAL_ZONES } from '@/lib/engine/furnace/charging/calculatePermeability';
 import { buildPermeabilityReport } from '@/lib/features/furnace/permeability/buildPermeabilityReport';
 import { evaluatePermeability } from '@/lib/features/furnace/permeability/evaluatePermeability';
 import { SIZE_INDEX_INPUT } from '@/lib/features/furnace/permeability/permeabilityInputs';
 import { listPermeabilityNotes } from '@/lib/features/furnace/permeability/permeabilityMethod';
+import { markTrialReport } from '@/lib/features/furnace/setup/currentValues';
 import { PermeabilityDetails } from './PermeabilityDetails';
 import { SuggestMatrixButton } from './SuggestMatrixButton';
 import { usePermeabilityEditor } from './usePermeabilityEditor';
@@ -36,11 +40,14 @@ export function PermeabilityScreen(records: ChargingRecords): ReactElement {
   const { charging, target, inputGroups } = editor;
   const outcome = useMemo(() => evaluatePermeability(charging, target), [charging, target]);
   const evaluation = outcome.isOk ? outcome.value : null;
+  const trial = useTrial();
+  const currentCharging = useCurrentCharging();
+  const current = currentCharging && evaluatePermeability(currentCharging, target);
   useStatusFeedback(evaluation && evaluation.status);
 
   if (!charging.distribution.isOk) {
     return (
-      <Screen title={TITLE} subtitle={furnace.name}>
+      <Screen title={TITLE} subtitle={furnace.name} toolbar={trial.toolbar}>
         <NoLayersState furnaceId={furnace.id} failure={charging.distribution.error} />
       </Screen>
     );
@@ -49,10 +56,15 @@ export function PermeabilityScreen(records: ChargingRecords): ReactElement {
     <Screen
       title={TITLE}
       subtitle={furnace.name}
+      toolbar={trial.toolbar}
       summary={evaluation ? Object.values(evaluation.checks).map(describeRangeCheck) : undefined}
       actions={
         <ReportButton
-          buildReport={evaluation && (() => buildPermeabilityReport(furnace.name, evaluation, inputGroups))}
+          buildReport={
+            evaluation &&
+            (() =>
+              markTrialReport(buildPermeabilityReport(furnace.name, evaluation, inputGroups), trial.current))
+          }
         />
       }
     >
@@ -63,11 +75,16 @@ export function PermeabilityScreen(records: ChargingRecords): ReactElement {
               <AppText variant="caption" color="textSecondary">
                 Index: higher lets more gas through
               </AppText>
-              {Object.values(value.checks).map((check) => (
-                <RangeResult key={check.label} check={check} />
+              {RADIAL_ZONES.map((zone) => (
+                <ComparedResult
+                  key={zone}
+                  check={value.checks[zone]}
+                  current={current?.isOk ? current.value.checks[zone] : null}
+                />
               ))}
               <ResultFooter
                 inputGroups={[...inputGroups, editor.ringGroup]}
+                keyInputIds={KEY_TOP_INPUT_IDS}
                 methodNotes={listPermeabilityNotes(furnace.topType)}
               />
             </Card>
@@ -84,6 +101,11 @@ export function PermeabilityScreen(records: ChargingRecords): ReactElement {
         )}
       </OutcomeGate>
       <Section title="Targets">
+        {trial.current && (
+          <AppText variant="caption" color="textSecondary">
+            Targets belong to the furnace, and are not part of the trial.
+          </AppText>
+        )}
         <FieldGrid>
           {editor.targetFields.map((field) => (
             <NumberField key={field.definition.label} {...field} />

@@ -19,13 +19,13 @@ import { ItemMenu } from '@/components/ui/ItemMenu';
 import { Screen } from '@/components/ui/Screen';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { buildResultChangeTable } from '@/lib/features/furnace/burden/burdenFigures';
+import { buildWeightChangeTable } from '@/lib/features/furnace/burden/weightChanges';
 import { getDefaultScaleStep, SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
 import {
   buildStockhouseInstruction,
   formatStockhouseInstruction,
   type ChangeTarget,
 } from '@/lib/features/furnace/recipes/stockhouseInstruction';
-import { buildWeightChangeTable } from '@/lib/features/furnace/recipes/weightChanges';
 import { deleteRecord, findRecord, updateRecord } from '@/lib/storage/records';
 import { RECIPES_TABLE, type Recipe } from '@/lib/storage/tables/furnace/recipes';
 import { ReopenRecipeButton } from './ReopenRecipeButton';

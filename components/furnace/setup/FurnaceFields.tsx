@@ -15,6 +15,7 @@ import { buildRecord, getKeys } from '@/lib/core/records';
 import { buildProfileDrawing } from '@/lib/features/furnace/setup/buildProfileDrawing';
 import { findProfileConflict } from '@/lib/features/furnace/setup/findProfileConflict';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
+import { listRangeAdvice } from '@/lib/features/furnace/setup/furnaceKinds';
 import { PROFILE_METHOD_NOTES } from '@/lib/features/furnace/setup/profileMethod';
 import {
   getFurnaceDefaults,
@@ -28,6 +29,14 @@ const TOP_TYPE_CHOICES = [
   { value: 'bellless', label: 'Bell-less top' },
   { value: 'bell', label: 'Bell top' },
 ] as const;
+
+const KEY_INPUT_IDS = [
+  'innerVolumeM3',
+  'hearthDiameterM',
+  'tapholeToTuyereM',
+  'ratedOutputTpd',
+  'tuyereCount',
+];
 
 interface FurnaceFieldsProps {
   furnace: Furnace;
@@ -58,6 +67,9 @@ export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactEl
         Enter either one. Working volume runs from the tuyeres to the stockline, inner volume from the
         taphole.
       </AppText>
+      {listRangeAdvice(furnace).map((advice) => (
+        <Notice key={advice.text} {...advice} />
+      ))}
       <FieldGrid>
         <NumberField {...fields.hearthDiameterM} />
         <NumberField {...fields.ratedOutputTpd} />
@@ -94,7 +106,11 @@ export function FurnaceFields({ furnace, onPatch }: FurnaceFieldsProps): ReactEl
         <ResultGate>
           <Card>
             <Chart buildDrawing={(width) => buildProfileDrawing(profile, width)} />
-            <ResultFooter inputGroups={inputGroups} methodNotes={PROFILE_METHOD_NOTES} />
+            <ResultFooter
+              inputGroups={inputGroups}
+              keyInputIds={KEY_INPUT_IDS}
+              methodNotes={PROFILE_METHOD_NOTES}
+            />
           </Card>
         </ResultGate>
       )}

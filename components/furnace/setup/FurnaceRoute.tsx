@@ -3,14 +3,15 @@ import type { ComponentType, ReactElement } from 'react';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import type { LoadState } from '@/components/storage/useDatabaseQuery';
 import { useRecord } from '@/components/storage/useRecord';
-import { selectFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { useFurnaceSources } from './TrialContext';
 
 export interface FurnaceProps {
   furnaceBurden: FurnaceBurden;
 }
 
 export function useFurnaceBurden(furnaceId: string): LoadState<FurnaceBurden> {
-  return useRecord(selectFurnaceBurden(furnaceId));
+  return useRecord(useFurnaceSources(furnaceId).furnaceBurden);
 }
 
 /** Loads the furnace of the route's `furnaceId` for `screen`. `title` heads the loading and error states. */

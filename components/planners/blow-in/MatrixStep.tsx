@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { ChargingView } from '@/components/furnace/charging/ChargingView';
+import { KEY_TOP_INPUT_IDS } from '@/components/furnace/charging/getWeightGroup';
 import { MatrixEditor } from '@/components/furnace/charging/MatrixEditor';
 import { OreCokeCard } from '@/components/furnace/charging/OreCokeCard';
 import { useMatrixHistory, type MatrixHistory } from '@/components/furnace/charging/useMatrixHistory';
@@ -44,6 +45,7 @@ function LayerDistribution({
         onUndo={undoEdit}
       >
         <ResultFooter
+          keyInputIds={KEY_TOP_INPUT_IDS}
           inputGroups={listMatrixInputGroups(plan.id, plan.matrix, charging.top, editMatrix)}
           methodNotes={CHARGING_METHOD_NOTES[charging.top.topType]}
         />

@@ -16,6 +16,15 @@ interface StepResultsProps extends WizardProps {
 }
 
 /** The top of every step: the headline figures with the step's own results in `children`, then its advice. */
+const KEY_INPUT_IDS = [
+  'siPct',
+  'cokePerChargeT',
+  'initialBlastNm3min',
+  'stopHours',
+  'castIntervalH',
+  'ironFlowTPerMin',
+];
+
 export function StepResults({ wizard, advice, children }: PropsWithChildren<StepResultsProps>): ReactElement {
   const { outcome, headlineFigures, findings } = wizard.evaluation;
   const stepId = getStepId(wizard.plan);
@@ -26,7 +35,11 @@ export function StepResults({ wizard, advice, children }: PropsWithChildren<Step
           <Card>
             <FigureRow figures={headlineFigures} />
             <Deferred>{children}</Deferred>
-            <ResultFooter inputGroups={wizard.inputGroups} methodNotes={wizard.methodNotes} />
+            <ResultFooter
+              inputGroups={wizard.inputGroups}
+              keyInputIds={KEY_INPUT_IDS}
+              methodNotes={wizard.methodNotes}
+            />
           </Card>
           {sortBySeverity(advice ?? findings[stepId] ?? []).map((item) => (
             <Notice key={item.text} {...item} />

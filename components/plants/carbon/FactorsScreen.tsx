@@ -10,6 +10,7 @@ import { GAS_KEYS } from '@/lib/engine/plants/carbon/carbonSite';
 import { FOOTPRINT_METHOD_NOTES } from '@/lib/features/plants/carbon/carbonMethods';
 import { evaluateFootprint } from '@/lib/features/plants/carbon/evaluateFootprint';
 import { summarizeFootprint } from '@/lib/features/plants/carbon/summarizeFootprint';
+import { KEY_CARBON_INPUT_IDS } from '@/lib/features/plants/carbon/usedInputs';
 import type { CarbonCaseProps } from './CarbonCaseRoute';
 import { FactorGrid } from './FactorGrid';
 import { HeadlineFigure } from './HeadlineFigure';
@@ -34,6 +35,7 @@ export function FactorsScreen(props: CarbonCaseProps): ReactElement {
           <Card>
             <HeadlineFigure {...summary.total} note={summary.boundary} />
             <ResultFooter
+              keyInputIds={KEY_CARBON_INPUT_IDS}
               inputGroups={editor.listInputGroups(editor.site.scope)}
               methodNotes={FOOTPRINT_METHOD_NOTES}
             />

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import { FOOTPRINT_METHOD_NOTES } from '@/lib/features/plants/carbon/carbonMethods';
 import type { FootprintSummary } from '@/lib/features/plants/carbon/summarizeFootprint';
-import { listDefaultSources } from '@/lib/features/plants/carbon/usedInputs';
+import { KEY_CARBON_INPUT_IDS, listDefaultSources } from '@/lib/features/plants/carbon/usedInputs';
 import { HeadlineFigure } from './HeadlineFigure';
 import type { CarbonEditorProps } from './useCarbonEditor';
 
@@ -33,6 +33,7 @@ export function FootprintCard({
           {summary.boundary}
         </AppText>
         <ResultFooter
+          keyInputIds={KEY_CARBON_INPUT_IDS}
           inputGroups={editor.listInputGroups(summary.scope)}
           methodNotes={FOOTPRINT_METHOD_NOTES}
         />

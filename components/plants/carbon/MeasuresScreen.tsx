@@ -30,6 +30,7 @@ import {
   type MeasureCombination,
   type MeasureRanking,
 } from '@/lib/features/plants/carbon/rankMeasures';
+import { KEY_CARBON_INPUT_IDS } from '@/lib/features/plants/carbon/usedInputs';
 import type { CarbonCaseProps } from './CarbonCaseRoute';
 import { HeadlineFigure } from './HeadlineFigure';
 import { MeasureCard } from './MeasureCard';
@@ -63,7 +64,11 @@ function RankingCard({ editor, combination, ranking }: RankingCardProps): ReactE
           <Chart buildDrawing={(width) => buildBarChart(listMeasureBars(ranking, excludedMeasures), width)} />
         )}
       </Deferred>
-      <ResultFooter inputGroups={editor.listInputGroups(plant)} methodNotes={MEASURE_METHOD_NOTES} />
+      <ResultFooter
+        keyInputIds={KEY_CARBON_INPUT_IDS}
+        inputGroups={editor.listInputGroups(plant)}
+        methodNotes={MEASURE_METHOD_NOTES}
+      />
     </Card>
   );
 }

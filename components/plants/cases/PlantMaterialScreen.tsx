@@ -63,7 +63,13 @@ function PlantMaterialForm({
           <Card>
             <AppText variant="button">{`Effect on the ${PLANT_CATALOG[plant].productName}`}</AppText>
             <PlantHeadline figures={outcome.value.headlineFigures} />
-            <ResultFooter inputGroups={editor.inputGroups} methodNotes={PLANT_METHOD_NOTES[plant]} />
+            <ResultFooter
+              inputGroups={editor.inputGroups}
+              keyInputIds={['fe', 'sio2', 'loi', 'ash', 'volatileMatter', 'csr'].map(
+                (key) => `${plantCase.id}/${material.id}/${key}`,
+              )}
+              methodNotes={PLANT_METHOD_NOTES[plant]}
+            />
           </Card>
         </ResultGate>
       ) : (

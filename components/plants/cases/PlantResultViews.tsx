@@ -14,8 +14,15 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { buildFlowDiagram } from '@/lib/charts/buildFlowDiagram';
 import { PLANT_METHOD_NOTES } from '@/lib/features/plants/cases/plantMethods';
 import { getPlantStatus, listPlantAdvice, type PlantResults } from '@/lib/features/plants/cases/plantResults';
+import type { Plant } from '@/lib/storage/tables/plants/plantCases';
 import { PlantHeadline } from './PlantHeadline';
 import type { PlantEditor } from './usePlantEditor';
+
+const KEY_INPUT_IDS: Record<Plant, string[]> = {
+  sinter: ['targetB2', 'strandAreaM2', 'flameFrontMmPerMin', 'breezeKgPerT', 'returnFinesPct'],
+  coke: ['ovenCount', 'dryChargeT', 'cycleH', 'ashSio2Pct'],
+  pellet: ['targetB2', 'grateAreaM2', 'grateFactorTPerM2D', 'heatGjPerT'],
+};
 
 /** The headline figures, the flow diagram and the advice. */
 export function PlantOverview({
@@ -46,6 +53,7 @@ export function PlantOverview({
         </Deferred>
         <ResultFooter
           inputGroups={editor.inputGroups}
+          keyInputIds={KEY_INPUT_IDS[editor.plantCase.plant]}
           methodNotes={PLANT_METHOD_NOTES[editor.plantCase.plant]}
         />
       </Card>

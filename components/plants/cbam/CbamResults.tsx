@@ -15,6 +15,7 @@ import { formatNumber, formatQuantity, formatSignedNumber } from '@/lib/display/
 import { getUnitLabel } from '@/lib/display/units';
 import { isProvisionalYear } from '@/lib/features/plants/carbon/legalFigures';
 import { formatNumericTable } from '@/lib/features/plants/carbon/numericTable';
+import { KEY_CARBON_INPUT_IDS } from '@/lib/features/plants/carbon/usedInputs';
 import {
   buildComparisonTable,
   buildCostChart,
@@ -64,6 +65,7 @@ export function CbamCard({ editor, evaluation }: CbamResultProps): ReactElement 
         <Chart buildDrawing={(width) => buildLineChart(buildCostChart(evaluation), width)} />
       </Deferred>
       <ResultFooter
+        keyInputIds={KEY_CARBON_INPUT_IDS}
         inputGroups={[
           ...editor.listInputGroups(good.key),
           {

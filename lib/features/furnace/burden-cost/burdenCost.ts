@@ -23,7 +23,7 @@ interface Consumption {
   kgPerThm: number;
 }
 
-function listInjectedFuels(
+export function listInjectedFuels(
   { coalKgPerThm, injectants }: BurdenInputs,
   settings: CostSettings,
 ): Consumption[] {

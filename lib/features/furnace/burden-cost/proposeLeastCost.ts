@@ -16,7 +16,7 @@ import {
 } from '@/lib/features/furnace/burden/evaluateBurden';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { solveWithChemistry } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/recipes/weightChanges';
+import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/burden/weightChanges';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { getPrice, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';

@@ -4,6 +4,7 @@ import { isFluxType, isOreType } from '@/lib/engine/furnace/burden/materials';
 import { calculateSharePct } from '@/lib/engine/furnace/burden-cost/burdenShares';
 import type { CostCandidate, CostProblem, MinorLimit } from '@/lib/engine/furnace/burden-cost/costProblem';
 import type { BurdenEvaluation } from '@/lib/features/furnace/burden/evaluateBurden';
+import { listMainMaterialIds } from '@/lib/features/furnace/burden/keyDefaults';
 import type { NamedChemistryInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import { COEFFICIENT_DEFAULTS } from '@/lib/features/furnace/periods/periodInputs';
@@ -132,4 +133,9 @@ export function resolveCostProblem(
     annualOutputT,
     offerSharePct,
   };
+}
+
+/** Returns the share limits of the heaviest ore, which usually decide the saving, for "Uses defaults". */
+export function listKeyShareIds({ burden }: CostProblem): string[] {
+  return listMainMaterialIds(burden, isOreType, ['minSharePct', 'maxSharePct', 'fe']);
 }

@@ -11,12 +11,12 @@ export function formatCalendarDate(time: Date | number): string {
   return formatISO(time, { representation: 'date' });
 }
 
-/** Returns "analysed today", "analysed yesterday" or a text such as "analysed 3 Jan". */
+/** Returns "Analysed today", "Analysed yesterday" or a text such as "Analysed 3 Jan". */
 export function describeAnalysisDate(analyzedOn: string, nowMs: number): string {
   const date = parseISO(analyzedOn);
   const ageDays = differenceInCalendarDays(nowMs, date);
-  if (ageDays === 0 || ageDays === 1) return ageDays === 0 ? 'analysed today' : 'analysed yesterday';
-  return `analysed ${isSameYear(date, nowMs) ? formatDay(date) : formatDate(date)}`;
+  if (ageDays === 0 || ageDays === 1) return ageDays === 0 ? 'Analysed today' : 'Analysed yesterday';
+  return `Analysed ${isSameYear(date, nowMs) ? formatDay(date) : formatDate(date)}`;
 }
 
 /** Returns `material` dated `today` when its analysis differs from that of `previous` and its date does not. */

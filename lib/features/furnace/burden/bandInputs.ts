@@ -1,5 +1,5 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
-import { buildRecord } from '@/lib/core/records';
+import { buildRecord, getKeys } from '@/lib/core/records';
 import type { Band } from '@/lib/core/status';
 import type {
   InputDefinition,
@@ -167,4 +167,15 @@ export function listBandEntries({ furnace, burden }: FurnaceBurden, keys: readon
     value: burden.bands[key],
     defaultValue: defaults[key],
   }));
+}
+
+/** Returns the entries of the limits in `definitions` that have no default, and that the user has entered. */
+export function listEnteredEntries<Key extends string>(
+  definitions: InputDefinitions<Key>,
+  values: InputValues<NoInfer<Key>>,
+): InputEntry[] {
+  return getKeys(definitions).flatMap((key) => {
+    const value = values[key];
+    return value === null ? [] : { definition: definitions[key], value, defaultValue: value };
+  });
 }

@@ -4,17 +4,24 @@ import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import { getUnitLabel } from '@/lib/display/units';
 import { ANALYSIS_KEYS, calculateDryMass } from '@/lib/engine/furnace/burden/materials';
 import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
+import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import { SLAG_BAND_KEYS, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
-import { listBandEntries } from './bandInputs';
+import { BAND_INPUTS, listBandEntries, listEnteredEntries } from './bandInputs';
 import { listBurdenAdvice } from './burdenAdvice';
 import { getFuelLabel, listDetailFigures, listHeadlineFigures } from './burdenFigures';
 import { listBurdenEntries } from './burdenInputs';
-import { BURDEN_METHOD_NOTES } from './burdenMethod';
+import { BURDEN_METHOD_NOTES, MINOR_METHOD_NOTES } from './burdenMethod';
 import type { BurdenEvaluation } from './evaluateBurden';
 import { MATERIAL_INPUTS } from './materialInputs';
+import { getMinorBandDefaults, MINOR_BAND_INPUTS } from './minorBandInputs';
+import {
+  listAnalysisSections,
+  listMinorBalanceSections,
+  listMinorCheckSections,
+} from './minorReportSections';
 import { resolveMaterial } from './resolveMaterial';
 
 function buildChargeSection({ furnace, materials }: FurnaceBurden, hmPerChargeT: number): ReportSection {
@@ -85,12 +92,26 @@ export function buildBurdenReport(furnaceBurden: FurnaceBurden, evaluation: Burd
         ],
       },
       { kind: 'figures', title: 'Slag checks', figures: slagFigures },
+      ...listMinorCheckSections(evaluation),
       { kind: 'advice', title: 'Advice', items: listBurdenAdvice(evaluation) },
       buildChargeSection(furnaceBurden, evaluation.result.hmPerChargeT),
+      ...listAnalysisSections(furnaceBurden),
       buildSlagSection(evaluation),
-      buildInputsSection('Coal, dust and hot metal', listBurdenEntries(furnaceBurden, 'main')),
-      buildInputsSection('Slag bands', listBandEntries(furnaceBurden, SLAG_BAND_KEYS)),
-      buildMethodSection(BURDEN_METHOD_NOTES),
+      ...listMinorBalanceSections(furnaceBurden, evaluation),
+      buildInputsSection('Injection, dust and hot metal', listBurdenEntries(furnaceBurden, 'main')),
+      buildInputsSection('Minor elements in coal and dust', listBurdenEntries(furnaceBurden, 'minor')),
+      buildInputsSection('Slag bands', [
+        ...listBandEntries(furnaceBurden, SLAG_BAND_KEYS),
+        ...listEnteredEntries(
+          { mgoToAl2o3Min: BAND_INPUTS.mgoToAl2o3Min, mgoToAl2o3Max: BAND_INPUTS.mgoToAl2o3Max },
+          furnaceBurden.burden.bands,
+        ),
+      ]),
+      buildInputsSection(
+        'Hot metal and load limits',
+        listInputEntries(MINOR_BAND_INPUTS, furnaceBurden.burden.bands, getMinorBandDefaults(furnaceBurden)),
+      ),
+      buildMethodSection([...BURDEN_METHOD_NOTES, ...MINOR_METHOD_NOTES]),
     ],
   };
 }

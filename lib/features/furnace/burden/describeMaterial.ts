@@ -17,9 +17,14 @@ const MAIN_CONSTITUENTS: Record<MaterialType, (keyof Analysis)[]> = {
   other: ['fe', 'sio2', 'cao'],
 };
 
+export function getMainConstituents(type: MaterialType): readonly (keyof Analysis)[] {
+  return MAIN_CONSTITUENTS[type];
+}
+
 /** Returns the main constituents of `material`, such as "Fe 55.5 · CaO 10.2 · Al₂O₃ 2.7". */
-export function describeMaterial(material: ChargeMaterial): string {
+export function describeMaterial(material: ChargeMaterial, maxCount = Infinity): string {
   return MAIN_CONSTITUENTS[material.type]
+    .slice(0, maxCount)
     .map((key) => `${MATERIAL_INPUTS[key].label}\u00A0${formatNumber(material[key], 1)}`)
     .join(' · ');
 }

@@ -17,7 +17,9 @@ import { isMinorEntered, listEnteredMinorKeys } from './resolveMaterial';
 /** `s` is null above the range of the sulfur fit. */
 export type MinorChecks = Record<Exclude<MinorCheckKey, 's'>, RangeCheck> & { s: RangeCheck | null };
 
-const TYPICAL_LABEL = 'Typical';
+/** Marks a value that is a lower bound. */
+export const MINIMUM_NOTE = 'more than';
+export const TYPICAL_LABEL = 'Typical';
 /** The range bar ends this far beyond the red limit. */
 const SCALE_PER_RED_LIMIT = 1.25;
 
@@ -71,7 +73,7 @@ export function buildMinorChecks(
   function buildSulfurCheck(): RangeCheck | null {
     if (minor.sulfurValidity === 'unknown') return null;
     if (minor.sulfurValidity === 'estimate') return buildCheck('s');
-    const check = buildCheck('s', 'more than');
+    const check = buildCheck('s', MINIMUM_NOTE);
     return classifyRangeCheck(check).status === 'green' ? { ...check, unratedLabel: 'Uncertain' } : check;
   }
 

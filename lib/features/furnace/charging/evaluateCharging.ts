@@ -31,11 +31,11 @@ export interface ChargingEvaluation {
 export const CHARGING_FAILURE_MESSAGES: Record<ChargingFailure, { title: string; text: string }> = {
   noCoke: {
     title: 'No coke in the charge',
-    text: 'The layers come from the burden. Add coke to it, or switch it back in.',
+    text: 'The layers come from the burden. Add coke to it, or charge it from the stock.',
   },
   noOre: {
     title: 'No ore in the charge',
-    text: 'The layers come from the burden. Add sinter, pellet or lump ore to it, or switch one back in.',
+    text: 'The layers come from the burden. Add sinter, pellet or lump ore to it, or charge one from the stock.',
   },
   noCokeBatch: { title: 'No batch holds the coke', text: 'Give a coke batch a share above 0 %.' },
   noOreBatch: { title: 'No batch holds the ore', text: 'Give an ore batch a share above 0 %.' },

@@ -1,6 +1,6 @@
 import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
-import { isWeightChanged } from '@/lib/features/furnace/recipes/weightChanges';
+import { isWeightChanged } from '@/lib/features/furnace/burden/weightChanges';
 import type { Burden } from '@/lib/storage/tables/furnace/burdens';
 import type { FluxProposal } from './proposeFlux';
 

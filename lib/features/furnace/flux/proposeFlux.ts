@@ -12,7 +12,7 @@ import {
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { solveWithChemistry } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
-import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/recipes/weightChanges';
+import { listWeightChanges, type WeightChange } from '@/lib/features/furnace/burden/weightChanges';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Material } from '@/lib/storage/tables/furnace/materials';

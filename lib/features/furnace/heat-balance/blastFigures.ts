@@ -12,6 +12,7 @@ import { describeRangeCheck } from '@/lib/display/rangeCheck';
 import type { Unit } from '@/lib/display/unitTable';
 import { formatChange, getFuelLabel } from '@/lib/features/furnace/burden/burdenFigures';
 import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
+import { describeCurrentValue } from '@/lib/features/furnace/setup/currentValues';
 import type { Baseline } from '@/lib/storage/tables/furnace/blastSettings';
 import { buildStream, INJECTANT_RATE_KEYS } from '@/lib/storage/tables/furnace/burdenKeys';
 import type { BlastResult } from './calculateBlast';
@@ -20,18 +21,22 @@ import { summarizeOperation, type BlastEvaluation } from './evaluateBlast';
 /** The 90th percentile of the calibrated coke error at a working furnace. Evidence level: derived. */
 const CALIBRATED_COKE_ERROR_KG_PER_THM = 20;
 
-/** A calibrated balance leads with the change from its baseline, which is more certain than the level. */
-export function listFuelFigures({
-  inputs,
-  result,
-  baseline,
-}: Pick<BlastEvaluation, 'inputs' | 'result' | 'baseline'>): Figure[] {
+/**
+ * A calibrated balance leads with the change from its baseline, which is more certain than the level.
+ * A trial notes the `current` result instead.
+ */
+export function listFuelFigures(
+  { inputs, result, baseline }: Pick<BlastEvaluation, 'inputs' | 'result' | 'baseline'>,
+  current: BlastEvaluation | null = null,
+): Figure[] {
   function buildFigure(
     label: string,
     key: 'cokeKgPerThm' | 'fuelKgPerThm' | 'airNm3min',
     unit: Unit,
   ): Figure {
     const figure = { label, ...describeValue(result[key], 0, unit) };
+    if (current)
+      return { ...figure, note: describeCurrentValue(figure, describeValue(current.result[key], 0, unit)) };
     if (!baseline) return figure;
     const [, , changeText] = formatChange(baseline.operation[key], result[key], 0, unit);
     const uncertainty =
@@ -53,8 +58,11 @@ export function listFuelFigures({
   ];
 }
 
-export function listBlastSummaryFigures(evaluation: BlastEvaluation): Figure[] {
-  const [coke, fuel] = listFuelFigures(evaluation);
+export function listBlastSummaryFigures(
+  evaluation: BlastEvaluation,
+  current: BlastEvaluation | null,
+): Figure[] {
+  const [coke, fuel] = listFuelFigures(evaluation, current);
   const { flame, topGas } = evaluation.checks;
   return [coke, fuel, describeRangeCheck(flame), describeRangeCheck(topGas)];
 }

@@ -24,7 +24,7 @@ export const BLAST_METHOD_NOTES: readonly MethodNote[] = [
   {
     title: 'Raceway balance',
     evidence: 'derived',
-    text: 'With gas, hydrogen, oil, tar or charcoal, the flame temperature and bosh gas come from a heat balance of the raceway, in which coke arrives at 1,500 °C and everything leaves as CO, H₂ and N₂. It reads 80 to 90 °C below the formula, so it has its own green range. Each injectant enters with its elements and its heat of cracking. No plant log with these fuels was available: calibrate, and read differences.',
+    text: 'With gas, hydrogen, oil, tar or charcoal, the flame temperature and bosh gas come from a heat balance of the raceway, in which coke arrives at 1,500 °C and everything leaves as CO, H₂ and N₂. It reads about 4 % below the formula, so it has its own green range. Each injectant enters with its elements and its heat of cracking. No plant log with these fuels was available: calibrate, and read differences.',
     formula: 'Heat of gas = blast + 110.53 × CO + 29.4 × coke C − 241.83 × H₂O − cracking',
   },
   {

@@ -7,19 +7,21 @@ import {
 } from '@/lib/display/formatNumber';
 import { convertEnteredValue } from '@/lib/display/units';
 import type { FuelRateComparison } from '@/lib/engine/furnace/periods/compareFuelRates';
+import { INJECTANT_RATE_INPUTS } from '@/lib/features/furnace/burden/injectantInputs';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import type { PeriodComparison } from '@/lib/storage/tables/furnace/periodComparisons';
 import { buildCauseChart, listComparisonFigures } from './comparisonFigures';
 import { COMPARISON_METHOD_NOTES } from './comparisonMethod';
-import { listComparisonAdvice } from './evaluateComparison';
+import { hasPeriodValue, listComparisonAdvice } from './evaluateComparison';
 import { COEFFICIENT_DEFAULTS, COEFFICIENT_INPUTS, PERIOD_INPUTS } from './periodInputs';
 
-function buildDataSection(
-  { base, compared }: PeriodComparison,
-  { effects }: FuelRateComparison,
-): ReportSection {
+function buildDataSection(comparison: PeriodComparison, { effects }: FuelRateComparison): ReportSection {
+  const { base, compared } = comparison;
+  const keys = getKeys(PERIOD_INPUTS).filter(
+    (key) => !(key in INJECTANT_RATE_INPUTS) || hasPeriodValue(comparison, key),
+  );
   return {
     kind: 'table',
     title: 'Operating data',
@@ -29,7 +31,7 @@ function buildDataSection(
       { label: compared.name, isNumeric: true },
       { label: formatHeading('Coke effect', 'kg/t'), isNumeric: true },
     ],
-    rows: getKeys(PERIOD_INPUTS).map((key) => {
+    rows: keys.map((key) => {
       const { label, unit, decimals } = PERIOD_INPUTS[key];
       const formatCell = (value: number | null): string =>
         value === null ? MISSING_VALUE_TEXT : formatEnteredNumber(convertEnteredValue(value, decimals, unit));

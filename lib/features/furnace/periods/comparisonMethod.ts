@@ -12,6 +12,11 @@ export const COMPARISON_METHOD_NOTES: readonly MethodNote[] = [
     text: '1 % of coke ash costs 4 to 7 kg/t of coke, and 100 kg/t of scrap or HBI saves 25 to 35 kg/t. The raw flux coefficient is what the heat balance of this app gives for calcining alone.',
   },
   {
+    title: 'Gas, hydrogen, oil and tar',
+    evidence: 'derived',
+    text: 'Their coefficients are what the heat balance of this app gives for a typical furnace. They have not been checked against a plant log. Hydrogen is the least certain, at ±30 %.',
+  },
+  {
     title: 'Nothing counted twice',
     evidence: 'derived',
     text: 'The slag that comes with a change in coke ash or silicon is taken off the slag change. Silicon stands for the thermal level, so hot metal temperature is not added. CO utilisation follows from the other causes and gets no share.',

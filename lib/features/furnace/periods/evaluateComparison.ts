@@ -8,7 +8,7 @@ import {
 } from '@/lib/engine/furnace/periods/compareFuelRates';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import { measuredPeriodSchema, type BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
-import type { OperatingPeriod, PeriodValues } from '@/lib/storage/tables/furnace/operatingPeriods';
+import type { OperatingPeriod, PeriodKey, PeriodValues } from '@/lib/storage/tables/furnace/operatingPeriods';
 import type { PeriodComparison } from '@/lib/storage/tables/furnace/periodComparisons';
 import { COEFFICIENT_DEFAULTS, PERIOD_INPUTS } from './periodInputs';
 
@@ -81,4 +81,8 @@ export function hasUnsavedValues(values: PeriodValues, savedPeriods: readonly Op
 /** Returns the values of a saved period that a calibration also has. Its other fields are absent, not empty. */
 export function getSavedMeasurements(values: PeriodValues): Partial<BlastSettings['measuredPeriod']> {
   return Object.fromEntries(Object.entries(values).filter(([key]) => key in measuredPeriodSchema.shape));
+}
+
+export function hasPeriodValue({ base, compared }: PeriodComparison, key: PeriodKey): boolean {
+  return base.values[key] !== null || compared.values[key] !== null;
 }

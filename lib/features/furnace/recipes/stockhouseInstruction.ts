@@ -15,11 +15,15 @@ import {
   type NamedBurdenInputs,
 } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { buildSlagChecks, type SlagChecks } from '@/lib/features/furnace/burden/slagChecks';
+import {
+  isWeightChanged,
+  listWeightChanges,
+  type WeightChange,
+} from '@/lib/features/furnace/burden/weightChanges';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Recipe } from '@/lib/storage/tables/furnace/recipes';
 import { getDefaultScaleStep, SCALE_STEP_INPUT } from './recipeInputs';
-import { isWeightChanged, listWeightChanges, type WeightChange } from './weightChanges';
 
 /** Which side of the comparison the stockhouse changes to. */
 export type ChangeTarget = 'current' | 'recipe';

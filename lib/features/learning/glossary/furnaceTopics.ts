@@ -1,8 +1,10 @@
 import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
+import { CHARGE_MIX_INPUTS } from '@/lib/features/furnace/burden/chargeMixInputs';
 import { GAS_VOLUME_INPUT } from '@/lib/features/furnace/burden/injectantInputs';
 import { MINOR_BAND_INPUTS } from '@/lib/features/furnace/burden/minorBandInputs';
 import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
+import { WEEK_ANALYSIS_INPUTS } from '@/lib/features/furnace/burden/weekAnalysisInputs';
 import { COST_INPUTS, PRICE_INPUT, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
@@ -18,9 +20,14 @@ import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 export const FURNACE_TOPICS: Record<string, InputDefinition[]> = {
   Furnace: Object.values(FURNACE_INPUTS),
   Materials: Object.values(FULL_MATERIAL_INPUTS),
-  Burden: [...Object.values(BURDEN_INPUTS), GAS_VOLUME_INPUT, SCALE_STEP_INPUT],
+  Burden: [
+    ...Object.values(BURDEN_INPUTS),
+    ...Object.values(CHARGE_MIX_INPUTS),
+    GAS_VOLUME_INPUT,
+    SCALE_STEP_INPUT,
+  ],
   Slag: [...Object.values(SLAG_OVERRIDE_INPUTS), ...Object.values(BAND_INPUTS)],
-  'Hot metal and loads': Object.values(MINOR_BAND_INPUTS),
+  'Hot metal and loads': [...Object.values(MINOR_BAND_INPUTS), ...Object.values(WEEK_ANALYSIS_INPUTS)],
   Flux: Object.values(FLUX_TARGET_INPUTS),
   'Charging matrix': [
     ...Object.values(RING_INPUTS),

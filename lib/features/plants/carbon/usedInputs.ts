@@ -127,3 +127,6 @@ export function listDefaultSources(
     .filter(({ id, value }) => value === null && !confirmedIds.includes(`${carbonCase.id}/${id}`))
     .map(({ source }) => (source === LINKED_SOURCE ? 'savedWork' : 'typical'));
 }
+
+/** The inputs that move a carbon result most, for "Uses defaults". */
+export const KEY_CARBON_INPUT_IDS = ['coke', 'injectedCoal', 'cokingCoal', 'cokeCarbonPct', 'gridTco2PerMwh'];

@@ -9,6 +9,7 @@ import { OPERATING_PERIODS_TABLE } from './operatingPeriods';
 import { PERIOD_COMPARISONS_TABLE } from './periodComparisons';
 import { PERMEABILITY_TARGETS_TABLE } from './permeabilityTargets';
 import { RECIPES_TABLE } from './recipes';
+import { TRIALS_TABLE } from './trials';
 
 /** The tables of the furnace area. A table follows the tables that it references. */
 export const FURNACE_TABLES: readonly Table[] = [
@@ -23,4 +24,5 @@ export const FURNACE_TABLES: readonly Table[] = [
   PERIOD_COMPARISONS_TABLE,
   RECIPES_TABLE,
   OPERATING_PERIODS_TABLE,
+  TRIALS_TABLE,
 ];

@@ -2,8 +2,8 @@ import { sumBy } from '@/lib/core/arithmetic';
 import type { TableData } from '@/lib/display/figures';
 import { getUnitLabel } from '@/lib/display/units';
 import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
-import { formatChange, listChangeColumns } from '@/lib/features/furnace/burden/burdenFigures';
-import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
+import { formatChange, listChangeColumns } from './burdenFigures';
+import type { NamedMaterial } from './resolveMaterial';
 
 /** Wet weights per charge. A material that is absent from one side weighs 0 kg there. */
 export interface WeightChange {
