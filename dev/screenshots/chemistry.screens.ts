@@ -83,7 +83,7 @@ test('stock and shares', async ({ page }) => {
   await fillField(page, 'Coke rate', '370');
   await captureScreen(page, 'chemistry/shares');
   await pressButton(page, 'Use these weights');
-  await pressButton(page, /^Stock,/);
+  await pressButton(page, 'Stock');
   await captureScreen(page, 'chemistry/stock');
   await pressButton(page, 'Charge Limestone');
   await captureScreen(page, 'chemistry/stock-empty');

@@ -29,6 +29,8 @@ test('trial', async ({ page }) => {
   await getButton(page, 'Keep').waitFor();
   await captureScreen(page, 'trials/charging');
 
+  await pressButton(page, /^Change the batch weights/);
+
   await pressButton(page, 'Discard');
   await captureScreen(page, 'trials/discard');
   await pressButton(page, 'Cancel');

@@ -10,7 +10,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/components/ui/useNow';
-import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
 import type { ChargeMaterial } from '@/lib/engine/furnace/burden/materials';
 import { describeAnalysisDate } from '@/lib/features/furnace/burden/analysisDate';
@@ -70,7 +70,7 @@ export function MaterialList({
   const resolvedMaterials =
     evaluation?.inputs.materials ?? materials.map((material) => resolveMaterial(material, furnace));
   const hasCharge = materials.some((material) => material.isCharged);
-  const stockCount = materials.filter((material) => !material.isCharged).length;
+
   const openStock = (): void => router.push(`/furnace/${furnace.id}/stock`);
 
   function describeRow({ id, analyzedOn }: Material, resolved: ChargeMaterial): string {
@@ -99,11 +99,7 @@ export function MaterialList({
         <>
           <BurdenImportButton editor={editor} />
           <TextButton label="Add" accessibilityLabel="Add material" onPress={() => setOpenSheet('add')} />
-          <TextButton
-            label={`Stock ${stockCount || ''}`.trim()}
-            accessibilityLabel={`Stock, ${formatCount(stockCount, 'material')}`}
-            onPress={openStock}
-          />
+          <TextButton label="Stock" onPress={openStock} />
         </>
       }
     >
@@ -141,7 +137,7 @@ export function MaterialList({
           <ListRow
             icon={Percent}
             title="Enter as shares"
-            subtitle="Ore per charge, per cent of each ore, fuel rate"
+            subtitle="Ore per charge, its mix, fuel rate"
             onPress={() => setOpenSheet('mix')}
           />
         )}

@@ -110,6 +110,7 @@ export function MetalCalibrationScreen({ furnaceBurden }: FurnaceProps): ReactEl
             <Card>
               <FigureRow
                 figures={listAlkaliFigures(outcome.value.evaluation, measured.slagAlkali)}
+                columnCount={2}
                 size="title"
               />
             </Card>

@@ -20,8 +20,8 @@ import { MINOR_KEYS_BY_VIEW, UNKNOWN_SULFUR_TEXT } from '@/lib/features/furnace/
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
 const SWATCH_SIZE = 10;
-/** A smaller share would be a sliver in the bar. */
-const MIN_BAR_SHARE_PCT = 1;
+/** A smaller share is displayed as 0 %. */
+const MIN_LISTED_SHARE_PCT = 0.5;
 
 /** A burden with its balance. */
 export interface EvaluatedBurden {
@@ -58,7 +58,9 @@ function SourceList({
   evaluation,
 }: EvaluatedBurden & { checkKey: MinorCheckKey }): ReactElement {
   const { background } = useColorStyles();
-  const sources = listMinorSources(furnaceBurden, evaluation, checkKey);
+  const sources = listMinorSources(furnaceBurden, evaluation, checkKey).filter(
+    ({ sharePct }) => sharePct >= MIN_LISTED_SHARE_PCT,
+  );
   const protectionText =
     (checkKey === 'ti' || checkKey === 'tio2Load') && describeProtectiveLoad(evaluation.inputs);
   if (sources.length === 0)
@@ -70,11 +72,9 @@ function SourceList({
   return (
     <Column gap="sm">
       <Row aria-hidden style={styles.bar}>
-        {sources
-          .filter(({ sharePct }) => sharePct >= MIN_BAR_SHARE_PCT)
-          .map(({ id, sharePct, color }) => (
-            <View key={id} style={[styles.segment, background[color], { flex: sharePct }]} />
-          ))}
+        {sources.map(({ id, sharePct, color }) => (
+          <View key={id} style={[styles.segment, background[color], { flex: sharePct }]} />
+        ))}
       </Row>
       {sources.map((source) => (
         <SourceRow key={source.id} source={source} decimals={checkKey === 'znLoad' ? 3 : 2} />

@@ -1,12 +1,16 @@
 import { useCallback } from 'react';
 import { useFurnaceSources } from '@/components/furnace/setup/TrialContext';
 import { useRecordUpdate } from '@/components/storage/useRecord';
-import type { MinorKey } from '@/lib/engine/furnace/burden/materials';
+import { isCokeType, type MinorKey } from '@/lib/engine/furnace/burden/materials';
 import { BURDEN_INPUTS, listUsedBurdenKeys } from '@/lib/features/furnace/burden/burdenInputs';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
 import { FULL_MATERIAL_INPUTS, MINOR_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
 import { resolveBurden, type BurdenValues } from '@/lib/features/furnace/burden/resolveBurdenInputs';
-import { getProximateDefaults, resolveMaterialDefaults } from '@/lib/features/furnace/burden/resolveMaterial';
+import {
+  getProximateDefaults,
+  listReportedKeys,
+  resolveMaterialDefaults,
+} from '@/lib/features/furnace/burden/resolveMaterial';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { bindInputs, type InputBinding, type InputGroup } from '@/lib/inputs/inputEntries';
 import type { UpdateValue } from '@/lib/storage/recordSource';
@@ -74,15 +78,19 @@ export function useBurdenEditor(furnaceBurden: FurnaceBurden): BurdenEditor {
   ): InputGroup[] {
     return materials
       .filter((material) => material.isCharged)
-      .map((material) => ({
-        id: material.id,
-        title: material.name + titleSuffix,
-        bindings: Object.values(
-          bindInputs(definitions, material, getFieldDefaults(material), (patch) =>
-            patchMaterial(material.id, patch),
+      .map((material) => {
+        const reportedKeys: string[] = isCokeType(material.type) ? listReportedKeys(material) : [];
+        const bindings = bindInputs(definitions, material, getFieldDefaults(material), (patch) =>
+          patchMaterial(material.id, patch),
+        );
+        return {
+          id: material.id,
+          title: material.name + titleSuffix,
+          bindings: Object.values<InputBinding>(bindings).filter(
+            ({ inputId }) => !reportedKeys.includes(inputId),
           ),
-        ),
-      }));
+        };
+      });
   }
 
   const groupId = `${furnace.id}/burden`;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ResultFooter } from '@/components/forms/ResultFooter';
+import { KEY_TOP_INPUT_IDS } from '@/components/furnace/charging/getWeightGroup';
 import { Card, ListCard } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
@@ -68,7 +69,11 @@ export function InteriorDetails({
       )}
       <Card>
         <FigureRow figures={listFigures(interior)} size="title" />
-        <ResultFooter inputGroups={inputGroups} methodNotes={INTERIOR_METHOD_NOTES} />
+        <ResultFooter
+          inputGroups={inputGroups}
+          keyInputIds={['innerVolumeM3', 'hearthDiameterM', ...KEY_TOP_INPUT_IDS]}
+          methodNotes={INTERIOR_METHOD_NOTES}
+        />
       </Card>
       <Section title="Zones, from the top down">
         <ListCard>

@@ -46,7 +46,11 @@ export function BudgetTab(editor: StudyEditor): ReactElement {
       <ResultGate>
         <Card>
           <FigureView {...budget} note={`${budget.note}\n${describePriceBasis(pricing)}`} size="headline" />
-          <ResultFooter inputGroups={inputGroups} methodNotes={[PROJECT_METHOD_NOTES.budget]} />
+          <ResultFooter
+            inputGroups={inputGroups}
+            keyInputIds={['locationFactor', 'priceYear', 'contingencyPct']}
+            methodNotes={[PROJECT_METHOD_NOTES.budget]}
+          />
         </Card>
       </ResultGate>
       <CurrencyRow

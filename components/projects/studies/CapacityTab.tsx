@@ -87,6 +87,7 @@ export function CapacityTab({ project, outcome, updateProject }: CapacityTabProp
               inputGroups={[
                 { id: project.id, title: 'Capacity and burden', bindings: [capacity, ...mixBindings] },
               ]}
+              keyInputIds={[capacity.inputId, 'sinterPct', 'cokeKgPerThm']}
               methodNotes={METHOD_NOTES}
             />
           </Card>

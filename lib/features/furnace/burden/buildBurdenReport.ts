@@ -43,7 +43,7 @@ function buildChargeSection({ furnace, materials }: FurnaceBurden, hmPerChargeT:
     });
   return {
     kind: 'table',
-    title: 'Charge and analyses in % (* typical value)',
+    title: 'Charge and analyses in % (* typical, or from the ash)',
     columns: [
       { label: 'Material', weight: 1.9 },
       { label: `Wet ${getUnitLabel('kg')}`, isNumeric: true, weight: 1.25 },

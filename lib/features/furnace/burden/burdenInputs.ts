@@ -12,12 +12,14 @@ import {
   DUST_KEYS,
   INJECTANT_ANALYSIS_KEYS,
   INJECTANT_RATE_KEYS,
+  readStream,
 } from '@/lib/storage/tables/furnace/burdenKeys';
 import type { Burden, BurdenInputKey, FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { INJECTANT_ANALYSIS_INPUTS, INJECTANT_RATE_INPUTS } from './injectantInputs';
 import { MATERIAL_INPUTS } from './materialInputs';
 import { FULL_MATERIAL_INPUTS, PROXIMATE_INPUTS } from './minorInputs';
 import { DEFAULT_BURDEN_VALUES, resolveBurden, type BurdenValues } from './resolveBurdenInputs';
+import { listReportedKeys } from './resolveMaterial';
 
 const defaults = DEFAULT_BURDEN_VALUES;
 const PERCENTAGE = { unit: '%', decimals: 2 } as const;
@@ -213,13 +215,18 @@ const MINOR_STREAM_KEYS: readonly BurdenInputKey[] = MINOR_KEYS.flatMap((key) =>
   DUST_KEYS[key],
 ]);
 
-/** Returns the inputs that the results read: no analysis of a fuel that is not injected, and no unused ash analysis. */
+/**
+ * Returns the inputs that the results read: no analysis of a fuel that is not injected, no unused ash analysis,
+ * and no coal oxide that the entered ash analysis gives.
+ */
 export function listUsedBurdenKeys(
   entered: Burden['inputs'],
   values: BurdenValues,
 ): Record<'main' | 'minor', BurdenInputKey[]> {
   const unusedKeys = new Set<BurdenInputKey>(values.coalKgPerThm > 0 ? [] : Object.values(COAL_KEYS));
   for (const key of PROXIMATE_KEYS) if (entered[COAL_KEYS[key]] === null) unusedKeys.add(COAL_KEYS[key]);
+  for (const key of listReportedKeys(readStream(entered, COAL_KEYS)))
+    if (key !== 'c' && entered[COAL_KEYS[key]] === null) unusedKeys.add(COAL_KEYS[key]);
   for (const kind of INJECTANT_KINDS) {
     if (values[INJECTANT_RATE_KEYS[kind]] > 0) continue;
     unusedKeys.add(INJECTANT_RATE_KEYS[kind]);

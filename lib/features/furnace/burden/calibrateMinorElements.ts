@@ -111,6 +111,7 @@ export function listAlkaliFigures({ minor, result }: BurdenEvaluation, slagAlkal
   return [
     { label: 'Alkali load', ...describeValue(getMinorValue(minor, 'alkaliLoad'), 2, 'kg/t') },
     { label: 'In the slag', ...describeValue((result.slagKgPerThm * slagAlkaliPct) / 100, 2, 'kg/t') },
+    { label: 'In the dust', ...describeValue(minor.flows.k2o.dust + minor.flows.na2o.dust, 2, 'kg/t') },
     { label: retainedKg < 0 ? 'Cleaned out' : 'Retained', ...describeValue(Math.abs(retainedKg), 2, 'kg/t') },
   ];
 }

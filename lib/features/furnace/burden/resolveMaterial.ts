@@ -138,3 +138,12 @@ export function listEnteredMinorKeys(materials: readonly Material[]): MinorKey[]
     ),
   );
 }
+
+/** Returns the constituents of a fuel that its `entered` report gives with no default, so that they are not typical values. */
+export function listReportedKeys(entered: InputValues<ProximateKey>): (keyof FullAnalysis)[] {
+  if (entered.ash === null) return [];
+  const keys = ASH_OXIDE_KEYS.filter((oxide) => entered[oxide] !== null).map(
+    (oxide) => ASH_OXIDES[oxide].key,
+  );
+  return entered.volatileMatter === null ? keys : [...keys, 'c'];
+}
