@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillField, pressButton } from './appActions';
+import { fillField, getField, openTab, pressButton } from './appActions';
 /** On the import screen, pastes `rows`. */
 export async function pasteTable(page: Page, rows: readonly (readonly (string | number)[])[]): Promise<void> {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -29,11 +29,19 @@ export async function saveSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
-/** Opens the current screen again, as a user of US units. */
+/** Changes to US units, and returns to the open screen of the Furnace tab. */
 export async function selectUsUnits(page: Page): Promise<void> {
-  const url = page.url();
-  await page.goto('/more/units');
-  await selectOption(page, /^US/);
-  await page.waitForTimeout(500);
-  await page.goto(url);
+  await openTab(page, 'More');
+  await pressButton(page, /^Units/);
+  await page.getByRole('radio', { name: 'US', exact: true }).first().click();
+  await openTab(page, 'Furnace');
+}
+
+/** Types each of `texts` key by key, from the field `name` on, with the keyboard's Next between them. */
+export async function typeInOrder(page: Page, name: string, texts: readonly string[]): Promise<void> {
+  await getField(page, name).focus();
+  for (const text of texts) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Tab');
+  }
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   fillField,
+  getButton,
   getField,
   openFurnaceTool,
   openSampleFurnace,
@@ -14,6 +15,7 @@ import {
   saveSheet,
   selectOption,
   selectUsUnits,
+  typeInOrder,
 } from '@/dev/playwright/roundActions';
 import { captureReport, captureScreen } from './captureScreen';
 const DAY_COUNT = 30;
@@ -67,6 +69,7 @@ test.beforeEach(async ({ page }) => {
   await setClock(page, '07:00');
   await openSampleFurnace(page);
   await openFurnaceTool(page, 'cooling');
+  await getButton(page, 'Set up the circuits').waitFor();
 });
 
 test('cooling setup and a typed round', async ({ page }) => {
@@ -83,8 +86,7 @@ test('cooling setup and a typed round', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'New round');
   await getField(page, 'Inlet').pressSequentially('32');
-  await getField(page, 'Bosh, north: Flow').focus();
-  await page.keyboard.type('180\t36\t0\t\t178\t33\t182\t360');
+  await typeInOrder(page, 'Bosh, north: Flow', ['180', '36', '0', '', '178', '33', '182', '360']);
   await pressButton(page, 'Save');
   await captureScreen(page, 'cooling/round');
   await fillField(page, 'Bosh, west: Outlet', '36.2');
@@ -107,6 +109,7 @@ test('an imported month of cooling rounds', async ({ page }) => {
   await selectOption(page, /^These areas and limits/, 'checkbox');
   await pressButton(page, 'Back');
   await page.getByText(/rounds imported/).waitFor({ state: 'hidden' });
+  await page.getByText('Heat load').scrollIntoViewIfNeeded();
   await captureScreen(page, 'cooling/amber');
   await pressButton(page, /^Belly, east/);
   await captureScreen(page, 'cooling/circuit');
@@ -144,7 +147,7 @@ test('leak balance and emergency tank', async ({ page }) => {
   await fillFields(page, {
     'Usable volume': '300',
     'Emergency flow': '900',
-    'Height above the tuyeres': '35',
+    'Tank height': '35',
   });
   await captureScreen(page, 'cooling/tank');
 });

@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import {
   fillField,
   getButton,
-  getField,
   openFurnaceTool,
   openSampleFurnace,
   pressButton,
@@ -15,6 +14,7 @@ import {
   saveSheet,
   selectOption,
   selectUsUnits,
+  typeInOrder,
 } from '@/dev/playwright/roundActions';
 import { captureReport, captureScreen } from './captureScreen';
 const DAY_COUNT = 30;
@@ -117,6 +117,7 @@ test('hearth wear', async ({ page }) => {
   await setClock(page, '08:10');
   await openSampleFurnace(page);
   await openFurnaceTool(page, 'hearth-wear');
+  await getButton(page, 'Set up the lining').waitFor();
   await captureScreen(page, 'hearth-wear/empty');
   await pressButton(page, 'Set up the lining');
   await captureScreen(page, 'hearth-wear/setup-empty');
@@ -146,12 +147,13 @@ test('hearth wear', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Close');
   await finishImport(page);
+  await page.getByText(/^Least carbon/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'hearth-wear/amber');
   await pressButton(page, 'Report');
   await captureReport(page, 'hearth-wear/report');
   await pressButton(page, 'Back');
 
-  await pressButton(page, /^Level 2 0°/);
+  await pressButton(page, /^Level 2, 0°/);
   await captureScreen(page, 'hearth-wear/point');
   await pressButton(page, 'Exclude readings');
   await captureScreen(page, 'hearth-wear/exclusion');
@@ -160,11 +162,10 @@ test('hearth wear', async ({ page }) => {
   await fillField(page, 'Sound carbon', '520');
   await saveSheet(page);
   await pressButton(page, 'New reading');
-  await getField(page, 'Level 2 0°: Cold sensor').focus();
-  await page.keyboard.type('330\t560\t');
+  await typeInOrder(page, 'Level 2, 0°: Cold sensor', ['330', '560']);
   await captureScreen(page, 'hearth-wear/round-query');
-  await pressButton(page, 'Confirm Level 2 0°: Cold sensor');
-  await pressButton(page, 'Confirm Level 2 0°: Hot sensor');
+  await pressButton(page, 'Confirm Level 2, 0°: Cold sensor');
+  await pressButton(page, 'Confirm Level 2, 0°: Hot sensor');
   await pressButton(page, 'Save');
   await getButton(page, 'Edit point').waitFor();
   await pressButton(page, 'Back');
@@ -178,8 +179,8 @@ test('hearth wear', async ({ page }) => {
   await pressButton(page, /08:1\d 1 point/);
   await fillFields(page, {
     'Reason for the correction': 'Read from the wrong sensor',
-    'Level 2 0°: Cold sensor': '186',
-    'Level 2 0°: Hot sensor': '304',
+    'Level 2, 0°: Cold sensor': '186',
+    'Level 2, 0°: Hot sensor': '304',
   });
   await pressButton(page, 'Save');
   await selectOption(page, 'Records');
@@ -187,7 +188,8 @@ test('hearth wear', async ({ page }) => {
   await pressButton(page, 'Back');
   await setClock(page, '10:00', 11);
   await selectUsUnits(page);
+  await page.getByText(/^Least carbon/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'hearth-wear/overdue-us');
-  await pressButton(page, /^Level 2 0°/);
+  await pressButton(page, /^Level 2, 0°/);
   await captureScreen(page, 'hearth-wear/point-us');
 });

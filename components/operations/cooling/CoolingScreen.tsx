@@ -89,6 +89,8 @@ function CoolingOverview({ records }: { records: CoolingRecords }): ReactElement
   const { circuits, zones, total, lastRoundMs, loops, tank } = evaluation;
   const hasCircuits = circuits.length > 0;
   const hasResults = lastRoundMs !== null || loops.length > 0 || tank.holdUp !== null;
+  const findingList = <FindingList findings={findings} furnaceId={furnace.id} route={routes.main} />;
+  const isUrgent = findings.some(({ tone }) => tone === 'red');
   const footer = hasCircuits && (
     <>
       <Button label="Import" variant="secondary" size="large" onPress={() => router.push(routes.import)} />
@@ -106,6 +108,7 @@ function CoolingOverview({ records }: { records: CoolingRecords }): ReactElement
       actions={<ReportButton buildReport={hasResults ? () => buildCoolingReport(records, nowMs) : null} />}
       footer={footer}
     >
+      {isUrgent && findingList}
       {hasCircuits ? (
         <CoolingCard
           evaluation={evaluation}
@@ -127,7 +130,7 @@ function CoolingOverview({ records }: { records: CoolingRecords }): ReactElement
           text="Match the circuits to your flow meters under Circuits and limits, then take a round."
         />
       )}
-      <FindingList findings={findings} furnaceId={furnace.id} route={routes.main} />
+      {!isUrgent && findingList}
       <WaterRows evaluation={evaluation} furnaceId={furnace.id} />
       {hasCircuits && <CircuitList circuits={circuits} />}
       {total && (

@@ -9,19 +9,23 @@ import type { WearPointEvaluation } from '@/lib/features/operations/hearth-wear/
 import { describeCarbon, describeLining } from '@/lib/features/operations/hearth-wear/wearFigures';
 
 interface CarbonHeadlineProps {
-  label: string;
+  subject: string;
   evaluation: WearPointEvaluation | null;
   statusLabel: StatusLabel;
 }
 
 /** The remaining carbon of one point, with a status. */
-export function CarbonHeadline({ label, evaluation, statusLabel }: CarbonHeadlineProps): ReactElement {
+export function CarbonHeadline({ subject, evaluation, statusLabel }: CarbonHeadlineProps): ReactElement {
   const { tone } = statusLabel;
   useStatusFeedback(tone === 'neutral' || tone === 'info' ? null : tone);
   return (
     <Column gap="xs">
       <Row gap="xs" align="flex-start" justify="space-between" shouldWrap>
-        <FigureView label={label} {...describeCarbon(evaluation)} size="headline" />
+        <FigureView
+          label={`${subject}, ${evaluation?.condition.isHistoryComplete === false ? 'unproven' : 'low bound'}`}
+          {...describeCarbon(evaluation)}
+          size="headline"
+        />
         <StatusChip {...statusLabel} subject="Hearth wear" />
       </Row>
       {evaluation && (

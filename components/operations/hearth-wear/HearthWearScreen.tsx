@@ -28,7 +28,7 @@ import { buildWearReport } from '@/lib/features/operations/hearth-wear/buildWear
 import { evaluateWear, type WearSector } from '@/lib/features/operations/hearth-wear/evaluateWear';
 import { BETWEEN_SENSORS_TEXT, formatSectorName } from '@/lib/features/operations/hearth-wear/wearFigures';
 import { listWearFindings } from '@/lib/features/operations/hearth-wear/wearFindings';
-import { describePosition, getWearRoutes } from '@/lib/features/operations/hearth-wear/wearLabels';
+import { getWearRoutes } from '@/lib/features/operations/hearth-wear/wearLabels';
 import { WEAR_METHOD_NOTES } from '@/lib/features/operations/hearth-wear/wearMethod';
 import type { WearRecords } from '@/lib/features/operations/hearth-wear/wearRecords';
 import { summarizeWear } from '@/lib/features/operations/hearth-wear/wearStatus';
@@ -62,7 +62,8 @@ function WearOverview({ records }: { records: WearRecords }): ReactElement {
     </>
   );
   const findingList = <FindingList findings={findings} furnaceId={furnace.id} route={routes.main} />;
-  const isUrgent = level === 'red' || level === 'stop';
+  // Nobody should read the figures before these findings.
+  const isUrgent = findings.some(({ id, tone }) => tone === 'red' || id === 'history');
   return (
     <Screen
       title={TITLE}
@@ -77,13 +78,11 @@ function WearOverview({ records }: { records: WearRecords }): ReactElement {
       {isUrgent && findingList}
       <Card>
         <CarbonHeadline
-          label="Least carbon, low bound"
+          subject="Least carbon"
           evaluation={thinnest}
           statusLabel={summarizeWear(evaluation, findings, records).statusLabel}
         />
-        {thinnest && (
-          <AppText variant="caption">{`At ${thinnest.point.name}: ${describePosition(thinnest.point)}`}</AppText>
-        )}
+        {thinnest && <AppText variant="caption">{`At ${thinnest.point.name}`}</AppText>}
         <Chart buildDrawing={(width) => buildHearthSection(sector, width)} />
         <AppText variant="caption" color="textSecondary">
           {BETWEEN_SENSORS_TEXT}

@@ -4,10 +4,9 @@ import { TrendRow } from '@/components/charts/TrendRow';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { ListCard } from '@/components/ui/Card';
 import { createTrendRange } from '@/lib/charts/trendRange';
-import { describeValue } from '@/lib/display/formatNumber';
+import { describeValue, formatQuantity } from '@/lib/display/formatNumber';
 import { selectCountedReadings } from '@/lib/features/operations/hearth-wear/countedReadings';
 import type { WearPointEvaluation, WearSector } from '@/lib/features/operations/hearth-wear/evaluateWear';
-import { describeHighest } from '@/lib/features/operations/hearth-wear/wearFigures';
 import { getWearRoutes } from '@/lib/features/operations/hearth-wear/wearLabels';
 import { listPointReadings } from '@/lib/features/operations/hearth-wear/wearRecords';
 import { buildWearTrend } from '@/lib/features/operations/hearth-wear/wearTrends';
@@ -23,6 +22,7 @@ function PointRow({
   const {
     point,
     condition: { latest },
+    history: { hottest },
     statusLabel: { tone, label },
   } = evaluation;
   const lastMs = latest?.reading.atMs ?? 0;
@@ -35,7 +35,7 @@ function PointRow({
   return (
     <TrendRow
       title={point.name}
-      subtitle={latest ? `${label}. ${describeHighest(evaluation)}` : label}
+      subtitle={hottest ? `${label}\nHighest ${formatQuantity(hottest.hotC, 0, '°C')}` : label}
       trend={{ ...buildWearTrend('hot', evaluation, logReadings, events), referenceLines: [] }}
       figure={describeValue(latest?.reading.hotC ?? null, 0, '°C')}
       status={tone === 'amber' || tone === 'red' ? tone : undefined}

@@ -119,11 +119,7 @@ function PointDetails({
       }
     >
       <Card>
-        <CarbonHeadline
-          label="Carbon at this sensor, low bound"
-          evaluation={evaluation}
-          statusLabel={statusLabel}
-        />
+        <CarbonHeadline subject="Carbon at this sensor" evaluation={evaluation} statusLabel={statusLabel} />
         <Divider />
         {condition.latest && (
           <AppText variant="captionStrong">{`Read ${formatAge(condition.latest.reading.atMs, nowMs)}`}</AppText>

@@ -24,6 +24,11 @@ const MAX_DIAMETER = 300;
 const COMPASS_MARGIN = 15;
 const CENTER_RADIUS = 22;
 const CELL_GAP = 2;
+/** The light theme's amber is a text color, which reads as brown over a whole cell. */
+const ALARM_COLORS = {
+  amber: { fill: 'hotMetalBright', color: 'onLightMaterial' },
+  red: { fill: 'danger', color: 'surface' },
+} as const;
 const SHADE_OPACITY = { min: 0.12, max: 0.45 };
 /** The flux in kW/m² that takes the darkest shade. */
 const FULL_SHADE_FLUX = 50;
@@ -79,7 +84,7 @@ export function buildCoolingMap(rings: readonly (readonly MapCell[])[], width: n
   const center = { x: width / 2, y: diameter / 2 };
   const outerRadius = diameter / 2 - COMPASS_MARGIN;
   const ringWidth = (outerRadius - CENTER_RADIUS) / rings.length;
-  const fontSize = clampValue(0.56 * ringWidth, 10, 15);
+  const fontSize = clampValue(0.52 * ringWidth, 10, 15);
   const getPoint = (angle: number, radius: number): Point => ({
     x: center.x + radius * Math.sin(angle),
     y: center.y - radius * Math.cos(angle),
@@ -118,10 +123,11 @@ export function buildCoolingMap(rings: readonly (readonly MapCell[])[], width: n
         anchor: 'middle',
         isBold: true,
       } as const;
+      const { fill, color } = ALARM_COLORS[cell.tone === 'red' ? 'red' : 'amber'];
       if (isAlarm(cell))
         return [
-          { kind: 'path', d, fill: TONE_COLORS[cell.tone].foreground },
-          { ...text, text: cell.fluxKwPerM2 === null ? '!' : text.text, color: 'surface' },
+          { kind: 'path', d, fill, stroke: TONE_COLORS[cell.tone].foreground },
+          { ...text, text: cell.fluxKwPerM2 === null ? '!' : text.text, color },
         ];
       if (cell.fluxKwPerM2 === null || !cell.isCurrent)
         return [

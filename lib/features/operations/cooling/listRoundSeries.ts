@@ -10,7 +10,7 @@ import {
 
 /** The cells of one sensor, with the rows that they come from. */
 export interface RoundSeries {
-  /** The heading or the row's name, without its unit. */
+  /** The heading or the row's name, without its unit. It may be empty. */
   name: string;
   /** Empty where the name is unknown, or does not say which sensor it is. */
   targets: { itemKey: string; channel: string }[];
@@ -21,7 +21,6 @@ export interface RoundSeries {
   rowIndexes: number[];
 }
 
-const UNNAMED_ROWS = 'The rows of this table';
 const UNIT_HEADING_PATTERN = /^(units?|uom)$/i;
 
 /** Returns the text column, or the two adjacent ones, that name the most items. */
@@ -47,7 +46,7 @@ function findNameColumns(
 function listRowNames(rows: readonly CellRow[], [firstIndex, secondIndex]: readonly number[]): string[] {
   let groupName = '';
   return rows.map((row) => {
-    if (firstIndex === undefined) return UNNAMED_ROWS;
+    if (firstIndex === undefined) return '';
     if (secondIndex === undefined) return getCellText(row[firstIndex]);
     groupName = getCellText(row[firstIndex]) || groupName;
     return `${groupName} ${getCellText(row[secondIndex])}`.trim();
@@ -76,7 +75,8 @@ export function listRoundSeries(
     return targets.flatMap(({ itemKey, channel: ownChannel }) => {
       const item = itemsByKey.get(itemKey);
       const channel = ownChannel ?? columnChannel ?? (item?.hasOneSensor ? item.channels[0] : null);
-      return channel && item?.channels.includes(channel) ? { itemKey, channel } : [];
+      const isConsistent = columnChannel === null || channel === columnChannel;
+      return channel && isConsistent && item?.channels.includes(channel) ? { itemKey, channel } : [];
     });
   }
 
@@ -92,7 +92,7 @@ export function listRoundSeries(
     const series = columns
       .filter(({ index, targets }) => targets.length > 0 || hasNumbers(index, allRowIndexes))
       .map(({ name, targets, channel, unit, index }) => ({
-        name: name || `Column ${index + 1}`,
+        name,
         targets:
           channel !== null && channel === schema.commonChannel
             ? listCommonTargets(channel)
@@ -125,7 +125,7 @@ export function listRoundSeries(
     return valueColumns
       .filter(({ index }) => rowIndexes.some((rowIndex) => !isEmptyCell(rows[rowIndex][index])))
       .map(({ channel, unit, index }) => ({
-        name: name || 'Rows without a name',
+        name,
         targets: resolveTargets(targets, channel),
         hasChannel: channel !== null && targets.length === 0,
         columnIndex: index,

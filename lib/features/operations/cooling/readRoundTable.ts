@@ -120,6 +120,10 @@ export function readRoundTable(
       tone: 'amber',
       text: `${formatCount(unevenRows.length, 'row')} left out, with more or fewer cells than the headings: ${formatRow(unevenRows[0])}.`,
     },
+    series.some(({ name }) => name === '') && {
+      tone: 'amber',
+      text: `Values without a heading or the name of a ${schema.itemLabel} are left out.`,
+    },
     ignoredHeadings.length > 0 && {
       tone: 'neutral',
       text: `Columns that are not used: ${abridgeNames(ignoredHeadings)}.`,
@@ -142,7 +146,7 @@ export function readRoundTable(
     unmatched: [
       ...new Map(
         series
-          .filter(({ targets }) => targets.length === 0)
+          .filter(({ name, targets }) => name !== '' && targets.length === 0)
           .map(({ name, hasChannel }) => [name, { name, hasChannel }]),
       ).values(),
     ],

@@ -40,7 +40,7 @@ export function isAlarm({ tone }: { tone: Tone }): boolean {
 
 /** Returns "A, B, C and 4 more". */
 export function abridgeNames(names: readonly string[]): string {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join('; ');
   return names.length > MAX_LISTED_NAME_COUNT
     ? `${listedNames} and ${names.length - MAX_LISTED_NAME_COUNT} more`
     : listedNames;

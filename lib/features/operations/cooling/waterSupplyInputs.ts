@@ -135,7 +135,7 @@ export const TANK_INPUTS: InputDefinitions<'tankVolumeM3' | 'emergencyFlowM3h' |
     },
   },
   tankHeightM: {
-    label: 'Height above the tuyeres',
+    label: 'Tank height',
     unit: 'm',
     min: 1,
     max: 120,

@@ -53,7 +53,7 @@ export function createPointRing(point: WearPoint, count: number): WearPoint[] {
       ...point,
       id: createId(),
       key: createItemKey(),
-      name: `${point.name} ${angleDeg}°`,
+      name: `${point.name}, ${angleDeg}°`,
       tags: {},
       inputs: { ...point.inputs, angleDeg },
     };

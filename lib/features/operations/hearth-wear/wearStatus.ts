@@ -36,9 +36,12 @@ export function summarizeWear(
 ): RoundStatus {
   const { thinnest } = evaluation;
   const carbonMm = thinnest?.condition.remaining?.carbonMm ?? null;
+  const caveat = findings.some(({ id }) => id === 'history') ? ', or much less' : '';
   return {
     statusLabel: describeStatus(evaluation, findings),
-    summary: thinnest ? `${formatQuantity(carbonMm, 0, 'mm')} of carbon at ${thinnest.point.name}` : '',
+    summary: thinnest
+      ? `${formatQuantity(carbonMm, 0, 'mm')} of carbon at ${thinnest.point.name}${caveat}`
+      : '',
     lastReadMs: lastRoundMs,
     findings: findings.filter(isAlarm),
   };

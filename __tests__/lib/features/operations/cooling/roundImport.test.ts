@@ -95,6 +95,7 @@ describe('a cooling table', () => {
   it.each([
     ['a circuit twice without dates', 'Circuit,Flow\nBelly east,180\nBelly east,0', 'red'],
     ['a value twice', 'Circuit,Flow,Water flow\nBelly east,180,0', 'red'],
+    ['rows without a name', 'Flow,Outlet\n180,36', 'amber'],
     ['an unreadable value', 'Circuit,Flow,Outlet\nBelly east,Bad,36', 'amber'],
     ['a row in the future', 'Date,Belly east flow\n2027-04-20,180', 'amber'],
     [
