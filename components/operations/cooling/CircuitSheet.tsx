@@ -8,13 +8,14 @@ import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { CheckboxRow, SwitchRow } from '@/components/ui/SelectionRows';
 import { buildRecord } from '@/lib/core/records';
-import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { formatCount } from '@/lib/display/formatNumber';
 import { COOLING_ZONES, QUADRANTS, type CoolingZone } from '@/lib/engine/operations/cooling/coolingZones';
 import {
   copyCircuitDesign,
   findCircuitConflict,
   listZoneCoolers,
 } from '@/lib/features/operations/cooling/circuitLayout';
+import { describeDefaultArea } from '@/lib/features/operations/cooling/coolingFigures';
 import { CIRCUIT_INPUTS, COOLING_READING_INPUTS } from '@/lib/features/operations/cooling/coolingInputs';
 import { COOLER_LABELS, COOLING_ZONE_LABELS } from '@/lib/features/operations/cooling/coolingLabels';
 import { resolveCircuits, type CoolingSetup } from '@/lib/features/operations/cooling/resolveCircuits';
@@ -64,16 +65,13 @@ export function CircuitSheet({ setup, initialCircuit, onClose }: CircuitSheetPro
     setCircuit((current) => ({ ...current, inputs: { ...current.inputs, [key]: value } }));
   }
 
-  function renderField(
-    key: keyof CoolingCircuit['inputs'],
-    defaultValue = resolved.defaults[key],
-  ): ReactElement {
+  function renderField(key: keyof CoolingCircuit['inputs']): ReactElement {
     return (
       <NumberField
         key={key}
         definition={CIRCUIT_INPUTS[key]}
         value={circuit.inputs[key]}
-        defaultValue={defaultValue}
+        defaultValue={key === 'areaM2' ? null : resolved.defaults[key]}
         onChange={(value) => setInput(key, value)}
       />
     );
@@ -141,7 +139,7 @@ export function CircuitSheet({ setup, initialCircuit, onClose }: CircuitSheetPro
         {!isTuyere && (
           <SwitchRow
             title="Area from the profile"
-            subtitle={`${resolved.defaults.areaM2 === null ? 'Nothing' : formatQuantity(resolved.defaults.areaM2, 1, 'm²')}: all of this ${circuit.quadrant ? 'quadrant' : 'ring'} that no other circuit cools`}
+            subtitle={describeDefaultArea(resolved)}
             isChecked={isWholePlace}
             onChange={changeExtent}
           />
@@ -168,7 +166,7 @@ export function CircuitSheet({ setup, initialCircuit, onClose }: CircuitSheetPro
         />
       </ListCard>
       <FieldGrid>
-        {isTuyere ? renderField('tuyereCount') : !isWholePlace && renderField('areaM2', null)}
+        {isTuyere ? renderField('tuyereCount') : !isWholePlace && renderField('areaM2')}
         {renderField('thermometerErrorC')}
         {renderField('pipeCount')}
         {renderField('boreMm')}

@@ -89,8 +89,8 @@ function CoolingOverview({ records }: { records: CoolingRecords }): ReactElement
   const { circuits, zones, total, lastRoundMs, loops, tank } = evaluation;
   const hasCircuits = circuits.length > 0;
   const hasResults = lastRoundMs !== null || loops.length > 0 || tank.holdUp !== null;
-  const findingList = <FindingList findings={findings} furnaceId={furnace.id} route={routes.main} />;
-  const isUrgent = findings.some(({ tone }) => tone === 'red');
+
+  const urgentFindings = findings.filter(({ tone }) => tone === 'red');
   const footer = hasCircuits && (
     <>
       <Button label="Import" variant="secondary" size="large" onPress={() => router.push(routes.import)} />
@@ -107,8 +107,10 @@ function CoolingOverview({ records }: { records: CoolingRecords }): ReactElement
       }
       actions={<ReportButton buildReport={hasResults ? () => buildCoolingReport(records, nowMs) : null} />}
       footer={footer}
+      // A new round or a new urgent finding scrolls back to the top.
+      contentKey={`${lastRoundMs} ${urgentFindings.length}`}
     >
-      {isUrgent && findingList}
+      <FindingList findings={urgentFindings} furnaceId={furnace.id} route={routes.main} />
       {hasCircuits ? (
         <CoolingCard
           evaluation={evaluation}
@@ -130,7 +132,11 @@ function CoolingOverview({ records }: { records: CoolingRecords }): ReactElement
           text="Match the circuits to your flow meters under Circuits and limits, then take a round."
         />
       )}
-      {!isUrgent && findingList}
+      <FindingList
+        findings={findings.filter((finding) => !urgentFindings.includes(finding))}
+        furnaceId={furnace.id}
+        route={routes.main}
+      />
       <WaterRows evaluation={evaluation} furnaceId={furnace.id} />
       {hasCircuits && <CircuitList circuits={circuits} />}
       {total && (

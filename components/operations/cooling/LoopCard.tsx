@@ -12,8 +12,7 @@ import { useNow } from '@/components/ui/useNow';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { createCustomTrendRange } from '@/lib/charts/trendRange';
 import { formatAge } from '@/lib/display/clockTime';
-import { formatQuantity } from '@/lib/display/formatNumber';
-import { describeLoopLoss } from '@/lib/features/operations/cooling/coolingFigures';
+import { describeLeakCost, describeLoopLoss } from '@/lib/features/operations/cooling/coolingFigures';
 import { LEAK_METHOD_NOTE } from '@/lib/features/operations/cooling/coolingMethod';
 import { buildLoopTrend } from '@/lib/features/operations/cooling/coolingTrends';
 import type { LoopEvaluation } from '@/lib/features/operations/cooling/evaluateLoop';
@@ -58,12 +57,7 @@ export function LoopCard({
           subtitle="Open the action plan"
         />
       )}
-      {cokeKgPerT !== null && (
-        <Notice
-          tone="neutral"
-          text={`This water costs about ${formatQuantity(cokeKgPerT, 1, 'kg/t')} of coke. Fuel is no remedy: stop the leak.`}
-        />
-      )}
+      {cokeKgPerT !== null && <Notice tone="neutral" text={describeLeakCost(evaluation)} />}
     </>
   );
 }

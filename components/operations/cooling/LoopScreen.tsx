@@ -17,10 +17,11 @@ import { useNow } from '@/components/ui/useNow';
 import { buildRecord, getKeys } from '@/lib/core/records';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { formatEnteredQuantity, formatQuantity } from '@/lib/display/formatNumber';
+import { describeLoop } from '@/lib/features/operations/cooling/coolingFigures';
 import { evaluateCooling } from '@/lib/features/operations/cooling/evaluateCooling';
 import type { LoopEvaluation } from '@/lib/features/operations/cooling/evaluateLoop';
 import type { CoolingRecords } from '@/lib/features/operations/cooling/readCoolingRecords';
-import { LOOP_INPUTS, LOOP_READING_INPUTS } from '@/lib/features/operations/cooling/waterSupplyInputs';
+import { LOOP_READING_INPUTS } from '@/lib/features/operations/cooling/waterSupplyInputs';
 import { createId } from '@/lib/storage/createId';
 import { selectLoopReadings, type StoredLoopReading } from '@/lib/storage/tables/operations/coolingRounds';
 import { useCoolingRecords } from './coolingQueries';
@@ -76,12 +77,7 @@ function LoopLog({ furnaceId, evaluation, onEditLoop, onEditReading }: LoopLogPr
     <>
       <LoopCard evaluation={evaluation} furnaceId={furnaceId} />
       <ListCard>
-        <ListRow
-          icon={Pencil}
-          title={loop.name}
-          subtitle={`${formatEnteredQuantity(loop.volumeM3, LOOP_INPUTS.volumeM3)} · normal loss ${formatQuantity(loop.normalLossKgPerH ?? 0, 0, 'kg/h')}`}
-          onPress={onEditLoop}
-        />
+        <ListRow icon={Pencil} title={loop.name} subtitle={describeLoop(evaluation)} onPress={onEditLoop} />
       </ListCard>
     </>
   );

@@ -61,9 +61,9 @@ function WearOverview({ records }: { records: WearRecords }): ReactElement {
       <Button label="New readings" size="large" shouldFill onPress={() => router.push(routes.round)} />
     </>
   );
-  const findingList = <FindingList findings={findings} furnaceId={furnace.id} route={routes.main} />;
+
   // Nobody should read the figures before these findings.
-  const isUrgent = findings.some(({ id, tone }) => tone === 'red' || id === 'history');
+  const urgentFindings = findings.filter(({ id, tone }) => tone === 'red' || id === 'history');
   return (
     <Screen
       title={TITLE}
@@ -74,8 +74,10 @@ function WearOverview({ records }: { records: WearRecords }): ReactElement {
       }
       actions={<ReportButton buildReport={() => buildWearReport(records, nowMs)} />}
       footer={footer}
+      // A new round or a new urgent finding scrolls back to the top.
+      contentKey={`${lastRoundMs} ${urgentFindings.length}`}
     >
-      {isUrgent && findingList}
+      <FindingList findings={urgentFindings} furnaceId={furnace.id} route={routes.main} />
       <Card>
         <CarbonHeadline
           subject="Least carbon"
@@ -106,7 +108,11 @@ function WearOverview({ records }: { records: WearRecords }): ReactElement {
           text="Enter each point’s past highs, and then today’s readings."
         />
       )}
-      {!isUrgent && findingList}
+      <FindingList
+        findings={findings.filter((finding) => !urgentFindings.includes(finding))}
+        furnaceId={furnace.id}
+        route={routes.main}
+      />
       {level && <MeasuresCard level={level} />}
       <ListCard>
         <ListRow

@@ -4,9 +4,9 @@ import { TrendRow } from '@/components/charts/TrendRow';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { ListCard } from '@/components/ui/Card';
 import { createTrendRange } from '@/lib/charts/trendRange';
-import { describeValue, formatQuantity } from '@/lib/display/formatNumber';
 import { selectCountedReadings } from '@/lib/features/operations/hearth-wear/countedReadings';
 import type { WearPointEvaluation, WearSector } from '@/lib/features/operations/hearth-wear/evaluateWear';
+import { describePointRow } from '@/lib/features/operations/hearth-wear/wearFigures';
 import { getWearRoutes } from '@/lib/features/operations/hearth-wear/wearLabels';
 import { listPointReadings } from '@/lib/features/operations/hearth-wear/wearRecords';
 import { buildWearTrend } from '@/lib/features/operations/hearth-wear/wearTrends';
@@ -22,8 +22,8 @@ function PointRow({
   const {
     point,
     condition: { latest },
-    history: { hottest },
-    statusLabel: { tone, label },
+
+    statusLabel: { tone },
   } = evaluation;
   const lastMs = latest?.reading.atMs ?? 0;
   const { data: readings = [] } = useDatabaseQuery(['pointSparkline', point.id, lastMs], (connection) =>
@@ -35,9 +35,9 @@ function PointRow({
   return (
     <TrendRow
       title={point.name}
-      subtitle={hottest ? `${label}\nHighest ${formatQuantity(hottest.hotC, 0, '°C')}` : label}
+      {...describePointRow(evaluation)}
       trend={{ ...buildWearTrend('hot', evaluation, logReadings, events), referenceLines: [] }}
-      figure={describeValue(latest?.reading.hotC ?? null, 0, '°C')}
+
       status={tone === 'amber' || tone === 'red' ? tone : undefined}
       onPress={() => router.push(`${getWearRoutes(point.furnaceId).point}?key=${point.key}`)}
     />

@@ -165,3 +165,13 @@ it('shows no metric unit in the report of either tool in US units', async () => 
     JSON.stringify(reports).match(/.{20}(°C|\b(kg|kPa|MJ|kW|MW|mm)\b|\bm[²³]|m\/s|\d\s[mt]\b(?!in))/g),
   ).toBeNull();
 });
+
+it('converts the rows of an open screen when the units change', async () => {
+  await renderWear('hearth-wear', seedWornWall);
+  await pressButton('More', 'tab');
+  await pressButton(/^Units/);
+  await pressButton('US', 'radio');
+  await pressButton('Furnace', 'tab');
+
+  expect(await screen.findByText('464')).toBeOnTheScreen();
+});

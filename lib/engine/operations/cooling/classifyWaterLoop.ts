@@ -40,7 +40,7 @@ export interface LoopCondition {
   age: ReadingAge;
 }
 
-export const LEAK_LIMITS = { redKgPerH: 500, redAccumulatedKg: 4000, maxDetectionKgPerH: 250 };
+const LEAK_LIMITS = { redKgPerH: 500, redAccumulatedKg: 4000, maxDetectionKgPerH: 250 };
 const AMBER_REASONS: readonly LeakReason[] = ['loss', 'gain'];
 
 function calculateBalance(loop: WaterLoop, readings: readonly LoopReading[]): LoopBalance {

@@ -1,6 +1,6 @@
 import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
 import { MS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
-import { calculateMedian } from './calculateMedian';
+import { calculateMedian } from '@/lib/core/statistics';
 import { QUADRANTS, UPPER_ZONES, type CoolingZone, type Quadrant } from './coolingZones';
 import { MAX_READING_AGE_MS } from './readingAge';
 

@@ -62,7 +62,7 @@ export interface ReadingAnalysis {
   isMolten: boolean;
 }
 
-export const PAIR_LIMITS = { minSpacingM: 0.05, minDifferenceC: 20 };
+const PAIR_LIMITS = { minSpacingM: 0.05, minDifferenceC: 20 };
 const MAX_FLUX_RATIO = 1.3;
 const DEPTH_TOLERANCE_M = 1e-9;
 

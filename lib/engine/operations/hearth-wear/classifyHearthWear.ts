@@ -70,7 +70,7 @@ export function floorToCarbonStep(depthM: number): number {
   return Math.floor(roundToDecimals(depthM * MM_PER_M, 6) / CARBON_STEP_MM) * CARBON_STEP_MM;
 }
 
-export function calculateRemainingCarbon(
+function calculateRemainingCarbon(
   point: WearPointModel,
   { thinnest, mostWorn }: WearHistory,
   { measurements }: LiningRecord,

@@ -1,6 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { MS_PER_DAY, THOUSAND } from '@/lib/core/constants';
-import { calculateMedian } from '@/lib/engine/operations/cooling/calculateMedian';
+import { calculateMedian } from '@/lib/core/statistics';
 import {
   analyzeWearReading,
   validateThermocoupleReadings,

@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from '@/lib/core/constants';
-import { calculateMedian } from '@/lib/engine/operations/cooling/calculateMedian';
+import { calculateMedian } from '@/lib/core/statistics';
 import { isFutureTime } from '@/lib/engine/operations/cooling/readingAge';
 import {
   analyzeWearReading,
@@ -42,10 +42,10 @@ export const EMPTY_WEAR_HISTORY: WearHistory = {
 };
 
 /** The wall can wear unseen in a longer gap between readings, which then needs a past high of its own. */
-export const MAX_HISTORY_GAP_MS = 7 * MS_PER_DAY;
+const MAX_HISTORY_GAP_MS = 7 * MS_PER_DAY;
 /** How long a jump keeps a sensor suspect, and how long an unchanged one takes to become so. */
 export const FAULT_WINDOW_MS = 3 * MS_PER_DAY;
-export const BASELINE_DURATION_MS = 30 * MS_PER_DAY;
+const BASELINE_DURATION_MS = 30 * MS_PER_DAY;
 
 /** Returns whether the hot sensor, on which the result rests, worked. */
 export function hasUsableHotSensor(fault: ReadingFault | null): boolean {

@@ -1,7 +1,5 @@
-import type { TableColumn } from '@/lib/display/figures';
 import { formatDayTime } from '@/lib/display/formatDate';
-import { formatHeading, formatValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
-import type { Unit } from '@/lib/display/unitTable';
+import { formatValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { HEARTH_ZONES, UPPER_ZONES } from '@/lib/engine/operations/cooling/coolingZones';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
 import { buildCoolingMap, describeMapScale, listMapRings } from './buildCoolingMap';
@@ -10,6 +8,7 @@ import { listCoolingFindings } from './coolingFindings';
 import { COOLER_LABELS } from './coolingLabels';
 import { COOLING_METHOD_NOTES } from './coolingMethod';
 import { summarizeCooling } from './coolingStatus';
+import { createQuantityColumn } from './createQuantityColumn';
 import { evaluateCooling, type CircuitEvaluation } from './evaluateCooling';
 import { listTankFigures } from './evaluateTank';
 import type { CoolingRecords } from './readCoolingRecords';
@@ -17,20 +16,16 @@ import { calculateDesignFlow } from './resolveCircuits';
 import { buildStatusSection } from './roundStatus';
 
 function buildCircuitTables(circuits: readonly CircuitEvaluation[]): ReportSection[] {
-  const numeric = (label: string, unit: Unit): TableColumn => ({
-    label: formatHeading(label, unit),
-    isNumeric: true,
-  });
   const readings: ReportSection = {
     kind: 'table',
     title: 'Last reading of each circuit',
     columns: [
       { label: 'Circuit', weight: 2.2 },
       { label: 'Read', weight: 1.6 },
-      numeric('Flow', 'm³/h'),
-      numeric('Rise', '°C difference'),
-      numeric('Load', 'kW heat'),
-      { ...numeric('Flux', 'kW/m²'), weight: 1.3 },
+      createQuantityColumn('Flow', 'm³/h'),
+      createQuantityColumn('Rise', '°C difference'),
+      createQuantityColumn('Load', 'kW heat'),
+      { ...createQuantityColumn('Flux', 'kW/m²'), weight: 1.3 },
       { label: 'Uncertainty', weight: 1.8 },
       { label: 'Status', weight: 1.8 },
     ],
@@ -54,10 +49,10 @@ function buildCircuitTables(circuits: readonly CircuitEvaluation[]): ReportSecti
     columns: [
       { label: 'Circuit', weight: 1.8 },
       { label: 'Cooler', weight: 1.8 },
-      numeric('Area', 'm²'),
-      numeric('Amber', 'kW/m²'),
-      numeric('Red', 'kW/m²'),
-      numeric('Required flow', 'm³/h'),
+      createQuantityColumn('Area', 'm²'),
+      createQuantityColumn('Amber', 'kW/m²'),
+      createQuantityColumn('Red', 'kW/m²'),
+      createQuantityColumn('Required flow', 'm³/h'),
     ],
     rows: circuits.map((evaluation) => {
       const { circuit, model } = evaluation;

@@ -3,6 +3,7 @@ import { convertProse } from '@/lib/display/convertProse';
 import type { Figure, TableData } from '@/lib/display/figures';
 import {
   describeValue,
+  formatEnteredQuantity,
   formatHeading,
   formatNumber,
   formatQuantity,
@@ -13,7 +14,8 @@ import { calculateWaterVelocity } from '@/lib/engine/operations/cooling/heatLoad
 import { COOLING_ZONE_LABELS } from './coolingLabels';
 import type { CircuitEvaluation, CoolingTotal, ZoneLoad } from './evaluateCooling';
 import type { LoopEvaluation } from './evaluateLoop';
-import { calculateDesignFlow } from './resolveCircuits';
+import { calculateDesignFlow, type ResolvedCircuit } from './resolveCircuits';
+import { LOOP_INPUTS } from './waterSupplyInputs';
 
 /** In kW/m². Evidence level: practice. */
 export const USUAL_FLUXES: Record<WallZone, { min: number; max: number }> = {
@@ -131,4 +133,16 @@ export function describeDesignFlow(design: DesignFlow): string {
       ? 'Velocity is not checked: it needs the pipes and a minimum.'
       : `The minimum velocity needs ${formatQuantity(forVelocityM3h, 0, 'm³/h')}.`;
   return `A load of ${formatQuantity(loadKw, 0, 'kW heat')} needs ${formatQuantity(forLoadM3h, 0, 'm³/h')}. ${velocityText}`;
+}
+
+export function describeLeakCost({ cokeKgPerT }: LoopEvaluation): string {
+  return `This water costs about ${formatQuantity(cokeKgPerT, 1, 'kg/t')} of coke. Fuel is no remedy: stop the leak.`;
+}
+
+export function describeLoop({ loop }: LoopEvaluation): string {
+  return `${formatEnteredQuantity(loop.volumeM3, LOOP_INPUTS.volumeM3)} · normal loss ${formatQuantity(loop.normalLossKgPerH ?? 0, 0, 'kg/h')}`;
+}
+
+export function describeDefaultArea({ circuit, defaults: { areaM2 } }: ResolvedCircuit): string {
+  return `${areaM2 === null ? 'Nothing' : formatQuantity(areaM2, 1, 'm²')}: all of this ${circuit.quadrant ? 'quadrant' : 'ring'} that no other circuit cools`;
 }

@@ -15,7 +15,7 @@ const HEARTH_PLANS: readonly ActionPlanId[] = ['hearth-hot-spot'];
 /** The cooling loss is expected to be this share of the heat balance's calibrated loss. */
 const BALANCE_RATIO_BAND = { greenMin: 0.5, greenMax: 1 };
 
-export function describeCircuitAlarm(
+function describeCircuitAlarm(
   { kind, value, limit }: CircuitAlarm,
   { condition }: CircuitEvaluation,
 ): string {

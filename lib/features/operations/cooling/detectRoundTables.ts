@@ -99,7 +99,7 @@ function detectTable(
 }
 
 /** Finds the table of each source. One whose times run across its columns is transposed first. */
-export function detectRoundTables(sources: readonly SourceTable[], schema: RoundImportSchema): RoundTable[] {
+function detectRoundTables(sources: readonly SourceTable[], schema: RoundImportSchema): RoundTable[] {
   const matchHeading = createHeadingMatcher(schema);
   return sources.flatMap((source) => {
     const rows = source.rows.filter((row) => !isEmptyRow(row));

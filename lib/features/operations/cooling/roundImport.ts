@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '@/lib/core/constants';
 import { getKeys } from '@/lib/core/records';
 import { toIsoString } from '@/lib/display/clockTime';
 import type { TableData } from '@/lib/display/figures';
-import { formatHeading, formatValue } from '@/lib/display/formatNumber';
+import { formatValue } from '@/lib/display/formatNumber';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listRecords, type StoredRecord, type Table } from '@/lib/storage/records';
 import {
@@ -10,6 +10,7 @@ import {
   type ChannelValues,
   type Round,
 } from '@/lib/storage/tables/operations/roundRecords';
+import { createQuantityColumn } from './createQuantityColumn';
 import type { RoundSample } from './readRoundTable';
 import type { RoundImportSchema, RoundTarget } from './roundImportSchema';
 
@@ -60,10 +61,9 @@ export function buildSamplePreview({ schema, mainChannels }: RoundImport, sample
   return {
     columns: [
       { label: 'Last reading', weight: 1.6 },
-      ...readChannels.map((channel) => ({
-        label: formatHeading(schema.definitions[channel].label, schema.definitions[channel].unit),
-        isNumeric: true,
-      })),
+      ...readChannels.map((channel) =>
+        createQuantityColumn(schema.definitions[channel].label, schema.definitions[channel].unit),
+      ),
     ],
     rows: lastValues
       .slice(0, PREVIEW_ROW_COUNT)

@@ -43,7 +43,7 @@ export interface HeadingMatch {
   name: string;
 }
 
-export const NAME_TAG = 'name';
+const NAME_TAG = 'name';
 const VALUE_NAMES = ['value', 'reading', 'temperature', 'temp', 'pv'];
 
 /** Folds case, spacing and punctuation. It keeps a minus sign and the breaks between numbers: "L1 10" is not "L11 0". */

@@ -122,7 +122,7 @@ export function buildStatusSection(
   };
 }
 
-export function formatFinding({ tone, title, text }: RoundFinding): Advice {
+function formatFinding({ tone, title, text }: RoundFinding): Advice {
   return { tone, text: `${title}. ${text}` };
 }
 

@@ -2,9 +2,8 @@ import { buildLegend } from '@/lib/charts/buildLegend';
 import type { Drawing, Shape } from '@/lib/charts/drawing';
 import { MM_PER_M } from '@/lib/core/constants';
 import { getKeys } from '@/lib/core/records';
-import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
+import { formatHeading, formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import { TONE_COLORS } from '@/lib/display/tokens';
-import { getUnitLabel } from '@/lib/display/units';
 import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
 import { HEARTH_PARTS } from '@/lib/storage/tables/operations/wearSetup';
 import type { WearPointEvaluation, WearSector } from './evaluateWear';
@@ -20,7 +19,7 @@ const WALL_WIDTH_FRACTION = 0.46;
 const MIN_POOL_HEIGHT = 84;
 const BOTTOM_HEIGHT = { withPoints: 84, empty: 26 };
 const BOTTOM_LABEL = { width: 42, height: 15 };
-const ZONE_COLORS = { Carbon: 'coke', Uncertain: 'rangeBand', Skull: 'wood', Worn: 'hotMetal' } as const;
+const ZONE_COLORS = { Carbon: 'coke', Uncertain: 'steel', Skull: 'wood', Worn: 'hotMetal' } as const;
 
 /** Maps a span of depths in metres to the rectangle that shows it. */
 type BarLayout = (startM: number, endM: number) => { x: number; y: number; width: number; height: number };
@@ -171,12 +170,12 @@ export function buildHearthSection(sector: WearSector, width: number): Drawing {
     height: legendTop + legend.height,
     description: `Section of the hearth at ${formatSectorName(sector)}. Carbon at each sensor: ${carbons.join('; ')}.`,
     shapes: [
-      { kind: 'rect', x: AXIS_X, y: TOP, width: shellX - AXIS_X, height: baseY - TOP, fill: 'border' },
+      { kind: 'rect', x: AXIS_X, y: TOP, width: shellX - AXIS_X, height: baseY - TOP, fill: 'surfaceMuted' },
       { kind: 'rect', x: AXIS_X, y: TOP, width: poolWidth, height: poolHeight, fill: 'hotMetalGradient' },
       {
         kind: 'path',
         d: `M${shellX},${TOP}h${SHELL_WIDTH}V${baseY + SHELL_WIDTH}H${AXIS_X}V${baseY}H${shellX}Z`,
-        fill: 'steel',
+        fill: 'shell',
       },
       {
         kind: 'line',
@@ -188,7 +187,7 @@ export function buildHearthSection(sector: WearSector, width: number): Drawing {
         isDashed: true,
       },
       { kind: 'text', x: AXIS_X + 8, y: TOP - 7, text: `Sector ${formatSectorName(sector)}` },
-      { kind: 'text', x: labelX, y: TOP - 7, text: `${getUnitLabel('mm')} left` },
+      { kind: 'text', x: labelX, y: TOP - 7, text: formatHeading('Left', 'mm') },
       ...wallShapes,
       ...bottomShapes,
       ...legend.shapes,

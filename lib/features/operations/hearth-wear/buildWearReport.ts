@@ -1,13 +1,7 @@
-import type { TableColumn } from '@/lib/display/figures';
 import { formatDateTime, formatDayTime } from '@/lib/display/formatDate';
-import {
-  formatEnteredQuantity,
-  formatHeading,
-  formatValue,
-  MISSING_VALUE_TEXT,
-} from '@/lib/display/formatNumber';
-import type { Unit } from '@/lib/display/unitTable';
+import { formatEnteredQuantity, formatValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { floorToCarbonStep } from '@/lib/engine/operations/hearth-wear/classifyHearthWear';
+import { createQuantityColumn } from '@/lib/features/operations/cooling/createQuantityColumn';
 import { buildStatusSection } from '@/lib/features/operations/cooling/roundStatus';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
@@ -25,21 +19,17 @@ import type { WearRecords } from './wearRecords';
 import { summarizeWear } from './wearStatus';
 
 function buildPointTable(points: readonly WearPointEvaluation[]): ReportSection {
-  const numeric = (label: string, unit: Unit): TableColumn => ({
-    label: formatHeading(label, unit),
-    isNumeric: true,
-  });
   return {
     kind: 'table',
     title: 'At each sensor',
     columns: [
       { label: 'Point', weight: 2.4 },
       { label: 'Read', weight: 1.4 },
-      numeric('Hot', '°C'),
-      numeric('Highest', '°C'),
-      { ...numeric('Flux', 'kW/m²'), weight: 1.3 },
-      numeric('Carbon', 'mm'),
-      numeric('Skull', 'mm'),
+      createQuantityColumn('Hot', '°C'),
+      { ...createQuantityColumn('Highest', '°C'), weight: 1.2 },
+      { ...createQuantityColumn('Flux', 'kW/m²'), weight: 1.3 },
+      createQuantityColumn('Carbon', 'mm'),
+      createQuantityColumn('Skull', 'mm'),
       { label: 'Status', weight: 1.9 },
     ],
     rows: points.map(

@@ -122,7 +122,7 @@ function listNearbyRisks(
   return getKeys(risks).filter((risk) => risks[risk]);
 }
 
-export function isCenterPoint({ part, inputs }: WearPoint): boolean {
+function isCenterPoint({ part, inputs }: WearPoint): boolean {
   return part === 'bottom' && !inputs.offsetM;
 }
 

@@ -75,7 +75,7 @@ function buildLayers(stored: StoredLining, carbonMm: number): LiningLayer[] {
   return layers;
 }
 
-export function buildPointModel(
+function buildPointModel(
   { part, inputs }: Pick<WearPoint, 'part' | 'inputs'>,
   stored: StoredLining,
   radiusM: number,

@@ -159,3 +159,14 @@ export function describeWearEvent(
       );
   }
 }
+
+export function describePointRow({
+  condition: { latest },
+  history: { hottest },
+  statusLabel: { label },
+}: WearPointEvaluation): { subtitle: string; figure: Pick<Figure, 'value' | 'unit'> } {
+  return {
+    subtitle: hottest ? `${label}\nHighest ${formatQuantity(hottest.hotC, 0, '°C')}` : label,
+    figure: describeValue(latest?.reading.hotC ?? null, 0, '°C'),
+  };
+}

@@ -30,7 +30,7 @@ const MEASURES: Record<WearLevel, string> = {
   stop: 'Evacuate. Take the blast off, and keep the cooling on. No grouting or drilling without specialists. The plant’s management decides on a stop.',
 };
 const STOP_PLANS: readonly ActionPlanId[] = ['hearth-hot-spot', 'emergency-blast-off', 'hearth-breakout'];
-export const HISTORY_MISSING_TITLE = 'History missing: the wall may be much thinner';
+const HISTORY_MISSING_TITLE = 'History missing: the wall may be much thinner';
 
 /** Returns the measures of `level` and of each level below it, most urgent first. */
 export function listMeasures(level: WearLevel): Advice[] {

@@ -11,6 +11,7 @@ import {
   seedWall,
   seedWearRound,
 } from '@/__tests__/support/roundRecords';
+import { createPhonePair, crossFiles, FURNACE_BURDEN } from '@/__tests__/support/testPhone';
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { DELAY_CAUSES } from '@/lib/engine/operations/delays/delayCauses';
 import { duplicateFurnace } from '@/lib/features/furnace/burden/addFurnace';
@@ -290,4 +291,21 @@ it('returns the same histories with an index as without, whatever is written aft
   );
 
   expect(indexedCount).toBeGreaterThan(10);
+});
+
+it('keeps the thinner of two corrections that two phones make to one round', async () => {
+  furnace = FURNACE_BURDEN.furnace;
+  let pastHigh;
+  const phones = await createPhonePair(async (sender) => {
+    await seedWall(sender, furnace);
+    pastHigh = await seedPastHigh(sender, furnace, { A: [300, 490] });
+  });
+  for (const [index, hotC] of [590, 400].entries())
+    await withIndexUpdate(furnace, (owner) =>
+      correctWearRound(owner, pastHigh, { ...pastHigh, readings: { A: [300, hotC] } }, 'Misread'),
+    )(phones[index].connection);
+  await crossFiles(...phones);
+  connection = phones[1].connection;
+
+  expect(await readCarbon()).toBe(410);
 });
