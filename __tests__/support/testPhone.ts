@@ -66,9 +66,9 @@ export async function addCast(connection, openedAt, closedAt, fields = {}) {
 }
 
 /** Returns the records of "BF 2" by table name. */
-export async function readFurnace({ connection }) {
+export async function readFurnace({ connection, tables }) {
   const recordsByTable = {};
-  for (const table of SHARED_TABLES)
+  for (const table of tables.filter(({ isShared }) => isShared))
     recordsByTable[table.name] = await listRecords(
       connection,
       table,

@@ -6,11 +6,12 @@ import { isRecordData, listGroups, type RecordData, type SyncedRecord } from '@/
 import type { Table } from '@/lib/storage/records';
 import { writeSyncedRecords } from '@/lib/storage/syncedRecords';
 import { suspendSyncTriggers } from '@/lib/storage/syncState';
+import { WEAR_ROUNDS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
+import { WEAR_POINTS_TABLE, WEAR_SETTINGS_TABLE } from '@/lib/storage/tables/operations/wearSetup';
 import { createRandomSource, generateData, pickItem } from './generateData';
 
 const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;
 const DAYS_PER_BATCH = 30;
-const ITEM_KEY_LENGTH = 8;
 const AUTHORS: SyncedRecord['author'][] = [
   ['5d1c0a7be2f3489a', 'A shift'],
   ['c47e91b03a6d52f8', 'B shift'],
@@ -61,10 +62,46 @@ function makePlausibleRound({ at, observations, notes }: RecordData, getRandom: 
 function makePlausible(table: Table, data: RecordData, template: RecordData, endMs: number): RecordData {
   const entries = Object.entries(data).map(([field, value]) => {
     if (END_FIELDS.includes(field)) return [field, new Date(endMs).toISOString()];
+    if (field === 'coversUntil') return [field, null];
     const isSnapshot = isRecordData(template[field]) && !listGroups(table.name).includes(field);
     return [field, isSnapshot ? template[field] : value];
   });
   return Object.fromEntries(entries);
+}
+
+/** Adds a wall with a thermocouple pair per key, so that a routine file has worst readings to find. */
+async function seedWearPoints(
+  connection: SqlConnection,
+  furnaceId: string,
+  keys: readonly string[],
+): Promise<void> {
+  const wall = {
+    layers: [{ material: 'microporeCarbon', thicknessMm: 1200, conductivityWPerMK: null }],
+    datumOffsetMm: 0,
+  };
+  const createRecord = (id: string, data: RecordData): SyncedRecord => ({
+    id,
+    version: 1,
+    versions: {},
+    deletion: false,
+    author: null,
+    data,
+  });
+  const points = keys.map((key, index) => {
+    const inputs = {
+      angleDeg: 6 * index,
+      levelM: -1.5,
+      offsetM: null,
+      coldDepthMm: 100,
+      hotDepthMm: 250,
+      carbonMm: null,
+    };
+    return createRecord(`${furnaceId}/${key}`, { key, name: `TC ${index + 1}`, part: 'wall', inputs });
+  });
+  await writeSyncedRecords(connection, { table: WEAR_SETTINGS_TABLE, furnaceId }, [
+    createRecord(furnaceId, { wall, historyIndex: null }),
+  ]);
+  await writeSyncedRecords(connection, { table: WEAR_POINTS_TABLE, furnaceId }, points);
 }
 
 /** Fills every log of `tables` with `dayCount` days of records up to now, as three shifts would. */
@@ -84,8 +121,9 @@ export async function seedHistory(
       const { perDay, keyCount = 4 } = LOG_SHAPES[table.name] ?? { perDay: 3 };
       const isTuyereLog = table.name === 'tuyere_rounds';
       const recordKeys = Array.from({ length: keyCount }, (_, index) =>
-        isTuyereLog ? String(index + 1) : createId().slice(0, ITEM_KEY_LENGTH),
+        isTuyereLog ? String(index + 1) : `${furnaceId.slice(0, 4)}${(7919 * index).toString(16)}`,
       );
+      if (table === WEAR_ROUNDS_TABLE) await seedWearPoints(connection, furnaceId, recordKeys);
       for (let firstDay = 0; firstDay < dayCount; firstDay += DAYS_PER_BATCH) {
         const template = generateData(table, { getRandom, atMs: startMs, recordKeys, fillShare: 1 });
         const recordCount = Math.floor(perDay * Math.min(DAYS_PER_BATCH, dayCount - firstDay));

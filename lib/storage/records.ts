@@ -41,6 +41,12 @@ export class UnreadableRecordError extends Error {
   }
 }
 
+/** A `catch` handler that gives null for an `UnreadableRecordError`, and rethrows any other `error`. */
+export function ignoreUnreadableRecord(error: unknown): null {
+  if (error instanceof UnreadableRecordError) return null;
+  throw error;
+}
+
 /** Returns the stored columns of `table` other than `id`. */
 function listValueColumns(table: Table<StoredRecord>): string[] {
   return ['data', ...Object.values(table.foreignKeys ?? {})];

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Drill from 'lucide-react-native/icons/drill';
+import Droplets from 'lucide-react-native/icons/droplets';
 import Eye from 'lucide-react-native/icons/eye';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Siren from 'lucide-react-native/icons/siren';
@@ -22,6 +24,8 @@ const TOPIC_ICONS: Record<TakeoverRow['topic'], LucideIcon> = {
   hearth: Gauge,
   tuyeres: Eye,
   tapholes: Drill,
+  cooling: Droplets,
+  wear: BrickWall,
   incident: Siren,
 };
 
@@ -69,7 +73,7 @@ export function TakeoverSection({
         <Notice
           tone="amber"
           title="The state cannot be shown"
-          text="A record of this furnace on this phone could not be read. Ask the outgoing shift directly."
+          text="A record of this furnace could not be read. Ask the outgoing shift directly."
         />
       )}
     </Section>

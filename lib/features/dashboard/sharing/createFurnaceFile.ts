@@ -4,9 +4,9 @@ import { toIsoString } from '@/lib/display/clockTime';
 import type { Database, SqlConnection } from '@/lib/storage/database';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
 import { dropDeletedData, type SyncedRecord } from '@/lib/storage/recordCells';
-import { findRecord, type Table } from '@/lib/storage/records';
+import { findRecord, ignoreUnreadableRecord, type Table } from '@/lib/storage/records';
 import { countSyncedRecords, readSyncedRecordsJson } from '@/lib/storage/syncedRecords';
-import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
+import { FURNACES_TABLE, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { readPreferences } from '@/lib/storage/tables/system/preferences';
 import { BATCH_RECORD_COUNT, encodeFurnaceFile, MAX_FURNACE_FILE_BYTES } from './furnaceFile';
 import { FurnaceFileError } from './FurnaceFileError';
@@ -33,14 +33,14 @@ interface StoredBatch {
 async function readBatches(
   connection: SqlConnection,
   tables: readonly Table[],
-  furnaceId: string,
+  furnace: Furnace,
   extent: FileExtent,
 ): Promise<StoredBatch[]> {
   const batches: StoredBatch[] = [];
-  for (const [table, allIds] of await selectSentRecords(connection, tables, furnaceId, extent)) {
+  for (const [table, allIds] of await selectSentRecords(connection, tables, furnace, extent)) {
     for (let offset = 0; offset < allIds.length; offset += BATCH_RECORD_COUNT) {
       const ids = allIds.slice(offset, offset + BATCH_RECORD_COUNT);
-      const recordsJson = await readSyncedRecordsJson(connection, { table, furnaceId }, ids);
+      const recordsJson = await readSyncedRecordsJson(connection, { table, furnaceId: furnace.id }, ids);
       batches.push({ table, idCount: ids.length, recordsJson });
     }
   }
@@ -71,11 +71,11 @@ export async function createFurnaceFile(
   extent: FileExtent,
 ): Promise<CreatedFurnaceFile> {
   const { batches, recordCount, senderName } = await database.read(async (connection) => {
-    const furnace = await findRecord(connection, FURNACES_TABLE, furnaceId);
+    const furnace = await findRecord(connection, FURNACES_TABLE, furnaceId).catch(ignoreUnreadableRecord);
     if (!furnace) throw new FurnaceFileError('unreadableFurnace');
     if (furnace.isSample || furnace.isExercise) throw new FurnaceFileError('sampleFurnace');
     return {
-      batches: await readBatches(connection, tables, furnaceId, extent),
+      batches: await readBatches(connection, tables, furnace, extent),
       recordCount: await countSyncedRecords(connection, furnaceId),
       senderName: (await readPreferences(connection)).userName,
     };

@@ -5,7 +5,13 @@ import { formatEnteredQuantity } from '@/lib/display/formatNumber';
 import { timestampSchema } from '@/lib/storage/fieldSchemas';
 import { isBlank, type RecordData } from '@/lib/storage/recordCells';
 import type { Table } from '@/lib/storage/records';
-import { deriveField, findDeclaredField, formatKey, type FieldDefinition } from './fieldDefinitions';
+import {
+  CHANNELS_BY_TABLE,
+  deriveField,
+  findDeclaredField,
+  formatKey,
+  type FieldDefinition,
+} from './fieldDefinitions';
 import { capitalizeText, getRecordNoun, getTableTitle } from './tableNames';
 
 /** One value of a record. `oldText` is null where the record is added, and `newText` where it is deleted. */
@@ -20,7 +26,7 @@ type Path = (string | number)[];
 const EMPTY_TEXT = 'empty';
 /** Links and bookkeeping, which the user never typed or saw. */
 const HIDDEN_KEY_PATTERN =
-  /^(id|.*Ids?|createdAt|updatedAt|enteredAt|castKey|supersededBy|hearth|isSample|isExercise)$/;
+  /^(id|.*Ids?|createdAt|updatedAt|enteredAt|castKey|supersededBy|hearth|historyIndex|key|isSample|isExercise)$/;
 /** Fields that only hold others, and add nothing to their labels. */
 const CONTAINER_KEYS = [
   'inputs',
@@ -31,9 +37,6 @@ const CONTAINER_KEYS = [
   'fluxTargets',
   'planSnapshot',
   'limits',
-  'centre',
-  'middle',
-  'wall',
 ];
 const ID_PATTERN = /^[\da-f]{8}-/;
 /** Fields whose values are codes, such as "bright" or "blowIn". */
@@ -49,6 +52,9 @@ const CODE_KEYS = [
   'topType',
   'lostSystems',
   'quantity',
+  'zone',
+  'cooler',
+  'signs',
 ];
 
 function isContainer(value: unknown): value is RecordData {
@@ -81,9 +87,12 @@ function formatPathStep(
 
 function describeLeaf(
   table: Table,
-  path: Path,
+  storedPath: Path,
   names: Map<string, string>,
 ): FieldDefinition & { key: string } {
+  const channel =
+    /readings$/i.test(String(storedPath[0])) && CHANNELS_BY_TABLE[table.name]?.[Number(storedPath[2])];
+  const path = channel ? [...storedPath.slice(0, 2), channel] : storedPath;
   const isKey = (step: string | number): boolean => /^[a-z]\w*$/i.test(String(step));
   const keyIndex = Math.max(0, path.map(isKey).lastIndexOf(true));
   const key = String(path[keyIndex]);
@@ -94,7 +103,7 @@ function describeLeaf(
       : formatPathStep(step, path[index - 1], names),
   );
   const label = parts
-    .filter(Boolean)
+    .filter((part) => part && !definition.label.startsWith(`${part} `))
     .join(', ')
     .replace(/, (?=\d+(,|$))/g, ' ');
   return { ...definition, key, label: convertProse(capitalizeText(label) || definition.label) };
@@ -117,7 +126,7 @@ function* diffValues(before: unknown, after: unknown, path: Path): Generator<[Pa
 
 /**
  * Returns the values that differ between two states of a record, in the user's words and units. A null state is a
- * record that does not exist. `names` holds the names of the furnace's records by id, for keys that are ids.
+ * record that does not exist. `names` holds the names of the furnace's records by id and key.
  */
 export function listFieldChanges(
   table: Table,

@@ -1,7 +1,8 @@
 import type { Unit } from '@/lib/display/unitTable';
 import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
-import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import { MINOR_BAND_INPUTS } from '@/lib/features/furnace/burden/minorBandInputs';
+import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
 import { COST_INPUTS, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
@@ -16,11 +17,32 @@ import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeabi
 import { SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
 import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
+import {
+  CIRCUIT_INPUTS,
+  COOLING_READING_INPUTS,
+  HEARTH_WALL_INPUT,
+  ROUND_OUTPUT_INPUT,
+} from '@/lib/features/operations/cooling/coolingInputs';
+import {
+  LOOP_INPUTS,
+  LOOP_READING_INPUTS,
+  TANK_INPUTS,
+} from '@/lib/features/operations/cooling/waterSupplyInputs';
 import { ALERT_LEAD_INPUT, HEARTH_SETTING_INPUTS } from '@/lib/features/operations/hearth/hearthInputs';
+import {
+  HEARTH_WEAR_INPUTS,
+  LINING_INPUTS,
+  MEASURED_CARBON_INPUT,
+  POINT_INPUTS,
+  WEAR_READING_INPUTS,
+} from '@/lib/features/operations/hearth-wear/wearInputs';
+import { WEAR_LIMIT_INPUTS } from '@/lib/features/operations/hearth-wear/wearLimitInputs';
 import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs';
 import { BLOW_DOWN_INPUTS, GAS_READING_INPUTS } from '@/lib/features/planners/blow-down/blowDownInputs';
 import { ACTUAL_BLAST_INPUT, BLOW_IN_INPUTS } from '@/lib/features/planners/blow-in/blowInInputs';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
+import { COOLING_CHANNELS } from '@/lib/storage/tables/operations/coolingRounds';
+import { WEAR_CHANNELS } from '@/lib/storage/tables/operations/wearRounds';
 import { capitalizeText } from './tableNames';
 
 export type FieldDefinition = Pick<InputDefinition, 'label' | 'unit' | 'decimals'>;
@@ -29,10 +51,10 @@ type FieldDefinitions = Partial<Record<string, FieldDefinition>>;
 /** The inputs by key of a table, or of one of its fields as "table.field". */
 const DEFINITIONS_BY_SCOPE: Record<string, FieldDefinitions | undefined> = {
   furnaces: FURNACE_INPUTS,
-  burdens: { ...BURDEN_INPUTS, ...BAND_INPUTS, scaleStepKg: SCALE_STEP_INPUT },
+  burdens: { ...BURDEN_INPUTS, ...BAND_INPUTS, ...MINOR_BAND_INPUTS, scaleStepKg: SCALE_STEP_INPUT },
   'burdens.overrides': SLAG_OVERRIDE_INPUTS,
   'burdens.fluxTargets': FLUX_TARGET_INPUTS,
-  materials: { ...MATERIAL_INPUTS, ...ORE_INPUTS, ...SHARE_INPUTS, sizeIndex: SIZE_INDEX_INPUT },
+  materials: { ...FULL_MATERIAL_INPUTS, ...ORE_INPUTS, ...SHARE_INPUTS, sizeIndex: SIZE_INDEX_INPUT },
   charging_matrices: { ...RING_INPUTS, ...BATCH_INPUTS, ...TOP_INPUTS },
   'permeability_targets.centre': TARGET_INPUTS.centre,
   'permeability_targets.middle': TARGET_INPUTS.middle,
@@ -59,6 +81,21 @@ const DEFINITIONS_BY_SCOPE: Record<string, FieldDefinitions | undefined> = {
     actualBlastByHour: ACTUAL_BLAST_INPUT,
   },
   gas_readings: GAS_READING_INPUTS,
+  cooling_settings: { ...LOOP_INPUTS, ...TANK_INPUTS, hearthWallM: HEARTH_WALL_INPUT },
+  cooling_circuits: CIRCUIT_INPUTS,
+  cooling_rounds: { ...COOLING_READING_INPUTS, outputTpd: ROUND_OUTPUT_INPUT },
+  loop_readings: LOOP_READING_INPUTS,
+  wear_settings: { ...LINING_INPUTS, ...HEARTH_WEAR_INPUTS, ...WEAR_LIMIT_INPUTS },
+  wear_points: POINT_INPUTS,
+  wear_readings: { ...HEARTH_WEAR_INPUTS, ...WEAR_READING_INPUTS },
+  wear_events: { ...WEAR_READING_INPUTS, carbonMm: MEASURED_CARBON_INPUT },
+};
+
+/** The keys of the values that a round stores by position. */
+export const CHANNELS_BY_TABLE: Record<string, readonly string[] | undefined> = {
+  cooling_rounds: COOLING_CHANNELS,
+  wear_readings: [...WEAR_CHANNELS, 'minuteOffset'],
+  wear_events: [...WEAR_CHANNELS, 'minuteOffset'],
 };
 
 /** A key names its unit, so a field without a definition still converts. The first match applies. */

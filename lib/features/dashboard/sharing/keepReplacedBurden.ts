@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createRecipe } from '@/lib/features/furnace/recipes/recipes';
 import type { SqlConnection } from '@/lib/storage/database';
-import { saveRecord, UnreadableRecordError } from '@/lib/storage/records';
+import { ignoreUnreadableRecord, saveRecord } from '@/lib/storage/records';
 import { readSyncedRecords } from '@/lib/storage/syncedRecords';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { RECIPES_TABLE, type Recipe } from '@/lib/storage/tables/furnace/recipes';
@@ -21,10 +21,7 @@ function deriveRecipeId({ furnaceId, resolved, entered }: Recipe): string {
 
 /** Returns the current burden as an unsaved recipe, or null when it is missing, unreadable or gives no result. */
 export async function findBurdenRecipe(connection: SqlConnection, furnaceId: string): Promise<Recipe | null> {
-  const furnaceBurden = await findFurnaceBurden(connection, furnaceId).catch((error) => {
-    if (error instanceof UnreadableRecordError) return null;
-    throw error;
-  });
+  const furnaceBurden = await findFurnaceBurden(connection, furnaceId).catch(ignoreUnreadableRecord);
   const outcome = furnaceBurden && createRecipe(furnaceBurden, REPLACED_BURDEN_NAME);
   if (!outcome?.isOk) return null;
   const recipe = RECIPES_TABLE.schema.parse(outcome.value);

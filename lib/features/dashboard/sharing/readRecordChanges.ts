@@ -30,7 +30,7 @@ interface ChangeContext {
   connection: SqlConnection;
   furnaceId: string;
   isNewFurnace: boolean;
-  /** The names of the furnace's named records by id. */
+  /** The names of the furnace's named records, by the key or else the id that other records use. */
   names: Map<string, string>;
 }
 
@@ -45,8 +45,8 @@ async function readRecordNames(
     .filter(({ isShared, isDuplicated }) => isShared && isDuplicated)
     .map((table) => `SELECT id, data FROM ${table.name} WHERE ${getOwnerColumn(table)} = ?1`);
   const rows = await connection.getAllAsync<{ id: string; name: string }>(
-    `SELECT id, iif(json_valid(data), data ->> 'name', NULL) AS name FROM (${selections.join(' UNION ALL ')})
-     WHERE typeof(name) = 'text'`,
+    `SELECT coalesce(data ->> 'key', id) AS id, data ->> 'name' AS name FROM (${selections.join(' UNION ALL ')})
+     WHERE iif(json_valid(data), json_type(data, '$.name') = 'text', false)`,
     [furnaceId],
   );
   return new Map(rows.map(({ id, name }) => [id, name]));

@@ -23,7 +23,7 @@ export interface FurnacePreview extends Omit<MergeResult, 'journal'> {
   namesake: Furnace | null;
   groups: ChangeGroup[];
   castConflicts: CastConflict[];
-  /** Null when a record of this phone cannot be read. */
+  /** Null when the state cannot be evaluated, which must not block the handover. */
   takeover: TakeoverRecords | null;
 }
 
@@ -71,7 +71,7 @@ export function previewFurnaceFile(
       header: file.header,
       groups: groupChanges(await readRecordChanges(connection, tables, furnaceId, { journal, ...result })),
       castConflicts: await listCastConflicts(connection, furnaceId, journal),
-      takeover: await readTakeoverRecords(connection, furnaceId),
+      takeover: await readTakeoverRecords(connection, furnaceId).catch(() => null),
     };
   });
 }

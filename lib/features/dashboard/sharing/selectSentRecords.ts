@@ -3,6 +3,9 @@ import { toIsoString } from '@/lib/display/clockTime';
 import type { SqlConnection, SqlValue } from '@/lib/storage/database';
 import type { Table } from '@/lib/storage/records';
 import { getOwnerColumn } from '@/lib/storage/syncedRecords';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { WEAR_ROUNDS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
+import { findStateRecordIds } from './findStateRecordIds';
 
 /** A routine file holds the setup and what the next shift needs of the logs. */
 export type FileExtent = 'routine' | 'whole';
@@ -19,63 +22,69 @@ async function listIds(connection: SqlConnection, sql: string, parameters: SqlVa
   return (await connection.getAllAsync<{ id: string }>(sql, parameters)).map(({ id }) => id);
 }
 
-/** Returns the ids of the recent, newest, open and kept records of the log `table`, and of `changedIds`. */
-async function listRoutineLogIds(
+/** Returns the ids of the recent, newest and open records of the log `table`, those of today's state, and `changedIds`. */
+async function listRoutineIds(
   connection: SqlConnection,
-  { name, timeColumn, keptRecordFilter = 'false' }: Table,
-  furnaceId: string,
+  table: Table,
+  furnace: Furnace,
   changedIds: readonly string[],
 ): Promise<string[]> {
+  const { name, timeColumn = 'at', keptRecordFilter = 'false' } = table;
+  const stateIds = await findStateRecordIds(connection, table, furnace);
   const columns = await listIds(connection, 'SELECT name AS id FROM pragma_table_xinfo(?)', [name]);
   const selectOwn = `SELECT rowid FROM ${name} WHERE furnace_id = :furnaceId`;
   const selections = [
     `${selectOwn} AND ${timeColumn} >= :before`,
     `SELECT * FROM (${selectOwn} ORDER BY ${timeColumn} DESC LIMIT ${LATEST_RECORD_COUNT})`,
-    `${selectOwn} AND (${keptRecordFilter})`,
+    `${selectOwn} AND (${stateIds ? 'false' : keptRecordFilter})`,
     ...END_COLUMNS.filter((column) => columns.includes(column)).map(
       (column) => `${selectOwn} AND ${column} IS NULL`,
     ),
-    `SELECT rowid FROM ${name} WHERE id IN (SELECT value FROM json_each(:changedIds))`,
+    `SELECT rowid FROM ${name} WHERE id IN (SELECT value FROM json_each(:ids))`,
   ];
   return listIds(
     connection,
     `SELECT id FROM ${name} WHERE rowid IN (${selections.join(' UNION ')}) ORDER BY rowid`,
     [
-      furnaceId,
+      furnace.id,
       toIsoString(Date.now() - ROUTINE_DAY_COUNT * HOURS_PER_DAY * MS_PER_HOUR),
-      JSON.stringify(changedIds),
+      JSON.stringify([...changedIds, ...(stateIds ?? [])]),
     ],
   );
+}
+
+/** Wear readings have no `timeColumn`, because they are never archived. */
+function isLog(table: Table): boolean {
+  return table.timeColumn !== undefined || table === WEAR_ROUNDS_TABLE;
 }
 
 /** Returns the ids of the records to send by table, in the order of `tables`. Deleted records are included. */
 export async function selectSentRecords(
   connection: SqlConnection,
   tables: readonly Table[],
-  furnaceId: string,
+  furnace: Furnace,
   extent: FileExtent,
 ): Promise<Map<Table, string[]>> {
   const changes = await connection.getAllAsync<{ id: string; tableName: string }>(
     `SELECT record_id AS id, table_name AS tableName FROM sync_records WHERE furnace_id = ? AND deleted_data IS NULL
      ORDER BY sequence DESC, version DESC LIMIT ${RECENT_CHANGE_COUNT}`,
-    [furnaceId],
+    [furnace.id],
   );
   const idsByTable = new Map<Table, string[]>();
   for (const table of tables.filter(({ isShared }) => isShared)) {
-    const isPartial = extent === 'routine' && table.timeColumn !== undefined;
     const changedIds = changes.filter(({ tableName }) => tableName === table.name).map(({ id }) => id);
-    const ids = isPartial
-      ? await listRoutineLogIds(connection, table, furnaceId, changedIds)
-      : await listIds(
-          connection,
-          `SELECT id FROM ${table.name} WHERE ${getOwnerColumn(table)} = ? ORDER BY rowid`,
-          [furnaceId],
-        );
+    // A log whose state cannot be evaluated is sent whole.
+    const routineIds =
+      extent === 'routine' && isLog(table)
+        ? await listRoutineIds(connection, table, furnace, changedIds).catch(() => null)
+        : null;
+    const selectAll = `SELECT id FROM ${table.name} WHERE ${getOwnerColumn(table)} = ? ORDER BY rowid`;
+    const ids = routineIds ?? (await listIds(connection, selectAll, [furnace.id]));
     const deletedIds = await listIds(
       connection,
       `SELECT record_id AS id FROM sync_records WHERE furnace_id = ? AND table_name = ? AND deleted_data IS NOT NULL
        ORDER BY sequence DESC LIMIT ?`,
-      [furnaceId, table.name, isPartial ? RECENT_CHANGE_COUNT : -1],
+      [furnace.id, table.name, routineIds ? RECENT_CHANGE_COUNT : -1],
     );
     idsByTable.set(table, [...ids, ...deletedIds]);
   }

@@ -13,6 +13,8 @@ const SETUP_TITLES: Record<string, string | undefined> = {
   shift_settings: 'Hearth and shift settings',
   shift_states: 'Ladles',
   log_settings: 'Specification',
+  cooling_settings: 'Cooling setup',
+  wear_settings: 'Hearth lining',
 };
 
 /** The singular and plural of the records whose table name is not what the user calls them. */

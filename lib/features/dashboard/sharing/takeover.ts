@@ -2,10 +2,13 @@ import { formatRelativeTime } from '@/lib/display/clockTime';
 import type { Advice, StatusLabel } from '@/lib/display/figures';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { summarizeCasts } from '@/lib/features/operations/casts/casts';
+import { readCoolingStatus } from '@/lib/features/operations/cooling/coolingStatus';
+import type { RoundStatus } from '@/lib/features/operations/cooling/roundStatus';
 import { evaluateHearth } from '@/lib/features/operations/hearth/evaluateHearth';
 import { summarizeLevel } from '@/lib/features/operations/hearth/hearthFigures';
 import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
+import { readWearStatus } from '@/lib/features/operations/hearth-wear/wearStatus';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import {
   evaluateTaphole,
@@ -17,7 +20,6 @@ import { listCurrentGasAdvice } from '@/lib/features/planners/blow-down/currentG
 import { getGasBands } from '@/lib/features/planners/blow-down/gasLimits';
 import type { SqlConnection } from '@/lib/storage/database';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
-import { UnreadableRecordError } from '@/lib/storage/records';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { listOpenIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
@@ -25,57 +27,58 @@ import { listLatestTapholeLogs, type TapholeLog } from '@/lib/storage/tables/ope
 import { listLatestTuyereLogs, type TuyereLog } from '@/lib/storage/tables/operations/tuyereRounds';
 import { listPlans, type Plan } from '@/lib/storage/tables/planners/plans';
 
-/** The records that tell the state of a furnace. They are evaluated at the time of display. */
+/** The records that tell the state of a furnace. Those that change by the minute are evaluated on display. */
 export interface TakeoverRecords {
   furnaceBurden: FurnaceBurden;
   hearthLog: HearthLog;
   tuyereLogs: TuyereLog[];
   tapholeLogs: TapholeLog[][];
+  cooling: RoundStatus | null;
+  wear: RoundStatus | null;
   incidents: Incident[];
   plans: Plan[];
 }
 
 export interface TakeoverRow {
   id: string;
-  topic: 'hearth' | 'tuyeres' | 'tapholes' | 'incident';
+  topic: 'hearth' | 'tuyeres' | 'tapholes' | 'cooling' | 'wear' | 'incident';
   title: string;
   subtitle: string;
   status: StatusLabel | null;
 }
 
-/** Returns null when one of the records cannot be read. */
+/** Throws when a record is unreadable or the setup of a tool is inconsistent. */
 export async function readTakeoverRecords(
   connection: SqlConnection,
   furnaceId: string,
 ): Promise<TakeoverRecords | null> {
-  try {
-    const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
-    if (!furnaceBurden) return null;
-    const { tuyereCount, tapholeCount } = resolveFurnaceProfile(furnaceBurden.furnace);
-    return {
-      furnaceBurden,
-      hearthLog: await readHearthLog(connection, furnaceId),
-      tuyereLogs: await listLatestTuyereLogs(
-        connection,
-        furnaceId,
-        listUnitNumbers(tuyereCount),
-        MAX_TIMESTAMP,
-      ),
-      tapholeLogs: await listLatestTapholeLogs(
-        connection,
-        furnaceId,
-        listUnitNumbers(tapholeCount),
-        MAX_TIMESTAMP,
-      ),
-      incidents: (await listOpenIncidents(connection)).records.filter(
-        (incident) => incident.furnaceId === furnaceId,
-      ),
-      plans: (await listPlans(connection, { furnaceId })).records,
-    };
-  } catch (error) {
-    if (error instanceof UnreadableRecordError) return null;
-    throw error;
-  }
+  const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
+  if (!furnaceBurden) return null;
+  const { furnace } = furnaceBurden;
+  const { tuyereCount, tapholeCount } = resolveFurnaceProfile(furnace);
+  const nowMs = Date.now();
+  return {
+    furnaceBurden,
+    hearthLog: await readHearthLog(connection, furnaceId),
+    tuyereLogs: await listLatestTuyereLogs(
+      connection,
+      furnaceId,
+      listUnitNumbers(tuyereCount),
+      MAX_TIMESTAMP,
+    ),
+    tapholeLogs: await listLatestTapholeLogs(
+      connection,
+      furnaceId,
+      listUnitNumbers(tapholeCount),
+      MAX_TIMESTAMP,
+    ),
+    cooling: await readCoolingStatus(connection, furnace, nowMs),
+    wear: await readWearStatus(connection, furnace, nowMs),
+    incidents: (await listOpenIncidents(connection)).records.filter(
+      (incident) => incident.furnaceId === furnaceId,
+    ),
+    plans: (await listPlans(connection, { furnaceId })).records,
+  };
 }
 
 function describeHearthRow({ furnaceBurden, hearthLog }: TakeoverRecords, nowMs: number): TakeoverRow {
@@ -124,6 +127,22 @@ function describeTapholeRows(
   ];
 }
 
+function describeRoundRows(
+  topic: 'cooling' | 'wear',
+  title: string,
+  round: RoundStatus | null,
+  nowMs: number,
+): TakeoverRow[] {
+  if (!round) return [];
+  const { statusLabel, summary, findings, lastReadMs } = round;
+  const lines = [
+    findings.at(0)?.title,
+    summary,
+    lastReadMs && `Read at ${formatRelativeTime(lastReadMs, nowMs)}`,
+  ];
+  return [{ id: topic, topic, title, subtitle: lines.filter(Boolean).join('\n'), status: statusLabel }];
+}
+
 /** Returns the rows of "You are taking over". A log that was never started has none, except the hearth. */
 export function describeTakeover(records: TakeoverRecords, nowMs: number): TakeoverRow[] {
   const incidentRows = records.incidents.map(({ id, title, startedAt }): TakeoverRow => ({
@@ -138,6 +157,8 @@ export function describeTakeover(records: TakeoverRecords, nowMs: number): Takeo
     describeHearthRow(records, nowMs),
     ...describeTuyereRows(records, nowMs),
     ...describeTapholeRows(records, nowMs),
+    ...describeRoundRows('cooling', 'Cooling', records.cooling, nowMs),
+    ...describeRoundRows('wear', 'Hearth wear', records.wear, nowMs),
   ];
 }
 

@@ -3,7 +3,7 @@ import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
 import { createTestDevice, runFileRestore } from '@/__tests__/support/testDevice';
 import {
   createFile,
-  createSender,
+  FURNACE_BURDEN,
   FURNACE_ID,
   handOver,
   mergeFile,
@@ -13,16 +13,25 @@ import {
 } from '@/__tests__/support/testPhone';
 import { createRandomSource, generateData, pickItem } from '@/dev/records/generateData';
 import { isOnePerFurnace } from '@/dev/records/isOnePerFurnace';
+import { decodeFurnaceFile } from '@/lib/features/dashboard/sharing/furnaceFile';
+import { previewFurnaceFile } from '@/lib/features/dashboard/sharing/receiveFurnace';
+import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { findRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import { deleteRecord, findRecord, saveRecord } from '@/lib/storage/records';
 import { readSyncState } from '@/lib/storage/syncState';
+import { ALL_TABLES } from '@/lib/storage/tables/allTables';
+import { BURDENS_TABLE } from '@/lib/storage/tables/furnace/burdens';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
+import { MATERIALS_TABLE } from '@/lib/storage/tables/furnace/materials';
+import { RECIPES_TABLE } from '@/lib/storage/tables/furnace/recipes';
 import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
+import { PREFERENCES_TABLE } from '@/lib/storage/tables/system/preferences';
 
 const START_MS = Date.UTC(2027, 2, 10, 6);
 const CLOCK_ERRORS_MS = [0, 3_600_000, -86_400_000, 365 * 86_400_000];
 const STEP_COUNT = 70;
+const SETUP_TABLES = [PREFERENCES_TABLE, FURNACES_TABLE, BURDENS_TABLE, MATERIALS_TABLE, RECIPES_TABLE];
 const RECORD_TABLES = SHARED_TABLES.filter((table) => table !== FURNACES_TABLE);
 /** Each run takes the next two tables, so every table is played once with right clocks and once with wrong ones. */
 const PASS_RUN_COUNT = Math.ceil(RECORD_TABLES.length / 2);
@@ -62,6 +71,9 @@ const ACTIONS = {
     files.push(await createFile(phone, pickItem(['routine', 'whole'], getRandom)));
   },
   receive: ({ files, getRandom }, phone) => mergeFile(phone, pickItem(files, getRandom)),
+  async decline({ files, getRandom }, phone) {
+    await previewFurnaceFile(phone, await decodeFurnaceFile(pickItem(files, getRandom)));
+  },
   async backUp(_world, phone) {
     phone.backup = await createBackupFile(phone);
   },
@@ -79,6 +91,7 @@ const ACTION_WEIGHTS = {
   undo: 2,
   send: 6,
   receive: 8,
+  decline: 2,
   backUp: 2,
   restore: 1,
   removeAndReceive: 1,
@@ -88,20 +101,20 @@ const WEIGHTED_ACTIONS = Object.entries(ACTION_WEIGHTS).flatMap(([name, weight])
 );
 
 /** Plays a random history on four phones. A run keeps to a few tables, so that its edits collide. */
-async function playHistory(seed, runIndex) {
+async function playHistory(devices, seed, runIndex) {
   const getRandom = createRandomSource(seed);
-  const phones = [
-    await createSender(),
-    await createTestDevice(),
-    await createTestDevice(),
-    await createTestDevice(),
-  ];
-  const world = { getRandom, files: [await createFile(phones[0])] };
-  for (const phone of phones) await mergeFile(phone, world.files[0]);
   const tables = [
     CASTS_TABLE,
     ...[0, 1].map((offset) => RECORD_TABLES[(2 * runIndex + offset) % RECORD_TABLES.length]),
   ];
+  // Skipping the tables that stay empty makes the run faster.
+  const phoneTables = ALL_TABLES.filter((table) => [...SETUP_TABLES, ...tables].includes(table));
+  const phones = devices.map((device) => ({ ...device, tables: phoneTables }));
+  for (const { connection } of phones)
+    await connection.execAsync('DELETE FROM furnaces; DELETE FROM incidents');
+  await addFurnace(phones[0].connection, FURNACE_BURDEN);
+  const world = { getRandom, files: [await createFile(phones[0])] };
+  for (const phone of phones) await mergeFile(phone, world.files[0]);
   for (let step = 0; step < STEP_COUNT; step += 1) {
     const phoneIndex = Math.floor(phones.length * getRandom());
     // sql.js reads the same clock. Two steps share each millisecond, so that versions tie.
@@ -136,6 +149,7 @@ afterEach(() => jest.restoreAllMocks());
 
 it('converges over four phones with wrong clocks, deletions, restores and stale files', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(START_MS);
+  const devices = await Promise.all(CLOCK_ERRORS_MS.map(() => createTestDevice()));
   const mergedTableNames = new Set();
   let runIndex = 0;
   let deletionRunCount = 0;
@@ -143,7 +157,7 @@ it('converges over four phones with wrong clocks, deletions, restores and stale 
 
   await fc.assert(
     fc.asyncProperty(fc.noShrink(fc.noBias(fc.integer())), async (seed) => {
-      const { phones, files, getRandom } = await playHistory(seed, runIndex++);
+      const { phones, files, getRandom } = await playHistory(devices, seed, runIndex++);
       // Each phone gets every file, in its own order.
       for (const phone of phones)
         for (const file of [...files].sort(() => getRandom() - 0.5)) await mergeFile(phone, file);
@@ -161,7 +175,6 @@ it('converges over four phones with wrong clocks, deletions, restores and stale 
       batches.forEach(({ tableName }) => mergedTableNames.add(tableName));
       deletionRunCount += Number(deletions.some(({ deletion }) => deletion === true));
       combinationRunCount += Number(deletions.some(({ deletion }) => deletion !== true));
-      await Promise.all(phones.map(({ connection }) => connection.closeAsync()));
     }),
     { ...PROPERTY_OPTIONS, numRuns: RUN_COUNT },
   );

@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { seedWall, seedWearRound } from '@/__tests__/support/roundRecords';
 import { seedPremium } from '@/__tests__/support/seedPremium';
 import { addNamedFurnace, createTestDevice, dumpTables } from '@/__tests__/support/testDevice';
 import {
@@ -17,6 +18,7 @@ import {
 } from '@/__tests__/support/testPhone';
 import { createFurnaceFile } from '@/lib/features/dashboard/sharing/createFurnaceFile';
 import { decodeFurnaceFile, openFurnaceFile } from '@/lib/features/dashboard/sharing/furnaceFile';
+import { readWearStatus } from '@/lib/features/operations/hearth-wear/wearStatus';
 import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { ensureRecoveryCode } from '@/lib/features/system/backup/recoveryCodeStore';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
@@ -139,6 +141,25 @@ describe('a routine file', () => {
     // The 1,000 latest changes are 49 rounds and 951 casts.
     expect(result.missingCount).toBe(CAST_COUNT - 951);
   });
+});
+
+it('gives the receiver of a routine file the carbon that the worst reading left', async () => {
+  const [sender, receiver] = [await createSender(), await createTestDevice()];
+  const { furnace } = FURNACE_BURDEN;
+  await seedWall(sender.connection, furnace);
+  for (let ageDays = 1200; ageDays > 0; ageDays -= 1)
+    await seedWearRound(
+      sender.connection,
+      furnace,
+      0,
+      { A: ageDays === 1100 ? [300, 490] : [150, 240] },
+      { at: formatHoursAgo(24 * ageDays) },
+    );
+
+  const { missingCount } = await handOver(sender, receiver, 'routine');
+
+  const { summary } = await readWearStatus(receiver.connection, furnace, Date.now());
+  expect([summary, missingCount]).toEqual(['550\u00A0mm of carbon at A', 199]);
 });
 
 describe('a received file', () => {
