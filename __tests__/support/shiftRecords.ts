@@ -44,12 +44,21 @@ const ENTERED_RATE = {
   enteredAt: getTimestamp('06:00', '01'),
 };
 
-export function createHearthLog({ casts = [], rates = [ENTERED_RATE], entries = [], settings = {} } = {}) {
+export function createHearthLog({
+  casts = [],
+  rates = [ENTERED_RATE],
+  entries = [],
+  settings = {},
+  delays = [],
+  recentOutputTph = null,
+} = {}) {
   const owner = { id: furnaceId, furnaceId };
   return {
     casts,
     rates,
     entries,
+    delays,
+    recentOutputTph,
     settings: shiftSettingsSchema.parse({ ...owner, ...settings }),
   };
 }

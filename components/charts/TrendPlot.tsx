@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -74,15 +74,17 @@ export function TrendPlot({
   const windowWidth = scale * plotWidth;
   const dragX = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragX.get() - windowWidth }] }));
-  const drawing = {
-    ...frame.drawing,
-    width: 3 * plotWidth,
-    shapes: buildTrendPlotShapes(trend, frame, extendTrendRange(range), plotWidth),
-  };
+  const [isDragging, setIsDragging] = useState(false);
+  const shapes = buildTrendPlotShapes(trend, frame, extendTrendRange(range), plotWidth).filter(
+    // Text is slow to lay out, and that of the windows on each side shows only during a drag.
+    (shape) => isDragging || shape.kind !== 'text' || (shape.x >= plotWidth && shape.x <= 2 * plotWidth),
+  );
+  const drawing = { ...frame.drawing, width: 3 * plotWidth, shapes };
 
   function finishPan(distance: number): void {
     onPan?.(Math.round((-distance / windowWidth) * countTrendDays(range)));
     dragX.set(0);
+    setIsDragging(false);
   }
   function touchPlot({ x, y }: Point): void {
     onTouch({ x: x / scale, y: y / scale });
@@ -93,6 +95,9 @@ export function TrendPlot({
     .enabled(onPan !== undefined)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE])
+    .onStart(() => {
+      scheduleOnRN(setIsDragging, true);
+    })
     .onUpdate(({ translationX }) => {
       dragX.set(Math.max(-windowWidth, Math.min(windowWidth, translationX)));
     })

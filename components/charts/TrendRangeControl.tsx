@@ -1,15 +1,17 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FieldGrid } from '@/components/forms/FieldGrid';
+import { FieldError } from '@/components/forms/InputBox';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { Column, Row } from '@/components/ui/Layout';
 import { useNow } from '@/components/ui/useNow';
 import {
+  countTrendDays,
   createCustomTrendRange,
   createTrendRange,
   formatTrendRange,
@@ -17,6 +19,7 @@ import {
   type TrendRange,
   type TrendSpan,
 } from '@/lib/charts/trendRange';
+import { DAYS_PER_YEAR } from '@/lib/core/constants';
 import { SPACING } from '@/lib/display/tokens';
 
 const SPAN_CHOICES: readonly Choice<TrendSpan>[] = [
@@ -25,6 +28,8 @@ const SPAN_CHOICES: readonly Choice<TrendSpan>[] = [
   { value: 'year', label: 'Year' },
   { value: 'custom', label: 'Range' },
 ];
+
+const MAX_RANGE_YEARS = 10;
 
 interface TrendRangeControlProps {
   range: TrendRange;
@@ -35,6 +40,14 @@ interface TrendRangeControlProps {
 export function TrendRangeControl({ range, onChange }: TrendRangeControlProps): ReactElement {
   const nowMs = useNow();
   const lastDayMs = range.endMs - 1;
+  const [dateError, setDateError] = useState<string | null>(null);
+
+  function selectDates(firstMs: number, lastMs: number): void {
+    const customRange = createCustomTrendRange(firstMs, lastMs);
+    const isTooLong = countTrendDays(customRange) > MAX_RANGE_YEARS * (DAYS_PER_YEAR + 1);
+    setDateError(isTooLong ? `A range can be up to ${MAX_RANGE_YEARS} years long.` : null);
+    if (!isTooLong) onChange(customRange);
+  }
 
   function selectSpan(span: TrendSpan): void {
     if (span === range.span) return;
@@ -51,15 +64,16 @@ export function TrendRangeControl({ range, onChange }: TrendRangeControlProps): 
               label="From"
               modes={['date']}
               value={new Date(range.startMs)}
-              onChange={(date) => onChange(createCustomTrendRange(date.getTime(), lastDayMs))}
+              onChange={(date) => selectDates(date.getTime(), lastDayMs)}
             />
             <DateTimeField
               label="To"
               modes={['date']}
               value={new Date(lastDayMs)}
-              onChange={(date) => onChange(createCustomTrendRange(range.startMs, date.getTime()))}
+              onChange={(date) => selectDates(range.startMs, date.getTime())}
             />
           </FieldGrid>
+          <FieldError message={dateError} />
         </View>
       ) : (
         <Row justify="space-between" style={styles.stepper}>

@@ -31,6 +31,8 @@ interface PickerFieldProps<Value> {
   errorMessage?: string | null;
   /** Adds a "Clear <label>" button while a value is set. */
   onClear?: () => void;
+  /** Where the picker opens while there is no value. Default: now. */
+  emptyValue?: Date;
 }
 
 /** Its accessible name is "<label> date" or "<label> time". `caption` replaces the icon. */
@@ -40,6 +42,7 @@ function PickerButton({
   value,
   onChange,
   errorMessage,
+  emptyValue,
   caption,
 }: PickerFieldProps<Date> & { mode: PickerMode; caption?: string }): ReactElement {
   const colors = useColors();
@@ -58,7 +61,7 @@ function PickerButton({
       <Touchable
         aria-label={`${label} ${mode}`}
         accessibilityHint={caption ? `${text} ${caption}` : text}
-        onPress={() => setPickerValue(value ?? new Date())}
+        onPress={() => setPickerValue(value ?? emptyValue ?? new Date())}
         style={[
           inputStyles.box,
           styles.button,

@@ -16,10 +16,11 @@ interface EntrySheetProps {
   onClose: () => void;
   onSave?: () => void;
   onDelete?: () => void;
+  onShow?: () => void;
 }
 
-/** A sheet with the form of one log entry. It asks before it discards input or deletes the entry. */
-export function EntrySheet({
+/** An `EntrySheet` whose caller provides the `FormScope`, in order to read the form's state. */
+export function EntrySheetFrame({
   title,
   hasUnsavedInput,
   writeError,
@@ -27,6 +28,7 @@ export function EntrySheet({
   onClose,
   onSave,
   onDelete,
+  onShow,
   children,
 }: PropsWithChildren<EntrySheetProps>): ReactElement {
   const [confirmation, setConfirmation] = useState<{
@@ -43,7 +45,7 @@ export function EntrySheet({
 
   function requestDeletion(onConfirm: () => void): void {
     setConfirmation({
-      message: 'This entry is removed from the log. This cannot be undone.',
+      message: 'This entry is removed from the log.',
       confirmLabel: 'Delete',
       onConfirm,
     });
@@ -65,10 +67,17 @@ export function EntrySheet({
   );
 
   return (
+    <Sheet title={title} onClose={requestClose} onShow={onShow} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}
+
+/** A sheet with the form of one log entry. It asks before it discards input or deletes the entry. */
+export function EntrySheet(props: PropsWithChildren<EntrySheetProps>): ReactElement {
+  return (
     <FormScope>
-      <Sheet title={title} onClose={requestClose} footer={footer}>
-        {children}
-      </Sheet>
+      <EntrySheetFrame {...props} />
     </FormScope>
   );
 }

@@ -1,4 +1,12 @@
-import { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { useColorStyles } from '@/components/ui/colorStyles';
@@ -14,6 +22,7 @@ interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   shouldSelectOnFocus?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 /** The bordered text input inside every field. */
@@ -24,6 +33,7 @@ export function InputBox({
   leading,
   trailing,
   onBlur,
+  ref,
   ...inputProps
 }: InputBoxProps): ReactElement {
   const colors = useColors();
@@ -32,6 +42,7 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const notifyFocus = useContext(InputFocusContext);
   const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   const validBorderColor = isFocused ? 'primary' : 'inputBorder';
   const borderColor = isInvalid ? 'danger' : validBorderColor;
   return (

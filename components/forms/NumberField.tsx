@@ -8,9 +8,11 @@ import { formatNumber } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
 import { convertToDisplayUnit } from '@/lib/display/units';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
+import type { PlausibleRange } from '@/lib/inputs/plausibleRange';
 import { getInputRule } from '@/lib/inputs/validateInput';
 import { FieldLabel } from './FieldLabel';
 import { DraftMessage, NumberInput } from './NumberInput';
+import type { FieldFocus } from './useFieldChain';
 import { useNumberDraft } from './useNumberDraft';
 
 export interface NumberFieldProps extends Omit<InputBinding, 'defaultValue' | 'inputId'> {
@@ -20,6 +22,10 @@ export interface NumberFieldProps extends Omit<InputBinding, 'defaultValue' | 'i
   label?: string;
   /** Replaces the label for screen readers where several fields share one. */
   accessibilityLabel?: string;
+  /** A measurement outside it waits for the user to confirm it. */
+  plausibleRange?: PlausibleRange;
+  /** From `useFieldChain`. */
+  focus?: FieldFocus;
 }
 
 /** Extends one line of caption text to a 48 dp target, mostly downward and away from the input. */
@@ -30,6 +36,7 @@ export function NumberField({
   defaultValue,
   label: customLabel,
   accessibilityLabel,
+  focus,
   ...binding
 }: NumberFieldProps): ReactElement {
   const { definition } = binding;
@@ -44,6 +51,7 @@ export function NumberField({
         draft={draft}
         accessibilityLabel={fieldName}
         defaultValue={defaultValue}
+        focus={focus}
       />
       <DraftMessage draft={draft} fieldName={fieldName} />
     </Column>
@@ -53,16 +61,23 @@ export function NumberField({
 interface OverrideStatusProps {
   isOverridden: boolean;
   fieldName: string;
+  sourceLabel: string;
   resetLabel: string;
   onReset: () => void;
 }
 
-function OverrideStatus({ isOverridden, fieldName, resetLabel, onReset }: OverrideStatusProps): ReactElement {
+function OverrideStatus({
+  isOverridden,
+  fieldName,
+  sourceLabel,
+  resetLabel,
+  onReset,
+}: OverrideStatusProps): ReactElement {
   const handlePress = usePressHandler(onReset);
   if (!isOverridden) {
     return (
       <AppText variant="caption" color="textSecondary">
-        Calculated
+        {sourceLabel}
       </AppText>
     );
   }
@@ -79,23 +94,32 @@ function OverrideStatus({ isOverridden, fieldName, resetLabel, onReset }: Overri
 }
 
 /** A field for a calculated value, passed as `defaultValue`. A typed override is marked and can be reset. */
-export function OverrideField(props: NumberFieldProps): ReactElement {
+export function OverrideField({
+  sourceLabel = 'Calculated',
+  ...props
+}: NumberFieldProps & {
+  /** Says where the value comes from. Null while there is none, which leaves a plain field. */
+  sourceLabel?: string | null;
+}): ReactElement {
   const { definition, value, defaultValue, onChange } = props;
   const { choices } = useUnits();
   const fieldName = props.accessibilityLabel ?? props.label ?? definition.label;
   return (
     <Column gap="xs">
       <NumberField {...props} />
-      <OverrideStatus
-        isOverridden={value !== null}
-        fieldName={fieldName}
-        resetLabel={
-          defaultValue === null
-            ? 'Reset'
-            : `Reset to ${formatNumber(convertToDisplayUnit(defaultValue, definition.unit, choices), getInputRule(definition, choices).decimals)}`
-        }
-        onReset={() => onChange(null)}
-      />
+      {sourceLabel !== null && (
+        <OverrideStatus
+          sourceLabel={sourceLabel}
+          isOverridden={value !== null}
+          fieldName={fieldName}
+          resetLabel={
+            defaultValue === null
+              ? 'Reset'
+              : `Reset to ${formatNumber(convertToDisplayUnit(defaultValue, definition.unit, choices), getInputRule(definition, choices).decimals)}`
+          }
+          onReset={() => onChange(null)}
+        />
+      )}
     </Column>
   );
 }

@@ -12,6 +12,7 @@ import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { getInputRule } from '@/lib/inputs/validateInput';
 import { FieldError, InputBox } from './InputBox';
 import { UnitSheet } from './UnitSheet';
+import type { FieldFocus } from './useFieldChain';
 import type { NumberDraft } from './useNumberDraft';
 
 /** The decimal pad has no minus key. */
@@ -26,6 +27,7 @@ interface NumberInputProps {
   defaultValue: number | null;
   /** For a row that is too narrow for the unit, and whose heading names it. */
   isUnitHidden?: boolean;
+  focus?: FieldFocus;
 }
 
 /** Extends the unit to a 48 dp target. */
@@ -72,6 +74,7 @@ export function NumberInput({
   accessibilityLabel,
   defaultValue,
   isUnitHidden,
+  focus,
 }: NumberInputProps): ReactElement {
   const { choices } = useUnits();
   const { min, decimals, unitLabel } = getInputRule(definition, choices);
@@ -91,6 +94,8 @@ export function NumberInput({
       maxLength={MAX_TEXT_LENGTH}
       autoCorrect={false}
       shouldSelectOnFocus
+      {...focus}
+      submitBehavior={focus && 'submit'}
       isInvalid={draft.errorMessage !== null}
       isDashed={draft.text === '' && defaultValue !== null}
       trailing={!isUnitHidden && <UnitButton unit={definition.unit} label={unitLabel} />}

@@ -6,6 +6,7 @@ import { formatFieldText } from '@/lib/display/formatNumber';
 import { convertEnteredValue, getUnitLabel } from '@/lib/display/units';
 import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { findImplausibility, isPlausible } from '@/lib/inputs/plausibility';
+import { findRangeImplausibility, type PlausibleRange } from '@/lib/inputs/plausibleRange';
 import { validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
 
 interface Edit {
@@ -42,8 +43,12 @@ export function useNumberDraft(
     definition,
     value,
     defaultValue,
+    plausibleRange,
     onChange,
-  }: Omit<InputBinding, 'defaultValue' | 'inputId'> & { defaultValue: number | null },
+  }: Omit<InputBinding, 'defaultValue' | 'inputId'> & {
+    defaultValue: number | null;
+    plausibleRange?: PlausibleRange;
+  },
   label: string,
 ): NumberDraft {
   const name = useId();
@@ -60,7 +65,11 @@ export function useNumberDraft(
   const validation = edit ? validateInputText(definition, edit.text, choices) : storedValidation;
   const errorMessage = validation && !validation.isOk ? validation.error : null;
   const queriedValue = edit?.queriedValue ?? null;
-  const query = findImplausibility(definition, edit ? queriedValue : value, defaultValue);
+  const findQuery = (candidate: number | null): string | null =>
+    plausibleRange
+      ? findRangeImplausibility(definition, candidate, plausibleRange)
+      : findImplausibility(definition, candidate, defaultValue);
+  const query = findQuery(edit ? queriedValue : value);
   const isInvalid = errorMessage !== null || queriedValue !== null;
 
   useLayoutEffect(() => {
@@ -75,8 +84,12 @@ export function useNumberDraft(
     const result = validateInputText(definition, text, choices);
     const typedValue = result.isOk ? result.value : initialValue;
     const isNearInitial =
-      typedValue !== null && initialValue !== null && isPlausible(typedValue, initialValue);
-    const isQueried = !isNearInitial && findImplausibility(definition, typedValue, defaultValue) !== null;
+      typedValue === initialValue ||
+      (!plausibleRange &&
+        typedValue !== null &&
+        initialValue !== null &&
+        isPlausible(typedValue, initialValue));
+    const isQueried = !isNearInitial && findQuery(typedValue) !== null;
     const nextValue = isQueried ? initialValue : typedValue;
     setEdit({ text, unitLabel, initialValue, value: nextValue, queriedValue: isQueried ? typedValue : null });
     if (nextValue !== value) onChange(nextValue, initialValue);

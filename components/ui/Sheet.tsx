@@ -27,16 +27,23 @@ interface SheetProps {
   onClose: () => void;
   /** Buttons that stay visible below the scrolling content. */
   footer?: ReactNode;
+  onShow?: () => void;
 }
+
+/** Called when a sheet opens over the providing screen. */
+export const SheetOpenContext = createContext(() => {});
 
 /**
  * A bottom sheet that is open while it is mounted. iOS cannot present one sheet while another is
  * closing, so a flow with several steps changes the content of a single `Sheet`.
  */
-/** Called when a sheet opens over the providing screen. */
-export const SheetOpenContext = createContext(() => {});
-
-export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  onShow,
+  children,
+}: PropsWithChildren<SheetProps>): ReactElement {
   const notifyOpen = useEffectEvent(useContext(SheetOpenContext));
   useEffect(() => notifyOpen(), []);
   const colors = useColors();
@@ -50,6 +57,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
       navigationBarTranslucent
       animationType={ANIMATION_TYPE}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView
         behavior="padding"

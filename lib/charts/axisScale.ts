@@ -12,6 +12,8 @@ export interface ChartAxis {
   /** Default: the extent of the data; the y axis also includes 0. */
   domain?: readonly [number, number];
   ticks?: readonly number[];
+  /** About how many ticks to choose. Default 4. */
+  tickCount?: number;
   formatTick?: (value: number) => string;
 }
 
@@ -34,14 +36,14 @@ export function createAxisScale(
   range: [number, number],
   isRounded: boolean,
 ): { scale: Scale; ticks: { value: number; text: string }[] } {
-  const { unit = '', formatTick } = axis;
+  const { unit = '', formatTick, tickCount = TICK_COUNT } = axis;
   const displayScale = scaleLinear(
     getDomain(axis, values).map((value) => convertToDisplayUnit(value, unit)),
     range,
   );
-  if (isRounded) displayScale.nice(TICK_COUNT);
+  if (isRounded) displayScale.nice(tickCount);
   const convertToStored = (value: number): number => convertToStoredUnit(value, unit);
-  const ticks = (axis.ticks ?? displayScale.ticks(TICK_COUNT).map(convertToStored)).map((value) => ({
+  const ticks = (axis.ticks ?? displayScale.ticks(tickCount).map(convertToStored)).map((value) => ({
     value,
     text: formatTick?.(value) ?? formatEnteredNumber(convertToDisplayUnit(value, unit)),
   }));

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { MS_PER_DAY } from '@/lib/core/constants';
+import type { TimeRange } from '@/lib/core/timeRange';
 import { formatHeading, formatQuantity } from '@/lib/display/formatNumber';
 import { TONE_COLORS } from '@/lib/display/tokens';
 import { createAxisScale, fitTextCenter, type Scale } from './axisScale';
@@ -21,7 +22,7 @@ import {
   type TrendPoint,
   type TrendReferenceLine,
 } from './trendModel';
-import { formatTrendRange, type TimeRange } from './trendRange';
+import { formatTrendRange } from './trendRange';
 
 /** The fixed part of a trend chart: everything but what moves with time. */
 export interface TrendFrame {

@@ -1,8 +1,8 @@
 import { addDays, addMonths, format, startOfYear } from 'date-fns';
 import { DAYS_PER_MONTH, MS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
+import type { TimeRange } from '@/lib/core/timeRange';
 import { formatDay, formatTime } from '@/lib/display/formatDate';
 import { listHourTicks } from './buildLineChart';
-import type { TimeRange } from './trendRange';
 
 interface TimeTick {
   atMs: number;

@@ -1,6 +1,6 @@
+import type { TimeRange } from '@/lib/core/timeRange';
 import type { ColorName } from '@/lib/display/tokens';
 import type { Unit } from '@/lib/display/unitTable';
-import type { TimeRange } from './trendRange';
 
 export interface TrendPoint {
   atMs: number;

@@ -1,11 +1,6 @@
 import { add, addDays, differenceInCalendarDays, format, isFirstDayOfMonth, startOfDay } from 'date-fns';
+import type { TimeRange } from '@/lib/core/timeRange';
 import { formatDate, formatDay } from '@/lib/display/formatDate';
-
-/** It includes `startMs` and excludes `endMs`. */
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
 
 export type TrendSpan = 'week' | 'month' | 'year' | 'custom';
 

@@ -15,3 +15,8 @@ export function roundToDecimals(value: number, decimals: number): number {
 export function roundToStep(value: number, step: number): number {
   return Math.round(value / step) * step;
 }
+
+/** Returns the quotient, or null for a `divisor` of 0. */
+export function divideOrNull(dividend: number, divisor: number): number | null {
+  return divisor === 0 ? null : dividend / divisor;
+}

@@ -3,7 +3,7 @@ import { appendUnit, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { GUIDANCE_NOTE, type Report, type ReportSection } from './report';
 
 /** Plain text has no color, so amber and red are spelled out. */
-function renderAdvice({ tone, text }: Advice): string {
+export function renderAdvice({ tone, text }: Advice): string {
   return tone === 'amber' || tone === 'red' ? `[${tone.toUpperCase()}] ${text}` : text;
 }
 

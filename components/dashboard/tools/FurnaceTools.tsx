@@ -5,6 +5,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { BurdenTools } from './BurdenTools';
 import { FuelTools } from './FuelTools';
 import { PlannerTools } from './PlannerTools';
+import { RecordTools } from './RecordTools';
 import { SceneTools } from './SceneTools';
 import { ShiftTools } from './ShiftTools';
 
@@ -16,6 +17,7 @@ export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement
   return (
     <>
       <ShiftTools furnaceBurden={furnaceBurden} />
+      <RecordTools furnaceBurden={furnaceBurden} />
       <BurdenTools furnaceBurden={furnaceBurden} />
       <SceneTools furnaceBurden={furnaceBurden} />
       <FuelTools furnaceBurden={furnaceBurden} />

@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Drill from 'lucide-react-native/icons/drill';
 import Eye from 'lucide-react-native/icons/eye';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
+import { useThermalState } from '@/components/operations/analyses/useThermalState';
+import { useRunningDelays } from '@/components/operations/delays/useRunningDelays';
 import { useHearthLog, useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
 import { useShiftSettings } from '@/components/operations/shifts/shiftQueries';
 import { useTuyereEvaluation } from '@/components/operations/tuyeres/useTuyereEvaluation';
@@ -18,7 +22,14 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
 import { formatAge } from '@/lib/display/clockTime';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { summarizeThermalState } from '@/lib/features/operations/analyses/thermalAdvice';
 import { summarizeCasts } from '@/lib/features/operations/casts/casts';
+import {
+  CAUSE_LABELS,
+  DELAY_KIND_LABELS,
+  formatDelayTimes,
+  isDelayRunning,
+} from '@/lib/features/operations/delays/delays';
 import { summarizeLevel } from '@/lib/features/operations/hearth/hearthFigures';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import {
@@ -57,6 +68,46 @@ function TapholeRow({ furnace }: { furnace: Furnace }): ReactElement {
   );
 }
 
+function ThermalRow({ furnaceBurden }: FurnaceProps): ReactElement {
+  const { data: evaluation, isError } = useThermalState(furnaceBurden);
+  const summary = evaluation && summarizeThermalState(evaluation);
+  return (
+    <ListRow
+      icon={Thermometer}
+      title="Thermal state"
+      subtitle={summary ?? 'Cast analyses: cold, normal or hot'}
+      trailing={
+        isError ? (
+          <StatusChip tone="amber" label="Log unreadable" />
+        ) : (
+          summary && <StatusChip {...evaluation.statusLabel} />
+        )
+      }
+      onPress={() => router.push(`/furnace/${furnaceBurden.furnace.id}/thermal`)}
+    />
+  );
+}
+
+function DelayRow({ furnaceId }: { furnaceId: string }): ReactElement {
+  const nowMs = useNow();
+  const delay = useRunningDelays(furnaceId).data?.delays.find((candidate) =>
+    isDelayRunning(candidate, nowMs),
+  );
+  return (
+    <ListRow
+      icon={CirclePause}
+      title="Delays"
+      subtitle={
+        delay
+          ? `${CAUSE_LABELS[delay.cause]}, ${formatDelayTimes(delay, nowMs)}`
+          : 'One tap to start or end one'
+      }
+      trailing={delay && <StatusChip tone="amber" label={DELAY_KIND_LABELS[delay.kind]} />}
+      onPress={() => router.push(`/furnace/${furnaceId}/delays`)}
+    />
+  );
+}
+
 export function ShiftTools({ furnaceBurden }: FurnaceProps): ReactElement {
   const { furnace } = furnaceBurden;
   const nowMs = useNow();
@@ -80,6 +131,8 @@ export function ShiftTools({ furnaceBurden }: FurnaceProps): ReactElement {
           subtitle={log ? summarizeCasts(log.casts, nowMs) : undefined}
           onPress={() => openTool('casts')}
         />
+        <ThermalRow furnaceBurden={furnaceBurden} />
+        <DelayRow furnaceId={furnace.id} />
         <ListRow
           icon={Eye}
           title="Tuyere watch"

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { ResultFooter } from '@/components/forms/ResultFooter';
+import { HearthDelays } from '@/components/operations/hearth/HearthDelays';
 import { HearthEntryRow } from '@/components/operations/hearth/HearthEntryRow';
 import { HearthHeadline } from '@/components/operations/hearth/HearthHeadline';
 import type { HearthProps } from '@/components/operations/hearth/HearthRoute';
@@ -10,9 +12,10 @@ import { LastCastEndField } from '@/components/operations/hearth/LastCastEndFiel
 import { PauseButtons } from '@/components/operations/hearth/PauseButtons';
 import { useHearthEditor } from '@/components/operations/hearth/useHearthEditor';
 import { LogList } from '@/components/storage/LogList';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { usePagedLog } from '@/components/storage/usePagedLog';
 import { AppText } from '@/components/ui/AppText';
-import { TextButton } from '@/components/ui/Button';
+import { IconButton, TextButton } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -22,6 +25,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatRelativeDay } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
+import { findNextCastNumber } from '@/lib/features/operations/casts/castNumbers';
 import { createCast, formatCastDuration, getCastLabel } from '@/lib/features/operations/casts/casts';
 import { formatCastWeight } from '@/lib/features/operations/casts/castWeights';
 import { buildLevelChart } from '@/lib/features/operations/hearth/buildLevelChart';
@@ -48,7 +52,8 @@ function CastRow({
 }): ReactElement {
   const { nowMs } = evaluation;
   const weights = `Iron ${formatCastWeight(cast, 'iron', evaluation)} · slag ${formatCastWeight(cast, 'slag', evaluation)}`;
-  const summary = `Taphole ${cast.tapholeNo} · ${formatCastDuration(cast, nowMs)} · ${formatRelativeDay(cast.openedAt, nowMs)}`;
+  const number = cast.castNo === null ? '' : `Cast ${cast.castNo} · `;
+  const summary = `${number}Taphole ${cast.tapholeNo} · ${formatCastDuration(cast, nowMs)} · ${formatRelativeDay(cast.openedAt, nowMs)}`;
   return (
     <ListRow
       title={`${formatTime(cast.openedAt)} to ${cast.closedAt ? formatTime(cast.closedAt) : 'now'}`}
@@ -66,6 +71,9 @@ export function CastLogScreen(props: HearthProps): ReactElement {
   const { level, settings, nowMs } = evaluation;
   const casts = usePagedLog(selectCasts(furnace.id));
   const [edit, setEdit] = useState<{ initialCast: Cast; isNew: boolean } | null>(null);
+  const { data: nextCastNo = null } = useDatabaseQuery(['nextCastNumber', furnace.id], (connection) =>
+    findNextCastNumber(connection, furnace.id),
+  );
   const chartInterval = { startMs: nowMs - CHART_HISTORY_MS, endMs: nowMs + CHART_PROJECTION_MS };
 
   const typedEntries = props.log.entries
@@ -88,6 +96,7 @@ export function CastLogScreen(props: HearthProps): ReactElement {
         <PauseButtons editor={editor} />
         <ResultFooter inputGroups={inputGroups} methodNotes={HEARTH_METHOD_NOTES} />
       </Card>
+      <HearthDelays log={props.log} />
       <CastControls furnaceId={furnace.id} log={props.log} evaluation={evaluation} />
       <LadleCard furnaceId={furnace.id} evaluation={evaluation} />
       {typedEntries.length > 0 && (
@@ -116,7 +125,18 @@ export function CastLogScreen(props: HearthProps): ReactElement {
   );
 
   return (
-    <Screen title="Cast log" subtitle={furnace.name} isScrollable={false}>
+    <Screen
+      title="Cast log"
+      subtitle={furnace.name}
+      isScrollable={false}
+      actions={
+        <IconButton
+          label="Analyses"
+          icon={FlaskConical}
+          onPress={() => router.push(`/furnace/${furnace.id}/thermal`)}
+        />
+      }
+    >
       <LogList
         log={casts}
         header={header}
@@ -124,7 +144,12 @@ export function CastLogScreen(props: HearthProps): ReactElement {
         titleAction={
           <TextButton
             label="Add a cast"
-            onPress={() => setEdit({ initialCast: createCast(furnace.id, 1, nowMs), isNew: true })}
+            onPress={() =>
+              setEdit({
+                initialCast: { ...createCast(furnace.id, 1, nowMs), castNo: nextCastNo },
+                isNew: true,
+              })
+            }
           />
         }
         renderRow={(cast) => (

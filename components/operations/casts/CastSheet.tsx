@@ -3,7 +3,8 @@ import { DateTimeField, TimeField } from '@/components/forms/DateTimeField';
 import { EntrySheet } from '@/components/forms/EntrySheet';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
-import { useEntryWrite } from '@/components/forms/useEntryWrite';
+import { useRecordWrite } from '@/components/forms/useEntryWrite';
+import { CastNumberField } from '@/components/operations/shifts/CastNumberField';
 import { TapholeSelector } from '@/components/operations/shifts/TapholeSelector';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SegmentedControl } from '@/components/ui/Choices';
@@ -22,7 +23,6 @@ import { estimateDraftWeights } from '@/lib/features/operations/casts/castWeight
 import type { HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import type { HearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import { bindInputs } from '@/lib/inputs/inputEntries';
-import { deleteRecord } from '@/lib/storage/records';
 import { CASTS_TABLE, type Cast } from '@/lib/storage/tables/operations/casts';
 
 const ENDING_CHOICES = [
@@ -44,7 +44,7 @@ interface CastSheetProps {
 
 export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSheetProps): ReactElement {
   const nowMs = useNow();
-  const { writeError, writeEntry } = useEntryWrite(onClose);
+  const { writeError, saveEntry, deleteEntry } = useRecordWrite(CASTS_TABLE, initialCast.id, 'Cast', onClose);
   const [changes, setChanges] = useState<Partial<Cast>>({});
   const cast = { ...initialCast, ...changes };
   const { tapholeNo, openedAt, slagStartedAt, closedAt } = cast;
@@ -69,13 +69,11 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
       isInvalid={Boolean(error || durationQuery)}
       onClose={onClose}
       onSave={() =>
-        writeEntry((connection) =>
+        saveEntry((connection) =>
           isNew ? saveCast(connection, cast) : patchCast(connection, cast.id, changes),
         )
       }
-      onDelete={
-        isNew ? undefined : () => writeEntry((connection) => deleteRecord(connection, CASTS_TABLE, cast.id))
-      }
+      onDelete={isNew ? undefined : deleteEntry}
     >
       <TapholeSelector
         tapholeCount={Math.max(settings.tapholeCount, initialCast.tapholeNo)}
@@ -125,6 +123,7 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
           </FieldGrid>
         </>
       )}
+      <CastNumberField value={cast.castNo} onChange={(castNo) => patchDraft({ castNo })} />
     </EntrySheet>
   );
 }

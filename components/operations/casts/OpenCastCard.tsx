@@ -124,7 +124,7 @@ export function OpenCastCard(props: OpenCastCardProps): ReactElement {
           <AppText
             variant="caption"
             color="textSecondary"
-          >{`Opened ${formatRelativeTime(cast.openedAt, nowMs)}${slagText}`}</AppText>
+          >{`${cast.castNo === null ? 'Opened' : `Cast ${cast.castNo}, opened`} ${formatRelativeTime(cast.openedAt, nowMs)}${slagText}`}</AppText>
         </Column>
         <StatusChip tone={isOverdue ? 'amber' : 'info'} label={formatCastDuration(cast, nowMs)} />
       </Row>

@@ -4,6 +4,7 @@ import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
+import { findNextCastNumber } from '@/lib/features/operations/casts/castNumbers';
 import { createCast, findCastError, isCastUnchanged, saveCast } from '@/lib/features/operations/casts/casts';
 import type { SqlConnection } from '@/lib/storage/database';
 import { deleteRecord } from '@/lib/storage/records';
@@ -29,7 +30,10 @@ export function useCastActions(furnaceId: string): CastActions {
     getCast: (now: string) => Cast,
   ): Promise<void> {
     const nowMs = floorToMinute(Date.now());
-    const cast = getCast(toIsoString(nowMs));
+    const castNo = previous
+      ? previous.castNo
+      : await database.read((connection) => findNextCastNumber(connection, furnaceId));
+    const cast = { ...getCast(toIsoString(nowMs)), castNo };
     const error = await database.read((connection) => findCastError(connection, cast, nowMs));
     if (error) return showToast({ text: error.message });
     // All events share one action id: the buttons change after each, so a double tap would hit another one.

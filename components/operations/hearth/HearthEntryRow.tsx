@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { EntrySheet } from '@/components/forms/EntrySheet';
 import { NumberField } from '@/components/forms/NumberField';
-import { useEntryWrite } from '@/components/forms/useEntryWrite';
+import { useRecordWrite } from '@/components/forms/useEntryWrite';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
@@ -10,7 +10,7 @@ import { findFutureTimeError, floorToMinute, formatRelativeDay, toIsoString } fr
 import { formatTime } from '@/lib/display/formatDate';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { READING_INPUTS } from '@/lib/features/operations/hearth/hearthInputs';
-import { deleteRecord, updateRecord } from '@/lib/storage/records';
+import { updateRecord } from '@/lib/storage/records';
 import { HEARTH_ENTRIES_TABLE, type HearthEntry } from '@/lib/storage/tables/operations/hearthEntries';
 
 const ENTRY_TITLES: Record<HearthEntry['kind'], string> = {
@@ -29,7 +29,12 @@ function HearthEntrySheet({
   onClose: () => void;
 }): ReactElement {
   const nowMs = useNow();
-  const { writeError, writeEntry } = useEntryWrite(onClose);
+  const { writeError, saveEntry, deleteEntry } = useRecordWrite(
+    HEARTH_ENTRIES_TABLE,
+    initialEntry.id,
+    'Entry',
+    onClose,
+  );
   const [patch, setPatch] = useState<Partial<HearthEntry>>({});
   const { id, kind, at, massT } = { ...initialEntry, ...patch };
   const isMass = kind === 'iron' || kind === 'slag';
@@ -42,11 +47,11 @@ function HearthEntrySheet({
       isInvalid={isMass ? massT === null : timeError !== null}
       onClose={onClose}
       onSave={() =>
-        writeEntry((connection) =>
+        saveEntry((connection) =>
           updateRecord(connection, HEARTH_ENTRIES_TABLE, id, (current) => ({ ...current, ...patch })),
         )
       }
-      onDelete={() => writeEntry((connection) => deleteRecord(connection, HEARTH_ENTRIES_TABLE, id))}
+      onDelete={deleteEntry}
     >
       {isMass ? (
         <NumberField

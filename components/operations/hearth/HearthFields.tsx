@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FieldError } from '@/components/forms/InputBox';
 import { NumberField } from '@/components/forms/NumberField';
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { CollapsibleCard } from '@/components/ui/Section';
+import { formatQuantity } from '@/lib/display/formatNumber';
 import { findTappedMassWarning } from '@/lib/features/operations/hearth/hearthAdvice';
 import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import { LastCastEndField } from './LastCastEndField';
@@ -19,7 +22,16 @@ export function ReadingFields({ editor }: { editor: HearthEditor }): ReactElemen
   return (
     <>
       <FieldGrid>
-        <NumberField {...fields.productionTph} />
+        <Column gap="xs">
+          <NumberField {...fields.productionTph} />
+          {log.recentOutputTph !== null && (
+            <AppText variant="caption" color="textSecondary">
+              {fields.productionTph.value === null
+                ? 'From the last 7 days'
+                : `Last 7 days: ${formatQuantity(log.recentOutputTph, 0, 't/h')}`}
+            </AppText>
+          )}
+        </Column>
         <LastCastEndField editor={editor} />
         <NumberField {...fields.tappedT} />
         {hasTappedMass && <NumberField {...fields.slagTappedT} />}

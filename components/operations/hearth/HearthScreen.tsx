@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Siren from 'lucide-react-native/icons/siren';
@@ -25,6 +26,7 @@ import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
 import { getHeadlineFigure, listLevelFigures } from '@/lib/features/operations/hearth/hearthFigures';
 import { HEARTH_METHOD_NOTES } from '@/lib/features/operations/hearth/hearthMethod';
 import { AlertPermissionNotice } from './AlertPermissionNotice';
+import { HearthDelays } from './HearthDelays';
 import { HearthSettingFields, ReadingFields } from './HearthFields';
 import { HearthHeadline } from './HearthHeadline';
 import type { CastControlsProps, HearthProps } from './HearthRoute';
@@ -61,6 +63,12 @@ function HearthLinks({ furnaceId }: { furnaceId: string }): ReactElement {
         title="Cast log"
         subtitle="Last 12 hours, weights and late ladles"
         onPress={() => router.push(`/furnace/${furnaceId}/casts`)}
+      />
+      <ListRow
+        icon={CirclePause}
+        title="Delays"
+        subtitle="Blast off stops the production counted here"
+        onPress={() => router.push(`/furnace/${furnaceId}/delays`)}
       />
       <ListRow
         icon={PencilLine}
@@ -107,6 +115,7 @@ export function HearthScreen({
       <ResultGate>
         <HearthResults editor={editor} />
       </ResultGate>
+      <HearthDelays log={props.log} />
       <CastControls furnaceId={furnaceId} log={props.log} evaluation={evaluation} />
       {evaluation.status === 'red' && (
         <Button

@@ -61,7 +61,7 @@ export function useHearthEditor({ furnaceBurden, log }: HearthProps): HearthEdit
     inputId: 'productionTph',
     definition: READING_INPUTS.productionTph,
     value: log.rates.at(-1)?.productionTph ?? null,
-    defaultValue: settings.defaultProductionTph,
+    defaultValue: evaluation.settings.defaultProductionTph,
     onChange: (value) => editLog((current, stamp) => setProductionRate(current, value, stamp)),
   };
   const hearthFields = {

@@ -53,9 +53,17 @@ export function ShiftTimesSheet({ furnaceId, calendar, onClose }: ShiftTimesShee
       />
       <ListCard>
         <SwitchRow
+          title="Name a day by its end"
+          subtitle={`The production day starts with the first shift, and takes the date on which it ${times.isDayNamedByEnd ? 'ends' : 'starts'}`}
+          isChecked={times.isDayNamedByEnd ?? false}
+          onChange={(isDayNamedByEnd) => setTimes({ ...times, isDayNamedByEnd })}
+        />
+        <SwitchRow
           title="Past shifts too"
           subtitle={
-            isCorrection ? 'Past entries move to these shifts' : 'Past shifts keep their times and notes'
+            isCorrection
+              ? 'Past entries move to these shifts and days'
+              : 'Past shifts and days keep their entries'
           }
           isChecked={isCorrection}
           onChange={setIsCorrection}

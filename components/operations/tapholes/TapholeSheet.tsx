@@ -5,13 +5,13 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { FieldError } from '@/components/forms/InputBox';
 import { NoteField } from '@/components/forms/NoteField';
 import { NumberField } from '@/components/forms/NumberField';
-import { useEntryWrite } from '@/components/forms/useEntryWrite';
+import { useRecordWrite } from '@/components/forms/useEntryWrite';
 import { Column } from '@/components/ui/Layout';
 import { useNow } from '@/components/ui/useNow';
 import { findFutureTimeError } from '@/lib/display/clockTime';
 import { TAPHOLE_INPUTS } from '@/lib/features/operations/tapholes/tapholeInputs';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
-import { deleteRecord, saveRecord } from '@/lib/storage/records';
+import { saveRecord } from '@/lib/storage/records';
 import {
   addTapholeLog,
   TAPHOLE_LOGS_TABLE,
@@ -32,7 +32,12 @@ export function TapholeSheet({
   onClose: () => void;
 }): ReactElement {
   const nowMs = useNow();
-  const { writeError, writeEntry } = useEntryWrite(onClose);
+  const { writeError, saveEntry, deleteEntry } = useRecordWrite(
+    TAPHOLE_LOGS_TABLE,
+    initialDraft.id,
+    'Check',
+    onClose,
+  );
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isNew = initialDraft.lengthM === null;
@@ -45,7 +50,7 @@ export function TapholeSheet({
     setIsSubmitted(true);
     if (lengthM === null || drillTimeMin === null) return;
     const log = { ...draft, lengthM, drillTimeMin, note: draft.note.trim() };
-    writeEntry((connection) =>
+    saveEntry((connection) =>
       isNew ? addTapholeLog(connection, log) : saveRecord(connection, TAPHOLE_LOGS_TABLE, log),
     );
   }
@@ -58,11 +63,7 @@ export function TapholeSheet({
       isInvalid={timeError !== null}
       onClose={onClose}
       onSave={saveCheck}
-      onDelete={
-        isNew
-          ? undefined
-          : () => writeEntry((connection) => deleteRecord(connection, TAPHOLE_LOGS_TABLE, draft.id))
-      }
+      onDelete={isNew ? undefined : deleteEntry}
     >
       <FieldGrid>
         {MEASUREMENT_KEYS.map((key) => (

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useUndoableWrite } from '@/components/forms/useUndoableWrite';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { LogList } from '@/components/storage/LogList';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { usePagedLog } from '@/components/storage/usePagedLog';
 import { IconButton } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -14,10 +14,12 @@ import { Screen } from '@/components/ui/Screen';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { OBSERVATION_STATUSES, TUYERE_OBSERVATIONS } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 import { OBSERVATION_LABELS } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
+import { captureRecord } from '@/lib/storage/captureRecord';
 import {
   deleteObservations,
   listRoundLogs,
   selectTuyereRounds,
+  TUYERE_ROUNDS_TABLE,
   type TuyereLog,
 } from '@/lib/storage/tables/operations/tuyereRounds';
 import { OBSERVATION_ICONS } from './observationIcons';
@@ -56,20 +58,21 @@ function EntryRow({
 /** The log of the route's `tuyereNo`, or without one of every tuyere, including those beyond the current count. */
 export function TuyereHistoryScreen({ furnaceBurden: { furnace } }: FurnaceProps): ReactElement {
   const tuyereNo = Number(useLocalSearchParams<{ tuyereNo?: string }>().tuyereNo) || null;
-  const writeDatabase = useDatabaseWrite();
+  const writeWithUndo = useUndoableWrite();
   const log = usePagedLog(selectTuyereRounds(furnace.id, tuyereNo));
   const [entryToDelete, setEntryToDelete] = useState<TuyereLog[] | null>(null);
 
   function deleteEntry(logs: TuyereLog[]): void {
     const [{ roundId }] = logs;
     setEntryToDelete(null);
-    void writeDatabase(
+    void writeWithUndo(
       (connection) =>
         deleteObservations(
           connection,
           roundId,
           logs.map((log) => log.tuyereNo),
         ),
+      { text: 'Observation deleted', capture: captureRecord(TUYERE_ROUNDS_TABLE, roundId) },
       roundId,
     );
   }
@@ -99,7 +102,7 @@ export function TuyereHistoryScreen({ furnaceBurden: { furnace } }: FurnaceProps
       {entryToDelete && (
         <ConfirmSheet
           title={entryToDelete.length > 1 ? 'Delete this round?' : 'Delete this observation?'}
-          message={`${describeEntry(entryToDelete)}, ${formatDateTime(entryToDelete[0].at)}. This cannot be undone.`}
+          message={`${describeEntry(entryToDelete)}, ${formatDateTime(entryToDelete[0].at)}. `}
           confirmLabel="Delete"
           onConfirm={() => deleteEntry(entryToDelete)}
           onClose={() => setEntryToDelete(null)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
 import { HandoverScreen } from '@/components/operations/handover/HandoverScreen';
+import { CalendarRoute } from '@/components/operations/shifts/CalendarRoute';
 
 export default function HandoverRoute(): ReactElement {
-  return <FurnaceRoute title="Shift handover" screen={HandoverScreen} />;
+  return <CalendarRoute title="Shift handover" screen={HandoverScreen} />;
 }

@@ -28,13 +28,14 @@ export const PROJECTION_HOURS = 12;
 export interface HearthLevel extends HearthSample {
   /** `topLevelM` in per cent of the tuyere height, rounded down so that 70 and 90 appear at the limits. */
   levelPct: number;
+  /** The rate on blast. */
   productionTph: number;
   isCasting: boolean;
   isSlagRunning: boolean;
   isRising: boolean;
   /** When the level reaches 70 % and 90 %. */
   levelTimes: LimitTimes;
-  /** When the level reaches 90 % if every taphole closes now. */
+  /** When the level reaches 90 % if every taphole closes now and the furnace is on blast. */
   redIfClosedAtMs: number | null;
   /** When `status` turns amber and red: the earliest of the level, the clocks and the drilling time. */
   statusTimes: LimitTimes;

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import type { Status } from '@/lib/core/status';
+import { addBlastTime } from '@/lib/engine/operations/delays/summarizeDelays';
 import type { HearthEvents, LiquidEvents } from './hearthEvents';
 
 /** The times at which a status turns amber and red. Null means not within the projection. */
@@ -42,8 +43,8 @@ export function listCastClocks(events: HearthEvents, tapholeCount: number): Cast
     return {
       kind,
       startMs,
-      amberAtMs: startMs + amberMin * MS_PER_MINUTE,
-      redAtMs: startMs + redMin * MS_PER_MINUTE,
+      amberAtMs: addBlastTime(startMs, amberMin * MS_PER_MINUTE, events.stops ?? []),
+      redAtMs: addBlastTime(startMs, redMin * MS_PER_MINUTE, events.stops ?? []),
     };
   });
 }

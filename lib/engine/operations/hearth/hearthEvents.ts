@@ -1,3 +1,4 @@
+import type { Slowdown } from '@/lib/engine/operations/delays/summarizeDelays';
 import type { Hearth } from './liquidHeight';
 
 export interface HearthParameters extends Hearth {
@@ -40,10 +41,13 @@ export interface HearthEvents {
   initialProductionTph: number;
   /** In ascending order of time. */
   rateChanges: readonly RateChange[];
+  /** The times with the blast off, in order and without overlap. Nothing is made, and the cast clocks wait. */
+  stops?: readonly Slowdown[];
   iron: LiquidEvents;
   slag: LiquidEvents;
 }
 
+/** Returns the rate on blast at `atMs`, whether or not the blast is off. */
 export function getProductionRate(events: HearthEvents, atMs: number): number {
   const rateChange = events.rateChanges.filter((change) => change.atMs <= atMs).at(-1);
   return rateChange ? rateChange.productionTph : events.initialProductionTph;

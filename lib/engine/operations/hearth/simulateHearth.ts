@@ -5,6 +5,7 @@ import {
   MS_PER_HOUR,
   SLAG_DENSITY_T_PER_M3,
 } from '@/lib/core/constants';
+import { isInTimeRange } from '@/lib/core/timeRange';
 import {
   getOutflowRate,
   getProductionRate,
@@ -95,11 +96,11 @@ function createSample(
   };
 }
 
-function listEventTimes({ dryTimesMs, rateChanges, iron, slag }: HearthEvents): number[] {
+function listEventTimes({ dryTimesMs, rateChanges, stops = [], iron, slag }: HearthEvents): number[] {
   return [
     ...dryTimesMs,
     ...[...rateChanges, iron.tappedTotal, slag.tappedTotal].flatMap((event) => event?.atMs ?? []),
-    ...[...iron.outflows, ...slag.outflows].flatMap(({ startMs, endMs }) => [startMs, endMs]),
+    ...[...stops, ...iron.outflows, ...slag.outflows].flatMap(({ startMs, endMs }) => [startMs, endMs]),
   ];
 }
 
@@ -126,7 +127,8 @@ export function simulateHearth(
   const samples = [createSample(hearth, startMs, iron, slag)];
 
   for (const toMs of stepTimesMs) {
-    const productionTPerMs = getProductionRate(events, fromMs) / MS_PER_HOUR;
+    const isStopped = events.stops?.some((stop) => isInTimeRange(fromMs, stop));
+    const productionTPerMs = isStopped ? 0 : getProductionRate(events, fromMs) / MS_PER_HOUR;
     const ironRates = { inflowTPerMs: productionTPerMs, outflowTPerMs: getIronOutflow(fromMs) };
     const slagRates = {
       inflowTPerMs: (productionTPerMs * hearth.slagKgPerThm) / KG_PER_TONNE,

@@ -1,4 +1,11 @@
+import { SAMPLE_INPUTS, SPECIFICATION_INPUTS } from '@/lib/features/operations/analyses/sampleInputs';
 import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
+import {
+  DAY_INPUTS,
+  LADLE_WEIGHT_INPUT,
+  MONTHLY_TARGET_INPUTS,
+} from '@/lib/features/operations/days/dayInputs';
+import { DELAY_INPUTS } from '@/lib/features/operations/delays/delayInputs';
 import {
   ALERT_LEAD_INPUT,
   HEARTH_SETTING_INPUTS,
@@ -14,6 +21,13 @@ export const OPERATIONS_TOPICS: Record<string, InputDefinition[]> = {
     ...Object.values(HEARTH_SETTING_INPUTS),
     ...Object.values(CAST_INPUTS),
     ALERT_LEAD_INPUT,
+  ],
+  'Cast analyses': [...Object.values(SAMPLE_INPUTS), ...Object.values(SPECIFICATION_INPUTS)],
+  'Days and delays': [
+    ...Object.values(DAY_INPUTS),
+    ...Object.values(MONTHLY_TARGET_INPUTS),
+    ...Object.values(DELAY_INPUTS),
+    LADLE_WEIGHT_INPUT,
   ],
   'Tuyeres and tapholes': [TUYERE_NUMBER_INPUT, ...Object.values(TAPHOLE_INPUTS)],
 };

@@ -21,7 +21,7 @@ export function getCastWeight(
   const enteredT = cast[`${liquid}T`];
   if (enteredT !== null) return enteredT;
   const openedMs = floorToMinute(cast.openedAt);
-  const dryTimesMs = listUsableDryTimes(log, openedMs).filter((timeMs) => timeMs <= openedMs);
+  const dryTimesMs = listUsableDryTimes(log, openedMs, events.stops).filter((timeMs) => timeMs <= openedMs);
   if (dryTimesMs.length === 0) return null;
   const outflow = getCastOutflows(cast, settings)[liquid];
   if (!outflow) return 0;

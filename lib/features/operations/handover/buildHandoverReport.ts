@@ -6,6 +6,7 @@ import { buildStepsSection } from '@/lib/features/operations/action-plans/buildA
 import { describeProgress, listIncidentSteps } from '@/lib/features/operations/action-plans/incidents';
 import { getCastLabel } from '@/lib/features/operations/casts/casts';
 import { formatCastWeight } from '@/lib/features/operations/casts/castWeights';
+import { toReportSection } from '@/lib/features/operations/daily-report/findingSections';
 import { buildLevelChart } from '@/lib/features/operations/hearth/buildLevelChart';
 import { describeHearth } from '@/lib/features/operations/hearth/hearthAdvice';
 import { getHeadlineFigure, listLevelFigures } from '@/lib/features/operations/hearth/hearthFigures';
@@ -14,6 +15,7 @@ import { listTuyereNumbers, OBSERVATION_LABELS } from '@/lib/features/operations
 import { listTuyereAdvice } from '@/lib/features/operations/tuyeres/tuyereAdvice';
 import type { Report, ReportSection } from '@/lib/reports/report';
 import { buildCastTimeline } from './buildCastTimeline';
+import { buildQualitySections, buildWatchListSection, getDelaySection } from './shiftLog';
 import { listCastTotals, type ShiftSummary } from './summarizeShift';
 
 const NOTE_COLUMN = { label: 'Note', weight: 3 };
@@ -177,9 +179,12 @@ export function buildHandoverReport(summary: ShiftSummary, noteText: string): Re
         title: 'Note',
         paragraphs: notes.flatMap((text) => text.split('\n')).filter((line) => line.trim() !== ''),
       },
+      buildWatchListSection(summary),
       ...buildIncidentSections(summary),
+      ...[getDelaySection(summary), ...records.findings].map(toReportSection),
       ...buildHearthSections(summary),
       ...buildCastSections(summary),
+      ...buildQualitySections(summary),
       ...buildTuyereSections(summary),
       ...buildTapholeSections(summary),
     ],

@@ -1,12 +1,17 @@
 import { toIsoString } from '@/lib/display/clockTime';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { readThermalLog, type ThermalLog } from '@/lib/features/operations/analyses/evaluateThermalState';
+import {
+  readFindingSections,
+  type FindingSection,
+} from '@/lib/features/operations/daily-report/findingSections';
 import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import type { Shift } from '@/lib/features/operations/shifts/shifts';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listRecords, type StoredRecord, type Table } from '@/lib/storage/records';
 import { readSyncState } from '@/lib/storage/syncState';
-import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { HEARTH_READINGS_TABLE, type HearthReading } from '@/lib/storage/tables/operations/hearthReadings';
 import { listOverlappingIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
 import { SHIFT_NOTES_TABLE, type ShiftNote } from '@/lib/storage/tables/operations/shiftNotes';
@@ -21,6 +26,7 @@ import {
   TUYERE_ROUNDS_TABLE,
   type TuyereLog,
 } from '@/lib/storage/tables/operations/tuyereRounds';
+import { listWatchItems, type WatchItem } from '@/lib/storage/tables/operations/watchItems';
 
 /** Lists are oldest first, except `latestTapholeLogs`. */
 export interface ShiftRecords {
@@ -34,15 +40,20 @@ export interface ShiftRecords {
   latestTapholeLogs: TapholeLog[][];
   tapholeLogs: TapholeLog[];
   incidents: Incident[];
+  /** The casts up to the end of the shift. */
+  thermalLog: ThermalLog;
+  watchItems: WatchItem[];
+  findings: FindingSection[];
   /** This installation's note, which may be unsaved, followed by those of other phones. */
   notes: ShiftNote[];
 }
 
 export async function readShiftRecords(
   connection: SqlConnection,
-  furnace: Furnace,
+  furnaceBurden: FurnaceBurden,
   shift: Shift,
 ): Promise<ShiftRecords> {
+  const { furnace } = furnaceBurden;
   const { tuyereCount, tapholeCount } = resolveFurnaceProfile(furnace);
   const start = toIsoString(shift.startMs);
   const end = toIsoString(shift.endMs);
@@ -77,6 +88,9 @@ export async function readShiftRecords(
     ),
     tapholeLogs: await listInShift(TAPHOLE_LOGS_TABLE, 'at'),
     incidents: await listOverlappingIncidents(connection, furnace.id, start, end),
+    thermalLog: await readThermalLog(connection, furnaceBurden, { untilMs: shift.endMs }),
+    watchItems: await listWatchItems(connection, furnace.id, start, end),
+    findings: await readFindingSections(connection, furnaceBurden, shift, Date.now()),
     notes: [ownNote, ...notes.filter((note) => note !== ownNote && note.text !== '')],
   };
 }

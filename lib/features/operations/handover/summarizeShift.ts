@@ -3,8 +3,16 @@ import { buildRecord, getKeys } from '@/lib/core/records';
 import type { Figure } from '@/lib/display/figures';
 import { describeValue, formatNumber } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import {
+  evaluateThermalState,
+  type ThermalEvaluation,
+} from '@/lib/features/operations/analyses/evaluateThermalState';
 import { getCastWeight } from '@/lib/features/operations/casts/castWeights';
-import { evaluateHearth, type HearthEvaluation } from '@/lib/features/operations/hearth/evaluateHearth';
+import {
+  evaluateHearth,
+  getDefaultProductionRate,
+  type HearthEvaluation,
+} from '@/lib/features/operations/hearth/evaluateHearth';
 import type { Liquid } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import { restoreHearthSettings, truncateHearthLog } from '@/lib/features/operations/hearth/truncateHearthLog';
@@ -22,12 +30,15 @@ import type { ShiftRecords } from './readShiftRecords';
 
 /** The state of a furnace at `asOfMs`: the end of the shift, or now while the shift is running. */
 export interface ShiftSummary {
+  furnaceId: string;
   furnaceName: string;
+
   shift: Shift;
   asOfMs: number;
   records: ShiftRecords;
   casts: Cast[];
   hearth: HearthEvaluation;
+  thermal: ThermalEvaluation;
   tuyeres: TuyereEvaluation;
   /** In order of taphole number. */
   tapholes: TapholeFinding[];
@@ -60,15 +71,17 @@ export function summarizeShift(
   const settings = resolveHearthSettings(furnaceBurden, records.hearthLog.settings);
   const log = isRunning
     ? records.hearthLog
-    : truncateHearthLog(records.hearthLog, asOfMs, settings.defaultProductionTph);
+    : truncateHearthLog(records.hearthLog, asOfMs, getDefaultProductionRate(records.hearthLog, settings));
   const targetLengthM = log.settings.targetLengthM ?? getDefaultTargetLength(furnace);
   return {
+    furnaceId: furnace.id,
     furnaceName: furnace.name,
     shift,
     asOfMs,
     records,
     casts: log.casts.filter(({ closedAt }) => closedAt === null || Date.parse(closedAt) > shift.startMs),
     hearth: evaluateHearth(log, isRunning ? settings : restoreHearthSettings(log, settings), asOfMs),
+    thermal: evaluateThermalState(records.thermalLog, asOfMs),
     tuyeres: evaluateTuyeres(records.latestTuyereLogs, resolveFurnaceProfile(furnace).tuyereCount, asOfMs),
     tapholes: records.latestTapholeLogs.map((logs) =>
       evaluateTaphole(logs, isRunning || logs.length === 0 ? targetLengthM : logs[0].targetLengthM, asOfMs),

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
+import type { Slowdown } from '@/lib/engine/operations/delays/summarizeDelays';
 import type { HearthEvents, RateChange, TappedTotal } from '@/lib/engine/operations/hearth/hearthEvents';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import type { HearthEntry } from '@/lib/storage/tables/operations/hearthEntries';
@@ -43,6 +44,7 @@ function toTappedTotal(entry: HearthEntry | null): TappedTotal | null {
 export function buildHearthEvents(
   log: HearthLog,
   settings: HearthSettings,
+  stops: readonly Slowdown[],
   getOpenEndMs: (cast: Cast) => number | undefined,
 ): HearthEvents {
   const outflows = log.casts.map((cast) => getCastOutflows(cast, settings, getOpenEndMs(cast)));
@@ -51,6 +53,7 @@ export function buildHearthEvents(
     // Before the first entered rate, the higher of it and the typical rate is the safe one.
     initialProductionTph: Math.max(settings.defaultProductionTph, log.rates.at(0)?.productionTph ?? 0),
     rateChanges: listRateChanges(log, settings.defaultProductionTph),
+    stops,
     iron: {
       outflows: outflows.map(({ iron }) => iron),
       tappedTotal: toTappedTotal(getTappedEntry(log, 'iron')),

@@ -1,6 +1,7 @@
 import { getWorstStatus, type Status } from '@/lib/core/status';
 import { convertProse } from '@/lib/display/convertProse';
 import type { StatusLabel } from '@/lib/display/figures';
+import { calculateTimeOnBlast } from '@/lib/engine/operations/delays/summarizeDelays';
 import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import {
   classifyLimitTimes,
@@ -9,6 +10,7 @@ import {
   type LimitTimes,
 } from '@/lib/engine/operations/hearth/castClocks';
 import type { HearthEvents } from '@/lib/engine/operations/hearth/hearthEvents';
+import { findRunningStop, listStops, type RunningStop } from './blastStops';
 import { buildHearthEvents } from './buildHearthEvents';
 import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';
 import { findPauseEntry, getLastDryTime, listEntryTimes, type HearthLog } from './hearthLog';
@@ -44,6 +46,7 @@ interface HearthContext {
   openCasts: OpenCast[];
   /** The open casts that are past their timeout. */
   overdueCasts: OpenCast[];
+  stop: RunningStop | null;
 }
 
 export type HearthEvaluation = HearthContext & {
@@ -54,6 +57,10 @@ export type HearthEvaluation = HearthContext & {
   checks: HearthChecks;
 } & ({ level: HearthLevel; unknownReason: null } | { level: null; unknownReason: UnknownReason });
 
+function getStopLabel(stop: RunningStop | null): string | null {
+  return stop && (stop.doubt ? 'Still off blast?' : 'Blast off');
+}
+
 function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownReason): HearthEvaluation {
   const { events, settings, nowMs } = context;
   const isActive = unknownReason === 'noDryCast' || unknownReason === 'futureEntry';
@@ -63,18 +70,24 @@ function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownR
     isActive || unknownReason === 'stale'
       ? getWorstStatus(['amber', classifyLimitTimes(statusTimes, nowMs)])
       : null;
-  const statusLabel: StatusLabel = { tone: status ?? 'neutral', label: UNKNOWN_LABELS[unknownReason] };
+  const stopLabel = unknownReason === 'futureEntry' ? null : getStopLabel(context.stop);
+  const statusLabel: StatusLabel = {
+    tone: status ?? 'neutral',
+    label: stopLabel ?? UNKNOWN_LABELS[unknownReason],
+  };
   return { ...context, level: null, unknownReason, status, statusLabel, statusTimes, checks: PASSED_CHECKS };
 }
 
-function explainMissingDryCast(log: HearthLog, lastEntryMs: number, nowMs: number): UnknownReason {
-  if (nowMs - lastEntryMs <= STALE_AFTER_MS) return 'noDryCast';
+function explainMissingDryCast({ log, events, nowMs }: HearthContext, lastEntryMs: number): UnknownReason {
+  if (calculateTimeOnBlast({ startMs: lastEntryMs, endMs: nowMs }, events.stops ?? []) <= STALE_AFTER_MS)
+    return 'noDryCast';
   const pauseKind = findPauseEntry(log, lastEntryMs)?.kind;
   return pauseKind === 'stopped' || pauseKind === 'unfollowed' ? pauseKind : 'stale';
 }
 
 /** Returns the label of the entry that the user must confirm before the status can be green, or null. */
-function findConfirmationLabel(checks: HearthChecks, overdueCasts: readonly OpenCast[]): string | null {
+function findConfirmationLabel(checks: HearthChecks, { overdueCasts, stop }: HearthContext): string | null {
+  if (stop) return getStopLabel(stop);
   if (checks.tappedExcess) return convertProse('Check tonnes');
   if (overdueCasts.length > 0) return 'Still casting?';
   if (checks.isRateTypical) return 'Enter production';
@@ -87,13 +100,25 @@ function getLevelLabel({ isCasting, status, limitingClock }: HearthLevel): strin
   return (isCasting ? CASTING_LABELS : CLOSED_LABELS)[status];
 }
 
+/** Returns the rate that applies while none is entered: the recent output, or else the typical rate. */
+export function getDefaultProductionRate(log: HearthLog, settings: HearthSettings): number {
+  return log.recentOutputTph ?? settings.defaultProductionTph;
+}
+
 /** Returns the state of the hearth at `nowMs`, which is a whole minute, or the reason that it is unknown. */
-export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: number): HearthEvaluation {
-  const dryTimesMs = listUsableDryTimes(log, nowMs);
-  const openCasts = listOpenCasts(log, settings, dryTimesMs);
+export function evaluateHearth(
+  log: HearthLog,
+  hearthSettings: HearthSettings,
+  nowMs: number,
+): HearthEvaluation {
+  const settings = { ...hearthSettings, defaultProductionTph: getDefaultProductionRate(log, hearthSettings) };
+  const stops = listStops(log, nowMs);
+  const dryTimesMs = listUsableDryTimes(log, nowMs, stops);
+  const openCasts = listOpenCasts(log, settings, dryTimesMs, stops);
   const events = buildHearthEvents(
     log,
     settings,
+    stops,
     (cast) => openCasts.find((open) => open.cast === cast)?.timeoutMs,
   );
   const castingTimesMs = listEntryTimes({ ...log, rates: [] });
@@ -108,16 +133,16 @@ export function evaluateHearth(log: HearthLog, settings: HearthSettings, nowMs: 
     futureEntryMs: latestMs > nowMs ? latestMs : null,
     openCasts,
     overdueCasts: openCasts.filter(({ timeoutMs }) => timeoutMs <= nowMs),
+    stop: findRunningStop(log, nowMs),
   };
   if (context.lastEntryMs === null) return createUnknownEvaluation(context, 'empty');
   if (context.futureEntryMs !== null) return createUnknownEvaluation(context, 'futureEntry');
   if (dryTimesMs.length === 0)
-    return createUnknownEvaluation(context, explainMissingDryCast(log, context.lastEntryMs, nowMs));
+    return createUnknownEvaluation(context, explainMissingDryCast(context, context.lastEntryMs));
 
   const level = calculateHearthLevel(settings, { ...context.events, dryTimesMs }, nowMs);
   const checks = checkHearthEntries(log, settings, context.events, level);
-  const confirmationLabel =
-    level.status === 'green' ? findConfirmationLabel(checks, context.overdueCasts) : null;
+  const confirmationLabel = level.status === 'green' ? findConfirmationLabel(checks, context) : null;
   const status = confirmationLabel ? 'amber' : level.status;
   return {
     ...context,

@@ -3,6 +3,7 @@ import { formatAge, formatDuration, formatRelativeTime } from '@/lib/display/clo
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { CastClock } from '@/lib/engine/operations/hearth/castClocks';
+import { describeStop } from './blastStops';
 import type { HearthEvaluation } from './evaluateHearth';
 
 /** A rate below this fraction of rated output is repeated in the advice: left in by mistake, it hides a full hearth. */
@@ -82,13 +83,17 @@ function describeTypicalRate({ log, settings }: HearthEvaluation): string {
 
 /** Returns the tapping advice for `evaluation`. */
 export function describeHearth(evaluation: HearthEvaluation): string {
-  const { level, settings, overdueCasts, checks } = evaluation;
-  if (!level) return describeUnknownLevel(evaluation);
+  const { level, settings, overdueCasts, checks, stop, nowMs } = evaluation;
+  const stopNotes = stop ? [describeStop(stop, nowMs)] : [];
+  if (!level) return [...stopNotes, describeUnknownLevel(evaluation)].join(' ');
   const notes = overdueCasts.map(
     ({ cast, timeoutMs }) =>
       `Taphole ${cast.tapholeNo} is unconfirmed, and counts as closed since ${formatRelativeTime(timeoutMs, level.atMs)}. If it closed earlier, the level is higher than shown.`,
   );
-  notes.push(describeNextAction(level, evaluation));
+  notes.unshift(...stopNotes);
+  // Nothing is made during a stop, so a hearth that is not filling needs no drilling time.
+  if (!stop || stop.doubt || level.status !== 'green')
+    notes.push((stop?.doubt ? 'If the blast is back: ' : '') + describeNextAction(level, evaluation));
   if (level.productionTph < REDUCED_PRODUCTION_FRACTION * settings.defaultProductionTph)
     notes.push(
       `This assumes that production is still down at ${formatQuantity(level.productionTph, 0, 't/h')}.`,

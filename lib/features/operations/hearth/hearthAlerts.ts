@@ -6,6 +6,7 @@ import type { Alert } from '@/lib/services/scheduleAlerts';
 import type { SqlConnection } from '@/lib/storage/database';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { readPreferences } from '@/lib/storage/tables/system/preferences';
+import { findRunningStop } from './blastStops';
 import { evaluateHearth } from './evaluateHearth';
 import { ALERT_LEAD_INPUT } from './hearthInputs';
 import { listEntryTimes, readHearthLog, type HearthLog } from './hearthLog';
@@ -36,7 +37,7 @@ function createTimeoutAlert(furnaceName: string, { cast, timeoutMs }: OpenCast):
  * Returns the alerts of one furnace in order of time, due ones included: a warning before each limit, one at the
  * red limit, and one per open cast. The amber limit alerts at its own time when no earlier warning is left.
  */
-export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, nowMs: number): HearthAlert[] {
+function listLevelAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, nowMs: number): HearthAlert[] {
   const { id, name } = furnaceBurden.furnace;
   const settings = resolveHearthSettings(furnaceBurden, log.settings);
   // After the clock is set back, the level is known again only from the time of the last entry.
@@ -69,6 +70,26 @@ export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, n
   );
   const timeoutAlerts = evaluations[0].openCasts.map((openCast) => createTimeoutAlert(name, openCast));
   return [...amberAlerts, ...alerts, ...timeoutAlerts].sort((first, second) => first.atMs - second.atMs);
+}
+
+/** Like `listLevelAlerts`. A stop without an end asks at its timeout, and the later alerts count production again. */
+export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, nowMs: number): HearthAlert[] {
+  const alerts = listLevelAlerts(furnaceBurden, log, nowMs);
+  const stop = findRunningStop(log, nowMs);
+  if (!stop || stop.timeoutMs === null || stop.doubt === 'castOpened') return alerts;
+  const { delay, timeoutMs } = stop;
+  const question: HearthAlert = {
+    id: `${delay.id}/timeout`,
+    limit: 'amber',
+    title: 'Is the blast still off?',
+    body: `${furnaceBurden.furnace.name}: off since ${formatTime(delay.startedAt)}. Confirm it, or end the delay. If the blast is back, the hearth may be full.`,
+    atMs: timeoutMs,
+  };
+  const earlierAlerts = alerts.filter(({ atMs }) => atMs < timeoutMs);
+  const laterAlerts = listLevelAlerts(furnaceBurden, log, Math.max(nowMs, timeoutMs))
+    .filter(({ atMs }) => atMs >= timeoutMs)
+    .map((alert) => ({ ...alert, id: `${alert.id}/afterStop` }));
+  return [...earlierAlerts, question, ...laterAlerts];
 }
 
 async function readFurnaceAlerts(connection: SqlConnection, furnaceId: string): Promise<HearthAlert[]> {

@@ -21,7 +21,7 @@ export interface HearthChecks {
   /** The last cast was closed as not dry, yet the balance was empty at its close. */
   isRemainderMissing: boolean;
   isLowRateExpired: boolean;
-  /** Some of the time since the last dry cast has no entered production rate. */
+  /** Some of the time since the last dry cast has neither an entered production rate nor a recent output. */
   isRateTypical: boolean;
 }
 
@@ -61,6 +61,7 @@ function isLowRateExpired({ rates }: HearthLog, settings: HearthSettings, level:
 }
 
 function isRateTypical(log: HearthLog, { rateChanges, initialProductionTph }: HearthEvents): boolean {
+  if (log.recentOutputTph !== null) return false;
   const lastDryMs = getLastDryTime(log) ?? -Infinity;
   const earlierCount = rateChanges.filter(({ atMs }) => atMs <= lastDryMs).length;
   if (earlierCount === 0 && log.rates.at(0)?.productionTph !== initialProductionTph) return true;

@@ -3,17 +3,19 @@ import { formatAge, formatDuration } from '@/lib/display/clockTime';
 import type { Figure } from '@/lib/display/figures';
 import { describeValue, formatNumber, formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { PROJECTION_HOURS, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
+import { describeStop } from './blastStops';
 import type { HearthEvaluation } from './evaluateHearth';
 import { describeHearth } from './hearthAdvice';
 
 /** A draining hearth has no time to the danger level, so it shows the time that closing now would leave. */
-function getCountdownFigure(level: HearthLevel, hasOverdueCast: boolean): Figure {
+function getCountdownFigure(level: HearthLevel, hasOverdueCast: boolean, isBlastOff: boolean): Figure {
   const { isCasting, isRising, levelTimes, redIfClosedAtMs, atMs } = level;
   if (levelTimes.redAtMs === atMs) return { label: 'Danger level', value: 'Reached' };
   const isDraining = isCasting && !isRising;
   const risingLabel = hasOverdueCast ? 'If closed, danger within' : 'Danger level in';
-  const label = isDraining ? 'If closed now, danger in' : risingLabel;
-  const redAtMs = isDraining ? redIfClosedAtMs : levelTimes.redAtMs;
+  const blastLabel = isDraining ? 'If closed now, danger in' : risingLabel;
+  const label = isBlastOff ? 'Once on blast, danger in' : blastLabel;
+  const redAtMs = isDraining || isBlastOff ? redIfClosedAtMs : levelTimes.redAtMs;
   if (redAtMs === null) return { label, value: `${PROJECTION_HOURS}+`, unit: 'h' };
   const minutes = Math.floor((redAtMs - atMs) / MS_PER_MINUTE);
   return { label, value: minutes === 0 ? '<1' : formatNumber(minutes, 0), unit: 'min' };
@@ -21,7 +23,7 @@ function getCountdownFigure(level: HearthLevel, hasOverdueCast: boolean): Figure
 
 export function getHeadlineFigure(evaluation: HearthEvaluation): Figure {
   const { level, overdueCasts, unknownReason, lastEntryMs, nowMs } = evaluation;
-  if (level) return getCountdownFigure(level, overdueCasts.length > 0);
+  if (level) return getCountdownFigure(level, overdueCasts.length > 0, evaluation.stop?.doubt === null);
   if (unknownReason === 'stale' && lastEntryMs !== null)
     return { label: 'Last entry', value: formatDuration(nowMs - lastEntryMs), unit: 'ago' };
   return { label: 'Danger level in', value: MISSING_VALUE_TEXT };
@@ -44,6 +46,7 @@ export function listLevelFigures({ level, statusLabel }: HearthEvaluation): Figu
 export function describeLevelCaveat(evaluation: HearthEvaluation): string | null {
   const { level, overdueCasts, unknownReason, checks } = evaluation;
   if (unknownReason === 'stale') return describeHearth(evaluation);
+  if (evaluation.stop?.doubt) return describeStop(evaluation.stop, evaluation.nowMs);
   if (checks.isRateTypical && overdueCasts.length === 0)
     return 'The level uses a typical production rate, so it may be higher.';
   if (!level || overdueCasts.length === 0) return null;

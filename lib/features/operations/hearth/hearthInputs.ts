@@ -11,7 +11,8 @@ export const READING_INPUTS = {
     min: 0,
     max: 850,
     decimals: 0,
-    defaultValue: 'Rated output ÷ 24',
+    defaultValue:
+      'The output per hour on blast of the last 7 days, once three are recorded. Until then, rated output ÷ 24',
     help: {
       meaning: 'The hot metal that the furnace is making now.',
       source: 'Charges per hour × hot metal per charge, or the process computer.',

@@ -1,8 +1,12 @@
 import { KG_PER_TONNE, MS_PER_HOUR } from '@/lib/core/constants';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
+import { readRecentDays } from '@/lib/features/operations/days/resolveDays';
 import type { SqlConnection } from '@/lib/storage/database';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
+import { findRecord } from '@/lib/storage/records';
+import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
 import { listCastsSince, type Cast } from '@/lib/storage/tables/operations/casts';
+import { listDelays, type Delay } from '@/lib/storage/tables/operations/delays';
 import { listHearthEntries, type HearthEntry } from '@/lib/storage/tables/operations/hearthEntries';
 import { listProductionRates, type ProductionRate } from '@/lib/storage/tables/operations/productionRates';
 import { readShiftSettings, type ShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
@@ -18,6 +22,9 @@ export interface HearthLog {
   entries: HearthEntry[];
   rates: ProductionRate[];
   casts: Cast[];
+  delays: Delay[];
+  /** The tonnes per hour on blast of the last 7 days, which apply while no rate is entered. */
+  recentOutputTph: number | null;
 }
 
 /** Reads the records for the balance at `atMs`, without the closed casts that opened after `until`. */
@@ -28,11 +35,16 @@ export async function readHearthLog(
   until = MAX_TIMESTAMP,
 ): Promise<HearthLog> {
   const from = toIsoString(atMs - BALANCE_WINDOW_MS);
+  const furnace = await findRecord(connection, FURNACES_TABLE, furnaceId);
+  const days = furnace ? await readRecentDays(connection, furnace, atMs, Date.now()) : [];
+  const recentRateTph = days.at(-1)?.recentRateTph ?? null;
   return {
     settings: await readShiftSettings(connection, furnaceId),
     entries: await listHearthEntries(connection, furnaceId, from, until),
     rates: await listProductionRates(connection, furnaceId, from),
     casts: await listCastsSince(connection, furnaceId, from, until),
+    delays: await listDelays(connection, furnaceId, from, until),
+    recentOutputTph: recentRateTph === null ? null : Math.round(recentRateTph),
   };
 }
 

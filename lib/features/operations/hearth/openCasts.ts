@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
+import type { Slowdown } from '@/lib/engine/operations/delays/summarizeDelays';
 import { calculateHearthLevel, type HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
 import { buildHearthEvents } from './buildHearthEvents';
@@ -34,6 +35,7 @@ function calculateCastTimeout(
   log: HearthLog,
   settings: HearthSettings,
   dryTimesMs: readonly number[],
+  stops: readonly Slowdown[],
 ): number {
   const latestEndMs = getLatestCastEnd(cast, settings);
   if (dryTimesMs.length === 0) return latestEndMs;
@@ -42,7 +44,7 @@ function calculateCastTimeout(
   const startMs = Math.max(confirmedMs, Math.min(...dryTimesMs));
   const lastDryMs = Math.max(...dryTimesMs.filter((timeMs) => timeMs <= startMs));
   function projectLevel(getOpenEndMs: (openCast: Cast) => number): HearthLevel {
-    const events = buildHearthEvents(log, settings, getOpenEndMs);
+    const events = buildHearthEvents(log, settings, stops, getOpenEndMs);
     const laterDryTimesMs = dryTimesMs.filter((timeMs) => timeMs >= lastDryMs);
     return calculateHearthLevel(settings, { ...events, dryTimesMs: laterDryTimesMs }, startMs);
   }
@@ -63,8 +65,9 @@ export function listOpenCasts(
   log: HearthLog,
   settings: HearthSettings,
   dryTimesMs: readonly number[],
+  stops: readonly Slowdown[],
 ): OpenCast[] {
   return log.casts
     .filter((cast) => cast.closedAt === null)
-    .map((cast) => ({ cast, timeoutMs: calculateCastTimeout(cast, log, settings, dryTimesMs) }));
+    .map((cast) => ({ cast, timeoutMs: calculateCastTimeout(cast, log, settings, dryTimesMs, stops) }));
 }

@@ -40,7 +40,10 @@ export function truncateHearthLog(log: HearthLog, untilMs: number, defaultTph: n
   const limitTime = (at: string): string => (at < until ? at : until);
   const rateChanges = listRateChanges(log, defaultTph);
   return {
-    settings: log.settings,
+    ...log,
+    delays: log.delays
+      .filter(({ startedAt }) => startedAt < until)
+      .map((delay) => ({ ...delay, confirmedAt: limitTime(delay.confirmedAt) })),
     entries: log.entries
       .filter((entry) => (entry.kind === 'dry' ? entry.at <= until : entry.at < until))
       .map((entry) => ({ ...entry, enteredAt: limitTime(entry.enteredAt) })),

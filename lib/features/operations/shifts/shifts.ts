@@ -1,4 +1,5 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
+import type { TimeRange } from '@/lib/core/timeRange';
 import { formatTime } from '@/lib/display/formatDate';
 import { convertFromWallTime, convertToWallTime } from '@/lib/display/timeZone';
 import { createId } from '@/lib/storage/createId';
@@ -12,17 +13,13 @@ import {
   type ShiftSettings,
 } from '@/lib/storage/tables/operations/shiftSettings';
 
-/** It includes `startMs` and excludes `endMs`. */
-export interface Shift {
-  startMs: number;
-  endMs: number;
-}
+export type Shift = TimeRange;
 
 export function formatShiftTimes({ startMs, endMs }: Shift): string {
   return `${formatTime(startMs)} to ${formatTime(endMs)}`;
 }
 
-export type ShiftTimes = Pick<ShiftSettings, 'shiftStartMinute' | 'shiftLengthH'>;
+export type ShiftTimes = Pick<ShiftSettings, 'shiftStartMinute' | 'shiftLengthH' | 'isDayNamedByEnd'>;
 
 /** When the shifts of one furnace change. */
 export interface ShiftCalendar {
@@ -37,36 +34,32 @@ export async function readShiftCalendar(
   connection: SqlConnection,
   { id, timeZone }: Furnace,
 ): Promise<ShiftCalendar> {
-  const { shiftStartMinute, shiftLengthH } = await readShiftSettings(connection, id);
+  const { shiftStartMinute, shiftLengthH, isDayNamedByEnd } = await readShiftSettings(connection, id);
   const changes = await listRecords(
     connection,
     SHIFT_PATTERNS_TABLE,
     `WHERE furnace_id = ? ORDER BY data ->> 'changedAt', id`,
     [id],
   );
-  return { timeZone, initialTimes: { shiftStartMinute, shiftLengthH }, changes };
+  return { timeZone, initialTimes: { shiftStartMinute, shiftLengthH, isDayNamedByEnd }, changes };
 }
 
 export function getCurrentShiftTimes({ initialTimes, changes }: ShiftCalendar): ShiftTimes {
-  const { shiftStartMinute, shiftLengthH } = changes.at(-1) ?? initialTimes;
-  return { shiftStartMinute, shiftLengthH };
+  const { shiftStartMinute, shiftLengthH, isDayNamedByEnd } = changes.at(-1) ?? initialTimes;
+  return { shiftStartMinute, shiftLengthH, isDayNamedByEnd };
 }
 
 /**
- * Returns the starts of shifts, or with `isDaily` of the first shift of each day, from three days before
+ * Returns the starts of shifts from three days before
  * `atMs` to two days after it. A change of the times moves only the starts that come after it.
  */
-function listShiftStarts(
-  { timeZone, initialTimes, changes }: ShiftCalendar,
-  atMs: number,
-  isDaily = false,
-): number[] {
+function listShiftStarts({ timeZone, initialTimes, changes }: ShiftCalendar, atMs: number): number[] {
   const midnightMs = Math.floor(convertToWallTime(atMs, timeZone) / MS_PER_DAY) * MS_PER_DAY;
   const changeTimesMs = [-Infinity, ...changes.map(({ changedAt }) => Date.parse(changedAt)), Infinity];
   return [initialTimes, ...changes].flatMap(({ shiftStartMinute, shiftLengthH }, index) => {
     const [fromMs, untilMs] = changeTimesMs.slice(index, index + 2);
     if (untilMs < atMs - 4 * MS_PER_DAY || fromMs > atMs + 3 * MS_PER_DAY) return [];
-    const intervalMs = isDaily ? MS_PER_DAY : shiftLengthH * MS_PER_HOUR;
+    const intervalMs = shiftLengthH * MS_PER_HOUR;
     const firstWallMs = midnightMs - 3 * MS_PER_DAY + shiftStartMinute * MS_PER_MINUTE;
     return Array.from({ length: (6 * MS_PER_DAY) / intervalMs }, (_, count) =>
       convertFromWallTime(firstWallMs + count * intervalMs, timeZone),

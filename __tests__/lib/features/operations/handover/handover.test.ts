@@ -58,7 +58,7 @@ beforeAll(async () => {
     startedAt: entry.at,
     closedAt: getTimestamp('15:00'),
   });
-  records = await readShiftRecords(connection, furnace, MORNING_SHIFT);
+  records = await readShiftRecords(connection, SMALL_FURNACE, MORNING_SHIFT);
   const summary = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, records, getTimeMs('18:00'));
   text = renderReportText(buildHandoverReport(summary, 'Ladle 14 is out.')).replaceAll('\u00A0', ' ');
 });

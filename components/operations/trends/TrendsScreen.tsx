@@ -1,0 +1,238 @@
+import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useState, type ReactElement } from 'react';
+import { TrendChart } from '@/components/charts/TrendChart';
+import { TrendRangeControl } from '@/components/charts/TrendRangeControl';
+import { ResultFooter } from '@/components/forms/ResultFooter';
+import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { AnalysisSheet } from '@/components/operations/analyses/AnalysisSheet';
+import { LostHoursCard } from '@/components/operations/days/LostHoursCard';
+import type { CalendarProps } from '@/components/operations/shifts/CalendarRoute';
+import { ReportButton } from '@/components/reports/ReportButton';
+import { QueryScreen } from '@/components/storage/QueryScreen';
+import { useDatabaseQuery, type LoadState } from '@/components/storage/useDatabaseQuery';
+import { useLastLoaded } from '@/components/storage/useLastLoaded';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, Divider, ListCard } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeadlineFigures } from '@/components/ui/HeadlineFigures';
+import { Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { useNow } from '@/components/ui/useNow';
+import { countTrendDays, createTrendRange, extendTrendRange, type TrendRange } from '@/lib/charts/trendRange';
+import type { LoggedCast } from '@/lib/features/operations/analyses/loggedCasts';
+import { DAY_METHOD_NOTES } from '@/lib/features/operations/days/dayMethod';
+import {
+  convertDayToDate,
+  findProductionDay,
+  getMonth,
+  getMonthDays,
+} from '@/lib/features/operations/shifts/productionDays';
+import {
+  buildCastTrend,
+  buildDailyTrend,
+  convertToDayRange,
+  describeFigurePoint,
+  selectDays,
+} from '@/lib/features/operations/trends/buildFigureTrend';
+import { buildTrendReport, listPeriodHeadlines } from '@/lib/features/operations/trends/buildTrendReport';
+import {
+  describeMissingDays,
+  readLogPeriod,
+  type LogDay,
+  type LogPeriod,
+} from '@/lib/features/operations/trends/logDays';
+import {
+  getLogFigure,
+  listRecordedFigures,
+  type FigureKey,
+} from '@/lib/features/operations/trends/logFigures';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { ExportRow } from './ExportRow';
+import { FigureRows } from './FigureRows';
+import { FigureSheet } from './FigureSheet';
+import { ScatterCard } from './ScatterCard';
+
+const TITLE = 'Trends';
+/** Up to this many days, the ranges on both sides are read too, so that a drag reveals them. */
+const MAX_PREFETCHED_DAY_COUNT = 92;
+/** Before this day of the month, the calendar month has too few days to show a trend. */
+const MIN_CALENDAR_MONTH_DATE = 8;
+const RESOLUTION_CHOICES = [
+  { value: false, label: 'By day' },
+  { value: true, label: 'By cast' },
+];
+
+function createInitialRange(today: string): TrendRange {
+  const date = convertDayToDate(today);
+  const lastDay = date.getDate() < MIN_CALENDAR_MONTH_DATE ? today : getMonthDays(getMonth(today)).lastDay;
+  return createTrendRange('month', convertDayToDate(lastDay).getTime());
+}
+
+/** Reads the log for `range`, and keeps that of the previous range while it loads. */
+function useTrendPeriod(
+  furnaceBurden: FurnaceBurden,
+  range: TrendRange,
+  today: string,
+): LoadState<{ period: LogPeriod; range: TrendRange }> {
+  const readRange = convertToDayRange(
+    countTrendDays(range) <= MAX_PREFETCHED_DAY_COUNT ? extendTrendRange(range) : range,
+  );
+  return useLastLoaded(
+    useDatabaseQuery(['trendPeriod', furnaceBurden, range, today], async (connection) => ({
+      range,
+      period: await readLogPeriod(connection, furnaceBurden, readRange),
+    })),
+  );
+}
+
+interface TrendsContentProps extends FurnaceProps {
+  period: LogPeriod;
+  /** The range that `period` was read for. It follows `range` once the read ends. */
+  loadedRange: TrendRange;
+  range: TrendRange;
+  onRangeChange: (range: TrendRange) => void;
+}
+
+function TrendsContent({
+  furnaceBurden,
+  period,
+  loadedRange,
+  range,
+  onRangeChange,
+}: TrendsContentProps): ReactElement {
+  const { furnace } = furnaceBurden;
+  const [selectedKey, setSelectedKey] = useState<FigureKey | null>(null);
+  const [otherKey, setOtherKey] = useState<FigureKey | null>(null);
+  const [isByCast, setIsByCast] = useState(false);
+  const [sheet, setSheet] = useState<'figure' | 'other' | LoggedCast | null>(null);
+  const days = selectDays(period.days, convertToDayRange(loadedRange));
+  const keys = listRecordedFigures(period, days);
+  const key =
+    selectedKey ??
+    keys.find((candidate) => ['output', 'fuel', 'siPct', 'temperatureC', 'lostHours'].includes(candidate)) ??
+    'output';
+  const { label, sampleKey } = getLogFigure(key);
+  const trend = isByCast && sampleKey ? buildCastTrend(key, sampleKey, period) : buildDailyTrend(key, period);
+  const missingDays = keys.includes('output') ? describeMissingDays(days) : null;
+  const openDay = ({ day }: LogDay): void => router.push(`/furnace/${furnace.id}/day?day=${day}`);
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={furnace.name}
+      contentKey={selectedKey ?? ''}
+      actions={
+        <ReportButton
+          buildReport={keys.length > 0 ? () => buildTrendReport(period, loadedRange, trend) : null}
+        />
+      }
+    >
+      <TrendRangeControl range={range} onChange={onRangeChange} />
+      {keys.length === 0 ? (
+        <EmptyState
+          icon={ChartLine}
+          title="Nothing recorded in this period"
+          message="Trends come from the day records, casts, analyses and delays. Record a day, or go to an earlier period."
+        >
+          <Button label="Record a day" onPress={() => router.push(`/furnace/${furnace.id}/day`)} />
+        </EmptyState>
+      ) : (
+        <>
+          <Card>
+            <HeadlineFigures figures={listPeriodHeadlines(period, days)} />
+            <Divider />
+            {sampleKey && (
+              <SegmentedControl
+                label="Points"
+                choices={RESOLUTION_CHOICES}
+                value={isByCast}
+                onChange={setIsByCast}
+              />
+            )}
+            <TrendChart
+              trend={trend}
+              range={range}
+              onRangeChange={onRangeChange}
+              describePoint={(point) => describeFigurePoint(key, point)}
+              onOpen={({ day, cast }) => (cast ? setSheet(cast) : openDay(day))}
+            />
+            <Row gap="sm" align="stretch">
+              <Button
+                label="Change figure"
+                variant="secondary"
+                shouldFill
+                onPress={() => setSheet('figure')}
+              />
+              <Button
+                label="Compare"
+                accessibilityLabel={`Compare ${label} with another figure`}
+                variant="secondary"
+                shouldFill
+                onPress={() => setSheet('other')}
+              />
+            </Row>
+            {missingDays && (
+              <AppText variant="caption" color="textSecondary">
+                {missingDays}
+              </AppText>
+            )}
+            <ResultFooter inputGroups={[]} methodNotes={DAY_METHOD_NOTES} />
+          </Card>
+          {otherKey && otherKey !== key && (
+            <ScatterCard
+              period={period}
+              days={days}
+              xKey={otherKey}
+              yKey={key}
+              onOpenDay={openDay}
+              onClear={() => setOtherKey(null)}
+            />
+          )}
+          <FigureRows period={period} days={days} keys={keys} onSelect={setSelectedKey} />
+          <LostHoursCard title="Lost hours" days={days} />
+          <ListCard>
+            <ExportRow furnaceBurden={furnaceBurden} initialRange={range} />
+          </ListCard>
+        </>
+      )}
+      {sheet === 'figure' && (
+        <FigureSheet title="Figure" keys={keys} value={key} onSelect={setSelectedKey} onClose={closeSheet} />
+      )}
+      {sheet === 'other' && (
+        <FigureSheet
+          title={`${label} against`}
+          keys={keys.filter((candidate) => candidate !== key)}
+          value={otherKey}
+          onSelect={setOtherKey}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet !== null && typeof sheet !== 'string' && (
+        <AnalysisSheet furnaceBurden={furnaceBurden} cast={sheet} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}
+
+export function TrendsScreen({ furnaceBurden, calendar }: CalendarProps): ReactElement {
+  const today = findProductionDay(calendar, useNow()).day;
+  const [range, setRange] = useState(() => createInitialRange(today));
+  const query = useTrendPeriod(furnaceBurden, range, today);
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(data) => (
+        <TrendsContent
+          furnaceBurden={furnaceBurden}
+          period={data.period}
+          loadedRange={data.range}
+          range={range}
+          onRangeChange={setRange}
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { formatEnteredQuantity, formatRange } from '@/lib/display/formatNumber';
+import type { InputDefinition } from './inputDefinition';
+
+/** The values of a measurement that need no confirmation. */
+export interface PlausibleRange {
+  min: number;
+  max: number;
+}
+
+/** Like `findImplausibility`, for a measurement, which has a range to expect and no default. */
+export function findRangeImplausibility(
+  definition: InputDefinition,
+  value: number | null,
+  { min, max }: PlausibleRange,
+): string | null {
+  if (value === null || (value >= min && value <= max)) return null;
+  const { decimals, unit } = definition;
+  return `${formatEnteredQuantity(value, definition)} is outside the expected ${formatRange(min, max, decimals, unit)}.`;
+}
