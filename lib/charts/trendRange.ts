@@ -2,6 +2,8 @@ import { add, addDays, differenceInCalendarDays, format, isFirstDayOfMonth, star
 import type { TimeRange } from '@/lib/core/timeRange';
 import { formatDate, formatDay } from '@/lib/display/formatDate';
 
+export type { TimeRange };
+
 export type TrendSpan = 'week' | 'month' | 'year' | 'custom';
 
 /** The days that a trend shows. Both ends are midnights on the phone's clock. */

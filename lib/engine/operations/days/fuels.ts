@@ -2,7 +2,7 @@ import { divideOrNull, sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { calculateMean } from '@/lib/core/statistics';
 
-export const INJECTANTS = ['coal', 'naturalGas', 'cokeOvenGas', 'hydrogen', 'oil', 'tar'] as const;
+export const INJECTANTS = ['coal', ...INJECTANT_KINDS] as const;
 export const FUELS = ['coke', 'nutCoke', ...INJECTANTS] as const;
 export type Fuel = (typeof FUELS)[number];
 

@@ -53,8 +53,18 @@ const readBurdenChangeFindings: FindingReader = async (connection, { furnace }, 
   return { title: 'Burden changes', items };
 };
 
+/** Adapts a tool that builds its own report section. */
+function createSectionReader(
+  readSection: (connection: SqlConnection, furnace: Furnace, period: TimeRange, asOfMs: number) => Promise<ReportSection | null>,
+): FindingReader {
+  return async (connection, { furnace }, period, asOfMs) => {
+    const section = await readSection(connection, furnace, period, asOfMs);
+    return section?.kind === 'advice' ? section : { title: '', items: [] };
+  };
+}
+
 /** A tool that adds its reader here appears in the handover and the daily report: on screen, in the text and in the PDF. */
-const FINDING_READERS: readonly FindingReader[] = [readLeakFindings, readBurdenChangeFindings];
+const FINDING_READERS: readonly FindingReader[] = [readLeakFindings, createSectionReader(readCoolingSection), createSectionReader(readWearSection), readBurdenChangeFindings];
 
 export async function readFindingSections(
   connection: SqlConnection,

@@ -2,7 +2,7 @@ import { divideOrNull, sumBy } from '@/lib/core/arithmetic';
 import { toIsoString } from '@/lib/display/clockTime';
 import { isOreType, type MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import {
@@ -29,13 +29,15 @@ export function summarizeBurden(furnaceBurden: FurnaceBurden): BurdenSummary | n
       sumBy(materials, ({ chargeKg, moisture }) => chargeKg * moisture),
       sumWetKg(materials),
     );
-  const cokeMoisturePct = getMoisture(selectMaterials((type) => type === 'coke'));
+  const cokeMoisturePct = getMoisture(selectMaterials((type) => isCokeType(type) && type !== 'nutCoke'));
   return burdenSummarySchema.parse({
     hmPerChargeT: result.hmPerChargeT,
-    cokeKgPerThm: result.cokeKgPerThm,
+    cokeKgPerThm: result.cokeKgPerThm - result.nutCokeKgPerThm,
+nutCokeKgPerThm: result.nutCokeKgPerThm,
+...Object.fromEntries(inputs.injectants.map(({ kind, kgPerThm }) => [FUEL_RATE_KEYS[kind], kgPerThm])),
     coalKgPerThm: inputs.coalKgPerThm,
     cokeMoisturePct,
-    nutCokeMoisturePct: cokeMoisturePct,
+    nutCokeMoisturePct: getMoisture(selectMaterials((type) => type === 'nutCoke')) ?? cokeMoisturePct,
     sinterPct: getOreShare('sinter'),
     pelletPct: getOreShare('pellet'),
     lumpOrePct: getOreShare('ore'),
