@@ -3,6 +3,7 @@ import { useFurnaceBurden } from '@/components/furnace/setup/FurnaceRoute';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { BurdenTools } from './BurdenTools';
+import { CoolingTools } from './CoolingTools';
 import { FuelTools } from './FuelTools';
 import { PlannerTools } from './PlannerTools';
 import { RecordTools } from './RecordTools';
@@ -18,6 +19,7 @@ export function FurnaceTools({ furnaceId }: { furnaceId: string }): ReactElement
     <>
       <ShiftTools furnaceBurden={furnaceBurden} />
       <RecordTools furnaceBurden={furnaceBurden} />
+      <CoolingTools furnaceBurden={furnaceBurden} />
       <BurdenTools furnaceBurden={furnaceBurden} />
       <SceneTools furnaceBurden={furnaceBurden} />
       <FuelTools furnaceBurden={furnaceBurden} />

@@ -8,13 +8,13 @@ import { useRecord } from '@/components/storage/useRecord';
 import { ListCard } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SelectionRows';
 import { getKeys } from '@/lib/core/records';
-import { SPECIFICATION_INPUTS } from '@/lib/features/operations/analyses/sampleInputs';
 import {
   findSpecificationConflict,
+  getSpecificationDefaults,
   getSpecificationValues,
   isSpecificationTypical,
   saveSpecification,
-  SPECIFICATION_DEFAULTS,
+  SPECIFICATION_FIELDS,
   type SpecificationValues,
 } from '@/lib/features/operations/analyses/specification';
 import { bindInputs } from '@/lib/inputs/inputEntries';
@@ -35,8 +35,8 @@ function SpecificationForm({
   // The first entry describes the specification that the furnace has had all along.
   const [isCorrection, setIsCorrection] = useState(() => isSpecificationTypical(furnaceBurden, settings));
   const values = { ...getSpecificationValues(furnaceBurden, settings), ...changes };
-  const conflict = findSpecificationConflict(values);
-  const fields = bindInputs(SPECIFICATION_INPUTS, values, SPECIFICATION_DEFAULTS, (patch) =>
+  const conflict = findSpecificationConflict(furnaceBurden, values);
+  const fields = bindInputs(SPECIFICATION_FIELDS, values, getSpecificationDefaults(furnaceBurden), (patch) =>
     setChanges((current) => ({ ...current, ...patch })),
   );
   const furnaceId = furnaceBurden.furnace.id;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { NoteField } from '@/components/forms/NoteField';
 import { FindingSections } from '@/components/operations/daily-report/FindingSections';
 import { SendButtons } from '@/components/operations/daily-report/SendButtons';
@@ -29,7 +29,11 @@ const TITLE = 'Shift handover';
 /** For this long after a shift change, the screen opens on the shift that has just ended. */
 const HANDOVER_PERIOD_MS = 30 * MS_PER_MINUTE;
 
-function ShiftReport({ summary, toolbar }: { summary: ShiftSummary; toolbar: ReactElement }): ReactElement {
+function ShiftReport({
+  summary,
+  toolbar,
+  children,
+}: PropsWithChildren<{ summary: ShiftSummary; toolbar: ReactElement }>): ReactElement {
   const [storedNote, ...otherNotes] = summary.records.notes;
   const noteSource = selectShiftNote({ ...storedNote, text: '' });
   const note = useRecord(noteSource).data ?? storedNote;
@@ -59,11 +63,17 @@ function ShiftReport({ summary, toolbar }: { summary: ShiftSummary; toolbar: Rea
       {otherNotes.map(({ id, text }) => (
         <Notice key={id} tone="neutral" title="Another note for this shift" text={text} />
       ))}
+      {children}
     </Screen>
   );
 }
 
-export function HandoverScreen({ furnaceBurden, calendar }: CalendarProps): ReactElement {
+/** `children` end the screen. */
+export function HandoverScreen({
+  furnaceBurden,
+  calendar,
+  children,
+}: PropsWithChildren<CalendarProps>): ReactElement {
   const { furnace } = furnaceBurden;
   const nowMs = useNow();
 
@@ -90,7 +100,9 @@ export function HandoverScreen({ furnaceBurden, calendar }: CalendarProps): Reac
               key={records.notes[0].id}
               summary={summarizeShift(furnaceBurden, shift, records, nowMs)}
               toolbar={toolbar}
-            />
+            >
+              {children}
+            </ShiftReport>
           )}
         </QueryScreen>
       )}

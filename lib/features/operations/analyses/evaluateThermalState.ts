@@ -8,7 +8,6 @@ import {
   type ThermalSample,
   type ThermalState,
 } from '@/lib/engine/operations/analyses/thermalState';
-import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { SampleKey } from '@/lib/storage/tables/operations/castSamples';
@@ -18,7 +17,6 @@ import {
   getSpecificationAt,
   listOffSpecificationKeys,
   readSpecification,
-  SPECIFICATION_DEFAULTS,
   type SpecificationHistory,
 } from './specification';
 
@@ -87,10 +85,7 @@ export function evaluateThermalState({ casts, specification }: ThermalLog, nowMs
   const lastCast = samples.at(-1)?.cast;
   const limits = getSpecificationAt(specification, lastCast?.atMs ?? nowMs);
   const { redTemperatureC } = specification;
-  const { siMinPct, siMaxPct, temperatureMinC, temperatureMaxC } = resolveInputs(
-    { ...limits, redTemperatureC },
-    SPECIFICATION_DEFAULTS,
-  );
+  const { siMinPct, siMaxPct, temperatureMinC, temperatureMaxC } = limits;
   const thermal = classifyThermalState(
     samples,
     {

@@ -33,6 +33,7 @@ const PLAUSIBLE_RANGES: Record<SampleKey, PlausibleRange> = {
   slagB2: { min: 0.7, max: 1.4 },
 };
 
+const TEMPERATURE_MARGIN_C = 90;
 /** A laboratory's total can exceed 100 % by its measuring error. */
 const MAX_SLAG_TOTAL_PCT = 103;
 
@@ -40,8 +41,9 @@ const MAX_SLAG_TOTAL_PCT = 103;
 export function getPlausibleSampleRange(key: SampleKey, specification: Specification): PlausibleRange {
   const { min, max } = PLAUSIBLE_RANGES[key];
   const limits = getLimits(key, specification);
-  const headroom = key === 'temperatureC' ? 1 : 1.5;
-  return { min: Math.min(min, limits.min ?? min), max: Math.max(max, headroom * (limits.max ?? 0)) };
+  if (key === 'temperatureC')
+    return { min: Math.min(min, specification.temperatureMinC - TEMPERATURE_MARGIN_C), max };
+  return { min: Math.min(min, limits.min || min), max: Math.max(max, 1.5 * (limits.max ?? 0)) };
 }
 
 /** Returns an empty sample of `cast`, or of a cast that is not logged. A late report keeps the time of its cast. */

@@ -3,11 +3,17 @@ import { buildRecord, getKeys } from '@/lib/core/records';
 import { classifyValue, type Classification } from '@/lib/core/status';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import { formatQuantity, formatRange } from '@/lib/display/formatNumber';
+import {
+  findMinorBandConflict,
+  getMinorBandDefaults,
+  MINOR_BAND_INPUTS,
+  resolveMinorBands,
+} from '@/lib/features/furnace/burden/minorBandInputs';
 import type { InputValues } from '@/lib/inputs/inputDefinition';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { SqlConnection } from '@/lib/storage/database';
-import { readFurnaceRecord, saveRecord } from '@/lib/storage/records';
-import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { readFurnaceRecord, saveRecord, updateRecord } from '@/lib/storage/records';
+import { BURDENS_TABLE, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { SampleKey } from '@/lib/storage/tables/operations/castSamples';
 import {
   LOG_SETTINGS_TABLE,
@@ -33,9 +39,32 @@ const JUDGED_KEYS = getKeys(LIMIT_KEYS);
 /** The values that every cast is expected to have. */
 export const USUAL_KEYS = ['temperatureC', 'siPct', 'sPct'] as const;
 
-export const SPECIFICATION_DEFAULTS = buildRecord(getKeys(SPECIFICATION_INPUTS), (key) =>
-  Number(SPECIFICATION_INPUTS[key].defaultValue),
-);
+/** The limits that the burden's Hot metal card uses too. They are stored with the burden. */
+const SHARED_LIMIT_KEYS = ['sGreenMax', 'pGreenMax', 'mnGreenMin', 'mnGreenMax', 'tiGreenMax'] as const;
+
+export const SPECIFICATION_FIELDS = {
+  ...SPECIFICATION_INPUTS,
+  ...buildRecord(SHARED_LIMIT_KEYS, (key) => MINOR_BAND_INPUTS[key]),
+};
+
+export type SpecificationValues = InputValues<keyof typeof SPECIFICATION_FIELDS>;
+
+/** A charcoal furnace taps at about 1,400 °C, against 1,490 °C with coke. Evidence level: practice. */
+const CHARCOAL_OFFSET_C = -90;
+
+export function getSpecificationDefaults(
+  furnaceBurden: FurnaceBurden,
+): Record<keyof SpecificationValues, number> {
+  const offsetC = furnaceBurden.furnace.kind === 'charcoal' ? CHARCOAL_OFFSET_C : 0;
+  const bandDefaults = getMinorBandDefaults(furnaceBurden);
+  return {
+    ...buildRecord(getKeys(SPECIFICATION_INPUTS), (key) => {
+      const { defaultValue, unit } = SPECIFICATION_INPUTS[key];
+      return Number(defaultValue) + (unit === '°C' ? offsetC : 0);
+    }),
+    ...buildRecord(SHARED_LIMIT_KEYS, (key) => bandDefaults[key]),
+  };
+}
 
 /** A furnace's specification over time. */
 export interface SpecificationHistory {
@@ -44,10 +73,21 @@ export interface SpecificationHistory {
   redTemperatureC: number;
 }
 
-export function resolveSpecification({ burden }: FurnaceBurden, settings: LogSettings): SpecificationHistory {
-  const { redTemperatureC, ...limits } = resolveInputs(settings.inputs, SPECIFICATION_DEFAULTS);
+export function resolveSpecification(
+  furnaceBurden: FurnaceBurden,
+  settings: LogSettings,
+): SpecificationHistory {
+  const { redTemperatureC, sGreenMax, pGreenMax, mnGreenMin, mnGreenMax, tiGreenMax, ...limits } =
+    resolveInputs(getSpecificationValues(furnaceBurden, settings), getSpecificationDefaults(furnaceBurden));
   return {
-    current: { ...limits, sMaxPct: 0.05, pMaxPct: null, mnMinPct: null, mnMaxPct: null, tiMaxPct: null },
+    current: {
+      ...limits,
+      sMaxPct: sGreenMax,
+      pMaxPct: pGreenMax,
+      mnMinPct: mnGreenMin,
+      mnMaxPct: mnGreenMax,
+      tiMaxPct: tiGreenMax,
+    },
     earlier: settings.earlierSpecifications ?? [],
     redTemperatureC,
   };
@@ -123,20 +163,18 @@ export function describeSpecification(
     .join(', ');
 }
 
-export type SpecificationValues = InputValues<keyof typeof SPECIFICATION_INPUTS>;
-
 export function getSpecificationValues(
-  _furnaceBurden: FurnaceBurden,
+  { burden }: FurnaceBurden,
   settings: LogSettings,
 ): SpecificationValues {
-  return settings.inputs;
+  return { ...burden.bands, ...settings.inputs };
 }
 
 export function isSpecificationTypical(furnaceBurden: FurnaceBurden, settings: LogSettings): boolean {
   const values = getSpecificationValues(furnaceBurden, settings);
   return (
     !settings.earlierSpecifications?.length &&
-    getKeys(SPECIFICATION_INPUTS).every((key) => values[key] === null)
+    getKeys(SPECIFICATION_FIELDS).every((key) => values[key] === null)
   );
 }
 
@@ -157,15 +195,26 @@ export async function saveSpecification(
     inputs: { ...settings.inputs, ...changes },
     earlierSpecifications,
   });
+  // Each schema keeps its own keys of `changes`.
+  await updateRecord(connection, BURDENS_TABLE, settings.furnaceId, (burden) => ({
+    ...burden,
+    bands: { ...burden.bands, ...changes },
+  }));
 }
 
 /** Returns the message for limits that contradict each other, or null. */
-export function findSpecificationConflict(inputs: SpecificationValues): string | null {
-  const limits = resolveInputs(inputs, SPECIFICATION_DEFAULTS);
+export function findSpecificationConflict(
+  furnaceBurden: FurnaceBurden,
+  values: SpecificationValues,
+): string | null {
+  const limits = resolveInputs(values, getSpecificationDefaults(furnaceBurden));
   if (limits.siMinPct >= limits.siMaxPct) return 'The lowest Si must be below the highest.';
   if (limits.temperatureMinC >= limits.temperatureMaxC)
     return 'The lowest temperature must be below the highest.';
-  return limits.redTemperatureC > limits.temperatureMinC
-    ? 'The red limit must not be above the lowest temperature.'
-    : null;
+  if (limits.redTemperatureC > limits.temperatureMinC)
+    return 'The red limit must not be above the lowest temperature.';
+  const { furnace, burden } = furnaceBurden;
+  return findMinorBandConflict(
+    resolveMinorBands({ furnace, burden: { ...burden, bands: { ...burden.bands, ...values } } }),
+  );
 }

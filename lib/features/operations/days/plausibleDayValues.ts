@@ -25,7 +25,7 @@ const FIXED_RANGES: Partial<Record<DayValueKey, PlausibleRange>> = {
   topGasCo2Pct: { min: 12, max: 28 },
   topGasH2Pct: { min: 0.5, max: 14 },
   coUtilizationPct: { min: 35, max: 56 },
-  temperatureC: { min: 1380, max: 1570 },
+  temperatureC: { min: 1340, max: 1570 },
   siPct: { min: 0.1, max: 2 },
   sPct: { min: 0.005, max: 0.15 },
   slagB2: { min: 0.7, max: 1.4 },

@@ -1,19 +1,14 @@
 import { z } from 'zod';
-import { createInputsSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
+import { createInputsSchema, createNumbersSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
 import { FURNACE_FOREIGN_KEY, type Table } from '@/lib/storage/records';
 
-/** The limits that a cast is judged by. Null is no limit. */
-const specificationSchema = createInputsSchema([
+/** The limits that a cast is judged by. A null one of a minor element is no limit. */
+const specificationSchema = createNumbersSchema([
   'siMinPct',
   'siMaxPct',
   'temperatureMinC',
   'temperatureMaxC',
-  'sMaxPct',
-  'pMaxPct',
-  'mnMinPct',
-  'mnMaxPct',
-  'tiMaxPct',
-]);
+]).extend(createInputsSchema(['sMaxPct', 'pMaxPct', 'mnMinPct', 'mnMaxPct', 'tiMaxPct']).shape);
 export type Specification = z.infer<typeof specificationSchema>;
 
 const logSettingsSchema = z.object({

@@ -102,6 +102,20 @@ describe('the specification', () => {
     },
   );
 
+  it('takes the sulphur limit from the burden', async () => {
+    log.furnaceBurden.burden.bands.sGreenMax = 0.03;
+    await log.addSample(12, '09:00', { siPct: 0.5, sPct: 0.035 });
+
+    expect(await readShare()).toBe(0);
+  });
+
+  it('accepts 1,400 °C on a charcoal furnace', async () => {
+    log = await createLogDevice({ kind: 'charcoal' });
+    await log.addSample(12, '09:00', { temperatureC: 1400 });
+
+    expect(await readShare()).toBe(100);
+  });
+
   it('marks a drift that has become the usual range', async () => {
     for (let index = 0; index < 30; index += 1)
       await log.addSample(12, `10:${10 + index}`, { siPct: 0.25, temperatureC: 1490 });

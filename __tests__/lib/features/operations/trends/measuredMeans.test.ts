@@ -1,11 +1,16 @@
 import { addExampleDay, createLogDevice, getLogTime } from '@/__tests__/support/logRecords';
+import { sumBy } from '@/lib/core/arithmetic';
 import { MS_PER_HOUR } from '@/lib/core/constants';
+import { FUELS } from '@/lib/engine/operations/days/fuels';
+import { createMaterial } from '@/lib/features/furnace/burden/createBurden';
+import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import {
   describeBurdenChange,
   getLastArrivalTime,
   readBurdenChangeLog,
   recordBurdenChange,
 } from '@/lib/features/operations/analyses/burdenChanges';
+import { FUEL_RATE_KEYS } from '@/lib/features/operations/days/dayFuels';
 import { readBurdenAt, summarizeBurden } from '@/lib/features/operations/days/summarizeBurden';
 import {
   readB2Difference,
@@ -159,4 +164,19 @@ describe('recordBurdenChange', () => {
       summarizeBurden(log.furnaceBurden),
     );
   });
+});
+
+it('summarizes nut coke and injectants apart from coke', () => {
+  const { furnace, burden, materials } = log.furnaceBurden;
+  const furnaceBurden = {
+    furnace,
+    burden: { ...burden, inputs: { ...burden.inputs, naturalGasKgPerThm: 30 } },
+    materials: [...materials, { ...createMaterial(furnace.id, 'nutCoke'), chargeKg: 1200 }],
+  };
+  const summary = summarizeBurden(furnaceBurden);
+
+  expect(sumBy(FUELS, (fuel) => summary[FUEL_RATE_KEYS[fuel]] ?? 0)).toBeCloseTo(
+    evaluateBurden(furnaceBurden).value.result.fuelKgPerThm,
+    6,
+  );
 });
