@@ -1,6 +1,7 @@
 import { divideOrNull, sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE } from '@/lib/core/constants';
 import { calculateMean } from '@/lib/core/statistics';
+import { INJECTANT_KINDS } from '@/lib/engine/furnace/burden/injectants';
 
 export const INJECTANTS = ['coal', ...INJECTANT_KINDS] as const;
 export const FUELS = ['coke', 'nutCoke', ...INJECTANTS] as const;

@@ -7,6 +7,7 @@ import {
   getLastArrivalTime,
   readBurdenChangeLog,
 } from '@/lib/features/operations/analyses/burdenChanges';
+import { readCoolingSection } from '@/lib/features/operations/cooling/coolingStatus';
 import { findCurrentLeakAdvice } from '@/lib/features/operations/days/dayAdvice';
 import { readRecentDays } from '@/lib/features/operations/days/resolveDays';
 import {
@@ -15,10 +16,12 @@ import {
   isDelayRunning,
   toDelayInterval,
 } from '@/lib/features/operations/delays/delays';
+import { readWearSection } from '@/lib/features/operations/hearth-wear/wearStatus';
 import { formatFurnaceDayTime, formatFurnaceTime } from '@/lib/features/operations/shifts/productionDays';
 import type { ReportSection } from '@/lib/reports/report';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Delay } from '@/lib/storage/tables/operations/delays';
 
 /** What one tool has to say about a shift or a day. A section without items is left out. */
@@ -55,7 +58,12 @@ const readBurdenChangeFindings: FindingReader = async (connection, { furnace }, 
 
 /** Adapts a tool that builds its own report section. */
 function createSectionReader(
-  readSection: (connection: SqlConnection, furnace: Furnace, period: TimeRange, asOfMs: number) => Promise<ReportSection | null>,
+  readSection: (
+    connection: SqlConnection,
+    furnace: Furnace,
+    period: TimeRange,
+    asOfMs: number,
+  ) => Promise<ReportSection | null>,
 ): FindingReader {
   return async (connection, { furnace }, period, asOfMs) => {
     const section = await readSection(connection, furnace, period, asOfMs);
@@ -64,7 +72,12 @@ function createSectionReader(
 }
 
 /** A tool that adds its reader here appears in the handover and the daily report: on screen, in the text and in the PDF. */
-const FINDING_READERS: readonly FindingReader[] = [readLeakFindings, createSectionReader(readCoolingSection), createSectionReader(readWearSection), readBurdenChangeFindings];
+const FINDING_READERS: readonly FindingReader[] = [
+  readLeakFindings,
+  createSectionReader(readCoolingSection),
+  createSectionReader(readWearSection),
+  readBurdenChangeFindings,
+];
 
 export async function readFindingSections(
   connection: SqlConnection,

@@ -1,6 +1,6 @@
 import { divideOrNull, sumBy } from '@/lib/core/arithmetic';
 import { toIsoString } from '@/lib/display/clockTime';
-import { isOreType, type MaterialType } from '@/lib/engine/furnace/burden/materials';
+import { isCokeType, isOreType, type MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
 import type { SqlConnection } from '@/lib/storage/database';
@@ -10,6 +10,7 @@ import {
   listBurdenChanges,
   type BurdenSummary,
 } from '@/lib/storage/tables/operations/burdenChanges';
+import { FUEL_RATE_KEYS } from './dayFuels';
 
 /** Returns what the log keeps of the burden, or null while the burden has no result. */
 export function summarizeBurden(furnaceBurden: FurnaceBurden): BurdenSummary | null {
@@ -33,8 +34,8 @@ export function summarizeBurden(furnaceBurden: FurnaceBurden): BurdenSummary | n
   return burdenSummarySchema.parse({
     hmPerChargeT: result.hmPerChargeT,
     cokeKgPerThm: result.cokeKgPerThm - result.nutCokeKgPerThm,
-nutCokeKgPerThm: result.nutCokeKgPerThm,
-...Object.fromEntries(inputs.injectants.map(({ kind, kgPerThm }) => [FUEL_RATE_KEYS[kind], kgPerThm])),
+    nutCokeKgPerThm: result.nutCokeKgPerThm,
+    ...Object.fromEntries(inputs.injectants.map(({ kind, kgPerThm }) => [FUEL_RATE_KEYS[kind], kgPerThm])),
     coalKgPerThm: inputs.coalKgPerThm,
     cokeMoisturePct,
     nutCokeMoisturePct: getMoisture(selectMaterials((type) => type === 'nutCoke')) ?? cokeMoisturePct,
