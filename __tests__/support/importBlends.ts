@@ -3,10 +3,13 @@ import { createBurdenTarget } from '@/lib/features/furnace/burden/createBurdenTa
 import { buildBlendRows } from '@/lib/import/materials/buildBlendRows';
 import { identifyChange, listSelectedRows } from '@/lib/import/materials/rowSelection';
 import { createId } from '@/lib/storage/createId';
+import { createCostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import { readTable } from './importFiles';
 
+export const TODAY = '2027-01-10';
+
 /** Holds `record` as a database would, and returns it with the import target that `createTarget` makes for it. */
-export function openRecord(record, createTarget = createBurdenTarget) {
+export function openRecord(record, createTarget) {
   const store = { record };
   store.target = createTarget(record, (update) => {
     store.record = update(store.record);
@@ -14,8 +17,20 @@ export function openRecord(record, createTarget = createBurdenTarget) {
   return store;
 }
 
+/** Like `openRecord` for a burden. Its prices are in `store.costs.record`. */
+export function openBurden(furnaceBurden, currency = 'USD') {
+  const costs = openRecord(
+    { ...createCostSettings(furnaceBurden.furnace.id), currency },
+    (value, update) => ({ value, update }),
+  );
+  const store = openRecord(furnaceBurden, (value, update) =>
+    createBurdenTarget({ value, update }, costs.target, TODAY),
+  );
+  return Object.assign(store, { costs });
+}
+
 export function openSampleBurden() {
-  return openRecord(createSampleFurnace());
+  return openBurden(createSampleFurnace());
 }
 
 /** Returns what the preview of `content` shows for `target`. */

@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
+import { createBurdenSchema } from '@/lib/features/furnace/burden/burdenSchema';
 import { parseMaterialFile } from '@/lib/import/materials/parseMaterialFile';
 import { readMaterials } from '@/lib/import/materials/readMaterials';
+
+export const BURDEN_SCHEMA = createBurdenSchema('USD');
 
 export const REFERENCE_ROWS = [
   ['Material', 'Fe', 'SiO2', 'Al2O3', 'CaO', 'MgO', 'C', 'Moisture', 'Charge kg'],
@@ -67,4 +69,12 @@ export async function readWithAnswer(content, label) {
   const [question] = (await readTable(content)).questions;
   const choice = question.choices.find((candidate) => candidate.label.replace(/\s/g, ' ') === label);
   return readRecords(content, { answers: { [question.id]: choice.value } });
+}
+
+/** @exodus/bytes takes a global Buffer, which Hermes lacks, to mean that TextDecoder is Node's and not Expo's. */
+export function loadTextDecoder() {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
 }

@@ -8,15 +8,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { StatusLabel } from '@/lib/display/figures';
 import { getCellText } from '@/lib/import/cells';
-import { canMapColumn, type MappedColumn } from '@/lib/import/columnMapping';
+import { canMapColumn, type FieldDefinitions, type MappedColumn } from '@/lib/import/columnMapping';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
-import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
 
 interface MappingSheetProps {
   title: string;
   columns: readonly MappedColumn[];
-  definitions: InputDefinitions<string>;
+  definitions: FieldDefinitions;
   onMap: (columnId: string, key: string | null) => void;
   onClose: () => void;
 }
@@ -31,10 +30,13 @@ function listExamples({ cells }: MappedColumn): string {
     .join(' · ');
 }
 
-function describeMapping({ key }: MappedColumn, definitions: InputDefinitions<string>): StatusLabel {
-  return key === null
-    ? { tone: 'neutral', label: 'Not matched' }
-    : { tone: 'info', label: definitions[key].label };
+function describeMapping({ key, usage }: MappedColumn, definitions: FieldDefinitions): StatusLabel {
+  const label = key === null ? usage : definitions[key].label;
+  return label ? { tone: 'info', label } : { tone: 'neutral', label: 'Not matched' };
+}
+
+function describeField(field: FieldDefinitions[string]): string {
+  return 'description' in field ? field.description : describeRange(getInputRule(field));
 }
 
 /** Lists the columns, unmatched ones first, and then the fields that a chosen column can fill. */
@@ -72,7 +74,7 @@ export function MappingSheet({
             <RadioRow
               key={key}
               title={definitions[key].label}
-              subtitle={describeRange(getInputRule(definitions[key]))}
+              subtitle={describeField(definitions[key])}
               isChecked={editedColumn.key === key}
               onSelect={() => mapColumn(editedColumn, key)}
             />

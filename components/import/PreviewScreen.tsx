@@ -5,7 +5,7 @@ import { navigateBack } from '@/components/navigation/navigateBack';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/components/ui/ServicesContext';
@@ -13,6 +13,7 @@ import { useToast } from '@/components/ui/ToastProvider';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { formatCount, formatNumber } from '@/lib/display/formatNumber';
 import { isAnswered, type Question } from '@/lib/import/columnMapping';
+import { ApplyFooter, describeOpenQuestions } from './ApplyFooter';
 import { ImportQuestionCard } from './ImportQuestionCard';
 import type { ChoiceEditor } from './useReadingChoices';
 
@@ -65,8 +66,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
   }
 
   function describeBlocker(): string | null {
-    if (openCount > 0)
-      return `Answer ${openCount === 1 ? 'the question' : `${openCount} questions`} at the top first.`;
+    if (openCount > 0) return describeOpenQuestions(openCount);
     if (conflict) return 'Resolve the problem at the top first.';
     if (props.selectedCount === 0) return 'Nothing is selected.';
     return changedCount === 0 ? 'The file matches your current values.' : null;
@@ -102,20 +102,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
       title="Check the import"
       subtitle={targetTitle}
       isScrollable={false}
-      footer={
-        <Column gap="sm" shouldFill>
-          {blocker && (
-            <AppText variant="caption" color="textSecondary" align="center">
-              {blocker}
-            </AppText>
-          )}
-          <Button
-            label={blocker ? 'Apply' : `Apply ${changedItems}`}
-            isDisabled={blocker !== null}
-            onPress={applyImport}
-          />
-        </Column>
-      }
+      footer={<ApplyFooter verb="Apply" itemsText={changedItems} blocker={blocker} onPress={applyImport} />}
     >
       <VirtualList
         items={rows}

@@ -2,17 +2,21 @@ import Columns from 'lucide-react-native/icons/columns-3';
 import FileText from 'lucide-react-native/icons/file-text';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Table from 'lucide-react-native/icons/table-2';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { Sheet } from '@/components/ui/Sheet';
-import { listAssumedUnits, listMappingWarnings, type MappedColumn } from '@/lib/import/columnMapping';
+import {
+  listAssumedUnits,
+  listMappingWarnings,
+  type FieldDefinitions,
+  type MappedColumn,
+} from '@/lib/import/columnMapping';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import { formatNameList } from '@/lib/import/preview';
-import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { PreviewSource } from './ImportFlow';
 import { MappingSheet } from './MappingSheet';
 import type { ChoiceEditor } from './useReadingChoices';
@@ -24,8 +28,10 @@ interface SourceCardProps<Table> {
   /** What the user calls `columns`. */
   columnsTitle: string;
   columns: readonly MappedColumn[];
-  definitions: InputDefinitions<string>;
+  definitions: FieldDefinitions;
   editor: ChoiceEditor;
+  /** Further rows of the card. */
+  children?: ReactNode;
 }
 
 /** Shows which file, table and columns are read, and lets the user change each. */
@@ -36,6 +42,7 @@ export function SourceCard<Item extends { name: string }>({
   columns,
   definitions,
   editor,
+  children,
 }: SourceCardProps<Item>): ReactElement {
   const { fileName, tables, tableIndex } = source;
   const [openSheet, setOpenSheet] = useState<'tables' | 'mapping' | null>(null);
@@ -43,7 +50,9 @@ export function SourceCard<Item extends { name: string }>({
   const listedColumns = columns.filter(
     ({ key, cells }) => key !== null || cells.some((cell) => parseNumberCell(cell).kind !== 'blank'),
   );
-  const unmappedLabels = listedColumns.filter(({ key }) => key === null).map(({ label }) => label);
+  const unmappedLabels = listedColumns
+    .filter(({ key, usage }) => key === null && !usage)
+    .map(({ label }) => label);
   const assumedUnits = listAssumedUnits(columns, definitions);
   const mappingNotes = [
     editor.isRemembered && 'As you matched them last time.',
@@ -74,6 +83,7 @@ export function SourceCard<Item extends { name: string }>({
             onPress={() => setOpenSheet('tables')}
           />
         )}
+        {children}
         {listedColumns.length > 0 && (
           <ListRow
             icon={Columns}

@@ -4,6 +4,7 @@ import {
   assignColumn,
   getHeaderSignature,
   getMappingWithAnswers,
+  type FieldDefinitions,
   type ReadingChoices,
   type SourceColumn,
 } from '@/lib/import/columnMapping';
@@ -13,7 +14,6 @@ import {
   IMPORT_MAPPINGS_TABLE,
   type ImportMapping,
 } from '@/lib/import/importMappings';
-import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { saveRecord } from '@/lib/storage/records';
 
 export interface ChoiceEditor {
@@ -27,7 +27,7 @@ export interface ChoiceEditor {
 
 /** Holds the user's mapping and answers for one table. Answers about numbers and units are never saved. */
 export function useReadingChoices(
-  definitions: InputDefinitions<string>,
+  definitions: FieldDefinitions,
   columns: readonly SourceColumn[],
   savedMappings: readonly ImportMapping[],
 ): ChoiceEditor {

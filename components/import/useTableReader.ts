@@ -2,8 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/components/ui/ServicesContext';
 import { createFailure, type Result } from '@/lib/core/result';
 import type { ProgressListener, ReadProgress } from '@/lib/import/cells';
-import { isOverFileLimit, type ImportFailure } from '@/lib/import/importFailure';
+import { isOverFileLimit, type ImportFailure, type ImportLimits } from '@/lib/import/importFailure';
 import type { PickedFile } from '@/lib/services/deviceServices';
+import { createProgressListener } from './createProgressListener';
 
 export type ParseFile<Table> = (
   bytes: Uint8Array,
@@ -27,7 +28,10 @@ export interface TableReader<Table> {
 }
 
 /** Reads a picked file or the clipboard with `parseFile`, yielding to the UI between steps. */
-export function useTableReader<Table>(parseFile: ParseFile<Table>): TableReader<Table> {
+export function useTableReader<Table>(
+  parseFile: ParseFile<Table>,
+  limits?: ImportLimits,
+): TableReader<Table> {
   const { files, clipboard } = useServices();
   const [state, setState] = useState<ReaderState<Table>>({ status: 'idle' });
   const activeRead = useRef<AbortController | null>(null);
@@ -38,14 +42,12 @@ export function useTableReader<Table>(parseFile: ParseFile<Table>): TableReader<
     activeRead.current = new AbortController();
     const { signal } = activeRead.current;
 
-    async function reportProgress(progress: ReadProgress): Promise<void> {
-      if (!signal.aborted) setState({ status: 'reading', fileName, progress });
-      await new Promise(requestAnimationFrame);
-      if (signal.aborted) throw new Error('The read was aborted.');
-    }
+    const reportProgress = createProgressListener(signal, (progress) =>
+      setState({ status: 'reading', fileName, progress }),
+    );
 
     async function readTables(): ReturnType<ParseFile<Table>> {
-      if (isOverFileLimit(sizeBytes)) return createFailure('fileSizeLimit');
+      if (isOverFileLimit(sizeBytes, limits)) return createFailure('fileSizeLimit');
       await reportProgress({ fraction: 0.05, message: 'Opening the file' });
       return parseFile(await readBytes(), fileName, reportProgress);
     }

@@ -1,5 +1,5 @@
 import { findConversion, getUnitLabel } from '@/lib/display/units';
-import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import { getCellText, type Cell } from './cells';
 import { normalizeLabel, type LabelMatch } from './createLabelMatcher';
 import { isNumberCell, parseNumberCell } from './parseNumberCell';
@@ -11,12 +11,22 @@ export interface SourceColumn extends LabelMatch {
   id: string;
   label: string;
   cells: readonly Cell[];
+  /** What it is read as, where that is something other than a field, such as "Date". */
+  usage?: string;
 }
 
 export interface MappedColumn extends SourceColumn {
   /** The field that it fills, or null. */
   key: string | null;
 }
+
+/** A field that holds something other than a quantity, such as a date. */
+export interface TextField extends Pick<InputDefinition, 'label' | 'unit' | 'aliases'> {
+  description: string;
+}
+
+/** What the columns of a table can fill, by field key. */
+export type FieldDefinitions = Record<string, InputDefinition | TextField>;
 
 /** The field key by column id, as the user set it. Null leaves the column out. */
 export type ColumnMapping = Record<string, string | null>;
@@ -56,25 +66,23 @@ export function getHeaderSignature(columns: readonly Pick<SourceColumn, 'id'>[])
 }
 
 /** Returns whether `column` may fill the field `key`: its unit converts, and it is no iron oxide for Fe. */
-export function canMapColumn(
-  column: SourceColumn,
-  key: string,
-  definitions: InputDefinitions<string>,
-): boolean {
+export function canMapColumn(column: SourceColumn, key: string, definitions: FieldDefinitions): boolean {
   if (
     !Object.hasOwn(definitions, key) ||
     (key === 'fe' && column.keys.some((other) => IRON_OXIDE_KEYS.includes(other)))
   )
     return false;
-  return findSourceConversion(column.unit, definitions[key].unit) !== null;
+  return (
+    'description' in definitions[key] || findSourceConversion(column.unit, definitions[key].unit) !== null
+  );
 }
 
 /** Gives each field at most one column. The user's mapping comes first; a tie becomes a question. */
-export function mapColumns(
-  sourceColumns: readonly SourceColumn[],
-  definitions: InputDefinitions<string>,
+export function mapColumns<Column extends SourceColumn>(
+  sourceColumns: readonly Column[],
+  definitions: FieldDefinitions,
   { mapping, answers }: ReadingChoices,
-): { columns: MappedColumn[]; questions: Question[] } {
+): { columns: (Column & MappedColumn)[]; questions: Question[] } {
   const keysByColumnId = new Map<string | undefined, string>();
   const questions: Question[] = [];
   const getDetectedKey = (column: SourceColumn): string | null => {
@@ -132,7 +140,7 @@ export function getMappingWithAnswers({ mapping, answers }: ReadingChoices): Col
 /** Explains each column that names a field and still fills none. */
 export function listMappingWarnings(
   columns: readonly MappedColumn[],
-  definitions: InputDefinitions<string>,
+  definitions: FieldDefinitions,
 ): string[] {
   return columns.flatMap((column) => {
     const keys = column.keys.filter((key) => Object.hasOwn(definitions, key));
@@ -141,17 +149,15 @@ export function listMappingWarnings(
     if (mappableCount > 1)
       return `“${column.label}” is left out, because it could be ${mappableCount} different inputs. Match it above.`;
     const unit = getUnitLabel(definitions[keys[0]].unit) || 'a plain number';
+    const isPrice = findConversion(definitions[keys[0]].unit)?.quantity === 'price';
     return mappableCount === 0
-      ? `“${column.label}” is left out, because ${column.unit} does not convert to ${unit}.`
+      ? `“${column.label}” is left out, because ${column.unit} does not convert to ${unit}.${isPrice ? ' The currency is set with the prices, under Least-cost burden.' : ''}`
       : [];
   });
 }
 
 /** Says, for each column with a value that has no unit, in which of the user's units it is read. */
-export function listAssumedUnits(
-  columns: readonly MappedColumn[],
-  definitions: InputDefinitions<string>,
-): string[] {
+export function listAssumedUnits(columns: readonly MappedColumn[], definitions: FieldDefinitions): string[] {
   const lacksUnit = (cell: Cell): boolean => {
     const parsed = parseNumberCell(cell);
     return parsed.kind === 'number' && parsed.unit === null;

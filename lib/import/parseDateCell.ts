@@ -1,4 +1,5 @@
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
+import { formatSerialDate } from '@/lib/import/parsers/sheetCells';
 import { normalizeDigits } from '@/lib/inputs/normalizeDigits';
 import { getCellText, type Cell } from './cells';
 import { listVocabulary } from './vocabulary';
@@ -22,6 +23,8 @@ export interface DateCell {
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2069;
+/** The serial numbers of 1990 and 2050, which a date shows as when it has lost its format. */
+const SERIAL_RANGE = { min: 32_874, max: 54_789 };
 const HALF_DAY_HOURS = 12;
 /** The indexes of the year, month and day among the three parts of a date. */
 const PART_INDEXES: Record<DateOrder, number[]> = {
@@ -102,6 +105,16 @@ export function parseDateCell(cell: Cell): DateCell | null {
   return (dayFirst ?? monthFirst ?? yearFirst) === undefined
     ? null
     : { dayMsByOrder: { dayFirst, monthFirst, yearFirst }, time };
+}
+
+/** Like `parseDateCell`, for a column that is known to hold dates: "20260203" and 46056 are dates too. */
+export function parseColumnDate(cell: Cell): DateCell | null {
+  const date = parseDateCell(cell);
+  if (date || cell === '') return date;
+  const serial = Number(cell);
+  if (serial >= SERIAL_RANGE.min && serial <= SERIAL_RANGE.max)
+    return parseDateCell(formatSerialDate(serial, false));
+  return parseDateCell(getCellText(cell).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'));
 }
 
 function findFixedOrder([first, second]: readonly string[]): DateOrder | null {

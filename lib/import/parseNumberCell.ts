@@ -22,11 +22,13 @@ const BLANK_PATTERN =
   /^([-‐‑‒–—―−_/\\.*?]*|x|n[./ ]?[adr]\.?|null|none|not (analy[sz]ed|applicable|available|determined|reported|tested))$/i;
 const ZERO_PATTERN = /^(nil|tr\.?|traces?|bdl|not detected|< ?(lod|loq|dl))$/i;
 const FOOTNOTE_PATTERN = /([\d%]) ?[*†‡⁰¹²³⁴-⁹]+\)?$/;
+/** A currency before an amount. It captures both, so that the currency can follow as its unit. */
+const CURRENCY_PATTERN = /^((?:US|R)?\$|[€₹]|Rs\.?) ?([\d.,]+)$/;
 /** How spreadsheets force a value to text: '5.41 and ="5.41". */
 const FORCED_TEXT_PATTERN = /^'(.*?)'?$|^=?"(.*)"$/;
 /** Captures the comparison sign, the digits, the exponent and the unit. A tolerance is skipped. */
 const NUMBER_PATTERN =
-  /^(<=?|≤|~|≈)? ?([+\-−]?[\d.,][\d.,'’ ]*)(?:e([+-]?\d{1,2}))? ?(?:(?:±|\+\/-) ?[\d.,]+)? ?([\p{L}%°][^ ]*(?: ?%)?)?$/iu;
+  /^(<=?|≤|~|≈)? ?([+\-−]?[\d.,][\d.,'’ ]*)(?:e([+-]?\d{1,2}))? ?(?:(?:±|\+\/-) ?[\d.,]+)? ?([\p{L}%°$€₹₽][^ ]*(?: ?%)?)?$/iu;
 
 function createNumberCell(value: number): NumberCell {
   return { kind: 'number', value, unit: null, isUpperLimit: false };
@@ -46,7 +48,10 @@ export function parseNumberCell(cell: Cell): ParsedCell {
   if (ZERO_PATTERN.test(text)) return createNumberCell(0);
   if (text.length > MAX_NUMBER_LENGTH) return { kind: 'text' };
   const match = NUMBER_PATTERN.exec(
-    text.replace(FOOTNOTE_PATTERN, '$1').replace(/[！-～]/g, (wide) => wide.normalize('NFKC')),
+    text
+      .replace(CURRENCY_PATTERN, '$2 $1')
+      .replace(FOOTNOTE_PATTERN, '$1')
+      .replace(/[！-～]/g, (wide) => wide.normalize('NFKC')),
   );
   if (!match) return { kind: 'text' };
 

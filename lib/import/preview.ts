@@ -36,7 +36,7 @@ export function buildPreviewValue(
     };
   return {
     state: reading.value === oldValue ? 'unchanged' : 'changed',
-    text: formatStored(reading.value),
+    text: reading.isDerived ? 'from ash' : formatStored(reading.value),
     isDefault: reading.value === null,
     oldText,
   };

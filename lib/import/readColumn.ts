@@ -14,14 +14,22 @@ import type { Answers, Question, SourceColumn } from './columnMapping';
 import { parseNumberCell } from './parseNumberCell';
 import { findSourceConversion, scaleValue, type SourceConversion } from './units';
 
-/** `value` is in the field's unit and range, and null for a blank. `pending` waits for an answer. */
+/**
+ * `value` is in the field's unit and range. Null empties the field, which then follows the ash analysis
+ * if it `isDerived`, and is otherwise typical. `pending` waits for an answer.
+ */
 export type Reading =
-  | { kind: 'value'; value: number | null; note?: string }
+  | { kind: 'value'; value: number | null; note?: string; isDerived?: boolean }
   | { kind: 'pending' }
   | { kind: 'invalid'; message: string };
 
 /** A larger "less than" value is a specification, and not a detection limit. */
 const MAX_DETECTION_LIMIT_PCT = 0.5;
+
+/** Identifies the question about numbers such as "12,500" in a column. Its answer is "grouped" or "decimal". */
+export function getNumberQuestionId(columnId: string, separator: string): string {
+  return `number:${columnId}:${separator}`;
+}
 
 /** Returns the only reading of `number` that `definition` allows, or null when the user must choose. */
 function resolveByRange(
@@ -68,7 +76,7 @@ export function readColumn(
     cell: Cell,
     conversion: SourceConversion,
   ): number | null {
-    const id = `number:${column.id}:${number.separator}`;
+    const id = getNumberQuestionId(column.id, number.separator);
     const rangeReading = resolveByRange(number, definition, conversion);
     if (rangeReading === null && !questions.has(id)) {
       questions.set(id, {

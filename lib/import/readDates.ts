@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '@/lib/core/constants';
 import { formatDate } from '@/lib/display/formatDate';
 import { getCellText, type Cell } from './cells';
 import type { Answers, Question } from './columnMapping';
-import { DATE_ORDERS, parseDateCell, type DateCell, type DateOrder } from './parseDateCell';
+import { DATE_ORDERS, parseColumnDate, type DateCell, type DateOrder } from './parseDateCell';
 
 const DATE_ORDER_QUESTION_ID = 'dateOrder';
 
@@ -59,7 +59,7 @@ export function readDates(
   answers: Answers,
   todayMs?: number,
 ): { days: (string | null)[]; questions: Question[] } {
-  const dates = cells.map(parseDateCell);
+  const dates = cells.map(parseColumnDate);
   const { order, questions } = selectDateOrder(cells, dates, answers, todayMs);
   const days = dates.map((date) => {
     const dayMs = order ? date?.dayMsByOrder[order] : undefined;

@@ -74,19 +74,27 @@ function splitHeadings(words: readonly Span[], { isField, isHeading }: SpacedVoc
   return knownCount >= 2 && knownCount > merged.length / 2 ? merged : null;
 }
 
-/** A name is a run of words, a number keeps its unit, and a date keeps its time. */
+/** A name is a run of words, a number keeps its unit, and a time its AM or PM. */
 function splitValues(words: readonly Span[]): Span[] {
   return mergeSpans(
     words,
     (first, second) =>
-      (isWord(first) && isWord(second) && !(/:/.test(first) && parseTimeCell(first))) ||
+      (isWord(first) && isWord(second)) ||
       (isNumberCell(first) && isKnownUnit(second)) ||
       (/^[ap]m$/i.test(second) && first.includes(':')),
   );
 }
 
-/** A row with too many cells holds "46 000", or a name such as "Sinter 2". If it could be either, it stays too long. */
+/**
+ * A row with too many cells holds a date with its time, "46 000", or a name such as "Sinter 2".
+ * If it could be either of the last two, it stays too long.
+ */
 function shortenRow(cells: readonly Span[], cellCount: number): readonly Span[] {
+  const dated = mergeSpans(
+    cells,
+    (first, second) => second.includes(':') && parseDateCell(`${first} ${second}`) !== null,
+  );
+  if (dated.length < cells.length) return dated;
   const grouped = mergeSpans(
     cells,
     (first, second) => /^\d{1,3}$/.test(first) && /^\d{3}([.,]\d+)?$/.test(second),

@@ -3,6 +3,7 @@ import { getDisplaySettings, SI_UNITS } from '@/lib/display/displaySettings';
 import { normalizeSearchText } from '@/lib/display/searchText';
 import { findConversion, getDisplayUnit, getUnitLabel } from '@/lib/display/units';
 import { UNIT_CONVERSIONS, UNIT_SYSTEMS, type DisplayUnit, type Unit } from '@/lib/display/unitTable';
+import { splitPriceUnit } from './priceUnits';
 import { listVocabulary } from './vocabulary';
 
 /** Each quantity maps the normalized spellings of a unit, joined by spaces, to the size of that unit. */
@@ -14,7 +15,7 @@ const QUANTITIES: Record<string, number>[] = [
   },
   {
     'kg kgs kilogram kilograms kg/charge kg/ch kg/batch': 1,
-    't mt ton tons tonne tonnes t/charge t/ch t/batch tonnes/charge': 1000,
+    't mt wmt ton tons tonne tonnes t/charge t/ch t/batch tonnes/charge': 1000,
     'lb lbs pound pounds lb/charge': 0.45359237,
     g: 0.001,
     kt: 1e6,
@@ -63,7 +64,7 @@ function translateUnit(unit: string): string {
 export function normalizeUnit(text: string): string {
   // "Mt" is a million tonnes, but "MT" is one metric tonne.
   const unit = normalizeSearchText(text.replace('º', '°').replace(/\bMt\b/, 'megatonne'))
-    .replace(/[\s_]per[\s_](?!cent)/g, '/')
+    .replace(/(^|[\s_])per[\s_](?!cent)/g, '/')
     .replace(/[\s_.,:^()[\]-]/g, '');
   return translateUnit(unit).split('/').map(translateUnit).join('/');
 }
@@ -127,7 +128,14 @@ const DISPLAY_SPELLINGS = new Set(
 
 export function isKnownUnit(text: string): boolean {
   const unit = normalizeUnit(text);
-  return UNITS.has(unit) || DISPLAY_SPELLINGS.has(normalizeDisplayUnit(text)) || COUNT_UNITS.includes(unit);
+  const massUnit = splitPriceUnit(unit)?.massUnit;
+  if (massUnit) return isKnownUnit(massUnit);
+  return (
+    massUnit === '' ||
+    UNITS.has(unit) ||
+    DISPLAY_SPELLINGS.has(normalizeDisplayUnit(text)) ||
+    COUNT_UNITS.includes(unit)
+  );
 }
 
 /** Returns the factor from `sourceUnit` to `targetUnit` by their sizes, or null if there is none. */
@@ -146,6 +154,15 @@ export interface SourceConversion {
   offset: number;
 }
 
+/** A price converts only in its own currency. Without a unit of mass, it is per the user's. */
+function findPriceConversion(sourceUnit: string, currency: string): SourceConversion | null {
+  const unit = normalizeUnit(sourceUnit);
+  // The slash of "Price/t" is taken as the end of the name.
+  const price = splitPriceUnit(unit) ?? { currency: '', massUnit: unit };
+  const mass = findSourceConversion(price.massUnit || null, 't');
+  return mass && ['', currency].includes(price.currency) ? { factor: 1 / mass.factor, offset: 0 } : null;
+}
+
 /** Returns the conversion from `sourceUnit` to the stored `unit`, or null. A value without a unit is in the user's. */
 export function findSourceConversion(sourceUnit: string | null, unit: Unit): SourceConversion | null {
   const invertUnit = ({ factor, offset = 0 }: DisplayUnit): SourceConversion => ({
@@ -153,6 +170,8 @@ export function findSourceConversion(sourceUnit: string | null, unit: Unit): Sou
     offset,
   });
   if (sourceUnit === null) return invertUnit(getDisplayUnit(unit));
+  if (findConversion(unit)?.quantity === 'price')
+    return findPriceConversion(sourceUnit, normalizeUnit(unit).split('/')[0]);
   // To someone who works in net tons, a "ton" is one.
   const isNetTon = /^tons?$/.test(normalizeUnit(sourceUnit)) && getUnitLabel('t') !== 't';
   const spelling = isNetTon ? 'nt' : normalizeDisplayUnit(sourceUnit);

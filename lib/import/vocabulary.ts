@@ -3,6 +3,7 @@ import languages from './vocabulary.json';
 /**
  * The words of plant files, by language:
  * - `headings`: other names of a quantity, by its English label or alias.
+ * - `logHeadings`: the headings of a field of a log, by its key.
  * - `materials`: words that identify a kind of material.
  * - `words`: words with a role in a table, such as those of a total row.
  * - `units`: other spellings of a unit.

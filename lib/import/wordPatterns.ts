@@ -14,6 +14,7 @@ const POSITIONS: Partial<Record<WordRole, 'whole' | 'start'>> = {
   groupHeader: 'whole',
   availabilityHeader: 'whole',
   unavailable: 'whole',
+  yes: 'whole',
   unitLabel: 'whole',
   valueLabel: 'whole',
   limitLabel: 'whole',

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { failEachWrite } from '@/__tests__/support/failEachWrite';
-import { createPickedFile } from '@/__tests__/support/importFiles';
+import { createPickedFile, loadTextDecoder } from '@/__tests__/support/importFiles';
 import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
 import { seedPremium } from '@/__tests__/support/seedPremium';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
@@ -43,13 +43,7 @@ async function applyWithEachWriteFailing(readState) {
   return outcomes.map(({ state }) => state);
 }
 
-// @exodus/bytes takes a global Buffer, which Hermes lacks, to mean that TextDecoder is Node's and not Expo's.
-beforeAll(() => {
-  const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
-  jest.requireActual('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = Buffer;
-});
+beforeAll(loadTextDecoder);
 
 it('shows a free user the lock', async () => {
   await renderFurnaceTool('burden');
@@ -120,7 +114,7 @@ describe('into a burden', () => {
     await pasteTable('Material;Fe;Kalk\nSinter;55;10');
     await pressButton(/^Columns/);
     await pressButton(/^Kalk/);
-    await pressButton(/^CaO/, 'radio');
+    await pressButton(/^CaO(?! in ash)/, 'radio');
     await pressButton('Close');
     await pressButton(/^Apply/);
     await pressButton('Done');

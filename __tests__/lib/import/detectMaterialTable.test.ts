@@ -1,5 +1,4 @@
-import { readRecords, readTable, readWithAnswer } from '@/__tests__/support/importFiles';
-import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
+import { BURDEN_SCHEMA, readRecords, readTable, readWithAnswer } from '@/__tests__/support/importFiles';
 import { listMappingWarnings } from '@/lib/import/columnMapping';
 
 async function readNames(content) {
@@ -62,10 +61,10 @@ describe('a header', () => {
     ]);
   });
 
-  it('under "Ash analysis" stays unmapped', async () => {
+  it('under "Ash analysis" is an oxide of the ash', async () => {
     const records = await readRecords(';Proximate;Ash analysis\nMaterial;FC;SiO2\nCoke;86.3;55');
 
-    expect(records).toEqual([{ name: 'Coke', type: 'coke', c: 86.3 }]);
+    expect(records).toEqual([{ name: 'Coke', type: 'coke', c: 86.3, ashSio2: 55, sio2: null }]);
   });
 
   it('that occurs twice is read from the column that the user chooses', async () => {
@@ -121,7 +120,12 @@ it.each([
   ['ROM', 'ore'],
   ['Iron ore pellets', 'pellet'],
   ['Limestone lump', 'limestone'],
-  ['Nut coke', 'coke'],
+  ['Nut coke', 'nutCoke'],
+  ['HBI briquettes', 'hbi'],
+  ['Carvão vegetal', 'charcoal'],
+  ['Chatarra', 'scrap'],
+  ['小塊コークス', 'nutCoke'],
+  ['Caliza', 'limestone'],
   ['Mn ore', 'other'],
   ['Chrome', undefined],
   ['烧结矿', 'sinter'],

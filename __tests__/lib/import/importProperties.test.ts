@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { getReadValue, readRecords, REFERENCE_ROWS } from '@/__tests__/support/importFiles';
+import { BURDEN_SCHEMA, getReadValue, readRecords, REFERENCE_ROWS } from '@/__tests__/support/importFiles';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
-import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
 import { detectMaterialTable } from '@/lib/import/materials/detectMaterialTable';
 import { readMaterials } from '@/lib/import/materials/readMaterials';
 import { readColumn } from '@/lib/import/readColumn';
@@ -57,7 +56,7 @@ it('reads every value of a table in any layout', async () => {
     thousandths: fc.array(fc.integer({ min: 1001, max: 50_000 }), { minLength: 49, maxLength: 49 }),
     aliasIndex: fc.nat(9),
     unit: fc.constantFrom('', ' %', ' (%)', ', wt%'),
-    otherHeader: fc.constantFrom('FeO', 'LOI', 'CaO/SiO2', 'Temp °C'),
+    otherHeader: fc.constantFrom('Size', 'RDI', 'CaO/SiO2', 'Temp °C'),
     titles: fc.subarray([['Laboratory'], [], ['Report', '2041']]),
     indentCount: fc.nat(2),
     delimiter: fc.constantFrom(',', ';', '\t', '|'),

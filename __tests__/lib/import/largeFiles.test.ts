@@ -1,7 +1,6 @@
 import { strToU8 } from 'fflate';
-import { readRecords } from '@/__tests__/support/importFiles';
+import { BURDEN_SCHEMA, readRecords } from '@/__tests__/support/importFiles';
 import { writeOds, writeTableFile, writeXlsx } from '@/dev/files/writeTableFile';
-import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
 import { parseMaterialFile } from '@/lib/import/materials/parseMaterialFile';
 
 const writeText = (text, reference) =>

@@ -1,6 +1,7 @@
 import {
   applyImport,
   applyRows,
+  openBurden,
   openRecord,
   openSampleBurden,
   previewImport,
@@ -14,7 +15,7 @@ import { identifyChange, isWholeBlend, listOmittedMaterials } from '@/lib/import
 const NEW_BURDEN = createStartingBurden(createFurnace({ name: 'BF 2', innerVolumeM3: 2200 }));
 
 function openMaterials(...materials) {
-  return openRecord({
+  return openBurden({
     ...NEW_BURDEN,
     materials: materials.map(([type, name, fields]) => ({
       ...createMaterial(NEW_BURDEN.furnace.id, type),
@@ -52,7 +53,7 @@ it('updates the only charged material of each type from a charge sheet', async (
 it('fills a new furnace with the main materials, and not with the fines or nut coke before them', async () => {
   const content = 'Material;SiO2\nSinter return fines;6\nSinter SP-1;5\nNut coke;7\nBF coke;6';
 
-  expect(await listDestinations(content, openRecord(NEW_BURDEN))).toEqual([null, 'Sinter', null, 'Coke']);
+  expect(await listDestinations(content, openBurden(NEW_BURDEN))).toEqual([null, 'Sinter', null, 'Coke']);
 });
 
 it.each([

@@ -1,5 +1,4 @@
-import { readRecords, readTable } from '@/__tests__/support/importFiles';
-import { BURDEN_SCHEMA } from '@/lib/features/furnace/burden/burdenSchema';
+import { BURDEN_SCHEMA, readRecords, readTable } from '@/__tests__/support/importFiles';
 import { parseMaterialFile } from '@/lib/import/materials/parseMaterialFile';
 
 const SINTER = { name: 'Sinter', fe: 55.1, sio2: 5.6 };

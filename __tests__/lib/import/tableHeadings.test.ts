@@ -11,16 +11,16 @@ it.each([
   ['a title', 'Coke ash analysis\nMaterial;Fe2O3;CaO;MgO\nCoke;8;3;1'],
   ['the title of a certificate', 'Ash composition of coke\nFe2O3;8\nCaO;3\nMgO;1'],
   ['a material name', 'Material;Fe2O3;CaO;MgO\nCoke ash;8;3;1'],
-])('deselects an ash analysis that is identified by %s', async (_description, content) => {
-  const { materials } = await readTable(content);
-
-  expect(materials).toMatchObject([createDeselectedRow('analysis of the ash')]);
+])('reads an ash analysis that is identified by %s', async (_description, content) => {
+  expect(await readRecords(content)).toMatchObject([
+    { ashFe2o3: 8, ashCao: 3, ashMgo: 1, fe: null, cao: null },
+  ]);
 });
 
-it('selects sinter under a title that mentions the ash analysis of the coke', async () => {
+it('reads only the coke as ash under a title that mentions its ash analysis', async () => {
   const records = await readRecords('Sinter and coke ash analysis\nMaterial;CaO;MgO\nSinter;10;2\nCoke;3;1');
 
-  expect(records.map(({ name }) => name)).toEqual(['Sinter']);
+  expect(records).toMatchObject([{ cao: 10 }, { cao: null, ashCao: 3 }]);
 });
 
 it.each([

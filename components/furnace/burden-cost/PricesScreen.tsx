@@ -26,13 +26,13 @@ import { convertToStoredUnit } from '@/lib/display/units';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
 import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
+import { PRICE_INPUT } from '@/lib/features/furnace/burden/priceInput';
 import {
   calculateBurdenCost,
   COAL_NAME,
   listUnpricedNames,
 } from '@/lib/features/furnace/burden-cost/burdenCost';
 import { buildCostChart, buildCostFigure } from '@/lib/features/furnace/burden-cost/costFigures';
-import { PRICE_INPUT } from '@/lib/features/furnace/burden-cost/costInputs';
 import type { UpdateValue } from '@/lib/storage/recordSource';
 import { getPrice, selectCostSettings, type CostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import type { Material } from '@/lib/storage/tables/furnace/materials';

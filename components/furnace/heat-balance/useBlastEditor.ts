@@ -3,12 +3,13 @@ import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/
 import { useFurnaceSources } from '@/components/furnace/setup/TrialContext';
 import { useRecordUpdate } from '@/components/storage/useRecord';
 import { isCokeType, isFluxType, isMetallicType } from '@/lib/engine/furnace/burden/materials';
+import { ORE_INPUTS } from '@/lib/features/furnace/burden/oreInputs';
 import {
   BLAST_BAND_INPUTS,
   BOSH_GAS_LIMIT_INPUT,
   getBlastBandDefaults,
 } from '@/lib/features/furnace/heat-balance/blastBandInputs';
-import { BLAST_INPUTS, omitFittedInputs, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import { BLAST_INPUTS, omitFittedInputs } from '@/lib/features/furnace/heat-balance/blastInputs';
 import {
   getBlastDefaults,
   getOreDefaults,

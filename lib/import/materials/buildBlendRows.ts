@@ -42,12 +42,16 @@ function findTypeOption({ types }: BlendTarget, type: string | undefined): Mater
   return types?.find(({ value }) => value === type);
 }
 
-/** Returns the values that `readings` set. A blank clears a per cent of the analysis, and keeps anything else. */
-function collectValues(readings: RowReadings, { definitions, weightKey }: BlendTarget): InputValues<string> {
+function isAnalysisKey(key: string, { definitions, weightKey }: BlendTarget): boolean {
+  return key !== weightKey && definitions[key].unit === '%';
+}
+
+/** Returns the values that `readings` set. A blank clears a value of the analysis, and keeps anything else. */
+function collectValues(readings: RowReadings, target: BlendTarget): InputValues<string> {
   const values: InputValues<string> = {};
   for (const [key, reading] of Object.entries(readings)) {
-    const isClearedByBlank = key !== weightKey && definitions[key].unit === '%';
-    if (reading.kind === 'value' && (reading.value !== null || isClearedByBlank)) values[key] = reading.value;
+    if (reading.kind === 'value' && (reading.value !== null || isAnalysisKey(key, target)))
+      values[key] = reading.value;
   }
   return values;
 }
@@ -85,17 +89,20 @@ function buildRow(
   const readings = Object.fromEntries(
     Object.entries(material.readings).filter(([key]) => !ignoredKeys.includes(key)),
   );
+  const values = collectValues(readings, target);
+  const hasAnalysis = Object.keys(values).some((key) => isAnalysisKey(key, target) && key !== 'moisture');
   const change: BlendMaterial = {
     id: storedMaterial?.id ?? null,
     name: edit?.name ?? storedMaterial?.name ?? material.name,
     type,
-    values: collectValues(readings, target),
-    analyzedOn: material.analyzedOn,
+    values,
+    // The date of a weight, a price or a moisture alone is not that of the analysis.
+    analyzedOn: hasAnalysis ? material.analyzedOn : undefined,
   };
   const doubts = target.checkChange(change);
   const reason = storedMaterial || edit ? null : findReasonNotToAdd(material, change, target);
   if (reason) doubts.push({ tone: 'amber', text: reason });
-  if (material.analyzedOn && storedMaterial?.analyzedOn && material.analyzedOn < storedMaterial.analyzedOn)
+  if (change.analyzedOn && storedMaterial?.analyzedOn && change.analyzedOn < storedMaterial.analyzedOn)
     doubts.push({ tone: 'amber', text: 'Your analysis is newer than this one.' });
   const rowFindings = [...material.findings, ...doubts];
   const findings = [...rowFindings, ...Object.values(readings).flatMap(listReadingFindings)];

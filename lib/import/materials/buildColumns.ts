@@ -119,7 +119,10 @@ export function buildColumns(region: TableRegion, vocabulary: Vocabulary): Table
     buildColumn(region, index, unitRow, vocabulary.matchLabel),
   );
   const findColumn = (role: WordRole): MaterialColumn | undefined =>
-    columns.find(({ keys, label }) => keys.length === 0 && matchesWords(label, role));
+    columns.find(
+      ({ keys, label }) =>
+        keys.length === 0 && matchesWords(label, role) && !matchesWords(label, 'notMeasured'),
+    );
   const [typeColumn, groupColumn] = [findColumn('typeHeader'), findColumn('groupHeader')];
   const availabilityColumn = findColumn('availabilityHeader') ?? columns.find(isSwitchColumn);
   const dateColumn =
@@ -128,14 +131,25 @@ export function buildColumns(region: TableRegion, vocabulary: Vocabulary): Table
     (column) => ![typeColumn, groupColumn, availabilityColumn].includes(column),
   );
   const nameColumn = findNameColumn(otherColumns, vocabulary);
+  const shownNameColumn = nameColumn ?? typeColumn ?? groupColumn;
+  const usages = new Map([
+    [groupColumn, 'Type'],
+    [availabilityColumn, 'In use'],
+    [dateColumn, 'Date'],
+  ]);
   return {
-    nameColumn: nameColumn ?? typeColumn ?? groupColumn,
+    nameColumn: shownNameColumn,
     typeColumn: nameColumn && typeColumn,
     groupColumn,
     dateColumn,
     availabilityColumn,
-    valueColumns: otherColumns
-      .filter((column) => column !== nameColumn && (column.label !== '' || column.cells.some(isNumberCell)))
-      .map((column) => ({ ...column, label: column.label || 'No heading' })),
+    valueColumns: columns
+      .filter(
+        (column) =>
+          column !== typeColumn &&
+          column !== shownNameColumn &&
+          (column.label !== '' || column.cells.some(isNumberCell)),
+      )
+      .map((column) => ({ ...column, label: column.label || 'No heading', usage: usages.get(column) })),
   };
 }

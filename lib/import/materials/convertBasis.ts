@@ -1,6 +1,7 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import type { Reading } from '@/lib/import/readColumn';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { createCalculatedReading, getReadNumber, isBlank, type RowReadings } from './convertReadings';
 import { SOURCE_FORMS } from './sourceForms';
@@ -41,6 +42,8 @@ const UNREAD_ASH_KEYS = [
 const MAIN_OXIDE_KEYS = ['sio2', 'al2o3', 'cao', 'mgo'];
 /** No metallurgical fuel holds this much of the main oxides, and every ash holds more. */
 const MIN_ASH_OXIDES_PCT = 40;
+
+export const DERIVED_READING: Reading = { kind: 'value', value: null, isDerived: true };
 
 function scaleReadings(readings: RowReadings, keys: readonly string[], factor: number): RowReadings {
   const scaled = { ...readings };
@@ -92,7 +95,7 @@ function moveToAshFields(readings: RowReadings, isAshAnalysis: boolean): RowRead
     delete moved[key];
   }
   for (const [ashKey, fuelKey] of Object.values(ASH_FIELDS)) {
-    if (!isBlank(moved[ashKey])) moved[fuelKey] ??= { kind: 'value', value: null };
+    if (!isBlank(moved[ashKey]) && isBlank(moved[fuelKey])) moved[fuelKey] = DERIVED_READING;
   }
   return moved;
 }

@@ -2,7 +2,13 @@ import type { Advice } from '@/lib/display/figures';
 import type { MappedColumn } from '@/lib/import/columnMapping';
 import type { MaterialSchema } from '@/lib/import/importTarget';
 import { matchesWords } from '@/lib/import/wordPatterns';
-import { convertAshBasis, convertIgnitedBasis, convertWetBasis, type BasisResult } from './convertBasis';
+import {
+  convertAshBasis,
+  convertIgnitedBasis,
+  convertWetBasis,
+  DERIVED_READING,
+  type BasisResult,
+} from './convertBasis';
 import { convertSourceForms, getReadNumber, isBlank, type RowReadings } from './convertReadings';
 import type { MaterialRow } from './listMaterialRows';
 
@@ -21,7 +27,21 @@ export interface TableBasis {
 }
 
 /** Every real material has at least one of these above zero. */
-const MAIN_KEYS = ['fe', 'sio2', 'al2o3', 'cao', 'mgo', 'c', 'ash', 'volatileMatter', 'ashSio2'];
+const MAIN_KEYS = [
+  'fe',
+  'sio2',
+  'al2o3',
+  'cao',
+  'mgo',
+  'c',
+  'ash',
+  'volatileMatter',
+  'ashSio2',
+  'ashAl2o3',
+  'ashFe2o3',
+  'ashCao',
+  'ashMgo',
+];
 /** These say nothing about the composition of the dry material. */
 const PHYSICAL_KEYS = ['moisture', 'sharePct', 'csr'];
 
@@ -122,5 +142,9 @@ export function interpretRow(
     const text = 'Its fixed carbon is left out, because the app needs the total carbon of a coal.';
     row = { ...row, findings: [...row.findings, { tone: 'neutral', text }] };
   }
+  const hasProximateAnalysis =
+    'ashSio2' in definitions && !isBlank(readings.ash) && !isBlank(readings.volatileMatter);
+  if (type?.isFuel && !type.hasTotalCarbon && hasProximateAnalysis && isBlank(readings.c))
+    readings.c = DERIVED_READING;
   return removeMissingAnalysis({ ...row, readings }, weightKey);
 }

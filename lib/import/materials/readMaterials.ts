@@ -8,7 +8,8 @@ import {
   type ReadingChoices,
 } from '@/lib/import/columnMapping';
 import type { MaterialSchema } from '@/lib/import/importTarget';
-import { findDateInText, parseDateCell } from '@/lib/import/parseDateCell';
+import { inferNumberAnswers } from '@/lib/import/inferNumberAnswers';
+import { findDateInText, parseColumnDate } from '@/lib/import/parseDateCell';
 import { readColumn, type Reading } from '@/lib/import/readColumn';
 import { readDates } from '@/lib/import/readDates';
 import { matchesWords } from '@/lib/import/wordPatterns';
@@ -30,7 +31,7 @@ export interface TableReading {
 /** Returns the date of each row: its own, or else that of a title such as "Date: 12.05.2026". */
 function listDateCells({ rows, titles }: MaterialTable): Cell[] {
   const titleDates = titles.filter((title) => matchesWords(title, 'date')).map(findDateInText);
-  const hasRowDates = rows.some(({ dateCell }) => parseDateCell(dateCell));
+  const hasRowDates = rows.some(({ dateCell }) => parseColumnDate(dateCell));
   return rows.map(({ dateCell }) => (hasRowDates ? dateCell : (titleDates.find(Boolean) ?? '')));
 }
 
@@ -44,7 +45,6 @@ export function readMaterials(
   choices: ReadingChoices = { mapping: {}, answers: {} },
   todayMs = Infinity,
 ): TableReading {
-  const { answers } = choices;
   const definitions = getSourceDefinitions(schema);
   const materialColumns = table.columns.map((column) => ({
     ...column,
@@ -54,6 +54,11 @@ export function readMaterials(
   const fields = columns.flatMap((column) =>
     column.key === null ? [] : { key: column.key, definition: definitions[column.key], column },
   );
+  const amountColumns = fields
+    .filter(({ definition }) => definition.unit !== '%')
+    .map(({ column }) => column);
+  const inferredAnswers = inferNumberAnswers(amountColumns, columns);
+  const answers = { ...inferredAnswers, ...choices.answers };
   const unitQuestions = [...askWeightUnit(fields, schema.weightKey, answers), ...askPercentScale(fields)];
   const findUnitQuestion = (columnId: string): Question | undefined =>
     unitQuestions.find((question) => question.fields.some((field) => field.column.id === columnId));
@@ -65,7 +70,7 @@ export function readMaterials(
   const readingsByKey = answeredColumns.flatMap((column): [string, Reading[]][] => {
     if (column.key === null) return [];
     const result = readColumn(column, definitions[column.key], answers);
-    questions.push(...result.questions);
+    questions.push(...result.questions.filter(({ id }) => !(id in inferredAnswers)));
     const unitQuestion = findUnitQuestion(column.id);
     const isPending = unitQuestion && !isAnswered(unitQuestion, answers);
     return [

@@ -9,6 +9,8 @@ import { isNumberCell } from '@/lib/import/parseNumberCell';
 /** The comma is last, because it also occurs inside numbers and titles. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 10_000;
+/** Empty lines are kept up to this many in a row, so that rows keep their numbers. */
+const MAX_EMPTY_ROW_COUNT = 10;
 /** A sheet with formatted empty columns is saved with thousands of delimiters after each row. */
 const MAX_PADDED_CELL_COUNT = 100;
 /** The start of a typed line such as "Inner volume: 2,200", whose comma belongs to the number. */
@@ -36,30 +38,32 @@ function selectDelimiter(sample: string): string | null {
 }
 
 /**
- * Splits csv or tab-separated `text`. Every cell stays text, and a run of empty lines is one empty row.
+ * Splits csv or tab-separated `text`. Every cell stays text.
  * Text without a delimiter has one cell a line, which `splitSpacedRows` can split.
  */
 export function parseDelimitedText(text: string, name: string, limits = IMPORT_LIMITS): ParseResult {
   const normalizedText = text.replace(/\r\n?/g, '\n');
   const delimiter = selectDelimiter(normalizedText.slice(0, SAMPLE_LENGTH));
   const rows: string[][] = [];
-  let [filledRowCount, hasUnclosedQuote] = [0, false];
+  let [filledRowCount, emptyRowCount, hasUnclosedQuote] = [0, 0, false];
   Papa.parse<string[]>(normalizedText, {
     delimiter: delimiter ?? '\t',
     newline: '\n',
     step({ data: row, errors }, parser) {
       hasUnclosedQuote ||= errors.length > 0 && row.some((cell) => cell.trim().includes('\n'));
       if (isEmptyRow(row)) {
-        if (rows.at(-1)?.length) rows.push([]);
+        emptyRowCount += 1;
+        if (emptyRowCount <= MAX_EMPTY_ROW_COUNT) rows.push([]);
         return;
       }
       while (row.length > MAX_PADDED_CELL_COUNT && row.at(-1) === '') row.pop();
       const isOneCell = delimiter === ',' && row.length <= 3 && LABELED_VALUE_PATTERN.test(row[0]);
       rows.push(isOneCell ? [row.join(delimiter)] : row);
       filledRowCount += 1;
+      emptyRowCount = 0;
       if (filledRowCount > limits.rowCount) parser.abort();
     },
   });
-  if (rows.at(-1)?.length === 0) rows.pop();
+  while (rows.at(-1)?.length === 0) rows.pop();
   return hasUnclosedQuote ? createFailure('unclosedQuote') : createSuccess([{ name, rows, isCounted: true }]);
 }

@@ -37,7 +37,7 @@ export function getNumberStyle(format: string): NumberStyle {
 }
 
 /** Returns "2026-02-03", "2026-02-03 14:50:00" or, for a time without a date, "14:50:00". */
-function formatSerialDate(serial: number, is1904: boolean): string {
+export function formatSerialDate(serial: number, is1904: boolean): string {
   const elapsedMs = Math.round((serial * MS_PER_DAY) / MS_PER_SECOND) * MS_PER_SECOND;
   const text = new Date(elapsedMs - UNIX_EPOCH_SERIALS[is1904 ? 1904 : 1900] * MS_PER_DAY).toJSON();
   if (!text || serial < 0) return ERROR_CELL;

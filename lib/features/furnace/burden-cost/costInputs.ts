@@ -1,24 +1,8 @@
 import { buildRecord } from '@/lib/core/records';
 import { BURDEN_CAUSES, type BurdenCause } from '@/lib/engine/furnace/burden-cost/costProblem';
 import { COEFFICIENT_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
-import type { InputDefinition, InputDefinitions } from '@/lib/inputs/inputDefinition';
+import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import type { CostInputKey } from '@/lib/storage/tables/furnace/costSettings';
-
-export const PRICE_INPUT: InputDefinition = {
-  label: 'Price',
-  unit: '/t',
-  min: 0,
-  max: 1_000_000_000,
-  decimals: 0,
-  defaultValue: 'None: no typical price holds for your plant',
-  help: {
-    meaning:
-      'The cost of one tonne as it is weighed into the furnace, moisture included. Injected fuels are per dry tonne.',
-    source:
-      'The cost office. Include freight and screening losses, and use the works cost of your own sinter and coke.',
-    effect: 'The cost per tonne of hot metal and the cheapest charge.',
-  },
-};
 
 export type ShareKey = 'minSharePct' | 'maxSharePct';
 

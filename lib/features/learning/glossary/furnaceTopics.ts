@@ -5,11 +5,13 @@ import { GAS_VOLUME_INPUT } from '@/lib/features/furnace/burden/injectantInputs'
 import { MINOR_BAND_INPUTS } from '@/lib/features/furnace/burden/minorBandInputs';
 import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
 import { WEEK_ANALYSIS_INPUTS } from '@/lib/features/furnace/burden/weekAnalysisInputs';
-import { COST_INPUTS, PRICE_INPUT, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
+import { ORE_INPUTS } from '@/lib/features/furnace/burden/oreInputs';
+import { PRICE_INPUT } from '@/lib/features/furnace/burden/priceInput';
+import { COST_INPUTS, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
 import { BLAST_BAND_INPUTS, BOSH_GAS_LIMIT_INPUT } from '@/lib/features/furnace/heat-balance/blastBandInputs';
-import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import { BLAST_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import { MEASUREMENT_INPUTS } from '@/lib/features/furnace/heat-balance/calibrationInputs';
 import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/periods/periodInputs';
 import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeability/permeabilityInputs';

@@ -22,7 +22,7 @@ import {
 import { checkFeedAnalysis } from './checkFeedAnalysis';
 import { evaluatePlantCase } from './evaluatePlantCase';
 import { PLANT_CATALOG, PLANT_MATERIAL_LABELS } from './plantCatalog';
-import { COAL_INPUTS, FEED_INPUTS, SHARE_INPUT } from './plantMaterialInputs';
+import { COAL_INPUTS, FEED_INPUTS, FEED_MINOR_INPUTS, SHARE_INPUT } from './plantMaterialInputs';
 import { getPlantMaterialDefaults, MAX_BLEND_SIZE, resolvePlantMaterial } from './plantMaterials';
 
 const MATERIAL_NAMES: Record<PlantMaterialType, MaterialName> = {
@@ -107,7 +107,7 @@ function evaluateOutcome(plantCase: PlantCase): BlendOutcome {
 /** Returns the import target for the blend and the additives of `plantCase`. */
 export function createPlantTarget(plantCase: PlantCase, updateCase: UpdateValue<PlantCase>): BlendTarget {
   const { id, plant, blend, additives } = plantCase;
-  const analysisInputs = plant === 'coke' ? COAL_INPUTS : FEED_INPUTS;
+  const analysisInputs = plant === 'coke' ? COAL_INPUTS : { ...FEED_INPUTS, ...FEED_MINOR_INPUTS };
   const describeMaterial = (material: PlantMaterial, keys: readonly PlantMaterialKey[]): BlendMaterial => ({
     id: material.id,
     name: material.name,
