@@ -14,6 +14,7 @@ import { HEARTH_ENTRIES_TABLE } from '@/lib/storage/tables/operations/hearthEntr
 import { HEARTH_READINGS_TABLE } from '@/lib/storage/tables/operations/hearthReadings';
 import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
 import { LADLE_WEIGHTS_TABLE } from '@/lib/storage/tables/operations/ladleWeights';
+import { LOG_IMPORTS_TABLE } from '@/lib/storage/tables/operations/logImports';
 import { LOG_SETTINGS_TABLE } from '@/lib/storage/tables/operations/logSettings';
 import { MONTHLY_TARGETS_TABLE } from '@/lib/storage/tables/operations/monthlyTargets';
 import { PRODUCTION_RATES_TABLE } from '@/lib/storage/tables/operations/productionRates';
@@ -68,6 +69,7 @@ export const ALL_TABLES: readonly Table[] = [
   PROJECTS_TABLE,
   REPAIR_PLANS_TABLE,
   IMPORT_MAPPINGS_TABLE,
+  LOG_IMPORTS_TABLE,
   LESSON_PROGRESS_TABLE,
   SUGGESTIONS_TABLE,
   ENTITLEMENTS_TABLE,

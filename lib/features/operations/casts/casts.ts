@@ -17,7 +17,7 @@ import { findRecord, saveRecord } from '@/lib/storage/records';
 import { CASTS_TABLE, findOverlappingCast, type Cast } from '@/lib/storage/tables/operations/casts';
 import { readShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
 
-const MAX_CAST_HOURS = 12;
+export const MAX_CAST_HOURS = 12;
 
 export interface CastError {
   field: 'openedAt' | 'slagStartedAt' | 'closedAt';

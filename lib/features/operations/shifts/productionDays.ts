@@ -74,7 +74,7 @@ export function formatFurnaceDayTime(atMs: number, timeZone: string): string {
 }
 
 /** Returns `convertFromWallTime` for ascending times. It asks the slow zone database only near a clock change. */
-function createWallTimeConverter(timeZone: string): (wallMs: number) => number {
+export function createWallTimeConverter(timeZone: string): (wallMs: number) => number {
   let span = { startMs: Infinity, endMs: -Infinity, offsetMs: 0, isConstant: false };
   return (wallMs) => {
     if (!isInTimeRange(wallMs, span)) {
