@@ -1,6 +1,5 @@
 import { buildRecord } from '@/lib/core/records';
-import { calculatePercentile } from '@/lib/core/statistics';
-import { calculateMedian } from '@/lib/engine/operations/cooling/calculateMedian';
+import { calculateMedian, calculatePercentile } from '@/lib/core/statistics';
 import { ANALYSIS_VALIDITY_MS, THERMAL_KEYS, type ThermalKey, type ThermalSample } from './thermalState';
 
 const MEDIAN_CAST_COUNT = 24;

@@ -1,6 +1,6 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
 import { MS_PER_HOUR } from '@/lib/core/constants';
-import { calculateMedian } from '@/lib/engine/operations/cooling/calculateMedian';
+import { calculateMedian } from '@/lib/core/statistics';
 
 const MAX_RISE_POINTS = 0.8;
 const BASELINE_FROM_MS = 72 * MS_PER_HOUR;

@@ -1,6 +1,6 @@
 import { divideOrNull, sumBy } from '@/lib/core/arithmetic';
 import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/lib/core/constants';
-import { calculateMedian } from '@/lib/engine/operations/cooling/calculateMedian';
+import { calculateMedian } from '@/lib/core/statistics';
 
 /** The days that a recent figure looks back over, and the fewest of them that must be recorded. */
 export const RECENT_DAY_COUNT = 7;

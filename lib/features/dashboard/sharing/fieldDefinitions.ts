@@ -3,11 +3,12 @@ import { BAND_INPUTS } from '@/lib/features/furnace/burden/bandInputs';
 import { BURDEN_INPUTS, SLAG_OVERRIDE_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { MINOR_BAND_INPUTS } from '@/lib/features/furnace/burden/minorBandInputs';
 import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
+import { ORE_INPUTS } from '@/lib/features/furnace/burden/oreInputs';
 import { COST_INPUTS, SHARE_INPUTS } from '@/lib/features/furnace/burden-cost/costInputs';
 import { BATCH_INPUTS, RING_INPUTS, TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
 import { BLAST_BAND_INPUTS } from '@/lib/features/furnace/heat-balance/blastBandInputs';
-import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import { BLAST_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import {
   MEASUREMENT_INPUTS,
   PERIOD_CONDITION_INPUTS,

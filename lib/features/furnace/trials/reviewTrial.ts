@@ -4,6 +4,7 @@ import { BURDEN_INPUTS } from '@/lib/features/furnace/burden/burdenInputs';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { MATERIAL_TYPE_LABELS } from '@/lib/features/furnace/burden/materialInputs';
 import { FULL_MATERIAL_INPUTS } from '@/lib/features/furnace/burden/minorInputs';
+import { ORE_INPUTS } from '@/lib/features/furnace/burden/oreInputs';
 import { resolveBurden } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { resolveMaterial, resolveMaterialDefaults } from '@/lib/features/furnace/burden/resolveMaterial';
 import { TOP_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
@@ -13,7 +14,7 @@ import {
 } from '@/lib/features/furnace/charging/evaluateCharging';
 import { FLUX_TARGET_INPUTS } from '@/lib/features/furnace/flux/fluxInputs';
 import { BLAST_BAND_INPUTS, BOSH_GAS_LIMIT_INPUT } from '@/lib/features/furnace/heat-balance/blastBandInputs';
-import { BLAST_INPUTS, ORE_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
+import { BLAST_INPUTS } from '@/lib/features/furnace/heat-balance/blastInputs';
 import { evaluateBlast } from '@/lib/features/furnace/heat-balance/evaluateBlast';
 import { getBlastDefaults } from '@/lib/features/furnace/heat-balance/resolveBlastInputs';
 import type { InputDefinition, InputDefinitions, InputValues } from '@/lib/inputs/inputDefinition';
