@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { PHONE, setWindowSize } from './windowSizes';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -16,3 +17,5 @@ configure({ asyncUtilTimeout: 5000 });
 beforeEach(() => {
   jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
 });
+
+beforeEach(() => setWindowSize(PHONE));

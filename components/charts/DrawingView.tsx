@@ -2,6 +2,7 @@ import { useId, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useColors } from '@/components/ui/theme';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { DEFAULT_FONT_SIZE, resolveShapeStyle, type Drawing, type Shape } from '@/lib/charts/drawing';
 import { FONT_FAMILIES, SPACING, type Colors } from '@/lib/display/tokens';
 
@@ -83,9 +84,10 @@ interface ChartSize {
  * With large system text it is laid out narrower and enlarged, so that its labels grow too.
  */
 export function useChartSize(): ChartSize {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const containerWidth = useContainerWidth();
+  const { fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
-  const width = measuredWidth || windowWidth - CARD_INSET;
+  const width = measuredWidth || containerWidth - CARD_INSET;
   const scale = Math.max(1, Math.min(fontScale, width / MIN_LAYOUT_WIDTH));
   return {
     width: width / scale,

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { buildTrendSparkline } from '@/lib/charts/buildTrendSparkline';
 import type { Trend } from '@/lib/charts/trendModel';
 import type { Figure } from '@/lib/display/figures';
 import { TONE_COLORS } from '@/lib/display/tokens';
 import { DrawingView } from './DrawingView';
 
-/** The window width below which a sparkline is narrower, so that the title keeps its room. */
+/** The container width below which a sparkline is narrower, so that the title keeps its room. */
 const MIN_FULL_WIDTH = 360;
 
 interface TrendRowProps {
@@ -25,7 +26,7 @@ interface TrendRowProps {
 
 /** A `ListCard` row with a name, a small trend and a figure. */
 export function TrendRow({ title, subtitle, trend, figure, status, onPress }: TrendRowProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const width = useContainerWidth();
   const color = status && TONE_COLORS[status].foreground;
   return (
     <ListRow

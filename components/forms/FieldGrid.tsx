@@ -1,14 +1,16 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { SPACING } from '@/lib/display/tokens';
 
-/** The window width, at the default text size, below which labels would wrap in two columns. */
+/** The container width, at the default text size, below which labels would wrap in two columns. */
 const MIN_TWO_COLUMN_WIDTH = 340;
 
 /** Lays fields out in two columns, or in one on a narrow screen or with large text. */
 export function FieldGrid({ children }: PropsWithChildren): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContainerWidth();
+  const { fontScale } = useWindowDimensions();
   const cellWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
   return (
     <Row align="flex-start" shouldWrap style={styles.grid}>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useColors } from '@/components/ui/theme';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { convertProse } from '@/lib/display/convertProse';
 import { attachUnitSigns } from '@/lib/display/formatNumber';
 import { EVIDENCE_DESCRIPTIONS, EVIDENCE_LABELS, type MethodNote } from '@/lib/display/methodNote';
@@ -16,7 +17,7 @@ import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import { DefaultsFlag } from './DefaultsFlag';
 
 const METHOD_LABEL = 'How is this calculated?';
-/** The window width below which `METHOD_LABEL` does not fit beside the defaults flag. */
+/** The container width below which `METHOD_LABEL` does not fit beside the defaults flag. */
 const MIN_FULL_LABEL_WIDTH = 350;
 
 function MethodNoteView({ title, evidence, text, formula }: MethodNote): ReactElement {
@@ -47,7 +48,7 @@ interface ResultFooterProps {
 
 /** The last row of a result card: "Uses defaults" and "How is this calculated?". */
 export function ResultFooter({ inputGroups, keyInputIds, methodNotes }: ResultFooterProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const width = useContainerWidth();
   const [isMethodOpen, setIsMethodOpen] = useState(false);
   const evidenceLevels = [...new Set(methodNotes.map((note) => note.evidence))];
   const footnotes = [

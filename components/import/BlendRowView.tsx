@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { SPACING } from '@/lib/display/tokens';
 import type { BlendTarget } from '@/lib/import/importTarget';
 import { listRowValues, type BlendRow } from '@/lib/import/materials/buildBlendRows';
@@ -37,7 +38,8 @@ function describeDestination({ row: { change, storedMaterial, nameInFile }, targ
 }
 
 function RowDetails({ row, target }: RowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContainerWidth();
+  const { fontScale } = useWindowDimensions();
   const columnCount = Math.max(1, Math.floor((width - ROW_INSET) / (MIN_VALUE_WIDTH * fontScale)));
   return (
     <Column gap="md" style={styles.details}>

@@ -7,12 +7,13 @@ import Factory from 'lucide-react-native/icons/factory';
 import Flame from 'lucide-react-native/icons/flame';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
 import { useColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsTablet } from '@/components/ui/useIsTablet';
+import { SPACING } from '@/lib/display/tokens';
 
 const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'index', label: 'Home', icon: House },
@@ -22,17 +23,21 @@ const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'more', label: 'More', icon: Ellipsis },
 ];
 
+export const RAIL_WIDTH = 84;
+
+/** The tabs, as a bottom bar on a phone and as a side rail on a tablet. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
+  const isRail = useIsTablet();
   const tabs = TABS.flatMap((tab) =>
     state.routes.filter((route) => route.name === tab.routeName).map((route) => ({ ...tab, route })),
   );
 
   return (
-    <Row
+    <View
       role="tablist"
       style={[
-        styles.bar,
+        isRail ? [styles.rail, { paddingTop: insets.top + SPACING.lg }] : styles.bar,
         { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
@@ -51,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-selected={isSelected}
             onPress={selectTab}
-            style={styles.tab}
+            style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
           >
             <Icon icon={icon} size={24} color={color} />
             <AppText
@@ -65,12 +70,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1 },
-  tab: { flex: 1, height: 58, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  rail: { width: RAIL_WIDTH, borderRightWidth: 1 },
+  tab: { alignItems: 'center', justifyContent: 'center' },
+  barTab: { flex: 1, height: 58, gap: 1 },
+  railTab: { height: 68, gap: SPACING.xs },
   label: { fontSize: 12 },
 });

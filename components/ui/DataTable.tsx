@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { ListCard } from './Card';
 import { Row } from './Layout';
 import { StatusChip } from './StatusChip';
+import { useContainerWidth } from './useContainerWidth';
 
 const ROW_VARIANTS = { head: 'caption', body: 'body', total: 'button' } as const;
 const MAX_CELL_FONT_SCALE = 1.3;
@@ -86,7 +87,8 @@ function TableRow({ layouts, cells, kind, shouldWrap }: TableRowProps): ReactEle
  * number, and labels take a line of their own when the numbers leave them no room.
  */
 export function DataTable({ columns, rows, hasTotalRow }: TableData): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContainerWidth();
+  const { fontScale } = useWindowDimensions();
   const cellScale = Math.min(fontScale, MAX_CELL_FONT_SCALE);
   const minWidths = columns.map(({ isNumeric }, index) =>
     isNumeric

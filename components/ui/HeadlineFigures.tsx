@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { Figure } from '@/lib/display/figures';
 import { FigureView } from './Figures';
 import { Row } from './Layout';
+import { useContainerWidth } from './useContainerWidth';
 
-/** The window width below which three figures and their units do not fit one line at full size. */
+/** The container width below which three figures and their units do not fit one line at full size. */
 const MIN_FULL_SIZE_WIDTH = 375;
 
 /** Up to three figures that are too wide for the equal columns of a `FigureRow`. Each takes the width that it needs. */
 export function HeadlineFigures({ figures }: { figures: readonly Figure[] }): ReactElement {
-  const { width } = useWindowDimensions();
+  const width = useContainerWidth();
   return (
     <Row gap="xs" justify="space-between" align="flex-start" shouldWrap>
       {figures.map((figure) => (

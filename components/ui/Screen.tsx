@@ -9,6 +9,11 @@ import { Column, Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
 import { useColors } from './theme';
+import { ContainerWidthContext, useContainerWidth } from './useContainerWidth';
+import { useIsTablet } from './useIsTablet';
+
+/** The width beyond which lines of text and rows become hard to follow. */
+const MAX_CONTENT_WIDTH = 600;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Fixed content under the header, such as a search field or a progress bar. */
@@ -19,6 +24,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False for a screen whose content is a virtualized list or fills the screen. */
   isScrollable?: boolean;
+  /** Lifts the maximum content width, for a screen that lays out its own columns. */
+  isWide?: boolean;
   /** A change of this value remounts the content and resets the scroll position. */
   contentKey?: string | number;
 }
@@ -29,56 +36,66 @@ export function Screen({
   summary,
   footer,
   isScrollable = true,
+  isWide = false,
   contentKey,
   children,
   ...headerProps
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTablet = useIsTablet();
+  const bottomInset = isInTab && !isTablet ? 0 : insets.bottom;
+  const screenWidth = useContainerWidth();
+  const contentWidth = isWide ? screenWidth : Math.min(screenWidth, MAX_CONTENT_WIDTH);
+  const sideInset = (screenWidth - contentWidth) / 2;
 
   return (
     <FormScope>
-      <Column
-        shouldFill
-        style={{
-          paddingTop: insets.top,
-          paddingBottom: footer ? 0 : bottomInset,
-          backgroundColor: colors.background,
-        }}
-      >
-        <ScreenHeader {...headerProps} />
-        {toolbar && (
-          <Column gap="md" style={styles.toolbar}>
-            {toolbar}
+      <ContainerWidthContext value={contentWidth}>
+        <Column
+          shouldFill
+          style={{
+            paddingTop: insets.top,
+            paddingHorizontal: sideInset,
+            paddingBottom: footer ? 0 : bottomInset,
+            backgroundColor: colors.background,
+          }}
+        >
+          <ScreenHeader {...headerProps} />
+          {toolbar && (
+            <Column gap="md" style={styles.toolbar}>
+              {toolbar}
+            </Column>
+          )}
+          <Column key={contentKey} shouldFill>
+            {isScrollable ? <ScreenScrollView summary={summary}>{children}</ScreenScrollView> : children}
           </Column>
-        )}
-        <Column key={contentKey} shouldFill>
-          {isScrollable ? <ScreenScrollView summary={summary}>{children}</ScreenScrollView> : children}
+          {footer && (
+            <Row
+              gap="sm"
+              align="stretch"
+              style={[
+                styles.footer,
+                {
+                  marginHorizontal: -sideInset,
+                  paddingHorizontal: sideInset + SPACING.lg,
+                  paddingBottom: bottomInset + SPACING.md,
+                  backgroundColor: colors.surface,
+                  borderColor: colors.border,
+                },
+              ]}
+            >
+              {footer}
+            </Row>
+          )}
         </Column>
-        {footer && (
-          <Row
-            gap="sm"
-            align="stretch"
-            style={[
-              styles.footer,
-              {
-                paddingBottom: bottomInset + SPACING.md,
-                backgroundColor: colors.surface,
-                borderColor: colors.border,
-              },
-            ]}
-          >
-            {footer}
-          </Row>
-        )}
-      </Column>
+      </ContainerWidthContext>
     </FormScope>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1 },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
 });

@@ -25,6 +25,8 @@ const ALL_VARIANTS: Variant[] = [
   { name: 'small-dark', colorScheme: 'dark', viewport: SMALL_PHONE },
   { name: 'small-light', colorScheme: 'light', viewport: SMALL_PHONE },
   { name: 'full', colorScheme: 'light', viewport: REGULAR_PHONE, isFullHeight: true },
+  { name: 'tablet-landscape', colorScheme: 'light', viewport: { width: 1180, height: 820 } },
+  { name: 'tablet-portrait', colorScheme: 'dark', viewport: { width: 820, height: 1180 } },
 ];
 
 /** `SCREENSHOT_VARIANTS=full,small-dark` limits a run to those variants. */

@@ -8,6 +8,7 @@ import { useNumberDraft } from '@/components/forms/useNumberDraft';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { formatQuantity, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
 import type { RingLanding } from '@/lib/engine/furnace/charging/ringLandings';
@@ -15,11 +16,12 @@ import { RING_INPUTS } from '@/lib/features/furnace/charging/chargingInputs';
 import type { RingBinding } from '@/lib/features/furnace/charging/editMatrix';
 import { STEPPER_WIDTH, TurnsStepper } from './TurnsStepper';
 
-/** The window width, at the default text size, below which the ring's name takes a line of its own. */
+/** The container width, at the default text size, below which the ring's name takes a line of its own. */
 const MIN_SINGLE_LINE_WIDTH = 320;
 
 function useNameStyle(): { flexGrow: number; flexBasis: number | '100%' } {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContainerWidth();
+  const { fontScale } = useWindowDimensions();
   return { flexGrow: 1, flexBasis: width / fontScale < MIN_SINGLE_LINE_WIDTH ? '100%' : 54 };
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { useNow } from '@/components/ui/useNow';
 import { clampValue, sumBy } from '@/lib/core/arithmetic';
 import { formatDay, formatTime } from '@/lib/display/formatDate';
@@ -23,12 +24,13 @@ import type { SampleKey } from '@/lib/storage/tables/operations/castSamples';
 const COLUMN_KEYS = ['siPct', 'sPct', 'temperatureC'] as const;
 const COLUMN_WIDTHS = { ironT: 44, siPct: 52, sPct: 58, temperatureC: 60 };
 const MAX_CELL_FONT_SCALE = 1.2;
-/** The window width, at the default text size, below which the weight has no column. */
+/** The container width, at the default text size, below which the weight has no column. */
 const MIN_WEIGHT_COLUMN_WIDTH = 375;
 const POSITION_MARKS = { low: '↓', within: '', high: '↑' };
 
 function useHasWeightColumn(): boolean {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContainerWidth();
+  const { fontScale } = useWindowDimensions();
   return width / fontScale >= MIN_WEIGHT_COLUMN_WIDTH;
 }
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Fragment, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { ActionPlanLinks } from '@/components/operations/action-plans/ActionPlanRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
@@ -16,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useToast } from '@/components/ui/ToastProvider';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { useNow } from '@/components/ui/useNow';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { formatAge } from '@/lib/display/clockTime';
@@ -33,7 +33,7 @@ import { TuyereSheet } from './TuyereSheet';
 import { useTuyereEvaluation } from './useTuyereEvaluation';
 
 const TITLE = 'Tuyere watch';
-/** The window width at which five tiles in a row are still 64 dp wide. */
+/** The container width at which five tiles in a row are still 64 dp wide. */
 const MIN_FIVE_COLUMN_WIDTH = 376;
 
 function TuyereWatch({
@@ -45,7 +45,7 @@ function TuyereWatch({
 }): ReactElement {
   const { tuyeres, statusLabel, lastEntryMs } = evaluation;
   const nowMs = useNow();
-  const { width } = useWindowDimensions();
+  const width = useContainerWidth();
   const writeDatabase = useDatabaseWrite();
   const showToast = useToast();
   const [selectedTuyereNo, setSelectedTuyereNo] = useState<number | null>(null);

@@ -1,5 +1,5 @@
 import { lazy, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { SceneViewport, type SceneViewportProps } from '@/components/viewport/SceneViewport';
 import type { FacilitySize } from '@/lib/engine/projects/studies/facilityTypes';
 import { FACILITY_LABELS } from '@/lib/features/projects/studies/facilityLabels';
@@ -17,7 +17,7 @@ export function FacilityView({
   ...viewportProps
 }: FacilitySize & Partial<SceneViewportProps>): ReactElement {
   const { pose, labels } = frameFacility({ type, count, size });
-  const { width } = useWindowDimensions();
+  const width = useContainerWidth();
   return (
     <SceneViewport
       description={`${FACILITY_LABELS[type].name} in 3D: ${labels.map((label) => label.title).join(', ')}`}

@@ -1,5 +1,5 @@
 import { lazy, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { SceneViewport, type SceneViewportProps } from '@/components/viewport/SceneViewport';
 import type { SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
@@ -17,7 +17,7 @@ interface SiteViewProps extends Partial<SceneViewportProps> {
 }
 
 export function SiteView({ layout, focusedType, ...viewportProps }: SiteViewProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const width = useContainerWidth();
   return (
     <SceneViewport
       description={describeSiteLayout(layout)}
