@@ -74,11 +74,11 @@ export type UploadQuery = z.infer<typeof uploadQuerySchema>;
 const revisionSchema = z.object({ revisionId: z.uuid(), createdAt: z.iso.datetime(), sizeBytes: z.int() });
 export type Revision = z.infer<typeof revisionSchema>;
 
-/** Newest first. */
+/** The revisions of a backup, newest first. */
 export const revisionListSchema = z.object({ revisions: z.array(revisionSchema) });
 
 export const uploadResultSchema = z.object({
-  /** True when `revisionId` was already the newest revision. The request body was then not stored. */
+  /** Whether `revisionId` was already the newest revision. The request body was then not stored. */
   isDuplicate: z.boolean(),
 });
 export type UploadResult = z.infer<typeof uploadResultSchema>;

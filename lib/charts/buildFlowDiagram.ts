@@ -4,7 +4,7 @@ import { estimateTextWidth, type Drawing, type Paint, type Shape } from './drawi
 
 export interface FlowNode {
   id: string;
-  /** One to three short words. It breaks at its last space when the box is narrow. */
+  /** The node's label, of one to three short words. It breaks at its last space when the box is narrow. */
   label: string;
   /** The quantity as displayed, such as "9,240 t/d". */
   valueText: string;
@@ -27,7 +27,7 @@ interface RecycleLink extends Pick<FlowLink, 'sourceId' | 'targetId'>, Pick<Flow
 
 export interface FlowDiagram {
   title: string;
-  /** From top to bottom. Four nodes per row fit a 320 dp screen. */
+  /** The rows of nodes, from top to bottom. Four nodes per row fit a 320 dp screen. */
   rows: readonly (readonly FlowNode[])[];
   /** Each link runs downward. One that skips a row gets a lane between the nodes of that row. */
   links: readonly FlowLink[];

@@ -13,7 +13,7 @@ interface ScatterAxis {
 
 const PLOT_TOP = 26;
 const PLOT_HEIGHT = 170;
-/** With more points, smaller and fainter dots show where they crowd. */
+/** The point count above which dots are drawn smaller and fainter, to show their density. */
 const MAX_SPARSE_COUNT = 100;
 
 /** Lays out one dot per entry of `points`. Both axes fit the data. */

@@ -3,7 +3,7 @@ import type { Drawing, Point } from './drawing';
 /** A drawing whose items can be selected by touch. */
 export interface PointChart {
   drawing: Drawing;
-  /** Where each item is drawn. An item can be drawn in several panels. */
+  /** The positions of each item. An item can be drawn in several panels. */
   targets: Point[][];
 }
 

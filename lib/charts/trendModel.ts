@@ -4,7 +4,7 @@ import type { Unit } from '@/lib/display/unitTable';
 
 export interface TrendPoint {
   atMs: number;
-  /** In the trend's stored unit. */
+  /** The value in the trend's stored unit. */
   value: number;
   /** Marks a value that needs attention. */
   status?: 'amber' | 'red';
@@ -15,7 +15,7 @@ export interface TrendReferenceLine {
   value: number;
   label?: string;
   color?: ColorName;
-  /** When it applies. Default: always. */
+  /** The time range in which the limit applies. Default: always. */
   range?: TimeRange;
 }
 
@@ -30,7 +30,7 @@ export interface Trend<Item extends TrendPoint = TrendPoint> {
   label: string;
   unit: Unit;
   decimals: number;
-  /** Oldest first. A missing value has no point. */
+  /** The points, oldest first. A missing value has no point. */
   points: readonly Item[];
   /** The line breaks between two points that are further apart. */
   maxGapMs: number;

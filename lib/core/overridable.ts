@@ -6,7 +6,7 @@ export interface Overridable {
   isOverridden: boolean;
 }
 
-/** Null keeps the calculated value. */
+/** The entered values by key. A null entry selects the calculated value. */
 export type Overrides<Key extends string> = Record<Key, number | null>;
 
 export function applyOverride(calculatedValue: number, override: number | null): Overridable {

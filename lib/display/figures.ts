@@ -22,7 +22,7 @@ export interface TableColumn {
   label: string;
   /** Numeric columns are aligned right. */
   isNumeric?: boolean;
-  /** Relative width. Default 1. */
+  /** The column's relative width. Default 1. */
   weight?: number;
 }
 

@@ -37,7 +37,7 @@ export function formatNumber(value: number | null, decimals: number): string {
   return sign + (roundedValue < 1000 ? text : groupThousands(text, decimalMark === '.' ? ',' : '\u00A0'));
 }
 
-/** Like `formatNumber`, with a plus sign before a positive value. */
+/** Formats `value` as `formatNumber` does, with a plus sign before a positive value. */
 export function formatSignedNumber(value: number, decimals: number): string {
   return (roundToDecimals(value, decimals) > 0 ? '+' : '') + formatNumber(value, decimals);
 }
@@ -65,7 +65,7 @@ export function formatValue(value: number | null, decimals: number, unit: Unit):
   );
 }
 
-/** Like `formatValue` for a difference, with a plus sign before a positive one. */
+/** Formats a difference as `formatValue` does, with a plus sign before a positive one. */
 export function formatSignedValue(value: number, decimals: number, unit: Unit): string {
   return formatSignedNumber(
     convertToDisplayUnit(value, getDifferenceUnit(unit)),
@@ -82,7 +82,7 @@ export function formatSignedQuantity(value: number, decimals: number, unit: Unit
   return appendUnit(formatSignedValue(value, decimals, unit), getUnitLabel(getDifferenceUnit(unit)));
 }
 
-/** Like `formatQuantity` for an entered value, which reads as it was typed. */
+/** Formats an entered value and its unit, with the digits that were typed. */
 export function formatEnteredQuantity(
   value: number,
   { decimals, unit }: { decimals: number; unit: Unit },

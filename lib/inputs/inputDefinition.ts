@@ -21,7 +21,7 @@ export interface InputDefinition {
   aliases?: readonly string[];
   help: {
     meaning: string;
-    /** Where a plant gets the value. */
+    /** The instrument or document from which a plant reads the value. */
     source: string;
     effect: string;
   };

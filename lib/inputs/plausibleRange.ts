@@ -7,7 +7,7 @@ export interface PlausibleRange {
   max: number;
 }
 
-/** Like `findImplausibility`, for a measurement, which has a range to expect and no default. */
+/** Returns a query for a measurement far outside its expected range. See `findImplausibility`. */
 export function findRangeImplausibility(
   definition: InputDefinition,
   value: number | null,

@@ -100,7 +100,7 @@ export function parseTypedText(rule: InputRule, text: string): Result<number | n
   }
 }
 
-/** Like `parseTypedText` for text in the user's unit. It returns the value in the stored unit. */
+/** Parses text that is typed in the display unit, and returns the value in the stored unit. */
 export function validateInputText(
   definition: InputDefinition,
   text: string,

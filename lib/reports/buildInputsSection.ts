@@ -11,7 +11,7 @@ export function formatInputEntry({ definition, value, defaultValue }: InputEntry
     : formatEnteredNumber(convertEnteredValue(value, decimals, unit));
 }
 
-/** Like `formatInputEntry`, with the unit. */
+/** Formats `entry` as `formatInputEntry` does, with its unit. */
 export function formatInputQuantity(entry: InputEntry): string {
   return appendUnit(formatInputEntry(entry), getUnitLabel(entry.definition.unit));
 }

@@ -13,7 +13,7 @@ export interface ViewportSize {
 
 export interface CameraPose {
   target: Position;
-  /** 0 places the camera on the +z axis, and 90 on the +x axis. */
+  /** The camera's azimuth: 0 on the +z axis, and 90 on the +x axis. */
   azimuthDeg: number;
   elevationDeg: number;
   /** The extent around `target` that must fit the viewport. */

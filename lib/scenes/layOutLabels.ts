@@ -16,7 +16,7 @@ export interface SceneLabel {
   anchor: Position;
   /** Centers a pin here, clear of what it names. Without it, or out of view, the pin is next to its anchor. */
   pinPosition?: Position;
-  /** For an anchor inside a cutaway: the azimuth that the opening faces. The label is hidden from behind. */
+  /** The azimuth of the cutaway that holds the anchor. The label is hidden from behind it. */
   facingDeg?: number;
 }
 

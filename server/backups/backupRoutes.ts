@@ -21,7 +21,7 @@ import {
 const BEARER_TOKEN_PATTERN = /^Bearer ([0-9a-f]{64})$/;
 const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
-/** Without BACKUP_DAILY_MB_PER_ADDRESS, an address adds at most this, or a twentieth of a small store. */
+/** The default of BACKUP_DAILY_MB_PER_ADDRESS. A small store allows a twentieth of its size instead. */
 const DEFAULT_DAILY_MB = 200;
 const DAILY_STORAGE_FRACTION = 0.05;
 

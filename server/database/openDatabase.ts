@@ -13,7 +13,7 @@ const MIGRATIONS_DIRECTORY = path.join(__dirname, 'migrations');
 /** An arbitrary advisory lock id that every instance shares. */
 const MIGRATION_LOCK_ID = 260_001;
 const CONNECTION_TIMEOUT_MS = 5000;
-/** Measured in this process, so that it also holds when PostgreSQL does not answer. */
+/** The query timeout. This process measures it, so that it also holds when PostgreSQL is frozen. */
 const QUERY_TIMEOUT_MS = 30_000;
 
 /** Applies the missing migrations. The lock serializes instances that start together, and ends with the session. */

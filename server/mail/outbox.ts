@@ -4,7 +4,7 @@ import { mailOutbox, type MailRow } from '@/server/database/tables';
 
 export type Mail = Pick<MailRow, 'recipient' | 'subject' | 'body'>;
 
-/** 2 minutes after the first attempt, doubling up to 64. */
+/** The retry time: 2 minutes after the first attempt, doubling up to 64. */
 const NEXT_ATTEMPT_TIME = sql`now() + interval '2 minutes' * power(2, least(${mailOutbox.attemptCount}, 5))`;
 
 export async function enqueueMail(database: QueryRunner, mail: Mail): Promise<void> {

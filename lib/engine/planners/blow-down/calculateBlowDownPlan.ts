@@ -67,7 +67,10 @@ function planBank(inputs: BlowDownInputs): Result<BankPlan, BlowDownFailure> {
 
 const PLANNERS = { descent: planDescent, stop: planStop, bank: planBank };
 
-/** Returns the burden, the hourly set points and the casts for the strategy of the plan's purpose. */
+/**
+ * Returns the burden, the hourly set points and the casts for the strategy of the plan's purpose.
+ * The models of `simulateDescent`, `calculateStopBurden` and `scheduleCasts` state their evidence.
+ */
 export function calculateBlowDownPlan(inputs: BlowDownInputs): Result<BlowDownResult, BlowDownFailure> {
   const { method, shouldTapSalamander } = selectStrategy(inputs);
   const plan = PLANNERS[method](inputs);

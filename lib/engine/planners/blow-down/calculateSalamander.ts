@@ -14,7 +14,10 @@ export interface Salamander {
   depthM: number;
 }
 
-/** Returns the iron below the taphole: π/4 × D² × (sump depth + bottom wear) × liquid fraction × 7.0. */
+/**
+ * Returns the iron below the taphole: π/4 × D² × (sump depth + bottom wear) × liquid fraction × 7.0.
+ * Assumes a cylindrical sump. Evidence level: practice.
+ */
 export function calculateSalamander({ basis, values, overrides }: BlowDownInputs): Salamander {
   const depthM = basis.profile.sumpDepthM + values.bottomWearM;
   const fullPoolT = calculateCircleArea(basis.profile.hearthDiameterM) * depthM * IRON_DENSITY_T_PER_M3;

@@ -11,7 +11,7 @@ import type { BlowDownValues } from './blowDownInputs';
 const LIGHT_BURDEN_LIQUID_FACTOR = 1.15;
 const MAX_OPEN_TAPHOLE_COUNT = 2;
 
-/** Indexed by inner volume in m³. Evidence level: practice. */
+/** Casts per day by inner volume in m³. Evidence level: practice. */
 const CASTS_PER_DAY: InterpolationTable = [
   [500, 15],
   [1500, 12],

@@ -18,7 +18,11 @@ export interface LightCharge extends StopBurden {
   extraCokeT: number;
 }
 
-/** Returns the whole charges, lightened by `oreReductionPct`, that fill `volumeM3`. */
+/**
+ * Returns the whole charges, lightened by `oreReductionPct`, that fill `volumeM3`.
+ * A charge's volume is that of `calculatePackedVolume`. Valid for a reduction below 100 %. Evidence level:
+ * practice.
+ */
 export function calculateLightCharge(
   inputs: PlanningInputs,
   oreReductionPct: number,

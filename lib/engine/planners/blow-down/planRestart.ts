@@ -21,7 +21,12 @@ export interface Restart {
   levelFraction: number;
 }
 
-/** Raises the blast in equal steps to its rated value at `restartRampH`, continuing from any override. */
+/**
+ * Raises the blast in equal steps to its rated value at `restartRampH`, continuing from any override.
+ * Blast = start + (rated − start) × hours ÷ `restartRampH`. Evidence level: practice. After stops of up to 12
+ * h, the time to 90 % blast was within a mean 0.8 and 1.2 h at two furnaces; after more than 48 h, expect
+ * half to 2.5 times the ramp.
+ */
 export function planRestart({ basis, values, overrides }: BlowDownInputs): Restart {
   const { ratedBlastNm3min } = basis.profile;
   const ratedLevelRise = calculateRatedLevelRise(basis);

@@ -29,6 +29,7 @@ export interface Shutdown {
 /**
  * Counts back from blast off until `volumeM3` of normal burden has been consumed. Descent and output
  * are proportional to blast. Fails when that takes longer than `MAX_DESCENT_HOURS`.
+ * Evidence level: derived, and unvalidated.
  */
 export function planShutdown(
   inputs: BlowDownInputs,

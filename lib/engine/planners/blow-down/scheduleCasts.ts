@@ -123,6 +123,7 @@ function planCast(
 /**
  * Returns the casts that drain `production` from a dry hearth at `startH` to blast off at `endH`.
  * The casts after an overridden one share the time that is left.
+ * A cast removes at most iron flow × open time. Evidence level: practice.
  */
 export function scheduleCasts(
   inputs: BlowDownInputs,

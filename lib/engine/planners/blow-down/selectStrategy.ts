@@ -8,6 +8,7 @@ export interface BlowDownStrategy {
   cooling: 'waterQuench' | 'nitrogen' | 'sealedBed' | 'sealedFurnace' | 'none';
 }
 
+/** Returns the strategy that the purpose and length of a stop call for. Evidence level: practice. */
 export function selectStrategy({ purpose, options }: BlowDownScope): BlowDownStrategy {
   const fullDescent = { method: 'descent', targetLevel: 'tuyeres', shouldTapSalamander: true } as const;
   const fullFurnace = { targetLevel: 'full', shouldTapSalamander: false } as const;

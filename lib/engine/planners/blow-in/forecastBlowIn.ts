@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR } from '@/lib/core/constants';
 import { interpolateTable, invertTable, type InterpolationTable } from '@/lib/core/interpolation';
 
 interface PlannedBlowIn {
-  /** Indexed by hour. */
+  /** The planned blast, indexed by hour. */
   blastNm3min: readonly number[];
   firstSlagH: number;
   firstCastH: number;
@@ -32,6 +32,7 @@ function accumulateBlast(hourlyNm3min: readonly number[]): InterpolationTable {
  * it. `actualBlastNm3min` is indexed by hour. An hour without an entry resumes the planned ramp from
  * the cumulative blast reached, so a stop of two hours delays every later event by two hours. A
  * planned stop keeps its hour.
+ * Evidence level: derived; it assumes that burden consumption is proportional to blast volume.
  */
 export function forecastBlowIn(
   plan: PlannedBlowIn,

@@ -20,7 +20,10 @@ interface CastProgress {
   recentCount: number;
 }
 
-/** Returns the hour that follows `previous`. Each set point continues from the previous one, overridden or not. */
+/**
+ * Returns the hour that follows `previous`. Each set point continues from the previous one, overridden or not.
+ * Evidence level: practice.
+ */
 export function planBlowInHour(
   { basis, values, overrides }: BlowInInputs,
   previous: BlowInHour | undefined,

@@ -18,7 +18,10 @@ export interface ProductionCurve {
   firstOreCarbonT: number;
 }
 
-/** Consumes `layers` above the tuyeres in order. The top layer's recipe continues after them. */
+/**
+ * Consumes `layers` above the tuyeres in order. The top layer's recipe continues after them.
+ * Iron and slag are proportional to the carbon burnt within each layer. Evidence level: derived.
+ */
 export function buildProductionCurve(
   layers: readonly FillingLayer[],
   profile: FurnaceProfile,

@@ -26,7 +26,7 @@ export interface BurdenMasses {
 export interface ChargeRecipe {
   /** Coke, ore and flux, with `chargeKg` as wet kg per dry tonne of coke. */
   materials: ChargeMaterial[];
-  /** By material id. */
+  /** The flux per tonne of hot metal, by material id. */
   fluxKgPerT: Record<string, Overridable>;
   oreRatio: number;
   fluxRatio: number;
@@ -35,15 +35,18 @@ export interface ChargeRecipe {
   /** The coke carbon that direct reduction and the hot metal leave for the tuyeres. */
   tuyereCarbonRatio: number;
   volumeM3PerT: number;
-  /** Null when the hot metal silicon takes more silica than the charge brings. */
+  /** The slag analysis, or null when the hot metal silicon takes more silica than the charge brings. */
   slagPct: SlagOxides | null;
-  /** Null when the targets are met or the user has entered a flux. */
+  /** The reason that no flux meets the targets. Null when they are met or a flux is entered. */
   fluxFailure: FluxFailure | null;
 }
 
 export type RecipeFailure = { code: 'siliconExceedsSilica' } | { code: 'burdenTooHeavy' };
 
-/** Returns the volume in m³ that `masses` occupy inside the furnace. */
+/**
+ * Returns the volume in m³ that `masses` occupy inside the furnace.
+ * Volume = Σ(mass ÷ bulk density) × the compression factor. Evidence level: practice.
+ */
 export function calculatePackedVolume(masses: BurdenMasses, values: PlanningValues): number {
   const bulkVolumeM3 =
     masses.cokeT / values.cokeDensityTPerM3 +
@@ -67,6 +70,7 @@ function scaleMaterials(
  * Balances the furnace's own coke and ore mix at `oreRatio`, at the plan's silicon and with no
  * injection, scrap or dust. The flux is solved for the plan's slag targets; `fluxTarget` identifies its overrides,
  * and null leaves the charge unfluxed.
+ * Evidence level: derived (a mass balance).
  */
 export function calculateChargeRecipe(
   { basis, values, overrides }: PlanningInputs,

@@ -18,7 +18,10 @@ export interface CastMasses extends Liquids {
 
 export const EMPTY_HEARTH: Liquids = { ironT: 0, slagT: 0 };
 
-/** Taps `available`, or the share of it that `maxIronT` allows, unless the user has entered other masses. */
+/**
+ * Taps `available`, or the share of it that `maxIronT` allows, unless the user has entered other masses.
+ * Iron and slag drain in the ratio in which the hearth holds them. Evidence level: practice.
+ */
 export function drainHearth(
   overrides: readonly Override[],
   castNumber: number,

@@ -19,7 +19,7 @@ const CHARGE_COUNT_TOLERANCE = 1e-9;
 
 export interface FillingDesign {
   recipes: Record<'coke' | 'fluxedBlank' | StackLayerId, ChargeRecipe>;
-  /** Per cent of the inner volume. Null for a furnace whose hearth still holds its old coke. */
+  /** The wood in per cent of the inner volume. Null when the hearth still holds its old coke. */
   woodVolumePct: number | null;
   /** The factor on the volumes of both coke blanks. */
   blankScale: number;
@@ -41,7 +41,7 @@ export interface FillingLayer extends SizedLayer {
   topElevationM: number;
   /** The part of the layer that lies above the tuyeres and so descends to them. */
   fractionAboveTuyeres: number;
-  /** 0 for wood and for coke that is already in the hearth. */
+  /** The number of charges: 0 for wood and for coke that is already in the hearth. */
   chargeCount: number;
   firstChargeNumber: number;
 }
@@ -68,6 +68,7 @@ export function calculateFillingSpace({ basis, values }: PlanningInputs, isEmpty
 /**
  * Returns the layers from the bottom up. Hearth coke fills up to the tuyeres, and the stack layers
  * without a coke override share the remaining volume equally.
+ * Evidence level: practice.
  */
 export function sizeLayers(inputs: PlanningInputs, design: FillingDesign): SizedLayer[] {
   const { basis, values, overrides } = inputs;

@@ -2,7 +2,11 @@ import { IRON_DENSITY_T_PER_M3, SLAG_DENSITY_T_PER_M3 } from '@/lib/core/constan
 import type { FurnaceProfile } from '@/lib/engine/furnace/setup/estimateFurnaceProfile';
 import { calculateLiquidHeight } from '@/lib/engine/operations/hearth/liquidHeight';
 
-/** Returns the height of `ironT` and `slagT` in the hearth, as a fraction of taphole to tuyere. */
+/**
+ * Returns the height of `ironT` and `slagT` in the hearth, as a fraction of taphole to tuyere.
+ * Height = (iron ÷ its density + slag ÷ its density) ÷ (area × porosity). Assumes a cylindrical hearth of
+ * uniform porosity. Evidence level: derived.
+ */
 export function calculateLevelFraction(ironT: number, slagT: number, profile: FurnaceProfile): number {
   const hearth = { diameterM: profile.hearthDiameterM, porosity: profile.hearthPorosity };
   const heightM =

@@ -23,7 +23,7 @@ const FOOTPRINT_CO2_PER_CARBON = 44 / 12;
 
 export type RouteContributor = CarbonPlant | `${SupplyPlant}Bought` | 'exportedCokeOvenGas' | 'electricity';
 
-/** Per tonne of hot metal. */
+/** The footprint of the whole route, per tonne of hot metal. */
 export interface RouteFootprint extends Footprint<RouteContributor> {
   /** The part of `directTco2PerT` that leaves the route in gas and is released by its users. */
   exportedGasTco2PerT: number;
@@ -101,7 +101,11 @@ function chainPlants(site: CarbonSite, entries: readonly PlantEntry[], furnace: 
   };
 }
 
-/** Returns tonnes of CO2 per tonne of product for each plant of `site`, and for its route to hot metal. */
+/**
+ * Returns tonnes of CO2 per tonne of product for each plant of `site`, and for its route to hot metal.
+ * CO2 = 44/12 × (carbon in − carbon out) + MWh × grid factor. Evidence level: derived; the default carbon
+ * contents are practice.
+ */
 export function calculateCarbonFootprint(
   site: CarbonSite,
   co2PerCarbon = FOOTPRINT_CO2_PER_CARBON,

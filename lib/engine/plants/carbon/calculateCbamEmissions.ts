@@ -17,7 +17,7 @@ export interface Precursor {
 
 /** One production process over a reporting period. */
 export interface CbamProcess {
-  /** Positive, and net of return fines. */
+  /** The output, which is positive, and net of return fines. */
   outputT: number;
   streams: readonly CarbonStream[];
   /** Fuel that is metered by energy and is not in `streams`. */
@@ -44,7 +44,10 @@ export interface CbamEmissions {
   defaultValueSharePct: number;
 }
 
-/** Returns the embedded emissions of a good. The carbon of its own gas stays in its balance wherever that burns. */
+/**
+ * Returns the embedded emissions of a good. The carbon of its own gas stays in its balance wherever that burns.
+ * The method is the mass balance of Regulation (EU) 2025/2547. Evidence level: published.
+ */
 export function calculateCbamEmissions(process: CbamProcess): CbamEmissions {
   const { outputT, precursors } = process;
   const sumPrecursors = (getSee: (precursor: Precursor) => number): number =>

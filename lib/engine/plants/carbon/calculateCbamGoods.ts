@@ -66,7 +66,11 @@ function calculateGood(
   return { key, process, emissions: calculateCbamEmissions(process) };
 }
 
-/** Returns the CBAM goods of `site`, pig iron first. Every plant of `site` must have a positive output. */
+/**
+ * Returns the CBAM goods of `site`, pig iron first. Every plant of `site` must have a positive output.
+ * Precursors follow Regulation (EU) 2025/2547. Evidence level: published; using own precursors first is an
+ * assumption.
+ */
 export function calculateCbamGoods(site: CarbonSite, boughtOreSee: PrecursorSee): CbamGood[] {
   const { sinter, pellet } = calculateSupplies(site.plants);
   const sinteredOre = calculateGood(site, 'sinteredOre', []);

@@ -29,6 +29,7 @@ export type CarbonFailure =
 /**
  * Returns the carbon balance of one plant. Exported coke oven gas leaves the balance of the ovens.
  * The furnace keeps all the carbon of its top gas, wherever that burns.
+ * CO2 = (carbon in − carbon out) × the CO2 factor. Evidence level: derived.
  */
 export function calculatePlantFootprint(
   plant: CarbonPlant,

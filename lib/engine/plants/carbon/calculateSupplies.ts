@@ -19,7 +19,10 @@ function splitDemand(demandT: number, outputT = 0): Supply {
   return { demandT, ownT, boughtT: demandT - ownT, usedFraction: outputT > 0 ? ownT / outputT : 0 };
 }
 
-/** Returns where the furnace's sinter, pellets and coke come from. Own output is used first, and the rest is bought. */
+/**
+ * Returns where the furnace's sinter, pellets and coke come from. Own output is used first, and the rest is bought.
+ * Evidence level: practice.
+ */
 export function calculateSupplies(plants: CarbonSite['plants']): Supplies {
   const sinter = splitDemand(plants.bf?.sinter ?? 0, plants.sinter?.product);
   const pellet = splitDemand(plants.bf?.pellet ?? 0, plants.pellet?.product);

@@ -14,7 +14,7 @@ import {
 const GJ_PER_TJ = 1000;
 
 export interface CarbonStream {
-  /** Negative for an output. */
+  /** The stream's mass, which is negative for an output. */
   massT: number;
   carbonFraction: number;
   /** The part of the carbon that is certified biomass. */
@@ -76,7 +76,10 @@ export function listPlantStreams(
   return streams;
 }
 
-/** Returns the fossil CO2 of `stream` in tonnes, negative for an output. */
+/**
+ * Returns the fossil CO2 of `stream` in tonnes, negative for an output.
+ * CO2 = mass × carbon content × fossil share × the CO2 factor. Evidence level: derived.
+ */
 export function calculateStreamCo2(stream: CarbonStream, co2PerCarbon: number): number {
   return co2PerCarbon * stream.massT * stream.carbonFraction * (1 - stream.biomassFraction);
 }

@@ -2,7 +2,7 @@ import { roundToDecimals, sumBy } from '@/lib/core/arithmetic';
 import { buildRecord } from '@/lib/core/records';
 
 export interface BlendShare {
-  /** Per cent of the dry blend. */
+  /** The material's share in per cent of the dry blend. */
   sharePct: number;
 }
 

@@ -60,7 +60,10 @@ export interface CokeBalance {
   outputTpy: number;
 }
 
-/** Returns dry coke per unit of dry coal, from the coal's dry-basis `volatileMatterPct`. */
+/**
+ * Returns dry coke per unit of dry coal, from the coal's dry-basis `volatileMatterPct`.
+ * Yield = (100 − volatile matter) ÷ 99 + 0.01, for coking coals. Evidence level: practice.
+ */
 export function calculateCokeYield(volatileMatterPct: number): number {
   return (100 - volatileMatterPct) / (100 - COKE_VOLATILE_MATTER_PCT) + CRACKING_YIELD_FRACTION;
 }
@@ -76,7 +79,10 @@ function estimateStrength(meanCsr: number): Pick<CokeBalance, 'csr' | 'cri'> {
   };
 }
 
-/** Returns the yield, quality, by-products and output of a by-product coke battery. */
+/**
+ * Returns the yield, quality, by-products and output of a by-product coke battery.
+ * CSR is the blend's mean, within ±6, and equals 100 − 1.45 × CRI. Evidence level: practice.
+ */
 export function calculateCokeBalance(inputs: CokeInputs): Result<CokeBalance, PlantFailure> {
   const blendFailure = checkBlendTotal(inputs.blend);
   if (blendFailure) return createFailure(blendFailure);

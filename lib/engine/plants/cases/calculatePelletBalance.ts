@@ -26,7 +26,11 @@ export interface PelletBalance extends FeedMix {
   outputTpy: number;
 }
 
-/** Returns the mix, chemistry, fuel and output of a pellet plant. Burners supply the heat that solid fuel does not. */
+/**
+ * Returns the mix, chemistry, fuel and output of a pellet plant. Burners supply the heat that solid fuel does not.
+ * The chemistry is that of `solveFeedMix`. Evidence level: derived; the heat demand and grate factor are
+ * inputs.
+ */
 export function calculatePelletBalance(inputs: PelletInputs): Result<PelletBalance, PlantFailure> {
   const mix = solveFeedMix(inputs, [
     { analysis: inputs.bentonite, massKg: inputs.bentoniteKgPerT },

@@ -11,7 +11,7 @@ export interface SinterInputs extends FeedMixInputs {
   returnFinesPct: number;
   mixMoisturePct: number;
   flameFrontMmPerMin: number;
-  /** Of the wet mix on the strand. */
+  /** The bulk density of the wet mix on the strand. */
   bulkDensityTPerM3: number;
   bedDepthMm: number;
   strandAreaM2: number;
@@ -35,6 +35,7 @@ export interface SinterBalance extends FeedMix {
 /**
  * Returns the mix, chemistry and output of a sinter machine. Return fines load the strand and leave
  * the chemistry unchanged. Productivity = 60 × flame front speed × bulk density × yield.
+ * Evidence level: derived for the chemistry, and practice for the productivity.
  */
 export function calculateSinterBalance(inputs: SinterInputs): Result<SinterBalance, PlantFailure> {
   const mix = solveFeedMix(inputs, [{ analysis: inputs.breeze, massKg: inputs.breezeKgPerT }]);

@@ -18,7 +18,10 @@ export interface OvenDuty {
   furnaceCokePct: number;
 }
 
-/** Returns tonnes of sinter per year. */
+/**
+ * Returns tonnes of sinter per year.
+ * Capacity = area × productivity × operating days. Evidence level: practice.
+ */
 export function calculateSinterCapacity(strandAreaM2: number, duty: StrandDuty): number {
   return strandAreaM2 * duty.productivityTPerM2H * HOURS_PER_DAY * duty.operatingDays;
 }

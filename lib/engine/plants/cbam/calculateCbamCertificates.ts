@@ -3,11 +3,11 @@ export interface CertificateInputs {
   /** Embedded tonnes of CO2 per tonne. For a default value it includes the mark-up. */
   see: number;
   benchmarkTco2PerT: number;
-  /** It is 0 with default values, whose benchmark already covers the precursors. */
+  /** The precursors' free allocation. It is 0 with default values, whose benchmark covers them. */
   precursorTPerT: number;
   precursorBenchmarkTco2PerT: number;
   cbamFactorPct: number;
-  /** Positive. */
+  /** The price of one certificate. It must be positive. */
   certificatePriceEur: number;
   /** Carbon price paid in the country of origin, per tonne of the good. */
   paidEurPerT: number;
@@ -16,7 +16,7 @@ export interface CertificateInputs {
 export interface CbamCertificates {
   see: number;
   freeAllocationPerT: number;
-  /** Assumed to be `paidEurPerT` / `certificatePriceEur`; no legal source was checked for this conversion. */
+  /** The reduction `paidEurPerT` / `certificatePriceEur`. This conversion is an unchecked assumption. */
   paidReductionPerT: number;
   certificatesPerT: number;
   costEurPerT: number;
@@ -24,7 +24,10 @@ export interface CbamCertificates {
   costEur: number;
 }
 
-/** Returns what the importer surrenders: max(0, tonnes × (SEE − free allocation) − reduction for a price paid). */
+/**
+ * Returns what the importer surrenders: max(0, tonnes × (SEE − free allocation) − reduction for a price paid).
+ * Free allocation follows Regulation (EU) 2025/2620. Evidence level: published.
+ */
 export function calculateCbamCertificates(inputs: CertificateInputs): CbamCertificates {
   const { see, shipmentT, certificatePriceEur } = inputs;
   const benchmarkTco2PerT =

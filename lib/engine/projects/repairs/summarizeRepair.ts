@@ -19,7 +19,7 @@ interface UnitOutput {
 }
 
 export interface RepairSummary {
-  /** From the first task of the `outage` phase to the last. Null when there is none. */
+  /** The span of the tasks in the `outage` phase, or null when there is none. */
   outage: { startDay: number; finishDay: number } | null;
   outageDays: number;
   lostProductionKt: number;

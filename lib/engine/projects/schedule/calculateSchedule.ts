@@ -20,7 +20,7 @@ export interface TaskTiming {
 }
 
 export interface Schedule<Task> {
-  /** In the order of the input. */
+  /** The timed tasks, in the order of the input. */
   tasks: (Task & TaskTiming)[];
   durationDays: number;
 }

@@ -13,12 +13,15 @@ export type CostHead =
   | 'adjustment';
 
 export interface Budget {
-  /** They add up to `total.value`. `adjustment` is the difference that an override of the total makes. */
+  /** The cost heads, which sum to `total.value`. `adjustment` is the effect of an overridden total. */
   heads: Record<CostHead, number>;
   total: Overridable;
 }
 
-/** Adds owner's cost to `plantCost`, then contingency on both, and divides the result into cost heads. */
+/**
+ * Adds owner's cost to `plantCost`, then contingency on both, and divides the result into cost heads.
+ * The range is −30 to +50 %. Evidence level: practice.
+ */
 export function calculateBudget(inputs: ProjectInputs, plantCost: number): Budget {
   const getShare = (sharePct: number): number => (plantCost * sharePct) / 100;
   const works = {

@@ -20,7 +20,10 @@ export function splitByShift(headcount: number, shiftWorkersPct: number): ShiftS
   return { general: headcount - CREW_COUNT * perCrew, perCrew };
 }
 
-/** Adds up the `headcounts` of the facilities. An overridden total is split as one group. */
+/**
+ * Adds up the `headcounts` of the facilities. An overridden total is split as one group.
+ * Evidence level: practice.
+ */
 export function calculateManpower(inputs: ProjectInputs, headcounts: readonly number[]): Manpower {
   const total = applyOverride(
     sumBy(headcounts, (headcount) => headcount),

@@ -18,7 +18,7 @@ const RAIL_WIDTH_FRACTION = 0.04;
 const ROW_WIDTH_FRACTION = 0.95;
 const MIN_GREEN_BELT_FRACTION = 0.02;
 
-/** In metres from the site's corner. `y` increases in the direction of material flow. */
+/** A rectangle in metres from the site's corner. `y` increases in the direction of material flow. */
 export interface Rectangle {
   x: number;
   y: number;

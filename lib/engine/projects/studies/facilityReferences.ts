@@ -9,7 +9,7 @@ interface FacilityReference {
    * a MWh (power), a m³ (water), and otherwise a tonne of hot metal.
    */
   throughput: number;
-  /** Null for a utility, which takes `utilitiesShare` of the utilities allowance. */
+  /** The capital cost. Null for a utility, which takes `utilitiesShare` of the utilities allowance. */
   usdPerAnnualT: number | null;
   utilitiesShare: number;
   areaHa: number;

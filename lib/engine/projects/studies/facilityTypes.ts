@@ -1,4 +1,4 @@
-/** In material-flow order. */
+/** The facility types in material-flow order. */
 export const FACILITY_TYPES = [
   'rawMaterialYard',
   'sinterPlant',

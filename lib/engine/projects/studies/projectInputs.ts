@@ -92,7 +92,7 @@ export interface ProjectInputs extends Record<
   capacityMtpa: number;
   /** Converts million USD at reference prices to the money unit of the results and of cost overrides. */
   priceFactor: number;
-  /** Null makes the material when the demand is enough for a plant. */
+  /** The source of each intermediate. Null selects own production when the demand justifies a plant. */
   sourcing: Record<Intermediate, Sourcing | null>;
   flowOverrides: Overrides<FlowKey>;
   facilityOverrides: Record<FacilityType, Overrides<FacilityValueKey>>;

@@ -106,7 +106,11 @@ function sizePowerPlant(inputs: ProjectInputs): SizedFacility {
   });
 }
 
-/** Returns the facilities that the site needs, in material-flow order. */
+/**
+ * Returns the facilities that the site needs, in material-flow order.
+ * Size = annual flow ÷ typical productivity. Valid for 0.1 to 30 Mt/y. Evidence level: derived; the unit
+ * limits are practice.
+ */
 export function sizeFacilities(inputs: ProjectInputs, flow: MaterialFlow): SizedFacility[] {
   const consumers = [
     sizeYard(inputs, flow),

@@ -20,7 +20,7 @@ export const UNIT_SIZES: Record<FacilityType, { max: number; step: number }> = {
 
 interface FacilityDemand {
   type: FacilityType;
-  /** In the unit of the facility's reference. */
+  /** The throughput in the unit of the facility's reference. */
   throughput: number;
   /** The sum over all units that `throughput` needs. */
   requiredSize: number;

@@ -35,7 +35,7 @@ const MAX_BED_ABOVE_TUYERES_M = 2;
 const DESCENT_REDUCTION_PCT = { greenMin: 10, greenMax: 25 };
 const SILICON_PCT = { greenMin: 0.7, greenMax: 1.2 };
 const LEAD_TIME_TOLERANCE_H = 0.5;
-/** With less of its lead time, most of the furnace still holds normal burden. */
+/** The fraction of the lead time below which most of the furnace still holds normal burden. */
 const MIN_LEAD_TIME_FRACTION = 0.5;
 
 /** The most liquid that the last cast may leave, as a fraction of taphole to tuyere. An assumption. */

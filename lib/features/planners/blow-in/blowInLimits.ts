@@ -27,7 +27,7 @@ import { listActualBlast } from './blowInBaseline';
 
 // Evidence level of every limit: practice, unless it says otherwise.
 
-/** No furnace makes more than this multiple of its rated output. An assumption. */
+/** The assumed maximum of output ÷ rated output. */
 const MAX_OUTPUT_RATIO = 1.5;
 
 export function getBlowInInputLimits(

@@ -18,7 +18,7 @@ export interface Callout {
 interface AnnotatedSection {
   profile: FurnaceProfile;
   description: string;
-  /** From the bottom up. */
+  /** The callouts, from the bottom up. */
   callouts: readonly Callout[];
   buildContent: (outline: FurnaceOutline) => Shape[];
 }

@@ -25,7 +25,7 @@ export const NO_LIMITS: EntryLimits = { ...NO_MIN, ...NO_MAX };
 
 export interface OverrideRule {
   stepId: StepId;
-  /** Undefined for an override that the result does not use, such as one for an hour past its end. */
+  /** The overridden value, or undefined when the result does not use the override. */
   result: Overridable | null | undefined;
   limits?: EntryLimits;
 }

@@ -12,7 +12,7 @@ import { PLAN_INPUTS } from './planInputs';
 
 type SharedKey = keyof typeof planDefaults.shared | 'cokePerChargeT' | 'stocklineDepthM' | 'ladleCapacityT';
 
-/** Indexed by inner volume in m³. Evidence level: practice. */
+/** Ladle capacity by inner volume in m³. Evidence level: practice. */
 const LADLE_CAPACITY_T: InterpolationTable = [
   [250, 35],
   [1000, 100],

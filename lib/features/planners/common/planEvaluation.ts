@@ -10,7 +10,7 @@ export interface PlanEvaluation<Value = unknown, Key extends string = never> {
   outcome: Result<Value, PlanFailure>;
   findings: StepFindings;
   status: StatusLabel;
-  /** Empty without a result. */
+  /** The headline figures. The list is empty without a result. */
   headlineFigures: Figure[];
   checklist: ChecklistItem[];
 }

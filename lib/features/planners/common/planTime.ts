@@ -13,7 +13,7 @@ export function formatClockTime(originAt: string | null, timeH: number): string 
   return originAt === null ? undefined : formatDayTime(addPlanHours(originAt, timeH));
 }
 
-/** Like `formatClockTime`, without the date. */
+/** Formats a plan time as `formatClockTime` does, without the date. */
 export function formatTimeOfDay(originAt: string | null, timeH: number): string | undefined {
   return originAt === null ? undefined : formatTime(addPlanHours(originAt, timeH));
 }

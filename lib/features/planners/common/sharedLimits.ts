@@ -9,7 +9,7 @@ import type { StepId } from './planSteps';
 
 // Evidence level of every limit: practice, unless it says otherwise.
 
-/** No blower gives more than this multiple of rated blast. An assumption. */
+/** The assumed maximum of blast ÷ rated blast. */
 export const MAX_BLAST_RATIO = 1.1;
 /** A cast cannot tap more than this multiple of the calculated liquid, which allows for the model's error. */
 const MAX_TAPPED_RATIO = 1.5;

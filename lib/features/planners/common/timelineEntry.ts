@@ -23,7 +23,7 @@ export interface TimelineEntry {
   conditions: string;
   /** The same conditions by column label, for the report's table. */
   reportCells?: Record<string, string>;
-  /** Null for an event inside an hour. */
+  /** The hour's blast, or null for an event inside an hour. */
   blastNm3min: number | null;
   /** The override target of `setPoints`. Null for values that a plan has once. */
   hour: number | null;

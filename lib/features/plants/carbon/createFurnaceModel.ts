@@ -17,7 +17,7 @@ import { readBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
 export interface ModelSource {
-  /** Null for the default furnace. */
+  /** The linked furnace's name, or null for the default furnace. */
   furnaceName: string | null;
   inputs: HeatBalanceInputs;
 }

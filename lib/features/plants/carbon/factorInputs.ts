@@ -5,7 +5,7 @@ import carbonDefaults from './carbonDefaults.json';
 import { INTENSITY_UNIT } from './carbonPlants';
 
 interface FactorDefinition extends InputDefinition {
-  /** Where the default comes from, as shown under the field and in reports. */
+  /** The source of the default, as shown under the field and in reports. */
   defaultSource: string;
 }
 

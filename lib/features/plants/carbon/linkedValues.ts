@@ -24,7 +24,7 @@ const ASH_FREE_COKING_COAL_CARBON_FRACTION = 0.88;
 
 export interface LinkedSources {
   furnaceBurden: FurnaceBurden | null;
-  /** At most one per plant. */
+  /** The linked cases, at most one per plant. */
   plantCases: PlantCase[];
 }
 

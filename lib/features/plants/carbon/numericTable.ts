@@ -6,7 +6,7 @@ import type { ReportSection } from '@/lib/reports/report';
 
 interface NumberCell {
   value: number;
-  /** Absent for an entered value, which keeps its own precision. */
+  /** The displayed decimals. An entered value has none, and keeps its own precision. */
   decimals?: number;
 }
 

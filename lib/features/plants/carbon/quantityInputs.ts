@@ -172,7 +172,7 @@ const TOTAL_UNITS: Partial<Record<Unit, Unit>> = {
   'kWh/t': 'MWh',
 };
 
-/** Below this output, whole tonnes are too coarse to show or confirm a default. */
+/** The output below which whole tonnes are too coarse for a default. */
 const MIN_WHOLE_TONNE_OUTPUT_T = 10_000;
 const FRACTIONAL_DECIMALS = 4;
 

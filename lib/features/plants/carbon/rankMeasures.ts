@@ -24,7 +24,7 @@ import { getPlantOutput, type ResolvedCarbonCase } from './resolveCarbonCase';
 /** Changes in kg of CO2 per tonne of the case's product. A saving is negative. */
 interface MeasureEffect {
   footprintKgPerT: number;
-  /** Null for a case without a CBAM good. */
+  /** The saving in embedded emissions, or null for a case without a CBAM good. */
   cbamKgPerT: number | null;
   savedCokeKgPerThm: number;
 }
@@ -36,14 +36,14 @@ export interface RankedMeasure {
 }
 
 export interface MeasureCombination {
-  /** Before any measure. */
+  /** The footprint before any measure. */
   footprint: CarbonFootprint;
   /** All measures that the case does not exclude, applied together. */
   combinedEffect: Result<MeasureEffect, string>;
 }
 
 export interface MeasureRanking extends MeasureCombination {
-  /** Largest saving first. */
+  /** The measures, largest saving first. */
   measures: RankedMeasure[];
 }
 
@@ -65,7 +65,7 @@ function listApplicableMeasures(site: CarbonSite): MeasureKey[] {
   return keys;
 }
 
-/** No furnace runs steadily below this silicon. Evidence level: practice. */
+/** The lowest hot metal silicon of steady operation. Evidence level: practice. */
 const MIN_SILICON_PCT = 0.15;
 
 /** Returns the message for a cut that is larger than what the furnace has, or null. */

@@ -19,7 +19,7 @@ import { SCOPE_DESCRIPTIONS } from './carbonPlants';
 export interface ResolvedCarbonCase {
   carbonCase: CarbonCase;
   site: CarbonSite;
-  /** On the basis of the case, for all four plants. */
+  /** The default quantities of all four plants, on the basis of the case. */
   quantityDefaults: Record<CarbonPlant, PlantQuantities>;
   factorDefaults: CarbonFactors;
   /** The confirmed defaults, as `listConfirmedDefaults` returns them. */
@@ -63,7 +63,7 @@ function isOperating(carbonCase: CarbonCase, plant: CarbonPlant, defaultOutputT:
   return carbonCase.inputs[plant].product !== null || defaultOutputT > 0;
 }
 
-/** Where two sources give the same factor, the one that handles more of the material takes precedence. */
+/** Merges the linked factors. Of two sources for one factor, that with the larger mass takes precedence. */
 export function mergeLinkedFactors({ linkedValues: { factors } }: CarbonCase): Partial<CarbonFactors> {
   return { ...factors.pellet, ...factors.sinter, ...factors.coke, ...factors.bf };
 }

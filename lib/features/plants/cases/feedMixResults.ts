@@ -118,7 +118,7 @@ interface MixStage {
 
 interface MixFlow {
   outputTpd: number;
-  /** Dry. Water makes up the rest of `wetMixKg`. */
+  /** The dry feeds. Water makes up the rest of `wetMixKg`. */
   feeds: readonly (MixStage & Pick<FlowLink, 'color'>)[];
   wetMixKg: number;
   returnFinesKg: number;

@@ -8,7 +8,7 @@ interface PlantDescription {
   productName: string;
   blendTitle: string;
   caseName: string;
-  /** From general to specific. An imported material whose name matches none takes the first. */
+  /** The material types, from general to specific. The first is the default for an imported material. */
   blendTypes: readonly PlantMaterialType[];
   additiveTypes: readonly PlantMaterialType[];
 }

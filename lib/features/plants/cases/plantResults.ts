@@ -19,7 +19,7 @@ export interface PlantCheck extends RangeCheck {
 /** What the screen and the report show for any of the three plants. */
 export interface PlantResults {
   headlineFigures: Figure[];
-  /** Up to four. They stay pinned while the inputs scroll. */
+  /** Up to four figures, which are pinned while the inputs scroll. */
   summaryFigures: Figure[];
   productFigures: Figure[];
   operatingFigures: Figure[];

@@ -49,7 +49,7 @@ export const CBAM_GOODS = {
 export interface CbamYear {
   year: number;
   shipmentT: number;
-  /** Its emissions vary by year only through the mark-up on bought precursors. */
+  /** The good, whose emissions vary by year only through the mark-up on bought precursors. */
   good: CbamGood;
   onActualData: CbamCertificates;
   onDefaultValues: CbamCertificates;

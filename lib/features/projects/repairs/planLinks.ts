@@ -27,7 +27,7 @@ export function describeLinks(repairPlan: RepairPlan, { furnaces, plans }: LinkT
   ];
 }
 
-/** After a longer outage the hearth has frozen, so the furnace is emptied and filled again. Evidence level: practice. */
+/** The longest outage with a hot hearth. After it, the furnace is refilled. Evidence level: practice. */
 const MAX_HOT_HEARTH_DAYS = 7;
 
 function createScopedPlan(

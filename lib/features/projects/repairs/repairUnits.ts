@@ -30,7 +30,7 @@ interface RepairUnit {
 
 const HOT_METAL = { product: 'Hot metal', capacityMtpa: 2, operatingDays: 350 };
 
-/** In the order in which they are offered and listed. */
+/** The repairable units, in display order. */
 export const REPAIR_UNITS: Record<FacilityType, RepairUnit> = {
   blastFurnace: { ...HOT_METAL, templates: FURNACE_TEMPLATES },
   stoves: { ...HOT_METAL, templates: STOVE_TEMPLATES },

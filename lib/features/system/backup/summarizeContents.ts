@@ -4,7 +4,7 @@ import { listReadableRecords, type Table } from '@/lib/storage/records';
 
 export interface ContentSummary {
   furnaceNames: string[];
-  /** By the `label` of the tables. */
+  /** The number of records, by table `label`. */
   recordCounts: Record<string, number>;
 }
 

@@ -17,9 +17,9 @@ export interface ChargeProgress {
 
 /** Each array has one value per radial cell. */
 export interface StockState {
-  /** Relative to the stockline. */
+  /** The surface height, relative to the stockline. */
   surfaceM: number[];
-  /** 1 where ore is on top, and 0 where coke is. */
+  /** The top material: 1 where ore is on top, and 0 where coke is. */
   oreCoverage: number[];
   /** The descent since the start of the charge, as a fraction of one charge. */
   descent: number;

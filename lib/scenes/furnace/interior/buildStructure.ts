@@ -29,7 +29,7 @@ import { getBleederPoint } from './scenarioLayout';
 const HOPPER_OUTLINE: OutlinePoint[] = [[0.1, 0.42], [0.36, 0.8], [0.36, 1.14], [0.29, 1.26], [0.14, 1.33], [0.14, 1.4], [0, 1.4]];
 // prettier-ignore
 const BELL_HOPPER_OUTLINE: OutlinePoint[] = [[0.16, 0.3], [0.32, 0.42], [0.32, 0.85], [0.62, 1.3], [0.62, 1.38], [0.56, 1.38], [0.2, 0.9]];
-/** As fractions of the stack height. */
+/** The platform elevations, as fractions of the stack height. */
 const PLATFORM_LEVELS = [0.3, 0.65, 1];
 const UPTAKE_RADIUS_FRACTION = 0.15;
 const REAR_UPTAKE_AZIMUTH_DEG = 138;

@@ -19,7 +19,7 @@ export interface InteriorModel {
   landings: RingLanding[];
   distribution: BurdenDistribution;
   cohesiveZone: CohesiveZone;
-  /** Above the taphole. */
+  /** The iron level above the taphole. */
   ironLevelM: number;
   slagLayerM: number;
   racewayDepthM: number;

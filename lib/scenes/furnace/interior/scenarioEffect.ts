@@ -10,7 +10,7 @@ export interface ScenarioEffect {
   outerLayers?: SectionLayer[];
   /** Layers of the normal interior that the scenario removes. */
   hiddenLayerIds?: string[];
-  /** Where the descending burden and the rising gas end, when that is below the stock surface. */
+  /** Returns the height at which burden and gas stop, when that is below the stock surface. */
   getBlockageY?: RadialCurve;
   getStockDropM?: (timeS: number) => number;
   /** Glowing material outside the section faces. */

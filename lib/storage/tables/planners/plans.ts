@@ -46,7 +46,7 @@ const basePlanSchema = z.object({
   overrides: z.array(overrideSchema).default([]),
   /** The overrides that were entered for another purpose, by its scope key. They return with it. */
   overridesByScope: z.record(z.string(), z.array(overrideSchema)).default({}),
-  /** By the id of a standard or custom check. */
+  /** The ticks, by the id of a standard or custom check. */
   ticks: z.record(z.string(), z.boolean()).default({}),
   /** The user's own checks by id. Null is a deleted one. */
   customChecks: z.record(z.string(), customCheckSchema.nullable()).default({}),
@@ -81,7 +81,7 @@ const blowInPlanSchema = basePlanSchema.extend({
   inputs: createInputsSchema(BLOW_IN_INPUT_KEYS).prefault({}),
   matrix: matrixSettingsSchema.prefault({}),
   baseline: baselineSchema.nullable().default(null),
-  /** By hour since light-up. Null is an hour without an entry, and 0 a stop. */
+  /** The actual blast by hour since light-up. Null is an hour without an entry, and 0 a stop. */
   actualBlastByHour: z.record(z.string(), z.number().nullable()).default({}),
 });
 

@@ -52,7 +52,7 @@ const cbamSchema = z.object({
 
 /** A copy of what the burden and the plant cases gave, so that editing them never rewrites a reporting year. */
 const linkedValuesSchema = z.object({
-  /** Per tonne of product, except `product`, which is tonnes per year. */
+  /** The flows per tonne of product, except `product`, which is tonnes per year. */
   rates: z.partialRecord(z.enum(CARBON_PLANTS), z.partialRecord(z.enum(QUANTITY_KEYS), z.number())),
   factors: z.partialRecord(z.enum(CARBON_PLANTS), z.partialRecord(z.enum(FACTOR_KEYS), z.number())),
 });
@@ -68,7 +68,7 @@ export const carbonCaseSchema = z.object({
   updatedAt: timestampSchema,
   plant: z.enum([...CARBON_PLANTS, 'route']),
   year: z.int(),
-  /** Where empty quantities take their defaults from. */
+  /** The source of the defaults of empty quantities. */
   defaultsSource: z.enum(['bundled', 'zero', 'linked']),
   plantCaseIds: z.array(z.string()).default([]),
   linkedValues: linkedValuesSchema.default({ rates: {}, factors: {} }),

@@ -22,7 +22,7 @@ const preferencesSchema = z.object({
   alertFurnaceIds: z.array(z.string()).default([]),
   /** Marks the records that this phone creates, and the files that it sends. A sync trigger reads it. */
   userName: z.string().default(''),
-  /** By furnace id: the time before which its logs were archived, and how many records that removed. */
+  /** The archived logs by furnace id: the cutoff time, and the number of records removed. */
   archives: z.record(z.string(), z.object({ before: z.string(), recordCount: z.int() })).default({}),
 });
 

@@ -17,7 +17,7 @@ const queuedRequestSchema = z.object({
   payload: payloadSchema,
   createdAt: timestampSchema,
   attemptCount: z.int(),
-  /** Null after a permanent failure: the request then waits for the user. */
+  /** The time of the next attempt. Null after a permanent failure, which waits for the user. */
   nextAttemptAt: timestampSchema.nullable(),
   /** The result of the last attempt, or null before the first one ends. */
   failure: z

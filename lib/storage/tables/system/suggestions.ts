@@ -17,7 +17,7 @@ const storedSuggestionSchema = z.object({
   screen: z.string(),
   text: z.string(),
   createdAt: timestampSchema,
-  /** Null while the suggestion is queued. */
+  /** The time of delivery, or null while the suggestion is queued. */
   sentAt: timestampSchema.nullable(),
 });
 

@@ -11,7 +11,7 @@ import {
 import { distributeEvenly } from '@/lib/scenes/spacing';
 import type { FacilityModel } from './facilityModel';
 
-/** From the front of the model to the back. */
+/** The materials of the beds, from the front of the model to the back. */
 export const BED_MATERIALS = ['ore', 'coal', 'flux', 'ore'] as const;
 const BED_LABELS = { ore: 'Iron ore bed', coal: 'Coal bed', flux: 'Flux bed' };
 const BED_PITCH = 32;

@@ -11,6 +11,6 @@ export interface FacilityModel {
   parts: Solid[];
   labels: PartLabel[];
   bounds: Size;
-  /** 1 for a model built at true size, otherwise its size relative to the reference unit that it shows. */
+  /** The model's scale: 1 at true size, otherwise its size relative to its reference unit. */
   metersPerUnit: number;
 }
