@@ -15,6 +15,12 @@ function restrictImports(files, group) {
 const NON_APP_MODULES = ['@/dev/*', '@/__tests__/*', '@/server/*'];
 const UI_MODULES = ['@/app/*', '@/components/*'];
 
+/** Selectors of the functions that run while the database queue is held. */
+const DATABASE_OPERATIONS = [
+  'ArrowFunctionExpression[params.0.name="connection"] > .body',
+  'CallExpression[callee.property.name=/^(read|write|dryRun)$/] > :function',
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results'] },
   expoConfig,
@@ -37,6 +43,18 @@ module.exports = defineConfig([
   },
   // The React Compiler silently skips a component with syntax that it does not support, which slows typing.
   { files: ['app/**', 'components/**'], rules: { 'react-hooks/todo': 'error' } },
+  {
+    files: ['app/**', 'components/**', 'lib/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(${DATABASE_OPERATIONS.join(', ')}) Identifier[name=/^(database|writeDatabase)$/]`,
+          message: 'A Database call inside a database operation deadlocks. Use the connection.',
+        },
+      ],
+    },
+  },
   // The JSX props of three's objects are not DOM properties; tsc checks them.
   { files: ['components/**'], rules: { 'react/no-unknown-property': 'off' } },
   restrictImports(['index.ts', 'app/**'], NON_APP_MODULES),

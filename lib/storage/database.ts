@@ -28,10 +28,32 @@ export async function runTransaction<Value>(
   }
 }
 
+export const STALL_WARNING_MS = 30_000;
+
+/** Logs an `operation` that blocks the queue for too long. It is not aborted, since a large import is slow too. */
+async function runWithStallWarning<Value>(
+  connection: SqlConnection,
+  operation: DatabaseOperation<Value>,
+): Promise<Value> {
+  const timer = setTimeout(
+    () =>
+      console.error(
+        `A database operation has run for ${STALL_WARNING_MS} ms. A nested Database call deadlocks.`,
+      ),
+    STALL_WARNING_MS,
+  );
+  try {
+    return await operation(connection);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 /**
  * Serializes all access to one connection. expo-sqlite's own transaction helpers either let other
  * queries interleave or open a second connection without foreign keys.
- * An operation must not call `read` or `write`: it would wait for itself.
+ * An operation receives the connection, and must not call the `Database`: it would wait for itself.
+ * ESLint rejects such a call.
  */
 export class Database {
   private lastOperation: Promise<unknown> = Promise.resolve();
@@ -40,17 +62,17 @@ export class Database {
 
   /** Runs `operation` after every earlier one has settled. */
   read<Value>(operation: DatabaseOperation<Value>): Promise<Value> {
-    const result = this.lastOperation.then(() => operation(this.connection));
+    const result = this.lastOperation.then(() => runWithStallWarning(this.connection, operation));
     this.lastOperation = Promise.allSettled([result]);
     return result;
   }
 
-  /** Like `read`, in one transaction. */
+  /** Runs `operation` in one transaction, after every earlier one has settled. */
   write<Value>(operation: DatabaseOperation<Value>): Promise<Value> {
     return this.read((connection) => runTransaction(connection, operation));
   }
 
-  /** Like `write`, but always rolls back: it returns what `operation` would do, and stores nothing. */
+  /** Runs `operation` in a transaction that is always rolled back, and returns its value. */
   dryRun<Value>(operation: DatabaseOperation<Value>): Promise<Value> {
     return this.read((connection) => runTransaction(connection, operation, 'ROLLBACK'));
   }

@@ -100,6 +100,7 @@ it('returns only finite numbers across the input ranges', () => {
       ];
 
       expect(listNonFinitePaths(results)).toEqual([]);
+      fc.pre(results[0].isOk);
     }),
     PROPERTY_OPTIONS,
   );

@@ -142,6 +142,7 @@ it.each([
           const drawing = results.isOk && buildFlowDiagram(results.value.flowDiagram, 300);
 
           expect(listNonFinitePaths([evaluateBalance(plantCase), results, drawing])).toEqual([]);
+          fc.pre(results.isOk);
         },
       ),
       PROPERTY_OPTIONS,
