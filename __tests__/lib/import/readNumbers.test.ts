@@ -53,7 +53,7 @@ it.each([
   ['Charge kg', '12.5 t', 12500],
   ['Charge (t)', '12,500', 12500],
   ['Charge', '12500', 12500],
-  ['Charge kg', '12,500', 'pending'],
+  ['Charge kg', '12,500', 12500],
   ['Charge kg', '12.500', 'pending'],
   ['Charge kg', '600.000', 'pending'],
   ['Charge', '46', 'pending'],

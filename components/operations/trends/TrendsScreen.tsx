@@ -139,6 +139,11 @@ function TrendsContent({
           message="Trends come from the day records, casts, analyses and delays. Record a day, or go to an earlier period."
         >
           <Button label="Record a day" onPress={() => router.push(`/furnace/${furnace.id}/day`)} />
+          <Button
+            label="Import a log"
+            variant="secondary"
+            onPress={() => router.push(`/furnace/${furnace.id}/log-import`)}
+          />
         </EmptyState>
       ) : (
         <>

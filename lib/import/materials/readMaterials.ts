@@ -12,6 +12,7 @@ import { inferNumberAnswers } from '@/lib/import/inferNumberAnswers';
 import { findDateInText, parseColumnDate } from '@/lib/import/parseDateCell';
 import { readColumn, type Reading } from '@/lib/import/readColumn';
 import { readDates } from '@/lib/import/readDates';
+import { findSourceConversion } from '@/lib/import/units';
 import { matchesWords } from '@/lib/import/wordPatterns';
 import { askPercentScale, askWeightUnit } from './askUnits';
 import { isBlank } from './convertReadings';
@@ -54,8 +55,12 @@ export function readMaterials(
   const fields = columns.flatMap((column) =>
     column.key === null ? [] : { key: column.key, definition: definitions[column.key], column },
   );
+  // A weight in tonnes is never in the thousands, so its range decides what "12,500" is.
   const amountColumns = fields
-    .filter(({ definition }) => definition.unit !== '%')
+    .filter(
+      ({ definition: { unit }, column }) =>
+        unit !== '%' && (findSourceConversion(column.unit, unit)?.factor ?? 1) <= 1,
+    )
     .map(({ column }) => column);
   const inferredAnswers = inferNumberAnswers(amountColumns, columns);
   const answers = { ...inferredAnswers, ...choices.answers };
