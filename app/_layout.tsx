@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { FieldToolbar } from '@/components/forms/FieldToolbar';
+import { AddSampleContext } from '@/components/furnace/burden/AddSampleContext';
 import { ImportProvider } from '@/components/import/ImportProvider';
 import { AppStack } from '@/components/navigation/AppStack';
 import { HearthAlertScheduler } from '@/components/operations/hearth/HearthAlertScheduler';
@@ -17,6 +18,7 @@ import { FatalErrorScreen } from '@/components/ui/FatalErrorScreen';
 import { HeaderActionContext } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/components/ui/ServicesContext';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { addSampleFurnace } from '@/lib/features/dashboard/sample/addSampleFurnace';
 import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -45,7 +47,9 @@ export default function RootLayout(): ReactElement {
                 <ReportProvider>
                   <ImportProvider>
                     <HeaderActionContext value={<SuggestButton />}>
-                      <AppStack />
+                      <AddSampleContext value={addSampleFurnace}>
+                        <AppStack />
+                      </AddSampleContext>
                     </HeaderActionContext>
                   </ImportProvider>
                   <FieldToolbar />

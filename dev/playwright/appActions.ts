@@ -1,5 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
+import { saveFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { createPageConnection } from './createPageConnection';
 
 /** A string matches the whole accessible name. A list row's name starts with its title, so use `/^Title/`. */
 type AccessibleName = string | RegExp;
@@ -25,10 +29,21 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Starts the app on an empty database, adds the sample furnace and ends on the Furnace tab. */
-export async function openSampleFurnace(page: Page): Promise<void> {
+/**
+ * Starts the app on an empty database, stores the sample furnace's setup with `fields` and no history, and ends on
+ * the Furnace tab.
+ */
+export async function openSampleFurnace(page: Page, fields: Partial<Furnace> = {}): Promise<void> {
   await page.goto('/');
-  await pressButton(page, 'Explore a sample furnace');
+  await getButton(page, 'Explore a sample furnace').waitFor();
+  const { createdAt, timeZone } = await page.evaluate(() => ({
+    createdAt: new Date().toISOString(),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  }));
+  const sample = createSampleFurnace();
+  const furnace = { ...sample.furnace, createdAt, timeZone, ...fields };
+  await saveFurnaceBurden(createPageConnection(page), { ...sample, furnace });
+  await page.goto('/furnace');
   await getButton(page, /^Burden and charge/).waitFor();
 }
 

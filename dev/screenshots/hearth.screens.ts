@@ -26,7 +26,7 @@ async function pressAt(page: Page, time: string, buttonName: string): Promise<vo
 
 test.beforeEach(async ({ page }) => {
   await setClock(page, '01:00');
-  await openSampleFurnace(page);
+  await openSampleFurnace(page, { name: 'BF 2', isSample: false });
 });
 
 test('hearth level', async ({ page }) => {

@@ -46,18 +46,21 @@ export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElemen
       {storedConflict && <Notice tone="amber" text={storedConflict} />}
       <NameField label="Furnace name" value={furnace.name} onChange={(name) => patchFurnace({ name })} />
       <FurnaceFields furnace={furnace} onPatch={patchFurnace} />
-      <Button
-        label="Duplicate furnace"
-        icon={Copy}
-        variant="secondary"
-        isDisabled={conflict !== null}
-        onPress={() =>
-          void writeAndLeave(
-            (connection) => duplicateFurnace(connection, tables, furnace.id),
-            'Copied the setup, burden and settings',
-          )
-        }
-      />
+      {/* "Make it mine" copies a sample, without its made-up calibration. */}
+      {!furnace.sampleEndsAt && (
+        <Button
+          label="Duplicate furnace"
+          icon={Copy}
+          variant="secondary"
+          isDisabled={conflict !== null}
+          onPress={() =>
+            void writeAndLeave(
+              (connection) => duplicateFurnace(connection, tables, furnace.id),
+              'Copied the setup, burden and settings',
+            )
+          }
+        />
+      )}
       <Button
         label="Delete furnace"
         icon={Trash}

@@ -6,18 +6,18 @@ import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
-import { addFurnace, createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
+import { useAddSample } from './AddSampleContext';
 
 /** The empty state of Home and the Furnace tab. `children` are further actions. */
 export function NoFurnaceState({ children }: PropsWithChildren): ReactElement {
   const writeDatabase = useDatabaseWrite();
+  const addSample = useAddSample();
   const [isAddingSample, setIsAddingSample] = useState(false);
 
   async function openSampleFurnace(): Promise<void> {
     setIsAddingSample(true);
-    const isSaved = await writeDatabase((connection) => addFurnace(connection, createSampleFurnace()));
+    await writeDatabase(addSample);
     setIsAddingSample(false);
-    if (isSaved) router.navigate('/furnace');
   }
 
   return (

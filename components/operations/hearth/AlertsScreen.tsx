@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { NumberField } from '@/components/forms/NumberField';
@@ -40,6 +41,19 @@ export function AlertsScreen({ furnaceBurden, log }: HearthProps): ReactElement 
       const otherIds = current.alertFurnaceIds.filter((id) => id !== furnace.id);
       return { ...current, alertFurnaceIds: shouldAlert ? [...otherIds, furnace.id] : otherIds };
     });
+  }
+
+  if (furnace.isSample) {
+    return (
+      <Screen title="Hearth alerts" subtitle={furnace.name}>
+        <Notice
+          tone="neutral"
+          icon={BellOff}
+          title="Sample data raises no alert"
+          text="On your own furnace, the phone can sound before the hearth turns amber and red, with the app closed and with no network."
+        />
+      </Screen>
+    );
   }
 
   return (

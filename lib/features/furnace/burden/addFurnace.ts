@@ -9,7 +9,7 @@ import { updatePreferences } from '@/lib/storage/tables/system/preferences';
 import { createStartingBurden } from './createBurden';
 import { getMaterialDefaults } from './resolveMaterial';
 
-/** Returns the unsaved sample furnace, with the default materials entered as its own. */
+/** Returns the unsaved setup of the sample furnace, without a history, and with the default materials entered as its own. */
 export function createSampleFurnace(): FurnaceBurden {
   const furnace = createFurnace({
     name: 'Sample furnace',
@@ -44,6 +44,7 @@ export async function duplicateFurnace(
     ...source,
     name: createCopyName(source.name),
     isSample: false,
+    sampleEndsAt: undefined,
     isExercise: false,
   });
   await saveRecord(connection, FURNACES_TABLE, furnace);

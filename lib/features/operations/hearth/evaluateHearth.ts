@@ -1,4 +1,5 @@
 import { getWorstStatus, type Status } from '@/lib/core/status';
+import { toIsoString } from '@/lib/display/clockTime';
 import { convertProse } from '@/lib/display/convertProse';
 import type { StatusLabel } from '@/lib/display/figures';
 import { calculateTimeOnBlast } from '@/lib/engine/operations/delays/summarizeDelays';
@@ -10,6 +11,7 @@ import {
   type LimitTimes,
 } from '@/lib/engine/operations/hearth/castClocks';
 import type { HearthEvents } from '@/lib/engine/operations/hearth/hearthEvents';
+import { hasSampleEnded } from '@/lib/features/furnace/setup/hasSampleEnded';
 import { findRunningStop, listStops, type RunningStop } from './blastStops';
 import { buildHearthEvents } from './buildHearthEvents';
 import { checkHearthEntries, PASSED_CHECKS, type HearthChecks } from './hearthChecks';
@@ -22,7 +24,8 @@ const CLOSED_LABELS = { green: 'Normal', amber: 'Tap soon', red: 'Tap now' };
 const CASTING_LABELS = { green: 'Casting', amber: 'Level high', red: 'Reduce blast' };
 
 /** Why there is no level. */
-export type UnknownReason = 'empty' | 'stale' | 'stopped' | 'unfollowed' | 'noDryCast' | 'futureEntry';
+export type UnknownReason =
+  'empty' | 'stale' | 'stopped' | 'unfollowed' | 'noDryCast' | 'futureEntry' | 'sampleEnded';
 
 const UNKNOWN_LABELS: Record<UnknownReason, string> = {
   empty: 'No reading',
@@ -31,6 +34,7 @@ const UNKNOWN_LABELS: Record<UnknownReason, string> = {
   unfollowed: 'Not followed',
   noDryCast: 'Level unknown',
   futureEntry: 'Check the clock',
+  sampleEnded: 'Sample ended',
 };
 
 interface HearthContext {
@@ -136,6 +140,8 @@ export function evaluateHearth(
     stop: findRunningStop(log, nowMs),
   };
   if (context.lastEntryMs === null) return createUnknownEvaluation(context, 'empty');
+  if (hasSampleEnded(log, nowMs) && toIsoString(context.lastEntryMs) < (log.sampleEndsAt ?? ''))
+    return createUnknownEvaluation(context, 'sampleEnded');
   if (context.futureEntryMs !== null) return createUnknownEvaluation(context, 'futureEntry');
   if (dryTimesMs.length === 0)
     return createUnknownEvaluation(context, explainMissingDryCast(context, context.lastEntryMs));

@@ -22,6 +22,8 @@ function describeUnknownLevel({
   nowMs,
 }: HearthEvaluation): string {
   if (lastEntryMs === null) return `The level is counted from a dry hearth. ${RESTART_ADVICE}`;
+  if (unknownReason === 'sampleEnded')
+    return `The sample’s last cast was ${formatAge(lastEntryMs, nowMs)}. Reset the sample on the Furnace tab, or log a dry cast of your own.`;
   if (unknownReason === 'stopped')
     return `The furnace is marked as stopped. When it restarts: ${RESTART_ADVICE}`;
   if (unknownReason === 'unfollowed') return `This hearth is not being followed here. ${RESTART_ADVICE}`;

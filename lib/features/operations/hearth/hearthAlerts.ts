@@ -94,11 +94,15 @@ export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, n
 
 async function readFurnaceAlerts(connection: SqlConnection, furnaceId: string): Promise<HearthAlert[]> {
   const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
-  const log = await readHearthLog(connection, furnaceId);
-  return furnaceBurden ? listHearthAlerts(furnaceBurden, log, floorToMinute(Date.now())) : [];
+  if (!furnaceBurden || furnaceBurden.furnace.isSample) return [];
+  return listHearthAlerts(
+    furnaceBurden,
+    await readHearthLog(connection, furnaceId),
+    floorToMinute(Date.now()),
+  );
 }
 
-/** Returns the alerts of every furnace that has them enabled. An unreadable furnace does not affect the others. */
+/** Returns the alerts of every furnace that has them enabled, except a sample. An unreadable furnace does not affect the others. */
 export async function readEnabledAlerts(connection: SqlConnection): Promise<HearthAlert[]> {
   const { alertFurnaceIds } = await readPreferences(connection);
   const results = await Promise.allSettled(

@@ -25,6 +25,8 @@ export interface HearthLog {
   delays: Delay[];
   /** The tonnes per hour on blast of the last 7 days, which apply while no rate is entered. */
   recentOutputTph: number | null;
+  /** The end of the generated history of a sample furnace. */
+  sampleEndsAt?: string;
 }
 
 /** Reads the records for the balance at `atMs`, without the closed casts that opened after `until`. */
@@ -45,6 +47,7 @@ export async function readHearthLog(
     casts: await listCastsSince(connection, furnaceId, from, until),
     delays: await listDelays(connection, furnaceId, from, until),
     recentOutputTph: recentRateTph === null ? null : Math.round(recentRateTph),
+    sampleEndsAt: furnace?.sampleEndsAt,
   };
 }
 

@@ -38,6 +38,8 @@ const furnaceSchema = furnaceInputsSchema.extend({
   /** The IANA zone in which the furnace's shifts and production days are counted. */
   timeZone: z.string().default('UTC'),
   isSample: z.boolean().default(false),
+  /** The end of the generated history. Only a sample that was created with one has it. */
+  sampleEndsAt: timestampSchema.optional(),
   /** A lesson's temporary furnace, which no list shows. */
   isExercise: z.boolean().default(false),
   createdAt: timestampSchema,
