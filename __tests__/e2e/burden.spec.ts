@@ -5,6 +5,7 @@ import {
   getField,
   openFurnaceTool,
   openSampleFurnace,
+  openTool,
   pressButton,
   readSharedContent,
 } from '@/dev/playwright/appActions';
@@ -13,7 +14,7 @@ import { test } from '@/dev/playwright/appTest';
 test('a new sinter analysis ends in a stockhouse instruction on target', async ({ page }) => {
   await page.goto('/');
   await addFurnace(page, { 'Furnace name': 'BF 2', 'Inner volume': '2200' });
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Edit Sinter');
   await fillField(page, 'Al₂O₃', '3,3');
   await pressButton(page, 'Back');
@@ -27,14 +28,14 @@ test('a new sinter analysis ends in a stockhouse instruction on target', async (
 
 test('a typed weight survives a restart', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await getField(page, 'Sinter weight').clear();
   await getField(page, 'Sinter weight').pressSequentially('60,500');
   await pressButton(page, 'Back');
   await page.getByText(/B2 (?!1\.08)[\d.]+ · slag/).waitFor();
 
   await page.reload();
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
 
   await expect(getField(page, 'Sinter weight')).toHaveValue(/^60\s500$/);
 });

@@ -3,6 +3,7 @@ import {
   fillField,
   getField,
   openSampleFurnace,
+  openTool,
   pressButton,
   readSharedContent,
 } from '@/dev/playwright/appActions';
@@ -13,7 +14,7 @@ import { unlockPremium } from '@/dev/playwright/unlockPremium';
 test.beforeEach(async ({ page }) => {
   await openSampleFurnace(page);
   await unlockPremium(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
 });
 
 for (const fileName of ['title-and-notes.xlsx', 'narrow-columns.pdf', 'certificate.docx']) {

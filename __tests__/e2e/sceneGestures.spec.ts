@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { getButton, openSampleFurnace, openTool } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { dragFingers } from '@/dev/playwright/touchActions';
 import { INTERIOR_ZONES } from '@/lib/features/furnace/interior/interiorZones';
@@ -8,7 +8,7 @@ test.use({ hasTouch: true, contextOptions: { reducedMotion: 'reduce' } });
 
 test.beforeEach(async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Furnace interior/);
+  await openTool(page, 'Furnace interior');
   await page.locator('canvas').waitFor();
 });
 

@@ -5,6 +5,7 @@ import {
   getField,
   openSampleFurnace,
   openTab,
+  openTool,
   pressButton,
   readSharedContent,
 } from '@/dev/playwright/appActions';
@@ -27,7 +28,7 @@ test('a backup through the server restores identical data in a fresh profile', a
 }) => {
   test.slow();
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await fillField(page, 'Pellet weight', '9321');
   await openTab(page, 'More');
   await pressButton(page, /^Backup and restore/);
@@ -43,7 +44,7 @@ test('a backup through the server restores identical data in a fresh profile', a
   await pressButton(freshPage, 'Find my online backup');
   await pressButton(freshPage, 'Restore');
   await openTab(freshPage, 'Furnace');
-  await pressButton(freshPage, /^Burden and charge/);
+  await openTool(freshPage, 'Burden and charge');
 
   await expect(getField(freshPage, 'Pellet weight')).toHaveValue('9321');
   expect(await exportSnapshot(freshPage, recoveryCode)).toEqual(await exportSnapshot(page, recoveryCode));

@@ -55,9 +55,15 @@ export function NameField({ label, value, onChange }: ControlledTextProps): Reac
   );
 }
 
-export function SearchField({ label, value, onChange }: ControlledTextProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  shouldFocus,
+}: ControlledTextProps & { shouldFocus?: boolean }): ReactElement {
   return (
     <InputBox
+      autoFocus={shouldFocus}
       aria-label={label}
       placeholder={label}
       value={value}

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { FURNACE_TOOLS, TOOL_GROUP_LABELS } from '@/lib/features/dashboard/tools/toolCatalog';
 import { createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { saveFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
@@ -29,6 +30,17 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** Presses the tile or link of the tool `title`. On the Furnace tab, it selects the tool's group first. */
+export async function openTool(page: Page, title: string): Promise<void> {
+  const tool = Object.values(FURNACE_TOOLS).find((candidate) => candidate.title === title);
+  if (!tool) throw new Error(`No tool has the title "${title}".`);
+  const name = new RegExp(`^${title}`);
+  const groupChoice = page.getByRole('radio', { name: TOOL_GROUP_LABELS[tool.group], exact: true });
+  await groupChoice.or(getButton(page, name)).first().waitFor();
+  if (await groupChoice.isVisible()) await groupChoice.click();
+  await pressButton(page, name);
+}
+
 /**
  * Starts the app on an empty database, stores the sample furnace's setup with `fields` and no history, and ends on
  * the Furnace tab.
@@ -44,7 +56,7 @@ export async function openSampleFurnace(page: Page, fields: Partial<Furnace> = {
   const furnace = { ...sample.furnace, createdAt, timeZone, ...fields };
   await saveFurnaceBurden(createPageConnection(page), { ...sample, furnace });
   await page.goto('/furnace');
-  await getButton(page, /^Burden and charge/).waitFor();
+  await getButton(page, 'Furnace setup').waitFor();
 }
 
 /** Creates a furnace from the Furnace tab, with `textByLabel` typed into its fields. */
@@ -54,11 +66,12 @@ export async function addFurnace(
   topType = 'Bell-less top',
 ): Promise<void> {
   await openTab(page, 'Furnace');
+  await pressButton(page, /^Change furnace/);
   await pressButton(page, 'Add furnace');
   for (const [label, text] of Object.entries(textByLabel)) await fillField(page, label, text);
   await page.getByRole('radio', { name: topType, exact: true }).click();
   await pressButton(page, 'Create furnace');
-  await getButton(page, /^Burden and charge/).waitFor();
+  await getButton(page, 'Furnace setup').waitFor();
 }
 
 /** From the Furnace tab, follows a deep link to `/furnace/<id>/<toolPath>` of the selected furnace. */

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { getButton, pressButton } from './appActions';
+import { getButton, openTool, pressButton } from './appActions';
 
 /** From the Furnace tab of a Premium user, creates a plan and ends on its first step. */
 export async function startPlan(page: Page, planner: 'Blow-in' | 'Blow-down'): Promise<void> {
-  await pressButton(page, new RegExp(`^${planner} planner`));
+  await openTool(page, `${planner} planner`);
   await pressButton(page, `New ${planner.toLowerCase()} plan`);
   await getButton(page, /choose a step/).waitFor();
 }

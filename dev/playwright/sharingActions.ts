@@ -1,5 +1,5 @@
 import type { Browser, Page } from '@playwright/test';
-import { fillField, getButton, pressButton, readSharedContent } from './appActions';
+import { fillField, getButton, openTool, pressButton, readSharedContent } from './appActions';
 import { pickTime } from './clockActions';
 
 /** Returns the routine file of the selected furnace. */
@@ -38,7 +38,7 @@ export async function openProfile(browser: Browser, userName: string): Promise<P
 
 /** From the Furnace tab, logs a finished dry cast on taphole 1 between two times of today. */
 export async function logCast(page: Page, opened: string, closed: string): Promise<void> {
-  await pressButton(page, /^Cast log/);
+  await openTool(page, 'Cast log');
   await pressButton(page, 'Add a cast');
   await pickTime(page, 'Opened', opened);
   await pickTime(page, 'Closed', closed);

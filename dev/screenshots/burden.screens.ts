@@ -1,11 +1,11 @@
-import { fillField, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { fillField, openSampleFurnace, openTool, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { captureReport, captureScreen } from './captureScreen';
 
 test.beforeEach(({ page }) => openSampleFurnace(page));
 
 test('burden', async ({ page }) => {
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await captureScreen(page, 'burden/green');
   await pressButton(page, /^Uses defaults/);
   await captureScreen(page, 'burden/defaults');
@@ -24,7 +24,7 @@ test('burden', async ({ page }) => {
 });
 
 test('material and bands', async ({ page }) => {
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Edit Sinter');
   await fillField(page, 'Al₂O₃', '3,3');
   await captureScreen(page, 'burden/material');
@@ -40,14 +40,14 @@ test('material and bands', async ({ page }) => {
 });
 
 test('flux and recipes', async ({ page }) => {
-  await pressButton(page, /^Recipes/);
+  await openTool(page, 'Recipes');
   await captureScreen(page, 'flux/recipes-empty');
   await pressButton(page, 'Save current burden');
   await captureScreen(page, 'flux/recipe-name');
   await pressButton(page, 'Save recipe');
   await captureScreen(page, 'flux/recipes');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Flux balance/);
+  await openTool(page, 'Flux balance');
   await captureScreen(page, 'flux/solved');
   await page.getByRole('checkbox', { name: /^Quartzite/ }).click();
   await captureScreen(page, 'flux/unreachable');

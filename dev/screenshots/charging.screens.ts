@@ -4,6 +4,7 @@ import {
   fillField,
   getButton,
   openSampleFurnace,
+  openTool,
   pressButton,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
@@ -19,7 +20,7 @@ async function applyPreset(page: Page, title: RegExp): Promise<void> {
 }
 
 test('charging matrix', async ({ page }) => {
-  await pressButton(page, /^Charging matrix/);
+  await openTool(page, 'Charging matrix');
   await captureAngles(page, 'charging/scene');
   await page.getByRole('radio', { name: /^Coke/ }).click();
   await captureMoments(page, 'charging/scene', [500, 12_000]);
@@ -34,7 +35,7 @@ test('charging matrix', async ({ page }) => {
 });
 
 test('charging sequence', async ({ page }) => {
-  await pressButton(page, /^Charging matrix/);
+  await openTool(page, 'Charging matrix');
   await pressButton(page, 'Add a batch');
   await captureScreen(page, 'charging/add-batch');
   await pressButton(page, /^Centre coke/);
@@ -47,7 +48,7 @@ test('charging sequence', async ({ page }) => {
 });
 
 test('permeability', async ({ page }) => {
-  await pressButton(page, /^Charging matrix/);
+  await openTool(page, 'Charging matrix');
   await applyPreset(page, /^No centre coke/);
   await pressButton(page, 'Permeability');
   await captureScreen(page, 'permeability/off-target');
@@ -65,7 +66,7 @@ test('bell top', async ({ page }) => {
     { 'Furnace name': 'Mini blast furnace no. 2, eastern pig iron works', 'Inner volume': '450' },
     'Bell top',
   );
-  await pressButton(page, /^Charging matrix/);
+  await openTool(page, 'Charging matrix');
   await waitForScene(page);
   await captureScreen(page, 'charging/bell');
   await pressButton(page, /^See it inside/);

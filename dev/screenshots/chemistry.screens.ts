@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillField, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { fillField, openSampleFurnace, openTool, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { fillPrices } from '@/dev/playwright/fuelActions';
 import { captureReport, captureScreen } from './captureScreen';
@@ -18,7 +18,7 @@ async function createFurnaceOfKind(page: Page, kind: RegExp, innerVolume: string
 
 test('minor elements', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await selectChoice(page, 'Hot metal');
   await captureScreen(page, 'chemistry/metal-typical');
   await pressButton(page, /^Uses defaults/);
@@ -41,7 +41,7 @@ test('minor elements', async ({ page }) => {
 
 test('fuel reports', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Edit Coke');
   await fillField(page, 'Ash', '14');
   await pressButton(page, 'Ash analysis');
@@ -57,7 +57,7 @@ test('fuel reports', async ({ page }) => {
 
 test('specification and calibration', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, /^Calibrate the hot metal/);
   await captureScreen(page, 'chemistry/calibration-empty');
   await fillField(page, 'Hot metal P', '0.05');
@@ -77,7 +77,7 @@ test('specification and calibration', async ({ page }) => {
 
 test('stock and shares', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, /^Enter as shares/);
   await fillField(page, 'Sinter share', '60');
   await fillField(page, 'Coke rate', '370');
@@ -91,7 +91,7 @@ test('stock and shares', async ({ page }) => {
 
 test('break-even prices', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Least-cost burden/);
+  await openTool(page, 'Least-cost burden');
   await pressButton(page, 'Enter prices');
   await fillPrices(page);
   await pressButton(page, 'See the cheapest charge');
@@ -110,10 +110,10 @@ test('break-even prices', async ({ page }) => {
 test('pellets and gas', async ({ page }) => {
   await createFurnaceOfKind(page, /^Pellets and gas/, '1800');
   await pressButton(page, 'Create furnace');
-  await pressButton(page, /^Blast and fuel/);
+  await openTool(page, 'Blast and fuel');
   await captureScreen(page, 'chemistry/gas-blast');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Compare periods/);
+  await openTool(page, 'Compare periods');
   await pressButton(page, 'Gas, hydrogen, oil and tar');
   await fillField(page, 'Coke rate before', '458');
   await fillField(page, 'Coke rate after', '440');
@@ -126,10 +126,10 @@ test('charcoal', async ({ page }) => {
   await createFurnaceOfKind(page, /^Charcoal/, '30');
   await captureScreen(page, 'chemistry/new-charcoal');
   await pressButton(page, 'Create furnace');
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await selectChoice(page, 'Hot metal');
   await captureScreen(page, 'chemistry/charcoal-burden');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Blast and fuel/);
+  await openTool(page, 'Blast and fuel');
   await captureScreen(page, 'chemistry/charcoal-blast');
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillField, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { fillField, openSampleFurnace, openTool, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { fillPeriods, fillPrices } from '@/dev/playwright/fuelActions';
 import { captureReport, captureScreen } from './captureScreen';
@@ -11,7 +11,7 @@ function selectChoice(page: Page, name: string): Promise<void> {
 test.beforeEach(({ page }) => openSampleFurnace(page));
 
 test('blast', async ({ page }) => {
-  await pressButton(page, /^Blast and fuel/);
+  await openTool(page, 'Blast and fuel');
   await captureScreen(page, 'fuel/blast');
   await selectChoice(page, 'Heat');
   await captureScreen(page, 'fuel/heat');
@@ -33,7 +33,7 @@ test('blast', async ({ page }) => {
 });
 
 test('calibration', async ({ page }) => {
-  await pressButton(page, /^Blast and fuel/);
+  await openTool(page, 'Blast and fuel');
   await pressButton(page, /^Calibrate to my furnace/);
   await captureScreen(page, 'fuel/calibration-empty');
   await fillField(page, 'Coke rate', '395');
@@ -52,7 +52,7 @@ test('calibration', async ({ page }) => {
 });
 
 test('least cost', async ({ page }) => {
-  await pressButton(page, /^Least-cost burden/);
+  await openTool(page, 'Least-cost burden');
   await captureScreen(page, 'fuel/cost-empty');
   await pressButton(page, 'Enter prices');
   await captureScreen(page, 'fuel/prices-empty');
@@ -70,7 +70,7 @@ test('least cost', async ({ page }) => {
 });
 
 test('least cost before the last price and after Apply', async ({ page }) => {
-  await pressButton(page, /^Least-cost burden/);
+  await openTool(page, 'Least-cost burden');
   await pressButton(page, 'Enter prices');
   await fillField(page, 'Sinter price', '110');
   await pressButton(page, 'Back');
@@ -83,13 +83,13 @@ test('least cost before the last price and after Apply', async ({ page }) => {
   await page.waitForURL(/\/recipes\//);
   await captureScreen(page, 'fuel/cost-applied');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Least-cost burden/);
+  await openTool(page, 'Least-cost burden');
   await page.getByText(/already the cheapest/).waitFor();
   await captureScreen(page, 'fuel/cost-already-cheapest');
 });
 
 test('least cost with large prices and a long name', async ({ page }) => {
-  await pressButton(page, /^Least-cost burden/);
+  await openTool(page, 'Least-cost burden');
   await pressButton(page, 'Enter prices');
   await fillPrices(page, 25_000);
   await pressButton(page, /^Currency/);
@@ -99,19 +99,19 @@ test('least cost with large prices and a long name', async ({ page }) => {
   await pressButton(page, 'See the cheapest charge');
   await pressButton(page, 'Back');
   await captureScreen(page, 'fuel/tools');
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await captureScreen(page, 'fuel/burden-cost');
   await pressButton(page, 'Edit Lump ore');
   await pressButton(page, 'Name and type');
   await fillField(page, 'Material name', 'Washed and calibrated lump ore, northern mine, 10 to 40 mm');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Least-cost burden/);
+  await openTool(page, 'Least-cost burden');
   await captureScreen(page, 'fuel/cost-large');
 });
 
 test('period comparison', async ({ page }) => {
-  await pressButton(page, /^Compare periods/);
+  await openTool(page, 'Compare periods');
   await page.getByText(/^Why did the coke rate change/).waitFor();
   await captureScreen(page, 'fuel/comparison-empty');
   await pressButton(page, /^Saved periods/);

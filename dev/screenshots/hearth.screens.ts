@@ -5,6 +5,7 @@ import {
   getButton,
   openSampleFurnace,
   openTab,
+  openTool,
   pressButton,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
@@ -32,7 +33,7 @@ test.beforeEach(async ({ page }) => {
 test('hearth level', async ({ page }) => {
   await setClock(page, '13:30');
   await addFurnace(page, { 'Furnace name': 'BF 1', 'Working volume': '553' });
-  await pressButton(page, /^Hearth level/);
+  await openTool(page, 'Hearth level');
   await captureScreen(page, 'hearth/empty');
   await pickTime(page, 'Last cast ended dry', '14:00');
   await captureScreen(page, 'hearth/future-time');
@@ -71,7 +72,7 @@ test('large hearth', async ({ page }) => {
     'Working volume': '4800',
     Tapholes: '5',
   });
-  await pressButton(page, /^Hearth level/);
+  await openTool(page, 'Hearth level');
   await pickTime(page, 'Last cast ended dry', '20:55');
   await captureScreen(page, 'hearth/large-overfull');
   await pickTime(page, 'Last cast ended dry', '00:55');
@@ -79,10 +80,10 @@ test('large hearth', async ({ page }) => {
 });
 
 test('cast log and handover', async ({ page }) => {
-  await pressButton(page, /^Shift handover/);
+  await openTool(page, 'Shift handover');
   await captureScreen(page, 'handover/empty');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Cast log/);
+  await openTool(page, 'Cast log');
   await captureScreen(page, 'casts/empty');
   for (const [tapholeNo, openedAt, slagAt, closedAt, buttonNames] of CASTS) {
     await pressAt(page, openedAt, `Taphole ${tapholeNo} opened`);
@@ -116,7 +117,7 @@ test('cast log and handover', async ({ page }) => {
   await pressButton(page, 'Back');
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });
   await captureScreen(page, 'hearth/tools');
-  await pressButton(page, /^Shift handover/);
+  await openTool(page, 'Shift handover');
   await fillField(
     page,
     'Note for the next shift',
@@ -131,13 +132,13 @@ test('cast log and handover', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await setClock(page, '21:00');
-  await pressButton(page, /^Cast log/);
+  await openTool(page, 'Cast log');
   await captureScreen(page, 'casts/stale');
 });
 
 test('unlogged close', async ({ page }) => {
   await setClock(page, '06:40');
-  await pressButton(page, /^Hearth level/);
+  await openTool(page, 'Hearth level');
   await pickTime(page, 'Last cast ended dry', '06:30');
   await pressAt(page, '06:41', 'Taphole 1 opened');
   await pressAt(page, '06:45', 'Slag started, taphole 1');
@@ -156,7 +157,7 @@ test('unlogged close', async ({ page }) => {
   await page.getByText('Edit cast').waitFor({ state: 'hidden' });
   await captureScreen(page, 'hearth/not-dry');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Shift handover/);
+  await openTool(page, 'Shift handover');
   await captureScreen(page, 'handover/amber');
   await setClock(page, '13:50');
   await captureScreen(page, 'handover/stale');

@@ -1,4 +1,4 @@
-import { getButton, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { getButton, openSampleFurnace, openTool, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { chooseFile } from '@/dev/playwright/importActions';
 import {
@@ -38,7 +38,7 @@ Stoves;3;Nos`;
 test.beforeEach(({ page }) => openSampleFurnace(page));
 
 test('import sources', async ({ page }) => {
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Import materials');
   await captureScreen(page, 'import/locked');
   await pressButton(page, /^Unlock Premium/);
@@ -58,7 +58,7 @@ test('import sources', async ({ page }) => {
 
 test('import into a burden', async ({ page }) => {
   await unlockPremium(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Import materials');
   await chooseFile(page, 'title-and-notes.xlsx');
   await getButton(page, /^Apply/).waitFor();
@@ -69,7 +69,7 @@ test('import into a burden', async ({ page }) => {
 
 test('import of a difficult report', async ({ page }) => {
   await unlockPremium(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Import materials');
   await chooseFile(page, 'Central laboratory raw material report, week 41 (final).csv', DIFFICULT_REPORT);
   await getButton(page, 'Apply').waitFor();

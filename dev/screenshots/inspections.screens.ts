@@ -4,6 +4,7 @@ import {
   fillField,
   getButton,
   openSampleFurnace,
+  openTool,
   pressButton,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
@@ -32,7 +33,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('tuyere watch', async ({ page }) => {
-  await pressButton(page, /^Tuyere watch/);
+  await openTool(page, 'Tuyere watch');
   await captureScreen(page, 'tuyeres/empty');
   await pressButton(page, 'All bright');
   await getButton(page, 'Undo').waitFor();
@@ -60,7 +61,7 @@ test('stale round of fifty tuyeres', async ({ page }) => {
     'Working volume': '4800',
     Tuyeres: '50',
   });
-  await pressButton(page, /^Tuyere watch/);
+  await openTool(page, 'Tuyere watch');
   await pressButton(page, 'All bright');
   await getButton(page, 'Tuyere 50: bright').waitFor();
   await setClock(page, '12:20');
@@ -69,7 +70,7 @@ test('stale round of fifty tuyeres', async ({ page }) => {
 });
 
 test('taphole check', async ({ page }) => {
-  await pressButton(page, /^Taphole check/);
+  await openTool(page, 'Taphole check');
   await captureScreen(page, 'tapholes/empty');
   await pressButton(page, 'New check');
   await pressButton(page, 'Save');
@@ -86,6 +87,6 @@ test('taphole check', async ({ page }) => {
   await checkTaphole(page, '16:20', '2.35');
   await captureScreen(page, 'tapholes/red');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Shift handover/);
+  await openTool(page, 'Shift handover');
   await captureScreen(page, 'handover/red');
 });

@@ -1,4 +1,4 @@
-import { addFurnace, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { addFurnace, openSampleFurnace, openTool, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { dragFingers } from '@/dev/playwright/touchActions';
 import { SCENARIOS } from '@/lib/features/furnace/interior/scenarios';
@@ -13,7 +13,7 @@ test.describe('at phone resolution', () => {
 
   test('interior', async ({ page }) => {
     await openSampleFurnace(page);
-    await pressButton(page, /^Furnace interior/);
+    await openTool(page, 'Furnace interior');
     await captureScene(page, 'interior/scene');
     await captureAngles(page, 'interior/scene');
     await pressButton(page, /^Cohesive zone/);
@@ -26,7 +26,7 @@ test.describe('with a touch screen', () => {
 
   test('pinch on the hearth', async ({ page }) => {
     await openSampleFurnace(page);
-    await pressButton(page, /^Furnace interior/);
+    await openTool(page, 'Furnace interior');
     await waitForScene(page);
     await dragFingers(
       page,
@@ -56,7 +56,7 @@ test('scenarios without a furnace', async ({ page }) => {
 test('large furnace with an open wall, dragged', async ({ page }) => {
   await openSampleFurnace(page);
   await addFurnace(page, { 'Furnace name': 'BF 1', 'Inner volume': '5500' });
-  await pressButton(page, /^Charging matrix/);
+  await openTool(page, 'Charging matrix');
   await pressButton(page, 'Presets');
   await captureScreen(page, 'charging/presets');
   await pressButton(page, /^Open wall/);

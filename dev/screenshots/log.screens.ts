@@ -5,6 +5,7 @@ import {
   getField,
   openSampleFurnace,
   openTab,
+  openTool,
   pressButton,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
@@ -14,9 +15,9 @@ import { captureReport, captureScreen } from './captureScreen';
 
 const DAY = 27;
 
-async function openTool(page: Page, name: RegExp): Promise<void> {
+async function openFromTab(page: Page, title: string): Promise<void> {
   await openTab(page, 'Furnace');
-  await pressButton(page, name);
+  await openTool(page, title);
 }
 
 /** Types one analysis with the keyboard alone. */
@@ -48,11 +49,11 @@ test('empty logs', async ({ page }) => {
     ['Trends', 'trends'],
     ['Days and targets', 'days'],
   ]) {
-    await pressButton(page, new RegExp(`^${name}(?! for)`));
+    await openTool(page, name);
     await captureScreen(page, `log/${path}-empty`);
     await pressButton(page, 'Back');
   }
-  await pressButton(page, /^Thermal state/);
+  await openTool(page, 'Thermal state');
   await pressButton(page, 'Add analysis');
   await typeAnalysis(page, ['1492', '0.52', '0.034']);
   await captureScreen(page, 'log/thermal-first');
@@ -61,7 +62,7 @@ test('empty logs', async ({ page }) => {
 test('thermal state', async ({ page }) => {
   await seedFurnaceLog(page, 40);
   await captureScreen(page, 'log/home');
-  await openTool(page, /^Thermal state/);
+  await openFromTab(page, 'Thermal state');
   await captureScreen(page, 'log/thermal');
   await openTab(page, 'Home');
   await pressButton(page, 'Analysis for Sample furnace');
@@ -104,12 +105,12 @@ test('delays', async ({ page }) => {
   await captureScreen(page, 'log/delay-causes');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
-  await openTool(page, /^Hearth level/);
+  await openFromTab(page, 'Hearth level');
   await captureScreen(page, 'log/hearth-stopped');
   await setClock(page, '17:15', DAY);
   await captureScreen(page, 'log/hearth-unconfirmed');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Shift handover/);
+  await openTool(page, 'Shift handover');
   await pressButton(page, 'Add to the watch list');
   await fillField(page, 'What to watch', 'New tuyere 14: check it for leaks every hour');
   await pressButton(page, 'Save');
@@ -121,7 +122,7 @@ test('delays', async ({ page }) => {
 
 test('days and reports', async ({ page }) => {
   await seedFurnaceLog(page, 40);
-  await openTool(page, /^Day record/);
+  await openFromTab(page, 'Day record');
   await captureScreen(page, 'log/day');
   await pressButton(page, 'Top gas');
   await fillField(page, 'Top gas H₂', '4.9');
@@ -140,7 +141,7 @@ test('days and reports', async ({ page }) => {
   await pressButton(page, /^Export a spreadsheet/);
   await captureScreen(page, 'log/export');
   await pressButton(page, 'Close');
-  await pressButton(page, /^Days and targets/);
+  await openTool(page, 'Days and targets');
   await captureScreen(page, 'log/days');
   await pressButton(page, /^Monthly targets/);
   await captureScreen(page, 'log/targets');
@@ -148,7 +149,7 @@ test('days and reports', async ({ page }) => {
 
 test('trends', async ({ page }) => {
   await seedFurnaceLog(page, 400);
-  await openTool(page, /^Trends/);
+  await openFromTab(page, 'Trends');
   await page.getByTestId('trend-plot').click({ position: { x: 140, y: 100 } });
   await captureScreen(page, 'log/trends');
   await pressButton(page, /^Coke/);

@@ -6,6 +6,7 @@ import {
   getField,
   openSampleFurnace,
   openTab,
+  openTool,
   pressButton,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
@@ -148,7 +149,7 @@ test('stale gas readings', async ({ page }) => {
 });
 
 test('stops and lists', async ({ page }) => {
-  await pressButton(page, /^Blow-in planner/);
+  await openTool(page, 'Blow-in planner');
   await page.getByText('Plan a blow-in').waitFor();
   await captureScreen(page, 'plans/list-empty');
   await pressButton(page, 'Back');

@@ -5,6 +5,7 @@ import {
   getButton,
   openSampleFurnace,
   openTab,
+  openTool,
   pressButton,
   readSharedContent,
 } from '@/dev/playwright/appActions';
@@ -22,7 +23,7 @@ async function captureSheet(page: Page, rowName: RegExp, name: string): Promise<
 }
 
 async function setWeight(page: Page, label: string, text: string): Promise<void> {
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await fillField(page, label, text);
   await pressButton(page, 'Back');
 }
@@ -55,7 +56,7 @@ test('a handover between two shifts', async ({ page, browser }) => {
   await logCast(page, '06:35', '08:40');
 
   await sender.goto('/furnace');
-  await pressButton(sender, /^Tuyere watch/);
+  await openTool(sender, 'Tuyere watch');
   await pressButton(sender, 'All bright');
   await pressButton(sender, /^Tuyere 16:/);
   await pressButton(sender, 'Plugged');
@@ -68,7 +69,7 @@ test('a handover between two shifts', async ({ page, browser }) => {
   ])
     await logCast(sender, opened, closed);
   await setWeight(sender, 'Dolomite weight', '720');
-  await pressButton(sender, /^Cast log/);
+  await openTool(sender, 'Cast log');
   await pressButton(sender, /04:00 to 05:50/);
   await pressButton(sender, 'Delete');
   await sender.getByText(/^This entry is removed/).waitFor();

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { addFurnace, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { addFurnace, openSampleFurnace, openTool, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { pickTime, setClock } from '@/dev/playwright/clockActions';
 import { fillPrices } from '@/dev/playwright/fuelActions';
@@ -29,15 +29,15 @@ for (const [volume, topType] of Object.entries(TOP_TYPE_BY_VOLUME)) {
 
     test('free tools', async ({ page }) => {
       for (const title of TOOL_TITLES) {
-        await pressButton(page, new RegExp(`^${title}`));
+        await openTool(page, title);
         await captureResult(page, volume, title);
         await pressButton(page, 'Back');
       }
-      await pressButton(page, /^Hearth level/);
+      await openTool(page, 'Hearth level');
       await pickTime(page, 'Last cast ended dry', '13:00');
       await captureResult(page, volume, 'Hearth level');
       await pressButton(page, 'Back');
-      await pressButton(page, /^Least-cost burden/);
+      await openTool(page, 'Least-cost burden');
       await pressButton(page, 'Enter prices');
       await fillPrices(page);
       await pressButton(page, 'See the cheapest charge');

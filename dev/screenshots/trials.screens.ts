@@ -1,9 +1,9 @@
-import { fillField, getButton, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { fillField, getButton, openSampleFurnace, openTool, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { captureScreen } from './captureScreen';
 test('trial', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Try a change');
   await pressButton(page, 'Keep');
   await captureScreen(page, 'trials/nothing-to-keep');
@@ -20,12 +20,12 @@ test('trial', async ({ page }) => {
 
   await pressButton(page, 'Back');
   await captureScreen(page, 'trials/tools');
-  await pressButton(page, /^Blast and fuel/);
+  await openTool(page, 'Blast and fuel');
   await fillField(page, 'Injected coal', '120');
   await captureScreen(page, 'trials/blast');
 
   await pressButton(page, 'Back');
-  await pressButton(page, /^Charging matrix/);
+  await openTool(page, 'Charging matrix');
   await getButton(page, 'Keep').waitFor();
   await captureScreen(page, 'trials/charging');
 

@@ -25,7 +25,7 @@ it('returns to the Furnace tab when Back follows a change of production at once'
 
   await pressButton('Back');
 
-  expect(await screen.findByText('On shift')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Shift' })).toBeOnTheScreen();
 });
 
 describe('an edit that ends in a conflict', () => {

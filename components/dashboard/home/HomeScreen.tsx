@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SearchButton } from '@/components/dashboard/tools/SearchButton';
 import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
 import { TourRow } from '@/components/learning/tour/TourRow';
 import { ActionPlansCard } from '@/components/operations/action-plans/ActionPlansCard';
@@ -53,7 +54,7 @@ function FurnaceList(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   return (
-    <Screen title="Ironstave" isTabRoot>
+    <Screen title="Ironstave" isTabRoot actions={<SearchButton />}>
       <UpdateBanner />
       <BackupAlert />
       <FurnaceList />

@@ -1,53 +1,68 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { useState, type ReactElement } from 'react';
 import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
-import { FurnaceIdentity } from '@/components/furnace/setup/FurnaceIdentity';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
-import { IconButton, TextButton } from '@/components/ui/Button';
-import { Card, ListCard } from '@/components/ui/Card';
-import { ChoiceChips } from '@/components/ui/Choices';
+import { usePreferences } from '@/components/system/settings/usePreferences';
+import { IconButton } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { TOOL_GROUP_LABELS } from '@/lib/features/dashboard/tools/toolCatalog';
+import type { RecordList } from '@/lib/storage/records';
 import { readFurnaceSelection, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import { updatePreferences } from '@/lib/storage/tables/system/preferences';
-import { FurnaceTools } from './FurnaceTools';
+import { TOOL_GROUPS } from '@/lib/storage/tables/system/preferences';
+import { FurnaceSheet } from './FurnaceSheet';
+import { SearchButton } from './SearchButton';
+import { ToolGroupView } from './ToolGroupView';
 
 const TITLE = 'Furnace';
+const GROUP_CHOICES = TOOL_GROUPS.map((value) => ({ value, label: TOOL_GROUP_LABELS[value] }));
 
-function SelectedFurnace({ furnaces, furnace }: { furnaces: Furnace[]; furnace: Furnace }): ReactElement {
-  const writeDatabase = useDatabaseWrite();
+function SelectedFurnaceScreen({
+  furnaces: { records, unreadableCount },
+  furnace,
+}: {
+  furnaces: RecordList<Furnace>;
+  furnace: Furnace;
+}): ReactElement {
+  const { preferences, patchPreferences } = usePreferences();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const group = preferences?.toolGroup ?? null;
   return (
-    <>
-      {furnaces.length > 1 && (
-        <ChoiceChips
-          label="Furnace"
-          isScrollable
-          choices={furnaces.map(({ id, name }) => ({ value: id, label: name }))}
-          value={furnace.id}
-          onChange={(selectedFurnaceId) =>
-            void writeDatabase(
-              (connection) => updatePreferences(connection, { selectedFurnaceId }),
-              selectedFurnaceId,
-            )
-          }
-        />
-      )}
-      <Card>
-        <FurnaceIdentity furnace={furnace}>
-          <TextButton
-            label="Setup"
-            accessibilityLabel="Furnace setup"
+    <Screen
+      title={furnace.name}
+      subtitle={furnace.isSample ? 'Sample data' : undefined}
+      isTabRoot
+      titleAction={{ label: `Change furnace, now ${furnace.name}`, onPress: () => setIsChoosing(true) }}
+      actions={
+        <>
+          <SearchButton />
+          <IconButton
+            label="Furnace setup"
+            icon={Settings2}
             onPress={() => router.push(`/furnace/${furnace.id}/setup`)}
           />
-        </FurnaceIdentity>
-      </Card>
-      <FurnaceTools key={furnace.id} furnaceId={furnace.id} />
-    </>
+        </>
+      }
+      toolbar={
+        <SegmentedControl
+          label="Tool group"
+          choices={GROUP_CHOICES}
+          value={group}
+          onChange={(toolGroup) => patchPreferences({ toolGroup })}
+        />
+      }
+    >
+      <UnreadableNotice count={unreadableCount} />
+      {group && <ToolGroupView key={`${furnace.id}/${group}`} furnace={furnace} group={group} />}
+      {isChoosing && (
+        <FurnaceSheet furnaces={records} selectedId={furnace.id} onClose={() => setIsChoosing(false)} />
+      )}
+    </Screen>
   );
 }
 
@@ -56,25 +71,19 @@ export function FurnaceTabScreen(): ReactElement {
   const query = useDatabaseQuery(['furnaceSelection'], readFurnaceSelection, { isReadWhileCovered: true });
   return (
     <QueryScreen title={TITLE} isTabRoot query={query}>
-      {({ records, unreadableCount, selectedFurnace }) => (
-        <Screen
-          title={TITLE}
-          isTabRoot
-          actions={<IconButton label="Add furnace" icon={Plus} onPress={() => router.push('/new-furnace')} />}
-        >
-          <UnreadableNotice count={unreadableCount} />
-          {selectedFurnace ? (
-            <SelectedFurnace furnaces={records} furnace={selectedFurnace} />
-          ) : (
+      {({ selectedFurnace, ...furnaces }) =>
+        selectedFurnace ? (
+          <SelectedFurnaceScreen furnaces={furnaces} furnace={selectedFurnace} />
+        ) : (
+          <Screen title={TITLE} isTabRoot actions={<SearchButton />}>
+            <UnreadableNotice count={furnaces.unreadableCount} />
             <NoFurnaceState />
-          )}
-          <Section title="Learn">
             <ListCard>
               <CourseRow courseId="furnace" />
             </ListCard>
-          </Section>
-        </Screen>
-      )}
+          </Screen>
+        )
+      }
     </QueryScreen>
   );
 }

@@ -142,6 +142,7 @@ it('creates a charcoal furnace of 30 m³ with its own burden', async () => {
   await typeKeys('Inner volume', '30');
 
   await pressButton('Create furnace');
+  await pressButton('Process', 'radio');
   await pressButton(/^Burden and charge/);
 
   expect(await screen.findByLabelText('Charcoal weight')).toBeOnTheScreen();

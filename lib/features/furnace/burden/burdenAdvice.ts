@@ -94,7 +94,7 @@ export function listMinorAdvice(checks: MinorChecks): Advice[] {
   });
 }
 
-function listRateWarnings({ inputs, result, bands }: BurdenEvaluation): string[] {
+export function listRateWarnings({ inputs, result, bands }: BurdenEvaluation): string[] {
   const warnings: string[] = [];
   const fuelKgPerThm = Math.round(result.fuelKgPerThm);
   if (fuelKgPerThm < bands.fuelMinKgPerThm || fuelKgPerThm > bands.fuelMaxKgPerThm) {

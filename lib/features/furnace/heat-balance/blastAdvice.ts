@@ -63,7 +63,7 @@ function listCheckAdvice(checks: BlastChecks): Advice[] {
   });
 }
 
-function listValidityAdvice({
+export function listValidityAdvice({
   inputs: { burden, conditions },
   result,
   minor,

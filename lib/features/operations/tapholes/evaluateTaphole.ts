@@ -9,7 +9,7 @@ import { resolveInnerVolume } from '@/lib/features/furnace/setup/resolveFurnaceP
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
 
-const STALE_AFTER_MS = HOURS_PER_DAY * MS_PER_HOUR;
+export const TAPHOLE_CHECK_VALIDITY_MS = HOURS_PER_DAY * MS_PER_HOUR;
 const TONES_BY_URGENCY = ['red', 'amber', 'neutral', 'green'];
 
 export interface TapholeFinding extends StatusLabel {
@@ -87,7 +87,7 @@ export function evaluateTaphole(
     return { tone: 'neutral', label: 'No check', reason: 'No length has been recorded.' };
   const finding = describeTapholeCheck(logs, targetLengthM);
   const ageMs = nowMs - floorToMinute(logs[0].at);
-  if (ageMs >= 0 && ageMs <= STALE_AFTER_MS) return finding;
+  if (ageMs >= 0 && ageMs <= TAPHOLE_CHECK_VALIDITY_MS) return finding;
   const reason = `The last check was ${formatAge(logs[0].at, nowMs)}. ${finding.reason}`;
   return finding.tone === 'green' ? { tone: 'neutral', label: 'Check due', reason } : { ...finding, reason };
 }

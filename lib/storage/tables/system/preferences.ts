@@ -7,10 +7,16 @@ import type { RecordSource } from '@/lib/storage/recordSource';
 
 const PREFERENCES_ID = 'preferences';
 
+/** The groups of the Furnace tab. */
+export const TOOL_GROUPS = ['shift', 'records', 'process', 'plans'] as const;
+
+export type ToolGroup = (typeof TOOL_GROUPS)[number];
+
 const preferencesSchema = z.object({
   id: z.literal(PREFERENCES_ID),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   selectedFurnaceId: z.string().nullable().default(null),
+  toolGroup: z.enum(TOOL_GROUPS).default('shift'),
   units: z
     .object({
       systems: z.partialRecord(z.enum(getKeys(QUANTITY_LABELS)), z.enum(UNIT_SYSTEMS)).default({}),

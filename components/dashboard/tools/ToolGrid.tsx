@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { usePremium } from '@/components/system/premium/usePremium';
+import { Column, Row } from '@/components/ui/Layout';
+import { getToolRoute, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
+import type { ToolStates } from '@/lib/features/dashboard/tools/toolState';
+import { openToolRoute } from './openToolRoute';
+import { ToolTile } from './ToolTile';
+
+/** The width of a tile, at the default text size, that holds its icon and a status side by side. */
+const MIN_TILE_WIDTH = 136;
+const MAX_TILE_WIDTH = 250;
+const PLANNER_IDS: readonly ToolId[] = ['blowIn', 'blowDown'];
+
+interface ToolGridProps {
+  furnaceId: string;
+  toolIds: readonly ToolId[];
+  states: ToolStates;
+}
+
+/** Tiles in as many columns as the container holds. */
+export function ToolGrid({ furnaceId, toolIds, states }: ToolGridProps): ReactElement {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const { isPremium, isLoading } = usePremium();
+  const width = (measuredWidth || windowWidth) / fontScale;
+  const columnCount = width < 2 * MIN_TILE_WIDTH ? 1 : Math.max(2, Math.ceil(width / MAX_TILE_WIDTH));
+  const rows = Array.from({ length: Math.ceil(toolIds.length / columnCount) }, (_, rowIndex) =>
+    Array.from({ length: columnCount }, (_, index) => toolIds.at(rowIndex * columnCount + index)),
+  );
+
+  function renderTile(toolId: ToolId): ReactElement {
+    const state = states[toolId];
+    const isLocked = PLANNER_IDS.includes(toolId) && !isPremium && !isLoading;
+    return (
+      <ToolTile
+        key={toolId}
+        toolId={toolId}
+        state={isLocked && !state?.status ? { ...state, status: { tone: 'info', label: 'Premium' } } : state}
+        onPress={() => openToolRoute(state?.route ?? getToolRoute(toolId, furnaceId))}
+      />
+    );
+  }
+
+  return (
+    <Column gap="sm" onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
+      {rows.map((row) => (
+        <Row key={row[0]} gap="sm" align="stretch">
+          {row.map((toolId, index) => (toolId ? renderTile(toolId) : <Column key={index} shouldFill />))}
+        </Row>
+      ))}
+    </Column>
+  );
+}

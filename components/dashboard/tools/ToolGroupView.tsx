@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { CourseRow } from '@/components/learning/lessons/CourseRow';
+import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
+import { CurrentLeakNotice } from '@/components/operations/days/LeakNotice';
+import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
+import { useMinuteQuery } from '@/components/storage/useMinuteQuery';
+import { ListCard } from '@/components/ui/Card';
+import { readToolStates } from '@/lib/features/dashboard/tools/readToolStates';
+import { listGroupTools } from '@/lib/features/dashboard/tools/toolCatalog';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import type { ToolGroup } from '@/lib/storage/tables/system/preferences';
+import { ToolGrid } from './ToolGrid';
+
+/** The tiles of one group with their live figures, and the links that belong to it. */
+export function ToolGroupView({ furnace, group }: { furnace: Furnace; group: ToolGroup }): ReactElement {
+  const toolIds = listGroupTools(group);
+  const { data: states, isError } = useMinuteQuery(['toolStates', furnace.id, group], (connection, nowMs) =>
+    readToolStates(connection, furnace.id, toolIds, nowMs),
+  );
+  return (
+    <>
+      {isError && <UnreadableNotice count={1} />}
+      {group === 'records' && <CurrentLeakNotice furnace={furnace} />}
+      <ToolGrid furnaceId={furnace.id} toolIds={toolIds} states={(!isError && states) || {}} />
+      {group === 'shift' && (
+        <ListCard>
+          <ActionPlansRow />
+        </ListCard>
+      )}
+      {(group === 'process' || group === 'plans') && (
+        <ListCard>
+          <CourseRow courseId="furnace" />
+        </ListCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/lib/display/tokens';
+import { FURNACE_TOOLS, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
+import type { ToolState } from '@/lib/features/dashboard/tools/toolState';
+import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
+import { TOOL_ICONS } from './toolIcons';
+
+interface ToolTileProps {
+  toolId: ToolId;
+  state?: ToolState;
+  onPress: () => void;
+}
+
+/** A tool with its status and live figure. Its accessible name starts with the tool's title. */
+export function ToolTile({ toolId, state = {}, onPress }: ToolTileProps): ReactElement {
+  const { title, description } = FURNACE_TOOLS[toolId];
+  const { status, caveat, reading = { value: '', note: description } } = state;
+  const readingText = `${reading.value} ${reading.note}`.trim();
+  return (
+    <Touchable
+      aria-label={[title, status?.label, readingText, caveat].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Card style={styles.card}>
+        <Row gap="xs" justify="space-between" shouldWrap>
+          <IconTile
+            icon={TOOL_ICONS[toolId]}
+            size={32}
+            tone={status && isAlarm(status) ? status.tone : 'neutral'}
+          />
+          {status && <StatusChip {...status} />}
+        </Row>
+        <Column>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {reading.value ? <AppText variant="button">{`${reading.value} `}</AppText> : null}
+            {reading.note}
+          </AppText>
+          {caveat ? (
+            <AppText variant="caption" color="warning">
+              {caveat}
+            </AppText>
+          ) : null}
+        </Column>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flex: 1 },
+  card: { flexGrow: 1, padding: SPACING.md, gap: SPACING.sm },
+});

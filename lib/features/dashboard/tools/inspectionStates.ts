@@ -1,0 +1,132 @@
+import { formatAge, formatRelativeTime } from '@/lib/display/clockTime';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import { readCoolingStatus } from '@/lib/features/operations/cooling/coolingStatus';
+import { isAlarm, type RoundStatus } from '@/lib/features/operations/cooling/roundStatus';
+import { readWearStatus } from '@/lib/features/operations/hearth-wear/wearStatus';
+import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
+import {
+  evaluateTaphole,
+  getDefaultTargetLength,
+  getWorstFinding,
+  TAPHOLE_CHECK_VALIDITY_MS,
+} from '@/lib/features/operations/tapholes/evaluateTaphole';
+import { evaluateTuyeres } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
+import { listTuyereAdvice } from '@/lib/features/operations/tuyeres/tuyereAdvice';
+import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
+import { readShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
+import { listLatestTapholeLogs } from '@/lib/storage/tables/operations/tapholeLogs';
+import { listLatestTuyereLogs } from '@/lib/storage/tables/operations/tuyereRounds';
+import { FURNACE_TOOLS, getToolRoute } from './toolCatalog';
+import {
+  getFirstSentence,
+  isEntryExpected,
+  type ToolAlert,
+  type ToolContext,
+  type ToolState,
+  type ToolStates,
+} from './toolState';
+
+export async function readTuyereStates(context: ToolContext): Promise<ToolStates> {
+  const { connection, furnaceBurden, nowMs } = context;
+  const { furnace } = furnaceBurden;
+  const { tuyereCount } = resolveFurnaceProfile(furnace);
+  const logs = await listLatestTuyereLogs(
+    connection,
+    furnace.id,
+    listUnitNumbers(tuyereCount),
+    MAX_TIMESTAMP,
+  );
+  const evaluation = evaluateTuyeres(logs, tuyereCount, nowMs);
+  const { tuyeres, lastEntryMs, statusLabel } = evaluation;
+  if (lastEntryMs === null) return {};
+  const alerts: ToolAlert[] = listTuyereAdvice(evaluation).map(({ tone, title, text }) => ({
+    tone,
+    title,
+    text: getFirstSentence(text),
+  }));
+  const staleCount = tuyeres.filter(({ log, observation }) => log && !observation).length;
+  if (staleCount > 0 && (await isEntryExpected(context, lastEntryMs)))
+    alerts.push({
+      tone: 'neutral',
+      title: 'A tuyere round is due',
+      text: `${formatCount(staleCount, 'tuyere')} not seen lately`,
+    });
+  return {
+    tuyeres: {
+      status: statusLabel,
+      reading: { value: formatRelativeTime(lastEntryMs, nowMs), note: 'last seen' },
+      alerts,
+    },
+  };
+}
+
+export async function readTapholeStates(context: ToolContext): Promise<ToolStates> {
+  const { connection, furnaceBurden, nowMs } = context;
+  const { furnace } = furnaceBurden;
+  const tapholeNumbers = listUnitNumbers(resolveFurnaceProfile(furnace).tapholeCount);
+  const logsByTaphole = await listLatestTapholeLogs(connection, furnace.id, tapholeNumbers, MAX_TIMESTAMP);
+  if (logsByTaphole.flat().length === 0) return {};
+  const settings = await readShiftSettings(connection, furnace.id);
+  const targetLengthM = settings.targetLengthM ?? getDefaultTargetLength(furnace);
+  const findings = logsByTaphole.map((logs, index) => ({
+    ...evaluateTaphole(logs, targetLengthM, nowMs),
+    tapholeNo: index + 1,
+    lastLog: logs.at(0),
+    route: `${getToolRoute('tapholes', furnace.id)}?tapholeNo=${index + 1}`,
+  }));
+  const alerts: ToolAlert[] = findings.filter(isAlarm).map(({ tone, label, reason, tapholeNo, route }) => ({
+    tone,
+    title: `Taphole ${tapholeNo}: ${label.toLowerCase()}`,
+    text: reason,
+    route,
+  }));
+  // A resting taphole is not checked, so a check is due only when none of them has a current one.
+  const lastCheckMs = Math.max(...logsByTaphole.flat().map(({ at }) => Date.parse(at)));
+  if (nowMs - lastCheckMs > TAPHOLE_CHECK_VALIDITY_MS && (await isEntryExpected(context, lastCheckMs)))
+    alerts.push({
+      tone: 'neutral',
+      title: 'A taphole check is due',
+      text: `The last was ${formatAge(lastCheckMs, nowMs)}`,
+    });
+  const { tone, label, lastLog, tapholeNo, route } = getWorstFinding(findings);
+  return {
+    tapholes: {
+      status: { tone, label },
+      reading: {
+        value: lastLog ? formatQuantity(lastLog.lengthM, 2, 'm') : '',
+        note: `Taphole\u00A0${tapholeNo}`,
+      },
+      alerts,
+      route,
+    },
+  };
+}
+
+function describeRoundState(toolId: 'cooling' | 'wear', round: RoundStatus | null): ToolStates {
+  if (!round) return {};
+  const { statusLabel, summary, findings } = round;
+  const state: ToolState = {
+    status: statusLabel,
+    reading: summary ? { value: summary, note: '' } : undefined,
+    alerts: findings.map(({ tone, title, text, route }) => ({
+      tone,
+      title,
+      text: `${FURNACE_TOOLS[toolId].title} · ${getFirstSentence(text)}`,
+      route,
+    })),
+  };
+  return { [toolId]: state };
+}
+
+export async function readCoolingStates({
+  connection,
+  furnaceBurden,
+  nowMs,
+}: ToolContext): Promise<ToolStates> {
+  return describeRoundState('cooling', await readCoolingStatus(connection, furnaceBurden.furnace, nowMs));
+}
+
+export async function readWearStates({ connection, furnaceBurden, nowMs }: ToolContext): Promise<ToolStates> {
+  return describeRoundState('wear', await readWearStatus(connection, furnaceBurden.furnace, nowMs));
+}

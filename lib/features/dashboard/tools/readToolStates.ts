@@ -1,0 +1,58 @@
+import type { SqlConnection } from '@/lib/storage/database';
+import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { readDelayStates, readHearthStates, readThermalStates } from './castingStates';
+import { readCoolingStates, readTapholeStates, readTuyereStates, readWearStates } from './inspectionStates';
+import { readPlannerStates, readRecipeStates } from './planStates';
+import { readBlastStates, readBurdenStates, readChargingStates, readCostStates } from './processStates';
+import { readRecordStates } from './recordStates';
+import { FURNACE_TOOLS, type ToolId } from './toolCatalog';
+import type { ToolContext, ToolState, ToolStates } from './toolState';
+
+/** By tool: the function that reads its state, and those of the tools in its group that share its records. */
+const STATE_READERS: Partial<Record<ToolId, (context: ToolContext) => Promise<ToolStates>>> = {
+  hearth: readHearthStates,
+  thermal: readThermalStates,
+  delays: readDelayStates,
+  tuyeres: readTuyereStates,
+  tapholes: readTapholeStates,
+  cooling: readCoolingStates,
+  wear: readWearStates,
+  day: readRecordStates,
+  burden: readBurdenStates,
+  blast: readBlastStates,
+  leastCost: readCostStates,
+  charging: readChargingStates,
+  blowIn: readPlannerStates,
+  recipes: readRecipeStates,
+};
+
+function createUnreadableStates(toolId: ToolId): ToolStates {
+  const state: ToolState = {
+    status: { tone: 'amber', label: 'Unreadable' },
+    alerts: [
+      {
+        tone: 'amber',
+        title: `${FURNACE_TOOLS[toolId].title} could not be read`,
+        text: 'Its state is unknown. Nothing has been changed or deleted.',
+      },
+    ],
+  };
+  return { [toolId]: state };
+}
+
+/** Returns the states of `toolIds` at `nowMs`. A tool whose records are unreadable is amber, and hides no other. */
+export async function readToolStates(
+  connection: SqlConnection,
+  furnaceId: string,
+  toolIds: readonly ToolId[],
+  nowMs: number,
+): Promise<ToolStates> {
+  const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
+  if (!furnaceBurden) return {};
+  const states: ToolStates = {};
+  for (const toolId of toolIds) {
+    const context = { connection, furnaceBurden, nowMs };
+    Object.assign(states, await STATE_READERS[toolId]?.(context).catch(() => createUnreadableStates(toolId)));
+  }
+  return states;
+}

@@ -1,0 +1,95 @@
+import { MS_PER_HOUR } from '@/lib/core/constants';
+import { formatDay } from '@/lib/display/formatDate';
+import { describeValue, formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import type { Unit } from '@/lib/display/unitTable';
+import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
+import { findCurrentLeakAdvice, listDayQueries } from '@/lib/features/operations/days/dayAdvice';
+import { getDayValue } from '@/lib/features/operations/days/dayValues';
+import { convertDayToDate, formatProductionDay } from '@/lib/features/operations/shifts/productionDays';
+import { calculateTargetShare, type LogPeriod } from '@/lib/features/operations/trends/logDays';
+import { calculateLogFigure } from '@/lib/features/operations/trends/logFigures';
+import { readRecentPeriod } from '@/lib/features/operations/trends/measuredMeans';
+import { getToolRoute } from './toolCatalog';
+import {
+  convertAdviceToAlerts,
+  type ToolAlert,
+  type ToolContext,
+  type ToolState,
+  type ToolStates,
+} from './toolState';
+
+/** The ended days in which a missing day record is reported. */
+const CHECKED_DAY_COUNT = 7;
+/** The time after the end of a day in which its record is not yet overdue. */
+const RECORD_DUE_MS = 2 * MS_PER_HOUR;
+
+function getDayRoute(furnaceId: string, day: string): string {
+  return `${getToolRoute('day', furnaceId)}?day=${day}`;
+}
+
+/** Returns the reminder for the days without a record that follow a day with one. */
+function listMissingDayAlerts({ furnace, days, earlierDays, nowMs }: LogPeriod): ToolAlert[] {
+  const firstRecordedDay = [...earlierDays, ...days].find(({ record }) => record)?.day;
+  const missingDays = days.filter(
+    ({ day, record, endMs }) =>
+      firstRecordedDay !== undefined && day > firstRecordedDay && !record && nowMs - endMs >= RECORD_DUE_MS,
+  );
+  const lastMissing = missingDays.at(-1);
+  if (!lastMissing) return [];
+  return [
+    {
+      tone: 'neutral',
+      title: `${formatCount(missingDays.length, 'day record')} missing`,
+      text: `${missingDays.length > 1 ? 'The latest is ' : ''}${formatProductionDay(lastMissing.day)}`,
+      route: getDayRoute(furnace.id, lastMissing.day),
+    },
+  ];
+}
+
+function listDayAlerts(period: LogPeriod): ToolAlert[] {
+  const { furnace, days, nowMs } = period;
+  const leakAdvice = findCurrentLeakAdvice(days);
+  const leakDay = days.filter((day) => getDayValue(day, 'topGasH2Pct') !== null).at(-1);
+  const leakAlerts = convertAdviceToAlerts('Check for a water leak', leakAdvice ? [leakAdvice] : []).map(
+    (alert) => ({ ...alert, route: leakDay && getDayRoute(furnace.id, leakDay.day) }),
+  );
+  const queryAlerts = days.slice(-2).flatMap((day) => {
+    // A delay without an end has an alert of its own.
+    const queries = listDayQueries({ ...day, delays: day.delays.filter(({ endedAt }) => endedAt) }, nowMs);
+    return convertAdviceToAlerts(`Check the record of ${formatDay(convertDayToDate(day.day))}`, queries).map(
+      (alert) => ({ ...alert, route: getDayRoute(furnace.id, day.day) }),
+    );
+  });
+  return [...leakAlerts, ...queryAlerts, ...listMissingDayAlerts(period)];
+}
+
+function describeReading(value: number | null, decimals: number, unit: Unit, note: string): ToolState {
+  return value === null ? {} : { reading: { value: formatQuantity(value, decimals, unit), note } };
+}
+
+export async function readRecordStates({
+  connection,
+  furnaceBurden,
+  nowMs,
+}: ToolContext): Promise<ToolStates> {
+  const period = await readRecentPeriod(connection, furnaceBurden, CHECKED_DAY_COUNT, nowMs);
+  const endedDays = period.days.filter(({ isRunning }) => !isRunning);
+  const yesterday = endedDays.slice(-1);
+  const outputT = calculateLogFigure('output', period, yesterday);
+  const alerts = listDayAlerts(period);
+  const weekNote = `in ${CHECKED_DAY_COUNT} days`;
+  return {
+    day: {
+      ...describeReading(calculateLogFigure('fuel', period, yesterday), 0, 'kg/t', 'fuel yesterday'),
+      status:
+        alerts.length === 0
+          ? undefined
+          : { tone: alerts[0].tone, label: isAlarm(alerts[0]) ? 'Check' : 'Due' },
+      figures: outputT === null ? [] : [{ label: 'Yesterday', ...describeValue(outputT, 0, 't') }],
+      alerts,
+    },
+    dailyReport: describeReading(outputT, 0, 't', 'yesterday'),
+    trends: describeReading(calculateLogFigure('output', period, endedDays), 0, 't', weekNote),
+    days: describeReading(calculateTargetShare(endedDays, period.targets), 1, '%', `of target ${weekNote}`),
+  };
+}
