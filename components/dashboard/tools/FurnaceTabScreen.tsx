@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState, type ReactElement } from 'react';
+import { SampleNotice } from '@/components/dashboard/sample/SampleNotice';
 import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
@@ -37,6 +38,7 @@ function SelectedFurnaceScreen({
       title={furnace.name}
       subtitle={furnace.isSample ? 'Sample data' : undefined}
       isTabRoot
+      isWide
       titleAction={{ label: `Change furnace, now ${furnace.name}`, onPress: () => setIsChoosing(true) }}
       actions={
         <>
@@ -59,6 +61,7 @@ function SelectedFurnaceScreen({
     >
       <UnreadableNotice count={unreadableCount} />
       {group && <ToolGroupView key={`${furnace.id}/${group}`} furnace={furnace} group={group} />}
+      <SampleNotice furnace={furnace} />
       {isChoosing && (
         <FurnaceSheet furnaces={records} selectedId={furnace.id} onClose={() => setIsChoosing(false)} />
       )}

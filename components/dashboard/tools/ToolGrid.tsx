@@ -1,7 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePremium } from '@/components/system/premium/usePremium';
 import { Column, Row } from '@/components/ui/Layout';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
+import { SPACING } from '@/lib/display/tokens';
 import { getToolRoute, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
 import type { ToolStates } from '@/lib/features/dashboard/tools/toolState';
 import { openToolRoute } from './openToolRoute';
@@ -20,10 +22,9 @@ interface ToolGridProps {
 
 /** Tiles in as many columns as the container holds. */
 export function ToolGrid({ furnaceId, toolIds, states }: ToolGridProps): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
   const { isPremium, isLoading } = usePremium();
-  const width = (measuredWidth || windowWidth) / fontScale;
+  const width = (useContainerWidth() - 2 * SPACING.lg) / fontScale;
   const columnCount = width < 2 * MIN_TILE_WIDTH ? 1 : Math.max(2, Math.ceil(width / MAX_TILE_WIDTH));
   const rows = Array.from({ length: Math.ceil(toolIds.length / columnCount) }, (_, rowIndex) =>
     Array.from({ length: columnCount }, (_, index) => toolIds.at(rowIndex * columnCount + index)),
@@ -43,7 +44,7 @@ export function ToolGrid({ furnaceId, toolIds, states }: ToolGridProps): ReactEl
   }
 
   return (
-    <Column gap="sm" onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
+    <Column gap="sm">
       {rows.map((row) => (
         <Row key={row[0]} gap="sm" align="stretch">
           {row.map((toolId, index) => (toolId ? renderTile(toolId) : <Column key={index} shouldFill />))}

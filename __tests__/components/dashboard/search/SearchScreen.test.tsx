@@ -28,7 +28,8 @@ it('opens an action plan by its symptom', async () => {
 
 it('opens the tool that holds an input from its glossary entry', async () => {
   await searchFromHome('stockline');
-  fireEvent.press(screen.getAllByRole('button', { name: /^Stockline.*Charging matrix/ })[0]);
+
+  await pressButton(/^Stockline depth/);
 
   expect(await screen.findByRole('button', { name: 'Open Charging matrix' })).toBeOnTheScreen();
 });
