@@ -8,6 +8,8 @@ import { BURDEN_CHANGES_TABLE } from '@/lib/storage/tables/operations/burdenChan
 import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
 import { CAST_SAMPLES_TABLE } from '@/lib/storage/tables/operations/castSamples';
 import { COOLING_AND_WEAR_TABLES } from '@/lib/storage/tables/operations/coolingAndWearTables';
+import { CORRECTIONS_TABLE } from '@/lib/storage/tables/operations/corrections';
+import { CORRECTION_SETTINGS_TABLE } from '@/lib/storage/tables/operations/correctionSettings';
 import { DAY_RECORDS_TABLE } from '@/lib/storage/tables/operations/dayRecords';
 import { DELAYS_TABLE } from '@/lib/storage/tables/operations/delays';
 import { HEARTH_ENTRIES_TABLE } from '@/lib/storage/tables/operations/hearthEntries';
@@ -56,6 +58,8 @@ export const ALL_TABLES: readonly Table[] = [
   DAY_RECORDS_TABLE,
   MONTHLY_TARGETS_TABLE,
   BURDEN_CHANGES_TABLE,
+  CORRECTION_SETTINGS_TABLE,
+  CORRECTIONS_TABLE,
   WATCH_ITEMS_TABLE,
   TUYERE_ROUNDS_TABLE,
   TAPHOLE_LOGS_TABLE,

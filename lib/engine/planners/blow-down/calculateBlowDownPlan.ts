@@ -1,13 +1,13 @@
 import { sumBy } from '@/lib/core/arithmetic';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { calculateInnerHeight, solveElevation } from '@/lib/engine/furnace/setup/furnaceGeometry';
+import { estimateOreReduction } from '@/lib/engine/operations/corrections/stopCokeRate';
 import {
   calculateFilling,
   type Filling,
   type FillingFailure,
 } from '@/lib/engine/planners/common/calculateFilling';
 import { findRecipeFailure } from '@/lib/engine/planners/common/chargeRecipe';
-import { estimateOreReduction } from '@/lib/engine/planners/common/stopBurden';
 import type { BlowDownInputs } from './blowDownInputs';
 import { calculateSalamander, type Salamander } from './calculateSalamander';
 import { calculateLightCharge, type LightCharge } from './lightCharge';

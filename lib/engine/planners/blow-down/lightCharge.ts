@@ -1,9 +1,6 @@
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/core/constants';
-import {
-  calculateChargeRecipe,
-  calculatePackedVolume,
-  type ChargeRecipe,
-} from '@/lib/engine/planners/common/chargeRecipe';
+import { calculatePackedVolume } from '@/lib/engine/operations/analyses/calculateBurdenTransit';
+import { calculateChargeRecipe, type ChargeRecipe } from '@/lib/engine/planners/common/chargeRecipe';
 import type { PlanningInputs } from '@/lib/engine/planners/common/planningInputs';
 import { calculateStopBurden, type StopBurden } from '@/lib/engine/planners/common/stopBurden';
 

@@ -4,12 +4,9 @@ import { interpolateTable } from '@/lib/core/interpolation';
 import type { Overridable } from '@/lib/core/overridable';
 import { buildRecord } from '@/lib/core/records';
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
-import {
-  calculateChargeRecipe,
-  findRecipeFailure,
-  type BurdenMasses,
-  type RecipeFailure,
-} from './chargeRecipe';
+import type { BurdenMasses } from '@/lib/engine/operations/analyses/calculateBurdenTransit';
+import { estimateOreReduction } from '@/lib/engine/operations/corrections/stopCokeRate';
+import { calculateChargeRecipe, findRecipeFailure, type RecipeFailure } from './chargeRecipe';
 import {
   calculateFillingSpace,
   positionLayers,
@@ -21,7 +18,7 @@ import {
 } from './fillingLayers';
 import { resolveOverride } from './overrides';
 import type { PlanningInputs } from './planningInputs';
-import { calculateBankingCokeRatio, calculateStopBurden, estimateOreReduction } from './stopBurden';
+import { calculateBankingCokeRatio, calculateStopBurden } from './stopBurden';
 
 /** Evidence level: practice. */
 const LEAN_ORE_RATIOS: Record<StackLayerId, number> = { stack1: 0.7, stack2: 1.3, stack3: 1.9, stack4: 2.4 };

@@ -12,15 +12,9 @@ import {
 import { normalizeOxides, sumOxides, type SlagOxides } from '@/lib/engine/furnace/burden/slagOxides';
 import { solveBurdenFlux } from '@/lib/engine/furnace/flux/solveBurdenFlux';
 import type { FluxFailure } from '@/lib/engine/furnace/flux/solveFluxBalance';
+import { calculatePackedVolume } from '@/lib/engine/operations/analyses/calculateBurdenTransit';
 import { resolveOverride } from './overrides';
-import type { PlanningInputs, PlanningValues } from './planningInputs';
-
-/** Dry masses in tonnes. */
-export interface BurdenMasses {
-  cokeT: number;
-  oreT: number;
-  fluxT: number;
-}
+import type { PlanningInputs } from './planningInputs';
 
 /** The balance of one dry tonne of coke with its ore and flux. Each ratio is t per t of coke. */
 export interface ChargeRecipe {
@@ -42,18 +36,6 @@ export interface ChargeRecipe {
 }
 
 export type RecipeFailure = { code: 'siliconExceedsSilica' } | { code: 'burdenTooHeavy' };
-
-/**
- * Returns the volume in m³ that `masses` occupy inside the furnace.
- * Volume = Σ(mass ÷ bulk density) × the compression factor. Evidence level: practice.
- */
-export function calculatePackedVolume(masses: BurdenMasses, values: PlanningValues): number {
-  const bulkVolumeM3 =
-    masses.cokeT / values.cokeDensityTPerM3 +
-    masses.oreT / values.oreDensityTPerM3 +
-    masses.fluxT / values.fluxDensityTPerM3;
-  return bulkVolumeM3 * (1 - values.compressionPct / 100);
-}
 
 /** Returns the charged materials that `isIncluded` selects, scaled together to `dryMassT`. */
 function scaleMaterials(

@@ -6,7 +6,11 @@ import {
   calculateVolumeBelow,
   solveElevation,
 } from '@/lib/engine/furnace/setup/furnaceGeometry';
-import { calculatePackedVolume, type BurdenMasses, type ChargeRecipe } from './chargeRecipe';
+import {
+  calculatePackedVolume,
+  type BurdenMasses,
+} from '@/lib/engine/operations/analyses/calculateBurdenTransit';
+import type { ChargeRecipe } from './chargeRecipe';
 import { resolveOverride } from './overrides';
 import type { PlanningInputs } from './planningInputs';
 

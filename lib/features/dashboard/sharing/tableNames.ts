@@ -13,6 +13,7 @@ const SETUP_TITLES: Record<string, string | undefined> = {
   shift_settings: 'Hearth and shift settings',
   shift_states: 'Ladles',
   log_settings: 'Specification',
+  correction_settings: 'Correction coefficients',
   cooling_settings: 'Cooling setup',
   wear_settings: 'Hearth lining',
 };

@@ -1,5 +1,5 @@
 import type { TrendMark } from '@/lib/charts/trendModel';
-import { HOURS_PER_DAY, KG_PER_TONNE, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
+import { HOURS_PER_DAY, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import { formatSignedQuantity } from '@/lib/display/formatNumber';
 import type { Unit } from '@/lib/display/unitTable';
@@ -19,6 +19,7 @@ import type { SqlConnection } from '@/lib/storage/database';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import { deleteRecord, saveRecord } from '@/lib/storage/records';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import {
   BURDEN_CHANGES_TABLE,
   listBurdenChanges,
@@ -78,25 +79,32 @@ export function describeBurdenChange(change: BurdenPair): string {
   return listDifferences(change, [...CHARGED_RULES, ...INJECTED_RULES]).join(', ');
 }
 
+/** Returns the tonnes per hour of the furnace at `atMs`: the entered rate, or else the recent or the rated output. */
+export async function readProductionRate(
+  connection: SqlConnection,
+  furnace: Furnace,
+  atMs: number,
+): Promise<number> {
+  const { rates, recentOutputTph } = await readHearthLog(connection, furnace.id, atMs);
+  const rate = rates.filter(({ at }) => Date.parse(at) <= atMs).at(-1);
+  return (
+    rate?.productionTph || recentOutputTph || resolveFurnaceProfile(furnace).ratedOutputTpd / HOURS_PER_DAY
+  );
+}
+
 async function readTransitHours(
   connection: SqlConnection,
   furnaceBurden: FurnaceBurden,
   nowMs: number,
 ): Promise<number> {
   const { furnace } = furnaceBurden;
-  const { workingVolumeM3, ratedOutputTpd } = resolveFurnaceProfile(furnace);
   const outcome = evaluateBurden(furnaceBurden);
   if (!outcome.isOk) throw new Error(`The burden of furnace ${furnace.id} has no result.`);
-  const { hmPerChargeT, cokeKgPerThm, oreKgPerThm, fluxKgPerThm } = outcome.value.result;
-  const [cokeT, oreT, fluxT] = [cokeKgPerThm, oreKgPerThm, fluxKgPerThm].map(
-    (kgPerThm) => (kgPerThm * hmPerChargeT) / KG_PER_TONNE,
-  );
-  const { rates, recentOutputTph } = await readHearthLog(connection, furnace.id, nowMs);
-  const productionTph = rates.at(-1)?.productionTph || recentOutputTph || ratedOutputTpd / HOURS_PER_DAY;
+  const { inputs, result } = outcome.value;
   return calculateBurdenTransit(
-    { cokeT, oreT, fluxT, hotMetalT: hmPerChargeT },
-    workingVolumeM3,
-    productionTph,
+    { materials: inputs.materials, hotMetalT: result.hmPerChargeT },
+    resolveFurnaceProfile(furnace).workingVolumeM3,
+    await readProductionRate(connection, furnace, nowMs),
   ).transitH;
 }
 
@@ -112,7 +120,8 @@ export async function recordBurdenChange(
 ): Promise<void> {
   const furnaceId = current.furnace.id;
   const recentChanges = await listBurdenChanges(connection, furnaceId, toIsoString(nowMs - EDIT_INTERVAL_MS));
-  const continued = recentChanges.filter(({ at }) => Date.parse(at) <= nowMs).at(-1);
+  const latest = recentChanges.filter(({ at }) => Date.parse(at) <= nowMs).at(-1);
+  const continued = latest?.isCorrection ? undefined : latest;
   // Replacing the typical burden with the plant's own changes nothing in the furnace.
   const before = continued?.before ?? (isDefaultBurden(previous) ? null : summarizeBurden(previous));
   const after = summarizeBurden(current);

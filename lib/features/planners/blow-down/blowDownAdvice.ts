@@ -3,6 +3,7 @@ import type { Band } from '@/lib/core/status';
 import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
+import { calculateReplacedCoke } from '@/lib/engine/operations/corrections/stopCokeRate';
 import type { BlowDownInputs } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import type { BlowDownFailure, BlowDownResult } from '@/lib/engine/planners/blow-down/calculateBlowDownPlan';
 import type { LightCharge } from '@/lib/engine/planners/blow-down/lightCharge';
@@ -11,7 +12,6 @@ import type { Restart } from '@/lib/engine/planners/blow-down/planRestart';
 import { isCastDry } from '@/lib/engine/planners/blow-down/scheduleCasts';
 import { BAG_FILTER_MAX_TEMP_C, MAX_DESCENT_HOURS } from '@/lib/engine/planners/blow-down/simulateDescent';
 import { calculateLevelFraction } from '@/lib/engine/planners/common/hearthLevel';
-import { calculateReplacedCoke } from '@/lib/engine/planners/common/stopBurden';
 import { getInjectionName } from '@/lib/features/planners/common/planBasis';
 import {
   checkHearthLevel,
@@ -85,7 +85,7 @@ function listChargeAdvice(
   isDescent: boolean,
 ): Advice[] {
   const allCokeKgPerThm = Math.floor(
-    basis.normalResult.cokeKgPerThm + calculateReplacedCoke({ basis, values }),
+    basis.normalResult.cokeKgPerThm + calculateReplacedCoke(basis, values.coalReplacementRatio),
   );
   const { oreReductionPct, cokeKgPerThm } = charge;
   const reductionBand = isDescent

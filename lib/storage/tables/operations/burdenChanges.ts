@@ -28,6 +28,8 @@ const burdenChangeSchema = z.object({
   after: burdenSummarySchema,
   /** The hours at normal blast from the stockline to the tuyeres. */
   transitH: z.number(),
+  /** Whether the correction with the same id made the change. */
+  isCorrection: z.boolean().optional(),
 });
 export type BurdenChange = z.infer<typeof burdenChangeSchema>;
 

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { EXAMPLE_A } from '@/__tests__/fixtures/burdenExamples';
 import { createOverride, evaluateBlowDown } from '@/__tests__/fixtures/planExamples';
 import { PROPERTY_OPTIONS } from '@/__tests__/support/propertyOptions';
+import { estimateOreReduction } from '@/lib/engine/operations/corrections/stopCokeRate';
 import { BLOW_DOWN_PURPOSES } from '@/lib/engine/planners/blow-down/blowDownInputs';
 import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
-import { calculateStopBurden, estimateOreReduction } from '@/lib/engine/planners/common/stopBurden';
+import { calculateStopBurden } from '@/lib/engine/planners/common/stopBurden';
 
 it('gives each of the five purposes its own strategy', () => {
   const strategies = BLOW_DOWN_PURPOSES.map((purpose) =>
