@@ -19,6 +19,7 @@ import { HeaderActionContext } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/components/ui/ServicesContext';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { addSampleFurnace } from '@/lib/features/dashboard/sample/addSampleFurnace';
+import { readCorrectionReminders } from '@/lib/features/operations/corrections/correctionReminders';
 import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -54,7 +55,7 @@ export default function RootLayout(): ReactElement {
                   </ImportProvider>
                   <FieldToolbar />
                   <BackgroundTasks />
-                  <HearthAlertScheduler />
+                  <HearthAlertScheduler readReminders={readCorrectionReminders} />
                 </ReportProvider>
               </ToastProvider>
             </UnitsProvider>

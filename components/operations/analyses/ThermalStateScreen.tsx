@@ -29,6 +29,7 @@ import {
 import {
   evaluateThermalState,
   readThermalLog,
+  type ThermalEvaluation,
   type ThermalLog,
 } from '@/lib/features/operations/analyses/evaluateThermalState';
 import type { LoggedCast } from '@/lib/features/operations/analyses/loggedCasts';
@@ -50,8 +51,8 @@ interface ThermalStateScreenProps extends FurnaceProps {
   marks?: readonly TrendMark[];
   /** Shown under the chart. */
   children?: ReactNode;
-  /** A `Button` beside "Add analysis", which then becomes the secondary one. */
-  footerAction?: ReactNode;
+  /** Renders a `Button` beside "Add analysis". It is the primary one while the furnace is cold or hot. */
+  renderFooterAction?: (evaluation: ThermalEvaluation) => ReactNode;
 }
 
 interface ThermalRecords {
@@ -73,10 +74,12 @@ async function readThermalRecords(
       .filter(({ sampleIds }) => sampleIds.length > 0)
       .slice(-CHART_CAST_COUNT)
       .at(0)?.atMs ?? nowMs;
+  const { changes, delays } = await readBurdenChangeLog(connection, furnaceBurden.furnace.id, chartStartMs);
+  // A correction brings its own mark and row.
   return {
     log,
     chartStartMs,
-    changeLog: await readBurdenChangeLog(connection, furnaceBurden.furnace.id, chartStartMs),
+    changeLog: { changes: changes.filter(({ isCorrection }) => !isCorrection), delays },
   };
 }
 
@@ -84,7 +87,8 @@ function ThermalContent({
   furnaceBurden,
   marks: otherMarks = [],
   children,
-  footerAction,
+  renderFooterAction,
+
   records: { log, changeLog, chartStartMs },
   onEndReached,
 }: ThermalStateScreenProps & { records: ThermalRecords; onEndReached: () => void }): ReactElement {
@@ -160,11 +164,11 @@ function ThermalContent({
           <Button
             label="Add analysis"
             icon={FlaskConical}
-            variant={footerAction ? 'secondary' : 'primary'}
+            variant={thermal?.state === 'cold' || thermal?.state === 'hot' ? 'secondary' : 'primary'}
             shouldFill
             onPress={() => setSheet({})}
           />
-          {footerAction}
+          {renderFooterAction?.(evaluation)}
         </>
       }
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
-import { ThermalStateScreen } from '@/components/operations/analyses/ThermalStateScreen';
+import { CorrectedThermalScreen } from '@/components/operations/corrections/CorrectedThermalScreen';
 
 export default function ThermalStateRoute(): ReactElement {
-  return <FurnaceRoute title="Thermal state" screen={ThermalStateScreen} />;
+  return <FurnaceRoute title="Thermal state" screen={CorrectedThermalScreen} />;
 }

@@ -1,5 +1,5 @@
 import { roundToDecimals } from '@/lib/core/arithmetic';
-import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/core/constants';
+import { HOURS_PER_DAY } from '@/lib/core/constants';
 import { toIsoString } from '@/lib/display/clockTime';
 import type { MaterialType } from '@/lib/engine/furnace/burden/materials';
 import { calculateBurdenTransit } from '@/lib/engine/operations/analyses/calculateBurdenTransit';
@@ -114,12 +114,8 @@ export function generateBurdenChange({ earlier, current }: SampleBurdens): Burde
 /** Returns the hours from the stockline to the tuyeres at the rated output. */
 export function calculateTransitHours({ furnaceBurden, evaluation }: SampleBurden): number {
   const { workingVolumeM3, ratedOutputTpd } = resolveFurnaceProfile(furnaceBurden.furnace);
-  const { hmPerChargeT, cokeKgPerThm, oreKgPerThm, fluxKgPerThm } = evaluation.result;
-  const [cokeT, oreT, fluxT] = [cokeKgPerThm, oreKgPerThm, fluxKgPerThm].map(
-    (kgPerThm) => (kgPerThm * hmPerChargeT) / KG_PER_TONNE,
-  );
-  const masses = { cokeT, oreT, fluxT, hotMetalT: hmPerChargeT };
-  return calculateBurdenTransit(masses, workingVolumeM3, ratedOutputTpd / HOURS_PER_DAY).transitH;
+  const charge = { materials: evaluation.inputs.materials, hotMetalT: evaluation.result.hmPerChargeT };
+  return calculateBurdenTransit(charge, workingVolumeM3, ratedOutputTpd / HOURS_PER_DAY).transitH;
 }
 
 export function generateCostSettings({ furnace, materials }: FurnaceBurden): CostSettings {

@@ -84,7 +84,7 @@ export function buildStockhouseInstruction(
   });
 }
 
-function formatWeightLine(change: WeightChange): string {
+export function formatWeightLine(change: WeightChange): string {
   const [oldText, newText, differenceText] = formatChange(change.oldKg, change.newKg, 0, 'kg');
   return isWeightChanged(change)
     ? `${change.name}: ${oldText} → ${newText} (${differenceText})`

@@ -1,5 +1,11 @@
 import { SAMPLE_INPUTS, SPECIFICATION_INPUTS } from '@/lib/features/operations/analyses/sampleInputs';
 import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
+import { CONVERTER_INPUTS } from '@/lib/features/operations/corrections/converters';
+import {
+  CORRECTION_COEFFICIENT_INPUTS,
+  CORRECTION_INPUTS,
+  EXTRA_COKE_INPUT,
+} from '@/lib/features/operations/corrections/correctionInputs';
 import {
   DAY_INPUTS,
   LADLE_WEIGHT_INPUT,
@@ -23,6 +29,12 @@ export const OPERATIONS_TOPICS: Record<string, InputDefinition[]> = {
     ALERT_LEAD_INPUT,
   ],
   'Cast analyses': [...Object.values(SAMPLE_INPUTS), ...Object.values(SPECIFICATION_INPUTS)],
+  Corrections: [
+    ...Object.values(CORRECTION_INPUTS),
+    EXTRA_COKE_INPUT,
+    ...Object.values(CORRECTION_COEFFICIENT_INPUTS),
+    ...Object.values(CONVERTER_INPUTS),
+  ],
   'Days and delays': [
     ...Object.values(DAY_INPUTS),
     ...Object.values(MONTHLY_TARGET_INPUTS),

@@ -83,6 +83,15 @@ export function answerShortStop(context: CorrectionContext, request: CorrectionR
     stopH: CORRECTION_INPUTS.stopH.defaultValue,
     leadH: CORRECTION_INPUTS.leadH.defaultValue,
   };
+  if (context.tracks.some(({ correction, startMs }) => correction.kind === request.kind && startMs > nowMs)) {
+    const text = 'To change the stop, open that correction and delete it.';
+    return {
+      request,
+      defaults: {},
+      outcome: createRefusal('info', 'A stop burden is already ordered', text),
+    };
+  }
+
   const inputs = resolveRequestInputs(request, defaults);
   const cokeKgPerThm = calculateStopCokeRate(context, estimateOreReduction(inputs.stopH), coefficients);
   const oreFactor =

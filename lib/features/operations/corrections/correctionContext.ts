@@ -36,7 +36,7 @@ import {
   type CorrectionSettings,
 } from '@/lib/storage/tables/operations/correctionSettings';
 import { LOG_SETTINGS_TABLE } from '@/lib/storage/tables/operations/logSettings';
-import { COEFFICIENT_INPUTS } from './correctionInputs';
+import { CORRECTION_COEFFICIENT_INPUTS } from './correctionInputs';
 import {
   listCorrectionTracks,
   readCorrectionLog,
@@ -105,7 +105,9 @@ function getCoefficientDefaults({ thermal, limits }: ThermalEvaluation): Record<
   const temperatureC =
     thermal?.usualRanges.temperatureC.median ?? (limits.temperatureMinC + limits.temperatureMaxC) / 2;
   return {
-    ...buildRecord(getKeys(COEFFICIENT_INPUTS), (key) => Number(COEFFICIENT_INPUTS[key].defaultValue)),
+    ...buildRecord(getKeys(CORRECTION_COEFFICIENT_INPUTS), (key) =>
+      Number(CORRECTION_COEFFICIENT_INPUTS[key].defaultValue),
+    ),
     targetSiPct: roundToDecimals(siPct, 2),
     targetTemperatureC: Math.round(temperatureC),
   };

@@ -167,7 +167,7 @@ export const CORRECTION_INPUTS = {
 
 export type CorrectionInputKey = keyof typeof CORRECTION_INPUTS;
 
-export const COEFFICIENT_INPUTS = {
+export const CORRECTION_COEFFICIENT_INPUTS = {
   targetSiPct: {
     label: 'Target Si',
     unit: '%',
@@ -286,3 +286,17 @@ export const COEFFICIENT_INPUTS = {
     },
   },
 } satisfies InputDefinitions<CoefficientKey>;
+
+export const EXTRA_COKE_INPUT: InputDefinition = {
+  label: 'Extra coke at once',
+  unit: 'kg',
+  min: 0,
+  max: 2000000,
+  decimals: 0,
+  defaultValue: 'The calculated deficit',
+  help: {
+    meaning: 'The wet coke that was charged once, ahead of the corrected charges.',
+    source: 'The stockhouse record.',
+    effect: 'It is shown in the log, the handover and the daily report.',
+  },
+};

@@ -1,6 +1,11 @@
+import { formatQuantity } from '@/lib/display/formatNumber';
+import type { ActionPlanId } from '@/lib/features/operations/action-plans/actionPlan';
+import { FUEL_DEFINITIONS } from '@/lib/features/operations/days/dayFuels';
 import type { CorrectionKind } from '@/lib/storage/tables/operations/correctionKind';
 import { answerShortStop, answerWetMaterial } from './chargeCorrections';
 import type { CorrectionContext } from './correctionContext';
+import { formatAirSetting } from './correctionInstruction';
+import { describeCause, formatCorrectionLabel, formatCorrectionTitle } from './describeCorrection';
 import { answerInjectionLoss, answerOxygenLoss } from './outageCorrections';
 import type { CorrectionAnswer, CorrectionRequest } from './proposal';
 import { answerColdFurnace, answerHotFurnace } from './thermalCorrections';
@@ -8,7 +13,7 @@ import { answerColdFurnace, answerHotFurnace } from './thermalCorrections';
 interface KindDefinition {
   /** What the correction gives, for the list of causes. */
   summary: string;
-  actionPlanId: string;
+  actionPlanId: ActionPlanId;
   isRuleOfThumb: boolean;
   answerRequest: (context: CorrectionContext, request: CorrectionRequest) => CorrectionAnswer;
 }
@@ -54,4 +59,25 @@ export const CORRECTION_KINDS: Record<CorrectionKind, KindDefinition> = {
 
 export function answerCorrection(context: CorrectionContext, request: CorrectionRequest): CorrectionAnswer {
   return CORRECTION_KINDS[request.kind].answerRequest(context, request);
+}
+
+/** Returns the quantities of the correction of `kind` with its default inputs, for the step of an action plan. */
+export function summarizeAnswer(context: CorrectionContext, kind: CorrectionKind): string {
+  const running = context.tracks.find(
+    (track) => track.isRunning && track.correction.kind === kind,
+  )?.correction;
+  const { outcome } = answerCorrection(context, { kind });
+  if (!outcome.isOk) return outcome.error.title;
+
+  const correction = running ?? outcome.value.correction;
+  const { injection, blast } = correction;
+  const parts = [
+    running && 'Applied',
+    injection &&
+      blast &&
+      `${FUEL_DEFINITIONS[injection.fuel].label} at ${formatQuantity(injection.newKgPerThm, 0, 'kg/t')}: air at ${formatAirSetting(blast)}`,
+    kind === 'shortStop' && describeCause(correction),
+    blast ? `${formatCorrectionLabel(correction)} a charge` : formatCorrectionTitle(correction),
+  ];
+  return parts.filter(Boolean).join('. ');
 }

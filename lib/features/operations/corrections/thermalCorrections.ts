@@ -27,6 +27,12 @@ import {
 /** A hot furnace loses coke only if it is still hot this long after its injection was cut. */
 const COKE_CUT_DELAY_MS = 8 * MS_PER_HOUR;
 
+const TOO_COLD = createRefusal(
+  'red',
+  'Too cold for a rule of thumb',
+  'The hearth may be chilling, and a small step of coke would not be enough. Follow the action plan, starting with water leaks.',
+);
+
 function explainExtraCoke(
   { kgPerThm, basis }: ExtraCoke,
   inputs: Record<ThermalKey, number>,
@@ -37,19 +43,15 @@ function explainExtraCoke(
     return `${amount}, for Si ${formatQuantity(rule.targetSiPct - inputs.siPct, 2, '%')} below its target of ${formatQuantity(rule.targetSiPct, 2, '%')}.`;
   if (basis === 'temperatureC')
     return `${amount}, for hot metal ${formatQuantity(rule.targetTemperatureC - inputs.temperatureC, 0, '°C difference')} below its target of ${formatQuantity(rule.targetTemperatureC, 0, '°C')}.`;
-  return `${amount}: the least step. These values are not cold yet, but heat lost to a leak or a slip shows only hours later.`;
+  return `${amount}: the least step. Heat lost to a leak or a slip shows in the casts only hours later.`;
 }
 
 export function answerColdFurnace(context: CorrectionContext, request: CorrectionRequest): CorrectionAnswer {
-  const { thermal, coefficients, coke, transit, normalResult, nowMs } = context;
+  const { thermal, coefficients, coke, transit, normalResult } = context;
   const state = thermal.thermal;
-  // A cold state outlasts its analysis, because the furnace may be unable to cast.
-  const isCurrent =
-    state !== null &&
-    (state.state === 'cold' ||
-      state.state === 'chilled' ||
-      nowMs - state.latest.atMs <= ANALYSIS_VALIDITY_MS);
-  const latest = isCurrent ? state.latest : null;
+  if (state?.state === 'chilled') return { request, defaults: {}, outcome: TOO_COLD };
+
+  const latest = state?.state === 'stale' ? undefined : state?.latest;
   const defaults = {
     siPct: latest?.siPct ?? coefficients.targetSiPct,
     temperatureC: latest?.temperatureC ?? coefficients.targetTemperatureC,
@@ -57,11 +59,8 @@ export function answerColdFurnace(context: CorrectionContext, request: Correctio
   };
   const inputs = resolveRequestInputs(request, defaults);
   const extraCoke = estimateExtraCoke(inputs, coefficients);
-  if (!extraCoke || state?.state === 'chilled' || Math.round(inputs.temperatureC) < thermal.redTemperatureC) {
-    const text =
-      'The hearth may be chilling, and a small step of coke would not be enough. Follow the action plan, starting with water leaks.';
-    return { request, defaults, outcome: createRefusal('red', 'Too cold for a rule of thumb', text) };
-  }
+  if (!extraCoke || Math.round(inputs.temperatureC) < thermal.redTemperatureC)
+    return { request, defaults, outcome: TOO_COLD };
 
   const totalKg =
     transit.chargeCount *
@@ -76,6 +75,11 @@ export function answerColdFurnace(context: CorrectionContext, request: Correctio
   const advice: Advice[] = [
     { tone: 'amber', text: 'Look for a water leak first. Extra coke does not cure one.' },
   ];
+  if (!latest && (request.inputs?.siPct ?? request.inputs?.temperatureC ?? null) === null)
+    advice.unshift({
+      tone: 'amber',
+      text: 'The log has no analysis from the last 4 hours. Enter the silicon and the temperature.',
+    });
   return {
     request,
     defaults,

@@ -8,6 +8,7 @@ import {
   readBurdenChangeLog,
 } from '@/lib/features/operations/analyses/burdenChanges';
 import { readCoolingSection } from '@/lib/features/operations/cooling/coolingStatus';
+import { readCorrectionFindings } from '@/lib/features/operations/corrections/readCorrectionFindings';
 import { findCurrentLeakAdvice } from '@/lib/features/operations/days/dayAdvice';
 import { readRecentDays } from '@/lib/features/operations/days/resolveDays';
 import {
@@ -49,7 +50,7 @@ const readBurdenChangeFindings: FindingReader = async (connection, { furnace }, 
   const items = changes.flatMap((change): Advice[] => {
     const chargedMs = Date.parse(change.at);
     const arrivalMs = getLastArrivalTime(change, delays, asOfMs);
-    if (chargedMs >= period.endMs || arrivalMs < period.startMs) return [];
+    if (change.isCorrection || chargedMs >= period.endMs || arrivalMs < period.startMs) return [];
     const text = `${describeBurdenChange(change)}: changed ${formatClock(chargedMs)}, at the tuyeres from ${formatClock(arrivalMs)}.`;
     return [{ tone: arrivalMs > asOfMs ? 'info' : 'neutral', text }];
   });
@@ -76,6 +77,7 @@ const FINDING_READERS: readonly FindingReader[] = [
   readLeakFindings,
   createSectionReader(readCoolingSection),
   createSectionReader(readWearSection),
+  createSectionReader(readCorrectionFindings),
   readBurdenChangeFindings,
 ];
 

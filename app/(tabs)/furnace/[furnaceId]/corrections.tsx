@@ -1,0 +1,1 @@
+export { CorrectionsRoute as default } from '@/components/operations/corrections/CorrectionsRoute';
