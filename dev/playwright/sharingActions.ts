@@ -1,5 +1,5 @@
 import type { Browser, Page } from '@playwright/test';
-import { fillField, getButton, openTool, pressButton, readSharedContent } from './appActions';
+import { fillField, getButton, pressButton, readSharedContent } from './appActions';
 import { pickTime } from './clockActions';
 
 /** Returns the routine file of the selected furnace. */
@@ -8,9 +8,9 @@ export async function sendFurnace(page: Page): Promise<Buffer> {
   return readSharedContent(page, 'Send file');
 }
 
-/** Opens `buffer` from More, under the name that a messaging app might give it. */
+/** Opens `buffer` under the name that a messaging app might give it. */
 export async function openReceivedFile(page: Page, buffer: Buffer): Promise<void> {
-  await page.goto('/more');
+  await page.goto('/receive');
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, /^Open a received file/);
   await (
@@ -18,12 +18,11 @@ export async function openReceivedFile(page: Page, buffer: Buffer): Promise<void
   ).setFiles({ name: 'DOC-0007.bin', mimeType: 'application/octet-stream', buffer });
 }
 
-/** Accepts `file`, and ends on the Furnace tab. */
+/** Accepts `file`, and waits until it is merged. */
 export async function acceptFurnace(page: Page, file: Buffer): Promise<void> {
   await openReceivedFile(page, file);
   await pressButton(page, 'Accept handover');
-  await pressButton(page, 'Open the furnace');
-  await getButton(page, 'Furnace setup').waitFor();
+  await getButton(page, 'Open the furnace').waitFor();
 }
 
 /** Opens a browser profile with a database of its own, whose user is `userName`. */
@@ -36,14 +35,25 @@ export async function openProfile(browser: Browser, userName: string): Promise<P
   return page;
 }
 
-/** From the Furnace tab, logs a finished dry cast on taphole 1 between two times of today. */
-export async function logCast(page: Page, opened: string, closed: string): Promise<void> {
-  await openTool(page, 'Cast log');
+/** From the Furnace tab, returns the selected furnace's path, under which its tools are. */
+export async function readFurnacePath(page: Page): Promise<string> {
+  await pressButton(page, 'Furnace setup');
+  await page.waitForURL(/\/setup/);
+  return new URL(page.url()).pathname.replace(/\/setup$/, '');
+}
+
+/** Logs a finished dry cast on taphole 1 between two times of today. */
+export async function logCast(
+  page: Page,
+  furnacePath: string,
+  opened: string,
+  closed: string,
+): Promise<void> {
+  await page.goto(`${furnacePath}/casts`);
   await pressButton(page, 'Add a cast');
   await pickTime(page, 'Opened', opened);
   await pickTime(page, 'Closed', closed);
   await page.getByRole('radio', { name: 'Dry', exact: true }).click();
   await pressButton(page, 'Save');
   await getButton(page, 'Save').waitFor({ state: 'hidden' });
-  await pressButton(page, 'Back');
 }

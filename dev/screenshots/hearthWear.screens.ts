@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   fillField,
   getButton,
+  getField,
   openFurnaceTool,
   openSampleFurnace,
   pressButton,
@@ -155,6 +156,13 @@ test('hearth wear', async ({ page }) => {
 
   await pressButton(page, /^Level 2, 0°/);
   await captureScreen(page, 'hearth-wear/point');
+  await pressButton(page, 'Edit point');
+  await fillField(page, 'Hot sensor depth', '650');
+  await pressButton(page, 'Save');
+  await getField(page, 'Reason for the correction').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'hearth-wear/point-reason');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
   await pressButton(page, 'Exclude readings');
   await captureScreen(page, 'hearth-wear/exclusion');
   await pressButton(page, 'Close');

@@ -5,14 +5,19 @@ import {
   getButton,
   openSampleFurnace,
   openTab,
-  openTool,
   pressButton,
   readSharedContent,
 } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { setClock } from '@/dev/playwright/clockActions';
 import { chooseOption, chooseStep, startPlan } from '@/dev/playwright/planActions';
-import { logCast, openProfile, openReceivedFile, sendFurnace } from '@/dev/playwright/sharingActions';
+import {
+  logCast,
+  openProfile,
+  openReceivedFile,
+  readFurnacePath,
+  sendFurnace,
+} from '@/dev/playwright/sharingActions';
 import { unlockPremium } from '@/dev/playwright/unlockPremium';
 import { captureScreen } from './captureScreen';
 
@@ -22,10 +27,10 @@ async function captureSheet(page: Page, rowName: RegExp, name: string): Promise<
   await pressButton(page, 'Close');
 }
 
-async function setWeight(page: Page, label: string, text: string): Promise<void> {
-  await openTool(page, 'Burden and charge');
-  await fillField(page, label, text);
-  await pressButton(page, 'Back');
+async function setWeight(page: Page, furnacePath: string, text: string): Promise<void> {
+  await page.goto(`${furnacePath}/burden`);
+  await fillField(page, 'Dolomite weight', text);
+  await openTab(page, 'More');
 }
 
 test('empty and refused', async ({ page }) => {
@@ -45,32 +50,43 @@ test('a handover between two shifts', async ({ page, browser }) => {
   const sender = await openProfile(browser, 'A shift');
   await setClock(sender, '09:10');
   await addFurnace(sender, { 'Furnace name': 'BF 2', 'Working volume': '1870' });
-  await setWeight(sender, 'Dolomite weight', '600');
-  await logCast(sender, '04:00', '05:50');
+  const furnacePath = await readFurnacePath(sender);
+  await captureScreen(sender, 'sharing/setup');
+  await setWeight(sender, furnacePath, '600');
+  await logCast(sender, furnacePath, '04:00', '05:50');
   await setClock(page, '09:12');
   await openReceivedFile(page, await sendFurnace(sender));
   await getButton(page, 'Accept handover').waitFor();
   await captureScreen(page, 'sharing/preview-new');
   await pressButton(page, 'Accept handover');
   await pressButton(page, 'Open the furnace');
-  await logCast(page, '06:35', '08:40');
+  await logCast(page, furnacePath, '06:35', '08:40');
 
-  await sender.goto('/furnace');
-  await openTool(sender, 'Tuyere watch');
+  await sender.goto(`${furnacePath}/tuyeres`);
   await pressButton(sender, 'All bright');
   await pressButton(sender, /^Tuyere 16:/);
   await pressButton(sender, 'Plugged');
-  await pressButton(sender, 'Back');
+  await getButton(sender, 'Plugged').waitFor({ state: 'hidden' });
   await setClock(sender, '13:55');
   for (const [opened, closed] of [
     ['06:30', '08:45'],
     ['09:15', '11:10'],
     ['11:40', '13:47'],
   ])
-    await logCast(sender, opened, closed);
-  await setWeight(sender, 'Dolomite weight', '720');
-  await openTool(sender, 'Cast log');
+    await logCast(sender, furnacePath, opened, closed);
+  await setWeight(sender, furnacePath, '720');
+  await sender.goto(`${furnacePath}/thermal`);
+  await pressButton(sender, 'Add analysis');
+  await fillField(sender, 'Temperature', '1462');
+  await fillField(sender, 'Si', '0.31');
+  await pressButton(sender, 'Save');
+  await getButton(sender, 'Undo').waitFor();
+  await sender.goto(`${furnacePath}/delays`);
+  await pressButton(sender, 'Tuyere or blowpipe');
+  await getButton(sender, 'Undo').waitFor();
+  await sender.goto(`${furnacePath}/casts`);
   await pressButton(sender, /04:00 to 05:50/);
+  await captureScreen(sender, 'sharing/author');
   await pressButton(sender, 'Delete');
   await sender.getByText(/^This entry is removed/).waitFor();
   await pressButton(sender, 'Delete');

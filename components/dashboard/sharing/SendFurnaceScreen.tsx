@@ -104,7 +104,7 @@ export function SendFurnaceScreen({
         <ListCard>
           <RadioRow
             title="Recent logs"
-            subtitle={`The last ${ROUTINE_DAY_COUNT} days, whatever is still open and the latest changes. For every handover.`}
+            subtitle={`The last ${ROUTINE_DAY_COUNT} days, this month’s production, whatever is still open and the latest changes. For every handover.`}
             isChecked={extent === 'routine'}
             onSelect={() => setExtent('routine')}
           />

@@ -4,6 +4,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/components/ui/ServicesContext';
 import { useToast } from '@/components/ui/ToastProvider';
@@ -11,6 +12,7 @@ import { getFileErrorText } from '@/lib/features/dashboard/sharing/describeFileE
 import { incomingFileStore } from '@/lib/features/dashboard/sharing/incomingFileStore';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 
+const SEND_SUBTITLE = 'Its setup and logs, as one small file';
 const OPEN_LABEL = 'Open a received file';
 
 /** Returns a function that asks for a file and shows it on the Receive screen. */
@@ -44,17 +46,29 @@ export function OpenReceivedFileButton({ label = OPEN_LABEL }: { label?: string 
   return <Button label={label} icon={FileInput} variant="secondary" onPress={useFileOpener()} />;
 }
 
-/** Opens the Send screen for `furnace`, or without it for a furnace that the user chooses. A sample has no row. */
-export function SendFurnaceRow({ furnace }: { furnace?: Furnace }): ReactElement | null {
-  if (furnace?.isSample || furnace?.isExercise) return null;
+/** Opens the Send screen, where the user chooses the furnace. */
+export function SendFurnaceRow(): ReactElement {
   return (
     <ListRow
       icon={Send}
-      title={furnace ? 'Send to another phone' : 'Send a furnace'}
-      subtitle="Its setup and logs, as one small file"
-      onPress={() =>
-        router.push(furnace ? { pathname: '/send', params: { furnaceId: furnace.id } } : '/send')
-      }
+      title="Send a furnace"
+      subtitle={SEND_SUBTITLE}
+      onPress={() => router.push('/send')}
     />
+  );
+}
+
+/** Opens the Send screen for `furnace`. It renders nothing for a furnace with made-up data. */
+export function SendFurnaceCard({ furnace }: { furnace: Furnace }): ReactElement | null {
+  if (furnace.isSample || furnace.isExercise) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon={Send}
+        title="Send to another phone"
+        subtitle={SEND_SUBTITLE}
+        onPress={() => router.push({ pathname: '/send', params: { furnaceId: furnace.id } })}
+      />
+    </ListCard>
   );
 }

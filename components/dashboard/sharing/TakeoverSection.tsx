@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Drill from 'lucide-react-native/icons/drill';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Eye from 'lucide-react-native/icons/eye';
 import Gauge from 'lucide-react-native/icons/gauge';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Siren from 'lucide-react-native/icons/siren';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -21,6 +24,9 @@ import type { FurnacePreview } from '@/lib/features/dashboard/sharing/receiveFur
 import { describeTakeover, type TakeoverRow } from '@/lib/features/dashboard/sharing/takeover';
 
 const TOPIC_ICONS: Record<TakeoverRow['topic'], LucideIcon> = {
+  delay: CirclePause,
+  thermal: Thermometer,
+  watch: ListChecks,
   hearth: Gauge,
   tuyeres: Eye,
   tapholes: Drill,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { NameField } from '@/components/forms/TextField';
 import { ConflictNotice, FurnaceFields } from '@/components/furnace/setup/FurnaceFields';
@@ -22,7 +22,11 @@ import type { DatabaseOperation } from '@/lib/storage/database';
 import { deleteRecord } from '@/lib/storage/records';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
 
-export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElement {
+/** `children` follow the fields. */
+export function FurnaceSetupScreen({
+  furnaceBurden,
+  children,
+}: PropsWithChildren<FurnaceProps>): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const tables = useTables();
   const showToast = useToast();
@@ -46,6 +50,7 @@ export function FurnaceSetupScreen({ furnaceBurden }: FurnaceProps): ReactElemen
       {storedConflict && <Notice tone="amber" text={storedConflict} />}
       <NameField label="Furnace name" value={furnace.name} onChange={(name) => patchFurnace({ name })} />
       <FurnaceFields furnace={furnace} onPatch={patchFurnace} />
+      {children}
       {/* "Make it mine" copies a sample, without its made-up calibration. */}
       {!furnace.sampleEndsAt && (
         <Button

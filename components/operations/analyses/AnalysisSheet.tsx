@@ -6,6 +6,7 @@ import { useEntryWrite } from '@/components/forms/useEntryWrite';
 import { useFieldChain } from '@/components/forms/useFieldChain';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { CastNumberField } from '@/components/operations/shifts/CastNumberField';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChips } from '@/components/ui/Choices';
@@ -189,6 +190,7 @@ function AnalysisForm({
         onChange={(date) => editSample({ ...sample, at: toIsoString(floorToMinute(date)) })}
         errorMessage={timeError}
       />
+      <AuthorLine table={CAST_SAMPLES_TABLE} id={sample.id} />
     </EntrySheetFrame>
   );
 }

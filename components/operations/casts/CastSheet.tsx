@@ -6,6 +6,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { useRecordWrite } from '@/components/forms/useEntryWrite';
 import { CastNumberField } from '@/components/operations/shifts/CastNumberField';
 import { TapholeSelector } from '@/components/operations/shifts/TapholeSelector';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
@@ -124,6 +125,7 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
         </>
       )}
       <CastNumberField value={cast.castNo} onChange={(castNo) => patchDraft({ castNo })} />
+      <AuthorLine table={CASTS_TABLE} id={cast.id} />
     </EntrySheet>
   );
 }

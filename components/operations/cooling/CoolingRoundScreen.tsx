@@ -5,6 +5,7 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NoteField } from '@/components/forms/NoteField';
 import { NumberField } from '@/components/forms/NumberField';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { Card, ListCard } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SelectionRows';
@@ -137,6 +138,7 @@ function CoolingRoundForm({ records, circuits, stored }: RoundSource): ReactElem
         }
       />
       <NoteField value={round.note} onChange={(note) => patchRound({ note })} />
+      <AuthorLine table={COOLING_ROUNDS_TABLE} id={round.id} />
     </RoundScreen>
   );
 }

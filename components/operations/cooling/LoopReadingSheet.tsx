@@ -5,6 +5,7 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NoteField } from '@/components/forms/NoteField';
 import { NumberField } from '@/components/forms/NumberField';
 import { useEntryWrite } from '@/components/forms/useEntryWrite';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { ListCard } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
 import { useNow } from '@/components/ui/useNow';
@@ -114,6 +115,7 @@ export function LoopReadingSheet({ readings, initialDraft, onClose }: LoopReadin
         errorMessage={timeError}
       />
       <NoteField value={draft.note} onChange={(note) => patchDraft({ note })} />
+      <AuthorLine table={LOOP_READINGS_TABLE} id={draft.id} />
     </EntrySheet>
   );
 }

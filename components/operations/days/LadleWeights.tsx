@@ -5,6 +5,7 @@ import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { useRecordWrite } from '@/components/forms/useEntryWrite';
 import { CastNumberField } from '@/components/operations/shifts/CastNumberField';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -66,6 +67,7 @@ function LadleWeightSheet({
         onChange={(date) => setDraft({ ...draft, at: toIsoString(date) })}
         errorMessage={timeError}
       />
+      <AuthorLine table={LADLE_WEIGHTS_TABLE} id={draft.id} />
     </EntrySheet>
   );
 }

@@ -6,6 +6,7 @@ import { FieldError } from '@/components/forms/InputBox';
 import { NoteField } from '@/components/forms/NoteField';
 import { NumberField } from '@/components/forms/NumberField';
 import { useRecordWrite } from '@/components/forms/useEntryWrite';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { ListCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
@@ -158,6 +159,7 @@ export function DelaySheet({ initialDelay, isNew, onClose }: DelaySheetProps): R
           <NoteField value={delay.note} onChange={(note) => patchDraft({ note })} />
         </>
       )}
+      <AuthorLine table={DELAYS_TABLE} id={initialDelay.id} />
     </EntrySheet>
   );
 }

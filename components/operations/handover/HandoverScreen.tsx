@@ -34,7 +34,10 @@ function ShiftReport({
   toolbar,
   children,
 }: PropsWithChildren<{ summary: ShiftSummary; toolbar: ReactElement }>): ReactElement {
-  const [storedNote, ...otherNotes] = summary.records.notes;
+  const {
+    notes: [storedNote, ...otherNotes],
+    noteAuthors,
+  } = summary.records;
   const noteSource = selectShiftNote({ ...storedNote, text: '' });
   const note = useRecord(noteSource).data ?? storedNote;
   const updateNote = useRecordUpdate(noteSource);
@@ -61,7 +64,12 @@ function ShiftReport({
         isMultiline
       />
       {otherNotes.map(({ id, text }) => (
-        <Notice key={id} tone="neutral" title="Another note for this shift" text={text} />
+        <Notice
+          key={id}
+          tone="neutral"
+          title={noteAuthors[id] ? `Note by ${noteAuthors[id]}` : 'Another note for this shift'}
+          text={text}
+        />
       ))}
       {children}
     </Screen>

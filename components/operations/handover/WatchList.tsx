@@ -6,6 +6,7 @@ import { EntrySheet } from '@/components/forms/EntrySheet';
 import { TextField } from '@/components/forms/TextField';
 import { useRecordWrite } from '@/components/forms/useEntryWrite';
 import { useUndoableWrite } from '@/components/forms/useUndoableWrite';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton, TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
@@ -62,6 +63,7 @@ function WatchItemSheet({ item, onClose }: { item: WatchItem; onClose: () => voi
         returnKeyType="done"
         autoFocus={isNew}
       />
+      <AuthorLine table={WATCH_ITEMS_TABLE} id={item.id} />
     </EntrySheet>
   );
 }

@@ -29,7 +29,7 @@ import {
   type HearthPart,
   type StoredLining,
 } from '@/lib/storage/tables/operations/wearSetup';
-import { useWearWrite } from './wearQueries';
+import { useSetupWrite } from './useSetupWrite';
 
 interface LayerDraft {
   /** Tells the layers apart while they are added and removed. */
@@ -131,7 +131,7 @@ export function LiningSheet({
   const [initialDraft] = useState(() => createDraft(setup.settings[part]));
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { writeError, writeEntry } = useWearWrite(setup.furnace, onClose);
+  const { writeError, writeEntry, reasonField } = useSetupWrite(setup, onClose);
   const patchDraft = (patch: Partial<LiningDraft>): void => setDraft((current) => ({ ...current, ...patch }));
   const { layers, datum } = draft;
   const points = setup.points.filter((point) => point.part === part);
@@ -208,6 +208,7 @@ export function LiningSheet({
           }
         />
       )}
+      {reasonField}
     </EntrySheet>
   );
 }

@@ -22,11 +22,14 @@ import type { InputValues } from '@/lib/inputs/inputDefinition';
 import { deleteRecord, saveRecords } from '@/lib/storage/records';
 import { WEAR_CHANNELS } from '@/lib/storage/tables/operations/wearRounds';
 import { HEARTH_PARTS, WEAR_POINTS_TABLE, type WearPoint } from '@/lib/storage/tables/operations/wearSetup';
-import { useWearWrite } from './wearQueries';
+import { useSetupWrite } from './useSetupWrite';
 
 export type PointDraft = Omit<WearPoint, 'inputs'> & { inputs: InputValues<keyof WearPoint['inputs']> };
 
 const TAG_LABELS = buildRecord(WEAR_CHANNELS, (channel) => WEAR_READING_INPUTS[channel].label);
+
+const PAIR_ERROR =
+  'The carbon at this point follows from both sensors. If the cold one has died, keep its depth and leave its readings empty.';
 
 function completeDraft(draft: PointDraft): WearPoint | null {
   const { angleDeg, hotDepthMm, levelM, offsetM } = draft.inputs;
@@ -48,11 +51,11 @@ export function PointSheet({
   initialDraft: PointDraft;
   onClose: () => void;
 }): ReactElement {
-  const { furnace, settings, points, histories, events } = records;
+  const { settings, points, histories, events } = records;
   const [draft, setDraft] = useState(initialDraft);
   const [pointCount, setPointCount] = useState<number | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { writeError, writeEntry } = useWearWrite(furnace, onClose);
+  const { writeError, writeEntry, reasonField } = useSetupWrite(records, onClose);
   const patchDraft = (patch: Partial<PointDraft>): void => setDraft((current) => ({ ...current, ...patch }));
   const isNew = initialDraft.inputs.hotDepthMm === null;
   // Deleting a point must not take its wear away with it.
@@ -63,7 +66,12 @@ export function PointSheet({
   const point = completeDraft(draft);
   const ring = point ? createPointRing(point, pointCount ?? 1) : [];
   const nameError = [draft, ...ring].map((each) => findNameError(each, points)).find(Boolean) ?? null;
-  const error = nameError ?? (point && lining && findDepthError(point, lining));
+  const isPairDropped =
+    draft.inputs.coldDepthMm === null &&
+    initialDraft.inputs.coldDepthMm !== null &&
+    typeof histories[draft.key]?.thinnest?.coldC === 'number';
+  const error =
+    nameError ?? (isPairDropped ? PAIR_ERROR : null) ?? (point && lining && findDepthError(point, lining));
 
   function bindField(key: keyof PointDraft['inputs']): Omit<NumberFieldProps, 'defaultValue'> {
     return {
@@ -147,6 +155,7 @@ export function PointSheet({
       {(pointCount ?? 1) === 1 && (
         <TagFields labels={TAG_LABELS} tags={draft.tags} onChange={(tags) => patchDraft({ tags })} />
       )}
+      {reasonField}
     </EntrySheet>
   );
 }

@@ -94,7 +94,7 @@ function PointDetails({
   const ownEvents = events.filter((event) => 'pointKeys' in event && event.pointKeys.includes(point.key));
   const findings = [
     ...listAlarmFindings(evaluation),
-    ...listEvidenceFindings([evaluation], furnace.id),
+    ...listEvidenceFindings([evaluation], records),
     ...listAgeFindings([{ name: point.name, age: condition.age }], routes),
   ].sort(compareUrgency);
   const notes = [

@@ -7,6 +7,7 @@ import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { RoundFields } from '@/components/operations/cooling/RoundFields';
 import { RoundScreen } from '@/components/operations/cooling/RoundScreen';
 import { useInitialQuery } from '@/components/operations/cooling/useInitialQuery';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { Card, ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -160,6 +161,7 @@ function WearRoundForm({ records, points, stored, isPastHigh }: RoundSource): Re
         }
       />
       <NoteField value={round.note} onChange={(note) => patchRound({ note })} />
+      <AuthorLine table={WEAR_ROUNDS_TABLE} id={round.id} />
     </RoundScreen>
   );
 }

@@ -32,7 +32,7 @@ import {
   updateWearSettings,
   type WearSettings,
 } from '@/lib/storage/tables/operations/wearSetup';
-import { useWearWrite } from './wearQueries';
+import { useSetupWrite } from './useSetupWrite';
 
 interface SettingsSheetProps {
   records: WearRecords;
@@ -118,7 +118,7 @@ export function CampaignSheet({ records, onClose }: SettingsSheetProps): ReactEl
   const { patch, bindField } = useInputPatch(records);
   const storedAt = events.find(({ kind }) => kind === 'blowIn')?.at ?? null;
   const [blowInAt, setBlowInAt] = useState(storedAt);
-  const { writeError, writeEntry } = useWearWrite(furnace, onClose);
+  const { writeError, writeEntry, reasonField } = useSetupWrite(records, onClose);
   const timeError = blowInAt && findFutureTimeError(blowInAt, nowMs);
 
   async function saveCampaign(connection: SqlConnection): Promise<void> {
@@ -181,6 +181,7 @@ export function CampaignSheet({ records, onClose }: SettingsSheetProps): ReactEl
           />
         ))}
       </FieldGrid>
+      {reasonField}
     </EntrySheet>
   );
 }

@@ -3,6 +3,7 @@ import { DateTimeField } from '@/components/forms/DateTimeField';
 import { EntrySheet } from '@/components/forms/EntrySheet';
 import { NumberField } from '@/components/forms/NumberField';
 import { useRecordWrite } from '@/components/forms/useEntryWrite';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
@@ -69,6 +70,7 @@ function HearthEntrySheet({
           errorMessage={timeError}
         />
       )}
+      <AuthorLine table={HEARTH_ENTRIES_TABLE} id={id} />
     </EntrySheet>
   );
 }

@@ -6,6 +6,7 @@ import { FieldError } from '@/components/forms/InputBox';
 import { NoteField } from '@/components/forms/NoteField';
 import { NumberField } from '@/components/forms/NumberField';
 import { useRecordWrite } from '@/components/forms/useEntryWrite';
+import { AuthorLine } from '@/components/storage/AuthorLine';
 import { Column } from '@/components/ui/Layout';
 import { useNow } from '@/components/ui/useNow';
 import { findFutureTimeError } from '@/lib/display/clockTime';
@@ -88,6 +89,7 @@ export function TapholeSheet({
         errorMessage={timeError}
       />
       <NoteField value={draft.note} onChange={(note) => patchDraft({ note })} />
+      <AuthorLine table={TAPHOLE_LOGS_TABLE} id={draft.id} />
     </EntrySheet>
   );
 }

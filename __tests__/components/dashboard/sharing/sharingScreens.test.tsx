@@ -24,9 +24,12 @@ import {
 import { redirectSystemPath } from '@/app/+native-intent';
 import { LockedPlanWarnings } from '@/components/dashboard/sharing/GasWarnings';
 import { PremiumGuard } from '@/components/system/premium/PremiumGuard';
+import { decodeFurnaceFile } from '@/lib/features/dashboard/sharing/furnaceFile';
+import { mergeFurnaceFile } from '@/lib/features/dashboard/sharing/mergeFurnaceFile';
 import { addFurnace, createSampleFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createPlan } from '@/lib/features/planners/plans/createPlan';
 import { saveRecord } from '@/lib/storage/records';
+import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
 import { MATERIALS_TABLE } from '@/lib/storage/tables/furnace/materials';
 import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
@@ -225,4 +228,26 @@ describe('a plan with a red gas reading, without Premium', () => {
 
     expect(await screen.findByText(`Gas alarm: ${plan.name}`)).toBeOnTheScreen();
   });
+});
+
+it.each(['setup', 'handover'])('opens the Send screen from %s', async (path) => {
+  await renderApp(`/furnace/${FURNACE_ID}/${path}`, { seed: seedFurnace });
+
+  await pressButton(/^Send to another phone/);
+
+  expect(await screen.findByRole('button', { name: 'Send file' })).toBeOnTheScreen();
+});
+
+it('displays the sender’s name on a received cast', async () => {
+  const sender = await createSender();
+  await updatePreferences(sender.connection, { userName: 'A shift' });
+  await addCast(sender.connection, formatMinutesAgo(120), formatMinutesAgo(5), { isDry: true });
+  const file = await decodeFurnaceFile(await createFile(sender));
+  await renderApp(`/furnace/${FURNACE_ID}/casts`, {
+    seed: (connection) => mergeFurnaceFile(connection, ALL_TABLES, file),
+  });
+
+  await pressButton(/\d\d:\d\d.* to /);
+
+  expect(await screen.findByText('Entered by A shift')).toBeOnTheScreen();
 });

@@ -23,6 +23,9 @@ import { buildCoolingReport } from '@/lib/features/operations/cooling/buildCooli
 import { readCoolingRecords } from '@/lib/features/operations/cooling/readCoolingRecords';
 import { buildWearReport } from '@/lib/features/operations/hearth-wear/buildWearReport';
 import { readWearRecords } from '@/lib/features/operations/hearth-wear/wearRecords';
+import { listRecords } from '@/lib/storage/records';
+import { WEAR_EVENTS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
+import { WEAR_POINTS_TABLE } from '@/lib/storage/tables/operations/wearSetup';
 
 async function renderWear(path, seed) {
   const furnaceBurden = createTestFurnace();
@@ -95,6 +98,42 @@ it('offers no deletion of a point that has readings', async () => {
   await pressButton('Edit point');
 
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+describe('a deeper sensor depth', () => {
+  async function saveDeeperSensor() {
+    const app = await renderWear('hearth-wear/point?key=A', seedWornWall);
+    await pressButton('Edit point');
+    await typeKeys('Hot sensor depth', '350');
+    await pressButton('Save');
+    await screen.findByText(/^This raises the carbon: A from 550/);
+    return app;
+  }
+
+  it('is not stored without a reason', async () => {
+    const { connection } = await saveDeeperSensor();
+
+    expect(await listRecords(connection, WEAR_POINTS_TABLE)).toMatchObject([{ inputs: { hotDepthMm: 250 } }]);
+  });
+
+  it('is recorded with its reason and the carbon before it', async () => {
+    const { connection } = await saveDeeperSensor();
+    await typeKeys('Reason for the correction', 'Misread');
+    await pressButton('Save');
+
+    expect(await listRecords(connection, WEAR_EVENTS_TABLE)).toMatchObject([
+      { note: 'Misread', rises: [{ key: 'A', fromMm: 550 }] },
+    ]);
+  });
+});
+
+it('rejects the removal of a cold sensor that has readings', async () => {
+  await renderWear('hearth-wear/point?key=A', seedWornWall);
+  await pressButton('Edit point');
+  fireEvent.changeText(screen.getByLabelText('Cold sensor depth'), '');
+  await pressButton('Save');
+
+  expect(screen.getByText(/follows from both sensors/)).toBeOnTheScreen();
 });
 
 it('excludes nothing without a reason', async () => {

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
+import { SendFurnaceCard } from '@/components/dashboard/sharing/SharingActions';
 import { FurnaceSetupScreen } from '@/components/furnace/burden/FurnaceSetupScreen';
-import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
+import { FurnaceRoute, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
+
+function SetupContent(props: FurnaceProps): ReactElement {
+  return (
+    <FurnaceSetupScreen {...props}>
+      <SendFurnaceCard furnace={props.furnaceBurden.furnace} />
+    </FurnaceSetupScreen>
+  );
+}
 
 export default function FurnaceSetupRoute(): ReactElement {
-  return <FurnaceRoute title="Furnace setup" screen={FurnaceSetupScreen} />;
+  return <FurnaceRoute title="Furnace setup" screen={SetupContent} />;
 }

@@ -60,6 +60,8 @@ interface WearContext {
   record: LiningRecord;
   /** The time of the furnace's last round, for any point. */
   lastRoundMs: number;
+  /** Readings exist that `history` was built without. */
+  hasMissingReadings?: boolean;
   nowMs: number;
 }
 
@@ -99,7 +101,7 @@ function selectWorstAlarms(alarms: readonly WearAlarm[]): WearAlarm[] {
 export function classifyHearthWear(
   point: WearPointModel,
   history: WearHistory,
-  { limits, record, lastRoundMs, nowMs }: WearContext,
+  { limits, record, lastRoundMs, hasMissingReadings, nowMs }: WearContext,
 ): WearCondition {
   const views = listClockViews(history.recent, nowMs);
   const [readings] = views;
@@ -124,7 +126,7 @@ export function classifyHearthWear(
   const faults = reading ? listReadingFaults(point, readings, lastIndex) : [];
   const isChanging =
     reading !== undefined && calculateDailyRise(readings, lastIndex, 'hotC') > TRANSIENT_RISE_C;
-  const isComplete = isHistoryComplete(history, record.startMs);
+  const isComplete = !hasMissingReadings && isHistoryComplete(history, record.startMs);
   const isSteady = age === 'current' && faults.length === 0 && !isChanging;
 
   const hasSkullResult =

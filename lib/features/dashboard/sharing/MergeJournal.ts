@@ -8,6 +8,8 @@ export interface TableJournal {
   previousData: Map<string, RecordData>;
   /** The records that absorbed a duplicate. */
   combinedIds: Set<string>;
+  /** What each of two combined records held before they became one. */
+  combinedCopies: { survivorId: string; data: RecordData }[];
 }
 
 /** Notes which records a merge touches, and what they held before it. */
@@ -19,9 +21,16 @@ export class MergeJournal {
       addedIds: new Set(),
       previousData: new Map(),
       combinedIds: new Set(),
+      combinedCopies: [],
     };
     this.journalsByTable.set(table, journal);
     return journal;
+  }
+
+  /** Returns the records of `table` that the merge added, changed or deleted. */
+  listTouchedIds(table: Table): string[] {
+    const { addedIds, previousData } = this.getTableJournal(table);
+    return [...addedIds, ...previousData.keys()];
   }
 
   /** Notes that `next` replaces `stored`. Only the first write of a record holds its state before the merge. */
@@ -33,8 +42,10 @@ export class MergeJournal {
   }
 
   /** Notes that two records became one, which then counts as neither added nor deleted if this phone showed either. */
-  noteCombination(table: Table, duplicateId: string, survivorId: string): void {
-    const { addedIds, previousData, combinedIds } = this.getTableJournal(table);
+  noteCombination(table: Table, duplicate: SyncedRecord, survivor: SyncedRecord): void {
+    const { addedIds, previousData, combinedIds, combinedCopies } = this.getTableJournal(table);
+    const [duplicateId, survivorId] = [duplicate.id, survivor.id];
+    combinedCopies.push(...[duplicate, survivor].map(({ data }) => ({ survivorId, data })));
     const duplicateData = previousData.get(duplicateId);
     if (!addedIds.delete(duplicateId) && !duplicateData) return;
     combinedIds.add(survivorId);

@@ -1,12 +1,14 @@
 import { mapInTimeSlices } from '@/lib/backup/timeSlicing';
 import { sumBy } from '@/lib/core/arithmetic';
 import { toIsoString } from '@/lib/display/clockTime';
+import { listOmittedRoundKeys } from '@/lib/features/operations/hearth-wear/missingRounds';
 import type { Database, SqlConnection } from '@/lib/storage/database';
 import { FORMAT_VERSION } from '@/lib/storage/migrateDatabase';
 import { dropDeletedData, type SyncedRecord } from '@/lib/storage/recordCells';
 import { findRecord, ignoreUnreadableRecord, type Table } from '@/lib/storage/records';
 import { countSyncedRecords, readSyncedRecordsJson } from '@/lib/storage/syncedRecords';
-import { FURNACES_TABLE, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
+import { WEAR_ROUNDS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
 import { readPreferences } from '@/lib/storage/tables/system/preferences';
 import { BATCH_RECORD_COUNT, encodeFurnaceFile, MAX_FURNACE_FILE_BYTES } from './furnaceFile';
 import { FurnaceFileError } from './FurnaceFileError';
@@ -32,15 +34,14 @@ interface StoredBatch {
 
 async function readBatches(
   connection: SqlConnection,
-  tables: readonly Table[],
-  furnace: Furnace,
-  extent: FileExtent,
+  furnaceId: string,
+  idsByTable: Map<Table, string[]>,
 ): Promise<StoredBatch[]> {
   const batches: StoredBatch[] = [];
-  for (const [table, allIds] of await selectSentRecords(connection, tables, furnace, extent)) {
+  for (const [table, allIds] of idsByTable) {
     for (let offset = 0; offset < allIds.length; offset += BATCH_RECORD_COUNT) {
       const ids = allIds.slice(offset, offset + BATCH_RECORD_COUNT);
-      const recordsJson = await readSyncedRecordsJson(connection, { table, furnaceId: furnace.id }, ids);
+      const recordsJson = await readSyncedRecordsJson(connection, { table, furnaceId }, ids);
       batches.push({ table, idCount: ids.length, recordsJson });
     }
   }
@@ -70,16 +71,24 @@ export async function createFurnaceFile(
   furnaceId: string,
   extent: FileExtent,
 ): Promise<CreatedFurnaceFile> {
-  const { batches, recordCount, senderName } = await database.read(async (connection) => {
-    const furnace = await findRecord(connection, FURNACES_TABLE, furnaceId).catch(ignoreUnreadableRecord);
-    if (!furnace) throw new FurnaceFileError('unreadableFurnace');
-    if (furnace.isSample || furnace.isExercise) throw new FurnaceFileError('sampleFurnace');
-    return {
-      batches: await readBatches(connection, tables, furnace, extent),
-      recordCount: await countSyncedRecords(connection, furnaceId),
-      senderName: (await readPreferences(connection)).userName,
-    };
-  });
+  const { batches, recordCount, senderName, omittedWearRoundKeys } = await database.read(
+    async (connection) => {
+      const furnace = await findRecord(connection, FURNACES_TABLE, furnaceId).catch(ignoreUnreadableRecord);
+      if (!furnace) throw new FurnaceFileError('unreadableFurnace');
+      if (furnace.isSample || furnace.isExercise) throw new FurnaceFileError('sampleFurnace');
+      const idsByTable = await selectSentRecords(connection, tables, furnace, extent);
+      return {
+        batches: await readBatches(connection, furnaceId, idsByTable),
+        omittedWearRoundKeys: await listOmittedRoundKeys(
+          connection,
+          furnaceId,
+          idsByTable.get(WEAR_ROUNDS_TABLE) ?? [],
+        ),
+        recordCount: await countSyncedRecords(connection, furnaceId),
+        senderName: (await readPreferences(connection)).userName,
+      };
+    },
+  );
   const encodedBatches = await mapInTimeSlices(batches, (batch) => encodeBatch(batch, furnaceId));
   const unreadableCount = sumBy(encodedBatches, (batch) => batch.unreadableCount);
   const header = {
@@ -88,6 +97,7 @@ export async function createFurnaceFile(
     senderName,
     sentAt: toIsoString(Date.now()),
     totalRecordCount: recordCount - unreadableCount,
+    omittedWearRoundKeys,
   };
   const bytes = await encodeFurnaceFile(
     header,

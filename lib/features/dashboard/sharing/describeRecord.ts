@@ -1,7 +1,10 @@
 import { parseISO } from 'date-fns';
+import { z } from 'zod';
 import { convertProse } from '@/lib/display/convertProse';
 import { formatDay, formatDayTime } from '@/lib/display/formatDate';
 import { formatEnteredQuantity } from '@/lib/display/formatNumber';
+import { CAUSE_LABELS, DELAY_KIND_LABELS } from '@/lib/features/operations/delays/delays';
+import { formatMonth, formatProductionDay } from '@/lib/features/operations/shifts/productionDays';
 import { timestampSchema } from '@/lib/storage/fieldSchemas';
 import { isBlank, type RecordData } from '@/lib/storage/recordCells';
 import type { Table } from '@/lib/storage/records';
@@ -57,6 +60,8 @@ const CODE_KEYS = [
   'signs',
 ];
 
+const CODE_LABELS = new Map(Object.entries({ ...CAUSE_LABELS, ...DELAY_KIND_LABELS }));
+
 function isContainer(value: unknown): value is RecordData {
   return typeof value === 'object' && value !== null;
 }
@@ -71,7 +76,11 @@ function formatFieldValue(value: unknown, key: string, definition: FieldDefiniti
   if (typeof value === 'number')
     return key.endsWith('Minute') ? formatMinuteOfDay(value) : formatEnteredQuantity(value, definition);
   if (timestampSchema.safeParse(value).success) return formatDayTime(String(value));
-  return CODE_KEYS.includes(key) ? formatKey(String(value)) : String(value);
+  if (z.iso.date().safeParse(value).success) return formatProductionDay(String(value));
+  if (key === 'month') return formatMonth(String(value));
+  return CODE_KEYS.includes(key)
+    ? (CODE_LABELS.get(String(value)) ?? formatKey(String(value)))
+    : String(value);
 }
 
 /** Returns the label part of one step of a path. A list counts from 1, and so do the steps of an incident. */
@@ -163,6 +172,6 @@ export function getRecordTitle(table: Table, data: RecordData): string {
   if (data.castNo)
     return table.name === 'casts' ? `${noun} ${data.castNo}` : `${noun} of cast ${data.castNo}`;
   const time = findRecordTime(table, data);
-  if (!time) return typeof data.month === 'string' ? `${noun} of ${data.month}` : noun;
+  if (!time) return typeof data.month === 'string' ? `${noun} of ${formatMonth(data.month)}` : noun;
   return `${noun} of ${time.includes('T') ? formatDayTime(time) : formatDay(parseISO(time))}`;
 }

@@ -17,6 +17,7 @@ import { COEFFICIENT_INPUTS, PERIOD_INPUTS } from '@/lib/features/furnace/period
 import { SIZE_INDEX_INPUT, TARGET_INPUTS } from '@/lib/features/furnace/permeability/permeabilityInputs';
 import { SCALE_STEP_INPUT } from '@/lib/features/furnace/recipes/recipeInputs';
 import { FURNACE_INPUTS } from '@/lib/features/furnace/setup/furnaceInputs';
+import { SAMPLE_INPUTS, SPECIFICATION_INPUTS } from '@/lib/features/operations/analyses/sampleInputs';
 import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
 import {
   CIRCUIT_INPUTS,
@@ -29,6 +30,12 @@ import {
   LOOP_READING_INPUTS,
   TANK_INPUTS,
 } from '@/lib/features/operations/cooling/waterSupplyInputs';
+import {
+  DAY_INPUTS,
+  LADLE_WEIGHT_INPUT,
+  MONTHLY_TARGET_INPUTS,
+} from '@/lib/features/operations/days/dayInputs';
+import { DELAY_INPUTS } from '@/lib/features/operations/delays/delayInputs';
 import { ALERT_LEAD_INPUT, HEARTH_SETTING_INPUTS } from '@/lib/features/operations/hearth/hearthInputs';
 import {
   HEARTH_WEAR_INPUTS,
@@ -72,6 +79,13 @@ const DEFINITIONS_BY_SCOPE: Record<string, FieldDefinitions | undefined> = {
   operating_periods: PERIOD_INPUTS,
   shift_settings: { ...HEARTH_SETTING_INPUTS, ...TAPHOLE_INPUTS, alertLeadMin: ALERT_LEAD_INPUT },
   casts: CAST_INPUTS,
+  log_settings: { ...SPECIFICATION_INPUTS, normalBlastNm3min: DELAY_INPUTS.normalFlowNm3min },
+  cast_samples: SAMPLE_INPUTS,
+  ladle_weights: { ironT: LADLE_WEIGHT_INPUT },
+  delays: DELAY_INPUTS,
+  day_records: { ...DAY_INPUTS, normalBlastNm3min: DELAY_INPUTS.normalFlowNm3min },
+  monthly_targets: MONTHLY_TARGET_INPUTS,
+  burden_changes: DAY_INPUTS,
   taphole_logs: TAPHOLE_INPUTS,
   plans: {
     ...RING_INPUTS,
@@ -125,6 +139,8 @@ const LABELS_BY_KEY: Record<string, string | undefined> = {
   at: 'Time',
   isDry: 'Ended dry',
   isCharged: 'In the charge',
+  isUntimed: 'Date only',
+  isBurdenUsed: 'Filled in from the burden',
   tapholeNo: 'Taphole',
   castNo: 'Cast number',
   observations: 'Tuyere',

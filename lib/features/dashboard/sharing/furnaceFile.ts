@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { compressLines, LineReader } from '@/lib/backup/compressedLines';
 import { hasArchiveSignature } from '@/lib/backup/encryption';
 import { mapInTimeSlices, splitChunks } from '@/lib/backup/timeSlicing';
+import { ROUND_KEY_LENGTH } from '@/lib/features/operations/hearth-wear/missingRounds';
 import { MAX_NAME_LENGTH } from '@/lib/inputs/names';
 import type { PickedFile } from '@/lib/services/deviceServices';
 import { timestampSchema } from '@/lib/storage/fieldSchemas';
@@ -38,6 +39,8 @@ const headerSchema = formatSchema.extend({
   sentAt: timestampSchema,
   /** The number of records that the sender has of this furnace, sent or not. */
   totalRecordCount: z.int().nonnegative(),
+  /** The hearth wear rounds that the sender knows of, and that the file lacks. */
+  omittedWearRoundKeys: z.array(z.string().max(ROUND_KEY_LENGTH)),
 });
 const recordSchema = z.object({
   id: idSchema,

@@ -94,7 +94,7 @@ function groupCombinations(changes: readonly TableChanges[]): ChangeGroup[] {
     records.length === 1
       ? [`${records[0].title} is on both phones`, 'It counts once, with the values of both.']
       : [
-          `${formatCount(records.length, 'cast')} are on both phones`,
+          `${summarizeCounts(changes, (change) => listRecordsOfKind([change], 'combined').length)} are on both phones`,
           'Each counts once, with the values of both.',
         ];
   return [{ kind: 'combined', title, subtitle, records, unlistedCount: 0 }];

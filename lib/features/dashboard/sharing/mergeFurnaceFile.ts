@@ -1,3 +1,4 @@
+import { updateMissingRounds } from '@/lib/features/operations/hearth-wear/missingRounds';
 import { buildArchiveFilter, purgeRecords } from '@/lib/features/system/backup/archiveLogs';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { Table } from '@/lib/storage/records';
@@ -6,12 +7,14 @@ import { suspendSyncTriggers } from '@/lib/storage/syncState';
 import { BURDENS_TABLE } from '@/lib/storage/tables/furnace/burdens';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
 import { readPreferences, updatePreferences } from '@/lib/storage/tables/system/preferences';
-import { combineCasts, relinkCombinedCasts } from './combineCasts';
+import { combineDuplicates } from './combineDuplicates';
 import { forEachBatch, type FurnaceFile } from './furnaceFile';
 import { FurnaceFileError } from './FurnaceFileError';
 import { findBurdenRecipe, keepReplacedBurden } from './keepReplacedBurden';
 import { mergeBatch } from './mergeBatch';
 import { MergeJournal } from './MergeJournal';
+import { relinkCombinedCasts } from './relinkCombinedCasts';
+import { restoreWornPoints } from './restoreWornPoints';
 
 export interface MergeOptions {
   /** Whether records from before this phone's archive date are added too. */
@@ -119,10 +122,12 @@ export async function mergeFurnaceFile(
     const archivedCount = archive
       ? await handleArchivedRecords(connection, journal, archive.before, !shouldRestoreArchived)
       : 0;
-    await combineCasts(connection, furnaceId, journal);
+    await combineDuplicates(connection, furnaceId, journal);
     return { foreignCount, archivedCount };
   });
-  await relinkCombinedCasts(connection, tables, furnaceId);
+  await relinkCombinedCasts(connection, tables, furnaceId, journal);
+  await restoreWornPoints(connection, furnaceId);
+  await updateMissingRounds(connection, furnaceId, file.header.omittedWearRoundKeys, isNewFurnace);
 
   const stillArchivedCount = Math.max(
     0,

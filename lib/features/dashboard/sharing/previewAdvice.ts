@@ -2,14 +2,20 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatAge, formatDuration, formatRelativeTime } from '@/lib/display/clockTime';
 import type { Advice } from '@/lib/display/figures';
 import { formatCount } from '@/lib/display/formatNumber';
-import type { CastConflict } from './castConflicts';
 import type { FurnaceFileHeader } from './furnaceFile';
 import { REPLACED_BURDEN_NAME } from './keepReplacedBurden';
 import type { FurnacePreview } from './receiveFurnace';
+import { capitalizeText } from './tableNames';
+import type { TimeConflict } from './timeConflicts';
 
 const CLOCK_TOLERANCE_MS = 5 * MS_PER_MINUTE;
 /** About one cast. An older file may lack entries that change the hearth level. */
 const STALE_FILE_AGE_MS = 2 * MS_PER_HOUR;
+
+const CONFLICT_TEXTS = {
+  casts: { noun: 'cast', inverted: 'closes before it opens', overlap: 'overlaps another on its taphole' },
+  delays: { noun: 'delay', inverted: 'ends before it starts', overlap: 'overlaps another' },
+};
 
 type TitledAdvice = Advice & { title: string };
 
@@ -30,19 +36,21 @@ function listAgeAdvice({ sentAt }: FurnaceFileHeader, nowMs: number): TitledAdvi
   return [{ tone: 'amber', title: `This file was made ${formatAge(sentAt, nowMs)}`, text }];
 }
 
-function listConflictAdvice(conflicts: readonly CastConflict[], nowMs: number): TitledAdvice[] {
-  if (conflicts.length === 0) return [];
-  const [{ kind, openedAt }] = conflicts;
-  const fault = kind === 'inverted' ? 'closes before it opens' : 'overlaps another on its taphole';
-  const rest =
-    conflicts.length > 1 ? ` So do the times of ${formatCount(conflicts.length - 1, 'earlier cast')}.` : '';
-  const text = `With the entries of both phones, the cast opened at ${formatRelativeTime(openedAt, nowMs)} ${fault}. It needs correcting in the cast log.${rest}`;
-  return [{ tone: 'amber', title: 'Cast times disagree', text }];
+/** Returns one item for each log that has `conflicts`, on its newest. */
+function listConflictAdvice(conflicts: readonly TimeConflict[], nowMs: number): TitledAdvice[] {
+  return Object.entries(CONFLICT_TEXTS).flatMap(([tableName, texts]) => {
+    const [newest, ...earlier] = conflicts.filter((conflict) => conflict.tableName === tableName);
+    if (!newest) return [];
+    const rest =
+      earlier.length > 0 ? ` Also check ${formatCount(earlier.length, `earlier ${texts.noun}`)}.` : '';
+    const text = `With the entries of both phones, the ${texts.noun} from ${formatRelativeTime(newest.start, nowMs)} ${texts[newest.kind]}. Correct it in the ${texts.noun} log.${rest}`;
+    return { tone: 'amber', title: `${capitalizeText(texts.noun)} times disagree`, text };
+  });
 }
 
 /** Returns what may make the state that is taken over wrong. */
-export function listStateAdvice({ header, castConflicts }: FurnacePreview, nowMs: number): TitledAdvice[] {
-  return [...listAgeAdvice(header, nowMs), ...listConflictAdvice(castConflicts, nowMs)];
+export function listStateAdvice({ header, timeConflicts }: FurnacePreview, nowMs: number): TitledAdvice[] {
+  return [...listAgeAdvice(header, nowMs), ...listConflictAdvice(timeConflicts, nowMs)];
 }
 
 /** Returns what the merge keeps, leaves out or locks. */
@@ -58,7 +66,7 @@ export function listMergeAdvice(preview: FurnacePreview, isPremium: boolean): Ti
     missingCount > 0 && {
       tone: 'info',
       title: `At least ${formatCount(missingCount, 'older entry is', 'older entries are')} not in this file`,
-      text: 'Trends and monthly totals need them. Ask the sender for the whole history.',
+      text: 'Trends, earlier months and hearth wear need them. Ask the sender for the whole history.',
     },
     foreignCount > 0 && {
       tone: 'amber',

@@ -1,10 +1,16 @@
 import { normalizeSearchText } from '@/lib/display/searchText';
+import { updateHistoryIndex } from '@/lib/features/operations/hearth-wear/wearRecords';
 import { MAX_NAME_LENGTH } from '@/lib/inputs/names';
 import type { SqlConnection } from '@/lib/storage/database';
-import { deleteRecord, findRecord, updateRecord, type Table } from '@/lib/storage/records';
+import {
+  deleteRecord,
+  findRecord,
+  ignoreUnreadableRecord,
+  updateRecord,
+  type Table,
+} from '@/lib/storage/records';
 import { FURNACES_TABLE, listFurnaces, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { updatePreferences } from '@/lib/storage/tables/system/preferences';
-import { listCastConflicts, type CastConflict } from './castConflicts';
 import type { SharingContext } from './createFurnaceFile';
 import type { FurnaceFile, FurnaceFileHeader } from './furnaceFile';
 import { FurnaceFileError } from './FurnaceFileError';
@@ -12,6 +18,7 @@ import { groupChanges, type ChangeGroup } from './groupChanges';
 import { mergeFurnaceFile, type MergeOptions, type MergeResult } from './mergeFurnaceFile';
 import { readRecordChanges } from './readRecordChanges';
 import { readTakeoverRecords, type TakeoverRecords } from './takeover';
+import { listTimeConflicts, type TimeConflict } from './timeConflicts';
 
 const OWN_SUFFIX = ' (own)';
 
@@ -22,7 +29,7 @@ export interface FurnacePreview extends Omit<MergeResult, 'journal'> {
   /** A furnace of the same name that was created on this phone, when the file's furnace is new here. */
   namesake: Furnace | null;
   groups: ChangeGroup[];
-  castConflicts: CastConflict[];
+  timeConflicts: TimeConflict[];
   /** Null when the state cannot be evaluated, which must not block the handover. */
   takeover: TakeoverRecords | null;
 }
@@ -70,7 +77,7 @@ export function previewFurnaceFile(
       ...(await readFurnaces(connection, furnaceId, result.isNewFurnace)),
       header: file.header,
       groups: groupChanges(await readRecordChanges(connection, tables, furnaceId, { journal, ...result })),
-      castConflicts: await listCastConflicts(connection, furnaceId, journal),
+      timeConflicts: await listTimeConflicts(connection, furnaceId, journal),
       takeover: await readTakeoverRecords(connection, furnaceId).catch(() => null),
     };
   });
@@ -85,7 +92,9 @@ export async function acceptFurnaceFile(
 ): Promise<void> {
   const { furnaceId } = file.header;
   const { isNewFurnace } = await mergeFurnaceFile(connection, tables, file, options);
-  const { namesake } = await readFurnaces(connection, furnaceId, isNewFurnace);
+  const { furnace, namesake } = await readFurnaces(connection, furnaceId, isNewFurnace);
+  // The merged index may be that of a phone with other rounds. Without one the result is the same, only slower.
+  await updateHistoryIndex(connection, furnace).catch(ignoreUnreadableRecord);
   if (namesake && options.shouldReplaceNamesake) await deleteRecord(connection, FURNACES_TABLE, namesake.id);
   else if (namesake)
     await updateRecord(connection, FURNACES_TABLE, namesake.id, (own) => ({

@@ -1,9 +1,15 @@
-import { HOURS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
+import { MS_PER_DAY } from '@/lib/core/constants';
 import { toIsoString } from '@/lib/display/clockTime';
 import type { SqlConnection, SqlValue } from '@/lib/storage/database';
 import type { Table } from '@/lib/storage/records';
 import { getOwnerColumn } from '@/lib/storage/syncedRecords';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
+import { CAST_SAMPLES_TABLE } from '@/lib/storage/tables/operations/castSamples';
+import { COOLING_ROUNDS_TABLE, LOOP_READINGS_TABLE } from '@/lib/storage/tables/operations/coolingRounds';
+import { DAY_RECORDS_TABLE } from '@/lib/storage/tables/operations/dayRecords';
+import { DELAYS_TABLE } from '@/lib/storage/tables/operations/delays';
+import { LADLE_WEIGHTS_TABLE } from '@/lib/storage/tables/operations/ladleWeights';
 import { WEAR_ROUNDS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
 import { findStateRecordIds } from './findStateRecordIds';
 
@@ -11,6 +17,17 @@ import { findStateRecordIds } from './findStateRecordIds';
 export type FileExtent = 'routine' | 'whole';
 
 export const ROUTINE_DAY_COUNT = 7;
+/** A month's report looks a week further back, and cooling compares with 30 days, so these logs go back further. */
+const LONG_DAY_COUNT = 40;
+const LONG_LOGS: readonly Table[] = [
+  CASTS_TABLE,
+  CAST_SAMPLES_TABLE,
+  LADLE_WEIGHTS_TABLE,
+  DELAYS_TABLE,
+  DAY_RECORDS_TABLE,
+  COOLING_ROUNDS_TABLE,
+  LOOP_READINGS_TABLE,
+];
 /** The most recently changed records that a routine file holds whatever their age. */
 const RECENT_CHANGE_COUNT = 1000;
 /** The newest records of each log, so that a log that has been idle still shows its last state. */
@@ -30,6 +47,7 @@ async function listRoutineIds(
   changedIds: readonly string[],
 ): Promise<string[]> {
   const { name, timeColumn = 'at', keptRecordFilter = 'false' } = table;
+  const dayCount = LONG_LOGS.includes(table) ? LONG_DAY_COUNT : ROUTINE_DAY_COUNT;
   const stateIds = await findStateRecordIds(connection, table, furnace);
   const columns = await listIds(connection, 'SELECT name AS id FROM pragma_table_xinfo(?)', [name]);
   const selectOwn = `SELECT rowid FROM ${name} WHERE furnace_id = :furnaceId`;
@@ -47,7 +65,7 @@ async function listRoutineIds(
     `SELECT id FROM ${name} WHERE rowid IN (${selections.join(' UNION ')}) ORDER BY rowid`,
     [
       furnace.id,
-      toIsoString(Date.now() - ROUTINE_DAY_COUNT * HOURS_PER_DAY * MS_PER_HOUR),
+      toIsoString(Date.now() - dayCount * MS_PER_DAY),
       JSON.stringify([...changedIds, ...(stateIds ?? [])]),
     ],
   );

@@ -1,9 +1,22 @@
-import { formatRelativeTime } from '@/lib/display/clockTime';
+import { formatRelativeTime, toIsoString } from '@/lib/display/clockTime';
 import type { Advice, StatusLabel } from '@/lib/display/figures';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
+import {
+  evaluateThermalState,
+  readThermalLog,
+  type ThermalLog,
+} from '@/lib/features/operations/analyses/evaluateThermalState';
+import { summarizeThermalState } from '@/lib/features/operations/analyses/thermalAdvice';
 import { summarizeCasts } from '@/lib/features/operations/casts/casts';
 import { readCoolingStatus } from '@/lib/features/operations/cooling/coolingStatus';
 import type { RoundStatus } from '@/lib/features/operations/cooling/roundStatus';
+import {
+  CAUSE_LABELS,
+  describeDelayKind,
+  formatDelayTimes,
+  isDelayRunning,
+  isDelayUnconfirmed,
+} from '@/lib/features/operations/delays/delays';
 import { evaluateHearth } from '@/lib/features/operations/hearth/evaluateHearth';
 import { summarizeLevel } from '@/lib/features/operations/hearth/hearthFigures';
 import { readHearthLog, type HearthLog } from '@/lib/features/operations/hearth/hearthLog';
@@ -22,15 +35,20 @@ import type { SqlConnection } from '@/lib/storage/database';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import { findFurnaceBurden, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
+import { listDelays, type Delay } from '@/lib/storage/tables/operations/delays';
 import { listOpenIncidents, type Incident } from '@/lib/storage/tables/operations/incidents';
 import { listLatestTapholeLogs, type TapholeLog } from '@/lib/storage/tables/operations/tapholeLogs';
 import { listLatestTuyereLogs, type TuyereLog } from '@/lib/storage/tables/operations/tuyereRounds';
+import { listWatchItems, type WatchItem } from '@/lib/storage/tables/operations/watchItems';
 import { listPlans, type Plan } from '@/lib/storage/tables/planners/plans';
 
 /** The records that tell the state of a furnace. Those that change by the minute are evaluated on display. */
 export interface TakeoverRecords {
   furnaceBurden: FurnaceBurden;
   hearthLog: HearthLog;
+  thermalLog: ThermalLog;
+  runningDelays: Delay[];
+  watchItems: WatchItem[];
   tuyereLogs: TuyereLog[];
   tapholeLogs: TapholeLog[][];
   cooling: RoundStatus | null;
@@ -41,7 +59,7 @@ export interface TakeoverRecords {
 
 export interface TakeoverRow {
   id: string;
-  topic: 'hearth' | 'tuyeres' | 'tapholes' | 'cooling' | 'wear' | 'incident';
+  topic: 'delay' | 'thermal' | 'watch' | 'hearth' | 'tuyeres' | 'tapholes' | 'cooling' | 'wear' | 'incident';
   title: string;
   subtitle: string;
   status: StatusLabel | null;
@@ -60,6 +78,9 @@ export async function readTakeoverRecords(
   return {
     furnaceBurden,
     hearthLog: await readHearthLog(connection, furnaceId),
+    thermalLog: await readThermalLog(connection, furnaceBurden),
+    runningDelays: await listDelays(connection, furnaceId, toIsoString(nowMs), MAX_TIMESTAMP),
+    watchItems: await listWatchItems(connection, furnaceId, MAX_TIMESTAMP, MAX_TIMESTAMP),
     tuyereLogs: await listLatestTuyereLogs(
       connection,
       furnaceId,
@@ -90,6 +111,33 @@ function describeHearthRow({ furnaceBurden, hearthLog }: TakeoverRecords, nowMs:
   const casting = hearthLog.casts.length > 0 ? `\n${summarizeCasts(hearthLog.casts, nowMs)}` : '';
   const subtitle = summarizeLevel(evaluation) + casting;
   return { id: 'hearth', topic: 'hearth', title: 'Hearth', subtitle, status: evaluation.statusLabel };
+}
+
+function describeDelayRows({ runningDelays }: TakeoverRecords, nowMs: number): TakeoverRow[] {
+  return runningDelays
+    .filter((delay) => isDelayRunning(delay, nowMs))
+    .map((delay) => ({
+      id: delay.id,
+      topic: 'delay',
+      title: describeDelayKind(delay),
+      subtitle: `${CAUSE_LABELS[delay.cause]}, ${formatDelayTimes(delay, nowMs)}`,
+      status: { tone: 'amber', label: isDelayUnconfirmed(delay, nowMs) ? 'Not confirmed' : 'Running' },
+    }));
+}
+
+function describeThermalRows({ thermalLog }: TakeoverRecords, nowMs: number): TakeoverRow[] {
+  const evaluation = evaluateThermalState(thermalLog, nowMs);
+  const subtitle = summarizeThermalState(evaluation);
+  if (subtitle === null) return [];
+  return [
+    { id: 'thermal', topic: 'thermal', title: 'Thermal state', subtitle, status: evaluation.statusLabel },
+  ];
+}
+
+function describeWatchRows({ watchItems }: TakeoverRecords): TakeoverRow[] {
+  if (watchItems.length === 0) return [];
+  const subtitle = watchItems.map(({ text }) => text).join('\n');
+  return [{ id: 'watch', topic: 'watch', title: 'Watch list', subtitle, status: null }];
 }
 
 function describeTuyereRows({ furnaceBurden, tuyereLogs }: TakeoverRecords, nowMs: number): TakeoverRow[] {
@@ -154,11 +202,14 @@ export function describeTakeover(records: TakeoverRecords, nowMs: number): Takeo
   }));
   return [
     ...incidentRows,
+    ...describeDelayRows(records, nowMs),
     describeHearthRow(records, nowMs),
+    ...describeThermalRows(records, nowMs),
     ...describeTuyereRows(records, nowMs),
     ...describeTapholeRows(records, nowMs),
     ...describeRoundRows('cooling', 'Cooling', records.cooling, nowMs),
     ...describeRoundRows('wear', 'Hearth wear', records.wear, nowMs),
+    ...describeWatchRows(records),
   ];
 }
 

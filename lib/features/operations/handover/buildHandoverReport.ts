@@ -169,10 +169,19 @@ function buildTapholeSections({ tapholes, records }: ShiftSummary): ReportSectio
 /** `noteText` is the edited text of the shift's first note. */
 export function buildHandoverReport(summary: ShiftSummary, noteText: string): Report {
   const { furnaceName, shift, records } = summary;
-  const notes = [noteText, ...records.notes.slice(1).map((note) => note.text)];
+  const [ownNote, ...otherNotes] = records.notes;
+  const notes = [{ ...ownNote, text: noteText }, ...otherNotes].map(({ id, text }) =>
+    records.noteAuthors[id] && text.trim() ? `${records.noteAuthors[id]}: ${text.trim()}` : text,
+  );
   return {
     title: 'Shift handover',
-    subject: `${furnaceName} · ${formatDate(shift.startMs)}, ${formatShiftTimes(shift)}`,
+    subject: [
+      furnaceName,
+      `${formatDate(shift.startMs)}, ${formatShiftTimes(shift)}`,
+      records.noteAuthors[ownNote.id] && `from ${records.noteAuthors[ownNote.id]}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
     sections: [
       {
         kind: 'text',

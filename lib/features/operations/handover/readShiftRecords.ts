@@ -10,6 +10,7 @@ import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumber
 import type { Shift } from '@/lib/features/operations/shifts/shifts';
 import type { SqlConnection } from '@/lib/storage/database';
 import { listRecords, type StoredRecord, type Table } from '@/lib/storage/records';
+import { readAuthorNames } from '@/lib/storage/syncedRecords';
 import { readSyncState } from '@/lib/storage/syncState';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { HEARTH_READINGS_TABLE, type HearthReading } from '@/lib/storage/tables/operations/hearthReadings';
@@ -27,6 +28,7 @@ import {
   type TuyereLog,
 } from '@/lib/storage/tables/operations/tuyereRounds';
 import { listWatchItems, type WatchItem } from '@/lib/storage/tables/operations/watchItems';
+import { readPreferences } from '@/lib/storage/tables/system/preferences';
 
 /** Lists are oldest first, except `latestTapholeLogs`. */
 export interface ShiftRecords {
@@ -46,6 +48,8 @@ export interface ShiftRecords {
   findings: FindingSection[];
   /** This installation's note, which may be unsaved, followed by those of other phones. */
   notes: ShiftNote[];
+  /** The names of those who wrote `notes`, by note id. */
+  noteAuthors: Record<string, string | undefined>;
 }
 
 export async function readShiftRecords(
@@ -91,6 +95,14 @@ export async function readShiftRecords(
     thermalLog: await readThermalLog(connection, furnaceBurden, { untilMs: shift.endMs }),
     watchItems: await listWatchItems(connection, furnace.id, start, end),
     findings: await readFindingSections(connection, furnaceBurden, shift, Date.now()),
+    noteAuthors: {
+      ...(await readAuthorNames(
+        connection,
+        SHIFT_NOTES_TABLE,
+        notes.map(({ id }) => id),
+      )),
+      [ownNote.id]: (await readPreferences(connection)).userName || undefined,
+    },
     notes: [ownNote, ...notes.filter((note) => note !== ownNote && note.text !== '')],
   };
 }

@@ -170,6 +170,7 @@ export function evaluateWear(records: WearRecords, nowMs: number): WearEvaluatio
       limits,
       record: buildLiningRecord(events, point.key),
       lastRoundMs: records.lastRoundMs ?? 0,
+      hasMissingReadings: records.missingRoundCount > 0,
       nowMs,
     };
     const condition = classifyHearthWear(model, history, context);

@@ -14,6 +14,7 @@ import { abridgeNames } from '@/lib/features/operations/cooling/roundStatus';
 import type { WearEvent } from '@/lib/storage/tables/operations/wearRounds';
 import type { WearPoint } from '@/lib/storage/tables/operations/wearSetup';
 import type { NearbyRisk, WearPointEvaluation, WearSector } from './evaluateWear';
+import { describeCarbonRises } from './setupCorrections';
 import { MEASURED_CARBON_INPUT } from './wearInputs';
 import { DANGER_SIGN_LABELS } from './wearLabels';
 
@@ -136,6 +137,8 @@ export function describeWearEvent(
         `Until ${formatDateTime(event.until)}`,
         listNames(event.pointKeys),
       );
+    case 'setupCorrection':
+      return describe('Lining or sensor corrected', describeCarbonRises(event.rises, points));
     case 'correction': {
       const formatReplaced = (point: WearPoint): string[] => {
         const values = event.replacedReadings[point.key];

@@ -1,7 +1,7 @@
 import { convertProse } from '@/lib/display/convertProse';
 import type { Advice } from '@/lib/display/figures';
 import { formatDayTime } from '@/lib/display/formatDate';
-import { formatQuantity } from '@/lib/display/formatNumber';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import type { Unit } from '@/lib/display/unitTable';
 import type { WearAlarm } from '@/lib/engine/operations/hearth-wear/listWearAlarms';
 import { WEAR_LEVELS, type WearLevel } from '@/lib/engine/operations/hearth-wear/wearLimits';
@@ -87,9 +87,9 @@ export function listAlarmFindings({
 /** Returns the amber findings on why `points` may be thinner than they are shown. */
 export function listEvidenceFindings(
   points: readonly WearPointEvaluation[],
-  furnaceId: string,
+  { furnace, missingRoundCount }: WearRecords,
 ): RoundFinding[] {
-  const routes = getWearRoutes(furnaceId);
+  const routes = getWearRoutes(furnace.id);
   const listNames = (group: readonly WearPointEvaluation[]): string =>
     abridgeNames(group.map(({ point }) => point.name));
   const unknown = points.filter(
@@ -99,12 +99,21 @@ export function listEvidenceFindings(
   const changing = points.filter(({ condition }) => condition.isChanging);
   const describeFaults = ({ point, condition }: WearPointEvaluation): string =>
     `${point.name}: ${condition.faults.map((fault) => convertProse(SENSOR_FAULT_TEXTS[fault])).join(', and ')}.`;
+  const historyRemedy =
+    missingRoundCount > 0
+      ? {
+          text: `This phone lacks ${formatCount(missingRoundCount, 'earlier round')} that another phone has. Ask for the furnace again, with its whole history.`,
+          route: routes.main,
+        }
+      : {
+          text: `${listNames(unknown)}: enter the highest readings of the campaign. A gap of over a week between readings needs them again.`,
+          route: `${routes.round}?kind=pastHigh${points.length === 1 ? `&key=${points[0].point.key}` : ''}`,
+        };
   const findings: (Omit<RoundFinding, 'tone'> | false)[] = [
     unknown.length > 0 && {
       id: 'history',
       title: HISTORY_MISSING_TITLE,
-      text: `${listNames(unknown)}: enter the highest readings of the campaign. A gap of over a week between readings needs them again.`,
-      route: `${routes.round}?kind=pastHigh${points.length === 1 ? `&key=${points[0].point.key}` : ''}`,
+      ...historyRemedy,
       actionPlanIds: [],
     },
     suspect.length > 0 && {
@@ -126,10 +135,8 @@ export function listEvidenceFindings(
 }
 
 /** Returns every finding, most urgent first. */
-export function listWearFindings(
-  { points, signs }: WearEvaluation,
-  { furnace, settings, lastRoundMs }: WearRecords,
-): RoundFinding[] {
+export function listWearFindings({ points, signs }: WearEvaluation, records: WearRecords): RoundFinding[] {
+  const { furnace, settings, lastRoundMs } = records;
   const routes = getWearRoutes(furnace.id);
   const getRank = ({ condition }: WearPointEvaluation): number =>
     WEAR_LEVELS.findIndex((level) => level === condition.level);
@@ -154,7 +161,7 @@ export function listWearFindings(
     actionPlanIds: [],
   };
   const [historyFindings, otherFindings] = [true, false].map((isHistory) =>
-    listEvidenceFindings(sortedPoints, furnace.id).filter(({ id }) => (id === 'history') === isHistory),
+    listEvidenceFindings(sortedPoints, records).filter(({ id }) => (id === 'history') === isHistory),
   );
   return [
     ...(signs.length > 0 ? [signFinding] : []),

@@ -29,6 +29,7 @@ import {
   type WearSettings,
 } from '@/lib/storage/tables/operations/wearSetup';
 import { createReadingConverter, selectCountedReadings, type RoundWearReading } from './countedReadings';
+import { readMissingRoundKeys, ROUND_KEY_LENGTH } from './missingRounds';
 import { resolveRadius, resolveWearPoints, type WearSetup } from './resolveWearPoints';
 
 export interface WearRecords extends WearSetup {
@@ -40,9 +41,11 @@ export interface WearRecords extends WearSetup {
   lastRoundMs: number | null;
   /** The delay log has the blast off within two days of a current reading. */
   isNearStop: boolean;
+  /** The number of rounds that another phone has and this one lacks. */
+  missingRoundCount: number;
 }
 
-type WearSources = Omit<WearRecords, 'histories' | 'lastRoundMs' | 'isNearStop'>;
+type WearSources = Omit<WearRecords, 'histories' | 'lastRoundMs' | 'isNearStop' | 'missingRoundCount'>;
 type HistoryIndex = NonNullable<WearSettings['historyIndex']>;
 
 /** Raise it with any change to which readings `extendWearHistory` keeps, so that stored indexes are rebuilt. */
@@ -91,7 +94,7 @@ async function describeIndexBasis(
 ): Promise<string> {
   const { furnace, settings, points, events } = sources;
   const [{ roundIds }] = await connection.getAllAsync<{ roundIds: string | null }>(
-    `SELECT group_concat(substr(id, -8), '') AS roundIds FROM (SELECT id FROM wear_readings WHERE furnace_id = ? AND at < ? ORDER BY at, id)`,
+    `SELECT group_concat(substr(id, -${ROUND_KEY_LENGTH}), '') AS roundIds FROM (SELECT id FROM wear_readings WHERE furnace_id = ? AND at < ? ORDER BY at, id)`,
     [furnace.id, toIsoString(cutoffMs)],
   );
   return JSON.stringify([
@@ -175,7 +178,28 @@ export async function readWearRecords(
     nowMs - MAX_READING_AGE_MS - STOP_SETTLING_MS,
     nowMs,
   );
-  return { ...sources, histories, isNearStop, lastRoundMs: timesMs.length > 0 ? Math.max(...timesMs) : null };
+  return {
+    ...sources,
+    histories,
+    isNearStop,
+    missingRoundCount: (await readMissingRoundKeys(connection, furnace.id)).length,
+    lastRoundMs: timesMs.length > 0 ? Math.max(...timesMs) : null,
+  };
+}
+
+/** Rebuilds or extends the history index, unless it is current or the furnace has no point. */
+export async function updateHistoryIndex(connection: SqlConnection, furnace: Furnace): Promise<void> {
+  const nowMs = Date.now();
+  const cutoffMs = Math.floor((nowMs - INDEX_LAG_MS) / MS_PER_DAY) * MS_PER_DAY;
+  const sources = await readWearSources(connection, furnace, nowMs, MAX_TIME_MS);
+  const index = await findValidIndex(connection, sources, cutoffMs);
+  if (index?.cutoffMs === cutoffMs || sources.points.length === 0) return;
+  const histories = await buildHistories(connection, sources, index, { nowMs, untilMs: cutoffMs });
+  const basis = await describeIndexBasis(connection, sources, cutoffMs);
+  await saveRecord(connection, WEAR_SETTINGS_TABLE, {
+    ...sources.settings,
+    historyIndex: { cutoffMs, basis, histories },
+  });
 }
 
 /** Returns `operation` followed by the update of the history index. Every write of the tool's tables uses it. */
@@ -185,17 +209,7 @@ export function withIndexUpdate(
 ): DatabaseOperation<void> {
   return async (connection) => {
     await operation(connection);
-    const nowMs = Date.now();
-    const cutoffMs = Math.floor((nowMs - INDEX_LAG_MS) / MS_PER_DAY) * MS_PER_DAY;
-    const sources = await readWearSources(connection, furnace, nowMs, MAX_TIME_MS);
-    const index = await findValidIndex(connection, sources, cutoffMs);
-    if (index?.cutoffMs === cutoffMs) return;
-    const histories = await buildHistories(connection, sources, index, { nowMs, untilMs: cutoffMs });
-    const basis = await describeIndexBasis(connection, sources, cutoffMs);
-    await saveRecord(connection, WEAR_SETTINGS_TABLE, {
-      ...sources.settings,
-      historyIndex: { cutoffMs, basis, histories },
-    });
+    await updateHistoryIndex(connection, furnace);
   };
 }
 

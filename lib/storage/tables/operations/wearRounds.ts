@@ -40,6 +40,10 @@ const eventFields = {
 };
 const pointKeysSchema = z.array(z.string());
 
+const carbonRiseSchema = z.object({ key: z.string(), fromMm: z.number(), toMm: z.number() });
+
+export type CarbonRise = z.infer<typeof carbonRiseSchema>;
+
 const wearEventSchema = z.discriminatedUnion('kind', [
   z.object({ ...eventFields, kind: z.literal('blowIn') }),
   z.object({
@@ -70,6 +74,8 @@ const wearEventSchema = z.discriminatedUnion('kind', [
     roundAt: timestampSchema,
     replacedReadings: roundSchema.shape.readings,
   }),
+  /** The record of a corrected lining, sensor depth or radius that raised the remaining carbon. */
+  z.object({ ...eventFields, kind: z.literal('setupCorrection'), rises: z.array(carbonRiseSchema) }),
   /** What is seen on the shell. It holds until the next such event. */
   z.object({ ...eventFields, kind: z.literal('signs'), signs: z.array(z.enum(DANGER_SIGNS)) }),
 ]);
