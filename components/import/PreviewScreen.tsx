@@ -103,6 +103,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
       subtitle={targetTitle}
       isScrollable={false}
       footer={<ApplyFooter verb="Apply" itemsText={changedItems} blocker={blocker} onPress={applyImport} />}
+      isWide
     >
       <VirtualList
         items={rows}

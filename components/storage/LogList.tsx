@@ -48,11 +48,11 @@ export function LogList<Item extends StoredRecord>({
       items={log.data?.records ?? []}
       renderRow={renderRow}
       emptyState={log.data ? emptyState : pendingState}
-      header={
-        (header || unreadableCount > 0) && (
+      header={header}
+      heading={
+        (title || unreadableCount > 0) && (
           <>
             <UnreadableNotice count={unreadableCount} />
-            {header}
             {title && (
               <Column style={styles.title}>
                 <Section title={title} trailing={titleAction} />

@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { IconTile } from './Icon';
 import { Column } from './Layout';
 
+const MAX_WIDTH = 440;
+
 interface EmptyStateProps {
   title: string;
   message: string;
@@ -43,6 +45,13 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.lg,
+  },
   message: { alignItems: 'center', paddingHorizontal: SPACING.lg },
 });

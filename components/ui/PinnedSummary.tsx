@@ -10,6 +10,7 @@ import { Quantity } from './Figures';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { STATUS_ICONS } from './StatusChip';
+import { useContainerWidth } from './useContainerWidth';
 
 /** Larger text would wrap, and cover the field that is being edited above the keyboard. */
 const MAX_PINNED_FONT_SCALE = 1.3;
@@ -37,25 +38,22 @@ function PinnedFigure({
 /** Repeats headline `figures` over the top of the scrolled content. Screen readers use the originals. */
 export function PinnedSummary({ figures }: { figures: readonly Figure[] }): ReactElement {
   const { background, border } = useColorStyles();
+  const maxWidth = useContainerWidth();
   const isWithheld = useInvalidFieldLabels().length > 0;
   return (
-    <Row
-      aria-hidden
-      testID="pinned-summary"
-      justify="space-between"
-      shouldWrap
-      style={[styles.bar, background.surface, border.border]}
-    >
-      {figures.map(({ label, value, unit, status }) => (
-        <PinnedFigure
-          key={label}
-          label={label}
-          value={isWithheld ? MISSING_VALUE_TEXT : value}
-          unit={unit}
-          tone={isWithheld ? undefined : status?.tone}
-        />
-      ))}
-    </Row>
+    <Column aria-hidden testID="pinned-summary" style={[styles.bar, background.surface, border.border]}>
+      <Row justify="space-between" shouldWrap style={[styles.figures, { maxWidth }]}>
+        {figures.map(({ label, value, unit, status }) => (
+          <PinnedFigure
+            key={label}
+            label={label}
+            value={isWithheld ? MISSING_VALUE_TEXT : value}
+            unit={unit}
+            tone={isWithheld ? undefined : status?.tone}
+          />
+        ))}
+      </Row>
+    </Column>
   );
 }
 
@@ -65,10 +63,14 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
+  figures: {
+    width: '100%',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
   },
 });

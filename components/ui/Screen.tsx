@@ -6,8 +6,9 @@ import { FormScope } from '@/components/forms/FormScope';
 import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
 import { Column, Row } from './Layout';
+import { hasResultPane } from './ResultPane';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { ScreenScrollView } from './ScreenScrollView';
+import { ScreenScrollView, SummaryContext } from './ScreenScrollView';
 import { useColors } from './theme';
 import { ContainerWidthContext, useContainerWidth } from './useContainerWidth';
 import { useIsTablet } from './useIsTablet';
@@ -22,9 +23,9 @@ interface ScreenProps extends ScreenHeaderProps {
   summary?: readonly Figure[];
   /** `Button`s fixed to the bottom edge, in a row. */
   footer?: ReactNode;
-  /** False for a screen whose content is a virtualized list or fills the screen. */
+  /** False for a screen whose content is a `VirtualList`, holds its own `ScreenScrollView` or fills the screen. */
   isScrollable?: boolean;
-  /** Lifts the maximum content width, for a screen that lays out its own columns. */
+  /** Lifts the maximum content width, for content that lays out columns. A `ResultPane` child implies it. */
   isWide?: boolean;
   /** A change of this value remounts the content and resets the scroll position. */
   contentKey?: string | number;
@@ -47,8 +48,11 @@ export function Screen({
   const isTablet = useIsTablet();
   const bottomInset = isInTab && !isTablet ? 0 : insets.bottom;
   const screenWidth = useContainerWidth();
-  const contentWidth = isWide ? screenWidth : Math.min(screenWidth, MAX_CONTENT_WIDTH);
+  const contentWidth =
+    isWide || hasResultPane(children) ? screenWidth : Math.min(screenWidth, MAX_CONTENT_WIDTH);
   const sideInset = (screenWidth - contentWidth) / 2;
+  // The buttons of a wide screen stand under its right pane.
+  const footerInset = contentWidth > MAX_CONTENT_WIDTH ? (screenWidth - SPACING.lg) / 2 : sideInset;
 
   return (
     <FormScope>
@@ -57,20 +61,23 @@ export function Screen({
           shouldFill
           style={{
             paddingTop: insets.top,
-            paddingHorizontal: sideInset,
             paddingBottom: footer ? 0 : bottomInset,
             backgroundColor: colors.background,
           }}
         >
-          <ScreenHeader {...headerProps} />
-          {toolbar && (
-            <Column gap="md" style={styles.toolbar}>
-              {toolbar}
-            </Column>
-          )}
-          <Column key={contentKey} shouldFill>
-            {isScrollable ? <ScreenScrollView summary={summary}>{children}</ScreenScrollView> : children}
+          <Column style={{ paddingHorizontal: sideInset }}>
+            <ScreenHeader {...headerProps} />
+            {toolbar && (
+              <Column gap="md" style={styles.toolbar}>
+                {toolbar}
+              </Column>
+            )}
           </Column>
+          <SummaryContext value={summary}>
+            <Column key={contentKey} shouldFill>
+              {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
+            </Column>
+          </SummaryContext>
           {footer && (
             <Row
               gap="sm"
@@ -78,8 +85,8 @@ export function Screen({
               style={[
                 styles.footer,
                 {
-                  marginHorizontal: -sideInset,
-                  paddingHorizontal: sideInset + SPACING.lg,
+                  paddingLeft: footerInset + SPACING.lg,
+                  paddingRight: sideInset + SPACING.lg,
                   paddingBottom: bottomInset + SPACING.md,
                   backgroundColor: colors.surface,
                   borderColor: colors.border,

@@ -1,9 +1,21 @@
-import { createContext, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
+import { useColumnCount } from './ColumnGrid';
 import { PinnedSummary } from './PinnedSummary';
+import { isResultPane } from './ResultPane';
+import { SplitView } from './SplitView';
+import { useContainerWidth } from './useContainerWidth';
 import { useFocusedInputAnchor } from './useFocusedInputAnchor';
 import { useStableCallback } from './useStableCallback';
 
@@ -12,18 +24,23 @@ const SUMMARY_SCROLL_OFFSET = 56;
 /** Keeps the focused field and its error message above the keyboard toolbar. */
 const KEYBOARD_CLEARANCE = 104;
 
+/** The headline figures of the enclosing `Screen`. */
+export const SummaryContext = createContext<readonly Figure[] | undefined>(undefined);
+
 /** Whether the screen's headline figures are showing in a `PinnedSummary`. */
 export const SummaryPinnedContext = createContext(false);
 
 /** Tells the enclosing scroll view that one of its inputs has gained the focus. */
 export const InputFocusContext = createContext((_input: TextInput) => {});
 
-export function ScreenScrollView({
-  summary,
+function InputScrollView({
+  shouldPinSummary,
   children,
-}: PropsWithChildren<{ summary?: readonly Figure[] }>): ReactElement {
+}: PropsWithChildren<{ shouldPinSummary: boolean }>): ReactElement {
+  const summary = useContext(SummaryContext);
+  const maxWidth = useContainerWidth();
   const [isScrolled, setIsScrolled] = useState(false);
-  const isPinned = summary !== undefined && isScrolled;
+  const isPinned = shouldPinSummary && summary !== undefined && isScrolled;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollOffset = useRef(0);
   const { contentRef, anchorInput, measureInput } = useFocusedInputAnchor((distance) => {
@@ -46,7 +63,7 @@ export function ScreenScrollView({
           setIsScrolled(scrollOffset.current > SUMMARY_SCROLL_OFFSET);
         }}
       >
-        <View ref={contentRef} onLayout={measureInput} style={styles.content}>
+        <View ref={contentRef} onLayout={measureInput} style={[styles.content, { maxWidth }]}>
           <InputFocusContext value={handleInputFocus}>{children}</InputFocusContext>
         </View>
       </KeyboardAwareScrollView>
@@ -55,7 +72,27 @@ export function ScreenScrollView({
   );
 }
 
+/** The scrolling content of a `Screen`. Where two panes fit, each `ResultPane` scrolls beside the other children. */
+export function ScreenScrollView({ children }: PropsWithChildren): ReactElement {
+  const nodes = Children.toArray(children);
+  const isSplit = useColumnCount(2) === 2 && nodes.some(isResultPane);
+  return (
+    <SplitView leftPane={isSplit && nodes.filter(isResultPane)}>
+      <InputScrollView shouldPinSummary={!isSplit}>
+        {isSplit ? nodes.filter((node) => !isResultPane(node)) : nodes}
+      </InputScrollView>
+    </SplitView>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    alignSelf: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
 });

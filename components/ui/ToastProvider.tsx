@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/lib/display/tokens';
 import { AppText } from './AppText';
@@ -13,6 +13,7 @@ interface Toast {
   action?: Action;
 }
 
+const MAX_TOAST_WIDTH = 480;
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 /** Clears the tab bar and a screen footer. */
@@ -28,6 +29,7 @@ export function useToast(): (toast: Toast) => void {
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -55,6 +57,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
           style={[
             styles.toast,
             {
+              width: Math.min(windowWidth - 2 * SPACING.lg, MAX_TOAST_WIDTH),
               bottom: insets.bottom + BOTTOM_OFFSET,
               backgroundColor: colors.text,
               pointerEvents: toast.action ? 'auto' : 'none',
@@ -74,8 +77,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.button,
   },

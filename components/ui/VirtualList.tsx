@@ -1,25 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/lib/display/tokens';
+import { useColumnCount } from './ColumnGrid';
 import { Column } from './Layout';
+import { SplitView } from './SplitView';
 import { useColors } from './theme';
+import { useContainerWidth } from './useContainerWidth';
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
+  /** Content above the list. On a `Screen` that `isWide` it scrolls beside the list, as a `ResultPane` does. */
   header?: ReactNode;
+  /** Content that stays directly above the rows. */
+  heading?: ReactNode;
   onEndReached?: () => void;
 }
 
-/** A virtualized `ListCard`. It is the only content of a `Screen` with `isScrollable={false}`. */
-export function VirtualList<Item extends { id: string }>({
+function RowList<Item extends { id: string }>({
   items,
   renderRow,
   emptyState,
-  header,
+  heading,
   onEndReached,
-}: VirtualListProps<Item>): ReactElement {
+}: Omit<VirtualListProps<Item>, 'header'>): ReactElement {
+  const maxWidth = useContainerWidth();
   const colors = useColors();
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
@@ -39,9 +45,9 @@ export function VirtualList<Item extends { id: string }>({
         </View>
       )}
       ListHeaderComponent={
-        header ? (
+        heading ? (
           <Column gap="md" style={styles.header}>
-            {header}
+            {heading}
           </Column>
         ) : null
       }
@@ -52,13 +58,44 @@ export function VirtualList<Item extends { id: string }>({
       tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { maxWidth }]}
     />
   );
 }
 
+/** A virtualized `ListCard`. It is the only content of a `Screen` with `isScrollable={false}`. */
+export function VirtualList<Item extends { id: string }>({
+  header,
+  heading,
+  ...listProps
+}: VirtualListProps<Item>): ReactElement {
+  const isSplit = useColumnCount(2) === 2;
+  const inlineHeader = !isSplit && header;
+  return (
+    <SplitView leftPane={isSplit && header}>
+      <RowList
+        {...listProps}
+        heading={
+          (inlineHeader || heading) && (
+            <>
+              {inlineHeader}
+              {heading}
+            </>
+          )
+        }
+      />
+    </SplitView>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
   header: { paddingBottom: SPACING.md },
   row: { borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1, overflow: 'hidden' },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },

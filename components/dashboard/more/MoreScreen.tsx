@@ -11,6 +11,8 @@ import { useThemePreference } from '@/components/system/settings/ThemeProvider';
 import { usePreferences } from '@/components/system/settings/usePreferences';
 import { ListCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
+import { ColumnGrid } from '@/components/ui/ColumnGrid';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -26,47 +28,54 @@ export function MoreScreen(): ReactElement {
   const { patchPreferences } = usePreferences();
   const themePreference = useThemePreference();
   return (
-    <Screen title="More" isTabRoot>
-      <ListCard>
-        <TourRow />
-        <CourseRow />
-        <ListRow
-          icon={BookA}
-          title="Glossary"
-          subtitle="Every input in plain words"
-          onPress={() => router.push('/more/glossary')}
-        />
-        <ListRow
-          icon={Info}
-          title="About and disclaimer"
-          subtitle="How far to trust the numbers"
-          onPress={() => router.push('/more/about')}
-        />
-      </ListCard>
-      <Section title="Between phones">
-        <ListCard>
-          <SendFurnaceRow />
-          <OpenReceivedFileRow />
-          <UserNameRow />
-        </ListCard>
-      </Section>
-      <ServiceSections />
-      <Section title="Appearance">
-        <ListCard>
-          <ListRow
-            icon={Ruler}
-            title="Units"
-            subtitle="SI, India, US or your own mix"
-            onPress={() => router.push('/more/units')}
-          />
-        </ListCard>
-        <SegmentedControl
-          label="Theme"
-          choices={THEME_CHOICES}
-          value={themePreference}
-          onChange={(theme) => patchPreferences({ theme })}
-        />
-      </Section>
+    <Screen title="More" isTabRoot isWide>
+      <ColumnGrid maxColumnCount={2}>
+        <Column gap="md">
+          <ListCard>
+            <TourRow />
+            <CourseRow />
+            <ListRow
+              icon={BookA}
+              title="Glossary"
+              subtitle="Every input in plain words"
+              onPress={() => router.push('/more/glossary')}
+            />
+            <ListRow
+              icon={Info}
+              title="About and disclaimer"
+              subtitle="How far to trust the numbers"
+              onPress={() => router.push('/more/about')}
+            />
+          </ListCard>
+          <Section title="Between phones">
+            <ListCard>
+              <SendFurnaceRow />
+              <OpenReceivedFileRow />
+              <UserNameRow />
+            </ListCard>
+          </Section>
+        </Column>
+        <Column gap="md">
+          {' '}
+          <ServiceSections />
+          <Section title="Appearance">
+            <ListCard>
+              <ListRow
+                icon={Ruler}
+                title="Units"
+                subtitle="SI, India, US or your own mix"
+                onPress={() => router.push('/more/units')}
+              />
+            </ListCard>
+            <SegmentedControl
+              label="Theme"
+              choices={THEME_CHOICES}
+              value={themePreference}
+              onChange={(theme) => patchPreferences({ theme })}
+            />
+          </Section>
+        </Column>
+      </ColumnGrid>
     </Screen>
   );
 }

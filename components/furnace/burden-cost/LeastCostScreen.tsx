@@ -12,6 +12,7 @@ import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { useRecordUpdate } from '@/components/storage/useRecord';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { buildCostReport } from '@/lib/features/furnace/burden-cost/buildCostReport';
@@ -134,17 +135,21 @@ function LeastCostForm(props: FurnaceProps & { settings: CostSettings }): ReactE
       }
       footer={<ApplyButton furnaceBurden={furnaceBurden} proposal={proposal} />}
     >
-      <CostSummary furnaceBurden={furnaceBurden} outcome={outcome} inputGroups={bindings.inputGroups} />
+      <ResultPane>
+        <CostSummary furnaceBurden={furnaceBurden} outcome={outcome} inputGroups={bindings.inputGroups} />
+      </ResultPane>
       <CostLimitFields
         furnaceId={furnace.id}
         bindings={bindings}
         failureText={outcome.isOk ? null : outcome.error}
       />
-      {proposal && (
-        <ResultGate isSecondary>
-          <CostDetails proposal={proposal} />
-        </ResultGate>
-      )}
+      <ResultPane>
+        {proposal && (
+          <ResultGate isSecondary>
+            <CostDetails proposal={proposal} />
+          </ResultGate>
+        )}
+      </ResultPane>
       <BreakEvenSection proposal={proposal} shareField={bindings.fields.offerSharePct} />
     </Screen>
   );

@@ -14,6 +14,7 @@ import { Card, ListCard } from '@/components/ui/Card';
 import { FigureView } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
@@ -25,8 +26,8 @@ import { describeValue, formatCount, formatQuantity } from '@/lib/display/format
 import { convertToStoredUnit } from '@/lib/display/units';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { INJECTANT_LABELS } from '@/lib/features/furnace/burden/injectantInputs';
-import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { PRICE_INPUT } from '@/lib/features/furnace/burden/priceInput';
+import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
   calculateBurdenCost,
   COAL_NAME,
@@ -132,15 +133,17 @@ function PricesForm({ furnaceBurden, settings }: FurnaceProps & { settings: Cost
         />
       }
     >
-      <ResultGate>
-        {evaluation.isOk ? (
-          <Card>
-            <FigureView {...figure} size="headline" />
-          </Card>
-        ) : (
-          <Notice tone="red" title="The burden needs correcting" text={evaluation.error} />
-        )}
-      </ResultGate>
+      <ResultPane>
+        <ResultGate>
+          {evaluation.isOk ? (
+            <Card>
+              <FigureView {...figure} size="headline" />
+            </Card>
+          ) : (
+            <Notice tone="red" title="The burden needs correcting" text={evaluation.error} />
+          )}
+        </ResultGate>
+      </ResultPane>
       <CurrencyPicker
         currency={settings.currency}
         onChange={(currency) => updateSettings((current) => ({ ...current, currency }))}

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { buildRecord } from '@/lib/core/records';
 import { findBandConflict, resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
@@ -77,18 +78,20 @@ export function BandsScreen({ furnaceBurden, renderExtras }: BandsScreenProps): 
       contentKey={view}
       summary={outcome.isOk ? listViewFigures(outcome.value, view) : undefined}
     >
-      {view !== 'slag' && outcome.isOk ? (
-        <ResultGate>
-          <Card>
-            <AppText variant="button">{view === 'metal' ? 'Current hot metal' : 'Current loads'}</AppText>
-            <FigureRow figures={listMinorFigures(outcome.value, view)} columnCount={2} />
-          </Card>
-        </ResultGate>
-      ) : (
-        <SlagSummaryCard title="Current slag" outcome={outcome} />
-      )}
-      {conflict && <Notice tone="amber" text={conflict} />}
-      {renderExtras?.(view, editor)}
+      <ResultPane>
+        {view !== 'slag' && outcome.isOk ? (
+          <ResultGate>
+            <Card>
+              <AppText variant="button">{view === 'metal' ? 'Current hot metal' : 'Current loads'}</AppText>
+              <FigureRow figures={listMinorFigures(outcome.value, view)} columnCount={2} />
+            </Card>
+          </ResultGate>
+        ) : (
+          <SlagSummaryCard title="Current slag" outcome={outcome} />
+        )}
+        {conflict && <Notice tone="amber" text={conflict} />}
+        {renderExtras?.(view, editor)}
+      </ResultPane>
       {view === 'slag' && (
         <SlagBandFields
           editor={editor}

@@ -11,6 +11,7 @@ import { ReportButton } from '@/components/reports/ReportButton';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { formatDate } from '@/lib/display/formatDate';
@@ -97,20 +98,22 @@ export function BurdenScreen(props: FurnaceProps & { ResultRows: BurdenResultRow
         />
       }
     >
-      <ResultGate>
-        {outcome.isOk ? (
-          <BurdenResults
-            editor={editor}
-            evaluation={outcome.value}
-            view={view}
-            onSelectView={setView}
-            ResultRows={props.ResultRows}
-          />
-        ) : (
-          <Notice tone="red" title="No result" text={outcome.error} />
-        )}
-      </ResultGate>
-      {trial.startButton}
+      <ResultPane>
+        <ResultGate>
+          {outcome.isOk ? (
+            <BurdenResults
+              editor={editor}
+              evaluation={outcome.value}
+              view={view}
+              onSelectView={setView}
+              ResultRows={props.ResultRows}
+            />
+          ) : (
+            <Notice tone="red" title="No result" text={outcome.error} />
+          )}
+        </ResultGate>
+        {trial.startButton}
+      </ResultPane>
       <MaterialList editor={editor} evaluation={evaluation} />
       <BurdenInputFields editor={editor} />
       <SlagSection editor={editor} evaluation={evaluation} />

@@ -17,6 +17,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
@@ -82,13 +83,15 @@ function MaterialForm({ editor, material }: { editor: BurdenEditor; material: Ma
       toolbar={toolbar}
       summary={outcome.isOk ? listSummaryFigures(outcome.value) : undefined}
     >
-      <SlagSummaryCard title="Slag" outcome={outcome}>
-        <ResultFooter
-          inputGroups={editor.inputGroups}
-          keyInputIds={getMainConstituents(material.type).map((key) => `${material.id}/${key}`)}
-          methodNotes={BURDEN_METHOD_NOTES}
-        />
-      </SlagSummaryCard>
+      <ResultPane>
+        <SlagSummaryCard title="Slag" outcome={outcome}>
+          <ResultFooter
+            inputGroups={editor.inputGroups}
+            keyInputIds={getMainConstituents(material.type).map((key) => `${material.id}/${key}`)}
+            methodNotes={BURDEN_METHOD_NOTES}
+          />
+        </SlagSummaryCard>
+      </ResultPane>
       <ListCard>
         <CheckboxRow
           title="In the charge"

@@ -13,6 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
@@ -78,18 +79,20 @@ export function MetalCalibrationScreen({ furnaceBurden }: FurnaceProps): ReactEl
         />
       }
     >
-      <OutcomeGate outcome={outcome}>
-        {({ factors, evaluation }) => (
-          <Card>
-            <FigureRow figures={listFactorFigures(factors)} columnCount={2} />
-            <ResultFooter
-              inputGroups={editor.listMinorGroups()}
-              keyInputIds={listKeyMinorIds(evaluation.inputs, 'metal')}
-              methodNotes={MINOR_METHOD_NOTES}
-            />
-          </Card>
-        )}
-      </OutcomeGate>
+      <ResultPane>
+        <OutcomeGate outcome={outcome}>
+          {({ factors, evaluation }) => (
+            <Card>
+              <FigureRow figures={listFactorFigures(factors)} columnCount={2} />
+              <ResultFooter
+                inputGroups={editor.listMinorGroups()}
+                keyInputIds={listKeyMinorIds(evaluation.inputs, 'metal')}
+                methodNotes={MINOR_METHOD_NOTES}
+              />
+            </Card>
+          )}
+        </OutcomeGate>
+      </ResultPane>
       <Section title="Means of one steady week">
         <AppText variant="caption" color="textSecondary">
           {`The burden is taken as it stands now, at ${formatInputQuantity(editor.fields.hotMetalSiPct)} Si. If that week’s differed, reopen its recipe first. An empty element stays uncalibrated.`}

@@ -11,6 +11,7 @@ import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useToast } from '@/components/ui/ToastProvider';
@@ -119,7 +120,9 @@ export function StockScreen({ furnaceBurden }: FurnaceProps): ReactElement {
       summary={outcome.isOk ? listSummaryFigures(outcome.value) : undefined}
       footer={<Button label="Add material" icon={Plus} shouldFill onPress={() => setIsAdding(true)} />}
     >
-      <SlagSummaryCard title="Slag" outcome={outcome} />
+      <ResultPane>
+        <SlagSummaryCard title="Slag" outcome={outcome} />
+      </ResultPane>
       <Section title="Not charged">
         <ListCard>
           {stockRows}

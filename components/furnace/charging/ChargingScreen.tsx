@@ -13,6 +13,7 @@ import { Card, ListCard } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import type { Figure } from '@/lib/display/figures';
@@ -107,43 +108,47 @@ export function ChargingScreen(records: ChargingRecords): ReactElement {
         />
       }
     >
-      <ResultGate isSecondary>
-        <GatedChargingView charging={charging} startBatchIndex={startBatchIndex} />
-        <OreCokeCard
-          charging={charging}
-          previous={previous}
-          current={current}
-          onUndo={undoEdit}
-          trailing={
-            <TextButton
-              label="Permeability"
-              onPress={() => router.push(`/furnace/${furnace.id}/permeability`)}
+      <ResultPane>
+        <ResultGate isSecondary>
+          <GatedChargingView charging={charging} startBatchIndex={startBatchIndex} />
+          <OreCokeCard
+            charging={charging}
+            previous={previous}
+            current={current}
+            onUndo={undoEdit}
+            trailing={
+              <TextButton
+                label="Permeability"
+                onPress={() => router.push(`/furnace/${furnace.id}/permeability`)}
+              />
+            }
+          >
+            <ResultFooter
+              inputGroups={[
+                ...listMatrixInputGroups(settings.id, settings, top, updateMatrix),
+                getWeightGroup(burdenEditor),
+              ]}
+              keyInputIds={KEY_TOP_INPUT_IDS}
+              methodNotes={CHARGING_METHOD_NOTES[top.topType]}
             />
-          }
-        >
-          <ResultFooter
-            inputGroups={[
-              ...listMatrixInputGroups(settings.id, settings, top, updateMatrix),
-              getWeightGroup(burdenEditor),
-            ]}
-            keyInputIds={KEY_TOP_INPUT_IDS}
-            methodNotes={CHARGING_METHOD_NOTES[top.topType]}
-          />
-        </OreCokeCard>
-      </ResultGate>
-      {trial.startButton}
+          </OreCokeCard>
+        </ResultGate>
+        {trial.startButton}
+      </ResultPane>
       <MatrixEditor settings={settings} top={top} onChange={editMatrix} onSelectBatch={setStartBatchIndex} />
-      <ResultGate isSecondary>
-        {warnings.map((warning) => (
-          <Notice key={warning.text} {...warning} />
-        ))}
-        <Card>
-          <FigureRow
-            figures={addCurrentValues(listDetailFigures(charging), current && listDetailFigures(current))}
-            columnCount={2}
-          />
-        </Card>
-      </ResultGate>
+      <ResultPane>
+        <ResultGate isSecondary>
+          {warnings.map((warning) => (
+            <Notice key={warning.text} {...warning} />
+          ))}
+          <Card>
+            <FigureRow
+              figures={addCurrentValues(listDetailFigures(charging), current && listDetailFigures(current))}
+              columnCount={2}
+            />
+          </Card>
+        </ResultGate>
+      </ResultPane>
       <RelatedTools furnaceId={furnace.id} />
     </Screen>
   );

@@ -16,6 +16,7 @@ import { ListCard } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
@@ -125,45 +126,49 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
         />
       }
     >
-      {proposal?.unreachableMessage && (
-        <Notice tone="red" title="Target unreachable" text={proposal.unreachableMessage} />
-      )}
-      <SlagSummaryCard
-        title={proposal?.unreachableMessage ? 'Slag with no flux' : 'Slag with the new flux'}
-        outcome={outcome.isOk ? createSuccess(outcome.value.proposedEvaluation) : outcome}
-      >
-        <ResultFooter
-          inputGroups={[
-            { id: `${furnace.id}/fluxTargets`, title: 'Targets', bindings: Object.values(fields) },
-            ...editor.inputGroups,
-          ]}
-          keyInputIds={[...getKeys(fields), 'hotMetalSiPct']}
-          methodNotes={FLUX_METHOD_NOTES}
-        />
-      </SlagSummaryCard>
-      {proposal && (
-        <ResultGate>
-          <DataTable {...buildWeightChangeTable(proposal.fluxChanges)} />
-          {listFluxAdvice(proposal, burden).map((advice) => (
-            <Notice key={advice.text} {...advice} />
-          ))}
-        </ResultGate>
-      )}
+      <ResultPane>
+        {proposal?.unreachableMessage && (
+          <Notice tone="red" title="Target unreachable" text={proposal.unreachableMessage} />
+        )}
+        <SlagSummaryCard
+          title={proposal?.unreachableMessage ? 'Slag with no flux' : 'Slag with the new flux'}
+          outcome={outcome.isOk ? createSuccess(outcome.value.proposedEvaluation) : outcome}
+        >
+          <ResultFooter
+            inputGroups={[
+              { id: `${furnace.id}/fluxTargets`, title: 'Targets', bindings: Object.values(fields) },
+              ...editor.inputGroups,
+            ]}
+            keyInputIds={[...getKeys(fields), 'hotMetalSiPct']}
+            methodNotes={FLUX_METHOD_NOTES}
+          />
+        </SlagSummaryCard>
+        {proposal && (
+          <ResultGate>
+            <DataTable {...buildWeightChangeTable(proposal.fluxChanges)} />
+            {listFluxAdvice(proposal, burden).map((advice) => (
+              <Notice key={advice.text} {...advice} />
+            ))}
+          </ResultGate>
+        )}
+      </ResultPane>
       <FieldGrid>
         <NumberField {...fields.b2} />
         <NumberField {...fields.mgoPct} />
         <NumberField {...fields.al2o3CeilingPct} />
       </FieldGrid>
       <FluxStock editor={editor} />
-      {proposal && (
-        <Section title="Before and after">
-          <ResultGate isSecondary>
-            <DataTable
-              {...buildResultChangeTable(proposal.currentResult, proposal.proposedEvaluation.result)}
-            />
-          </ResultGate>
-        </Section>
-      )}
+      <ResultPane>
+        {proposal && (
+          <Section title="Before and after">
+            <ResultGate isSecondary>
+              <DataTable
+                {...buildResultChangeTable(proposal.currentResult, proposal.proposedEvaluation.result)}
+              />
+            </ResultGate>
+          </Section>
+        )}
+      </ResultPane>
     </Screen>
   );
 }

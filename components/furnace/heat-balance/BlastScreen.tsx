@@ -16,6 +16,7 @@ import { ListCard } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
@@ -98,27 +99,29 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
         />
       }
     >
-      <OutcomeGate outcome={outcome}>
-        {(value) => (
-          <BlastResults evaluation={value} current={currentEvaluation} inputGroups={editor.inputGroups} />
+      <ResultPane>
+        <OutcomeGate outcome={outcome}>
+          {(value) => (
+            <BlastResults evaluation={value} current={currentEvaluation} inputGroups={editor.inputGroups} />
+          )}
+        </OutcomeGate>
+        {!trial.current && (
+          <ListCard>
+            <ListRow
+              icon={Crosshair}
+              iconTone={baseline ? 'green' : 'info'}
+              title={baseline ? 'Calibrated to your furnace' : 'Calibrate to my furnace'}
+              subtitle={
+                baseline
+                  ? `Baseline set on ${formatDate(baseline.createdAt)}`
+                  : 'Until then, this is a typical furnace'
+              }
+              onPress={() => router.push(`/furnace/${furnace.id}/calibration`)}
+            />
+          </ListCard>
         )}
-      </OutcomeGate>
-      {!trial.current && (
-        <ListCard>
-          <ListRow
-            icon={Crosshair}
-            iconTone={baseline ? 'green' : 'info'}
-            title={baseline ? 'Calibrated to your furnace' : 'Calibrate to my furnace'}
-            subtitle={
-              baseline
-                ? `Baseline set on ${formatDate(baseline.createdAt)}`
-                : 'Until then, this is a typical furnace'
-            }
-            onPress={() => router.push(`/furnace/${furnace.id}/calibration`)}
-          />
-        </ListCard>
-      )}
-      {trial.startButton}
+        {trial.startButton}
+      </ResultPane>
       <Section title="Operating point">
         <FieldGrid>
           <NumberField {...fields.outputTpd} />
@@ -133,14 +136,16 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
           Injected fuels and silicon are shared with the burden, and change there too.
         </AppText>
       </Section>
-      {evaluation && <BlastAdvice evaluation={evaluation} />}
-      {evaluation && <BaselineChange evaluation={evaluation} />}
-      <BlastDetails
-        furnaceBurden={furnaceBurden}
-        settings={settings}
-        evaluation={evaluation}
-        current={currentEvaluation}
-      />
+      <ResultPane>
+        {evaluation && <BlastAdvice evaluation={evaluation} />}
+        {evaluation && <BaselineChange evaluation={evaluation} />}
+        <BlastDetails
+          furnaceBurden={furnaceBurden}
+          settings={settings}
+          evaluation={evaluation}
+          current={currentEvaluation}
+        />
+      </ResultPane>
       <BlastSetupFields editor={editor} flameMethod={evaluation?.result.flameMethod} />
       <ListCard>
         <ListRow

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColumnCount } from '@/components/ui/ColumnGrid';
+import { ResultPane } from '@/components/ui/ResultPane';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { clampValue } from '@/lib/core/arithmetic';
 import { getKeys } from '@/lib/core/records';
 import type { InteriorEvaluation } from '@/lib/features/furnace/interior/evaluateInterior';
@@ -15,7 +18,9 @@ import { ZoneSheet } from './ZoneSheet';
 
 /** The header, the control bar, the scenario chips, the first line under them and the tab bar. */
 const RESERVED_HEIGHT = 316;
-const PICTURE_HEIGHT = { min: 380, max: 600 };
+/** The header, the control bar and a margin, where the picture has a pane of its own. */
+const SPLIT_RESERVED_HEIGHT = 128;
+const PICTURE_HEIGHT = { min: 380, max: 680 };
 
 interface InteriorExplorerProps {
   interior: InteriorEvaluation;
@@ -40,16 +45,20 @@ export function InteriorExplorer({
   const [scenarioId, setScenarioId] = useState(initialScenarioId);
   const [selectedLabelId, setSelectedLabelId] = useState<string | null>(null);
   const zoneId = getKeys(INTERIOR_ZONES).find((id) => id === selectedLabelId);
-  const freeHeight = windowHeight - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const isSplit = useColumnCount(2) === 2;
+  const freeHeight =
+    windowHeight - insets.top - insets.bottom - (isSplit ? SPLIT_RESERVED_HEIGHT : RESERVED_HEIGHT);
   return (
-    <>
-      <InteriorView
-        interior={interior}
-        scenarioId={scenarioId}
-        height={clampValue(freeHeight, PICTURE_HEIGHT.min, PICTURE_HEIGHT.max)}
-        selectedLabelId={selectedLabelId}
-        onSelectLabel={scenarioId ? undefined : setSelectedLabelId}
-      />
+    <ScreenScrollView>
+      <ResultPane>
+        <InteriorView
+          interior={interior}
+          scenarioId={scenarioId}
+          height={clampValue(freeHeight, PICTURE_HEIGHT.min, PICTURE_HEIGHT.max)}
+          selectedLabelId={selectedLabelId}
+          onSelectLabel={scenarioId ? undefined : setSelectedLabelId}
+        />
+      </ResultPane>
       <ScenarioChips scenarioId={scenarioId} onChange={setScenarioId} />
       {scenarioId ? (
         <ScenarioCard scenarioId={scenarioId} furnaceId={planFurnaceId ?? furnaceId} />
@@ -69,6 +78,6 @@ export function InteriorExplorer({
           onClose={() => setSelectedLabelId(null)}
         />
       )}
-    </>
+    </ScreenScrollView>
   );
 }

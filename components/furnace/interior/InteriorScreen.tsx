@@ -43,7 +43,12 @@ function LoadedInteriorScreen({
   if (!interior.isOk && initialScenarioId)
     return <SampleScenarioScreen scenarioId={initialScenarioId} planFurnaceId={furnace.id} />;
   return (
-    <Screen title={TITLE} subtitle={`${furnace.name} · ${describeFurnace(furnace)}`}>
+    <Screen
+      title={TITLE}
+      subtitle={`${furnace.name} · ${describeFurnace(furnace)}`}
+      isScrollable={!interior.isOk}
+      isWide={interior.isOk}
+    >
       {interior.isOk ? (
         <InteriorExplorer
           interior={levels ? applyLiquidLevels(interior.value, levels) : interior.value}

@@ -16,7 +16,7 @@ export function SampleScenarioScreen({
   const [interior] = useState(createSampleInterior);
   const volume = formatQuantity(interior.model.profile.innerVolumeM3, 0, 'm³');
   return (
-    <Screen title="Furnace interior" subtitle={`A typical ${volume} furnace`}>
+    <Screen title="Furnace interior" subtitle={`A typical ${volume} furnace`} isScrollable={false} isWide>
       <InteriorExplorer
         interior={interior}
         furnaceId={null}

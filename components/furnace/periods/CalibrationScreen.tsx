@@ -13,6 +13,7 @@ import { useRecordUpdate } from '@/components/storage/useRecord';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { isCharcoalCharge } from '@/lib/engine/furnace/burden/materials';
@@ -104,19 +105,21 @@ function CalibrationForm({
         />
       }
     >
-      <ResultGate>
-        <CalibrationResults
-          outcome={outcome}
-          measuredPeriod={getUsableMeasurements(furnaceBurden, settings)}
-          conditionGroup={{
-            id: `${furnace.id}/calibration`,
-            title: 'Conditions in the period',
-            bindings: Object.values(fields).filter(
-              (field) => !(field.inputId in INJECTANT_RATE_INPUTS) || field.defaultValue > 0,
-            ),
-          }}
-        />
-      </ResultGate>
+      <ResultPane>
+        <ResultGate>
+          <CalibrationResults
+            outcome={outcome}
+            measuredPeriod={getUsableMeasurements(furnaceBurden, settings)}
+            conditionGroup={{
+              id: `${furnace.id}/calibration`,
+              title: 'Conditions in the period',
+              bindings: Object.values(fields).filter(
+                (field) => !(field.inputId in INJECTANT_RATE_INPUTS) || field.defaultValue > 0,
+              ),
+            }}
+          />
+        </ResultGate>
+      </ResultPane>
       <Section title="Measured in one steady period">
         <FieldGrid>
           <NumberField {...bindMeasurement('cokeKgPerThm')} />

@@ -16,6 +16,7 @@ import { Deferred } from '@/components/ui/Deferred';
 import { HeadlineFigures } from '@/components/ui/HeadlineFigures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { formatHeading } from '@/lib/display/formatNumber';
@@ -72,40 +73,44 @@ function ComparisonForm({
         />
       }
     >
-      <ResultGate>
-        <Card>
-          <HeadlineFigures figures={figures} />
-          <Divider />
-          <AppText color="textSecondary">{describeComparison(result)}</AppText>
-          {result && (
-            <Deferred>
-              <AppText variant="captionStrong" color="textSecondary">
-                {formatHeading('Effect on coke', 'kg/t')}
-              </AppText>
-              <Chart buildDrawing={(width) => buildCauseChart(result, width)} />
-            </Deferred>
-          )}
-          <ResultFooter
-            inputGroups={[
-              {
-                id: `${furnaceId}/coefficients`,
-                title: 'Coke coefficients',
-                bindings: Object.values(coefficientFields),
-              },
-            ]}
-            keyInputIds={['coalKgPerThm', 'blastTemperatureC', 'hotMetalSiPct', 'cokeAshPct']}
-            methodNotes={COMPARISON_METHOD_NOTES}
-          />
-        </Card>
-      </ResultGate>
-      <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
-      {advice.length > 0 && (
-        <ResultGate isSecondary>
-          {advice.map((item, index) => (
-            <Notice key={index} {...item} />
-          ))}
+      <ResultPane>
+        <ResultGate>
+          <Card>
+            <HeadlineFigures figures={figures} />
+            <Divider />
+            <AppText color="textSecondary">{describeComparison(result)}</AppText>
+            {result && (
+              <Deferred>
+                <AppText variant="captionStrong" color="textSecondary">
+                  {formatHeading('Effect on coke', 'kg/t')}
+                </AppText>
+                <Chart buildDrawing={(width) => buildCauseChart(result, width)} />
+              </Deferred>
+            )}
+            <ResultFooter
+              inputGroups={[
+                {
+                  id: `${furnaceId}/coefficients`,
+                  title: 'Coke coefficients',
+                  bindings: Object.values(coefficientFields),
+                },
+              ]}
+              keyInputIds={['coalKgPerThm', 'blastTemperatureC', 'hotMetalSiPct', 'cokeAshPct']}
+              methodNotes={COMPARISON_METHOD_NOTES}
+            />
+          </Card>
         </ResultGate>
-      )}
+      </ResultPane>
+      <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
+      <ResultPane>
+        {advice.length > 0 && (
+          <ResultGate isSecondary>
+            {advice.map((item, index) => (
+              <Notice key={index} {...item} />
+            ))}
+          </ResultGate>
+        )}
+      </ResultPane>
       <CollapsibleCard title="Coke coefficients" summary="Use your plant’s own correction factors">
         <FieldGrid>
           {CAUSES.map((cause) => (

@@ -18,6 +18,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { ListRow } from '@/components/ui/ListRow';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
@@ -68,38 +69,40 @@ export function PermeabilityScreen(records: ChargingRecords): ReactElement {
         />
       }
     >
-      <OutcomeGate outcome={outcome}>
-        {(value) => (
-          <>
-            <Card>
-              <AppText variant="caption" color="textSecondary">
-                Index: higher lets more gas through
-              </AppText>
-              {RADIAL_ZONES.map((zone) => (
-                <ComparedResult
-                  key={zone}
-                  check={value.checks[zone]}
-                  current={current?.isOk ? current.value.checks[zone] : null}
+      <ResultPane>
+        <OutcomeGate outcome={outcome}>
+          {(value) => (
+            <>
+              <Card>
+                <AppText variant="caption" color="textSecondary">
+                  Index: higher lets more gas through
+                </AppText>
+                {RADIAL_ZONES.map((zone) => (
+                  <ComparedResult
+                    key={zone}
+                    check={value.checks[zone]}
+                    current={current?.isOk ? current.value.checks[zone] : null}
+                  />
+                ))}
+                <ResultFooter
+                  inputGroups={[...inputGroups, editor.ringGroup]}
+                  keyInputIds={KEY_TOP_INPUT_IDS}
+                  methodNotes={listPermeabilityNotes(furnace.topType)}
                 />
-              ))}
-              <ResultFooter
-                inputGroups={[...inputGroups, editor.ringGroup]}
-                keyInputIds={KEY_TOP_INPUT_IDS}
-                methodNotes={listPermeabilityNotes(furnace.topType)}
-              />
-            </Card>
-            <Deferred>
-              <PermeabilityDetails evaluation={value}>
-                <SuggestMatrixButton
-                  evaluation={value}
-                  settings={editor.settings}
-                  onChange={editor.updateMatrix}
-                />
-              </PermeabilityDetails>
-            </Deferred>
-          </>
-        )}
-      </OutcomeGate>
+              </Card>
+              <Deferred>
+                <PermeabilityDetails evaluation={value}>
+                  <SuggestMatrixButton
+                    evaluation={value}
+                    settings={editor.settings}
+                    onChange={editor.updateMatrix}
+                  />
+                </PermeabilityDetails>
+              </Deferred>
+            </>
+          )}
+        </OutcomeGate>
+      </ResultPane>
       <Section title="Targets">
         {trial.current && (
           <AppText variant="caption" color="textSecondary">

@@ -16,6 +16,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
 import { ItemMenu } from '@/components/ui/ItemMenu';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { formatDateTime } from '@/lib/display/formatDate';
 import { buildResultChangeTable } from '@/lib/features/furnace/burden/burdenFigures';
@@ -94,21 +95,23 @@ function RecipeComparison({
         />
       }
     >
-      <SegmentedControl
-        label="Direction of the change"
-        choices={TARGET_CHOICES}
-        value={target}
-        onChange={setTarget}
-      />
-      <AppText variant="caption" color="textSecondary">
-        {TARGET_DESCRIPTIONS[target]} Each keeps its own analyses.
-      </AppText>
-      {outcome.isOk && (
-        <ResultGate>
-          <DataTable {...buildWeightChangeTable(outcome.value.changes)} />
-        </ResultGate>
-      )}
-      <SlagSummaryCard title="New slag, after rounding" outcome={outcome} />
+      <ResultPane>
+        <SegmentedControl
+          label="Direction of the change"
+          choices={TARGET_CHOICES}
+          value={target}
+          onChange={setTarget}
+        />
+        <AppText variant="caption" color="textSecondary">
+          {TARGET_DESCRIPTIONS[target]} Each keeps its own analyses.
+        </AppText>
+        {outcome.isOk && (
+          <ResultGate>
+            <DataTable {...buildWeightChangeTable(outcome.value.changes)} />
+          </ResultGate>
+        )}
+        <SlagSummaryCard title="New slag, after rounding" outcome={outcome} />
+      </ResultPane>
       <NumberField
         definition={SCALE_STEP_INPUT}
         value={furnaceBurden.burden.scaleStepKg}

@@ -171,6 +171,7 @@ function ThermalContent({
           {renderFooterAction?.(evaluation)}
         </>
       }
+      isWide
     >
       <VirtualList<LoggedCast | typeof HEAD_ITEM>
         items={casts.length > 0 ? [HEAD_ITEM, ...casts] : []}

@@ -136,6 +136,7 @@ export function CastLogScreen(props: HearthProps): ReactElement {
           onPress={() => router.push(`/furnace/${furnace.id}/thermal`)}
         />
       }
+      isWide
     >
       <LogList
         log={casts}

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow, FigureView } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Layout';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useNow } from '@/components/ui/useNow';
@@ -92,24 +93,26 @@ function CircuitDetails({
       subtitle={`${records.furnace.name} · ${condition.latest ? `read ${formatAge(condition.latest.reading.atMs, nowMs)}` : 'not read'}`}
       actions={<IconButton label="Edit circuit" icon={Pencil} onPress={() => setIsEditing(true)} />}
     >
-      <Card>
-        <Row gap="xs" align="flex-start" justify="space-between" shouldWrap>
-          <FigureView
-            {...describeIntensity(evaluation)}
-            note={describeUncertainty(evaluation)}
-            size="headline"
-          />
-          <StatusChip {...statusLabel} subject="Circuit" />
-        </Row>
-        <Divider />
-        <FigureRow figures={listCircuitFigures(evaluation)} size="title" />
-        <ResultFooter inputGroups={[]} methodNotes={[...CIRCUIT_METHOD_NOTES, PATTERN_METHOD_NOTE]} />
-      </Card>
-      <FindingList
-        findings={[...listCircuitFindings(evaluation), ...patternFindings]}
-        furnaceId={circuit.furnaceId}
-        route={route}
-      />
+      <ResultPane>
+        <Card>
+          <Row gap="xs" align="flex-start" justify="space-between" shouldWrap>
+            <FigureView
+              {...describeIntensity(evaluation)}
+              note={describeUncertainty(evaluation)}
+              size="headline"
+            />
+            <StatusChip {...statusLabel} subject="Circuit" />
+          </Row>
+          <Divider />
+          <FigureRow figures={listCircuitFigures(evaluation)} size="title" />
+          <ResultFooter inputGroups={[]} methodNotes={[...CIRCUIT_METHOD_NOTES, PATTERN_METHOD_NOTE]} />
+        </Card>
+        <FindingList
+          findings={[...listCircuitFindings(evaluation), ...patternFindings]}
+          furnaceId={circuit.furnaceId}
+          route={route}
+        />
+      </ResultPane>
       <CircuitTrend evaluation={evaluation} />
       <DesignFlowCard evaluation={evaluation} setup={records} />
       {isEditing && (

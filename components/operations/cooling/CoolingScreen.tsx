@@ -15,6 +15,7 @@ import { DataTable } from '@/components/ui/DataTable';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -110,33 +111,35 @@ function CoolingOverview({ records }: { records: CoolingRecords }): ReactElement
       // A new round or a new urgent finding scrolls back to the top.
       contentKey={`${lastRoundMs} ${urgentFindings.length}`}
     >
-      <FindingList findings={urgentFindings} furnaceId={furnace.id} route={routes.main} />
-      {hasCircuits ? (
-        <CoolingCard
-          evaluation={evaluation}
-          statusLabel={summarizeCooling(evaluation, findings, records).statusLabel}
+      <ResultPane>
+        <FindingList findings={urgentFindings} furnaceId={furnace.id} route={routes.main} />
+        {hasCircuits ? (
+          <CoolingCard
+            evaluation={evaluation}
+            statusLabel={summarizeCooling(evaluation, findings, records).statusLabel}
+          />
+        ) : (
+          <EmptyState
+            icon={Waves}
+            title="Watch the cooling water"
+            message="Set the circuits up once. A round then shows the heat load, a map of the wall and what its pattern suggests."
+          >
+            <Button label="Set up the circuits" size="large" onPress={() => setIsLayoutOpen(true)} />
+          </EmptyState>
+        )}
+        {hasCircuits && lastRoundMs === null && (
+          <Notice
+            tone="info"
+            title="Ready for the first round"
+            text="Match the circuits to your flow meters under Circuits and limits, then take a round."
+          />
+        )}
+        <FindingList
+          findings={findings.filter((finding) => !urgentFindings.includes(finding))}
+          furnaceId={furnace.id}
+          route={routes.main}
         />
-      ) : (
-        <EmptyState
-          icon={Waves}
-          title="Watch the cooling water"
-          message="Set the circuits up once. A round then shows the heat load, a map of the wall and what its pattern suggests."
-        >
-          <Button label="Set up the circuits" size="large" onPress={() => setIsLayoutOpen(true)} />
-        </EmptyState>
-      )}
-      {hasCircuits && lastRoundMs === null && (
-        <Notice
-          tone="info"
-          title="Ready for the first round"
-          text="Match the circuits to your flow meters under Circuits and limits, then take a round."
-        />
-      )}
-      <FindingList
-        findings={findings.filter((finding) => !urgentFindings.includes(finding))}
-        furnaceId={furnace.id}
-        route={routes.main}
-      />
+      </ResultPane>
       <WaterRows evaluation={evaluation} furnaceId={furnace.id} />
       {hasCircuits && <CircuitList circuits={circuits} />}
       {total && (

@@ -128,6 +128,7 @@ function Loops({ records }: { records: CoolingRecords }): ReactElement {
     <Screen
       title={TITLE}
       subtitle={furnace.name}
+      isWide={Boolean(evaluation)}
       isScrollable={!evaluation}
       actions={evaluation && <IconButton label="Add a loop" icon={Plus} onPress={addLoop} />}
       toolbar={

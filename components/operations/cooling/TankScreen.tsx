@@ -9,6 +9,7 @@ import { QueryScreen } from '@/components/storage/QueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { getKeys } from '@/lib/core/records';
 import { TANK_METHOD_NOTE } from '@/lib/features/operations/cooling/coolingMethod';
@@ -27,16 +28,18 @@ export function TankScreen({ furnaceBurden: { furnace } }: FurnaceProps): ReactE
     const figures = listTankFigures(tank);
     return (
       <Screen title={TITLE} subtitle={furnace.name} summary={figures}>
-        <ResultGate>
-          <Card>
-            <FigureRow figures={figures} />
-            <AppText color="textSecondary">
-              {tank.holdUp?.text ??
-                'Enter the volume and the flow to see how long the tank lasts with every pump stopped.'}
-            </AppText>
-            <ResultFooter inputGroups={[]} methodNotes={[TANK_METHOD_NOTE]} />
-          </Card>
-        </ResultGate>
+        <ResultPane>
+          <ResultGate>
+            <Card>
+              <FigureRow figures={figures} />
+              <AppText color="textSecondary">
+                {tank.holdUp?.text ??
+                  'Enter the volume and the flow to see how long the tank lasts with every pump stopped.'}
+              </AppText>
+              <ResultFooter inputGroups={[]} methodNotes={[TANK_METHOD_NOTE]} />
+            </Card>
+          </ResultGate>
+        </ResultPane>
         <Card>
           <FieldGrid>
             {getKeys(TANK_INPUTS).map((key) => (

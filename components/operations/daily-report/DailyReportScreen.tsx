@@ -24,6 +24,7 @@ import { HeadlineFigures } from '@/components/ui/HeadlineFigures';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/components/ui/useNow';
 import { createTrendRange } from '@/lib/charts/trendRange';
@@ -53,28 +54,33 @@ const SPAN_CHOICES = [
   { value: true, label: 'Month' },
 ];
 
-function ReportOverview({ report }: { report: ProductionReport }): ReactElement {
-  const { period, day, sections } = report;
+function ReportHeadlineCard({ report }: { report: ProductionReport }): ReactElement {
   const monthToDate = describeMonthToDate(report);
   const caveats = listReportCaveats(report);
   return (
+    <Card>
+      <HeadlineFigures figures={listReportHeadlines(report)} />
+      {monthToDate && (
+        <>
+          <Divider />
+          <Chart buildDrawing={(width) => buildOutputChart(report, width)} />
+          <AppText>{monthToDate}</AppText>
+        </>
+      )}
+      {caveats.length > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {caveats.join(' ')}
+        </AppText>
+      )}
+      <ResultFooter inputGroups={[]} methodNotes={DAY_METHOD_NOTES} />
+    </Card>
+  );
+}
+
+function ReportDetails({ report }: { report: ProductionReport }): ReactElement {
+  const { period, day, sections } = report;
+  return (
     <>
-      <Card>
-        <HeadlineFigures figures={listReportHeadlines(report)} />
-        {monthToDate && (
-          <>
-            <Divider />
-            <Chart buildDrawing={(width) => buildOutputChart(report, width)} />
-            <AppText>{monthToDate}</AppText>
-          </>
-        )}
-        {caveats.length > 0 && (
-          <AppText variant="caption" color="textSecondary">
-            {caveats.join(' ')}
-          </AppText>
-        )}
-        <ResultFooter inputGroups={[]} methodNotes={DAY_METHOD_NOTES} />
-      </Card>
       <FindingSections sections={sections} />
       {listReportTables(report).map(({ title, ...table }) => (
         <DataTable key={title} {...table} />
@@ -122,7 +128,10 @@ function ReportPage({ furnaceBurden, day, isMonthly, controls }: ReportPageProps
       }
       actions={!isMonthly && <IconButton label="Edit the day record" icon={PencilLine} onPress={openDay} />}
     >
-      {controls}
+      <ResultPane>
+        {controls}
+        {isShown && <ReportHeadlineCard report={report} />}
+      </ResultPane>
       {isError && (
         <Notice
           tone="red"
@@ -132,7 +141,7 @@ function ReportPage({ furnaceBurden, day, isMonthly, controls }: ReportPageProps
         />
       )}
       {report === undefined && !isError && <LoadingState />}
-      {isShown && <ReportOverview report={report} />}
+      {isShown && <ReportDetails report={report} />}
       {report !== undefined && !isError && !isShown && (
         <EmptyState
           icon={FileText}

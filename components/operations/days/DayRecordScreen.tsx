@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SelectionRows';
 import { useToast } from '@/components/ui/ToastProvider';
@@ -126,13 +127,15 @@ function DayEditor({ furnace, day, log, draft, castMeans, toolbar }: DayEditorPr
         )
       }
     >
-      <ResultGate>
-        <DayResults
-          furnace={furnace}
-          days={days}
-          onUseOutput={(outputT) => changeValue('outputT', outputT)}
-        />
-      </ResultGate>
+      <ResultPane>
+        <ResultGate>
+          <DayResults
+            furnace={furnace}
+            days={days}
+            onUseOutput={(outputT) => changeValue('outputT', outputT)}
+          />
+        </ResultGate>
+      </ResultPane>
       <DayFields form={form} keys={['outputT', 'chargeCount']} />
       <FuelFields form={form} records={days.flatMap((other) => other.record ?? [])} />
       {Object.entries(FIELD_GROUPS).map(([title, keys]) => (

@@ -152,7 +152,7 @@ function DelayLog({
   );
 
   return (
-    <Screen title={TITLE} subtitle={furnace.name} isScrollable={false}>
+    <Screen title={TITLE} subtitle={furnace.name} isScrollable={false} isWide>
       <LogList
         log={delays}
         header={header}

@@ -9,6 +9,7 @@ import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/components/ui/useNow';
 import { MS_PER_MINUTE } from '@/lib/core/constants';
@@ -49,12 +50,14 @@ function ShiftReport({
       toolbar={toolbar}
       footer={<SendButtons renderText={() => renderReportText(buildReport())} buildReport={buildReport} />}
     >
-      <ShiftOverview summary={summary} />
-      <FindingSections
-        sections={[getDelaySection(summary), ...summary.records.findings].filter(
-          ({ items }) => items.length > 0,
-        )}
-      />
+      <ResultPane>
+        <ShiftOverview summary={summary} />
+        <FindingSections
+          sections={[getDelaySection(summary), ...summary.records.findings].filter(
+            ({ items }) => items.length > 0,
+          )}
+        />
+      </ResultPane>
       <WatchList furnaceId={summary.furnaceId} shift={summary.shift} items={summary.records.watchItems} />
       <NoteField
         label="Note for the next shift"

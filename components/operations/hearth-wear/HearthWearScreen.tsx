@@ -18,6 +18,7 @@ import { ChoiceChips } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/components/ui/useNow';
 import { formatRelativeTime } from '@/lib/display/clockTime';
@@ -77,29 +78,31 @@ function WearOverview({ records }: { records: WearRecords }): ReactElement {
       // A new round or a new urgent finding scrolls back to the top.
       contentKey={`${lastRoundMs} ${urgentFindings.length}`}
     >
-      <FindingList findings={urgentFindings} furnaceId={furnace.id} route={routes.main} />
-      <Card>
-        <CarbonHeadline
-          subject="Least carbon"
-          evaluation={thinnest}
-          statusLabel={summarizeWear(evaluation, findings, records).statusLabel}
-        />
-        {thinnest && <AppText variant="caption">{`At ${thinnest.point.name}`}</AppText>}
-        <Chart buildDrawing={(width) => buildHearthSection(sector, width)} />
-        <AppText variant="caption" color="textSecondary">
-          {BETWEEN_SENSORS_TEXT}
-        </AppText>
-        <ResultFooter inputGroups={[]} methodNotes={WEAR_METHOD_NOTES} />
-      </Card>
-      {sectors.length > 1 && (
-        <ChoiceChips
-          label="Sector"
-          isScrollable
-          choices={sectors.map((each) => ({ value: each.angleDeg, label: describeSector(each) }))}
-          value={sector.angleDeg}
-          onChange={setAngleDeg}
-        />
-      )}
+      <ResultPane>
+        <FindingList findings={urgentFindings} furnaceId={furnace.id} route={routes.main} />
+        <Card>
+          <CarbonHeadline
+            subject="Least carbon"
+            evaluation={thinnest}
+            statusLabel={summarizeWear(evaluation, findings, records).statusLabel}
+          />
+          {thinnest && <AppText variant="caption">{`At ${thinnest.point.name}`}</AppText>}
+          <Chart buildDrawing={(width) => buildHearthSection(sector, width)} />
+          <AppText variant="caption" color="textSecondary">
+            {BETWEEN_SENSORS_TEXT}
+          </AppText>
+          <ResultFooter inputGroups={[]} methodNotes={WEAR_METHOD_NOTES} />
+        </Card>
+        {sectors.length > 1 && (
+          <ChoiceChips
+            label="Sector"
+            isScrollable
+            choices={sectors.map((each) => ({ value: each.angleDeg, label: describeSector(each) }))}
+            value={sector.angleDeg}
+            onChange={setAngleDeg}
+          />
+        )}
+      </ResultPane>
       <SectorPoints sector={sector} events={events} />
       {!thinnest && (
         <Notice

@@ -17,6 +17,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Divider, ListCard } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/components/ui/useNow';
@@ -118,25 +119,27 @@ function PointDetails({
         />
       }
     >
-      <Card>
-        <CarbonHeadline subject="Carbon at this sensor" evaluation={evaluation} statusLabel={statusLabel} />
-        <Divider />
-        {condition.latest && (
-          <AppText variant="captionStrong">{`Read ${formatAge(condition.latest.reading.atMs, nowMs)}`}</AppText>
-        )}
-        <FigureRow figures={listPointFigures(evaluation)} size="title" />
-        {notes.map(
-          (note) =>
-            note && (
-              <AppText key={note} variant="caption" color="textSecondary">
-                {note}
-              </AppText>
-            ),
-        )}
-        <ResultFooter inputGroups={[]} methodNotes={WEAR_METHOD_NOTES} />
-      </Card>
-      <FindingList findings={findings} furnaceId={furnace.id} route={`${routes.point}?key=${point.key}`} />
-      {condition.level && <MeasuresCard level={condition.level} />}
+      <ResultPane>
+        <Card>
+          <CarbonHeadline subject="Carbon at this sensor" evaluation={evaluation} statusLabel={statusLabel} />
+          <Divider />
+          {condition.latest && (
+            <AppText variant="captionStrong">{`Read ${formatAge(condition.latest.reading.atMs, nowMs)}`}</AppText>
+          )}
+          <FigureRow figures={listPointFigures(evaluation)} size="title" />
+          {notes.map(
+            (note) =>
+              note && (
+                <AppText key={note} variant="caption" color="textSecondary">
+                  {note}
+                </AppText>
+              ),
+          )}
+          <ResultFooter inputGroups={[]} methodNotes={WEAR_METHOD_NOTES} />
+        </Card>
+        <FindingList findings={findings} furnaceId={furnace.id} route={`${routes.point}?key=${point.key}`} />
+        {condition.level && <MeasuresCard level={condition.level} />}
+      </ResultPane>
       <PointTrend evaluation={evaluation} events={events} />
       <Section title="Records">
         {ownEvents.length > 0 && <WearEventList setup={records} events={ownEvents} />}

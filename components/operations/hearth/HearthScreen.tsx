@@ -19,6 +19,7 @@ import { Card, ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { formatRelativeTime } from '@/lib/display/clockTime';
 import { buildHearthDrawing } from '@/lib/features/operations/hearth/buildHearthDrawing';
@@ -111,10 +112,12 @@ export function HearthScreen({
         />
       }
     >
-      {isAlertEnabled && <AlertPermissionNotice />}
-      <ResultGate>
-        <HearthResults editor={editor} />
-      </ResultGate>
+      <ResultPane>
+        {isAlertEnabled && <AlertPermissionNotice />}
+        <ResultGate>
+          <HearthResults editor={editor} />
+        </ResultGate>
+      </ResultPane>
       <HearthDelays log={props.log} />
       <CastControls furnaceId={furnaceId} log={props.log} evaluation={evaluation} />
       {evaluation.status === 'red' && (

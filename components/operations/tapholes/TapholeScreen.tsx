@@ -158,6 +158,7 @@ function TapholeChecks({ furnace, settings }: { furnace: Furnace; settings: Shif
       footer={
         !isRemoved && <Button label="New check" icon={Plus} size="large" shouldFill onPress={startCheck} />
       }
+      isWide
     >
       <LogList
         log={log}

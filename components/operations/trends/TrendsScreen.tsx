@@ -19,6 +19,7 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeadlineFigures } from '@/components/ui/HeadlineFigures';
 import { Row } from '@/components/ui/Layout';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/components/ui/useNow';
 import { countTrendDays, createTrendRange, extendTrendRange, type TrendRange } from '@/lib/charts/trendRange';
@@ -131,7 +132,63 @@ function TrendsContent({
         />
       }
     >
-      <TrendRangeControl range={range} onChange={onRangeChange} />
+      <ResultPane>
+        <TrendRangeControl range={range} onChange={onRangeChange} />
+        {keys.length > 0 && (
+          <>
+            <Card>
+              <HeadlineFigures figures={listPeriodHeadlines(period, days)} />
+              <Divider />
+              {sampleKey && (
+                <SegmentedControl
+                  label="Points"
+                  choices={RESOLUTION_CHOICES}
+                  value={isByCast}
+                  onChange={setIsByCast}
+                />
+              )}
+              <TrendChart
+                trend={trend}
+                range={range}
+                onRangeChange={onRangeChange}
+                describePoint={(point) => describeFigurePoint(key, point)}
+                onOpen={({ day, cast }) => (cast ? setSheet(cast) : openDay(day))}
+              />
+              <Row gap="sm" align="stretch">
+                <Button
+                  label="Change figure"
+                  variant="secondary"
+                  shouldFill
+                  onPress={() => setSheet('figure')}
+                />
+                <Button
+                  label="Compare"
+                  accessibilityLabel={`Compare ${label} with another figure`}
+                  variant="secondary"
+                  shouldFill
+                  onPress={() => setSheet('other')}
+                />
+              </Row>
+              {missingDays && (
+                <AppText variant="caption" color="textSecondary">
+                  {missingDays}
+                </AppText>
+              )}
+              <ResultFooter inputGroups={[]} methodNotes={DAY_METHOD_NOTES} />
+            </Card>
+            {otherKey && otherKey !== key && (
+              <ScatterCard
+                period={period}
+                days={days}
+                xKey={otherKey}
+                yKey={key}
+                onOpenDay={openDay}
+                onClear={() => setOtherKey(null)}
+              />
+            )}
+          </>
+        )}
+      </ResultPane>
       {keys.length === 0 ? (
         <EmptyState
           icon={ChartLine}
@@ -147,56 +204,6 @@ function TrendsContent({
         </EmptyState>
       ) : (
         <>
-          <Card>
-            <HeadlineFigures figures={listPeriodHeadlines(period, days)} />
-            <Divider />
-            {sampleKey && (
-              <SegmentedControl
-                label="Points"
-                choices={RESOLUTION_CHOICES}
-                value={isByCast}
-                onChange={setIsByCast}
-              />
-            )}
-            <TrendChart
-              trend={trend}
-              range={range}
-              onRangeChange={onRangeChange}
-              describePoint={(point) => describeFigurePoint(key, point)}
-              onOpen={({ day, cast }) => (cast ? setSheet(cast) : openDay(day))}
-            />
-            <Row gap="sm" align="stretch">
-              <Button
-                label="Change figure"
-                variant="secondary"
-                shouldFill
-                onPress={() => setSheet('figure')}
-              />
-              <Button
-                label="Compare"
-                accessibilityLabel={`Compare ${label} with another figure`}
-                variant="secondary"
-                shouldFill
-                onPress={() => setSheet('other')}
-              />
-            </Row>
-            {missingDays && (
-              <AppText variant="caption" color="textSecondary">
-                {missingDays}
-              </AppText>
-            )}
-            <ResultFooter inputGroups={[]} methodNotes={DAY_METHOD_NOTES} />
-          </Card>
-          {otherKey && otherKey !== key && (
-            <ScatterCard
-              period={period}
-              days={days}
-              xKey={otherKey}
-              yKey={key}
-              onOpenDay={openDay}
-              onClear={() => setOtherKey(null)}
-            />
-          )}
           <FigureRows period={period} days={days} keys={keys} onSelect={setSelectedKey} />
           <LostHoursCard title="Lost hours" days={days} />
           <ListCard>

@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { FigureView } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -83,22 +84,24 @@ function TuyereWatch({
         />
       }
     >
-      <Card>
-        <Row gap="sm" align="flex-start" justify="space-between" shouldWrap>
-          <FigureView
-            label="Last observation"
-            value={lastEntryMs === null ? 'None yet' : formatAge(lastEntryMs, nowMs)}
-            size="title"
-          />
-          <StatusChip {...statusLabel} subject="Tuyeres" />
-        </Row>
-        <TuyerePlanView tuyeres={tuyeres} onSelect={setSelectedTuyereNo} />
-        <AppText variant="caption" color="textSecondary" align="center">
-          {roundCount === tuyeres.length
-            ? 'Mark all bright, then tap the exceptions.'
-            : 'A round leaves every marked tuyere as it is. Tap one to clear it.'}
-        </AppText>
-      </Card>
+      <ResultPane>
+        <Card>
+          <Row gap="sm" align="flex-start" justify="space-between" shouldWrap>
+            <FigureView
+              label="Last observation"
+              value={lastEntryMs === null ? 'None yet' : formatAge(lastEntryMs, nowMs)}
+              size="title"
+            />
+            <StatusChip {...statusLabel} subject="Tuyeres" />
+          </Row>
+          <TuyerePlanView tuyeres={tuyeres} onSelect={setSelectedTuyereNo} />
+          <AppText variant="caption" color="textSecondary" align="center">
+            {roundCount === tuyeres.length
+              ? 'Mark all bright, then tap the exceptions.'
+              : 'A round leaves every marked tuyere as it is. Tap one to clear it.'}
+          </AppText>
+        </Card>
+      </ResultPane>
       {listTuyereAdvice(evaluation).map(({ observation, tone, title, text, actionPlanIds }) => (
         <Fragment key={observation}>
           <Notice tone={tone} title={title} text={text} />

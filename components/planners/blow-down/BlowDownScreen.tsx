@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ChecklistStep } from '@/components/planners/common/ChecklistStep';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { TimelineModeSwitch } from '@/components/planners/common/TimelineModeSwitch';
 import { WizardLayout } from '@/components/planners/common/WizardLayout';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { useNow } from '@/components/ui/useNow';
 import { buildBlowDownReport } from '@/lib/features/planners/blow-down/buildBlowDownReport';
 import { listGasFigures } from '@/lib/features/planners/blow-down/currentGas';
@@ -9,7 +11,7 @@ import type { PlanBasis } from '@/lib/features/planners/common/planBasis';
 import { PLAN_STEPS } from '@/lib/features/planners/common/planSteps';
 import type { BlowDownPlan } from '@/lib/storage/tables/planners/plans';
 import { BurdenStep } from './BurdenStep';
-import { GasLog } from './GasLog';
+import { GasLog, GasStatus } from './GasLog';
 import { PurposeStep } from './PurposeStep';
 import { TappingStep } from './TappingStep';
 import { TimelineStep } from './TimelineStep';
@@ -31,19 +33,25 @@ export function BlowDownScreen({ plan, basis }: { plan: BlowDownPlan; basis: Pla
   const stepId = PLAN_STEPS.blowDown[plan.step - 1];
   const isLogShown = stepId === 'timeline' && isLogOpen;
   const Step = STEP_COMPONENTS[stepId];
+  const modeSwitch = (
+    <TimelineModeSwitch logLabel="Gas readings" isLogOpen={isLogOpen} onChange={setIsLogOpen} />
+  );
   return (
     <WizardLayout
       wizard={wizard}
       buildReport={result ? () => buildBlowDownReport(plan, basis, evaluation, result) : null}
       pinnedFigures={isLogShown ? listGasFigures(plan, evaluation.gasBands, nowMs) : undefined}
     >
-      {stepId === 'timeline' && (
-        <TimelineModeSwitch logLabel="Gas readings" isLogOpen={isLogOpen} onChange={setIsLogOpen} />
-      )}
       {isLogShown ? (
-        <GasLog plan={plan} editor={wizard.editor} gasBands={evaluation.gasBands} />
+        <StepLayout wizard={wizard}>
+          <ResultPane>
+            {modeSwitch}
+            <GasStatus plan={plan} gasBands={evaluation.gasBands} />
+          </ResultPane>
+          <GasLog plan={plan} editor={wizard.editor} gasBands={evaluation.gasBands} />
+        </StepLayout>
       ) : (
-        <Step wizard={wizard} />
+        <Step wizard={wizard} modeSwitch={modeSwitch} />
       )}
     </WizardLayout>
   );

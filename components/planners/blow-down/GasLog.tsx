@@ -35,7 +35,23 @@ interface GasLogProps {
   gasBands: GasBands;
 }
 
-/** Measured H₂, O₂ and top temperature against their limits. It needs no calculated plan. */
+/** The latest H₂, O₂ and top temperature against their limits. */
+export function GasStatus({ plan, gasBands }: Omit<GasLogProps, 'editor'>): ReactElement {
+  const nowMs = useNow();
+  return (
+    <>
+      {' '}
+      <Card>
+        <FigureRow figures={listGasFigures(plan, gasBands, nowMs)} />
+      </Card>
+      {listCurrentGasAdvice(plan, gasBands, nowMs).map((advice) => (
+        <Notice key={advice.text} {...advice} />
+      ))}
+    </>
+  );
+}
+
+/** The gas readings, lost safety systems and limits of a blow-down. It needs no calculated plan. */
 export function GasLog({ plan, editor, gasBands }: GasLogProps): ReactElement {
   const { hydrogenWarningPct, oxygenWarningPct } = BLOW_DOWN_INPUTS;
   const fields = bindInputs(
@@ -44,7 +60,6 @@ export function GasLog({ plan, editor, gasBands }: GasLogProps): ReactElement {
     DEFAULT_GAS_WARNINGS,
     editor.patchInputs,
   );
-  const nowMs = useNow();
   const [isAdding, setIsAdding] = useState(false);
 
   function addReading(values: Omit<GasReading, 'furnaceId' | 'planId'>): void {
@@ -72,12 +87,6 @@ export function GasLog({ plan, editor, gasBands }: GasLogProps): ReactElement {
 
   return (
     <>
-      <Card>
-        <FigureRow figures={listGasFigures(plan, gasBands, nowMs)} />
-      </Card>
-      {listCurrentGasAdvice(plan, gasBands, nowMs).map((advice) => (
-        <Notice key={advice.text} {...advice} />
-      ))}
       <Button
         label="Add a reading"
         icon={Plus}

@@ -4,10 +4,12 @@ import { NumberField } from '@/components/forms/NumberField';
 import { FormImportButton } from '@/components/import/FormImportButton';
 import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
 import { ScheduledTimeField } from '@/components/planners/common/ScheduledTimeField';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { ListCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Section } from '@/components/ui/Section';
 import { RadioRow, SwitchRow } from '@/components/ui/SelectionRows';
 import { BLOW_DOWN_PURPOSES } from '@/lib/engine/planners/blow-down/blowDownInputs';
@@ -61,8 +63,10 @@ export function PurposeStep({ wizard }: BlowDownStepProps): ReactElement {
   const { plan, editor, fields, strategy, result, inputGroups } = wizard;
   const isDescent = strategy.method === 'descent';
   return (
-    <>
-      <StepResults wizard={wizard} />
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard} />
+      </ResultPane>
       <Section title="Why does the furnace stop?">
         <ListCard>
           {BLOW_DOWN_PURPOSES.map((purpose) => (
@@ -94,6 +98,6 @@ export function PurposeStep({ wizard }: BlowDownStepProps): ReactElement {
         <ScheduledTimeField wizard={wizard} label={isDescent ? 'Planned last charge' : 'Planned blast off'} />
         <DataTable {...buildStrategyTable(strategy)} />
       </Section>
-    </>
+    </StepLayout>
   );
 }

@@ -5,6 +5,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { PlannedCastSheet } from '@/components/planners/common/PlannedCastSheet';
 import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
@@ -12,6 +13,7 @@ import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { RangeResult } from '@/components/ui/RangeResult';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Section } from '@/components/ui/Section';
 import { SALAMANDER_SAFETY_NOTE } from '@/lib/features/planners/blow-down/blowDownContent';
 import { listOverlapNotes, listSalamanderFigures } from '@/lib/features/planners/blow-down/blowDownFigures';
@@ -58,11 +60,13 @@ export function TappingStep({ wizard }: BlowDownStepProps): ReactElement {
   const [castNumber, setCastNumber] = useState<number | null>(null);
   const selectedCast = result?.casts.find((cast) => cast.castNumber === castNumber);
   return (
-    <>
-      <StepResults wizard={wizard}>
-        <Divider />
-        {result && <RangeResult check={checkHearthLevel(result.casts)} />}
-      </StepResults>
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard}>
+          <Divider />
+          {result && <RangeResult check={checkHearthLevel(result.casts)} />}
+        </StepResults>
+      </ResultPane>
       <FieldGrid>
         <NumberField {...fields.castIntervalH} />
         <NumberField {...fields.ladleCapacityT} />
@@ -85,6 +89,6 @@ export function TappingStep({ wizard }: BlowDownStepProps): ReactElement {
           onClose={() => setCastNumber(null)}
         />
       )}
-    </>
+    </StepLayout>
   );
 }

@@ -5,11 +5,14 @@ import { NumberField } from '@/components/forms/NumberField';
 import { CombustionFieldGroup } from '@/components/planners/common/BurdenFieldGroups';
 import { ChartTabs } from '@/components/planners/common/ChartTabs';
 import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { TimelineList } from '@/components/planners/common/TimelineList';
+import type { ModeSwitchProps } from '@/components/planners/common/TimelineModeSwitch';
 import { ListCard } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SelectionRows';
 import { convertProse } from '@/lib/display/convertProse';
@@ -67,19 +70,22 @@ function DescentFields({ wizard }: BlowDownStepProps): ReactElement {
   );
 }
 
-export function TimelineStep({ wizard }: BlowDownStepProps): ReactElement {
+export function TimelineStep({ wizard, modeSwitch }: BlowDownStepProps & ModeSwitchProps): ReactElement {
   const { plan, basis, fields, result } = wizard;
   const { values } = wizard.evaluation;
   const { method } = wizard.strategy;
   return (
-    <>
-      <StepResults wizard={wizard}>
-        {result && <ChartTabs listCharts={() => listBlowDownCharts(result, basis, values)} />}
-        {result?.method === 'descent' && <FigureRow figures={listDescentTotals(result)} size="title" />}
-        {result?.method === 'stop' && (
-          <FigureRow figures={listRestartFigures(result.restart, values.stopHours)} size="title" />
-        )}
-      </StepResults>
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        {modeSwitch}
+        <StepResults wizard={wizard}>
+          {result && <ChartTabs listCharts={() => listBlowDownCharts(result, basis, values)} />}
+          {result?.method === 'descent' && <FigureRow figures={listDescentTotals(result)} size="title" />}
+          {result?.method === 'stop' && (
+            <FigureRow figures={listRestartFigures(result.restart, values.stopHours)} size="title" />
+          )}
+        </StepResults>
+      </ResultPane>
       {method === 'descent' ? (
         <DescentFields wizard={wizard} />
       ) : (
@@ -95,6 +101,6 @@ export function TimelineStep({ wizard }: BlowDownStepProps): ReactElement {
         buildEntries={() => (result ? buildBlowDownTimeline({ ...plan, values }, result) : [])}
         originAt={plan.scheduledAt}
       />
-    </>
+    </StepLayout>
   );
 }

@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { ResultGate } from '@/components/forms/ResultGate';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
+import type { ModeSwitchProps } from '@/components/planners/common/TimelineModeSwitch';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -11,6 +13,7 @@ import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { useNow } from '@/components/ui/useNow';
 import { findFutureTimeError } from '@/lib/display/clockTime';
 import {
@@ -30,20 +33,34 @@ import type { BlowInStepProps } from './useBlowInWizard';
 
 const LIGHT_UP_LABEL = 'Actual light-up';
 
-function LightUpPrompt({ wizard }: BlowInStepProps): ReactElement {
+type BlastLogProps = BlowInStepProps & ModeSwitchProps;
+
+function LightUpPrompt({ wizard, modeSwitch }: BlastLogProps): ReactElement {
   const { plan, editor, basis, evaluation, result } = wizard;
   const redAdvice = Object.values(evaluation.findings)
     .flat()
     .filter(({ tone }) => tone === 'red');
-  if (!result) return <StepResults wizard={wizard} />;
+  if (!result) {
+    return (
+      <StepLayout wizard={wizard}>
+        <ResultPane>
+          {modeSwitch}
+          <StepResults wizard={wizard} />
+        </ResultPane>
+      </StepLayout>
+    );
+  }
 
   const storeBaseline = (lightUpTime: Date): void => {
     const baseline = createBaseline(plan, basis, evaluation.values, result, lightUpTime.toISOString());
     editor.updateLog((current) => ({ ...current, baseline }));
   };
   return (
-    <>
-      <StepResults wizard={wizard} advice={redAdvice} />
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        {modeSwitch}
+        <StepResults wizard={wizard} advice={redAdvice} />
+      </ResultPane>
       <EmptyState
         icon={Flame}
         title="Follow the blow-in"
@@ -57,34 +74,37 @@ function LightUpPrompt({ wizard }: BlowInStepProps): ReactElement {
           onChange={storeBaseline}
         />
       </EmptyState>
-    </>
+    </StepLayout>
   );
 }
 
-function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }): ReactElement {
+function Forecast({ wizard, modeSwitch, baseline }: BlastLogProps & { baseline: Baseline }): ReactElement {
   const { plan, editor, evaluation } = wizard;
   const nowMs = useNow();
   const [isClearing, setIsClearing] = useState(false);
   const forecast = forecastFromBaseline(baseline, listActualBlast(plan));
   return (
-    <>
-      <ResultGate>
-        <Card>
-          <FigureRow figures={listForecastFigures(baseline, forecast)} columnCount={2} />
-          <Divider />
-          <Deferred>
-            <Chart
-              buildDrawing={buildForecastChart(forecast, baseline.predictions.firstCastH).buildDrawing}
-            />
-          </Deferred>
-        </Card>
-      </ResultGate>
-      {listActualBlastAdvice(plan, wizard.basis.profile).map((advice) => (
-        <Notice key={advice.text} {...advice} />
-      ))}
-      {isEditedSinceLightUp(baseline, plan, evaluation.values) && (
-        <Notice tone="info" text={EDITED_SINCE_LIGHT_UP_TEXT} />
-      )}
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        {modeSwitch}
+        <ResultGate>
+          <Card>
+            <FigureRow figures={listForecastFigures(baseline, forecast)} columnCount={2} />
+            <Divider />
+            <Deferred>
+              <Chart
+                buildDrawing={buildForecastChart(forecast, baseline.predictions.firstCastH).buildDrawing}
+              />
+            </Deferred>
+          </Card>
+        </ResultGate>
+        {listActualBlastAdvice(plan, wizard.basis.profile).map((advice) => (
+          <Notice key={advice.text} {...advice} />
+        ))}
+        {isEditedSinceLightUp(baseline, plan, evaluation.values) && (
+          <Notice tone="info" text={EDITED_SINCE_LIGHT_UP_TEXT} />
+        )}
+      </ResultPane>
       <DateTimeField
         label={LIGHT_UP_LABEL}
         modes={['date', 'time']}
@@ -113,12 +133,12 @@ function Forecast({ wizard, baseline }: BlowInStepProps & { baseline: Baseline }
           onClose={() => setIsClearing(false)}
         />
       )}
-    </>
+    </StepLayout>
   );
 }
 
 /** The actual light-up and blast of a blow-in, with the forecast beside the stored plan. */
-export function BlastLog({ wizard }: BlowInStepProps): ReactElement {
-  const { baseline } = wizard.plan;
-  return baseline ? <Forecast wizard={wizard} baseline={baseline} /> : <LightUpPrompt wizard={wizard} />;
+export function BlastLog(props: BlastLogProps): ReactElement {
+  const { baseline } = props.wizard.plan;
+  return baseline ? <Forecast {...props} baseline={baseline} /> : <LightUpPrompt {...props} />;
 }

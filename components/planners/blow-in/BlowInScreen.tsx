@@ -43,10 +43,10 @@ export function BlowInScreen({ plan, basis }: { plan: BlowInPlan; basis: PlanBas
         isLogShown && plan.baseline ? listPinnedForecast(plan.baseline, listActualBlast(plan)) : undefined
       }
     >
-      {stepId === 'timeline' && (
-        <TimelineModeSwitch logLabel="Actual" isLogOpen={isLogOpen} onChange={setIsLogOpen} />
-      )}
-      <Step wizard={wizard} />
+      <Step
+        wizard={wizard}
+        modeSwitch={<TimelineModeSwitch logLabel="Actual" isLogOpen={isLogOpen} onChange={setIsLogOpen} />}
+      />
     </WizardLayout>
   );
 }

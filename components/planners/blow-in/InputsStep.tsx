@@ -4,7 +4,9 @@ import { NumberField } from '@/components/forms/NumberField';
 import { FormImportButton } from '@/components/import/FormImportButton';
 import { BasisNotice } from '@/components/planners/common/BasisNotice';
 import { BurdenFieldGroups, CombustionFieldGroup } from '@/components/planners/common/BurdenFieldGroups';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { formatInputEntry, formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import type { BlowInStepProps } from './useBlowInWizard';
@@ -12,8 +14,10 @@ import type { BlowInStepProps } from './useBlowInWizard';
 export function InputsStep({ wizard }: BlowInStepProps): ReactElement {
   const { fields, inputGroups } = wizard;
   return (
-    <>
-      <StepResults wizard={wizard} />
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard} />
+      </ResultPane>
       <Section
         title="Blast and tuyeres"
         trailing={<FormImportButton title="Blow-in inputs" groups={inputGroups} />}
@@ -51,6 +55,6 @@ export function InputsStep({ wizard }: BlowInStepProps): ReactElement {
         <BurdenFieldGroups fields={fields} />
         <BasisNotice wizard={wizard} />
       </Section>
-    </>
+    </StepLayout>
   );
 }

@@ -6,9 +6,11 @@ import { KEY_TOP_INPUT_IDS } from '@/components/furnace/charging/getWeightGroup'
 import { MatrixEditor } from '@/components/furnace/charging/MatrixEditor';
 import { OreCokeCard } from '@/components/furnace/charging/OreCokeCard';
 import { useMatrixHistory, type MatrixHistory } from '@/components/furnace/charging/useMatrixHistory';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import {
   STACK_LAYER_IDS,
   type FillingLayer,
@@ -68,26 +70,28 @@ export function MatrixStep({ wizard }: BlowInStepProps): ReactElement {
     editor.editPlan((current) => ({ matrix: getNextMatrix(current.matrix) })),
   );
   return (
-    <>
-      <StepResults wizard={wizard} />
-      {layer && (
-        <>
-          <SegmentedControl
-            label="Layer shown"
-            choices={LAYER_CHOICES}
-            value={layerId}
-            onChange={setLayerId}
-          />
-          <ResultGate isSecondary>
-            <LayerDistribution
-              wizard={wizard}
-              layer={layer}
-              startBatchIndex={startBatchIndex}
-              history={history}
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard} />
+        {layer && (
+          <>
+            <SegmentedControl
+              label="Layer shown"
+              choices={LAYER_CHOICES}
+              value={layerId}
+              onChange={setLayerId}
             />
-          </ResultGate>
-        </>
-      )}
+            <ResultGate isSecondary>
+              <LayerDistribution
+                wizard={wizard}
+                layer={layer}
+                startBatchIndex={startBatchIndex}
+                history={history}
+              />
+            </ResultGate>
+          </>
+        )}
+      </ResultPane>
       <MatrixEditor
         settings={plan.matrix}
         top={top}
@@ -95,6 +99,6 @@ export function MatrixStep({ wizard }: BlowInStepProps): ReactElement {
         onSelectBatch={setStartBatchIndex}
       />
       <Notice tone="neutral" text={LOW_STOCK_NOTE} />
-    </>
+    </StepLayout>
   );
 }

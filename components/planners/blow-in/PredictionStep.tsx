@@ -7,10 +7,12 @@ import { OverrideSheet } from '@/components/planners/common/OverrideSheet';
 import { PlanOverrideField } from '@/components/planners/common/PlanOverrideField';
 import { PlanScheduleSection } from '@/components/planners/common/PlanScheduleSection';
 import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { Card, Divider } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { FigureRow } from '@/components/ui/Figures';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Section } from '@/components/ui/Section';
 import { formatQuantity, formatValue } from '@/lib/display/formatNumber';
 import type { RampDay } from '@/lib/engine/planners/blow-in/calculateRampUp';
@@ -51,11 +53,13 @@ export function PredictionStep({ wizard }: BlowInStepProps): ReactElement {
   const [day, setDay] = useState<number | null>(null);
   const selectedDay = result?.days.find((rampDay) => rampDay.day === day);
   return (
-    <>
-      <StepResults wizard={wizard} advice={listPlanAdvice(evaluation.findings)}>
-        <Divider />
-        {result && <FigureRow figures={listPredictionFigures(result)} />}
-      </StepResults>
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard} advice={listPlanAdvice(evaluation.findings)}>
+          <Divider />
+          {result && <FigureRow figures={listPredictionFigures(result)} />}
+        </StepResults>
+      </ResultPane>
       <FieldGrid>
         <PlanOverrideField wizard={wizard} quantity="firstSiPct" result={result?.firstSiPct} />
         <PlanOverrideField wizard={wizard} quantity="firstTempC" result={result?.firstTempC} />
@@ -112,6 +116,6 @@ export function PredictionStep({ wizard }: BlowInStepProps): ReactElement {
           </FieldGrid>
         </OverrideSheet>
       )}
-    </>
+    </StepLayout>
   );
 }

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { ScheduledTimeField } from '@/components/planners/common/ScheduledTimeField';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { ListCard } from '@/components/ui/Card';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Section } from '@/components/ui/Section';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { BLOW_IN_PURPOSES } from '@/lib/engine/planners/blow-in/blowInInputs';
@@ -13,8 +15,10 @@ import type { BlowInStepProps } from './useBlowInWizard';
 export function StartStep({ wizard }: BlowInStepProps): ReactElement {
   const { plan, editor, fields } = wizard;
   return (
-    <>
-      <StepResults wizard={wizard} />
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard} />
+      </ResultPane>
       <Section title="How does the furnace start?">
         <ListCard>
           {BLOW_IN_PURPOSES.map((purpose) => (
@@ -36,6 +40,6 @@ export function StartStep({ wizard }: BlowInStepProps): ReactElement {
         </FieldGrid>
       )}
       <ScheduledTimeField wizard={wizard} label="Planned light-up" />
-    </>
+    </StepLayout>
   );
 }

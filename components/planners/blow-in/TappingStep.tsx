@@ -5,10 +5,12 @@ import { NumberField } from '@/components/forms/NumberField';
 import { PlannedCastSheet } from '@/components/planners/common/PlannedCastSheet';
 import { PlanScheduleSection } from '@/components/planners/common/PlanScheduleSection';
 import { ScheduleRow, ScheduleText } from '@/components/planners/common/ScheduleRow';
+import { StepLayout } from '@/components/planners/common/StepLayout';
 import { StepResults } from '@/components/planners/common/StepResults';
 import { Divider } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { RangeResult } from '@/components/ui/RangeResult';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import type { BlowInCast } from '@/lib/engine/planners/blow-in/calculateBlowInPlan';
@@ -31,12 +33,14 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
   const [castNumber, setCastNumber] = useState<number | null>(null);
   const selectedCast = wizard.result?.casts.find((cast) => cast.castNumber === castNumber);
   return (
-    <>
-      <StepResults wizard={wizard}>
-        <Divider />
-        {result && <Chart buildDrawing={buildCastChart(result).buildDrawing} />}
-        {result && <RangeResult check={checkHearthLevel(result.casts)} />}
-      </StepResults>
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard}>
+          <Divider />
+          {result && <Chart buildDrawing={buildCastChart(result).buildDrawing} />}
+          {result && <RangeResult check={checkHearthLevel(result.casts)} />}
+        </StepResults>
+      </ResultPane>
       <FieldGrid>
         <NumberField {...fields.castIntervalH} />
         <NumberField {...fields.ladleCapacityT} />
@@ -84,6 +88,6 @@ export function TappingStep({ wizard }: BlowInStepProps): ReactElement {
           onClose={() => setCastNumber(null)}
         />
       )}
-    </>
+    </StepLayout>
   );
 }

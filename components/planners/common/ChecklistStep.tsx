@@ -7,6 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Section } from '@/components/ui/Section';
 import { CheckboxRow } from '@/components/ui/SelectionRows';
 import { getKeys } from '@/lib/core/records';
@@ -16,6 +17,7 @@ import { getFindingsStatus, STEP_TITLES } from '@/lib/features/planners/common/p
 import { createId } from '@/lib/storage/createId';
 import { ChecklistItemForm } from './ChecklistItemForm';
 import { ScheduleText } from './ScheduleRow';
+import { StepLayout } from './StepLayout';
 import { StepResults } from './StepResults';
 import type { WizardProps } from './wizard';
 
@@ -48,14 +50,16 @@ function StateNotice({ wizard: { plan, editor, evaluation } }: WizardProps): Rea
 export function ChecklistStep({ wizard }: WizardProps): ReactElement {
   const { editor, evaluation } = wizard;
   return (
-    <>
-      <StepResults wizard={wizard} />
-      <StateNotice wizard={wizard} />
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard} />
+        <StateNotice wizard={wizard} />
+      </ResultPane>
       <Checklist
         checklist={evaluation.checklist}
         onChange={(change) => editor.changeChecklist(change, evaluation)}
       />
-    </>
+    </StepLayout>
   );
 }
 

@@ -6,6 +6,7 @@ import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { RangeResult } from '@/components/ui/RangeResult';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { Filling, FillingCase } from '@/lib/engine/planners/common/calculateFilling';
@@ -26,6 +27,7 @@ import {
 import { ChargeSheet } from './ChargeSheet';
 import { LayerSheet } from './LayerSheet';
 import { PlanScheduleSection } from './PlanScheduleSection';
+import { StepLayout } from './StepLayout';
 import { StepResults } from './StepResults';
 import type { WizardProps } from './wizard';
 
@@ -52,6 +54,8 @@ interface FillingViewProps extends WizardProps {
   /** Absent while the plan has no result. */
   filling: Filling | undefined;
   purpose: FillingCase['purpose'];
+  /** Content after the charge sheet. */
+  lastSection?: ReactElement;
 }
 
 /** A filling on its scale section, followed by the fields in `children`, its layers and its charge sheet. */
@@ -59,19 +63,22 @@ export function FillingView({
   wizard,
   filling,
   purpose,
+  lastSection,
   children,
 }: PropsWithChildren<FillingViewProps>): ReactElement {
   const { basis } = wizard;
   const [selectedLayerId, setSelectedLayerId] = useState<LayerId | null>(null);
   return (
-    <>
-      <StepResults wizard={wizard}>
-        <Divider />
-        {filling && <Chart buildDrawing={(width) => buildFillingDrawing(filling, basis.profile, width)} />}
-      </StepResults>
+    <StepLayout wizard={wizard}>
+      <ResultPane>
+        <StepResults wizard={wizard}>
+          <Divider />
+          {filling && <Chart buildDrawing={(width) => buildFillingDrawing(filling, basis.profile, width)} />}
+        </StepResults>
+      </ResultPane>
       {children}
       {filling && (
-        <>
+        <ResultPane>
           <Section title="Whole filling">
             <ResultGate isSecondary>
               <Card>
@@ -83,6 +90,10 @@ export function FillingView({
               </Card>
             </ResultGate>
           </Section>
+        </ResultPane>
+      )}
+      {filling && (
+        <>
           <PlanScheduleSection title="Layers" caption="Top first · tap to change">
             {[...filling.layers].reverse().map((layer) => (
               <LayerRow key={layer.id} wizard={wizard} layer={layer} onSelect={setSelectedLayerId} />
@@ -93,6 +104,7 @@ export function FillingView({
           </Deferred>
         </>
       )}
+      {lastSection}
       {selectedLayerId && (
         <LayerSheet
           wizard={wizard}
@@ -101,6 +113,6 @@ export function FillingView({
           onClose={() => setSelectedLayerId(null)}
         />
       )}
-    </>
+    </StepLayout>
   );
 }

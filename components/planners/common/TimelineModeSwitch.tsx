@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '@/components/ui/Choices';
 
+export interface ModeSwitchProps {
+  /** The `TimelineModeSwitch` that the content starts with. */
+  modeSwitch: ReactElement;
+}
+
 interface TimelineModeSwitchProps {
   logLabel: string;
   isLogOpen: boolean;

@@ -13,7 +13,6 @@ import {
   type StepId,
 } from '@/lib/features/planners/common/planSteps';
 import type { Report } from '@/lib/reports/report';
-import { OverrideList } from './OverrideList';
 import { StepProgress } from './StepProgress';
 import type { WizardProps } from './wizard';
 
@@ -24,7 +23,7 @@ interface WizardLayoutProps extends WizardProps {
   pinnedFigures?: Figure[];
 }
 
-/** The frame of both planners: progress, pinned predictions, the step in `children`, and the step buttons. */
+/** The frame of both planners: progress, pinned predictions, the `StepLayout` in `children`, and the step buttons. */
 export function WizardLayout({
   wizard,
   buildReport,
@@ -81,11 +80,12 @@ export function WizardLayout({
         />
       }
       summary={summary.length > 0 ? summary : undefined}
+      isScrollable={false}
+      isWide
       contentKey={plan.step}
       footer={footer}
     >
       {children}
-      <OverrideList overrides={plan.overrides} basis={basis} editor={editor} />
     </Screen>
   );
 }

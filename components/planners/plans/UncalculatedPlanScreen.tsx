@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { GasLog } from '@/components/planners/blow-down/GasLog';
+import { GasLog, GasStatus } from '@/components/planners/blow-down/GasLog';
 import { Checklist } from '@/components/planners/common/ChecklistStep';
 import { usePlanEditor } from '@/components/planners/common/usePlanEditor';
 import { Notice } from '@/components/ui/Notice';
@@ -29,7 +29,13 @@ function BlowDownGasLog({
   topType: Furnace['topType'];
 }): ReactElement {
   const editor = usePlanEditor(plan);
-  return <GasLog plan={plan} editor={editor} gasBands={getGasBands(plan, topType)} />;
+  const gasBands = getGasBands(plan, topType);
+  return (
+    <>
+      <GasStatus plan={plan} gasBands={gasBands} />
+      <GasLog plan={plan} editor={editor} gasBands={gasBands} />
+    </>
+  );
 }
 
 /** A plan whose furnace has an invalid burden. Its gas readings and its checklist stay in use. */

@@ -4,6 +4,7 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { FormImportButton } from '@/components/import/FormImportButton';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { GAS_KEYS } from '@/lib/engine/plants/carbon/carbonSite';
@@ -29,19 +30,21 @@ export function FactorsScreen(props: CarbonCaseProps): ReactElement {
       subtitle={editor.carbonCase.name}
       summary={summary ? [{ ...summary.total, label: 'Footprint' }, ...summary.parts.slice(0, 2)] : undefined}
     >
-      {!outcome.isOk && <Notice tone="red" title="No result" text={outcome.error} />}
-      {summary && (
-        <ResultGate>
-          <Card>
-            <HeadlineFigure {...summary.total} note={summary.boundary} />
-            <ResultFooter
-              keyInputIds={KEY_CARBON_INPUT_IDS}
-              inputGroups={editor.listInputGroups(editor.site.scope)}
-              methodNotes={FOOTPRINT_METHOD_NOTES}
-            />
-          </Card>
-        </ResultGate>
-      )}
+      <ResultPane>
+        {!outcome.isOk && <Notice tone="red" title="No result" text={outcome.error} />}
+        {summary && (
+          <ResultGate>
+            <Card>
+              <HeadlineFigure {...summary.total} note={summary.boundary} />
+              <ResultFooter
+                keyInputIds={KEY_CARBON_INPUT_IDS}
+                inputGroups={editor.listInputGroups(editor.site.scope)}
+                methodNotes={FOOTPRINT_METHOD_NOTES}
+              />
+            </Card>
+          </ResultGate>
+        )}
+      </ResultPane>
       <Section title="Electricity">
         <FactorGrid editor={editor} factorKeys={['gridTco2PerMwh', 'ownPowerPct']} />
       </Section>

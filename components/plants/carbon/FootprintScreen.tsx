@@ -6,6 +6,7 @@ import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
 import { convertProse } from '@/lib/display/convertProse';
@@ -76,22 +77,24 @@ export function FootprintScreen(props: CarbonCaseProps): ReactElement {
         />
       }
     >
-      <LinkedUpdateNotice editor={editor} />
-      {supplyPlant && <SupplyOriginControl editor={editor} plant={supplyPlant} />}
-      {isAwaitingOutput && (
-        <Notice
-          tone="info"
-          title="Start with the output"
-          text={convertProse(
-            `Enter the tonnes of ${SCOPE_DESCRIPTIONS[caseScope].productName} made, then what went in. Zero output gives no figure per tonne.`,
-          )}
-        />
-      )}
-      {!isAwaitingOutput && (summary || !outcome.isOk) && (
-        <OutcomeGate outcome={outcome}>
-          {() => summary && <FootprintCard editor={editor} summary={summary} />}
-        </OutcomeGate>
-      )}
+      <ResultPane>
+        <LinkedUpdateNotice editor={editor} />
+        {supplyPlant && <SupplyOriginControl editor={editor} plant={supplyPlant} />}
+        {isAwaitingOutput && (
+          <Notice
+            tone="info"
+            title="Start with the output"
+            text={convertProse(
+              `Enter the tonnes of ${SCOPE_DESCRIPTIONS[caseScope].productName} made, then what went in. Zero output gives no figure per tonne.`,
+            )}
+          />
+        )}
+        {!isAwaitingOutput && (summary || !outcome.isOk) && (
+          <OutcomeGate outcome={outcome}>
+            {() => summary && <FootprintCard editor={editor} summary={summary} />}
+          </OutcomeGate>
+        )}
+      </ResultPane>
       {supplyPlant && (
         <SupplyFields editor={editor} plant={supplyPlant} route={footprint && footprint.route} />
       )}

@@ -9,6 +9,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
@@ -104,9 +105,11 @@ function MeasureEditor(props: CarbonCaseProps & { modelSource: ModelSource }): R
         />
       }
     >
-      <OutcomeGate outcome={outcome}>
-        {(value) => <RankingCard editor={editor} combination={value} ranking={ranking} />}
-      </OutcomeGate>
+      <ResultPane>
+        <OutcomeGate outcome={outcome}>
+          {(value) => <RankingCard editor={editor} combination={value} ranking={ranking} />}
+        </OutcomeGate>
+      </ResultPane>
       {cards.length > 0 && (
         <Section title="Set the amounts">
           <AppText variant="caption" color="textSecondary">

@@ -7,6 +7,7 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { ListCard } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStatusFeedback } from '@/components/ui/useStatusFeedback';
@@ -45,21 +46,25 @@ export function PlantCaseScreen(props: PlantCaseProps): ReactElement {
         />
       }
     >
-      <OutcomeGate outcome={outcome}>
-        {(value) => <PlantOverview editor={editor} results={value} />}
-      </OutcomeGate>
+      <ResultPane>
+        <OutcomeGate outcome={outcome}>
+          {(value) => <PlantOverview editor={editor} results={value} />}
+        </OutcomeGate>
+      </ResultPane>
       <BlendList editor={editor} />
       <Section title="Plant settings">
         <PlantFields plantCase={plantCase} patchInputs={editor.patchInputs} />
         {results && <PlantBandFields editor={editor} checks={results.checks} />}
       </Section>
-      <Deferred>
-        {results && (
-          <ResultGate>
-            <PlantDetails results={results} />
-          </ResultGate>
-        )}
-      </Deferred>
+      <ResultPane>
+        <Deferred>
+          {results && (
+            <ResultGate>
+              <PlantDetails results={results} />
+            </ResultGate>
+          )}
+        </Deferred>
+      </ResultPane>
       {additives.length > 0 && (
         <Section title="Flux and additive analyses">
           <ListCard>

@@ -14,6 +14,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { checkFeedAnalysis } from '@/lib/features/plants/cases/checkFeedAnalysis';
@@ -58,23 +59,25 @@ function PlantMaterialForm({
       subtitle={`${plantCase.name} · dry analysis`}
       summary={outcome.isOk ? outcome.value.summaryFigures : undefined}
     >
-      {outcome.isOk ? (
-        <ResultGate>
-          <Card>
-            <AppText variant="button">{`Effect on the ${PLANT_CATALOG[plant].productName}`}</AppText>
-            <PlantHeadline figures={outcome.value.headlineFigures} />
-            <ResultFooter
-              inputGroups={editor.inputGroups}
-              keyInputIds={['fe', 'sio2', 'loi', 'ash', 'volatileMatter', 'csr'].map(
-                (key) => `${plantCase.id}/${material.id}/${key}`,
-              )}
-              methodNotes={PLANT_METHOD_NOTES[plant]}
-            />
-          </Card>
-        </ResultGate>
-      ) : (
-        <Notice tone="red" title="No result" text={outcome.error} />
-      )}
+      <ResultPane>
+        {outcome.isOk ? (
+          <ResultGate>
+            <Card>
+              <AppText variant="button">{`Effect on the ${PLANT_CATALOG[plant].productName}`}</AppText>
+              <PlantHeadline figures={outcome.value.headlineFigures} />
+              <ResultFooter
+                inputGroups={editor.inputGroups}
+                keyInputIds={['fe', 'sio2', 'loi', 'ash', 'volatileMatter', 'csr'].map(
+                  (key) => `${plantCase.id}/${material.id}/${key}`,
+                )}
+                methodNotes={PLANT_METHOD_NOTES[plant]}
+              />
+            </Card>
+          </ResultGate>
+        ) : (
+          <Notice tone="red" title="No result" text={outcome.error} />
+        )}
+      </ResultPane>
       <FieldGrid>
         {bindPlantMaterial(plantCase, material, patchMaterial).map((binding) => (
           <NumberField key={binding.definition.label} {...binding} />

@@ -10,6 +10,7 @@ import { useCarbonEditor } from '@/components/plants/carbon/useCarbonEditor';
 import { useReportPreview } from '@/components/reports/ReportProvider';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { getKeys } from '@/lib/core/records';
 import { formatInSi } from '@/lib/display/displaySettings';
@@ -77,17 +78,21 @@ export function CbamScreen(props: CarbonCaseProps): ReactElement {
         </>
       }
     >
-      <LinkedUpdateNotice editor={editor} />
-      <ResultGate>
-        <CbamCard editor={editor} evaluation={evaluation} />
-        {evaluation.advice.map((advice) => (
-          <Notice key={advice.text} {...advice} />
-        ))}
-      </ResultGate>
+      <ResultPane>
+        <LinkedUpdateNotice editor={editor} />
+        <ResultGate>
+          <CbamCard editor={editor} evaluation={evaluation} />
+          {evaluation.advice.map((advice) => (
+            <Notice key={advice.text} {...advice} />
+          ))}
+        </ResultGate>
+      </ResultPane>
       <CbamFields editor={editor} good={evaluation.good} />
-      <ResultGate isSecondary>
-        <CbamDetails editor={editor} evaluation={evaluation} />
-      </ResultGate>
+      <ResultPane>
+        <ResultGate isSecondary>
+          <CbamDetails editor={editor} evaluation={evaluation} />
+        </ResultGate>
+      </ResultPane>
       <Notice tone="neutral" text={WORKING_PAPER_NOTE} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { applyMoneyUnit, bindPrices } from '@/lib/features/projects/pricing/pricing';
 import { bindRepairInputs } from '@/lib/features/projects/repairs/bindRepairInputs';
@@ -70,7 +71,9 @@ function RepairPlanEditor({ plan }: { plan: RepairPlan }): ReactElement {
         />
       }
     >
-      {schedule && <RepairResults evaluation={evaluation} schedule={schedule} inputGroups={inputGroups} />}
+      <ResultPane>
+        {schedule && <RepairResults evaluation={evaluation} schedule={schedule} inputGroups={inputGroups} />}
+      </ResultPane>
       <SegmentedControl
         label="View"
         choices={plan.unit === 'blastFurnace' ? FURNACE_VIEW_CHOICES : VIEW_CHOICES}

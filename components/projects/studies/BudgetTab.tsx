@@ -9,6 +9,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { FigureView } from '@/components/ui/Figures';
+import { ResultPane } from '@/components/ui/ResultPane';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { CollapsibleCard } from '@/components/ui/Section';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import { bindPrices, describePriceBasis } from '@/lib/features/projects/pricing/pricing';
@@ -42,35 +44,39 @@ export function BudgetTab(editor: StudyEditor): ReactElement {
     { id: project.id, title: 'Allowances', bindings: Object.values(allowances) },
   ];
   return (
-    <>
-      <ResultGate>
-        <Card>
-          <FigureView {...budget} note={`${budget.note}\n${describePriceBasis(pricing)}`} size="headline" />
-          <ResultFooter
-            inputGroups={inputGroups}
-            keyInputIds={['locationFactor', 'priceYear', 'contingencyPct']}
-            methodNotes={[PROJECT_METHOD_NOTES.budget]}
-          />
-        </Card>
-      </ResultGate>
+    <ScreenScrollView>
+      <ResultPane>
+        <ResultGate>
+          <Card>
+            <FigureView {...budget} note={`${budget.note}\n${describePriceBasis(pricing)}`} size="headline" />
+            <ResultFooter
+              inputGroups={inputGroups}
+              keyInputIds={['locationFactor', 'priceYear', 'contingencyPct']}
+              methodNotes={[PROJECT_METHOD_NOTES.budget]}
+            />
+          </Card>
+        </ResultGate>
+      </ResultPane>
       <CurrencyRow
         value={project}
         onChange={(choice) => updateProject((current) => changeProjectCurrency(current, choice))}
       />
-      <SegmentedControl
-        label="Budget breakdown"
-        choices={BREAKDOWN_CHOICES}
-        value={breakdown}
-        onChange={setBreakdown}
-      />
-      <ResultGate isSecondary>
-        <Card>
-          <AppText variant="caption" color="textSecondary" align="right">
-            {budget.unit}
-          </AppText>
-          <Chart buildDrawing={(width) => buildBarChart(listBudgetBars(study, breakdown), width)} />
-        </Card>
-      </ResultGate>
+      <ResultPane>
+        <SegmentedControl
+          label="Budget breakdown"
+          choices={BREAKDOWN_CHOICES}
+          value={breakdown}
+          onChange={setBreakdown}
+        />
+        <ResultGate isSecondary>
+          <Card>
+            <AppText variant="caption" color="textSecondary" align="right">
+              {budget.unit}
+            </AppText>
+            <Chart buildDrawing={(width) => buildBarChart(listBudgetBars(study, breakdown), width)} />
+          </Card>
+        </ResultGate>
+      </ResultPane>
       <CollapsibleCard title="Costs by unit" summary="Type over an estimate with an offer">
         <FacilityValueGrid {...editor} valueKey="cost" />
         <OverrideField {...bindTotal(editor, 'budget')} />
@@ -82,6 +88,6 @@ export function BudgetTab(editor: StudyEditor): ReactElement {
         <BindingGrid bindings={Object.values(allowances)} />
       </CollapsibleCard>
       <PriceCard fields={priceFields} />
-    </>
+    </ScreenScrollView>
   );
 }

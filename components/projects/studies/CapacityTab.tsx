@@ -7,6 +7,8 @@ import { ResultGate } from '@/components/forms/ResultGate';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
+import { ResultPane } from '@/components/ui/ResultPane';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import type { Result } from '@/lib/core/result';
 import { convertProse } from '@/lib/display/convertProse';
@@ -46,13 +48,20 @@ function FlowCard({ study }: { study: Study }): ReactElement {
   );
 }
 
-function FlowSection(editor: StudyEditor): ReactElement {
-  const { oreKgPerThm, slagKgPerThm } = editor.study.inputs;
+function FlowSection({ study }: { study: Study }): ReactElement {
   return (
     <Section title="Annual flow">
       <ResultGate isSecondary>
-        <FlowCard study={editor.study} />
+        <FlowCard study={study} />
       </ResultGate>
+    </Section>
+  );
+}
+
+function FlowFields(editor: StudyEditor): ReactElement {
+  const { oreKgPerThm, slagKgPerThm } = editor.study.inputs;
+  return (
+    <>
       <CollapsibleCard
         title={convertProse('Rates per tonne')}
         summary={`Ore ${formatQuantity(oreKgPerThm, 0, 'kg/t')} · slag ${formatQuantity(slagKgPerThm, 0, 'kg/t')}`}
@@ -62,7 +71,7 @@ function FlowSection(editor: StudyEditor): ReactElement {
       <CollapsibleCard title="Annual quantities" summary="Type over any flow">
         <BindingGrid bindings={bindFlows(editor)} isOverride />
       </CollapsibleCard>
-    </Section>
+    </>
   );
 }
 
@@ -78,21 +87,23 @@ export function CapacityTab({ project, outcome, updateProject }: CapacityTabProp
   const mixBindings = Object.values(bindProjectInputs(BURDEN_MIX_INPUTS, project.inputs, updateProject));
   const study = outcome.isOk ? outcome.value : null;
   return (
-    <>
-      <OutcomeGate outcome={outcome}>
-        {(value) => (
-          <Card>
-            <StudySummary study={value} />
-            <ResultFooter
-              inputGroups={[
-                { id: project.id, title: 'Capacity and burden', bindings: [capacity, ...mixBindings] },
-              ]}
-              keyInputIds={[capacity.inputId, 'sinterPct', 'cokeKgPerThm']}
-              methodNotes={METHOD_NOTES}
-            />
-          </Card>
-        )}
-      </OutcomeGate>
+    <ScreenScrollView>
+      <ResultPane>
+        <OutcomeGate outcome={outcome}>
+          {(value) => (
+            <Card>
+              <StudySummary study={value} />
+              <ResultFooter
+                inputGroups={[
+                  { id: project.id, title: 'Capacity and burden', bindings: [capacity, ...mixBindings] },
+                ]}
+                keyInputIds={[capacity.inputId, 'sinterPct', 'cokeKgPerThm']}
+                methodNotes={METHOD_NOTES}
+              />
+            </Card>
+          )}
+        </OutcomeGate>
+      </ResultPane>
       <NumberField {...capacity} />
       {study && <OverrideNotices study={study} updateProject={updateProject} />}
       <Section
@@ -108,7 +119,12 @@ export function CapacityTab({ project, outcome, updateProject }: CapacityTabProp
         <BindingGrid bindings={mixBindings} />
       </Section>
       {study && <SourcingSection study={study} updateProject={updateProject} />}
-      {study && <FlowSection study={study} updateProject={updateProject} />}
-    </>
+      {study && (
+        <ResultPane>
+          <FlowSection study={study} />
+        </ResultPane>
+      )}
+      {study && <FlowFields study={study} updateProject={updateProject} />}
+    </ScreenScrollView>
   );
 }

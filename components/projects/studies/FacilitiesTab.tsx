@@ -9,6 +9,8 @@ import { Deferred } from '@/components/ui/Deferred';
 import { FigureView } from '@/components/ui/Figures';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import type { FacilityType } from '@/lib/engine/projects/studies/facilityTypes';
 import {
@@ -41,29 +43,34 @@ export function FacilitiesTab(editor: StudyEditor): ReactElement {
   const designBindings = Object.values(bindProjectInputs(DESIGN_INPUTS, study.project.inputs, updateProject));
   const omittedText = describeOmittedFacilities(study);
   return (
-    <>
-      <Deferred>
-        <FacilityView type={facility.type} count={facility.count.value} size={facility.size.value} />
-      </Deferred>
-      <ChoiceChips
-        label="Facility"
-        choices={facilities.map(({ type }) => ({ value: type, label: FACILITY_LABELS[type].shortName }))}
-        value={facility.type}
-        onChange={setSelectedType}
-        isScrollable
-      />
-      <ResultGate>
-        <Card>
-          <Column gap="xs">
-            <FigureView label={FACILITY_LABELS[facility.type].name} value={describeFacilitySize(facility)} />
-            <AppText color="textSecondary">{describeFacility(study, facility)}</AppText>
-          </Column>
-          <ResultFooter
-            inputGroups={[{ id: study.project.id, title: 'Design basis', bindings: designBindings }]}
-            methodNotes={METHOD_NOTES}
-          />
-        </Card>
-      </ResultGate>
+    <ScreenScrollView>
+      <ResultPane>
+        <Deferred>
+          <FacilityView type={facility.type} count={facility.count.value} size={facility.size.value} />
+        </Deferred>
+        <ChoiceChips
+          label="Facility"
+          choices={facilities.map(({ type }) => ({ value: type, label: FACILITY_LABELS[type].shortName }))}
+          value={facility.type}
+          onChange={setSelectedType}
+          isScrollable
+        />
+        <ResultGate>
+          <Card>
+            <Column gap="xs">
+              <FigureView
+                label={FACILITY_LABELS[facility.type].name}
+                value={describeFacilitySize(facility)}
+              />
+              <AppText color="textSecondary">{describeFacility(study, facility)}</AppText>
+            </Column>
+            <ResultFooter
+              inputGroups={[{ id: study.project.id, title: 'Design basis', bindings: designBindings }]}
+              methodNotes={METHOD_NOTES}
+            />
+          </Card>
+        </ResultGate>
+      </ResultPane>
       <Column key={facility.type} gap="md">
         <BindingGrid bindings={SIZE_KEYS.map((key) => bindFacilityValue(editor, facility, key))} isOverride />
         {listFacilityAdvice(facility).map((advice) => (
@@ -87,6 +94,6 @@ export function FacilitiesTab(editor: StudyEditor): ReactElement {
           <BindingGrid bindings={designBindings} />
         </CollapsibleCard>
       </Section>
-    </>
+    </ScreenScrollView>
   );
 }

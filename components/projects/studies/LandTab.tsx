@@ -9,6 +9,8 @@ import { Card, Divider } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { FigureRow, FigureView } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { useDebouncedValue } from '@/components/ui/useDebouncedValue';
 import type { SiteLayout } from '@/lib/engine/projects/studies/calculateSiteLayout';
@@ -55,23 +57,25 @@ export function LandTab(editor: StudyEditor): ReactElement {
   const { layout } = study;
   const { siteFactor } = bindProjectInputs(SITE_INPUTS, study.project.inputs, updateProject);
   return (
-    <>
-      <OutcomeGate outcome={layout}>
-        {(value) => (
-          <>
-            <SiteExplorer layout={value} />
-            <Card>
-              <FigureView {...buildStudyFigures(study).land} size="headline" />
-              <Divider />
-              <FigureRow figures={listLandUseFigures(value, study.plan.landHa.value)} size="title" />
-              <ResultFooter
-                inputGroups={[{ id: study.project.id, title: 'Site', bindings: [siteFactor] }]}
-                methodNotes={[PROJECT_METHOD_NOTES.land]}
-              />
-            </Card>
-          </>
-        )}
-      </OutcomeGate>
+    <ScreenScrollView>
+      <ResultPane>
+        <OutcomeGate outcome={layout}>
+          {(value) => (
+            <>
+              <SiteExplorer layout={value} />
+              <Card>
+                <FigureView {...buildStudyFigures(study).land} size="headline" />
+                <Divider />
+                <FigureRow figures={listLandUseFigures(value, study.plan.landHa.value)} size="title" />
+                <ResultFooter
+                  inputGroups={[{ id: study.project.id, title: 'Site', bindings: [siteFactor] }]}
+                  methodNotes={[PROJECT_METHOD_NOTES.land]}
+                />
+              </Card>
+            </>
+          )}
+        </OutcomeGate>
+      </ResultPane>
       <FieldGrid>
         <OverrideField {...bindTotal(editor, 'landHa')} />
         <NumberField {...siteFactor} />
@@ -80,15 +84,17 @@ export function LandTab(editor: StudyEditor): ReactElement {
       <Section title="Area by unit">
         <FacilityValueGrid {...editor} valueKey="areaHa" />
       </Section>
-      {layout.isOk && (
-        <Section title="Site plan">
-          <ResultGate isSecondary>
-            <Card>
-              <Chart buildDrawing={(width) => buildSitePlan(layout.value, width)} />
-            </Card>
-          </ResultGate>
-        </Section>
-      )}
-    </>
+      <ResultPane>
+        {layout.isOk && (
+          <Section title="Site plan">
+            <ResultGate isSecondary>
+              <Card>
+                <Chart buildDrawing={(width) => buildSitePlan(layout.value, width)} />
+              </Card>
+            </ResultGate>
+          </Section>
+        )}
+      </ResultPane>
+    </ScreenScrollView>
   );
 }

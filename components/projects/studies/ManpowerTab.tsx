@@ -8,6 +8,8 @@ import { Card, Divider } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
 import { Deferred } from '@/components/ui/Deferred';
 import { FigureRow } from '@/components/ui/Figures';
+import { ResultPane } from '@/components/ui/ResultPane';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
 import { buildBarChart } from '@/lib/charts/buildBarChart';
 import {
@@ -26,20 +28,22 @@ export function ManpowerTab(editor: StudyEditor): ReactElement {
   const { people, productivity } = buildStudyFigures(study);
   const { shiftWorkersPct } = bindProjectInputs(SITE_INPUTS, study.project.inputs, updateProject);
   return (
-    <>
-      <ResultGate>
-        <Card>
-          <FigureRow figures={[people, productivity]} />
-          <Divider />
-          <Deferred>
-            <Chart buildDrawing={(width) => buildBarChart(listShiftBars(study), width)} />
-          </Deferred>
-          <ResultFooter
-            inputGroups={[{ id: study.project.id, title: 'Shifts', bindings: [shiftWorkersPct] }]}
-            methodNotes={[PROJECT_METHOD_NOTES.manpower]}
-          />
-        </Card>
-      </ResultGate>
+    <ScreenScrollView>
+      <ResultPane>
+        <ResultGate>
+          <Card>
+            <FigureRow figures={[people, productivity]} />
+            <Divider />
+            <Deferred>
+              <Chart buildDrawing={(width) => buildBarChart(listShiftBars(study), width)} />
+            </Deferred>
+            <ResultFooter
+              inputGroups={[{ id: study.project.id, title: 'Shifts', bindings: [shiftWorkersPct] }]}
+              methodNotes={[PROJECT_METHOD_NOTES.manpower]}
+            />
+          </Card>
+        </ResultGate>
+      </ResultPane>
       <FieldGrid>
         <OverrideField {...bindTotal(editor, 'manpower')} />
         <NumberField {...shiftWorkersPct} />
@@ -52,6 +56,6 @@ export function ManpowerTab(editor: StudyEditor): ReactElement {
           <FacilityValueGrid {...editor} valueKey="headcount" />
         </CollapsibleCard>
       </Section>
-    </>
+    </ScreenScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import type { Choice } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { NO_RESULT_FIGURE } from '@/lib/display/figures';
 import { buildProjectReport } from '@/lib/features/projects/studies/buildProjectReport';
@@ -51,17 +52,21 @@ function ProjectEditor({ project }: { project: Project }): ReactElement {
       actions={<ReportButton buildReport={study && (() => buildProjectReport(study))} />}
       toolbar={<TabStrip tabs={TABS} value={tabId} onChange={setTabId} />}
       summary={study ? listSummaryFigures(study) : [NO_RESULT_FIGURE]}
+      isScrollable={false}
+      isWide
       contentKey={tabId}
     >
       {!StudyTab && <CapacityTab project={project} outcome={outcome} updateProject={updateProject} />}
       {StudyTab && study && <StudyTab study={study} updateProject={updateProject} />}
       {StudyTab && !outcome.isOk && (
-        <Notice
-          tone="red"
-          title="No result"
-          text={outcome.error}
-          action={{ label: 'Open Capacity', onPress: () => setTabId('capacity') }}
-        />
+        <ScreenScrollView>
+          <Notice
+            tone="red"
+            title="No result"
+            text={outcome.error}
+            action={{ label: 'Open Capacity', onPress: () => setTabId('capacity') }}
+          />
+        </ScreenScrollView>
       )}
     </Screen>
   );

@@ -4,6 +4,8 @@ import { ResultFooter } from '@/components/forms/ResultFooter';
 import { TaskScheduleSection } from '@/components/projects/schedule/TaskScheduleSection';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/Figures';
+import { ResultPane } from '@/components/ui/ResultPane';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { formatIsoDate, getScheduleDate } from '@/lib/features/projects/schedule/scheduleDates';
 import { CRITICAL_PATH_NOTE } from '@/lib/features/projects/schedule/scheduleMethod';
 import type { StudyEditor } from '@/lib/features/projects/studies/bindProjectInputs';
@@ -14,17 +16,19 @@ import { buildStudyFigures } from '@/lib/features/projects/studies/studyFigures'
 export function ScheduleTab({ study, updateProject }: StudyEditor): ReactElement {
   const { duration, finish } = buildStudyFigures(study);
   return (
-    <>
-      <Card>
-        <FigureRow figures={[duration, finish]} />
-        <ResultFooter inputGroups={[]} methodNotes={[PROJECT_METHOD_NOTES.schedule, CRITICAL_PATH_NOTE]} />
-      </Card>
-      <DateTimeField
-        label="Project start"
-        modes={['date']}
-        value={getScheduleDate(study.project.startDate, 0)}
-        onChange={(date) => updateProject((current) => ({ ...current, startDate: formatIsoDate(date) }))}
-      />
+    <ScreenScrollView>
+      <ResultPane>
+        <Card>
+          <FigureRow figures={[duration, finish]} />
+          <ResultFooter inputGroups={[]} methodNotes={[PROJECT_METHOD_NOTES.schedule, CRITICAL_PATH_NOTE]} />
+        </Card>
+        <DateTimeField
+          label="Project start"
+          modes={['date']}
+          value={getScheduleDate(study.project.startDate, 0)}
+          onChange={(date) => updateProject((current) => ({ ...current, startDate: formatIsoDate(date) }))}
+        />
+      </ResultPane>
       <TaskScheduleSection
         editor={{
           source: study.scheduleSource,
@@ -34,6 +38,6 @@ export function ScheduleTab({ study, updateProject }: StudyEditor): ReactElement
             updateProject((current) => ({ ...current, schedule: getNextEdits(current.schedule) })),
         }}
       />
-    </>
+    </ScreenScrollView>
   );
 }

@@ -1,0 +1,17 @@
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+
+/**
+ * Marks children of a `Screen` or `ScreenScrollView` that move to the left pane where two panes fit.
+ * They remount when the pane count changes, so they must not hold unsaved text.
+ */
+export function ResultPane({ children }: PropsWithChildren): ReactNode {
+  return children;
+}
+
+export function isResultPane(node: ReactNode): boolean {
+  return isValidElement(node) && node.type === ResultPane;
+}
+
+export function hasResultPane(children: ReactNode): boolean {
+  return Children.toArray(children).some(isResultPane);
+}
