@@ -60,11 +60,20 @@ export function assessDistribution(
   };
 }
 
-/** Simulates `rings` in place of the rings of `problem.top`. Returns null when they give no layers. */
+/**
+ * Simulates `rings` in place of the rings of `problem.top`. Returns null when they give no layers.
+ * With `original`, the layers of `problem` itself, the result is a faster preview.
+ */
 export function assessMatrix(
   problem: MatrixProblem,
   rings: readonly ChargingRing[],
+  original?: BurdenDistribution,
 ): MatrixAssessment | null {
-  const distribution = simulateBurdenDistribution({ ...problem.top, rings }, problem.mixes);
+  const distribution = simulateBurdenDistribution(
+    { ...problem.top, rings },
+    problem.mixes,
+    undefined,
+    original,
+  );
   return distribution.isOk ? assessDistribution(problem, rings, distribution.value) : null;
 }

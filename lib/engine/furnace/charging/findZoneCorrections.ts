@@ -19,35 +19,40 @@ export interface ZoneCorrection {
 /** For each material, changes the ring nearest to `zone` by one turn in the direction that the zone needs. */
 function listTurnEdits(
   { top, mixes }: MatrixProblem,
+  landingFractions: readonly number[],
   zone: keyof typeof ZONE_RADIUS_FRACTIONS,
   isIndexLow: boolean,
 ): TurnEdit[] {
   const coarserMaterial = mixes.coke.sizeMm >= mixes.ore.sizeMm ? 'coke' : 'ore';
+  const ringCounts = top.batches.map(
+    (_, index) => top.rings.filter((ring) => ring.batchIndex === index).length,
+  );
   // The turns of a batch's only ring do not change the layers.
   const isAdjustable = ({ batchIndex }: ChargingRing, material: BatchMaterial): boolean =>
-    top.batches[batchIndex].material === material &&
-    top.rings.filter((ring) => ring.batchIndex === batchIndex).length > 1;
-  const getDistance = (ringIndex: number): number =>
-    Math.abs(calculateLandingFraction(top, top.rings[ringIndex].angleDeg) - ZONE_RADIUS_FRACTIONS[zone]);
+    top.batches[batchIndex].material === material && ringCounts[batchIndex] > 1;
+  const distances = landingFractions.map((fraction) => Math.abs(fraction - ZONE_RADIUS_FRACTIONS[zone]));
   return BATCH_MATERIALS.flatMap((material) => {
     const turnChange = (material === coarserMaterial) === isIndexLow ? 1 : -1;
     const [ringIndex] = top.rings
       .flatMap((ring, index) => (isAdjustable(ring, material) && ring.turns + turnChange >= 0 ? [index] : []))
-      .sort((first, second) => getDistance(first) - getDistance(second));
+      .sort((first, second) => distances[first] - distances[second]);
     return ringIndex === undefined ? [] : { kind: 'turns', ringIndex, turnChange };
   });
 }
 
-function listZoneEdits(problem: MatrixProblem, current: MatrixAssessment, zone: RadialZone): TurnEdit[] {
-  const { top, targets } = problem;
+function listZoneEdits(
+  problem: MatrixProblem,
+  landingFractions: readonly number[],
+  current: MatrixAssessment,
+  zone: RadialZone,
+): TurnEdit[] {
+  const { targets } = problem;
   const isIndexLow = current.permeability[zone].indexMm < (targets[zone].min + targets[zone].max) / 2;
   // The zone indexes have a constant mean, and rings near the middle spill past it. It is corrected
   // through the opposite change at the center.
-  const turnEdits =
-    zone === 'middle'
-      ? listTurnEdits(problem, 'centre', !isIndexLow)
-      : listTurnEdits(problem, zone, isIndexLow);
-  return [...turnEdits, ...listCenterCokeEdits(top, top.rings)];
+  return zone === 'middle'
+    ? listTurnEdits(problem, landingFractions, 'centre', !isIndexLow)
+    : listTurnEdits(problem, landingFractions, zone, isIndexLow);
 }
 
 /**
@@ -60,6 +65,8 @@ export function findZoneCorrections(
 ): Record<RadialZone, ZoneCorrection | null> {
   const { top } = problem;
   const current = assessDistribution(problem, top.rings, distribution);
+  const landingFractions = top.rings.map(({ angleDeg }) => calculateLandingFraction(top, angleDeg));
+  const centerCokeEdits = listCenterCokeEdits(top, top.rings);
   const assessmentsByEdit = new Map<string, MatrixAssessment | null>();
 
   /** Zones share edits, and each is simulated once. */
@@ -67,14 +74,17 @@ export function findZoneCorrections(
     const key = JSON.stringify(edit);
     if (!assessmentsByEdit.has(key)) {
       const rings = applyMatrixEdit(top, top.rings, edit);
-      assessmentsByEdit.set(key, rings && assessMatrix(problem, rings));
+      assessmentsByEdit.set(key, rings && assessMatrix(problem, rings, distribution));
     }
     return assessmentsByEdit.get(key) ?? null;
   }
 
   return buildRecord(RADIAL_ZONES, (zone) => {
     if (current.deviationsMm[zone] === 0) return null;
-    const corrections = listZoneEdits(problem, current, zone).flatMap((edit) => {
+    const corrections = [
+      ...listZoneEdits(problem, landingFractions, current, zone),
+      ...centerCokeEdits,
+    ].flatMap((edit) => {
       const assessment = assessEdit(edit);
       const isImprovement =
         assessment &&

@@ -16,6 +16,8 @@ const STREAM_WIDTH_FRACTIONS = { throatDiameter: 0.02, fall: 0.08 };
 /** Stock rods read the surface at this fraction of the throat radius. */
 const STOCKLINE_RADIUS_FRACTION = 0.9;
 const VOLUME_TOLERANCE = 1e-4;
+/** For the preview of an edit. It moves a permeability index by less than 0.01 mm. */
+const PREVIEW_VOLUME_TOLERANCE = 1e-3;
 const RELAXATION_EXPONENT = 1.3;
 const MAX_ITERATION_COUNT = 80;
 
@@ -41,6 +43,8 @@ export interface BurdenDistribution {
   /** The descent of the stock per charge. */
   chargeThicknessM: number;
   iterationCount: number;
+  /** The solved rings, from which the simulation of a similar matrix can start. */
+  solvedRings: readonly RingState[];
 }
 
 export type DistributionFailure =
@@ -55,6 +59,8 @@ interface Grid {
 }
 
 interface RingState {
+  batchIndex: number;
+  angleDeg: number | null;
   volumeM3: number;
   /** exp(−drop of the ring's ridge ÷ spread height), per cell. */
   kernel: number[];
@@ -99,12 +105,16 @@ function calculateKernel(landing: RingLanding, mix: Mix, throatDiameterM: number
   });
 }
 
-/** Returns the batches that have a share. Each starts with the weight that a level layer of it would have. */
+/**
+ * Returns the batches that have a share. A ring that is among `solvedRings` takes its kernel, and its weight per unit of
+ * volume. Any other starts with the weight that a level layer would have.
+ */
 function createBatchStates(
   top: FurnaceTop,
   landings: RingLanding[],
   mixes: ChargeMixes,
   grid: Grid,
+  solvedRings: readonly RingState[],
 ): BatchState[] {
   const getLevel = (volumeM3: number): number => Math.exp(volumeM3 / grid.throatAreaM2 / grid.spreadHeightM);
   let chargedM3 = 0;
@@ -116,11 +126,19 @@ function createBatchStates(
     const volumeM3 = share * mixes[material].volumeM3;
     const weight = getLevel(chargedM3 + volumeM3) - getLevel(chargedM3);
     chargedM3 += volumeM3;
-    const rings = batchLandings.map((landing) => ({
-      volumeM3: (volumeM3 * landing.turns) / turnCount,
-      kernel: calculateKernel(landing, mixes[material], top.throatDiameterM, grid),
-      weight: (weight * landing.turns) / turnCount,
-    }));
+    const solvedBatchRings = solvedRings.filter((ring) => ring.batchIndex === batchIndex);
+    const rings = batchLandings.map((landing) => {
+      const { angleDeg, turns } = landing;
+      const solved = solvedBatchRings.find((ring) => ring.angleDeg === angleDeg);
+      const ringVolumeM3 = (volumeM3 * turns) / turnCount;
+      return {
+        batchIndex,
+        angleDeg,
+        volumeM3: ringVolumeM3,
+        kernel: solved?.kernel ?? calculateKernel(landing, mixes[material], top.throatDiameterM, grid),
+        weight: ringVolumeM3 * (solved ? solved.weight / solved.volumeM3 : weight / volumeM3),
+      };
+    });
     return share > 0 ? { material, rings } : [];
   });
 }
@@ -166,19 +184,17 @@ function listVolumeRatios(batches: BatchState[], scalesM: number[][], { areasM2 
   });
 }
 
-/** Adjusts the weights of `batches` until each ring holds its volume. */
+/** Adjusts the weights of `batches` until each ring holds its volume within the fraction `tolerance`. */
 function solveWeights(
   batches: BatchState[],
   grid: Grid,
+  tolerance: number,
 ): ReturnType<typeof stackBatches> & { iterationCount: number } {
   const rings = batches.flatMap((batch) => batch.rings);
   for (let iterationCount = 1; ; iterationCount += 1) {
     const stack = stackBatches(batches, grid);
     const ratios = listVolumeRatios(batches, stack.scalesM, grid);
-    if (
-      iterationCount === MAX_ITERATION_COUNT ||
-      ratios.every((ratio) => Math.abs(ratio - 1) < VOLUME_TOLERANCE)
-    )
+    if (iterationCount === MAX_ITERATION_COUNT || ratios.every((ratio) => Math.abs(ratio - 1) < tolerance))
       return { ...stack, iterationCount };
     for (const [index, ring] of rings.entries()) ring.weight *= ratios[index] ** RELAXATION_EXPONENT;
   }
@@ -205,19 +221,25 @@ export function findDistributionFailure(
 /**
  * Returns the steady layers that the batches of `top` form under uniform descent. Batch order counts,
  * and ring order within a batch does not. The model omits coke push and size segregation.
+ * `original` is the result for the same top and mixes with other rings. Starting from it gives a faster preview.
  */
 export function simulateBurdenDistribution(
   top: FurnaceTop,
   mixes: ChargeMixes,
   cellCount = CELL_COUNT,
+  original?: BurdenDistribution,
 ): Result<BurdenDistribution, DistributionFailure> {
   const landings = listRingLandings(top);
   const failure = findDistributionFailure(top, landings, mixes);
   if (failure) return createFailure(failure);
 
   const grid = createGrid(top.throatDiameterM, mixes, cellCount);
-  const batches = createBatchStates(top, landings, mixes, grid);
-  const { scalesM, levels, iterationCount } = solveWeights(batches, grid);
+  const batches = createBatchStates(top, landings, mixes, grid, original?.solvedRings ?? []);
+  const { scalesM, levels, iterationCount } = solveWeights(
+    batches,
+    grid,
+    original ? PREVIEW_VOLUME_TOLERANCE : VOLUME_TOLERANCE,
+  );
   const batchLayers = batches.map((batch, index) => ({
     material: batch.material,
     thicknessM: sumKernels(batch, cellCount).map((sum, cell) => sum * scalesM[index][cell]),
@@ -243,6 +265,7 @@ export function simulateBurdenDistribution(
     surfaceM: levels.map((level) => grid.spreadHeightM * Math.log(level / stocklineLevel)),
     chargeThicknessM: grid.chargeThicknessM,
     iterationCount,
+    solvedRings: batches.flatMap((batch) => batch.rings),
   });
 }
 

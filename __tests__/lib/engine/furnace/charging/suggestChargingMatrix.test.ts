@@ -1,4 +1,5 @@
 import { createCharging, createPermeability } from '@/__tests__/fixtures/chargingExamples';
+import { assessMatrix } from '@/lib/engine/furnace/charging/assessMatrix';
 import { suggestChargingMatrix } from '@/lib/engine/furnace/charging/suggestChargingMatrix';
 import {
   getMatrixProblem,
@@ -66,4 +67,18 @@ describe('advice', () => {
 
     expect(advice.text).toContain('armour');
   });
+});
+
+it.each([450, 5500])('previews an edit at %d m³ within 0.01 mm of its full simulation', (innerVolumeM3) => {
+  const evaluation = createPermeability({ innerVolumeM3 }).value;
+  const problem = getMatrixProblem(evaluation);
+  const rings = problem.top.rings.map((ring, index) =>
+    index === 0 ? { ...ring, turns: ring.turns + 1 } : ring,
+  );
+  const listIndexes = (original) =>
+    Object.values(assessMatrix(problem, rings, original).permeability).map(({ indexMm }) => indexMm);
+
+  expect(listIndexes(evaluation.distribution)).toEqual(
+    listIndexes().map((indexMm) => expect.closeTo(indexMm, 1.7)),
+  );
 });
