@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { BackgroundTasks } from '@/components/BackgroundTasks';
 import { FieldToolbar } from '@/components/forms/FieldToolbar';
 import { AddSampleContext } from '@/components/furnace/burden/AddSampleContext';
+import { BurdenListenerContext } from '@/components/furnace/setup/BurdenListenerContext';
 import { ImportProvider } from '@/components/import/ImportProvider';
 import { AppStack } from '@/components/navigation/AppStack';
 import { HearthAlertScheduler } from '@/components/operations/hearth/HearthAlertScheduler';
@@ -19,6 +20,7 @@ import { HeaderActionContext } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/components/ui/ServicesContext';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { addSampleFurnace } from '@/lib/features/dashboard/sample/addSampleFurnace';
+import { recordBurdenChange } from '@/lib/features/operations/analyses/burdenChanges';
 import { readCorrectionReminders } from '@/lib/features/operations/corrections/correctionReminders';
 import { ALL_TABLES } from '@/lib/storage/tables/allTables';
 
@@ -49,7 +51,9 @@ export default function RootLayout(): ReactElement {
                   <ImportProvider>
                     <HeaderActionContext value={<SuggestButton />}>
                       <AddSampleContext value={addSampleFurnace}>
-                        <AppStack />
+                        <BurdenListenerContext value={recordBurdenChange}>
+                          <AppStack />
+                        </BurdenListenerContext>
                       </AddSampleContext>
                     </HeaderActionContext>
                   </ImportProvider>

@@ -105,3 +105,13 @@ export async function addExampleDay({ addCast, addSample, addDelay, addDay }) {
     await addSample(12, time, { siPct }, { castId: cast.id });
   }
 }
+
+/** Returns `furnaceBurden` with `addedKg` more of each material of `type`. */
+export function changeCharge(furnaceBurden, type, addedKg) {
+  return {
+    ...furnaceBurden,
+    materials: furnaceBurden.materials.map((material) =>
+      material.type === type ? { ...material, chargeKg: material.chargeKg + addedKg } : material,
+    ),
+  };
+}

@@ -28,6 +28,7 @@ const SUBJECTS_BY_AREA = {
     'cooling',
     'hearth-wear',
     'trends',
+    'measurements',
     'log-import',
     'daily-report',
     'handover',

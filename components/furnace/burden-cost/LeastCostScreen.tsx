@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useBurdenWrite } from '@/components/furnace/setup/BurdenListenerContext';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { QueryScreen } from '@/components/storage/QueryScreen';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { useRecordUpdate } from '@/components/storage/useRecord';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -65,7 +65,7 @@ function ApplyButton({
   furnaceBurden,
   proposal,
 }: FurnaceProps & { proposal: CostProposal | null }): ReactElement {
-  const writeDatabase = useDatabaseWrite();
+  const writeBurden = useBurdenWrite(furnaceBurden.furnace.id);
   const [isApplying, setIsApplying] = useState(false);
 
   async function applyProposal({ proposedBurden, proposedSettings }: CostProposal): Promise<void> {
@@ -73,7 +73,7 @@ function ApplyButton({
     const proposedRecipe = createRecipe(proposedBurden, TITLE);
     if (!previousRecipe.isOk || !proposedRecipe.isOk) return;
     setIsApplying(true);
-    const isSaved = await writeDatabase(async (connection) => {
+    const isSaved = await writeBurden(async (connection) => {
       await replaceBurden(connection, previousRecipe.value, proposedBurden);
       await saveRecord(connection, RECIPES_TABLE, proposedRecipe.value);
       await saveCostSettings(connection, proposedSettings);

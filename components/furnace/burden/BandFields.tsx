@@ -4,6 +4,7 @@ import { NumberField, type NumberFieldProps } from '@/components/forms/NumberFie
 import {
   BAND_INPUTS,
   getBandDefaults,
+  resolveB2Band,
   resolveRatioBand,
   resolveSlagBands,
   type SlagBands,
@@ -24,7 +25,9 @@ export function SlagBandFields({
 }): ReactElement {
   const { furnace, burden } = editor.furnaceBurden;
   const defaults = getBandDefaults(furnace.kind);
-  const ratioBand = resolveRatioBand(resolveSlagBands(editor.furnaceBurden), al2o3Pct);
+  const bands = resolveSlagBands(editor.furnaceBurden);
+  const ratioBand = resolveRatioBand(bands, al2o3Pct);
+  const b2Band = resolveB2Band({ ...bands, b2AmberMin: null, b2AmberMax: null });
   const bindBand = (key: keyof SlagBands, defaultValue = defaults[key]): NumberFieldProps => ({
     definition: BAND_INPUTS[key],
     value: burden.bands[key],
@@ -43,6 +46,8 @@ export function SlagBandFields({
       <NumberField {...bindBand('mgoToAl2o3Max', ratioBand.greenMax ?? null)} />
       <NumberField {...bindBand('viscosityMinPaS')} />
       <NumberField {...bindBand('viscosityMaxPaS')} />
+      <NumberField {...bindBand('b2AmberMin', b2Band.amberMin)} />
+      <NumberField {...bindBand('b2AmberMax', b2Band.amberMax)} />
       <NumberField {...bindBand('b2Margin')} />
       <NumberField {...bindBand('liquidusMaxC')} />
       <NumberField {...bindBand('fuelMinKgPerThm')} />

@@ -27,14 +27,14 @@ import {
 } from '@/lib/features/furnace/burden/resultViews';
 import { bindInputs } from '@/lib/inputs/inputEntries';
 import {
+  DEPENDENT_BAND_KEYS,
   MINOR_BAND_KEYS,
-  RATIO_BAND_KEYS,
   SLAG_BAND_KEYS,
   type Burden,
 } from '@/lib/storage/tables/furnace/burdens';
 import { LoadBandFields, MetalBandFields, SlagBandFields } from './BandFields';
 import { SlagSummaryCard } from './SlagSummaryCard';
-import { useBurdenEditor, type BurdenEditor } from './useBurdenEditor';
+import { useBurdenEditor } from './useBurdenEditor';
 
 const TITLES: Record<ResultView, string> = {
   slag: 'Slag bands',
@@ -43,17 +43,17 @@ const TITLES: Record<ResultView, string> = {
 };
 
 const BAND_KEYS_BY_VIEW: Record<ResultView, readonly (keyof Burden['bands'])[]> = {
-  slag: [...SLAG_BAND_KEYS, ...RATIO_BAND_KEYS],
+  slag: [...SLAG_BAND_KEYS, ...DEPENDENT_BAND_KEYS],
   metal: MINOR_BAND_KEYS.filter((key) => MINOR_BAND_INPUTS[key].unit === '%'),
   loads: MINOR_BAND_KEYS.filter((key) => MINOR_BAND_INPUTS[key].unit !== '%'),
 };
 
 interface BandsScreenProps extends FurnaceProps {
-  /** Returns what another tool adds above the fields of `view`, such as ranges from the furnace's log. */
-  renderExtras?: (view: ResultView, editor: BurdenEditor) => ReactNode;
+  /** The button that takes the slag bands from the furnace log. */
+  rangeButton: ReactNode;
 }
 
-export function BandsScreen({ furnaceBurden, renderExtras }: BandsScreenProps): ReactElement {
+export function BandsScreen({ furnaceBurden, rangeButton }: BandsScreenProps): ReactElement {
   const editor = useBurdenEditor(furnaceBurden);
   const parameters = useLocalSearchParams<{ view?: string }>();
   const [view, setView] = useState<ResultView>(parameters.view === 'metal' ? 'metal' : 'slag');
@@ -78,6 +78,7 @@ export function BandsScreen({ furnaceBurden, renderExtras }: BandsScreenProps): 
       contentKey={view}
       summary={outcome.isOk ? listViewFigures(outcome.value, view) : undefined}
     >
+<<<<<<< HEAD
       <ResultPane>
         {view !== 'slag' && outcome.isOk ? (
           <ResultGate>
@@ -92,6 +93,20 @@ export function BandsScreen({ furnaceBurden, renderExtras }: BandsScreenProps): 
         {conflict && <Notice tone="amber" text={conflict} />}
         {renderExtras?.(view, editor)}
       </ResultPane>
+=======
+      {view !== 'slag' && outcome.isOk ? (
+        <ResultGate>
+          <Card>
+            <AppText variant="button">{view === 'metal' ? 'Current hot metal' : 'Current loads'}</AppText>
+            <FigureRow figures={listMinorFigures(outcome.value, view)} columnCount={2} />
+          </Card>
+        </ResultGate>
+      ) : (
+        <SlagSummaryCard title="Current slag" outcome={outcome} />
+      )}
+      {conflict && <Notice tone="amber" text={conflict} />}
+      {view === 'slag' && rangeButton}
+>>>>>>> 384a201 (Feed the calculators from the furnace log)
       {view === 'slag' && (
         <SlagBandFields
           editor={editor}

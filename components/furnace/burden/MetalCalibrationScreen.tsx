@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberField, type NumberFieldProps } from '@/components/forms/NumberField';
@@ -9,7 +9,7 @@ import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, ListCard } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FigureRow } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
@@ -35,7 +35,11 @@ import {
 import { formatInputQuantity } from '@/lib/reports/buildInputsSection';
 import { useBurdenEditor } from './useBurdenEditor';
 
-export function MetalCalibrationScreen({ furnaceBurden }: FurnaceProps): ReactElement {
+/** `logRow` fills the analyses from the furnace log. */
+export function MetalCalibrationScreen({
+  furnaceBurden,
+  logRow,
+}: FurnaceProps & { logRow: ReactNode }): ReactElement {
   const editor = useBurdenEditor(furnaceBurden);
   const showToast = useToast();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -79,6 +83,7 @@ export function MetalCalibrationScreen({ furnaceBurden }: FurnaceProps): ReactEl
         />
       }
     >
+<<<<<<< HEAD
       <ResultPane>
         <OutcomeGate outcome={outcome}>
           {({ factors, evaluation }) => (
@@ -93,6 +98,21 @@ export function MetalCalibrationScreen({ furnaceBurden }: FurnaceProps): ReactEl
           )}
         </OutcomeGate>
       </ResultPane>
+=======
+      <OutcomeGate outcome={outcome}>
+        {({ factors, evaluation }) => (
+          <Card>
+            <FigureRow figures={listFactorFigures(factors)} columnCount={2} />
+            <ResultFooter
+              inputGroups={editor.listMinorGroups()}
+              keyInputIds={listKeyMinorIds(evaluation.inputs, 'metal')}
+              methodNotes={MINOR_METHOD_NOTES}
+            />
+          </Card>
+        )}
+      </OutcomeGate>
+      <ListCard>{logRow}</ListCard>
+>>>>>>> 384a201 (Feed the calculators from the furnace log)
       <Section title="Means of one steady week">
         <AppText variant="caption" color="textSecondary">
           {`The burden is taken as it stands now, at ${formatInputQuantity(editor.fields.hotMetalSiPct)} Si. If that week’s differed, reopen its recipe first. An empty element stays uncalibrated.`}

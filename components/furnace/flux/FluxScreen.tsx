@@ -8,10 +8,10 @@ import { ResultFooter } from '@/components/forms/ResultFooter';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
 import { useBurdenEditor, type BurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
+import { useBurdenWrite } from '@/components/furnace/setup/BurdenListenerContext';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { useTrial } from '@/components/furnace/setup/TrialContext';
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { ListCard } from '@/components/ui/Card';
 import { DataTable } from '@/components/ui/DataTable';
 import { ListRow } from '@/components/ui/ListRow';
@@ -36,9 +36,10 @@ import {
   FLUX_TARGET_INPUTS,
   getFluxTargetDefaults,
 } from '@/lib/features/furnace/flux/fluxInputs';
-import { proposeFlux, type FluxProposal } from '@/lib/features/furnace/flux/proposeFlux';
+import { proposeFlux, type B2Difference, type FluxProposal } from '@/lib/features/furnace/flux/proposeFlux';
 import { createRecipe, replaceBurden } from '@/lib/features/furnace/recipes/recipes';
 import { bindInputs } from '@/lib/inputs/inputEntries';
+import { FluxCorrection } from './FluxCorrection';
 
 /** The slag of an unreachable target is that of no flux, which would pass for a solution without its notice. */
 function listPinnedFigures({ unreachableMessage, proposedEvaluation }: FluxProposal): Figure[] {
@@ -84,8 +85,12 @@ function FluxStock({ editor }: { editor: BurdenEditor }): ReactElement {
   );
 }
 
-export function FluxScreen(props: FurnaceProps): ReactElement {
-  const writeDatabase = useDatabaseWrite();
+/** `b2Difference` comes from the furnace log, and is null without enough slag analyses. */
+export function FluxScreen({
+  b2Difference,
+  ...props
+}: FurnaceProps & { b2Difference: B2Difference | null }): ReactElement {
+  const writeBurden = useBurdenWrite(props.furnaceBurden.furnace.id);
   const editor = useBurdenEditor(props.furnaceBurden);
   const trial = useTrial();
   const { furnace, burden } = editor.furnaceBurden;
@@ -93,7 +98,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
   const fields = bindInputs(FLUX_TARGET_INPUTS, burden.fluxTargets, targetDefaults, (patch) =>
     editor.patchSection('fluxTargets', patch),
   );
-  const outcome = proposeFlux(editor.furnaceBurden);
+  const outcome = proposeFlux(editor.furnaceBurden, burden.isFluxCorrected ? b2Difference?.difference : 0);
   const proposal = outcome.isOk ? outcome.value : null;
   const canApply = proposal?.unreachableMessage === null && proposal.fluxChanges.some(isWeightChanged);
 
@@ -105,7 +110,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
     }
     const previousRecipe = createRecipe(editor.furnaceBurden, 'Before flux correction');
     if (!proposal || !previousRecipe.isOk) return;
-    const isSaved = await writeDatabase((connection) =>
+    const isSaved = await writeBurden((connection) =>
       replaceBurden(connection, previousRecipe.value, proposal.proposedBurden),
     );
     if (isSaved) router.replace(`/furnace/${furnace.id}/recipes/${previousRecipe.value.id}?target=current`);
@@ -157,6 +162,7 @@ export function FluxScreen(props: FurnaceProps): ReactElement {
         <NumberField {...fields.mgoPct} />
         <NumberField {...fields.al2o3CeilingPct} />
       </FieldGrid>
+      <FluxCorrection furnaceBurden={editor.furnaceBurden} b2Difference={b2Difference} />
       <FluxStock editor={editor} />
       <ResultPane>
         {proposal && (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Layers from 'lucide-react-native/icons/layers';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { OutcomeGate } from '@/components/forms/OutcomeGate';
@@ -72,7 +72,12 @@ function BaselineChange({ evaluation }: { evaluation: BlastEvaluation }): ReactE
   );
 }
 
-function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElement {
+interface BlastScreenProps extends FurnaceProps {
+  /** The button that takes green ranges from the furnace log. */
+  rangeButton: ReactNode;
+}
+
+function BlastForm(props: BlastScreenProps & { settings: BlastSettings }): ReactElement {
   const editor = useBlastEditor(props.furnaceBurden, props.settings);
   const { furnaceBurden, settings, fields, burdenEditor } = editor;
   const burdenFields = burdenEditor.fields;
@@ -136,6 +141,7 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
           Injected fuels and silicon are shared with the burden, and change there too.
         </AppText>
       </Section>
+<<<<<<< HEAD
       <ResultPane>
         {evaluation && <BlastAdvice evaluation={evaluation} />}
         {evaluation && <BaselineChange evaluation={evaluation} />}
@@ -147,6 +153,21 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
         />
       </ResultPane>
       <BlastSetupFields editor={editor} flameMethod={evaluation?.result.flameMethod} />
+=======
+      {evaluation && <BlastAdvice evaluation={evaluation} />}
+      {evaluation && <BaselineChange evaluation={evaluation} />}
+      <BlastDetails
+        furnaceBurden={furnaceBurden}
+        settings={settings}
+        evaluation={evaluation}
+        current={currentEvaluation}
+      />
+      <BlastSetupFields
+        editor={editor}
+        flameMethod={evaluation?.result.flameMethod}
+        rangeButton={props.rangeButton}
+      />
+>>>>>>> 384a201 (Feed the calculators from the furnace log)
       <ListCard>
         <ListRow
           icon={Layers}
@@ -159,11 +180,11 @@ function BlastForm(props: FurnaceProps & { settings: BlastSettings }): ReactElem
   );
 }
 
-export function BlastScreen({ furnaceBurden }: FurnaceProps): ReactElement {
-  const query = useBlastSettings(furnaceBurden.furnace.id);
+export function BlastScreen(props: BlastScreenProps): ReactElement {
+  const query = useBlastSettings(props.furnaceBurden.furnace.id);
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(settings) => <BlastForm furnaceBurden={furnaceBurden} settings={settings} />}
+      {(settings) => <BlastForm {...props} settings={settings} />}
     </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
 import { AppText } from '@/components/ui/AppText';
@@ -12,9 +12,11 @@ import type { BlastEditor } from './useBlastEditor';
 export function BlastSetupFields({
   editor,
   flameMethod,
+  rangeButton,
 }: {
   editor: BlastEditor;
   flameMethod: FlameMethod | undefined;
+  rangeButton: ReactNode;
 }): ReactElement {
   const { fields, bandFields, ores } = editor;
   const burdenFields = editor.burdenEditor.fields;
@@ -86,7 +88,9 @@ export function BlastSetupFields({
         title="Green ranges"
         summary={`${flameMethod === 'raceway' ? 'Raceway' : 'Flame'} ${formatInputEntry(flameMin)} to ${formatInputQuantity(flameMax)}`}
       >
+        {rangeButton}
         <FieldGrid>
+          {' '}
           <NumberField {...bandFields.flameMinC} />
           <NumberField {...bandFields.flameMaxC} />
           <NumberField {...bandFields.racewayMinC} />

@@ -1,10 +1,9 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { NumberField, type NumberFieldProps } from '@/components/forms/NumberField';
 import { ResultGate } from '@/components/forms/ResultGate';
-import { useBurdenEditor } from '@/components/furnace/burden/useBurdenEditor';
 import { useBlastSettings } from '@/components/furnace/heat-balance/useBlastSettings';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { navigateBack } from '@/components/navigation/navigateBack';
@@ -12,10 +11,12 @@ import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useRecordUpdate } from '@/components/storage/useRecord';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { CollapsibleCard, Section } from '@/components/ui/Section';
+import { buildRecord } from '@/lib/core/records';
 import { isCharcoalCharge } from '@/lib/engine/furnace/burden/materials';
 import { INJECTANT_RATE_INPUTS } from '@/lib/features/furnace/burden/injectantInputs';
 import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
@@ -39,18 +40,26 @@ import {
   type BlastSettings,
 } from '@/lib/storage/tables/furnace/blastSettings';
 import { INJECTANT_RATE_KEYS } from '@/lib/storage/tables/furnace/burdenKeys';
+import { selectFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { CalibrationResults } from './CalibrationResults';
 import { PeriodPickerSheet } from './PeriodPickerSheet';
 import { useOperatingPeriods } from './useOperatingPeriods';
 
 const TITLE = 'Calibration';
 
+interface CalibrationScreenProps extends FurnaceProps {
+  /** The row that fills the period from the furnace log. */
+  logRow: ReactNode;
+}
+
 function CalibrationForm({
-  furnaceBurden: storedBurden,
+  furnaceBurden,
   settings,
-}: FurnaceProps & { settings: BlastSettings }): ReactElement {
-  const { furnaceBurden, fields: burdenFields } = useBurdenEditor(storedBurden);
+  logRow,
+}: CalibrationScreenProps & { settings: BlastSettings }): ReactElement {
   const { furnace } = furnaceBurden;
+  // Replacing a default with the measured value changes nothing in the furnace, so it is not reported to the log.
+  const updateBurden = useRecordUpdate(selectFurnaceBurden(furnace.id));
   const updateSettings = useRecordUpdate(selectFurnaceRecord(BLAST_SETTINGS_TABLE, settings.furnaceId));
   const savedPeriods = useOperatingPeriods(furnace.id).data?.records ?? [];
   const [openSheet, setOpenSheet] = useState<'periods' | 'removal' | null>(null);
@@ -79,10 +88,16 @@ function CalibrationForm({
     const createdAt = new Date().toISOString();
     updateSettings((current) => applyCalibration(current, outcome.value, createdAt));
     // An empty burden input would keep its default, which would then read as a change from the baseline.
-    for (const key of PERIOD_BURDEN_KEYS) {
-      if (burdenFields[key].value === null && measuredPeriod[key] !== null)
-        burdenFields[key].onChange(measuredPeriod[key]);
-    }
+    updateBurden(({ burden, ...current }) => ({
+      ...current,
+      burden: {
+        ...burden,
+        inputs: {
+          ...burden.inputs,
+          ...buildRecord(PERIOD_BURDEN_KEYS, (key) => burden.inputs[key] ?? measuredPeriod[key]),
+        },
+      },
+    }));
     navigateBack();
   }
 
@@ -105,6 +120,7 @@ function CalibrationForm({
         />
       }
     >
+<<<<<<< HEAD
       <ResultPane>
         <ResultGate>
           <CalibrationResults
@@ -120,6 +136,22 @@ function CalibrationForm({
           />
         </ResultGate>
       </ResultPane>
+=======
+      <ResultGate>
+        <CalibrationResults
+          outcome={outcome}
+          measuredPeriod={getUsableMeasurements(furnaceBurden, settings)}
+          conditionGroup={{
+            id: `${furnace.id}/calibration`,
+            title: 'Conditions in the period',
+            bindings: Object.values(fields).filter(
+              (field) => !(field.inputId in INJECTANT_RATE_INPUTS) || field.defaultValue > 0,
+            ),
+          }}
+        />
+      </ResultGate>
+      <ListCard>{logRow}</ListCard>
+>>>>>>> 384a201 (Feed the calculators from the furnace log)
       <Section title="Measured in one steady period">
         <FieldGrid>
           <NumberField {...bindMeasurement('cokeKgPerThm')} />
@@ -186,11 +218,11 @@ function CalibrationForm({
   );
 }
 
-export function CalibrationScreen({ furnaceBurden }: FurnaceProps): ReactElement {
-  const query = useBlastSettings(furnaceBurden.furnace.id);
+export function CalibrationScreen(props: CalibrationScreenProps): ReactElement {
+  const query = useBlastSettings(props.furnaceBurden.furnace.id);
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(settings) => <CalibrationForm furnaceBurden={furnaceBurden} settings={settings} />}
+      {(settings) => <CalibrationForm {...props} settings={settings} />}
     </QueryScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Chart } from '@/components/charts/DrawingView';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { NumberField } from '@/components/forms/NumberField';
@@ -43,9 +43,11 @@ const TITLE = 'Compare periods';
 function ComparisonForm({
   furnaceName,
   comparison,
+  logRows,
 }: {
   furnaceName: string;
   comparison: PeriodComparison;
+  logRows: ReactNode;
 }): ReactElement {
   const updateComparison = useRecordUpdate(
     selectFurnaceRecord(PERIOD_COMPARISONS_TABLE, comparison.furnaceId),
@@ -73,6 +75,7 @@ function ComparisonForm({
         />
       }
     >
+<<<<<<< HEAD
       <ResultPane>
         <ResultGate>
           <Card>
@@ -99,6 +102,41 @@ function ComparisonForm({
               methodNotes={COMPARISON_METHOD_NOTES}
             />
           </Card>
+=======
+      <ResultGate>
+        <Card>
+          <HeadlineFigures figures={figures} />
+          <Divider />
+          <AppText color="textSecondary">{describeComparison(result)}</AppText>
+          {result && (
+            <Deferred>
+              <AppText variant="captionStrong" color="textSecondary">
+                {formatHeading('Effect on coke', 'kg/t')}
+              </AppText>
+              <Chart buildDrawing={(width) => buildCauseChart(result, width)} />
+            </Deferred>
+          )}
+          <ResultFooter
+            inputGroups={[
+              {
+                id: `${furnaceId}/coefficients`,
+                title: 'Coke coefficients',
+                bindings: Object.values(coefficientFields),
+              },
+            ]}
+            keyInputIds={['coalKgPerThm', 'blastTemperatureC', 'hotMetalSiPct', 'cokeAshPct']}
+            methodNotes={COMPARISON_METHOD_NOTES}
+          />
+        </Card>
+      </ResultGate>
+      <ListCard>{logRows}</ListCard>
+      <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
+      {advice.length > 0 && (
+        <ResultGate isSecondary>
+          {advice.map((item, index) => (
+            <Notice key={index} {...item} />
+          ))}
+>>>>>>> 384a201 (Feed the calculators from the furnace log)
         </ResultGate>
       </ResultPane>
       <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
@@ -130,11 +168,17 @@ function ComparisonForm({
   );
 }
 
-export function ComparisonScreen({ furnaceBurden: { furnace } }: FurnaceProps): ReactElement {
+/** `logRows` fill the two periods from the furnace log. */
+export function ComparisonScreen({
+  furnaceBurden: { furnace },
+  logRows,
+}: FurnaceProps & { logRows: ReactNode }): ReactElement {
   const query = useRecord(selectFurnaceRecord(PERIOD_COMPARISONS_TABLE, furnace.id));
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(comparison) => <ComparisonForm furnaceName={furnace.name} comparison={comparison} />}
+      {(comparison) => (
+        <ComparisonForm furnaceName={furnace.name} comparison={comparison} logRows={logRows} />
+      )}
     </QueryScreen>
   );
 }

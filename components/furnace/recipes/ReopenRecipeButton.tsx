@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
+import { useBurdenWrite } from '@/components/furnace/setup/BurdenListenerContext';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useToast } from '@/components/ui/ToastProvider';
@@ -16,13 +16,13 @@ export function ReopenRecipeButton({
   furnaceBurden,
   recipe,
 }: FurnaceProps & { recipe: Recipe }): ReactElement {
-  const writeDatabase = useDatabaseWrite();
+  const writeBurden = useBurdenWrite(furnaceBurden.furnace.id);
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function writeAndOpenBurden(operation: DatabaseOperation<void>, toastText: string): Promise<void> {
     setIsConfirming(false);
-    if (!(await writeDatabase(operation))) return;
+    if (!(await writeBurden(operation))) return;
     showToast({ text: toastText });
     router.dismissTo(`/furnace/${recipe.furnaceId}/burden`);
   }

@@ -4,6 +4,7 @@ import {
   type FurnaceSources,
   type FurnaceState,
 } from '@/lib/storage/tables/furnace/furnaceState';
+import { useReportedSource } from './BurdenListenerContext';
 
 /** What `TrialScope` gives the screens inside it. Other screens always show the furnace itself. */
 export interface TrialView {
@@ -25,5 +26,7 @@ export function useTrial(): TrialView {
 
 /** Returns the sources of the open trial, or else those of the furnace. */
 export function useFurnaceSources(furnaceId: string): FurnaceSources {
-  return useTrial().sources ?? selectFurnaceSources(furnaceId);
+  const sources = selectFurnaceSources(furnaceId);
+  const furnaceBurden = useReportedSource(sources.furnaceBurden);
+  return useTrial().sources ?? { ...sources, furnaceBurden };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useId, useState, type ReactElement } from 'react';
 import { SubmitButton } from '@/components/forms/FormScope';
+import { useBurdenWrite } from '@/components/furnace/setup/BurdenListenerContext';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { AppText } from '@/components/ui/AppText';
@@ -35,14 +36,14 @@ function ChangeList({ changes }: Pick<TrialReview, 'changes'>): ReactElement {
 }
 
 function KeepSheet({ furnaceId, review, onClose }: TrialSheetProps): ReactElement {
-  const writeDatabase = useDatabaseWrite();
+  const writeBurden = useBurdenWrite(furnaceId);
   const showToast = useToast();
   const { current, changes, isBurdenChanged, error } = review;
   const hasRecipe = isBurdenChanged && evaluateBurden(current.furnaceBurden).isOk;
 
   async function keepChanges(): Promise<void> {
     const recipeId = createId();
-    if (!(await writeDatabase((connection) => keepTrial(connection, furnaceId, recipeId)))) return;
+    if (!(await writeBurden((connection) => keepTrial(connection, furnaceId, recipeId)))) return;
     if (hasRecipe) router.push(`/furnace/${furnaceId}/recipes/${recipeId}?target=current`);
     showToast({ text: hasRecipe ? 'Trial kept. The old burden is saved in Recipes.' : 'Trial kept' });
   }

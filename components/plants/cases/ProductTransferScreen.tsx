@@ -3,11 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
 import { SlagSummaryCard } from '@/components/furnace/burden/SlagSummaryCard';
+import { useBurdenWrite } from '@/components/furnace/setup/BurdenListenerContext';
 import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Choices';
@@ -35,7 +35,7 @@ function TransferPreview({
 }: PlantCaseProps & FurnaceProps & { toolbar: ReactNode }): ReactElement {
   const { furnace } = furnaceBurden;
   const { productName } = PLANT_CATALOG[plantCase.plant];
-  const writeDatabase = useDatabaseWrite();
+  const writeBurden = useBurdenWrite(furnaceBurden.furnace.id);
   const showToast = useToast();
   const candidates = furnaceBurden.materials.filter(({ type }) => type === plantCase.plant);
   const [materialId, setMaterialId] = useState(candidates.find(({ isCharged }) => isCharged)?.id);
@@ -69,7 +69,7 @@ function TransferPreview({
     const previousRecipe = createRecipe(furnaceBurden, `Before new ${productName}`);
     if (!transfer || !previousRecipe.isOk) return;
     setIsApplying(true);
-    const isSaved = await writeDatabase((connection) =>
+    const isSaved = await writeBurden((connection) =>
       replaceBurden(connection, previousRecipe.value, transfer.proposedBurden),
     );
     setIsApplying(false);

@@ -8,7 +8,7 @@ import { getDayValue } from '@/lib/features/operations/days/dayValues';
 import { convertDayToDate, formatProductionDay } from '@/lib/features/operations/shifts/productionDays';
 import { calculateTargetShare, type LogPeriod } from '@/lib/features/operations/trends/logDays';
 import { calculateLogFigure } from '@/lib/features/operations/trends/logFigures';
-import { readRecentPeriod } from '@/lib/features/operations/trends/measuredMeans';
+import { readRecentPeriod } from '@/lib/features/operations/trends/logDays';
 import { getToolRoute } from './toolCatalog';
 import {
   convertAdviceToAlerts,

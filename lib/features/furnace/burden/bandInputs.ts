@@ -8,19 +8,29 @@ import type {
   InputValues,
 } from '@/lib/inputs/inputDefinition';
 import type { InputEntry } from '@/lib/inputs/inputEntries';
-import { RATIO_BAND_KEYS, SLAG_BAND_KEYS, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import {
+  DEPENDENT_BAND_KEYS,
+  SLAG_BAND_KEYS,
+  type FurnaceBurden,
+} from '@/lib/storage/tables/furnace/burdens';
 import type { FurnaceKind } from '@/lib/storage/tables/furnace/furnaces';
 import burdenDefaults from './burdenDefaults.json';
 import { KIND_DEFAULTS } from './kindDefaults';
 
 type BandKey = (typeof SLAG_BAND_KEYS)[number];
-type RatioKey = (typeof RATIO_BAND_KEYS)[number];
+type DependentKey = (typeof DEPENDENT_BAND_KEYS)[number];
 
-/** A null ratio limit follows the slag's Al2O3. */
-export type SlagBands = Record<BandKey, number> & InputValues<RatioKey>;
+/** A null ratio limit follows the slag's Al2O3, and a null red B2 limit follows the green band. */
+export type SlagBands = Record<BandKey, number> & InputValues<DependentKey>;
 
 /** The bands of a furnace on sinter and coal. */
-export const BAND_DEFAULTS: SlagBands = { ...burdenDefaults.bands, mgoToAl2o3Min: null, mgoToAl2o3Max: null };
+export const BAND_DEFAULTS: SlagBands = {
+  ...burdenDefaults.bands,
+  mgoToAl2o3Min: null,
+  mgoToAl2o3Max: null,
+  b2AmberMin: null,
+  b2AmberMax: null,
+};
 
 const B2 = { unit: '', min: 0.5, max: 2, decimals: 2 } as const;
 const OXIDE = { unit: '%', min: 0, max: 40, decimals: 1 } as const;
@@ -40,7 +50,18 @@ function defineRatioInput(label: string, meaning: string, defaultValue: string):
   return { label, unit: '', min: 0, max: 3, decimals: 2, defaultValue, help: { meaning, ...BAND_HELP } };
 }
 
-export const BAND_INPUTS: InputDefinitions<BandKey | RatioKey> = {
+function defineRedB2Input(label: string, meaning: string): InputDefinition {
+  return {
+    ...B2,
+    min: 0,
+    max: 2.5,
+    label,
+    defaultValue: 'One amber margin beyond the green band',
+    help: { meaning, ...BAND_HELP },
+  };
+}
+
+export const BAND_INPUTS: InputDefinitions<BandKey | DependentKey> = {
   b2Min: defineBandInput('b2Min', 'B2 green from', B2, 'The lowest basicity that is in range.'),
   b2Max: defineBandInput('b2Max', 'B2 green up to', B2, 'The highest basicity that is in range.'),
   b2Margin: defineBandInput(
@@ -49,6 +70,8 @@ export const BAND_INPUTS: InputDefinitions<BandKey | RatioKey> = {
     { ...B2, min: 0, max: 0.5 },
     'How far basicity may leave the green band before it turns red.',
   ),
+  b2AmberMin: defineRedB2Input('B2 red below', 'The basicity below which the status is red.'),
+  b2AmberMax: defineRedB2Input('B2 red above', 'The basicity above which the status is red.'),
   al2o3GreenMax: defineBandInput(
     'al2o3GreenMax',
     'Al₂O₃ green up to',
@@ -107,6 +130,8 @@ export const BAND_INPUTS: InputDefinitions<BandKey | RatioKey> = {
 
 const ORDERED_LIMITS = [
   ['b2Min', 'b2Max'],
+  ['b2AmberMin', 'b2Min'],
+  ['b2Max', 'b2AmberMax'],
   ['al2o3GreenMax', 'al2o3AmberMax'],
   ['mgoMin', 'mgoMax'],
   ['mgoToAl2o3Min', 'mgoToAl2o3Max'],
@@ -128,7 +153,7 @@ export function resolveSlagBands({ furnace, burden }: Pick<FurnaceBurden, 'furna
   const defaults = getBandDefaults(furnace.kind);
   return {
     ...buildRecord(SLAG_BAND_KEYS, (key) => burden.bands[key] ?? defaults[key]),
-    ...buildRecord(RATIO_BAND_KEYS, (key) => burden.bands[key] ?? defaults[key]),
+    ...buildRecord(DEPENDENT_BAND_KEYS, (key) => burden.bands[key] ?? defaults[key]),
   };
 }
 
@@ -137,7 +162,7 @@ export function resolveSlagBands({ furnace, burden }: Pick<FurnaceBurden, 'furna
  * starts at 15 % Al2O3, unless that would cross the other limit.
  */
 export function resolveRatioBand(
-  { mgoToAl2o3Min, mgoToAl2o3Max }: InputValues<RatioKey>,
+  { mgoToAl2o3Min, mgoToAl2o3Max }: InputValues<'mgoToAl2o3Min' | 'mgoToAl2o3Max'>,
   al2o3Pct: number,
 ): Band {
   const displayedPct = roundToDecimals(al2o3Pct, 1);
@@ -147,6 +172,16 @@ export function resolveRatioBand(
   return {
     greenMin: mgoToAl2o3Min ?? Math.min(min, mgoToAl2o3Max ?? min),
     greenMax: mgoToAl2o3Max ?? Math.max(max, mgoToAl2o3Min ?? max),
+  };
+}
+
+/** Returns the green and the red limits of B2. */
+export function resolveB2Band({ b2Min, b2Max, b2Margin, b2AmberMin, b2AmberMax }: SlagBands): Required<Band> {
+  return {
+    greenMin: b2Min,
+    greenMax: b2Max,
+    amberMin: b2AmberMin ?? b2Min - b2Margin,
+    amberMax: b2AmberMax ?? b2Max + b2Margin,
   };
 }
 

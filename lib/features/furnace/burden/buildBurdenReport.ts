@@ -1,3 +1,4 @@
+import { buildRecord } from '@/lib/core/records';
 import { convertProse } from '@/lib/display/convertProse';
 import { formatNumber, formatValue, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
 import { describeRangeCheck } from '@/lib/display/rangeCheck';
@@ -7,7 +8,11 @@ import { SLAG_OXIDES } from '@/lib/engine/furnace/burden/slagOxides';
 import { listInputEntries } from '@/lib/inputs/inputEntries';
 import { buildInputsSection } from '@/lib/reports/buildInputsSection';
 import { buildMethodSection, type Report, type ReportSection } from '@/lib/reports/report';
-import { SLAG_BAND_KEYS, type FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import {
+  DEPENDENT_BAND_KEYS,
+  SLAG_BAND_KEYS,
+  type FurnaceBurden,
+} from '@/lib/storage/tables/furnace/burdens';
 import type { MaterialInputKey } from '@/lib/storage/tables/furnace/materials';
 import { BAND_INPUTS, listBandEntries, listEnteredEntries } from './bandInputs';
 import { listBurdenAdvice } from './burdenAdvice';
@@ -103,7 +108,7 @@ export function buildBurdenReport(furnaceBurden: FurnaceBurden, evaluation: Burd
       buildInputsSection('Slag bands', [
         ...listBandEntries(furnaceBurden, SLAG_BAND_KEYS),
         ...listEnteredEntries(
-          { mgoToAl2o3Min: BAND_INPUTS.mgoToAl2o3Min, mgoToAl2o3Max: BAND_INPUTS.mgoToAl2o3Max },
+          buildRecord(DEPENDENT_BAND_KEYS, (key) => BAND_INPUTS[key]),
           furnaceBurden.burden.bands,
         ),
       ]),

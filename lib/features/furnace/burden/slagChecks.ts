@@ -3,7 +3,7 @@ import { convertProse } from '@/lib/display/convertProse';
 import { classifyRangeCheck, type RangeCheck } from '@/lib/display/rangeCheck';
 import type { SlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
 import type { SlagOxide } from '@/lib/engine/furnace/burden/slagOxides';
-import { resolveRatioBand, type SlagBands } from './bandInputs';
+import { resolveB2Band, resolveRatioBand, type SlagBands } from './bandInputs';
 
 /** A null check has no value or no applicable band. */
 export interface SlagChecks {
@@ -23,7 +23,7 @@ export function buildSlagChecks(
 ): SlagChecks {
   const getNote = (...oxides: SlagOxide[]): string | undefined =>
     oxides.some((oxide) => overriddenOxides.includes(oxide)) ? 'entered' : undefined;
-  const { b2Min, b2Max, b2Margin, al2o3GreenMax, al2o3AmberMax, mgoMin, mgoMax } = bands;
+  const { b2Min, b2Max, al2o3GreenMax, al2o3AmberMax, mgoMin, mgoMax } = bands;
   const ratioBand = resolveRatioBand(bands, slag.compositionPct.al2o3);
   return {
     b2: {
@@ -32,7 +32,7 @@ export function buildSlagChecks(
       decimals: 2,
       unit: '',
       note: getNote('cao', 'sio2'),
-      band: { greenMin: b2Min, greenMax: b2Max, amberMin: b2Min - b2Margin, amberMax: b2Max + b2Margin },
+      band: resolveB2Band(bands),
       scale: [b2Min - 0.2, b2Max + 0.2],
     },
     al2o3: {

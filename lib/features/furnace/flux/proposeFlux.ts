@@ -1,4 +1,5 @@
 import { createFailure, createSuccess, type Result } from '@/lib/core/result';
+import { formatNumber } from '@/lib/display/formatNumber';
 import type { BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { isFluxType } from '@/lib/engine/furnace/burden/materials';
 import { solveBurdenFlux } from '@/lib/engine/furnace/flux/solveBurdenFlux';
@@ -17,6 +18,12 @@ import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Material } from '@/lib/storage/tables/furnace/materials';
 import { getFluxTargetDefaults } from './fluxInputs';
+
+/** The mean of measured minus calculated B2 over `dayCount` recent days. */
+export interface B2Difference {
+  difference: number;
+  dayCount: number;
+}
 
 export interface FluxProposal {
   /** The burden with the solved fluxes, or with no flux when a target is unreachable. */
@@ -52,11 +59,23 @@ function applyFluxMass(material: Material, masses: FluxMasses): Material {
   return chargeKg > 0 ? { ...material, chargeKg, isCharged: true } : { ...material, isCharged: false };
 }
 
+/** Returns `evaluation` with the B2 that the laboratory should find in its check. The mass balance stays as calculated. */
+function correctB2Check(evaluation: BurdenEvaluation, b2Difference: number): BurdenEvaluation {
+  if (b2Difference === 0) return evaluation;
+  const { checks } = evaluation;
+  const note = `Calculated ${formatNumber(checks.b2.value, 2)}`;
+  return {
+    ...evaluation,
+    checks: { ...checks, b2: { ...checks.b2, value: checks.b2.value + b2Difference, note } },
+  };
+}
+
 /**
  * Solves the fluxes in stock for the targets of the furnace. It works on the calculated slag, because
- * an entered analysis belongs to the old charge. A failure holds the reason that the burden has no result.
+ * an entered analysis belongs to the old charge. It aims the calculated B2 `b2Difference` below its target.
+ * A failure holds the reason that the burden has no result.
  */
-export function proposeFlux(furnaceBurden: FurnaceBurden): Result<FluxProposal, string> {
+export function proposeFlux(furnaceBurden: FurnaceBurden, b2Difference = 0): Result<FluxProposal, string> {
   const currentBurden = clearSlagOverrides(furnaceBurden);
   const { furnace, burden, materials } = currentBurden;
   const current = evaluateBurden(currentBurden);
@@ -77,7 +96,7 @@ export function proposeFlux(furnaceBurden: FurnaceBurden): Result<FluxProposal, 
   });
   const solution = solveWithChemistry(
     current.value.inputs,
-    (inputs) => solveBurdenFlux(inputs, availableFluxes, targets),
+    (inputs) => solveBurdenFlux(inputs, availableFluxes, { ...targets, b2: targets.b2 - b2Difference }),
     applyMasses,
   );
   const masses = solution.isOk ? solution.value : {};
@@ -90,7 +109,7 @@ export function proposeFlux(furnaceBurden: FurnaceBurden): Result<FluxProposal, 
 
   return createSuccess({
     proposedBurden,
-    proposedEvaluation: proposed.value,
+    proposedEvaluation: correctB2Check(proposed.value, b2Difference),
     currentResult: current.value.result,
     fluxChanges: listWeightChanges(current.value.inputs.materials, proposed.value.inputs.materials).filter(
       (change) => isFluxType(change.type),

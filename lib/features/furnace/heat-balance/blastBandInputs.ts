@@ -1,3 +1,4 @@
+import type { Band } from '@/lib/core/status';
 import type { InputDefinition, InputDefinitions, InputRange } from '@/lib/inputs/inputDefinition';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import type { BlastBandKey, BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
@@ -17,6 +18,21 @@ export function resolveBlastBands({ bands }: BlastSettings, kind: FurnaceKind): 
   return {
     ...resolveInputs(bands, getBlastBandDefaults(kind)),
     boshGasIndexMaxMPerMin: bands.boshGasIndexMaxMPerMin,
+  };
+}
+
+/** Returns the green and the red limits of the top gas temperature. */
+export function resolveTopGasBand({
+  topGasMinC,
+  topGasMaxC,
+  coldTopGasMarginC,
+  hotTopGasMarginC,
+}: BlastBands): Required<Band> {
+  return {
+    greenMin: topGasMinC,
+    greenMax: topGasMaxC,
+    amberMin: topGasMinC - coldTopGasMarginC,
+    amberMax: topGasMaxC + hotTopGasMarginC,
   };
 }
 

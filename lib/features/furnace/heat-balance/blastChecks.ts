@@ -1,5 +1,5 @@
 import type { RangeCheck } from '@/lib/display/rangeCheck';
-import type { BlastBands } from './blastBandInputs';
+import { resolveTopGasBand, type BlastBands } from './blastBandInputs';
 import type { BlastResult } from './calculateBlast';
 
 /** `utilization` is null with charcoal, whose volatile matter the top gas lacks, and `boshGas` without a limit. */
@@ -31,12 +31,7 @@ export function buildBlastChecks(result: BlastResult, bands: BlastBands, isCharc
       value: result.topGasTemperatureC,
       decimals: 0,
       unit: '°C',
-      band: {
-        greenMin: topGasMinC,
-        greenMax: topGasMaxC,
-        amberMin: topGasMinC - bands.coldTopGasMarginC,
-        amberMax: topGasMaxC + bands.hotTopGasMarginC,
-      },
+      band: resolveTopGasBand(bands),
       scale: [topGasMinC - 90, topGasMaxC + 90],
     },
     utilization: isCharcoal

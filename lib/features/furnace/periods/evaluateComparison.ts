@@ -6,6 +6,7 @@ import {
   compareFuelRates,
   type FuelRateComparison,
 } from '@/lib/engine/furnace/periods/compareFuelRates';
+import { INJECTANT_RATE_INPUTS } from '@/lib/features/furnace/burden/injectantInputs';
 import { resolveInputs } from '@/lib/inputs/inputEntries';
 import { measuredPeriodSchema, type BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { OperatingPeriod, PeriodKey, PeriodValues } from '@/lib/storage/tables/furnace/operatingPeriods';
@@ -46,7 +47,9 @@ export function listComparisonAdvice(comparison: PeriodComparison, result: FuelR
   const { base, compared } = comparison;
   const advice: Advice[] = [];
   const incompleteCauses = CAUSES.filter(
-    (cause) => (base.values[cause] === null) !== (compared.values[cause] === null),
+    (cause) =>
+      hasPeriodValue(comparison, cause) &&
+      (base.values[cause] === null) !== (compared.values[cause] === null),
   );
   if (incompleteCauses.length > 0) {
     const labels = incompleteCauses.map((cause) => PERIOD_INPUTS[cause].label).join(', ');
@@ -83,6 +86,9 @@ export function getSavedMeasurements(values: PeriodValues): Partial<BlastSetting
   return Object.fromEntries(Object.entries(values).filter(([key]) => key in measuredPeriodSchema.shape));
 }
 
+/** Returns whether either period has `key`. A gas, oil or tar rate of 0 alone does not count. */
 export function hasPeriodValue({ base, compared }: PeriodComparison, key: PeriodKey): boolean {
-  return base.values[key] !== null || compared.values[key] !== null;
+  return [base, compared].some(
+    ({ values }) => values[key] !== null && (values[key] > 0 || !(key in INJECTANT_RATE_INPUTS)),
+  );
 }

@@ -17,11 +17,12 @@ import { readHearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { createId } from '@/lib/storage/createId';
 import type { SqlConnection } from '@/lib/storage/database';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
-import { deleteRecord, saveRecord } from '@/lib/storage/records';
+import { ignoreUnreadableRecord, saveRecord } from '@/lib/storage/records';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import {
   BURDEN_CHANGES_TABLE,
+  findLastBurdenChange,
   listBurdenChanges,
   type BurdenChange,
   type BurdenSummary,
@@ -85,11 +86,17 @@ export async function readProductionRate(
   furnace: Furnace,
   atMs: number,
 ): Promise<number> {
-  const { rates, recentOutputTph } = await readHearthLog(connection, furnace.id, atMs);
-  const rate = rates.filter(({ at }) => Date.parse(at) <= atMs).at(-1);
+  // An unreadable log entry must not block an edit of the burden.
+const log = await readHearthLog(connection, furnace.id, atMs).catch(ignoreUnreadableRecord);
+const rate = log?.rates.filter(({ at }) => Date.parse(at) <= atMs).at(-1);
   return (
-    rate?.productionTph || recentOutputTph || resolveFurnaceProfile(furnace).ratedOutputTpd / HOURS_PER_DAY
+    rate?.productionTph || log?.recentOutputTph || resolveFurnaceProfile(furnace).ratedOutputTpd / HOURS_PER_DAY
   );
+}
+
+/** Like `describeBurdenChange`, without the injected fuels. */
+export function describeChargedDifferences(change: BurdenPair): string {
+  return listDifferences(change, CHARGED_RULES).join(', ');
 }
 
 async function readTransitHours(
@@ -108,9 +115,15 @@ async function readTransitHours(
   ).transitH;
 }
 
+/** Returns what is charged and injected. An assumption, such as hot metal Si, is not part of it. */
+function serializeFeed({ materials, burden }: FurnaceBurden): string {
+  return JSON.stringify([materials, INJECTANTS.map((fuel) => burden.inputs[`${fuel}KgPerThm`])]);
+}
+
 /**
  * Records that the furnace's burden changed from `previous` to `current` at `nowMs`. Call it in the transaction of each
- * edit: consecutive edits leave one record, and edits that cancel out leave none.
+ * edit: consecutive edits leave one record, and edits that cancel out leave one without a difference, which no
+ * screen shows. So do edits that first enter the burden, or leave it without a result.
  */
 export async function recordBurdenChange(
   connection: SqlConnection,
@@ -118,25 +131,36 @@ export async function recordBurdenChange(
   current: FurnaceBurden,
   nowMs = Date.now(),
 ): Promise<void> {
+  if (
+    serializeFeed(previous) === serializeFeed(current) ||
+    (isDefaultBurden(previous) && isDefaultBurden(current))
+  )
+    return;
   const furnaceId = current.furnace.id;
-  const recentChanges = await listBurdenChanges(connection, furnaceId, toIsoString(nowMs - EDIT_INTERVAL_MS));
-  const latest = recentChanges.filter(({ at }) => Date.parse(at) <= nowMs).at(-1);
-  const continued = latest?.isCorrection ? undefined : latest;
-  // Replacing the typical burden with the plant's own changes nothing in the furnace.
-  const before = continued?.before ?? (isDefaultBurden(previous) ? null : summarizeBurden(previous));
-  const after = summarizeBurden(current);
-  if (!before || !after) return;
-  const id = continued?.id ?? createId();
-  if (describeBurdenChange({ before, after }) === '')
-    return deleteRecord(connection, BURDEN_CHANGES_TABLE, id);
-  const transitH = await readTransitHours(connection, current, nowMs);
+  const latest = await findLastBurdenChange(
+    connection,
+    furnaceId,
+    toIsoString(nowMs - EDIT_INTERVAL_MS),
+    toIsoString(nowMs),
+  );
+  const continued = latest?.isCorrection ? null : latest;
+const previousSummary = continued?.after ?? summarizeBurden(previous);
+const currentSummary = summarizeBurden(current);
+  const after = currentSummary ?? previousSummary;
+  if (!after || JSON.stringify(currentSummary) === JSON.stringify(previousSummary)) return;
+  const isSetup = continued ? continued.isSetup : isDefaultBurden(previous);
+  const before = isSetup ? after : (continued?.before ?? previousSummary ?? after);
+  const transitH = currentSummary
+    ? await readTransitHours(connection, current, nowMs)
+    : (continued?.transitH ?? 0);
   await saveRecord(connection, BURDEN_CHANGES_TABLE, {
-    id,
+    id: continued?.id ?? createId(),
     furnaceId,
     at: toIsoString(nowMs),
     before,
     after,
     transitH,
+    isSetup,
   });
 }
 
@@ -156,8 +180,9 @@ export async function readBurdenChangeLog(
   fromMs: number,
 ): Promise<BurdenChangeLog> {
   const from = toIsoString(fromMs - MAX_TRANSIT_MS);
+  const changes = await listBurdenChanges(connection, furnaceId, from);
   return {
-    changes: await listBurdenChanges(connection, furnaceId, from),
+    changes: changes.filter((change) => describeBurdenChange(change) !== ''),
     delays: await listDelays(connection, furnaceId, from, MAX_TIMESTAMP),
   };
 }

@@ -22,6 +22,7 @@ import {
   getDayTarget,
   isDayLogged,
   readLogPeriod,
+  readRecentPeriod,
   type LogDay,
   type LogPeriod,
 } from '@/lib/features/operations/trends/logDays';
@@ -35,7 +36,6 @@ import {
   listRecordedFigures,
   type FigureKey,
 } from '@/lib/features/operations/trends/logFigures';
-import { readRecentPeriod } from '@/lib/features/operations/trends/measuredMeans';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';

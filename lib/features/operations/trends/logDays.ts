@@ -9,6 +9,7 @@ import {
 } from '@/lib/features/operations/analyses/specification';
 import { readDayLog, resolveAllDays, type ResolvedDay } from '@/lib/features/operations/days/resolveDays';
 import {
+  addDaysToDay,
   countDays,
   findProductionDay,
   getMonth,
@@ -116,4 +117,20 @@ export function describeMissingDays(days: readonly LogDay[]): string | null {
   return missingCount === 0
     ? null
     : `${formatNumber(missingCount, 0)} of ${formatCount(endedDays.length, 'day')} ${missingCount === 1 ? 'has' : 'have'} no output recorded. Totals and targets leave ${missingCount === 1 ? 'it' : 'them'} out.`;
+}
+
+/** Reads the last `dayCount` ended production days and the running one. */
+export async function readRecentPeriod(
+  connection: SqlConnection,
+  furnaceBurden: FurnaceBurden,
+  dayCount: number,
+  nowMs = Date.now(),
+): Promise<LogPeriod> {
+  const { day } = findProductionDay(await readShiftCalendar(connection, furnaceBurden.furnace), nowMs);
+  return readLogPeriod(
+    connection,
+    furnaceBurden,
+    { firstDay: addDaysToDay(day, -dayCount), lastDay: day },
+    nowMs,
+  );
 }

@@ -33,8 +33,8 @@ export const SLAG_BAND_KEYS = [
   'fuelMaxKgPerThm',
 ] as const;
 
-/** Their defaults follow the slag's Al2O3. */
-export const RATIO_BAND_KEYS = ['mgoToAl2o3Min', 'mgoToAl2o3Max'] as const;
+/** The defaults of the ratio follow the slag's Al2O3, and those of the red B2 limits follow the green band. */
+export const DEPENDENT_BAND_KEYS = ['mgoToAl2o3Min', 'mgoToAl2o3Max', 'b2AmberMin', 'b2AmberMax'] as const;
 
 /** Hot metal in per cent, and loads in kg per tonne. */
 export const MINOR_BAND_KEYS = [
@@ -66,8 +66,10 @@ export const burdenSchema = z.object({
   inputs: createInputsSchema(BURDEN_INPUT_KEYS).prefault({}),
   /** Entered slag analysis in per cent, which replaces the calculated one. */
   overrides: createInputsSchema(SLAG_OXIDES).prefault({}),
-  bands: createInputsSchema([...SLAG_BAND_KEYS, ...RATIO_BAND_KEYS, ...MINOR_BAND_KEYS]).prefault({}),
+  bands: createInputsSchema([...SLAG_BAND_KEYS, ...DEPENDENT_BAND_KEYS, ...MINOR_BAND_KEYS]).prefault({}),
   fluxTargets: createInputsSchema(['b2', 'mgoPct', 'al2o3CeilingPct']).prefault({}),
+  /** Whether the flux balance applies the log's difference between measured and calculated B2. */
+  isFluxCorrected: z.boolean().default(false),
   scaleStepKg: inputValueSchema,
   /** The calibration form: a week's mean analyses in per cent. It affects results only through `calibration`. */
   weekAnalysis: createInputsSchema([...PARTITION_KEYS, 'slagAlkali'])

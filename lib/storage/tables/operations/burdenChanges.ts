@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { FUELS } from '@/lib/engine/operations/days/fuels';
 import type { SqlConnection } from '@/lib/storage/database';
 import { createInputsSchema, timestampSchema } from '@/lib/storage/fieldSchemas';
-import { FURNACE_FOREIGN_KEY, listRecords, type Table } from '@/lib/storage/records';
+import { FURNACE_FOREIGN_KEY, listReadableRecords, listRecords, type Table } from '@/lib/storage/records';
 
 /** What the log keeps of a burden. Rates are dry, and the ore mix is in per cent of the wet ore. */
 export const burdenSummarySchema = createInputsSchema([
@@ -30,6 +30,8 @@ const burdenChangeSchema = z.object({
   transitH: z.number(),
   /** Whether the correction with the same id made the change. */
   isCorrection: z.boolean().optional(),
+  /** The edits replace the typical burden with the plant's own, so `before` follows `after`. */
+  isSetup: z.boolean().nullish(),
 });
 export type BurdenChange = z.infer<typeof burdenChangeSchema>;
 
@@ -55,4 +57,20 @@ export function listBurdenChanges(
     'WHERE furnace_id = ? AND at >= ? ORDER BY at, id LIMIT ?',
     [furnaceId, from, limit],
   );
+}
+
+/** Returns the last readable change from `from` to `to`, both included, or null. */
+export async function findLastBurdenChange(
+  connection: SqlConnection,
+  furnaceId: string,
+  from: string,
+  to: string,
+): Promise<BurdenChange | null> {
+  const { records } = await listReadableRecords(
+    connection,
+    BURDEN_CHANGES_TABLE,
+    'WHERE furnace_id = ? AND at BETWEEN ? AND ? ORDER BY at DESC, id DESC LIMIT 1',
+    [furnaceId, from, to],
+  );
+  return records.at(0) ?? null;
 }
