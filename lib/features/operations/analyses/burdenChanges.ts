@@ -87,10 +87,12 @@ export async function readProductionRate(
   atMs: number,
 ): Promise<number> {
   // An unreadable log entry must not block an edit of the burden.
-const log = await readHearthLog(connection, furnace.id, atMs).catch(ignoreUnreadableRecord);
-const rate = log?.rates.filter(({ at }) => Date.parse(at) <= atMs).at(-1);
+  const log = await readHearthLog(connection, furnace.id, atMs).catch(ignoreUnreadableRecord);
+  const rate = log?.rates.filter(({ at }) => Date.parse(at) <= atMs).at(-1);
   return (
-    rate?.productionTph || log?.recentOutputTph || resolveFurnaceProfile(furnace).ratedOutputTpd / HOURS_PER_DAY
+    rate?.productionTph ||
+    log?.recentOutputTph ||
+    resolveFurnaceProfile(furnace).ratedOutputTpd / HOURS_PER_DAY
   );
 }
 
@@ -144,8 +146,8 @@ export async function recordBurdenChange(
     toIsoString(nowMs),
   );
   const continued = latest?.isCorrection ? null : latest;
-const previousSummary = continued?.after ?? summarizeBurden(previous);
-const currentSummary = summarizeBurden(current);
+  const previousSummary = continued?.after ?? summarizeBurden(previous);
+  const currentSummary = summarizeBurden(current);
   const after = currentSummary ?? previousSummary;
   if (!after || JSON.stringify(currentSummary) === JSON.stringify(previousSummary)) return;
   const isSetup = continued ? continued.isSetup : isDefaultBurden(previous);

@@ -15,8 +15,9 @@ import { readEnabledAlerts } from '@/lib/features/operations/hearth/hearthAlerts
 import { readHearthLog } from '@/lib/features/operations/hearth/hearthLog';
 import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import { readWearStatus } from '@/lib/features/operations/hearth-wear/wearStatus';
+import { readB2Difference } from '@/lib/features/operations/measurements/readB2Difference';
+import { readRecentPeriod } from '@/lib/features/operations/trends/logDays';
 import { calculateLogFigure } from '@/lib/features/operations/trends/logFigures';
-import { readB2Difference, readRecentPeriod } from '@/lib/features/operations/trends/logDays';
 import { listRecords, saveRecord } from '@/lib/storage/records';
 import { readBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import { CASTS_TABLE } from '@/lib/storage/tables/operations/casts';
