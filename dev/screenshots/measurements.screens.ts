@@ -1,14 +1,21 @@
 import type { Page } from '@playwright/test';
-import { fillField, getField, openSampleFurnace, openTab, pressButton } from '@/dev/playwright/appActions';
+import {
+  fillField,
+  getField,
+  openSampleFurnace,
+  openTab,
+  openTool,
+  pressButton,
+} from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { setClock } from '@/dev/playwright/clockActions';
 import { seedFurnaceLog } from '@/dev/playwright/seedFurnaceLog';
 import { captureScreen } from './captureScreen';
 
-async function openLoggedTool(page: Page, name: RegExp): Promise<void> {
+async function openLoggedTool(page: Page, title: string): Promise<void> {
   await seedFurnaceLog(page, 30);
   await openTab(page, 'Furnace');
-  await pressButton(page, name);
+  await openTool(page, title);
 }
 
 test.beforeEach(async ({ page }) => {
@@ -17,7 +24,7 @@ test.beforeEach(async ({ page }) => {
 
 test('an empty log', async ({ page }) => {
   await openSampleFurnace(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, /^Slag bands/);
   await pressButton(page, 'Use my furnace’s range');
   await page.getByText('No range yet').waitFor();
@@ -31,7 +38,7 @@ test('an empty log', async ({ page }) => {
 });
 
 test('the burden and its flux', async ({ page }) => {
-  await openLoggedTool(page, /^Burden and charge/);
+  await openLoggedTool(page, 'Burden and charge');
   await page.getByText('Measured', { exact: true }).waitFor();
   await captureScreen(page, 'measurements/slag');
   await page.getByRole('radio', { name: 'Hot metal', exact: true }).click();
@@ -49,7 +56,7 @@ test('the burden and its flux', async ({ page }) => {
 });
 
 test('a burden change', async ({ page }) => {
-  await openLoggedTool(page, /^Burden and charge/);
+  await openLoggedTool(page, 'Burden and charge');
   await fillField(page, 'Coke weight', '');
   await getField(page, 'Coke weight').pressSequentially('16400');
   await pressButton(page, 'Back');
@@ -59,7 +66,7 @@ test('a burden change', async ({ page }) => {
 });
 
 test('the calibration', async ({ page }) => {
-  await openLoggedTool(page, /^Blast and fuel/);
+  await openLoggedTool(page, 'Blast and fuel');
   await pressButton(page, /^Calibrate to my furnace/);
   await pressButton(page, /^Take from the log/);
   await page.getByText('Mean', { exact: true }).waitFor();
@@ -69,7 +76,7 @@ test('the calibration', async ({ page }) => {
 });
 
 test('the comparison', async ({ page }) => {
-  await openLoggedTool(page, /^Compare periods/);
+  await openLoggedTool(page, 'Compare periods');
   for (const name of [/^Period before/, /^Period after/]) {
     await pressButton(page, name);
     await pressButton(page, 'Use these means');

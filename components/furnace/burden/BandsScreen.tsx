@@ -78,7 +78,6 @@ export function BandsScreen({ furnaceBurden, rangeButton }: BandsScreenProps): R
       contentKey={view}
       summary={outcome.isOk ? listViewFigures(outcome.value, view) : undefined}
     >
-<<<<<<< HEAD
       <ResultPane>
         {view !== 'slag' && outcome.isOk ? (
           <ResultGate>
@@ -91,22 +90,8 @@ export function BandsScreen({ furnaceBurden, rangeButton }: BandsScreenProps): R
           <SlagSummaryCard title="Current slag" outcome={outcome} />
         )}
         {conflict && <Notice tone="amber" text={conflict} />}
-        {renderExtras?.(view, editor)}
       </ResultPane>
-=======
-      {view !== 'slag' && outcome.isOk ? (
-        <ResultGate>
-          <Card>
-            <AppText variant="button">{view === 'metal' ? 'Current hot metal' : 'Current loads'}</AppText>
-            <FigureRow figures={listMinorFigures(outcome.value, view)} columnCount={2} />
-          </Card>
-        </ResultGate>
-      ) : (
-        <SlagSummaryCard title="Current slag" outcome={outcome} />
-      )}
-      {conflict && <Notice tone="amber" text={conflict} />}
       {view === 'slag' && rangeButton}
->>>>>>> 384a201 (Feed the calculators from the furnace log)
       {view === 'slag' && (
         <SlagBandFields
           editor={editor}

@@ -83,7 +83,6 @@ export function MetalCalibrationScreen({
         />
       }
     >
-<<<<<<< HEAD
       <ResultPane>
         <OutcomeGate outcome={outcome}>
           {({ factors, evaluation }) => (
@@ -98,21 +97,7 @@ export function MetalCalibrationScreen({
           )}
         </OutcomeGate>
       </ResultPane>
-=======
-      <OutcomeGate outcome={outcome}>
-        {({ factors, evaluation }) => (
-          <Card>
-            <FigureRow figures={listFactorFigures(factors)} columnCount={2} />
-            <ResultFooter
-              inputGroups={editor.listMinorGroups()}
-              keyInputIds={listKeyMinorIds(evaluation.inputs, 'metal')}
-              methodNotes={MINOR_METHOD_NOTES}
-            />
-          </Card>
-        )}
-      </OutcomeGate>
       <ListCard>{logRow}</ListCard>
->>>>>>> 384a201 (Feed the calculators from the furnace log)
       <Section title="Means of one steady week">
         <AppText variant="caption" color="textSecondary">
           {`The burden is taken as it stands now, at ${formatInputQuantity(editor.fields.hotMetalSiPct)} Si. If that week’s differed, reopen its recipe first. An empty element stays uncalibrated.`}

@@ -141,7 +141,6 @@ function BlastForm(props: BlastScreenProps & { settings: BlastSettings }): React
           Injected fuels and silicon are shared with the burden, and change there too.
         </AppText>
       </Section>
-<<<<<<< HEAD
       <ResultPane>
         {evaluation && <BlastAdvice evaluation={evaluation} />}
         {evaluation && <BaselineChange evaluation={evaluation} />}
@@ -152,22 +151,11 @@ function BlastForm(props: BlastScreenProps & { settings: BlastSettings }): React
           current={currentEvaluation}
         />
       </ResultPane>
-      <BlastSetupFields editor={editor} flameMethod={evaluation?.result.flameMethod} />
-=======
-      {evaluation && <BlastAdvice evaluation={evaluation} />}
-      {evaluation && <BaselineChange evaluation={evaluation} />}
-      <BlastDetails
-        furnaceBurden={furnaceBurden}
-        settings={settings}
-        evaluation={evaluation}
-        current={currentEvaluation}
-      />
       <BlastSetupFields
         editor={editor}
         flameMethod={evaluation?.result.flameMethod}
         rangeButton={props.rangeButton}
       />
->>>>>>> 384a201 (Feed the calculators from the furnace log)
       <ListCard>
         <ListRow
           icon={Layers}

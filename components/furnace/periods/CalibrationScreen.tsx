@@ -120,7 +120,6 @@ function CalibrationForm({
         />
       }
     >
-<<<<<<< HEAD
       <ResultPane>
         <ResultGate>
           <CalibrationResults
@@ -136,22 +135,7 @@ function CalibrationForm({
           />
         </ResultGate>
       </ResultPane>
-=======
-      <ResultGate>
-        <CalibrationResults
-          outcome={outcome}
-          measuredPeriod={getUsableMeasurements(furnaceBurden, settings)}
-          conditionGroup={{
-            id: `${furnace.id}/calibration`,
-            title: 'Conditions in the period',
-            bindings: Object.values(fields).filter(
-              (field) => !(field.inputId in INJECTANT_RATE_INPUTS) || field.defaultValue > 0,
-            ),
-          }}
-        />
-      </ResultGate>
       <ListCard>{logRow}</ListCard>
->>>>>>> 384a201 (Feed the calculators from the furnace log)
       <Section title="Measured in one steady period">
         <FieldGrid>
           <NumberField {...bindMeasurement('cokeKgPerThm')} />

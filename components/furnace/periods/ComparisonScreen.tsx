@@ -75,7 +75,6 @@ function ComparisonForm({
         />
       }
     >
-<<<<<<< HEAD
       <ResultPane>
         <ResultGate>
           <Card>
@@ -102,43 +101,9 @@ function ComparisonForm({
               methodNotes={COMPARISON_METHOD_NOTES}
             />
           </Card>
-=======
-      <ResultGate>
-        <Card>
-          <HeadlineFigures figures={figures} />
-          <Divider />
-          <AppText color="textSecondary">{describeComparison(result)}</AppText>
-          {result && (
-            <Deferred>
-              <AppText variant="captionStrong" color="textSecondary">
-                {formatHeading('Effect on coke', 'kg/t')}
-              </AppText>
-              <Chart buildDrawing={(width) => buildCauseChart(result, width)} />
-            </Deferred>
-          )}
-          <ResultFooter
-            inputGroups={[
-              {
-                id: `${furnaceId}/coefficients`,
-                title: 'Coke coefficients',
-                bindings: Object.values(coefficientFields),
-              },
-            ]}
-            keyInputIds={['coalKgPerThm', 'blastTemperatureC', 'hotMetalSiPct', 'cokeAshPct']}
-            methodNotes={COMPARISON_METHOD_NOTES}
-          />
-        </Card>
-      </ResultGate>
-      <ListCard>{logRows}</ListCard>
-      <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
-      {advice.length > 0 && (
-        <ResultGate isSecondary>
-          {advice.map((item, index) => (
-            <Notice key={index} {...item} />
-          ))}
->>>>>>> 384a201 (Feed the calculators from the furnace log)
         </ResultGate>
       </ResultPane>
+      <ListCard>{logRows}</ListCard>
       <PeriodColumns comparison={comparison} updateComparison={updateComparison} />
       <ResultPane>
         {advice.length > 0 && (
