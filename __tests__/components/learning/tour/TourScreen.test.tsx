@@ -52,7 +52,7 @@ it.each([[{ hasVoice: false }], [{ firstOutcome: 'failed' }]])(
     await advanceTime(8000);
     await advanceTime(8000);
 
-    expect(screen.getByText('Tour · 2 of 11 · captions only')).toBeOnTheScreen();
+    expect(screen.getByText('Tour · 2 of 14 · captions only')).toBeOnTheScreen();
   },
 );
 
@@ -64,7 +64,7 @@ it('returns to the same step from a tool that was opened on the sample furnace',
 
   await pressButton('Back');
 
-  expect(screen.getByText('Tour · 2 of 11')).toBeOnTheScreen();
+  expect(screen.getByText('Tour · 2 of 14')).toBeOnTheScreen();
 });
 
 it('stays muted when it is opened again', async () => {

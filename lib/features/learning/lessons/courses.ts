@@ -15,12 +15,14 @@ import { FURNACE_HEARTH_LESSON } from '@/lib/features/learning/lessons/furnace/h
 import { FURNACE_HEARTH_WEAR_LESSON } from '@/lib/features/learning/lessons/furnace/hearthWear';
 import { FURNACE_HEAT_LESSON } from '@/lib/features/learning/lessons/furnace/heat';
 import { FURNACE_IRREGULARITIES_LESSON } from '@/lib/features/learning/lessons/furnace/irregularities';
+import { FURNACE_MINOR_ELEMENTS_LESSON } from '@/lib/features/learning/lessons/furnace/minorElements';
 import { FURNACE_OVERVIEW_LESSON } from '@/lib/features/learning/lessons/furnace/overview';
 import { FURNACE_PROFILE_LESSON } from '@/lib/features/learning/lessons/furnace/profile';
 import { FURNACE_RACEWAY_LESSON } from '@/lib/features/learning/lessons/furnace/raceway';
 import { FURNACE_REDUCTION_LESSON } from '@/lib/features/learning/lessons/furnace/reduction';
 import { FURNACE_SAFETY_LESSON } from '@/lib/features/learning/lessons/furnace/safety';
 import { FURNACE_SLAG_LESSON } from '@/lib/features/learning/lessons/furnace/slag';
+import { FURNACE_THERMAL_STATE_LESSON } from '@/lib/features/learning/lessons/furnace/thermalState';
 import { PELLET_BALLING_LESSON } from '@/lib/features/learning/lessons/pellet/balling';
 import { PELLET_INDURATION_LESSON } from '@/lib/features/learning/lessons/pellet/induration';
 import { PELLET_ORES_LESSON } from '@/lib/features/learning/lessons/pellet/ores';
@@ -57,12 +59,14 @@ export const COURSES: readonly Course[] = [
       FURNACE_PROFILE_LESSON,
       FURNACE_BURDEN_LESSON,
       FURNACE_SLAG_LESSON,
+      FURNACE_MINOR_ELEMENTS_LESSON,
       FURNACE_REDUCTION_LESSON,
       FURNACE_RACEWAY_LESSON,
       FURNACE_HEAT_LESSON,
       FURNACE_CHARGING_LESSON,
       FURNACE_GAS_FLOW_LESSON,
       FURNACE_HEARTH_LESSON,
+      FURNACE_THERMAL_STATE_LESSON,
       FURNACE_COOLING_LESSON,
       FURNACE_HEARTH_WEAR_LESSON,
       FURNACE_IRREGULARITIES_LESSON,

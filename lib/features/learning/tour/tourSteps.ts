@@ -28,7 +28,7 @@ export const TOUR_STEPS: readonly TourStep[] = [
     scene: { kind: 'site', facilityType: 'rawMaterialYard' },
     sentences: [
       'Ore, coal and flux are stacked in long beds, which evens out their chemistry.',
-      'Type their analyses into Burden and charge, in the Furnace tab, and the slag updates as you type.',
+      'Burden and charge turns their analyses into slag and hot metal, and lets you try a change first.',
       'Empty fields use typical values, shown in grey.',
     ],
     tool: { name: 'Burden and charge', route: '/furnace/[furnaceId]/burden' },
@@ -57,7 +57,6 @@ export const TOUR_STEPS: readonly TourStep[] = [
     sentences: [
       'The finest ore is rolled into balls and fired until they are hard.',
       'The pellet calculator gives the mix, chemistry, fuel and output.',
-      'Each plant also has a short course of lessons.',
     ],
     tool: { name: 'Pellet plant', route: '/plants/pellet' },
   },
@@ -90,6 +89,15 @@ export const TOUR_STEPS: readonly TourStep[] = [
     tool: { name: 'Blast and fuel', route: '/furnace/[furnaceId]/blast' },
   },
   {
+    title: 'Walls and lining',
+    scene: { kind: 'interior' },
+    sentences: [
+      'Water and carbon brick hold the heat in.',
+      'Cooling finds hot spots, and Hearth wear tracks the carbon that is left.',
+    ],
+    tool: { name: 'Cooling', route: '/furnace/[furnaceId]/cooling' },
+  },
+  {
     title: 'Hearth',
     scene: { kind: 'hearth' },
     sentences: [
@@ -107,6 +115,24 @@ export const TOUR_STEPS: readonly TourStep[] = [
       'If something goes wrong, the action plans are two taps from Home, with no network.',
     ],
     tool: { name: 'Cast log', route: '/furnace/[furnaceId]/casts' },
+  },
+  {
+    title: 'Hot metal',
+    scene: { kind: 'site', facilityType: 'castHouse' },
+    sentences: [
+      'From each cast’s silicon and temperature, Thermal state shows a cold or hot furnace.',
+      'Corrections works out the remedy, and when it will arrive.',
+    ],
+    tool: { name: 'Thermal state', route: '/furnace/[furnaceId]/thermal' },
+  },
+  {
+    title: 'Control room',
+    scene: { kind: 'site', facilityType: 'blastFurnace' },
+    sentences: [
+      'Casts, delays and the day record become the daily report and Trends.',
+      'Import your old log, and send the furnace to the next shift’s phone.',
+    ],
+    tool: { name: 'Trends', route: '/furnace/[furnaceId]/trends' },
   },
   {
     title: 'The whole route',
