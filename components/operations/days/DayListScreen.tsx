@@ -61,19 +61,24 @@ function DayRow({ furnaceId, day }: { furnaceId: string; day: ResolvedDay }): Re
 /** The production days of one month, with its targets. */
 export function DayListScreen({ furnaceBurden: { furnace }, calendar }: CalendarProps): ReactElement {
   const nowMs = useNow();
-  const [day, setDay] = useRouteDay(calendar, findProductionDay(calendar, nowMs).day);
-  const [openSheet, setOpenSheet] = useState<'targets' | 'times' | null>(null);
+  const today = findProductionDay(calendar, nowMs).day;
+  const [day, setDay] = useRouteDay(calendar, today);
+  const [openSheet, setOpenSheet] = useState<'targets' | 'nextTargets' | 'times' | null>(null);
   const month = getMonth(day.day);
   const range = getMonthDays(month);
   const previousMonth = getMonth(addDaysToDay(range.firstDay, -1));
+  const nextMonth = getMonth(addDaysToDay(range.lastDay, 1));
   const { data, isError, refetch } = combineLoadStates({
     log: useDayLog(furnace.id, calendar, range),
     targets: useDatabaseQuery(['monthlyTargets', furnace.id, month], (connection) =>
-      listMonthlyTargets(connection, furnace.id, previousMonth, month),
+      listMonthlyTargets(connection, furnace.id, previousMonth, nextMonth),
     ),
   });
-  const target =
-    data?.targets.find((candidate) => candidate.month === month) ?? createMonthlyTarget(furnace.id, month);
+  const [previousTarget, target, nextTarget] = [previousMonth, month, nextMonth].map(
+    (targetMonth) =>
+      data?.targets.find((stored) => stored.month === targetMonth) ??
+      createMonthlyTarget(furnace.id, targetMonth),
+  );
   const days =
     data && resolveDays(data.log, nowMs).map((resolvedDay) => ({ ...resolvedDay, id: resolvedDay.day }));
   const closeSheet = (): void => setOpenSheet(null);
@@ -101,6 +106,14 @@ export function DayListScreen({ furnaceBurden: { furnace }, calendar }: Calendar
                 subtitle={summarizeTargets(target) ?? 'Not set'}
                 onPress={() => setOpenSheet('targets')}
               />
+              {month === getMonth(today) && (
+                <ListRow
+                  icon={CalendarDays}
+                  title="Next month’s targets"
+                  subtitle={summarizeTargets(nextTarget) ?? 'Not set'}
+                  onPress={() => setOpenSheet('nextTargets')}
+                />
+              )}
               <ListRow
                 icon={Clock}
                 title="Production day"
@@ -123,7 +136,15 @@ export function DayListScreen({ furnaceBurden: { furnace }, calendar }: Calendar
         <TargetSheet
           furnace={furnace}
           initialTarget={target}
-          previousTarget={data?.targets.find((candidate) => candidate.month === previousMonth)}
+          previousTarget={previousTarget}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'nextTargets' && (
+        <TargetSheet
+          furnace={furnace}
+          initialTarget={nextTarget}
+          previousTarget={target}
           onClose={closeSheet}
         />
       )}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { NoteField } from '@/components/forms/NoteField';
 import { ResultGate } from '@/components/forms/ResultGate';
@@ -23,14 +23,19 @@ import { useNow } from '@/components/ui/useNow';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { listDayFigures } from '@/lib/features/operations/days/dayFigures';
 import { selectDayDraft, type DayDraft } from '@/lib/features/operations/days/dayRecordSource';
-import { listFilledValues, setDayValue, type FilledValues } from '@/lib/features/operations/days/dayValues';
+import {
+  getReplacedValues,
+  listFilledValues,
+  setDayValue,
+  type FilledValues,
+} from '@/lib/features/operations/days/dayValues';
 import { getPlausibleDayRanges } from '@/lib/features/operations/days/plausibleDayValues';
 import { resolveAllDays, type DayLog } from '@/lib/features/operations/days/resolveDays';
 import type { ProductionDay } from '@/lib/features/operations/shifts/productionDays';
 import type { SqlConnection } from '@/lib/storage/database';
 import type { Update } from '@/lib/storage/recordSource';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import type { DayRecord, DayValueKey } from '@/lib/storage/tables/operations/dayRecords';
+import type { DayRecord, DayValueKey, DayValues } from '@/lib/storage/tables/operations/dayRecords';
 import { DayFieldGroup, DayFields, type DayForm } from './DayField';
 import { DayResults } from './DayResults';
 import { FuelFields } from './FuelFields';
@@ -79,9 +84,13 @@ function DayEditor({ furnace, day, log, draft, castMeans, toolbar }: DayEditorPr
   const resolvedDay = days[days.length - 1];
   const editRecord = (update: Update<DayRecord>): void =>
     updateDraft((current) => ({ record: update(current.record), isStored: true }));
-  const changeValue = useStableCallback((key: DayValueKey, value: number | null) =>
-    editRecord((current) => setDayValue(current, key, value)),
-  );
+  // The first digit of a mistyped rate has already replaced the fuel's amount, which comes back with the empty field.
+  const replacedValuesByKey = useRef(new Map<DayValueKey, Partial<DayValues>>());
+  const changeValue = useStableCallback((key: DayValueKey, value: number | null) => {
+    if (record.values[key] === null) replacedValuesByKey.current.set(key, getReplacedValues(record, key));
+    const restoredValues = replacedValuesByKey.current.get(key);
+    editRecord((current) => setDayValue(current, key, value, restoredValues));
+  });
   const form: DayForm = {
     values: record.values,
     filledValues: { ...listFilledValues(resolvedDay), ...castMeans },

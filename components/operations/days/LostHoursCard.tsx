@@ -10,6 +10,7 @@ import { buildBarChart } from '@/lib/charts/buildBarChart';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { SPACING } from '@/lib/display/tokens';
 import { getLostHours } from '@/lib/engine/operations/delays/summarizeDelays';
+import { describeUnconfirmedDelay } from '@/lib/features/operations/days/dayAdvice';
 import {
   calculateLostOutput,
   resolveDays,
@@ -27,6 +28,7 @@ interface LostHoursCardProps {
 
 /** The lost hours of `days` by cause. It renders nothing when none were lost. */
 export function LostHoursCard({ title, days }: LostHoursCardProps): ReactElement | null {
+  const unconfirmedDelay = describeUnconfirmedDelay(days, useNow());
   const summary = sumDelayHours(days);
   const bars = summary ? listLostHourBars(summary) : [];
   if (!summary || bars.length === 0) return null;
@@ -48,6 +50,11 @@ export function LostHoursCard({ title, days }: LostHoursCardProps): ReactElement
       <AppText variant="caption" color="textSecondary">
         {`${formatQuantity(summary.blastOffH, 1, 'h')} off blast, and reduced blast equal to ${formatQuantity(summary.equivalentH, 1, 'h')}.${lostOutput ? '' : ' The lost output shows once a day’s output is recorded.'}`}
       </AppText>
+      {unconfirmedDelay && (
+        <AppText variant="caption" color="warning">
+          {unconfirmedDelay}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -7,11 +7,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { getKeys } from '@/lib/core/records';
 import { formatQuantity } from '@/lib/display/formatNumber';
-import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { MONTHLY_TARGET_INPUTS } from '@/lib/features/operations/days/dayInputs';
+import { getPlausibleTargetRanges } from '@/lib/features/operations/days/plausibleDayValues';
 import { copyTargets, hasTargets } from '@/lib/features/operations/days/targets';
 import { countDays, formatMonth, getMonthDays } from '@/lib/features/operations/shifts/productionDays';
-import { getPlausibleBand } from '@/lib/inputs/plausibility';
 import { saveRecord } from '@/lib/storage/records';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { MONTHLY_TARGETS_TABLE, type MonthlyTarget } from '@/lib/storage/tables/operations/monthlyTargets';
@@ -19,7 +18,7 @@ import { MONTHLY_TARGETS_TABLE, type MonthlyTarget } from '@/lib/storage/tables/
 interface TargetSheetProps {
   furnace: Furnace;
   initialTarget: MonthlyTarget;
-  previousTarget: MonthlyTarget | undefined;
+  previousTarget: MonthlyTarget;
   onClose: () => void;
 }
 
@@ -39,7 +38,7 @@ export function TargetSheet({
   const { month } = initialTarget;
   const dayCount = countDays(getMonthDays(month));
   const isNew = !hasTargets(initialTarget);
-  const { greenMin, greenMax } = getPlausibleBand(dayCount * resolveFurnaceProfile(furnace).ratedOutputTpd);
+  const plausibleRanges = getPlausibleTargetRanges(furnace, dayCount);
   return (
     <EntrySheet
       title={`Targets for ${formatMonth(month)}`}
@@ -51,7 +50,7 @@ export function TargetSheet({
       }
       onDelete={isNew ? undefined : deleteEntry}
     >
-      {isNew && previousTarget && hasTargets(previousTarget) && (
+      {isNew && hasTargets(previousTarget) && (
         <Button
           label={`Copy ${formatMonth(previousTarget.month)}`}
           variant="secondary"
@@ -65,7 +64,7 @@ export function TargetSheet({
             definition={MONTHLY_TARGET_INPUTS[key]}
             value={values[key]}
             defaultValue={null}
-            plausibleRange={key === 'outputT' ? { min: greenMin, max: greenMax } : undefined}
+            plausibleRange={plausibleRanges[key]}
             onChange={(value) => setValues((current) => ({ ...current, [key]: value }))}
           />
         ))}

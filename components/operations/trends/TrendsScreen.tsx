@@ -40,6 +40,7 @@ import {
 } from '@/lib/features/operations/trends/buildFigureTrend';
 import { buildTrendReport, listPeriodHeadlines } from '@/lib/features/operations/trends/buildTrendReport';
 import {
+  describeDelayCoverage,
   describeMissingDays,
   readLogPeriod,
   type LogDay,
@@ -115,9 +116,10 @@ function TrendsContent({
     selectedKey ??
     keys.find((candidate) => ['output', 'fuel', 'siPct', 'temperatureC', 'lostHours'].includes(candidate)) ??
     'output';
-  const { label, sampleKey } = getLogFigure(key);
+  const { label, group, sampleKey } = getLogFigure(key);
   const trend = isByCast && sampleKey ? buildCastTrend(key, sampleKey, period) : buildDailyTrend(key, period);
-  const missingDays = keys.includes('output') ? describeMissingDays(days) : null;
+  const missingOutput = keys.includes('output') ? describeMissingDays(days) : null;
+  const missingDays = group === 'Delays' ? describeDelayCoverage(days) : missingOutput;
   const openDay = ({ day }: LogDay): void => router.push(`/furnace/${furnace.id}/day?day=${day}`);
   const closeSheet = (): void => setSheet(null);
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addExampleDay } from '@/__tests__/support/logRecords';
-import { pressButton, typeKeys } from '@/__tests__/support/renderApp';
+import { fillField, pressButton, typeKeys } from '@/__tests__/support/renderApp';
 import { renderLog } from '@/__tests__/support/renderLog';
 import { DAY_RECORDS_TABLE } from '@/lib/storage/tables/operations/dayRecords';
+import { MONTHLY_TARGETS_TABLE } from '@/lib/storage/tables/operations/monthlyTargets';
 
 it('stores no record of a day that is only viewed', async () => {
   const { listStored } = await renderLog('day');
@@ -25,7 +26,7 @@ it('calculates the fuel rate from tonnes typed key by key', async () => {
   expect(screen.getByLabelText('Fuel rate: 552.5 kg/t')).toBeOnTheScreen();
 });
 
-it('fills the output from the charges, and says so', async () => {
+it('fills the output from the charges, and displays its source', async () => {
   await renderLog('day');
 
   await typeKeys('Charges', '120');
@@ -43,7 +44,7 @@ it('withholds an output with a slipped digit', async () => {
   expect(await listStored(DAY_RECORDS_TABLE)).toEqual([]);
 });
 
-it('keeps a value in its own day when the user steps on at once', async () => {
+it('persists a value in its own day when the user steps on at once', async () => {
   const { listStored } = await renderLog('day');
 
   fireEvent.changeText(screen.getByLabelText('Hot metal'), '4600');
@@ -92,4 +93,36 @@ it('uses saved targets in the daily report', async () => {
   await openTool('daily-report');
 
   expect(screen.getByText('Target 5,000')).toBeOnTheScreen();
+});
+
+it('restores the amount of a fuel when the rate that replaced it is cleared', async () => {
+  const { listStored } = await renderLog('day', (log) => log.addDay(12, { outputT: 4600, coalT: 690 }));
+  await pressButton('As rates', 'radio');
+  await typeKeys('Injected coal rate', '15');
+
+  await fillField('Injected coal rate', '');
+
+  expect(await listStored(DAY_RECORDS_TABLE)).toMatchObject([{ values: { coalT: 690, coalKgPerThm: null } }]);
+});
+
+it('persists the targets of the next month ahead of it', async () => {
+  const { listStored } = await renderLog('days', (log) => log.addTargets({ outputT: 155_000 }));
+  await pressButton(/^Next month’s targets/);
+  await pressButton('Copy January 2027');
+
+  await pressButton('Save');
+
+  expect(await listStored(MONTHLY_TARGETS_TABLE)).toMatchObject([
+    { month: '2027-01' },
+    { month: '2027-02', values: { outputT: 140_000 } },
+  ]);
+});
+
+it('queries an implausible availability target', async () => {
+  await renderLog('days');
+  await pressButton(/^Monthly targets/);
+
+  await typeKeys('Availability target', '9.8');
+
+  expect(screen.getByText(/is outside the expected/)).toBeOnTheScreen();
 });

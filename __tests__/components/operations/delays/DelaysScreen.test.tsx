@@ -92,3 +92,9 @@ describe('a stop on the hearth screen', () => {
     expect(screen.getByLabelText('Hearth: Still off blast?, amber')).toBeOnTheScreen();
   });
 });
+
+it('warns in the trends that a forgotten delay counts as lost time', async () => {
+  await renderLog('trends', (log) => log.addDelay(11, '08:00', 0, 'tuyere', { endedAt: null }));
+
+  expect(screen.getByText(/^A delay has no end and is not confirmed/)).toBeOnTheScreen();
+});

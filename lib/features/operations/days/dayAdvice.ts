@@ -46,6 +46,13 @@ export function findCurrentLeakAdvice(days: readonly ResolvedDay[]): Advice | nu
   return day ? findLeakAdvice(day, days) : null;
 }
 
+/** Returns the warning for a delay of `days` that may have been forgotten, or null. */
+export function describeUnconfirmedDelay(days: readonly ResolvedDay[], nowMs: number): string | null {
+  return days.some(({ delays }) => delays.some((delay) => isDelayUnconfirmed(delay, nowMs)))
+    ? 'A delay has no end and is not confirmed, so it counts as lost time until now. End it under Delays.'
+    : null;
+}
+
 /** Returns what contradicts itself, or is left open, in the entries of `day`. */
 export function listDayQueries(day: ResolvedDay, nowMs: number): Advice[] {
   const shares = (['sinterPct', 'pelletPct', 'lumpOrePct'] as const).map((key) => getDayValue(day, key));
@@ -56,8 +63,7 @@ export function listDayQueries(day: ResolvedDay, nowMs: number): Advice[] {
     isMixWrong && `The ore mix adds up to ${formatQuantity(sharePct, 0, '%')}.`,
     (getDayValue(day, 'topPressureKpa') ?? -Infinity) >= (getDayValue(day, 'blastPressureKpa') ?? Infinity) &&
       'The top pressure is not below the blast pressure.',
-    day.delays.some((delay) => isDelayUnconfirmed(delay, nowMs)) &&
-      'A delay has no end and is not confirmed, so it counts as lost time until now. End it under Delays.',
+    describeUnconfirmedDelay([day], nowMs),
     day.delays.some(({ kind, flowNm3min }) => kind === 'reduced' && flowNm3min === null) &&
       'A reduced blast has no flow entered, so its lost time is not counted.',
   ];

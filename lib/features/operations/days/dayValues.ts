@@ -9,7 +9,7 @@ import {
   RECENT_DAY_COUNT,
 } from '@/lib/engine/operations/days/outputRates';
 import { calculateWindRate } from '@/lib/engine/operations/delays/summarizeDelays';
-import type { DayRecord, DayValueKey } from '@/lib/storage/tables/operations/dayRecords';
+import type { DayRecord, DayValueKey, DayValues } from '@/lib/storage/tables/operations/dayRecords';
 import { FUEL_DEFINITIONS, FUEL_RATE_KEYS, getBurdenFuelUse, getDryTonnesPerAmount } from './dayFuels';
 import { getDayHoursOnBlast, type FilledOutput, type ResolvedDay } from './resolveDays';
 
@@ -119,13 +119,25 @@ export function listFilledValues(day: ResolvedDay): FilledValues {
   );
 }
 
-/** Returns `record` with `value` entered. A fuel's amount replaces its rate, and its rate its amount. */
-export function setDayValue(record: DayRecord, key: DayValueKey, value: number | null): DayRecord {
+/** Returns the entered values that an entry of `key` replaces: a fuel's amount replaces its rate, and its rate its amount. */
+export function getReplacedValues({ values }: DayRecord, key: DayValueKey): Partial<DayValues> {
   const fuelKeys = FUELS.map((fuel) => [FUEL_DEFINITIONS[fuel].amountKey, FUEL_RATE_KEYS[fuel]]).find(
     (keys) => keys.includes(key),
   );
-  const cleared = value === null ? {} : buildRecord(fuelKeys ?? [], () => null);
-  return { ...record, values: { ...record.values, ...cleared, [key]: value } };
+  const replacedKeys = (fuelKeys ?? []).filter((other) => other !== key && values[other] !== null);
+  return buildRecord(replacedKeys, (other) => values[other]);
+}
+
+/** Returns `record` with `value` entered in place of its `getReplacedValues`. A null `value` puts `restoredValues` back. */
+export function setDayValue(
+  record: DayRecord,
+  key: DayValueKey,
+  value: number | null,
+  restoredValues: Partial<DayValues> = {},
+): DayRecord {
+  const otherValues =
+    value === null ? restoredValues : buildRecord(getKeys(getReplacedValues(record, key)), () => null);
+  return { ...record, values: { ...record.values, ...otherValues, [key]: value } };
 }
 
 function getOxygenBlown(day: ResolvedDay): number | null {

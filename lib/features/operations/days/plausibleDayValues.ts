@@ -5,6 +5,7 @@ import { getPlausibleBand } from '@/lib/inputs/plausibility';
 import type { PlausibleRange } from '@/lib/inputs/plausibleRange';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { DayValueKey } from '@/lib/storage/tables/operations/dayRecords';
+import type { TargetKey } from '@/lib/storage/tables/operations/monthlyTargets';
 import { FUEL_DEFINITIONS, FUEL_RATE_KEYS } from './dayFuels';
 import { getDayHoursOnBlast, type ResolvedDay } from './resolveDays';
 
@@ -31,16 +32,34 @@ const FIXED_RANGES: Partial<Record<DayValueKey, PlausibleRange>> = {
   slagB2: { min: 0.7, max: 1.4 },
 };
 
+function scaleRange(expected: number): PlausibleRange {
+  const { greenMin, greenMax } = getPlausibleBand(expected);
+  return { min: greenMin, max: greenMax };
+}
+
+/** Returns the range of each target of a month of `dayCount` days that a slipped digit would leave. */
+export function getPlausibleTargetRanges(
+  furnace: Furnace,
+  dayCount: number,
+): Record<TargetKey, PlausibleRange | undefined> {
+  return {
+    outputT: scaleRange(dayCount * resolveFurnaceProfile(furnace).ratedOutputTpd),
+    fuelKgPerThm: { min: 400, max: 900 },
+    cokeKgPerThm: FIXED_RANGES.cokeKgPerThm,
+    coalKgPerThm: FIXED_RANGES.coalKgPerThm,
+    siPct: FIXED_RANGES.siPct,
+    inSpecificationPct: { min: 50, max: 100 },
+    availabilityPct: { min: 50, max: 100 },
+  };
+}
+
 /** Returns the range of each value of `day` that a slipped digit would leave. Amounts follow the output to expect. */
 export function getPlausibleDayRanges(
   day: ResolvedDay,
   furnace: Furnace,
 ): Partial<Record<DayValueKey, PlausibleRange>> {
   const { ratedOutputTpd, ratedBlastNm3min } = resolveFurnaceProfile(furnace);
-  const scaleRange = (expected: number): PlausibleRange => {
-    const { greenMin, greenMax } = getPlausibleBand(expected);
-    return { min: greenMin, max: greenMax };
-  };
+
   const expectedT = (day.recentRateTph ?? ratedOutputTpd / HOURS_PER_DAY) * getDayHoursOnBlast(day);
   const outputT = day.output?.massT || expectedT;
   const amountRanges = FUELS.map((fuel) => {

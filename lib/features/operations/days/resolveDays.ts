@@ -101,7 +101,9 @@ function fillOutput(
   isRunning: boolean,
   isStopped: boolean,
 ): FilledOutput | null {
-  if (tapped?.isComplete && !isRunning) return { massT: tapped.massT, source: tapped.source };
+  // The casts or charges so far are only a part of the output, which would count against a whole day's target.
+  if (isRunning) return null;
+  if (tapped?.isComplete) return { massT: tapped.massT, source: tapped.source };
   const hmPerChargeT = record?.isBurdenUsed ? record.burden?.hmPerChargeT : null;
   const chargeCount = record?.values.chargeCount ?? null;
   if (hmPerChargeT && chargeCount !== null) return { massT: chargeCount * hmPerChargeT, source: 'charges' };
@@ -126,9 +128,7 @@ function resolveDay(
     removeOverlaps(delays).filter(({ isBlastOff }) => isBlastOff),
   );
   const isStopped =
-    !isRunning &&
-    getHoursOnBlast(loggedHours) === 0 &&
-    !delays.some(({ delay }) => isDelayUnconfirmed(delay, nowMs));
+    getHoursOnBlast(loggedHours) === 0 && !delays.some(({ delay }) => isDelayUnconfirmed(delay, nowMs));
   const filledOutput = fillOutput(record, tapped, isRunning, isStopped);
   const { outputT = null, blastOffH = null } = record?.values ?? {};
   const output = outputT === null ? filledOutput : { massT: outputT, source: 'entered' as const };

@@ -120,26 +120,28 @@ function findLongestGap(day: TimeRange, tapped: readonly TimeRange[], stops: rea
   return longestMs;
 }
 
-/**
- * Returns what was tapped on `day`: its ladles if it has any, since they hold the same metal as its casts.
- * `casts` are those that overlap the day, and `stops` its times off blast.
- */
-export function summarizeTapping(
+function summarizeLadleWeights(
   day: TimeRange,
-  { casts, ladles }: Tappings,
+  ladles: readonly LadleTapping[],
   stops: readonly TimeRange[],
 ): TappedOutput | null {
-  if (ladles.length > 0) {
-    const times = ladles.map(({ atMs }) => ({ startMs: atMs, endMs: atMs }));
-    return {
-      source: 'ladles',
-      count: ladles.length,
-      weighedCount: ladles.length,
-      massT: sumBy(ladles, ({ ironT }) => ironT),
-      isComplete:
-        ladles.some(({ isUntimed }) => isUntimed) || findLongestGap(day, times, stops) <= MAX_LADLE_GAP_MS,
-    };
-  }
+  if (ladles.length === 0) return null;
+  const times = ladles.map(({ atMs }) => ({ startMs: atMs, endMs: atMs }));
+  return {
+    source: 'ladles',
+    count: ladles.length,
+    weighedCount: ladles.length,
+    massT: sumBy(ladles, ({ ironT }) => ironT),
+    isComplete:
+      ladles.some(({ isUntimed }) => isUntimed) || findLongestGap(day, times, stops) <= MAX_LADLE_GAP_MS,
+  };
+}
+
+function summarizeCastWeights(
+  day: TimeRange,
+  casts: readonly CastTapping[],
+  stops: readonly TimeRange[],
+): TappedOutput | null {
   const closedCasts = casts.filter((cast) => !cast.isOpen && isInTimeRange(getCountedTime(cast), day));
   if (closedCasts.length === 0) return null;
   const weighedCount = closedCasts.filter(({ ironT }) => ironT !== null).length;
@@ -154,4 +156,19 @@ export function summarizeTapping(
     massT: sumBy(closedCasts, ({ ironT }) => ironT ?? 0),
     isComplete: weighedCount === closedCasts.length && findLongestGap(day, times, stops) <= MAX_CAST_GAP_MS,
   };
+}
+
+/**
+ * Returns what was tapped on `day`. Ladles hold the same metal as the casts and take their place, unless only the
+ * casts are complete. `casts` are those that overlap the day, and `stops` its times off blast.
+ */
+export function summarizeTapping(
+  day: TimeRange,
+  { casts, ladles }: Tappings,
+  stops: readonly TimeRange[],
+): TappedOutput | null {
+  const outputs = [summarizeLadleWeights(day, ladles, stops), summarizeCastWeights(day, casts, stops)].filter(
+    (output) => output !== null,
+  );
+  return outputs.find(({ isComplete }) => isComplete) ?? outputs.at(0) ?? null;
 }

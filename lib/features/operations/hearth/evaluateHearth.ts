@@ -1,5 +1,4 @@
 import { getWorstStatus, type Status } from '@/lib/core/status';
-import { toIsoString } from '@/lib/display/clockTime';
 import { convertProse } from '@/lib/display/convertProse';
 import type { StatusLabel } from '@/lib/display/figures';
 import { calculateTimeOnBlast } from '@/lib/engine/operations/delays/summarizeDelays';
@@ -89,6 +88,12 @@ function explainMissingDryCast({ log, events, nowMs }: HearthContext, lastEntryM
   return pauseKind === 'stopped' || pauseKind === 'unfollowed' ? pauseKind : 'stale';
 }
 
+/** Returns whether `log` is that of a sample whose history has ended, and which has no later entry. */
+function isSampleAbandoned({ sampleEndsAt }: HearthLog, lastEntryMs: number, nowMs: number): boolean {
+  if (!sampleEndsAt) return false;
+  return lastEntryMs < Date.parse(sampleEndsAt) && hasSampleEnded({ sampleEndsAt }, nowMs);
+}
+
 /** Returns the label of the entry that the user must confirm before the status can be green, or null. */
 function findConfirmationLabel(checks: HearthChecks, { overdueCasts, stop }: HearthContext): string | null {
   if (stop) return getStopLabel(stop);
@@ -140,7 +145,7 @@ export function evaluateHearth(
     stop: findRunningStop(log, nowMs),
   };
   if (context.lastEntryMs === null) return createUnknownEvaluation(context, 'empty');
-  if (hasSampleEnded(log, nowMs) && toIsoString(context.lastEntryMs) < (log.sampleEndsAt ?? ''))
+  if (isSampleAbandoned(log, context.lastEntryMs, nowMs))
     return createUnknownEvaluation(context, 'sampleEnded');
   if (context.futureEntryMs !== null) return createUnknownEvaluation(context, 'futureEntry');
   if (dryTimesMs.length === 0)

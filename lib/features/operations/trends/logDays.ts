@@ -134,3 +134,12 @@ export async function readRecentPeriod(
     nowMs,
   );
 }
+
+/** Returns a text that says how many of `days` the delay figures rest on, or null when that is all of them. */
+export function describeDelayCoverage(days: readonly LogDay[]): string | null {
+  const endedDays = days.filter(({ isRunning }) => !isRunning);
+  const coveredCount = endedDays.filter(({ delayHours }) => delayHours).length;
+  return coveredCount === endedDays.length
+    ? null
+    : `It counts only the ${formatNumber(coveredCount, 0)} of ${formatCount(endedDays.length, 'day')} with a delay, a cast or a day record. Record the days without a delay too.`;
+}

@@ -2,7 +2,7 @@ import { addExampleDay, createLogDevice } from '@/__tests__/support/logRecords';
 import { getKeys } from '@/lib/core/records';
 import { DAY_INPUTS } from '@/lib/features/operations/days/dayInputs';
 import { setDayValue } from '@/lib/features/operations/days/dayValues';
-import { calculateTargetShare } from '@/lib/features/operations/trends/logDays';
+import { calculateTargetShare, describeDelayCoverage } from '@/lib/features/operations/trends/logDays';
 import {
   calculateLogFigure,
   describeLogFigure,
@@ -64,20 +64,20 @@ describe('the worked example', () => {
 });
 
 describe('the output', () => {
-  it('is the sum of weighed casts that cover the day, one that closes at its end included', async () => {
+  it('returns the sum of weighed casts that cover the day, one that closes at its end included', async () => {
     await addFullDayOfCasts(12);
 
     expect(await readFigure('output')).toBe(4800);
   });
 
-  it('is missing while one cast is not weighed', async () => {
+  it('returns null while one cast is not weighed', async () => {
     const casts = await addFullDayOfCasts(12);
     await saveRecord(log.connection, CASTS_TABLE, { ...casts[3], ironT: null });
 
     expect(await readFigure('output')).toBeNull();
   });
 
-  it('is missing when the casts cover one shift', async () => {
+  it('returns null when the casts cover one shift', async () => {
     for (const time of ['08:00', '10:00', '12:00', '14:00']) await log.addCast(12, time, { ironT: 400 });
 
     expect(await readFigure('output')).toBeNull();
@@ -98,13 +98,26 @@ describe('the output', () => {
     expect(await readFigure('output')).toBe(4750);
   });
 
-  it('is 0 for a day off blast', async () => {
+  it('returns the complete casts when the ladle weights cover only part of the day', async () => {
+    await addFullDayOfCasts(12);
+    await log.addLadle(12, '07:00', 210);
+
+    expect(await readFigure('output')).toBe(4800);
+  });
+
+  it('returns null for the charges so far of the running day', async () => {
+    await log.addDay(31, { chargeCount: 30 }, { burden: { hmPerChargeT: 40 }, isBurdenUsed: true });
+
+    expect(await readFigure('output', 31)).toBeNull();
+  });
+
+  it('returns 0 for a day off blast', async () => {
     await log.addDelay(11, '20:00', 40, 'planned');
 
     expect(await readFigure('output')).toBe(0);
   });
 
-  it('follows the charges and the stored burden', async () => {
+  it('derives from the charges and the stored burden', async () => {
     await log.addDay(12, { chargeCount: 120 }, { burden: { hmPerChargeT: 40 }, isBurdenUsed: true });
 
     expect(await readFigure('output')).toBe(4800);
@@ -126,13 +139,13 @@ describe('a period', () => {
     expect(await readFigure('coke', 12, 13)).toBe(450);
   });
 
-  it('leaves a missing day out of the productivity', async () => {
+  it('excludes a missing day from the productivity', async () => {
     await log.addDay(12, { outputT: 4400 });
 
     expect(await readFigure('innerProductivity', 12, 14)).toBe(2);
   });
 
-  it('leaves a missing day out of the target', async () => {
+  it('excludes a missing day from the target', async () => {
     await log.addDay(12, { outputT: 4500 });
     await log.addTargets({ outputT: 155_000 });
     const { days, targets } = await log.readDays(1, 14);
@@ -140,10 +153,16 @@ describe('a period', () => {
     expect(calculateTargetShare(days, targets)).toBe(90);
   });
 
-  it('has no availability for an imported day without delays', async () => {
+  it('returns no availability for an imported day without delays', async () => {
     await log.addDay(12, { outputT: 4500 }, { importId: 'import' });
 
     expect(await readFigure('availability')).toBeNull();
+  });
+
+  it('states how many days the delay figures rest on', async () => {
+    await log.addDelay(12, '08:00', 12, 'planned');
+
+    expect(describeDelayCoverage((await log.readDays(1, 20)).days)).toMatch(/only the 1 of 20 days/);
   });
 
   it('splits a delay at the boundary of the day', async () => {
@@ -196,7 +215,7 @@ describe('fuels', () => {
   });
 });
 
-it('moves some figure with every value of a day record', async () => {
+it('changes some figure with every value of a day record', async () => {
   const baseValues = {
     outputT: 4600,
     cokeT: 1790,
@@ -219,14 +238,14 @@ it('moves some figure with every value of a day record', async () => {
   expect(idleKeys).toEqual([]);
 });
 
-it('refuses to calculate with a weight that is not a number', async () => {
+it('rejects a weight that is not a number', async () => {
   await log.addCast(12, '10:00', { ironT: 400 });
   await log.connection.runAsync(`UPDATE casts SET data = json_set(data, '$.ironT', 'many')`, []);
 
   await expect(log.readDays(12)).rejects.toThrow(UnreadableRecordError);
 });
 
-it('keeps a cast in its day on a furnace in another zone than the phone', async () => {
+it('assigns a cast to its day on a furnace in another zone than the phone', async () => {
   log = await createLogDevice({ timeZone: 'Asia/Kolkata' });
   await log.addCast(13, '00:20');
   await log.addCast(13, '00:40', { tapholeNo: 2 });
