@@ -15,6 +15,7 @@ import { COOLING_ROUNDS_TABLE } from '@/lib/storage/tables/operations/coolingRou
 import { COOLING_CIRCUITS_TABLE, updateCoolingSettings } from '@/lib/storage/tables/operations/coolingSetup';
 import { DAY_RECORDS_TABLE } from '@/lib/storage/tables/operations/dayRecords';
 import { DELAYS_TABLE } from '@/lib/storage/tables/operations/delays';
+import { LOG_SETTINGS_TABLE } from '@/lib/storage/tables/operations/logSettings';
 import { MONTHLY_TARGETS_TABLE } from '@/lib/storage/tables/operations/monthlyTargets';
 import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/operations/tapholeLogs';
 import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
@@ -41,17 +42,24 @@ const DEFAULT_SEED = 2200;
 
 async function saveFurnaceLog(connection: SqlConnection, timeline: SampleTimeline): Promise<void> {
   const burdens = generateBurdens(timeline);
-  const storedDelays = generateDelays(timeline, roundToStep(burdens.current.blast.result.airNm3min, 10));
+  const furnaceId = timeline.furnaceBurden.furnace.id;
+  const normalBlastNm3min = roundToStep(burdens.current.blast.result.airNm3min, 10);
+  const storedDelays = generateDelays(timeline, normalBlastNm3min);
   const delays = storedDelays.map((delay) => toDelayInterval(delay, timeline.nowMs));
   const ratesTph = generateProductionRates(timeline);
   const casts = generateCasts(timeline, burdens, delays, ratesTph);
-  const days = generateDayRecords(timeline, { burdens, delays, ratesTph, casts, extraCokeT: 60 });
+  const days = generateDayRecords(timeline, { burdens, delays, ratesTph, casts, extraCokeT: 30 });
   await saveRecords(connection, RECIPES_TABLE, generateRecipes(burdens));
   await saveRecord(connection, BURDEN_CHANGES_TABLE, generateBurdenChange(burdens));
   await saveRecord(
     connection,
     BLAST_SETTINGS_TABLE,
     generateBlastSettings(burdens.current, resolveSampleTime(timeline, { ageDays: 7, hour: 3 })),
+  );
+  await saveRecord(
+    connection,
+    LOG_SETTINGS_TABLE,
+    LOG_SETTINGS_TABLE.schema.parse({ id: furnaceId, furnaceId, inputs: { normalBlastNm3min } }),
   );
   await saveRecords(connection, DELAYS_TABLE, storedDelays);
   await saveRecords(connection, CASTS_TABLE, casts);

@@ -1,7 +1,7 @@
 import { roundToDecimals, roundToStep, sumBy } from '@/lib/core/arithmetic';
 import { HOURS_PER_DAY, KG_PER_TONNE } from '@/lib/core/constants';
 import { buildRecord, getKeys } from '@/lib/core/records';
-import { groupByTimeRange } from '@/lib/core/timeRange';
+import { groupByTimeRange, isInTimeRange } from '@/lib/core/timeRange';
 import {
   calculateWindRate,
   summarizeDelays,
@@ -16,7 +16,7 @@ import {
   type DayValueKey,
 } from '@/lib/storage/tables/operations/dayRecords';
 import { createMonthlyTarget, type MonthlyTarget } from '@/lib/storage/tables/operations/monthlyTargets';
-import { WET_COKE } from './coldSpell';
+import { calculateExtraMoisture, getColdSpellTime, RESPONSE_HOUR } from './coldSpell';
 import { drawDrift, drawNoise, type Random } from './random';
 import { getBurdenAt, type SampleBurden, type SampleBurdens } from './sampleBurdens';
 import type { WeighedCast } from './sampleCasts';
@@ -92,22 +92,24 @@ export function generateDayRecords(timeline: SampleTimeline, sources: DaySources
   const efficiencies = drawDrift(random, days.length, 0.5);
   return days.map((day, index) => {
     const hours = summarizeDelays(sources.delays, day);
-    const isCokeWet = index === SAMPLE_DAY_COUNT - WET_COKE.ageDays;
+    const burden = getBurdenAt(sources.burdens, day.startMs);
+    const extraMoisturePct = calculateExtraMoisture(timeline, day);
+    const isCorrected = isInTimeRange(getColdSpellTime(timeline, RESPONSE_HOUR), day);
     const operation = {
-      burden: getBurdenAt(sources.burdens, day.startMs),
+      burden,
       outputT: sumBy(castsByDay[index], ({ ironT }) => ironT),
       loadFraction: calculateWindRate(hours, sources.ratesTph[index] / ratedTph) ?? 0,
       efficiency: efficiencies[index],
-      cokeMoisturePct: isCokeWet ? WET_COKE.moisturePct : null,
-      extraCokeT: isCokeWet ? sources.extraCokeT : 0,
+      cokeMoisturePct: extraMoisturePct > 0 ? (burden.summary.cokeMoisturePct ?? 0) + extraMoisturePct : null,
+      extraCokeT: isCorrected ? sources.extraCokeT : 0,
     };
     const drawnValues = { ...drawFuelValues(operation, random), ...drawBlastValues(operation, random) };
     const record = createDayRecord(furnaceBurden.furnace.id, day.day);
     return {
       ...record,
-      burden: operation.burden.summary,
+      burden: burden.summary,
       isBurdenUsed: true,
-      note: isCokeWet ? 'Heavy rain wet the coke, and the furnace ran cold. Extra coke was charged.' : '',
+      note: isCorrected ? 'Heavy rain wet the coke, and the furnace ran cold. Extra coke was charged.' : '',
       values: buildRecord(getKeys(record.values), (key) => {
         const value = drawnValues[key] ?? null;
         return value && roundToDecimals(value, DAY_INPUTS[key].decimals);

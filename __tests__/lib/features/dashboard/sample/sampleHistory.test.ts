@@ -127,7 +127,7 @@ describe.each([
   });
 
   it('evaluates the thermal state as cold in the cold spell', async () => {
-    const atMs = period.days.at(-5).startMs + 13 * MS_PER_HOUR;
+    const atMs = device.nowMs - 31 * MS_PER_HOUR;
 
     expect((await evaluateThermalStateAt(device, atMs)).statusLabel.label).toBe('Cold');
   });
