@@ -9,6 +9,7 @@ const TOOL_PATHS = [
   'hearth',
   'casts',
   'thermal',
+  'corrections',
   'delays',
   'day',
   'days',

@@ -48,7 +48,7 @@ function describeSample({ sampleEndsAt }: Furnace, hasEnded: boolean): string {
   if (!sampleEndsAt) return `Reset gives it ${SAMPLE_DAY_COUNT} days of made-up history to explore.`;
   return hasEnded
     ? `Its made-up history ends on ${formatDateTime(sampleEndsAt)}. Reset brings it up to now.`
-    : `${SAMPLE_DAY_COUNT} made-up days. Change anything: it raises no alert and is never sent.`;
+    : `${SAMPLE_DAY_COUNT} made-up days. Try anything: it raises no notification and is never sent.`;
 }
 
 interface DiscardSheetProps {

@@ -48,7 +48,10 @@ export function FurnaceSetupScreen({
       footer={conflict && <ConflictNotice conflict={conflict} />}
     >
       {storedConflict && <Notice tone="amber" text={storedConflict} />}
-      <NameField label="Furnace name" value={furnace.name} onChange={(name) => patchFurnace({ name })} />
+      {/* Its name marks every screen and report of a sample as made up. */}
+      {!furnace.sampleEndsAt && (
+        <NameField label="Furnace name" value={furnace.name} onChange={(name) => patchFurnace({ name })} />
+      )}
       <FurnaceFields furnace={furnace} onPatch={patchFurnace} />
       {children}
       {/* "Make it mine" copies a sample, without its made-up calibration. */}

@@ -31,7 +31,8 @@ it('fills the output from the charges, and displays its source', async () => {
 
   await typeKeys('Charges', '120');
 
-  expect(screen.getByLabelText('Hot metal: 4,832 t')).toBeOnTheScreen();
+  // 120 charges of 38,342 kg Fe ÷ 952.07 kg Fe per tonne.
+  expect(screen.getByLabelText('Hot metal: 4,833 t')).toBeOnTheScreen();
   expect(screen.getAllByText('From charges and the burden').length).toBeGreaterThan(0);
 });
 

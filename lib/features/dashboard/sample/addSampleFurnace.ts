@@ -22,6 +22,7 @@ import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRound
 import { WATCH_ITEMS_TABLE } from '@/lib/storage/tables/operations/watchItems';
 import { WEAR_ROUNDS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
 import { updateWearSettings, WEAR_POINTS_TABLE } from '@/lib/storage/tables/operations/wearSetup';
+import { saveColdSpellCorrection } from './coldSpell';
 import { generateAnalyses } from './sampleAnalyses';
 import {
   generateBlastSettings,
@@ -29,41 +30,61 @@ import {
   generateBurdens,
   generateCostSettings,
   generateRecipes,
+  type SampleBurdens,
 } from './sampleBurdens';
 import { generateCasts, generateProductionRates } from './sampleCasts';
 import { generateCooling } from './sampleCooling';
 import { generateDayRecords, generateTargets } from './sampleDays';
 import { generateDelays } from './sampleDelays';
 import { generateTapholeLogs, generateTuyereRounds } from './sampleInspections';
-import { createSampleTimeline, resolveSampleTime, type SampleTimeline } from './sampleTimeline';
+import {
+  createSampleTimeline,
+  resolveSampleTime,
+  type SampleTime,
+  type SampleTimeline,
+} from './sampleTimeline';
 import { applySampleLining, generateWear } from './sampleWear';
 
 const DEFAULT_SEED = 2200;
 
-async function saveFurnaceLog(connection: SqlConnection, timeline: SampleTimeline): Promise<void> {
-  const burdens = generateBurdens(timeline);
+/** The heat balance was calibrated a week ago. */
+const CALIBRATION_TIME: SampleTime = { ageDays: 7, hour: 3 };
+
+async function saveBurdenHistory(
+  connection: SqlConnection,
+  timeline: SampleTimeline,
+  burdens: SampleBurdens,
+): Promise<void> {
+  const blastSettings = generateBlastSettings(burdens.current, resolveSampleTime(timeline, CALIBRATION_TIME));
+  await saveRecords(connection, RECIPES_TABLE, generateRecipes(burdens));
+  await saveRecord(connection, BURDEN_CHANGES_TABLE, generateBurdenChange(burdens));
+  await saveRecord(connection, BLAST_SETTINGS_TABLE, blastSettings);
+  await saveCostSettings(connection, generateCostSettings(timeline.furnaceBurden));
+}
+
+async function saveFurnaceLog(
+  connection: SqlConnection,
+  timeline: SampleTimeline,
+  burdens: SampleBurdens,
+): Promise<void> {
   const furnaceId = timeline.furnaceBurden.furnace.id;
   const normalBlastNm3min = roundToStep(burdens.current.blast.result.airNm3min, 10);
+  const settings = LOG_SETTINGS_TABLE.schema.parse({
+    id: furnaceId,
+    furnaceId,
+    inputs: { normalBlastNm3min },
+  });
   const storedDelays = generateDelays(timeline, normalBlastNm3min);
   const delays = storedDelays.map((delay) => toDelayInterval(delay, timeline.nowMs));
   const ratesTph = generateProductionRates(timeline);
   const casts = generateCasts(timeline, burdens, delays, ratesTph);
-  const days = generateDayRecords(timeline, { burdens, delays, ratesTph, casts, extraCokeT: 30 });
-  await saveRecords(connection, RECIPES_TABLE, generateRecipes(burdens));
-  await saveRecord(connection, BURDEN_CHANGES_TABLE, generateBurdenChange(burdens));
-  await saveRecord(
-    connection,
-    BLAST_SETTINGS_TABLE,
-    generateBlastSettings(burdens.current, resolveSampleTime(timeline, { ageDays: 7, hour: 3 })),
-  );
-  await saveRecord(
-    connection,
-    LOG_SETTINGS_TABLE,
-    LOG_SETTINGS_TABLE.schema.parse({ id: furnaceId, furnaceId, inputs: { normalBlastNm3min } }),
-  );
+  await saveRecord(connection, LOG_SETTINGS_TABLE, settings);
   await saveRecords(connection, DELAYS_TABLE, storedDelays);
   await saveRecords(connection, CASTS_TABLE, casts);
   await saveRecords(connection, CAST_SAMPLES_TABLE, generateAnalyses(timeline, burdens, casts));
+
+  const extraCokeT = await saveColdSpellCorrection(connection, timeline);
+  const days = generateDayRecords(timeline, { burdens, delays, ratesTph, casts, extraCokeT });
   await saveRecords(connection, DAY_RECORDS_TABLE, days);
   await saveRecords(connection, MONTHLY_TARGETS_TABLE, generateTargets(timeline, burdens));
   await saveRecords(connection, TAPHOLE_LOGS_TABLE, generateTapholeLogs(timeline, casts));
@@ -92,10 +113,11 @@ export async function addSampleFurnace(connection: SqlConnection, seed = DEFAULT
   const sample = createSampleFurnace();
   const furnaceBurden = { ...sample, furnace: { ...sample.furnace, sampleEndsAt: toIsoString(nowMs) } };
   const timeline = createSampleTimeline(furnaceBurden, nowMs, seed);
+  const burdens = generateBurdens(timeline);
   await addFurnace(connection, furnaceBurden);
-  await saveCostSettings(connection, generateCostSettings(furnaceBurden));
   await suspendSyncTriggers(connection, async () => {
-    await saveFurnaceLog(connection, timeline);
+    await saveBurdenHistory(connection, timeline, burdens);
+    await saveFurnaceLog(connection, timeline, burdens);
     await saveCoolingAndWear(connection, timeline);
   });
   return furnaceBurden.furnace.id;

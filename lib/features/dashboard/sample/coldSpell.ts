@@ -1,6 +1,10 @@
-import { MS_PER_HOUR } from '@/lib/core/constants';
+import { sumBy } from '@/lib/core/arithmetic';
+import { KG_PER_TONNE, MS_PER_HOUR } from '@/lib/core/constants';
 import { interpolateTable, type InterpolationTable } from '@/lib/core/interpolation';
 import { calculateOverlap, type TimeRange } from '@/lib/core/timeRange';
+import { unwrapResult } from '@/lib/features/learning/lessons/samples/sampleResults';
+import { recordCorrection } from '@/lib/features/operations/corrections/saveCorrection';
+import type { SqlConnection } from '@/lib/storage/database';
 import type { SampleTimeline } from './sampleTimeline';
 /** The spell starts this long ago, so that the 20 casts of the thermal chart show all of it. */
 const START_AGE_H = 44;
@@ -33,4 +37,20 @@ export function getColdDepth(timeline: SampleTimeline, atMs: number): number {
 export function calculateExtraMoisture(timeline: SampleTimeline, day: TimeRange): number {
   const rain = { startMs: getColdSpellTime(timeline, 0), endMs: getColdSpellTime(timeline, RAIN.durationH) };
   return (RAIN.extraMoisturePct * calculateOverlap(rain, day)) / (day.endMs - day.startMs);
+}
+
+/** Stores the extra coke that the corrections tool gives for the stored analyses, and returns its wet tonnes. */
+export async function saveColdSpellCorrection(
+  connection: SqlConnection,
+  timeline: SampleTimeline,
+): Promise<number> {
+  const { weights, chargeCount } = unwrapResult(
+    await recordCorrection(
+      connection,
+      timeline.furnaceBurden.furnace.id,
+      { kind: 'coldFurnace' },
+      getColdSpellTime(timeline, RESPONSE_HOUR),
+    ),
+  );
+  return ((chargeCount ?? 0) * sumBy(weights, ({ oldKg, newKg }) => newKg - oldKg)) / KG_PER_TONNE;
 }

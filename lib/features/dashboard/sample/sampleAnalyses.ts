@@ -15,7 +15,8 @@ import type { SampleTimeline } from './sampleTimeline';
 /** The thermal level is in standard deviations. One of them moves silicon and temperature by this much. */
 const SI_PCT_PER_LEVEL = 0.055;
 const TEMPERATURE_C_PER_LEVEL = 6.5;
-const COLDEST_LEVEL = -5.5;
+/** With its scatter, silicon stays above half the usual level, below which no correction is calculated. */
+const COLDEST_LEVEL = -4.2;
 /** The scatter fades over the last casts, so that the sample opens in a normal thermal state. */
 const SETTLING_CAST_COUNT = 4;
 /** The laboratory also analyzes the slag and the minor elements of one cast in this many. */
@@ -62,7 +63,7 @@ export function generateAnalyses(
     const atMs = floorToMinute(interpolateLinear(Date.parse(openedAt), Date.parse(closedAt), 0.6));
     const laterCastCount = casts.length - 1 - index;
     const coldDepth = getColdDepth(timeline, atMs);
-    const scatter = Math.min(1, laterCastCount / SETTLING_CAST_COUNT, 1 - 0.7 * coldDepth);
+    const scatter = Math.min(1, laterCastCount / SETTLING_CAST_COUNT, 1 - 0.85 * coldDepth);
     const level = scatter * drifts[index] + COLDEST_LEVEL * coldDepth;
     const values = drawValues(getBurdenAt(burdens, atMs), level, () => drawNoise(random, scatter));
     const keys = laterCastCount % FULL_ANALYSIS_INTERVAL === 1 ? getKeys(values) : USUAL_KEYS;

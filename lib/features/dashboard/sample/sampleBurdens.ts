@@ -112,7 +112,7 @@ export function generateBurdenChange({ earlier, current }: SampleBurdens): Burde
 }
 
 /** Returns the hours from the stockline to the tuyeres at the rated output. */
-export function calculateTransitHours({ furnaceBurden, evaluation }: SampleBurden): number {
+function calculateTransitHours({ furnaceBurden, evaluation }: SampleBurden): number {
   const { workingVolumeM3, ratedOutputTpd } = resolveFurnaceProfile(furnaceBurden.furnace);
   const charge = { materials: evaluation.inputs.materials, hotMetalT: evaluation.result.hmPerChargeT };
   return calculateBurdenTransit(charge, workingVolumeM3, ratedOutputTpd / HOURS_PER_DAY).transitH;

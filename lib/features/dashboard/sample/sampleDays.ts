@@ -74,7 +74,7 @@ function drawBlastValues(
   };
 }
 
-export interface DaySources {
+interface DaySources {
   burdens: SampleBurdens;
   delays: readonly DelayInterval[];
   ratesTph: readonly number[];

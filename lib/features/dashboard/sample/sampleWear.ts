@@ -99,7 +99,7 @@ function listPoints({ furnaceBurden, random }: SampleTimeline): SamplePoint[] {
     ...WALL_LEVELS.flatMap(({ name, levelM, coldC }) =>
       ANGLES_DEG.map((angleDeg) =>
         createPoint(
-          `${name} ${angleDeg}°`,
+          `${name} at ${angleDeg}°`,
           'wall',
           { levelM, angleDeg },
           angleDeg % 180 === 0 ? coldC : 0.85 * coldC,
