@@ -89,6 +89,17 @@ test('import of a difficult report', async ({ page }) => {
   await captureScreen(page, 'import/map-column');
 });
 
+test('import of a list without headings', async ({ page }) => {
+  await unlockPremium(page);
+  await pressButton(page, /^Burden and charge/);
+  await pressButton(page, 'Import materials');
+  await chooseFile(page, 'Charge.txt', 'Sinter 47000\nIron ore pellets 12000\nBF coke 16000\nNut coke 2500');
+  await getButton(page, 'Apply').waitFor();
+  await captureScreen(page, 'import/bare-list');
+  await page.getByRole('radio', { name: /^Weight/ }).click();
+  await captureScreen(page, 'import/charge');
+});
+
 test('import into a form', async ({ page }) => {
   await unlockPremium(page);
   await pressButton(page, 'Furnace setup');

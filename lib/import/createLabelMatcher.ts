@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@/lib/display/searchText';
 import type { InputDefinition } from '@/lib/inputs/inputDefinition';
 import type { Cell } from './cells';
 import { splitHeadingUnit } from './splitHeadingUnit';
-import { isKnownUnit, normalizeUnit } from './units';
+import { findSourceConversion, isKnownUnit, normalizeUnit } from './units';
 import { listWords, type WordRole } from './vocabulary';
 import { CJK_CHARACTERS, getWordPattern, joinWords, removeWords } from './wordPatterns';
 
@@ -36,6 +36,7 @@ export function normalizeLabel(text: string): string {
     .replaceAll('0', 'o');
 }
 
+/** Like `normalizeLabel`, and also folds the Cyrillic letters of `LOOKALIKES` to Latin. */
 function foldName(name: string): string {
   return normalizeLabel(name).replace(
     /[а-я]/g,
@@ -43,11 +44,12 @@ function foldName(name: string): string {
   );
 }
 
+/** Returns the aliases of a field, and the vocabulary's names for it in every language. */
 function listAliases({ label, aliases = [] }: FieldName): string[] {
   return [...aliases, ...[label, ...aliases].flatMap((name) => listWords('headings', name))];
 }
 
-/** A field's own label beats another field's alias. */
+/** Returns a lookup by label and alias, in which a field's own label beats another field's alias. */
 function createKeyLookup(fields: FieldNames): KeyLookup {
   const indexNames = (listNames: (field: FieldName) => string[]): Map<string, string[]> => {
     const keysByName = new Map<string, string[]>();
@@ -61,40 +63,49 @@ function createKeyLookup(fields: FieldNames): KeyLookup {
   return (name) => keysByName.get(foldName(name)) ?? [];
 }
 
+/** Returns `name` without the vocabulary's words of `roles`. */
 function removeRoles(name: string, roles: readonly WordRole[]): string {
   const words = joinWords(name, /[^\p{L}\p{M}\p{N}%°+±]+/gu);
   return roles.reduce((remaining, role) => removeWords(remaining, getWordPattern(role)), words);
 }
 
-/** Tries each way in which `name` can name a field, and returns the keys of the first that does. */
+/** Looks up `name` without words such as "content" and "average", which do not change the quantity. */
+function findKeysWithoutFiller(name: string, lookUpKeys: KeyLookup): string[] {
+  return lookUpKeys(removeRoles(name.replace(MASS_FRACTION_PATTERN, '$1'), ['filler']));
+}
+
+/** Looks up the formula of "Silica (SiO2)", provided that the word names a field too. */
+function findExplainedKeys(name: string, lookUpKeys: KeyLookup): string[] {
+  const [, word = '', formula = ''] = EXPLAINED_NAME_PATTERN.exec(name) ?? [];
+  return findKeysWithoutFiller(word, lookUpKeys).length > 0 ? findKeysWithoutFiller(formula, lookUpKeys) : [];
+}
+
+/** Returns the keys on which both halves of a name such as "水分 Moisture" agree. */
+function findBilingualKeys(name: string, lookUpKeys: KeyLookup): string[] {
+  const cjkKeys = findKeysWithoutFiller(name.match(CJK_TEXT_PATTERN)?.join('') ?? '', lookUpKeys);
+  return cjkKeys.filter((key) =>
+    findKeysWithoutFiller(name.replace(CJK_TEXT_PATTERN, ''), lookUpKeys).includes(key),
+  );
+}
+
+/** Looks up "Ash, as received" without its basis. Only percentages match, because a dry weight is not the weight. */
+function findKeysWithoutBasis(name: string, lookUpKeys: KeyLookup, fields: FieldNames): string[] {
+  const keys = lookUpKeys(removeRoles(name, ['wetBasis', 'ignitedBasis', 'filler', 'dryBasis']));
+  return keys.filter((key) => fields[key].unit === '%');
+}
+
+/** Returns the keys of the fields with exactly `name`, or else those of the first looser rule that finds any. */
 function findKeys(name: string, fields: FieldNames, lookUpKeys: KeyLookup): string[] {
-  // Words such as "content" and "average" do not change which quantity a name names.
-  const lookUpCore = (text: string): string[] => lookUpKeys(removeRoles(text, ['filler']));
-  const attempts = [
-    () => lookUpKeys(name),
-    () => lookUpCore(name),
-    () => lookUpCore(MASS_FRACTION_PATTERN.exec(name)?.[1] ?? ''),
-    // The formula decides, provided that the word names a field too.
-    () => {
-      const [, word = '', formula = ''] = EXPLAINED_NAME_PATTERN.exec(name) ?? [];
-      return lookUpCore(word).length > 0 ? lookUpCore(formula) : [];
-    },
-    // Both halves of a heading such as "水分 Moisture" must agree.
-    () => {
-      const cjkKeys = lookUpCore(name.match(CJK_TEXT_PATTERN)?.join('') ?? '');
-      return cjkKeys.filter((key) => lookUpCore(name.replace(CJK_TEXT_PATTERN, '')).includes(key));
-    },
-    // The basis of an analysis is converted, but a dry weight is not the weight.
-    () =>
-      lookUpKeys(removeRoles(name, ['wetBasis', 'ignitedBasis', 'filler', 'dryBasis'])).filter(
-        (key) => fields[key].unit === '%',
-      ),
-  ];
-  for (const attempt of attempts) {
-    const keys = attempt();
-    if (keys.length > 0) return keys;
+  let keys = lookUpKeys(name);
+  for (const findLoosely of [
+    findKeysWithoutFiller,
+    findExplainedKeys,
+    findBilingualKeys,
+    findKeysWithoutBasis,
+  ]) {
+    if (keys.length === 0) keys = findLoosely(name, lookUpKeys, fields);
   }
-  return [];
+  return keys;
 }
 
 /**
@@ -107,13 +118,20 @@ export function createLabelMatcher(fields: FieldNames): LabelMatcher {
   const isUnit = (text: string): boolean =>
     text !== '' && (isKnownUnit(text) || fieldUnits.has(normalizeUnit(text)));
 
+  function hasFittingUnit({ keys, unit }: LabelMatch): boolean {
+    return (
+      unit !== null &&
+      keys.some((key) => fields[key].unit !== '' && findSourceConversion(unit, fields[key].unit))
+    );
+  }
+
+  /** A name with a fitting unit beats the whole label, so "HM (t)" is not "HMT", and "Fe (T)" is still "FeT". */
   function matchLabel(label: string): LabelMatch {
     const splits = splitHeadingUnit(label, isUnit);
-    for (const { name, unit } of [{ name: label, unit: null }, ...splits]) {
-      const keys = findKeys(name, fields, lookUpKeys);
-      if (keys.length > 0) return { keys, unit };
-    }
-    return { keys: [], unit: splits.at(0)?.unit ?? null };
+    const matches = [{ name: label, unit: null }, ...splits]
+      .map(({ name, unit }) => ({ keys: findKeys(name, fields, lookUpKeys), unit }))
+      .filter(({ keys }) => keys.length > 0);
+    return matches.find(hasFittingUnit) ?? matches.at(0) ?? { keys: [], unit: splits.at(0)?.unit ?? null };
   }
 
   // Detection asks about the same cell many times.

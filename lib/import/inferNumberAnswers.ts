@@ -2,7 +2,7 @@ import type { Answers, SourceColumn } from './columnMapping';
 import { getNumberQuestionId } from './readColumn';
 
 /** Returns the decimal mark that the numbers in `columns` show, or null if they show both or neither. */
-function findDecimalMark(columns: readonly SourceColumn[]): '.' | ',' | null {
+export function findDecimalMark(columns: readonly SourceColumn[]): '.' | ',' | null {
   const [hasPoint, hasComma] = [/^(\d+\.\d\d?|0\.\d+)$/, /^(\d+,\d\d?|0,\d+)$/].map((pattern) =>
     columns.some(({ cells }) => cells.some((cell) => typeof cell === 'string' && pattern.test(cell))),
   );

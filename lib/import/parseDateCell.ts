@@ -35,6 +35,7 @@ const PART_INDEXES: Record<DateOrder, number[]> = {
 /** Captures three parts, of which one of the first two may be the name of a month, and the remaining text. */
 const DATE_PATTERN =
   /^(\d{1,4}|\p{L}{3,10})[-/.年 ]+(?:de )?(\d\d?|\p{L}{3,10})[-/.,月 ]+(?:de )?(\d{4}|\d\d?)(?!\d)(?: ?日| ?г\.?)?(?:[T ,]+(.*))?$/u;
+const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/i;
 /** A semicolon is a colon typed without Shift. */
 const TIME_PATTERN =
   /^(\d\d?) ?[:;：.h时時] ?(\d\d)分?(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?|hrs?\.?)? ?(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?$/i;
@@ -88,7 +89,8 @@ export function parseTimeCell(cell: Cell): ClockTime | null {
 
 /** Parses a date with an optional time. It never guesses the order of day, month and year. */
 export function parseDateCell(cell: Cell): DateCell | null {
-  const match = typeof cell === 'number' ? null : DATE_PATTERN.exec(getNormalizedText(cell));
+  const match =
+    typeof cell === 'number' ? null : DATE_PATTERN.exec(getNormalizedText(cell).replace(WEEKDAY_PATTERN, ''));
   if (!match) return null;
   const time = match[4] ? parseTime(match[4]) : null;
   if (match[4] && !time) return null;

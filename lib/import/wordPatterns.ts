@@ -15,6 +15,7 @@ const POSITIONS: Partial<Record<WordRole, 'whole' | 'start'>> = {
   availabilityHeader: 'whole',
   unavailable: 'whole',
   yes: 'whole',
+  dayValue: 'whole',
   unitLabel: 'whole',
   valueLabel: 'whole',
   limitLabel: 'whole',

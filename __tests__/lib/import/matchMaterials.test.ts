@@ -224,3 +224,32 @@ describe('a burden that was edited after the file was read', () => {
     expect(store.record).toEqual(edited);
   });
 });
+
+describe('a list without headings', () => {
+  const CONTENT = 'Sinter 47000\nIron ore pellets 12000';
+
+  it('selects nothing until the user says what its numbers are', async () => {
+    expect((await previewImport(CONTENT, openSampleBurden().target)).selectedRows).toEqual([]);
+  });
+
+  it('updates the weights once the user says so', async () => {
+    const { target } = openSampleBurden();
+    const [question] = (await previewImport(CONTENT, target)).questions;
+
+    const { selectedRows } = await previewImport(CONTENT, target, { answers: { [question.id]: 'chargeKg' } });
+
+    expect(selectedRows.map(({ change }) => [change.name, change.values])).toEqual([
+      ['Sinter', { chargeKg: 47_000 }],
+      ['Pellet', { chargeKg: 12_000 }],
+    ]);
+  });
+});
+
+it.each(['Sinter base mix', 'Green pellets', 'Coke oven coal'])(
+  'does not match "%s" to a charged material',
+  async (name) => {
+    const { rows } = await previewImport(`Material;SiO2\n${name};5`, openSampleBurden().target);
+
+    expect(rows[0].storedMaterial).toBeUndefined();
+  },
+);

@@ -76,3 +76,13 @@ it('refuses a table with more columns than the row limit', async () => {
 
   expect((await parseMaterialFile(Buffer.from(content), 'wide.csv', BURDEN_SCHEMA)).error).toBe('rowLimit');
 });
+
+it('applies a group that is written on its first row only to the rows below', async () => {
+  const records = await readRecords('Category,Source,Fe,SiO2\nOre,Redhill,62,3.5\n,Bluehill,61,4.5');
+
+  expect(records.map(({ type }) => type)).toEqual(['ore', 'ore']);
+});
+
+it('reads a column headed "t/charge" as the weight', async () => {
+  expect(await readRecords('Material,Fe,t/charge\nSinter,56,46')).toMatchObject([{ chargeKg: 46_000 }]);
+});

@@ -46,3 +46,9 @@ it('rejects a row that lacks a value when nothing shows which', async () => {
     { tone: 'red', text: expect.stringContaining('Type a dash for each blank') },
   ]);
 });
+
+it('does not join a Chinese name heading to the fields after it', async () => {
+  expect(await readRecords('名称 TFe SiO2 CaO\n烧结矿 56.4 5.1 10.1')).toMatchObject([
+    { fe: 56.4, sio2: 5.1, cao: 10.1 },
+  ]);
+});

@@ -4,7 +4,7 @@ import { createLabelMatcher } from '@/lib/import/createLabelMatcher';
 import type { MaterialSchema } from '@/lib/import/importTarget';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
 import { splitSpacedRows } from '@/lib/import/splitSpacedRows';
-import { isKnownUnit } from '@/lib/import/units';
+import { isKnownUnit, normalizeUnit } from '@/lib/import/units';
 import { isWholly, matchesWords } from '@/lib/import/wordPatterns';
 import { buildColumns, type MaterialColumn } from './buildColumns';
 import { createCellCountCheck } from './createCellCountCheck';
@@ -40,6 +40,9 @@ interface SourceContext extends Vocabulary {
 const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } } as const;
 const HEADING_ROLES = ['nameHeader', 'sampleHeader', 'typeHeader', 'valueLabel', 'unitLabel'] as const;
 const ORE_KEYS = ['sio2', 'al2o3', 'cao', 'mgo', 'al', 'ca', 'mg'];
+/** What the numbers of a list without headings can be, besides weights. */
+const BARE_LIST_KEYS = ['pricePerT', 'fe', 'moisture'];
+const CHARGE_UNIT_PATTERN = /\/(charge|ch|batch)$/;
 const WEIGHT_UNIT_PATTERN = /\b(?:weights?|quantities) (?:are )?(?:in |\()([^\s,;)]+)/i;
 
 /** H₂O is moisture, unless the table has a moisture column: then it is bound water. */
@@ -77,6 +80,15 @@ function resolveWeightUnit(
   );
 }
 
+/** A column whose heading is only a unit such as "kg/charge" holds the weights. */
+function resolveUnitColumn(columns: readonly MaterialColumn[], weightKey: string): MaterialColumn[] {
+  return columns.map((column) =>
+    isKnownUnit(column.label) && CHARGE_UNIT_PATTERN.test(normalizeUnit(column.label))
+      ? { ...column, keys: [weightKey], unit: column.label }
+      : column,
+  );
+}
+
 /** Returns the table in `region`, or none for the analysis of a furnace product. */
 function buildTable(region: TableRegion, context: SourceContext): MaterialTable[] {
   const { source, findType, weightKey } = context;
@@ -84,7 +96,7 @@ function buildTable(region: TableRegion, context: SourceContext): MaterialTable[
   const titles = [...region.titles, ...(source.titles ?? [])];
   const columns = assignColumnIds(
     resolveWeightUnit(
-      resolveVolatileColumn(resolveWaterColumn(tableColumns.valueColumns)),
+      resolveUnitColumn(resolveVolatileColumn(resolveWaterColumn(tableColumns.valueColumns)), weightKey),
       weightKey,
       titles,
     ),
@@ -140,6 +152,23 @@ function findColumnTables(rows: readonly ScannedRow[], context: SourceContext): 
   });
 }
 
+/** Finds a list of names with one number each and no headings, whose meaning the user is then asked for. */
+function findBareList(
+  rows: readonly ScannedRow[],
+  context: SourceContext,
+  weightLabel: string,
+): MaterialTable[] {
+  const isEntry = ({ cells, texts, numberCount }: ScannedRow): boolean =>
+    cells.length === 2 && texts.length === 1 && numberCount === 1;
+  const entries = rows.filter((row) => row.numberCount > 0);
+  if (!entries.every(isEntry) || !entries.some(({ cells }) => context.findType(cells[0]))) return [];
+  const keys = [context.weightKey, ...BARE_LIST_KEYS];
+  return findRowTables([scanRow(['Material', weightLabel]), ...entries], context).map((table) => ({
+    ...table,
+    columns: assignColumnIds(table.columns.map((column) => ({ ...column, label: 'No heading', keys }))),
+  }));
+}
+
 function statesBasis({ titles }: MaterialTable): boolean {
   return titles.some((title) => matchesWords(title, 'ashBasis') || matchesWords(title, 'wetBasis'));
 }
@@ -191,10 +220,15 @@ export function detectMaterialTable(
   };
   const isGenericName = createGenericNameTest(schema.types);
   const typeLabels = new Set(schema.types?.map(({ label }) => label.toLowerCase()));
+  const isField = (text: string): boolean => vocabulary.matchLabel(text).keys.length > 0;
+  // A heading with a wildcard, such as "*名称*", would otherwise include the fields after it.
+  const hasFieldWord = (text: string): boolean => text.split(' ').some(isField);
   const spacedVocabulary = {
-    isField: (text: string) => vocabulary.matchLabel(text).keys.length > 0,
+    isField,
     isHeading: (text: string) =>
-      (HEADING_ROLES.some((role) => isWholly(text, role)) && !matchesWords(text, 'serialHeader')) ||
+      HEADING_ROLES.some(
+        (role) => isWholly(text, role) && !hasFieldWord(text) && !matchesWords(text, 'serialHeader'),
+      ) ||
       isWholly(text, 'serialHeader') ||
       typeLabels.has(text.toLowerCase()) ||
       (!text.includes(' ') && isGenericName(text)),
@@ -203,7 +237,10 @@ export function detectMaterialTable(
     const source = splitSpacedRows(unsplitSource, spacedVocabulary);
     const rows = scanRows(stackMaterialColumns(source.rows, vocabulary));
     const context = { ...vocabulary, source, weightKey: schema.weightKey };
-    return [...findRowTables(rows, context), ...findColumnTables(rows, context)];
+    const headedTables = [...findRowTables(rows, context), ...findColumnTables(rows, context)];
+    return headedTables.length > 0
+      ? headedTables
+      : findBareList(rows, context, schema.definitions[schema.weightKey].label);
   });
   return joinRepeatedTables(tables)
     .map((table) => ({ table, score: scoreTable(table) }))

@@ -76,6 +76,7 @@ function labelRows(
 ): LabeledRow[] {
   let sectionType: MaterialTypeOption | undefined;
   let previousName = '';
+  let groupText = '';
   return bodyRows.flatMap(({ texts, numberCount }, cellIndex) => {
     const nameText = getCellText(columns.nameColumn?.cells[cellIndex]);
     const name = DITTO_PATTERN.test(nameText) ? previousName : nameText;
@@ -83,7 +84,9 @@ function labelRows(
     const statedType = findType(columns.typeColumn?.cells[cellIndex]);
     if (statedType) return { cellIndex, name, type: statedType, isTypeStated: true };
     const type = findType(name);
-    const groupType = findType(columns.groupColumn?.cells[cellIndex]);
+    // A group is often written on its first row only.
+    groupText = getCellText(columns.groupColumn?.cells[cellIndex]) || groupText;
+    const groupType = findType(groupText);
     // "Total" and "Average" are also written under the date or the serial number.
     const labels = [...new Set([name, texts[0]])].map(normalizeWords);
     const hasLabel = (role: WordRole): boolean => labels.some((label) => getWordPattern(role).test(label));

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from '@/lib/core/constants';
+import { askForFields } from '@/lib/import/askForFields';
 import { UNDECODED_CHARACTER, UNDECODED_TEXT_ADVICE, type Cell } from '@/lib/import/cells';
 import {
   isAnswered,
@@ -51,7 +52,8 @@ export function readMaterials(
     ...column,
     cells: table.rows.map((row) => column.cells[row.cellIndex]),
   }));
-  const { columns, questions } = mapColumns(materialColumns, definitions, choices);
+  const asked = askForFields(materialColumns, definitions, choices);
+  const { columns, questions } = mapColumns(asked.columns, definitions, choices);
   const fields = columns.flatMap((column) =>
     column.key === null ? [] : { key: column.key, definition: definitions[column.key], column },
   );
@@ -98,7 +100,12 @@ export function readMaterials(
   );
   return {
     columns: answeredColumns,
-    questions: [...questions, ...unitQuestions, ...(schema.hasDates ? dates.questions : [])],
+    questions: [
+      ...asked.questions,
+      ...questions,
+      ...unitQuestions,
+      ...(schema.hasDates ? dates.questions : []),
+    ],
     materials,
     warnings: hasUndecodedText ? [`A name or heading ${UNDECODED_TEXT_ADVICE}.`] : [],
   };

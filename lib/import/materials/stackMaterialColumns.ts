@@ -33,7 +33,9 @@ function splitHeading(
     [...splits, ...splits.map(([first, second]) => [second, first])].find(
       ([name, constituent]) => findType(name) && matchLabel(constituent).keys.length > 0,
     ) ?? [];
-  return label ? { index, materialName: materialName.replaceAll('_', ' '), label } : null;
+  return label
+    ? { index, materialName: materialName.replaceAll('_', ' ').replace(/^\((.*)\)$/, '$1'), label }
+    : null;
 }
 
 /** Lists the constituents of `header` that stand under a material's name in `groupRow`. */

@@ -1,7 +1,9 @@
+import { formatFieldText } from '@/lib/display/formatNumber';
 import { getUnitLabel } from '@/lib/display/units';
 import type { Unit } from '@/lib/display/unitTable';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { Answers, Question, SourceColumn } from '@/lib/import/columnMapping';
+import { findDecimalMark } from '@/lib/import/inferNumberAnswers';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import { getNumberQuestionId } from '@/lib/import/readColumn';
 import { findSourceConversion } from '@/lib/import/units';
@@ -18,16 +20,22 @@ const LIKELY_UNITS: Partial<Record<Unit, string[]>> = {
   t: ['t', 'kg', 'lb'],
   '°C': ['°C', '°F'],
   'kPa gauge': ['kPa', 'MPa', 'bar', 'kg/cm²', 'psi'],
-  'Nm³/min': ['Nm³/min', 'Nm³/h', 'scfm'],
+  'Nm³/min': ['Nm³/min', 'Nm³/h', 'kNm³/h', 'scfm'],
+  'Nm³/h': ['Nm³/h', 'kNm³/h', 'Nm³/min'],
   h: ['h', 'min'],
   '%': ['%', 'fraction', 'ppm'],
 };
 
-/** Where the allowed range is too wide to show a wrong unit. Evidence level: practice. */
+/** A stop of this length or more can be in minutes as well as in hours. */
+const MIN_AMBIGUOUS_STOP = 5;
+
+/** Returns the usual range of the field `key`, whose allowed range may be too wide to show a wrong unit. Evidence level: practice. */
 function getUsualRange(key: string, definition: InputDefinition, furnace: Furnace): Range {
   const { ratedBlastNm3min } = resolveFurnaceProfile(furnace);
   const ranges: Partial<Record<string, Range>> = {
     airNm3min: { min: ratedBlastNm3min / 5, max: 3 * ratedBlastNm3min },
+    oxygenNm3h: { min: ratedBlastNm3min / 10, max: definition.max },
+    sPct: { min: 0.002, max: definition.max },
     blastPressureKpa: { min: 20, max: 600 },
     topPressureKpa: { min: 4, max: 400 },
     siPct: { min: 0.05, max: definition.max },
@@ -41,15 +49,15 @@ function getUsualRange(key: string, definition: InputDefinition, furnace: Furnac
 }
 
 /** Returns a value near the top of the column, which a few slipped digits do not move. */
-function findHighValue({ cells }: SourceColumn): number | undefined {
+function findHighValue({ id, cells }: SourceColumn, answers: Answers): number | undefined {
   const values = cells.flatMap((cell) => {
     const parsed = parseNumberCell(cell);
-    return parsed.kind === 'number' &&
-      parsed.unit === null &&
-      typeof parsed.value === 'number' &&
-      parsed.value !== 0
-      ? parsed.value
-      : [];
+    if (parsed.kind !== 'number' || parsed.unit !== null) return [];
+    const { value } = parsed;
+    if (typeof value === 'number') return value === 0 ? [] : value;
+    return answers[getNumberQuestionId(id, value.separator)] === 'decimal'
+      ? value.decimalValue
+      : value.groupedValue;
   });
   return values.sort((first, second) => first - second).at(Math.floor(0.9 * values.length));
 }
@@ -60,8 +68,9 @@ export function askLogUnit(
   key: string,
   definition: InputDefinition,
   furnace: Furnace,
+  answers: Answers,
 ): Question | null {
-  const value = findHighValue(column);
+  const value = findHighValue(column, answers);
   if (value === undefined || !(column.unit === null || column.unit === '%')) return null;
   const { min, max } = getUsualRange(key, definition, furnace);
   const isUsual = (unit: string | null): boolean => {
@@ -70,11 +79,12 @@ export function askLogUnit(
     return storedValue >= min && storedValue <= max;
   };
   const units = (LIKELY_UNITS[definition.unit] ?? []).filter(isUsual);
-  if (isUsual(column.unit) || units.length === 0) return null;
+  const isAmbiguousStop = key === 'blastOffH' && value >= MIN_AMBIGUOUS_STOP;
+  if ((isUsual(column.unit) && !isAmbiguousStop) || units.length === 0) return null;
   return {
     id: `unit:${column.id}`,
-    text: `“${column.label}” has values such as ${value}. What unit are they in?`,
-    choices: [...units, getUnitLabel(definition.unit)].map((unit) => ({
+    text: `“${column.label}” has values such as ${formatFieldText(value)}. What unit are they in?`,
+    choices: [...new Set([...units, getUnitLabel(definition.unit)])].map((unit) => ({
       value: unit,
       label: unit === 'fraction' ? 'Fractions of 1' : unit,
     })),
@@ -82,12 +92,10 @@ export function askLogUnit(
 }
 
 /** Returns the answers about "3,200" and "3.200" that follow from the decimal mark of the other numbers in `columns`. */
-export function inferNumberAnswers(columns: readonly SourceColumn[]): Answers {
-  const usesMark = (pattern: RegExp): boolean =>
-    columns.some(({ cells }) => cells.some((cell) => typeof cell === 'string' && pattern.test(cell)));
-  const [hasPoint, hasComma] = [usesMark(/^(\d+\.\d\d?|0\.\d+)$/), usesMark(/^(\d+,\d\d?|0,\d+)$/)];
-  if (hasPoint === hasComma) return {};
-  const [decimalMark, groupMark] = hasPoint ? ['.', ','] : [',', '.'];
+export function inferLogNumberAnswers(columns: readonly SourceColumn[]): Answers {
+  const decimalMark = findDecimalMark(columns);
+  if (decimalMark === null) return {};
+  const groupMark = decimalMark === '.' ? ',' : '.';
   return Object.fromEntries(
     columns.flatMap(({ id }) => [
       [getNumberQuestionId(id, decimalMark), 'decimal'],

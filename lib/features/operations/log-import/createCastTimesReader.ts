@@ -3,12 +3,11 @@ import { createFailure, createSuccess, type Result } from '@/lib/core/result';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { MAX_CAST_HOURS } from '@/lib/features/operations/casts/casts';
 import { getCellText, type Cell } from '@/lib/import/cells';
-import type { DateOrder } from '@/lib/import/parseDateCell';
+import { parseColumnDate, type DateOrder } from '@/lib/import/parseDateCell';
 import { matchesWords } from '@/lib/import/wordPatterns';
 import type { LogClock, RowTime } from './createLogClock';
 import type { LogRow } from './detectLogTables';
 import type { CastTimes } from './logEntries';
-import { parseLogDate } from './readLogDates';
 import { parseLogTime } from './readRowTimes';
 import type { RowReader } from './rowReader';
 
@@ -32,7 +31,7 @@ export function createCastTimesReader(
 
   /** A time without a date is the first such time from the opening on, so a cast can cross midnight. */
   function readLaterTime(cell: Cell, opening: RowTime): number | null {
-    const date = parseLogDate(cell);
+    const date = parseColumnDate(cell);
     const dayMs = order && date?.dayMsByOrder[order];
     if (date && dayMs)
       return clock.getTime({

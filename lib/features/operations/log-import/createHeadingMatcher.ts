@@ -17,10 +17,13 @@ export const ZONE_PATTERN =
   /[ _([]+((?:UTC|GMT)(?:[+-][\d:]+)?|[A-Z]{1,2}[SDE]T|MSK|BRT|local(?: time)?)[)\]]?$/;
 /** A unit that follows its name with no separator, as in "Blast VolumeNm3/Hr". */
 const GLUED_UNIT_PATTERN = /([a-z])(Nm3|Kg\/|Deg)/;
+/** "Temp (F)" and "Temperature, C". It captures the name and the scale. */
+const BARE_DEGREE_PATTERN = /(temp\.?|temperature)[ ,(]+o?([CF])\)?$/i;
 const TIME_FORMAT_PATTERN = /\((?:hh|dd|mm|yy)[^)]*\)/i;
 /** A heading of this many segments is "section, name, unit", even where the unit is not a known one. */
 const FULL_SEGMENT_COUNT = 3;
 
+/** Splits a heading at its rows and underscores. A subheading such as "Today" beside "To date" is dropped. */
 function splitSegments(parts: readonly string[]): string[] {
   return parts
     .flatMap((part) =>
@@ -28,10 +31,17 @@ function splitSegments(parts: readonly string[]): string[] {
         .replace(ZONE_PATTERN, '')
         .replace(TIME_FORMAT_PATTERN, '')
         .replace(GLUED_UNIT_PATTERN, '$1 $2')
+        .replace(BARE_DEGREE_PATTERN, '$1 °$2')
         .split('_'),
     )
     .map((segment) => segment.trim())
-    .filter(Boolean);
+    .filter(Boolean)
+    .filter((segment, index) => index === 0 || !matchesWords(segment, 'dayValue'));
+}
+
+/** Returns "t" for "t/d" and "TPD", because the tonnes per day of one day are its tonnes. */
+function removePerDay(unit: string | null): string | null {
+  return unit && unit.replace(/^(t|nt|mt|tonnes|т)(?:hm)? ?(?:\/ ?(?:d|day|dia|día|сут|日|天)|pd)$/i, '$1');
 }
 
 /** Lists each run of consecutive indexes below `count`: the longest first, and of those the last. */
@@ -86,14 +96,19 @@ export function createHeadingMatcher(kind: LogKind): HeadingMatcher {
       const suffixes = after.filter((segment) => !isUnit(segment) && !isWholly(segment, 'filler'));
       const isSuffixUnit =
         segments.length >= FULL_SEGMENT_COUNT && after.length === 1 && !matchesWords(after[0], 'notMeasured');
+      // "LAB_HM_Cr" is not a weight of hot metal in an unknown unit.
+      const fitsSuffixes = (key: string): boolean =>
+        suffixes.length === 0 || (isSuffixUnit && LOG_INPUTS[kind][key].unit !== 't');
       const keys = match.keys.filter((key) =>
         key in LOG_INPUTS[kind]
-          ? (suffixes.length === 0 || isSuffixUnit) && before.every((segment) => fitsSection(key, segment))
+          ? fitsSuffixes(key) && before.every((segment) => fitsSection(key, segment))
           : key === 'castNo' || suffixes.length === 0,
       );
       const otherSegmentCount = before.filter((segment) => !isKnownUnit(segment)).length + suffixes.length;
+      if (keys.length === 0) continue;
       // A basicity has no unit, whatever its heading says.
-      if (keys.length > 0) return { keys, unit: keys.includes('slagB2') ? null : unit, otherSegmentCount };
+      if (keys.includes('slagB2')) return { keys, unit: null, otherSegmentCount };
+      return { keys, unit: kind === 'days' ? removePerDay(unit) : unit, otherSegmentCount };
     }
     return {
       keys: [],

@@ -1,13 +1,12 @@
 import { buildRecord } from '@/lib/core/records';
 import { isEmptyCell, isEmptyRow, type Cell, type CellRow, type SourceTable } from '@/lib/import/cells';
 import { assignColumnIds, getHeaderSignature, type SourceColumn } from '@/lib/import/columnMapping';
-import { findDateInText, parseDateCell, parseTimeCell } from '@/lib/import/parseDateCell';
+import { findDateInText, parseColumnDate, parseDateCell, parseTimeCell } from '@/lib/import/parseDateCell';
 import { isNumberCell } from '@/lib/import/parseNumberCell';
 import { splitSpacedRows } from '@/lib/import/splitSpacedRows';
 import { createHeadingMatcher, type HeadingMatch, type HeadingMatcher } from './createHeadingMatcher';
 import { findLogHeader, isValueCell, listTexts } from './findLogHeader';
 import { LOG_INPUTS, LOG_KINDS, type LogKind } from './logFields';
-import { parseLogDate } from './readLogDates';
 
 /** Its `cells` are only a sample of those that hold something. */
 export interface LogColumn extends SourceColumn {
@@ -36,6 +35,7 @@ export interface LogTable {
 type MatchedColumn = LogColumn & HeadingMatch;
 
 const SAMPLE_CELL_COUNT = 200;
+const FURNACE_NAME_PATTERN = /^\s*((BF|AF|ДП)[ #-]*\d\d?|\d\d?[#号號]?高炉)\s*$/i;
 const DATE_KEYS = ['date', 'time', 'openedAt'];
 
 /** Returns cells that hold something, from rows spread over the table. */
@@ -52,7 +52,9 @@ function sampleCells(rows: readonly LogRow[], index: number): Cell[] {
 
 /** Under a heading for dates or times, one date is enough, and it may be a bare number. */
 function holdsDates({ keys, cells }: SourceColumn): boolean {
-  return keys.length > 0 ? cells.some(parseLogDate) : cells.filter(parseDateCell).length > cells.length / 2;
+  return keys.length > 0
+    ? cells.some(parseColumnDate)
+    : cells.filter(parseDateCell).length > cells.length / 2;
 }
 
 /** Of the columns that name a field, only those with the plainest heading keep it. */
@@ -70,6 +72,19 @@ function dropWeakerMatches(columns: readonly MatchedColumn[]): MatchedColumn[] {
     ...column,
     keys: column.keys.filter((key) => !isOutranked(column, key)),
   }));
+}
+
+/** Settles by its cells what a column is: "Slag" holds times or tonnes, and "BF 1" and "BF 2" are furnaces. */
+function resolveByCells(column: MatchedColumn): MatchedColumn {
+  const { keys, cells } = column;
+  if (keys.includes('slagStartedAt') && keys.includes('slagT'))
+    return {
+      ...column,
+      keys: [cells.some((cell) => String(cell).includes(':')) ? 'slagStartedAt' : 'slagT'],
+    };
+  const isFurnaceName = (cell: Cell): boolean => FURNACE_NAME_PATTERN.test(String(cell));
+  const holdsFurnaces = keys.length === 0 && cells.filter(isFurnaceName).length > cells.length / 2;
+  return holdsFurnaces ? { ...column, keys: ['furnace'] } : column;
 }
 
 /** Where no heading names the dates, the first column that holds dates does. */
@@ -93,7 +108,9 @@ function selectKind({ casts, days }: Record<LogKind, LogColumn[]>): LogKind {
   const dateCells = days.find(({ keys }) => keys.includes('date'))?.cells ?? [];
   const hasTimes = hasKey('time') || dateCells.some((cell) => parseDateCell(cell)?.time);
   const hasOutput = days.some(({ keys }) => keys.includes('outputT'));
-  const isDaily = !hasTimes && (hasOutput || new Set(dateCells).size === dateCells.length);
+  const hasDistinctDates = new Set(dateCells).size === dateCells.length;
+  if (!hasTimes && hasOutput && hasDistinctDates) return 'days';
+  const isDaily = !hasTimes && (hasOutput || hasDistinctDates);
   const excessCount = countInputs(days, 'days') - countInputs(casts, 'casts');
   return excessCount > 0 || (excessCount === 0 && isDaily) ? 'days' : 'casts';
 }
@@ -138,7 +155,9 @@ function buildTable(source: SourceTable, matchers: Record<LogKind, HeadingMatche
   const columnsByKind = buildRecord(LOG_KINDS, (kind) =>
     addDateColumn(
       dropWeakerMatches(
-        columns.map((column) => ({ ...column, ...matchers[kind](header.partsByColumn[column.index]) })),
+        columns.map((column) =>
+          resolveByCells({ ...column, ...matchers[kind](header.partsByColumn[column.index]) }),
+        ),
       ),
     ),
   );

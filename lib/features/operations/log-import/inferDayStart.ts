@@ -1,3 +1,4 @@
+import { sumBy } from '@/lib/core/arithmetic';
 import { HOURS_PER_DAY, MS_PER_DAY, MS_PER_HOUR } from '@/lib/core/constants';
 
 /** A date in one cell and a time of day in another. */
@@ -13,14 +14,18 @@ const MAX_ROW_COUNT = 2000;
 /** A day that does not start at midnight shows on at least this share of the dates; mistyped times show on fewer. */
 const MIN_EVIDENCE_SHARE = 0.25;
 
-/** Counts the rows that are out of order if each date starts `startMs` after midnight. The log may run either way. */
-function countDisorder(times: readonly DatedTime[], startMs: number): number {
+/** Returns the time from each row to the next if each date starts `startMs` after midnight. The log may run either way. */
+function listSteps(times: readonly DatedTime[], startMs: number): number[] {
   const positions = times.map(
     ({ dayMs, elapsedMs }) => dayMs + ((elapsedMs - startMs + MS_PER_DAY) % MS_PER_DAY),
   );
-  const steps = positions.slice(1).map((position, index) => position - positions[index]);
-  const isNewestFirst = times[0].dayMs > times[times.length - 1].dayMs;
-  return steps.filter((step) => (isNewestFirst ? step > 0 : step < 0)).length;
+  const direction = times[0].dayMs > times[times.length - 1].dayMs ? -1 : 1;
+  return positions.slice(1).map((position, index) => direction * (position - positions[index]));
+}
+
+/** Counts the rows that are out of order if each date starts `startMs` after midnight. */
+function countDisorder(times: readonly DatedTime[], startMs: number): number {
+  return listSteps(times, startMs).filter((step) => step < 0).length;
 }
 
 /**
@@ -49,7 +54,11 @@ export function inferDayStart(allTimes: readonly DatedTime[], preferredMs: numbe
   const isOrdered = leastCount <= times.length * MIN_EVIDENCE_SHARE;
   const isEvident = calendarCount - leastCount >= Math.max(1, MIN_EVIDENCE_SHARE * dateCount);
   if (!isOrdered || !isEvident) return 0;
-  const latestMs = candidates[counts.indexOf(leastCount)];
-  const isPreferred = counts.at(-1) === leastCount && preferredMs >= NOON_MS === latestMs >= NOON_MS;
+  // A start that is wrong by some hours can keep the order too, but moves a row by a whole day.
+  const orderedStarts = candidates.filter((_, index) => counts[index] === leastCount);
+  const spansMs = orderedStarts.map((startMs) => sumBy(listSteps(times, startMs), Math.abs));
+  const bestStarts = orderedStarts.filter((_, index) => spansMs[index] === Math.min(...spansMs));
+  const [latestMs] = bestStarts;
+  const isPreferred = bestStarts.includes(preferredMs) && preferredMs >= NOON_MS === latestMs >= NOON_MS;
   return isPreferred ? preferredMs : latestMs;
 }

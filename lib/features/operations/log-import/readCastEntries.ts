@@ -1,22 +1,33 @@
-import { roundToDecimals } from '@/lib/core/arithmetic';
+import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatCount } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import { listProductionDays } from '@/lib/features/operations/shifts/productionDays';
+import type { Question } from '@/lib/features/learning/lessons/lesson';
+import { findProductionDay, listProductionDays } from '@/lib/features/operations/shifts/productionDays';
 import { getCellText, isEmptyCell, type Cell } from '@/lib/import/cells';
 import { mapInBatches } from '@/lib/import/mapInBatches';
 import { isTextCell } from '@/lib/import/parseNumberCell';
 import { formatIsoDay } from '@/lib/import/readDates';
-import { SAMPLE_KEYS } from '@/lib/storage/tables/operations/castSamples';
 import { createCastTimesReader, parseTapholeNo } from './createCastTimesReader';
 import { createLogClock, type RowTime } from './createLogClock';
-import type { CastEntry, LogContext, RowFindings } from './logEntries';
-import { ROW_BATCH_SIZE, type RowValues } from './readLogValues';
+import { joinCastRows, type EntryRow } from './joinCastRows';
+import type { CastEntry, LogContext } from './logEntries';
+import { ROW_BATCH_SIZE } from './readLogValues';
+import { readMeasurements } from './readMeasurements';
 import { readRowTimes, type RowDate } from './readRowTimes';
 import { FUTURE_FINDING, NO_DATE_FINDING, type RowReader, type RowsReading } from './rowReader';
 
 /** "104417-L-12" is ladle 12 of cast 104417. */
 const LADLE_SUFFIX_PATTERN = /[\s-]+L[\s-]*\d+$/i;
-const WEIGHT_DECIMALS = 3;
+/** The ladles of one cast follow each other within this time. */
+const MAX_LADLE_GAP_MS = 3 * MS_PER_HOUR;
+const CASTS_QUESTION: Question = {
+  id: 'rowsAreCasts',
+  text: 'The rows have a start and an end, but no cast number, taphole, weight or analysis. What are they?',
+  choices: [
+    { value: 'casts', label: 'Casts' },
+    { value: 'other', label: 'Delays or something else' },
+  ],
+};
 
 function isTimed(date: RowDate | null): date is RowTime {
   return Boolean(date?.time);
@@ -25,15 +36,6 @@ function isTimed(date: RowDate | null): date is RowTime {
 function parseCastNo(cell: Cell): string | null {
   const text = typeof cell === 'number' ? String(cell) : getCellText(cell).replace(LADLE_SUFFIX_PATTERN, '');
   return /\d/.test(text) ? text : null;
-}
-
-/** No analysis and no weight is 0, so a zero is a value that was not measured. */
-function readMeasurements(values: RowValues): Pick<CastEntry, 'ironT' | 'slagT' | 'values'> {
-  const { ironT, grossT = 0, tareT = 0, estimatedIronT, slagT } = values;
-  const netT = tareT > 0 && grossT > tareT ? roundToDecimals(grossT - tareT, WEIGHT_DECIMALS) : null;
-  const sample: CastEntry['values'] = {};
-  for (const key of SAMPLE_KEYS) if (values[key]) sample[key] = values[key];
-  return { ironT: ironT || netT || estimatedIronT || null, slagT: slagT || null, values: sample };
 }
 
 /** Returns a function that gives the middle of the production day with a date, or now if that is earlier. */
@@ -52,34 +54,20 @@ function createMiddayFinder({ calendar, nowMs }: LogContext): (dayMs: number) =>
   };
 }
 
-/** The rows of one cast, such as its ladles, each repeat its times. Casts on one taphole must not overlap. */
-function separateCasts(
-  entries: readonly { entry: CastEntry; rowNumber: number }[],
-  findings: RowFindings,
-): void {
-  const timedRows = entries
-    .flatMap(({ entry, rowNumber }) => (entry.times ? { entry, rowNumber, times: entry.times } : []))
-    .sort((first, second) => first.times.openedMs - second.times.openedMs);
-  const latestByTaphole = new Map<number, (typeof timedRows)[number]>();
-  for (const row of timedRows) {
-    const { entry, times } = row;
-    const latest = latestByTaphole.get(times.tapholeNo);
-    if (!latest || latest.times.closedMs <= times.openedMs) {
-      latestByTaphole.set(times.tapholeNo, row);
-      continue;
-    }
-    entry.times = null;
-    if (latest.times.openedMs === times.openedMs && latest.entry.castNo === entry.castNo) {
-      // A merged cell repeats the weight of the whole cast.
-      if (entry.ironT !== null && entry.ironT !== latest.entry.ironT)
-        latest.entry.ironT = (latest.entry.ironT ?? 0) + entry.ironT;
-      entry.ironT = null;
-    } else
-      findings.add(
-        'The cast overlaps another on its taphole, so only its weight and analysis are imported.',
-        row.rowNumber,
-      );
-  }
+/**
+ * A day that has a separate weight takes its output from such weights alone. Returns `entries` with a
+ * separate weight for each timed cast of such a day, so that the day's output includes it.
+ */
+function completeDayWeights(entries: CastEntry[], { calendar }: LogContext): CastEntry[] {
+  const weighed = entries.filter(({ ironT }) => ironT !== null);
+  const timedCasts = weighed.filter(({ times }) => times);
+  if (timedCasts.length === 0 || timedCasts.length === weighed.length) return entries;
+  const findDay = ({ atMs }: CastEntry): string => findProductionDay(calendar, atMs).day;
+  const days = new Set(weighed.filter(({ times }) => !times).map(findDay));
+  const weights = timedCasts
+    .filter((entry) => days.has(findDay(entry)))
+    .map((entry) => ({ ...entry, times: null, slagT: null, values: {} }));
+  return [...entries, ...weights];
 }
 
 /** Reads rows that are each a cast, a ladle or a sample. */
@@ -93,13 +81,13 @@ export async function readCastEntries(reader: RowReader): Promise<RowsReading> {
   const clock = createLogClock(rowDates.filter(isTimed), timeHeading, context, answers);
   const readCastTimes = createCastTimesReader(reader, clock, order);
   const findMidday = createMiddayFinder(context);
-  const entries: { entry: CastEntry; rowNumber: number }[] = [];
+  const entries: EntryRow[] = [];
   let estimateCount = 0;
-  let above: { dayMs: number; atMs: number } | null = null;
+  let above: { dayMs: number; atMs: number; castNo: string | null } | null = null;
 
   function readRow(index: number): void {
     const [row, date] = [rows[index], rowDates[index]];
-    const measurements = readMeasurements(values[index]);
+    const measurements = readMeasurements(values[index], row.number, findings);
     const castCell = getCell(row, 'castNo');
     const castNo = parseCastNo(castCell);
     const isOpened = hasCastTimes && !isEmptyCell(getCell(row, 'openedAt'));
@@ -127,7 +115,10 @@ export async function readCastEntries(reader: RowReader): Promise<RowsReading> {
           ? above.atMs
           : findMidday(date.dayMs));
     if (atMs > context.nowMs) return findings.add(FUTURE_FINDING, row.number);
-    above = { dayMs: date.dayMs, atMs };
+    // A cast number is often written on the cast's first ladle only.
+    const isNextLadle = !isOpened && isEmptyCell(castCell) && measurements.ironT !== null && isTimed(date);
+    const castNoAbove = above && Math.abs(atMs - above.atMs) <= MAX_LADLE_GAP_MS ? above.castNo : null;
+    above = { dayMs: date.dayMs, atMs, castNo: isNextLadle ? castNoAbove : castNo };
     if (
       measurements.ironT !== null &&
       measurements.ironT === values[index].estimatedIronT &&
@@ -136,7 +127,7 @@ export async function readCastEntries(reader: RowReader): Promise<RowsReading> {
       estimateCount += 1;
     const tapholeNo = parseTapholeNo(getCell(row, 'tapholeNo'));
     entries.push({
-      entry: { atMs, isUntimed: !isTimed(date), castNo, tapholeNo, times, ...measurements },
+      entry: { atMs, isUntimed: !isTimed(date), castNo: above.castNo, tapholeNo, times, ...measurements },
       rowNumber: row.number,
     });
   }
@@ -147,8 +138,16 @@ export async function readCastEntries(reader: RowReader): Promise<RowsReading> {
     (batch, startIndex) => batch.forEach((_, offset) => readRow(startIndex + offset)),
     reader.onBuildFraction,
   );
-  separateCasts(entries, findings);
-  const casts = entries.map(({ entry }) => entry);
+  const joined = joinCastRows(entries, answers, findings);
+  const isUnconfirmed =
+    joined.entries.length > 0 &&
+    joined.entries.every(
+      (entry) => !(entry.castNo ?? entry.tapholeNo ?? entry.ironT) && Object.keys(entry.values).length === 0,
+    );
+  const casts =
+    isUnconfirmed && answers[CASTS_QUESTION.id] === 'other'
+      ? []
+      : completeDayWeights(joined.entries, context);
   const untimedCount = casts.filter((entry) => entry.isUntimed).length;
   const hasTimedCasts = casts.some(({ times }) => times);
   const notes = [
@@ -156,7 +155,7 @@ export async function readCastEntries(reader: RowReader): Promise<RowsReading> {
     estimateCount > 0 &&
       `${formatCount(estimateCount, 'cast is', 'casts are')} not weighed, so the file’s estimate is used.`,
     casts.some(({ times, ironT }) => !times && ironT !== null) &&
-      'Weights without opening and closing times count as output, and do not change the hearth level.',
+      'Weights without opening and closing times count as output. They do not drain the hearth.',
     hasTimedCasts &&
       getHeading('isDry') === undefined &&
       'The file does not say which casts ran dry, so none counts as dry.',
@@ -168,7 +167,12 @@ export async function readCastEntries(reader: RowReader): Promise<RowsReading> {
   return {
     casts,
     days: [],
-    questions: [...questions, ...clock.questions],
+    questions: [
+      ...(isUnconfirmed ? [CASTS_QUESTION] : []),
+      ...questions,
+      ...clock.questions,
+      ...joined.questions,
+    ],
     notes: [...clock.notes, ...notes.filter((note) => note !== false)],
     warnings: clock.warning ? [clock.warning] : [],
   };

@@ -1,7 +1,8 @@
+import { askForFields } from '@/lib/import/askForFields';
 import type { ProgressListener } from '@/lib/import/cells';
 import { mapColumns, type MappedColumn, type ReadingChoices } from '@/lib/import/columnMapping';
 import type { FractionListener } from '@/lib/import/mapInBatches';
-import { askLogUnit } from './askLogUnits';
+import { askLogUnit, inferLogNumberAnswers } from './askLogUnits';
 import type { LogRow, LogTable } from './detectLogTables';
 import { RowFindings, type LogContext, type RowFinding } from './logEntries';
 import { LOG_FIELDS, LOG_INPUTS, type LogKind } from './logFields';
@@ -25,15 +26,21 @@ export async function readLog(
   choices: ReadingChoices = { mapping: {}, answers: {} },
   onProgress?: ProgressListener,
 ): Promise<LogReading> {
-  const { answers } = choices;
   const definitions = LOG_INPUTS[kind];
   const findings = new RowFindings();
-  const mapped = mapColumns(table.columnsByKind[kind], LOG_FIELDS[kind], choices);
-  const questions = [...mapped.questions];
+  const asked = askForFields(table.columnsByKind[kind], LOG_FIELDS[kind], choices);
+  const mapped = mapColumns(asked.columns, LOG_FIELDS[kind], choices);
+  const inferredAnswers = inferLogNumberAnswers(
+    mapped.columns.filter(({ key }) => key !== null && key in definitions),
+  );
+  const answers = { ...inferredAnswers, ...choices.answers };
+  const questions = [...asked.questions, ...mapped.questions];
   const columns = mapped.columns.map((column) => {
     const { key } = column;
     const question =
-      key !== null && key in definitions ? askLogUnit(column, key, definitions[key], context.furnace) : null;
+      key !== null && key in definitions
+        ? askLogUnit(column, key, definitions[key], context.furnace, answers)
+        : null;
     if (question) questions.push(question);
     return question ? { ...column, unit: answers[question.id] ?? question.choices[0].value } : column;
   });
@@ -66,7 +73,9 @@ export async function readLog(
   return {
     ...reading,
     columns,
-    questions: [...rowQuestions, ...questions, ...numbers.questions, ...reading.questions],
+    questions: [...rowQuestions, ...questions, ...numbers.questions, ...reading.questions].filter(
+      ({ id }) => !(id in inferredAnswers),
+    ),
     findings: findings.list(),
   };
 }

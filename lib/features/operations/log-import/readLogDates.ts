@@ -1,9 +1,8 @@
 import { MS_PER_DAY } from '@/lib/core/constants';
-import { getCellText, isEmptyCell, type Cell } from '@/lib/import/cells';
+import type { Cell } from '@/lib/import/cells';
 import type { Answers, Question } from '@/lib/import/columnMapping';
 import { mapInBatches, type FractionListener } from '@/lib/import/mapInBatches';
-import { parseDateCell, type ClockTime, type DateCell, type DateOrder } from '@/lib/import/parseDateCell';
-import { formatSerialDate } from '@/lib/import/parsers/sheetCells';
+import { parseColumnDate, type ClockTime, type DateCell, type DateOrder } from '@/lib/import/parseDateCell';
 import { formatCalendarDay, selectDateOrder } from '@/lib/import/readDates';
 import { ROW_BATCH_SIZE } from './readLogValues';
 
@@ -15,19 +14,8 @@ export interface LogDate {
 
 const SWAP_QUESTION_ID = 'swappedDates';
 const MONTH_COUNT = 12;
-/** The serial numbers of 1990 and 2050, which a date shows as when it has lost its format. */
-const SERIAL_RANGE = { min: 32_874, max: 54_789 };
-const ISO_DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)/;
 
-/** Like `parseDateCell`, for a column that is known to hold dates: "20260203" and 46056 are dates too. */
-export function parseLogDate(cell: Cell): DateCell | null {
-  const date = parseDateCell(cell);
-  if (date || isEmptyCell(cell)) return date;
-  const serial = Number(cell);
-  if (serial >= SERIAL_RANGE.min && serial <= SERIAL_RANGE.max)
-    return parseDateCell(formatSerialDate(serial, false));
-  return parseDateCell(getCellText(cell).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'));
-}
+const ISO_DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)/;
 
 /**
  * A spreadsheet that expects the other order converts "03/02/2026" to the wrong date, and leaves
@@ -67,14 +55,14 @@ export async function readLogDates(
   onFraction?: FractionListener,
 ): Promise<{ dates: (LogDate | null)[]; order: DateOrder | null; questions: Question[] }> {
   const parsedDates = (
-    await mapInBatches(cells, 2 * ROW_BATCH_SIZE, (batch) => batch.map(parseLogDate), onFraction)
+    await mapInBatches(cells, 2 * ROW_BATCH_SIZE, (batch) => batch.map(parseColumnDate), onFraction)
   ).flat();
   const { order, questions } = selectDateOrder(cells, parsedDates, answers, nowMs + MS_PER_DAY);
   const swapQuestion = order && askAboutSwap(cells, parsedDates, order);
   const isSwapped = swapQuestion && answers[SWAP_QUESTION_ID] === 'swapped';
   const dates = parsedDates.map((parsedDate, index) => {
     const date = isSwapped
-      ? parseLogDate(String(cells[index]).replace(ISO_DATE_PATTERN, '$1-$3-$2'))
+      ? parseColumnDate(String(cells[index]).replace(ISO_DATE_PATTERN, '$1-$3-$2'))
       : parsedDate;
     const dayMs = order ? date?.dayMsByOrder[order] : undefined;
     return date && dayMs !== undefined ? { dayMs, time: date.time } : null;

@@ -1,11 +1,13 @@
+import { MS_PER_MINUTE } from '@/lib/core/constants';
+import type { Cell } from '@/lib/features/plants/carbon/numericTable';
 import { getCellText } from '@/lib/import/cells';
 import type { Answers, MappedColumn, Question } from '@/lib/import/columnMapping';
 import { mapInBatches, type FractionListener } from '@/lib/import/mapInBatches';
+import { parseTimeCell } from '@/lib/import/parseDateCell';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import { readColumn } from '@/lib/import/readColumn';
 import type { InputDefinitions } from '@/lib/inputs/inputDefinition';
 import { describeRange, getInputRule } from '@/lib/inputs/validateInput';
-import { inferNumberAnswers } from './askLogUnits';
 import type { LogColumn, LogRow } from './detectLogTables';
 import type { RowFindings } from './logEntries';
 
@@ -13,6 +15,12 @@ import type { RowFindings } from './logEntries';
 export type RowValues = Partial<Record<string, number>>;
 
 export const ROW_BATCH_SIZE = 2000;
+
+/** Returns a duration such as "1:30" as "90 min", and any other cell as it is. */
+function convertDuration(cell: Cell): Cell {
+  const time = String(cell).includes(':') ? parseTimeCell(cell) : null;
+  return time ? `${Math.round(time.elapsedMs / MS_PER_MINUTE)} min` : cell;
+}
 
 /** Reads the numeric `columns` of each of `rows`. A value that cannot be read is left out and reported. */
 export async function readLogValues(
@@ -26,18 +34,18 @@ export async function readLogValues(
   const fields = columns.flatMap((column) =>
     column.key !== null && column.key in definitions ? { key: column.key, column } : [],
   );
-  const inferredAnswers = inferNumberAnswers(fields.map(({ column }) => column));
+
   const questions = new Map<string, Question>();
 
   function readBatch(batch: readonly LogRow[]): RowValues[] {
     const values = batch.map((): RowValues => ({}));
     for (const { key, column } of fields) {
       const definition = definitions[key];
-      const cells = batch.map((row) => row.cells[column.index] ?? '');
-      const result = readColumn({ ...column, cells }, definition, { ...inferredAnswers, ...answers });
+      const sourceCells = batch.map((row) => row.cells[column.index] ?? '');
+      const cells = definition.unit === 'h' ? sourceCells.map(convertDuration) : sourceCells;
+      const result = readColumn({ ...column, cells }, definition, answers);
       for (const question of result.questions) {
-        if (!(question.id in inferredAnswers || questions.has(question.id)))
-          questions.set(question.id, question);
+        if (!questions.has(question.id)) questions.set(question.id, question);
       }
       const fault = `“${column.label}” is not a number from ${describeRange(getInputRule(definition))}, so that value is left out.`;
       result.readings.forEach((reading, index) => {

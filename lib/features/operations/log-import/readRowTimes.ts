@@ -1,9 +1,9 @@
 import { getCellText, isEmptyCell, type Cell } from '@/lib/import/cells';
 import type { Question } from '@/lib/import/columnMapping';
-import { parseTimeCell, type ClockTime, type DateOrder } from '@/lib/import/parseDateCell';
+import { parseColumnDate, parseTimeCell, type ClockTime, type DateOrder } from '@/lib/import/parseDateCell';
 import { parseNumberCell } from '@/lib/import/parseNumberCell';
 import type { RowTime } from './createLogClock';
-import { parseLogDate, readLogDates } from './readLogDates';
+import { readLogDates } from './readLogDates';
 import type { RowReader } from './rowReader';
 
 /** The date of a row, and its time if it has one. */
@@ -28,7 +28,7 @@ export async function readRowTimes(
   const timeCells = rows.map(
     (row) => timeKeys.map((key) => getCell(row, key)).find((cell) => !isEmptyCell(cell)) ?? '',
   );
-  const hasDatesInTimes = timeCells.slice(0, SAMPLE_ROW_COUNT).some(parseLogDate);
+  const hasDatesInTimes = timeCells.slice(0, SAMPLE_ROW_COUNT).some(parseColumnDate);
   const dateCells = rows.map((row, index) =>
     hasDatesInTimes && timeCells[index] !== '' && !parseLogTime(timeCells[index])
       ? timeCells[index]
