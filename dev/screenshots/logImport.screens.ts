@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
+import { getButton, openFurnaceTool, openSampleFurnace, pressButton } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import { chooseFile } from '@/dev/playwright/importActions';
 import { unlockPremium } from '@/dev/playwright/unlockPremium';
@@ -25,7 +25,7 @@ async function chooseFixture(page: Page, name: string): Promise<void> {
 test.beforeEach(async ({ page }) => {
   await openSampleFurnace(page);
   await unlockPremium(page);
-  await page.goto(`${/\/furnace\/[^/?]+/.exec(page.url())?.[0]}/log-import`);
+  await openFurnaceTool(page, 'log-import');
   await getButton(page, 'Choose a file').waitFor();
 });
 

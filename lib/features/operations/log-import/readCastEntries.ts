@@ -1,9 +1,9 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatCount } from '@/lib/display/formatNumber';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
-import type { Question } from '@/lib/features/learning/lessons/lesson';
 import { findProductionDay, listProductionDays } from '@/lib/features/operations/shifts/productionDays';
 import { getCellText, isEmptyCell, type Cell } from '@/lib/import/cells';
+import type { Question } from '@/lib/import/columnMapping';
 import { mapInBatches } from '@/lib/import/mapInBatches';
 import { isTextCell } from '@/lib/import/parseNumberCell';
 import { formatIsoDay } from '@/lib/import/readDates';
@@ -16,8 +16,8 @@ import { readMeasurements } from './readMeasurements';
 import { readRowTimes, type RowDate } from './readRowTimes';
 import { FUTURE_FINDING, NO_DATE_FINDING, type RowReader, type RowsReading } from './rowReader';
 
-/** "104417-L-12" is ladle 12 of cast 104417. */
-const LADLE_SUFFIX_PATTERN = /[\s-]+L[\s-]*\d+$/i;
+/** "104417-L-12" is ladle 12 of cast 104417, and "104417.0" is that cast exported as a decimal. */
+const CAST_SUFFIX_PATTERN = /([\s-]+L[\s-]*\d+|\.0)$/i;
 /** The ladles of one cast follow each other within this time. */
 const MAX_LADLE_GAP_MS = 3 * MS_PER_HOUR;
 const CASTS_QUESTION: Question = {
@@ -34,7 +34,7 @@ function isTimed(date: RowDate | null): date is RowTime {
 }
 
 function parseCastNo(cell: Cell): string | null {
-  const text = typeof cell === 'number' ? String(cell) : getCellText(cell).replace(LADLE_SUFFIX_PATTERN, '');
+  const text = typeof cell === 'number' ? String(cell) : getCellText(cell).replace(CAST_SUFFIX_PATTERN, '');
   return /\d/.test(text) ? text : null;
 }
 

@@ -1,6 +1,5 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
-import type { Cell } from '@/lib/features/plants/carbon/numericTable';
-import { getCellText } from '@/lib/import/cells';
+import { getCellText, type Cell } from '@/lib/import/cells';
 import type { Answers, MappedColumn, Question } from '@/lib/import/columnMapping';
 import { mapInBatches, type FractionListener } from '@/lib/import/mapInBatches';
 import { parseTimeCell } from '@/lib/import/parseDateCell';

@@ -4,7 +4,7 @@ import { parseLogFile } from '@/lib/features/operations/log-import/parseLogFile'
 const SAMPLE_HEADER = 'Time,Cast,Si,Temp';
 const SAMPLE_ROW = '2026-02-13 10:00,812,0.5,1490';
 
-it.each(['104417-L-12', '104417 L-12', '104417- L-12'])('reads the cast of the ladle "%s"', async (text) => {
+it.each(['104417-L-12', '104417 L-12', '104417- L-12', '104417.0'])('reads the cast number in "%s"', async (text) => {
   expect((await readLogFile(`${SAMPLE_HEADER}\n2026-02-13 10:00,${text},0.5,1490`)).casts[0].castNo).toBe(
     '104417',
   );
