@@ -5,7 +5,7 @@ import type { Destinations } from '@/lib/import/materials/matchMaterials';
 import { saveRecord } from '@/lib/storage/records';
 
 interface DestinationStore {
-  /** As they were when the preview opened, so that saving them does not change its rows. */
+  /** The destinations when the preview opened, so that saving them does not change its rows. */
   destinations: Destinations;
   /** Remembers `chosen` beside the earlier destinations. An empty record restores those. */
   saveDestinations: (chosen: Record<string, string>) => void;

@@ -11,11 +11,11 @@ export interface MaterialTypeOption<Type = string> {
   parentType?: Type;
   /** The target has exactly one material of the type, which every row of the type fills. */
   isSingle?: boolean;
-  /** Its fines are screened out, so a row such as "Sinter return fines" is not the material itself. */
+  /** Whether the type's fines are screened out, so a row such as "Sinter return fines" is not the material itself. */
   isScreened?: boolean;
-  /** Its oxides may be given as per cent of its ash. */
+  /** Whether the type's oxides may be given as per cent of its ash. */
   isFuel?: boolean;
-  /** Its carbon is the total, which fixed carbon must not fill. */
+  /** Whether the type's carbon is the total, which fixed carbon must not fill. */
   hasTotalCarbon?: boolean;
   /** The fields that a material of the type does not have. */
   ignoredKeys?: readonly string[];
@@ -26,7 +26,7 @@ export interface MaterialSchema<Key extends string = string, Type = string> {
   definitions: InputDefinitions<Key>;
   /** The weight or share column. A file without it keeps the stored values. */
   weightKey: NoInfer<Key>;
-  /** In order of precedence. */
+  /** The material types, in order of precedence. */
   types?: readonly MaterialTypeOption<Type>[];
   /** The type of a material whose name has no keyword. */
   defaultType?: Type;
@@ -36,7 +36,7 @@ export interface MaterialSchema<Key extends string = string, Type = string> {
 
 /** A row of a burden or blend, reduced to the fields that an import can change. */
 export interface BlendMaterial {
-  /** Null for a material that the import adds. */
+  /** The stored material's id, or null for a material that the import adds. */
   id: string | null;
   name: string;
   type?: string;

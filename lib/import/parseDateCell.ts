@@ -9,7 +9,7 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export interface ClockTime {
-  /** Since midnight. "24:00" is a whole day. */
+  /** The time since midnight. "24:00" is a whole day. */
   elapsedMs: number;
   /** The offset from UTC that the text states, or null. */
   offsetMs: number | null;

@@ -9,7 +9,7 @@ export interface PreviewValue {
   state: 'changed' | 'unchanged' | 'pending' | 'invalid';
   text: string;
   isDefault: boolean;
-  /** Null for a material that is new. */
+  /** The stored value's text, or null for a new material. */
   oldText: string | null;
 }
 

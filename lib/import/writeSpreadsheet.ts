@@ -1,7 +1,7 @@
 import { clampValue } from '@/lib/core/arithmetic';
 
 export interface SpreadsheetSheet {
-  /** At most 31 characters, and none of `\ / ? * [ ] :`. */
+  /** The sheet's name: at most 31 characters, and none of `\ / ? * [ ] :`. */
   name: string;
   rows: readonly (readonly (string | number | null)[])[];
 }

@@ -74,7 +74,7 @@ describe('into a burden', () => {
     expect(await readBurden()).toEqual(oldBurden);
   });
 
-  it('leaves out a deselected row', async () => {
+  it('omits a deselected row', async () => {
     await chooseFile(createPickedFile('clean.csv'));
 
     await pressButton(/^Sinter/, 'checkbox');
@@ -146,7 +146,7 @@ describe('into a burden', () => {
     expect(screen.getByText('was 381')).toBeOnTheScreen();
   });
 
-  it('takes out the materials that a charge sheet omits when the user says so', async () => {
+  it('removes the materials that a charge sheet omits when the user says so', async () => {
     await pasteTable('Material;Weight kg\nSinter;66000\nCoke;16000');
 
     await pressButton(/^Take out what/, 'checkbox');

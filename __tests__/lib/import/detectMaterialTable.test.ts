@@ -73,7 +73,7 @@ describe('a header', () => {
     ]);
   });
 
-  it('keeps its unit when the user maps it', async () => {
+  it('preserves its unit when the user maps it', async () => {
     const records = await readRecords('Material;Fe;Skip load (t)\nSinter;55;23', {
       mapping: { 'skiploadt#1': 'chargeKg' },
     });
@@ -111,7 +111,7 @@ describe('iron oxides', () => {
   });
 });
 
-it('takes H2O beside a moisture column as bound water', async () => {
+it('reads H2O beside a moisture column as bound water', async () => {
   expect(await readRecords('Material;H2O;Moisture\nLump ore;3.6;4.1')).toMatchObject([{ moisture: 4.1 }]);
 });
 
@@ -134,7 +134,7 @@ it.each([
   ['焦炭', 'coke'],
   ['石灰石', 'limestone'],
   ['白云石', 'dolomite'],
-])('gives "%s" the type %s', async (name, type) => {
+])('assigns "%s" the type %s', async (name, type) => {
   expect(await readRecords(`名称;水分\n${name};2.5`)).toEqual([{ name, type, moisture: 2.5 }]);
 });
 
@@ -149,11 +149,11 @@ describe('rows that are not materials', () => {
     ['a slag row', 'BF slag;0.4;34;36'],
     ['a slag table', '\nSlag analysis\nCast;SiO2;CaO;MgO\n101;34;36;8'],
     ['a hot metal table', 'Cast;Si;Mn;S\n101;0.5;0.3;0.04'],
-  ])('leaves out %s', async (_description, rows) => {
+  ])('omits %s', async (_description, rows) => {
     expect(await readNames(TABLE + rows)).toEqual(['Sinter', 'LD slag']);
   });
 
-  it('leaves out a slag table under materials in columns', async () => {
+  it('omits a slag table under materials in columns', async () => {
     const records = await readRecords(';Sinter\nFe;55.8\nSiO2;5.4\nSlag\nSiO2;34\nCaO;36');
 
     expect(records).toEqual([{ name: 'Sinter', type: 'sinter', fe: 55.8, sio2: 5.4 }]);

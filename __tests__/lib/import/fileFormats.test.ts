@@ -70,7 +70,7 @@ describe('text', () => {
     expect(await readRecords(joinRows()[method]())).toEqual(expected);
   });
 
-  it('keeps the decimal commas of an HTML table that is named .xls', async () => {
+  it('preserves the decimal commas of an HTML table that is named .xls', async () => {
     const html =
       '<table><tr><td>Material</td><td>Fe</td><td>MgO</td></tr><tr><td>Pellet</td><td>63,91</td><td>0,045</td></tr></table>';
 

@@ -146,7 +146,7 @@ it.each(['Carajás;8000', 'Sinter return fines;9000'])(
 describe('a row of zeros in a charge sheet', () => {
   const HEADER = 'Material;Fe;SiO2;CaO;Weight kg\nSinter;55;5;10;58000\n';
 
-  it('takes its material out of the charge and keeps its analysis', async () => {
+  it('removes its material from the charge and preserves its analysis', async () => {
     const store = openSampleBurden();
     const pellet = store.record.materials[1];
 
@@ -208,7 +208,7 @@ describe('a burden that was edited after the file was read', () => {
     return { store, edited, undo: applyRows(store, selectedRows) };
   }
 
-  it('keeps the edit beside the imported value', async () => {
+  it('preserves the edit beside the imported value', async () => {
     expect((await importAfterEdit()).store.record.materials[0]).toMatchObject({ fe: 57, chargeKg: 50_000 });
   });
 
@@ -216,7 +216,7 @@ describe('a burden that was edited after the file was read', () => {
     expect((await importAfterEdit()).store.record.materials.map(({ name }) => name)).not.toContain('Pellet');
   });
 
-  it('keeps the edit on Undo', async () => {
+  it('preserves the edit on Undo', async () => {
     const { store, edited, undo } = await importAfterEdit();
 
     undo();

@@ -46,7 +46,7 @@ it.each([
   expect((await readRecords(`Material;SiO2;${heading}\nLump ore;4;${value}`))[0][key]).toBe(expected);
 });
 
-it('takes the stored form where a sheet gives both', async () => {
+it('prefers the stored form where a sheet gives both', async () => {
   expect(await readRecords('Material;Fe;P;P2O5\nSinter;55;0.05;0.2')).toMatchObject([{ p: 0.05 }]);
 });
 
@@ -88,7 +88,7 @@ describe('a coke', () => {
     });
   });
 
-  it('keeps its sulphur as per cent of the coke beside an ash analysis', async () => {
+  it('preserves its sulphur as per cent of the coke beside an ash analysis', async () => {
     expect((await importCoke('Material;Ash;S;SiO2;SO3\nCoke;12;0.65;55;2')).s).toBe(0.65);
   });
 
@@ -120,7 +120,7 @@ it('converts the ash analysis of a breeze, which has no inputs for it', async ()
 });
 
 describe('the injected coal', () => {
-  it('takes its analysis', async () => {
+  it('receives its analysis', async () => {
     const { burden } = await applyImport('Material;Ash;C;S\nPCI coal;9.5;82;0.45', openSampleBurden());
 
     expect(burden.inputs).toMatchObject({ coalAsh: 9.5, coalC: 82, coalS: 0.45 });

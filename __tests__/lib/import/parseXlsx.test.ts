@@ -68,7 +68,7 @@ it.each([
   expect(result.value[0].rows).toEqual([[expected]]);
 });
 
-it('leaves out a hidden sheet', async () => {
+it('omits a hidden sheet', async () => {
   const workbook = utils.book_new(utils.aoa_to_sheet([[1]]), 'Old');
   utils.book_append_sheet(workbook, utils.aoa_to_sheet([[2]]), 'R&D > new');
   workbook.Workbook = { Sheets: [{ Hidden: 1 }, { Hidden: 0 }] };

@@ -33,7 +33,7 @@ it('pairs left-aligned values with centered headers', async () => {
   expect(await readRecords(bytes)).toMatchObject([{ name: 'Sinter', fe: 55.8, sio2: 5.4 }]);
 });
 
-it('leaves a number unmapped when it could belong to either of two headers', async () => {
+it('maps no number when it could belong to either of two headers', async () => {
   const bytes = writePdf([drawLines({ ...HEADER, 330: 'CaO', 430: 'MgO' }, { ...SINTER, 380: 2.1 })]);
 
   expect((await readTable(bytes)).columns.at(-1)).toMatchObject({ label: 'CaO MgO', key: null });

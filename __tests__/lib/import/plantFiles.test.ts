@@ -157,7 +157,7 @@ it('selects the rows of 12 May as the latest of material-in-heading.xlsx', async
 });
 
 describe('a file in a legacy code page', () => {
-  it('keeps each row apart', async () => {
+  it('returns each row separately', async () => {
     const { rows } = await previewFile('russian-windows-1251.csv');
 
     expect(new Set(rows.map((row) => row.destinationKey)).size).toBe(5);

@@ -17,7 +17,7 @@ it.each([
   expect(await readRecords(content)).toMatchObject([SINTER, PELLET]);
 });
 
-it('leaves a blank result empty beside its norm', async () => {
+it('reads a blank result as empty beside its norm', async () => {
   const content = 'Material;Fe;Fe;SiO2;SiO2\n;Norm;Actual;Norm;Actual\nSinter;56;;5;5.6';
 
   expect(await readRecords(content)).toMatchObject([{ fe: null, sio2: 5.6 }]);
@@ -38,13 +38,13 @@ it.each(['Ore burden', 'Tot.', 'Summe', 'MTD', 'Norm'])(
   },
 );
 
-it.each(['-do-', '""""'])('gives a row marked %s the name above it', async (mark) => {
+it.each(['-do-', '""""'])('assigns a row marked %s the name above it', async (mark) => {
   const content = `Material;Fe;SiO2\nSinter;55;5\n${mark};55.1;5.6`;
 
   expect((await readRecords(content))[1]).toMatchObject(SINTER);
 });
 
-it('takes the wet weight beside a dry one', async () => {
+it('selects the wet weight beside a dry one', async () => {
   const content = 'Material;Fe;Wet wt (kg);Dry wt (kg)\nLump ore;63;8000;7680';
 
   expect(await readRecords(content)).toMatchObject([{ chargeKg: 8000 }]);

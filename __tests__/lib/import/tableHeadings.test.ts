@@ -65,7 +65,7 @@ it.each([
   ['a temperature in C', 'Material;Fe;CaO;Temp\n;%;%;C'],
   ['a sum of two oxides', 'Material;Fe;CaO;SiO2\n;%;%;+Al2O3'],
   ['a tolerance', 'Material;Fe;CaO;MgO ±'],
-])('leaves out the column of %s', async (_description, header) => {
+])('omits the column of %s', async (_description, header) => {
   const records = await readRecords(`${header}\nSinter;55;10;8`);
 
   expect(records).toEqual([{ name: 'Sinter', type: 'sinter', fe: 55, cao: 10 }]);

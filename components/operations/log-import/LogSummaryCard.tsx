@@ -14,7 +14,7 @@ import {
 } from '@/lib/features/operations/log-import/summarizeLog';
 
 interface LogSummaryCardProps {
-  /** At least one. */
+  /** The file's entries, of which there is at least one. */
   entries: LogEntries;
   counts: ImportCounts;
   timeZone: string;

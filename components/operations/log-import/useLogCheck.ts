@@ -12,7 +12,7 @@ import type { ReadingChoices } from '@/lib/import/columnMapping';
 
 export interface LogCheck {
   reading: LogReading;
-  /** Null when the stored log could not be read. */
+  /** What the file adds, or null when the stored log could not be read. */
   counts: ImportCounts | null;
   /** What it was read with. */
   choices: ReadingChoices;

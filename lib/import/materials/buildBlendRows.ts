@@ -16,7 +16,7 @@ export interface RowEdit {
 }
 
 export interface RowChoices {
-  /** By row id. */
+  /** The user's edits, by row id. */
   edits?: Partial<Record<string, RowEdit>>;
   answers?: Answers;
   destinations?: Destinations;

@@ -13,7 +13,7 @@ export interface Vocabulary {
 /** A row with the summary of its cells that detection reads. */
 export interface ScannedRow {
   cells: CellRow;
-  /** Its distinct texts. A merged cell counts once. */
+  /** The row's distinct texts. A merged cell counts once. */
   texts: string[];
   numberCount: number;
   /** Whether an empty row stands above it. */

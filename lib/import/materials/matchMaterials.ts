@@ -11,7 +11,7 @@ import type { ImportedMaterial } from './interpretRow';
 export type Destinations = Partial<Record<string, string | null>>;
 
 export interface MaterialMatches {
-  /** By `getNameKey`. A name that is absent is that of a new material. */
+  /** The stored materials by `getNameKey`. An absent name is that of a new material. */
   materialsByName: Map<string, BlendMaterial[]>;
   /** The names that the user's answer matched, or that wait for one. */
   askedNames: Set<string>;

@@ -11,7 +11,7 @@ export interface SourceForm {
   materialType?: string;
 }
 
-/** Of two forms of one constituent, the earlier applies. */
+/** The forms by column key. Of two forms of one constituent, the earlier applies. */
 export const SOURCE_FORMS: Record<string, SourceForm> = {
   // All the iron expressed as Fe₂O₃, so FeO is already part of it.
   totalFe2o3: {

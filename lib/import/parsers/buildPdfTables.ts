@@ -101,7 +101,7 @@ function selectHeaderOffsets(columns: readonly Column[], valueColumns: readonly 
   return offsets.length === 1 ? offsets : [-1, 1];
 }
 
-/** In a wide column, a header and its values overlap only if they have the same alignment. */
+/** Pairs each header with its values, which in a wide column overlap it only if both have the same alignment. */
 function pairHeadersWithValues(allColumns: readonly Column[]): Column[] {
   const unheadedColumns = allColumns.filter((column) => !column.hasHeader);
   // Names are aligned left, and the first column can have its header only on its right.

@@ -6,7 +6,7 @@ export interface XlsxWorkbook {
   /** The visible worksheets, with the path of each in the archive. */
   sheets: { name: string; path: string }[];
   sharedStrings: string[];
-  /** By the style index of a cell. */
+  /** The number style by the style index of a cell. */
   numberStyles: NumberStyle[];
   is1904: boolean;
 }

@@ -66,7 +66,7 @@ it('removes an earlier import after a confirmation', async () => {
   expect(await countRecords('cast_samples')).toBe(0);
 });
 
-it('says that a repeated file adds nothing', async () => {
+it('displays that a repeated file adds nothing', async () => {
   await pasteTable(SAMPLES);
   await importEntries();
   await pressButton('Import another file');
@@ -97,7 +97,7 @@ it('stores nothing when the import is canceled part-way', async () => {
   expect(await countRecords('cast_samples')).toBe(0);
 });
 
-it('says that nothing was imported when a write fails', async () => {
+it('displays that nothing was imported when a write fails', async () => {
   await pasteTable(SAMPLES);
   jest.spyOn(app.connection, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
 

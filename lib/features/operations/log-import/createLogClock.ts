@@ -24,7 +24,7 @@ export interface LogClock {
   questions: Question[];
   /** How the dates and times are read. */
   notes: string[];
-  /** Set where the file's day is not the furnace's production day. */
+  /** The warning that the file's day is not the furnace's production day. */
   warning: string | null;
 }
 

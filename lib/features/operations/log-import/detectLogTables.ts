@@ -8,13 +8,13 @@ import { createHeadingMatcher, type HeadingMatch, type HeadingMatcher } from './
 import { findLogHeader, isValueCell, listTexts } from './findLogHeader';
 import { LOG_INPUTS, LOG_KINDS, type LogKind } from './logFields';
 
-/** Its `cells` are only a sample of those that hold something. */
+/** A column of a log, whose `cells` are only a sample of those that hold something. */
 export interface LogColumn extends SourceColumn {
   index: number;
 }
 
 export interface LogRow {
-  /** As the spreadsheet numbers it. */
+  /** The row's number in the spreadsheet. */
   number: number;
   cells: CellRow;
 }
@@ -22,7 +22,7 @@ export interface LogRow {
 export interface LogTable {
   /** The sheet or file that it is in. */
   name: string;
-  /** The likelier kind. */
+  /** The likelier kind of the table's rows. */
   kind: LogKind;
   columnsByKind: Record<LogKind, LogColumn[]>;
   rows: LogRow[];
@@ -57,7 +57,7 @@ function holdsDates({ keys, cells }: SourceColumn): boolean {
     : cells.filter(parseDateCell).length > cells.length / 2;
 }
 
-/** Of the columns that name a field, only those with the plainest heading keep it. */
+/** Removes a field from each column that names it less plainly than another column does. */
 function dropWeakerMatches(columns: readonly MatchedColumn[]): MatchedColumn[] {
   const isOutranked = (column: MatchedColumn, key: string): boolean =>
     columns.some(
@@ -87,7 +87,7 @@ function resolveByCells(column: MatchedColumn): MatchedColumn {
   return holdsFurnaces ? { ...column, keys: ['furnace'] } : column;
 }
 
-/** Where no heading names the dates, the first column that holds dates does. */
+/** Marks the first column that holds dates as the date, where no heading names one. */
 function addDateColumn(columns: readonly MatchedColumn[]): LogColumn[] {
   const hasDates = columns.some(
     (column) =>

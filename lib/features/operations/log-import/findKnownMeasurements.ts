@@ -8,7 +8,7 @@ export interface Measurement {
   value: number;
   atMs: number;
   castNo: string | null;
-  /** Its time is unknown, or was typed by hand, so another record of it can have another time. */
+  /** Whether `atMs` is unknown or typed by hand, so that another record of it can have another time. */
   isTimeLoose: boolean;
 }
 

@@ -25,7 +25,7 @@ export interface CastEntry {
   isUntimed: boolean;
   castNo: string | null;
   tapholeNo: number | null;
-  /** Only with these does the cast feed the hearth balance. */
+  /** The cast's times. Only a cast with them feeds the hearth balance. */
   times: CastTimes | null;
   ironT: number | null;
   slagT: number | null;

@@ -8,7 +8,7 @@ import type { RowValues } from './readLogValues';
 /** The rows of a log with their numbers read, from which entries are built. */
 export interface RowReader {
   rows: readonly LogRow[];
-  /** For each of `rows`. */
+  /** The numbers of each of `rows`. */
   values: readonly RowValues[];
   /** Returns the cell of `row` that fills the field `key`, or ''. */
   getCell: (row: LogRow, key: string) => Cell;

@@ -25,7 +25,7 @@ const COUNT_NAMES: Record<keyof Counts, string> = {
 };
 /** The figures by which an engineer recognizes a log, most telling first. */
 const LEADING_KEYS = ['outputT', 'siPct', 'temperatureC', 'ironT', 'cokeKgPerThm'];
-/** For the headings that are too long for a column. */
+/** The labels of the fields whose own are too long for a column. */
 const SHORT_LABELS: Partial<Record<string, string>> = { temperatureC: 'Temp', ironT: 'Iron' };
 const MAX_EXAMPLE_LENGTH = 30;
 const EXAMPLE_ROW_COUNT = 4;

@@ -36,7 +36,7 @@ it('adds the materials of a file to an empty burden', async () => {
 describe('a stored sinter', () => {
   const sinter = createStoredMaterial('sinter', { fe: 54, cao: 11, mgo: 2, chargeKg: 41000 });
 
-  it('keeps its weight and every field that the file has no column for', async () => {
+  it('preserves its weight and every field that the file has no column for', async () => {
     expect(await importMaterials('Material;Fe\nSINTER;55.8', [sinter])).toEqual([
       { ...sinter, fe: 55.8, analyzedOn: TODAY },
     ]);

@@ -145,7 +145,7 @@ it('adds only the values that a later file has beyond the stored sample', async 
   ]);
 });
 
-it('keeps a correction of an imported sample when the file is imported again', async () => {
+it('preserves a correction of an imported sample when the file is imported again', async () => {
   await importLog(SAMPLES);
   const [sample] = (await readStoredLog()).samples;
   await saveRecord(connection, CAST_SAMPLES_TABLE, { ...sample, values: { ...sample.values, siPct: 0.45 } });
@@ -190,7 +190,7 @@ describe('a cast that the user logged', () => {
 });
 
 describe('a day that the user entered', () => {
-  it('keeps its values and gains the missing ones', async () => {
+  it('preserves its values and gains the missing ones', async () => {
     await saveDay('2026-02-13', { outputT: 2950 });
 
     await importLog(DAYS);
@@ -216,7 +216,7 @@ describe('a day that the user entered', () => {
   });
 });
 
-it('keeps the values of a later import when an earlier one of the same days is undone', async () => {
+it('preserves the values of a later import when an earlier one of the same days is undone', async () => {
   const { id } = await importLog(DAYS);
   await importLog('Date,HBT\n2026-02-13,1180');
 

@@ -4,25 +4,28 @@ import { parseLogFile } from '@/lib/features/operations/log-import/parseLogFile'
 const SAMPLE_HEADER = 'Time,Cast,Si,Temp';
 const SAMPLE_ROW = '2026-02-13 10:00,812,0.5,1490';
 
-it.each(['104417-L-12', '104417 L-12', '104417- L-12', '104417.0'])('reads the cast number in "%s"', async (text) => {
-  expect((await readLogFile(`${SAMPLE_HEADER}\n2026-02-13 10:00,${text},0.5,1490`)).casts[0].castNo).toBe(
-    '104417',
-  );
-});
+it.each(['104417-L-12', '104417 L-12', '104417- L-12', '104417.0'])(
+  'reads the cast number in "%s"',
+  async (text) => {
+    expect((await readLogFile(`${SAMPLE_HEADER}\n2026-02-13 10:00,${text},0.5,1490`)).casts[0].castNo).toBe(
+      '104417',
+    );
+  },
+);
 
 it.each([
   ['an id that is not a cast', '2026-02-13 11:00,TRIAL,0.9,1490', 'not that of a numbered cast'],
   ['a future date', '2028-02-13 11:00,813,0.9,1490', 'in the future'],
   ['an unreadable date', '2026-02-30 11:00,813,0.9,1490', 'cannot be read'],
   ['a comma inside a number', '2026-02-13 11:00,813,0,9,1490', 'one cell for each heading'],
-])('leaves out and reports a row with %s', async (_description, row, message) => {
+])('omits and reports a row with %s', async (_description, row, message) => {
   expect(await readLogFile(`${SAMPLE_HEADER}\n${SAMPLE_ROW}\n\n${row}`)).toMatchObject({
     casts: [{ castNo: '812' }],
     findings: [{ text: expect.stringContaining(message), firstRowNumber: 4 }],
   });
 });
 
-it('leaves out one value that is out of range, and keeps its row', async () => {
+it('omits one value that is out of range, and keeps its row', async () => {
   expect(await readLogFile(`${SAMPLE_HEADER}\n2026-02-13 10:00,812,0.5,14900\n${SAMPLE_ROW}`)).toMatchObject({
     casts: [{ values: expect.not.objectContaining({ temperatureC: 14_900 }) }, {}],
     findings: [{ example: '14900', count: 1 }],
@@ -79,7 +82,7 @@ it('does not read hourly readings as days', async () => {
   });
 });
 
-it('keeps a coal rate of 0 on a day of production, and drops a silicon of 0', async () => {
+it('preserves a coal rate of 0 on a day of production, and drops a silicon of 0', async () => {
   const { days } = await readLogFile('Date,Production,PCI rate,Si\n2026-02-13,2000,0,0');
 
   expect(days[0].values).toEqual({ outputT: 2000, coalKgPerThm: 0 });

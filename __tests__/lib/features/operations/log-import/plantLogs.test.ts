@@ -33,7 +33,7 @@ describe('log-ladle-weights.xlsx', () => {
     expect(formatLocalTime((await readLadles()).casts[1].atMs)).toBe('2026-03-04 15:35');
   });
 
-  it('puts the ladles before midnight on the evening before their date', async () => {
+  it('dates the ladles before midnight on the evening before their date', async () => {
     const { casts } = await readLadles();
 
     expect(casts.slice(5, 8).map(({ atMs }) => formatLocalTime(atMs))).toEqual([
@@ -133,7 +133,7 @@ describe('log-shift-report-chinese.xls', () => {
     expect((await readReport()).casts.map(({ ironT }) => ironT)).toEqual([318.4, 361.2, 320]);
   });
 
-  it('says that one weight is an estimate', async () => {
+  it('reports that one weight is an estimate', async () => {
     expect((await readReport()).notes).toContain('1 cast is not weighed, so the file’s estimate is used.');
   });
 
