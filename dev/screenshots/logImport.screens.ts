@@ -55,12 +55,12 @@ test('log import of days', async ({ page }) => {
 test('log import of casts', async ({ page }) => {
   await chooseFixture(page, 'log-ladle-weights.xlsx');
   await captureScreen(page, 'log-import/question');
-  await page.getByRole('radio', { name: '4 Mar 2026' }).click();
+  await page.getByRole('radio', { name: 'Mar 4, 2026' }).click();
   await page.getByText('First rows').waitFor();
   await captureScreen(page, 'log-import/ladles');
   await pressButton(page, 'Change file');
   await chooseFixture(page, 'log-shift-report-chinese.xls');
-  await page.getByRole('radio', { name: '8 Apr 2026' }).click();
+  await page.getByRole('radio', { name: 'Apr 8, 2026' }).click();
   await page.getByText('First rows').waitFor();
   await captureScreen(page, 'log-import/casts');
 });
