@@ -26,6 +26,10 @@ export async function createCorrectionDevice(fields = {}) {
   };
 }
 
+export const WET_COKE = { kind: 'wetMaterial', inputs: { newMoisturePct: 9 } };
+/** Silicon 0.2 % below the middle of the typical specification. */
+export const COLD_FURNACE = { kind: 'coldFurnace', inputs: { siPct: 0.3 } };
+
 export function findWeight({ weights }, type) {
   return weights.find((weight) => weight.type === type);
 }

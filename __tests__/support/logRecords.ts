@@ -28,7 +28,7 @@ export async function createLogDevice(fields = {}) {
     furnace: { ...sample.furnace, name: 'BF 2', isSample: false, timeZone: 'UTC', ...fields },
   };
   await addFurnace(connection, furnaceBurden);
-  return { connection, furnaceBurden, ...createLogWriter(connection, furnaceBurden) };
+  return { furnaceBurden, ...createLogWriter(connection, furnaceBurden) };
 }
 
 export function createLogWriter(connection, furnaceBurden) {
@@ -39,6 +39,7 @@ export function createLogWriter(connection, furnaceBurden) {
     return record;
   }
   return {
+    connection,
     furnaceId,
     addRecord,
     /** Adds a cast that closes at `time`, 100 minutes after it opened. */

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { NoteField } from '@/components/forms/NoteField';
 import { FindingSections } from '@/components/operations/daily-report/FindingSections';
 import { SendButtons } from '@/components/operations/daily-report/SendButtons';
@@ -94,6 +94,12 @@ export function HandoverScreen({
   const query = useDatabaseQuery(['shiftRecords', furnaceBurden, shift], (connection) =>
     readShiftRecords(connection, furnaceBurden, shift),
   );
+  const { dataUpdatedAt, refetch } = query;
+  // The findings, such as what is still descending, are written for the time at which they are read.
+  const isOutdated = dataUpdatedAt > 0 && dataUpdatedAt < Math.min(nowMs, shift.endMs);
+  useEffect(() => {
+    if (isOutdated) void refetch();
+  }, [isOutdated, refetch]);
   const toolbar = (
     <ShiftSelector shift={shift} onSelect={setSelectedMs} onOpenOptions={() => setOpenSheet('options')} />
   );

@@ -31,8 +31,8 @@ export interface ThermalLimits extends Record<ThermalKey, ValueRange> {
 export interface ThermalState {
   /** `stale` is a normal or hot state without a recent analysis. */
   state: 'chilled' | 'cold' | 'normal' | 'hot' | 'stale';
-  /** The rule that gives a cold or hot state. */
-  rule: 'both' | 'twoCasts' | 'silicon' | null;
+  /** The rule that gives a cold or hot state. `incomplete` keeps a cold state until the last cast has the value that was low. */
+  rule: 'both' | 'twoCasts' | 'silicon' | 'incomplete' | null;
   /** The latest of each value, from the last cast or from one shortly before it. */
   latest: ThermalSample;
   /** The ranges that the last cast is judged by. */
@@ -109,7 +109,12 @@ export function classifyThermalState(
   const basis = { latest, usualRanges };
   if (latest.temperatureC !== null && Math.round(latest.temperatureC) < limits.redTemperatureC)
     return { ...basis, state: 'chilled', rule: null };
-  const coldRule = findRule(-1);
+  // A cast that lacks a value does not clear a cold state that the same value gave.
+  const awaitsLowValue =
+    recent.length === 2 &&
+    THERMAL_KEYS.some((key, index) => last[key] === null && previousPositions[index] < 0);
+  const earlier = awaitsLowValue ? classifyThermalState(samples.slice(0, -1), limits, nowMs) : null;
+  const coldRule = findRule(-1) ?? (earlier?.state === 'cold' ? 'incomplete' : null);
   if (coldRule) return { ...basis, state: 'cold', rule: coldRule };
   if (nowMs - last.atMs > ANALYSIS_VALIDITY_MS || last.atMs > nowMs)
     return { ...basis, state: 'stale', rule: null };

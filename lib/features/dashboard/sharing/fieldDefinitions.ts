@@ -31,6 +31,11 @@ import {
   TANK_INPUTS,
 } from '@/lib/features/operations/cooling/waterSupplyInputs';
 import {
+  CORRECTION_COEFFICIENT_INPUTS,
+  CORRECTION_INPUTS,
+  EXTRA_COKE_INPUT,
+} from '@/lib/features/operations/corrections/correctionInputs';
+import {
   DAY_INPUTS,
   LADLE_WEIGHT_INPUT,
   MONTHLY_TARGET_INPUTS,
@@ -96,6 +101,8 @@ const DEFINITIONS_BY_SCOPE: Record<string, FieldDefinitions | undefined> = {
     actualBlastByHour: ACTUAL_BLAST_INPUT,
   },
   gas_readings: GAS_READING_INPUTS,
+  correction_settings: CORRECTION_COEFFICIENT_INPUTS,
+  corrections: { ...CORRECTION_INPUTS, extraCokeKg: EXTRA_COKE_INPUT },
   cooling_settings: { ...LOOP_INPUTS, ...TANK_INPUTS, hearthWallM: HEARTH_WALL_INPUT },
   cooling_circuits: CIRCUIT_INPUTS,
   cooling_rounds: { ...COOLING_READING_INPUTS, outputTpd: ROUND_OUTPUT_INPUT },

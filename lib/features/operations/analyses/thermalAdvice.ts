@@ -35,6 +35,8 @@ function describeRule({ state, rule, usualRanges }: ThermalState): string {
     : 'the specification';
   if (rule === 'both') return `The last cast is ${side} ${range} in both silicon and temperature.`;
   if (rule === 'twoCasts') return `The last two casts are each ${side} ${range}.`;
+  if (rule === 'incomplete')
+    return 'The cast before the last was cold, and the last is not fully analysed yet.';
   const median = formatQuantity(usualRanges.siPct.median, 2, '%');
   return `Silicon is ${state === 'cold' ? 'under half' : 'over twice'} its usual ${median}.`;
 }

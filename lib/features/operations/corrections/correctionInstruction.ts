@@ -288,6 +288,9 @@ export function formatEndInstruction(
     furnaceBurden.furnace.name,
     nowMs,
     `End of the correction: ${describeCause(correction)}`,
-    [listWeightLines(changes), injectionText ? [injectionText] : []],
+    [
+      listWeightLines(changes),
+      injectionText ? [injectionText, 'Restore the air and the oxygen by the action plan.'] : [],
+    ],
   );
 }

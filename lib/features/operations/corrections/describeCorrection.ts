@@ -44,9 +44,9 @@ export function formatCorrectionTitle(correction: Correction): string {
   return weights.length > 0 ? `${label} a charge${extra}` : label;
 }
 
-/** Returns what `correction` was for, such as "Cold furnace" or "Wet coke or ore: 4.0 to 9.0 %". */
+/** Returns what `correction` was for, such as "Cold furnace" or "Coke moisture 4.0 to 9.0 %". */
 export function describeCause({ kind, inputs, weights }: Correction): string {
-  if (kind === 'wetMaterial')
+  if (kind === 'wetMaterial' && weights.length > 0)
     return `${weights[0].name} moisture ${formatValue(inputs.oldMoisturePct, 1, '%')} to ${formatQuantity(inputs.newMoisturePct, 1, '%')}`;
   if (kind === 'shortStop') return `Stop of ${formatDuration(inputs.stopH * MS_PER_HOUR)}`;
   return CORRECTION_LABELS[kind];
@@ -79,7 +79,7 @@ export function describeCharging(track: CorrectionTrack, nowMs: number, formatCl
   return `${start} until ${endMs > nowMs ? 'about ' : ''}${formatClock(endMs)}`;
 }
 
-/** Returns one sentence pair for a list or a report: when it is charged, and when it acts. */
+/** Returns when the correction of `track` is charged and when it acts, for a list or a report. */
 export function describeProgress(track: CorrectionTrack, nowMs: number, formatClock: FormatClock): string {
   const arrival = `${describeArrival(track, nowMs, formatClock)}.`;
   return track.correction.weights.length === 0

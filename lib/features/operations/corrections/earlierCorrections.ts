@@ -17,7 +17,9 @@ export interface EarlierCorrection extends Advice {
 }
 
 function isSameCause({ kind, weights }: Correction, request: CorrectionRequest): boolean {
-  return kind === request.kind && (kind !== 'wetMaterial' || weights[0].materialId === request.materialId);
+  return (
+    kind === request.kind && (kind !== 'wetMaterial' || weights.at(0)?.materialId === request.materialId)
+  );
 }
 
 function describeConsequence({ correction, isRunning }: CorrectionTrack, request: CorrectionRequest): string {

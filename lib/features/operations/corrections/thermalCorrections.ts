@@ -75,7 +75,8 @@ export function answerColdFurnace(context: CorrectionContext, request: Correctio
   const advice: Advice[] = [
     { tone: 'amber', text: 'Look for a water leak first. Extra coke does not cure one.' },
   ];
-  if (!latest && (request.inputs?.siPct ?? request.inputs?.temperatureC ?? null) === null)
+  const isAnalyzed = latest && context.nowMs - latest.atMs <= ANALYSIS_VALIDITY_MS;
+  if (!isAnalyzed && (request.inputs?.siPct ?? request.inputs?.temperatureC ?? null) === null)
     advice.unshift({
       tone: 'amber',
       text: 'The log has no analysis from the last 4 hours. Enter the silicon and the temperature.',
@@ -141,6 +142,9 @@ export function answerHotFurnace(
       'Injection is already cut',
       'A correction for lost injection or oxygen is running. End it before you take fuel off.',
     );
+
+  if (tracks.some(({ correction, endMs }) => correction.kind === 'shortStop' && endMs === null))
+    return refuse('A stop is near', 'A stop burden is ordered, so leave the fuel as it is.');
 
   const fields = { inputs, isLasting: true };
   const cutKg = convertRateToWetWeight(inputs.cutKgPerThm, normalResult.hmPerChargeT, coke.moisture);

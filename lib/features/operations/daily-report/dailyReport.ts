@@ -116,7 +116,7 @@ export async function readDailyReport(
       items: listDelayItems(day.delays, day, Math.min(nowMs, day.endMs), period.furnace.timeZone),
     },
     await readIncidentSection(connection, period.furnace, day),
-    ...(await readFindingSections(connection, furnaceBurden, day, nowMs)),
+    ...(await readFindingSections(connection, furnaceBurden, day, nowMs, period.furnace.timeZone)),
     { title: 'Note', items: note ? [{ tone: 'neutral', text: note }] : [] },
   ];
   return { period, day, sections: sections.filter(({ items }) => items.length > 0) };

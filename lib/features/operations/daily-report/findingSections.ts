@@ -31,12 +31,13 @@ export interface FindingSection {
   items: readonly Advice[];
 }
 
-/** `period` is the shift or the day, and `asOfMs` its end, or now while it runs. */
+/** `period` is the shift or the day, and `asOfMs` its end, or now while it runs. Times are on the clock of `timeZone`. */
 type FindingReader = (
   connection: SqlConnection,
   furnaceBurden: FurnaceBurden,
   period: TimeRange,
   asOfMs: number,
+  timeZone: string,
 ) => Promise<FindingSection>;
 
 const readLeakFindings: FindingReader = async (connection, { furnace }, period) => {
@@ -44,9 +45,9 @@ const readLeakFindings: FindingReader = async (connection, { furnace }, period) 
   return { title: 'Top gas', items: advice ? [advice] : [] };
 };
 
-const readBurdenChangeFindings: FindingReader = async (connection, { furnace }, period, asOfMs) => {
+const readBurdenChangeFindings: FindingReader = async (connection, { furnace }, period, asOfMs, timeZone) => {
   const { changes, delays } = await readBurdenChangeLog(connection, furnace.id, period.startMs);
-  const formatClock = (atMs: number): string => formatFurnaceDayTime(atMs, furnace.timeZone);
+  const formatClock = (atMs: number): string => formatFurnaceDayTime(atMs, timeZone);
   const items = changes.flatMap((change): Advice[] => {
     const chargedMs = Date.parse(change.at);
     const arrivalMs = getLastArrivalTime(change, delays, asOfMs);
@@ -64,10 +65,11 @@ function createSectionReader(
     furnace: Furnace,
     period: TimeRange,
     asOfMs: number,
+    timeZone: string,
   ) => Promise<ReportSection | null>,
 ): FindingReader {
-  return async (connection, { furnace }, period, asOfMs) => {
-    const section = await readSection(connection, furnace, period, asOfMs);
+  return async (connection, { furnace }, period, asOfMs, timeZone) => {
+    const section = await readSection(connection, furnace, period, asOfMs, timeZone);
     return section?.kind === 'advice' ? section : { title: '', items: [] };
   };
 }
@@ -86,10 +88,11 @@ export async function readFindingSections(
   furnaceBurden: FurnaceBurden,
   period: TimeRange,
   nowMs: number,
+  timeZone: string,
 ): Promise<FindingSection[]> {
   const asOfMs = Math.min(nowMs, period.endMs);
   const sections = await Promise.all(
-    FINDING_READERS.map((readSection) => readSection(connection, furnaceBurden, period, asOfMs)),
+    FINDING_READERS.map((readSection) => readSection(connection, furnaceBurden, period, asOfMs, timeZone)),
   );
   return sections.filter(({ items }) => items.length > 0);
 }

@@ -1,4 +1,5 @@
 import { toIsoString } from '@/lib/display/clockTime';
+import { getDeviceTimeZone } from '@/lib/display/timeZone';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { readThermalLog, type ThermalLog } from '@/lib/features/operations/analyses/evaluateThermalState';
 import {
@@ -94,7 +95,7 @@ export async function readShiftRecords(
     incidents: await listOverlappingIncidents(connection, furnace.id, start, end),
     thermalLog: await readThermalLog(connection, furnaceBurden, { untilMs: shift.endMs }),
     watchItems: await listWatchItems(connection, furnace.id, start, end),
-    findings: await readFindingSections(connection, furnaceBurden, shift, Date.now()),
+    findings: await readFindingSections(connection, furnaceBurden, shift, Date.now(), getDeviceTimeZone()),
     noteAuthors: {
       ...(await readAuthorNames(
         connection,

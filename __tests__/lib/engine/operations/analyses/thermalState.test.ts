@@ -44,6 +44,22 @@ it.each([
   ['one cast that is low in silicon alone', [[0.35, 1490]], 'normal'],
   ['a cast that is low in both', [[0.35, 1475]], 'cold'],
   [
+    'a usual temperature without silicon after a cold cast',
+    [
+      [0.35, 1475],
+      [null, 1490],
+    ],
+    'cold',
+  ],
+  [
+    'a usual cast after a cold one',
+    [
+      [0.35, 1475],
+      [0.5, 1490],
+    ],
+    'normal',
+  ],
+  [
     'two casts that are each low in one',
     [
       [0.35, 1490],
