@@ -36,7 +36,7 @@ test('cold cast', async ({ page }) => {
   await pressButton(page, 'Extra coke');
   await captureScreen(page, 'corrections/cold');
   await getField(page, 'Spread over charges').pressSequentially('8');
-  expect(await applyCorrection(page)).toContain('For 8 charges');
+  expect(await applyCorrection(page)).toContain('for 8 charges');
 
   await setClock(page, '17:20');
   await captureScreen(page, 'corrections/thermal');
@@ -57,9 +57,11 @@ test('cold cast', async ({ page }) => {
   await pressButton(page, /kg coke, 8 charges/);
   await captureScreen(page, 'corrections/edit');
   await page.goto(page.url().replace(/corrections.*$/, 'handover'));
+  await getButton(page, 'Send text').waitFor();
   await captureScreen(page, 'corrections/handover');
   await setClock(page, '08:00', 11);
   await page.goto(page.url().replace(/handover.*$/, 'daily-report'));
+  await getButton(page, 'Send text').waitFor();
   await captureScreen(page, 'corrections/daily-report');
 });
 
@@ -67,6 +69,9 @@ test('lost coal', async ({ page }) => {
   await openFurnace(page, 'corrections');
   const correctionsUrl = page.url();
   await page.goto('/action-plans/coal-injection-loss');
+  await getButton(page, /air at/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'corrections/plan');
   await getButton(page, /^Correction: injection lost/)
     .first()
@@ -78,6 +83,7 @@ test('lost coal', async ({ page }) => {
 
   await setClock(page, '17:10');
   await page.goto(correctionsUrl);
+  await getButton(page, 'End and send').waitFor();
   await captureScreen(page, 'corrections/overdue');
   await readSharedContent(page, 'End and send');
   await captureScreen(page, 'corrections/ended');
@@ -85,6 +91,7 @@ test('lost coal', async ({ page }) => {
 
 test('other causes and tools', async ({ page }) => {
   await openFurnace(page, 'corrections');
+  await getButton(page, /^Converters/).waitFor();
   await captureScreen(page, 'corrections/empty');
   for (const [name, fileName] of [
     [/^Hot furnace/, 'hot'],

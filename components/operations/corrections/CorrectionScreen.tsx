@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Chart } from '@/components/charts/DrawingView';
 import { SubmitButton } from '@/components/forms/FormScope';
 import { ResultGate } from '@/components/forms/ResultGate';
@@ -40,6 +41,9 @@ import { CorrectionSheet } from './CorrectionSheet';
 import { ReminderNotice } from './ReminderNotice';
 import { RequestFields } from './RequestFields';
 
+/** The window width below which the drawing would push the inputs off the screen. */
+const MIN_INLINE_DRAWING_WIDTH = 360;
+
 /** Calculates the correction of one `kind`, and applies it. */
 export function CorrectionScreen({
   context,
@@ -52,6 +56,7 @@ export function CorrectionScreen({
   const { furnace } = furnaceBurden;
   const writeWithUndo = useUndoableWrite();
   const shareText = useShareText();
+  const { width: windowWidth } = useWindowDimensions();
   const [request, setRequest] = useState<CorrectionRequest>({ kind });
   const [sheet, setSheet] = useState<Correction | 'coefficients' | null>(null);
 
@@ -62,6 +67,7 @@ export function CorrectionScreen({
   const isSecond = earlier.some(({ isSameCause }) => isSameCause);
   const isPlanOnly = !answer.outcome.isOk && answer.outcome.error.tone === 'red' && kind === 'coldFurnace';
   const { actionPlanId } = CORRECTION_KINDS[kind];
+  const isDrawingInline = !isOutageKind(kind) && windowWidth >= MIN_INLINE_DRAWING_WIDTH;
   const closeSheet = (): void => setSheet(null);
 
   async function applyOrder(appliedOrder: CorrectionOrder): Promise<void> {
@@ -122,7 +128,7 @@ export function CorrectionScreen({
       {renderEarlier(true)}
       <ResultGate>
         <AnswerCard context={context} answer={answer} order={order}>
-          {!isOutageKind(kind) && drawing}
+          {isDrawingInline && drawing}
         </AnswerCard>
       </ResultGate>
       <RequestFields
@@ -137,7 +143,7 @@ export function CorrectionScreen({
         <Notice key={advice.text} {...advice} />
       ))}
       {renderEarlier(false)}
-      {isOutageKind(kind) && <Card>{drawing}</Card>}
+      {!isDrawingInline && drawing && <Card>{drawing}</Card>}
       {proposal && !proposal.correction.isLasting && !furnace.isSample && <ReminderNotice />}
       <Section title="Action plan">
         <ActionPlanLinks actionPlanIds={[actionPlanId]} furnaceId={furnace.id} />

@@ -87,11 +87,7 @@ export function RequestFields({
         <ListCard>
           <SwitchRow
             title="The cut stays"
-            subtitle={
-              request.isLasting
-                ? 'Apply updates the burden and the blast'
-                : 'The burden stays as it is, and you end the correction'
-            }
+            subtitle="A lasting cut updates the burden and the blast"
             isChecked={request.isLasting ?? false}
             onChange={(isLasting) => onChange({ isLasting })}
           />

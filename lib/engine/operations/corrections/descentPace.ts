@@ -26,8 +26,10 @@ export function listPaceIntervals(
     ]),
   ].sort((first, second) => first - second);
 
+  let stepCount = 0;
   return boundariesMs.map((startMs, index) => {
-    const step = steps.filter(({ atMs }) => atMs <= startMs).at(-1);
+    while (stepCount < steps.length && steps[stepCount].atMs <= startMs) stepCount += 1;
+    const step = stepCount > 0 ? steps[stepCount - 1] : undefined;
     const delay = delays.find((interval) => isInTimeRange(startMs, interval));
     const rateFraction = !step || (step.fraction === 0 && startMs >= nowMs) ? 1 : step.fraction;
     const isInRate = delay && step && delay.flowFraction > 0 && step.atMs >= delay.startMs;

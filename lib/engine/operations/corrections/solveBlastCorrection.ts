@@ -18,6 +18,8 @@ import { calculateOxygenPerAir } from '@/lib/engine/furnace/heat-balance/conditi
 import { INJECTANTS } from '@/lib/engine/operations/days/fuels';
 
 const MAX_HUMIDITY_G_PER_NM3 = 200;
+/** Each step solves the raceway. These narrow a setting to 1/8,192 of its range, far below what a valve can hold. */
+const BISECTION_COUNT = 13;
 
 export type InjectedFuel = (typeof INJECTANTS)[number];
 
@@ -33,6 +35,7 @@ export interface RacewayModel {
   normal: Required<TuyereSetting>;
   normalRaceway: RacewayBalance;
   airNm3PerThm: number;
+  cokeKgPerThm: number;
   calculateOxygenRatio: (oxygenEnrichmentPct: number) => number;
   /** Returns null where the blast cannot burn the injection. */
   calculateRaceway: (setting: TuyereSetting) => RacewayBalance | null;
@@ -77,6 +80,7 @@ export function createRacewayModel(
     },
     normalRaceway: balance.raceway,
     airNm3PerThm: balance.airNm3PerThm,
+    cokeKgPerThm: balance.cokeKgPerThm,
     calculateOxygenRatio: (oxygenEnrichmentPct) =>
       calculateOxygenPerAir({ ...conditions, oxygenEnrichmentPct }),
     calculateRaceway: ({ kgPerThm, ...blast }) =>
@@ -117,6 +121,7 @@ export function solveBlastCorrection(model: RacewayModel, kgPerThm: number): Bla
         (blastHumidityGPerNm3) => -calculateFlameRise(model, { ...withoutOxygen, blastHumidityGPerNm3 }),
         normal.blastHumidityGPerNm3,
         MAX_HUMIDITY_G_PER_NM3,
+        BISECTION_COUNT,
       ),
     };
   }
@@ -124,6 +129,7 @@ export function solveBlastCorrection(model: RacewayModel, kgPerThm: number): Bla
     (oxygenEnrichmentPct) => calculateFlameRise(model, { kgPerThm, oxygenEnrichmentPct }),
     0,
     normal.oxygenEnrichmentPct,
+    BISECTION_COUNT,
   );
   return { oxygenEnrichmentPct: solvedPct ?? normal.oxygenEnrichmentPct, blastHumidityGPerNm3: null };
 }
@@ -137,5 +143,5 @@ export function solveInjectionRate(model: RacewayModel, oxygenEnrichmentPct: num
     -calculateFlameRise(model, { kgPerThm, oxygenEnrichmentPct });
   return calculateFall(0) > 0
     ? 0
-    : (findRoot(calculateFall, 0, model.normal.kgPerThm) ?? model.normal.kgPerThm);
+    : (findRoot(calculateFall, 0, model.normal.kgPerThm, BISECTION_COUNT) ?? model.normal.kgPerThm);
 }

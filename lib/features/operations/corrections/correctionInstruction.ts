@@ -78,7 +78,7 @@ export function resolveCorrectionOrder(
   return { track, changes, carried };
 }
 
-/** The first figure of an order, such as "Set the coke weight to 16,880 kg". */
+/** The first figure of an order, such as "Set Coke to 16,880 kg". */
 export interface OrderHeadline extends Figure {
   /** The difference, such as "+880 kg a charge". */
   change: string;
@@ -99,7 +99,7 @@ export function buildOrderHeadline({ track: { correction }, changes }: Correctio
     .filter(({ type }) => (isFuel ? isCokeType(type) : isOreType(type)));
   const newKg = sumBy(main, (change) => change.newKg);
   return {
-    label: main.length === 1 ? `Set the weight of ${main[0].name} to` : 'Set the total ore weight to',
+    label: main.length === 1 ? `Set ${main[0].name} to` : 'Set the total ore weight to',
     ...describeValue(newKg, 0, 'kg'),
     change: `${formatSignedQuantity(newKg - sumBy(main, ({ oldKg }) => oldKg), 0, 'kg')} a charge`,
   };
@@ -142,7 +142,7 @@ function formatWeights(changes: readonly Pick<WeightChange, 'name' | 'newKg'>[])
   return changes.map(({ name, newKg }) => `${name} ${formatQuantity(newKg, 0, 'kg')}`).join(', ');
 }
 
-/** Returns for how long the weights of `track` hold, such as "For 31 charges, until about 16:05". */
+/** Returns for how long the weights of `track` hold, such as "for 31 charges, until about 16:05". */
 function describeDuration(
   { correction, startMs, endMs }: CorrectionTrack,
   nowMs: number,
@@ -150,18 +150,18 @@ function describeDuration(
 ): string {
   const { kind, chargeCount, expectedEndAt, descent } = correction;
   if (chargeCount !== null)
-    return `For ${formatCount(chargeCount, 'charge')}, until about ${formatClock(endMs ?? startMs)}`;
-  if (expectedEndAt === null) return 'From the next charge on';
+    return `for ${formatCount(chargeCount, 'charge')}, until about ${formatClock(endMs ?? startMs)}`;
+  if (expectedEndAt === null) return 'from the next charge on';
 
   const expectedMs = Date.parse(expectedEndAt);
   const count = formatCount(
     Math.max(1, Math.round((expectedMs - startMs) / MS_PER_HOUR / descent.chargeH)),
     'charge',
   );
-  const start = startMs > nowMs ? `From ${formatClock(startMs)} until` : 'Until';
+  const start = startMs > nowMs ? `from ${formatClock(startMs)} ` : '';
   return kind === 'shortStop'
-    ? `${start} blast off at ${formatClock(expectedMs)}, about ${count}`
-    : `${start} further notice, expected to be about ${count} or ${formatClock(expectedMs)}`;
+    ? `${start}until blast off at ${formatClock(expectedMs)}: about ${count}`
+    : `until further notice: about ${count}, if the supply is back at ${formatClock(expectedMs)}`;
 }
 
 /** Returns the steps of `order` in the sequence in which they are carried out. None of them adds steam. */
@@ -176,7 +176,7 @@ export function listOrderSteps(
   if (extraCokeKg > 0)
     steps.push(`Charge ${formatQuantity(extraCokeKg / KG_PER_TONNE, 1, 't')} of extra coke at once.`);
   if (changes.length > 0)
-    steps.push(`${describeDuration(track, nowMs, formatClock)}: ${formatWeights(changes)}.`);
+    steps.push(`Charge ${formatWeights(changes)} ${describeDuration(track, nowMs, formatClock)}.`);
   if (chargeCount !== null)
     steps.push(
       carried.length === 0
@@ -269,7 +269,7 @@ export function describeInjectionReturn(
   const fuel = getFuelName(correction.injection.fuel);
   const rate = formatQuantity(correction.injection.newKgPerThm, 0, 'kg/t');
   return nowMs < arrivalMs
-    ? `Inject the normal ${fuel} now. From ${formatClock(arrivalMs)} until about ${formatClock(clearMs)} the corrected burden is at the tuyeres: cut it to ${rate} for that time, or the fuel is counted twice.`
+    ? `Inject the normal ${fuel} now. From ${formatClock(arrivalMs)} until about ${formatClock(clearMs)} the corrected burden is at the tuyeres: cut the ${fuel} to ${rate} for that time, or the fuel is counted twice.`
     : `Keep the ${fuel} at ${rate}, and restore it only as the corrected burden burns out at about ${formatClock(clearMs)}, or the fuel is counted twice.`;
 }
 

@@ -20,7 +20,7 @@ export function sumWeightChange(
 }
 
 /** Returns the user's word for the materials of `weights`: "coke", "charcoal" or "ore". */
-export function getMaterialNoun(weights: readonly CorrectedWeight[]): string {
+function getMaterialNoun(weights: readonly CorrectedWeight[]): string {
   const fuel = weights.find(({ type }) => isCokeType(type));
   if (!fuel) return 'ore';
   return fuel.type === 'charcoal' ? 'charcoal' : 'coke';

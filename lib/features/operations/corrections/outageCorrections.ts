@@ -202,14 +202,13 @@ function listFlameAdvice(
   };
   if (blastHumidityGPerNm3 === null) return [flameAdvice];
 
-  const [normal, humid] = [{}, { blastHumidityGPerNm3 }].map((changes) =>
-    calculateHeatBalance(resolveBlastInputs(context.furnaceBurden, context.blastSettings, changes)),
+  const humid = calculateHeatBalance(
+    resolveBlastInputs(context.furnaceBurden, context.blastSettings, { blastHumidityGPerNm3 }),
   );
-  const cost =
-    normal.isOk && humid.isOk
-      ? `${formatQuantity(humid.value.cokeKgPerThm - normal.value.cokeKgPerThm, 0, 'kg/t')} of coke`
-      : 'coke';
-  const text = `Add steam only if the furnace hangs. ${formatQuantity(blastHumidityGPerNm3, 0, 'g/Nm³')} would hold the flame, but it costs a further ${cost}.`;
+  const cost = humid.isOk
+    ? `a further ${formatQuantity(humid.value.cokeKgPerThm - model.cokeKgPerThm, 0, 'kg/t')} of coke`
+    : 'more coke';
+  const text = `Add steam only if the furnace hangs. ${formatQuantity(blastHumidityGPerNm3, 0, 'g/Nm³')} would hold the flame, but it costs ${cost}.`;
   return [flameAdvice, { tone: 'neutral', text }];
 }
 

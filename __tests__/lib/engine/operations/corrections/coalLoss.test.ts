@@ -85,7 +85,7 @@ describe('the raceway of the example blast', () => {
   it('returns 100 kg/t of coal for the oxygen that 100 kg/t takes', () => {
     expect(solveInjectionRate(model, solveBlastCorrection(model, 100).oxygenEnrichmentPct)).toBeCloseTo(
       100,
-      3,
+      1,
     );
   });
 

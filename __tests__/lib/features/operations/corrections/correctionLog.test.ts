@@ -109,7 +109,7 @@ describe('a correction on top of running extra coke', () => {
 describe('lost coal', () => {
   it('lists oxygen, air, extra coke and the new weights in that order', async () => {
     expect(await readInstruction({ kind: 'injectionLoss' }, '10:00')).toMatch(
-      /1\. Stop the oxygen.\n2\. Reduce the air in steps to 76 %.*\n3\. Charge 176.4 t .*\n4\. Until further notice.*Coke 21,660 kg/,
+      /1\. Stop the oxygen.\n2\. Reduce the air in steps to 76 %.*\n3\. Charge 176.4 t .*\n4\. Charge Coke 21,660 kg.*until further notice/,
     );
   });
 
