@@ -93,12 +93,12 @@ describe('a furnace exercise', () => {
     expect(await screen.findByText(/^Exercise furnace/)).toBeOnTheScreen();
   });
 
-  test('leaves the furnace selection unchanged', async () => {
+  test('preserves the furnace selection', async () => {
     const { connection } = await openExercise();
     expect((await readFurnaceSelection(connection)).selectedFurnace.name).toBe('BF 2');
   });
 
-  test('leaves no furnace behind', async () => {
+  test('deletes its furnace', async () => {
     const { connection } = await openExercise();
     await pressButton('Back');
 

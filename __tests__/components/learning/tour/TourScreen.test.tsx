@@ -93,7 +93,7 @@ it('pauses when a sheet opens over it', async () => {
 describe('the keep-awake lock', () => {
   beforeEach(() => jest.clearAllMocks());
 
-  it('is held during playback', async () => {
+  it('remains acquired during playback', async () => {
     await playTour();
 
     expect(activateKeepAwakeAsync).toHaveBeenCalledWith('tour');

@@ -25,7 +25,7 @@ it('starts and ends a delay with one tap each', async () => {
   ]);
 });
 
-it('takes back a start', async () => {
+it('undoes a start', async () => {
   const { listStored } = await renderLog('delays');
   await pressButton('Tuyere or blowpipe');
 
@@ -34,7 +34,7 @@ it('takes back a start', async () => {
   expect(await listStored(DELAYS_TABLE)).toEqual([]);
 });
 
-it('shows lost hours and tonnes at the recent rate', async () => {
+it('displays lost hours and tonnes at the recent rate', async () => {
   await renderLog('delays', async (log) => {
     await seedHearth(log);
     await log.addDelay(13, '07:00', 1.5, 'ladles');
@@ -53,7 +53,7 @@ it('refuses an added delay that overlaps another', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-it('shows a green hearth from three recorded days', async () => {
+it('displays a green hearth from three recorded days', async () => {
   await renderLog('hearth', seedHearth);
 
   expect(screen.getByLabelText('Hearth: Normal, green')).toBeOnTheScreen();
@@ -75,7 +75,7 @@ describe('a stop on the hearth screen', () => {
     expect(screen.queryByRole('button', { name: 'End the delay' })).toBeNull();
   });
 
-  it('is believed again after one tap', async () => {
+  it('resumes after a confirmation with one tap', async () => {
     await renderStop();
     await setLogClock(13, '12:00');
 
@@ -84,7 +84,7 @@ describe('a stop on the hearth screen', () => {
     expect(screen.getByLabelText('Hearth: Blast off, amber')).toBeOnTheScreen();
   });
 
-  it('is questioned when a taphole opens', async () => {
+  it('prompts for confirmation when a taphole opens', async () => {
     await renderStop();
 
     await pressButton('Taphole 2 opened');

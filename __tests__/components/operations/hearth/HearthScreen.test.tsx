@@ -50,7 +50,7 @@ it('turns amber as the clock passes midnight', async () => {
   expect(screen.getByLabelText('Hearth: Tap soon, amber')).toBeOnTheScreen();
 });
 
-it('shows a stale reading with its age as soon as the app returns from the background', async () => {
+it('displays a stale reading with its age as soon as the app returns from the background', async () => {
   await renderDryHearth();
   jest.setSystemTime(getTimeMs('18:10'));
 
@@ -116,7 +116,7 @@ it('closes an overdue cast at the current minute in two taps', async () => {
   expect(screen.getByText('Dry at 14:40 · BF 1')).toBeOnTheScreen();
 });
 
-it('takes a slag start as confirmation of an overdue cast', async () => {
+it('accepts a slag start as confirmation of an overdue cast', async () => {
   await renderOverdueCast();
 
   await pressButton('Slag started, taphole 1');

@@ -29,7 +29,7 @@ it('names the tuyere count when a number exceeds it', async () => {
   expect(screen.getByRole('button', { name: 'Dark' })).toBeDisabled();
 });
 
-it('keeps the history of a tuyere beyond a reduced count', async () => {
+it('preserves the history of a tuyere beyond a reduced count', async () => {
   const seedDatabase = (connection) =>
     saveRecord(connection, TUYERE_ROUNDS_TABLE, { ...entry, observations: { 14: 'dark' } });
 
@@ -38,7 +38,7 @@ it('keeps the history of a tuyere beyond a reduced count', async () => {
   expect(await screen.findByText('Tuyere 14 · Dark')).toBeOnTheScreen();
 });
 
-it('keeps the history of a taphole beyond a reduced count', async () => {
+it('preserves the history of a taphole beyond a reduced count', async () => {
   const seedDatabase = (connection) =>
     saveRecord(connection, TAPHOLE_LOGS_TABLE, {
       ...entry,
@@ -54,7 +54,7 @@ it('keeps the history of a taphole beyond a reduced count', async () => {
   expect(await screen.findByText(/3\.00\sm in 8\smin/)).toBeOnTheScreen();
 });
 
-it('shows the condition of a new taphole check', async () => {
+it('displays the condition of a new taphole check', async () => {
   await renderFurnaceTool('tapholes', { furnaceBurden });
   await pressButton('New check');
   await fillField('Taphole length', '2.3');
@@ -70,7 +70,7 @@ describe('after the clock is set back', () => {
   const seedTuyere = (observation) => (connection) =>
     saveRecord(connection, TUYERE_ROUNDS_TABLE, { ...futureEntry, observations: { 7: observation } });
 
-  it('shows a new taphole check instead of one that is dated later', async () => {
+  it('displays a new taphole check instead of one that is dated later', async () => {
     const check = { ...futureEntry, tapholeNo: 1, lengthM: 3, drillTimeMin: 8, targetLengthM: 3 };
     await renderFurnaceTool('tapholes', {
       furnaceBurden,
@@ -105,7 +105,7 @@ describe('after the clock is set back', () => {
   });
 });
 
-it('asks before it discards a typed check', async () => {
+it('prompts before it discards a typed check', async () => {
   await renderFurnaceTool('tapholes', { furnaceBurden });
   await pressButton('New check');
   await fillField('Taphole length', '2.3');
@@ -124,7 +124,7 @@ it('shares the handover as text with its note', async () => {
   expect(services.files.shareText).toHaveBeenCalledWith(expect.stringContaining('Ladle 14 is out.'));
 });
 
-it('keeps a note with its own shift', async () => {
+it('persists a note with its own shift', async () => {
   await renderFurnaceTool('handover', { furnaceBurden });
   await fillField('Note for the next shift', 'Ladle 14 is out.');
 

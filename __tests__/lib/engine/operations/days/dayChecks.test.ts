@@ -18,7 +18,7 @@ describe('calculateRecentRate', () => {
     expect(calculateRecentRate([day, day])).toBeNull();
   });
 
-  it('leaves out a day with an unlogged stop', () => {
+  it('excludes a day with an unlogged stop', () => {
     expect(calculateRecentRate([day, day, day, { outputT: 900, onBlastH: 24 }])).toBe(200);
   });
 });
@@ -69,7 +69,7 @@ describe('detectHydrogenRise', () => {
     expect(detectRise(4.4, null)).not.toBeNull();
   });
 
-  it('leaves the last 6 h out of the baseline', () => {
+  it('excludes the last 6 h from the baseline', () => {
     const lateReadings = [1, 2, 3, 4].map((ageH) => ({
       atMs: -ageH * MS_PER_HOUR,
       h2Pct: 4.4,

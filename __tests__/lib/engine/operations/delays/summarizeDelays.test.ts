@@ -30,7 +30,7 @@ it('counts a stop that two phones logged once', () => {
   expect(summarizeDelays([createInterval(2, 4), createInterval(2.5, 4.5)], DAY).blastOffH).toBe(2.5);
 });
 
-it('lets a stop replace the reduced blast around it', () => {
+it('replaces reduced blast with the stop inside it', () => {
   expect(
     summarizeDelays([createInterval(0, 6, 'stoves', 0.5), createInterval(2, 4)], DAY).lostHoursByCause,
   ).toEqual({ stoves: 2, tuyere: 2 });

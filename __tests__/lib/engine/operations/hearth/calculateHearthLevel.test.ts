@@ -77,13 +77,13 @@ it.each([
   },
 );
 
-it('keeps the slag rising while only iron runs', () => {
+it('raises the slag while only iron runs', () => {
   expect(calculateAt(60, { iron: createFlows([30, 90, 300]) }).slagLayerM).toBeCloseTo(
     calculateAt(60).slagLayerM,
   );
 });
 
-it('keeps the remainder of a cast that is not dry', () => {
+it('preserves the remainder of a cast that is not dry', () => {
   expect(calculateAt(60, { iron: createFlows([30, 60, 150]) }).ironLevelM).toBeCloseTo(100 / IRON_T_PER_M);
 });
 
@@ -135,11 +135,11 @@ it.each([
   expect(calculateAt(minutes, events, { tapholeCount: 2 }).status).toBe(expectedStatus);
 });
 
-it('is amber below 70 % when the danger level is nearer than the drilling time', () => {
+it('returns amber below 70 % when the danger level is nearer than the drilling time', () => {
   expect(calculateAt(40, {}, { drillTimeMin: 30 })).toMatchObject({ levelPct: 58, status: 'amber' });
 });
 
-it('has no time to the danger level at zero production', () => {
+it('returns no time to the danger level at zero production', () => {
   expect(calculateAt(10, { initialProductionTph: 0 }).levelTimes.redAtMs).toBeNull();
 });
 

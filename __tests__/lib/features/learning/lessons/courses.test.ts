@@ -35,15 +35,15 @@ describe.each(ALL_LESSONS)('lesson $id', (lesson) => {
     expect(listRoutePatterns()).toContain(lesson.tool.route);
   });
 
-  test('takes three to five minutes', () => {
+  test('estimates three to five minutes of reading', () => {
     expect([3, 4, 5]).toContain(estimateReadingMinutes(lesson));
   });
 
-  test('has two or three questions', () => {
+  test('contains two or three questions', () => {
     expect([2, 3]).toContain(lesson.questions.length);
   });
 
-  test('has an explained correct option for each question', () => {
+  test('contains an explained correct option for each question', () => {
     for (const { options, correctIndex, explanation } of lesson.questions) {
       expect(options[correctIndex]).toBeDefined();
       expect(explanation).not.toBe('');

@@ -19,7 +19,7 @@ function createCompletedProgress(lessonIndex) {
 }
 
 describe('applyAnswer', () => {
-  test('leaves a lesson incomplete while a question is unanswered', () => {
+  test('returns a lesson as incomplete while a question is unanswered', () => {
     const progress = applyAnswer(createProgress(0), lessons[0], { questionIndex: 1, optionIndex: 0 });
     expect(progress).toMatchObject({ answerIndexes: [null, 0, null], completedAt: null });
   });
@@ -31,7 +31,7 @@ describe('applyAnswer', () => {
     );
   });
 
-  test('keeps the first answer to a question', () => {
+  test('preserves the first answer to a question', () => {
     const progress = createProgress(0, { answerIndexes: [0] });
     expect(applyAnswer(progress, lessons[0], { questionIndex: 0, optionIndex: 2 }).answerIndexes[0]).toBe(0);
   });
@@ -66,7 +66,7 @@ describe('summarizeProgress', () => {
     expect(summarizeProgress(lessons, [4, 0].map(createCompletedProgress)).nextLesson).toBe(lessons[1]);
   });
 
-  test('has no next lesson when all are completed', () => {
+  test('returns no next lesson when all are completed', () => {
     const records = [...lessons.keys()].map(createCompletedProgress);
     expect(summarizeProgress(lessons, records)).toMatchObject({
       completedCount: lessons.length,

@@ -7,7 +7,7 @@ it.each(TOUR_STEPS)('links "$title" to an existing route', ({ tool }) => {
   expect(listRoutePatterns()).toContain(tool.route);
 });
 
-it('has a plot for every facility that a step shows', () => {
+it('contains a plot for every facility that a step shows', () => {
   const facilityTypes = TOUR_STEPS.flatMap(({ scene }) => scene.facilityType ?? []);
 
   expect(createTourModels().layout.plots.map((plot) => plot.type)).toEqual(
@@ -15,7 +15,7 @@ it('has a plot for every facility that a step shows', () => {
   );
 });
 
-it('has at most three minutes of captions', () => {
+it('contains at most three minutes of captions', () => {
   expect(estimateCaptionDuration(TOUR_STEPS.flatMap((step) => step.sentences).join(' '))).toBeLessThanOrEqual(
     180_000,
   );

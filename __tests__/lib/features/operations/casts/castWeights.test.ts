@@ -37,7 +37,7 @@ it('limits an estimated weight to production after the log turns stale', () => {
   expect(getCastWeight(cast, 'iron', evaluateLog(log, getTimeMs('20:00')))).toBeCloseTo(90);
 });
 
-it('shows no estimated weight for a cast before the balance window', () => {
+it('returns no estimated weight for a cast before the balance window', () => {
   const evaluation = evaluateLog(createHearthLog(), getTimeMs('12:00', 13));
 
   expect(formatCastWeight(DRY_CAST, 'iron', evaluation)).toBe('not weighed');

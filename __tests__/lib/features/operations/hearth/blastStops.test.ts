@@ -30,11 +30,11 @@ function evaluateAt(time, delays, casts = []) {
 
 const getStoredIron = (...parameters) => Math.round(evaluateAt(...parameters).level.ironStoredT);
 
-it('makes nothing while the blast is off', () => {
+it('counts no production while the blast is off', () => {
   expect(getStoredIron('12:50', [createStop('12:10')])).toBe(10);
 });
 
-it('is amber on an empty hearth while the blast is off', () => {
+it('returns amber on an empty hearth while the blast is off', () => {
   expect(evaluateAt('12:05', [createStop('12:00')]).statusLabel).toEqual({
     tone: 'amber',
     label: 'Blast off',
@@ -83,7 +83,7 @@ it('doubts a stop with an entered end when a cast opens', () => {
   ).toBe('castOpened');
 });
 
-it('keeps the full rate on reduced blast', () => {
+it('preserves the full rate on reduced blast', () => {
   expect(getStoredIron('12:50', [createStop('12:10', { kind: 'reduced' })])).toBe(50);
 });
 
@@ -91,7 +91,7 @@ it('stays red when the blast comes off on a full hearth', () => {
   expect(evaluateAt('13:50', [createStop('13:40')]).status).toBe('red');
 });
 
-it('is never green while a stop has no end', () => {
+it('never returns green while a stop has no end', () => {
   let levelCount = 0;
   const toTime = (minutes) => `${12 + Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
   fc.assert(
@@ -129,7 +129,7 @@ describe('alerts during a stop', () => {
 });
 
 describe('the recent output', () => {
-  it('gives a green hearth without an entered rate', () => {
+  it('returns a green hearth without an entered rate', () => {
     const evaluation = evaluateLog(
       createHearthLog({ casts: [DRY_CAST], rates: [], recentOutputTph: 72 }),
       getTimeMs('12:10'),
@@ -138,7 +138,7 @@ describe('the recent output', () => {
     expect(evaluation).toMatchObject({ status: 'green', level: { productionTph: 72 } });
   });
 
-  it('gives way to an entered rate', () => {
+  it('prefers an entered rate', () => {
     expect(
       evaluateLog(createHearthLog({ casts: [DRY_CAST], recentOutputTph: 72 }), getTimeMs('12:10')).level
         .productionTph,

@@ -49,7 +49,7 @@ describe('typed readings', () => {
     expect(getStoredIronT(log, '14:03')).toBe(84);
   });
 
-  it('keeps the rate of a reading when its cast end is corrected later', () => {
+  it('preserves the rate of a reading when its cast end is corrected later', () => {
     const log = applyEdits([
       enterCastEnd('13:20', '14:00'),
       enterRate(80, '14:00'),
@@ -84,7 +84,7 @@ describe('typed readings', () => {
     expect(log.rates.map((rate) => rate.productionTph)).toEqual([80]);
   });
 
-  it('keeps a tapped mass that was typed before the first cast end', () => {
+  it('preserves a tapped mass that was typed before the first cast end', () => {
     expect(
       getStoredIronT(applyEdits([enterTapped(25, '14:00'), enterCastEnd('13:00', '14:00')]), '14:00'),
     ).toBe(35);
@@ -106,7 +106,7 @@ describe('typed readings', () => {
     expect(findTappedMassWarning(evaluateLog(log, getTimeMs('14:00')))).toMatch(/only 60\st is counted/);
   });
 
-  it('is not green on a tapped mass above production', () => {
+  it('returns no green on a tapped mass above production', () => {
     const log = applyEdits([enterCastEnd('13:00', '14:00'), enterTapped(500, '14:00')]);
 
     expect(evaluateLog(log, getTimeMs('14:00')).status).toBe('amber');
@@ -116,7 +116,7 @@ describe('typed readings', () => {
     expect(getStoredIronT(applyEdits([enterCastEnd('23:30', '23:45')]), '00:30', 11)).toBe(60);
   });
 
-  it('is red, not stale, for a cast end of 6 h ago that is typed now', () => {
+  it('returns red, not stale, for a cast end of 6 h ago that is typed now', () => {
     expect(evaluateLog(applyEdits([enterCastEnd('08:00', '14:00')]), getTimeMs('14:00')).status).toBe('red');
   });
 
@@ -152,7 +152,7 @@ describe('cast log', () => {
     expect(getStoredIronT(createLog({ opened: '12:30', slag: '12:35' }), '13:39')).toBe(30);
   });
 
-  it('is amber while an overdue cast is unconfirmed', () => {
+  it('returns amber while an overdue cast is unconfirmed', () => {
     const { statusLabel } = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:15'));
 
     expect(statusLabel).toEqual({ tone: 'amber', label: 'Still casting?' });
@@ -174,7 +174,7 @@ describe('cast log', () => {
     expect(evaluateLog(log, getTimeMs('12:30'), { ...LARGE_FURNACE, furnace }).level.isRising).toBe(false);
   });
 
-  it('asks about an overdue cast instead of giving a drilling time', () => {
+  it('queries an overdue cast instead of giving a drilling time', () => {
     const evaluation = evaluateLog(createLog({ opened: '12:30', slag: '12:35' }), getTimeMs('13:15'));
 
     expect(describeHearth(evaluation)).toMatch(
@@ -214,13 +214,13 @@ describe('unknown levels', () => {
     });
   });
 
-  it('says how old a stale reading is', () => {
+  it('returns the age of a stale reading', () => {
     expect(describeHearth(evaluateLog(createHearthLog({ casts: [DRY_CAST] }), getTimeMs('17:20')))).toMatch(
       /5\sh 20\smin ago/,
     );
   });
 
-  it('has no level while a rate is later than the clock', () => {
+  it('returns no level while a rate is later than the clock', () => {
     const log = applyEdits([enterRate(80, '13:00')], createHearthLog({ casts: [DRY_CAST] }));
 
     expect(evaluateLog(log, getTimeMs('12:30')).unknownReason).toBe('futureEntry');
@@ -255,15 +255,15 @@ describe('the production rate', () => {
     evaluateLog(applyEdits(edits, createHearthLog({ casts: [DRY_CAST], rates: [] })), getTimeMs(time))
       .statusLabel;
 
-  it('is never green while it is typical', () => {
+  it('never returns green while it is typical', () => {
     expect(evaluateRates([], '12:10')).toEqual({ tone: 'amber', label: 'Enter production' });
   });
 
-  it('is green once a rate covers the time since the dry cast', () => {
+  it('returns green once a rate covers the time since the dry cast', () => {
     expect(evaluateRates([enterRate(70, '12:10')], '12:10').tone).toBe('green');
   });
 
-  it('is not green when a first, lower rate starts after the dry cast', () => {
+  it('returns no green when a first, lower rate starts after the dry cast', () => {
     expect(evaluateRates([enterRate(40, '12:10')], '12:10').tone).toBe('amber');
   });
 });
@@ -303,21 +303,21 @@ describe('a hearth without entries for four hours', () => {
     createEditStamp(getTimeMs('17:00')),
   );
 
-  it('is neutral once the furnace is marked as stopped', () => {
+  it('returns neutral once the furnace is marked as stopped', () => {
     expect(evaluateLog(pausedLog, getTimeMs('17:00')).statusLabel).toEqual({
       tone: 'neutral',
       label: 'Stopped',
     });
   });
 
-  it('is amber again after the next gap', () => {
+  it('returns amber again after the next gap', () => {
     const log = applyEdits([enterCastEnd('18:00', '18:00')], pausedLog);
 
     expect(evaluateLog(log, getTimeMs('23:00')).status).toBe('amber');
   });
 });
 
-it('keeps each typed dry time as its own entry', () => {
+it('persists each typed dry time as its own entry', () => {
   const log = applyEdits([enterCastEnd('08:00', '08:10'), enterCastEnd('10:00', '10:10')]);
 
   expect(log.entries.map(({ at }) => at)).toEqual([getTimestamp('08:00'), getTimestamp('10:00')]);

@@ -44,7 +44,7 @@ it('alerts when an open cast reaches its timeout', () => {
   });
 });
 
-it('keeps the level alerts when the clock is set back before the last entry', () => {
+it('preserves the level alerts when the clock is set back before the last entry', () => {
   const settings = { slagKgPerThm: 900 };
 
   expect(listAlertsAt('11:58', settings)).toEqual(listAlertsAt('12:00', settings));

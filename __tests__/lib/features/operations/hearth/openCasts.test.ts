@@ -61,7 +61,7 @@ it('labels an overdue cast as unconfirmed', () => {
   expect(getCastLabel(cast, evaluateCast(cast, getTimeMs('13:15'), LARGE_FURNACE)).label).toBe('Still open?');
 });
 
-it('is never green when an unlogged close would be red, from 15 min after the last entry', () => {
+it('never returns green when an unlogged close would be red, from 15 min after the last entry', () => {
   const delays = [fc.nat(70), fc.nat(40), fc.nat(60), fc.nat(140)];
   fc.assert(
     fc.property(

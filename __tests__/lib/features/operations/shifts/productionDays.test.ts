@@ -62,7 +62,7 @@ describe('any change of the shift times', () => {
     { ...BERLIN, initialTimes, changes: [{ ...changedTimes, changedAt: new Date(changedMs).toISOString() }] },
   ];
 
-  it('keeps every past time in its day', () => {
+  it('preserves the day of every past time', () => {
     fc.assert(
       fc.property(times, times, changeTime, fc.nat(48), (initialTimes, changedTimes, changedMs, ageH) => {
         const [before, after] = createCalendars(initialTimes, changedTimes, changedMs).map(
@@ -74,7 +74,7 @@ describe('any change of the shift times', () => {
     );
   });
 
-  it('leaves no gap and no overlap between days', () => {
+  it('returns no gap and no overlap between days', () => {
     fc.assert(
       fc.property(times, times, changeTime, (initialTimes, changedTimes, changedMs) => {
         const days = listProductionDays(createCalendars(initialTimes, changedTimes, changedMs)[1], {

@@ -26,10 +26,10 @@ it('returns a nine-hour night shift when summer time ends', () => {
   expect(findShiftTimes(BERLIN, '2027-10-31T01:00Z')).toEqual(['10-30T20:00', '10-31T05:00']);
 });
 
-it('keeps the times of a shift that ended before they were changed', () => {
+it('preserves the times of a shift that ended before they were changed', () => {
   expect(findShiftTimes(CHANGED, '2027-01-11T09:00Z')).toEqual(findShiftTimes(BERLIN, '2027-01-11T09:00Z'));
 });
 
-it('keeps the start of the shift in which the times were changed', () => {
+it('preserves the start of the shift in which the times were changed', () => {
   expect(findShiftTimes(CHANGED, '2027-01-12T10:00Z')).toEqual(['01-12T05:00', '01-12T18:00']);
 });

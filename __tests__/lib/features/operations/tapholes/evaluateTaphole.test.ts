@@ -29,13 +29,13 @@ it.each([
   expect(evaluateLengths([3], drillTimeMin).tone).toBe(expectedTone);
 });
 
-it('gives the age of a stale check and is not green', () => {
+it('returns the age of a stale check, and no green', () => {
   expect(evaluateLengths([3], 10, 13)).toMatchObject({
     tone: 'neutral',
     reason: expect.stringMatching(/3 days ago/),
   });
 });
 
-it('keeps a stale short hole red', () => {
+it('returns red for a stale short hole', () => {
   expect(evaluateLengths([2], 10, 13).tone).toBe('red');
 });

@@ -29,19 +29,19 @@ it.each([
   expect(evaluateRound(observationByNumber).statusLabel.tone).toBe(expectedTone);
 });
 
-it('is not green once a round is stale', () => {
+it('returns no green once a round is stale', () => {
   expect(evaluateRound({}, '16:01').statusLabel).toEqual({ tone: 'neutral', label: 'Round due' });
 });
 
-it('is not green while a tuyere is unchecked', () => {
+it('returns no green while a tuyere is unchecked', () => {
   expect(evaluateRound({}, '12:00', 14).statusLabel).toEqual({ tone: 'neutral', label: '2 not checked' });
 });
 
-it('keeps an old leak red', () => {
+it('returns red for an old leak', () => {
   expect(evaluateRound({ 3: 'leaking' }, '23:00').statusLabel.tone).toBe('red');
 });
 
-it('leaves every marked tuyere out of a bright round', () => {
+it('excludes every marked tuyere from a bright round', () => {
   const { tuyeres } = evaluateRound(
     { 1: 'leaking', 2: 'flooded', 3: 'plugged', 4: 'dark', 5: 'blocked' },
     '12:00',
