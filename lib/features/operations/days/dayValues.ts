@@ -17,7 +17,7 @@ import { getDayHoursOnBlast, type FilledOutput, type ResolvedDay } from './resol
 export interface FilledValue {
   value: number;
   source: string;
-  /** It rests on the burden or the normal blast, and on no measurement of the day. */
+  /** Whether the value follows from the burden or the normal blast, and from no measurement of the day. */
   isAssumed?: boolean;
 }
 

@@ -36,7 +36,7 @@ import { readTappings, summarizeTapping, type TappedOutput, type Tappings } from
 /** The stored records of consecutive production days, and of the week before them. */
 export interface DayLog {
   range: DayRange;
-  /** Oldest first, from a week before `range`. */
+  /** The production days, oldest first, from a week before `range`. */
   days: ProductionDay[];
   records: DayRecord[];
   delays: Delay[];
@@ -58,7 +58,7 @@ export interface ResolvedDay extends ProductionDay {
   filledOutput: FilledOutput | null;
   /** The delays that overlap the day. */
   delays: Delay[];
-  /** Null for a day that has no entry at all. It covers only the elapsed part of a running day. */
+  /** The lost hours, or null for a day without any entry. It covers only the elapsed part of a running day. */
   delayHours: DelaySummary | null;
   /** The hours off blast in the delay log. */
   loggedOffH: number;

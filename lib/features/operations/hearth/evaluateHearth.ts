@@ -53,7 +53,7 @@ interface HearthContext {
 }
 
 export type HearthEvaluation = HearthContext & {
-  /** Null when the hearth is not being followed. Never green without a level. */
+  /** The status, or null when the hearth is not being followed. It is never green without a level. */
   status: Status | null;
   statusLabel: StatusLabel;
   statusTimes: LimitTimes;

@@ -19,7 +19,7 @@ type SettingValues = Record<keyof typeof HEARTH_SETTING_INPUTS, number>;
 
 export interface HearthSettings extends HearthParameters, SettingValues {
   defaultProductionTph: number;
-  /** Rounded as they are displayed. */
+  /** The defaults, rounded as they are displayed. */
   defaults: SettingValues;
 }
 

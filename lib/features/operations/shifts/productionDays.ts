@@ -6,7 +6,7 @@ import { formatDate, formatDay } from '@/lib/display/formatDate';
 import { convertFromWallTime, convertToWallTime } from '@/lib/display/timeZone';
 import type { ShiftCalendar, ShiftTimes } from './shifts';
 
-/** From the start of one first shift to the next, on the furnace's clock. It has 23 or 25 hours when the clocks change. */
+/** A production day runs from the start of one first shift to the next, on the furnace's clock. It has 23 or 25 hours when the clocks change. */
 export interface ProductionDay extends TimeRange {
   /** Its date, as "2027-01-12". */
   day: string;

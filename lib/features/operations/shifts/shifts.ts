@@ -26,7 +26,7 @@ export interface ShiftCalendar {
   timeZone: string;
   /** The times before the first of `changes`. */
   initialTimes: ShiftTimes;
-  /** Oldest first. */
+  /** The changes of the times, oldest first. */
   changes: readonly ShiftPattern[];
 }
 

@@ -183,7 +183,7 @@ function getPressureDrop(day: LogDay): number | null {
 const COUNT = { group: 'Production', unit: '', decimals: 0, isTotal: true } as const;
 const SHARE = { group: 'Hot metal', unit: '%', decimals: 0 } as const;
 
-/** In the order of a report. */
+/** The figures of the log, in the order of a report. */
 export const LOG_FIGURES = {
   output: {
     label: 'Hot metal',

@@ -11,7 +11,7 @@ import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumber
 import type { TuyereLog } from '@/lib/storage/tables/operations/tuyereRounds';
 
 const STALE_AFTER_MS = 4 * MS_PER_HOUR;
-/** In descending order of urgency. */
+/** The faults, in descending order of urgency. */
 const FAULT_OBSERVATIONS = ['leaking', 'flooded', 'dark', 'blocked'] as const;
 
 export const OBSERVATION_LABELS: Record<TuyereObservation, string> = {
@@ -26,7 +26,7 @@ export const OBSERVATION_LABELS: Record<TuyereObservation, string> = {
 export interface TuyereState {
   tuyereNo: number;
   log: TuyereLog | null;
-  /** Null without a log, or when "bright" is stale. Any other observation stands until it is replaced. */
+  /** The current observation: null without a log, or when "bright" is stale. Any other observation stands until it is replaced. */
   observation: TuyereObservation | null;
   tone: Tone;
 }
