@@ -7,13 +7,14 @@ import { createBackupFile } from '@/lib/features/system/backup/createBackup';
 import { createFileName } from '@/lib/reports/report';
 import { useBackupAction } from './useBackupAction';
 
+/** Saves a backup file where the user chooses. `onExport` is not called when the user cancels. */
 export function ExportBackupRow({ onExport }: { onExport?: () => void }): ReactElement {
   const { files } = useServices();
   const { mutate: exportFile, isPending } = useBackupAction('The file was not exported.', async (context) => {
     const fileName = createFileName('Backup', new Date(), 'ironstave');
     const archive = await createBackupFile(context);
-    await files.shareFile(await files.createFile(fileName, 'application/octet-stream', archive));
-    onExport?.();
+    const file = await files.createFile(fileName, 'application/octet-stream', archive);
+    if (await files.saveFile(file)) onExport?.();
   });
   return (
     <ListRow

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
-import { createTestFurnace, pressButton, renderApp } from '@/__tests__/support/renderApp';
+import { advanceTime, createTestFurnace, pressButton, renderApp } from '@/__tests__/support/renderApp';
 import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { listRecords, saveRecords } from '@/lib/storage/records';
 import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
@@ -30,11 +30,22 @@ it('disables archiving before an export', async () => {
 
 it('disables archiving after a failed export', async () => {
   const { services } = await renderArchive();
-  services.files.shareFile.mockRejectedValueOnce(new Error('No space left on device.'));
+  services.files.saveFile.mockRejectedValueOnce(new Error('No space left on device.'));
 
   await pressButton(/^Export a backup file/);
 
   expect(await screen.findByText(/The file was not exported/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Archive' })).toBeDisabled();
+});
+
+it('disables archiving after a cancelled export', async () => {
+  const { services } = await renderArchive();
+  services.files.saveFile.mockResolvedValueOnce(false);
+
+  await pressButton(/^Export a backup file/);
+  await waitFor(() => expect(services.files.saveFile).toHaveBeenCalled());
+  await advanceTime();
+
   expect(screen.getByRole('button', { name: 'Archive' })).toBeDisabled();
 });
 

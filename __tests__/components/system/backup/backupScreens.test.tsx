@@ -87,12 +87,12 @@ describe('backup', () => {
     expect(network.revisions).toHaveLength(2);
   });
 
-  it('shares a backup file', async () => {
+  it('saves a backup file', async () => {
     const { services } = await renderApp('/backup');
 
     await pressButton(/^Export a backup file/);
 
-    expect(services.files.shareFile.mock.lastCall[0].name).toMatch(/^Backup-.*\.ironstave$/);
+    expect(services.files.saveFile.mock.lastCall[0].name).toMatch(/^Backup-.*\.ironstave$/);
   });
 
   it('replaces the backup of another device only after confirmation', async () => {
