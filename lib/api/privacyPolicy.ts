@@ -37,8 +37,12 @@ export const PRIVACY_POLICY = {
     items: {
       recoveryCode: { title: 'Your recovery code', text: 'It is kept in your phone’s secure storage.' },
       files: {
-        title: 'Reports, imported files and furnace files',
+        title: 'Reports and imported files',
         text: 'They are made and read on your phone, and go only where you share them.',
+      },
+      furnaceFiles: {
+        title: 'Furnace files that you send',
+        text: 'They go from your phone through the app that you choose. They hold the furnace’s data and the names on its entries. They are not encrypted, so anyone who gets one can read it.',
       },
     },
   },
