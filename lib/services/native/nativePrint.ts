@@ -1,25 +1,12 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import type { ReactElement } from 'react';
-import Pdf from 'react-native-pdf';
 import { A4_PAGE_PT } from '@/lib/reports/pageLayout';
-import type { PdfViewProps, PrintService } from '@/lib/services/deviceServices';
+import type { PrintService } from '@/lib/services/deviceServices';
 import { hasErrorCode } from './hasErrorCode';
+import { NativePdfView } from './NativePdfView';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODES = ['ERR_PRINT_INCOMPLETE'];
-
-function NativePdfView({ file, onError }: PdfViewProps): ReactElement {
-  return (
-    <Pdf
-      source={{ uri: file.uri }}
-      trustAllCerts={false}
-      fitPolicy={0}
-      onError={onError}
-      style={{ flex: 1, backgroundColor: 'transparent' }}
-    />
-  );
-}
 
 export const nativePrint: PrintService = {
   async createPdf(name, html) {
