@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import '@/lib/core/startupPolyfills';
+import './browser/preview.css';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { use, type ReactElement } from 'react';

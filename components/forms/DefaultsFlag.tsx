@@ -85,14 +85,14 @@ function DefaultsSections({
     <>
       {keyGroups.length > 0 && (
         <Column gap="sm">
-          <AppText variant="section" role="heading" aria-level={3}>
+          <AppText variant="section" role="heading">
             These matter most
           </AppText>
           <DefaultsList groups={keyGroups} shouldNameGroups={groups.length > 1} onConfirm={onConfirm} />
         </Column>
       )}
       {keyGroups.length > 0 && otherGroups.length > 0 && (
-        <AppText variant="section" role="heading" aria-level={3}>
+        <AppText variant="section" role="heading">
           The rest
         </AppText>
       )}

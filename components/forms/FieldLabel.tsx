@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -13,7 +13,7 @@ import { InputHelp } from './InputHelp';
 const LABEL_HIT_SLOP = { top: 24, bottom: 6, left: 8, right: 8 };
 
 /** The label of a field. It opens the glossary entry of `definition`. */
-export const FieldLabel = memo(function FieldLabel({
+export function FieldLabel({
   definition,
   label,
 }: {
@@ -41,7 +41,7 @@ export const FieldLabel = memo(function FieldLabel({
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 },

@@ -1,17 +1,51 @@
-import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ComponentProps,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { Button } from '@/components/ui/Button';
+import { useRequiredContext } from '@/components/ui/useRequiredContext';
 
-/** Holds the errors of the number fields inside it, by field id. Every `Screen` has one. */
+interface InvalidField {
+  id: string;
+  label: string;
+}
+
+const InvalidFieldsContext = createContext<readonly InvalidField[]>([]);
+/** It is a separate context, so that a field does not render when another one becomes invalid. */
+const SetInvalidFieldsContext = createContext<Dispatch<SetStateAction<InvalidField[]>> | null>(null);
+
+/** Tracks which of the number fields inside it are invalid. Every `Screen` has one. */
 export function FormScope({ children }: PropsWithChildren): ReactElement {
-  const form = useForm();
-  return <FormProvider {...form}>{children}</FormProvider>;
+  const [invalidFields, setInvalidFields] = useState<InvalidField[]>([]);
+  return (
+    <SetInvalidFieldsContext value={setInvalidFields}>
+      <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+    </SetInvalidFieldsContext>
+  );
+}
+
+/** Lists the calling field under `label` in the enclosing `FormScope` while `isInvalid`. */
+export function useInvalidFieldRegistration(label: string, isInvalid: boolean): void {
+  const id = useId();
+  const setInvalidFields = useRequiredContext(SetInvalidFieldsContext, 'FormScope');
+  useLayoutEffect(() => {
+    if (!isInvalid) return;
+    setInvalidFields((fields) => [...fields, { id, label }]);
+    return () => setInvalidFields((fields) => fields.filter((field) => field.id !== id));
+  }, [id, label, isInvalid, setInvalidFields]);
 }
 
 /** Returns the labels of the fields in the enclosing `FormScope` whose text is invalid. */
 export function useInvalidFieldLabels(): string[] {
-  const { errors } = useFormState<Record<string, string>>();
-  return Object.values(errors).flatMap((error) => error?.message ?? []);
+  return useContext(InvalidFieldsContext).map(({ label }) => label);
 }
 
 /** A `Button` that is disabled while a number field of the screen is invalid. */

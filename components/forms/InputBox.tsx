@@ -13,6 +13,7 @@ import { useColorStyles } from '@/components/ui/colorStyles';
 import { Row } from '@/components/ui/Layout';
 import { InputFocusContext } from '@/components/ui/ScreenScrollView';
 import { useColors, useThemeName } from '@/components/ui/theme';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { FONT_FAMILIES, RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from '@/lib/display/tokens';
 
 interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
@@ -85,6 +86,7 @@ export function InputBox({
 }
 
 export function FieldError({ message }: { message: string | null | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" variant="caption" color="danger">
@@ -105,11 +107,8 @@ export const inputStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
     alignSelf: 'stretch',
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: TEXT_VARIANTS.input.fontFamily,
     fontSize: TEXT_VARIANTS.input.fontSize,
     fontVariant: ['tabular-nums'],

@@ -5,6 +5,7 @@ import { TextButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUnits } from '@/components/ui/UnitsContext';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { formatFieldText } from '@/lib/display/formatNumber';
 import { convertToDisplayUnit, findConversion, type UnitLabel } from '@/lib/display/units';
 import type { Unit } from '@/lib/display/unitTable';
@@ -111,6 +112,7 @@ export function DraftMessage({
   draft: NumberDraft;
   fieldName: string;
 }): ReactElement | null {
+  useAnnouncement(confirmValue && query);
   if (errorMessage || !query) return <FieldError message={errorMessage} />;
   return (
     <Row gap="xs" justify="space-between" shouldWrap>

@@ -1,5 +1,4 @@
-import { useId, useLayoutEffect, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useState } from 'react';
 import { useUnits } from '@/components/ui/UnitsContext';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { formatFieldText } from '@/lib/display/formatNumber';
@@ -8,6 +7,7 @@ import type { InputBinding } from '@/lib/inputs/inputEntries';
 import { findImplausibility, isPlausible } from '@/lib/inputs/plausibility';
 import { findRangeImplausibility, type PlausibleRange } from '@/lib/inputs/plausibleRange';
 import { validateInputText, validateInputValue } from '@/lib/inputs/validateInput';
+import { useInvalidFieldRegistration } from './FormScope';
 
 interface Edit {
   text: string;
@@ -34,9 +34,9 @@ export interface NumberDraft {
 
 /**
  * Keeps the typed text of a number field, which is never rewritten, and passes valid values to
- * `onChange`. Invalid text, or an implausible value until it is confirmed, restores the value from before the edit, so that a prefix such as the
- * "1.2" of "1.2.3" is not stored. `onChange` must update `value` synchronously and unchanged; any
- * other change of `value` discards the draft.
+ * `onChange`. Invalid text, or an implausible value until it is confirmed, restores the value from
+ * before the edit, so that a prefix such as the "1.2" of "1.2.3" is not stored. `onChange` must update
+ * `value` synchronously and unchanged; any other change of `value` discards the draft.
  */
 export function useNumberDraft(
   {
@@ -51,8 +51,6 @@ export function useNumberDraft(
   },
   label: string,
 ): NumberDraft {
-  const name = useId();
-  const { setError, clearErrors } = useFormContext();
   const [edit, setEdit] = useState<Edit | null>(null);
   const { choices } = useUnits();
   const { decimals, unit } = definition;
@@ -70,13 +68,7 @@ export function useNumberDraft(
       ? findRangeImplausibility(definition, candidate, plausibleRange)
       : findImplausibility(definition, candidate, defaultValue);
   const query = findQuery(edit ? queriedValue : value);
-  const isInvalid = errorMessage !== null || queriedValue !== null;
-
-  useLayoutEffect(() => {
-    if (!isInvalid) return;
-    setError(name, { message: label });
-    return () => clearErrors(name);
-  }, [isInvalid, name, label, setError, clearErrors]);
+  useInvalidFieldRegistration(label, errorMessage !== null || queriedValue !== null);
 
   // Stable handlers let a field skip rendering while the user types in another one.
   const changeText = useStableCallback((text: string) => {

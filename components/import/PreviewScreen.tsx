@@ -122,7 +122,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
             {conflict && <Notice tone="red" title="This cannot be applied" text={conflict} />}
             {!blocker && outcomeCard}
             <Row gap="md" justify="space-between" align="baseline">
-              <AppText variant="section" role="heading" aria-level={2}>
+              <AppText variant="section" role="heading">
                 In the file
               </AppText>
               <AppText variant="caption" color="textSecondary">

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import type { Report } from '@/lib/reports/report';
 
@@ -22,15 +22,11 @@ export function useReportPreview(): ReportPreview {
 
 export function ReportProvider({ children }: PropsWithChildren): ReactElement {
   const [openedReport, setOpenedReport] = useState<OpenedReport | null>(null);
-  const preview = useMemo<ReportPreview>(
-    () => ({
-      openedReport,
-      openReport(report) {
-        setOpenedReport({ report, createdAt: new Date() });
-        router.push('/report');
-      },
-    }),
-    [openedReport],
-  );
-  return <ReportContext value={preview}>{children}</ReportContext>;
+
+  function openReport(report: Report): void {
+    setOpenedReport({ report, createdAt: new Date() });
+    router.push('/report');
+  }
+
+  return <ReportContext value={{ openedReport, openReport }}>{children}</ReportContext>;
 }

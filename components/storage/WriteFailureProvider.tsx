@@ -1,11 +1,14 @@
-import { createContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/components/ui/ServicesContext';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useRequiredContext } from '@/components/ui/useRequiredContext';
 import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { describeStorageError } from '@/lib/storage/describeStorageError';
+
+const FAILURE_TITLE = 'Your last change is not saved';
 
 interface WriteFailure {
   /** Identifies the record or hook that wrote. Its next write replaces or clears the failure. */
@@ -35,17 +38,15 @@ export function WriteFailureProvider({ children }: PropsWithChildren): ReactElem
   const { errorLog } = useServices();
   const insets = useSafeAreaInsets();
   const [failures, setFailures] = useState<WriteFailure[]>([]);
-  const actions = useMemo<WriteFailures>(
-    () => ({
-      reportFailure(failure) {
-        errorLog.reportError('write', failure.error);
-        setFailures((current) => [...removeFailure(current, failure.sourceId), failure]);
-      },
-      clearFailure: (sourceId) => setFailures((current) => removeFailure(current, sourceId)),
-    }),
-    [errorLog],
-  );
+  const actions: WriteFailures = {
+    reportFailure(failure) {
+      errorLog.reportError('write', failure.error);
+      setFailures((current) => [...removeFailure(current, failure.sourceId), failure]);
+    },
+    clearFailure: (sourceId) => setFailures((current) => removeFailure(current, sourceId)),
+  };
   const failure = failures.at(0);
+  useAnnouncement(failure && `${FAILURE_TITLE}. ${describeStorageError(failure.error)}`);
 
   return (
     <WriteFailureContext value={actions}>
@@ -54,7 +55,7 @@ export function WriteFailureProvider({ children }: PropsWithChildren): ReactElem
         <View role="alert" style={[styles.banner, { top: insets.top + TOUCH_TARGET.large }]}>
           <Notice
             tone="red"
-            title="Your last change is not saved"
+            title={FAILURE_TITLE}
             text={describeStorageError(failure.error)}
             action={
               failure.retryWrite

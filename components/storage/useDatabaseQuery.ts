@@ -1,6 +1,5 @@
 import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useCallback } from 'react';
 import type { DatabaseOperation } from '@/lib/storage/database';
 import { useDatabase } from './DatabaseProvider';
 
@@ -36,7 +35,7 @@ export function useDatabaseQuery<Value>(
 
 export function useInvalidateDatabaseQueries(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return useCallback(() => queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] }), [queryClient]);
+  return () => queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
 }
 
 /** Returns one state for several reads. It has data once all of them do. */

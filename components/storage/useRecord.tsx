@@ -1,4 +1,4 @@
-import { replaceEqualDeep, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import {
   createContext,
@@ -7,8 +7,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useUnits } from '@/components/ui/UnitsContext';
 import { useRequiredContext } from '@/components/ui/useRequiredContext';
+import { useSharedStructure } from '@/components/ui/useSharedStructure';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { applyUpdates, EditQueue } from '@/lib/storage/EditQueue';
 import type { RecordSource, Update, UpdateValue } from '@/lib/storage/recordSource';
@@ -49,20 +49,6 @@ function useEditQueue(): EditQueue {
 
 function skipSubscription(): () => void {
   return () => {};
-}
-
-/**
- * Returns `value` with the object identities of the previous render wherever the two are equal. After a
- * change of units it returns a copy, so that everything derived from it is formatted again.
- */
-function useSharedStructure<Value>(value: Value): Value {
-  const { choices } = useUnits();
-  const [previous, setPrevious] = useState({ value, choices });
-  const sharedValue =
-    choices === previous.choices ? replaceEqualDeep(previous.value, value) : structuredClone(value);
-  if (sharedValue !== previous.value || choices !== previous.choices)
-    setPrevious({ value: sharedValue, choices });
-  return sharedValue;
 }
 
 /** Returns the stored value of `source` with its queued updates applied. */

@@ -31,7 +31,7 @@ export function EmptyState({
         {illustration}
         {icon && <IconTile icon={icon} tone={tone} size={72} />}
         <Column gap="sm">
-          <AppText variant="result" align="center" role="heading" aria-level={2}>
+          <AppText variant="result" align="center" role="heading">
             {title}
           </AppText>
           <AppText color="textSecondary" align="center">

@@ -6,18 +6,18 @@ import {
   useState,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { Figure } from '@/lib/display/figures';
 import { SPACING } from '@/lib/display/tokens';
-import { useColumnCount } from './ColumnGrid';
 import { PinnedSummary } from './PinnedSummary';
 import { isResultPane } from './ResultPane';
 import { SplitView } from './SplitView';
 import { useContainerWidth } from './useContainerWidth';
 import { useFocusedInputAnchor } from './useFocusedInputAnchor';
-import { useStableCallback } from './useStableCallback';
+import { LayoutLockContext, usePaneLayout } from './usePaneLayout';
 
 /** The scroll offset at which the first figures of the result card leave the screen. */
 const SUMMARY_SCROLL_OFFSET = 56;
@@ -47,13 +47,11 @@ function InputScrollView({
     scrollOffset.current = Math.max(0, scrollOffset.current + distance);
     scrollViewRef.current?.scrollTo({ y: scrollOffset.current, animated: false });
   });
-  const handleInputFocus = useStableCallback(anchorInput);
   return (
     <SummaryPinnedContext value={isPinned}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         testID="screen-content"
-        tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.container}
@@ -64,7 +62,7 @@ function InputScrollView({
         }}
       >
         <View ref={contentRef} onLayout={measureInput} style={[styles.content, { maxWidth }]}>
-          <InputFocusContext value={handleInputFocus}>{children}</InputFocusContext>
+          <InputFocusContext value={anchorInput}>{children}</InputFocusContext>
         </View>
       </KeyboardAwareScrollView>
       {isPinned && <PinnedSummary figures={summary} />}
@@ -74,12 +72,23 @@ function InputScrollView({
 
 /** The scrolling content of a `Screen`. Where two panes fit, each `ResultPane` scrolls beside the other children. */
 export function ScreenScrollView({ children }: PropsWithChildren): ReactElement {
+  const { hasTwoPanes, lockLayout } = usePaneLayout();
   const nodes = Children.toArray(children);
-  const isSplit = useColumnCount(2) === 2 && nodes.some(isResultPane);
+  const isSplit = hasTwoPanes && nodes.some(isResultPane);
+
+  function renderNode(node: ReactNode): ReactNode {
+    if (!isResultPane(node)) return node;
+    return (
+      <LayoutLockContext key={node.key} value={lockLayout}>
+        {node}
+      </LayoutLockContext>
+    );
+  }
+
   return (
-    <SplitView leftPane={isSplit && nodes.filter(isResultPane)}>
+    <SplitView leftPane={isSplit && nodes.filter(isResultPane).map(renderNode)}>
       <InputScrollView shouldPinSummary={!isSplit}>
-        {isSplit ? nodes.filter((node) => !isResultPane(node)) : nodes}
+        {isSplit ? nodes.filter((node) => !isResultPane(node)) : nodes.map(renderNode)}
       </InputScrollView>
     </SplitView>
   );

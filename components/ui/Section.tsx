@@ -20,7 +20,7 @@ export function Section({
   return (
     <Column>
       <Row justify="space-between" shouldWrap={isLargeText} style={styles.heading}>
-        <AppText variant="section" role="heading" aria-level={2}>
+        <AppText variant="section" role="heading">
           {title}
         </AppText>
         <Row gap="md" style={styles.trailing}>

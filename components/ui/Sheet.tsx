@@ -20,6 +20,7 @@ import { useColors } from './theme';
 import { ContainerWidthContext } from './useContainerWidth';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useIsTablet } from './useIsTablet';
+import { LayoutLockContext } from './usePaneLayout';
 
 /** iOS ignores a request to present or dismiss a view controller while another one is animating. */
 const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
@@ -50,6 +51,8 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactElement {
   const notifyOpen = useEffectEvent(useContext(SheetOpenContext));
   useEffect(() => notifyOpen(), []);
+  const lockLayout = useContext(LayoutLockContext);
+  useEffect(() => lockLayout?.(), [lockLayout]);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
@@ -61,6 +64,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={isDialog ? ['portrait', 'portrait-upside-down', 'landscape'] : ['portrait']}
       animationType={ANIMATION_TYPE}
       onRequestClose={onClose}
       onShow={onShow}
@@ -84,12 +88,12 @@ export function Sheet({
         >
           <ContainerWidthContext value={isDialog ? DIALOG_WIDTH : windowWidth}>
             <Row justify="space-between" style={styles.header}>
-              <AppText variant="title" role="heading" aria-level={2}>
+              <AppText variant="title" role="heading">
                 {title}
               </AppText>
               <IconButton label="Close" icon={X} onPress={onClose} />
             </Row>
-            <ScrollView ref={scrollViewRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+            <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
               <View ref={contentRef} collapsable={false} style={styles.content}>
                 {children}
               </View>

@@ -16,7 +16,6 @@ export function SplitView({ leftPane, children }: PropsWithChildren<{ leftPane: 
         {leftPane ? (
           <ScrollView
             testID="result-pane"
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.leftPane}
             contentContainerStyle={styles.leftContent}

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/lib/display/tokens';
-import { useColumnCount } from './ColumnGrid';
 import { Column } from './Layout';
 import { SplitView } from './SplitView';
 import { useColors } from './theme';
 import { useContainerWidth } from './useContainerWidth';
+import { LayoutLockContext, usePaneLayout } from './usePaneLayout';
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
@@ -55,7 +55,6 @@ function RowList<Item extends { id: string }>({
       onEndReached={onEndReached}
       onEndReachedThreshold={0.5}
       windowSize={5}
-      tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { maxWidth }]}
@@ -69,10 +68,11 @@ export function VirtualList<Item extends { id: string }>({
   heading,
   ...listProps
 }: VirtualListProps<Item>): ReactElement {
-  const isSplit = useColumnCount(2) === 2;
-  const inlineHeader = !isSplit && header;
+  const { hasTwoPanes, lockLayout } = usePaneLayout();
+  const headerPane = header && <LayoutLockContext value={lockLayout}>{header}</LayoutLockContext>;
+  const inlineHeader = !hasTwoPanes && headerPane;
   return (
-    <SplitView leftPane={isSplit && header}>
+    <SplitView leftPane={hasTwoPanes && headerPane}>
       <RowList
         {...listProps}
         heading={

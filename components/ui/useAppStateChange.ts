@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { useStableCallback } from './useStableCallback';
 
 /** Calls `onChange` whenever the app enters or leaves the foreground. */
 export function useAppStateChange(onChange: () => void): void {
-  const handleChange = useStableCallback(onChange);
+  const handleChange = useEffectEvent(onChange);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => handleChange());
     return () => subscription.remove();
-  }, [handleChange]);
+  }, []);
 }

@@ -11,6 +11,8 @@ const SMALL_PHONE = { width: 320, height: 640 };
 const MAX_FULL_HEIGHT = 4000;
 const SETTLE_DELAY_MS = 350;
 const LOADING_TIMEOUT_MS = 10_000;
+/** A phone's screen reader scrolls a view that has no tab stop. */
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
 interface Variant {
   name: string;
@@ -67,7 +69,11 @@ async function applyVariant(page: Page, { colorScheme, viewport, isFullHeight }:
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('iframe')
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
   const findings = violations
     .filter((violation) => violation.impact === 'serious' || violation.impact === 'critical')
     .map((violation) => `${violation.id}: ${violation.nodes[0].html.slice(0, 300)}`);

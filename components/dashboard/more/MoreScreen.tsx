@@ -31,22 +31,24 @@ export function MoreScreen(): ReactElement {
     <Screen title="More" isTabRoot isWide>
       <ColumnGrid maxColumnCount={2}>
         <Column gap="md">
-          <ListCard>
-            <TourRow />
-            <CourseRow />
-            <ListRow
-              icon={BookA}
-              title="Glossary"
-              subtitle="Every input in plain words"
-              onPress={() => router.push('/more/glossary')}
-            />
-            <ListRow
-              icon={Info}
-              title="About and disclaimer"
-              subtitle="How far to trust the numbers"
-              onPress={() => router.push('/more/about')}
-            />
-          </ListCard>
+          <Section title="Learn">
+            <ListCard>
+              <TourRow />
+              <CourseRow />
+              <ListRow
+                icon={BookA}
+                title="Glossary"
+                subtitle="Every input in plain words"
+                onPress={() => router.push('/more/glossary')}
+              />
+              <ListRow
+                icon={Info}
+                title="About and disclaimer"
+                subtitle="How far to trust the numbers"
+                onPress={() => router.push('/more/about')}
+              />
+            </ListCard>
+          </Section>
           <Section title="Between phones">
             <ListCard>
               <SendFurnaceRow />

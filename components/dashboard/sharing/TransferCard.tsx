@@ -35,7 +35,7 @@ export function TransferCard({
         <Icon icon={Smartphone} size={PHONE_SIZE} color={side === 'receiver' ? 'primary' : 'textSecondary'} />
       </Row>
       <Column gap="xs">
-        <AppText variant="title" align="center" role="heading" aria-level={2}>
+        <AppText variant="title" align="center" role="heading">
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" align="center">

@@ -21,7 +21,7 @@ import type { InputBinding } from '@/lib/inputs/inputEntries';
 
 export function FieldHeading({ children }: { children: string }): ReactElement {
   return (
-    <AppText variant="button" role="heading" aria-level={3}>
+    <AppText variant="button" role="heading">
       {children}
     </AppText>
   );

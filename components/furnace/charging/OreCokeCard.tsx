@@ -47,7 +47,7 @@ export function OreCokeCard({
   return (
     <Card>
       <Row justify="space-between" shouldWrap style={styles.heading}>
-        <AppText variant="button" role="heading" aria-level={2}>
+        <AppText variant="button" role="heading">
           Ore / coke by radius
         </AppText>
         <Row gap="md">

@@ -21,7 +21,7 @@ export function ScenarioCard({
   return (
     <Card>
       <Column gap="xs">
-        <AppText variant="section" role="heading" aria-level={2}>
+        <AppText variant="section" role="heading">
           {title}
         </AppText>
         <AppText color="textSecondary">{explanation}</AppText>

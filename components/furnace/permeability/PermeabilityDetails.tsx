@@ -21,7 +21,7 @@ export function PermeabilityDetails({
       ))}
       {children}
       <Card>
-        <AppText variant="button" role="heading" aria-level={2}>
+        <AppText variant="button" role="heading">
           Layers and gas flow
         </AppText>
         <Chart buildDrawing={(width) => buildGasFlowDrawing(evaluation, width)} />

@@ -39,7 +39,7 @@ export function LostHoursCard({ title, days }: LostHoursCardProps): ReactElement
   return (
     <Card>
       <Row justify="space-between" shouldWrap style={styles.heading}>
-        <AppText variant="button" role="heading" aria-level={2}>
+        <AppText variant="button" role="heading">
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">

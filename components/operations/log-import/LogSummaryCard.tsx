@@ -25,7 +25,7 @@ export function LogSummaryCard({ entries, counts, timeZone }: LogSummaryCardProp
   const trend = buildLogTrend(entries);
   return (
     <Card>
-      <AppText variant="section" role="heading" aria-level={2}>
+      <AppText variant="section" role="heading">
         {formatDayRange(findLogDays(entries, timeZone))}
       </AppText>
       <FigureRow figures={listCountFigures(counts.added, counts.knownCount)} />

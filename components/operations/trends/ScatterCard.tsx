@@ -39,11 +39,7 @@ export function ScatterCard({
   return (
     <Card>
       <Row justify="space-between" style={styles.heading}>
-        <AppText
-          variant="button"
-          role="heading"
-          aria-level={2}
-        >{`${yFigure.label} against ${xFigure.label}`}</AppText>
+        <AppText variant="button" role="heading">{`${yFigure.label} against ${xFigure.label}`}</AppText>
         <IconButton label="Remove the comparison" icon={X} onPress={onClear} />
       </Row>
       {pairs.length > 0 && (

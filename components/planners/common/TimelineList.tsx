@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { FieldGrid } from '@/components/forms/FieldGrid';
 import { Deferred } from '@/components/ui/Deferred';
+import { useSharedStructure } from '@/components/ui/useSharedStructure';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { getKeys } from '@/lib/core/records';
 import { getUnitLabel } from '@/lib/display/units';
@@ -21,22 +22,17 @@ interface TimelineRowProps {
   onSelect: (entryId: string) => void;
 }
 
-/** Most edits leave most rows as they read, so a row renders again only when its texts change. */
-const TimelineRow = memo(
-  function TimelineRow({ row, onSelect }: TimelineRowProps): ReactElement {
-    const { id, actions, conditions, isMilestone, isEditable, ...rowProps } = row;
-    return (
-      <ScheduleRow {...rowProps} onPress={isEditable ? () => onSelect(id) : undefined}>
-        {actions.map(({ title, detail }) => (
-          <ScheduleText key={title} title={title} detail={detail} isRoutine={!isMilestone} />
-        ))}
-        <ScheduleText detail={conditions} />
-      </ScheduleRow>
-    );
-  },
-  (previous, next) =>
-    previous.onSelect === next.onSelect && JSON.stringify(previous.row) === JSON.stringify(next.row),
-);
+const TimelineRow = memo(function TimelineRow({ row, onSelect }: TimelineRowProps): ReactElement {
+  const { id, actions, conditions, isMilestone, isEditable, ...rowProps } = row;
+  return (
+    <ScheduleRow {...rowProps} onPress={isEditable ? () => onSelect(id) : undefined}>
+      {actions.map(({ title, detail }) => (
+        <ScheduleText key={title} title={title} detail={detail} isRoutine={!isMilestone} />
+      ))}
+      <ScheduleText detail={conditions} />
+    </ScheduleRow>
+  );
+});
 
 interface TimelineListProps extends WizardProps {
   /** The clock time of hour 0. */
@@ -51,14 +47,16 @@ interface TimelineRowsProps extends Omit<TimelineListProps, 'wizard'> {
 
 function TimelineRows({ buildEntries, originAt, onSelect }: TimelineRowsProps): ReactElement | null {
   const entries = buildEntries();
+  // Most edits change few rows. The others keep their identity, and skip rendering.
+  const rows = useSharedStructure(entries.map((entry) => formatTimelineRow(entry, originAt)));
   const selectEntry = useStableCallback((entryId: string) =>
     onSelect(entries.find(({ id }) => id === entryId) ?? null),
   );
   if (entries.length === 0) return null;
   return (
     <PlanScheduleSection title="Hour by hour" caption={`${getUnitLabel('Nm³/min')} · tap to change`}>
-      {entries.map((entry) => (
-        <TimelineRow key={entry.id} row={formatTimelineRow(entry, originAt)} onSelect={selectEntry} />
+      {rows.map((row) => (
+        <TimelineRow key={row.id} row={row} onSelect={selectEntry} />
       ))}
     </PlanScheduleSection>
   );

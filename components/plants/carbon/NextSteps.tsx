@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
-import { Deferred } from '@/components/ui/Deferred';
 import { Quantity } from '@/components/ui/Figures';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -76,13 +75,12 @@ export function NextSteps({ editor, hasResult, modelSource }: NextStepsProps): R
   const { carbonCase, factorFields } = editor;
   return (
     <>
-      <Deferred>
-        {hasResult && modelSource && (
-          <ResultGate>
-            <TopMeasures editor={editor} modelSource={modelSource} />
-          </ResultGate>
-        )}
-      </Deferred>
+      {hasResult && modelSource && (
+        <ResultGate isSecondary>
+          <TopMeasures editor={editor} modelSource={modelSource} />
+        </ResultGate>
+      )}
+
       <ListCard>
         <ListRow
           icon={SlidersHorizontal}

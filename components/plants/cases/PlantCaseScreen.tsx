@@ -6,7 +6,6 @@ import { OutcomeGate } from '@/components/forms/OutcomeGate';
 import { ResultGate } from '@/components/forms/ResultGate';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { ListCard } from '@/components/ui/Card';
-import { Deferred } from '@/components/ui/Deferred';
 import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -57,13 +56,11 @@ export function PlantCaseScreen(props: PlantCaseProps): ReactElement {
         {results && <PlantBandFields editor={editor} checks={results.checks} />}
       </Section>
       <ResultPane>
-        <Deferred>
-          {results && (
-            <ResultGate>
-              <PlantDetails results={results} />
-            </ResultGate>
-          )}
-        </Deferred>
+        {results && (
+          <ResultGate isSecondary>
+            <PlantDetails results={results} />
+          </ResultGate>
+        )}
       </ResultPane>
       {additives.length > 0 && (
         <Section title="Flux and additive analyses">

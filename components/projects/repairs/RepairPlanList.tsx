@@ -65,7 +65,6 @@ export function RepairPlanList({ records, unreadableCount }: RecordList<RepairPl
               variant="captionStrong"
               color="textSecondary"
               role="heading"
-              aria-level={2}
               style={[styles.heading, { backgroundColor: colors.surfaceMuted }]}
             >
               {FACILITY_LABELS[plan.unit].name}

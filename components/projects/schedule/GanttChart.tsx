@@ -98,7 +98,7 @@ export function GanttChart({
   return (
     <Card style={styles.card}>
       <Column gap="sm">
-        <AppText variant="button" role="heading" aria-level={3}>
+        <AppText variant="button" role="heading">
           {title}
         </AppText>
         <View aria-hidden style={[styles.axis, { borderColor: colors.inputBorder }]}>

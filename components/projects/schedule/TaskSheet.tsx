@@ -8,6 +8,7 @@ import { Confirmation } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { PHASE_LABELS } from '@/lib/features/projects/schedule/buildGanttSections';
 import {
@@ -31,6 +32,7 @@ interface TaskSheetProps {
 /** Stores the edits of `task`. A change that would break the schedule is refused with its reason. */
 export function TaskSheet({ editor, task, onDone, onClose }: TaskSheetProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useAnnouncement(errorMessage);
   const [isDeleting, setIsDeleting] = useState(false);
 
   function patchTask(patch: TaskPatch): void {
@@ -57,7 +59,7 @@ export function TaskSheet({ editor, task, onDone, onClose }: TaskSheetProps): Re
   const footer = (
     <>
       {errorMessage ? (
-        <ScrollView role="alert" tabIndex={0} style={styles.error}>
+        <ScrollView role="alert" style={styles.error}>
           <Notice tone="red" title="Not changed" text={errorMessage} />
         </ScrollView>
       ) : null}

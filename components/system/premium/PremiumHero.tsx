@@ -29,7 +29,7 @@ export function PremiumHero({ icon, title, message }: PremiumHeroProps): ReactEl
         <Column gap="xs">
           <Row gap="sm">
             <Icon icon={icon} size={22} color="primary" />
-            <AppText variant="result" role="heading" aria-level={2}>
+            <AppText variant="result" role="heading">
               {title}
             </AppText>
           </Row>

@@ -3,7 +3,6 @@ import { useInvalidateDatabaseQueries } from '@/components/storage/useDatabaseQu
 import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { useServices } from '@/components/ui/ServicesContext';
 import { UnitsContext } from '@/components/ui/UnitsContext';
-import { useStableCallback } from '@/components/ui/useStableCallback';
 import { setDisplaySettings, SI_UNITS, type UnitChoices } from '@/lib/display/displaySettings';
 import { PREFERENCES_SOURCE } from '@/lib/storage/tables/system/preferences';
 
@@ -28,8 +27,7 @@ export function UnitsProvider({ children }: PropsWithChildren): ReactElement | n
     void invalidateQueries();
   }, [isApplied, storedChoices, region, invalidateQueries]);
 
-  const updateChoices = useStableCallback((update: (current: UnitChoices) => UnitChoices) =>
-    updatePreferences((current) => ({ ...current, units: update(current.units) })),
-  );
+  const updateChoices = (update: (current: UnitChoices) => UnitChoices): void =>
+    updatePreferences((current) => ({ ...current, units: update(current.units) }));
   return choices && <UnitsContext value={{ choices, updateChoices }}>{children}</UnitsContext>;
 }
