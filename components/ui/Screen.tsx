@@ -65,14 +65,12 @@ export function Screen({
             backgroundColor: colors.background,
           }}
         >
-          <Column style={{ paddingHorizontal: sideInset }}>
-            <ScreenHeader {...headerProps} />
-            {toolbar && (
-              <Column gap="md" style={styles.toolbar}>
-                {toolbar}
-              </Column>
-            )}
-          </Column>
+          <ScreenHeader {...headerProps} />
+          {toolbar && (
+            <Column gap="md" style={[styles.toolbar, { marginHorizontal: sideInset }]}>
+              {toolbar}
+            </Column>
+          )}
           <SummaryContext value={summary}>
             <Column key={contentKey} shouldFill>
               {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
