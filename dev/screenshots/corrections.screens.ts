@@ -89,6 +89,17 @@ test('lost coal', async ({ page }) => {
   await captureScreen(page, 'corrections/ended');
 });
 
+test('US units', async ({ page }) => {
+  await openFurnace(page, 'corrections?kind=injectionLoss');
+  const correctionUrl = page.url();
+  await page.goto('/more/units');
+  await page.getByRole('radio', { name: /^US/ }).first().click();
+  await expect(page.getByRole('radio', { name: /^US/ }).first()).toBeChecked();
+  await page.goto(correctionUrl);
+  await page.getByText(/scfm/).first().waitFor();
+  await captureScreen(page, 'corrections/injection-us');
+});
+
 test('other causes and tools', async ({ page }) => {
   await openFurnace(page, 'corrections');
   await getButton(page, /^Converters/).waitFor();

@@ -145,9 +145,7 @@ export function CorrectionScreen({
       {renderEarlier(false)}
       {!isDrawingInline && drawing && <Card>{drawing}</Card>}
       {proposal && !proposal.correction.isLasting && !furnace.isSample && <ReminderNotice />}
-      <Section title="Action plan">
-        <ActionPlanLinks actionPlanIds={[actionPlanId]} furnaceId={furnace.id} />
-      </Section>
+
       {kind !== 'wetMaterial' && (
         <ListCard>
           <ListRow
@@ -158,6 +156,9 @@ export function CorrectionScreen({
           />
         </ListCard>
       )}
+      <Section title="Action plan">
+        <ActionPlanLinks actionPlanIds={[actionPlanId]} furnaceId={furnace.id} />
+      </Section>
       {sheet === 'coefficients' && <CoefficientSheet context={context} onClose={closeSheet} />}
       {sheet !== null && sheet !== 'coefficients' && (
         <CorrectionSheet correction={sheet} furnaceName={furnace.name} onClose={closeSheet} />

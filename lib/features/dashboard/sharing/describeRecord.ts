@@ -29,7 +29,7 @@ type Path = (string | number)[];
 const EMPTY_TEXT = 'empty';
 /** Links and bookkeeping, which the user never typed or saw. */
 const HIDDEN_KEY_PATTERN =
-  /^(id|.*Ids?|createdAt|updatedAt|enteredAt|castKey|supersededBy|hearth|historyIndex|key|isSample|isExercise)$/;
+  /^(id|.*Ids?|createdAt|updatedAt|enteredAt|castKey|supersededBy|hearth|historyIndex|key|isSample|isExercise|descent|wetTphPerRate)$/;
 /** Fields that only hold others, and add nothing to their labels. */
 const CONTAINER_KEYS = [
   'inputs',
@@ -57,6 +57,8 @@ const CODE_KEYS = [
   'quantity',
   'zone',
   'cooler',
+  'fuel',
+  'replacementMethod',
   'signs',
 ];
 

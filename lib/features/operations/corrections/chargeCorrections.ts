@@ -76,6 +76,11 @@ export function answerWetMaterial(
   return { request, defaults, outcome: createSuccess({ correction, explanation, advice: [] }) };
 }
 
+const STOP_INJECTION_ADVICE: Advice = {
+  tone: 'neutral',
+  text: 'The stop burden needs no injection. If the stop is late, end the injection as it reaches the tuyeres. After the restart, bring the injection back as it burns out.',
+};
+
 /** Answers with the planners' stop burden: the same coke per charge, less ore, and no scrap or HBI. */
 export function answerShortStop(context: CorrectionContext, request: CorrectionRequest): CorrectionAnswer {
   const { burden, normalResult, coefficients, transit, nowMs } = context;
@@ -128,7 +133,11 @@ export function answerShortStop(context: CorrectionContext, request: CorrectionR
     outcome: createSuccess({
       correction,
       explanation: `An all-coke burden of ${formatQuantity(cokeKgPerThm, 0, 'kg/t')}, against ${formatQuantity(normalResult.cokeKgPerThm, 0, 'kg/t')} now, timed to fill the furnace at blast off.`,
-      advice: inputs.leadH < transit.transitH ? [lateAdvice, ...advice] : advice,
+      advice: [
+        ...(inputs.leadH < transit.transitH ? [lateAdvice] : []),
+        ...(context.injectedFuels.length > 0 ? [STOP_INJECTION_ADVICE] : []),
+        ...advice,
+      ],
     }),
   };
 }

@@ -16,7 +16,7 @@ const PRESENT_VALUE = 'That of the burden at the present production rate';
 
 export const CONVERTER_INPUTS = {
   outputTpd: {
-    label: 'Output to convert',
+    label: 'Daily output',
     unit: 't/d',
     min: 1,
     max: 20000,
@@ -42,7 +42,7 @@ export const CONVERTER_INPUTS = {
     },
   },
   airNm3min: {
-    label: 'Air to convert',
+    label: 'Air flow',
     unit: 'Nm³/min',
     min: 1,
     max: 15000,

@@ -5,6 +5,7 @@ import type { CorrectionKind } from '@/lib/storage/tables/operations/correctionK
 import { answerShortStop, answerWetMaterial } from './chargeCorrections';
 import type { CorrectionContext } from './correctionContext';
 import { formatAirSetting } from './correctionInstruction';
+import { isOutageKind } from './correctionLog';
 import { describeCause, formatCorrectionLabel, formatCorrectionTitle } from './describeCorrection';
 import { answerInjectionLoss, answerOxygenLoss } from './outageCorrections';
 import type { CorrectionAnswer, CorrectionRequest } from './proposal';
@@ -72,12 +73,14 @@ export function summarizeAnswer(context: CorrectionContext, kind: CorrectionKind
   const correction = running ?? outcome.value.correction;
   const { injection, blast } = correction;
   const parts = [
-    running && 'Applied',
+    running
+      ? 'Applied'
+      : isOutageKind(kind) && `If all ${kind === 'oxygenLoss' ? 'oxygen' : 'injection'} is lost`,
     injection &&
       blast &&
       `${FUEL_DEFINITIONS[injection.fuel].label} at ${formatQuantity(injection.newKgPerThm, 0, 'kg/t')}: air at ${formatAirSetting(blast)}`,
     kind === 'shortStop' && describeCause(correction),
     blast ? `${formatCorrectionLabel(correction)} a charge` : formatCorrectionTitle(correction),
   ];
-  return parts.filter(Boolean).join('. ');
+  return parts.filter(Boolean).join(' · ');
 }

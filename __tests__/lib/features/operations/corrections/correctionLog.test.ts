@@ -1,4 +1,5 @@
 import { COLD_FURNACE, createCorrectionDevice, WET_COKE } from '@/__tests__/support/correctionRecords';
+import { selectUnits } from '@/__tests__/support/displayUnits';
 import { getLogTime } from '@/__tests__/support/logRecords';
 import { toIsoString } from '@/lib/display/clockTime';
 import { formatTime } from '@/lib/display/formatDate';
@@ -19,6 +20,7 @@ import {
   saveCorrection,
 } from '@/lib/features/operations/corrections/saveCorrection';
 import { readBurdenAt } from '@/lib/features/operations/days/summarizeBurden';
+import { correctionKindSchema } from '@/lib/storage/tables/operations/correctionKind';
 import { PRODUCTION_RATES_TABLE } from '@/lib/storage/tables/operations/productionRates';
 
 let device;
@@ -236,3 +238,16 @@ it.each([
 
   expect(await readCorrectionReminders(connection)).toHaveLength(expectedCount);
 });
+
+it.each(correctionKindSchema.options)(
+  'formats the %s correction without a metric unit in US units',
+  async (kind) => {
+    selectUnits('us');
+    const request = kind === 'wetMaterial' ? WET_COKE : { kind };
+    const { explanation, advice } = (await device.readOutcome(request)).value;
+
+    const texts = [await readInstruction(request, '10:00'), explanation, ...advice.map(({ text }) => text)];
+
+    expect(texts.join(' ')).not.toMatch(/kg|°C|Nm³|\d\st\b/);
+  },
+);
