@@ -15,6 +15,8 @@ export function listSplitWords(page: Page): Promise<string[]> {
         node.parentElement.closest('[role="tablist"], [role="radiogroup"]') ||
         getComputedStyle(node.parentElement).textOverflow === 'ellipsis';
       for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{N}][\p{L}\p{N}.,]+/gu)) {
+        // Chinese and Japanese wrap between any two characters.
+        if (/\p{Script=Han}/u.test(word)) continue;
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
         const boxes = [...range.getClientRects()];

@@ -103,6 +103,14 @@ function LogCheckScreen({ source, context, kind, onKindChange }: LogCheckScreenP
       }
     >
       {state.status === 'failed' && <Notice tone="red" title="Nothing was imported" text={state.message} />}
+      {reading.questions.map((question) => (
+        <ImportQuestionCard
+          key={question.id}
+          question={question}
+          answers={answers}
+          onAnswer={editor.answerQuestion}
+        />
+      ))}
       <SourceCard
         source={source}
         listRowNames={listHeadings}
@@ -113,14 +121,6 @@ function LogCheckScreen({ source, context, kind, onKindChange }: LogCheckScreenP
       >
         <LogKindRow kind={kind} onChange={onKindChange} />
       </SourceCard>
-      {reading.questions.map((question) => (
-        <ImportQuestionCard
-          key={question.id}
-          question={question}
-          answers={answers}
-          onAnswer={editor.answerQuestion}
-        />
-      ))}
       {isChecking && <ProgressBar label="Checking the rows" fraction={progress.fraction} />}
       {!isChecking && openCount === 0 && (
         <LogCheckResults check={check} timeZone={context.calendar.timeZone} />
