@@ -1,17 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import {
-  addFurnace,
-  fillField,
-  getButton,
-  pressButton,
-  readSharedContent,
-} from '@/dev/playwright/appActions';
+import { fillField, getButton, pressButton, readSharedContent } from '@/dev/playwright/appActions';
 import { test } from '@/dev/playwright/appTest';
 import {
   acceptFurnace,
+  createSharedFurnace,
   logCast,
+  openPath,
   openProfile,
-  readFurnacePath,
   sendFurnace,
 } from '@/dev/playwright/sharingActions';
 
@@ -31,7 +26,7 @@ function freezeClock(page, day, time) {
 }
 
 async function logAnalysis(page: Page, furnacePath, siText) {
-  await page.goto(`${furnacePath}/thermal`);
+  await openPath(page, `${furnacePath}/thermal`);
   await pressButton(page, 'Add analysis');
   await fillField(page, 'Si', siText);
   await pressButton(page, 'Save');
@@ -39,12 +34,12 @@ async function logAnalysis(page: Page, furnacePath, siText) {
 }
 
 async function readState(page: Page, furnacePath) {
-  await page.goto(`${furnacePath}/hearth`);
+  await openPath(page, `${furnacePath}/hearth`);
   const level = await page
     .getByLabel(/^Level: \d/)
     .first()
     .getAttribute('aria-label');
-  await page.goto(`${furnacePath}/daily-report?day=2027-03-11`);
+  await openPath(page, `${furnacePath}/daily-report?day=2027-03-11`);
   return { level, report: String(await readSharedContent(page, 'Send text')) };
 }
 
@@ -55,8 +50,7 @@ test('shows one hearth level and daily report on three profiles after two days o
   const pages = [];
   for (const name of ['A shift', 'B shift', 'C shift']) pages.push(await openProfile(browser, name));
   await freezeClock(pages[0], 10, '06:00');
-  await addFurnace(pages[0], { 'Furnace name': 'BF 2', 'Working volume': '1870' });
-  const furnacePath = await readFurnacePath(pages[0]);
+  const furnacePath = await createSharedFurnace(pages[0]);
 
   let file;
   for (const [index, { day, opened, closed, end, siText }] of SHIFTS.entries()) {

@@ -65,7 +65,7 @@ export async function addCast(connection, openedAt, closedAt, fields = {}) {
   return findRecord(connection, CASTS_TABLE, cast.id);
 }
 
-/** Returns the records of "BF 2" by table name. */
+/** Returns the records of "BF 2" by table name, without the history index that each phone has of its own. */
 export async function readFurnace({ connection, tables }) {
   const recordsByTable = {};
   for (const table of tables.filter(({ isShared }) => isShared))
@@ -75,6 +75,7 @@ export async function readFurnace({ connection, tables }) {
       `WHERE ${getOwnerColumn(table)} = ? ORDER BY id`,
       [FURNACE_ID],
     );
+  for (const settings of recordsByTable.wear_settings ?? []) delete settings.historyIndex;
   return recordsByTable;
 }
 

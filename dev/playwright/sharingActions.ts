@@ -2,15 +2,23 @@ import type { Browser, Page } from '@playwright/test';
 import { fillField, getButton, pressButton, readSharedContent } from './appActions';
 import { pickTime } from './clockActions';
 
+/** Opens `path` through the browser's history, which is many times faster than starting the app again. */
+export async function openPath(page: Page, path: string): Promise<void> {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
 /** Returns the routine file of the selected furnace. */
 export async function sendFurnace(page: Page): Promise<Buffer> {
-  await page.goto('/send');
+  await openPath(page, '/send');
   return readSharedContent(page, 'Send file');
 }
 
 /** Opens `buffer` under the name that a messaging app might give it. */
 export async function openReceivedFile(page: Page, buffer: Buffer): Promise<void> {
-  await page.goto('/receive');
+  await openPath(page, '/receive');
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, /^Open a received file/);
   await (
@@ -35,8 +43,13 @@ export async function openProfile(browser: Browser, userName: string): Promise<P
   return page;
 }
 
-/** From the Furnace tab, returns the selected furnace's path, under which its tools are. */
-export async function readFurnacePath(page: Page): Promise<string> {
+/** Creates a furnace and returns its path, under which its tools are. */
+export async function createSharedFurnace(page: Page, name = 'BF 2'): Promise<string> {
+  await openPath(page, '/new-furnace');
+  await fillField(page, 'Furnace name', name);
+  await fillField(page, 'Working volume', '1870');
+  await page.getByRole('radio', { name: 'Bell-less top', exact: true }).click();
+  await pressButton(page, 'Create furnace');
   await pressButton(page, 'Furnace setup');
   await page.waitForURL(/\/setup/);
   return new URL(page.url()).pathname.replace(/\/setup$/, '');
@@ -49,7 +62,7 @@ export async function logCast(
   opened: string,
   closed: string,
 ): Promise<void> {
-  await page.goto(`${furnacePath}/casts`);
+  await openPath(page, `${furnacePath}/casts`);
   await pressButton(page, 'Add a cast');
   await pickTime(page, 'Opened', opened);
   await pickTime(page, 'Closed', closed);

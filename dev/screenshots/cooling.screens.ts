@@ -109,7 +109,7 @@ test('an imported month of cooling rounds', async ({ page }) => {
   await selectOption(page, /^These areas and limits/, 'checkbox');
   await pressButton(page, 'Back');
   await page.getByText(/rounds imported/).waitFor({ state: 'hidden' });
-  await page.getByText('Heat load').scrollIntoViewIfNeeded();
+  await page.getByText('Heat load', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'cooling/amber');
   await pressButton(page, /^Belly, east/);
   await captureScreen(page, 'cooling/circuit');

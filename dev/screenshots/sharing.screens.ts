@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import {
-  addFurnace,
   fillField,
   getButton,
   openSampleFurnace,
@@ -12,10 +11,11 @@ import { test } from '@/dev/playwright/appTest';
 import { setClock } from '@/dev/playwright/clockActions';
 import { chooseOption, chooseStep, startPlan } from '@/dev/playwright/planActions';
 import {
+  createSharedFurnace,
   logCast,
+  openPath,
   openProfile,
   openReceivedFile,
-  readFurnacePath,
   sendFurnace,
 } from '@/dev/playwright/sharingActions';
 import { unlockPremium } from '@/dev/playwright/unlockPremium';
@@ -28,7 +28,7 @@ async function captureSheet(page: Page, rowName: RegExp, name: string): Promise<
 }
 
 async function setWeight(page: Page, furnacePath: string, text: string): Promise<void> {
-  await page.goto(`${furnacePath}/burden`);
+  await openPath(page, `${furnacePath}/burden`);
   await fillField(page, 'Dolomite weight', text);
   await openTab(page, 'More');
 }
@@ -49,12 +49,13 @@ test('empty and refused', async ({ page }) => {
 test('a handover between two shifts', async ({ page, browser }) => {
   const sender = await openProfile(browser, 'A shift');
   await setClock(sender, '09:10');
-  await addFurnace(sender, { 'Furnace name': 'BF 2', 'Working volume': '1870' });
-  const furnacePath = await readFurnacePath(sender);
+  const furnacePath = await createSharedFurnace(sender);
   await captureScreen(sender, 'sharing/setup');
   await setWeight(sender, furnacePath, '600');
   await logCast(sender, furnacePath, '04:00', '05:50');
   await setClock(page, '09:12');
+  await page.goto('/receive');
+  await getButton(page, 'Open a received file').waitFor();
   await openReceivedFile(page, await sendFurnace(sender));
   await getButton(page, 'Accept handover').waitFor();
   await captureScreen(page, 'sharing/preview-new');
@@ -62,7 +63,7 @@ test('a handover between two shifts', async ({ page, browser }) => {
   await pressButton(page, 'Open the furnace');
   await logCast(page, furnacePath, '06:35', '08:40');
 
-  await sender.goto(`${furnacePath}/tuyeres`);
+  await openPath(sender, `${furnacePath}/tuyeres`);
   await pressButton(sender, 'All bright');
   await pressButton(sender, /^Tuyere 16:/);
   await pressButton(sender, 'Plugged');
@@ -75,23 +76,23 @@ test('a handover between two shifts', async ({ page, browser }) => {
   ])
     await logCast(sender, furnacePath, opened, closed);
   await setWeight(sender, furnacePath, '720');
-  await sender.goto(`${furnacePath}/thermal`);
+  await openPath(sender, `${furnacePath}/thermal`);
   await pressButton(sender, 'Add analysis');
   await fillField(sender, 'Temperature', '1462');
   await fillField(sender, 'Si', '0.31');
   await pressButton(sender, 'Save');
   await getButton(sender, 'Undo').waitFor();
-  await sender.goto(`${furnacePath}/delays`);
+  await openPath(sender, `${furnacePath}/delays`);
   await pressButton(sender, 'Tuyere or blowpipe');
   await getButton(sender, 'Undo').waitFor();
-  await sender.goto(`${furnacePath}/casts`);
+  await openPath(sender, `${furnacePath}/casts`);
   await pressButton(sender, /04:00 to 05:50/);
   await captureScreen(sender, 'sharing/author');
   await pressButton(sender, 'Delete');
   await sender.getByText(/^This entry is removed/).waitFor();
   await pressButton(sender, 'Delete');
   await getButton(sender, /04:00 to 05:50/).waitFor({ state: 'hidden' });
-  await sender.goto('/send');
+  await openPath(sender, '/send');
   await captureScreen(sender, 'sharing/send');
   const file = await readSharedContent(sender, 'Send file');
   await captureScreen(sender, 'sharing/sent');
@@ -117,7 +118,8 @@ test('a furnace of the same name with a locked plan', async ({ page, browser }) 
   const name = 'Blast Furnace No. 5, North Works expansion';
   const sender = await openProfile(browser, 'Shift in-charge, north cast house');
   await unlockPremium(sender);
-  await addFurnace(sender, { 'Furnace name': name });
+  await createSharedFurnace(sender, name);
+  await sender.goto('/furnace');
   await startPlan(sender, 'Blow-down');
   await chooseStep(sender, 'Timeline');
   await chooseOption(sender, 'Gas readings');
@@ -126,7 +128,8 @@ test('a furnace of the same name with a locked plan', async ({ page, browser }) 
   await pressButton(sender, 'Save');
   await getButton(sender, 'Save').waitFor({ state: 'hidden' });
   await page.goto('/');
-  await addFurnace(page, { 'Furnace name': name });
+  await getButton(page, 'Explore a sample furnace').waitFor();
+  await createSharedFurnace(page, name);
 
   await openReceivedFile(page, await sendFurnace(sender));
   await getButton(page, 'Accept handover').waitFor();

@@ -36,7 +36,7 @@ it('holds an update until it is stored', async () => {
   expect([pendingCount, queue.getUpdates(SOURCE).length]).toEqual([1, 0]);
 });
 
-it('keeps a field that another writer changed', async () => {
+it('preserves a field that another writer changed', async () => {
   await SOURCE.saveValue(connection, { id: 'one', count: 0, note: 'Merged' });
 
   await queue.enqueueUpdate(SOURCE, incrementCount);
@@ -63,7 +63,7 @@ describe('after a failed write', () => {
     expect(listener.onFailed).toHaveBeenCalledWith(SOURCE.key, error, expect.any(Function));
   });
 
-  it('keeps the update visible', () => {
+  it('preserves the update visible', () => {
     expect(queue.getUpdates(SOURCE)).toEqual([incrementCount]);
   });
 

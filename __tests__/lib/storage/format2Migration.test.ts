@@ -41,7 +41,7 @@ beforeEach(async () => {
   furnaceId = (await listData('settings'))[0].selectedFurnaceId;
 });
 
-it('keeps every tuyere observation', async () => {
+it('preserves every tuyere observation', async () => {
   const describeLog = ({ at, tuyereNo, observation, note }) => [at, tuyereNo, observation, note].join();
   const expectedLogs = (await listData('tuyere_logs')).map(describeLog).sort();
 
@@ -63,7 +63,7 @@ it('stores the observations of one instant as one round with a deterministic id'
   ]);
 });
 
-it('keeps what superseded a tuyere observation', async () => {
+it('preserves what superseded a tuyere observation', async () => {
   const log = { tuyereNo: 40, note: '' };
   await insertRow('tuyere_logs', 'future', {
     ...log,
@@ -80,7 +80,7 @@ it('keeps what superseded a tuyere observation', async () => {
   ]);
 });
 
-it('keeps a typed tapped total in force', async () => {
+it('preserves a typed tapped total in force', async () => {
   const [dryAt, openedAt, closedAt, enteredAt] = ['08:00', '08:30', '09:00', '09:10'].map(
     (time) => `2029-01-05T${time}:00.000Z`,
   );
@@ -131,14 +131,14 @@ it('moves every price to the prices table', async () => {
   ]).toEqual([currency, coalPricePerT, ...materials.map(({ pricePerT }) => pricePerT)]);
 });
 
-it('leaves no price in a shared table', async () => {
+it('retains no price in a shared table', async () => {
   await prepareDatabase(connection);
 
   const sharedNames = ALL_TABLES.filter(({ isShared }) => isShared).map(({ name }) => name);
   expect(JSON.stringify(await dumpTables({ connection }, sharedNames))).not.toContain('pricePerT');
 });
 
-it('keeps the ticks, hourly blast and gas readings of every plan', async () => {
+it('preserves the ticks, hourly blast and gas readings of every plan', async () => {
   const expectedPlans = (await listData('plans')).map(
     ({ id, checklist, actualBlastNm3min = [], gasReadings = [] }) => ({
       id,
@@ -161,7 +161,7 @@ it('keeps the ticks, hourly blast and gas readings of every plan', async () => {
   ).toEqual(expectedPlans);
 });
 
-it('keeps the steps and ticks of every incident', async () => {
+it('preserves the steps and ticks of every incident', async () => {
   const expectedSteps = (await listData('incidents')).map(({ steps }) => steps);
 
   await prepareDatabase(connection);
@@ -188,7 +188,7 @@ it.each([
   ]);
 });
 
-it('leaves a malformed record as it is', async () => {
+it('preserves a malformed record', async () => {
   await connection.execAsync(`UPDATE materials SET data = 'not json'`);
 
   await prepareDatabase(connection);

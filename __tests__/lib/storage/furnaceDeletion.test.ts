@@ -27,7 +27,7 @@ function listReferencingTables(rowsByTable) {
   );
 }
 
-it('leaves no row that references the furnace', async () => {
+it('retains no row that references the furnace', async () => {
   await deleteFurnace();
 
   expect(listReferencingTables(await dumpTables(device))).toEqual([]);
@@ -41,7 +41,7 @@ it.each(LINKED_TABLE_NAMES)('keeps the rows of %s without their link', async (ta
   );
 });
 
-it('keeps all data when any one statement fails', async () => {
+it('preserves all data when any one statement fails', async () => {
   const outcomes = await failEachWrite(device, {
     runOperation: deleteFurnace,
     readState: () => dumpTables(device),
@@ -53,7 +53,7 @@ it('keeps all data when any one statement fails', async () => {
   ]);
 });
 
-it('keeps all data when the cascade fails in any one table', async () => {
+it('preserves all data when the cascade fails in any one table', async () => {
   expect.hasAssertions();
   for (const tableName of listReferencingTables(oldTables)) {
     const event = LINKED_TABLE_NAMES.includes(tableName) ? 'UPDATE' : 'DELETE';

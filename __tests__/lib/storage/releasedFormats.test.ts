@@ -50,7 +50,7 @@ describe.each(RELEASED_VERSIONS)('format version %d', (formatVersion) => {
     connection = device.connection;
   });
 
-  it('keeps the row count of every table that still exists', async () => {
+  it('preserves the row count of every table that still exists', async () => {
     const { tuyere_logs: _tuyereLogCount, ...expectedCounts } = fixture.rowCounts;
     const rowCounts = {};
     for (const name of Object.keys(expectedCounts)) rowCounts[name] = await countRows(connection, name);
@@ -75,11 +75,11 @@ describe.each(RELEASED_VERSIONS)('format version %d', (formatVersion) => {
     }
   });
 
-  it('keeps Premium unlocked', async () => {
+  it('preserves Premium unlocked', async () => {
     expect(await findCurrentEntitlement(connection)).toMatchObject({ premium: true });
   });
 
-  it('keeps the device id of its recovery code', async () => {
+  it('preserves the device id of its recovery code', async () => {
     expect((await findBackupMeta(connection)).deviceId).toBe(deriveBackupKeys(fixture.recoveryCode).deviceId);
   });
 
@@ -120,7 +120,7 @@ describe.each(RELEASED_VERSIONS)('format version %d', (formatVersion) => {
     expect(await dumpTables(target)).toEqual(await dumpTables(device));
   });
 
-  it('keeps all user data through a new backup and restore', async () => {
+  it('preserves all user data through a new backup and restore', async () => {
     const { target } = await copyThroughFile(device);
 
     expect(await dumpTables(target)).toEqual(await dumpTables(device));

@@ -30,7 +30,7 @@ it('stores SQL syntax in a name as text', async () => {
   expect((await listFurnaces(connection)).records[0].name).toBe(name);
 });
 
-it('keeps owned records when their furnace is updated', async () => {
+it('preserves owned records when their furnace is updated', async () => {
   await saveRecord(connection, FURNACES_TABLE, { ...sample.furnace, name: 'Renamed' });
 
   expect(await countRows(connection, 'materials')).toBe(7);
@@ -42,7 +42,7 @@ it.each(['burdens', 'materials', 'recipes'])('cascades a furnace deletion to %s'
   expect(await countRows(connection, tableName)).toBe(0);
 });
 
-it('gives a duplicate its own materials', async () => {
+it('copies the materials to a duplicate', async () => {
   await duplicateFurnace(connection, ALL_TABLES, sample.furnace.id);
   await deleteRecord(connection, FURNACES_TABLE, sample.furnace.id);
 

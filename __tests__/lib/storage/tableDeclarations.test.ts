@@ -45,7 +45,7 @@ it('versions only the field that an edit changes', async () => {
   expect(Object.keys(records.get(furnaceId).versions)).toEqual(['inputs.coalKgPerThm']);
 });
 
-it('keeps the field versions through a backup and restore', async () => {
+it('preserves the field versions through a backup and restore', async () => {
   const device = await createFixtureDevice(1);
   await device.connection.runAsync('DELETE FROM materials WHERE rowid = 1', []);
   await device.connection.runAsync(`UPDATE casts SET data = json_set(data, '$.ironT', 412)`, []);

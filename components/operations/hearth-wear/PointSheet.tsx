@@ -23,6 +23,7 @@ import { deleteRecord, saveRecords } from '@/lib/storage/records';
 import { WEAR_CHANNELS } from '@/lib/storage/tables/operations/wearRounds';
 import { HEARTH_PARTS, WEAR_POINTS_TABLE, type WearPoint } from '@/lib/storage/tables/operations/wearSetup';
 import { useSetupWrite } from './useSetupWrite';
+import { useWearWrite } from './wearQueries';
 
 export type PointDraft = Omit<WearPoint, 'inputs'> & { inputs: InputValues<keyof WearPoint['inputs']> };
 
@@ -55,9 +56,11 @@ export function PointSheet({
   const [draft, setDraft] = useState(initialDraft);
   const [pointCount, setPointCount] = useState<number | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { writeError, writeEntry, reasonField } = useSetupWrite(records, onClose);
+  const addition = useWearWrite(records.furnace, onClose);
+  const correction = useSetupWrite(records, onClose);
   const patchDraft = (patch: Partial<PointDraft>): void => setDraft((current) => ({ ...current, ...patch }));
   const isNew = initialDraft.inputs.hotDepthMm === null;
+  const { writeError, writeEntry } = isNew ? addition : correction;
   // Deleting a point must not take its wear away with it.
   const hasWear =
     Boolean(histories[draft.key]?.thinnest) || buildLiningRecord(events, draft.key).measurements.length > 0;
@@ -155,7 +158,7 @@ export function PointSheet({
       {(pointCount ?? 1) === 1 && (
         <TagFields labels={TAG_LABELS} tags={draft.tags} onChange={(tags) => patchDraft({ tags })} />
       )}
-      {reasonField}
+      {correction.reasonField}
     </EntrySheet>
   );
 }

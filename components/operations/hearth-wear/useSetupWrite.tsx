@@ -35,8 +35,8 @@ export function useSetupWrite({ furnace, points }: WearSetup, onSuccess: () => v
     setShownRises(rises);
     if (rises.length > 0 && isReasonMissing) return;
     writeEntry(async (connection) => {
-      const storedRises = await listCarbonRises(connection, furnace, operation);
-      if (storedRises.length > 0) await recordCarbonRises(connection, furnace.id, storedRises, reason.trim());
+      await operation(connection);
+      if (rises.length > 0) await recordCarbonRises(connection, furnace.id, rises, reason.trim());
     });
   }
 

@@ -84,7 +84,7 @@ describe('Send', () => {
     ]);
   });
 
-  it('says that anyone can read the file', async () => {
+  it('displays that anyone can read the file', async () => {
     await renderApp('/send', { seed: seedFurnace });
 
     expect(await screen.findByText(/^Anyone who gets the file can read it/)).toBeOnTheScreen();
@@ -141,7 +141,7 @@ describe('Receive', () => {
     expect(await screen.findByText('Receive BF 2')).toBeOnTheScreen();
   });
 
-  it('leaves an ordinary link unchanged', () => {
+  it('returns an ordinary link unchanged', () => {
     expect(redirectSystemPath({ path: 'ironstave://receive?file=file:///a' })).toBe(
       'ironstave://receive?file=file:///a',
     );

@@ -70,7 +70,7 @@ it('opens the water failure plan from zero flow', async () => {
   expect(await screen.findByText('Start the emergency water supply.')).toBeOnTheScreen();
 });
 
-it('asks for the common inlet before it saves an outlet', async () => {
+it('prompts for the common inlet before it saves an outlet', async () => {
   await renderCooling('cooling/round');
   await typeKeys('Belly, north: Outlet', '36');
   await pressButton('Save');
@@ -86,7 +86,7 @@ it('withholds a slipped digit until it is confirmed', async () => {
   expect(screen.getByText('Check Belly, north: Flow.')).toBeOnTheScreen();
 });
 
-it('asks before it discards a typed round', async () => {
+it('prompts before it discards a typed round', async () => {
   await renderCooling();
   await enterNorthCircuit('180', '36');
   await pressButton('Back');

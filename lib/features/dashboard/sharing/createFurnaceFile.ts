@@ -9,6 +9,7 @@ import { findRecord, ignoreUnreadableRecord, type Table } from '@/lib/storage/re
 import { countSyncedRecords, readSyncedRecordsJson } from '@/lib/storage/syncedRecords';
 import { FURNACES_TABLE } from '@/lib/storage/tables/furnace/furnaces';
 import { WEAR_ROUNDS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
+import { WEAR_SETTINGS_TABLE } from '@/lib/storage/tables/operations/wearSetup';
 import { readPreferences } from '@/lib/storage/tables/system/preferences';
 import { BATCH_RECORD_COUNT, encodeFurnaceFile, MAX_FURNACE_FILE_BYTES } from './furnaceFile';
 import { FurnaceFileError } from './FurnaceFileError';
@@ -48,6 +49,13 @@ async function readBatches(
   return batches;
 }
 
+/** Returns the wear settings `record` with a blank history index. Each phone keeps its own, for the rounds that it has. */
+function dropHistoryIndex(record: SyncedRecord): SyncedRecord {
+  const omitIndex = <Value>(fields: Record<string, Value>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(fields).filter(([path]) => path !== 'historyIndex'));
+  return { ...record, data: omitIndex(record.data), versions: omitIndex(record.versions) };
+}
+
 /** Returns the line of `batch` in the file. */
 function encodeBatch(
   { table, idCount, recordsJson }: StoredBatch,
@@ -56,6 +64,7 @@ function encodeBatch(
   const storedRecords: SyncedRecord[] = JSON.parse(recordsJson);
   const records = storedRecords
     .map(dropDeletedData)
+    .map((record) => (table === WEAR_SETTINGS_TABLE ? dropHistoryIndex(record) : record))
     .filter((record) => isValidRecord({ table, furnaceId }, record));
   if (records.length === 0 && REQUIRED_TABLES.includes(table))
     throw new FurnaceFileError('unreadableFurnace');

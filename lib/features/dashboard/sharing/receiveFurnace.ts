@@ -93,7 +93,7 @@ export async function acceptFurnaceFile(
   const { furnaceId } = file.header;
   const { isNewFurnace } = await mergeFurnaceFile(connection, tables, file, options);
   const { furnace, namesake } = await readFurnaces(connection, furnaceId, isNewFurnace);
-  // The merged index may be that of a phone with other rounds. Without one the result is the same, only slower.
+  // An older round makes the index invalid. Without one the result is the same, only slower.
   await updateHistoryIndex(connection, furnace).catch(ignoreUnreadableRecord);
   if (namesake && options.shouldReplaceNamesake) await deleteRecord(connection, FURNACES_TABLE, namesake.id);
   else if (namesake)

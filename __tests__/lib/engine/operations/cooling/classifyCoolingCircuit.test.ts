@@ -97,7 +97,7 @@ describe('a red flux', () => {
   });
 });
 
-it('keeps a red body temperature that the next round omits', () => {
+it('preserves a red body temperature that the next round omits', () => {
   expect(classifyReadings([createReading({ bodyC: 160 }, 8), createReading()]).status).toBe('red');
 });
 

@@ -85,7 +85,7 @@ it('detects a slow leak that hourly intervals cannot resolve', () => {
   expect(classifyReadings(createSteadyLeak(60, 1, 10)).status).toBe('amber');
 });
 
-it('keeps red after a restart until a new balance exists', () => {
+it('preserves red after a restart until a new balance exists', () => {
   expect(
     classifyReadings([...createSteadyLeak(600, 2, 1), createReading(3, 0, { isRestart: true })]).status,
   ).toBe('red');

@@ -44,7 +44,7 @@ it('is green on steady readings with a mild past high', () => {
   expect(classifyReadings([MILD_HIGH, ...STEADY]).status).toBe('green');
 });
 
-it('keeps 550 mm under 134 mm of skull after the example pair cools', () => {
+it('preserves 550 mm under 134 mm of skull after the example pair cools', () => {
   expect(classifyReadings([createPastHigh(300, 490), STEADY[0]])).toMatchObject({
     status: 'amber',
     remaining: { carbonMm: 550, wornFaceM: expect.closeTo(0.803, 3) },
@@ -119,7 +119,7 @@ it('is red when a rising point is left out of the next rounds', () => {
   expect(classifyReadings(readings, { ageH: 25, lastRoundMs: START_MS + 2 * MS_PER_DAY }).status).toBe('red');
 });
 
-it('keeps a sensor that was lost after a rise red for weeks', () => {
+it('preserves a sensor that was lost after a rise red for weeks', () => {
   const deadReadings = Array.from({ length: 20 }, (_, day) =>
     createWearReading(day + 2, 160 + (day % 2), null),
   );
@@ -148,7 +148,7 @@ it.each([24.1, -1])('is not green %f h after the last reading', (ageH) => {
   expect(classifyReadings([MILD_HIGH, ...STEADY], { ageH }).status).toBeNull();
 });
 
-it('keeps red while the point is unread', () => {
+it('preserves red while the point is unread', () => {
   expect(classifyReadings([MILD_HIGH, STEADY[0], createWearReading(1, 185, 295)], { ageH: 500 }).status).toBe(
     'red',
   );

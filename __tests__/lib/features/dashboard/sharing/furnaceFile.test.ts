@@ -143,7 +143,7 @@ describe('a routine file', () => {
   });
 });
 
-it('gives the receiver of a routine file the carbon that the worst reading left', async () => {
+it('returns the carbon of the worst reading on the receiver of a routine file', async () => {
   const [sender, receiver] = [await createSender(), await createTestDevice()];
   const { furnace } = FURNACE_BURDEN;
   await seedWall(sender.connection, furnace);
@@ -286,7 +286,7 @@ describe('a received file', () => {
       'links an analysis to its cast',
       ({ castId }) => ['cast_samples', createRecord('sample', { at: formatHoursAgo(1), castId })],
     ],
-  ])('leaves another furnace untouched by a record that %s', async (_description, createBatch) => {
+  ])('protects another furnace from a record that %s', async (_description, createBatch) => {
     const [sender, receiver] = await createPhonePair();
     await addNamedFurnace(receiver.connection, 'BF 3');
     const furnaceId = (await listFurnaces(receiver.connection)).records.find(

@@ -15,8 +15,10 @@ import {
   FURNACE_ID,
   handOver,
   mergeFile,
+  readFileContent,
   readFurnace,
 } from '@/__tests__/support/testPhone';
+import { updateHistoryIndex } from '@/lib/features/operations/hearth-wear/wearRecords';
 import { readWearStatus } from '@/lib/features/operations/hearth-wear/wearStatus';
 import { deleteRecord, saveRecord } from '@/lib/storage/records';
 import { WEAR_EVENTS_TABLE } from '@/lib/storage/tables/operations/wearRounds';
@@ -119,4 +121,14 @@ describe('a point that one phone deleted', () => {
 
     expect((await readFurnace(reader)).wear_points).toEqual([]);
   });
+});
+
+it('omits the history index from a file', async () => {
+  const sender = await createSender();
+  await seedWall(sender.connection, furnace);
+  await updateHistoryIndex(sender.connection, furnace);
+
+  const { batches } = await readFileContent(await createFile(sender));
+
+  expect(JSON.stringify(batches)).not.toContain('historyIndex');
 });

@@ -41,7 +41,7 @@ it('copies a furnace to an empty phone', async () => {
   expect(await readFurnace(receiver)).toEqual(await readFurnace(sender));
 });
 
-it('keeps the weight from one phone and the corrected time from another', async () => {
+it('preserves the weight from one phone and the corrected time from another', async () => {
   const [first, second] = await createPhonePair(seedCast);
   await patchRecord(first, CASTS_TABLE, 'cast', { ironT: 412 });
   await patchRecord(second, CASTS_TABLE, 'cast', { closedAt: formatTime('12:10') });
@@ -51,7 +51,7 @@ it('keeps the weight from one phone and the corrected time from another', async 
   expect(await findCast(first)).toMatchObject({ ironT: 412, closedAt: formatTime('12:10') });
 });
 
-it('keeps the silicon from one phone and the temperature from another in one analysis', async () => {
+it('preserves the silicon from one phone and the temperature from another in one analysis', async () => {
   const sample = { id: 'sample', furnaceId: FURNACE_ID, at: formatTime('11:00'), values: {} };
   const [first, second] = await createPhonePair((connection) =>
     saveRecord(connection, CAST_SAMPLES_TABLE, sample),
@@ -88,7 +88,7 @@ it('clears a value that was cleared on the other phone', async () => {
   expect((await findCast(first)).ironT).toBeNull();
 });
 
-it('keeps a setting when another phone later saves its first settings with the default', async () => {
+it('preserves a setting when another phone later saves its first settings with the default', async () => {
   const [first, second] = await createPhonePair();
   const settings = await readFurnaceRecord(first.connection, SHIFT_SETTINGS_TABLE, FURNACE_ID);
   await saveRecord(first.connection, SHIFT_SETTINGS_TABLE, { ...settings, shiftLengthH: 12 });
@@ -101,7 +101,7 @@ it('keeps a setting when another phone later saves its first settings with the d
 });
 
 describe('a deletion', () => {
-  it('wins over a later edit', async () => {
+  it('overrides a later edit', async () => {
     const [first, second] = await createPhonePair(seedCast);
     await deleteRecord(first.connection, CASTS_TABLE, 'cast');
     advanceClock();
@@ -126,7 +126,7 @@ describe('a deletion', () => {
   });
 
   it.each([true, false])(
-    'keeps its values out of a day that is entered again (deletion received: %s)',
+    'preserves its values out of a day that is entered again (deletion received: %s)',
     async (isReceived) => {
       const [first, second] = await createPhonePair();
       const day = { id: `${FURNACE_ID}/2027-03-09`, furnaceId: FURNACE_ID, day: '2027-03-09' };
@@ -181,7 +181,7 @@ it('forwards a field of a later release through an edit on an older phone', asyn
   expect(await findRecord(later.connection, laterTable, 'cast')).toMatchObject({ clayKg: 180, ironT: 412 });
 });
 
-it('keeps the name of a record’s creator through an edit on another phone', async () => {
+it('preserves the name of a record’s creator through an edit on another phone', async () => {
   const [, second] = await createPhonePair(async (connection) => {
     await updatePreferences(connection, { userName: 'A shift' });
     await seedCast(connection);
@@ -223,7 +223,7 @@ describe('the same cast on two phones', () => {
     expect((await readFurnace(first)).casts).toHaveLength(expectedCount);
   });
 
-  it('stays two casts on different tapholes', async () => {
+  it('remains two casts on different tapholes', async () => {
     const [first, second] = await logTwice(['10:00', '12:00'], ['10:00', '12:00'], { tapholeNo: 2 });
 
     await handOver(second, first);
@@ -242,7 +242,7 @@ describe('the same cast on two phones', () => {
       ]);
   });
 
-  it('takes a weight that is entered on the duplicate after another phone combined it', async () => {
+  it('merges a weight that is entered on the duplicate after another phone combined it', async () => {
     const [first, second] = await logTwice(['10:00', '12:00'], ['10:03', '12:02']);
     await handOver(second, first);
     await patchRecord(second, CASTS_TABLE, 'b', { ironT: 412 });
@@ -252,7 +252,7 @@ describe('the same cast on two phones', () => {
     expect((await readFurnace(second)).casts).toMatchObject([{ id: 'a', ironT: 412 }]);
   });
 
-  it('keeps the analyses of the duplicate', async () => {
+  it('preserves the analyses of the duplicate', async () => {
     const [first, second] = await logTwice(['10:00', '12:00'], ['10:03', '12:02']);
     await saveRecord(second.connection, CAST_SAMPLES_TABLE, {
       id: 'sample',
@@ -328,7 +328,7 @@ describe('an archived record', () => {
     return [await createFile(sender), receiver];
   }
 
-  it('stays out, and is neither missing nor deleted', async () => {
+  it('is omitted, and is neither missing nor deleted', async () => {
     const [file, receiver] = await archiveOnReceiver();
 
     const result = await mergeFile(receiver, file);

@@ -137,7 +137,7 @@ it.each([
 it.each([
   [false, ['BF 2', 'bf-2 (own)']],
   [true, ['BF 2']],
-])('settles a furnace of the same name (replace: %s)', async (shouldReplaceNamesake, expectedNames) => {
+])('resolves a furnace of the same name (replace: %s)', async (shouldReplaceNamesake, expectedNames) => {
   const receiver = await createTestDevice();
   await addNamedFurnace(receiver.connection, 'bf-2');
   const file = await decodeFurnaceFile(await createFile(await createSender()));

@@ -95,7 +95,7 @@ it('reports an overdue round with the route of a new one', async () => {
   ]);
 });
 
-it('keeps the red of a circuit that three months of later rounds left out', async () => {
+it('preserves the red of a circuit that three months of later rounds left out', async () => {
   const circuits = await seedCircuits(connection, furnace);
   await seedCoolingRound(connection, circuits, 2200, () => [0]);
   await seedCoolingRound(connection, circuits.slice(1), 1);
@@ -185,7 +185,7 @@ describe('the total', () => {
   });
 });
 
-it('takes the area of an added stave out of its quadrant', async () => {
+it('subtracts the area of an added stave from its quadrant', async () => {
   await seedCircuits(connection, furnace, ['bosh']);
   const stave = createCircuit(furnace.id, {
     name: 'Stave 7',
@@ -226,7 +226,7 @@ it('never says that a tight loop has no leak', async () => {
   expect((await readEvaluation()).loops[0].text).toMatch(/^No loss above 35\skg\/h detected/);
 });
 
-it('makes a tight loop red while the tuyere watch shows a leak', async () => {
+it('classifies a tight loop as red while the tuyere watch shows a leak', async () => {
   await seedLoop(0);
   await addTuyereRound(connection, {
     id: createId(),
@@ -240,7 +240,7 @@ it('makes a tight loop red while the tuyere watch shows a leak', async () => {
   ]);
 });
 
-it('makes a small loss red while the delay log has the blast off', async () => {
+it('classifies a small loss as red while the delay log has the blast off', async () => {
   await seedLoop(1);
   await saveRecord(connection, DELAYS_TABLE, {
     id: createId(),
@@ -257,7 +257,7 @@ it('makes a small loss red while the delay log has the blast off', async () => {
 describe('the section of a past shift', () => {
   const range = { startMs: NOW_MS - 16 * MS_PER_HOUR, endMs: NOW_MS - 8 * MS_PER_HOUR };
 
-  it('leaves out later rounds', async () => {
+  it('omits later rounds', async () => {
     const circuits = await seedCircuits(connection, furnace);
     await seedCoolingRound(connection, circuits, 10);
     await seedCoolingRound(connection, circuits, 1, () => [0]);

@@ -68,7 +68,7 @@ describe('a cooling table', () => {
     ]);
   });
 
-  it('asks for the unit of a heat load', async () => {
+  it('prompts for the unit of a heat load', async () => {
     const { questions, samples } = await readText(roundImport, 'Circuit,Heat load\nBelly east,0.72');
 
     expect([questions[0].id, samples.size]).toEqual(['unit:heat load', 0]);
@@ -86,7 +86,7 @@ describe('a cooling table', () => {
     expect(listValues(reading)[0][5]).toBeCloseTo(expectedKw, 6);
   });
 
-  it('asks a user of US units about values without a unit', async () => {
+  it('prompts a user of US units about values without a unit', async () => {
     selectUnits('us');
 
     expect((await readText(roundImport, 'Circuit,Flow,Outlet\nBelly east,180,36')).questions).toHaveLength(2);
@@ -161,7 +161,7 @@ describe('a thermocouple table', () => {
     return evaluateWear(await readWearRecords(connection, furnace, NOW_MS), NOW_MS).points;
   }
 
-  it('keeps each day’s hottest row and the last row', async () => {
+  it('preserves each day’s hottest row and the last row', async () => {
     expect(listValues(await readText(roundImport, HOURLY_LOG)).slice(0, 3)).toEqual([
       [300, 490],
       [152, 243],
@@ -176,7 +176,7 @@ describe('a thermocouple table', () => {
     ]);
   });
 
-  it('keeps the day’s true high beside an impossible spike', async () => {
+  it('preserves the day’s true high beside an impossible spike', async () => {
     const text =
       'Time,TE-1,TE-2\n2027-03-08 02:00,300,490\n2027-03-08 03:00,300,1370\n2027-03-08 04:00,150,240';
 

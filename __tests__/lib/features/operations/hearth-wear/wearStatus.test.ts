@@ -20,6 +20,7 @@ import { evaluateWear } from '@/lib/features/operations/hearth-wear/evaluateWear
 import {
   correctWearRound,
   readWearRecords,
+  updateHistoryIndex,
   withIndexUpdate,
 } from '@/lib/features/operations/hearth-wear/wearRecords';
 import { readWearSection, readWearStatus } from '@/lib/features/operations/hearth-wear/wearStatus';
@@ -65,7 +66,7 @@ function seedEvent(kind, ageH, fields) {
 }
 
 function updateIndex() {
-  return withIndexUpdate(furnace, async () => {})(connection);
+  return updateHistoryIndex(connection, furnace);
 }
 
 it('returns no status for a furnace that never started the tool', async () => {
@@ -142,13 +143,13 @@ describe('a wall that was worn to 550 mm and has cooled', () => {
     expect(await readCarbon()).toBe(410);
   });
 
-  it('keeps its readings when the logs are archived', async () => {
+  it('preserves its readings when the logs are archived', async () => {
     await archiveLogs(connection, ALL_TABLES, getTimeAgo(0));
 
     expect(await countRows(connection, 'wear_readings')).toBe(2);
   });
 
-  it('gives a duplicate furnace its points and none of its readings', async () => {
+  it('copies the points and no reading to a duplicate furnace', async () => {
     const copy = await duplicateFurnace(connection, ALL_TABLES, furnace.id);
 
     expect(await readWearStatus(connection, copy, NOW_MS)).toMatchObject({
@@ -182,7 +183,7 @@ describe('a wall that was worn to 550 mm and has cooled', () => {
     );
   });
 
-  it('leaves a later reading out of the section of a past shift', async () => {
+  it('omits a later reading from the section of a past shift', async () => {
     await seedWearRound(connection, furnace, 0.2, { A: [300, 590] });
     const range = { startMs: NOW_MS - 8 * MS_PER_HOUR, endMs: NOW_MS - MS_PER_HOUR / 2 };
 
@@ -293,7 +294,7 @@ it('returns the same histories with an index as without, whatever is written aft
   expect(indexedCount).toBeGreaterThan(10);
 });
 
-it('keeps the thinner of two corrections that two phones make to one round', async () => {
+it('preserves the thinner of two corrections that two phones make to one round', async () => {
   furnace = FURNACE_BURDEN.furnace;
   let pastHigh;
   const phones = await createPhonePair(async (sender) => {
