@@ -160,7 +160,8 @@ function findBareList(
 ): MaterialTable[] {
   const isEntry = ({ cells, texts, numberCount }: ScannedRow): boolean =>
     cells.length === 2 && texts.length === 1 && numberCount === 1;
-  const entries = rows.filter((row) => row.numberCount > 0);
+  // A line of one text is a title or a greeting, and a row of several is a header.
+  const entries = rows.filter(({ texts, numberCount }) => numberCount > 0 || texts.length > 1);
   if (!entries.every(isEntry) || !entries.some(({ cells }) => context.findType(cells[0]))) return [];
   const keys = [context.weightKey, ...BARE_LIST_KEYS];
   return findRowTables([scanRow(['Material', weightLabel]), ...entries], context).map((table) => ({
