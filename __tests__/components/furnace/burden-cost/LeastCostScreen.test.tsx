@@ -18,7 +18,7 @@ it('asks for prices on a new furnace', async () => {
   expect(await screen.findByRole('button', { name: 'Enter prices' })).toBeOnTheScreen();
 });
 
-it('keeps the old and the new charge as recipes on Apply', async () => {
+it('saves the old and the new charge as recipes on Apply', async () => {
   const { connection, furnaceId } = await renderPricedTool('least-cost');
 
   await pressButton('Apply to burden');
@@ -55,7 +55,7 @@ it('labels the cost with the chosen currency', async () => {
   expect(screen.getByLabelText(/^Cost per tonne of hot metal: 351\.9\d INR\/t$/)).toBeOnTheScreen();
 });
 
-it('shows the cost per tonne on the burden screen', async () => {
+it('displays the cost per tonne on the burden screen', async () => {
   await renderPricedTool('burden');
 
   expect(await screen.findByText(/^351\.9\d$/)).toBeOnTheScreen();

@@ -18,7 +18,7 @@ it('stores a typed weight without a save action', async () => {
   expect(await readSinterWeight()).toBe(47_000);
 });
 
-it('keeps the typed text after the queries refresh', async () => {
+it('preserves the typed text after the queries refresh', async () => {
   await fillField('Hot metal Si', '0,50');
   await advanceTime(1000);
   await advanceTime(1000);
@@ -31,7 +31,7 @@ describe('after "1.2.3" is typed key by key', () => {
     for (const text of ['1', '1.2', '1.2.3']) await fillField('Sinter weight', text);
   });
 
-  it('shows the allowed range', () => {
+  it('displays the allowed range', () => {
     expect(screen.getByText(/Enter a number from 1 to 500,000/)).toBeOnTheScreen();
   });
 
@@ -58,7 +58,7 @@ it('plays haptic feedback when the status turns red', async () => {
   expect(app.services.haptics.playFeedback).toHaveBeenCalledWith('error');
 });
 
-it('shows a material edit after navigating back', async () => {
+it('displays a material edit after navigating back', async () => {
   await pressButton('Edit Sinter');
   await fillField('Al₂O₃', '3.3');
 
@@ -81,7 +81,7 @@ describe('while the database is slow', () => {
     return (await findFurnaceBurden(app.connection, app.furnaceId)).materials[0];
   }
 
-  it('keeps an edit when the next screen edits the same record', async () => {
+  it('persists an edit when the next screen edits the same record', async () => {
     await screen.findByLabelText('Sinter weight');
     delayNextTransaction();
     await fillField('Sinter weight', '47000');
@@ -92,7 +92,7 @@ describe('while the database is slow', () => {
     expect(await readSinter()).toMatchObject({ chargeKg: 47_000, fe: 56 });
   });
 
-  it('keeps an edit when the previous screen edits the same record', async () => {
+  it('persists an edit when the previous screen edits the same record', async () => {
     await pressButton('Edit Sinter');
     await screen.findByLabelText('Fe');
     delayNextTransaction();
@@ -112,7 +112,7 @@ describe('after a failed write', () => {
     await fillField('Sinter weight', '47000');
   });
 
-  it('shows the failure', () => {
+  it('displays the failure', () => {
     expect(screen.getByText('Your last change is not saved')).toBeOnTheScreen();
   });
 

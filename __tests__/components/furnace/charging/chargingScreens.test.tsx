@@ -33,7 +33,7 @@ describe('charging matrix', () => {
 
     expect((await readChargingMatrix(connection, furnaceId)).batches[0].rings).toBeNull();
   });
-  it('keeps the angles of the other rings when one is removed', async () => {
+  it('preserves the angles of the other rings when one is removed', async () => {
     const { connection, furnaceId } = await renderFurnaceTool('charging');
     await pressButton('Coke ring 5: one turn fewer');
     await pressButton('Coke ring 5: one turn fewer');
@@ -57,7 +57,7 @@ describe('charging matrix', () => {
     expect(screen.getByLabelText('Coke ring 1 angle')).toHaveDisplayValue('33');
   });
 
-  it('shows the change of a zone since before an angle was typed', async () => {
+  it('displays the change of a zone since before an angle was typed', async () => {
     await renderFurnaceTool('charging');
     await fireEvent.press(screen.getByText(/^Ore · 11/));
 
@@ -76,7 +76,7 @@ describe('charging matrix', () => {
     expect(screen.getByText('Coke · 16 turns')).toBeOnTheScreen();
   });
 
-  it('keeps a ring whose minus button is tapped past zero', async () => {
+  it('preserves a ring whose minus button is tapped past zero', async () => {
     await renderFurnaceTool('charging');
 
     for (let tapCount = 0; tapCount < 4; tapCount += 1) await pressButton('Coke ring 5: one turn fewer');
@@ -84,7 +84,7 @@ describe('charging matrix', () => {
     expect(screen.getByLabelText('Coke ring 6 angle')).toBeOnTheScreen();
   });
 
-  it('takes the share of a center coke batch from the other coke', async () => {
+  it('subtracts the share of a center coke batch from the other coke', async () => {
     await renderFurnaceTool('charging');
     await pressButton('Add a batch');
 
@@ -139,7 +139,7 @@ describe('permeability', () => {
     expect(screen.getByLabelText('Centre: In range, green')).toBeOnTheScreen();
   });
 
-  it('keeps a later edit when the suggestion is undone from the previous screen', async () => {
+  it('preserves a later edit when the suggestion is undone from the previous screen', async () => {
     const { connection, furnaceId } = await renderFurnaceTool('charging');
     await pressButton('Permeability');
     await fillField('Centre from', '30.5');
@@ -166,13 +166,13 @@ describe('interior', () => {
     expect(screen.getByText(/A cone of coke between the raceways/)).toBeOnTheScreen();
   });
 
-  it('offers the burden when it is empty', async () => {
+  it('links to the burden when it is empty', async () => {
     await renderFurnaceTool('interior', { furnaceBurden: { ...createTestFurnace(), materials: [] } });
 
     expect(await screen.findByRole('button', { name: 'Open the burden' })).toBeOnTheScreen();
   });
 
-  it('shows a scenario in the only furnace when none is selected', async () => {
+  it('displays a scenario in the only furnace when none is selected', async () => {
     const furnaceBurden = createTestFurnace({ name: 'BF 7' });
 
     await renderApp('/scenarios/slip', {
@@ -200,7 +200,7 @@ describe('viewport', () => {
     expect(await screen.findByRole('button', { name: 'Play animation' })).toBeOnTheScreen();
   });
 
-  it('keeps the numbers usable when GL fails', async () => {
+  it('displays the numbers when GL fails', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     await renderFurnaceTool('charging');
     fireEvent(await screen.findByTestId('scene-picture'), 'layout', {

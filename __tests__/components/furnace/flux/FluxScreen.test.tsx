@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
-it('names the target that is unreachable without quartzite', async () => {
+it('reports the target that is unreachable without quartzite', async () => {
   await renderFurnaceTool('flux');
 
   await pressButton(/Quartzite/, 'checkbox');

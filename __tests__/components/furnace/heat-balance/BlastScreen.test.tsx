@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, fillField, pressButton, renderFurnaceTool } from '@/__tests__/support/renderApp';
 
-it('shows the change from the baseline after a calibration', async () => {
+it('displays the change from the baseline after a calibration', async () => {
   await renderFurnaceTool('blast');
   await pressButton(/Calibrate to my furnace/);
   await fillField('Coke rate', '395');
@@ -14,7 +14,7 @@ it('shows the change from the baseline after a calibration', async () => {
   expect(screen.getByLabelText('Coke change: −9 kg/t')).toBeOnTheScreen();
 });
 
-it('shows the measured coke rate after a calibration with another coal rate than the default', async () => {
+it('displays the measured coke rate after a calibration with another coal rate than the default', async () => {
   await renderFurnaceTool('blast');
   await pressButton(/Calibrate to my furnace/);
   await fillField('Coke rate', '460');
@@ -27,7 +27,7 @@ it('shows the measured coke rate after a calibration with another coal rate than
   expect(screen.getByLabelText(/^Coke: 460/)).toBeOnTheScreen();
 });
 
-it('names the likely input of a point with no physical solution', async () => {
+it('reports the likely input of a point with no physical solution', async () => {
   await renderFurnaceTool('blast');
 
   await fillField('Oxygen enrichment', '20');

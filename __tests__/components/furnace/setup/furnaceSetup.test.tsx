@@ -45,7 +45,7 @@ it('selects the duplicate of a furnace', async () => {
   expect(await screen.findByRole('radio', { name: 'BF 2 copy' })).toBeChecked();
 });
 
-it('shows the empty state after the only furnace is deleted', async () => {
+it('displays the empty state after the only furnace is deleted', async () => {
   await renderFurnaceTool('setup');
   await pressButton('Delete furnace');
 

@@ -28,11 +28,11 @@ describe('a trial of zero coal', () => {
     await typeKeys('Injected coal', '0');
   });
 
-  it('shows the current slag rate beside the new one', () => {
+  it('displays the current slag rate beside the new one', () => {
     expect(screen.getByText('Was 343')).toBeOnTheScreen();
   });
 
-  it('leaves the furnace unchanged', async () => {
+  it('does not modify the furnace', async () => {
     expect((await readBurden()).burden.inputs.coalKgPerThm).toBeNull();
   });
 
@@ -50,7 +50,7 @@ describe('a trial of zero coal', () => {
     expect(await screen.findByLabelText('Injected coal')).toHaveDisplayValue('0');
   });
 
-  it('lets the furnace be edited while it is set aside', async () => {
+  it('accepts an edit of the furnace while it is set aside', async () => {
     await pressButton('Set aside the trial');
     await typeKeys('Sinter weight', '47000');
 
@@ -71,7 +71,7 @@ describe('a trial of zero coal', () => {
       expect(await countRecipes(app.connection, app.furnaceId)).toBe(1);
     });
 
-    it('offers the stockhouse instruction', async () => {
+    it('opens the stockhouse instruction', async () => {
       expect(await screen.findByRole('button', { name: 'Send to stockhouse' })).toBeOnTheScreen();
     });
   });
@@ -92,7 +92,7 @@ it('opens a stored trial after a restart', async () => {
   expect(await screen.findByLabelText('Blast temperature')).toHaveDisplayValue('1100');
 });
 
-it('keeps a material edit in the trial', async () => {
+it('stores a material edit in the trial', async () => {
   await startTrial('burden');
   await pressButton('Edit Sinter');
 
@@ -113,7 +113,7 @@ it('applies the flux balance to the trial only', async () => {
   ]).toEqual(['174', false]);
 });
 
-it('keeps a blast edit in the trial', async () => {
+it('stores a blast edit in the trial', async () => {
   await startTrial('blast');
 
   await typeKeys('Blast temperature', '1100');
@@ -121,7 +121,7 @@ it('keeps a blast edit in the trial', async () => {
   expect((await readBlastSettings(app.connection, app.furnaceId)).inputs.blastTemperatureC).toBeNull();
 });
 
-it('keeps a matrix edit in the trial', async () => {
+it('stores a matrix edit in the trial', async () => {
   await startTrial('charging');
 
   await typeKeys('Stockline depth', '2.5');

@@ -65,7 +65,7 @@ it('spaces tuyeres by the real tuyere count', () => {
   expect(second - first).toBe(15);
 });
 
-it('makes the ore mask opaque over the ore fraction of a charge', () => {
+it('renders the ore mask opaque over the ore fraction of a charge', () => {
   const greenValues = createOreMask({
     chargeThicknessM: 1,
     radiiM: [1],
@@ -90,7 +90,7 @@ it('ends the drawn stream at the calculated landing radius', () => {
   });
 });
 
-it('keeps the chute on each ring for its number of turns', () => {
+it('positions the chute on each ring for its number of turns', () => {
   const landings = [
     { material: 'coke', turns: 2 },
     { material: 'ore', turns: 3 },

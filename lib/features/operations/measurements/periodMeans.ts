@@ -30,6 +30,9 @@ const METAL_FIGURES = { p: 'pPct', s: 'sPct', mn: 'mnPct', ti: 'tiPct' } satisfi
   FigureKey
 >;
 
+/** The figures that the burden can fill in. */
+const BURDEN_FIGURES: readonly FigureKey[] = ['coke', ...INJECTANTS, 'slagRate', 'fluxKgPerThm'];
+
 export interface PeriodMean {
   value: number;
   /** The number of days that have the value. */
@@ -45,16 +48,19 @@ function listRecordedDays(key: FigureKey, period: LogPeriod, days: readonly LogD
   return days.filter((day) => calculateLogFigure(key, period, [day]) !== null);
 }
 
+/** Returns whether any of `days` takes figure `key` from the burden. */
+function isFromBurden(key: FigureKey, days: readonly LogDay[]): boolean {
+  return (
+    BURDEN_FIGURES.includes(key) &&
+    days.some((day) => day.record?.isBurdenUsed && findFigureSource(key, day) !== null)
+  );
+}
+
 function calculateFigureMean(key: FigureKey, period: LogPeriod, days: readonly LogDay[]): PeriodMean | null {
   const value = calculateLogFigure(key, period, days);
   if (value === null) return null;
-  const recordedDays = listRecordedDays(key, period, days);
-  const sourceKey = key === 'allCoke' ? 'coke' : key;
-  return {
-    value,
-    dayCount: recordedDays.length,
-    isAssumed: recordedDays.some((day) => findFigureSource(sourceKey, day) !== null),
-  };
+  const isAssumed = isFromBurden(key === 'allCoke' ? 'coke' : key, days);
+  return { value, dayCount: listRecordedDays(key, period, days).length, isAssumed };
 }
 
 function sumOutput(days: readonly LogDay[]): number {
@@ -66,7 +72,7 @@ function calculateInjectionMean(fuel: Fuel, days: readonly LogDay[]): PeriodMean
   return {
     value: (KG_PER_TONNE * sumBy(days, ({ fuels }) => fuels[fuel].dryT ?? 0)) / sumOutput(days),
     dayCount: days.length,
-    isAssumed: days.some((day) => findFigureSource(fuel, day) !== null),
+    isAssumed: isFromBurden(fuel, days),
   };
 }
 

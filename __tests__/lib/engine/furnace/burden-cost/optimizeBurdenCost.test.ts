@@ -178,7 +178,7 @@ it('moves the coke rate with the slag rate', () => {
   expect(result.cokeKgPerThm).toBeCloseTo(calculateRequiredCokeRate(result), 4);
 });
 
-it('keeps the hot metal per charge', () => {
+it('preserves the hot metal per charge', () => {
   expect(calculateCharge(solveCharge(EXAMPLE_PROBLEM)).hmPerChargeT).toBeCloseTo(
     CURRENT_RESULT.hmPerChargeT,
     5,
@@ -209,7 +209,7 @@ it('reports the maximum share of the cheapest ore as binding', () => {
   });
 });
 
-it('names relaxations that make an infeasible problem feasible', () => {
+it('reports relaxations that make an infeasible problem feasible', () => {
   fc.assert(
     fc.property(infeasibleProblem, (problem) => {
       const relaxations = optimizeBurdenCost(problem).error;
@@ -255,7 +255,7 @@ describe('with up to 70 materials', () => {
     );
   });
 
-  it('names relaxations that make an infeasible problem feasible', () => {
+  it('reports relaxations that make an infeasible problem feasible', () => {
     fc.assert(
       fc.property(infeasibleProblem, gradeCount, (usualProblem, count) => {
         const problem = splitCandidates(usualProblem, count);

@@ -99,7 +99,7 @@ describe('invariants', () => {
     );
   });
 
-  it('keeps B2 when every weight doubles', () => {
+  it('preserves B2 when every weight doubles', () => {
     fc.assert(
       fc.property(burdenArbitrary, (burden) => {
         expect(calculateBurden(scaleWeights(burden, () => 2)).value.b2).toBeCloseTo(

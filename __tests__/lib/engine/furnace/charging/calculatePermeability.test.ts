@@ -12,11 +12,11 @@ it.each([
   ['sinter', 13, 1250],
   ['pellet', 11, 1311],
   ['ore', 18, 1087],
-])('gives %s of %d mm a resistance of %d per metre', (type, sizeIndex, expectedPerM) => {
+])('assigns %s of %d mm a resistance of %d per metre', (type, sizeIndex, expectedPerM) => {
   expect(calculateErgunResistance({ type, sizeIndex })).toBeCloseTo(expectedPerM, 0);
 });
 
-it('gives the default 2,200 m³ charge an index of 26.2 mm', () => {
+it('assigns the default 2,200 m³ charge an index of 26.2 mm', () => {
   expect(calculateChargeIndex(createCharging().mixes)).toBeCloseTo(26.2, 1);
 });
 

@@ -146,7 +146,7 @@ function assertProperty(arbitrary, checkCase) {
   fc.assert(fc.property(arbitrary, checkCase), PROPERTY_OPTIONS);
 }
 
-it('gives each batch its volume within 0.02 %', () => {
+it('assigns each batch its volume within 0.02 %', () => {
   assertProperty(sixBatchArbitrary, (example) => {
     const { batchLayers, radiiM } = simulateCase(example);
     const errors = example.top.batches.map(({ material, share }, index) => {

@@ -14,14 +14,14 @@ function runSearch(options, targets = {}) {
 }
 
 describe.each([450, 2200, 5500])('at %d m³', (innerVolumeM3) => {
-  it.each(['noCenterCoke', 'openWall'])('brings the %s preset onto the default targets', (presetId) => {
+  it.each(['noCenterCoke', 'openWall'])('moves the %s preset onto the default targets', (presetId) => {
     const { rings } = runSearch({ innerVolumeM3, presetId });
 
     expect(createPermeability({ innerVolumeM3, rings }).value.status).toBe('green');
   });
 });
 
-it('leaves a matrix that meets its targets unchanged', () => {
+it('does not modify a matrix that meets its targets', () => {
   expect(runSearch({}).rings).toEqual(createCharging().top.rings);
 });
 
@@ -48,7 +48,7 @@ it('never aims a ring at the wall', () => {
 });
 
 describe('advice', () => {
-  it('names the center coke ring when the center is too tight', () => {
+  it('reports the center coke ring when the center is too tight', () => {
     const [advice] = listPermeabilityAdvice(createPermeability({}, { centre: { min: 34, max: 38 } }).value);
 
     expect(advice.text).toContain('Add a turn to coke ring 6 (12.0°)');
@@ -60,7 +60,7 @@ describe('advice', () => {
     expect(advice.text).toContain('Add a coke ring at 12.0°');
   });
 
-  it('names the armor for a bell top', () => {
+  it('reports the armor for a bell top', () => {
     const [advice] = listPermeabilityAdvice(
       createPermeability({ topType: 'bell' }, { centre: { min: 34, max: 38 } }).value,
     );

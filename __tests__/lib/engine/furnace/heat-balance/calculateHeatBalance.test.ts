@@ -20,7 +20,7 @@ describe('example C', () => {
     ['topGasNm3PerThm', 1644, 0.5],
     ['topGasTemperatureC', 186, 0.5],
     ['flameTemperatureC', 2258, 0.5],
-  ])('gives %s of %d within %d', (key, expected, tolerance) => {
+  ])('returns %s of %d within %d', (key, expected, tolerance) => {
     expect(Math.abs(example[key] - expected)).toBeLessThanOrEqual(tolerance);
   });
 
@@ -28,7 +28,7 @@ describe('example C', () => {
     ['co', 24.55],
     ['co2', 21.25],
     ['h2', 3.27],
-  ])('gives top gas with %s at %d per cent', (species, expectedPct) => {
+  ])('returns top gas with %s at %d per cent', (species, expectedPct) => {
     expect(example.topGasPct[species]).toBeCloseTo(expectedPct, 2);
   });
 
@@ -66,7 +66,7 @@ it('draws the operating line through W at a shaft efficiency of 100 %', () => {
   expect(tuyeres.y + slope * wustiteEquilibrium.x).toBeCloseTo(wustiteEquilibrium.y, 9);
 });
 
-it('gives the same coke rate whatever coke weight is charged', () => {
+it('returns the same coke rate whatever coke weight is charged', () => {
   const { value } = solveExample({ burden: patchMaterials(EXAMPLE_C.burden, 'coke', { chargeKg: 20_000 }) });
 
   expect(value.cokeKgPerThm).toBeCloseTo(example.cokeKgPerThm, 1);

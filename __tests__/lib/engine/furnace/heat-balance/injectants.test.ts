@@ -137,7 +137,7 @@ describe('Example G', () => {
     });
   });
 
-  it('takes 686.7 kg/t with a reserve zone at 950 °C', () => {
+  it('requires 686.7 kg/t with a reserve zone at 950 °C', () => {
     expect(evaluateDefaultBlast(charcoalFurnace, { reserveZoneC: 950 }).value.result.cokeKgPerThm).toEqual(
       matchWithin(686.7, 0.5),
     );

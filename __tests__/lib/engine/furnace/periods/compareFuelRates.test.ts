@@ -27,7 +27,7 @@ it.each([
   );
 });
 
-it('leaves what the causes do not explain as the remainder', () => {
+it('returns what the causes do not explain as the remainder', () => {
   const result = comparePeriods({ coalKgPerThm: 150 }, { coalKgPerThm: 140, cokeKgPerThm: 415 });
 
   expect(result.unexplainedKgPerThm).toBeCloseTo(15 - 9, 9);

@@ -100,7 +100,7 @@ describe.each([
   });
 });
 
-it('leaves the cost unchanged when the offer is bought at its break-even price', () => {
+it('returns the same cost when the offer is bought at its break-even price', () => {
   const problem = createProblem([]);
   const { costPerThm } = optimizeBurdenCost(problem).value;
   const offer = {
@@ -128,7 +128,7 @@ it.each([
   ['znLoadGreenMax', 0.13, { zn: 0.03 }],
   ['tio2LoadGreenMax', 5, { tio2: 1.2 }],
   ['tio2LoadGreenMin', 3.15, { tio2: 0.05 }],
-])('holds the cheapest charge at an entered %s of %d', (key, bound, ore) => {
+])('constrains the cheapest charge at an entered %s of %d', (key, bound, ore) => {
   const { proposed } = proposeWith({
     materials: { ore },
     bands: { [key]: bound, al2o3GreenMax: 20, mgoMin: 6 },
@@ -137,7 +137,7 @@ it.each([
   expect(getMinorValue(proposed.minor, MINOR_LIMIT_BANDS[key].quantity) / bound).toBeCloseTo(1, 3);
 });
 
-it('names the phosphorus limit that no charge meets', () => {
+it('reports the phosphorus limit that no charge meets', () => {
   expect(proposeWith({ bands: { pGreenMax: 0.05 } }).error).toMatch(
     /Phosphorus: raise the maximum from 0\.050/,
   );
@@ -158,7 +158,7 @@ it('prices a stocked material that has no price', () => {
   expect(prices.at(-1)).toMatchObject({ name: 'HBI', pricePerT: null, breakEvenPerT: expect.any(Number) });
 });
 
-it('holds cheap nut coke at 25 per cent of all coke', () => {
+it('limits cheap nut coke to 25 per cent of all coke', () => {
   const { proposed } = proposeWith(
     { materials: { coke: { chargeKg: 15_000 } }, added: [{ type: 'nutCoke', chargeKg: 1000 }] },
     200,

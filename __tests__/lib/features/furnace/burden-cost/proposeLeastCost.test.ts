@@ -44,7 +44,7 @@ it('prices the wet charge and the dry coal per tonne of hot metal', () => {
   expect(calculateCost(furnaceBurden).totalPerThm).toBeCloseTo(chargeCost / 40.27 + 0.15 * 180, 1);
 });
 
-it('gives no cost while a charged material has no price', () => {
+it('returns no cost while a charged material has no price', () => {
   expect(calculateCost(furnaceBurden, setPrice(settings, findMaterial('pellet'), null))).toBeNull();
 });
 
@@ -56,7 +56,7 @@ it('never charges a material without a price', () => {
   ).toBe(0);
 });
 
-it('takes out a flux that is out of stock', () => {
+it('removes a flux that is out of stock', () => {
   expect(
     getNewKg(
       proposeLeastCost(
@@ -107,7 +107,7 @@ it('stores the default maximum share of a coke in the proposed burden', () => {
   expect(proposedBurden.materials.at(-1).maxSharePct).toBe(20);
 });
 
-it('shows an extra cost when the current charge breaks a limit', () => {
+it('displays an extra cost when the current charge breaks a limit', () => {
   const proposal = proposeLeastCost(
     patchMaterials(furnaceBurden, 'pellet', { minSharePct: 35 }),
     settings,
@@ -127,7 +127,7 @@ it('multiplies the saving by the annual output', () => {
   expect(perYear).toMatchObject({ value: perTonne.value, unit: 'USD million' });
 });
 
-it('names a share to relax when the minimum shares exceed 100 %', () => {
+it('reports a share to relax when the minimum shares exceed 100 %', () => {
   const burden = patchMaterials(patchMaterials(furnaceBurden, 'sinter', { minSharePct: 80 }), 'pellet', {
     minSharePct: 25,
   });
@@ -179,7 +179,7 @@ it('returns no non-finite number across the input ranges', () => {
   );
 });
 
-it('keeps a material name as text in the report', () => {
+it('escapes a material name as text in the report', () => {
   const burden = patchMaterials(furnaceBurden, 'pellet', { name: '<b>Ore</b>' });
 
   const html = renderReportHtml(
@@ -190,7 +190,7 @@ it('keeps a material name as text in the report', () => {
   expect(html).toContain('&lt;b&gt;Ore&lt;/b&gt; share');
 });
 
-it('leaves out a cheap ore that the user switched out of the charge', () => {
+it('excludes a cheap ore that the user switched out of the charge', () => {
   const burden = patchMaterials(furnaceBurden, 'ore', { isCharged: false });
 
   expect(getNewKg(proposeLeastCost(burden, setPrice(settings, findMaterial('ore'), 10)), 'ore')).toBe(0);

@@ -94,7 +94,7 @@ describe('two rows for one material', () => {
   });
 });
 
-it('names the room left when the selection would exceed 100 materials', () => {
+it('reports the room left when the selection would exceed 100 materials', () => {
   const changes = Array(95).fill({ id: null, name: 'Ore', values: {} });
 
   expect(checkMaterialCount(changes, createTarget(STARTING_BURDEN.materials))).toBe(

@@ -28,7 +28,7 @@ it('reproduces Example A from empty inputs', () => {
   expect(evaluateBurden(createBurden()).value.result.slagKgPerThm).toBeCloseTo(342.7, 1);
 });
 
-it.each([100, 650, 4000, 7000])('gives no advice for the starting burden at %d m³', (innerVolumeM3) => {
+it.each([100, 650, 4000, 7000])('returns no advice for the starting burden at %d m³', (innerVolumeM3) => {
   expect(listBurdenAdvice(evaluateBurden(createBurden({ innerVolumeM3 })).value)).toEqual([]);
 });
 

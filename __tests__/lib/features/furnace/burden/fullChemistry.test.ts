@@ -176,11 +176,11 @@ describe('a laboratory report', () => {
     });
   });
 
-  it('gives a coke its fixed carbon', () => {
+  it('returns the fixed carbon of a coke', () => {
     expect(resolveCoke({ ash: 11, volatileMatter: 1 }).c).toBe(88);
   });
 
-  it('yields to a value that is entered as per cent of the fuel', () => {
+  it('prefers a value that is entered as per cent of the fuel', () => {
     expect(resolveCoke({ ash: 10, ashSio2: 50, sio2: 6.5 }).sio2).toBe(6.5);
   });
 
@@ -191,7 +191,7 @@ describe('a laboratory report', () => {
     );
   });
 
-  it('leaves the coal’s total carbon as it is', () => {
+  it('does not modify the coal’s total carbon', () => {
     expect(evaluateOptions({ inputs: { coalAsh: 12, coalVolatileMatter: 30 } }).inputs.coal.c).toBe(81);
   });
 

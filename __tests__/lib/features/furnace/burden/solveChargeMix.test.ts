@@ -38,7 +38,7 @@ it('reaches the coke rate', () => {
   expect(evaluateBurden(solveMix({ cokeKgPerThm: 350 }).value).value.result.cokeKgPerThm).toBeCloseTo(350, 1);
 });
 
-it('keeps the coke rate when the shares change the hot metal’s minor elements', () => {
+it('preserves the coke rate when the shares change the hot metal’s minor elements', () => {
   const burden = createBurden({ added: [{ ...TITANIUM_ORE, isCharged: false }] });
   const solved = solveMix({ sharesPct: { [burden.materials.at(-1).id]: 15 } }, burden).value;
 

@@ -10,7 +10,7 @@ import { evaluateLayerCharging } from '@/lib/features/planners/blow-in/blowInCha
 
 const WALL_BATCHES = [{ material: 'coke' }, { material: 'ore', rings: parseRings('55×3 37×3 34.5×3 32×2') }];
 
-it('keeps the default angles when the stockline changes', () => {
+it('preserves the default angles when the stockline changes', () => {
   expect(createCharging({ inputs: { stocklineDepthM: 4 } }).top.rings).toEqual(createCharging().top.rings);
 });
 
@@ -28,7 +28,7 @@ it('suggests a matrix that clears the wall', () => {
   expect(createPermeability({ rings: step.value.rings }).value.status).toBe('green');
 });
 
-it('keeps the wall warning of a bell behind 0.01 m of armor', () => {
+it('preserves the wall warning of a bell behind 0.01 m of armor', () => {
   const batches = ['coke', 'ore'].map((material) => ({ material, armorM: 0.01 }));
 
   expect(

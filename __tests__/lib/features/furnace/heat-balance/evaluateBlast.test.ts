@@ -24,7 +24,7 @@ function evaluateInputs(inputs, furnaceBurden = sample) {
   return evaluateBlast(furnaceBurden, { ...settings, inputs: { ...settings.inputs, ...inputs } });
 }
 
-it('gives the coke rate of example C from the defaults', () => {
+it('returns the coke rate of example C from the defaults', () => {
   expect(evaluateInputs({}).value.result.cokeKgPerThm).toBeCloseTo(383.1, 0);
 });
 
@@ -63,7 +63,7 @@ it('is red when the flame is far too cold', () => {
   expect(evaluateBlast(sample, { ...settings, inputs, baseline }).value.status).toBe('red');
 });
 
-it('names the entered input that leaves no physical solution', () => {
+it('reports the entered input that leaves no physical solution', () => {
   const outcome = evaluateInputs({ upperHeatLossMjPerThm: 900, coalNPct: 4, blastHumidityGPerNm3: 20 });
 
   expect(outcome.error).toMatch(/The likely input is Upper heat loss/);
@@ -107,7 +107,7 @@ describe('an uncalibrated balance', () => {
     );
   });
 
-  it('gives no coke advice', () => {
+  it('returns no coke advice', () => {
     expect(
       listBlastAdvice(evaluation)
         .map(({ text }) => text)

@@ -52,7 +52,7 @@ it('reproduces the measured period, with its own blast conditions', () => {
   });
 });
 
-it('shows no change from a new baseline', () => {
+it('displays no change from a new baseline', () => {
   expect(listChangedLabels(sample, calibrateSample(MEASUREMENTS))).toEqual([]);
 });
 
@@ -72,7 +72,7 @@ it('converts 9 kg/t of dry coke to 380 kg of wet coke in a charge of 40.27 t', (
   expect(listBlastAdvice(evaluateBlast(sample, settings).value).at(-1).text).toMatch(/380\skg less wet coke/);
 });
 
-it('shows the change that follows from a new burden', () => {
+it('displays the change that follows from a new burden', () => {
   const burden = patchMaterials(sample, 'dolomite', { chargeKg: 2000 });
 
   expect(listChangedLabels(burden, calibrateSample(MEASUREMENTS))).toEqual(
@@ -98,7 +98,7 @@ it.each([
   [{ coUtilizationPct: 56 }, /CO utilisation is too high/],
   [{ cokeKgPerThm: 300 }, /coke rate is too low/],
   [{ topGasTemperatureC: 600 }, /Top gas temperature is too high/],
-])('names the likely input of the impossible measurement %j', (measurement, expectedMessage) => {
+])('reports the likely input of the impossible measurement %j', (measurement, expectedMessage) => {
   expect(proposeCalibration(sample, createSettings({ ...MEASUREMENTS, ...measurement })).error).toMatch(
     expectedMessage,
   );

@@ -34,7 +34,7 @@ it('uses an entered coefficient', () => {
   expect(evaluateComparison(comparison).explainedKgPerThm).toBe(-16);
 });
 
-it('gives CO utilization no share', () => {
+it('assigns no share to CO utilization', () => {
   expect(
     evaluateComparison(createComparison({ coUtilizationPct: 48 }, { coUtilizationPct: 45 }))
       .explainedKgPerThm,
@@ -50,7 +50,7 @@ it('points to a fall in CO utilization when coke is unexplained', () => {
   expect(listAdviceTexts(comparison)).toEqual([expect.stringContaining('CO utilisation fell by 2.0')]);
 });
 
-it('names a cause that only one period has', () => {
+it('reports a cause that only one period has', () => {
   expect(listAdviceTexts(createComparison({ cokeAshPct: 12 }, {}))).toEqual([
     expect.stringContaining('Coke ash'),
   ]);

@@ -48,7 +48,7 @@ it('reproduces the saved result after the furnace volume changes', () => {
   expect(evaluateBurden(applyRecipe(resized, recipe)).value.result).toEqual(recipe.result);
 });
 
-it('keeps a material that was added after the recipe, out of the charge', () => {
+it('preserves a material that was added after the recipe, out of the charge', () => {
   const addedMaterial = createMaterial(original.furnace.id, 'other');
 
   const reopened = applyRecipe({ ...original, materials: [...original.materials, addedMaterial] }, recipe);

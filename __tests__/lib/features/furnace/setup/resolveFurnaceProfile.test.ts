@@ -22,7 +22,7 @@ it('estimates a 13.38 m hearth at 4,000 m³', () => {
   expect(resolveProfile({ innerVolumeM3: 4000 }).hearthDiameterM).toBe(13.38);
 });
 
-it('holds the inner volume when a dimension is entered', () => {
+it('preserves the inner volume when a dimension is entered', () => {
   expect(
     calculateVolumeBelow(resolveProfile({ innerVolumeM3: 2200, hearthDiameterM: 11.5 }), Infinity),
   ).toBeCloseTo(2200, 6);

@@ -40,7 +40,7 @@ beforeEach(async () => {
   trialSources = selectTrialSources({ furnaceId, createdAt: CREATED_AT });
 });
 
-it('leaves the furnace unchanged', async () => {
+it('does not modify the furnace', async () => {
   const before = await findFurnaceState(connection, furnaceId);
 
   await editTrialMaterial('sinter', { chargeKg: 40_000 });
@@ -123,7 +123,7 @@ describe('keepTrial', () => {
       expect((await readBlastSettings(connection, furnaceId)).inputs.blastTemperatureC).toBe(1100);
     });
 
-    it('keeps the slag analysis', async () => {
+    it('preserves the slag analysis', async () => {
       expect((await readBurden()).burden.overrides.al2o3).toBe(19);
     });
 

@@ -1,5 +1,6 @@
 import { addExampleDay, changeCharge, createLogDevice, getLogTime } from '@/__tests__/support/logRecords';
 import { recordBurdenChange } from '@/lib/features/operations/analyses/burdenChanges';
+import { summarizeBurden } from '@/lib/features/operations/days/summarizeBurden';
 import {
   buildPeriodFill,
   CALIBRATION_TARGET,
@@ -101,4 +102,14 @@ it('reports a silicon that differs from the assumed one', async () => {
   await log.addSample(11, '10:00', { siPct: 0.9, sPct: 0.03 });
 
   expect(await readAdvice(METAL_CALIBRATION_TARGET)).toMatch(/Si averaged 0.90/);
+});
+
+it('reports a fuel rate that the burden filled in', async () => {
+  await log.addDay(
+    11,
+    { outputT: 4000, coalKgPerThm: 150 },
+    { burden: summarizeBurden(log.furnaceBurden), isBurdenUsed: true },
+  );
+
+  expect(await readAdvice()).toMatch(/not measured: Coke rate\./);
 });
