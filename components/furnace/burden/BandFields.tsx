@@ -24,14 +24,21 @@ export function SlagBandFields({
   al2o3Pct: number;
 }): ReactElement {
   const { furnace, burden } = editor.furnaceBurden;
-  const defaults = getBandDefaults(furnace.kind);
+
   const bands = resolveSlagBands(editor.furnaceBurden);
   const ratioBand = resolveRatioBand(bands, al2o3Pct);
   const b2Band = resolveB2Band({ ...bands, b2AmberMin: null, b2AmberMax: null });
-  const bindBand = (key: keyof SlagBands, defaultValue = defaults[key]): NumberFieldProps => ({
+  const defaults: SlagBands = {
+    ...getBandDefaults(furnace.kind),
+    mgoToAl2o3Min: ratioBand.greenMin ?? null,
+    mgoToAl2o3Max: ratioBand.greenMax ?? null,
+    b2AmberMin: b2Band.amberMin,
+    b2AmberMax: b2Band.amberMax,
+  };
+  const bindBand = (key: keyof SlagBands): NumberFieldProps => ({
     definition: BAND_INPUTS[key],
     value: burden.bands[key],
-    defaultValue,
+    defaultValue: defaults[key],
     onChange: (value) => editor.patchSection('bands', { [key]: value }),
   });
   return (
@@ -42,12 +49,12 @@ export function SlagBandFields({
       <NumberField {...bindBand('al2o3AmberMax')} />
       <NumberField {...bindBand('mgoMin')} />
       <NumberField {...bindBand('mgoMax')} />
-      <NumberField {...bindBand('mgoToAl2o3Min', ratioBand.greenMin ?? null)} />
-      <NumberField {...bindBand('mgoToAl2o3Max', ratioBand.greenMax ?? null)} />
+      <NumberField {...bindBand('mgoToAl2o3Min')} />
+      <NumberField {...bindBand('mgoToAl2o3Max')} />
       <NumberField {...bindBand('viscosityMinPaS')} />
       <NumberField {...bindBand('viscosityMaxPaS')} />
-      <NumberField {...bindBand('b2AmberMin', b2Band.amberMin)} />
-      <NumberField {...bindBand('b2AmberMax', b2Band.amberMax)} />
+      <NumberField {...bindBand('b2AmberMin')} />
+      <NumberField {...bindBand('b2AmberMax')} />
       <NumberField {...bindBand('b2Margin')} />
       <NumberField {...bindBand('liquidusMaxC')} />
       <NumberField {...bindBand('fuelMinKgPerThm')} />

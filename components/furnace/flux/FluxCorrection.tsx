@@ -36,7 +36,7 @@ export function FluxCorrection({
       <ListCard>
         <SwitchRow
           title="Correct by the measured slag"
-          subtitle={`Measured B2 was ${formatNumber(Math.abs(difference), 3)} ${difference < 0 ? 'below' : 'above'} calculated, on ${formatCount(dayCount, 'day')} of the last week`}
+          subtitle={`Measured B2 was ${formatNumber(Math.abs(difference), 3)} ${difference < 0 ? 'below' : 'above'} calculated: the mean of ${formatCount(dayCount, 'recent day')}`}
           isChecked={burden.isFluxCorrected}
           onChange={(isFluxCorrected) =>
             updateBurden((current) => ({ ...current, burden: { ...current.burden, isFluxCorrected } }))

@@ -33,7 +33,7 @@ export function MeasuredRows({
           {`Mean of the last 7 days, latest on ${formatDay(convertDayToDate(comparison.lastDay))}`}
         </AppText>
       </Column>
-      <FigureRow figures={comparison.figures} columnCount={3} size="title" />
+      <FigureRow figures={comparison.figures} columnCount={view === 'slag' ? 3 : 2} size="title" />
     </>
   );
 }

@@ -113,7 +113,7 @@ function RangeButton<Key extends string>(props: RangeProps<Key>): ReactElement {
   );
 }
 
-/** Offers the log's usual slag and fuel rate as the burden's green bands. */
+/** Offers the log's usual slag as the burden's green bands. */
 export function SlagRangeButton({ furnaceBurden }: FurnaceProps): ReactElement {
   const { furnace, burden } = furnaceBurden;
   const updateBurden = useRecordUpdate(selectFurnaceBurden(furnace.id));
@@ -128,8 +128,8 @@ export function SlagRangeButton({ furnaceBurden }: FurnaceProps): ReactElement {
           burden: { ...current.burden, bands: { ...current.burden.bands, ...patch } },
         }))
       }
-      explanation="Each range holds the middle 80 % of your last 100 slag analyses or days. The red limits stay where they are. The flux balance and the least-cost burden aim inside the new ranges."
-      emptyText="A range needs 24 slag analyses, or 24 days with their fuels, in the last 100 days of the log. It is not offered where it lies beyond a red limit."
+      explanation="Each range holds the middle 80 % of your last 100 slag analyses. The red limits stay where they are. The flux balance and the least-cost burden aim inside the new ranges."
+      emptyText="A range needs 24 slag analyses in the last 100 days of the log. It is not offered where it lies beyond a red limit."
     />
   );
 }

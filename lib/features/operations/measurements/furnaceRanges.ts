@@ -9,7 +9,7 @@ import { SAMPLE_KEYS, type SampleKey } from '@/lib/storage/tables/operations/cas
 /** The days that a furnace's own ranges look back over. */
 const RANGE_DAY_COUNT = 100;
 
-const RANGE_FIGURES = ['fuel', 'coUtilizationPct', 'topGasTemperatureC'] as const;
+const RANGE_FIGURES = ['coUtilizationPct', 'topGasTemperatureC'] as const;
 
 export type FurnaceRanges = Record<
   SampleKey | 'slagMgoToAl2o3' | (typeof RANGE_FIGURES)[number],

@@ -79,7 +79,7 @@ function buildOffers<Key extends string>(
   });
 }
 
-/** Returns the slag and fuel bands that `ranges` offer. No red limit moves. */
+/** Returns the slag bands that `ranges` offer. No red limit moves. */
 export function listSlagOffers(
   ranges: FurnaceRanges,
   furnaceBurden: FurnaceBurden,
@@ -118,13 +118,6 @@ export function listSlagOffers(
       band: resolveRatioBand(bands, outcome.isOk ? outcome.value.slag.compositionPct.al2o3 : 0),
       minKey: 'mgoToAl2o3Min',
       maxKey: 'mgoToAl2o3Max',
-    },
-    {
-      label: 'Fuel rate',
-      range: ranges.fuel,
-      band: { greenMin: bands.fuelMinKgPerThm, greenMax: bands.fuelMaxKgPerThm },
-      minKey: 'fuelMinKgPerThm',
-      maxKey: 'fuelMaxKgPerThm',
     },
   ]);
 }
