@@ -60,7 +60,7 @@ test('a burden change', async ({ page }) => {
   await fillField(page, 'Coke weight', '');
   await getField(page, 'Coke weight').pressSequentially('16400');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Thermal state/);
+  await openTool(page, 'Thermal state');
   await page.getByText(/^Descending/).waitFor();
   await captureScreen(page, 'measurements/burden-change');
 });
