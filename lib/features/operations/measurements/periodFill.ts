@@ -162,8 +162,10 @@ export function buildPeriodFill<Key extends string>(
   const entries = getKeys(definitions).flatMap((key) => {
     const [mean, definition] = [means[key], definitions[key]];
     if (!mean) return [];
-    const value = roundToDecimals(mean.value, definition.decimals);
-    return { ...mean, key, definition, value, isValid: validateInputValue(definition, value).isOk };
+    // Rounding coal to whole kilograms would show as a cause of up to 0.9 kg/t of coke.
+    const decimals = definition.unit === 'kg/t' ? Math.max(1, definition.decimals) : definition.decimals;
+    const value = roundToDecimals(mean.value, decimals);
+    return { ...mean, key, definition, decimals, value, isValid: validateInputValue(definition, value).isOk };
   });
   const validEntries = entries.filter(({ isValid }) => isValid);
   if (validEntries.length === 0) return null;
@@ -183,7 +185,7 @@ export function buildPeriodFill<Key extends string>(
         { label: 'Mean', isNumeric: true },
         { label: 'Days', isNumeric: true, weight: 0.8 },
       ],
-      rows: listedEntries.map(({ definition: { label, unit, decimals }, value, dayCount }) => [
+      rows: listedEntries.map(({ definition: { label, unit }, decimals, value, dayCount }) => [
         formatHeading(label, unit),
         formatValue(value, decimals, unit),
         formatNumber(dayCount, 0),
