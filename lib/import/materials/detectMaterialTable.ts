@@ -2,7 +2,7 @@ import { transposeRows, type SourceTable } from '@/lib/import/cells';
 import { assignColumnIds, getHeaderSignature, type SourceColumn } from '@/lib/import/columnMapping';
 import { createLabelMatcher } from '@/lib/import/createLabelMatcher';
 import type { MaterialSchema } from '@/lib/import/importTarget';
-import { isNumberCell } from '@/lib/import/parseNumberCell';
+import { isNumberCell, parseNumberCell } from '@/lib/import/parseNumberCell';
 import { splitSpacedRows } from '@/lib/import/splitSpacedRows';
 import { isKnownUnit, normalizeUnit } from '@/lib/import/units';
 import { isWholly, matchesWords } from '@/lib/import/wordPatterns';
@@ -40,8 +40,8 @@ interface SourceContext extends Vocabulary {
 const WATER_FIELD = { water: { label: 'H₂O', unit: '%' } } as const;
 const HEADING_ROLES = ['nameHeader', 'sampleHeader', 'typeHeader', 'valueLabel', 'unitLabel'] as const;
 const ORE_KEYS = ['sio2', 'al2o3', 'cao', 'mgo', 'al', 'ca', 'mg'];
-/** What the numbers of a list without headings can be, besides weights. */
-const BARE_LIST_KEYS = ['pricePerT', 'fe', 'moisture'];
+/** A list without headings is read only if a number exceeds this, because percentages could be anything. */
+const MAX_PERCENTAGE = 100;
 const CHARGE_UNIT_PATTERN = /\/(charge|ch|batch)$/;
 const WEIGHT_UNIT_PATTERN = /\b(?:weights?|quantities) (?:are )?(?:in |\()([^\s,;)]+)/i;
 
@@ -152,22 +152,30 @@ function findColumnTables(rows: readonly ScannedRow[], context: SourceContext): 
   });
 }
 
-/** Finds a list of names with one number each and no headings, whose meaning the user is then asked for. */
+/** Finds a list of names with one amount each and no headings. The user is asked whether those are weights or prices. */
 function findBareList(
   rows: readonly ScannedRow[],
   context: SourceContext,
-  weightLabel: string,
+  { definitions, weightKey }: MaterialSchema,
 ): MaterialTable[] {
   const isEntry = ({ cells, texts, numberCount }: ScannedRow): boolean =>
     cells.length === 2 && texts.length === 1 && numberCount === 1;
+  const isMaterialAmount = ({ cells: [name, amount] }: ScannedRow): boolean => {
+    const parsed = parseNumberCell(amount);
+    if (parsed.kind !== 'number' || !context.findType(name)) return false;
+    return (typeof parsed.value === 'number' ? parsed.value : parsed.value.groupedValue) > MAX_PERCENTAGE;
+  };
   // A line of one text is a title or a greeting, and a row of several is a header.
   const entries = rows.filter(({ texts, numberCount }) => numberCount > 0 || texts.length > 1);
-  if (!entries.every(isEntry) || !entries.some(({ cells }) => context.findType(cells[0]))) return [];
-  const keys = [context.weightKey, ...BARE_LIST_KEYS];
-  return findRowTables([scanRow(['Material', weightLabel]), ...entries], context).map((table) => ({
-    ...table,
-    columns: assignColumnIds(table.columns.map((column) => ({ ...column, label: 'No heading', keys }))),
-  }));
+  const keys = [weightKey, 'pricePerT'];
+  if (!keys.every((key) => key in definitions) || !entries.every(isEntry) || !entries.some(isMaterialAmount))
+    return [];
+  return findRowTables([scanRow(['Material', definitions[weightKey].label]), ...entries], context).map(
+    (table) => ({
+      ...table,
+      columns: assignColumnIds(table.columns.map((column) => ({ ...column, label: 'No heading', keys }))),
+    }),
+  );
 }
 
 function statesBasis({ titles }: MaterialTable): boolean {
@@ -239,9 +247,7 @@ export function detectMaterialTable(
     const rows = scanRows(stackMaterialColumns(source.rows, vocabulary));
     const context = { ...vocabulary, source, weightKey: schema.weightKey };
     const headedTables = [...findRowTables(rows, context), ...findColumnTables(rows, context)];
-    return headedTables.length > 0
-      ? headedTables
-      : findBareList(rows, context, schema.definitions[schema.weightKey].label);
+    return headedTables.length > 0 ? headedTables : findBareList(rows, context, schema);
   });
   return joinRepeatedTables(tables)
     .map((table) => ({ table, score: scoreTable(table) }))
