@@ -9,9 +9,7 @@ import {
 } from '@/lib/engine/operations/delays/summarizeDelays';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { createCast } from '@/lib/features/operations/casts/casts';
-import { resolveHearthSettings } from '@/lib/features/operations/hearth/resolveHearthSettings';
 import type { Cast } from '@/lib/storage/tables/operations/casts';
-import { shiftSettingsSchema } from '@/lib/storage/tables/operations/shiftSettings';
 import { drawDrift, drawNoise, type Random } from './random';
 import { getBurdenAt, type SampleBurdens } from './sampleBurdens';
 import type { SampleTimeline } from './sampleTimeline';
@@ -75,10 +73,7 @@ export function generateCasts(
 ): WeighedCast[] {
   const { furnaceBurden, days, random } = timeline;
   const furnaceId = furnaceBurden.furnace.id;
-  const hearth = resolveHearthSettings(
-    furnaceBurden,
-    shiftSettingsSchema.parse({ id: furnaceId, furnaceId }),
-  );
+  const { tapholeCount } = resolveFurnaceProfile(furnaceBurden.furnace);
   const cycles = listCastingRuns(timeline, delays).flatMap((run) => splitIntoCycles(run, random));
   return cycles.map((cycle, index) => {
     const overlappingDelays = delays.filter((delay) => calculateOverlap(delay, cycle) > 0);
@@ -88,14 +83,13 @@ export function generateCasts(
     const { slagKgPerThm } = getBurdenAt(burdens, cycle.endMs).evaluation.result;
     const openedMs = floorToMinute(cycle.startMs + random(14, 27) * MS_PER_MINUTE);
     return {
-      ...createCast(furnaceId, 1 + (index % hearth.tapholeCount), openedMs),
+      ...createCast(furnaceId, 1 + (index % tapholeCount), openedMs),
       castNo: String(FIRST_CAST_NO + index),
       slagStartedAt: toIsoString(floorToMinute(openedMs + random(10, 25) * MS_PER_MINUTE)),
       closedAt: toIsoString(cycle.endMs),
       isDry: true,
       ironT,
       slagT: Math.round(((ironT * slagKgPerThm) / KG_PER_TONNE) * (1 + drawNoise(random, 0.02))),
-      hearth,
     };
   });
 }

@@ -9,6 +9,7 @@ import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { listCircuitFindings, listCoolingFindings } from './coolingFindings';
 import { evaluateCooling, type CoolingEvaluation } from './evaluateCooling';
+import { muteEndedSample } from './muteEndedSample';
 import { readCoolingRecords, type CoolingRecords } from './readCoolingRecords';
 import {
   buildStatusSection,
@@ -67,7 +68,10 @@ export async function readCoolingStatus(
   const records = await readCoolingRecords(connection, furnace, nowMs, until);
   const evaluation = evaluateCooling(records, nowMs);
   if (evaluation.circuits.length + evaluation.loops.length === 0 && !evaluation.tank.holdUp) return null;
-  return summarizeCooling(evaluation, listCoolingFindings(evaluation, records), records);
+  return muteEndedSample(
+    summarizeCooling(evaluation, listCoolingFindings(evaluation, records), records),
+    furnace,
+  );
 }
 
 /** Returns the alarms that the rounds of `range` raised, and that its end no longer shows. */

@@ -2,6 +2,7 @@ import type { TimeRange } from '@/lib/charts/trendRange';
 import type { StatusLabel } from '@/lib/display/figures';
 import { formatQuantity } from '@/lib/display/formatNumber';
 import { classifyHearthWear } from '@/lib/engine/operations/hearth-wear/classifyHearthWear';
+import { muteEndedSample } from '@/lib/features/operations/cooling/muteEndedSample';
 import {
   buildStatusSection,
   compareUrgency,
@@ -57,7 +58,7 @@ export async function readWearStatus(
   const records = await readWearRecords(connection, furnace, nowMs, untilMs);
   const evaluation = evaluateWear(records, nowMs);
   if (evaluation.points.length + evaluation.signs.length === 0) return null;
-  return summarizeWear(evaluation, listWearFindings(evaluation, records), records);
+  return muteEndedSample(summarizeWear(evaluation, listWearFindings(evaluation, records), records), furnace);
 }
 
 /** Returns the alarms that stood at each reading in the last three days of `range`, and that its end no longer shows. */

@@ -103,12 +103,10 @@ describe.each([
 
   it('stores only casts and delays that their forms accept', async () => {
     const { connection, nowMs } = device;
+    const { maxCastMin } = (await evaluateHearthAt(device, nowMs)).settings;
     const errors = [];
     for (const cast of await listRecords(connection, CASTS_TABLE))
-      errors.push(
-        await findCastError(connection, cast, nowMs),
-        findDurationQuery(cast, cast.hearth.maxCastMin),
-      );
+      errors.push(await findCastError(connection, cast, nowMs), findDurationQuery(cast, maxCastMin));
     for (const delay of await listRecords(connection, DELAYS_TABLE))
       errors.push(await findDelayError(connection, delay, nowMs));
 
@@ -186,6 +184,16 @@ describe('a sample that is left alone', () => {
     const { statusLabel } = await evaluateHearthAt(device, device.nowMs + 3 * MS_PER_DAY);
 
     expect(statusLabel).toEqual({ tone: 'neutral', label: 'Sample ended' });
+  });
+
+  it.each([
+    ['cooling', readCoolingStatus],
+    ['hearth wear', readWearStatus],
+  ])('returns no %s alarm three days later', async (_, readStatus) => {
+    expect(await readStatus(device.connection, device.furnace, device.nowMs + 3 * MS_PER_DAY)).toMatchObject({
+      statusLabel: { tone: 'neutral' },
+      findings: [],
+    });
   });
 
   it('schedules no alert, even when alerts are enabled for it', async () => {

@@ -14,11 +14,10 @@ const CAST_INTERVAL_MS = 2 * MS_PER_HOUR;
 function buildSiliconChart(width: number): Drawing {
   return buildLineChart(
     {
-      description: 'Silicon stays near its median for nine casts, and then falls three times running.',
+      description: 'Silicon stays near 0.5 % for nine casts, and then falls three times running.',
       xAxis: { label: 'Cast', domain: [1, SI_PCT.length], ticks: [1, 4, 8, 12] },
       yAxis: { label: 'Silicon, %', domain: [0.2, 0.7] },
       series: [{ points: SI_PCT.map((y, index) => ({ x: index + 1, y })), hasDots: true }],
-      markers: [{ axis: 'y', value: calculateMedian(SI_PCT), label: 'Median' }],
     },
     width,
   );
