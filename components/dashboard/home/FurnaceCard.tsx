@@ -1,92 +1,100 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { openToolRoute } from '@/components/dashboard/tools/openToolRoute';
 import { FurnaceIdentity } from '@/components/furnace/setup/FurnaceIdentity';
-import { useFurnaceBurden, type FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
-import { useThermalState } from '@/components/operations/analyses/useThermalState';
-import { useHearthStatus } from '@/components/operations/hearth/useHearthStatus';
-import { useDatabaseWrite } from '@/components/storage/useDatabaseWrite';
 import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
-import { FigureRow } from '@/components/ui/Figures';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
-import { describeValue, formatNumber } from '@/lib/display/formatNumber';
-import { isDefaultBurden } from '@/lib/features/furnace/burden/createBurden';
-import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
-import { summarizeThermalState } from '@/lib/features/operations/analyses/thermalAdvice';
-import { describeLevelCaveat } from '@/lib/features/operations/hearth/hearthFigures';
+import type { StatusLabel } from '@/lib/display/figures';
+import { SPACING } from '@/lib/display/tokens';
+import { listHeadlines } from '@/lib/features/dashboard/home/furnaceSummary';
+import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import type { RecentTrend } from '@/lib/features/dashboard/home/recentTrends';
+import { getToolRoute, getTrendRoute } from '@/lib/features/dashboard/tools/toolCatalog';
+import { formatShiftTimes } from '@/lib/features/operations/shifts/shifts';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
-import { updatePreferences } from '@/lib/storage/tables/system/preferences';
-import { LogActions } from './LogActions';
+import { FigureButton } from './FigureButton';
 
-function FurnaceOverview({ furnaceBurden }: FurnaceProps): ReactElement {
-  const hearth = useHearthStatus(furnaceBurden);
-  const { data: thermal } = useThermalState(furnaceBurden);
-  const outcome = evaluateBurden(furnaceBurden);
-  const burden = outcome.isOk ? outcome.value : null;
-  const castCaveat = hearth?.evaluation && describeLevelCaveat(hearth.evaluation);
+interface FurnaceCardProps {
+  overview: FurnaceOverview;
+  status?: StatusLabel;
+}
+
+function Yesterday({ furnace, trends }: { furnace: Furnace; trends: readonly RecentTrend[] }): ReactElement {
   return (
-    <>
-      <FurnaceIdentity furnace={furnaceBurden.furnace}>
-        {hearth && <StatusChip {...hearth.statusLabel} subject="Hearth" />}
-      </FurnaceIdentity>
+    <Column>
       <Divider />
-      <FigureRow
-        figures={[
-          hearth?.level
-            ? { label: 'Hearth level', value: formatNumber(hearth.level.levelPct, 0), unit: '%' }
-            : {
-                label: 'Slag rate',
-                ...describeValue(burden && burden.result.slagKgPerThm, 0, 'kg/t'),
-              },
-          { label: 'Slag B2', value: formatNumber(burden && burden.slag.b2, 2) },
-          { label: 'Coke rate', ...describeValue(burden && burden.result.cokeKgPerThm, 0, 'kg/t') },
-        ]}
-      />
-      {thermal?.thermal && (
-        <Row gap="sm" justify="space-between" shouldWrap>
-          <AppText variant="caption" color="textSecondary">
-            {summarizeThermalState(thermal)}
-          </AppText>
-          <StatusChip {...thermal.statusLabel} subject="Thermal state" />
-        </Row>
-      )}
-      {castCaveat && (
-        <AppText variant="caption" color="warning">
-          {castCaveat}
+      <Row justify="space-between" style={styles.heading}>
+        <AppText variant="button" role="heading" aria-level={2}>
+          {trends.length > 0 ? 'Yesterday' : 'Trends start tomorrow'}
         </AppText>
-      )}
-      {isDefaultBurden(furnaceBurden) && (
-        <AppText variant="caption" color="textSecondary">
-          From a typical burden, until you enter your own.
-        </AppText>
-      )}
-    </>
+        <TextButton
+          label="Daily report"
+          accessibilityLabel={`Daily report for ${furnace.name}`}
+          onPress={() => openToolRoute(getToolRoute('dailyReport', furnace.id))}
+        />
+      </Row>
+      <Row gap="sm" align="flex-start" shouldWrap>
+        {trends.map(({ key, figure, trend }) => (
+          <FigureButton
+            key={key}
+            figure={figure}
+            trend={trend}
+            accessibilityLabel={`${figure.label} trend, yesterday`}
+            onPress={() => openToolRoute(getTrendRoute(furnace.id, key))}
+          />
+        ))}
+      </Row>
+    </Column>
   );
 }
 
-export function FurnaceCard({ furnace }: { furnace: Furnace }): ReactElement {
-  const writeDatabase = useDatabaseWrite();
-  const { data: furnaceBurden } = useFurnaceBurden(furnace.id);
-
-  async function openFurnace(): Promise<void> {
-    await writeDatabase((connection) => updatePreferences(connection, { selectedFurnaceId: furnace.id }));
-    router.navigate('/furnace');
-  }
-
+/** The state of the selected furnace now, and yesterday against its targets. */
+export function FurnaceCard({
+  overview: { furnace, states, recentLog },
+  status,
+}: FurnaceCardProps): ReactElement {
+  const headlines = listHeadlines(states);
+  const caveat = states.hearth?.caveat;
   return (
-    <>
-      <Touchable onPress={() => void openFurnace()}>
-        <Card>
-          {furnaceBurden ? (
-            <FurnaceOverview furnaceBurden={furnaceBurden} />
-          ) : (
-            <FurnaceIdentity furnace={furnace} />
-          )}
-        </Card>
+    <Card style={styles.card}>
+      <Touchable accessibilityHint="Opens its tools" onPress={() => router.navigate('/furnace')}>
+        <FurnaceIdentity
+          furnace={furnace}
+          description={recentLog ? `Shift ${formatShiftTimes(recentLog.shift)}` : undefined}
+        >
+          {status && <StatusChip {...status} subject={furnace.name} />}
+        </FurnaceIdentity>
       </Touchable>
-      {furnaceBurden && <LogActions furnaceBurden={furnaceBurden} />}
-    </>
+      {headlines.length > 0 && (
+        <>
+          <Divider />
+          <Row gap="sm" align="flex-start" shouldWrap>
+            {headlines.map(({ toolId, figure }) => (
+              <FigureButton
+                key={figure.label}
+                figure={figure}
+                onPress={() => openToolRoute(getToolRoute(toolId, furnace.id))}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+      {caveat ? (
+        <AppText variant="caption" color="warning">
+          {caveat}
+        </AppText>
+      ) : null}
+      {recentLog && <Yesterday furnace={furnace} trends={recentLog.trends} />}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md, gap: SPACING.sm },
+  heading: { marginBottom: -SPACING.sm },
+});

@@ -1,66 +1,65 @@
 import { router } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SearchButton } from '@/components/dashboard/tools/SearchButton';
-import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
-import { TourRow } from '@/components/learning/tour/TourRow';
-import { ActionPlansCard } from '@/components/operations/action-plans/ActionPlansCard';
-import { RecentPlans } from '@/components/planners/plans/RecentPlans';
-import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
-import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
-import { BackupAlert } from '@/components/system/backup/BackupAlert';
+import { useMinuteQuery } from '@/components/storage/useMinuteQuery';
 import { AdBanner } from '@/components/system/premium/AdBanner';
 import { UpdateBanner } from '@/components/system/update/UpdateBanner';
-import { TextButton } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/Button';
+import { useColorStyles } from '@/components/ui/colorStyles';
+import { useColumnCount } from '@/components/ui/ColumnGrid';
+import { IconTile } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { listFurnaces } from '@/lib/storage/tables/furnace/furnaces';
-import { FurnaceCard } from './FurnaceCard';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { readFurnaceOverviews } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import { HomeContent } from './HomeContent';
 
-/** It shows its own loading and error states, so that the action plans below it are always reachable. */
-function FurnaceList(): ReactElement {
-  const { data: furnaces, isError, refetch } = useDatabaseQuery(['furnaces'], listFurnaces);
-  if (isError) {
-    return (
-      <Notice
-        tone="red"
-        title="Your furnaces could not be read"
-        text="Nothing has been changed or deleted."
-        action={{ label: 'Try again', onPress: () => void refetch() }}
-      />
-    );
-  }
-  if (!furnaces) return <LoadingState />;
-  return (
-    <>
-      <UnreadableNotice count={furnaces.unreadableCount} />
-      {furnaces.records.length === 0 && (
-        <NoFurnaceState>
-          <TextButton label="Restore from backup" onPress={() => router.push('/restore')} />
-        </NoFurnaceState>
-      )}
-      {furnaces.records.length === 0 && (
-        <ListCard>
-          <TourRow />
-        </ListCard>
-      )}
-      {furnaces.records.map((furnace) => (
-        <FurnaceCard key={furnace.id} furnace={furnace} />
-      ))}
-    </>
-  );
+const ACTION_PLANS_LABEL = 'Emergency action plans';
+
+function openActionPlans(): void {
+  router.navigate('/action-plans');
 }
 
+/** The emergency action plans never scroll away: they are in the header of a wide Home, and else at its foot. */
 export function HomeScreen(): ReactElement {
+  const { background, border } = useColorStyles();
+  const query = useMinuteQuery(['furnaceOverviews'], readFurnaceOverviews);
+  const isWide = useColumnCount(2) > 1 && query.data?.records.length !== 0;
   return (
-    <Screen title="Ironstave" isTabRoot actions={<SearchButton />}>
-      <UpdateBanner />
-      <BackupAlert />
-      <FurnaceList />
-      <ActionPlansCard />
-      <RecentPlans />
-      <AdBanner />
+    <Screen
+      title="Ironstave"
+      isTabRoot
+      isWide={isWide}
+      isScrollable={false}
+      actions={
+        <>
+          {isWide && (
+            <Button label={ACTION_PLANS_LABEL} icon={Siren} variant="danger" onPress={openActionPlans} />
+          )}
+          <SearchButton />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        <UpdateBanner />
+        <HomeContent query={query} />
+        <AdBanner />
+      </ScreenScrollView>
+      {!isWide && (
+        <View style={[styles.actionPlans, background.surface, border.border]}>
+          <ListRow
+            leading={<IconTile icon={Siren} tone="red" size={28} />}
+            title={ACTION_PLANS_LABEL}
+            onPress={openActionPlans}
+          />
+        </View>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actionPlans: { borderTopWidth: 1 },
+});

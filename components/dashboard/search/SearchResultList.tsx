@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { ReactElement } from 'react';
 import { ActionPlanRow } from '@/components/operations/action-plans/ActionPlanRow';
-import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
+import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansRow';
 import { useActionPlans } from '@/components/operations/action-plans/useActionPlans';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
-import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
+import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansRow';
 import { CurrentLeakNotice } from '@/components/operations/days/LeakNotice';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useMinuteQuery } from '@/components/storage/useMinuteQuery';
 import { ListCard } from '@/components/ui/Card';
 import { readToolStates } from '@/lib/features/dashboard/tools/readToolStates';
 import { listGroupTools } from '@/lib/features/dashboard/tools/toolCatalog';
+import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { ToolGroup } from '@/lib/storage/tables/system/preferences';
 import { ToolGrid } from './ToolGrid';
@@ -14,8 +15,12 @@ import { ToolGrid } from './ToolGrid';
 /** The tiles of one group with their live figures, and the links that belong to it. */
 export function ToolGroupView({ furnace, group }: { furnace: Furnace; group: ToolGroup }): ReactElement {
   const toolIds = listGroupTools(group);
-  const { data: states, isError } = useMinuteQuery(['toolStates', furnace.id, group], (connection, nowMs) =>
-    readToolStates(connection, furnace.id, toolIds, nowMs),
+  const { data: states, isError } = useMinuteQuery(
+    ['toolStates', furnace.id, group],
+    async (connection, nowMs) => {
+      const furnaceBurden = await findFurnaceBurden(connection, furnace.id);
+      return furnaceBurden && readToolStates({ connection, furnaceBurden, nowMs }, toolIds);
+    },
   );
   return (
     <>

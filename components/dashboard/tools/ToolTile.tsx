@@ -8,7 +8,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/lib/display/tokens';
 import { FURNACE_TOOLS, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
-import type { ToolState } from '@/lib/features/dashboard/tools/toolState';
+import { formatReading, type ToolState } from '@/lib/features/dashboard/tools/toolState';
 import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
 import { TOOL_ICONS } from './toolIcons';
 
@@ -22,10 +22,9 @@ interface ToolTileProps {
 export function ToolTile({ toolId, state = {}, onPress }: ToolTileProps): ReactElement {
   const { title, description } = FURNACE_TOOLS[toolId];
   const { status, caveat, reading = { value: '', note: description } } = state;
-  const readingText = `${reading.value} ${reading.note}`.trim();
   return (
     <Touchable
-      aria-label={[title, status?.label, readingText, caveat].filter(Boolean).join(', ')}
+      aria-label={[title, status?.label, formatReading(reading), caveat].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.target}
     >

@@ -8,11 +8,12 @@ import { FURNACE_EMBLEM } from '@/lib/charts/furnaceEmblem';
 import { describeFurnace } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 
-/** The emblem, name and size of `furnace`. `children` sit at the right, or below on a narrow screen. */
+/** The emblem and name of `furnace`, and by default its size. `children` sit at the right, or below on a narrow screen. */
 export function FurnaceIdentity({
   furnace,
+  description = describeFurnace(furnace),
   children,
-}: PropsWithChildren<{ furnace: Furnace }>): ReactElement {
+}: PropsWithChildren<{ furnace: Furnace; description?: string }>): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <Row gap="md">
@@ -23,7 +24,7 @@ export function FurnaceIdentity({
         <Column style={isLargeText ? styles.fullWidth : styles.names}>
           <AppText variant="title">{furnace.name}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {describeFurnace(furnace)}
+            {description}
           </AppText>
           {furnace.isSample && (
             <AppText variant="caption" color="primary">

@@ -62,7 +62,7 @@ interface ThermalRecords {
   chartStartMs: number;
 }
 
-async function readThermalRecords(
+export async function readThermalRecords(
   connection: SqlConnection,
   furnaceBurden: FurnaceBurden,
   castCount: number,

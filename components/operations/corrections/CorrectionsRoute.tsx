@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansCard';
+import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';

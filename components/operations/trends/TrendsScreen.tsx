@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState, type ReactElement } from 'react';
 import { TrendChart } from '@/components/charts/TrendChart';
@@ -22,19 +22,15 @@ import { Row } from '@/components/ui/Layout';
 import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/components/ui/useNow';
-import { countTrendDays, createTrendRange, extendTrendRange, type TrendRange } from '@/lib/charts/trendRange';
+import { countTrendDays, extendTrendRange, type TrendRange } from '@/lib/charts/trendRange';
 import type { LoggedCast } from '@/lib/features/operations/analyses/loggedCasts';
 import { DAY_METHOD_NOTES } from '@/lib/features/operations/days/dayMethod';
-import {
-  convertDayToDate,
-  findProductionDay,
-  getMonth,
-  getMonthDays,
-} from '@/lib/features/operations/shifts/productionDays';
+import { findProductionDay } from '@/lib/features/operations/shifts/productionDays';
 import {
   buildCastTrend,
   buildDailyTrend,
   convertToDayRange,
+  createInitialTrendRange,
   describeFigurePoint,
   selectDays,
 } from '@/lib/features/operations/trends/buildFigureTrend';
@@ -47,6 +43,7 @@ import {
   type LogPeriod,
 } from '@/lib/features/operations/trends/logDays';
 import {
+  FIGURE_KEYS,
   getLogFigure,
   listRecordedFigures,
   type FigureKey,
@@ -60,18 +57,10 @@ import { ScatterCard } from './ScatterCard';
 const TITLE = 'Trends';
 /** Up to this many days, the ranges on both sides are read too, so that a drag reveals them. */
 const MAX_PREFETCHED_DAY_COUNT = 92;
-/** Before this day of the month, the calendar month has too few days to show a trend. */
-const MIN_CALENDAR_MONTH_DATE = 8;
 const RESOLUTION_CHOICES = [
   { value: false, label: 'By day' },
   { value: true, label: 'By cast' },
 ];
-
-function createInitialRange(today: string): TrendRange {
-  const date = convertDayToDate(today);
-  const lastDay = date.getDate() < MIN_CALENDAR_MONTH_DATE ? today : getMonthDays(getMonth(today)).lastDay;
-  return createTrendRange('month', convertDayToDate(lastDay).getTime());
-}
 
 /** Reads the log for `range`, and keeps that of the previous range while it loads. */
 function useTrendPeriod(
@@ -106,7 +95,8 @@ function TrendsContent({
   onRangeChange,
 }: TrendsContentProps): ReactElement {
   const { furnace } = furnaceBurden;
-  const [selectedKey, setSelectedKey] = useState<FigureKey | null>(null);
+  const { figure } = useLocalSearchParams<{ figure?: string }>();
+  const [selectedKey, setSelectedKey] = useState(FIGURE_KEYS.find((key) => key === figure) ?? null);
   const [otherKey, setOtherKey] = useState<FigureKey | null>(null);
   const [isByCast, setIsByCast] = useState(false);
   const [sheet, setSheet] = useState<'figure' | 'other' | LoggedCast | null>(null);
@@ -234,7 +224,7 @@ function TrendsContent({
 
 export function TrendsScreen({ furnaceBurden, calendar }: CalendarProps): ReactElement {
   const today = findProductionDay(calendar, useNow()).day;
-  const [range, setRange] = useState(() => createInitialRange(today));
+  const [range, setRange] = useState(() => createInitialTrendRange(today));
   const query = useTrendPeriod(furnaceBurden, range, today);
   return (
     <QueryScreen title={TITLE} query={query}>

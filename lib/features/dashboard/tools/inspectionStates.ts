@@ -1,8 +1,9 @@
 import { formatAge, formatRelativeTime } from '@/lib/display/clockTime';
 import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { hasSampleEnded } from '@/lib/features/furnace/setup/hasSampleEnded';
 import { resolveFurnaceProfile } from '@/lib/features/furnace/setup/resolveFurnaceProfile';
 import { readCoolingStatus } from '@/lib/features/operations/cooling/coolingStatus';
-import { isAlarm, type RoundStatus } from '@/lib/features/operations/cooling/roundStatus';
+import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
 import { readWearStatus } from '@/lib/features/operations/hearth-wear/wearStatus';
 import { listUnitNumbers } from '@/lib/features/operations/shifts/listUnitNumbers';
 import {
@@ -103,30 +104,34 @@ export async function readTapholeStates(context: ToolContext): Promise<ToolState
   };
 }
 
-function describeRoundState(toolId: 'cooling' | 'wear', round: RoundStatus | null): ToolStates {
+async function readRoundStates(
+  { connection, furnaceBurden: { furnace }, nowMs }: ToolContext,
+  toolId: 'cooling' | 'wear',
+  readStatus: typeof readCoolingStatus | typeof readWearStatus,
+): Promise<ToolStates> {
+  const round = await readStatus(connection, furnace, nowMs);
   if (!round) return {};
-  const { statusLabel, summary, findings } = round;
+  const { statusLabel, summary, findings, lastReadMs } = round;
   const state: ToolState = {
     status: statusLabel,
-    reading: summary ? { value: summary, note: '' } : undefined,
-    alerts: findings.map(({ tone, title, text, route }) => ({
-      tone,
-      title,
-      text: `${FURNACE_TOOLS[toolId].title} · ${getFirstSentence(text)}`,
-      route,
-    })),
+    reading:
+      summary && lastReadMs !== null ? { value: summary, note: formatAge(lastReadMs, nowMs) } : undefined,
+    alerts: findings
+      .filter(({ id }) => id !== 'overdue' || !hasSampleEnded(furnace, nowMs))
+      .map(({ tone, title, text, route }) => ({
+        tone,
+        title,
+        text: `${FURNACE_TOOLS[toolId].title} · ${getFirstSentence(text)}`,
+        route,
+      })),
   };
   return { [toolId]: state };
 }
 
-export async function readCoolingStates({
-  connection,
-  furnaceBurden,
-  nowMs,
-}: ToolContext): Promise<ToolStates> {
-  return describeRoundState('cooling', await readCoolingStatus(connection, furnaceBurden.furnace, nowMs));
+export function readCoolingStates(context: ToolContext): Promise<ToolStates> {
+  return readRoundStates(context, 'cooling', readCoolingStatus);
 }
 
-export async function readWearStates({ connection, furnaceBurden, nowMs }: ToolContext): Promise<ToolStates> {
-  return describeRoundState('wear', await readWearStatus(connection, furnaceBurden.furnace, nowMs));
+export function readWearStates(context: ToolContext): Promise<ToolStates> {
+  return readRoundStates(context, 'wear', readWearStatus);
 }

@@ -1,5 +1,3 @@
-import type { SqlConnection } from '@/lib/storage/database';
-import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { readDelayStates, readHearthStates, readThermalStates } from './castingStates';
 import { readCoolingStates, readTapholeStates, readTuyereStates, readWearStates } from './inspectionStates';
 import { readPlannerStates, readRecipeStates } from './planStates';
@@ -26,7 +24,7 @@ const STATE_READERS: Partial<Record<ToolId, (context: ToolContext) => Promise<To
   recipes: readRecipeStates,
 };
 
-function createUnreadableStates(toolId: ToolId): ToolStates {
+export function createUnreadableStates(toolId: ToolId): ToolStates {
   const state: ToolState = {
     status: { tone: 'amber', label: 'Unreadable' },
     alerts: [
@@ -40,19 +38,10 @@ function createUnreadableStates(toolId: ToolId): ToolStates {
   return { [toolId]: state };
 }
 
-/** Returns the states of `toolIds` at `nowMs`. A tool whose records are unreadable is amber, and hides no other. */
-export async function readToolStates(
-  connection: SqlConnection,
-  furnaceId: string,
-  toolIds: readonly ToolId[],
-  nowMs: number,
-): Promise<ToolStates> {
-  const furnaceBurden = await findFurnaceBurden(connection, furnaceId);
-  if (!furnaceBurden) return {};
+/** Returns the states of `toolIds`. A tool whose records are unreadable is amber, and hides no other. */
+export async function readToolStates(context: ToolContext, toolIds: readonly ToolId[]): Promise<ToolStates> {
   const states: ToolStates = {};
-  for (const toolId of toolIds) {
-    const context = { connection, furnaceBurden, nowMs };
+  for (const toolId of toolIds)
     Object.assign(states, await STATE_READERS[toolId]?.(context).catch(() => createUnreadableStates(toolId)));
-  }
   return states;
 }

@@ -1,15 +1,16 @@
 import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatDay } from '@/lib/display/formatDate';
-import { describeValue, formatCount, formatQuantity } from '@/lib/display/formatNumber';
+import { formatCount, formatQuantity } from '@/lib/display/formatNumber';
 import type { Unit } from '@/lib/display/unitTable';
+import { hasSampleEnded } from '@/lib/features/furnace/setup/hasSampleEnded';
 import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
 import { findCurrentLeakAdvice, listDayQueries } from '@/lib/features/operations/days/dayAdvice';
 import { getDayValue } from '@/lib/features/operations/days/dayValues';
 import { convertDayToDate, formatProductionDay } from '@/lib/features/operations/shifts/productionDays';
 import { calculateTargetShare, type LogPeriod } from '@/lib/features/operations/trends/logDays';
 import { calculateLogFigure } from '@/lib/features/operations/trends/logFigures';
-import { readRecentPeriod } from '@/lib/features/operations/trends/logDays';
-import { getToolRoute } from './toolCatalog';
+import { readRecentPeriod } from '@/lib/features/operations/trends/measuredMeans';
+import { getDayRoute } from './toolCatalog';
 import {
   convertAdviceToAlerts,
   type ToolAlert,
@@ -23,10 +24,6 @@ const CHECKED_DAY_COUNT = 7;
 /** The time after the end of a day in which its record is not yet overdue. */
 const RECORD_DUE_MS = 2 * MS_PER_HOUR;
 
-function getDayRoute(furnaceId: string, day: string): string {
-  return `${getToolRoute('day', furnaceId)}?day=${day}`;
-}
-
 /** Returns the reminder for the days without a record that follow a day with one. */
 function listMissingDayAlerts({ furnace, days, earlierDays, nowMs }: LogPeriod): ToolAlert[] {
   const firstRecordedDay = [...earlierDays, ...days].find(({ record }) => record)?.day;
@@ -35,7 +32,7 @@ function listMissingDayAlerts({ furnace, days, earlierDays, nowMs }: LogPeriod):
       firstRecordedDay !== undefined && day > firstRecordedDay && !record && nowMs - endMs >= RECORD_DUE_MS,
   );
   const lastMissing = missingDays.at(-1);
-  if (!lastMissing) return [];
+  if (!lastMissing || hasSampleEnded(furnace, nowMs)) return [];
   return [
     {
       tone: 'neutral',
@@ -85,7 +82,6 @@ export async function readRecordStates({
         alerts.length === 0
           ? undefined
           : { tone: alerts[0].tone, label: isAlarm(alerts[0]) ? 'Check' : 'Due' },
-      figures: outputT === null ? [] : [{ label: 'Yesterday', ...describeValue(outputT, 0, 't') }],
       alerts,
     },
     dailyReport: describeReading(outputT, 0, 't', 'yesterday'),

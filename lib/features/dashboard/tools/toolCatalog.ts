@@ -213,6 +213,14 @@ export function listGroupTools(group: ToolGroup): ToolId[] {
   return TOOL_IDS.filter((toolId) => FURNACE_TOOLS[toolId].group === group);
 }
 
+export function getDayRoute(furnaceId: string, day: string): string {
+  return `${getToolRoute('day', furnaceId)}?day=${day}`;
+}
+
+export function getTrendRoute(furnaceId: string, figureKey: string): string {
+  return `${getToolRoute('trends', furnaceId)}?figure=${figureKey}`;
+}
+
 export function getToolRoute(toolId: ToolId, furnaceId: string): string {
   return `/furnace/${furnaceId}/${FURNACE_TOOLS[toolId].path}`;
 }

@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '@/lib/core/constants';
 import type { Advice, Figure, StatusLabel } from '@/lib/display/figures';
+import { hasSampleEnded } from '@/lib/features/furnace/setup/hasSampleEnded';
 import { hasLoggedStop } from '@/lib/features/operations/cooling/readCoolingRecords';
 import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
 import type { SqlConnection } from '@/lib/storage/database';
@@ -49,17 +50,18 @@ export function convertAdviceToAlerts(title: string, advice: readonly Advice[]):
   return advice.filter(isAlarm).map(({ tone, text }) => ({ tone, title, text: getFirstSentence(text) }));
 }
 
-export function isLogKept(lastEntryMs: number, nowMs: number): boolean {
-  return nowMs - lastEntryMs <= ABANDONED_AFTER_MS;
-}
-
-/** Returns whether a log with an entry at `lastEntryMs` expects another: it is still kept, and the blast is on. */
+/**
+ * Returns whether a log with an entry at `lastEntryMs` expects another: it is still kept, the blast is on, and the
+ * furnace is not a sample that has ended.
+ */
 export async function isEntryExpected(
-  { connection, furnaceBurden, nowMs }: ToolContext,
+  { connection, furnaceBurden: { furnace }, nowMs }: ToolContext,
   lastEntryMs: number,
 ): Promise<boolean> {
-  return (
-    isLogKept(lastEntryMs, nowMs) &&
-    !(await hasLoggedStop(connection, furnaceBurden.furnace.id, nowMs, nowMs))
-  );
+  if (nowMs - lastEntryMs > ABANDONED_AFTER_MS || hasSampleEnded(furnace, nowMs)) return false;
+  return !(await hasLoggedStop(connection, furnace.id, nowMs, nowMs));
+}
+
+export function formatReading({ value, note }: NonNullable<ToolState['reading']>): string {
+  return `${value} ${note}`.trim();
 }

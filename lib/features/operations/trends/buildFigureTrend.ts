@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/charts/drawing';
 import type { Trend, TrendPoint, TrendReferenceLine } from '@/lib/charts/trendModel';
-import { createCustomTrendRange } from '@/lib/charts/trendRange';
+import { createCustomTrendRange, createTrendRange, type TrendRange } from '@/lib/charts/trendRange';
 import { MS_PER_DAY } from '@/lib/core/constants';
 import { calculateCorrelation } from '@/lib/core/statistics';
 import type { TimeRange } from '@/lib/core/timeRange';
@@ -12,6 +12,7 @@ import { listLostHourBars } from '@/lib/features/operations/delays/delays';
 import {
   convertDateToDay,
   convertDayToDate,
+  getMonth,
   getMonthDays,
   type DayRange,
 } from '@/lib/features/operations/shifts/productionDays';
@@ -33,6 +34,16 @@ export interface FigurePoint extends TrendPoint {
 
 /** Consecutive days are at most 25 hours apart. */
 const MAX_DAY_GAP_MS = 1.5 * MS_PER_DAY;
+
+/** Before this day of the month, the calendar month has too few days to show a trend. */
+const MIN_CALENDAR_MONTH_DATE = 8;
+
+/** Returns the month with which a trend opens on the production day `today`. */
+export function createInitialTrendRange(today: string): TrendRange {
+  const date = convertDayToDate(today);
+  const lastDay = date.getDate() < MIN_CALENDAR_MONTH_DATE ? today : getMonthDays(getMonth(today)).lastDay;
+  return createTrendRange('month', convertDayToDate(lastDay).getTime());
+}
 
 /** Returns the production days that a chart's `range` shows. */
 export function convertToDayRange({ startMs, endMs }: TimeRange): DayRange {

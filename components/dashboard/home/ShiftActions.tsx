@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { openToolRoute } from '@/components/dashboard/tools/openToolRoute';
+import { TOOL_ICONS } from '@/components/dashboard/tools/toolIcons';
 import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { AnalysisSheet } from '@/components/operations/analyses/AnalysisSheet';
 import { AppText } from '@/components/ui/AppText';
@@ -12,17 +11,19 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
-/** The log's three most frequent actions, under a furnace's card. */
-export function LogActions({ furnaceBurden }: FurnaceProps): ReactElement {
+import { getToolRoute, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
+
+/** The four actions of a shift, under a furnace's card. */
+export function ShiftActions({ furnaceBurden }: FurnaceProps): ReactElement {
   const { id, name } = furnaceBurden.furnace;
   const { background } = useColorStyles();
   const [isAddingAnalysis, setIsAddingAnalysis] = useState(false);
-  const openTool = (toolPath: string): void =>
-    router.push(`/furnace/${id}/${toolPath}`, { withAnchor: true });
+  const openTool = (toolId: ToolId): void => openToolRoute(getToolRoute(toolId, id));
   const actions = [
+    { label: 'Cast', icon: TOOL_ICONS.casts, onPress: () => openTool('casts') },
     { label: 'Analysis', icon: FlaskConical, onPress: () => setIsAddingAnalysis(true) },
-    { label: 'Delay', icon: CirclePause, onPress: () => openTool('delays') },
-    { label: 'Daily report', icon: FileText, onPress: () => openTool('daily-report') },
+    { label: 'Delay', icon: TOOL_ICONS.delays, onPress: () => openTool('delays') },
+    { label: 'Hand over', icon: TOOL_ICONS.handover, onPress: () => openTool('handover') },
   ];
   return (
     <Row gap="sm" align="stretch">
@@ -34,7 +35,7 @@ export function LogActions({ furnaceBurden }: FurnaceProps): ReactElement {
           style={[styles.action, background.primarySurface]}
         >
           <Icon icon={icon} color="primary" />
-          <AppText variant="captionStrong" color="primary" align="center" maxFontSizeMultiplier={1.4}>
+          <AppText variant="captionStrong" color="primary" align="center" maxFontSizeMultiplier={1.2}>
             {label}
           </AppText>
         </Touchable>
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: TOUCH_TARGET.large,
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
 });

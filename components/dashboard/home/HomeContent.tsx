@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { SampleNotice } from '@/components/dashboard/sample/SampleNotice';
+import { OpenReceivedFileRow } from '@/components/dashboard/sharing/SharingActions';
+import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
+import { TourRow } from '@/components/learning/tour/TourRow';
+import { useOpenIncidents } from '@/components/operations/action-plans/incidentQueries';
+import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
+import type { LoadState } from '@/components/storage/useDatabaseQuery';
+import { useBackupAlert } from '@/components/system/backup/useBackupAlert';
+import { usePreferences } from '@/components/system/settings/usePreferences';
+import { TextButton } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Notice } from '@/components/ui/Notice';
+import { listAttentionItems } from '@/lib/features/dashboard/home/attention';
+import { describeFurnaceStatus } from '@/lib/features/dashboard/home/furnaceSummary';
+import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import type { RecordList } from '@/lib/storage/records';
+import { AttentionSection } from './AttentionSection';
+import { FurnaceCard } from './FurnaceCard';
+import { FurnaceRow } from './FurnaceRow';
+import { HomeColumns } from './HomeColumns';
+import { ShiftActions } from './ShiftActions';
+
+function EmptyHome(): ReactElement {
+  return (
+    <>
+      <NoFurnaceState>
+        <TextButton label="Restore from backup" onPress={() => router.push('/restore')} />
+      </NoFurnaceState>
+      <ListCard>
+        <OpenReceivedFileRow />
+        <TourRow />
+      </ListCard>
+    </>
+  );
+}
+
+/** Home under its header. An open incident and the backup are reported even while no furnace can be shown. */
+export function HomeContent({ query }: { query: LoadState<RecordList<FurnaceOverview>> }): ReactElement {
+  const { preferences, patchPreferences } = usePreferences();
+  const incidents = useOpenIncidents();
+  const backupAlert = useBackupAlert();
+  const furnaces = query.isError || !preferences ? null : query.data;
+  const overviews = furnaces?.records ?? [];
+  const selected =
+    overviews.find(({ furnace }) => furnace.id === preferences?.selectedFurnaceId) ?? overviews.at(0);
+  const items = listAttentionItems({
+    overviews,
+    incidents,
+    backupAlert,
+    selectedFurnaceId: selected?.furnace.id,
+  });
+  const attention = <AttentionSection items={items} hasSeveralFurnaces={overviews.length > 1} />;
+
+  if (!furnaces || !selected) {
+    return (
+      <>
+        {query.isError && (
+          <Notice
+            tone="red"
+            title="Your furnaces could not be read"
+            text="Nothing has been changed or deleted."
+            action={{ label: 'Try again', onPress: () => void query.refetch() }}
+          />
+        )}
+        {!furnaces && !query.isError && <LoadingState />}
+        <UnreadableNotice count={furnaces?.unreadableCount ?? 0} />
+        {items.length > 0 && attention}
+        {furnaces && <EmptyHome />}
+      </>
+    );
+  }
+
+  return (
+    <HomeColumns overview={selected}>
+      <UnreadableNotice count={furnaces.unreadableCount} />
+      {overviews.map((overview) => {
+        const { furnace, furnaceBurden } = overview;
+        const status = describeFurnaceStatus(overview, incidents);
+        return overview === selected ? (
+          <Fragment key={furnace.id}>
+            <FurnaceCard overview={overview} status={status} />
+            {furnaceBurden && <ShiftActions furnaceBurden={furnaceBurden} />}
+          </Fragment>
+        ) : (
+          <FurnaceRow
+            key={furnace.id}
+            overview={overview}
+            status={status}
+            onSelect={() => patchPreferences({ selectedFurnaceId: furnace.id })}
+          />
+        );
+      })}
+      {attention}
+      <SampleNotice furnace={selected.furnace} />
+    </HomeColumns>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Figure, StatusLabel } from '@/lib/display/figures';
+import { appendUnit, MISSING_VALUE_TEXT } from '@/lib/display/formatNumber';
+import { TOOL_IDS, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
+import { formatReading, type ToolStates } from '@/lib/features/dashboard/tools/toolState';
+import { compareUrgency, isAlarm } from '@/lib/features/operations/cooling/roundStatus';
+import type { Incident } from '@/lib/storage/tables/operations/incidents';
+import type { FurnaceOverview } from './readFurnaceOverviews';
+
+const HEADLINE_COUNT = 3;
+/** Measured figures come before calculated ones. */
+const HEADLINE_TOOL_IDS: readonly ToolId[] = ['hearth', 'thermal', 'burden'];
+
+/** Returns the three figures that tell the state of a furnace now, each with the tool that it comes from. */
+export function listHeadlines(states: ToolStates): { toolId: ToolId; figure: Figure }[] {
+  return HEADLINE_TOOL_IDS.flatMap((toolId) =>
+    (states[toolId]?.figures ?? []).map((figure) => ({ toolId, figure })),
+  ).slice(0, HEADLINE_COUNT);
+}
+
+/**
+ * Returns the worst amber or red of a furnace. Otherwise it is green only for what a current hearth level or
+ * analysis shows, and undefined with neither.
+ */
+export function describeFurnaceStatus(
+  { furnace, states }: FurnaceOverview,
+  incidents: readonly Incident[],
+): StatusLabel | undefined {
+  if (incidents.some(({ furnaceId }) => furnaceId === furnace.id)) return { tone: 'red', label: 'Incident' };
+  const alarms = TOOL_IDS.flatMap((toolId) => {
+    const { status, alerts = [] } = states[toolId] ?? {};
+    return alerts
+      .filter(isAlarm)
+      .map(({ tone }) => ({ tone, label: status?.tone === tone ? status.label : 'Check' }));
+  });
+  if (alarms.length > 0) return alarms.sort(compareUrgency)[0];
+  const [hearth, thermal] = [states.hearth?.status, states.thermal?.status];
+  const unknown = [hearth, thermal].find((status) => status && status.tone !== 'green');
+  if (unknown) return unknown;
+  if (hearth && thermal) return { tone: 'green', label: 'Normal' };
+  if (hearth) return { tone: 'green', label: 'Level normal' };
+  return thermal && { tone: 'green', label: 'Heat normal' };
+}
+
+/** Returns the state now in one line, and yesterday's first figure in a second. */
+export function summarizeOverview({ furnace, states, recentLog }: FurnaceOverview): string {
+  const readings = [states.hearth, states.thermal].flatMap(
+    (state) => (state?.figures && state.reading) ?? [],
+  );
+  const yesterday = recentLog?.trends.at(0)?.figure;
+  return [
+    furnace.isSample && 'Sample data',
+    ...(readings.length > 0 ? readings : [states.burden?.reading]).map(
+      (reading) => reading && formatReading(reading),
+    ),
+    yesterday && `Yesterday ${formatFigure(yesterday)}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function formatFigure({ value, unit, note }: Figure): string {
+  return [value !== MISSING_VALUE_TEXT && (unit ? appendUnit(value, unit) : value), note?.toLowerCase()]
+    .filter(Boolean)
+    .join(', ');
+}
