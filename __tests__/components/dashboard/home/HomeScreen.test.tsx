@@ -76,7 +76,7 @@ it('opens the cause of an alert on another furnace, and selects that furnace', a
 it('moves the shift actions to the furnace that is pressed', async () => {
   await renderTwoFurnaces();
 
-  await pressButton(/^BF 1/);
+  await pressButton('BF 1');
 
   expect(await screen.findByRole('button', { name: 'Analysis for BF 1' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Analysis for BF 2' })).toBeNull();

@@ -177,6 +177,7 @@ export async function readChargingStates({ connection, furnaceBurden }: ToolCont
     return { charging: describeFailure('charging', CHARGING_FAILURE_MESSAGES[distribution.error].title) };
   const target = await readFurnaceRecord(connection, PERMEABILITY_TARGETS_TABLE, furnaceId);
   const alerts = convertAdviceToAlerts('Check the charging matrix', listChargingWarnings(charging));
+  const isUntouched = isDefaultBurden(furnaceBurden) && !(await findRecord(connection, CHARGING_MATRICES_TABLE, furnaceId));
   return {
     charging: {
       status: summarizeAlerts(alerts),
@@ -184,7 +185,8 @@ export async function readChargingStates({ connection, furnaceBurden }: ToolCont
         value: top.topType === 'bell' ? 'Bell top' : formatCount(top.rings.length, 'ring'),
         note: `stockline\u00A0${formatQuantity(top.stocklineDepthM, 1, 'm')}`,
       },
-      alerts,
+      // Typical values that the user has not touched raise nothing on Home.
+      alerts: isUntouched ? [] : alerts,
     },
     permeability: describePermeabilityState(
       evaluatePermeability(charging, target),

@@ -86,7 +86,7 @@ describe('a furnace that is only calculated', () => {
 describe('amber and red', () => {
   it('lists a hearth that is past its danger level', async () => {
     const log = await createLogDevice();
-    await log.addCast(13, '04:00');
+    await log.addCast(13, '07:00');
 
     expect(await readTitles(log.connection)).toContain('red Hearth: tap now');
   });
