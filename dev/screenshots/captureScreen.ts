@@ -52,14 +52,17 @@ function measureHiddenHeight(page: Page): Promise<number> {
 /** Waits for the loading indicators to go. A loading state that outlasts the timeout is captured as it is. */
 async function waitForContent(page: Page): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  const indicator = page.getByRole('progressbar', { name: 'Loading' }).first();
+  const indicator = page
+    .getByRole('progressbar', { name: 'Loading' })
+    .or(page.locator('[aria-busy="true"]:visible'))
+    .first();
   await Promise.allSettled([indicator.waitFor({ state: 'hidden', timeout: LOADING_TIMEOUT_MS })]);
 }
 
 async function applyVariant(page: Page, { colorScheme, viewport, isFullHeight }: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await waitForContent(page);
   if (!isFullHeight) return;
   await page.setViewportSize({
     ...viewport,

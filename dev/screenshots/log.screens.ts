@@ -94,7 +94,7 @@ test('thermal state', async ({ page }) => {
 
 test('delays', async ({ page }) => {
   await seedFurnaceLog(page, 40);
-  await pressButton(page, 'Delay for Sample furnace');
+  await openFromTab(page, 'Delays');
   await captureScreen(page, 'log/delays');
   await pressButton(page, 'Tuyere or blowpipe');
   await dismissToast(page);

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { buildTrendSparkline } from '@/lib/charts/buildTrendSparkline';
 import type { Trend } from '@/lib/charts/trendModel';
 import type { Figure } from '@/lib/display/figures';
-import { TOUCH_TARGET } from '@/lib/display/tokens';
+import { SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 
 interface FigureButtonProps {
   figure: Figure;
@@ -49,7 +49,7 @@ export function FigureButton({
       <Quantity value={value} unit={unit} size={width < MIN_FULL_SIZE_WIDTH ? 'title' : 'result'} />
       {trend && (
         <View aria-hidden>
-          <DrawingView drawing={buildTrendSparkline(trend, Math.min(width, MAX_TREND_WIDTH))} />
+          <DrawingView drawing={buildTrendSparkline(trend, Math.min(width - SPACING.sm, MAX_TREND_WIDTH))} />
         </View>
       )}
       {note ? (

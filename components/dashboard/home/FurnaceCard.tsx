@@ -2,15 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openToolRoute } from '@/components/dashboard/tools/openToolRoute';
+import { TOOL_ICONS } from '@/components/dashboard/tools/toolIcons';
 import { FurnaceIdentity } from '@/components/furnace/setup/FurnaceIdentity';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
+import { useColorStyles } from '@/components/ui/colorStyles';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
 import type { StatusLabel } from '@/lib/display/figures';
-import { SPACING } from '@/lib/display/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { listHeadlines } from '@/lib/features/dashboard/home/furnaceSummary';
 import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverviews';
 import type { RecentTrend } from '@/lib/features/dashboard/home/recentTrends';
@@ -58,7 +61,9 @@ export function FurnaceCard({
   overview: { furnace, states, recentLog },
   status,
 }: FurnaceCardProps): ReactElement {
+  const { background } = useColorStyles();
   const headlines = listHeadlines(states);
+  const descending = states.corrections?.reading;
   const caveat = states.hearth?.caveat;
   return (
     <Card style={styles.card}>
@@ -89,6 +94,17 @@ export function FurnaceCard({
           {caveat}
         </AppText>
       ) : null}
+      {descending && (
+        <Touchable
+          onPress={() => openToolRoute(getToolRoute('corrections', furnace.id))}
+          style={[styles.descending, background.primarySurface]}
+        >
+          <Icon icon={TOOL_ICONS.corrections} color="primary" />
+          <AppText variant="captionStrong" color="primary">
+            {descending.note}
+          </AppText>
+        </Touchable>
+      )}
       {recentLog && <Yesterday furnace={furnace} trends={recentLog.trends} />}
     </Card>
   );
@@ -96,5 +112,14 @@ export function FurnaceCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, gap: SPACING.sm },
+  descending: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET.regular,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.button,
+  },
   heading: { marginBottom: -SPACING.sm },
 });

@@ -22,7 +22,7 @@ export function ShiftActions({ furnaceBurden }: FurnaceProps): ReactElement {
   const actions = [
     { label: 'Cast', icon: TOOL_ICONS.casts, onPress: () => openTool('casts') },
     { label: 'Analysis', icon: FlaskConical, onPress: () => setIsAddingAnalysis(true) },
-    { label: 'Delay', icon: TOOL_ICONS.delays, onPress: () => openTool('delays') },
+    { label: 'Correct', icon: TOOL_ICONS.corrections, onPress: () => openTool('corrections') },
     { label: 'Hand over', icon: TOOL_ICONS.handover, onPress: () => openTool('handover') },
   ];
   return (

@@ -4,6 +4,7 @@ import { AnalysisSheet } from '@/components/operations/analyses/AnalysisSheet';
 import { CastTableHead, CastTableRow } from '@/components/operations/analyses/CastTable';
 import { ThermalCard } from '@/components/operations/analyses/ThermalCard';
 import { readThermalRecords } from '@/components/operations/analyses/ThermalStateScreen';
+import { useCorrectionLog } from '@/components/operations/corrections/useCorrections';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { useLastLoaded } from '@/components/storage/useLastLoaded';
@@ -14,6 +15,8 @@ import { FORECAST_CAST_COUNT } from '@/lib/engine/operations/analyses/forecastNe
 import { listChangeMarks } from '@/lib/features/operations/analyses/burdenChanges';
 import { evaluateThermalState } from '@/lib/features/operations/analyses/evaluateThermalState';
 import type { LoggedCast } from '@/lib/features/operations/analyses/loggedCasts';
+import { listCorrectionTracks } from '@/lib/features/operations/corrections/correctionLog';
+import { listCorrectionMarks } from '@/lib/features/operations/corrections/describeCorrection';
 
 const LISTED_CAST_COUNT = 5;
 
@@ -29,6 +32,7 @@ export function ThermalPanel({
       readThermalRecords(connection, furnaceBurden, FORECAST_CAST_COUNT),
     ),
   );
+  const { data: correctionLog } = useCorrectionLog(furnaceBurden.furnace.id);
   if (isError) return <UnreadableNotice count={1} />;
   if (!records) return <LoadingState />;
   const { log, changeLog } = records;
@@ -39,7 +43,10 @@ export function ThermalPanel({
         <ThermalCard
           evaluation={evaluation}
           thermal={evaluation.thermal}
-          marks={changeLog.changes.flatMap((change) => listChangeMarks(change, changeLog.delays, nowMs))}
+          marks={[
+            ...changeLog.changes.flatMap((change) => listChangeMarks(change, changeLog.delays, nowMs)),
+            ...listCorrectionMarks(correctionLog ? listCorrectionTracks(correctionLog, nowMs) : []),
+          ]}
           onOpenCast={setOpenCast}
         />
       )}

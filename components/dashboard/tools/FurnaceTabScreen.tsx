@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { SampleNotice } from '@/components/dashboard/sample/SampleNotice';
 import { NoFurnaceState } from '@/components/furnace/burden/NoFurnaceState';
 import { CourseRow } from '@/components/learning/lessons/CourseRow';
+import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansRow';
 import { QueryScreen } from '@/components/storage/QueryScreen';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
@@ -11,7 +12,9 @@ import { usePreferences } from '@/components/system/settings/usePreferences';
 import { IconButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
+import { useColumnCount } from '@/components/ui/ColumnGrid';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { TOOL_GROUP_LABELS } from '@/lib/features/dashboard/tools/toolCatalog';
 import type { RecordList } from '@/lib/storage/records';
 import { readFurnaceSelection, type Furnace } from '@/lib/storage/tables/furnace/furnaces';
@@ -23,6 +26,7 @@ import { ToolGroupView } from './ToolGroupView';
 const TITLE = 'Furnace';
 const GROUP_CHOICES = TOOL_GROUPS.map((value) => ({ value, label: TOOL_GROUP_LABELS[value] }));
 
+/** A phone shows the selected group, and a wide container all four. */
 function SelectedFurnaceScreen({
   furnaces: { records, unreadableCount },
   furnace,
@@ -32,13 +36,15 @@ function SelectedFurnaceScreen({
 }): ReactElement {
   const { preferences, patchPreferences } = usePreferences();
   const [isChoosing, setIsChoosing] = useState(false);
+  const isWide = useColumnCount(2) > 1;
   const group = preferences?.toolGroup ?? null;
   return (
     <Screen
       title={furnace.name}
       subtitle={furnace.isSample ? 'Sample data' : undefined}
       isTabRoot
-      isWide
+      contentKey={furnace.id}
+      isWide={isWide}
       titleAction={{ label: `Change furnace, now ${furnace.name}`, onPress: () => setIsChoosing(true) }}
       actions={
         <>
@@ -51,16 +57,28 @@ function SelectedFurnaceScreen({
         </>
       }
       toolbar={
-        <SegmentedControl
-          label="Tool group"
-          choices={GROUP_CHOICES}
-          value={group}
-          onChange={(toolGroup) => patchPreferences({ toolGroup })}
-        />
+        !isWide && (
+          <SegmentedControl
+            label="Tool group"
+            choices={GROUP_CHOICES}
+            value={group}
+            onChange={(toolGroup) => patchPreferences({ toolGroup })}
+          />
+        )
       }
     >
       <UnreadableNotice count={unreadableCount} />
-      {group && <ToolGroupView key={`${furnace.id}/${group}`} furnace={furnace} group={group} />}
+      {isWide
+        ? TOOL_GROUPS.map((eachGroup) => (
+            <Section key={eachGroup} title={TOOL_GROUP_LABELS[eachGroup]}>
+              <ToolGroupView furnace={furnace} group={eachGroup} />
+            </Section>
+          ))
+        : group && <ToolGroupView key={group} furnace={furnace} group={group} />}
+      <ListCard>
+        <ActionPlansRow />
+        <CourseRow courseId="furnace" />
+      </ListCard>
       <SampleNotice furnace={furnace} />
       {isChoosing && (
         <FurnaceSheet furnaces={records} selectedId={furnace.id} onClose={() => setIsChoosing(false)} />

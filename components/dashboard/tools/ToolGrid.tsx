@@ -9,15 +9,17 @@ import type { ToolStates } from '@/lib/features/dashboard/tools/toolState';
 import { openToolRoute } from './openToolRoute';
 import { ToolTile } from './ToolTile';
 
-/** The width of a tile, at the default text size, that holds its icon and a status side by side. */
+/** Tile widths at the default text size. */
 const MIN_TILE_WIDTH = 136;
+const MIN_CHIP_TILE_WIDTH = 168;
 const MAX_TILE_WIDTH = 250;
 const PLANNER_IDS: readonly ToolId[] = ['blowIn', 'blowDown'];
 
 interface ToolGridProps {
   furnaceId: string;
   toolIds: readonly ToolId[];
-  states: ToolStates;
+  /** Null while they load. */
+  states: ToolStates | null;
 }
 
 /** Tiles in as many columns as the container holds. */
@@ -31,13 +33,18 @@ export function ToolGrid({ furnaceId, toolIds, states }: ToolGridProps): ReactEl
   );
 
   function renderTile(toolId: ToolId): ReactElement {
-    const state = states[toolId];
+    const state = states && (states[toolId] ?? {});
     const isLocked = PLANNER_IDS.includes(toolId) && !isPremium && !isLoading;
     return (
       <ToolTile
         key={toolId}
         toolId={toolId}
-        state={isLocked && !state?.status ? { ...state, status: { tone: 'info', label: 'Premium' } } : state}
+        isNarrow={width / columnCount < MIN_CHIP_TILE_WIDTH}
+        state={
+          isLocked && state && !state.status
+            ? { ...state, status: { tone: 'info', label: 'Premium' } }
+            : state
+        }
         onPress={() => openToolRoute(state?.route ?? getToolRoute(toolId, furnaceId))}
       />
     );
@@ -47,7 +54,9 @@ export function ToolGrid({ furnaceId, toolIds, states }: ToolGridProps): ReactEl
     <Column gap="sm">
       {rows.map((row) => (
         <Row key={row[0]} gap="sm" align="stretch">
-          {row.map((toolId, index) => (toolId ? renderTile(toolId) : <Column key={index} shouldFill />))}
+          {row.map((toolId, index) =>
+            toolId ? renderTile(toolId) : columnCount > 2 && <Column key={index} shouldFill />,
+          )}
         </Row>
       ))}
     </Column>

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { CourseRow } from '@/components/learning/lessons/CourseRow';
-import { ActionPlansRow } from '@/components/operations/action-plans/ActionPlansRow';
 import { CurrentLeakNotice } from '@/components/operations/days/LeakNotice';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import { useMinuteQuery } from '@/components/storage/useMinuteQuery';
-import { ListCard } from '@/components/ui/Card';
 import { readToolStates } from '@/lib/features/dashboard/tools/readToolStates';
 import { listGroupTools } from '@/lib/features/dashboard/tools/toolCatalog';
 import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
@@ -12,7 +9,7 @@ import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { ToolGroup } from '@/lib/storage/tables/system/preferences';
 import { ToolGrid } from './ToolGrid';
 
-/** The tiles of one group with their live figures, and the links that belong to it. */
+/** The tiles of one group with their live figures. */
 export function ToolGroupView({ furnace, group }: { furnace: Furnace; group: ToolGroup }): ReactElement {
   const toolIds = listGroupTools(group);
   const { data: states, isError } = useMinuteQuery(
@@ -26,17 +23,7 @@ export function ToolGroupView({ furnace, group }: { furnace: Furnace; group: Too
     <>
       {isError && <UnreadableNotice count={1} />}
       {group === 'records' && <CurrentLeakNotice furnace={furnace} />}
-      <ToolGrid furnaceId={furnace.id} toolIds={toolIds} states={(!isError && states) || {}} />
-      {group === 'shift' && (
-        <ListCard>
-          <ActionPlansRow />
-        </ListCard>
-      )}
-      {(group === 'process' || group === 'plans') && (
-        <ListCard>
-          <CourseRow courseId="furnace" />
-        </ListCard>
-      )}
+      <ToolGrid furnaceId={furnace.id} toolIds={toolIds} states={isError ? {} : (states ?? null)} />
     </>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { useColorStyles } from '@/components/ui/colorStyles';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/lib/display/tokens';
+import { RADIUS, SPACING } from '@/lib/display/tokens';
 import { FURNACE_TOOLS, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
 import { formatReading, type ToolState } from '@/lib/features/dashboard/tools/toolState';
 import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
@@ -14,17 +15,22 @@ import { TOOL_ICONS } from './toolIcons';
 
 interface ToolTileProps {
   toolId: ToolId;
-  state?: ToolState;
+  /** Null while it loads. */
+  state: ToolState | null;
+  /** Drops the background of the status, which then fits beside the icon. */
+  isNarrow: boolean;
   onPress: () => void;
 }
 
 /** A tool with its status and live figure. Its accessible name starts with the tool's title. */
-export function ToolTile({ toolId, state = {}, onPress }: ToolTileProps): ReactElement {
+export function ToolTile({ toolId, state, isNarrow, onPress }: ToolTileProps): ReactElement {
+  const { background } = useColorStyles();
   const { title, description } = FURNACE_TOOLS[toolId];
-  const { status, caveat, reading = { value: '', note: description } } = state;
+  const { status, caveat, reading = { value: '', note: description } } = state ?? {};
   return (
     <Touchable
-      aria-label={[title, status?.label, formatReading(reading), caveat].filter(Boolean).join(', ')}
+      aria-label={[title, status?.label, state && formatReading(reading), caveat].filter(Boolean).join(', ')}
+      aria-busy={state === null}
       onPress={onPress}
       style={styles.target}
     >
@@ -35,14 +41,17 @@ export function ToolTile({ toolId, state = {}, onPress }: ToolTileProps): ReactE
             size={32}
             tone={status && isAlarm(status) ? status.tone : 'neutral'}
           />
-          {status && <StatusChip {...status} />}
+          {status && <StatusChip {...status} isPlain={isNarrow} />}
         </Row>
         <Column>
           <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {reading.value ? <AppText variant="button">{`${reading.value} `}</AppText> : null}
-            {reading.note}
-          </AppText>
+          {state === null && <View style={[styles.skeleton, background.surfaceMuted]} />}
+          {state && reading.value ? <AppText variant="section">{reading.value}</AppText> : null}
+          {state && (
+            <AppText variant="caption" color="textSecondary">
+              {reading.note}
+            </AppText>
+          )}
           {caveat ? (
             <AppText variant="caption" color="warning">
               {caveat}
@@ -57,4 +66,11 @@ export function ToolTile({ toolId, state = {}, onPress }: ToolTileProps): ReactE
 const styles = StyleSheet.create({
   target: { flex: 1 },
   card: { flexGrow: 1, padding: SPACING.md, gap: SPACING.sm },
+  skeleton: {
+    width: '60%',
+    height: SPACING.lg,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.lg,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -18,6 +18,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Radar from 'lucide-react-native/icons/radar';
+import Scale from 'lucide-react-native/icons/scale';
 import Send from 'lucide-react-native/icons/send';
 import Target from 'lucide-react-native/icons/target';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -31,6 +32,7 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   hearth: Gauge,
   casts: Timer,
   thermal: Thermometer,
+  corrections: Scale,
   delays: CirclePause,
   tuyeres: Eye,
   tapholes: Drill,

@@ -4,7 +4,6 @@ import type { FurnaceProps } from '@/components/furnace/setup/FurnaceRoute';
 import { useShareText } from '@/components/reports/useShareText';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/components/ui/useNow';
-import { MS_PER_HOUR } from '@/lib/core/constants';
 import { formatRelativeTime, toIsoString } from '@/lib/display/clockTime';
 import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import {
@@ -21,15 +20,13 @@ import {
 import { getEndQuestion } from '@/lib/features/operations/corrections/correctionReminders';
 import {
   formatCorrectionLabel,
+  hasJustEnded,
   isEndOverdue,
   type FormatClock,
 } from '@/lib/features/operations/corrections/describeCorrection';
 import { captureCorrection } from '@/lib/features/operations/corrections/saveCorrection';
 import { updateRecord } from '@/lib/storage/records';
 import { CORRECTIONS_TABLE, type Correction } from '@/lib/storage/tables/operations/corrections';
-
-/** How long after its last charge the end of a counted correction stays on the screen. */
-const END_NOTICE_MS = MS_PER_HOUR;
 
 /** What the temporary corrections of `log` still ask of the user: to end one, to go back, or to restore the injection. */
 export function PendingNotices({ furnaceBurden, log }: FurnaceProps & { log: CorrectionLog }): ReactElement {
@@ -53,8 +50,8 @@ export function PendingNotices({ furnaceBurden, log }: FurnaceProps & { log: Cor
   }
 
   function renderNotice(track: CorrectionTrack): ReactElement | null {
-    const { correction, endMs, isRunning, isReplaced } = track;
-    const { id, chargeCount } = correction;
+    const { correction, endMs, isRunning } = track;
+    const { id } = correction;
     if (isRunning && endMs === null) {
       return (
         <Notice
@@ -66,13 +63,7 @@ export function PendingNotices({ furnaceBurden, log }: FurnaceProps & { log: Cor
         />
       );
     }
-    if (
-      chargeCount !== null &&
-      endMs !== null &&
-      !isRunning &&
-      !isReplaced &&
-      nowMs < endMs + END_NOTICE_MS
-    ) {
+    if (hasJustEnded(track, nowMs)) {
       const changes = listEndChanges(correction, nowMs, tracks, resolveBurdenInputs(furnaceBurden).materials);
       return (
         <Notice key={id} tone="amber" title="The extra coke should be in" text={describeReturn(changes)} />

@@ -41,25 +41,29 @@ export function describeFurnaceStatus(
   return thermal && { tone: 'green', label: 'Heat normal' };
 }
 
-/** Returns the state now in one line, and yesterday's first figure in a second. */
+function formatFigure({ value, unit }: Figure): string {
+  return unit ? appendUnit(value, unit) : value;
+}
+
+/** Returns the lines of a furnace's compact row: its state now, then yesterday against its target. */
 export function summarizeOverview({ furnace, states, recentLog }: FurnaceOverview): string {
-  const readings = [states.hearth, states.thermal].flatMap(
-    (state) => (state?.figures && state.reading) ?? [],
+  const measuredLines = [states.hearth, states.thermal].flatMap((state) =>
+    state?.figures && state.reading ? formatReading(state.reading) : [],
   );
+  const calculatedLine = states.burden?.figures
+    ?.slice(0, 2)
+    .map((figure) => `${figure.label} ${formatFigure(figure)}`)
+    .join(' · ');
   const yesterday = recentLog?.trends.at(0)?.figure;
+  const yesterdayTexts = yesterday && [
+    yesterday.value !== MISSING_VALUE_TEXT && formatFigure(yesterday),
+    yesterday.note?.toLowerCase(),
+  ];
   return [
     furnace.isSample && 'Sample data',
-    ...(readings.length > 0 ? readings : [states.burden?.reading]).map(
-      (reading) => reading && formatReading(reading),
-    ),
-    yesterday && `Yesterday ${formatFigure(yesterday)}`,
+    ...(measuredLines.length > 0 ? measuredLines : [calculatedLine]),
+    yesterdayTexts && `Yesterday ${yesterdayTexts.filter(Boolean).join(', ')}`,
   ]
     .filter(Boolean)
     .join('\n');
-}
-
-function formatFigure({ value, unit, note }: Figure): string {
-  return [value !== MISSING_VALUE_TEXT && (unit ? appendUnit(value, unit) : value), note?.toLowerCase()]
-    .filter(Boolean)
-    .join(', ');
 }

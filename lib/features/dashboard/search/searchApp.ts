@@ -45,6 +45,7 @@ const DESTINATIONS_BY_TOPIC: Partial<Record<string, Destination>> = {
   'Coke coefficients': { toolId: 'comparison' },
   'Hearth and casts': { toolId: 'hearth' },
   'Cast analyses': { toolId: 'thermal' },
+  Corrections: { toolId: 'corrections' },
   Cooling: { toolId: 'cooling' },
   'Leaks and emergency water': { toolId: 'cooling' },
   'Hearth wear': { toolId: 'wear' },

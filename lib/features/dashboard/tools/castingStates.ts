@@ -1,7 +1,11 @@
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { formatAge, formatDuration } from '@/lib/display/clockTime';
 import { appendUnit, formatQuantity } from '@/lib/display/formatNumber';
-import { ANALYSIS_VALIDITY_MS, type ThermalState } from '@/lib/engine/operations/analyses/thermalState';
+import {
+  ANALYSIS_VALIDITY_MS,
+  THERMAL_KEYS,
+  type ThermalState,
+} from '@/lib/engine/operations/analyses/thermalState';
 import type { HearthLevel } from '@/lib/engine/operations/hearth/calculateHearthLevel';
 import { formatSampleValues } from '@/lib/features/operations/analyses/castQuality';
 import {
@@ -163,11 +167,14 @@ export async function readThermalStates(context: ToolContext): Promise<ToolState
   const { values, atMs } = last.cast;
   const age = formatAge(atMs, nowMs);
   const reminder = (await isEntryExpected(context, atMs)) && findAnalysisReminder(log.casts, atMs, nowMs);
+  const [mainValue, ...otherValues] = THERMAL_KEYS.map((key) => formatSampleValues(values, [key])).filter(
+    Boolean,
+  );
   const [silicon, temperature] = listThermalFigures(evaluation);
   return {
     thermal: {
       status: evaluation.statusLabel,
-      reading: { value: formatSampleValues(values, ['siPct', 'temperatureC']), note: age },
+      reading: { value: mainValue, note: [...otherValues, age].join(' · ') },
       figures: [
         { ...silicon, status: undefined, note: age },
         { ...temperature, note: last.cast.castNo === null ? undefined : `Cast ${last.cast.castNo}` },

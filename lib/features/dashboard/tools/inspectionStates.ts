@@ -12,7 +12,7 @@ import {
   getWorstFinding,
   TAPHOLE_CHECK_VALIDITY_MS,
 } from '@/lib/features/operations/tapholes/evaluateTaphole';
-import { evaluateTuyeres } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
+import { evaluateTuyeres, listTuyereNumbers } from '@/lib/features/operations/tuyeres/evaluateTuyeres';
 import { listTuyereAdvice } from '@/lib/features/operations/tuyeres/tuyereAdvice';
 import { MAX_TIMESTAMP } from '@/lib/storage/listLogPage';
 import { readShiftSettings } from '@/lib/storage/tables/operations/shiftSettings';
@@ -56,7 +56,10 @@ export async function readTuyereStates(context: ToolContext): Promise<ToolStates
   return {
     tuyeres: {
       status: statusLabel,
-      reading: { value: formatRelativeTime(lastEntryMs, nowMs), note: 'last seen' },
+      reading: {
+        value: `${listTuyereNumbers(tuyeres, 'bright').length} of ${tuyereCount} bright`,
+        note: `seen ${formatAge(lastEntryMs, nowMs)}`,
+      },
       alerts,
     },
   };
@@ -96,7 +99,7 @@ export async function readTapholeStates(context: ToolContext): Promise<ToolState
       status: { tone, label },
       reading: {
         value: lastLog ? formatQuantity(lastLog.lengthM, 2, 'm') : '',
-        note: `Taphole\u00A0${tapholeNo}`,
+        note: `taphole\u00A0${tapholeNo}`,
       },
       alerts,
       route,
@@ -111,11 +114,13 @@ async function readRoundStates(
 ): Promise<ToolStates> {
   const round = await readStatus(connection, furnace, nowMs);
   if (!round) return {};
-  const { statusLabel, summary, findings, lastReadMs } = round;
+  const { statusLabel, reading, findings, lastReadMs } = round;
   const state: ToolState = {
     status: statusLabel,
     reading:
-      summary && lastReadMs !== null ? { value: summary, note: formatAge(lastReadMs, nowMs) } : undefined,
+      reading && lastReadMs !== null
+        ? { ...reading, note: `${reading.note}, read ${formatRelativeTime(lastReadMs, nowMs)}` }
+        : undefined,
     alerts: findings
       .filter(({ id }) => id !== 'overdue' || !hasSampleEnded(furnace, nowMs))
       .map(({ tone, title, text, route }) => ({

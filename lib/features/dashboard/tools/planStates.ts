@@ -36,7 +36,7 @@ async function describePlannerState(context: ToolContext, plans: readonly Plan[]
   const worst = alerts.sort(compareUrgency).at(0);
   return {
     status: worst && { tone: worst.tone, label: isAlarm(worst) ? 'Check' : 'Running' },
-    reading: { value: formatCount(plans.length, 'saved plan'), note: '' },
+    reading: { value: formatCount(plans.length, 'plan'), note: plans[0].name },
     alerts,
   };
 }
@@ -52,5 +52,5 @@ export async function readPlannerStates(context: ToolContext): Promise<ToolState
 
 export async function readRecipeStates({ connection, furnaceBurden }: ToolContext): Promise<ToolStates> {
   const count = await countRecipes(connection, furnaceBurden.furnace.id);
-  return count > 0 ? { recipes: { reading: { value: formatCount(count, 'saved recipe'), note: '' } } } : {};
+  return count > 0 ? { recipes: { reading: { value: formatCount(count, 'recipe'), note: 'saved' } } } : {};
 }

@@ -1,4 +1,5 @@
 import { readDelayStates, readHearthStates, readThermalStates } from './castingStates';
+import { readCorrectionStates } from './correctionStates';
 import { readCoolingStates, readTapholeStates, readTuyereStates, readWearStates } from './inspectionStates';
 import { readPlannerStates, readRecipeStates } from './planStates';
 import { readBlastStates, readBurdenStates, readChargingStates, readCostStates } from './processStates';
@@ -10,6 +11,7 @@ import type { ToolContext, ToolState, ToolStates } from './toolState';
 const STATE_READERS: Partial<Record<ToolId, (context: ToolContext) => Promise<ToolStates>>> = {
   hearth: readHearthStates,
   thermal: readThermalStates,
+  corrections: readCorrectionStates,
   delays: readDelayStates,
   tuyeres: readTuyereStates,
   tapholes: readTapholeStates,

@@ -42,10 +42,17 @@ export const FURNACE_TOOLS = {
     keywords: 'cast analysis sample silicon Si sulphur hot metal temperature specification laboratory',
     path: 'thermal',
   },
+  corrections: {
+    group: 'shift',
+    title: 'Corrections',
+    description: 'How much coke, and when it arrives',
+    keywords: 'extra coke wet moisture cold hot furnace injection loss stop burden stockhouse descending',
+    path: 'corrections',
+  },
   delays: {
     group: 'shift',
     title: 'Delays',
-    description: 'One tap to start or end one',
+    description: 'Start or end one with a tap',
     keywords: 'stop downtime blast off reduced wind lost hours availability',
     path: 'delays',
   },

@@ -48,11 +48,12 @@ export function summarizeCooling(
   { settings }: CoolingRecords,
 ): RoundStatus {
   const { total, lastRoundMs } = evaluation;
+  const load = total && formatQuantity(total.loadKw / THOUSAND, 1, 'MW heat');
+  const caveat = total?.isPartial ? ', partial' : '';
   return {
     statusLabel: describeStatus(evaluation, findings, settings.isConfirmed),
-    summary: total
-      ? `Heat load ${formatQuantity(total.loadKw / THOUSAND, 1, 'MW heat')}${total.isPartial ? ', partial' : ''}`
-      : '',
+    summary: load ? `Heat load ${load}${caveat}` : '',
+    reading: load ? { value: load, note: `heat load${caveat}` } : undefined,
     lastReadMs: lastRoundMs,
     findings: findings.filter(isAlarm),
   };

@@ -22,6 +22,8 @@ export interface RoundStatus {
   statusLabel: StatusLabel;
   /** One line of figures, such as "21.4 MW". Empty before the first reading. */
   summary: string;
+  /** The main figure of `summary` and its meaning, for a tile. */
+  reading?: { value: string; note: string };
   lastReadMs: number | null;
   /** The amber and red findings, most urgent first. */
   findings: RoundFinding[];

@@ -60,6 +60,23 @@ export function isEndOverdue(
   return endMs === null && expectedEndAt !== null && Date.parse(expectedEndAt) <= nowMs;
 }
 
+/** How long after its last charge the end of a counted correction is reported. */
+const END_NOTICE_MS = MS_PER_HOUR;
+
+/** Returns whether the counted charges of `track` have lately run out, so that the stockhouse must go back. */
+export function hasJustEnded(
+  { correction, endMs, isRunning, isReplaced }: CorrectionTrack,
+  nowMs: number,
+): boolean {
+  return (
+    correction.chargeCount !== null &&
+    endMs !== null &&
+    !isRunning &&
+    !isReplaced &&
+    nowMs < endMs + END_NOTICE_MS
+  );
+}
+
 /** Returns where the correction of `track` is, such as "At the tuyeres from 21:40". */
 export function describeArrival(track: CorrectionTrack, nowMs: number, formatClock: FormatClock): string {
   const { correction, startMs, arrivalMs, clearMs } = track;

@@ -43,6 +43,9 @@ export function summarizeWear(
     summary: thinnest
       ? `${formatQuantity(carbonMm, 0, 'mm')} of carbon at ${thinnest.point.name}${caveat}`
       : '',
+    reading: thinnest
+      ? { value: formatQuantity(carbonMm, 0, 'mm'), note: `least carbon${caveat}` }
+      : undefined,
     lastReadMs: lastRoundMs,
     findings: findings.filter(isAlarm),
   };
