@@ -1,19 +1,57 @@
-import type { QueryKey } from '@tanstack/react-query';
+import { useQueries, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useNow } from '@/components/ui/useNow';
+import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
-import type { SqlConnection } from '@/lib/storage/database';
-import { useDatabaseQuery, type LoadState } from './useDatabaseQuery';
-import { useLastLoaded } from './useLastLoaded';
+import { Database } from '@/lib/storage/database';
+import { useDatabase } from './DatabaseProvider';
+import { DATABASE_QUERY_KEY, useFocusOptions, type LoadState } from './useDatabaseQuery';
+/** A result that was read longer ago than this, as after the app was in the background, does not tell the state now. */
+const MAX_AGE_MS = 2 * MS_PER_MINUTE;
 
-/** Like `useDatabaseQuery`, and reads again every minute, for a state that changes without a write. */
+interface MinuteQuery<Value> {
+  queryKey: QueryKey;
+  /** It may read `database` several times, so that a long read delays no other. `nowMs` is a whole minute. */
+  readValue: (database: Database, nowMs: number) => Promise<Value>;
+}
+
+interface MinuteState<Value> extends LoadState<Value> {
+  /** False until `data` has been read for the present time. */
+  isCurrent: boolean;
+}
+
+/** Reads each of `queries` after every write and every minute, for states that change without a write. */
+export function useMinuteQueries<Value>(queries: readonly MinuteQuery<Value>[]): MinuteState<Value>[] {
+  const database = useDatabase();
+  const focusOptions = useFocusOptions();
+  const nowMs = useNow();
+  const results = useQueries({
+    queries: queries.map(({ queryKey, readValue }) => ({
+      queryKey: [DATABASE_QUERY_KEY, ...queryKey],
+      async queryFn() {
+        const readAtMs = floorToMinute(Date.now());
+        return { readAtMs, value: await readValue(database, readAtMs) };
+      },
+      ...focusOptions,
+    })),
+  });
+  const refetchOutdated = useEffectEvent(() => {
+    for (const { data, refetch } of results) if (data && data.readAtMs !== nowMs) void refetch();
+  });
+  useEffect(() => {
+    if (focusOptions.enabled) refetchOutdated();
+  }, [nowMs, focusOptions.enabled]);
+  return results.map(({ data, isError, refetch }) => ({
+    data: data?.value,
+    isError,
+    refetch,
+    isCurrent: data !== undefined && !isError && Math.abs(nowMs - data.readAtMs) <= MAX_AGE_MS,
+  }));
+}
+
 export function useMinuteQuery<Value>(
   queryKey: QueryKey,
-  operation: (connection: SqlConnection, nowMs: number) => Promise<Value>,
-): LoadState<Value> {
-  const minuteMs = useNow();
-  return useLastLoaded(
-    useDatabaseQuery([...queryKey, minuteMs], (connection) =>
-      operation(connection, floorToMinute(Date.now())),
-    ),
-  );
+  readValue: MinuteQuery<Value>['readValue'],
+): MinuteState<Value> {
+  return useMinuteQueries([{ queryKey, readValue }])[0];
 }

@@ -28,11 +28,13 @@ function getItemIcon(item: AttentionItem): LucideIcon {
 
 interface AttentionSectionProps {
   items: readonly AttentionItem[];
+  /** False while the state of a furnace is being read. */
+  isComplete: boolean;
   /** Whether a row names its furnace. */
   hasSeveralFurnaces: boolean;
 }
 
-export function AttentionSection({ items, hasSeveralFurnaces }: AttentionSectionProps): ReactElement {
+export function AttentionSection({ items, isComplete, hasSeveralFurnaces }: AttentionSectionProps): ReactElement {
   const { patchPreferences } = usePreferences();
   const [isExpanded, setIsExpanded] = useState(false);
   const collapsedCount = Math.max(COLLAPSED_COUNT, items.filter(({ tone }) => tone === 'red').length);
@@ -59,7 +61,7 @@ export function AttentionSection({ items, hasSeveralFurnaces }: AttentionSection
       }
     >
       <ListCard>
-        {items.length === 0 && (
+        {isComplete && items.length === 0 && (
           <ListRow
             icon={ListChecks}
             title="Nothing at the moment"
@@ -80,6 +82,7 @@ export function AttentionSection({ items, hasSeveralFurnaces }: AttentionSection
             onPress={() => openCause(item)}
           />
         ))}
+        {!isComplete && <ListRow leading={<ActivityIndicator aria-label="Loading" />} title="Checking every tool…" />}
       </ListCard>
     </Section>
   );

@@ -15,7 +15,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { StatusLabel } from '@/lib/display/figures';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { listHeadlines } from '@/lib/features/dashboard/home/furnaceSummary';
-import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
 import type { RecentTrend } from '@/lib/features/dashboard/home/recentTrends';
 import { getToolRoute, getTrendRoute } from '@/lib/features/dashboard/tools/toolCatalog';
 import { formatShiftTimes } from '@/lib/features/operations/shifts/shifts';

@@ -8,7 +8,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { buildTrendSparkline } from '@/lib/charts/buildTrendSparkline';
 import type { StatusLabel } from '@/lib/display/figures';
 import { summarizeOverview } from '@/lib/features/dashboard/home/furnaceSummary';
-import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
 
 const TREND_WIDTH = 64;
 

@@ -7,9 +7,9 @@ import { ListCard } from '@/components/ui/Card';
 import { ColumnGrid, useColumnCount } from '@/components/ui/ColumnGrid';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
-import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
 import type { ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
-import { MonthCard, MonthFigures } from './MonthPanel';
+import { MonthCard, MonthFigures } from './MonthCard';
 import { ThermalPanel } from './ThermalPanel';
 
 const CALCULATION_IDS: readonly ToolId[] = [
@@ -74,17 +74,17 @@ export function HomeColumns({
     <ColumnGrid>
       <Column gap="md">
         {children}
-        {columnCount === 1 && !recentLog && calculations}
+        {columnCount === 1 && furnaceBurden && !recentLog && calculations}
         <RecentPlans />
-        {columnCount === 2 && monthFigures}
+        {columnCount === 2 && furnaceBurden && monthFigures}
       </Column>
-      {columnCount > 1 && (
+      {columnCount > 1 && furnaceBurden && (
         <Column gap="md">
           {thermal}
           {columnCount === 2 && <Column>{monthCard}</Column>}
         </Column>
       )}
-      {columnCount === 3 && (
+      {columnCount === 3 && furnaceBurden && (
         <Column gap="md">
           <Column>{monthCard}</Column>
           {monthFigures}

@@ -15,13 +15,15 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { listAttentionItems } from '@/lib/features/dashboard/home/attention';
 import { describeFurnaceStatus } from '@/lib/features/dashboard/home/furnaceSummary';
-import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
 import type { RecordList } from '@/lib/storage/records';
 import { AttentionSection } from './AttentionSection';
 import { FurnaceCard } from './FurnaceCard';
 import { FurnaceRow } from './FurnaceRow';
 import { HomeColumns } from './HomeColumns';
 import { ShiftActions } from './ShiftActions';
+
+const UPDATING_STATUS: StatusLabel = { tone: 'neutral', label: 'Updating' };
 
 function EmptyHome(): ReactElement {
   return (
@@ -38,21 +40,24 @@ function EmptyHome(): ReactElement {
 }
 
 /** Home under its header. An open incident and the backup are reported even while no furnace can be shown. */
-export function HomeContent({ query }: { query: LoadState<RecordList<FurnaceOverview>> }): ReactElement {
-  const { preferences, patchPreferences } = usePreferences();
+export function HomeContent({ query }: { query: LoadState<RecordList<Furnace> & { selectedFurnace: Furnace | null }> }): ReactElement {
+  const { patchPreferences } = usePreferences();
   const incidents = useOpenIncidents();
   const backupAlert = useBackupAlert();
-  const furnaces = query.isError || !preferences ? null : query.data;
-  const overviews = furnaces?.records ?? [];
-  const selected =
-    overviews.find(({ furnace }) => furnace.id === preferences?.selectedFurnaceId) ?? overviews.at(0);
-  const items = listAttentionItems({
-    overviews,
-    incidents,
-    backupAlert,
-    selectedFurnaceId: selected?.furnace.id,
-  });
-  const attention = <AttentionSection items={items} hasSeveralFurnaces={overviews.length > 1} />;
+  const furnaces = query.isError ? null : query.data;
+  const records = furnaces?.records ?? [];
+  const results = useMinuteQueries(
+    records.map((furnace) => ({
+      queryKey: ['furnaceOverview', furnace.id],
+      readValue: (database: Database, nowMs: number) => readFurnaceOverview(database, furnace, nowMs),
+    })),
+  );
+  const overviews = records.map((furnace, index) => ({ ...(results[index].data ?? createEmptyOverview(furnace)), furnace }));
+  const selected = overviews.find(({ furnace }) => furnace.id === furnaces?.selectedFurnace?.id);
+  const items = listAttentionItems({ overviews, incidents, backupAlert, selectedFurnaceId: selected?.furnace.id });
+  const attention = (
+    <AttentionSection items={items} isComplete={results.every(({ isCurrent }) => isCurrent)} hasSeveralFurnaces={overviews.length > 1} />
+  );
 
   if (!furnaces || !selected) {
     return (
@@ -76,9 +81,9 @@ export function HomeContent({ query }: { query: LoadState<RecordList<FurnaceOver
   return (
     <HomeColumns overview={selected}>
       <UnreadableNotice count={furnaces.unreadableCount} />
-      {overviews.map((overview) => {
+      {overviews.map((overview, index) => {
         const { furnace, furnaceBurden } = overview;
-        const status = describeFurnaceStatus(overview, incidents);
+        const status = results[index].isCurrent ? describeFurnaceStatus(overview, incidents) : UPDATING_STATUS;
         return overview === selected ? (
           <Fragment key={furnace.id}>
             <FurnaceCard overview={overview} status={status} />

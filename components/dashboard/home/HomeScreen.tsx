@@ -3,7 +3,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchButton } from '@/components/dashboard/tools/SearchButton';
-import { useMinuteQuery } from '@/components/storage/useMinuteQuery';
+import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { AdBanner } from '@/components/system/premium/AdBanner';
 import { UpdateBanner } from '@/components/system/update/UpdateBanner';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +13,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { readFurnaceOverviews } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import { readFurnaceSelection } from '@/lib/storage/tables/furnace/furnaces';
 import { HomeContent } from './HomeContent';
 
 const ACTION_PLANS_LABEL = 'Emergency action plans';
@@ -25,7 +25,7 @@ function openActionPlans(): void {
 /** The emergency action plans never scroll away: they are in the header of a wide Home, and else at its foot. */
 export function HomeScreen(): ReactElement {
   const { background, border } = useColorStyles();
-  const query = useMinuteQuery(['furnaceOverviews'], readFurnaceOverviews);
+  const query = useDatabaseQuery(['furnaceSelection'], readFurnaceSelection, { isReadWhileCovered: true });
   const isWide = useColumnCount(2) > 1 && query.data?.records.length !== 0;
   return (
     <Screen

@@ -12,18 +12,23 @@ import { ToolGrid } from './ToolGrid';
 /** The tiles of one group with their live figures. */
 export function ToolGroupView({ furnace, group }: { furnace: Furnace; group: ToolGroup }): ReactElement {
   const toolIds = listGroupTools(group);
-  const { data: states, isError } = useMinuteQuery(
-    ['toolStates', furnace.id, group],
-    async (connection, nowMs) => {
-      const furnaceBurden = await findFurnaceBurden(connection, furnace.id);
-      return furnaceBurden && readToolStates({ connection, furnaceBurden, nowMs }, toolIds);
-    },
-  );
+  const {
+    data: states,
+    isError,
+    isCurrent,
+  } = useMinuteQuery(['toolStates', furnace.id, group], async (database, nowMs) => {
+    const furnaceBurden = await database.read((connection) => findFurnaceBurden(connection, furnace.id));
+    return furnaceBurden && readToolStates(database, furnaceBurden, toolIds, nowMs);
+  });
   return (
     <>
       {isError && <UnreadableNotice count={1} />}
       {group === 'records' && <CurrentLeakNotice furnace={furnace} />}
-      <ToolGrid furnaceId={furnace.id} toolIds={toolIds} states={isError ? {} : (states ?? null)} />
+      <ToolGrid
+        furnaceId={furnace.id}
+        toolIds={toolIds}
+        states={isError ? {} : (isCurrent && states) || null}
+      />
     </>
   );
 }

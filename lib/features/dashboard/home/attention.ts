@@ -5,7 +5,7 @@ import { describeProgress, listIncidentSteps } from '@/lib/features/operations/a
 import { compareUrgency } from '@/lib/features/operations/cooling/roundStatus';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
-import type { FurnaceOverview } from './readFurnaceOverviews';
+import type { FurnaceOverview } from './readFurnaceOverview';
 
 /** A row of "Needs attention". */
 export type AttentionItem = Omit<ToolAlert, 'route'> & {

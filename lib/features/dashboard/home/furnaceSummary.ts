@@ -4,7 +4,7 @@ import { TOOL_IDS, type ToolId } from '@/lib/features/dashboard/tools/toolCatalo
 import { formatReading, type ToolStates } from '@/lib/features/dashboard/tools/toolState';
 import { compareUrgency, isAlarm } from '@/lib/features/operations/cooling/roundStatus';
 import type { Incident } from '@/lib/storage/tables/operations/incidents';
-import type { FurnaceOverview } from './readFurnaceOverviews';
+import type { FurnaceOverview } from './readFurnaceOverview';
 
 const HEADLINE_COUNT = 3;
 /** Measured figures come before calculated ones. */

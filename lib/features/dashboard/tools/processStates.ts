@@ -27,10 +27,10 @@ import {
   type PermeabilityEvaluation,
 } from '@/lib/features/furnace/permeability/evaluatePermeability';
 import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
-import { readFurnaceRecord } from '@/lib/storage/records';
+import { findRecord, readFurnaceRecord } from '@/lib/storage/records';
 import { readBlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
-import { readChargingMatrix } from '@/lib/storage/tables/furnace/chargingMatrices';
+import { CHARGING_MATRICES_TABLE, readChargingMatrix } from '@/lib/storage/tables/furnace/chargingMatrices';
 import { readCostSettings } from '@/lib/storage/tables/furnace/costSettings';
 import { PERMEABILITY_TARGETS_TABLE } from '@/lib/storage/tables/furnace/permeabilityTargets';
 import { findTrial } from '@/lib/storage/tables/furnace/trials';
@@ -177,7 +177,8 @@ export async function readChargingStates({ connection, furnaceBurden }: ToolCont
     return { charging: describeFailure('charging', CHARGING_FAILURE_MESSAGES[distribution.error].title) };
   const target = await readFurnaceRecord(connection, PERMEABILITY_TARGETS_TABLE, furnaceId);
   const alerts = convertAdviceToAlerts('Check the charging matrix', listChargingWarnings(charging));
-  const isUntouched = isDefaultBurden(furnaceBurden) && !(await findRecord(connection, CHARGING_MATRICES_TABLE, furnaceId));
+  const isUntouched =
+    isDefaultBurden(furnaceBurden) && !(await findRecord(connection, CHARGING_MATRICES_TABLE, furnaceId));
   return {
     charging: {
       status: summarizeAlerts(alerts),

@@ -1,3 +1,5 @@
+import { Database } from '@/lib/storage/database';
+import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import { readDelayStates, readHearthStates, readThermalStates } from './castingStates';
 import { readCorrectionStates } from './correctionStates';
 import { readCoolingStates, readTapholeStates, readTuyereStates, readWearStates } from './inspectionStates';
@@ -41,9 +43,20 @@ export function createUnreadableStates(toolId: ToolId): ToolStates {
 }
 
 /** Returns the states of `toolIds`. A tool whose records are unreadable is amber, and hides no other. */
-export async function readToolStates(context: ToolContext, toolIds: readonly ToolId[]): Promise<ToolStates> {
+export async function readToolStates(
+  database: Database,
+  furnaceBurden: FurnaceBurden,
+  toolIds: readonly ToolId[],
+  nowMs: number,
+): Promise<ToolStates> {
   const states: ToolStates = {};
-  for (const toolId of toolIds)
-    Object.assign(states, await STATE_READERS[toolId]?.(context).catch(() => createUnreadableStates(toolId)));
+  for (const toolId of toolIds) {
+    const readStates = STATE_READERS[toolId];
+    if (!readStates) continue;
+    const toolStates = await database
+      .read((connection) => readStates({ connection, furnaceBurden, nowMs }))
+      .catch(() => createUnreadableStates(toolId));
+    Object.assign(states, toolStates);
+  }
   return states;
 }

@@ -7,9 +7,12 @@ import { isAlarm } from '@/lib/features/operations/cooling/roundStatus';
 import { findCurrentLeakAdvice, listDayQueries } from '@/lib/features/operations/days/dayAdvice';
 import { getDayValue } from '@/lib/features/operations/days/dayValues';
 import { convertDayToDate, formatProductionDay } from '@/lib/features/operations/shifts/productionDays';
-import { calculateTargetShare, type LogPeriod } from '@/lib/features/operations/trends/logDays';
+import {
+  calculateTargetShare,
+  readRecentPeriod,
+  type LogPeriod,
+} from '@/lib/features/operations/trends/logDays';
 import { calculateLogFigure } from '@/lib/features/operations/trends/logFigures';
-import { readRecentPeriod } from '@/lib/features/operations/trends/measuredMeans';
 import { getDayRoute } from './toolCatalog';
 import {
   convertAdviceToAlerts,
@@ -26,11 +29,15 @@ const RECORD_DUE_MS = 2 * MS_PER_HOUR;
 
 /** Returns the reminder for the days without a record that follow a day with one. */
 function listMissingDayAlerts({ furnace, days, earlierDays, nowMs }: LogPeriod): ToolAlert[] {
-  const firstRecordedDay = [...earlierDays, ...days].find(({ record }) => record)?.day;
-  const missingDays = days.filter(
-    ({ day, record, endMs }) =>
-      firstRecordedDay !== undefined && day > firstRecordedDay && !record && nowMs - endMs >= RECORD_DUE_MS,
-  );
+  const firstRecordedDay = [...earlierDays, ...days]
+    .slice(-2 * CHECKED_DAY_COUNT - 1)
+    .find(({ record }) => record)?.day;
+  const missingDays = days
+    .slice(-CHECKED_DAY_COUNT - 1)
+    .filter(
+      ({ day, record, endMs }) =>
+        firstRecordedDay !== undefined && day > firstRecordedDay && !record && nowMs - endMs >= RECORD_DUE_MS,
+    );
   const lastMissing = missingDays.at(-1);
   if (!lastMissing || hasSampleEnded(furnace, nowMs)) return [];
   return [
@@ -64,13 +71,9 @@ function describeReading(value: number | null, decimals: number, unit: Unit, not
   return value === null ? {} : { reading: { value: formatQuantity(value, decimals, unit), note } };
 }
 
-export async function readRecordStates({
-  connection,
-  furnaceBurden,
-  nowMs,
-}: ToolContext): Promise<ToolStates> {
-  const period = await readRecentPeriod(connection, furnaceBurden, CHECKED_DAY_COUNT, nowMs);
-  const endedDays = period.days.filter(({ isRunning }) => !isRunning);
+/** `period` must hold the last `CHECKED_DAY_COUNT` ended days and the running one. */
+export function describeRecordStates(period: LogPeriod): ToolStates {
+  const endedDays = period.days.filter(({ isRunning }) => !isRunning).slice(-CHECKED_DAY_COUNT);
   const yesterday = endedDays.slice(-1);
   const outputT = calculateLogFigure('output', period, yesterday);
   const alerts = listDayAlerts(period);
@@ -88,4 +91,12 @@ export async function readRecordStates({
     trends: describeReading(calculateLogFigure('output', period, endedDays), 0, 't', weekNote),
     days: describeReading(calculateTargetShare(endedDays, period.targets), 1, '%', `of target ${weekNote}`),
   };
+}
+
+export async function readRecordStates({
+  connection,
+  furnaceBurden,
+  nowMs,
+}: ToolContext): Promise<ToolStates> {
+  return describeRecordStates(await readRecentPeriod(connection, furnaceBurden, CHECKED_DAY_COUNT, nowMs));
 }

@@ -11,25 +11,30 @@ import {
 import { toIsoString } from '@/lib/display/clockTime';
 import { listAttentionItems } from '@/lib/features/dashboard/home/attention';
 import { describeFurnaceStatus } from '@/lib/features/dashboard/home/furnaceSummary';
-import { readFurnaceOverviews } from '@/lib/features/dashboard/home/readFurnaceOverviews';
+import { readFurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
 import { addFurnace } from '@/lib/features/furnace/burden/addFurnace';
 import { createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
 import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
 import { createPlan } from '@/lib/features/planners/plans/createPlan';
+import { Database } from '@/lib/storage/database';
 import { saveFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
+import { readFurnaceSelection } from '@/lib/storage/tables/furnace/furnaces';
 import { listOpenIncidents } from '@/lib/storage/tables/operations/incidents';
 import { TAPHOLE_LOGS_TABLE } from '@/lib/storage/tables/operations/tapholeLogs';
 import { TUYERE_ROUNDS_TABLE } from '@/lib/storage/tables/operations/tuyereRounds';
 import { savePlan } from '@/lib/storage/tables/planners/plans';
-import { readPreferences } from '@/lib/storage/tables/system/preferences';
 
 const NOW = getLogTime(13, '10:30');
 
 async function readHome(connection, nowMs = NOW) {
   jest.useFakeTimers({ now: nowMs });
-  const { records: overviews } = await readFurnaceOverviews(connection, nowMs);
+  const { records: furnaces, selectedFurnace } = await readFurnaceSelection(connection);
+  const database = new Database(connection);
+  const overviews = await Promise.all(
+    furnaces.map((furnace) => readFurnaceOverview(database, furnace, nowMs)),
+  );
   const { records: incidents } = await listOpenIncidents(connection);
-  const selectedFurnaceId = (await readPreferences(connection)).selectedFurnaceId;
+  const selectedFurnaceId = selectedFurnace.id;
   return {
     items: listAttentionItems({ overviews, incidents, backupAlert: null, selectedFurnaceId }),
     status: describeFurnaceStatus(overviews[0], incidents),
