@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { openToolRoute } from '@/components/dashboard/tools/openToolRoute';
 import { TOOL_ICONS } from '@/components/dashboard/tools/toolIcons';
 import { NO_FURNACE_ID, openActionPlan } from '@/components/navigation/openActionPlan';
@@ -34,7 +34,11 @@ interface AttentionSectionProps {
   hasSeveralFurnaces: boolean;
 }
 
-export function AttentionSection({ items, isComplete, hasSeveralFurnaces }: AttentionSectionProps): ReactElement {
+export function AttentionSection({
+  items,
+  isComplete,
+  hasSeveralFurnaces,
+}: AttentionSectionProps): ReactElement {
   const { patchPreferences } = usePreferences();
   const [isExpanded, setIsExpanded] = useState(false);
   const collapsedCount = Math.max(COLLAPSED_COUNT, items.filter(({ tone }) => tone === 'red').length);
@@ -82,7 +86,9 @@ export function AttentionSection({ items, isComplete, hasSeveralFurnaces }: Atte
             onPress={() => openCause(item)}
           />
         ))}
-        {!isComplete && <ListRow leading={<ActivityIndicator aria-label="Loading" />} title="Checking every tool…" />}
+        {!isComplete && (
+          <ListRow leading={<ActivityIndicator aria-label="Loading" />} title="Checking every tool…" />
+        )}
       </ListCard>
     </Section>
   );

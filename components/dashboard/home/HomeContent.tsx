@@ -7,16 +7,20 @@ import { TourRow } from '@/components/learning/tour/TourRow';
 import { useOpenIncidents } from '@/components/operations/action-plans/incidentQueries';
 import { UnreadableNotice } from '@/components/storage/UnreadableNotice';
 import type { LoadState } from '@/components/storage/useDatabaseQuery';
+import { useMinuteQueries } from '@/components/storage/useMinuteQuery';
 import { useBackupAlert } from '@/components/system/backup/useBackupAlert';
 import { usePreferences } from '@/components/system/settings/usePreferences';
 import { TextButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
+import type { StatusLabel } from '@/lib/display/figures';
 import { listAttentionItems } from '@/lib/features/dashboard/home/attention';
 import { describeFurnaceStatus } from '@/lib/features/dashboard/home/furnaceSummary';
-import type { FurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
+import { createEmptyOverview, readFurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
+import { Database } from '@/lib/storage/database';
 import type { RecordList } from '@/lib/storage/records';
+import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { AttentionSection } from './AttentionSection';
 import { FurnaceCard } from './FurnaceCard';
 import { FurnaceRow } from './FurnaceRow';
@@ -40,7 +44,11 @@ function EmptyHome(): ReactElement {
 }
 
 /** Home under its header. An open incident and the backup are reported even while no furnace can be shown. */
-export function HomeContent({ query }: { query: LoadState<RecordList<Furnace> & { selectedFurnace: Furnace | null }> }): ReactElement {
+export function HomeContent({
+  query,
+}: {
+  query: LoadState<RecordList<Furnace> & { selectedFurnace: Furnace | null }>;
+}): ReactElement {
   const { patchPreferences } = usePreferences();
   const incidents = useOpenIncidents();
   const backupAlert = useBackupAlert();
@@ -52,11 +60,23 @@ export function HomeContent({ query }: { query: LoadState<RecordList<Furnace> & 
       readValue: (database: Database, nowMs: number) => readFurnaceOverview(database, furnace, nowMs),
     })),
   );
-  const overviews = records.map((furnace, index) => ({ ...(results[index].data ?? createEmptyOverview(furnace)), furnace }));
+  const overviews = records.map((furnace, index) => ({
+    ...(results[index].data ?? createEmptyOverview(furnace)),
+    furnace,
+  }));
   const selected = overviews.find(({ furnace }) => furnace.id === furnaces?.selectedFurnace?.id);
-  const items = listAttentionItems({ overviews, incidents, backupAlert, selectedFurnaceId: selected?.furnace.id });
+  const items = listAttentionItems({
+    overviews,
+    incidents,
+    backupAlert,
+    selectedFurnaceId: selected?.furnace.id,
+  });
   const attention = (
-    <AttentionSection items={items} isComplete={results.every(({ isCurrent }) => isCurrent)} hasSeveralFurnaces={overviews.length > 1} />
+    <AttentionSection
+      items={items}
+      isComplete={results.every(({ isCurrent }) => isCurrent)}
+      hasSeveralFurnaces={overviews.length > 1}
+    />
   );
 
   if (!furnaces || !selected) {
@@ -83,7 +103,9 @@ export function HomeContent({ query }: { query: LoadState<RecordList<Furnace> & 
       <UnreadableNotice count={furnaces.unreadableCount} />
       {overviews.map((overview, index) => {
         const { furnace, furnaceBurden } = overview;
-        const status = results[index].isCurrent ? describeFurnaceStatus(overview, incidents) : UPDATING_STATUS;
+        const status = results[index].isCurrent
+          ? describeFurnaceStatus(overview, incidents)
+          : UPDATING_STATUS;
         return overview === selected ? (
           <Fragment key={furnace.id}>
             <FurnaceCard overview={overview} status={status} />

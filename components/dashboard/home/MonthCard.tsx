@@ -35,11 +35,16 @@ const ROW_KEYS: readonly FigureKey[] = ['coke', 'coal', 'siPct', 'coUtilizationP
 
 /** Reads the month with which Trends opens. */
 function useMonthPeriod(furnaceBurden: FurnaceBurden): LoadState<{ range: TrendRange; period: LogPeriod }> {
-  return useMinuteQuery(['monthPeriod', furnaceBurden], (database, nowMs) => database.read(async (connection) => {
-    const calendar = await readShiftCalendar(connection, furnaceBurden.furnace);
-    const range = createInitialTrendRange(findProductionDay(calendar, nowMs).day);
-    return { range, period: await readLogPeriod(connection, furnaceBurden, convertToDayRange(range), nowMs) };
-  }));
+  return useMinuteQuery(['monthPeriod', furnaceBurden], (database, nowMs) =>
+    database.read(async (connection) => {
+      const calendar = await readShiftCalendar(connection, furnaceBurden.furnace);
+      const range = createInitialTrendRange(findProductionDay(calendar, nowMs).day);
+      return {
+        range,
+        period: await readLogPeriod(connection, furnaceBurden, convertToDayRange(range), nowMs),
+      };
+    }),
+  );
 }
 
 /** The month's totals and its chart of `chartKey`, for a wide Home. */
