@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useNow } from '@/components/ui/useNow';
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
-import { Database } from '@/lib/storage/database';
+import type { Database } from '@/lib/storage/database';
 import { useDatabase } from './DatabaseProvider';
 import { DATABASE_QUERY_KEY, useFocusOptions, type LoadState } from './useDatabaseQuery';
 /** A result that was read longer ago than this, as after the app was in the background, does not tell the state now. */

@@ -91,7 +91,7 @@ test('import of a difficult report', async ({ page }) => {
 
 test('import of a list without headings', async ({ page }) => {
   await unlockPremium(page);
-  await pressButton(page, /^Burden and charge/);
+  await openTool(page, 'Burden and charge');
   await pressButton(page, 'Import materials');
   await chooseFile(page, 'Charge.txt', 'Sinter 47000\nIron ore pellets 12000\nBF coke 16000\nNut coke 2500');
   await getButton(page, 'Apply').waitFor();

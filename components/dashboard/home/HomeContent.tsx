@@ -18,7 +18,7 @@ import type { StatusLabel } from '@/lib/display/figures';
 import { listAttentionItems } from '@/lib/features/dashboard/home/attention';
 import { describeFurnaceStatus } from '@/lib/features/dashboard/home/furnaceSummary';
 import { createEmptyOverview, readFurnaceOverview } from '@/lib/features/dashboard/home/readFurnaceOverview';
-import { Database } from '@/lib/storage/database';
+import type { Database } from '@/lib/storage/database';
 import type { RecordList } from '@/lib/storage/records';
 import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { AttentionSection } from './AttentionSection';
