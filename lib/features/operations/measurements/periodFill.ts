@@ -48,7 +48,7 @@ const MIN_STEADY_DAY_COUNT = 5;
 const MAX_SILICON_DIFFERENCE_PCT = 0.1;
 
 /** A date range of the log, and the burden changes from its start until now. */
-export interface FillSource {
+interface FillSource {
   period: LogPeriod;
   changes: BurdenChange[];
 }
@@ -62,7 +62,7 @@ export interface FillTarget<Key extends string> {
   emptyText: string;
 }
 
-export interface PeriodFill<Key extends string> {
+interface PeriodFill<Key extends string> {
   /** Null was not recorded, or is outside the range of its input. */
   values: InputValues<Key>;
   table: TableData;

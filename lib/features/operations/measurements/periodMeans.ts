@@ -33,7 +33,7 @@ const METAL_FIGURES = { p: 'pPct', s: 'sPct', mn: 'mnPct', ti: 'tiPct' } satisfi
 /** The figures that the burden can fill in. */
 const BURDEN_FIGURES: readonly FigureKey[] = ['coke', ...INJECTANTS, 'slagRate', 'fluxKgPerThm'];
 
-export interface PeriodMean {
+interface PeriodMean {
   value: number;
   /** The number of days that have the value. */
   dayCount: number;
