@@ -5,6 +5,7 @@ import {
   getField,
   openFurnaceTool,
   openSampleFurnace,
+  openTab,
   pressButton,
   readSharedContent,
 } from '@/dev/playwright/appActions';
@@ -91,12 +92,11 @@ test('lost coal', async ({ page }) => {
 
 test('US units', async ({ page }) => {
   await openFurnace(page, 'corrections?kind=injectionLoss');
-  const correctionUrl = page.url();
-  await page.goto('/more/units');
-  await page.getByRole('radio', { name: /^US/ }).first().click();
-  await expect(page.getByRole('radio', { name: /^US/ }).first()).toBeChecked();
-  await page.goto(correctionUrl);
-  await page.getByText(/scfm/).first().waitFor();
+  await openTab(page, 'More');
+  await pressButton(page, /^Units/);
+  await page.getByRole('radio', { name: 'US', exact: true }).click();
+  await openTab(page, 'Furnace');
+  await page.getByText(/of normal, about .*scfm/).waitFor();
   await captureScreen(page, 'corrections/injection-us');
 });
 

@@ -29,7 +29,7 @@ it('opens a plan in two taps from Home with no furnace', async () => {
   expect(await screen.findByText(/Plant SOPs and safety rules take priority/)).toBeOnTheScreen();
 });
 
-it('keeps progress across a restart', async () => {
+it('persists progress across a restart', async () => {
   const { connection } = await renderApp('/action-plans/hanging');
   await pressButton(FIRST_STEP, 'checkbox');
   screen.unmount();
@@ -53,7 +53,7 @@ it('resets the boxes and keeps the incident in the history when it is closed', a
   expect(await screen.findByText(/1 of 8 done/)).toBeOnTheScreen();
 });
 
-it('shows the steps as the plant edited them', async () => {
+it('displays the steps as the plant edited them', async () => {
   await editFirstStep();
 
   await pressButton('Back');
@@ -71,7 +71,7 @@ it('restores the original steps', async () => {
   expect(await screen.findByRole('checkbox', { name: FIRST_STEP })).toBeOnTheScreen();
 });
 
-it('shows the original steps when the stored edit is unreadable', async () => {
+it('displays the original steps when the stored edit is unreadable', async () => {
   const seedDatabase = (connection) =>
     connection.runAsync(`INSERT INTO action_plan_edits (id, data) VALUES ('hanging', '{}')`, []);
 
@@ -101,7 +101,7 @@ it('renders the route’s correction link for a step that needs a quantity', asy
   expect(await screen.findByText(`coldFurnace for ${furnaceBurden.furnace.id}`)).toBeOnTheScreen();
 });
 
-it('offers the most urgent plans when a search matches nothing', async () => {
+it('displays the most urgent plans when a search matches nothing', async () => {
   await renderApp('/action-plans');
 
   await typeKeys('Search by symptom', 'earthquake');
@@ -110,7 +110,7 @@ it('offers the most urgent plans when a search matches nothing', async () => {
   expect(screen.getByRole('button', { name: /^Emergency blast off/ })).toBeOnTheScreen();
 });
 
-it('shows a built-in plan when storage cannot be read', async () => {
+it('displays a built-in plan when storage cannot be read', async () => {
   await renderApp('/action-plans/hanging', {
     seed: (connection) => connection.runAsync('DROP TABLE action_plan_edits', []),
   });

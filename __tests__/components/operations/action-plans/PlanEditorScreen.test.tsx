@@ -15,7 +15,7 @@ describe('a built-in plan', () => {
   it.each([
     ['Signs', 'Sign 1', 'A thud'],
     ['Never', 'Rule 1', 'Never run.'],
-  ])('shows the plant’s %s list', async (tabName, fieldLabel, text) => {
+  ])('displays the plant’s %s list', async (tabName, fieldLabel, text) => {
     await editList(tabName, fieldLabel, text);
 
     await pressButton('Back');
@@ -23,7 +23,7 @@ describe('a built-in plan', () => {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
-  it('keeps the edited signs when the Never list is restored', async () => {
+  it('preserves the edited signs when the Never list is restored', async () => {
     await editList('Signs', 'Sign 1', 'A thud');
     await pressButton('Never', 'radio');
     await fillField('Rule 1', 'Never run.');
@@ -36,7 +36,7 @@ describe('a built-in plan', () => {
     expect(screen.getByText('Never take one drop as recovery.')).toBeOnTheScreen();
   });
 
-  it('keeps the Never list of an open incident', async () => {
+  it('preserves the Never list of an open incident', async () => {
     await pressButton(/Clear the top/, 'checkbox');
 
     await editList('Never', 'Rule 1', 'Never run.');
@@ -114,7 +114,7 @@ describe('a plan of the plant’s own', () => {
     expect(await screen.findByRole('button', { name: 'Gas leak or CO exposure' })).toBeOnTheScreen();
   });
 
-  it('leaves the list when it is deleted', async () => {
+  it('is removed from the list when it is deleted', async () => {
     await openNewPlan();
 
     await deletePlan();
@@ -123,7 +123,7 @@ describe('a plan of the plant’s own', () => {
     expect(screen.queryByText('Earthquake')).toBeNull();
   });
 
-  it('leaves its open incident usable when it is deleted', async () => {
+  it('preserves its open incident when it is deleted', async () => {
     await openNewPlan();
     await pressButton(/Get outside/, 'checkbox');
 

@@ -18,7 +18,7 @@ describe('a plan that was edited before its revision', () => {
     }),
   );
 
-  it('shows the revision note with the plant’s steps', async () => {
+  it('displays the revision note with the plant’s steps', async () => {
     await screen.findByText(/Our own step/);
 
     expect(screen.getByText(/Cast only if the cast house is safe/)).toBeOnTheScreen();

@@ -68,7 +68,7 @@ it('rejects an empty sample', async () => {
   expect(screen.getByText('Enter at least one value.')).toBeOnTheScreen();
 });
 
-it('shows a cold state for a cast below the specification in both values', async () => {
+it('displays a cold state for a cast below the specification in both values', async () => {
   await renderLog('thermal');
 
   await pressButton('Add analysis');
@@ -85,7 +85,7 @@ it('greys a normal state after 4 hours', async () => {
   expect(screen.getByLabelText('Thermal state: Not current, neutral')).toBeOnTheScreen();
 });
 
-it('takes back a correction, the added value included', async () => {
+it('reverts a correction, the added value included', async () => {
   const { listStored } = await renderLog('thermal', seedAnalyzedCast);
   await pressButton(/^Cast 1843:/);
   await typeKeys('Si', '0.61');

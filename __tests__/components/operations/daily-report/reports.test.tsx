@@ -17,7 +17,7 @@ it('sends yesterday’s report with two taps from Home', async () => {
   );
 });
 
-it('offers nothing to send for an empty day', async () => {
+it('displays nothing to send for an empty day', async () => {
   await renderLog('daily-report');
 
   expect(screen.getByText('Nothing recorded for this day')).toBeOnTheScreen();
@@ -85,7 +85,7 @@ describe('the handover', () => {
 });
 
 it.each(['thermal', 'delays', 'day', 'days', 'trends', 'daily-report', 'handover'])(
-  'shows no metric unit on a filled %s screen in US units',
+  'displays no metric unit on a filled %s screen in US units',
   async (toolPath) => {
     const { openTool, connection } = await renderLog('setup', addExampleDay);
     await updatePreferences(connection, { units: createUnits('us') });

@@ -58,7 +58,7 @@ function calculateHalfWidth(errors: readonly number[], count: number): number | 
  * T = mT + 0.5 × (last T − mT) + 20 × (last Si − mSi)
  * range = ± the 80th percentile of the last 100 absolute errors between casts at most 4 h apart
  *
- * It does not foresee a sudden fall.
+ * It holds from 12 casts, and does not foresee a sudden fall. Evidence level: derived.
  */
 export function forecastNextCast(samples: readonly ThermalSample[]): CastForecast {
   const centers = listCenters(samples);

@@ -39,7 +39,7 @@ export interface ThermalState {
   usualRanges: Record<ThermalKey, UsualRange>;
 }
 
-export const THERMAL_DECIMALS: Record<ThermalKey, number> = { siPct: 2, temperatureC: 0 };
+const THERMAL_DECIMALS: Record<ThermalKey, number> = { siPct: 2, temperatureC: 0 };
 export const USUAL_CAST_COUNT = 100;
 export const MIN_USUAL_CAST_COUNT = 24;
 /** An analysis describes the hearth for this long. */
@@ -80,6 +80,7 @@ export function compareWithRange(value: number | null, key: ThermalKey, { min, m
  * Classifies the last of `samples`, which are oldest first and each have a value.
  * Cold: it is below the usual range in both values, or the last two are each below it in either, or its
  * silicon is under half the median. Hot mirrors that, with twice the median. Chilled: below `redTemperatureC`.
+ * It holds for casts at most 4 h old. Evidence level: derived, and practice for the red limit.
  */
 export function classifyThermalState(
   samples: readonly ThermalSample[],

@@ -99,7 +99,7 @@ export async function readCastMeans(
 }
 
 /** Returns the value of `key` for a table cell: amber when it is outside `specification`. */
-export function describeCastValue(
+function describeCastValue(
   key: SampleKey,
   { values }: LoggedCast,
   specification: Specification,

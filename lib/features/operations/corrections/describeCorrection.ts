@@ -88,7 +88,7 @@ export function describeArrival(track: CorrectionTrack, nowMs: number, formatClo
 }
 
 /** Returns when the stockhouse charges the correction of `track`, such as "Charged from 14:55 until about 20:55". */
-export function describeCharging(track: CorrectionTrack, nowMs: number, formatClock: FormatClock): string {
+function describeCharging(track: CorrectionTrack, nowMs: number, formatClock: FormatClock): string {
   const { correction, startMs, endMs } = track;
   const start = `${startMs > nowMs ? 'To be charged' : 'Charged'} from ${formatClock(startMs)}`;
   if (correction.isLasting) return start;

@@ -71,7 +71,7 @@ export function resolveRequestInputs<Key extends CorrectionInputKey>(
 /** Wet kg per charge by material id. A material that is left out keeps its weight. */
 export type NewWeights = Record<string, number>;
 
-export function applyWeights(materials: readonly NamedMaterial[], weights: NewWeights): NamedMaterial[] {
+function applyWeights(materials: readonly NamedMaterial[], weights: NewWeights): NamedMaterial[] {
   return materials.map((material) => ({ ...material, chargeKg: weights[material.id] ?? material.chargeKg }));
 }
 

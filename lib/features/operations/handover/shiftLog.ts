@@ -26,7 +26,7 @@ export function isWatchItemDone({ closedAt }: WatchItem, shift: Shift): boolean 
 }
 
 /** Returns the casts of the shift that have a sample. */
-export function listAnalyzedCasts({ records, shift }: ShiftSummary): LoggedCast[] {
+function listAnalyzedCasts({ records, shift }: ShiftSummary): LoggedCast[] {
   return records.thermalLog.casts.filter(
     ({ sampleIds, countedAtMs }) => sampleIds.length > 0 && isInTimeRange(countedAtMs, shift),
   );

@@ -71,7 +71,7 @@ describe('1,000 analyses of a working furnace', () => {
     expect(outcomes).toHaveLength(982);
   });
 
-  it('has a mean absolute error of 0.0483', () => {
+  it('returns a mean absolute error of 0.0483', () => {
     expect(calculateMean(outcomes.map(({ error }) => error))).toBeCloseTo(0.0483, 4);
   });
 

@@ -40,7 +40,7 @@ it('does not link a title that only begins a word of the step', () => {
   expect(listFollowedPlans('Follow slippery floor rules.', ACTION_PLANS)).toEqual([]);
 });
 
-it('keeps every step within the editor’s length limit', () => {
+it('limits every step to the editor’s length limit', () => {
   expect(STEP_TEXTS.filter((text) => text.length >= MAX_ITEM_LENGTH)).toEqual([]);
 });
 
@@ -69,7 +69,7 @@ it.each([
   expect(findActionPlan(id).steps.map(({ correctionKind }) => correctionKind)).toContain(expectedKind);
 });
 
-it('gives every order for extra coke a correction or a percentage', () => {
+it('links every order for extra coke to a correction or a percentage', () => {
   const cokeSteps = ACTION_PLANS.flatMap(({ steps }) => steps).filter(({ text }) =>
     /charg(e|ing) .*extra coke(?! is passing)/i.test(text),
   );

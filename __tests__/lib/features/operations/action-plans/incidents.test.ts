@@ -28,11 +28,11 @@ async function setSteps(...changes) {
   return (await listOpenIncidents(connection)).records;
 }
 
-it('keeps an incident when its only check is removed', async () => {
+it('preserves an incident when its only check is removed', async () => {
   expect(await setSteps([plan, 0, true], [plan, 0, false])).toHaveLength(1);
 });
 
-it('keeps the whole text that an incident started with after the plan is edited', async () => {
+it('preserves the whole text that an incident started with after the plan is edited', async () => {
   const [incident] = await setSteps([plan, 0, true], [editedPlan, 1, true]);
 
   expect(restoreIncidentPlan(incident, editedPlan)).toEqual(plan);
@@ -50,7 +50,7 @@ describe('an incident of format 1', () => {
     return { ...incident, stepTexts: incident.stepTexts.slice(1), planSnapshot: undefined };
   }
 
-  it('keeps its steps, with their corrections', async () => {
+  it('preserves its steps, with their corrections', async () => {
     expect(restoreIncidentPlan(await createFormat1Incident(), plan).steps).toEqual(plan.steps.slice(1));
   });
 

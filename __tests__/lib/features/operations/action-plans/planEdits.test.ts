@@ -70,7 +70,7 @@ describe('the correction kind of a step', () => {
     ]);
   });
 
-  it('stays removed once the plant removes it', () => {
+  it('is absent once the plant removes it', () => {
     expect(
       listCorrectionKinds(editList('steps', (items) => [{ ...items[3], correctionKind: null }])),
     ).toEqual([null]);
@@ -81,7 +81,7 @@ describe('the correction kind of a step', () => {
   });
 });
 
-it('keeps a revision pending when only the signs are restored', () => {
+it('preserves a revision pending when only the signs are restored', () => {
   expect(resolvePlan(restorePlanItems(parseFormat1Edit(['Our step']), 'signs')).isRevisionPending).toBe(true);
 });
 

@@ -57,7 +57,7 @@ it('moves samples with a cast whose date is corrected', async () => {
   expect([await readCasts(2), await readCasts(12)]).toMatchObject([[{ values: { siPct: 0.4 } }], []]);
 });
 
-it('keeps the samples of a deleted cast', async () => {
+it('preserves the samples of a deleted cast', async () => {
   await log.addSample(12, '09:00', { siPct: 0.4 }, { castId: 'deleted', castNo: '7' });
 
   expect(await readCasts()).toMatchObject([{ castNo: '7', values: { siPct: 0.4 } }]);
@@ -102,7 +102,7 @@ describe('the specification', () => {
     },
   );
 
-  it('takes the sulphur limit from the burden', async () => {
+  it('reads the sulphur limit from the burden', async () => {
     log.furnaceBurden.burden.bands.sGreenMax = 0.03;
     await log.addSample(12, '09:00', { siPct: 0.5, sPct: 0.035 });
 
@@ -165,14 +165,14 @@ describe('a new analysis', () => {
   const readCastNo = async (time) =>
     (await readAnalysisEntry(log.connection, log.furnaceBurden, null, getLogTime(12, time))).newSample.castNo;
 
-  it('goes to the closed cast that awaits silicon, not to the open one', async () => {
+  it('defaults to the closed cast that awaits silicon, not to the open one', async () => {
     await log.addCast(12, '10:00', { castNo: '41' });
     await log.addCast(12, '11:50', { castNo: '42', closedAt: null });
 
     expect(await readCastNo('10:30')).toBe('41');
   });
 
-  it('goes to the next number once the last cast without times has silicon', async () => {
+  it('defaults to the next number once the last cast without times has silicon', async () => {
     await log.addSample(12, '10:00', { siPct: 0.5 }, { castNo: '41' });
 
     expect(await readCastNo('11:30')).toBe('42');

@@ -39,7 +39,7 @@ it.each([
   expect(await readText()).toContain(expectedText);
 });
 
-it('keeps the message under 1,200 characters', async () => {
+it('limits the message to under 1,200 characters', async () => {
   expect((await readText()).length).toBeLessThan(1200);
 });
 
@@ -79,7 +79,7 @@ describe.each(['si', 'us'])('in %s units', (system) => {
   beforeEach(() => selectUnits(system));
   const toNumber = (text) => (text === '–' ? null : Number(text.replaceAll(',', '')));
 
-  it('has the same day and month figures on the screen and in the spreadsheet', async () => {
+  it('returns the same day and month figures on the screen and in the spreadsheet', async () => {
     const report = await readReport();
     const { rows } = buildLogWorkbook(report.period)[0];
     const screenRows = listReportTables(report).flatMap((table) => table.rows);
@@ -93,14 +93,14 @@ describe.each(['si', 'us'])('in %s units', (system) => {
     );
   });
 
-  it('has every row of the screen in the PDF', async () => {
+  it('returns every row of the screen in the PDF', async () => {
     const report = await readReport();
     const pdfRows = buildProductionReport(report).sections.flatMap((section) => section.rows ?? []);
 
     expect(pdfRows).toEqual(expect.arrayContaining(listReportTables(report).flatMap((table) => table.rows)));
   });
 
-  it('has the same fuel rate on the screen and in the message', async () => {
+  it('returns the same fuel rate on the screen and in the message', async () => {
     const report = await readReport();
     const { value, unit } = listReportHeadlines(report)[1];
 
@@ -108,7 +108,7 @@ describe.each(['si', 'us'])('in %s units', (system) => {
   });
 });
 
-it('has the same month in the monthly report as in the last daily one', async () => {
+it('returns the same month in the monthly report as in the last daily one', async () => {
   const monthly = await readMonthlyReport(
     log.connection,
     log.furnaceBurden,

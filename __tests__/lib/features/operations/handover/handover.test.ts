@@ -76,7 +76,7 @@ it.each([
   expect(text).toContain(expectedText);
 });
 
-it('has no level for a running shift with an entry later than the clock', () => {
+it('returns no level for a running shift with an entry later than the clock', () => {
   const { hearth } = summarizeShift(SMALL_FURNACE, MORNING_SHIFT, records, getTimeMs('12:10'));
 
   expect(hearth.unknownReason).toBe('futureEntry');
@@ -150,7 +150,7 @@ describe('an ended shift', () => {
     ).toBeCloseTo(45);
   });
 
-  it('keeps its total when a dry time is typed in a later shift', () => {
+  it('preserves its total when a dry time is typed in a later shift', () => {
     const log = applyEdits(
       [enterCastEnd('12:00', '12:05'), enterCastEnd('20:00', '20:05')],
       createHearthLog({ casts: [nextCast] }),
@@ -159,7 +159,7 @@ describe('an ended shift', () => {
     expect(getTotal(summarizeLog(log), 'Iron').value).toBe('90');
   });
 
-  it('keeps its level when the hearth is configured differently later', () => {
+  it('preserves its level when the hearth is configured differently later', () => {
     const { settings } = createHearthLog();
     const log = createHearthLog({
       casts: [{ ...DRY_CAST, hearth: resolveHearthSettings(SMALL_FURNACE, settings) }],
