@@ -31,7 +31,7 @@ test.beforeEach(async ({ page }) => {
   await setClock(page, '13:20', 24);
   await page.goto('/');
   await pressButton(page, 'Explore a sample furnace');
-  await getButton(page, 'Explore a sample furnace').waitFor({ state: 'hidden' });
+  await getButton(page, 'Explore a sample furnace').waitFor({ state: 'hidden', timeout: 60_000 });
 });
 
 test('the history of the sample', async ({ page }) => {

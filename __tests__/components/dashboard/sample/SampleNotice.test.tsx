@@ -53,5 +53,16 @@ it('displays the end of the history three days later', async () => {
   await advanceTime(2000);
 
   expect(screen.getByText('This sample has ended')).toBeOnTheScreen();
-  
+});
+
+it('displays a filled trend chart two taps from a fresh install', async () => {
+  await renderApp('/');
+  await pressButton('Explore a sample furnace');
+  await advanceTime(1000);
+
+  await pressButton(/^Output trend/);
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: 'Compare Hot metal with another figure' })).toBeOnTheScreen();
+  expect(screen.getByText(/From \d+ casts$/)).toBeOnTheScreen();
 });
