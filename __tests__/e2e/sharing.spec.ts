@@ -35,10 +35,7 @@ async function logAnalysis(page: Page, furnacePath, siText) {
 
 async function readState(page: Page, furnacePath) {
   await openPath(page, `${furnacePath}/hearth`);
-  const level = await page
-    .getByLabel(/^Level: \d/)
-    .first()
-    .getAttribute('aria-label');
+  const level = await page.getByRole('img', { name: /^Hearth cross-section/ }).getAttribute('aria-label');
   await openPath(page, `${furnacePath}/daily-report?day=2027-03-11`);
   return { level, report: String(await readSharedContent(page, 'Send text')) };
 }
@@ -70,7 +67,7 @@ test('shows one hearth level and daily report on three profiles after two days o
 
   const [first, ...others] = states;
   expect(others).toEqual([first, first]);
-  expect(first.level).toMatch(/\d/);
+  expect(first.level).toMatch(/\d+\s% of the tuyere height/);
   // The mean of the day's three casts is 0.50, and that of the month's six is 0.55.
   expect(first.report).toMatch(/0\.50.*0\.55/);
 });

@@ -74,6 +74,11 @@ interface WatchListProps {
   items: readonly WatchItem[];
 }
 
+/** Returns the current time, or the last moment of `shift` once it has ended. */
+function getEntryTime(shift: WatchListProps['shift']): string {
+  return toIsoString(Math.min(Date.now(), shift.endMs - 1));
+}
+
 /** What the next shift should watch. An item is handed on until it is ticked off. */
 export function WatchList({ furnaceId, shift, items }: WatchListProps): ReactElement | null {
   const nowMs = useNow();
@@ -81,10 +86,9 @@ export function WatchList({ furnaceId, shift, items }: WatchListProps): ReactEle
   const [editedItem, setEditedItem] = useState<WatchItem | null>(null);
   // The shift that has just ended is still being handed over. An older one is history.
   const isEditable = nowMs < shift.endMs + (shift.endMs - shift.startMs);
-  const getEntryTime = (): string => toIsoString(Math.min(Date.now(), shift.endMs - 1));
 
   function setDone({ id }: WatchItem, isDone: boolean): void {
-    const closedAt = isDone ? getEntryTime() : null;
+    const closedAt = isDone ? getEntryTime(shift) : null;
     void writeWithUndo(
       (connection) =>
         updateRecord(connection, WATCH_ITEMS_TABLE, id, (current) => ({ ...current, closedAt })),
@@ -110,7 +114,7 @@ export function WatchList({ furnaceId, shift, items }: WatchListProps): ReactEle
                 id: createId(),
                 furnaceId,
                 text: '',
-                createdAt: getEntryTime(),
+                createdAt: getEntryTime(shift),
                 closedAt: null,
               })
             }

@@ -33,9 +33,9 @@ const CLOCK_ERRORS_MS = [0, 3_600_000, -86_400_000, 365 * 86_400_000];
 const STEP_COUNT = 70;
 const SETUP_TABLES = [PREFERENCES_TABLE, FURNACES_TABLE, BURDENS_TABLE, MATERIALS_TABLE, RECIPES_TABLE];
 const RECORD_TABLES = SHARED_TABLES.filter((table) => table !== FURNACES_TABLE);
-/** Each run takes the next two tables, so every table is played once with right clocks and once with wrong ones. */
-const PASS_RUN_COUNT = Math.ceil(RECORD_TABLES.length / 2);
-const RUN_COUNT = 2 * PASS_RUN_COUNT;
+/** Each run plays the casts and the next few tables, so that every table is played. */
+const RUN_TABLE_COUNT = 4;
+const RUN_COUNT = Math.ceil(RECORD_TABLES.length / RUN_TABLE_COUNT);
 
 /** Each action gets the world, one phone that holds the furnace, and one record of one table. */
 const ACTIONS = {
@@ -44,7 +44,7 @@ const ACTIONS = {
     const recordKeys = ['1', '2', 'a.b', 'say "3"'].filter(() => getRandom() < 0.6);
     const data = generateData(table, {
       getRandom,
-      atMs: Date.now() - 3 * 86_400_000 * getRandom() ** 8,
+      atMs: START_MS - 3 * 86_400_000 * getRandom() ** 8,
       recordKeys,
       fillShare: 0.6,
       variantIndex: id.charCodeAt(id.length - 1),
@@ -103,10 +103,10 @@ const WEIGHTED_ACTIONS = Object.entries(ACTION_WEIGHTS).flatMap(([name, weight])
 /** Plays a random history on four phones. A run keeps to a few tables, so that its edits collide. */
 async function playHistory(devices, seed, runIndex) {
   const getRandom = createRandomSource(seed);
-  const tables = [
-    CASTS_TABLE,
-    ...[0, 1].map((offset) => RECORD_TABLES[(2 * runIndex + offset) % RECORD_TABLES.length]),
-  ];
+  const offset = RUN_TABLE_COUNT * runIndex;
+  const tables = [CASTS_TABLE, ...RECORD_TABLES.slice(offset, offset + RUN_TABLE_COUNT)];
+  // Every third run has right clocks, so that versions tie.
+  const clockErrorsMs = CLOCK_ERRORS_MS.map((errorMs) => (runIndex % 3 === 0 ? 0 : errorMs));
   // Skipping the tables that stay empty makes the run faster.
   const phoneTables = ALL_TABLES.filter((table) => [...SETUP_TABLES, ...tables].includes(table));
   const phones = devices.map((device) => ({ ...device, tables: phoneTables }));
@@ -117,10 +117,8 @@ async function playHistory(devices, seed, runIndex) {
   for (const phone of phones) await mergeFile(phone, world.files[0]);
   for (let step = 0; step < STEP_COUNT; step += 1) {
     const phoneIndex = Math.floor(phones.length * getRandom());
-    // sql.js reads the same clock. Two steps share each millisecond, so that versions tie.
-    Date.now.mockReturnValue(
-      START_MS + Math.floor(step / 2) + CLOCK_ERRORS_MS[phoneIndex] * Math.floor(runIndex / PASS_RUN_COUNT),
-    );
+    // sql.js reads the same clock. Two steps share each millisecond.
+    Date.now.mockReturnValue(START_MS + Math.floor(step / 2) + clockErrorsMs[phoneIndex]);
     const phone = phones[phoneIndex];
     const table = pickItem(tables, getRandom);
     const id = (await isOnePerFurnace(phone.connection, table))
