@@ -23,6 +23,16 @@ it('sends an instruction for a cold cast in two taps from the thermal state', as
   expect(getSentText(services)).toMatch(/Cold furnace[^]*Coke: 16,000 → 16,5\d0/);
 });
 
+it('sends an instruction for a cold cast in three taps from Home', async () => {
+  const { services } = await renderLog(null, seedColdCast);
+
+  await pressButton(/^Correct( for|$)/);
+  await pressButton(/^Cold furnace/);
+  await pressButton('Apply and send to stockhouse');
+
+  expect(getSentText(services)).toContain('Stockhouse instruction: BF 2');
+});
+
 it('stores one correction for a double tap', async () => {
   const { listStored } = await renderLog('corrections?kind=coldFurnace', seedColdCast);
 
