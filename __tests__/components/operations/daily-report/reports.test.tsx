@@ -87,9 +87,10 @@ describe('the handover', () => {
 it.each(['thermal', 'delays', 'day', 'days', 'trends', 'daily-report', 'handover'])(
   'displays no metric unit on a filled %s screen in US units',
   async (toolPath) => {
-    const { openTool, connection } = await renderLog('setup', addExampleDay);
-    await updatePreferences(connection, { units: createUnits('us') });
-    await openTool('delays');
+    const { openTool } = await renderLog('delays', async (log) => {
+      await addExampleDay(log);
+      await updatePreferences(log.connection, { units: createUnits('us') });
+    });
     await pressButton('Tuyere or blowpipe');
 
     await openTool(toolPath);
