@@ -36,11 +36,14 @@ export function useMinuteQueries<Value>(queries: readonly MinuteQuery<Value>[]):
     })),
   });
   const refetchOutdated = useEffectEvent(() => {
-    for (const { data, refetch } of results) if (data && data.readAtMs !== nowMs) void refetch();
+    const minuteMs = floorToMinute(Date.now());
+    for (const { data, refetch } of results) if (data && data.readAtMs !== minuteMs) void refetch();
   });
+  // The minute can change during a read, whose result is then outdated on arrival.
+  const oldestReadMs = Math.min(...results.map(({ data }) => data?.readAtMs ?? Infinity));
   useEffect(() => {
     if (focusOptions.enabled) refetchOutdated();
-  }, [nowMs, focusOptions.enabled]);
+  }, [nowMs, oldestReadMs, focusOptions.enabled]);
   return results.map(({ data, isError, refetch }) => ({
     data: data?.value,
     isError,

@@ -10,7 +10,7 @@ import type { Furnace } from '@/lib/storage/tables/furnace/furnaces';
 import { listRecentTrends, RECENT_TREND_DAY_COUNT, type RecentTrend } from './recentTrends';
 
 /** The last two weeks of a furnace whose log has an entry in them. */
-export interface RecentLog {
+interface RecentLog {
   shift: Shift;
   /** Empty on the first day of a log. */
   trends: RecentTrend[];

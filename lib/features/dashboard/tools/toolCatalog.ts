@@ -8,7 +8,7 @@ export const TOOL_GROUP_LABELS: Record<ToolGroup, string> = {
   plans: 'Plans',
 };
 
-export interface FurnaceTool {
+interface FurnaceTool {
   group: ToolGroup;
   title: string;
   /** Shown in a search result, and on the tile until the tool has a figure. */
