@@ -40,7 +40,8 @@ export function FigureButton({
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      // A covered screen can be laid out with a width of 0.
+      onLayout={(event) => setWidth(Math.max(MIN_WIDTH, event.nativeEvent.layout.width))}
       style={[styles.button, { minWidth: MIN_WIDTH * fontScale }]}
     >
       <AppText variant="caption" color="textSecondary">

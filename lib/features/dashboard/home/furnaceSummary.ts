@@ -47,13 +47,13 @@ function formatFigure({ value, unit }: Figure): string {
 
 /** Returns the lines of a furnace's compact row: its state now, then yesterday against its target. */
 export function summarizeOverview({ furnace, states, recentLog }: FurnaceOverview): string {
-  const measuredLines = [states.hearth, states.thermal].flatMap((state) =>
-    state?.figures && state.reading ? formatReading(state.reading) : [],
+  const level = states.hearth?.figures && states.hearth.reading;
+  const heat = states.thermal?.reading;
+  const measuredLines = [level && formatReading(level), heat && `${heat.value} · ${heat.note}`].filter(
+    Boolean,
   );
-  const calculatedLine = states.burden?.figures
-    ?.slice(0, 2)
-    .map((figure) => `${figure.label} ${formatFigure(figure)}`)
-    .join(' · ');
+  const [b2, coke] = states.burden?.figures ?? [];
+  const calculatedLine = b2 && `${b2.note}: B2 ${b2.value} · coke ${formatFigure(coke)}`;
   const yesterday = recentLog?.trends.at(0)?.figure;
   const yesterdayTexts = yesterday && [
     yesterday.value !== MISSING_VALUE_TEXT && formatFigure(yesterday),
