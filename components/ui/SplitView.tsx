@@ -4,20 +4,19 @@ import { SPACING } from '@/lib/display/tokens';
 import { Column, Row } from './Layout';
 import { ContainerWidthContext, useContainerWidth } from './useContainerWidth';
 
-/** The panes share the margin between them. */
-const PANE_OVERLAP = SPACING.lg;
-
 /** Shows `children`, with `leftPane` scrolling beside them if it is given. `children` stay mounted either way. */
 export function SplitView({ leftPane, children }: PropsWithChildren<{ leftPane: ReactNode }>): ReactElement {
   const width = useContainerWidth();
+  // The panes share the margin between them, and the right one draws it.
+  const paneWidth = (width + SPACING.lg) / 2;
   return (
-    <ContainerWidthContext value={leftPane ? (width + PANE_OVERLAP) / 2 : width}>
+    <ContainerWidthContext value={leftPane ? paneWidth : width}>
       <Row shouldFill align="stretch">
         {leftPane ? (
           <ScrollView
             testID="result-pane"
             keyboardShouldPersistTaps="handled"
-            style={styles.leftPane}
+            style={[styles.leftPane, { width: paneWidth - SPACING.lg }]}
             contentContainerStyle={styles.leftContent}
           >
             {leftPane}
@@ -30,6 +29,6 @@ export function SplitView({ leftPane, children }: PropsWithChildren<{ leftPane: 
 }
 
 const styles = StyleSheet.create({
-  leftPane: { flex: 1, marginRight: -PANE_OVERLAP },
-  leftContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  leftPane: { flexGrow: 0, flexShrink: 0 },
+  leftContent: { gap: SPACING.md, paddingLeft: SPACING.lg, paddingBottom: SPACING.lg },
 });
