@@ -16,7 +16,7 @@ export interface PickedFile {
 export interface FileService {
   createFile: (name: string, mimeType: string, bytes: Uint8Array) => Promise<LocalFile>;
   shareFile: (file: LocalFile) => Promise<void>;
-  /** Copies `file` to a directory that the user picks. Resolves to false when the user cancels. */
+  /** Saves a copy of `file` through the system's save dialog. Resolves to false when the user cancels. */
   saveFile: (file: LocalFile) => Promise<boolean>;
   shareText: (text: string) => Promise<void>;
   /** Resolves to null when the user cancels. */

@@ -1,36 +1,39 @@
-import { Directory } from 'expo-file-system';
+import { saveDocuments } from '@react-native-documents/picker';
 import { nativeFiles } from '@/lib/services/native/nativeFiles';
 
 jest.mock('expo-document-picker', () => ({}));
 jest.mock('expo-sharing', () => ({}));
-jest.mock('expo-file-system', () => ({
-  Directory: { pickDirectoryAsync: jest.fn() },
-  File: jest.fn(() => ({ bytes: jest.fn() })),
+jest.mock('expo-file-system', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error) => 'code' in error,
+  saveDocuments: jest.fn(),
 }));
 
 const PDF_FILE = { uri: 'file:///cache/Burden.pdf', name: 'Burden.pdf', mimeType: 'application/pdf' };
 
-it.each([
-  [[], 'Burden.pdf'],
-  [['Burden.pdf'], 'Burden-2.pdf'],
-  [['Burden.pdf', 'Burden-2.pdf'], 'Burden-3.pdf'],
-])('saves into a directory that holds %j as %s', async (usedNames, expectedName) => {
-  const createFile = jest.fn(() => ({ write: jest.fn() }));
-  Directory.pickDirectoryAsync.mockResolvedValue({
-    list: () => usedNames.map((name) => ({ name })),
-    createFile,
+it('saves a copy under the name and type of the file', async () => {
+  saveDocuments.mockResolvedValue([{ uri: 'content://downloads/1', name: 'Burden.pdf', error: null }]);
+
+  expect(await nativeFiles.saveFile(PDF_FILE)).toBe(true);
+  expect(saveDocuments).toHaveBeenLastCalledWith({
+    sourceUris: [PDF_FILE.uri],
+    fileName: 'Burden.pdf',
+    mimeType: 'application/pdf',
+    copy: true,
   });
-
-  await nativeFiles.saveFile(PDF_FILE);
-
-  expect(createFile).toHaveBeenCalledWith(expectedName, 'application/pdf');
 });
 
-it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
-  'resolves to false when the directory picker rejects with %s',
-  async (code) => {
-    Directory.pickDirectoryAsync.mockRejectedValue(Object.assign(new Error(code), { code }));
+it('resolves to false when the user cancels the dialog', async () => {
+  saveDocuments.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
-    expect(await nativeFiles.saveFile(PDF_FILE)).toBe(false);
-  },
-);
+  expect(await nativeFiles.saveFile(PDF_FILE)).toBe(false);
+});
+
+it('rejects when the dialog resolves with a write error', async () => {
+  saveDocuments.mockResolvedValue([
+    { uri: 'content://downloads/1', name: null, error: 'No data was copied' },
+  ]);
+
+  await expect(nativeFiles.saveFile(PDF_FILE)).rejects.toThrow('No data was copied');
+});

@@ -1,24 +1,13 @@
+import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { FileService } from '@/lib/services/deviceServices';
 import type { TextStore } from '@/lib/services/ErrorLog';
-import { hasErrorCode } from './hasErrorCode';
 
-/** The directory picker rejects on cancellation, with one code on Android and another on iOS. */
-const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 /** iOS hands over a copy in the app's own Inbox directory, which stays there until the app deletes it. */
 const IOS_INBOX_PATTERN = /^file:.*\/Documents\/Inbox\/[^/]+$/;
-
-/** Returns `name`, with a number before its extension if `directory` has it. iOS throws on a duplicate. */
-function findUnusedName(directory: Directory, name: string): string {
-  const usedNames = new Set(directory.list().map((entry) => entry.name));
-  let candidate = name;
-  for (let copyNumber = 2; usedNames.has(candidate); copyNumber += 1)
-    candidate = name.replace(/(\.[^.]*)?$/, `-${copyNumber}$1`);
-  return candidate;
-}
 
 export const nativeFiles: FileService = {
   async createFile(name, mimeType, bytes) {
@@ -30,14 +19,15 @@ export const nativeFiles: FileService = {
 
   shareFile: (file) => shareAsync(file.uri, { mimeType: file.mimeType, dialogTitle: file.name }),
 
-  async saveFile(file) {
+  async saveFile({ uri, name, mimeType }) {
     try {
-      const directory = await Directory.pickDirectoryAsync();
-      const bytes = await new File(file.uri).bytes();
-      directory.createFile(findUnusedName(directory, file.name), file.mimeType).write(bytes);
+      // Without `copy`, iOS moves the file, which the report preview still shows.
+      const [{ error }] = await saveDocuments({ sourceUris: [uri], fileName: name, mimeType, copy: true });
+      // Android resolves with `error` when it could not write the file.
+      if (error) throw new Error(`saveDocuments did not write ${name}: ${error}`);
       return true;
     } catch (error) {
-      if (hasErrorCode(error, PICKER_CANCELLED_CODES)) return false;
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return false;
       throw error;
     }
   },
