@@ -11,6 +11,8 @@ export function readFormatFixture(formatVersion) {
     ...JSON.parse(readFile('manifest.json').toString()),
     databaseFile: readFile('database.sqlite'),
     backupFile: new Uint8Array(readFile('backup.ironstave')),
+    // Furnace files exist from format 2.
+    furnaceFile: formatVersion > 1 ? new Uint8Array(readFile('furnace.ironfurnace')) : null,
   };
 }
 

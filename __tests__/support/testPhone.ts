@@ -66,14 +66,14 @@ export async function addCast(connection, openedAt, closedAt, fields = {}) {
 }
 
 /** Returns the records of "BF 2" by table name, without the history index that each phone has of its own. */
-export async function readFurnace({ connection, tables }) {
+export async function readFurnace({ connection, tables }, furnaceId = FURNACE_ID) {
   const recordsByTable = {};
   for (const table of tables.filter(({ isShared }) => isShared))
     recordsByTable[table.name] = await listRecords(
       connection,
       table,
       `WHERE ${getOwnerColumn(table)} = ? ORDER BY id`,
-      [FURNACE_ID],
+      [furnaceId],
     );
   for (const settings of recordsByTable.wear_settings ?? []) delete settings.historyIndex;
   return recordsByTable;

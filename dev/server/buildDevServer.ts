@@ -13,7 +13,7 @@ export const DEV_VARIABLES = {
   ADMIN_EMAIL: 'admin@example.test',
   MAIL_FROM: 'ironstave@example.test',
   DESKTOP_DOWNLOAD_URL: 'https://example.test/desktop',
-  LATEST_VERSION: '1.0.0',
+  LATEST_VERSION: '2.0.0',
   MIN_SUPPORTED_VERSION: '1.0.0',
   LOG_LEVEL: 'warn',
 };

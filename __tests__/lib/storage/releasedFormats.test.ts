@@ -6,6 +6,7 @@ import {
   dumpTables,
   runFileRestore,
 } from '@/__tests__/support/testDevice';
+import { mergeFile, readFurnace } from '@/__tests__/support/testPhone';
 import { deriveBackupKeys } from '@/lib/backup/recoveryCode';
 import { listBackupTables } from '@/lib/backup/snapshot';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
@@ -31,7 +32,7 @@ import { findCurrentEntitlement } from '@/lib/storage/tables/system/entitlements
 import { readPreferences } from '@/lib/storage/tables/system/preferences';
 import { listQueuedRequests } from '@/lib/storage/tables/system/requestQueue';
 
-const RELEASED_VERSIONS = [1];
+const RELEASED_VERSIONS = [1, 2];
 
 async function evaluatePlan({ id }, connection) {
   const plan = await findPlan(connection, id);
@@ -125,4 +126,13 @@ describe.each(RELEASED_VERSIONS)('format version %d', (formatVersion) => {
 
     expect(await dumpTables(target)).toEqual(await dumpTables(device));
   });
+});
+
+it('merges the furnace file of format 2 into the records that it was made from', async () => {
+  const { sentFurnaceId, furnaceFile } = readFormatFixture(2);
+  const [sender, receiver] = [await createFixtureDevice(2), await createTestDevice()];
+
+  await mergeFile(receiver, furnaceFile);
+
+  expect(await readFurnace(receiver, sentFurnaceId)).toEqual(await readFurnace(sender, sentFurnaceId));
 });

@@ -25,6 +25,15 @@ beforeEach(async () => {
   furnaceId = (await readPreferences(connection)).selectedFurnaceId;
 });
 
+it('declares every table of the schema', async () => {
+  const rows = await connection.getAllAsync(
+    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sync_%' ORDER BY name`,
+    [],
+  );
+
+  expect(rows.map(({ name }) => name)).toEqual(ALL_TABLES.map(({ name }) => name).sort());
+});
+
 it('has sync triggers on exactly the shared tables', async () => {
   for (const { name, isShared = false } of ALL_TABLES)
     expect([name, await hasTrigger(`${name}_sync_update`)]).toEqual([name, isShared]);
