@@ -17,7 +17,7 @@ export function openRecord(record, createTarget) {
   return store;
 }
 
-/** Like `openRecord` for a burden. Its prices are in `store.costs.record`. */
+/** Opens a burden as `openRecord` does. Its prices are in `store.costs.record`. */
 export function openBurden(furnaceBurden, currency = 'USD') {
   const costs = openRecord(
     { ...createCostSettings(furnaceBurden.furnace.id), currency },

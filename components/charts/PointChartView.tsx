@@ -11,7 +11,7 @@ const MAX_TAP_DISTANCE = 10;
 const RING_RADIUS = 6.5;
 
 interface PointChartViewProps<Item> {
-  /** Not empty, and in the order of the chart's targets. The last one is selected at first. */
+  /** At least one item, in the order of the chart's targets. The last is selected at first. */
   items: readonly Item[];
   buildChart: (width: number) => PointChart;
   describeItem: (item: Item) => { title: string; note?: string };

@@ -14,7 +14,7 @@ interface TrendChartProps<Item extends TrendPoint> {
   /** Give it the points of `extendTrendRange(range)`, so that a drag reveals them. */
   trend: Trend<Item>;
   range: TrendRange;
-  /** Without it, the chart cannot be dragged. */
+  /** Receives the range after a drag. Without it, the chart cannot be dragged. */
   onRangeChange?: (range: TrendRange) => void;
   /** Returns the read-out's second line. */
   describePoint?: (point: Item) => string | undefined;

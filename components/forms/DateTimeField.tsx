@@ -31,11 +31,11 @@ interface PickerFieldProps<Value> {
   errorMessage?: string | null;
   /** Adds a "Clear <label>" button while a value is set. */
   onClear?: () => void;
-  /** Where the picker opens while there is no value. Default: now. */
+  /** The picker's initial value while the field is empty. Default: now. */
   emptyValue?: Date;
 }
 
-/** Its accessible name is "<label> date" or "<label> time". `caption` replaces the icon. */
+/** A button with the accessible name "<label> date" or "<label> time". `caption` replaces the icon. */
 function PickerButton({
   label,
   mode,

@@ -19,7 +19,7 @@ interface InvalidField {
 }
 
 const InvalidFieldsContext = createContext<readonly InvalidField[]>([]);
-/** It is a separate context, so that a field does not render when another one becomes invalid. */
+/** The setter has its own context, so that a field does not render when another one becomes invalid. */
 const SetInvalidFieldsContext = createContext<Dispatch<SetStateAction<InvalidField[]>> | null>(null);
 
 /** Tracks which of the number fields inside it are invalid. Every `Screen` has one. */

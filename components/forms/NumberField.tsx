@@ -16,7 +16,7 @@ import type { FieldFocus } from './useFieldChain';
 import { useNumberDraft } from './useNumberDraft';
 
 export interface NumberFieldProps extends Omit<InputBinding, 'defaultValue' | 'inputId'> {
-  /** Null for a measurement, which has no default. */
+  /** The default value, or null for a measurement, which has no default. */
   defaultValue: number | null;
   /** Replaces `definition.label`. */
   label?: string;
@@ -24,7 +24,7 @@ export interface NumberFieldProps extends Omit<InputBinding, 'defaultValue' | 'i
   accessibilityLabel?: string;
   /** A measurement outside it waits for the user to confirm it. */
   plausibleRange?: PlausibleRange;
-  /** From `useFieldChain`. */
+  /** The field's position in the Next order, from `useFieldChain`. */
   focus?: FieldFocus;
 }
 

@@ -24,9 +24,9 @@ interface NumberInputProps {
   definition: InputDefinition;
   draft: NumberDraft;
   accessibilityLabel: string;
-  /** Shown in grey while the text is empty. Null for a measurement, which has no default. */
+  /** The value displayed in grey while the text is empty. A measurement has none. */
   defaultValue: number | null;
-  /** For a row that is too narrow for the unit, and whose heading names it. */
+  /** Whether to omit the unit, in a narrow row whose heading names it. */
   isUnitHidden?: boolean;
   focus?: FieldFocus;
 }

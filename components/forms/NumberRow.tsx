@@ -18,7 +18,7 @@ interface NumberRowProps extends Omit<NumberFieldProps, 'label'> {
   accessibilityLabel: string;
   /** Makes the title open the item's details. */
   onPress?: () => void;
-  /** For a long unit that the list's heading names. */
+  /** Whether to omit a long unit that the list's heading names. */
   isUnitHidden?: boolean;
 }
 

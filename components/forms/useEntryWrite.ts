@@ -32,7 +32,7 @@ interface RecordWrite {
   deleteEntry: () => void;
 }
 
-/** Like `useEntryWrite` for the one record `id`, with Undo. `noun` names it in the toast, as in "Delay deleted". */
+/** Returns the write function of the one record `id`, with Undo. `noun` names it in the toast, as in "Delay deleted". */
 export function useRecordWrite<Item extends StoredRecord>(
   table: Table<Item>,
   id: string,

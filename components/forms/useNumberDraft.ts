@@ -26,7 +26,7 @@ export interface NumberDraft {
   errorMessage: string | null;
   /** Says that the typed or stored value is implausible. */
   query: string | null;
-  /** Present while the typed value is withheld until the user confirms it. */
+  /** Confirms an implausible typed value. It is null while no value is withheld. */
   confirmValue: (() => void) | null;
   changeText: (text: string) => void;
   finishEdit: () => void;

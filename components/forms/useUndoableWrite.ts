@@ -16,7 +16,7 @@ type WriteWithUndo = (
   actionId?: string,
 ) => Promise<boolean>;
 
-/** Like `useDatabaseWrite`. A write with an `undo` is confirmed by a toast that can take it back. */
+/** Returns a write function. A write with an `undo` displays a toast that can revert it. */
 export function useUndoableWrite(onError?: (error: unknown) => void): WriteWithUndo {
   const writeDatabase = useDatabaseWrite(onError);
   // Undo outlives the calling sheet, so its failure goes to the app's banner.

@@ -14,7 +14,7 @@ interface WriteFailure {
   /** Identifies the record or hook that wrote. Its next write replaces or clears the failure. */
   sourceId: string;
   error: unknown;
-  /** Present for a queued edit. A failed user action is repeated from its own button. */
+  /** Retries a queued edit. A failed user action is repeated from its own button. */
   retryWrite?: () => void;
 }
 

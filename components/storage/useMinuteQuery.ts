@@ -11,12 +11,12 @@ const MAX_AGE_MS = 2 * MS_PER_MINUTE;
 
 interface MinuteQuery<Value> {
   queryKey: QueryKey;
-  /** It may read `database` several times, so that a long read delays no other. `nowMs` is a whole minute. */
+  /** Reads the value, in several operations if one would delay others. `nowMs` is a whole minute. */
   readValue: (database: Database, nowMs: number) => Promise<Value>;
 }
 
 interface MinuteState<Value> extends LoadState<Value> {
-  /** False until `data` has been read for the present time. */
+  /** Whether `data` has been read for the present time. */
   isCurrent: boolean;
 }
 

@@ -23,7 +23,7 @@ interface ScreenProps extends ScreenHeaderProps {
   summary?: readonly Figure[];
   /** `Button`s fixed to the bottom edge, in a row. */
   footer?: ReactNode;
-  /** False for a screen whose content is a `VirtualList`, holds its own `ScreenScrollView` or fills the screen. */
+  /** Whether the screen scrolls its content. A `VirtualList` or `ScreenScrollView` scrolls itself. */
   isScrollable?: boolean;
   /** Lifts the maximum content width, for content that lays out columns. A `ResultPane` child implies it. */
   isWide?: boolean;

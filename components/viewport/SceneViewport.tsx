@@ -37,7 +37,7 @@ export interface SceneViewportProps extends SceneLabelOptions {
   isAnimated?: boolean;
   /** Lets the caller control playback, and removes the pause button. */
   isPaused?: boolean;
-  /** False removes the gestures and the control bar. */
+  /** Whether the viewport has gestures and a control bar. */
   isInteractive?: boolean;
 }
 

@@ -36,7 +36,7 @@ export function normalizeLabel(text: string): string {
     .replaceAll('0', 'o');
 }
 
-/** Like `normalizeLabel`, and also folds the Cyrillic letters of `LOOKALIKES` to Latin. */
+/** Normalizes `name`, and folds the Cyrillic letters of `LOOKALIKES` to Latin. */
 function foldName(name: string): string {
   return normalizeLabel(name).replace(
     /[а-я]/g,

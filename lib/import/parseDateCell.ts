@@ -109,7 +109,7 @@ export function parseDateCell(cell: Cell): DateCell | null {
     : { dayMsByOrder: { dayFirst, monthFirst, yearFirst }, time };
 }
 
-/** Like `parseDateCell`, for a column that is known to hold dates: "20260203" and 46056 are dates too. */
+/** Parses a cell of a date column, in which "20260203" and 46056 are dates too. */
 export function parseColumnDate(cell: Cell): DateCell | null {
   const date = parseDateCell(cell);
   if (date || cell === '') return date;

@@ -15,7 +15,7 @@ export interface NumberCell {
 export type ParsedCell = NumberCell | { kind: 'blank' } | { kind: 'text' };
 
 const MAX_NUMBER_LENGTH = 48;
-/** Most cells: digits with a decimal point or comma that cannot be a thousands separator. */
+/** Matches digits with a decimal point or comma that cannot be a thousands separator. */
 const PLAIN_NUMBER_PATTERN = /^\d{1,15}([.,]\d\d?)?$/;
 /** "ND" is blank, because it means "not determined" as often as "not detected". */
 const BLANK_PATTERN =

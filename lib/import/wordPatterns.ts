@@ -7,7 +7,7 @@ export const CJK_CHARACTERS = '\\u3040-\\u30FF\\u3400-\\u9FFF';
 export const CJK_PATTERN = new RegExp(`[${CJK_CHARACTERS}]`);
 const CJK_RUN_PATTERN = new RegExp(`[${CJK_CHARACTERS}]+(?: +[${CJK_CHARACTERS}]+)*`, 'g');
 
-/** Where in a cell the words of a role must stand. Those of any other role may stand anywhere. */
+/** The position that the words of a role must have in a cell. Other roles match anywhere. */
 const POSITIONS: Partial<Record<WordRole, 'whole' | 'start'>> = {
   nameHeader: 'whole',
   typeHeader: 'whole',

@@ -18,7 +18,7 @@ export class ErrorLog {
     return this.text ?? this.store.readText();
   }
 
-  /** Never throws. `context` names the operation that failed. */
+  /** Logs `error`, and never throws. `context` names the operation that failed. */
   reportError(context: string, error: unknown): void {
     const details = error instanceof Error ? (error.stack ?? error.message) : String(error);
     const entry = `${new Date().toISOString()} ${context}\n${details}`.slice(0, MAX_ENTRY_LENGTH);

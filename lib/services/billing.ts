@@ -9,7 +9,7 @@ export interface StoreProduct {
 export interface StorePurchase extends Receipt {
   purchaseId: string;
   productId: string;
-  /** True until the store confirms the payment. */
+  /** Whether the store has yet to confirm the payment. */
   isPending: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import type { RegionFormat } from '@/lib/display/displaySettings';
 
-/** Its year, month and day are all different, and none holds the digits of another. */
+/** A date whose year, month and day differ, and contain none of each other's digits. */
 const PROBE_DATE = new Date(2033, 10, 24);
 
 /** Returns the decimal mark and the date order of the phone's region. */

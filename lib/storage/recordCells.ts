@@ -8,7 +8,7 @@ export interface SyncedRecord {
   id: string;
   /** The version of each non-blank cell that has no entry in `versions`. A blank one has version 0. */
   version: number;
-  /** By cell path. A path without a value in `data` is a removed key. */
+  /** The versions by cell path. A path without a value in `data` is a removed key. */
   versions: Record<string, number>;
   /** True for a deleted record, or the id of the record that it was combined with. */
   deletion: boolean | string;
@@ -19,7 +19,7 @@ export interface SyncedRecord {
 /** The unit of a merge: a field, or one key of a group. */
 interface Cell {
   version: number;
-  /** Undefined for a removed key. */
+  /** The cell's value, or undefined for a removed key. */
   value: unknown;
 }
 

@@ -105,7 +105,7 @@ export async function listReadableRecords<Item extends StoredRecord>(
 }
 
 /**
- * Like `listReadableRecords`, but throws `UnreadableRecordError` on an unreadable record.
+ * Returns the matching records. Throws `UnreadableRecordError` on an unreadable record.
  * Calculations use it, because a result from an incomplete list would be wrong.
  */
 export async function listRecords<Item extends StoredRecord>(

@@ -36,7 +36,7 @@ export async function readSyncedRecordsJson(
   return json;
 }
 
-/** Like `readSyncedRecordsJson`, parsed and by id. */
+/** Returns the parsed records of `readSyncedRecordsJson` by id. */
 export async function readSyncedRecords(
   connection: SqlConnection,
   scope: SyncScope,

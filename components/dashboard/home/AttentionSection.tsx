@@ -28,7 +28,7 @@ function getItemIcon(item: AttentionItem): LucideIcon {
 
 interface AttentionSectionProps {
   items: readonly AttentionItem[];
-  /** False while the state of a furnace is being read. */
+  /** Whether the state of every furnace has been read. */
   isComplete: boolean;
   /** Whether a row names its furnace. */
   hasSeveralFurnaces: boolean;

@@ -58,7 +58,7 @@ interface DiscardSheetProps {
   onClose: () => void;
 }
 
-/** It opens once the user's entries are counted, so that nothing is confirmed before they are named. */
+/** The confirmation sheet. It opens once the user's entries are counted, so that it can name them. */
 function DiscardSheet({ furnaceId, action, ...handlers }: DiscardSheetProps): ReactElement | null {
   const tables = useTables();
   const { data: entries, isError } = useDatabaseQuery(['sampleUserEntries', furnaceId], (connection) =>

@@ -43,7 +43,7 @@ export function PreviewScreen({ file, preview, onAccepted }: PreviewScreenProps)
     isBackedUp: false,
   });
   const [isConfirming, setIsConfirming] = useState(false);
-  /** Null unless the merge is running. */
+  /** The merge's progress, or null unless the merge is running. */
   const [progress, setProgress] = useState<number | null>(null);
   const shouldReplaceNamesake = namesakeChoice.shouldReplace;
 

@@ -18,7 +18,7 @@ const PLANNER_IDS: readonly ToolId[] = ['blowIn', 'blowDown'];
 interface ToolGridProps {
   furnaceId: string;
   toolIds: readonly ToolId[];
-  /** Null while they load. */
+  /** The states of the tools, or null while they load. */
   states: ToolStates | null;
 }
 

@@ -15,7 +15,7 @@ import { TOOL_ICONS } from './toolIcons';
 
 interface ToolTileProps {
   toolId: ToolId;
-  /** Null while it loads. */
+  /** The tool's state, or null while it loads. */
   state: ToolState | null;
   /** Drops the background of the status, which then fits beside the icon. */
   isNarrow: boolean;

@@ -20,7 +20,7 @@ import type { ParticleMotion } from '@/lib/scenes/particleMotion';
 export const TURN_DURATIONS_S = { bellless: 2, bell: 4 };
 
 const STREAM_COLORS: Record<BatchMaterial, string> = { coke: '#8792A1', ore: '#E08A5C' };
-/** At time 0 the chute points to the right, over the stock that the cutaway leaves. */
+/** The chute's rotation at time 0: to the right, over the stock that the cutaway leaves. */
 const START_ROTATION_RAD = 0.1;
 
 interface DistributorProps {

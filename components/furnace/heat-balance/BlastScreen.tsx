@@ -40,7 +40,7 @@ import { useBlastSettings } from './useBlastSettings';
 
 const TITLE = 'Blast and fuel';
 
-/** It follows the fields, so that advice which comes and goes does not move the one being typed in. */
+/** The advice. It is below the fields, so that its changing height does not move the focused one. */
 function BlastAdvice({ evaluation }: { evaluation: BlastEvaluation }): ReactElement | null {
   const advice = listBlastAdvice(evaluation);
   if (advice.length === 0) return null;

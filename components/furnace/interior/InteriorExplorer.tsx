@@ -24,7 +24,7 @@ const PICTURE_HEIGHT = { min: 380, max: 680 };
 
 interface InteriorExplorerProps {
   interior: InteriorEvaluation;
-  /** Null when `interior` is not that of a stored furnace. */
+  /** The furnace's id, or null when `interior` is not that of a stored furnace. */
   furnaceId: string | null;
   /** The furnace that a scenario's action plan opens for. Default: `furnaceId`. */
   planFurnaceId?: string;

@@ -19,7 +19,7 @@ import type { ScenarioId } from '@/lib/scenes/furnace/interior/scenarioLayout';
 
 interface InteriorSceneProps {
   model: InteriorModel;
-  /** Null is normal operation. */
+  /** The abnormal scenario, or null for normal operation. */
   scenarioId: ScenarioId | null;
 }
 

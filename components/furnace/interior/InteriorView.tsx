@@ -15,7 +15,7 @@ export const LABEL_COLUMN_SHIFT = 0.15;
 
 interface InteriorViewProps extends Partial<SceneViewportProps> {
   interior: InteriorEvaluation;
-  /** Null is normal operation. */
+  /** The abnormal scenario, or null for normal operation. */
   scenarioId: ScenarioId | null;
   height: number;
 }

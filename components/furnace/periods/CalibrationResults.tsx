@@ -15,7 +15,7 @@ import type { InputGroup } from '@/lib/inputs/inputEntries';
 import type { BlastSettings } from '@/lib/storage/tables/furnace/blastSettings';
 
 interface CalibrationResultsProps {
-  /** Null while measurements are missing. */
+  /** The proposal, or null while measurements are missing. */
   outcome: Result<CalibrationProposal, string> | null;
   measuredPeriod: BlastSettings['measuredPeriod'];
   conditionGroup: InputGroup;

@@ -26,7 +26,7 @@ export function useReportedSource(source: RecordSource<FurnaceBurden>): RecordSo
   };
 }
 
-/** Like `useDatabaseWrite`, for an action that replaces the burden of `furnaceId`. It reports that to the burden listener. */
+/** Returns a write function that also notifies the burden listener of `furnaceId`. */
 export function useBurdenWrite(furnaceId: string): WriteDatabase {
   const reportChange = useContext(BurdenListenerContext);
   const writeDatabase = useDatabaseWrite();

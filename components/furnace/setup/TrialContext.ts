@@ -13,7 +13,7 @@ export interface TrialView {
   sources: FurnaceSources | null;
   /** "Try a change", while no trial is open. */
   startButton?: ReactNode;
-  /** For `Screen`, while a trial is open. */
+  /** The `Screen` toolbar of an open trial. */
   toolbar?: ReactNode;
   footer?: ReactNode;
 }

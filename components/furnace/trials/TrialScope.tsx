@@ -16,9 +16,9 @@ import { TrialActions } from './TrialActions';
 import { TrialBanner } from './TrialBanner';
 
 interface TrialStatus {
-  /** Null when the furnace has no trial. */
+  /** The trial's creation time, or null when the furnace has no trial. */
   createdAt: string | null;
-  /** Null unless the trial is open. */
+  /** The furnace without the trial's changes, or null unless the trial is open. */
   current: FurnaceState | null;
 }
 

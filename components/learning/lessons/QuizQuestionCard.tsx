@@ -21,7 +21,7 @@ const OPTION_STYLES = {
 
 interface QuizQuestionCardProps {
   question: Question;
-  /** Null until the question is answered. */
+  /** The chosen answer, or null until the question is answered. */
   answerIndex: number | null;
   onAnswer: (optionIndex: number) => void;
 }

@@ -11,7 +11,7 @@ import { describeProgress, type IncidentStep } from '@/lib/features/operations/a
 
 interface StepListProps {
   steps: IncidentStep[];
-  /** Absent for a closed incident. */
+  /** Receives a ticked or unticked step. A closed incident has no handler. */
   onChange?: (stepIndex: number, isDone: boolean) => void;
   renderLinks?: (stepIndex: number) => ReactNode;
 }

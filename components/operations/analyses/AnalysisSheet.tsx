@@ -36,7 +36,7 @@ import { CAST_SAMPLES_TABLE, type CastSample } from '@/lib/storage/tables/operat
 import { SampleFields } from './SampleFields';
 
 interface AnalysisSheetProps extends FurnaceProps {
-  /** Without a cast, the sheet adds a sample to the one that most likely awaits it. */
+  /** The cast to edit. Without one, the sample goes to the cast that most likely awaits it. */
   cast?: LoggedCast;
   onClose: () => void;
 }

@@ -49,7 +49,7 @@ const HEAD_ITEM = { id: 'head' } as const;
 interface ThermalStateScreenProps extends FurnaceProps {
   /** Further marks for the chart, such as corrections. Each is drawn once its time has come. */
   marks?: readonly TrendMark[];
-  /** Shown under the chart. */
+  /** The content under the chart. */
   children?: ReactNode;
   /** Renders a `Button` beside "Add analysis". It is the primary one while the furnace is cold or hot. */
   renderFooterAction?: (evaluation: ThermalEvaluation) => ReactNode;

@@ -9,7 +9,7 @@ import { CastSheet } from './CastSheet';
 import { OpenCastCard } from './OpenCastCard';
 import { useCastActions } from './useCastActions';
 
-/** With more buttons in a row, "No. 1" wraps on a 320 dp screen. */
+/** The button count above which "No. 1" wraps on a 320 dp screen. */
 const MAX_PREFIXED_BUTTON_COUNT = 3;
 
 /** A card per open cast, and a button per closed taphole. */

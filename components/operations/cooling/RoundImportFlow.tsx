@@ -36,7 +36,7 @@ const FAILURES = {
 interface RoundImportFlowProps {
   roundImport: RoundImport;
   furnace: Furnace;
-  /** Shown at the top of the preview. */
+  /** The controls at the top of the preview. */
   options?: ReactNode;
 }
 

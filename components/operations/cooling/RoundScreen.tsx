@@ -19,7 +19,7 @@ interface RoundScreenProps {
   /** Why the round cannot be saved. It is shown once Save has been pressed. */
   errorMessage: string | null;
   saveRound: DatabaseOperation<unknown>;
-  /** Present for a stored round. `errorMessage` says why it cannot be deleted yet. */
+  /** The deletion of a stored round. `errorMessage` says why it cannot be deleted yet. */
   deletion?: { message: string; errorMessage?: string | null; deleteRound: DatabaseOperation<unknown> };
 }
 

@@ -23,7 +23,7 @@ import { OrderSteps } from './OrderSteps';
 interface AnswerCardProps {
   context: CorrectionContext;
   answer: CorrectionAnswer;
-  /** Null for a refusal. */
+  /** The order, or null for a refusal. */
   order: CorrectionOrder | null;
 }
 

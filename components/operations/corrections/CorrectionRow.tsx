@@ -14,7 +14,7 @@ import { CORRECTION_ICONS } from './correctionIcons';
 
 interface CorrectionRowProps {
   correction: Correction;
-  /** Undefined for one that is older than the followed ones. */
+  /** The correction's track, or undefined when it is older than the tracked ones. */
   track: CorrectionTrack | undefined;
   onPress: () => void;
 }

@@ -24,7 +24,7 @@ interface DayValueFieldProps extends Pick<NumberFieldProps, 'value' | 'defaultVa
   onChange: DayForm['onChange'];
 }
 
-/** Its props are plain values, so that it skips rendering while the user types in another field. */
+/** A field whose props are plain values, so that it skips rendering while the user types in another field. */
 const DayValueField = memo(function DayValueField({
   valueKey,
   source,

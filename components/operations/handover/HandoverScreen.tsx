@@ -27,7 +27,7 @@ import { ShiftSelector } from './ShiftSelector';
 import { WatchList } from './WatchList';
 
 const TITLE = 'Shift handover';
-/** For this long after a shift change, the screen opens on the shift that has just ended. */
+/** The time after a shift change during which the screen opens on the previous shift. */
 const HANDOVER_PERIOD_MS = 30 * MS_PER_MINUTE;
 
 function ShiftReport({

@@ -13,7 +13,7 @@ export function useWearRecords(furnace: Furnace): LoadState<WearRecords> {
   );
 }
 
-/** Like `useEntryWrite`, for the tables of hearth wear. */
+/** Returns the write function for the tables of hearth wear. */
 export function useWearWrite(furnace: Furnace, onSuccess: () => void): ReturnType<typeof useEntryWrite> {
   const { writeError, writeEntry } = useEntryWrite(onSuccess);
   return { writeError, writeEntry: (operation) => writeEntry(withIndexUpdate(furnace, operation)) };

@@ -10,7 +10,7 @@ export interface HearthProps extends FurnaceProps {
   log: HearthLog;
 }
 
-/** Like `FurnaceRoute`, and also loads the hearth log for `screen`. */
+/** Loads the route's furnace and its hearth log, and renders `screen`. */
 export function HearthRoute({
   title,
   screen: HearthScreen,

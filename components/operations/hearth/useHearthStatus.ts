@@ -11,9 +11,9 @@ import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 
 interface HearthStatus {
   statusLabel: StatusLabel;
-  /** Null when the level is unknown or stale. */
+  /** The level, or null when the level is unknown or stale. */
   level: HearthLevel | null;
-  /** Null when the log could not be read. */
+  /** The evaluation, or null when the log could not be read. */
   evaluation: HearthEvaluation | null;
 }
 

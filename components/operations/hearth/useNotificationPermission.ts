@@ -4,7 +4,7 @@ import { useAppStateChange } from '@/components/ui/useAppStateChange';
 import type { NotificationPermission } from '@/lib/services/deviceServices';
 
 interface PermissionState {
-  /** Undefined while it loads. */
+  /** The permission, or undefined while it loads. */
   permission: NotificationPermission | undefined;
   requestPermission: () => Promise<void>;
 }

@@ -27,7 +27,7 @@ function CalendarLoader({
   );
 }
 
-/** Like `FurnaceRoute`, and also loads the furnace's shift calendar for `screen`. */
+/** Loads the route's furnace and its shift calendar, and renders `screen`. */
 export function CalendarRoute(props: CalendarRouteProps): ReactElement {
   const { furnaceId } = useLocalSearchParams<{ furnaceId: string }>();
   const query = useFurnaceBurden(furnaceId);

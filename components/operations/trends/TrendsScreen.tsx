@@ -55,7 +55,7 @@ import { FigureSheet } from './FigureSheet';
 import { ScatterCard } from './ScatterCard';
 
 const TITLE = 'Trends';
-/** Up to this many days, the ranges on both sides are read too, so that a drag reveals them. */
+/** The longest range whose neighbors are prefetched, so that a drag reveals them. */
 const MAX_PREFETCHED_DAY_COUNT = 92;
 const RESOLUTION_CHOICES = [
   { value: false, label: 'By day' },

@@ -7,7 +7,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { TuyereObservation } from '@/lib/engine/operations/tuyeres/classifyTuyeres';
 
-/** They match the marks of the plan view. */
+/** The icon of each observation. They match the marks of the plan view. */
 export const OBSERVATION_ICONS: Record<TuyereObservation, LucideIcon> = {
   bright: Check,
   dark: CircleDot,

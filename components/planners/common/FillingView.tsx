@@ -51,7 +51,7 @@ function LayerRow({ wizard, layer, onSelect }: LayerRowProps): ReactElement {
 }
 
 interface FillingViewProps extends WizardProps {
-  /** Absent while the plan has no result. */
+  /** The filling, or undefined while the plan has no result. */
   filling: Filling | undefined;
   purpose: FillingCase['purpose'];
   /** Content after the charge sheet. */

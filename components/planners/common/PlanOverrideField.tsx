@@ -7,7 +7,7 @@ import type { WizardProps } from './wizard';
 
 interface PlanOverrideFieldProps extends WizardProps, Omit<OverrideKey, 'target'> {
   target?: OverrideKey['target'];
-  /** Absent while the plan has no result. The field stays, so that its value can be corrected. */
+  /** The value, absent while the plan has no result. The field stays, so that it can be corrected. */
   result: Overridable | null | undefined;
   label?: string;
 }

@@ -9,7 +9,7 @@ import type { WizardProps } from './wizard';
 
 interface PlannedCastSheetProps extends WizardProps {
   castNumber: number;
-  /** Absent, like `masses`, while the plan has no result. */
+  /** The cast's time. It and `masses` are undefined while the plan has no result. */
   timeH: Overridable | undefined;
   masses: CastMasses | undefined;
   onClose: () => void;

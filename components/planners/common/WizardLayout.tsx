@@ -17,7 +17,7 @@ import { StepProgress } from './StepProgress';
 import type { WizardProps } from './wizard';
 
 interface WizardLayoutProps extends WizardProps {
-  /** Null while the plan has no result. */
+  /** Builds the report. It is null while the plan has no result. */
   buildReport: (() => Report) | null;
   /** Replaces the headline figures in the pinned bar. */
   pinnedFigures?: Figure[];

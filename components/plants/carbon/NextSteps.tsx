@@ -66,7 +66,7 @@ function TopMeasures({
 
 interface NextStepsProps extends CarbonEditorProps {
   hasResult: boolean;
-  /** Undefined while it loads. */
+  /** The source of the furnace model, or undefined while it loads. */
   modelSource: ModelSource | undefined;
 }
 

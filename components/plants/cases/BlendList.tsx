@@ -33,7 +33,7 @@ interface MaterialRowProps {
   caseId: string;
   plant: Plant;
   material: PlantMaterial;
-  /** Absent for an additive, which has no share to edit. */
+  /** Edits a material's share. An additive has no share, and no handler. */
   patchMaterial?: PlantEditor['patchMaterial'];
 }
 

@@ -79,7 +79,7 @@ interface CaseListProps<Case extends SavedCase> extends CaseRowProps<Case> {
   emblem: Drawing;
   /** What a case calculates. */
   introduction: string;
-  /** Shown above the cases, and above the empty state. */
+  /** The content above the cases or the empty state. */
   children?: ReactNode;
 }
 

@@ -18,7 +18,7 @@ import { RecoveryCodeCard } from './RecoveryCodeCard';
 
 const TITLE = 'Backup and restore';
 
-/** It does not use `QueryScreen`, because Restore must stay reachable when the metadata is unreadable. */
+/** The Backup screen. It has no `QueryScreen`, so that Restore is reachable with unreadable metadata. */
 export function BackupScreen(): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const { data: meta = null, isError, isPending } = useBackupMeta();

@@ -21,7 +21,7 @@ import { useBackupContext } from './useBackupContext';
 
 interface RestorePreviewScreenProps {
   source: RestoreSource;
-  /** Null returns to the first step. */
+  /** Selects another source. Null returns to the first step. */
   onChangeSource: (source: RestoreSource | null) => void;
 }
 

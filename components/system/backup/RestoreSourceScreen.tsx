@@ -21,7 +21,7 @@ import { useRecoveryCode } from './backupQueries';
 import { useBackupContext } from './useBackupContext';
 
 interface RestoreSourceScreenProps {
-  /** Null until the user types. The field then shows this phone's own code. */
+  /** The typed recovery code. While it is null, the field displays this phone's own code. */
   typedCode: string | null;
   onTypeCode: (text: string) => void;
   onOpenSource: (source: RestoreSource) => void;

@@ -2,7 +2,7 @@ import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { findCurrentEntitlement, type Entitlement } from '@/lib/storage/tables/system/entitlements';
 
 interface PremiumState {
-  /** False while `isLoading`. */
+  /** Whether Premium is unlocked. It is false while `isLoading`. */
   isPremium: boolean;
   isLoading: boolean;
   entitlement: Entitlement | null;

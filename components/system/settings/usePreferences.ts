@@ -2,7 +2,7 @@ import { useRecord, useRecordUpdate } from '@/components/storage/useRecord';
 import { PREFERENCES_SOURCE, type Preferences } from '@/lib/storage/tables/system/preferences';
 
 interface PreferencesState {
-  /** Null while the preferences load. */
+  /** The preferences, or null while the preferences load. */
   preferences: Preferences | null;
   patchPreferences: (patch: Partial<Preferences>) => void;
 }

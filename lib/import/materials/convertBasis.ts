@@ -40,7 +40,7 @@ const UNREAD_ASH_KEYS = [
   'v2o5',
 ];
 const MAIN_OXIDE_KEYS = ['sio2', 'al2o3', 'cao', 'mgo'];
-/** No metallurgical fuel holds this much of the main oxides, and every ash holds more. */
+/** The sum of the main oxides that every ash exceeds, and no metallurgical fuel reaches. */
 const MIN_ASH_OXIDES_PCT = 40;
 
 export const DERIVED_READING: Reading = { kind: 'value', value: null, isDerived: true };

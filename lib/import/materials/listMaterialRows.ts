@@ -23,7 +23,7 @@ export interface MaterialRow {
   type?: string;
   /** Whether a type column gives `type`, which is otherwise inferred from the name. */
   isTypeStated: boolean;
-  /** False for a sample that an average replaces, a statistic, and an unnamed row among named ones. */
+  /** Whether to preselect the row. An averaged sample, a statistic and a lone unnamed row are not. */
   isSuggested: boolean;
   dateCell: Cell;
   findings: Advice[];

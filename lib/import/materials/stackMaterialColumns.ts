@@ -14,7 +14,7 @@ interface MaterialColumn {
 
 /** A heading stands in one of the first rows of its sheet. */
 const MAX_HEADER_INDEX = 20;
-/** Between a material and a constituent: punctuation, or a change from CJK to Latin letters. */
+/** The boundary between a material and a constituent: punctuation, or a change from CJK to Latin letters. */
 const BOUNDARY_PATTERN = /[_ :.-]+|[^ -~](?=[A-Za-z%])/g;
 
 /** Splits "SINTER_Fe(T)%" or "Fe sinter" into its material and its constituent. */

@@ -9,7 +9,7 @@ import { isNumberCell } from '@/lib/import/parseNumberCell';
 /** The comma is last, because it also occurs inside numbers and titles. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 10_000;
-/** Empty lines are kept up to this many in a row, so that rows keep their numbers. */
+/** The most consecutive empty lines that are retained, so that rows keep their numbers. */
 const MAX_EMPTY_ROW_COUNT = 10;
 /** A sheet with formatted empty columns is saved with thousands of delimiters after each row. */
 const MAX_PADDED_CELL_COUNT = 100;

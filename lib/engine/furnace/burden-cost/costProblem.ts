@@ -26,7 +26,7 @@ const RAW_FLUX_CO2_PCT = 43;
 
 /** A material that the optimizer may charge. Its `chargeKg` only seeds the search. */
 export interface CostCandidate extends ChemistryMaterial {
-  /** Per wet tonne. */
+  /** The material's price per wet tonne. */
   pricePerT: number;
   minSharePct: number;
   maxSharePct: number;
@@ -59,7 +59,7 @@ export interface Contribution {
   hmPerChargeT: number;
   slagOxidesKg: SlagOxides;
   slagKg: number;
-  /** Its own carbon, less the carbon in the coke that its slag, carbonate and metal account for. */
+  /** The material's carbon, less the carbon in the coke that its slag, carbonate and metal account for. */
   netCarbonKg: number;
 }
 

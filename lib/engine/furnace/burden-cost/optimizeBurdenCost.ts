@@ -18,7 +18,7 @@ export interface CostOptimum {
   /** Wet kg per charge by material id, for the same hot metal per charge as the current burden. */
   chargeKg: Record<string, number>;
   bindingLimits: BurdenLimit[];
-  /** Of the charged materials, without injectants. */
+  /** The cost of the charged materials, without injectants. */
   costPerThm: number;
 }
 

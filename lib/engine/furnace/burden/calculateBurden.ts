@@ -31,7 +31,7 @@ export interface BurdenInputs {
   coal: Analysis;
   /** Dry. */
   coalKgPerThm: number;
-  /** They bring no ash. Each has a rate above 0. */
+  /** The injectants with a rate above 0. They contain no ash. */
   injectants: readonly Injectant[];
   dust: Analysis;
   /** Dry. */
@@ -56,7 +56,7 @@ export interface BurdenResult {
   slagKgPerThm: number;
   oreKgPerThm: number;
   fluxKgPerThm: number;
-  /** With nut coke and charcoal. */
+  /** The coke rate, including nut coke and charcoal. */
   cokeKgPerThm: number;
   nutCokeKgPerThm: number;
   /** Scrap and HBI. */

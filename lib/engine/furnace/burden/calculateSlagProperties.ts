@@ -8,11 +8,11 @@ export interface SlagProperties {
   compositionPct: SlagOxides;
   b2: number;
   b4: number;
-  /** Null when the slag has no Al2O3. */
+  /** The mass ratio, or null when the slag has no Al2O3. */
   mgoToAl2o3: number | null;
-  /** Null outside the liquidus grid. */
+  /** The liquidus temperature, or null outside the liquidus grid. */
   liquidusC: number | null;
-  /** At 1,500 °C. Null unless the liquidus is known to be at or below that temperature. */
+  /** The viscosity at 1,500 °C. Null unless the liquidus is known to be at or below that temperature. */
   viscosityPaS: number | null;
 }
 

@@ -11,7 +11,7 @@ export type InjectantKind = (typeof INJECTANT_KINDS)[number];
 export interface InjectantAnalysis extends Record<'c' | 'h' | 'o' | 'n' | 's', number> {
   /** The heat that splits the fuel into its elements at 25 °C. */
   crackingMjPerKg: number;
-  /** Null for a liquid. */
+  /** The gas density, or null for a liquid. */
   densityKgPerNm3: number | null;
 }
 
@@ -20,7 +20,7 @@ export interface Injectant extends InjectantAnalysis {
   kgPerThm: number;
 }
 
-/** Per tonne of hot metal. */
+/** The sums over the injectants, per tonne of hot metal. */
 export type InjectantTotals = Record<
   'massKg' | 'carbonKg' | 'hydrogenKg' | 'oxygenKg' | 'nitrogenKg' | 'crackingMj',
   number

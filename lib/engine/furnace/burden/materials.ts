@@ -21,7 +21,7 @@ export const ANALYSIS_KEYS = ['fe', 'sio2', 'al2o3', 'cao', 'mgo', 'c'] as const
 /** Dry mass per cent. */
 export type Analysis = Record<(typeof ANALYSIS_KEYS)[number], number>;
 
-/** They are not in `ANALYSIS_KEYS`, whose sum infers metallic iron and carbonate. */
+/** The minor constituents. They are not in `ANALYSIS_KEYS`, whose sum infers metallic iron and carbonate. */
 export const MINOR_KEYS = ['s', 'p', 'mn', 'tio2', 'k2o', 'na2o', 'zn', 'v'] as const;
 
 export type MinorKey = (typeof MINOR_KEYS)[number];
@@ -32,7 +32,7 @@ export type MinorAnalysis = Record<MinorKey, number>;
 export interface ChargeMaterial extends Analysis {
   id: string;
   type: MaterialType;
-  /** Per cent of the wet mass. */
+  /** The moisture in per cent of the wet mass. */
   moisture: number;
   /** Wet mass per charge. It is 0 for a material that is switched out of the charge. */
   chargeKg: number;

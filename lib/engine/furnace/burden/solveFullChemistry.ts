@@ -7,7 +7,7 @@ import { calculateMinorElements, KG_PER_HOT_METAL_PCT, type ChemistryInputs } fr
 const OXIDE_PER_ELEMENT = { mn: 1.2912, v: 1.785, fe: 1.2865 };
 /** Each pass cuts the error about a hundredfold. */
 const PASS_COUNT = 3;
-/** Below this the product is a ferroalloy, and the iteration need not converge. */
+/** The Fe content below which the product is a ferroalloy, and the iteration need not converge. */
 const MIN_HOT_METAL_FE_PCT = 85;
 
 /** The two inputs of the mass balance that follow from the minor elements. */

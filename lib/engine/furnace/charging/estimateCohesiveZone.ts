@@ -6,7 +6,7 @@ export type CohesiveShape = 'invertedV' | 'w' | 'flat' | 'v';
 
 export interface CohesiveZone {
   shape: CohesiveShape;
-  /** Per radial cell: the logarithm of gas flow per unit of ore, relative to a uniform charge. */
+  /** The logarithm of each radial cell's gas flow per unit of ore, relative to a uniform charge. */
   relativeHeights: number[];
 }
 

@@ -27,7 +27,7 @@ export interface ChargingBatch {
 
 export interface ChargingRing {
   batchIndex: number;
-  /** From vertical. */
+  /** The chute angle from vertical. */
   angleDeg: number;
   turns: number;
 }
@@ -38,7 +38,7 @@ interface Throat {
 }
 
 interface Sequence {
-  /** In charging order. */
+  /** The batches in charging order. */
   batches: readonly ChargingBatch[];
 }
 
@@ -61,7 +61,7 @@ export interface RingLanding {
   material: BatchMaterial;
   /** The position of the ring in its batch, from 1. */
   ringNumber: number;
-  /** Null for a bell. */
+  /** The chute angle, or null for a bell. */
   angleDeg: number | null;
   /** 0 in a batch without a share. */
   turns: number;

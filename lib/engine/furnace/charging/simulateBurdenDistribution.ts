@@ -16,7 +16,7 @@ const STREAM_WIDTH_FRACTIONS = { throatDiameter: 0.02, fall: 0.08 };
 /** Stock rods read the surface at this fraction of the throat radius. */
 const STOCKLINE_RADIUS_FRACTION = 0.9;
 const VOLUME_TOLERANCE = 1e-4;
-/** For the preview of an edit. It moves a permeability index by less than 0.01 mm. */
+/** The volume tolerance of an edit's preview. It moves a permeability index by less than 0.01 mm. */
 const PREVIEW_VOLUME_TOLERANCE = 1e-3;
 const RELAXATION_EXPONENT = 1.3;
 const MAX_ITERATION_COUNT = 80;

@@ -20,7 +20,7 @@ export interface BlastRates {
   /** Bosh gas per m² of hearth. */
   boshGasIndexMPerMin: number;
   tuyereVelocityMPerS: number;
-  /** Per tuyere. */
+  /** The kinetic energy of the blast per tuyere. */
   blastEnergyKw: number;
   racewayDepthM: number | null;
 }

@@ -39,7 +39,7 @@ export interface FurnaceFeed {
   slagKg: number;
   coalKg: number;
   coalCarbonKmol: number;
-  /** Without coal. */
+  /** The injectants other than coal. */
   injectants: InjectantTotals;
   dustKg: number;
 }

@@ -19,7 +19,7 @@ import { calculateOxygenPerAir, type HeatBalanceConditions } from './conditions'
 import { REFERENCE_TEMPERATURE_C } from './thermochemistry';
 
 export interface HeatBalanceInputs {
-  /** Its coke weight sets only the coke analysis: the balance solves for the coke rate. */
+  /** The burden. Its coke weight sets only the coke analysis: the balance solves for the coke rate. */
   burden: HeatBalanceBurden;
   conditions: HeatBalanceConditions;
   /** Default: `selectFlameMethod(burden)`. Both sides of a comparison must use one method. */
@@ -56,9 +56,9 @@ export interface HeatBalanceResult {
   flameMethod: FlameMethod;
   /** Raceway adiabatic flame temperature (RAFT), by `flameMethod`. */
   flameTemperatureC: number;
-  /** By `flameMethod`. */
+  /** The bosh gas volume, calculated by `flameMethod`. */
   boshGasNm3PerThm: number;
-  /** Never null when `flameMethod` is `raceway`. */
+  /** The raceway balance. It is never null when `flameMethod` is `raceway`. */
   raceway: RacewayBalance | null;
   topGasNm3PerThm: number;
   topGasPct: Record<'co' | 'co2' | 'h2' | 'n2', number>;
@@ -66,7 +66,7 @@ export interface HeatBalanceResult {
   coUtilizationPct: number;
   /** The share of the oxygen in wustite that solid carbon removes. */
   directReductionPct: number;
-  /** For the whole furnace. Heat in is positive, heat out is negative, and they sum to 0. */
+  /** The heat flows of the whole furnace. Inputs are positive, outputs negative, and they sum to 0. */
   heatFlowsMjPerThm: Record<HeatFlow, number>;
   ristLine: RistLine;
 }

@@ -11,7 +11,7 @@ import {
 const COKE_CARBON_MJ_PER_KMOL = 29.4;
 const MAX_FLAME_C = 4000;
 
-/** Per tonne of hot metal. */
+/** The balance of the raceway, per tonne of hot metal. */
 export interface RacewayBalance {
   temperatureC: number;
   boshGasNm3: number;

@@ -12,7 +12,7 @@ export interface RistLine {
   /** kmol of reducing gas per kmol of iron. */
   slope: number;
   tuyeres: RistPoint;
-  /** Where the gas is all CO and H2. Its y is the oxygen that direct reduction removes. */
+  /** The point at which the gas is all CO and H2. Its y is the oxygen that direct reduction removes. */
   directReduction: RistPoint;
   top: RistPoint;
   /** The point W, which the line touches at a shaft efficiency of 100 %. */

@@ -10,9 +10,9 @@ const MAX_AIR_NM3_PER_THM = 10_000;
 
 export interface MeasuredPoint {
   cokeKgPerThm: number;
-  /** Either one fixes the split between direct and indirect reduction. */
+  /** The gas measurement, which fixes the split between direct and indirect reduction. */
   gas: { coUtilizationPct: number } | { airNm3PerThm: number };
-  /** Null keeps the upper heat loss of the conditions. */
+  /** The measured temperature. Null retains the upper heat loss of the conditions. */
   topGasTemperatureC: number | null;
 }
 

@@ -11,13 +11,13 @@ export interface ModelParameters {
 /** Fuel analyses are dry mass per cent, except moisture, which is per cent of the wet coal. */
 export interface HeatBalanceConditions extends ModelParameters {
   blastTemperatureC: number;
-  /** Per Nm³ of dry air. */
+  /** The water in the blast, per Nm³ of dry air. */
   blastHumidityGPerNm3: number;
   /** Percentage points of O2 in the dry blast above the 21 % of air. */
   oxygenEnrichmentPct: number;
   oxygenPurityPct: number;
   hotMetalTemperatureC: number;
-  /** From 800 to 950 °C. */
+  /** The temperature of the thermal reserve zone, from 800 to 950 °C. */
   reserveZoneC: number;
   coalHPct: number;
   coalNPct: number;

@@ -12,7 +12,7 @@ export const REACTION_HEAT_MJ_PER_KMOL = {
   carbonToCo: 110.53,
   coToCo2: 282.98,
   steamFormation: 241.83,
-  /** Per kmol of oxygen atoms. */
+  /** The heat of formation per kmol of oxygen atoms. */
   wustiteFormation: 266.27,
   feoFormation: 272,
   hematiteFormation: 824.2,

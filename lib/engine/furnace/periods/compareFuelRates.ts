@@ -42,7 +42,7 @@ export interface CauseEffect {
 
 export interface FuelRateComparison {
   cokeChangeKgPerThm: number;
-  /** For the causes that both periods have, by descending magnitude. */
+  /** The effects of the causes that both periods have, by descending magnitude. */
   effects: CauseEffect[];
   explainedKgPerThm: number;
   unexplainedKgPerThm: number;

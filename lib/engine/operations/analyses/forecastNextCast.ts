@@ -18,7 +18,7 @@ export const FORECAST_CAST_COUNT = 2 * ERROR_COUNT + MEDIAN_CAST_COUNT;
 
 export interface ValueForecast {
   center: number;
-  /** Null until 24 forecasts have been checked against their casts. */
+  /** The half-width of the range, or null until 24 forecasts have been checked against their casts. */
   halfWidth: number | null;
   /** Of the last `testedCount` casts that had a range, `heldCount` fell inside it. */
   heldCount: number;

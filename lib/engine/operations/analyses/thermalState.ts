@@ -20,7 +20,7 @@ export interface ValueRange {
 
 export interface UsualRange extends ValueRange {
   median: number;
-  /** False where too few casts leave the specification in its place. */
+  /** Whether the range is from the casts. With too few, it is the specification. */
   isFromHistory: boolean;
 }
 

@@ -17,7 +17,7 @@ export type CircuitCheckKind = (typeof CHECK_KINDS)[number];
 export interface CircuitAlarm {
   kind: CircuitCheckKind | 'noFlow';
   status: 'amber' | 'red';
-  /** For `flow` both are velocities. */
+  /** The value that is compared with the limit. For `flow`, both are velocities. */
   value: number;
   limit: number;
   /** The time of the reading that raised it. */
@@ -25,7 +25,7 @@ export interface CircuitAlarm {
 }
 
 export interface CircuitCondition {
-  /** Null where the evidence does not support green and nothing is amber or red. */
+  /** The status, or null where the evidence does not support green and nothing is amber or red. */
   status: Status | null;
   alarms: CircuitAlarm[];
   latest: (CircuitMeasurement & { reading: CircuitReading }) | null;

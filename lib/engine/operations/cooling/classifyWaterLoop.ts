@@ -30,7 +30,7 @@ export interface LoopBalance extends LeakRate {
 export type LeakReason = 'signs' | 'rate' | 'accumulated' | 'blastOff' | 'loss' | 'gain';
 
 export interface LoopCondition {
-  /** Null where the evidence does not support green and nothing is amber or red. */
+  /** The status, or null where the evidence does not support green and nothing is amber or red. */
   status: Status | null;
   /** Why the status is amber or red, most urgent first. */
   reasons: LeakReason[];

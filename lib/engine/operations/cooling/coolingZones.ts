@@ -2,7 +2,7 @@ import { calculateCircleArea } from '@/lib/core/geometry';
 import { interpolateLinear } from '@/lib/core/interpolation';
 import type { FurnaceGeometry } from '@/lib/engine/furnace/setup/furnaceGeometry';
 
-/** From the tuyeres upward. */
+/** The wall zones, from the tuyeres upward. */
 export const UPPER_ZONES = ['bosh', 'belly', 'lowerStack', 'middleStack', 'upperStack'] as const;
 export const HEARTH_ZONES = ['bottom', 'hearthWall'] as const;
 export const COOLING_ZONES = [...HEARTH_ZONES, 'tuyeres', ...UPPER_ZONES] as const;

@@ -9,7 +9,7 @@ export interface WallSeries {
   zone: CoolingZone;
   quadrant: Quadrant | null;
   areaM2: number;
-  /** Where the rise was too small to measure, `loadKw` is the upper end of the load. */
+  /** The load samples. For a rise too small to measure, `loadKw` is an upper bound. */
   samples: readonly { atMs: number; loadKw: number; isUpperEnd: boolean }[];
 }
 

@@ -30,7 +30,7 @@ export function calculateWaterVelocity(flowM3h: number, pipes: Pipes): number {
 export interface RequiredFlow {
   flowM3h: number;
   forLoadM3h: number;
-  /** Null without pipes or a minimum velocity. */
+  /** The flow for the minimum velocity, or null without pipes or a minimum velocity. */
   forVelocityM3h: number | null;
 }
 

@@ -21,7 +21,7 @@ export interface LoopState {
 
 export interface LeakRate {
   lossKgPerH: number;
-  /** For errors of 1 °C and 10 mm. */
+  /** The uncertainty of the loss, for errors of 1 °C and 10 mm. */
   uncertaintyKgPerH: number;
   fromMs: number;
   untilMs: number;

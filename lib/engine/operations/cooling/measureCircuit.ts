@@ -15,7 +15,7 @@ export interface CircuitReading {
 }
 
 export interface CircuitModel {
-  /** Null for tuyeres, and where the area is unknown. */
+  /** The cooled area, or null for tuyeres, and where the area is unknown. */
   areaM2: number | null;
   pipes: Pipes | null;
   /** The greater of each thermometer's accuracy and half its resolution. */
@@ -28,7 +28,7 @@ export interface HeatLoad {
   nominalKw: number;
   /** `nominalKw` plus its uncertainty. */
   upperKw: number;
-  /** Relative. Null for an imported load whose rise is unknown. */
+  /** The load's relative uncertainty. Null for an imported load whose rise is unknown. */
   uncertainty: number | null;
   /** A refused load has no value to show or to add up. */
   quality: 'good' | 'rough' | 'refused';
@@ -36,7 +36,7 @@ export interface HeatLoad {
 
 export interface CircuitMeasurement {
   riseC: number | null;
-  /** Null without a flow or a rise. Zero flow is an alarm and never a zero load. */
+  /** The heat load, or null without a flow or a rise. Zero flow is an alarm and never a zero load. */
   load: HeatLoad | null;
 }
 

@@ -12,7 +12,7 @@ import { findLayerIndex, type Lining } from './lining';
 /** One position in the lining, with a pair of thermocouples or a lone one. */
 export interface WearPointModel {
   lining: Lining;
-  /** Null for a lone sensor. */
+  /** The cold sensor's depth, or null for a lone sensor. */
   coldDepthM: number | null;
   hotDepthM: number;
   builtCarbonM: number;
@@ -30,7 +30,7 @@ export interface WearReading {
   waterC: number;
   /** The blast was off, or had been within two days. */
   isNearStop: boolean;
-  /** Present on a past high: it is the highest reading up to this time. */
+  /** The time up to which a past high is the highest reading. */
   coversUntilMs?: number;
 }
 
@@ -55,7 +55,7 @@ export interface Isotherm {
 }
 
 export interface ReadingAnalysis {
-  /** Null when no sensor gave a usable temperature. */
+  /** The isotherm, or null when no sensor gave a usable temperature. */
   isotherm: Isotherm | null;
   fault: ReadingFault | null;
   /** A sensor has reached the freezing point of iron. */

@@ -24,7 +24,7 @@ import { WEAR_LEVELS, type WearLevel, type WearLimits } from './wearLimits';
 
 /** What is known about a point's lining apart from its thermocouples, since its last repair. */
 export interface LiningRecord {
-  /** When the lining was new or last repaired, if that is known. */
+  /** The time at which the lining was new or last repaired, if known. */
   startMs: number | null;
   /** Sound carbon found by drilling or left by a repair. */
   measurements: readonly { atMs: number; carbonM: number }[];
@@ -39,15 +39,15 @@ export interface RemainingCarbon {
 }
 
 export interface WearCondition {
-  /** Null where the evidence does not support green and nothing is amber or red. */
+  /** The status, or null where the evidence does not support green and nothing is amber or red. */
   status: Status | null;
   level: WearLevel | null;
   /** The worst alarm of each kind, worst first. */
   alarms: WearAlarm[];
-  /** Null without a usable reading or a measurement: the as-built carbon alone says nothing about today. */
+  /** The remaining carbon. It is null without a usable reading or a measurement. */
   remaining: RemainingCarbon | null;
   latest: { reading: WearReading; fluxKwPerM2: number | null; coldFaceC: number | null } | null;
-  /** Null where it cannot be told. */
+  /** The skull thickness, or null when the readings do not determine it. */
   skullM: number | null;
   faults: SensorFault[];
   isChanging: boolean;

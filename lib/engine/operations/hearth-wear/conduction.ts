@@ -16,7 +16,7 @@ import {
 
 /** Iron freezes at about this temperature, so lining beyond its isotherm counts as lost. */
 export const IRON_FREEZING_C = 1150;
-/** Between the carbon's cold face and the water, in m²·K/W. */
+/** The thermal resistance between the carbon's cold face and the water, in m²·K/W. */
 const COOLER_RESISTANCE = 0.012;
 /** The sensor errors and margins of the low bound. */
 const LOW_BOUND = { temperatureC: 3, depthM: 0.005, fluxFactor: 1.2, conductivityFactor: 0.6 };

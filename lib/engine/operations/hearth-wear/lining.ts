@@ -38,7 +38,7 @@ export interface LiningLayer extends Conductivity {
 export interface Lining {
   /** The radius of a wall's cold face. Null for the flat bottom. */
   radiusM: number | null;
-  /** From the cold face inward. Conduction treats the last one as unbounded. */
+  /** The layers, from the cold face inward. Conduction treats the last one as unbounded. */
   layers: readonly LiningLayer[];
 }
 

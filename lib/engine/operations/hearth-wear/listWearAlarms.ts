@@ -22,7 +22,7 @@ export interface WearAlarm {
   kind: keyof WearLimits | 'molten' | 'newHigh' | 'lostAfterRise' | 'airGap';
   level: WearLevel;
   value: number;
-  /** Null for an alarm without one. */
+  /** The alarm's limit, or null when it has none. */
   limit: number | null;
   /** The time of the reading that raised it. */
   atMs: number;

@@ -33,11 +33,11 @@ export interface HearthLevel extends HearthSample {
   isCasting: boolean;
   isSlagRunning: boolean;
   isRising: boolean;
-  /** When the level reaches 70 % and 90 %. */
+  /** The times at which the level reaches 70 % and 90 %. */
   levelTimes: LimitTimes;
-  /** When the level reaches 90 % if every taphole closes now and the furnace is on blast. */
+  /** The time at which the level reaches 90 % if every taphole closes now and the furnace is on blast. */
   redIfClosedAtMs: number | null;
-  /** When `status` turns amber and red: the earliest of the level, the clocks and the drilling time. */
+  /** The times at which `status` turns amber and red, by the level, the clocks and the drilling time. */
   statusTimes: LimitTimes;
   status: Status;
   /** The clock that makes `status` worse than the level alone does, if any. */

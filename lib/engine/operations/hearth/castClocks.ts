@@ -12,7 +12,7 @@ export interface LimitTimes {
 /** Measures the time with every taphole closed, or the time without slag. */
 export interface CastClock extends LimitTimes {
   kind: 'closed' | 'noSlag';
-  /** In the future while the liquid is running. */
+  /** The clock's start, which is in the future while the liquid is running. */
   startMs: number;
 }
 

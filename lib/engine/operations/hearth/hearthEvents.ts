@@ -39,7 +39,7 @@ export interface HearthEvents {
   dryTimesMs: readonly number[];
   /** Applies before the first of `rateChanges`. */
   initialProductionTph: number;
-  /** In ascending order of time. */
+  /** The rate changes in ascending order of time. */
   rateChanges: readonly RateChange[];
   /** The times with the blast off, in order and without overlap. Nothing is made, and the cast clocks wait. */
   stops?: readonly Slowdown[];

@@ -35,7 +35,7 @@ export interface HearthSample {
   topLevelM: number;
   ironStoredT: number;
   slagStoredT: number;
-  /** Since the last dry cast. */
+  /** The iron tapped since the last dry cast. */
   ironTappedT: number;
   slagTappedT: number;
 }

@@ -10,7 +10,7 @@ import {
 // Evidence level: practice.
 export const LENGTH_BAND_PCT = { greenMin: 90, greenMax: 110, amberMin: 80 } satisfies Band;
 const DRILL_TIME_BAND_MIN: Band = { greenMax: 15, amberMax: 30 };
-/** This many consecutive short holes are red. */
+/** The number of consecutive short holes that is red. */
 export const SHORT_RUN_LENGTH = 3;
 
 export interface TapholeCheck {

@@ -4,7 +4,7 @@ export const TUYERE_OBSERVATIONS = ['bright', 'dark', 'blocked', 'flooded', 'lea
 export type TuyereObservation = (typeof TUYERE_OBSERVATIONS)[number];
 
 export interface TuyereClassification {
-  /** Null for a tuyere that is plugged on purpose or has no observation. */
+  /** The status of each tuyere, or null for a tuyere that is plugged on purpose or has no observation. */
   statuses: (Status | null)[];
   hasAdjacentDark: boolean;
   isDarkShareExceeded: boolean;

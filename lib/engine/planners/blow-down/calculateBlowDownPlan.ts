@@ -33,7 +33,7 @@ export interface BankPlan extends Shutdown {
 export type BlowDownResult = (DescentPlan | StopPlan | BankPlan) & { salamander: Salamander | null };
 export type BlowDownFailure = DescentFailure | FillingFailure;
 
-/** Unless its start is overridden, the stop burden fills the furnace down to the top of the bosh at blast off. */
+/** Plans a stop whose burden, unless its start is overridden, reaches the top of the bosh at blast off. */
 function planStop(inputs: BlowDownInputs): Result<StopPlan, BlowDownFailure> {
   const { profile } = inputs.basis;
   const volumeM3 = calculateStockVolume(inputs, calculateZoneDepths(profile).belly);

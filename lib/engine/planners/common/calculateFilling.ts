@@ -22,7 +22,7 @@ import { calculateBankingCokeRatio, calculateStopBurden } from './stopBurden';
 
 /** Evidence level: practice. */
 const LEAN_ORE_RATIOS: Record<StackLayerId, number> = { stack1: 0.7, stack2: 1.3, stack3: 1.9, stack4: 2.4 };
-/** Over this span of days, a banked stack moves from the top layer's ore/coke to the lean steps. */
+/** The days over which a banked stack moves from the top layer's ore/coke to the lean steps. */
 const BANKING_TRANSITION_DAYS = { start: 10, end: 180 };
 /** Small enough that the stack layers keep a volume, where the coke surplus is linear in the scale. */
 const PROBE_BLANK_SCALE = 0.1;

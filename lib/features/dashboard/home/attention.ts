@@ -9,7 +9,7 @@ import type { FurnaceOverview } from './readFurnaceOverview';
 
 /** A row of "Needs attention". */
 export type AttentionItem = Omit<ToolAlert, 'route'> & {
-  /** Null for an item that belongs to no furnace. */
+  /** The item's furnace, or null for an item that belongs to no furnace. */
   furnace: Furnace | null;
 } & ({ source: ToolId | 'backup'; route: string } | { source: 'incident'; incident: Incident });
 

@@ -7,7 +7,7 @@ import type { Incident } from '@/lib/storage/tables/operations/incidents';
 import type { FurnaceOverview } from './readFurnaceOverview';
 
 const HEADLINE_COUNT = 3;
-/** Measured figures come before calculated ones. */
+/** The tools that supply headline figures: measured ones before calculated ones. */
 const HEADLINE_TOOL_IDS: readonly ToolId[] = ['hearth', 'thermal', 'burden'];
 
 /** Returns the three figures that tell the state of a furnace now, each with the tool that it comes from. */

@@ -12,14 +12,14 @@ import { listRecentTrends, RECENT_TREND_DAY_COUNT, type RecentTrend } from './re
 /** The last two weeks of a furnace whose log has an entry in them. */
 interface RecentLog {
   shift: Shift;
-  /** Empty on the first day of a log. */
+  /** The recent trends. The list is empty on the first day of a log. */
   trends: RecentTrend[];
 }
 
 /** What Home shows of one furnace. */
 export interface FurnaceOverview {
   furnace: Furnace;
-  /** Null while the burden loads, and when it is unreadable. */
+  /** The furnace with its burden, or null while the burden loads, and when it is unreadable. */
   furnaceBurden: FurnaceBurden | null;
   states: ToolStates;
   recentLog: RecentLog | null;

@@ -14,7 +14,7 @@ import {
 export const RECENT_TREND_DAY_COUNT = 14;
 const MAX_TREND_COUNT = 3;
 
-/** In order of preference. The first three that the log records are shown. */
+/** The trend figures by preference. The first three that the log records are displayed. */
 const TREND_FIGURES: readonly { key: FigureKey; label: string; decimals: number }[] = [
   { key: 'output', label: 'Output', decimals: 0 },
   { key: 'fuel', label: 'Fuel', decimals: 0 },

@@ -37,7 +37,7 @@ const COAL_PRICE_PER_T = 180;
 /** One burden of the history, with what the app calculates for it. */
 export interface SampleBurden {
   furnaceBurden: FurnaceBurden;
-  /** When it was first charged. */
+  /** The time at which the burden was first charged. */
   startMs: number;
   recipeName: string;
   summary: BurdenSummary;

@@ -31,9 +31,9 @@ interface DayOperation {
   outputT: number;
   /** The day's mean production rate on blast, as a fraction of the rated one. */
   loadFraction: number;
-  /** In standard deviations. A day that uses its gas better needs less coke. */
+  /** The day's gas efficiency in standard deviations. A day that uses its gas better needs less coke. */
   efficiency: number;
-  /** Null on a day with the burden's own moisture. */
+  /** The coke moisture, or null on a day with the burden's own moisture. */
   cokeMoisturePct: number | null;
   extraCokeT: number;
 }

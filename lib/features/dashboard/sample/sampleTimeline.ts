@@ -18,7 +18,7 @@ export interface SampleTimeline {
   furnaceBurden: FurnaceBurden;
   /** A whole minute. No record is later. */
   nowMs: number;
-  /** Oldest first. The last one is running. */
+  /** The production days, oldest first. The last one is running. */
   days: ProductionDay[];
   random: Random;
 }

@@ -30,7 +30,7 @@ type SearchItem = { destination: Destination } | { entry: GlossaryEntry } | { le
 
 const SPELLINGS: Synonyms = { sulphur: ['sulfur'], centre: ['center'], taphole: ['tap hole'] };
 
-/** By glossary topic: the tool that holds its inputs. */
+/** The tool that contains the inputs of each glossary topic. */
 const DESTINATIONS_BY_TOPIC: Partial<Record<string, Destination>> = {
   Materials: { toolId: 'burden' },
   Burden: { toolId: 'burden' },

@@ -115,7 +115,7 @@ export function decodeFurnaceFile(bytes: Uint8Array): Promise<FurnaceFile> {
   });
 }
 
-/** Like `decodeFurnaceFile`. A `file` past the size limit is refused before it is read. */
+/** Reads and decodes `file`. One past the size limit is rejected before it is read. */
 export async function openFurnaceFile(file: PickedFile): Promise<FurnaceFile> {
   if (file.sizeBytes > MAX_FURNACE_FILE_BYTES) throw new FurnaceFileError('tooLarge');
   const bytes = await file.readBytes().catch((cause) => {

@@ -30,7 +30,7 @@ export interface FurnacePreview extends Omit<MergeResult, 'journal'> {
   namesake: Furnace | null;
   groups: ChangeGroup[];
   timeConflicts: TimeConflict[];
-  /** Null when the state cannot be evaluated, which must not block the handover. */
+  /** The state after the merge, or null when the state cannot be evaluated, which must not block the handover. */
   takeover: TakeoverRecords | null;
 }
 

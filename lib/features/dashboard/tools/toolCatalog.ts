@@ -11,7 +11,7 @@ export const TOOL_GROUP_LABELS: Record<ToolGroup, string> = {
 interface FurnaceTool {
   group: ToolGroup;
   title: string;
-  /** Shown in a search result, and on the tile until the tool has a figure. */
+  /** The text of a search result, and on the tile until the tool has a figure. */
   description: string;
   /** Further words that find the tool in a search. */
   keywords: string;

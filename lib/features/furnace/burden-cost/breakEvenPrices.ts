@@ -12,7 +12,7 @@ export interface BreakEvenPrice {
   name: string;
   /** The entered price per wet tonne. */
   pricePerT: number | null;
-  /** Per wet tonne. Null when no charge with the share to price meets the limits. */
+  /** The price per wet tonne. Null when no charge with the share to price meets the limits. */
   breakEvenPerT: number | null;
 }
 

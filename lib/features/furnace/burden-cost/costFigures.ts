@@ -7,7 +7,7 @@ import { describeValue, formatValue } from '@/lib/display/formatNumber';
 import type { BurdenCost } from './burdenCost';
 import type { CostProposal } from './proposeLeastCost';
 
-/** In descending order. */
+/** The units of large amounts, in descending order. */
 const LARGE_AMOUNT_UNITS: MoneyUnit[] = ['trillion', 'billion', 'million'];
 const RUPEE_UNITS: MoneyUnit[] = ['crore', 'lakh'];
 

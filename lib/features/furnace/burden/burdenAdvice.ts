@@ -10,7 +10,7 @@ import type { MinorChecks } from './minorChecks';
 import type { MinorCheckKey } from './minorQuantities';
 import type { SlagChecks } from './slagChecks';
 
-/** Above this slag MgO, more MgO raises the liquidus of a high-alumina slag. */
+/** The slag MgO above which more MgO raises the liquidus of a high-alumina slag. */
 const MAX_USEFUL_MGO_PCT = 10;
 /** Evidence level of both: practice. */
 const MAX_NUT_COKE_PCT = 25;

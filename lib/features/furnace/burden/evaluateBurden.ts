@@ -46,7 +46,7 @@ export interface BurdenEvaluation {
   overriddenOxides: SlagOxide[];
   checks: SlagChecks;
   bands: SlagBands;
-  /** It follows the calculated slag, not the overrides. */
+  /** The minor elements. They follow the calculated slag, not the overrides. */
   minor: MinorElements;
   minorChecks: MinorChecks;
   /** The worst of B2, Al2O3, MgO and the minor elements that have a status. */

@@ -6,7 +6,7 @@ import burdenDefaults from './burdenDefaults.json';
 interface KindDefaults {
   chargedTypes: readonly MaterialType[];
   stockedTypes: readonly MaterialType[];
-  /** At the volume of the reference charge. Fuel and flux are those that the heat and flux balances give. */
+  /** The weights at the reference volume. Fuel and flux are from the heat and flux balances. */
   chargeKg?: Partial<Record<MaterialType, number>>;
   materials?: Partial<Record<MaterialType, Partial<Analysis>>>;
   inputs?: Partial<typeof burdenDefaults.inputs>;

@@ -25,7 +25,7 @@ import type { Material, MaterialInputKey } from '@/lib/storage/tables/furnace/ma
 import burdenDefaults from './burdenDefaults.json';
 import { KIND_DEFAULTS } from './kindDefaults';
 
-/** Below this inner volume, a flux weighs so little that the scale step would move the slag. */
+/** The inner volume below which the scale step of a flux would move the slag. */
 const MIN_STEPPED_VOLUME_M3 = 100;
 
 export interface NamedMaterial extends ChargeMaterial {
@@ -90,7 +90,7 @@ export function deriveAshConstituents(
   return constituents;
 }
 
-/** Like `deriveAshConstituents` for a charged fuel, whose C is its fixed carbon. It is empty for another material. */
+/** Returns the constituents of a charged fuel, with its fixed carbon as C, and none for another material. */
 export function deriveFuelConstituents(material: Material): Partial<FullAnalysis> {
   if (!isCokeType(material.type)) return {};
   const defaults = getProximateDefaults(material.type);

@@ -18,7 +18,7 @@ import { resolveMaterial } from './resolveMaterial';
 /** A burden as engineers state it. Null keeps the value of the current charge. */
 export interface ChargeMix {
   oreT: number | null;
-  /** Per cent of the wet ore, by material id. */
+  /** The shares in per cent of the wet ore, by material id. */
   sharesPct: Record<string, number | null>;
   cokeKgPerThm: number | null;
 }

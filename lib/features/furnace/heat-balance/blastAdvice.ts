@@ -115,7 +115,7 @@ export function listValidityAdvice({
 }
 
 /**
- * It gives a change in weight and not a weight, because a reported coke rate and the rate of the
+ * The advice states a change in weight and not a weight, because a reported coke rate and the rate of the
  * burden often differ by a constant accounting error.
  */
 function listCalibratedAdvice(

@@ -35,7 +35,7 @@ export interface BlastEvaluation {
   isCharcoal: boolean;
   baseline: Baseline | null;
   checks: BlastChecks;
-  /** Null until the balance is calibrated: a typical furnace says nothing about this one. */
+  /** The status. It is null until the balance is calibrated to this furnace. */
   status: Status | null;
 }
 

@@ -44,7 +44,7 @@ export function getPeriodConditionDefaults(
   return buildRecord(PERIOD_CONDITION_KEYS, (key) => values[key]);
 }
 
-/** With charcoal, the analyzer also reads volatile matter that the balance lacks, so CO utilization is left out. */
+/** Returns the usable measurements. With charcoal, CO utilization includes volatile matter and is omitted. */
 export function getUsableMeasurements(
   furnaceBurden: FurnaceBurden,
   { measuredPeriod }: BlastSettings,

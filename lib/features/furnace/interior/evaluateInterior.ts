@@ -22,10 +22,10 @@ export type LiquidLevels = Pick<InteriorModel, 'ironLevelM' | 'slagLayerM'>;
 
 export interface InteriorEvaluation {
   model: InteriorModel;
-  /** False when the model holds default liquid levels. */
+  /** Whether the liquid levels are from the hearth log, and not defaults. */
   isLevelKnown: boolean;
   hotMetalTemperatureC: number;
-  /** Null when the heat balance has no result. */
+  /** The blast results, or null when the heat balance has no result. */
   blast: { flameTemperatureC: number; topGasTemperatureC: number; racewayDepthM: number | null } | null;
 }
 

@@ -33,7 +33,7 @@ export interface PermeabilityEvaluation {
   permeability: Permeability;
   targets: ZoneTargets;
   checks: Record<RadialZone, RangeCheck>;
-  /** While there is one, no zone counts as on target. */
+  /** The warnings. While there is one, no zone counts as on target. */
   warnings: Advice[];
   status: Status;
 }

@@ -12,7 +12,7 @@ export interface GlossaryEntry {
   topic: string;
   label: string;
   meaning: string;
-  /** Null for a term that is not an input. */
+  /** The input's definition, or null for a term that is not an input. */
   definition: InputDefinition | null;
   normalizedLabel: string;
   normalizedText: string;

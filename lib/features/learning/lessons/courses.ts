@@ -44,7 +44,7 @@ export interface Course {
   title: string;
   summary: string;
   emblem: Drawing;
-  /** In reading order. */
+  /** The lessons in reading order. */
   lessons: readonly Lesson[];
 }
 

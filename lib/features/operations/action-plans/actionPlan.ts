@@ -65,7 +65,7 @@ export interface ActionPlan {
   signs: readonly string[];
   /** Other words that a user may search for. */
   keywords: string;
-  /** In the order in which they must be done. */
+  /** The steps, in the order in which they must be done. */
   steps: readonly PlanStep[];
   prohibitions: readonly string[];
   linkedPlanIds: readonly ActionPlanId[];

@@ -22,7 +22,7 @@ export function findIncident(
   );
 }
 
-/** Returns a text such as "2 of 9 done". */
+/** The correction of each step, returns a text such as "2 of 9 done". */
 export function describeProgress(steps: IncidentStep[]): string {
   return `${steps.filter((step) => step.doneAt !== null).length} of ${steps.length} done`;
 }

@@ -96,7 +96,7 @@ export async function readProductionRate(
   );
 }
 
-/** Like `describeBurdenChange`, without the injected fuels. */
+/** Describes the charged materials of `change`, without the injected fuels. */
 export function describeChargedDifferences(change: BurdenPair): string {
   return listDifferences(change, CHARGED_RULES).join(', ');
 }

@@ -67,7 +67,7 @@ export function calculatePassedShare(counts: readonly SpecificationCount[]): num
   );
 }
 
-/** Like `calculatePassedShare`, by tonnes. It is null unless every judged cast is weighed. */
+/** Returns the share of tonnes in specification. It is null unless every judged cast is weighed. */
 export function calculatePassedMassShare(counts: readonly SpecificationCount[]): number | null {
   if (counts.some(({ judgedCasts }) => judgedCasts.some(({ ironT }) => ironT === null))) return null;
   const sumMass = (list: keyof SpecificationCount): number =>

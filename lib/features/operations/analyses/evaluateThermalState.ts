@@ -22,7 +22,7 @@ import {
 
 /** The records behind the thermal state. */
 export interface ThermalLog {
-  /** Oldest first. */
+  /** The casts, oldest first. */
   casts: LoggedCast[];
   specification: SpecificationHistory;
 }
@@ -30,7 +30,7 @@ export interface ThermalLog {
 export interface ThermalEvaluation {
   /** The timed casts with silicon or temperature, oldest first. */
   samples: (ThermalSample & { cast: LoggedCast })[];
-  /** Null without an analysis. */
+  /** The thermal state, or null without an analysis. */
   thermal: ThermalState | null;
   limits: Specification;
   redTemperatureC: number;

@@ -27,14 +27,14 @@ export interface LoggedCast {
   /** Whether it has a cast record, with an opening and a closing time. */
   hasTimes: boolean;
   castNo: string | null;
-  /** Its close, or else its latest sample, or else its opening. */
+  /** The cast's time: its close, or else its latest sample, or else its opening. */
   atMs: number;
   /** The time that decides its shift and day. */
   countedAtMs: number;
   isOpen: boolean;
   isUntimed: boolean;
   ironT: number | null;
-  /** Oldest first. */
+  /** The ids of the cast's samples, oldest first. */
   sampleIds: string[];
   values: SampleMeans;
 }

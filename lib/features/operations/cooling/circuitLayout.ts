@@ -16,9 +16,9 @@ export const WALL_COOLERS: readonly CoolerType[] = [
 ];
 
 export interface LayoutChoices {
-  /** Of the bosh, belly and lower stack. */
+  /** The cooler type of the bosh, belly and lower stack. */
   lowerCooler: CoolerType;
-  /** Of the middle and upper stack. */
+  /** The cooler type of the middle and upper stack. */
   upperCooler: CoolerType;
   hasQuadrants: boolean;
   isOpenCircuit: boolean;

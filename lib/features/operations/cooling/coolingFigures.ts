@@ -17,7 +17,7 @@ import type { LoopEvaluation } from './evaluateLoop';
 import { calculateDesignFlow, type ResolvedCircuit } from './resolveCircuits';
 import { LOOP_INPUTS } from './waterSupplyInputs';
 
-/** In kW/m². Evidence level: practice. */
+/** The usual heat flux of each zone in kW/m². Evidence level: practice. */
 export const USUAL_FLUXES: Record<WallZone, { min: number; max: number }> = {
   upperStack: { min: 4, max: 12 },
   middleStack: { min: 8, max: 25 },

@@ -34,13 +34,13 @@ import { resolveCircuits, type ResolvedCircuit } from './resolveCircuits';
 import { isAlarm } from './roundStatus';
 
 export interface CircuitEvaluation extends ResolvedCircuit {
-  /** Oldest first. */
+  /** The readings, oldest first. */
   readings: CircuitReading[];
   condition: CircuitCondition;
-  /** Null where the last reading gives no usable value. */
+  /** The heat load, or null where the last reading gives no usable value. */
   loadKw: number | null;
   fluxKwPerM2: number | null;
-  /** Also amber when a wall pattern names its place. */
+  /** The circuit's status. It is also amber when a wall pattern includes its location. */
   statusLabel: StatusLabel;
 }
 

@@ -22,14 +22,14 @@ import { LOOP_READING_INPUTS } from './waterSupplyInputs';
 
 export interface LoopEvaluation {
   loop: StoredWaterLoop;
-  /** Oldest first. */
+  /** The readings, oldest first. */
   readings: readonly StoredLoopReading[];
   condition: LoopCondition;
   statusLabel: StatusLabel;
   /** What the balance says, and what to do. */
   text: string;
   actionPlanIds: ActionPlanId[];
-  /** Null unless a loss is detected. */
+  /** The coke that the leak costs, or null unless a loss is detected. */
   cokeKgPerT: number | null;
 }
 

@@ -10,7 +10,7 @@ import {
 import type { CoolingSettings } from '@/lib/storage/tables/operations/coolingSetup';
 
 export interface TankEvaluation {
-  /** Null until the volume and the flow are entered. */
+  /** The hold-up time, or null until the volume and the flow are entered. */
   holdUp: { minutes: number; statusLabel: StatusLabel; text: string } | null;
   maxBlastKpa: number | null;
 }

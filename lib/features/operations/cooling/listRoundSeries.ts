@@ -12,7 +12,7 @@ import {
 export interface RoundSeries {
   /** The heading or the row's name, without its unit. It may be empty. */
   name: string;
-  /** Empty where the name is unknown, or does not say which sensor it is. */
+  /** The matching channels. The list is empty when the name is unknown or identifies no sensor. */
   targets: { itemKey: string; channel: string }[];
   /** Whether its column says which channel it is, so that matching the name to an item is enough. */
   hasChannel: boolean;

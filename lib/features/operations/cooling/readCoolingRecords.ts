@@ -22,9 +22,9 @@ import { listLatestTuyereLogs } from '@/lib/storage/tables/operations/tuyereRoun
 import type { CoolingSetup } from './resolveCircuits';
 
 export interface CoolingRecords extends CoolingSetup {
-  /** Oldest first. */
+  /** The rounds, oldest first. */
   rounds: readonly CoolingRound[];
-  /** In the order of `settings.loops`, each oldest first. */
+  /** The readings of the loops in the order of `settings.loops`, each oldest first. */
   loopReadings: readonly (readonly StoredLoopReading[])[];
   blastSettings: BlastSettings;
   /** The tuyere watch shows a leaking tuyere. */

@@ -16,7 +16,7 @@ export interface RoundSample extends RowTime {
 }
 
 export interface RoundTableReading {
-  /** By item key, oldest first. */
+  /** The samples by item key, oldest first. */
   samples: Map<string, RoundSample[]>;
   questions: Question[];
   isDated: boolean;

@@ -24,7 +24,7 @@ export interface TimeOptions {
 }
 
 export interface RoundTimes {
-  /** Null for a row whose time is unreadable, in the future, or waits for an answer. */
+  /** The time of each row, or null for a row whose time is unreadable, in the future, or waits for an answer. */
   times: (RowTime | null)[];
   columnIndexes: number[];
   isDated: boolean;

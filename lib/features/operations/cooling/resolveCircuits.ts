@@ -16,7 +16,7 @@ export type CircuitDefaults = InputValues<keyof CoolingCircuit['inputs']>;
 
 export interface ResolvedCircuit {
   circuit: CoolingCircuit;
-  /** Null for an input without a default. */
+  /** The defaults, with null for an input without a default. */
   defaults: CircuitDefaults;
   /** The entered values, and otherwise the defaults. */
   values: CircuitDefaults;

@@ -7,7 +7,7 @@ import {
 
 /** One value that a round asks for. */
 export interface RoundField {
-  /** Its index in the item's `ChannelValues`. */
+  /** The channel's index in the item's `ChannelValues`. */
   index: number;
   definition: InputDefinition;
   /** The value at the last round, against which a slipped digit is queried. */

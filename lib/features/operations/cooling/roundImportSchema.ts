@@ -8,7 +8,7 @@ import { isRoundUnit } from './roundUnits';
 export interface ImportItem {
   key: string;
   name: string;
-  /** By channel key. `NAME_TAG` is another name for the whole item. */
+  /** The plant's tags by channel key. `NAME_TAG` is another name for the whole item. */
   tags: Record<string, string>;
   /** The channels that it can have. The first is that of a value which names none, if `hasOneSensor`. */
   channels: readonly string[];
@@ -19,7 +19,7 @@ export interface ImportItem {
 export interface RoundImportSchema {
   /** What the user calls an item, such as "circuit". */
   itemLabel: string;
-  /** By channel key, in the stored order. */
+  /** The input definitions by channel key, in the stored order. */
   definitions: InputDefinitions<string>;
   items: readonly ImportItem[];
   /** The channel of which one column may serve every item. */

@@ -54,7 +54,7 @@ function askUnit({ label, unit }: InputDefinition): Question | null {
   };
 }
 
-/** Like `readColumn`, with the units of water and heat. `assumedUnit` is that of a column for which none was asked. */
+/** Reads a column in the units of water and heat. `assumedUnit` applies when no unit was asked for. */
 export function readRoundColumn(
   column: Pick<SourceColumn, 'id' | 'label' | 'cells' | 'unit'>,
   definition: InputDefinition,

@@ -91,7 +91,7 @@ export type ConverterEntries = Partial<InputValues<ConverterKey>>;
 export interface ConverterBasis {
   outputTpd: number;
   hotMetalPerChargeT: number;
-  /** Null while the heat balance has no result. */
+  /** The blast air, or null while the heat balance has no result. */
   airNm3PerThm: number | null;
   injectionKgPerThm: number;
   injectionMoisturePct: number;

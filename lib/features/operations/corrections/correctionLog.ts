@@ -42,15 +42,15 @@ export async function readCorrectionLog(
   };
 }
 
-/** Where a correction is at one time. A future time is the earliest possible. */
+/** The position of a correction at one time. A future time is the earliest possible. */
 export interface CorrectionTrack {
   correction: Correction;
   startMs: number;
-  /** When its first charge reaches the tuyeres. One that changes only the injection acts at `startMs`. */
+  /** The time at which the first charge reaches the tuyeres. One that changes only the injection acts at `startMs`. */
   arrivalMs: number;
-  /** When its last charge is charged. It is null for a lasting one, and for one that the user has yet to end. */
+  /** The time of the last charge. It is null for a lasting correction, and until the user ends an open one. */
   endMs: number | null;
-  /** When its last charge reaches the tuyeres. */
+  /** The time at which the last charge reaches the tuyeres. */
   clearMs: number | null;
   /** How far its first and last charges are on the way from the stockline (0) to the tuyeres (1). */
   frontFraction: number;

@@ -114,7 +114,7 @@ export function listCorrectionMarks(tracks: readonly CorrectionTrack[]): TrendMa
 
 /** What is still descending in a furnace at one time. */
 export interface DescendingCorrections {
-  /** Oldest first. */
+  /** The tracks, oldest first. */
   tracks: CorrectionTrack[];
   /** One line on the correction that matters next, such as "+340 kg coke reaches the tuyeres from 21:40". Null without one. */
   summary: string | null;

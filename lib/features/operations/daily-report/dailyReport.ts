@@ -45,9 +45,9 @@ import { listDelayItems, readFindingSections, type FindingSection } from './find
 
 /** The records of a report on one day with its month to date, or on a whole month. */
 export interface ProductionReport {
-  /** From the first of the month. */
+  /** The report's period, from the first of the month. */
   period: LogPeriod;
-  /** Null in a monthly report. */
+  /** The reported day, or null in a monthly report. */
   day: LogDay | null;
   /** Delays, incidents and the findings of other tools. */
   sections: FindingSection[];

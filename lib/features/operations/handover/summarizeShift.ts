@@ -40,7 +40,7 @@ export interface ShiftSummary {
   hearth: HearthEvaluation;
   thermal: ThermalEvaluation;
   tuyeres: TuyereEvaluation;
-  /** In order of taphole number. */
+  /** The findings in order of taphole number. */
   tapholes: TapholeFinding[];
   incidents: Incident[];
 }

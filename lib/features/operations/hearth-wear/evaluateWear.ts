@@ -35,7 +35,7 @@ export interface WearSector {
   angleDeg: number;
   /** The number of the taphole at this angle, or null. */
   tapholeNo: number | null;
-  /** With the bottom's center, which is in every sector. */
+  /** The sector's points, including the bottom's center, which is in every sector. */
   points: WearPointEvaluation[];
   tone: Tone;
 }

@@ -124,7 +124,7 @@ export function resolveWearLimits(setup: Omit<WearSetup, 'points'>): Record<Hear
   return limits;
 }
 
-/** By sector; in each, the wall from the top down and then the bottom from the center out. */
+/** Orders points by sector, then down the wall, then outward from the bottom's center. */
 function comparePoints(first: WearPoint, second: WearPoint): number {
   return (
     first.inputs.angleDeg - second.inputs.angleDeg ||

@@ -33,9 +33,9 @@ import { readMissingRoundKeys, ROUND_KEY_LENGTH } from './missingRounds';
 import { resolveRadius, resolveWearPoints, type WearSetup } from './resolveWearPoints';
 
 export interface WearRecords extends WearSetup {
-  /** Oldest first. */
+  /** The events, oldest first. */
   events: readonly WearEvent[];
-  /** By point key. */
+  /** The histories by point key. */
   histories: Readonly<Record<string, WearHistory>>;
   /** The time of the last round that holds no past highs. */
   lastRoundMs: number | null;

@@ -14,7 +14,7 @@ export interface RunningStop {
   delay: Delay;
   /** Why production counts again until the user answers, or null while the stop is believed. */
   doubt: DelayDoubt | null;
-  /** When the stop becomes unconfirmed. One with an entered end never does. */
+  /** The time at which the stop becomes unconfirmed. One with an entered end never does. */
   timeoutMs: number | null;
 }
 

@@ -72,7 +72,7 @@ function listLevelAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, nowMs: nu
   return [...amberAlerts, ...alerts, ...timeoutAlerts].sort((first, second) => first.atMs - second.atMs);
 }
 
-/** Like `listLevelAlerts`. A stop without an end asks at its timeout, and the later alerts count production again. */
+/** Returns all hearth alerts. An open stop prompts at its timeout, and later alerts count production again. */
 export function listHearthAlerts(furnaceBurden: FurnaceBurden, log: HearthLog, nowMs: number): HearthAlert[] {
   const alerts = listLevelAlerts(furnaceBurden, log, nowMs);
   const stop = findRunningStop(log, nowMs);

@@ -23,7 +23,7 @@ import { resolveHearthSettings, type HearthSettings } from './resolveHearthSetti
 
 /** An edit within this interval of the previous one continues it, as the digits of one number do. */
 const EDIT_INTERVAL_MS = 30_000;
-/** No two dry casts end this close together, so such a time corrects the previous one. */
+/** The shortest time between dry casts. A closer entry corrects the previous one. */
 const MIN_DRY_INTERVAL_MS = 20 * MS_PER_MINUTE;
 
 /** The id and time of a typed value. They are created outside an update, which must be pure. */

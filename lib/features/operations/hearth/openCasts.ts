@@ -8,12 +8,12 @@ import { CONFIRMATION_VALIDITY_MS, getLastConfirmationTime, getLatestCastEnd } f
 import type { HearthLog } from './hearthLog';
 import type { HearthSettings } from './resolveHearthSettings';
 
-/** Without a minimum, a cast on a full hearth would time out in the minute of each entry. */
+/** The shortest timeout. Without it, a cast on a full hearth would time out at each entry. */
 const MIN_TIMEOUT_MS = 15 * MS_PER_MINUTE;
 
 export interface OpenCast {
   cast: Cast;
-  /** From this time the cast drains nothing and rules out a green status, until the user confirms it. */
+  /** The time from which the cast drains nothing and rules out a green status, until the user confirms it. */
   timeoutMs: number;
 }
 

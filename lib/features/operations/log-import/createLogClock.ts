@@ -10,7 +10,7 @@ import { ZONE_PATTERN } from './createHeadingMatcher';
 import { inferDayStart, NOON_MS, type DatedTime } from './inferDayStart';
 import type { LogContext } from './logEntries';
 
-/** When a row says that something happened. */
+/** The time that a row states for its entry. */
 export interface RowTime {
   dayMs: number;
   time: ClockTime;

@@ -50,7 +50,7 @@ function sampleCells(rows: readonly LogRow[], index: number): Cell[] {
   return cells;
 }
 
-/** Under a heading for dates or times, one date is enough, and it may be a bare number. */
+/** Returns whether a column holds dates. Under a date heading, one date or bare number is enough. */
 function holdsDates({ keys, cells }: SourceColumn): boolean {
   return keys.length > 0
     ? cells.some(parseColumnDate)

@@ -12,7 +12,7 @@ export type RowDate = Omit<RowTime, 'time'> & { time: ClockTime | null };
 /** The rows that are enough to tell whether a column of times holds dates too. */
 const SAMPLE_ROW_COUNT = 100;
 
-/** Like `parseTimeCell`, for a column that is known to hold times: 1430 is a time too. */
+/** Parses a cell of a time column, in which 1430 is a time too. */
 export function parseLogTime(cell: Cell): ClockTime | null {
   return cell === '' ? null : parseTimeCell(String(cell).replace(/^(\d\d?)(\d\d)$/, '$1:$2'));
 }

@@ -41,7 +41,7 @@ import {
   type PeriodMeans,
 } from './periodMeans';
 
-/** Above this share of lost hours, a period is not steady. Evidence level: practice. */
+/** The share of lost hours above which a period is not steady. Evidence level: practice. */
 const MAX_STEADY_LOST_PCT = 5;
 const MIN_STEADY_DAY_COUNT = 5;
 /** A larger difference in silicon moves hot metal S and Ti by more than about 10 %. */
@@ -63,7 +63,7 @@ export interface FillTarget<Key extends string> {
 }
 
 interface PeriodFill<Key extends string> {
-  /** Null was not recorded, or is outside the range of its input. */
+  /** The period's values. Null is one that was not recorded, or is outside the range of its input. */
   values: InputValues<Key>;
   table: TableData;
   advice: Advice[];

@@ -8,7 +8,7 @@ import type { ShiftCalendar, ShiftTimes } from './shifts';
 
 /** A production day runs from the start of one first shift to the next, on the furnace's clock. It has 23 or 25 hours when the clocks change. */
 export interface ProductionDay extends TimeRange {
-  /** Its date, as "2027-01-12". */
+  /** The day's date, as "2027-01-12". */
   day: string;
 }
 
@@ -18,7 +18,7 @@ export interface DayRange {
   lastDay: string;
 }
 
-/** No zone changes its clocks twice in this many days, so equal offsets this far apart hold in between. */
+/** The days within which no zone changes its clocks twice, so that equal offsets hold in between. */
 const OFFSET_PROBE_DAYS = 20;
 
 function formatUtcDay(utcMs: number): string {
@@ -67,7 +67,7 @@ export function formatFurnaceTime(atMs: number, timeZone: string): string {
   return toIsoString(convertToWallTime(atMs, timeZone)).slice(11, 16);
 }
 
-/** Like `formatFurnaceTime`, with the date: "12 Jan 13:20". */
+/** Formats a date and time on the furnace's clock, such as "12 Jan 13:20". */
 export function formatFurnaceDayTime(atMs: number, timeZone: string): string {
   const day = formatUtcDay(convertToWallTime(atMs, timeZone));
   return `${formatDay(convertDayToDate(day))} ${formatFurnaceTime(atMs, timeZone)}`;

@@ -21,7 +21,7 @@ export function formatShiftTimes({ startMs, endMs }: Shift): string {
 
 export type ShiftTimes = Pick<ShiftSettings, 'shiftStartMinute' | 'shiftLengthH' | 'isDayNamedByEnd'>;
 
-/** When the shifts of one furnace change. */
+/** The times at which the shifts of one furnace change. */
 export interface ShiftCalendar {
   timeZone: string;
   /** The times before the first of `changes`. */

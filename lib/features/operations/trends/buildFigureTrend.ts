@@ -28,14 +28,14 @@ import {
 
 export interface FigurePoint extends TrendPoint {
   day: LogDay;
-  /** Present in a trend by cast. */
+  /** The point's cast, in a trend by cast. */
   cast?: LoggedCast;
 }
 
 /** Consecutive days are at most 25 hours apart. */
 const MAX_DAY_GAP_MS = 1.5 * MS_PER_DAY;
 
-/** Before this day of the month, the calendar month has too few days to show a trend. */
+/** The day of the month before which the calendar month is too short for a trend. */
 const MIN_CALENDAR_MONTH_DATE = 8;
 
 /** Returns the month with which a trend opens on the production day `today`. */

@@ -155,7 +155,7 @@ function createBurst(
   };
 }
 
-/** After the fall, the surface returns to the stockline while its layers stay in place, as when refilling. */
+/** Builds a slip. After the fall, the surface returns to the stockline over unmoved layers. */
 export function buildSlipEffect(layout: InteriorLayout): ScenarioEffect {
   const { throatRadiusM, distribution } = layout;
   const fallM = VOID_HEIGHT * throatRadiusM;

@@ -17,7 +17,7 @@ export const batchSchema = z.object({
   /** The shares of a material are scaled to total 100. */
   sharePct: inputValueSchema,
   armorM: inputValueSchema,
-  /** Null selects the default rings, which scale to the furnace. */
+  /** The entered rings. Null selects the default rings, which scale to the furnace. */
   rings: z.array(ringSchema).nullable().default(null),
 });
 

@@ -13,7 +13,7 @@ const trialSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
   createdAt: timestampSchema,
-  /** While it is set aside, the screens show and edit the furnace itself. */
+  /** Whether the trial is set aside. The screens then display and edit the furnace itself. */
   isSetAside: z.boolean().default(false),
   burdenInputs: inputPatchSchema,
   fluxTargets: inputPatchSchema,
@@ -25,7 +25,7 @@ const trialSchema = z.object({
   blastInputs: inputPatchSchema,
   blastBands: inputPatchSchema,
   topInputs: inputPatchSchema,
-  /** Null keeps the batches of the furnace. */
+  /** The trial's batches. Null retains the batches of the furnace. */
   batches: z.array(batchSchema).nullable().default(null),
 });
 

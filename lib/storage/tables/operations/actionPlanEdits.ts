@@ -5,11 +5,11 @@ import { correctionKindSchema } from './correctionKind';
 const planItemSchema = z.object({
   id: z.string(),
   text: z.string(),
-  /** Absent in a step of format 1, and in signs and prohibitions. */
+  /** The correction that a step opens. It is absent in a step of format 1, and in signs and prohibitions. */
   correctionKind: correctionKindSchema.nullish(),
 });
 
-/** Null while the plant has not edited the list, which then follows the built-in plan. */
+/** An edited list, or null for one that follows the built-in plan. */
 const planListSchema = z.array(planItemSchema).nullable();
 
 /** The plant's version of the built-in plan whose id is `id`, or with `details`, a plan of its own. */
@@ -19,7 +19,7 @@ const actionPlanEditSchema = z.object({
   steps: planListSchema,
   signs: planListSchema.default(null),
   prohibitions: planListSchema.default(null),
-  /** False for steps that were edited before the plan's `revisionNote`, until the user has read it. */
+  /** Whether the user has read the `revisionNote` that is newer than the edited steps. */
   isRevisionAcknowledged: z.boolean().default(false),
 });
 

@@ -22,7 +22,7 @@ export type BurdenSummary = z.infer<typeof burdenSummarySchema>;
 const burdenChangeSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
-  /** When the changed burden was first charged. */
+  /** The time at which the changed burden was first charged. */
   at: timestampSchema,
   before: burdenSummarySchema,
   after: burdenSummarySchema,

@@ -23,9 +23,9 @@ const castSampleSchema = z.object({
   /** The sample has only a date, and `at` is some time inside that production day. */
   isUntimed: z.boolean().nullish(),
   castId: z.string().nullable().default(null),
-  /** It links the sample to its cast while `castId` names none. */
+  /** The cast number, which links the sample to its cast while `castId` names none. */
   castNo: z.string().nullable().default(null),
-  /** Most samples have three values, so one that was never entered is absent. A removed one is null. */
+  /** The measured values. One that was never entered is absent, and a removed one is null. */
   values: z.object(buildRecord(SAMPLE_KEYS, () => z.number().nullish())).prefault({}),
   importId: z.string().nullish(),
 });

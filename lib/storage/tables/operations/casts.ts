@@ -13,7 +13,7 @@ const castSchema = z.object({
   tapholeNo: z.int(),
   openedAt: timestampSchema,
   slagStartedAt: timestampSchema.nullable(),
-  /** When the user last confirmed that a long cast was still running. */
+  /** The time at which the user last confirmed that a long cast was still running. */
   confirmedAt: timestampSchema.nullable(),
   closedAt: timestampSchema.nullable(),
   isDry: z.boolean(),

@@ -65,7 +65,7 @@ export const circuitInputsSchema = createInputsSchema([
 
 const coolingCircuitSchema = roundItemSchema.extend({
   zone: z.enum(COOLING_ZONES),
-  /** Null is the whole ring. */
+  /** The circuit's quadrant, or null for the whole ring. */
   quadrant: z.enum(QUADRANTS).nullable(),
   cooler: z.enum(COOLER_TYPES),
   isOpenCircuit: z.boolean(),

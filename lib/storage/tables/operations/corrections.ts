@@ -21,7 +21,7 @@ const correctionSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
   kind: correctionKindSchema,
-  /** When it is first charged. It is in the future for a stop burden that is ordered ahead. */
+  /** The time of the first charge. It is in the future for a stop burden that is ordered ahead. */
   at: timestampSchema,
   /** The resolved inputs that it was calculated from. */
   inputs: z.record(z.string(), z.number()),
@@ -47,7 +47,7 @@ const correctionSchema = z.object({
     .default(null),
   isLasting: z.boolean().default(false),
   chargeCount: inputValueSchema,
-  /** When the cause of a correction that the user ends is expected to be over. */
+  /** The expected end of the cause, for a correction that the user ends. */
   expectedEndAt: timestampSchema.nullable().default(null),
   endedAt: timestampSchema.nullable().default(null),
   /** At `productionTph`: the hours and normal charges down to the tuyeres, and the hours that one corrected charge takes. */

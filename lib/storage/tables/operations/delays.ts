@@ -11,9 +11,9 @@ const delaySchema = z.object({
   cause: z.enum(DELAY_CAUSES),
   kind: z.enum(['off', 'reduced']),
   startedAt: timestampSchema,
-  /** It is in the future for a stop whose end was entered ahead. */
+  /** The delay's end. It is in the future for a stop whose end was entered ahead. */
   endedAt: timestampSchema.nullable().default(null),
-  /** When the user last stated that the delay was running, or stated its end. */
+  /** The time at which the user last stated that the delay was running, or stated its end. */
   confirmedAt: timestampSchema,
   /** The blast during a `reduced` delay, and the normal blast at that time. */
   flowNm3min: inputValueSchema,

@@ -35,7 +35,7 @@ const incidentSchema = z.object({
   stepTexts: z.array(z.string()),
   /** The rest of the plan's text. Absent in an incident of format 1. */
   planSnapshot: planSnapshotSchema.optional(),
-  /** When each step was ticked, by step index. */
+  /** The time at which each step was ticked, by step index. */
   doneAtByStep: z.record(z.string(), timestampSchema.nullable()).default({}),
   note: z.string(),
   startedAt: timestampSchema,

@@ -17,7 +17,7 @@ const logImportSchema = z.object({
   lastDay: z.iso.date(),
   counts: z.object({ casts: z.int(), samples: z.int(), weights: z.int(), days: z.int() }),
   filledCasts: z.array(filledFieldsSchema).default([]),
-  /** It includes the days that the import created, because later entries share their records. */
+  /** The filled fields of days, including days that the import created, which later entries share. */
   filledDays: z.array(filledFieldsSchema).default([]),
 });
 export type LogImport = z.infer<typeof logImportSchema>;

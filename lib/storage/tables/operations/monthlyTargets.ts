@@ -18,7 +18,7 @@ export type TargetKey = keyof TargetValues;
 const monthlyTargetSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
-  /** As "2027-01". */
+  /** The month, as "2027-01". */
   month: z.string(),
   /** `outputT` is that of the whole month. */
   values: targetValuesSchema.prefault({}),

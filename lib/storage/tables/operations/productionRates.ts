@@ -7,7 +7,7 @@ const productionRateSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
   productionTph: inputValueSchema,
-  /** When the rate took effect. It equals `enteredAt` until the user changes it. */
+  /** The time at which the rate took effect. It equals `enteredAt` until the user changes it. */
   at: timestampSchema,
   enteredAt: timestampSchema,
 });

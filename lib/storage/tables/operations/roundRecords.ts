@@ -15,7 +15,7 @@ export const roundSchema = z.object({
   furnaceId: z.string(),
   at: timestampSchema,
   enteredAt: timestampSchema,
-  /** By the `key` of a circuit or point. Null is a removed reading. */
+  /** The readings, by the `key` of a circuit or point. Null is a removed reading. */
   readings: z.record(z.string(), z.array(z.number().nullable()).readonly().nullable()),
   note: z.string().default(''),
 });

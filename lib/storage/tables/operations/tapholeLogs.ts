@@ -62,7 +62,7 @@ export function listLatestTapholeLogs(
   );
 }
 
-/** It exceeds the furnace's taphole count after that count was reduced. */
+/** Returns the highest logged taphole number, which can exceed a reduced taphole count. */
 export async function findHighestTapholeNo(connection: SqlConnection, furnaceId: string): Promise<number> {
   const [row] = await connection.getAllAsync<{ tapholeNo: number | null }>(
     'SELECT max(taphole_no) AS tapholeNo FROM taphole_logs WHERE furnace_id = ?',

@@ -19,7 +19,7 @@ const tuyereRoundSchema = z.object({
   id: z.string(),
   furnaceId: z.string(),
   at: timestampSchema,
-  /** Null is a deleted observation. */
+  /** The observations by tuyere. Null is a deleted observation. */
   observations: z.record(z.string(), z.enum(TUYERE_OBSERVATIONS).nullable()),
   notes: z.record(z.string(), z.string()).default({}),
   /** The id of the round that replaced the observation after the clock was set back. See `supersedeFutureRecords`. */

@@ -11,7 +11,7 @@ export const MINUTE_OFFSET_INDEX = WEAR_CHANNELS.length;
 const wearRoundSchema = roundSchema.extend({
   waterC: z.number(),
   isNearStop: z.boolean(),
-  /** On past highs, the time up to which they are the highest readings. */
+  /** The time up to which past highs are the highest readings. */
   coversUntil: timestampSchema.nullable(),
 });
 

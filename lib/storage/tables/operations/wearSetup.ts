@@ -10,7 +10,7 @@ export const HEARTH_PARTS = ['wall', 'bottom'] as const;
 export type HearthPart = (typeof HEARTH_PARTS)[number];
 
 const storedLiningSchema = z.object({
-  /** From the carbon's cold face inward. The first is carbon. */
+  /** The layers, from the carbon's cold face inward. The first is carbon. */
   layers: z
     .array(
       z.object({

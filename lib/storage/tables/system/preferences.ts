@@ -30,7 +30,7 @@ const preferencesSchema = z.object({
   userName: z.string().default(''),
   /** The archived logs by furnace id: the cutoff time, and the number of records removed. */
   archives: z.record(z.string(), z.object({ before: z.string(), recordCount: z.int() })).default({}),
-  /** By furnace id: the hearth wear rounds that another phone has and this one lacks. */
+  /** The hearth wear rounds that another phone has and this one lacks, by furnace id. */
   missingWearRoundKeys: z.record(z.string(), z.array(z.string())).default({}),
 });
 

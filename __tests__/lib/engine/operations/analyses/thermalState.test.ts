@@ -8,7 +8,7 @@ const LIMITS = {
   temperatureC: { min: 1470, max: 1520 },
   redTemperatureC: 1430,
 };
-/** Its usual range is about 0.42 to 0.58 % and 1,482 to 1,498 °C. It ends on a median cast. */
+/** A history with a usual range of about 0.42 to 0.58 % and 1,482 to 1,498 °C. It ends on a median cast. */
 const HISTORY = Array.from({ length: 105 }, (_, index) => [
   0.4 + ((index + 11) % 21) / 100,
   1480 + ((index + 11) % 21),

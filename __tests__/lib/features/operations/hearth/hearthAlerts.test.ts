@@ -8,7 +8,7 @@ import {
 import { formatTime } from '@/lib/display/formatDate';
 import { listHearthAlerts } from '@/lib/features/operations/hearth/hearthAlerts';
 
-/** At 60 t/h the clock limits come first: amber at 13:00 and red at 13:30. */
+/** Lists the alerts at 60 t/h, where the clock limits come first: amber at 13:00 and red at 13:30. */
 function listAlertsAt(time, settings = {}) {
   return listHearthAlerts(
     SMALL_FURNACE,

@@ -7,7 +7,7 @@ const ROW_HEIGHT = 42;
 const BAR_LEFT = 46;
 const PEAK_TEMPERATURE_C = 1300;
 
-/** In order of travel, with a typical temperature of the gas that enters the bed. */
+/** The zones in order of travel, with a typical temperature of the gas that enters the bed. */
 const ZONES: readonly { name: string; gasTemperatureC: number; isUpdraft: boolean; fill: Paint }[] = [
   { name: 'Updraught drying', gasTemperatureC: 300, isUpdraft: true, fill: 'slag' },
   { name: 'Downdraught drying', gasTemperatureC: 350, isUpdraft: false, fill: 'slag' },

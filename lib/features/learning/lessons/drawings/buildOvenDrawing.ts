@@ -5,7 +5,7 @@ const OVEN_HEIGHT = 232;
 const CHARGE_TOP = 44;
 const CHARGE_BOTTOM = 220;
 const LABEL_COLUMN_WIDTH = 92;
-/** From the wall inward, each with its width as a fraction of the section's. */
+/** The layers from the wall inward, each with its width as a fraction of the section's. */
 const CHARGE_LAYERS: readonly { widthFraction: number; fill: Paint }[] = [
   { widthFraction: 0.6, fill: 'hotMetalDark' },
   { widthFraction: 0.3, fill: 'hotMetalBright' },
