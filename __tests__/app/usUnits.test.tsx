@@ -90,7 +90,7 @@ const PATTERNS = listRoutePatterns().filter(
   (pattern) => !METRIC_ROUTE_PATTERN.test(pattern) && !DEPENDENT_ROUTES.includes(pattern),
 );
 
-it.each(PATTERNS)('shows no metric unit on %s or in its report', async (pattern) => {
+it.each(PATTERNS)('displays no metric unit on %s or in its report', async (pattern) => {
   const { connection, services } = await renderApp('/more/about', {
     openDatabase: () => createFixtureDevice(1),
     async seed(connection) {
@@ -110,7 +110,7 @@ it.each(PATTERNS)('shows no metric unit on %s or in its report', async (pattern)
   );
 });
 
-it('shows no metric unit in the glossary', () => {
+it('displays no metric unit in the glossary', () => {
   selectUnits('us');
   const definitions = getKeys(INPUTS_BY_TOPIC).flatMap((topic) =>
     topic.includes('CBAM') ? [] : INPUTS_BY_TOPIC[topic],
@@ -123,7 +123,7 @@ it('shows no metric unit in the glossary', () => {
   expect(texts.filter((text) => METRIC_PATTERN.test(text))).toEqual([]);
 });
 
-it('shows no metric unit in the worked examples of the lessons', () => {
+it('displays no metric unit in the worked examples of the lessons', () => {
   selectUnits('us');
 
   const texts = ALL_LESSONS.map(buildLessonExample).flatMap(({ problem, steps, conclusion }) => [

@@ -40,7 +40,7 @@ async function readState(page: Page, furnacePath) {
   return { level, report: String(await readSharedContent(page, 'Send text')) };
 }
 
-test('shows one hearth level and daily report on three profiles after two days of handovers', async ({
+test('displays one hearth level and daily report on three profiles after two days of handovers', async ({
   browser,
 }) => {
   test.slow();

@@ -45,7 +45,7 @@ it.each([
   ['/admin', {}],
   ['/admin', WRONG_LOGIN],
   ['/admin/suggestions', {}],
-])('answers 401 for %s with the headers %j', async (path, headers) => {
+])('returns 401 for %s with the headers %j', async (path, headers) => {
   expect((await getPage(path, headers)).status).toBe(401);
 });
 
@@ -82,7 +82,7 @@ it.each([
   ['the CSRF token', 403, (page) => postDecision({ ...page, csrfToken: '' }, 'approved')],
   ['the same-site cookie', 403, (page) => postDecision({ ...page, cookie: '' }, 'approved')],
   ['the login', 401, (page) => postDecision(page, 'approved', {})],
-])('refuses a decision without %s', async (_description, expectedStatus, sendDecision) => {
+])('rejects a decision without %s', async (_description, expectedStatus, sendDecision) => {
   const response = await sendDecision(await getPage('/admin'));
 
   expect(response.status).toBe(expectedStatus);
@@ -102,7 +102,7 @@ it.each(['/admin', '/admin/suggestions'])('escapes typed text on %s', async (pat
   expect(html).not.toContain(text);
 });
 
-it('shows the 51st suggestion on the second page', async () => {
+it('displays the 51st suggestion on the second page', async () => {
   await runSql(
     server.databaseUrl,
     `INSERT INTO suggestions (screen, text) SELECT '/', 'Idea' FROM generate_series(1, 51)`,

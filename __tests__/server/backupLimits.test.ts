@@ -29,7 +29,7 @@ it('replaces a backup by one of about its size in a full store', async () => {
   expect(await api.listRevisions(user)).toMatchObject([{ sizeBytes: 550_000 }]);
 });
 
-it('refuses growth past the daily allowance of an address', async () => {
+it('rejects growth past the daily allowance of an address', async () => {
   const { api } = await startTestServer({ variables: { BACKUP_STORAGE_MB: '20' } });
   const credentials = createCredentials();
   const revisionId = await uploadText(api, credentials, 'x');
@@ -43,7 +43,7 @@ it('counts the addresses of one IPv6 network together', () => {
   expect(getAddressKey('2001:db8:1:2::5')).toBe(getAddressKey('2001:db8:1:2:ffff::9'));
 });
 
-it('refuses a transfer while two of the largest size are open', () => {
+it('rejects a transfer while two of the largest size are open', () => {
   const limits = new AddressLimits(0);
   limits.startTransfer('first', MAX_BACKUP_BYTES);
   limits.startTransfer('first', MAX_BACKUP_BYTES);

@@ -32,7 +32,7 @@ it('returns the newest revision by default', async () => {
   expect(await response.text()).toBe('second');
 });
 
-it('keeps the last five revisions', async () => {
+it('retains the last five revisions', async () => {
   let revisionId;
   for (const text of '1234567') revisionId = await uploadText(api, credentials, text, revisionId);
 
@@ -42,7 +42,7 @@ it('keeps the last five revisions', async () => {
 it.each([
   ['no base revision', undefined],
   ['another base revision', crypto.randomUUID()],
-])('refuses to replace a backup with %s', async (_description, baseRevisionId) => {
+])('declines to replace a backup with %s', async (_description, baseRevisionId) => {
   await uploadText(api, credentials, 'first');
 
   await expect(uploadText(api, credentials, 'second', baseRevisionId)).rejects.toMatchObject({ status: 409 });
@@ -95,23 +95,23 @@ describe('with a wrong token', () => {
     ['download', (revisionId) => api.downloadBackup(wrongCredentials, { revisionId, sizeBytes: 6 })],
     ['upload', (revisionId) => uploadText(api, wrongCredentials, 'overwritten', revisionId)],
     ['deletion', () => api.deleteBackup(wrongCredentials)],
-  ])('refuses the %s', async (_description, sendRequest) => {
+  ])('rejects the %s', async (_description, sendRequest) => {
     const revisionId = await uploadText(api, credentials, 'secret');
 
     await expect(sendRequest(revisionId)).rejects.toMatchObject({ status: 401 });
     expect(await downloadTexts(api, credentials)).toEqual(['secret']);
   });
 
-  it('refuses the first upload for a device id', async () => {
+  it('rejects the first upload for a device id', async () => {
     await expect(uploadText(api, wrongCredentials, 'first')).rejects.toMatchObject({ status: 401 });
   });
 });
 
-it('refuses a request without a token', async () => {
+it('rejects a request without a token', async () => {
   expect((await fetch(backupUrl)).status).toBe(401);
 });
 
-it('refuses an empty snapshot', async () => {
+it('rejects an empty snapshot', async () => {
   await expect(uploadText(api, credentials, '')).rejects.toMatchObject({ status: 400 });
 });
 
@@ -121,7 +121,7 @@ it('accepts exactly 25 MB', async () => {
   expect(await api.listRevisions(credentials)).toMatchObject([{ sizeBytes: 25_000_000 }]);
 });
 
-it('answers 413 to a larger upload before its body is sent', async () => {
+it('returns 413 to a larger upload before its body is sent', async () => {
   const request = createRequest(`${backupUrl}?revisionId=${crypto.randomUUID()}`, {
     method: 'PUT',
     headers: { ...HEADERS, 'content-length': 25_000_001 },
@@ -159,7 +159,7 @@ describe('with a storage limit of 1 MB', () => {
     revisionId = await uploadText(api, credentials, archive);
   });
 
-  it('refuses a new backup past half the limit', async () => {
+  it('rejects a new backup past half the limit', async () => {
     await expect(uploadText(api, createCredentials(), archive)).rejects.toMatchObject({ status: 507 });
   });
 
@@ -169,7 +169,7 @@ describe('with a storage limit of 1 MB', () => {
     expect((await api.listRevisions(credentials))[0].revisionId).toBe(newRevisionId);
   });
 
-  it('keeps an existing backup when its replacement exceeds the limit', async () => {
+  it('retains an existing backup when its replacement exceeds the limit', async () => {
     await expect(uploadText(api, credentials, archive.repeat(3), revisionId)).rejects.toMatchObject({
       status: 507,
     });

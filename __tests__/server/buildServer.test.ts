@@ -23,7 +23,7 @@ it.each([
   [{ ADMIN_PASSWORD: 'short' }, 'ADMIN_PASSWORD'],
   [{ DATABASE_URL: undefined }, 'DATABASE_URL'],
   [{ GOOGLE_CLIENT_EMAIL: 'play@example.test' }, 'GOOGLE_PRIVATE_KEY'],
-])('refuses the configuration %p and names %s', (variables, expectedName) => {
+])('rejects the configuration %p and names %s', (variables, expectedName) => {
   expect(() => parseConfig({ ...VARIABLES, ...variables })).toThrow(expectedName);
 });
 

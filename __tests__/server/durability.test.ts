@@ -73,7 +73,7 @@ function getHealthStatus() {
   );
 }
 
-it('loses no acknowledged backup when PostgreSQL crashes during uploads', async () => {
+it('drops no acknowledged backup when PostgreSQL crashes during uploads', async () => {
   const clients = await interruptUploads(cluster.crashCluster);
 
   await cluster.startCluster();
@@ -81,7 +81,7 @@ it('loses no acknowledged backup when PostgreSQL crashes during uploads', async 
   expect(await countLostBackups(clients)).toBe(0);
 });
 
-it('loses no acknowledged backup when the server is killed during uploads', async () => {
+it('drops no acknowledged backup when the server is killed during uploads', async () => {
   const clients = await interruptUploads(() => server.stopProcess('SIGKILL'));
 
   server = await startServerProcess();

@@ -15,7 +15,7 @@ async function verifyThroughServer(verifiers, store, receipt) {
   return api.verifyReceipt({ store, receipt });
 }
 
-it.each(['apple', 'google'])('answers retry when %s is not configured', async (store) => {
+it.each(['apple', 'google'])('returns retry when %s is not configured', async (store) => {
   const verifiers = createStoreVerifiers({ apple: null, google: null });
 
   expect(await verifyThroughServer(verifiers, store, 'receipt')).toBe('retry');
@@ -65,11 +65,11 @@ describe('Apple', () => {
     ['the LocalTesting environment', createReceipt({ environment: 'LocalTesting' })],
     ['another certificate chain', createReceipt({}, createAppleSigner())],
     ['malformed text', 'not a receipt'],
-  ])('refuses %s', async (_description, receipt) => {
+  ])('rejects %s', async (_description, receipt) => {
     expect(await verifyReceipt(receipt)).toBe('refused');
   });
 
-  it('refuses a purchase that was refunded after its receipt was signed', async () => {
+  it('rejects a purchase that was refunded after its receipt was signed', async () => {
     const currentReceipt = createReceipt({ revocationDate: 1_798_761_600_000 });
 
     expect(await verifyReceipt(createReceipt(), { currentReceipt })).toBe('refused');
@@ -91,7 +91,7 @@ describe('Apple', () => {
     await expect(decoding).resolves.toMatchObject({ productId: PREMIUM_PRODUCT_ID });
   });
 
-  it.each([401, 500])('answers retry when the App Store returns %i', async (status) => {
+  it.each([401, 500])('returns retry when the App Store returns %i', async (status) => {
     expect(await verifyReceipt(createReceipt(), { status })).toBe('retry');
   });
 });
@@ -117,7 +117,7 @@ describe('Google', () => {
     ['CANCELLED', PREMIUM_PRODUCT_ID, 'refused'],
     ['PURCHASED', 'another.product', 'refused'],
     ['PURCHASE_STATE_UNSPECIFIED', PREMIUM_PRODUCT_ID, 'retry'],
-  ])('answers the state %s of %s with %s', async (purchaseState, productId, expectedStatus) => {
+  ])('returns the state %s of %s with %s', async (purchaseState, productId, expectedStatus) => {
     const { google } = await createVerifier(200, {
       purchaseStateContext: { purchaseState },
       productLineItem: [{ productId }],
@@ -127,7 +127,7 @@ describe('Google', () => {
   });
 
   it.each([0, undefined])(
-    'refuses a purchase whose refundable quantity is %s',
+    'rejects a purchase whose refundable quantity is %s',
     async (refundableQuantity) => {
       const { google } = await createVerifier(200, {
         purchaseStateContext: { purchaseState: 'PURCHASED' },
@@ -144,7 +144,7 @@ describe('Google', () => {
     [400, 'refused'],
     [403, 'retry'],
     [503, 'retry'],
-  ])('answers HTTP %i from Google Play with %s', async (status, expectedStatus) => {
+  ])('returns HTTP %i from Google Play with %s', async (status, expectedStatus) => {
     const { google } = await createVerifier(status);
 
     expect(await verifyThroughServer({ google }, 'google', 'token')).toBe(expectedStatus);
@@ -161,6 +161,6 @@ describe('Google', () => {
   });
 });
 
-it('answers retry when a store does not answer', async () => {
+it('returns retry when a store does not answer', async () => {
   expect(await verifyThroughServer({ apple: () => new Promise(() => {}) }, 'apple', 'receipt')).toBe('retry');
 }, 15_000);

@@ -26,13 +26,13 @@ it.each([
   ['a NUL character', 400, 'a\0b'],
   ['2,001 characters', 400, 'x'.repeat(2001)],
   ['a 40 kB body', 413, 'x'.repeat(40_000)],
-])('answers a suggestion with %s by %i', async (_description, status, text) => {
+])('returns a suggestion with %s by %i', async (_description, status, text) => {
   const { api } = await startTestServer();
 
   await expect(api.sendSuggestion({ screen: '/', text })).rejects.toMatchObject({ status });
 });
 
-it('answers 429 to the eleventh suggestion in a minute', async () => {
+it('returns 429 to the eleventh suggestion in a minute', async () => {
   const { api } = await startTestServer();
   const sendSuggestion = () => api.sendSuggestion({ screen: '/', text: 'Add stoves' });
   await Promise.all(Array.from({ length: 10 }, sendSuggestion));
@@ -40,7 +40,7 @@ it('answers 429 to the eleventh suggestion in a minute', async () => {
   await expect(sendSuggestion()).rejects.toMatchObject({ status: 429 });
 });
 
-it('refuses a desktop request with two addresses', async () => {
+it('rejects a desktop request with two addresses', async () => {
   const { api } = await startTestServer();
   const email = 'first@example.test,second@example.test';
 
@@ -58,7 +58,7 @@ it('mails the administrator once for a repeated desktop request', async () => {
   expect(mails).toMatchObject([{ recipients: ['admin@example.test'] }]);
 });
 
-it('keeps typed text out of the mail headers', async () => {
+it('excludes typed text from the mail headers', async () => {
   const { api, mails } = await startTestServer();
 
   await api.sendDesktopRequest({ ...DESKTOP_REQUEST, name: 'Test\r\nBcc: other@example.test' });

@@ -44,7 +44,7 @@ it('keeps deriving Hot metal Fe after Confirm all', async () => {
   ]).toEqual([null, null]);
 });
 
-it('leaves the charge unchanged when a material is added and left at once', async () => {
+it('preserves the charge when a material is added and left at once', async () => {
   const { connection, furnaceId } = await renderFurnaceTool('burden');
   await pressButton('Add material');
 

@@ -45,7 +45,7 @@ async function applyWithEachWriteFailing(readState) {
 
 beforeAll(loadTextDecoder);
 
-it('shows a free user the lock', async () => {
+it('displays a free user the lock', async () => {
   await renderFurnaceTool('burden');
 
   await pressButton('Import materials');
@@ -140,7 +140,7 @@ describe('into a burden', () => {
     expect(screen.getByText('Lump ore · Updates “Lump ore”')).toBeOnTheScreen();
   });
 
-  it('shows the coke rate beside its earlier value', async () => {
+  it('displays the coke rate beside its earlier value', async () => {
     await pasteTable('Material;Weight kg\nBF coke;17000');
 
     expect(screen.getByText('was 381')).toBeOnTheScreen();
@@ -167,13 +167,13 @@ describe('into a burden', () => {
     expect(screen.getByText('No recognisable table found')).toBeOnTheScreen();
   });
 
-  it('refuses a file over 10 MB without reading it', async () => {
+  it('rejects a file over 10 MB without reading it', async () => {
     await chooseFile({ name: 'large.xlsx', sizeBytes: 11_000_000, readBytes: () => new Promise(() => {}) });
 
     expect(screen.getByText(/The limit is 10 MB/)).toBeOnTheScreen();
   });
 
-  it('shows no preview for a read that was canceled', async () => {
+  it('displays no preview for a read that was canceled', async () => {
     const file = createPickedFile('clean.csv');
     await chooseFile({
       ...file,
@@ -202,7 +202,7 @@ describe('into a burden', () => {
 describe('into the furnace form', () => {
   beforeEach(() => openImport('setup'));
 
-  it('refuses dimensions that contradict each other', async () => {
+  it('rejects dimensions that contradict each other', async () => {
     await pasteTable('Hearth diameter;12\nBelly diameter;9');
 
     expect(screen.getByText('This cannot be applied')).toBeOnTheScreen();

@@ -101,13 +101,13 @@ describe('a failed write', () => {
     return app;
   }
 
-  it('shows its cause', async () => {
+  it('displays its cause', async () => {
     await failEdit('database is locked');
 
     expect(screen.getByText(/Cause: database is locked/)).toBeOnTheScreen();
   });
 
-  it('asks for storage only when the disk is full', async () => {
+  it('prompts for storage only when the disk is full', async () => {
     await failEdit('database or disk is full');
 
     expect(screen.getByText(/Free some storage/)).toBeOnTheScreen();

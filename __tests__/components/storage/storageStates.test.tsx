@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, renderFurnaceTool } from '@/__tests__/support/renderApp';
 
-it('asks for an update when the database is newer', async () => {
+it('prompts for an update when the database is newer', async () => {
   await renderApp('/', { seed: (connection) => connection.execAsync('PRAGMA user_version = 99') });
 
   expect(await screen.findByText('Update Ironstave to open your work')).toBeOnTheScreen();

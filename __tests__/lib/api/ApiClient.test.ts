@@ -27,7 +27,7 @@ it.each([
   expect(await failureTime).toBe(expectedTimeoutMs);
 });
 
-it('refuses a backup over 25 MB without a request', async () => {
+it('rejects a backup over 25 MB without a request', async () => {
   const upload = createClient({ isOnline: false }).uploadBackup(
     CREDENTIALS,
     { revisionId: 'a' },

@@ -28,7 +28,7 @@ it('splits a link that skips a row into one ribbon per gap', () => {
   expect(listShapes('path', [createLink('Lump', 'Furnace', 3)])).toHaveLength(4);
 });
 
-it('keeps every box inside a narrow width', () => {
+it('retains every box inside a narrow width', () => {
   const boxes = listShapes('rect', [createLink('Lump', 'Furnace', 3)], 160);
 
   expect(boxes.map(({ x, width }) => x >= 0 && x + width <= 160)).toEqual([true, true, true, true]);

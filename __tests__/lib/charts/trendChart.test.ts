@@ -39,7 +39,7 @@ describe('decimateTrendPoints', () => {
     expect(segment.length).toBeLessThanOrEqual(602);
   });
 
-  it('keeps a single spike', () => {
+  it('retains a single spike', () => {
     const points = createHourlyPoints(15_000, (index) => (index === 7777 ? 1400 : 1490));
 
     expect(decimateTrendPoints(points, 50 * MS_PER_HOUR, Infinity)[0]).toContain(points[7777]);

@@ -20,6 +20,6 @@ it.each([
   expect(formatEnteredNumber(value)).toBe(expected);
 });
 
-it('keeps a per cent or degree sign on the line of its number', () => {
+it('retains a per cent or degree sign on the line of its number', () => {
   expect(attachUnitSigns('Up to 10 % MgO at 1,450 °C')).toBe('Up to 10\u00A0% MgO at 1,450\u00A0°C');
 });

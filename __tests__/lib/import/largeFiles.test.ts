@@ -38,7 +38,7 @@ it.each([
     'cellLimit',
     () => strToU8(`${'x;'.repeat(4000)}\n${'Sinter;55\n'.repeat(4000)}`),
   ],
-])('refuses %s', async (_description, error, createContent) => {
+])('rejects %s', async (_description, error, createContent) => {
   expect(await parseMaterialFile(createContent(), 'large', BURDEN_SCHEMA)).toEqual({ isOk: false, error });
 });
 

@@ -112,7 +112,7 @@ describe('two rows of one type', () => {
   });
 });
 
-it('asks before another brand with a weight is added to the charged one', async () => {
+it('prompts before another brand with a weight is added to the charged one', async () => {
   const { questions } = await previewImport(
     createWeightSheet('Pellet B;9000'),
     openMaterials(['pellet', 'Pellet A']).target,

@@ -60,11 +60,11 @@ it('converts an analysis on the ignited basis', async () => {
   ).toMatchObject([{ cao: 52.2, sio2: 2.9 }]);
 });
 
-it('asks no question about a table of only minor elements', async () => {
+it('returns no question for a table of only minor elements', async () => {
   expect((await readTable('Material;P;S\nSinter;0.055;0.015')).questions).toEqual([]);
 });
 
-it('asks which of two FeO columns adds to the iron', async () => {
+it('prompts which of two FeO columns adds to the iron', async () => {
   expect(await readWithAnswer('Material;Fe2O3;FeO;FeO\nSinter;70;9;0.3', 'FeO: 9')).toMatchObject([
     { fe: 55.95 },
   ]);

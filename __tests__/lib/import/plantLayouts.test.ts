@@ -71,7 +71,7 @@ describe('a Windows-1252 file', () => {
   });
 });
 
-it('refuses a table with more columns than the row limit', async () => {
+it('rejects a table with more columns than the row limit', async () => {
   const content = `Material${';Sinter'.repeat(5000)}\nFe${';55'.repeat(5000)}`;
 
   expect((await parseMaterialFile(Buffer.from(content), 'wide.csv', BURDEN_SCHEMA)).error).toBe('rowLimit');

@@ -104,7 +104,7 @@ describe('a label in two groups', () => {
     expect(rows.map(({ field }) => field.groupTitle)).toEqual(['After']);
   });
 
-  it('stays unmapped without a heading', async () => {
+  it('remains unmapped without a heading', async () => {
     expect((await readFile('Tuyeres;32', { groups })).rows).toEqual([]);
   });
 

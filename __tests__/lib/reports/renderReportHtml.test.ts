@@ -22,7 +22,7 @@ describe('a table of 100 rows', () => {
     CREATED_AT,
   );
 
-  it('takes four pages', () => {
+  it('spans four pages', () => {
     expect(countOccurrences(html, 'class="page"')).toBe(4);
   });
 

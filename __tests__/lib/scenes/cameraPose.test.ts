@@ -34,13 +34,13 @@ it.each([POSE, { ...POSE, zoom: 2, pan: { x: -0.1, y: 0.3 } }])(
   },
 );
 
-it('takes the shorter rotation between two poses', () => {
+it('uses the shorter rotation between two poses', () => {
   const pose = interpolatePose({ ...POSE, azimuthDeg: 350 }, { ...POSE, azimuthDeg: 10 }, 0.5);
 
   expect(pose.azimuthDeg).toBe(360);
 });
 
-it('keeps the camera above the ground', () => {
+it('clamps the camera above the ground', () => {
   const { elevationDeg } = combineAdjustments(POSE, NO_ADJUSTMENT, { elevationDeg: -90 });
 
   expect(POSE.elevationDeg + elevationDeg).toBeGreaterThan(0);

@@ -25,7 +25,7 @@ it.each(['pins', 'column'])('separates two labels with one anchor in the %s layo
   expect(Math.abs(first.top - second.top)).toBeGreaterThanOrEqual(first.height);
 });
 
-it('keeps a full column inside the viewport', () => {
+it('retains a full column inside the viewport', () => {
   const lastLabel = layOutLabels(createLabels(8), 'column', POSE, SIZE).at(-1);
 
   expect(lastLabel.top + lastLabel.height).toBeLessThanOrEqual(SIZE.height);

@@ -10,7 +10,7 @@ function listCorners(solids) {
   return [...mergeSolids(solids).toNonIndexed().attributes.position.array];
 }
 
-it('keeps the triangles of each merged solid', () => {
+it('retains the triangles of each merged solid', () => {
   expect(listCorners([RED_BOX, WHITE_BOX])).toEqual([...listCorners([RED_BOX]), ...listCorners([WHITE_BOX])]);
 });
 

@@ -5,7 +5,7 @@ function createStore() {
   return store;
 }
 
-it('keeps an error across a restart', () => {
+it('retains an error across a restart', () => {
   const store = createStore();
   new ErrorLog(store).reportError('write', new Error('constraint failed'));
 
@@ -20,7 +20,7 @@ it('bounds its length', () => {
   expect(store.text).toHaveLength(50_000);
 });
 
-it('keeps an error in memory when its store is full', () => {
+it('retains an error in memory when its store is full', () => {
   const log = new ErrorLog({
     readText: () => '',
     writeText: () => {

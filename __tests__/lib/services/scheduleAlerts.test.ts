@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-it('keeps an overdue notification whose alert still holds', async () => {
+it('retains an overdue notification whose alert still holds', async () => {
   jest.setSystemTime(NOW_MS + 20 * 60_000);
 
   await replaceScheduledAlerts(notifications, [createAlert('red', 10)]);

@@ -28,7 +28,7 @@ it('persists each of 100 fast updates once', async () => {
   expect((await SOURCE.findValue(connection)).count).toBe(100);
 });
 
-it('holds an update until it is stored', async () => {
+it('queues an update until it is stored', async () => {
   const write = queue.enqueueUpdate(SOURCE, incrementCount);
   const pendingCount = queue.getUpdates(SOURCE).length;
   await write;

@@ -33,7 +33,7 @@ it('retains no row that references the furnace', async () => {
   expect(listReferencingTables(await dumpTables(device))).toEqual([]);
 });
 
-it.each(LINKED_TABLE_NAMES)('keeps the rows of %s without their link', async (tableName) => {
+it.each(LINKED_TABLE_NAMES)('retains the rows of %s without their link', async (tableName) => {
   await deleteFurnace();
 
   expect((await dumpTables(device))[tableName]).toMatchObject(

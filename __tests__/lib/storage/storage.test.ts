@@ -59,7 +59,7 @@ it('rolls back a failed write before the next read', async () => {
   expect(read.value.records).toHaveLength(1);
 });
 
-it('refuses to store a non-finite number', async () => {
+it('declines to store a non-finite number', async () => {
   await expect(
     saveRecord(connection, FURNACES_TABLE, { ...sample.furnace, hearthDiameterM: NaN }),
   ).rejects.toThrow(/hearthDiameterM/);
@@ -71,13 +71,13 @@ it('counts an unreadable record in a list', async () => {
   expect(await listFurnaces(connection)).toEqual({ records: [sample.furnace], unreadableCount: 1 });
 });
 
-it('refuses a burden with an unreadable material', async () => {
+it('rejects a burden with an unreadable material', async () => {
   await connection.runAsync(`UPDATE materials SET data = '{}' WHERE id = ?`, [sample.materials[0].id]);
 
   await expect(findFurnaceBurden(connection, sample.furnace.id)).rejects.toThrow(UnreadableRecordError);
 });
 
-it('refuses a database with a newer format version', async () => {
+it('rejects a database with a newer format version', async () => {
   await connection.execAsync('PRAGMA user_version = 99');
 
   await expect(prepareDatabase(connection)).rejects.toThrow(NewerDatabaseError);

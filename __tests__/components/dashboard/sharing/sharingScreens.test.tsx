@@ -99,7 +99,7 @@ describe('Send', () => {
 });
 
 describe('Receive', () => {
-  it('shows the sender and the state, and stores nothing before Accept', async () => {
+  it('displays the sender and the state, and stores nothing before Accept', async () => {
     const { connection } = await openFile(await createShiftFile());
 
     await screen.findByText(/^Sent .* by A shift$/);
@@ -160,7 +160,7 @@ describe('Receive', () => {
     expect(await screen.findByText('30,000 kg → 32,000 kg')).toBeOnTheScreen();
   });
 
-  it('refuses a file of another kind', async () => {
+  it('rejects a file of another kind', async () => {
     await openFile(strToU8('Material,Fe'));
 
     expect(await screen.findByText('This is not a furnace file')).toBeOnTheScreen();

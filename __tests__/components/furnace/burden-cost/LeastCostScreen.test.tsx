@@ -12,7 +12,7 @@ function renderPricedTool(toolPath) {
   });
 }
 
-it('asks for prices on a new furnace', async () => {
+it('prompts for prices on a new furnace', async () => {
   await renderFurnaceTool('least-cost');
 
   expect(await screen.findByRole('button', { name: 'Enter prices' })).toBeOnTheScreen();

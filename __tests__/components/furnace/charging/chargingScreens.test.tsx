@@ -93,7 +93,7 @@ describe('charging matrix', () => {
     expect(screen.getByText(/^Coke · 85/)).toBeOnTheScreen();
   });
 
-  it('asks for the bell diameter of a bell-top furnace', async () => {
+  it('prompts for the bell diameter of a bell-top furnace', async () => {
     await renderFurnaceTool('charging', { furnaceBurden: createTestFurnace({ topType: 'bell' }) });
 
     expect(await screen.findByLabelText('Bell diameter')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ it('loads a saved period into the other column', async () => {
   expect(screen.getByLabelText('Coke rate after')).toHaveDisplayValue('380');
 });
 
-it('asks before a saved period replaces typed values', async () => {
+it('prompts before a saved period replaces typed values', async () => {
   await renderFurnaceTool('comparison');
   await saveBasePeriod();
   await fillField('Coke rate after', '395');

@@ -10,7 +10,7 @@ it('requires a name for a new furnace', async () => {
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
 
-it('asks before discarding a new furnace', async () => {
+it('prompts before discarding a new furnace', async () => {
   await renderApp('/new-furnace');
   await fillField('Furnace name', 'BF 3');
 

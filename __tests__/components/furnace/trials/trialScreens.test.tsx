@@ -129,7 +129,7 @@ it('stores a matrix edit in the trial', async () => {
   expect((await findTrial(app.connection, app.furnaceId)).topInputs).toEqual({ stocklineDepthM: 2.5 });
 });
 
-it('refuses to keep a trial that has no result', async () => {
+it('declines to keep a trial that has no result', async () => {
   await startTrial('burden');
   await typeKeys('Hot metal Si', '6');
   await typeKeys('Injected coal', '0');

@@ -67,7 +67,7 @@ it('returns to the same step from a tool that was opened on the sample furnace',
   expect(screen.getByText('Tour · 2 of 14')).toBeOnTheScreen();
 });
 
-it('stays muted when it is opened again', async () => {
+it('remains muted when it is opened again', async () => {
   const speech = await playTour();
   await pressButton('Mute');
   await pressButton('Back');

@@ -47,7 +47,7 @@ it('creates a layout once on a double tap', async () => {
   expect(await countRows(connection, 'cooling_circuits')).toBe(26);
 });
 
-it('shows the load of a typed round as partial', async () => {
+it('displays the load of a typed round as partial', async () => {
   await renderCooling();
   await enterNorthCircuit('180', '36');
   await pressButton('Save');
@@ -122,7 +122,7 @@ it('requires the area of a new circuit', async () => {
   expect(screen.getByText('Enter the cooled area.')).toBeOnTheScreen();
 });
 
-it('refuses a make-up total below the last one', async () => {
+it('rejects a make-up total below the last one', async () => {
   await renderCooling('cooling/loops');
   await pressButton('Add a loop');
   await fillField('Loop volume', '400');

@@ -69,7 +69,7 @@ describe('the handover', () => {
     expect(text).toContain('Stoves or hot blast. Blast off, 1.0 h lost.');
   });
 
-  it('hands a watch item on until it is ticked off', async () => {
+  it('carries over a watch item until it is ticked off', async () => {
     await renderLog('handover');
     await pressButton('Add to the watch list');
     await fillField('What to watch', 'Tuyere 14');

@@ -43,7 +43,7 @@ it('displays lost hours and tonnes at the recent rate', async () => {
   expect(screen.getByText(/^1.5\sh · about 300\st$/)).toBeOnTheScreen();
 });
 
-it('refuses an added delay that overlaps another', async () => {
+it('rejects an added delay that overlaps another', async () => {
   await renderLog('delays', (log) => log.addDelay(13, '10:00', 2, 'planned'));
 
   await pressButton('Add a delay');

@@ -55,13 +55,13 @@ it('warns that the wall may be much thinner without its history', async () => {
   expect(screen.getByText('History missing: the wall may be much thinner')).toBeOnTheScreen();
 });
 
-it('shows no estimate without the history', async () => {
+it('displays no estimate without the history', async () => {
   await renderWear('hearth-wear', seedCooledWall);
 
   expect(screen.queryByText(/Estimate/)).toBeNull();
 });
 
-it('shows 550 mm once the past high is typed', async () => {
+it('displays 550 mm once the past high is typed', async () => {
   await renderWear('hearth-wear', seedCooledWall);
   await pressButton(/^Enter past highs/);
   await pressButton('Reached on date');
@@ -83,7 +83,7 @@ it('does not save a lining until its datum is chosen', async () => {
   expect(screen.getByText('Choose where your drawings measure sensor depths from.')).toBeOnTheScreen();
 });
 
-it('refuses a datum that puts a sensor outside the lining', async () => {
+it('rejects a datum that puts a sensor outside the lining', async () => {
   await renderWear('hearth-wear/setup', seedCooledWall);
   await pressButton(/^Wall lining/);
   await pressButton(/^Outside/, 'radio');
@@ -184,7 +184,7 @@ it('offers the emergency blast off on a danger sign', async () => {
   expect(await screen.findByRole('button', { name: /^Emergency blast off/ })).toBeOnTheScreen();
 });
 
-it('shows no metric unit in the report of either tool in US units', async () => {
+it('displays no metric unit in the report of either tool in US units', async () => {
   const { connection, furnace } = await createFurnaceDatabase();
   await seedCooledWall(connection, furnace);
   await seedWearRound(connection, furnace, 0, { A: [600, 610, 40, 130] });

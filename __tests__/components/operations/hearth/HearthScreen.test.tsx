@@ -40,7 +40,7 @@ function listAlertTimes({ notifications }) {
   return [...notifications.scheduled.values()].map(({ at }) => formatTime(at));
 }
 
-it('turns amber as the clock passes midnight', async () => {
+it('becomes amber as the clock passes midnight', async () => {
   await renderFurnaceTool('hearth', { furnaceBurden: SMALL_FURNACE });
   await setClock('23:50');
   await pickTime('Last cast ended dry', '23:20');

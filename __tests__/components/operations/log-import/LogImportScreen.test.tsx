@@ -29,7 +29,7 @@ beforeEach(async () => {
   app = await renderFurnaceTool('log-import', { seed: seedPremium });
 });
 
-it('shows the dates and the count before anything is stored', async () => {
+it('displays the dates and the count before anything is stored', async () => {
   await pasteTable(SAMPLES);
 
   expect(screen.getByText('13 Feb 2026 to 14 Feb 2026')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { renderPlan } from '@/__tests__/support/renderPlan';
 import { listPlans } from '@/lib/storage/tables/planners/plans';
 
 describe('the wizard', () => {
-  it('shows a free user the lock on a deep link', async () => {
+  it('displays a free user the lock on a deep link', async () => {
     await renderPlan('blowIn', { isPremium: false });
 
     expect(await screen.findByRole('button', { name: /^Unlock Premium/ })).toBeOnTheScreen();
@@ -20,7 +20,7 @@ describe('the wizard', () => {
     expect((await listPlans(connection)).records[0].inputs.initialBlastNm3min).toBe(1300);
   });
 
-  it('keeps an impossible coke blank editable beside its message', async () => {
+  it('retains an impossible coke blank editable beside its message', async () => {
     await renderPlan('blowIn', { step: 5 });
 
     await fillField('Coke blank', '9000');
@@ -67,7 +67,7 @@ describe('the wizard', () => {
     );
   });
 
-  it('asks for two tapholes when one is too slow for the output', async () => {
+  it('prompts for two tapholes when one is too slow for the output', async () => {
     await renderPlan('blowDown', { step: 4, furnace: { innerVolumeM3: 5500 } });
 
     expect(await screen.findByText(/Overlap two tapholes/)).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('the wizard', () => {
     expect(screen.getByLabelText('First cast, forecast: 20.0 h')).toBeOnTheScreen();
   });
 
-  it('answers a reading of 1 % O2 with a controlled stop', async () => {
+  it('returns a reading of 1 % O2 with a controlled stop', async () => {
     await renderPlan('blowDown', { step: 3 });
     await pressButton('Gas readings', 'radio');
     await pressButton('Add a reading');

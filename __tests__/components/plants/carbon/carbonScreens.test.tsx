@@ -43,7 +43,7 @@ async function renderOutdatedCase() {
   });
 }
 
-it('takes a changed burden only on Update', async () => {
+it('uses a changed burden only on Update', async () => {
   await renderOutdatedCase();
   expect(await screen.findByLabelText('Injected coal')).toHaveProp('placeholder', '150');
 
@@ -52,7 +52,7 @@ it('takes a changed burden only on Update', async () => {
   expect(screen.getByLabelText('Injected coal')).toHaveProp('placeholder', '175');
 });
 
-it('takes a changed burden on Update after every default is confirmed', async () => {
+it('uses a changed burden on Update after every default is confirmed', async () => {
   await renderOutdatedCase();
   await pressButton(/Uses defaults/);
   await pressButton('Confirm all');
@@ -64,7 +64,7 @@ it('takes a changed burden on Update after every default is confirmed', async ()
   expect(screen.getByLabelText('Injected coal')).toHaveProp('placeholder', '175');
 });
 
-it('shows bought coke among the route’s contributors', async () => {
+it('displays bought coke among the route’s contributors', async () => {
   await renderCarbonCase();
   await pressButton('Coke', 'radio');
   await pressButton('All bought', 'radio');

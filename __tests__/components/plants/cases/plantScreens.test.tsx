@@ -43,7 +43,7 @@ it('withholds the result until the blend is scaled to 100 %', async () => {
   expect(screen.getByLabelText('Hard coking coal share')).toHaveDisplayValue('50');
 });
 
-it('shows the effect on the slag without changing the burden', async () => {
+it('displays the effect on the slag without changing the burden', async () => {
   const app = await renderPlantCase('sinter');
   await fillField('Target B2', '2.6');
 

@@ -44,7 +44,7 @@ it('lists the plans by unit', async () => {
   ]);
 });
 
-it('takes the lost production of a new plan from the chosen furnace', async () => {
+it('derives the lost production of a new plan from the chosen furnace', async () => {
   await renderRepairs('/projects/repairs/new');
 
   await pressButton('BF 2', 'radio');

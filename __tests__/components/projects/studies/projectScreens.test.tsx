@@ -23,7 +23,7 @@ it('creates a study from the capacity alone and opens it', async () => {
   expect(await screen.findByText('4.5 Mt/y of hot metal')).toBeOnTheScreen();
 });
 
-it('refuses a capacity above 30 Mt/y and names the range', async () => {
+it('rejects a capacity above 30 Mt/y and names the range', async () => {
   await renderProjects('/projects/new');
 
   await fillField('Hot metal capacity', '31');
@@ -53,7 +53,7 @@ it('deletes a study after confirmation', async () => {
   expect(await screen.findByText('Plan an iron complex')).toBeOnTheScreen();
 });
 
-it('carries an override of the Capacity tab to the Facilities tab', async () => {
+it('propagates an override of the Capacity tab to the Facilities tab', async () => {
   await renderProjects('/projects/coast');
 
   await pressButton('Annual quantities');
@@ -101,7 +101,7 @@ describe('Undo of "Reset all" after the study has closed', () => {
   });
 });
 
-it('shows the budget in crore at the typed rupee rate', async () => {
+it('displays the budget in crore at the typed rupee rate', async () => {
   await renderProjects('/projects/coast', { budget: 2000 });
 
   await pressButton('Budget', 'tab');

@@ -34,7 +34,7 @@ it.each([
   ['cancel', 'Purchase cancelled'],
   ['pending', 'Payment pending'],
   ['error', 'That did not go through'],
-])('stays locked and explains the outcome %s', async (outcome, expectedText) => {
+])('remains locked and explains the outcome %s', async (outcome, expectedText) => {
   await renderApp('/premium', { services: { billing: new FakeBilling(outcome) } });
 
   await pressButton(BUY_BUTTON);
@@ -57,7 +57,7 @@ it.each([
   ['Premium is active', [FAKE_PURCHASE]],
   ['Payment pending', [{ ...FAKE_PURCHASE, isPending: true }]],
   ['No purchase found', []],
-])('shows "%s" after Restore purchases', async (expectedText, purchases) => {
+])('displays "%s" after Restore purchases', async (expectedText, purchases) => {
   const billing = Object.assign(new FakeBilling(), { restore: async () => purchases });
   await renderApp('/premium', { services: { billing } });
 

@@ -64,7 +64,7 @@ describe('suggestion', () => {
     });
   });
 
-  it('refuses blank text', async () => {
+  it('rejects blank text', async () => {
     await renderApp('/more/suggestions');
 
     await sendSuggestion('  ');
@@ -72,7 +72,7 @@ describe('suggestion', () => {
     expect(await screen.findByText('Write your suggestion first.')).toBeOnTheScreen();
   });
 
-  it('keeps the text when the user cancels closing the sheet', async () => {
+  it('retains the text when the user cancels closing the sheet', async () => {
     await renderApp('/');
     await screen.findByText('Add your first furnace');
     await pressButton('Suggest');
@@ -162,7 +162,7 @@ describe('update banner with version 1.9.0 installed', () => {
     expect(screen.getByRole('button', { name: 'Create furnace' })).toBeEnabled();
   });
 
-  it('shows nothing when the check fails', async () => {
+  it('displays nothing when the check fails', async () => {
     await renderApp('/');
     await screen.findByText('Add your first furnace');
 

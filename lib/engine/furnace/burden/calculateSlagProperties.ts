@@ -16,7 +16,11 @@ export interface SlagProperties {
   viscosityPaS: number | null;
 }
 
-/** Requires `compositionPct.sio2` above 0. */
+/**
+ * Requires `compositionPct.sio2` above 0.
+ * The liquidus is a fit (17 °C RMS) for B2 0.8 to 1.3, Al2O3 10 to 25 % and MgO 4 to 14 %, and the viscosity
+ * is Urbain's model. Evidence level: derived and published, respectively.
+ */
 export function calculateSlagProperties(compositionPct: SlagOxides): SlagProperties {
   const liquidusC = calculateSlagLiquidus(compositionPct);
   const isLiquid = liquidusC !== null && liquidusC <= VISCOSITY_TEMPERATURE_C;

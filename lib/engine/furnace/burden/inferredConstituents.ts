@@ -11,7 +11,10 @@ function isCarbonateType(type: MaterialType): boolean {
   return type === 'limestone' || type === 'dolomite';
 }
 
-/** Returns the dry mass per cent of iron that `analysis` has no room to hold even as FeO, as in scrap or HBI. */
+/**
+ * Returns the dry mass per cent of iron that `analysis` has no room to hold even as FeO, as in scrap or HBI.
+ * Evidence level: derived.
+ */
 export function inferMetallicFePct(analysis: Analysis): number {
   const { fe, o } = MOLAR_MASS_KG_PER_KMOL;
   return Math.max(0, analysis.fe - (calculateRemainderPct(analysis) * fe) / o);

@@ -44,7 +44,11 @@ export function calculateChargeIndex({ coke, ore }: ChargeMixes): number {
   return volumeM3 > 0 ? interpolateLinear(coke.sizeMm, ore.sizeMm, ore.volumeM3 / volumeM3) : 0;
 }
 
-/** Layers resist in series and zones in parallel, so a zone's gas share is proportional to 1/√resistance. */
+/**
+ * Layers resist in series and zones in parallel, so a zone's gas share is proportional to 1/√resistance.
+ * Resistance is Ergun's inertial term, 1.75 (1 − ε) ÷ (ε³ φ d). Evidence level: derived; ε and φ are
+ * practice.
+ */
 export function calculatePermeability(
   distribution: BurdenDistribution,
   { coke, ore }: ChargeMixes,

@@ -41,7 +41,10 @@ function classifyShape(heights: number[]): CohesiveShape {
   return hasWallPeak ? 'v' : 'flat';
 }
 
-/** Returns an indicative cohesive zone, which stands higher where there is more gas per unit of ore. */
+/**
+ * Returns an indicative cohesive zone, which stands higher where there is more gas per unit of ore.
+ * Evidence level: practice, and unvalidated.
+ */
 export function estimateCohesiveZone(
   distribution: BurdenDistribution,
   { coke, ore }: ChargeMixes,

@@ -114,7 +114,11 @@ function getBellLanding(top: BellTop, batchIndex: number): RingLanding {
   };
 }
 
-/** Returns where each ring lands, in charging order. A bell has one ring per batch. */
+/**
+ * Returns where each ring lands, in charging order. A bell has one ring per batch.
+ * The stream leaves the chute at v² = v₀² + 2gL(cos θ − μ sin θ) + ω²L² sin θ (sin θ + μ cos θ), and falls
+ * freely. Valid for 0 to 55°. Evidence level: derived.
+ */
 export function listRingLandings(top: FurnaceTop): RingLanding[] {
   return top.batches.flatMap((_, index) =>
     top.topType === 'bell' ? getBellLanding(top, index) : listChuteLandings(top, index),

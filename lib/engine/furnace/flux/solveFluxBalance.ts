@@ -95,6 +95,7 @@ function findUnreachableTarget(problem: FluxProblem): FluxFailure {
 /**
  * Returns the least total flux, with no negative mass, for which CaO = B2 × SiO2,
  * MgO = target × slag and Al2O3 ≤ ceiling × slag.
+ * Evidence level: derived (a linear program on the mass balance).
  */
 export function solveFluxBalance(problem: FluxProblem): Result<FluxMasses, FluxFailure> {
   const masses = minimizeFlux(problem, TARGET_ORDER);

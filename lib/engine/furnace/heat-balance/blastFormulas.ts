@@ -12,7 +12,11 @@ interface TuyereFlows {
   coalKg: number;
 }
 
-/** Returns the raceway adiabatic flame temperature in °C. The empirical formula holds from 1,900 to 2,300 °C. */
+/**
+ * Returns the raceway adiabatic flame temperature in °C. The empirical formula holds from 1,900 to 2,300 °C.
+ * T = 1,559 + 0.839 × blast °C − 6.033 × humidity + 4,972 × O2 − 3,150 × coal, per Nm³ of air. Evidence
+ * level: published, second-hand.
+ */
 export function calculateFlameTemperature(
   { airNm3, oxygenNm3, coalKg }: TuyereFlows,
   blast: Pick<HeatBalanceConditions, 'blastTemperatureC' | 'blastHumidityGPerNm3'>,
@@ -58,7 +62,10 @@ export function calculateBlastEnergy(
 
 const RACEWAY_DEPTH_RANGE_M = { min: 0.3, max: 3 };
 
-/** Returns a rough raceway depth in metres, or null where the fit gives a depth that no furnace has. */
+/**
+ * Returns a rough raceway depth in metres, or null where the fit gives a depth that no furnace has.
+ * Evidence level: published, second-hand.
+ */
 export function estimateRacewayDepth(
   blastEnergyKw: number,
   coalKgPerThm: number,

@@ -29,7 +29,10 @@ export function convertToTonnesPerMinute(outputTpd: number): number {
   return outputTpd / HOURS_PER_DAY / MINUTES_PER_HOUR;
 }
 
-/** Scales `balance` to the daily output, and returns the flows and the state of the tuyere jets. */
+/**
+ * Scales `balance` to the daily output, and returns the flows and the state of the tuyere jets.
+ * Evidence level: derived (ideal gas).
+ */
 export function calculateBlastRates(
   { burden, conditions }: HeatBalanceInputs,
   balance: HeatBalanceResult,

@@ -144,6 +144,7 @@ function calculatePreheatedSolids(
 /**
  * Returns the flows and heats below the reserve zone, per tonne of hot metal. All are linear in
  * `point`. The heat of each reduction is net of the CO that it forms.
+ * Evidence level: derived.
  */
 export function calculateLowerZone(
   feed: FurnaceFeed,

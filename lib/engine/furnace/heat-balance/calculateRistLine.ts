@@ -19,6 +19,7 @@ export interface RistLine {
   wustiteEquilibrium: RistPoint;
 }
 
+/** Returns the operating line of the balance in Rist's O/C and O/Fe coordinates. Evidence level: derived. */
 export function calculateRistLine(
   { ironKmol }: FurnaceFeed,
   lowerZone: LowerZone,

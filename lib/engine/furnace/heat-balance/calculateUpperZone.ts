@@ -23,7 +23,10 @@ export interface UpperZone {
   heatSurplusMj: number;
 }
 
-/** Returns the flows and heats above the reserve zone, per tonne of hot metal. */
+/**
+ * Returns the flows and heats above the reserve zone, per tonne of hot metal.
+ * Evidence level: derived.
+ */
 export function calculateUpperZone(feed: FurnaceFeed, lowerZone: LowerZone, cokeKg: number): UpperZone {
   const { risingGasKmol, directReductionKmol } = lowerZone;
   const burdenOxygenKmol = 3 * feed.hematiteKmol + feed.feoKmol;

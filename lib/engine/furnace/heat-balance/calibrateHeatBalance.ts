@@ -21,6 +21,7 @@ export type CalibrationFailure = FeedFailure | 'tooMuchGasReduction' | 'tooLittl
 /**
  * Returns the parameters with which `calculateHeatBalance` reproduces `measured`. They absorb every
  * measurement error, so an efficiency above 100 % or a negative loss is possible.
+ * Evidence level: derived.
  */
 export function calibrateHeatBalance(
   { burden, conditions }: HeatBalanceInputs,

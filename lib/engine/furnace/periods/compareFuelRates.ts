@@ -50,7 +50,11 @@ export interface FuelRateComparison {
   attributedSlagKgPerThm: number;
 }
 
-/** Splits the change in coke rate from `base` to `compared` into the effect of each cause and a remainder. */
+/**
+ * Splits the change in coke rate from `base` to `compared` into the effect of each cause and a remainder.
+ * Effect = change × coefficient, for small changes. Evidence level: published, second-hand (Geerdes et al.);
+ * the ash, flux and metal coefficients are practice.
+ */
 export function compareFuelRates(
   base: PeriodData,
   compared: PeriodData,

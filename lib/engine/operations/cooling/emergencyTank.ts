@@ -4,7 +4,10 @@ const WATER_KPA_PER_M = 9.81;
 const MIN_WATER_OVERPRESSURE_KPA = 50;
 export const TANK_TIME_BAND_MIN = { greenMin: 30, amberMin: 10 };
 
-/** Returns the minutes for which the tank alone supplies `emergencyFlowM3h`. Pumps get no credit. */
+/**
+ * Returns the minutes for which the tank alone supplies `emergencyFlowM3h`. Pumps get no credit.
+ * Time = volume ÷ flow. Evidence level: derived.
+ */
 export function calculateTankHoldUpTime(usableVolumeM3: number, emergencyFlowM3h: number): number {
   return (MINUTES_PER_HOUR * usableVolumeM3) / emergencyFlowM3h;
 }

@@ -12,7 +12,10 @@ export interface Pipes {
   boreM: number;
 }
 
-/** Returns the heat in kW that liquid water carries away. It does not apply to evaporative cooling. */
+/**
+ * Returns the heat in kW that liquid water carries away. It does not apply to evaporative cooling.
+ * Load = flow × density × specific heat × temperature rise. Evidence level: derived.
+ */
 export function calculateHeatLoad(flowM3h: number, riseC: number): number {
   return WATER_HEAT_KW_PER_M3H_C * flowM3h * riseC;
 }

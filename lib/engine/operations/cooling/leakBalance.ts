@@ -46,7 +46,10 @@ export function estimateBalanceUncertainty({ volumeM3, tankAreaM2 }: WaterLoop):
   return Math.hypot(UNCERTAINTY_KG.perLoopM3 * volumeM3, UNCERTAINTY_KG.perTankM2 * tankAreaM2);
 }
 
-/** Returns the mass balance of a closed loop from the first to the last of `states`, which differ in time. */
+/**
+ * Returns the mass balance of a closed loop from the first to the last of `states`, which differ in time.
+ * It allows for the thermal expansion of the water. Evidence level: derived.
+ */
 export function calculateLeakRate(loop: WaterLoop, states: readonly LoopState[]): LeakRate {
   const [first, last] = [states[0], states[states.length - 1]];
   const durationH = (last.atMs - first.atMs) / MS_PER_HOUR;

@@ -12,6 +12,7 @@ export interface RateStep {
  * Returns the intervals in which the burden descends at another pace than the reference: rate × blast fraction.
  * A rate that was entered during a reduced blast already holds that reduction. A rate of 0 lasts until `nowMs`,
  * so that every arrival is the earliest possible. `steps` are in order of time, and `delays` must not overlap.
+ * Evidence level: derived, and unvalidated.
  */
 export function listPaceIntervals(
   steps: readonly RateStep[],

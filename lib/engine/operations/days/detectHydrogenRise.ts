@@ -24,6 +24,7 @@ export interface HydrogenRise {
 /**
  * Returns the rise when `reading` is more than 0.8 points above the median of those of `history` from 72 h to
  * 6 h before it, beyond what added injection explains. Null does not rule out a leak: a small one does not show.
+ * Evidence level: derived.
  */
 export function detectHydrogenRise(
   reading: HydrogenReading,

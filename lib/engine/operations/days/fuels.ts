@@ -26,6 +26,7 @@ export function resolveFuelUse({ dryT, kgPerThm }: FuelUse, outputT: number | nu
 /**
  * Returns Σ dry fuel ÷ Σ hot metal in kg/t over the days that have both. Where no day has an output, it returns the
  * mean of the entered rates.
+ * Evidence level: practice.
  */
 export function calculateFuelRate(days: readonly (FuelUse & { outputT: number | null })[]): number | null {
   const weighedDays = days.filter(({ dryT, outputT }) => dryT !== null && outputT !== null);

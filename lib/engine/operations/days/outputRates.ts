@@ -23,6 +23,7 @@ export function calculateProductivity(outputT: number, calendarH: number, volume
 /**
  * Returns tonnes per hour on blast over the recorded `days`, or null for fewer than three. A day with an
  * unlogged stop is left out, because too low a rate would hide a filling hearth.
+ * Evidence level: practice.
  */
 export function calculateRecentRate(days: readonly DayOutput[]): number | null {
   const producingDays = days.filter(({ outputT, onBlastH }) => outputT > 0 && onBlastH > 0);

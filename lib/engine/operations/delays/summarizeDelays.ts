@@ -52,7 +52,10 @@ export function removeOverlaps<Interval extends Slowdown>(intervals: readonly In
   return kept.sort((first, second) => first.startMs - second.startMs);
 }
 
-/** Returns the hours of `intervals` inside `period`. Equivalent hours = Σ reduced hours × (1 − flow ÷ normal flow). */
+/**
+ * Returns the hours of `intervals` inside `period`. Equivalent hours = Σ reduced hours × (1 − flow ÷ normal flow).
+ * Evidence level: practice.
+ */
 export function summarizeDelays(intervals: readonly DelayInterval[], period: TimeRange): DelaySummary {
   const calendarH = (period.endMs - period.startMs) / MS_PER_HOUR;
   const summary: DelaySummary = {

@@ -136,7 +136,10 @@ function findIsotherm(
   };
 }
 
-/** Returns the isotherm of one reading. A refused pair counts as two lone sensors, and the thinner result applies. */
+/**
+ * Returns the isotherm of one reading. A refused pair counts as two lone sensors, and the thinner result applies.
+ * It assumes steady one-dimensional conduction. Evidence level: derived, and unvalidated.
+ */
 export function analyzeWearReading(point: WearPointModel, reading: WearReading): ReadingAnalysis {
   const coldSensor = createSensor(point.coldDepthM, reading.coldC, reading.waterC);
   const hotSensor = createSensor(point.hotDepthM, reading.hotC, reading.waterC);

@@ -132,6 +132,7 @@ function listReadingAlarms(
 /**
  * Returns the alarms of the last of `readings`. A suspect reading disproves nothing, so the alarms of the
  * readings before it stand too, and so do those of a stave flux or shell temperature that was not read again.
+ * The limits have the evidence level practice.
  */
 export function listStandingWearAlarms(
   point: WearPointModel,

@@ -21,7 +21,10 @@ function listWindowSamples(
   });
 }
 
-/** Returns the faults that the last three days of a sensor show. */
+/**
+ * Returns the faults that the last three days of a sensor show.
+ * Evidence level: practice.
+ */
 export function listSensorFaults(
   readings: readonly WearReading[],
   endIndex: number,

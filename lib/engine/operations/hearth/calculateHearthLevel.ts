@@ -70,6 +70,7 @@ function calculateRemainingCapacity(hearth: HearthParameters, topLevelM: number)
  *
  * iron level = max(0, iron made − iron tapped) ÷ 7.0 ÷ (area × porosity)
  * slag layer = residual slag + max(0, slag made − slag tapped) ÷ 2.6 ÷ (area × porosity)
+ * Evidence level: derived, with no measured reference; porosity and residual slag are tuned.
  */
 export function calculateHearthLevel(
   hearth: HearthParameters,

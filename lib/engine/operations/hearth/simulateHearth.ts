@@ -108,6 +108,7 @@ function listEventTimes({ dryTimesMs, rateChanges, stops = [], iron, slag }: Hea
  * Integrates the iron and slag balance from a dry hearth at `startMs` to the last of `sampleTimesMs`.
  * The levels are exactly linear between consecutive samples. Each event and sample time has two
  * samples: before and after any reset at that time.
+ * Evidence level: derived.
  */
 export function simulateHearth(
   hearth: HearthParameters,

@@ -49,6 +49,6 @@ describe.each([250, 450, 1000, 2200, 4000, 6000])('default targets at %d m³', (
   });
 });
 
-it('refuses a lower target above its upper target', () => {
+it('rejects a lower target above its upper target', () => {
   expect(createPermeability({}, { wall: { min: 30, max: 20 } }).error).toMatch(/Wall from.*higher than/);
 });

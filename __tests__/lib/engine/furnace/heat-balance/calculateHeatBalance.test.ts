@@ -41,7 +41,7 @@ describe('example C', () => {
       1.85,
       { burden: patchMaterials(EXAMPLE_C.burden, 'limestone', { chargeKg: 10 * HOT_METAL_PER_CHARGE_T }) },
     ],
-  ])('answers %s with %d kg of coke', (_name, expectedKg, change) => {
+  ])('returns %s with %d kg of coke', (_name, expectedKg, change) => {
     expect(solveExample(change).value.cokeKgPerThm - example.cokeKgPerThm).toBeCloseTo(expectedKg, 1);
   });
 });

@@ -32,7 +32,7 @@ describe('the worked example', () => {
     ['siPct', 'siPct', 0.05, 0.03],
     ['siPct', 'temperatureC', 0.05, 1],
     ['temperatureC', 'temperatureC', 10, 5],
-  ])('carries a rise in the last %s into the expected %s', (inputKey, resultKey, rise, expectedRise) => {
+  ])('propagates a rise in the last %s into the expected %s', (inputKey, resultKey, rise, expectedRise) => {
     const last = EXAMPLE.at(-1);
     const raised = [...EXAMPLE.slice(0, -1), { ...last, [inputKey]: last[inputKey] + rise }];
 

@@ -84,7 +84,7 @@ describe('a red flux', () => {
     ['no reading', []],
     ['a reading without an outlet', [createReading({ outletC: null })]],
     ['a reversed reading', [createReading({ outletC: 30 })]],
-  ])('stands after %s', (_, laterReadings) => {
+  ])('persists after %s', (_, laterReadings) => {
     expect(classifyReadings([createReading(redFields, 72), ...laterReadings]).status).toBe('red');
   });
 
@@ -92,7 +92,7 @@ describe('a red flux', () => {
     expect(classifyReadings([createReading(redFields, 8), createReading()]).status).toBe('green');
   });
 
-  it('stands against a normal reading that is dated after the clock', () => {
+  it('persists against a normal reading that is dated after the clock', () => {
     expect(classifyReadings([createReading(redFields), createReading({}, -48)]).status).toBe('red');
   });
 });

@@ -29,14 +29,14 @@ function createSteadyLeak(leakKgPerH, intervalH, intervalCount) {
 
 const EXAMPLE = [createReading(0, 0), createReading(8, 1.2, { temperatureC: 41 })];
 
-it('loses 200 ± 17 kg/h while warming by 3 °C and taking 1.2 m³ in 8 h', () => {
+it('drops 200 ± 17 kg/h while warming by 3 °C and taking 1.2 m³ in 8 h', () => {
   expect(calculateLeakRate(LOOP, EXAMPLE)).toMatchObject({
     lossKgPerH: expect.closeTo(200, 0),
     uncertaintyKgPerH: expect.closeTo(17, 0),
   });
 });
 
-it('loses nothing when cooling by 3 °C drops the level 137 mm', () => {
+it('drops nothing when cooling by 3 °C drops the level 137 mm', () => {
   const readings = [createReading(0, 0, { temperatureC: 41 }), createReading(8, 0, { levelM: 1.5 - 0.137 })];
 
   expect(calculateLeakRate(LOOP, readings).lossKgPerH).toBeCloseTo(0, 0);

@@ -74,7 +74,7 @@ it('never exceeds a measured thickness', () => {
   });
 });
 
-it('shows no carbon without a usable reading', () => {
+it('displays no carbon without a usable reading', () => {
   expect(classifyReadings([createWearReading(0, 0, 0)]).remaining).toBeNull();
 });
 
@@ -154,7 +154,7 @@ it('preserves red while the point is unread', () => {
   );
 });
 
-it('shows no skull near a stop', () => {
+it('displays no skull near a stop', () => {
   expect(
     classifyReadings([createPastHigh(300, 490), createWearReading(0, 150, 240, { isNearStop: true })]).skullM,
   ).toBeNull();

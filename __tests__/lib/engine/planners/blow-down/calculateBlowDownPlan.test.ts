@@ -7,7 +7,7 @@ import { BLOW_DOWN_PURPOSES } from '@/lib/engine/planners/blow-down/blowDownInpu
 import { selectStrategy } from '@/lib/engine/planners/blow-down/selectStrategy';
 import { calculateStopBurden } from '@/lib/engine/planners/common/stopBurden';
 
-it('gives each of the five purposes its own strategy', () => {
+it('assigns each of the five purposes its own strategy', () => {
   const strategies = BLOW_DOWN_PURPOSES.map((purpose) =>
     JSON.stringify(selectStrategy(evaluateBlowDown({ purpose }).plan)),
   );
@@ -22,7 +22,7 @@ describe.each([
 ])('the hand calculation by zone at %d m³', (innerVolumeM3, expectedH, expectedSprayTph) => {
   const { result } = evaluateBlowDown({ furnace: { innerVolumeM3 } });
 
-  it(`takes ${expectedH} h`, () => {
+  it(`lasts ${expectedH} h`, () => {
     expect(result.durationH).toBeCloseTo(expectedH, 0);
   });
 
@@ -50,13 +50,13 @@ describe('a descent', () => {
     expect(hours[6].sprayTph.value).toBe(0);
   });
 
-  it('keeps gas above 250 °C out of a bag filter', () => {
+  it('excludes gas above 250 °C from a bag filter', () => {
     const { hours } = evaluateBlowDown({ options: { hasBagFilter: true } }).result;
 
     expect(hours[0].gasRoute).toBe('bleeders');
   });
 
-  it('keeps casting at least every second interval after the ore has melted', () => {
+  it('continues casting at least every second interval after the ore has melted', () => {
     const { casts } = evaluateBlowDown({ inputs: { castIntervalH: 2 } }).result;
 
     const gapsH = casts.slice(1).map((cast, index) => cast.closeH - casts[index].closeH);
@@ -84,7 +84,7 @@ describe('a planned stop', () => {
   const planStop = (stopHours, fields = {}) =>
     evaluateBlowDown({ purpose: 'tuyere', inputs: { stopHours }, ...fields }).result;
 
-  it('turns 380 kg/t of coke and 160 of coal into 571 for 36 h', () => {
+  it('converts 380 kg/t of coke and 160 of coal to 571 for 36 h', () => {
     const inputs = {
       basis: {
         normalResult: { cokeKgPerThm: 380, oreKgPerThm: 1600, metallicsKgPerThm: 0 },
@@ -125,19 +125,19 @@ describe('a planned stop', () => {
     expect(countCharges(40) / countCharges(20)).toBeCloseTo(2, 1);
   });
 
-  it('brings the stop burden to the top of the bosh', () => {
+  it('positions the stop burden at the top of the bosh', () => {
     const { result, basis } = evaluateBlowDown({ purpose: 'tuyere' });
 
     expect(result.burdenElevationM).toBeCloseTo(basis.profile.hearthHeightM + basis.profile.boshHeightM, 6);
   });
 
-  it('leaves the stop burden higher when the entered lead time is shorter', () => {
+  it('positions the stop burden higher when the entered lead time is shorter', () => {
     const { burdenElevationM } = planStop(16, { overrides: [createOverride('leadTimeH', null, 3)] });
 
     expect(burdenElevationM).toBeGreaterThan(planStop(16).burdenElevationM + 3);
   });
 
-  it('makes the first cast after the restart at the amber level', () => {
+  it('schedules the first cast after the restart at the amber level', () => {
     expect(planStop(16).restart.levelFraction).toBeCloseTo(0.7, 6);
   });
 
@@ -149,7 +149,7 @@ describe('a planned stop', () => {
 });
 
 describe('a long stoppage', () => {
-  it('holds 1.6 t of coke per tonne of iron when banked for 30 days', () => {
+  it('contains 1.6 t of coke per tonne of iron when banked for 30 days', () => {
     expect(
       evaluateBlowDown({ purpose: 'longStop', inputs: { outageDays: 30 } }).result.filling.cokeRatio,
     ).toBeCloseTo(1.6, 3);

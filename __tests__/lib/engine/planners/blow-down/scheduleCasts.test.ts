@@ -35,7 +35,7 @@ it('conserves iron for any valid opening time', () => {
   );
 });
 
-it('keeps an early last cast open until blast off', () => {
+it('extends an early last cast until blast off', () => {
   const { castNumber, openH, closeH } = REGULAR_CASTS.at(-1);
 
   expect(planCasts(createOverride('castOpenH', castNumber, openH.value - 1)).at(-1).closeH).toBe(closeH);

@@ -135,7 +135,7 @@ describe('filling', () => {
     expect(getFluxT(150)).toBeGreaterThan(getFluxT(100));
   });
 
-  it('keeps every charge within the coke per charge', () => {
+  it('retains every charge within the coke per charge', () => {
     const { layers } = evaluateBlowIn({ inputs: { cokePerChargeT: 12 } }).result.filling;
 
     const cokePerChargeT = layers
@@ -149,7 +149,7 @@ describe('filling', () => {
     [10, 1.2],
     [60, 1.9],
     [180, 3.1],
-  ])('holds, after %d days banked, %d t of coke per tonne of iron', (bankedDays, expectedRatio) => {
+  ])('contains, after %d days banked, %d t of coke per tonne of iron', (bankedDays, expectedRatio) => {
     expect(
       evaluateBlowIn({ purpose: 'banked', inputs: { bankedDays } }).result.filling.cokeRatio,
     ).toBeCloseTo(expectedRatio, 3);
@@ -214,7 +214,7 @@ describe('timeline and casts', () => {
     expect(hours.slice(0, 4).map((entry) => entry.blastNm3min.value)).toEqual([1000, 1040, 0, 1080]);
   });
 
-  it('holds the blast at what the open tuyeres take', () => {
+  it('limits the blast to what the open tuyeres take', () => {
     const furnace = { tuyereCount: 20, ratedBlastNm3min: 4000 };
 
     const { hours } = evaluateBlowIn({
@@ -236,7 +236,7 @@ describe('timeline and casts', () => {
 });
 
 describe('ramp-up', () => {
-  it('makes 1 − 0.7 × exp(−2.5 ÷ 3) of rated output on day 3', () => {
+  it('produces 1 − 0.7 × exp(−2.5 ÷ 3) of rated output on day 3', () => {
     const { days } = evaluateBlowIn({ furnace: { ratedOutputTpd: 5000 } }).result;
 
     expect(days[2].outputT.value).toBeCloseTo(3479, 0);
@@ -249,7 +249,7 @@ describe('ramp-up', () => {
     );
   });
 
-  it('makes up the fuel with coal', () => {
+  it('supplements the fuel with coal', () => {
     const day = evaluateBlowIn().result.days[9];
 
     expect(day.coalKgPerThm).toBeCloseTo(540 - day.cokeKgPerThm, 6);

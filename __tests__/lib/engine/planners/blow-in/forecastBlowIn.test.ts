@@ -14,11 +14,11 @@ it('advances the first cast by an hour when one hour blew the volume of two', ()
   expect(forecastBlowIn(PLAN, [2100]).firstCastH).toBeCloseTo(3.5, 9);
 });
 
-it('takes the planned blast for an hour without an entry', () => {
+it('uses the planned blast for an hour without an entry', () => {
   expect(forecastBlowIn(PLAN, [null, null, 1200]).firstCastH).toBeCloseTo(4.5, 9);
 });
 
-it('leaves an event in place when the stop comes after it', () => {
+it('does not move an event when the stop comes after it', () => {
   expect(forecastBlowIn(PLAN, [1000, 1100, 1200, 0]).firstSlagH).toBeCloseTo(2.5, 9);
 });
 

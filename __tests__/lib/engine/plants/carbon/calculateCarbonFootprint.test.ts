@@ -14,7 +14,7 @@ describe('the four-plant route at 3.664', () => {
     ['coke', 0.24989],
     ['sinter', 0.24032],
     ['pellet', 0.08299],
-  ])('gives the direct emissions of %s', (plant, expected) => {
+  ])('returns the direct emissions of %s', (plant, expected) => {
     expect(plants[plant].directTco2PerT).toBeCloseTo(expected, 5);
   });
 
@@ -22,12 +22,12 @@ describe('the four-plant route at 3.664', () => {
     ['directTco2PerT', 1.89237],
     ['exportedGasTco2PerT', 0.89075],
     ['totalTco2PerT', 2.01823],
-  ])('gives %s of the route', (key, expected) => {
+  ])('returns %s of the route', (key, expected) => {
     expect(route[key]).toBeCloseTo(expected, 5);
   });
 });
 
-it('gives a route total equal to the carbon balance over its outer boundary', () => {
+it('returns a route total equal to the carbon balance over its outer boundary', () => {
   const createRanges = (ranges) =>
     fc.record(
       Object.fromEntries(Object.entries(ranges).map(([key, [min, max]]) => [key, fc.integer({ min, max })])),
@@ -118,7 +118,7 @@ describe('supply', () => {
     expect(getContribution(footprint, 'pelletBought')).toBeUndefined();
   });
 
-  it('keeps surplus sinter and its breeze out of the route', () => {
+  it('excludes surplus sinter and its breeze from the route', () => {
     expect(calculateCase({ inputs: { sinter: { product: 5_000_000 } } }).value.tco2PerT).toBeCloseTo(
       calculateCase({}).value.tco2PerT,
       9,
@@ -139,7 +139,7 @@ it('reports a slag credit without deducting it', () => {
   expect(route).toMatchObject({ creditTco2PerT: 0.15, totalTco2PerT: calculateCase({}).value.tco2PerT });
 });
 
-it('gives zero and not less for a furnace on certified charcoal', () => {
+it('returns zero and not less for a furnace on certified charcoal', () => {
   const fields = {
     plant: 'bf',
     defaultsSource: 'zero',
@@ -156,6 +156,6 @@ it.each([
   [{ coke: { cokingCoal: 1000 } }, { code: 'carbonOutExceedsIn', plant: 'coke' }],
   [{ bf: { gasMade: 900 } }, { code: 'topGasExportExceedsMade' }],
   [{ sinter: { furnaceGas: 900 } }, { code: 'topGasUseExceedsExport' }],
-])('refuses %j with %j', (inputs, expected) => {
+])('rejects %j with %j', (inputs, expected) => {
   expect(calculateCase({ inputs }).error).toMatchObject(expected);
 });

@@ -67,11 +67,11 @@ describe('solveFeedMix', () => {
     expect(1000 / blendKg).toBeCloseTo(1.0345, 3);
   });
 
-  it('needs more feed when the product is reduced to FeO', () => {
+  it('requires more feed when the product is reduced to FeO', () => {
     expect(solveFeedMix({ ...MIX, targetB2: 0, productFeoPct: 10 }, []).value.blendKg).toBeCloseTo(1011.1, 3);
   });
 
-  it('keeps all the iron of the feed', () => {
+  it('retains all the iron of the feed', () => {
     const { blendKg, productPct } = solveFeedMix(MIX, []).value;
 
     expect(1000 * productPct.fe).toBeCloseTo(blendKg * ORE.fe, 6);
@@ -99,13 +99,13 @@ describe('solveFeedMix', () => {
     });
   });
 
-  it('refuses a mix without silica', () => {
+  it('rejects a mix without silica', () => {
     expect(solveFeedMix({ ...MIX, blend: [{ ...ORE, sio2: 0 }] }, []).error).toEqual({ code: 'noSilica' });
   });
 });
 
 describe('calculateSinterBalance', () => {
-  it('leaves the chemistry unchanged when return fines rise', () => {
+  it('preserves the chemistry when return fines rise', () => {
     expect(calculateSinterBalance({ ...SINTER, returnFinesPct: 50 }).value.productPct).toEqual(
       calculateSinterBalance(SINTER).value.productPct,
     );
@@ -122,7 +122,7 @@ describe('calculateSinterBalance', () => {
 });
 
 describe('calculatePelletBalance', () => {
-  it('takes the heat of the solid fuel off the burners', () => {
+  it('subtracts the heat of the solid fuel from the burners', () => {
     expect(calculatePelletBalance(PELLET).value.burnerHeatGj).toBeCloseTo(0.672, 6);
   });
 

@@ -30,20 +30,20 @@ it.each([
   expect(calculateCokeBalance(INPUTS).value[key]).toBeCloseTo(expected, 3);
 });
 
-it('gives CSR as the blend mean ± 6', () => {
+it('returns CSR as the blend mean ± 6', () => {
   expect(calculateCokeBalance(INPUTS).value.csr).toEqual({ value: 65, min: 59, max: 71 });
 });
 
-it('gives the lowest CRI for the highest CSR', () => {
+it('returns the lowest CRI for the highest CSR', () => {
   expect(calculateCokeBalance(INPUTS).value.cri.min).toBeCloseTo(20, 6);
 });
 
-it('refuses products that weigh more than the coal', () => {
+it('rejects products that weigh more than the coal', () => {
   expect(calculateCokeBalance({ ...INPUTS, gasNm3PerT: 500 }).error).toEqual({
     code: 'byProductsExceedVolatiles',
   });
 });
 
-it('refuses an empty blend', () => {
+it('rejects an empty blend', () => {
   expect(calculateCokeBalance({ ...INPUTS, blend: [] }).error).toEqual({ code: 'blendTotal', totalPct: 0 });
 });

@@ -13,7 +13,7 @@ it.each([
   [378, 1.22, 3.64e6],
   [312, 1.15, 2.85e6],
 ])(
-  'gives the published capacity of the %d m² RINL sinter machine within 0.5 %%',
+  'returns the published capacity of the %d m² RINL sinter machine within 0.5 %%',
   (areaM2, productivityTPerM2H, publishedTpy) => {
     expect(
       calculateSinterCapacity(areaM2, { productivityTPerM2H, operatingDays: 330 }) / publishedTpy,
@@ -21,14 +21,14 @@ it.each([
   },
 );
 
-it('gives the published 2.6 Mt/y of the 342 m² Zhaofeng grate', () => {
+it('returns the published 2.6 Mt/y of the 342 m² Zhaofeng grate', () => {
   expect(calculatePelletCapacity(342, { grateFactorTPerM2D: 23, operatingDays: 330 }) / 1e6).toBeCloseTo(
     2.6,
     2,
   );
 });
 
-it('gives the published 3.70 Mt/y of the 335 RINL ovens within 2.5 %', () => {
+it('returns the published 3.70 Mt/y of the 335 RINL ovens within 2.5 %', () => {
   expect(Math.abs(calculateCokeCapacity(335, RINL_OVENS) / 3.7e6 - 1)).toBeLessThan(0.025);
 });
 

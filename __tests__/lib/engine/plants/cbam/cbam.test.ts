@@ -20,7 +20,7 @@ describe('the Commission’s example', () => {
     ['balanceTco2', 7_866_044],
     ['gasExportTco2', 478_959],
     ['directTco2', 7_387_085],
-  ])('gives %s within 0.01 %%', (key, published) => {
+  ])('returns %s within 0.01 %%', (key, published) => {
     expect(Math.abs(emissions[key] / published - 1)).toBeLessThan(0.0001);
   });
 
@@ -28,11 +28,11 @@ describe('the Commission’s example', () => {
     ['directSee', 1.539],
     ['indirectSee', 0.028],
     ['totalSee', 1.567],
-  ])('gives %s', (key, published) => {
+  ])('returns %s', (key, published) => {
     expect(emissions[key]).toBeCloseTo(published, 3);
   });
 
-  it('gives a free allocation of 1.209 for pig iron with 1.4 t of sinter', () => {
+  it('returns a free allocation of 1.209 for pig iron with 1.4 t of sinter', () => {
     expect(calculateCbamCertificates(SHIPMENT).freeAllocationPerT).toBeCloseTo(1.209, 3);
   });
 });
@@ -41,7 +41,7 @@ it('never lets the gas deduction make direct emissions negative', () => {
   expect(calculateCbamEmissions({ ...COMMISSION_EXAMPLE, exportedGasTj: 1e6 }).directTco2).toBe(0);
 });
 
-it('needs no certificates below the free allocation', () => {
+it('requires no certificates below the free allocation', () => {
   expect(calculateCbamCertificates({ ...SHIPMENT, see: 1 }).costEur).toBe(0);
 });
 

@@ -28,7 +28,7 @@ it('lasts as long as the longest path', () => {
   expect(calculateSchedule(DIAMOND).value.durationDays).toBe(3 + 10 + 2);
 });
 
-it('gives the shorter branch the difference as float', () => {
+it('assigns the shorter branch the difference as float', () => {
   expect(calculateSchedule(DIAMOND).value.tasks.map((task) => task.floatDays)).toEqual([0, 0, 0, 6]);
 });
 

@@ -39,7 +39,7 @@ describe('sizing', () => {
     [4, 1],
     [4.1, 2],
     [30, 8],
-  ])('gives %d Mt/y %d furnace(s) of at most 5,500 m³', (capacityMtpa, expectedCount) => {
+  ])('sizes %d Mt/y as %d furnace(s) of at most 5,500 m³', (capacityMtpa, expectedCount) => {
     expect(getFacility('blastFurnace', { capacityMtpa }).count.value).toBe(expectedCount);
   });
 
@@ -64,7 +64,7 @@ describe('sizing', () => {
     expect(flow.annualKt.cokingCoal.value).toBe(0);
   });
 
-  it('needs coking coal for the yield and the breeze', () => {
+  it('requires coking coal for the yield and the breeze', () => {
     const { flow } = evaluateTestProject({ overrides: { cokeYieldPct: 76 } }).plan;
 
     expect(flow.annualKt.cokingCoal.value).toBeCloseTo(1200 / 0.76 / 0.9);
@@ -84,7 +84,7 @@ describe('overrides', () => {
     ).toBe(3);
   });
 
-  it('gives each entered furnace its own stoves', () => {
+  it('assigns each entered furnace its own stoves', () => {
     expect(getFacility('stoves', { facilities: [{ type: 'blastFurnace', count: 3 }] }).count.value).toBe(3);
   });
 
@@ -107,7 +107,7 @@ describe('scaling', () => {
     ['areaHa', 28],
     ['headcount', 450],
     ['powerMw', (3000 * 135) / 8760],
-  ])('gives the 3 Mt/y furnace plant its reference %s', (key, expected) => {
+  ])('assigns the 3 Mt/y furnace plant its reference %s', (key, expected) => {
     expect(sumBy(FURNACE_TYPES, (type) => getFacility(type)[key].value)).toBeCloseTo(expected);
   });
 

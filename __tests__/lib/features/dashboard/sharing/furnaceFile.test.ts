@@ -46,7 +46,7 @@ const createRecord = (id, data) => ({
 });
 
 describe('a sent file', () => {
-  it('holds no other furnace, price, recovery code, purchase or preference', async () => {
+  it('contains no other furnace, price, recovery code, purchase or preference', async () => {
     const phone = await createSender();
     await addNamedFurnace(phone.connection, 'Secret furnace');
     await seedPremium(phone.connection);
@@ -65,7 +65,7 @@ describe('a sent file', () => {
     expect(secrets.filter((secret) => text.includes(secret))).toEqual([]);
   });
 
-  it('holds no deleted text', async () => {
+  it('contains no deleted text', async () => {
     const phone = await createSender();
     await saveRecord(phone.connection, SHIFT_NOTES_TABLE, {
       id: 'note',
@@ -133,7 +133,7 @@ describe('a routine file', () => {
     ['an old cast that is still open', 'casts', 'open'],
     ['an old cast that was just corrected', 'casts', 'cast-1400'],
     ['the old round in which a tuyere was plugged', 'tuyere_rounds', 'plugged'],
-  ])('holds %s', async (_description, tableName, id) => {
+  ])('contains %s', async (_description, tableName, id) => {
     expect((await readFurnace(receiver))[tableName]).toContainEqual(expect.objectContaining({ id }));
   });
 

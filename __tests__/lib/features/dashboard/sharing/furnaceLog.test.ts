@@ -75,7 +75,7 @@ describe('a cast that two phones numbered differently', () => {
     return [first, second];
   }
 
-  it('holds the ladles and samples of both numbers', async () => {
+  it('contains the ladles and samples of both numbers', async () => {
     const phones = await logTwice();
 
     await crossFiles(...phones);

@@ -231,7 +231,7 @@ describe('the same cast on two phones', () => {
     expect((await readFurnace(first)).casts).toHaveLength(2);
   });
 
-  it('holds the values of both on both phones after crossed files', async () => {
+  it('contains the values of both on both phones after crossed files', async () => {
     const phones = await logTwice(['10:00', null], ['10:03', '12:02'], { ironT: 412 });
 
     await crossFiles(...phones);

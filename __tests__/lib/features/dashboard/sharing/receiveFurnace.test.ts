@@ -72,7 +72,7 @@ it('counts what is added, changed and deleted', async () => {
 it.each([
   ['si', '400\u00A0t', '412\u00A0t'],
   ['us', '441\u00A0NT', '454\u00A0NT'],
-])('shows the old and the new value in %s units', async (system, oldText, newText) => {
+])('displays the old and the new value in %s units', async (system, oldText, newText) => {
   selectUnits(system);
   const [sender, receiver] = await createPhonePair(seedCast);
   await patchRecord(sender, CASTS_TABLE, 'cast', { ironT: 412 });
@@ -85,7 +85,7 @@ it.each([
   ]);
 });
 
-it('shows the first settings of a furnace as a change of its defaults', async () => {
+it('displays the first settings of a furnace as a change of its defaults', async () => {
   const [sender, receiver] = await createPhonePair();
   const settings = await readFurnaceRecord(sender.connection, SHIFT_SETTINGS_TABLE, FURNACE_ID);
   await saveRecord(sender.connection, SHIFT_SETTINGS_TABLE, { ...settings, shiftStartMinute: 420 });
@@ -98,7 +98,7 @@ it('shows the first settings of a furnace as a change of its defaults', async ()
 it.each([
   ['a', 'b'],
   ['b', 'a'],
-])('shows a cast that both phones logged, as %s and %s, as one change', async (senderId, receiverId) => {
+])('displays a cast that both phones logged, as %s and %s, as one change', async (senderId, receiverId) => {
   const [sender, receiver] = await createPhonePair();
   await addCast(receiver.connection, getTimestamp('10:00'), null, { id: receiverId, castNo: '1839' });
   await addCast(sender.connection, getTimestamp('10:00'), getTimestamp('12:00'), { id: senderId });

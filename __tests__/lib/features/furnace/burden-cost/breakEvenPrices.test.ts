@@ -172,7 +172,7 @@ describe('an injectant', () => {
   const pricesByMaterial = Object.fromEntries(furnaceBurden.materials.map(({ id }) => [id, 0]));
   const settings = { ...createCostSettings(furnaceBurden.furnace.id), coalPricePerT: 0, pricesByMaterial };
 
-  it('needs a price', () => {
+  it('requires a price', () => {
     expect(listUnpricedNames(furnaceBurden, settings)).toEqual(['Natural gas']);
   });
 

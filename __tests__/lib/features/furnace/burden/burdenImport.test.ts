@@ -118,7 +118,7 @@ describe('the template', () => {
     expect(await importMaterials(await writeTemplate(materials), materials)).toEqual(materials);
   });
 
-  it('carries every material to another burden', async () => {
+  it('transfers every material to another burden', async () => {
     const materials = await importMaterials(await writeTemplate(editedMaterials), []);
 
     expect(materials).toMatchObject(editedMaterials.map(({ name, type, fe, c }) => ({ name, type, fe, c })));

@@ -51,7 +51,7 @@ it('doubles the velocity when half the tuyeres are plugged', () => {
   expect(halfOpen).toBeCloseTo(2 * allOpen, 6);
 });
 
-it('refuses more open tuyeres than the furnace has', () => {
+it('rejects more open tuyeres than the furnace has', () => {
   expect(evaluateInputs({ openTuyereCount: 29 }).error).toMatch(/cannot exceed the 28 tuyeres/);
 });
 

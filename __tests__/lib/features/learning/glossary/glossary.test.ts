@@ -50,7 +50,7 @@ it('ranks a match in the label above a match in the meaning', () => {
   expect(searchGlossary(entries, 'taphole')[0].label).toBe('Taphole');
 });
 
-it('gives the typical value of a material input for each material type', () => {
+it('returns the typical value of a material input for each material type', () => {
   const { definition } = entries.find(({ meaning }) => meaning.startsWith('Total iron in the material'));
 
   expect(definition.defaultValue).toMatch(
@@ -58,7 +58,7 @@ it('gives the typical value of a material input for each material type', () => {
   );
 });
 
-it('gives the typical value of a coal input for each coal type', () => {
+it('returns the typical value of a coal input for each coal type', () => {
   const { definition } = entries.find(({ meaning }) => meaning.startsWith('Total sulphur in the coal'));
 
   expect(definition.defaultValue).toMatch(/^Hard coking coal 0\.6\s%\n/);

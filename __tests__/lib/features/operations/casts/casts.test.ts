@@ -45,7 +45,7 @@ it('reads only the last cast from before the balance window', async () => {
   expect((await readHearthLog(connection, furnaceId, getTimeMs('12:00', 20))).casts).toEqual([DRY_CAST]);
 });
 
-it('refuses a balance with an unreadable cast', async () => {
+it('rejects a balance with an unreadable cast', async () => {
   await connection.runAsync(`UPDATE casts SET data = json_remove(data, '$.tapholeNo')`, []);
 
   await expect(readHearthLog(connection, furnaceId, getTimeMs('13:00'))).rejects.toThrow(

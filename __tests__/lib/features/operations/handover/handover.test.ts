@@ -94,7 +94,7 @@ it.each([
   });
 });
 
-it('hands over a cast that is past its timeout as unconfirmed', () => {
+it('reports a cast that is past its timeout as unconfirmed', () => {
   const casts = [DRY_CAST, createTestCast({ opened: '12:30', slag: '12:35' })];
   const openRecords = { ...records, hearthLog: { ...records.hearthLog, casts } };
 

@@ -93,7 +93,7 @@ describe('a wall that was worn to 550 mm and has cooled', () => {
     ]);
   });
 
-  it('shows the same carbon for depths that are measured from the shell', async () => {
+  it('displays the same carbon for depths that are measured from the shell', async () => {
     await updateWearSettings(connection, furnace.id, (settings) => ({
       ...settings,
       wall: { ...EXAMPLE_WALL, datumOffsetMm: 300 },
@@ -125,7 +125,7 @@ describe('a wall that was worn to 550 mm and has cooled', () => {
     expect(await readCarbon()).toBe(550);
   });
 
-  it('loses its history when the past high is excluded', async () => {
+  it('drops its history when the past high is excluded', async () => {
     await seedEvent('exclusion', 5000, { until: getTimeAgo(5000), sensors: 'all' });
 
     expect((await readStatus()).statusLabel).toEqual({ tone: 'amber', label: 'History missing' });
@@ -158,7 +158,7 @@ describe('a wall that was worn to 550 mm and has cooled', () => {
     });
   });
 
-  it('shows no skull within two days of a logged stop', async () => {
+  it('displays no skull within two days of a logged stop', async () => {
     await saveRecord(connection, DELAYS_TABLE, {
       id: createId(),
       furnaceId: furnace.id,
@@ -220,7 +220,7 @@ describe('a sound point', () => {
     ['wallCarbonAmberMm', 800],
     ['wallFluxAmberKwPerM2', 5],
     ['coldFaceAmberC', 60],
-  ])('turns amber with the plant’s own %s', async (key, value) => {
+  ])('becomes amber with the plant’s own %s', async (key, value) => {
     await updateWearSettings(connection, furnace.id, (settings) => ({
       ...settings,
       inputs: { ...settings.inputs, [key]: value },

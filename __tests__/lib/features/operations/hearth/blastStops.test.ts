@@ -56,14 +56,14 @@ it('counts production again when a cast opens', () => {
   expect(getStoredIron('12:30', [createStop('12:10')], [createTestCast({ opened: '12:30' })])).toBe(30);
 });
 
-it('believes the stop again when it is confirmed in the minute of that cast', () => {
+it('restores the stop when it is confirmed in the minute of that cast', () => {
   expect(
     evaluateAt('12:30', [createStop('12:10', { confirmed: '12:30' })], [createTestCast({ opened: '12:30' })])
       .stop.doubt,
   ).toBeNull();
 });
 
-it('needs no answer during ten hours of a stop with an entered end', () => {
+it('requires no answer during ten hours of a stop with an entered end', () => {
   const evaluation = evaluateAt('22:00', [createStop('12:10', { ended: '23:00', confirmed: '12:10' })]);
 
   expect(evaluation).toMatchObject({
@@ -73,7 +73,7 @@ it('needs no answer during ten hours of a stop with an entered end', () => {
   });
 });
 
-it('doubts a stop with an entered end when a cast opens', () => {
+it('marks a stop with an entered end as unconfirmed when a cast opens', () => {
   expect(
     evaluateAt(
       '15:00',
@@ -87,7 +87,7 @@ it('preserves the full rate on reduced blast', () => {
   expect(getStoredIron('12:50', [createStop('12:10', { kind: 'reduced' })])).toBe(50);
 });
 
-it('stays red when the blast comes off on a full hearth', () => {
+it('remains red when the blast comes off on a full hearth', () => {
   expect(evaluateAt('13:50', [createStop('13:40')]).status).toBe('red');
 });
 

@@ -243,7 +243,7 @@ describe('unknown levels', () => {
     expect(getStoredIronT(log, '14:00')).toBe(90);
   });
 
-  it('stays stale after a rate edit', () => {
+  it('remains stale after a rate edit', () => {
     const log = applyEdits([enterRate(70, '20:00')], createHearthLog({ casts: [DRY_CAST] }));
 
     expect(evaluateLog(log, getTimeMs('20:00')).unknownReason).toBe('stale');

@@ -59,7 +59,7 @@ describe('log-ladle-weights.xlsx', () => {
     expect(await readLadles()).toMatchObject({ questions: [], findings: [], warnings: [] });
   });
 
-  it('asks a furnace with another production day for the evening', async () => {
+  it('prompts a furnace with another production day for the evening', async () => {
     expect((await readSample('log-ladle-weights.xlsx')).questions).toMatchObject([
       { text: 'A row dated 5 Mar 2026 says 22:30. On which evening was that?' },
     ]);
@@ -153,7 +153,7 @@ describe('log-shift-report-chinese.xls', () => {
   });
 });
 
-it('refuses log-works-day-chinese.xls, and points to the template', async () => {
+it('rejects log-works-day-chinese.xls, and points to the template', async () => {
   const { error } = await parseLogFile(
     readFixture('plant-files/log-works-day-chinese.xls'),
     'log-works-day-chinese.xls',

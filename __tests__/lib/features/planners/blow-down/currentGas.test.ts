@@ -22,7 +22,7 @@ it('keeps a safe reading green for 30 minutes', () => {
   expect(listTones('02:30')).toEqual(['green', 'green', 'green']);
 });
 
-it('turns a safe reading amber after 30 minutes', () => {
+it('classifies a safe reading as amber after 30 minutes', () => {
   expect(listTones('02:31')).toEqual(['amber', 'amber', 'amber']);
 });
 
@@ -30,7 +30,7 @@ it('treats a reading with a future time as stale', () => {
   expect(listTones('01:00')).toEqual(['amber', 'amber', 'amber']);
 });
 
-it('shows a reading that was entered after the clock was set back', () => {
+it('displays a reading that was entered after the clock was set back', () => {
   const reading = createGasReading('01:00', { oxygenPct: 1.2 });
   const gasReadings = [SAFE_READING, { ...reading, enteredAt: reading.at }];
 
@@ -47,20 +47,20 @@ it('does not refresh a quantity that the latest reading omits', () => {
   expect(listTones('03:00', { gasReadings })).toEqual(['green', 'amber', 'amber']);
 });
 
-it('shows H2 and O2 in red while the analyser is lost', () => {
+it('displays H2 and O2 in red while the analyser is lost', () => {
   expect(listTones('02:00', { lostSystems: ['analyser'] })).toEqual(['red', 'red', 'green']);
 });
 
-it('shows a top temperature above the bag filter limit in amber', () => {
+it('displays a top temperature above the bag filter limit in amber', () => {
   expect(listTones('02:00', { options: { hasBagFilter: true } })[2]).toBe('amber');
 });
 
-it('asks for a quantity that the log has never had', () => {
+it('prompts for a quantity that the log has never had', () => {
   expect(listAdvice('02:00', [{ ...SAFE_READING, oxygenPct: null }])).toEqual([
     matchFinding('amber', 'O₂: no reading'),
   ]);
 });
 
-it('gives no advice before the first reading', () => {
+it('returns no advice before the first reading', () => {
   expect(listAdvice('02:00', [])).toEqual([]);
 });

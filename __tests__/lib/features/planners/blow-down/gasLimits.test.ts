@@ -15,7 +15,7 @@ it.each([
   [{ topTempC: 400 }, 'amber', 'Reduce the blast'],
   [{ topTempC: 401 }, 'red', 'Reduce the blast'],
   [{ topTempC: 199 }, 'red', 'Water is reaching the bed'],
-])('answers %j in %s with "%s"', (values, tone, expectedText) => {
+])('returns %j in %s with "%s"', (values, tone, expectedText) => {
   expect(listAdvice(createGasReading('02:00', values))).toEqual([matchFinding(tone, expectedText)]);
 });
 
@@ -34,7 +34,7 @@ it('keeps a red O2 in force when a later reading omits O2', () => {
   expect(findings).toEqual([matchFinding('red', 'O₂')]);
 });
 
-it('goes by the time of a reading and not by the order of entry', () => {
+it('orders by the time of a reading and not by the order of entry', () => {
   const findings = listAdvice(
     createGasReading('03:00', { oxygenPct: 1.2 }),
     createGasReading('02:00', { oxygenPct: 0.1 }),
@@ -43,7 +43,7 @@ it('goes by the time of a reading and not by the order of entry', () => {
   expect(findings).toEqual([matchFinding('red', 'O₂')]);
 });
 
-it('makes a lost purge red', () => {
+it('classifies a lost purge as red', () => {
   expect(evaluateBlowDown({ lostSystems: ['purge'] }).findings.timeline).toEqual([
     matchFinding('red', 'Purge lost'),
   ]);

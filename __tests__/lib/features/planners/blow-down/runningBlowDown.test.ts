@@ -15,7 +15,7 @@ import { summarizePlan } from '@/lib/features/planners/plans/summarizePlan';
 const NOW_MS = Date.parse('2027-03-10T12:00:00Z');
 const SAFE_VALUES = { hydrogenPct: 3, oxygenPct: 0.2, topTempC: 330 };
 
-it('keeps its coke rate when the furnace’s burden changes after the start', () => {
+it('retains its coke rate when the furnace’s burden changes after the start', () => {
   const { plan, basis, result } = evaluateBlowDown();
   const started = startBlowDown(plan, basis, '2027-03-10T00:00:00.000Z');
 

@@ -44,7 +44,7 @@ it.each([
   expect(evaluateBlowIn(example).findings[stepId]).toContainEqual(matchFinding(tone, text));
 });
 
-it('holds every hour of a blow-in to its highest blast', () => {
+it('limits every hour of a blow-in to its highest blast', () => {
   const { result } = evaluateBlowIn({ inputs: { maxBlastNm3min: 500 } });
 
   expect(Math.max(...result.hours.map((hour) => hour.blastNm3min.value))).toBe(500);

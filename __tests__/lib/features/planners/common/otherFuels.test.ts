@@ -29,7 +29,7 @@ it('replaces 70 kg/t of natural gas with 71.4 kg/t of coke', () => {
   expect(calculateStop(basis).cokeKgPerThm.value - basis.normalResult.cokeKgPerThm).toBeCloseTo(71.4, 6);
 });
 
-it('gives a stop burden without scrap the coke rate that it states', () => {
+it('assigns a stop burden without scrap the coke rate that it states', () => {
   const basis = createBasis({ added: [{ type: 'scrap', chargeKg: 4000 }] });
   const { cokeKgPerThm, oreRatio } = calculateStop(basis);
   const { values } = evaluateBlowDown();

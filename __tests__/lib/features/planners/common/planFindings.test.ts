@@ -56,7 +56,7 @@ it.each([
   ['Every tuyere is plugged', { inputs: { pluggedTuyereCount: 50 } }],
   ['more open tuyeres', { overrides: [createOverride('openTuyereCount', 3, 50)] }],
   ['Cast 2 is not later', { overrides: [createOverride('castTimeH', 2, 1)] }],
-])('refuses a blow-in with the message "%s"', (expectedText, example) => {
+])('rejects a blow-in with the message "%s"', (expectedText, example) => {
   expect(evaluateBlowIn(example).failure.text).toContain(expectedText);
 });
 
@@ -68,7 +68,7 @@ it.each([
   ['Cast 3 must open between', { overrides: [createOverride('castOpenH', 3, 0.5)] }],
   ['Cast 1 must open between', { overrides: [createOverride('castOpenH', 1, 60)] }],
   ['coke cover is larger', { inputs: { coverCokeT: 5000 } }],
-])('refuses a blow-down with the message "%s"', (expectedText, example) => {
+])('rejects a blow-down with the message "%s"', (expectedText, example) => {
   expect(evaluateBlowDown(example).failure.text).toContain(expectedText);
 });
 
@@ -91,7 +91,7 @@ it.each([
   ],
   ['timeline', 'above the furnace’s rated', { overrides: [createOverride('blastNm3min', 3, 9000)] }],
   ['tapping', 'Slag rises', { overrides: [createOverride('castTimeH', 1, 26)] }],
-])('makes the blow-in step %s invalid with "%s"', (stepId, expectedText, example) => {
+])('invalidates the blow-in step %s with "%s"', (stepId, expectedText, example) => {
   expect(evaluateBlowIn(example).findings[stepId]).toContainEqual(matchFinding('red', expectedText));
 });
 
@@ -112,7 +112,7 @@ it.each([
     'not dry at blast off',
     { purpose: 'tuyere', overrides: [createOverride('castOpenH', 3, -0.1)] },
   ],
-])('makes the blow-down step %s invalid with "%s"', (stepId, expectedText, example) => {
+])('invalidates the blow-down step %s with "%s"', (stepId, expectedText, example) => {
   expect(evaluateBlowDown(example).findings[stepId]).toContainEqual(matchFinding('red', expectedText));
 });
 

@@ -45,7 +45,7 @@ describe.each([
     expect(kinds).toEqual(expect.arrayContaining(['figures', 'chart', 'table', 'checklist']));
   });
 
-  it('says first in its advice that it breaches a limit', () => {
+  it('states first in its advice that it breaches a limit', () => {
     const [, adviceSection] = listSections(evaluatePlan({ inputs: { b2: 1.4 } }));
 
     expect(adviceSection.items[0].text).toContain('breaches a safety limit');

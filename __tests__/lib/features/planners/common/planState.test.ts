@@ -42,7 +42,7 @@ describe('the state', () => {
     expect(setOverride(createBlowIn({ state: 'done' }), BLANK_KEY, 300).state).toBe('ready');
   });
 
-  it('stays done on a change of step', () => {
+  it('remains done on a change of step', () => {
     expect(openStep(createBlowIn({ state: 'done' }), 'inputs').state).toBe('done');
   });
 
@@ -58,7 +58,7 @@ describe('a change of purpose', () => {
     expect(editPlan(createBlowIn(), { purpose: 'banked' }).name).toBe('Blow-in from banked');
   });
 
-  it('keeps the number of a default name', () => {
+  it('retains the number of a default name', () => {
     const second = numberPlanName(createBlowIn(), [createBlowIn()]);
 
     expect(editPlan(second, { purpose: 'banked' }).name).toBe('Blow-in from banked 2');
@@ -76,11 +76,11 @@ describe('a change of purpose', () => {
     expect(editPlan(changed, { purpose: 'new' }).overrides).toEqual([{ ...BLANK_KEY, value: 300 }]);
   });
 
-  it('keeps the user’s name', () => {
+  it('retains the user’s name', () => {
     expect(editPlan(createBlowIn({ name: 'March' }), { purpose: 'banked' }).name).toBe('March');
   });
 
-  it('keeps the user’s checklist items', () => {
+  it('retains the user’s checklist items', () => {
     expect(listChecklistItems(createBlowIn(CUSTOM_CHECKLIST), [])).toMatchObject([
       { text: 'Call the laboratory', done: true },
     ]);

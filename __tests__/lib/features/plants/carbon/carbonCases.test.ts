@@ -20,11 +20,11 @@ function evaluateCase(fields) {
   return evaluateFootprint(resolveTestCase(fields).site);
 }
 
-it.each(['route', ...CARBON_PLANTS])('gives a plausible result for the typical %s case', (plant) => {
+it.each(['route', ...CARBON_PLANTS])('returns a plausible result for the typical %s case', (plant) => {
   expect(summarizeFootprint(evaluateCase({ plant }).value, plant).advice).toEqual([]);
 });
 
-it('turns a result outside the plausible range amber', () => {
+it('classifies a result outside the plausible range as amber', () => {
   const footprint = evaluateCase({ inputs: { sinter: { coke: 120 } } }).value;
 
   expect(summarizeFootprint(footprint, 'sinter').total.status).toEqual({
@@ -39,7 +39,7 @@ it('names the plant and both amounts when more carbon leaves than enters', () =>
   );
 });
 
-it('leaves out a plant whose product the furnace does not use', () => {
+it('omits a plant whose product the furnace does not use', () => {
   expect(Object.keys(evaluateCase({ inputs: { bf: { pellet: 0 } } }).value.plants)).toEqual([
     'sinter',
     'coke',
@@ -54,7 +54,7 @@ it('deducts hot metal carbon in an empty case once the furnace has coke', () => 
 });
 
 describe('convertBasis', () => {
-  it('keeps the result', () => {
+  it('retains the result', () => {
     const converted = convertBasis(resolveTestCase(FOUR_PLANT_ROUTE).carbonCase, 'total').value;
 
     expect(converted.inputs.sinter.coke).toBe(60_000);
@@ -64,7 +64,7 @@ describe('convertBasis', () => {
     );
   });
 
-  it('refuses entered totals that have no output', () => {
+  it('rejects entered totals that have no output', () => {
     const { carbonCase } = resolveTestCase({ defaultsSource: 'zero', inputs: { bf: { coke: 400 } } });
 
     expect(convertBasis(carbonCase, 'perTonne').error).toBe('Blast furnace: enter the output first.');

@@ -11,16 +11,16 @@ const plantCases = ['sinter', 'coke', 'pellet'].map((plant) => createPlantCase(p
 const [sinterCase, ...otherCases] = plantCases;
 const linkedValues = deriveLinkedValues({ furnaceBurden, plantCases }).value;
 
-it('takes the dry coke rate of the burden', () => {
+it('uses the dry coke rate of the burden', () => {
   expect(linkedValues.rates.bf.coke).toBeCloseTo(evaluateBurden(furnaceBurden).value.result.cokeKgPerThm, 0);
 });
 
-it('takes the coal per tonne of coke from the yield', () => {
+it('derives the coal per tonne of coke from the yield', () => {
   // The default blend has 24.7 % volatile matter, so the yield is 75.3 / 99 + 0.01.
   expect(linkedValues.rates.coke.cokingCoal).toBe(1298);
 });
 
-it('gives a plausible route from the default burden and plant cases', () => {
+it('returns a plausible route from the default burden and plant cases', () => {
   const { site } = resolveTestCase({ defaultsSource: 'linked', linkedValues });
 
   expect(summarizeFootprint(evaluateFootprint(site).value, 'route').advice).toEqual([]);

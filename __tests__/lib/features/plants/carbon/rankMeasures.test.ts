@@ -54,7 +54,7 @@ it('recalculates a combination instead of adding its effects', () => {
   expect(combineMeasures('turbineKwhPerThm', 'cleanPowerPct').footprintKgPerT).toBeCloseTo(-59.96 * 0.71, 6);
 });
 
-it('gives no combined change when every measure is excluded', () => {
+it('returns no combined change when every measure is excluded', () => {
   expect(combineMeasures().footprintKgPerT).toBe(0);
 });
 
@@ -70,7 +70,7 @@ it('ranks coke savings for a works that burns all its top gas in its own plants'
   expect(getEffect('blastTemperatureRiseC', { inputs }).value.footprintKgPerT).toBeLessThan(0);
 });
 
-it('refuses an amount that saves more coke than the furnace uses', () => {
+it('rejects an amount that saves more coke than the furnace uses', () => {
   const fields = { inputs: { bf: { coke: 10, charcoal: 400 } }, measures: { hydrogenKgPerThm: 20 } };
 
   expect(getEffect('hydrogenKgPerThm', fields).error).toMatch(/Use smaller amounts/);

@@ -33,7 +33,7 @@ function listAdvice(plantCase) {
   return listPlantAdvice(evaluatePlantCase(plantCase).value);
 }
 
-it.each(PLANTS)('needs no advice for the default %s case', (plant) => {
+it.each(PLANTS)('returns no advice for the default %s case', (plant) => {
   expect(listAdvice(createTestCase(plant))).toEqual([]);
 });
 
@@ -79,7 +79,7 @@ it.each([
   [0.31, 1],
   [0.79, 1],
   [0.8, 0],
-])('gives pellets of B2 %d a count of %d swelling warnings', (targetB2, expectedCount) => {
+])('assigns pellets of B2 %d a count of %d swelling warnings', (targetB2, expectedCount) => {
   expect(
     listAdvice(createTestCase('pellet', { targetB2 })).filter(({ text }) => text.includes('swell')),
   ).toHaveLength(expectedCount);

@@ -36,7 +36,7 @@ it.each([
   ['M41', 380],
   ['N41', 3135],
   ['M45', 100_000],
-])('gives the number for workbook cell %s', (address, expected) => {
+])('returns the number for workbook cell %s', (address, expected) => {
   const rows = buildPaper(buildWorkingPaperSpreadsheet, FOUR_PLANT_ROUTE).sheets.flatMap(
     (sheet) => sheet.rows,
   );
@@ -72,7 +72,7 @@ it('marks the default certificate price as second-hand', () => {
   expect(rows).toContainEqual(['Certificate price', 82.32, '€', 'Q3 2026, second-hand']);
 });
 
-it('gives the evidence level of each method in the spreadsheet', () => {
+it('returns the evidence level of each method in the spreadsheet', () => {
   const { rows } = buildPaper(buildWorkingPaperSpreadsheet, {}).sheets.find(({ name }) => name === 'Method');
 
   expect(rows.map((row) => row[1])).toEqual(['Published', 'Published', 'Published, second-hand', 'Derived']);

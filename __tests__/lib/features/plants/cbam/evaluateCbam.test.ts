@@ -17,11 +17,11 @@ it.each([
   ['directSee', 1.61356],
   ['indirectSee', 0.0441],
   ['totalSee', 1.65766],
-])('gives %s of pig iron from the four-plant route', (key, expected) => {
+])('returns %s of pig iron from the four-plant route', (key, expected) => {
   expect(evaluateRoute().good.emissions[key]).toBeCloseTo(expected, 5);
 });
 
-it('gives the 2027 free allocation and certificates of the four-plant route', () => {
+it('returns the 2027 free allocation and certificates of the four-plant route', () => {
   expect(evaluateRoute({ year: 2027 }).onActualData).toMatchObject({
     freeAllocationPerT: expect.closeTo(1.1571, 5),
     certificatesPerT: expect.closeTo(0.50056, 5),
@@ -32,16 +32,16 @@ it.each([
   [2026, 1.60325],
   [2027, 1.8865],
   [2034, 3.289],
-])('gives the certificates for Indian pig iron on default values in %d', (year, expected) => {
+])('returns the certificates for Indian pig iron on default values in %d', (year, expected) => {
   expect(evaluateRoute({ year }).onDefaultValues.certificatesPerT).toBeCloseTo(expected, 5);
 });
 
-it('gives sinter and pellets one joint figure', () => {
+it('assigns sinter and pellets one joint figure', () => {
   // (1.2 × 0.24147 + 0.3 × 0.08299 + 0.0441) / 1.5
   expect(evaluateRoute({}, 'sinteredOre').good.emissions.totalSee).toBeCloseTo(0.23918, 4);
 });
 
-it('gives the same emissions with bought coke as with own coke', () => {
+it('returns the same emissions with bought coke as with own coke', () => {
   expect(evaluateRoute({ boughtPlants: ['coke'] }).good.emissions).toEqual(evaluateRoute().good.emissions);
 });
 
@@ -112,7 +112,7 @@ it('warns when the furnace behind pig iron is implausible', () => {
   ]);
 });
 
-it('says that a coke case has no CBAM good', () => {
+it('states that a coke case has no CBAM good', () => {
   expect(evaluateCbam(resolveTestCase({ plant: 'coke' }), 'sinteredOre').error).toMatch(
     /Coke is outside CBAM/,
   );
@@ -156,7 +156,7 @@ it('returns red advice for a shipment above the site’s output', () => {
   });
 });
 
-it('keeps the shipment of sintered ore apart from that of pig iron', () => {
+it('separates the shipment of sintered ore from that of pig iron', () => {
   const fields = { cbam: { country: 'India', inputs: { shipmentT: 500, oreShipmentT: 70 } } };
 
   expect([evaluateRoute(fields).shipmentT, evaluateRoute(fields, 'sinteredOre').shipmentT]).toEqual([

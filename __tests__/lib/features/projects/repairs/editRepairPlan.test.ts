@@ -40,13 +40,13 @@ describe('the linked plans of a 30-day repair', () => {
   });
 });
 
-it('takes the capacity of a furnace that is linked later', () => {
+it('uses the capacity of a furnace that is linked later', () => {
   const furnace = createFurnace({ ratedOutputTpd: 4500 });
 
   expect(linkFurnace(REPAIR, furnace, null).capacityMtpa).toBe(getFurnaceCapacity(furnace));
 });
 
-it('keeps a typed capacity when a furnace is linked', () => {
+it('retains a typed capacity when a furnace is linked', () => {
   expect(linkFurnace({ ...REPAIR, capacityMtpa: 3 }, createFurnace(), null).capacityMtpa).toBe(3);
 });
 
@@ -60,7 +60,7 @@ it('rejects an outage start before the end of started preparation', () => {
   expect(setOutageStart(STARTED, new Date(2027, 1, 1)).error).toMatch(/Preparation has started/);
 });
 
-it('keeps an entered outage start when a task is shortened', () => {
+it('retains an entered outage start when a task is shortened', () => {
   const plan = setOutageStart(REPAIR, new Date(2028, 0, 10)).value;
 
   expect(getOutageStart({ ...plan, tasks: patchTaskEdit([], 'supply', { durationDays: 60 }) })).toBe(

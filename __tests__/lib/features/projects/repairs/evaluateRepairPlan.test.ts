@@ -65,15 +65,15 @@ it.each([
   expect(REPAIR_SCOPES.map((scope) => getSchedule({ unit, scope }).outageDays)).toEqual(expectedDays);
 });
 
-it('loses the output of the outage days', () => {
+it('drops the output of the outage days', () => {
   expect(getSchedule().lostProductionKt).toBeCloseTo((90 * 2000) / 350);
 });
 
-it('shows USD 15 to 60 per annual tonne for a reline', () => {
+it('displays USD 15 to 60 per annual tonne for a reline', () => {
   expect(getFigures().cost.note).toBe('Range 30.0–120.0');
 });
 
-it('shows an outage range of −15/+70 %', () => {
+it('displays an outage range of −15/+70 %', () => {
   expect(getFigures({ unit: 'cokeOvens', scope: 'rebuild' }).outage.note).toBe('Range 765–1,530');
 });
 
@@ -81,7 +81,7 @@ it('costs a sinter revamp at 20 % of a new plant', () => {
   expect(getSchedule({ unit: 'sinterPlant', capacityMtpa: 4 }).cost).toBeCloseTo(0.2 * 45 * 4);
 });
 
-it('keeps the outage when only the delivery is late', () => {
+it('retains the outage when only the delivery is late', () => {
   expect(getSchedule({ tasks: [{ id: 'supply', durationDays: 500 }] }).outageDays).toBe(90);
 });
 
@@ -107,7 +107,7 @@ it('moves entered task starts with the plan', () => {
   });
 });
 
-it('keeps a task name as text in the report', () => {
+it('retains a task name as text in the report', () => {
   const evaluation = evaluateTestPlan({ tasks: [{ id: 'stop', task: '<img src=x>' }] });
 
   expect(
@@ -115,7 +115,7 @@ it('keeps a task name as text in the report', () => {
   ).not.toContain('<img');
 });
 
-it('keeps the plan and clears its links when the furnace is deleted', async () => {
+it('retains the plan and clears its links when the furnace is deleted', async () => {
   const { connection } = await createTestDatabase();
   const furnace = createFurnace({ name: 'BF 2' });
   const blowDown = createLinkedPlan(furnace.id, createTestRepairPlan(), 'blowDown');

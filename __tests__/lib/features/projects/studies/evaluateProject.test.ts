@@ -114,7 +114,7 @@ it('commissions the battery, then the sinter plant, then the furnace', () => {
   ).toEqual(['heatUp', 'firstSinter', 'blowIn']);
 });
 
-it('takes 15 months of approvals, 30 to build and 3 to start a 3 Mt/y furnace alone', () => {
+it('schedules 15 months of approvals, 30 to build and 3 to start a 3 Mt/y furnace alone', () => {
   const { schedule } = evaluateTestProject({ sourcing: { sinter: 'buy', coke: 'buy' } });
 
   expect(schedule.value.durationDays / 30.44).toBeCloseTo(48, 0);
@@ -151,7 +151,7 @@ describe('prices', () => {
     expect(changeProjectCurrency(project, RUPEES).facilities[0].cost).toBe(850);
   });
 
-  it('keeps an entered cost when only the rate changes', () => {
+  it('retains an entered cost when only the rate changes', () => {
     const project = createTestProject({ ...RUPEES, budget: 20000 });
 
     expect(changeProjectCurrency(project, { currency: 'INR', exchangeRate: 90 }).budget).toBe(20000);

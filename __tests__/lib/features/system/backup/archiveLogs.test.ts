@@ -35,7 +35,7 @@ it('removes old records without leaving a deletion for other phones', async () =
   expect(result).toEqual({ count: 1, roundIds: ['new'], syncIds: ['new'] });
 });
 
-it('keeps the old round in which a tuyere was last seen plugged', async () => {
+it('retains the old round in which a tuyere was last seen plugged', async () => {
   const { roundIds } = await archiveRounds(
     ['old', 2024, { 1: 'dark', 2: 'plugged' }],
     ['new', 2026, { 1: 'bright' }],

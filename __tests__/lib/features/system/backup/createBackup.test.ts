@@ -91,7 +91,7 @@ it('stops an automatic backup when the secure store has lost the code', async ()
   expect(await runAutomaticBackup(device)).toMatchObject([{ failure: 'missingCode' }]);
 });
 
-it('keeps the recovery code when the online copy is deleted', async () => {
+it('retains the recovery code when the online copy is deleted', async () => {
   const device = await createBackedUpDevice();
 
   await deleteOnlineBackup(device, device.recoveryCode);

@@ -122,7 +122,7 @@ it('sends a suggestion that was unsent at the time of the backup', async () => {
   expect(target.server.posts).toEqual([{ path: '/suggestions', body: suggestion }]);
 });
 
-it('keeps the local entitlement', async () => {
+it('retains the local entitlement', async () => {
   const device = await createTestDevice();
   await seedPremium(device.connection);
 
@@ -131,7 +131,7 @@ it('keeps the local entitlement', async () => {
   expect(await countRows(device.connection, 'entitlements')).toBe(1);
 });
 
-it('takes no entitlement from a backup', async () => {
+it('restores no entitlement from a backup', async () => {
   const device = await createTestDevice();
 
   await runFileRestore(device, await createArchive({ tableName: 'entitlements' }), CODE);
@@ -162,14 +162,14 @@ it.each([
   expect(await dumpTables(device, ALL_TABLE_NAMES)).toEqual(oldTables);
 });
 
-it('refuses a file over 100 MB without reading it', async () => {
+it('rejects a file over 100 MB without reading it', async () => {
   const file = { name: 'video.mp4', sizeBytes: 100_000_001, readBytes: jest.fn() };
 
   await expect(openFileSource(file, CODE)).rejects.toMatchObject({ code: 'tooLarge' });
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
-it('keeps all old data and the old recovery code when any one write fails', async () => {
+it('retains all old data and the old recovery code when any one write fails', async () => {
   const source = await createBackedUpDevice();
   const target = await createBackedUpDevice(source.server);
   const prepared = await prepareRestore(target, await openOnlineSource(target, source.recoveryCode));

@@ -53,7 +53,7 @@ it.each([{ isPending: true }, { productId: 'another.product' }])(
   },
 );
 
-it('stays locked when the store reports a refused purchase again', async () => {
+it('remains locked when the store reports a refused purchase again', async () => {
   const { database, connection, billing } = await createBuyer({ verificationStatus: 'refused' });
 
   await restorePremium(database, billing);
@@ -71,7 +71,7 @@ it('unlocks a refused purchase that the server grants after a restore', async ()
   expect(await findCurrentEntitlement(device.connection)).toMatchObject({ premium: true });
 });
 
-it('keeps a granted purchase when another one is refused', async () => {
+it('retains a granted purchase when another one is refused', async () => {
   const device = await createBuyer();
   device.server.verificationStatus = 'refused';
 

@@ -37,7 +37,7 @@ it.each([null, 403, 404, 429, 500, 503])('schedules a retry after status %s', as
   });
 });
 
-it.each([400, 401, 409, 413])('keeps a request without a retry after status %i', async (status) => {
+it.each([400, 401, 409, 413])('retains a request without a retry after status %i', async (status) => {
   expect(await failAttempt(status)).toMatchObject({ nextAttemptAt: null });
 });
 
@@ -48,7 +48,7 @@ it('doubles the delay from 15 s up to 15 min', async () => {
   expect(delaysS).toEqual([15, 30, 60, 120, 240, 480, 900, 900]);
 });
 
-it('keeps a request that was queued again during the attempt', async () => {
+it('retains a request that was queued again during the attempt', async () => {
   const request = await runAttempt(async () => {
     jest.advanceTimersByTime(1000);
     await enqueueRequest(connection, 'request', PAYLOAD);

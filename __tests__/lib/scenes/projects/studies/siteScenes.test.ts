@@ -59,7 +59,7 @@ it.each([
 });
 
 describe.each(getLayout().plots)('the $type model', (facility) => {
-  it('stays inside its footprint', () => {
+  it('remains inside its footprint', () => {
     const {
       parts,
       bounds: [width, , depth],
@@ -75,7 +75,7 @@ describe.each(getLayout().plots)('the $type model', (facility) => {
     expect(halfSize.max.x).toBeLessThan(measureBounds(buildFacilityGeometry(facility)).max.x);
   });
 
-  it('shows every label on a small phone', () => {
+  it('displays every label on a small phone', () => {
     const { pose, labels } = frameFacility(facility);
 
     expect(layOutLabels(labels, 'pins', pose, { width: SMALL_PHONE_WIDTH, height: 272 })).toHaveLength(
@@ -105,7 +105,7 @@ it('labels every plot of the site on a small phone', () => {
   ).toHaveLength(10);
 });
 
-it('keeps the pins at the right edge in the order of their plots in a low picture', () => {
+it('retains the pins at the right edge in the order of their plots in a low picture', () => {
   const layout = getLayout({ capacityMtpa: 3 });
   const expectedIds = ['rawMaterialYard', 'cokeOvens', 'blastFurnace', 'castHouse', 'waterTreatment'];
 
@@ -121,7 +121,7 @@ it('keeps the pins at the right edge in the order of their plots in a low pictur
 describe.each([216, 420])('in a picture of height %d', (height) => {
   const layout = getLayout({ capacityMtpa: 3 });
 
-  it.each(FACILITY_TYPES)('shows the label of the focused %s', (type) => {
+  it.each(FACILITY_TYPES)('displays the label of the focused %s', (type) => {
     const size = { width: SMALL_PHONE_WIDTH, height };
 
     expect(layOutLabels(listSiteLabels(layout, type), 'pins', getSitePose(layout, type), size)).toHaveLength(
