@@ -59,15 +59,21 @@ export async function openSampleFurnace(page: Page, fields: Partial<Furnace> = {
   await getButton(page, 'Furnace setup').waitFor();
 }
 
-/** Creates a furnace from the Furnace tab, with `textByLabel` typed into its fields. */
+/** Creates a furnace from the Furnace tab, empty or not, with `textByLabel` typed into its fields. */
 export async function addFurnace(
   page: Page,
   textByLabel: Record<string, string>,
   topType = 'Bell-less top',
 ): Promise<void> {
   await openTab(page, 'Furnace');
-  await pressButton(page, /^Change furnace/);
-  await pressButton(page, 'Add furnace');
+  const changeButton = getButton(page, /^Change furnace/);
+  await changeButton.or(getButton(page, 'Create furnace')).first().waitFor();
+  if (await changeButton.isVisible()) {
+    await changeButton.click();
+    await pressButton(page, 'Add furnace');
+  } else {
+    await pressButton(page, 'Create furnace');
+  }
   for (const [label, text] of Object.entries(textByLabel)) await fillField(page, label, text);
   await page.getByRole('radio', { name: topType, exact: true }).click();
   await pressButton(page, 'Create furnace');

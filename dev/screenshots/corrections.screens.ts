@@ -41,6 +41,9 @@ test('cold cast', async ({ page }) => {
 
   await setClock(page, '17:20');
   await captureScreen(page, 'corrections/thermal');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'home/descending');
+  await openTab(page, 'Furnace');
   await pressButton(page, 'Extra coke');
   await captureScreen(page, 'corrections/cold-second');
   await getField(page, 'Si now').pressSequentially('0.15');

@@ -18,6 +18,12 @@ test.beforeEach(async ({ page }) => {
   await setClock(page, '16:10', 27);
 });
 
+test('home without a furnace', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'Explore a sample furnace').waitFor();
+  await captureScreen(page, 'home/empty');
+});
+
 test('home of a logged furnace', async ({ page }) => {
   await exploreSample(page);
   await captureScreen(page, 'home/logged');

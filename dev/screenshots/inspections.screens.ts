@@ -4,6 +4,7 @@ import {
   fillField,
   getButton,
   openSampleFurnace,
+  openTab,
   openTool,
   pressButton,
 } from '@/dev/playwright/appActions';
@@ -45,6 +46,9 @@ test('tuyere watch', async ({ page }) => {
   await observeTuyere(page, 8, 'Leaking');
   await observeTuyere(page, 24, 'Flooded');
   await captureScreen(page, 'tuyeres/red');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'home/red');
+  await openTab(page, 'Furnace');
   await page.getByTestId('tuyere-plan-view').click({ position: { x: 290, y: 162 } });
   await captureScreen(page, 'tuyeres/sheet');
   await pressButton(page, 'Note, time or number');

@@ -32,7 +32,7 @@ function Yesterday({ furnace, trends }: { furnace: Furnace; trends: readonly Rec
     <Column>
       <Divider />
       <Row justify="space-between" style={styles.heading}>
-        <AppText variant="button" role="heading" aria-level={2}>
+        <AppText variant="button" role="heading">
           {trends.length > 0 ? 'Yesterday' : 'Trends start tomorrow'}
         </AppText>
         <TextButton

@@ -55,7 +55,7 @@ export function MonthCard({ furnaceBurden, chartKey }: FurnaceProps & { chartKey
   const { range, period } = data;
   return (
     <Card>
-      <AppText variant="button" role="heading" aria-level={2}>
+      <AppText variant="button" role="heading">
         {formatTrendRange(range)}
       </AppText>
       <HeadlineFigures figures={listPeriodHeadlines(period, period.days)} />

@@ -10,13 +10,18 @@ import { useColorStyles } from '@/components/ui/colorStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { useContainerWidth } from '@/components/ui/useContainerWidth';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/lib/display/tokens';
 import { getToolRoute, type ToolId } from '@/lib/features/dashboard/tools/toolCatalog';
+
+/** The container width below which the labels need the room of the gaps. */
+const MIN_FULL_GAP_WIDTH = 360;
 
 /** The four actions of a shift, under a furnace's card. */
 export function ShiftActions({ furnaceBurden }: FurnaceProps): ReactElement {
   const { id, name } = furnaceBurden.furnace;
   const { background } = useColorStyles();
+  const isNarrow = useContainerWidth() < MIN_FULL_GAP_WIDTH;
   const [isAddingAnalysis, setIsAddingAnalysis] = useState(false);
   const openTool = (toolId: ToolId): void => openToolRoute(getToolRoute(toolId, id));
   const actions = [
@@ -26,7 +31,7 @@ export function ShiftActions({ furnaceBurden }: FurnaceProps): ReactElement {
     { label: 'Hand over', icon: TOOL_ICONS.handover, onPress: () => openTool('handover') },
   ];
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap={isNarrow ? 'xs' : 'sm'} align="stretch">
       {actions.map(({ label, icon, onPress }) => (
         <Touchable
           key={label}

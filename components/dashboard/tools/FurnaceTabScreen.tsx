@@ -12,7 +12,7 @@ import { usePreferences } from '@/components/system/settings/usePreferences';
 import { IconButton } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
-import { useColumnCount } from '@/components/ui/ColumnGrid';
+import { ColumnGrid, useColumnCount } from '@/components/ui/ColumnGrid';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TOOL_GROUP_LABELS } from '@/lib/features/dashboard/tools/toolCatalog';
@@ -75,11 +75,13 @@ function SelectedFurnaceScreen({
             </Section>
           ))
         : group && <ToolGroupView key={group} furnace={furnace} group={group} />}
-      <ListCard>
-        <ActionPlansRow />
-        <CourseRow courseId="furnace" />
-      </ListCard>
-      <SampleNotice furnace={furnace} />
+      <ColumnGrid maxColumnCount={2}>
+        <ListCard>
+          <ActionPlansRow />
+          <CourseRow courseId="furnace" />
+        </ListCard>
+        {furnace.isSample && <SampleNotice furnace={furnace} />}
+      </ColumnGrid>
       {isChoosing && (
         <FurnaceSheet furnaces={records} selectedId={furnace.id} onClose={() => setIsChoosing(false)} />
       )}

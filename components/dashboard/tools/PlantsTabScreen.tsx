@@ -7,6 +7,7 @@ import { QueryScreen } from '@/components/storage/QueryScreen';
 import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
+import { ColumnGrid, useColumnCount } from '@/components/ui/ColumnGrid';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -63,6 +64,7 @@ function SectionCard({ title, summary, emblem, href, latestCase }: SectionCardPr
 }
 
 export function PlantsTabScreen(): ReactElement {
+  const isWide = useColumnCount(2) > 1;
   const query = useDatabaseQuery(['latestCases'], async (connection) => ({
     sinter: (await listPlantCases(connection, 'sinter', 1)).records.at(0),
     coke: (await listPlantCases(connection, 'coke', 1)).records.at(0),
@@ -72,39 +74,41 @@ export function PlantsTabScreen(): ReactElement {
   return (
     <QueryScreen title="Plants" isTabRoot query={query}>
       {({ carbon: carbonCase, ...plantCases }) => (
-        <Screen title="Plants" isTabRoot>
-          {PLANTS.map((plant) => {
-            const plantCase = plantCases[plant];
-            return (
-              <SectionCard
-                key={plant}
-                title={PLANT_CATALOG[plant].title}
-                summary={PLANT_CATALOG[plant].summary}
-                emblem={PLANT_EMBLEMS[plant]}
-                href={`/plants/${plant}`}
-                latestCase={
-                  plantCase && {
-                    name: plantCase.name,
-                    description: describePlantCase(plantCase),
-                    href: `/plants/cases/${plantCase.id}`,
+        <Screen title="Plants" isTabRoot isWide={isWide}>
+          <ColumnGrid maxColumnCount={2}>
+            {PLANTS.map((plant) => {
+              const plantCase = plantCases[plant];
+              return (
+                <SectionCard
+                  key={plant}
+                  title={PLANT_CATALOG[plant].title}
+                  summary={PLANT_CATALOG[plant].summary}
+                  emblem={PLANT_EMBLEMS[plant]}
+                  href={`/plants/${plant}`}
+                  latestCase={
+                    plantCase && {
+                      name: plantCase.name,
+                      description: describePlantCase(plantCase),
+                      href: `/plants/cases/${plantCase.id}`,
+                    }
                   }
+                />
+              );
+            })}
+            <SectionCard
+              title="Carbon and CBAM"
+              summary={convertProse('CO₂ per tonne, where to cut and the EU cost')}
+              emblem={CARBON_EMBLEM}
+              href="/plants/carbon"
+              latestCase={
+                carbonCase && {
+                  name: carbonCase.name,
+                  description: describeCarbonCase(carbonCase),
+                  href: `/plants/carbon/${carbonCase.id}`,
                 }
-              />
-            );
-          })}
-          <SectionCard
-            title="Carbon and CBAM"
-            summary={convertProse('CO₂ per tonne, where to cut and the EU cost')}
-            emblem={CARBON_EMBLEM}
-            href="/plants/carbon"
-            latestCase={
-              carbonCase && {
-                name: carbonCase.name,
-                description: describeCarbonCase(carbonCase),
-                href: `/plants/carbon/${carbonCase.id}`,
               }
-            }
-          />
+            />
+          </ColumnGrid>
         </Screen>
       )}
     </QueryScreen>

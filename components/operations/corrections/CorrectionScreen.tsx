@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { CORRECTION_LABELS } from '@/lib/features/operations/action-plans/planLabels';
@@ -125,12 +126,14 @@ export function CorrectionScreen({
         )
       }
     >
-      {renderEarlier(true)}
-      <ResultGate>
-        <AnswerCard context={context} answer={answer} order={order}>
-          {isDrawingInline && drawing}
-        </AnswerCard>
-      </ResultGate>
+      <ResultPane>
+        {renderEarlier(true)}
+        <ResultGate>
+          <AnswerCard context={context} answer={answer} order={order}>
+            {isDrawingInline && drawing}
+          </AnswerCard>
+        </ResultGate>
+      </ResultPane>
       <RequestFields
         context={context}
         answer={answer}
