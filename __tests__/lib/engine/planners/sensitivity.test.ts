@@ -1,5 +1,5 @@
 import { evaluateBlowDown, evaluateBlowIn } from '@/__tests__/fixtures/planExamples';
-import { listIneffectiveKeys } from '@/__tests__/support/listIneffectiveKeys';
+import { listIneffectiveKeys } from '@/__tests__/support/sensitivity';
 import { BLOW_IN_PURPOSES } from '@/lib/engine/planners/blow-in/blowInInputs';
 import { listBlowDownInputKeys } from '@/lib/features/planners/blow-down/blowDownDefaults';
 import { listBlowInInputKeys } from '@/lib/features/planners/blow-in/evaluateBlowInPlan';
@@ -21,7 +21,7 @@ function listIneffectiveInputs(evaluatePlan, { plan, values }, displayedKeys) {
 }
 
 /** Returns the sign of the change of `getValue` when the input `key` rises by 20 %, or from 0 to 1. */
-function getEffectSign(evaluatePlan, purpose, key, getValue) {
+function getPlanEffectSign(evaluatePlan, purpose, key, getValue) {
   const baseline = evaluatePlan({ purpose });
   const changed = evaluatePlan({ purpose, inputs: { [key]: 1.2 * baseline.values[key] || 1 } });
   return Math.sign(getValue(changed.result) - getValue(baseline.result));
@@ -47,7 +47,7 @@ describe('a blow-in', () => {
     ['b2', 1, (result) => result.filling.fluxT],
     ['initialBlastTempC', 1, (result) => result.firstTempC.value],
   ])('responds to a higher %s with sign %d', (key, expectedSign, getValue) => {
-    expect(getEffectSign(evaluateBlowIn, 'new', key, getValue)).toBe(expectedSign);
+    expect(getPlanEffectSign(evaluateBlowIn, 'new', key, getValue)).toBe(expectedSign);
   });
 });
 
@@ -79,6 +79,6 @@ describe('a blow-down', () => {
     ['tuyere', 'cokeAllowancePct', 1, (result) => result.charge.extraCokeT],
     ['tuyere', 'restartBlastPct', -1, (result) => result.restart.firstCastH.value],
   ])('responds for %s to a higher %s with sign %d', (purpose, key, expectedSign, getValue) => {
-    expect(getEffectSign(evaluateBlowDown, purpose, key, getValue)).toBe(expectedSign);
+    expect(getPlanEffectSign(evaluateBlowDown, purpose, key, getValue)).toBe(expectedSign);
   });
 });

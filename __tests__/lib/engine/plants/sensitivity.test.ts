@@ -1,5 +1,5 @@
 import { COMMISSION_EXAMPLE, FOUR_PLANT_ROUTE, resolveTestCase } from '@/__tests__/fixtures/carbonExamples';
-import { listIneffectiveKeys } from '@/__tests__/support/listIneffectiveKeys';
+import { getEffectSign, listIneffectiveKeys } from '@/__tests__/support/sensitivity';
 import { calculateCbamEmissions } from '@/lib/engine/plants/carbon/calculateCbamEmissions';
 import { calculateCokeBalance } from '@/lib/engine/plants/cases/calculateCokeBalance';
 import { calculatePelletBalance } from '@/lib/engine/plants/cases/calculatePelletBalance';
@@ -20,11 +20,6 @@ const PLANTS = {
 };
 const COKE_ASH_KEYS = ['ashSio2Pct', 'ashAl2o3Pct', 'ashCaoPct', 'ashMgoPct', 'ashFe2o3Pct'];
 const getDefaultInputs = (plant) => PLANTS[plant].evaluateCase(createPlantCase(plant, 'Case')).value.inputs;
-
-/** Returns the sign of the change of `calculate` when `inputs[key]` rises by 10 %. */
-function getEffectSign(inputs, key, calculate) {
-  return Math.sign(calculate({ ...inputs, [key]: 1.1 * inputs[key] }) - calculate(inputs));
-}
 
 describe('a plant balance', () => {
   it.each([

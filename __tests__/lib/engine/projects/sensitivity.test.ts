@@ -1,4 +1,4 @@
-import { listIneffectiveKeys } from '@/__tests__/support/listIneffectiveKeys';
+import { listIneffectiveKeys } from '@/__tests__/support/sensitivity';
 import { evaluateTestProject } from '@/__tests__/support/projectBuilders';
 import { estimateRepairCost } from '@/lib/engine/projects/repairs/estimateRepairCost';
 import { calculateProjectPlan } from '@/lib/engine/projects/studies/calculateProjectPlan';

@@ -14,3 +14,8 @@ export function listIneffectiveKeys(inputs, calculate) {
     );
   return Object.keys(inputs).filter((key) => typeof inputs[key] === 'number' && !hasEffect(key));
 }
+
+/** Returns the sign of the change of `calculate` when `inputs[key]` rises by 2 %. */
+export function getEffectSign(inputs, key, calculate) {
+  return Math.sign(calculate({ ...inputs, [key]: 1.02 * inputs[key] }) - calculate(inputs));
+}
