@@ -45,7 +45,7 @@ function getDefaultVersion(path: string, value: unknown, recordVersion: number):
   return path !== DELETION_PATH && isBlank(value) ? 0 : recordVersion;
 }
 
-export function getDeletionVersion({ version, versions }: SyncedRecord): number {
+function getDeletionVersion({ version, versions }: SyncedRecord): number {
   return versions[DELETION_PATH] ?? version;
 }
 

@@ -31,7 +31,7 @@ interface ViewResultsProps extends EvaluatedBurden {
 }
 
 /** The range bars of one page of the result card. */
-export function ViewResults({ view, furnaceBurden, evaluation }: ViewResultsProps): ReactElement {
+function ViewResults({ view, furnaceBurden, evaluation }: ViewResultsProps): ReactElement {
   const current = useCurrentBurden();
   if (view !== 'slag')
     return (

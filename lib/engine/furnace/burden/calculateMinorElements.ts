@@ -24,7 +24,7 @@ const ALKALI_SLAG_FRACTION = 0.85;
 export const KG_PER_HOT_METAL_PCT = 10;
 
 /** The slag and metal to which the sulfur partition is fitted. */
-export const SULFUR_FIT_RANGE = { b2: { min: 0.95, max: 1.25 }, siPct: { min: 0.1, max: 1.2 } };
+const SULFUR_FIT_RANGE = { b2: { min: 0.95, max: 1.25 }, siPct: { min: 0.1, max: 1.2 } };
 
 export const PARTITION_KEYS = ['p', 'mn', 'ti', 's'] as const;
 
@@ -66,7 +66,7 @@ export function calculateDustLoss(inputs: ChemistryInputs, key: MinorKey): numbe
 }
 
 /** Returns the kg of each minor constituent per tonne of hot metal, in the charge and all injectants. */
-export function calculateElementLoads(inputs: ChemistryInputs, hmPerChargeT: number): MinorAnalysis {
+function calculateElementLoads(inputs: ChemistryInputs, hmPerChargeT: number): MinorAnalysis {
   const loads = buildRecord(MINOR_KEYS, (key) => calculateInjectedLoad(inputs, key));
   for (const material of inputs.materials) {
     const kgPerThmPerPct = calculateDryMass(material) / hmPerChargeT / 100;

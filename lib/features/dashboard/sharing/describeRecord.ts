@@ -160,7 +160,7 @@ export function listFieldChanges(
 }
 
 /** Returns the time by which the log `table` sorts `data`: an ISO time or a date. Null for any other table. */
-export function findRecordTime({ timeColumn = 'at' }: Table, data: RecordData): string | null {
+function findRecordTime({ timeColumn = 'at' }: Table, data: RecordData): string | null {
   const time = data[timeColumn.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase())];
   return typeof time === 'string' && !Number.isNaN(Date.parse(time)) ? time : null;
 }

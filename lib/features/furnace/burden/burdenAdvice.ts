@@ -84,7 +84,7 @@ const MINOR_ADVICE: Record<MinorCheckKey, { low?: string; high: string }> = {
   },
 };
 
-export function listMinorAdvice(checks: MinorChecks): Advice[] {
+function listMinorAdvice(checks: MinorChecks): Advice[] {
   return getKeys(checks).flatMap((key) => {
     const check = checks[key];
     if (!check || check.unratedLabel) return [];

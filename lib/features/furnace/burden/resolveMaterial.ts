@@ -91,7 +91,7 @@ export function deriveAshConstituents(
 }
 
 /** Returns the constituents of a charged fuel, with its fixed carbon as C, and none for another material. */
-export function deriveFuelConstituents(material: Material): Partial<FullAnalysis> {
+function deriveFuelConstituents(material: Material): Partial<FullAnalysis> {
   if (!isCokeType(material.type)) return {};
   const defaults = getProximateDefaults(material.type);
   const constituents = deriveAshConstituents(material, defaults);

@@ -128,7 +128,7 @@ function findNewFailure(current: FurnaceState, proposed: FurnaceState): string |
   return findFailures(proposed).find((failure, index) => failure && !currentFailures[index]) ?? null;
 }
 
-export function reviewTrial(current: FurnaceState, trial: Trial): TrialReview {
+function reviewTrial(current: FurnaceState, trial: Trial): TrialReview {
   const proposed = applyTrial(current, trial);
   const [currentBurden, proposedBurden] = [current.furnaceBurden.burden, proposed.furnaceBurden.burden];
   const materialChanges = listMaterialChanges(current.furnaceBurden, trial);
