@@ -53,11 +53,16 @@ export async function readTuyereStates(context: ToolContext): Promise<ToolStates
       title: 'A tuyere round is due',
       text: `${formatCount(staleCount, 'tuyere')} not seen lately`,
     });
+  const brightCount = listTuyereNumbers(tuyeres, 'bright').length;
+  const uncheckedCount = listTuyereNumbers(tuyeres, null).length;
   return {
     tuyeres: {
       status: statusLabel,
       reading: {
-        value: `${listTuyereNumbers(tuyeres, 'bright').length} of ${tuyereCount} bright`,
+        value:
+          brightCount === 0 && uncheckedCount > 0
+            ? `${uncheckedCount} not checked`
+            : `${brightCount} of ${tuyereCount} bright`,
         note: `seen ${formatAge(lastEntryMs, nowMs)}`,
       },
       alerts,

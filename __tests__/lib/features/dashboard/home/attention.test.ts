@@ -38,6 +38,7 @@ async function readHome(connection, nowMs = NOW) {
   return {
     items: listAttentionItems({ overviews, incidents, backupAlert: null, selectedFurnaceId }),
     status: describeFurnaceStatus(overviews[0], incidents),
+    states: overviews[0].states,
   };
 }
 
@@ -217,6 +218,13 @@ describe('overdue entries', () => {
     await addTuyereRound(log, '06:00', { 1: 'bright' });
 
     expect(await readTitles(log.connection)).toEqual(['neutral A tuyere round is due']);
+  });
+
+  it('reports the tuyeres of a stale round as not checked', async () => {
+    const log = await createLogDevice();
+    await addTuyereRound(log, '06:00', { 1: 'bright' });
+
+    expect((await readHome(log.connection)).states.tuyeres.reading.value).toBe('28 not checked');
   });
 
   it('lists no tuyere round while the blast is off', async () => {
