@@ -62,7 +62,7 @@ export function CorrectionLogScreen({ context }: { context: CorrectionContext })
   );
 
   return (
-    <Screen title="Corrections" subtitle={furnace.name} isScrollable={false}>
+    <Screen title="Corrections" subtitle={furnace.name} isScrollable={false} isWide>
       <LogList
         log={pagedLog}
         header={header}

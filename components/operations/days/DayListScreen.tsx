@@ -88,6 +88,7 @@ export function DayListScreen({ furnaceBurden: { furnace }, calendar }: Calendar
       title={TITLE}
       subtitle={furnace.name}
       isScrollable={false}
+      isWide
       toolbar={<DaySelector calendar={calendar} day={day} isMonthly onSelect={setDay} />}
     >
       <LogList
