@@ -13,11 +13,13 @@ import { Divider } from '@/components/ui/Card';
 import { useNow } from '@/components/ui/useNow';
 import { findFutureTimeError, floorToMinute, formatRelativeTime, toIsoString } from '@/lib/display/clockTime';
 import { MATERIAL_INPUTS } from '@/lib/features/furnace/burden/materialInputs';
+import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import { CORRECTION_LABELS } from '@/lib/features/operations/action-plans/planLabels';
 import { CORRECTION_INPUTS, EXTRA_COKE_INPUT } from '@/lib/features/operations/corrections/correctionInputs';
 import {
   formatCorrectionInstruction,
   resolveCorrectionOrder,
+  resolveStoredOrder,
 } from '@/lib/features/operations/corrections/correctionInstruction';
 import { readCorrectionLog } from '@/lib/features/operations/corrections/correctionLog';
 import { describeProgress } from '@/lib/features/operations/corrections/describeCorrection';
@@ -28,6 +30,7 @@ import {
   saveCorrection,
 } from '@/lib/features/operations/corrections/saveCorrection';
 import { FUEL_DEFINITIONS } from '@/lib/features/operations/days/dayFuels';
+import { findFurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Correction } from '@/lib/storage/tables/operations/corrections';
 import { OrderSteps } from './OrderSteps';
 
@@ -114,9 +117,17 @@ export function CorrectionSheet({ correction, furnaceName, onClose }: Correction
   const [draft, setDraft] = useState(correction);
   const { data } = useDatabaseQuery(['correction', correction], async (connection) => ({
     log: await readCorrectionLog(connection, correction.furnaceId, Date.parse(correction.at)),
+    furnaceBurden: await findFurnaceBurden(connection, correction.furnaceId),
     isInBurden: await isCorrectionInBurden(connection, correction),
   }));
-  const order = data && resolveCorrectionOrder(draft, data.log, nowMs);
+  const order =
+    data?.furnaceBurden &&
+    (correction.isLasting && !data.isInBurden
+      ? resolveCorrectionOrder(draft, data.log, nowMs)
+      : resolveStoredOrder(draft, data.log, resolveBurdenInputs(data.furnaceBurden).materials, nowMs));
+  const hasMovedWeights = order?.track.correction.weights.some(
+    ({ oldKg }, index) => oldKg !== draft.weights[index].oldKg,
+  );
   const startError = draft.kind === 'shortStop' ? null : findFutureTimeError(draft.at, nowMs);
   const endError = findEndError(draft, nowMs);
   const capture = captureCorrection(correction);
@@ -156,6 +167,11 @@ export function CorrectionSheet({ correction, furnaceName, onClose }: Correction
           )}
           <Divider />
         </>
+      )}
+      {hasMovedWeights && (
+        <AppText variant="caption" color="textSecondary">
+          The burden has changed since. The steps use today’s weights, and the fields those first ordered.
+        </AppText>
       )}
       <QuantityFields stored={correction} draft={draft} onPatch={patchDraft} />
       <DateTimeField

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns';
-import { roundToStep, sumBy } from '@/lib/core/arithmetic';
+import { sumBy } from '@/lib/core/arithmetic';
 import { KG_PER_TONNE, MS_PER_HOUR } from '@/lib/core/constants';
-import { toIsoString } from '@/lib/display/clockTime';
+import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
 import type { Figure } from '@/lib/display/figures';
 import { formatDateTime, formatDayTime, formatTime } from '@/lib/display/formatDate';
 import {
@@ -12,7 +12,7 @@ import {
   formatSignedQuantity,
   formatValue,
 } from '@/lib/display/formatNumber';
-import { getUnitLabel } from '@/lib/display/units';
+import { convertToDisplayUnit, convertToStoredUnit, getUnitLabel } from '@/lib/display/units';
 import { isCokeType, isOreType } from '@/lib/engine/furnace/burden/materials';
 import { resolveBurdenInputs } from '@/lib/features/furnace/burden/resolveBurdenInputs';
 import type { NamedMaterial } from '@/lib/features/furnace/burden/resolveMaterial';
@@ -78,6 +78,41 @@ export function resolveCorrectionOrder(
   return { track, changes, carried };
 }
 
+/**
+ * Returns the order of the stored `correction`. While it is in force, or ordered ahead, its weights are set on
+ * those of `materials` and of the other running corrections, which may have changed since it was applied.
+ */
+export function resolveStoredOrder(
+  correction: Correction,
+  log: CorrectionLog,
+  materials: readonly NamedMaterial[],
+  nowMs: number,
+): CorrectionOrder {
+  const original = resolveCorrectionOrder(correction, log, nowMs);
+  const { track } = original;
+  if (track.endMs !== null && track.endMs <= nowMs) return original;
+  const weights = correction.isLasting
+    ? correction.weights
+    : correction.weights.map((weight) => {
+        const burdenKg = materials.find(({ id }) => id === weight.materialId)?.chargeKg ?? weight.oldKg;
+        return { ...weight, oldKg: burdenKg, newKg: Math.max(0, burdenKg + weight.newKg - weight.oldKg) };
+      });
+  const carried = listRunningAt(listCorrectionTracks(log, nowMs), Math.max(nowMs, track.startMs)).filter(
+    (other) => other.correction.id !== correction.id,
+  );
+  const changes = weights.map(({ materialId, name, type, oldKg, newKg }) => {
+    const addedKg = sumAddedWeight(carried, materialId);
+    return { name, type, oldKg: Math.max(0, oldKg + addedKg), newKg: Math.max(0, newKg + addedKg) };
+  });
+  // The materials that only a replaced correction had changed follow those of `correction`.
+  const restoredChanges = original.changes.slice(weights.length);
+  return {
+    track: { ...track, correction: { ...correction, weights } },
+    changes: [...changes, ...restoredChanges],
+    carried,
+  };
+}
+
 /** The first figure of an order, such as "Set Coke to 16,880 kg". */
 export interface OrderHeadline extends Figure {
   /** The difference, such as "+880 kg a charge". */
@@ -105,9 +140,15 @@ export function buildOrderHeadline({ track: { correction }, changes }: Correctio
   };
 }
 
+/** Returns `flow` in the user's unit, to three significant digits. */
+function formatRoundedFlow(flow: number, unit: 'Nm³/min' | 'Nm³/h'): string {
+  const displayedFlow = Number(convertToDisplayUnit(flow, unit).toPrecision(3));
+  return formatQuantity(convertToStoredUnit(displayedFlow, unit), 0, unit);
+}
+
 /** Returns a text such as "76 % of normal, about 2,760 Nm³/min". */
 export function formatAirSetting({ oldAirNm3min, newAirNm3min }: NonNullable<Correction['blast']>): string {
-  return `${formatQuantity((100 * newAirNm3min) / oldAirNm3min, 0, '%')} of normal, about ${formatQuantity(roundToStep(newAirNm3min, 10), 0, 'Nm³/min')}`;
+  return `${formatQuantity((100 * newAirNm3min) / oldAirNm3min, 0, '%')} of normal, about ${formatRoundedFlow(newAirNm3min, 'Nm³/min')}`;
 }
 
 /** Returns the moves at the tuyeres in order: the injection or the oxygen, and then the air. */
@@ -127,7 +168,7 @@ function listBlastSteps({ kind, injection, blast }: Correction): string[] {
     steps.push(
       newEnrichmentPct === 0
         ? 'Stop the oxygen.'
-        : `Cut the oxygen from ${formatNumber(oldEnrichmentPct, 1)} to ${formatQuantity(newEnrichmentPct, 1, '%')} enrichment, about ${formatQuantity(roundToStep(newOxygenNm3h, 10), 0, 'Nm³/h')}.`,
+        : `Cut the oxygen from ${formatNumber(oldEnrichmentPct, 1)} to ${formatQuantity(newEnrichmentPct, 1, '%')} enrichment, about ${formatRoundedFlow(newOxygenNm3h, 'Nm³/h')}.`,
     );
   const isAirReduced = Math.round((100 * blast.newAirNm3min) / blast.oldAirNm3min) < 100;
   steps.push(
@@ -186,16 +227,29 @@ export function listOrderSteps(
   return steps;
 }
 
-/** Returns a sentence on each running correction whose weights are part of those of `order`. */
-export function listCarriedNotes({ track, carried }: CorrectionOrder, formatClock: FormatClock): string[] {
-  return carried
+/** Returns the weights that follow `ended`, a counted correction that `order` carries, if `order` outlasts it. */
+function describeCarriedEnd({ track, changes, carried }: CorrectionOrder, ended: CorrectionTrack): string {
+  const { endMs } = ended;
+  if (endMs === null || (track.endMs ?? Infinity) <= endMs) return '';
+  const endedByThen = carried.filter((other) => (other.endMs ?? Infinity) <= endMs);
+  const laterChanges = track.correction.weights.flatMap(({ materialId, name }, index) => {
+    const endedKg = sumAddedWeight(endedByThen, materialId);
+    return endedKg === 0 ? [] : { name, newKg: changes[index].newKg - endedKg };
+  });
+  return ` Then charge ${formatWeights(laterChanges)}, whatever an earlier instruction said.`;
+}
+
+/** Returns a note on each running correction whose weights are part of those of `order`. */
+export function listCarriedNotes(order: CorrectionOrder, formatClock: FormatClock): string[] {
+  return order.carried
     .filter((other) =>
-      track.correction.weights.some(({ materialId }) => sumAddedWeight([other], materialId) !== 0),
+      order.track.correction.weights.some(({ materialId }) => sumAddedWeight([other], materialId) !== 0),
     )
-    .map(
-      ({ correction, endMs }) =>
-        `The weights include ${formatCorrectionLabel(correction)} for “${CORRECTION_LABELS[correction.kind]}”, which runs until ${endMs === null ? 'it is ended' : `about ${formatClock(endMs)}`}.`,
-    );
+    .map((other) => {
+      const { correction, endMs } = other;
+      const end = endMs === null ? 'it is ended' : `about ${formatClock(endMs)}`;
+      return `The weights include ${formatCorrectionLabel(correction)} for “${CORRECTION_LABELS[correction.kind]}”, which runs until ${end}.${describeCarriedEnd(order, other)}`;
+    });
 }
 
 function formatInstruction(
@@ -232,7 +286,13 @@ export function formatCorrectionInstruction(
   const { track, changes } = order;
   const formatClock: FormatClock = (atMs) =>
     isSameDay(atMs, nowMs) ? formatTime(atMs) : formatDayTime(atMs);
+  const isRepeat = track.startMs < floorToMinute(nowMs);
   return formatInstruction(furnaceName, nowMs, describeCause(track.correction), [
+    isRepeat
+      ? [
+          `In force since ${formatClock(track.startMs)}. Count from then, and do not repeat a step that is done.`,
+        ]
+      : [],
     listOrderSteps(order, nowMs, formatClock).map((step, index) => `${index + 1}. ${step}`),
     [...listWeightLines(changes), ...listCarriedNotes(order, formatClock)],
     changes.length > 0 ? [`${describeArrival(track, nowMs, formatClock)}.`] : [],

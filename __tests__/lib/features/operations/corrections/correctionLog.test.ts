@@ -7,6 +7,7 @@ import { convertEntries, resolveConverterBasis } from '@/lib/features/operations
 import {
   formatCorrectionInstruction,
   resolveCorrectionOrder,
+  resolveStoredOrder,
 } from '@/lib/features/operations/corrections/correctionInstruction';
 import {
   listCorrectionReminders,
@@ -87,6 +88,13 @@ describe('a correction on top of running extra coke', () => {
     expect(await readInstruction(WET_COKE, '11:00')).toContain('Coke: 16,340 → 17,220 (+880)');
   });
 
+  it.each([
+    [WET_COKE, 'Then charge Coke 16,880 kg'],
+    [{ kind: 'injectionLoss' }, 'Then charge Coke 21,660 kg'],
+  ])('states the weight that follows the extra coke for %j', async (request, expectedText) => {
+    expect(await readInstruction(request, '11:00')).toContain(expectedText);
+  });
+
   it('returns to the wet weight once the extra coke is in', async () => {
     await device.applyRequest(WET_COKE, '11:00');
 
@@ -108,11 +116,52 @@ describe('a correction on top of running extra coke', () => {
   });
 });
 
+describe('an instruction that is sent again', () => {
+  async function readRepeat(correction, time) {
+    const { log, burden, nowMs } = await device.readContext(time);
+    const order = resolveStoredOrder(correction, log, burden.materials, nowMs);
+    return formatCorrectionInstruction(order, 'BF 2', nowMs).replaceAll('\u00A0', ' ');
+  }
+
+  it('includes a later change of the burden', async () => {
+    const correction = await device.applyRequest(COLD_FURNACE);
+    await device.applyRequest(WET_COKE, '11:00');
+
+    expect(await readRepeat(correction, '12:00')).toMatch(/Coke 17,220 kg.*\n.*go back to Coke 16,880 kg/);
+  });
+
+  it('includes a later correction that is running', async () => {
+    const correction = await device.applyRequest(WET_COKE);
+    await device.applyRequest({ kind: 'injectionLoss' }, '11:00');
+
+    expect(await readRepeat(correction, '12:00')).toContain('Charge Coke 22,850 kg');
+  });
+
+  it('omits an earlier correction that has ended', async () => {
+    await device.applyRequest(COLD_FURNACE);
+    const correction = await device.applyRequest(WET_COKE, '11:00');
+
+    expect(await readRepeat(correction, '18:00')).toContain('Charge Coke 16,880 kg from');
+  });
+
+  it('states since when it is in force', async () => {
+    const correction = await device.applyRequest({ kind: 'injectionLoss' });
+
+    expect(await readRepeat(correction, '11:00')).toContain('In force since 10:00');
+  });
+});
+
 describe('lost coal', () => {
   it('lists oxygen, air, extra coke and the new weights in that order', async () => {
     expect(await readInstruction({ kind: 'injectionLoss' }, '10:00')).toMatch(
       /1\. Stop the oxygen.\n2\. Reduce the air in steps to 76 %.*\n3\. Charge 176.4 t .*\n4\. Charge Coke 21,660 kg.*until further notice/,
     );
+  });
+
+  it('rounds the air flow in US units', async () => {
+    selectUnits('us');
+
+    expect(await readInstruction({ kind: 'injectionLoss' }, '10:00')).toMatch(/about \d{3},000 scfm/);
   });
 
   it('runs on after its expected end, as overdue', async () => {
