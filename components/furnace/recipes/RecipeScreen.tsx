@@ -16,6 +16,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl, type Choice } from '@/components/ui/Choices';
 import { DataTable } from '@/components/ui/DataTable';
 import { ItemMenu } from '@/components/ui/ItemMenu';
+import { Notice } from '@/components/ui/Notice';
 import { ResultPane } from '@/components/ui/ResultPane';
 import { Screen } from '@/components/ui/Screen';
 import { formatDateTime } from '@/lib/display/formatDate';
@@ -25,6 +26,7 @@ import { getDefaultScaleStep, SCALE_STEP_INPUT } from '@/lib/features/furnace/re
 import {
   buildStockhouseInstruction,
   formatStockhouseInstruction,
+  INJECTION_CHANGE_TITLE,
   type ChangeTarget,
 } from '@/lib/features/furnace/recipes/stockhouseInstruction';
 import { deleteRecord, findRecord, updateRecord } from '@/lib/storage/records';
@@ -108,6 +110,13 @@ function RecipeComparison({
         {outcome.isOk && (
           <ResultGate>
             <DataTable {...buildWeightChangeTable(outcome.value.changes)} />
+            {outcome.value.injectionLines.length > 0 && (
+              <Notice
+                tone="info"
+                title={INJECTION_CHANGE_TITLE}
+                text={outcome.value.injectionLines.join('\n')}
+              />
+            )}
           </ResultGate>
         )}
         <SlagSummaryCard title="New slag, after rounding" outcome={outcome} />

@@ -6,6 +6,8 @@ import { appendUnit, formatEnteredQuantity } from '@/lib/display/formatNumber';
 import { getUnitLabel } from '@/lib/display/units';
 import { calculateBurden, type BurdenResult } from '@/lib/engine/furnace/burden/calculateBurden';
 import { calculateSlagProperties } from '@/lib/engine/furnace/burden/calculateSlagProperties';
+import { getInjectionRate } from '@/lib/engine/operations/corrections/solveBlastCorrection';
+import { INJECTANTS } from '@/lib/engine/operations/days/fuels';
 import { resolveSlagBands } from '@/lib/features/furnace/burden/bandInputs';
 import { formatChange, listSummaryFigures } from '@/lib/features/furnace/burden/burdenFigures';
 import { BURDEN_FAILURE_MESSAGES, evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
@@ -20,10 +22,13 @@ import {
   listWeightChanges,
   type WeightChange,
 } from '@/lib/features/furnace/burden/weightChanges';
+import { FUEL_DEFINITIONS } from '@/lib/features/operations/days/dayFuels';
 import { GUIDANCE_NOTE } from '@/lib/reports/report';
 import type { FurnaceBurden } from '@/lib/storage/tables/furnace/burdens';
 import type { Recipe } from '@/lib/storage/tables/furnace/recipes';
 import { getDefaultScaleStep, SCALE_STEP_INPUT } from './recipeInputs';
+
+export const INJECTION_CHANGE_TITLE = 'The injection changes too';
 
 /** Which side of the comparison the stockhouse changes to. */
 export type ChangeTarget = 'current' | 'recipe';
@@ -33,6 +38,8 @@ export interface StockhouseInstruction {
   description: string;
   scaleStepKg: number;
   changes: WeightChange[];
+  /** One line for each injected fuel whose rate changes. */
+  injectionLines: string[];
   oldResult: BurdenResult;
   /** The result and checks of the new weights. */
   result: BurdenResult;
@@ -47,6 +54,20 @@ function roundWeights(inputs: NamedBurdenInputs, stepKg: number): NamedBurdenInp
       chargeKg: roundToStep(material.chargeKg, stepKg),
     })),
   };
+}
+
+function listInjectionLines(oldInputs: NamedBurdenInputs, newInputs: NamedBurdenInputs): string[] {
+  return INJECTANTS.flatMap((fuel) => {
+    const [oldText, newText, differenceText] = formatChange(
+      getInjectionRate(oldInputs, fuel),
+      getInjectionRate(newInputs, fuel),
+      1,
+      'kg/t',
+    );
+    return oldText === newText
+      ? []
+      : `${FUEL_DEFINITIONS[fuel].label}: ${oldText} → ${newText} ${getUnitLabel('kg/t')} (${differenceText})`;
+  });
 }
 
 /** Compares `recipe` with the current burden, both rounded to the scale step. A failure holds the message for the user. */
@@ -78,6 +99,7 @@ export function buildStockhouseInstruction(
         : `Change from “${recipe.name}” to the current burden`,
     scaleStepKg,
     changes: listWeightChanges(oldInputs.materials, newInputs.materials),
+    injectionLines: listInjectionLines(oldInputs, newInputs),
     oldResult: oldBalance.value,
     result: newBalance.value,
     checks: buildSlagChecks(calculateSlagProperties(newBalance.value.slagPct), resolveSlagBands(current)),
@@ -109,6 +131,9 @@ export function formatStockhouseInstruction(
     `Wet ${getUnitLabel('kg')} per charge, old → new (change), rounded to ${formatEnteredQuantity(instruction.scaleStepKg, SCALE_STEP_INPUT)}`,
     ...instruction.changes.map(formatWeightLine),
     '',
+    ...(instruction.injectionLines.length > 0
+      ? [INJECTION_CHANGE_TITLE, ...instruction.injectionLines, '']
+      : []),
     'Calculated with the new weights',
     ...listSummaryFigures(instruction).map(formatFigureLine),
     '',

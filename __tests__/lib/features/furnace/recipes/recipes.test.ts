@@ -31,6 +31,21 @@ it('swaps old and new when the target is the recipe', () => {
   expect(formatInstruction('recipe')).toContain('Dolomite: 340 → 600 (+260)');
 });
 
+it('lists a change of injection in the instruction', () => {
+  const inputs = { ...original.burden.inputs, coalKgPerThm: 165 };
+  const changed = { ...original, burden: { ...original.burden, inputs } };
+
+  const instruction = buildStockhouseInstruction(changed, recipe, 'current').value;
+
+  expect(formatStockhouseInstruction(instruction, 'BF 2', new Date())).toMatch(
+    /coal: 150\.0 → 165\.0 kg\/t \(\+15\.0\)/,
+  );
+});
+
+it('omits an unchanged injection from the instruction', () => {
+  expect(formatInstruction('current')).not.toContain('injection');
+});
+
 it('recalculates the slag from the rounded weights', () => {
   const coarseScale = { ...corrected, burden: { ...corrected.burden, scaleStepKg: 500 } };
   const roundedMaterials = original.materials.map((material) =>
