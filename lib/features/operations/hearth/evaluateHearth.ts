@@ -81,9 +81,15 @@ function createUnknownEvaluation(context: HearthContext, unknownReason: UnknownR
   return { ...context, level: null, unknownReason, status, statusLabel, statusTimes, checks: PASSED_CHECKS };
 }
 
+/** Returns whether every record of `log` about casting comes from an imported file. */
+function isImportedOnly({ casts, entries }: HearthLog): boolean {
+  return entries.length === 0 && casts.every(({ importId }) => Boolean(importId));
+}
+
 function explainMissingDryCast({ log, events, nowMs }: HearthContext, lastEntryMs: number): UnknownReason {
   if (calculateTimeOnBlast({ startMs: lastEntryMs, endMs: nowMs }, events.stops ?? []) <= STALE_AFTER_MS)
     return 'noDryCast';
+  if (isImportedOnly(log)) return 'unfollowed';
   const pauseKind = findPauseEntry(log, lastEntryMs)?.kind;
   return pauseKind === 'stopped' || pauseKind === 'unfollowed' ? pauseKind : 'stale';
 }

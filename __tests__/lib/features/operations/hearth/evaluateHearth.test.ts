@@ -202,6 +202,7 @@ describe('unknown levels', () => {
   it.each([
     ['empty', [], '14:00', 'neutral'],
     ['stale', [DRY_CAST], '16:01', 'amber'],
+    ['unfollowed', [{ ...DRY_CAST, importId: 'import' }], '16:01', 'neutral'],
     ['noDryCast', [createTestCast({ opened: '13:55' })], '14:00', 'amber'],
     ['noDryCast', [DRY_CAST, createTestCast({ opened: '20:00' })], '20:05', 'amber'],
     ['noDryCast', [createTestCast({ opened: '11:00', closed: '12:00' })], '13:30', 'red'],
