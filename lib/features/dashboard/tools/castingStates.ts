@@ -69,7 +69,7 @@ function describeCountdownCondition(
 function describeHearthState(evaluation: HearthEvaluation): ToolState {
   const { level, statusLabel, stop, unknownReason } = evaluation;
   if (unknownReason === 'empty') return {};
-  // The alert of the delay already reports a stop during which the level is safe.
+  // The delay has its own alert, so a stop is left out of the text, and raises none here while the level is safe.
   const isAlerted = isAlarm(statusLabel) && !(stop && level?.status === 'green');
   const state: ToolState = {
     status: statusLabel,
@@ -78,7 +78,7 @@ function describeHearthState(evaluation: HearthEvaluation): ToolState {
           {
             tone: statusLabel.tone,
             title: `Hearth: ${statusLabel.label.toLowerCase()}`,
-            text: getFirstSentence(describeHearth(evaluation)),
+            text: getFirstSentence(describeHearth(level ? { ...evaluation, stop: null } : evaluation)),
           },
         ]
       : [],

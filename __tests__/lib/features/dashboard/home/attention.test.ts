@@ -97,6 +97,16 @@ describe('amber and red', () => {
     expect(await readTitles(log.connection)).toContain('red Hearth: tap now');
   });
 
+  it('displays the tapping advice for a full hearth while the blast is off', async () => {
+    const log = await createLogDevice();
+    await log.addCast(13, '07:00');
+    await log.addDelay(13, '10:20', 0, 'tuyere', { endedAt: null });
+
+    const { items } = await readHome(log.connection);
+
+    expect(items[0]).toMatchObject({ title: 'Hearth: tap now', text: expect.stringMatching(/at once/) });
+  });
+
   it('lists a chilled cast', async () => {
     const log = await createLogDevice();
     await log.addSample(13, '10:00', { temperatureC: 1400 });
