@@ -11,11 +11,12 @@ import { useDatabaseQuery } from '@/components/storage/useDatabaseQuery';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/components/ui/useNow';
-import { floorToMinute, toIsoString } from '@/lib/display/clockTime';
+import { toIsoString } from '@/lib/display/clockTime';
 import { CAST_INPUTS } from '@/lib/features/operations/casts/castInputs';
 import {
   findCastError,
   findDurationQuery,
+  moveCastOpening,
   patchCast,
   saveCast,
   type CastError,
@@ -85,7 +86,7 @@ export function CastSheet({ initialCast, isNew, log, settings, onClose }: CastSh
         label="Opened"
         modes={['date', 'time']}
         value={new Date(openedAt)}
-        onChange={(date) => patchDraft({ openedAt: toIsoString(floorToMinute(date)) })}
+        onChange={(date) => patchDraft(moveCastOpening(cast, date, nowMs))}
         errorMessage={getErrorMessage('openedAt')}
       />
       {LATER_TIME_FIELDS.map(({ field, label }) => (

@@ -1,7 +1,9 @@
+import { isSameDay } from 'date-fns';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/core/constants';
 import { getKeys } from '@/lib/core/records';
 import {
   findFutureTimeError,
+  findNearestOccurrence,
   floorToMinute,
   formatDuration,
   formatRelativeTime,
@@ -146,4 +148,22 @@ export function findDurationQuery(cast: Cast, maxCastMin: number): string | null
   return isPlausible(durationMs, usualMs)
     ? null
     : `${formatDuration(durationMs)} is far from a usual cast of about ${formatDuration(usualMs)}.`;
+}
+
+/**
+ * Returns the changes that open `cast` at `pickedAt`. A time of today that is still to come resolves to its
+ * occurrence nearest to `nowMs`, so 22:50 picked at 00:40 is yesterday. The later times follow the opening's date.
+ */
+export function moveCastOpening(cast: Cast, pickedAt: Date, nowMs: number): Partial<Cast> {
+  const pickedMs = floorToMinute(pickedAt);
+  const isLaterToday = pickedMs > nowMs && isSameDay(pickedMs, nowMs) && isSameDay(pickedMs, cast.openedAt);
+  const openedMs = isLaterToday ? findNearestOccurrence(pickedAt, nowMs) : pickedMs;
+  const changes: Partial<Cast> = { openedAt: toIsoString(openedMs) };
+  for (const field of ['slagStartedAt', 'closedAt'] as const) {
+    const at = cast[field];
+    if (at === null) continue;
+    const movedMs = findNearestOccurrence(new Date(at), openedMs);
+    if (!isSameDay(movedMs, at)) changes[field] = toIsoString(movedMs);
+  }
+  return changes;
 }
