@@ -91,6 +91,7 @@ test('cooling setup and a typed round', async ({ page }) => {
   await captureScreen(page, 'cooling/round');
   await fillField(page, 'Bosh, west: Outlet', '36.2');
   await pressButton(page, 'Save');
+  await getButton(page, /^Cooling water failure/).waitFor();
   await captureScreen(page, 'cooling/red');
   await pressButton(page, /^Past rounds/);
   await captureScreen(page, 'cooling/rounds');

@@ -9,7 +9,8 @@ interface TimeTick {
   text: string;
 }
 
-const MIN_TICK_SPACING = 54;
+/** The spacing that keeps a label clear of the first one, which is moved inside the plot by half its width. */
+const MIN_TICK_SPACING = 60;
 const HOUR_STEPS = [3, 6, 12];
 const DAY_STEPS = [1, 2, 3, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 60, 120];
