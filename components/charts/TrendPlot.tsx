@@ -73,7 +73,7 @@ export function TrendPlot({
   const { range, plotWidth } = frame;
   const windowWidth = scale * plotWidth;
   const dragX = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragX.get() - windowWidth }] }));
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragX.get() }] }));
   const [isDragging, setIsDragging] = useState(false);
   const shapes = buildTrendPlotShapes(trend, frame, extendTrendRange(range), plotWidth).filter(
     // Text is slow to lay out, and that of the windows on each side shows only during a drag.
@@ -123,7 +123,7 @@ export function TrendPlot({
         testID="trend-plot"
         style={[styles.window, { width: windowWidth }]}
       >
-        <Animated.View style={[{ width: 3 * windowWidth }, dragStyle]}>
+        <Animated.View style={[{ left: -windowWidth, width: 3 * windowWidth }, dragStyle]}>
           <DrawingView drawing={drawing} scale={scale} />
           {selectedPoint && <TrendCursor frame={frame} scale={scale} point={selectedPoint} />}
         </Animated.View>
