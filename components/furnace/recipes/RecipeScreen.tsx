@@ -28,6 +28,7 @@ import {
   formatStockhouseInstruction,
   INJECTION_CHANGE_TITLE,
   type ChangeTarget,
+  type RunningCorrection,
 } from '@/lib/features/furnace/recipes/stockhouseInstruction';
 import { deleteRecord, findRecord, updateRecord } from '@/lib/storage/records';
 import { RECIPES_TABLE, type Recipe } from '@/lib/storage/tables/furnace/recipes';
@@ -41,6 +42,10 @@ const TARGET_DESCRIPTIONS = {
   current: 'Old is this recipe. New is the current burden.',
   recipe: 'Old is the current burden. New is this recipe.',
 };
+
+interface RecipeScreenProps extends FurnaceProps {
+  runningCorrections: readonly RunningCorrection[];
+}
 
 function RecipeMenu({ recipe }: { recipe: Recipe }): ReactElement {
   const writeDatabase = useDatabaseWrite();
@@ -69,13 +74,14 @@ function RecipeMenu({ recipe }: { recipe: Recipe }): ReactElement {
 function RecipeComparison({
   furnaceBurden: storedBurden,
   recipe,
-}: FurnaceProps & { recipe: Recipe }): ReactElement {
+  runningCorrections,
+}: RecipeScreenProps & { recipe: Recipe }): ReactElement {
   const shareText = useShareText();
   const { furnaceBurden, updateBurden } = useBurdenEditor(storedBurden);
   // After a change that saved the old burden, the route asks for the change to the current one.
   const parameters = useLocalSearchParams<{ target?: string }>();
   const [target, setTarget] = useState<ChangeTarget>(parameters.target === 'current' ? 'current' : 'recipe');
-  const outcome = buildStockhouseInstruction(furnaceBurden, recipe, target);
+  const outcome = buildStockhouseInstruction(furnaceBurden, recipe, target, runningCorrections);
 
   function shareInstruction(): void {
     if (outcome.isOk)
@@ -110,6 +116,7 @@ function RecipeComparison({
         {outcome.isOk && (
           <ResultGate>
             <DataTable {...buildWeightChangeTable(outcome.value.changes)} />
+            {outcome.value.correctionNote && <Notice tone="amber" text={outcome.value.correctionNote} />}
             {outcome.value.injectionLines.length > 0 && (
               <Notice
                 tone="info"
@@ -139,7 +146,7 @@ function RecipeComparison({
   );
 }
 
-export function RecipeScreen({ furnaceBurden }: FurnaceProps): ReactElement {
+export function RecipeScreen({ furnaceBurden, runningCorrections }: RecipeScreenProps): ReactElement {
   const { recipeId } = useLocalSearchParams<{ recipeId: string }>();
   const furnaceId = furnaceBurden.furnace.id;
   const query = useDatabaseQuery(['recipe', furnaceId, recipeId], async (connection) => {
@@ -148,7 +155,13 @@ export function RecipeScreen({ furnaceBurden }: FurnaceProps): ReactElement {
   });
   return (
     <QueryScreen title="Recipe" query={query}>
-      {(recipe) => <RecipeComparison furnaceBurden={furnaceBurden} recipe={recipe} />}
+      {(recipe) => (
+        <RecipeComparison
+          furnaceBurden={furnaceBurden}
+          recipe={recipe}
+          runningCorrections={runningCorrections}
+        />
+      )}
     </QueryScreen>
   );
 }

@@ -4,9 +4,15 @@ import { KG_PER_TONNE, MS_PER_HOUR } from '@/lib/core/constants';
 import { floorToMinute, formatDuration, formatRelativeTime } from '@/lib/display/clockTime';
 import { formatCount, formatQuantity, formatSignedQuantity, formatValue } from '@/lib/display/formatNumber';
 import { isCokeType, isOreType, type MaterialType } from '@/lib/engine/furnace/burden/materials';
+import type { RunningCorrection } from '@/lib/features/furnace/recipes/stockhouseInstruction';
 import { CORRECTION_LABELS } from '@/lib/features/operations/action-plans/planLabels';
 import type { CorrectedWeight, Correction } from '@/lib/storage/tables/operations/corrections';
-import { listCorrectionTracks, type CorrectionLog, type CorrectionTrack } from './correctionLog';
+import {
+  listCorrectionTracks,
+  listRunningAt,
+  type CorrectionLog,
+  type CorrectionTrack,
+} from './correctionLog';
 import { getFuelName } from './proposal';
 
 /** Formats a time, such as "21:40" on a screen or "12 Oct 21:40" in a report. */
@@ -138,4 +144,12 @@ export function summarizeDescending(log: CorrectionLog, nowMs: number): Descendi
   const overdue = tracks.find((track) => isEndOverdue(track, nowMs));
   const next = overdue ?? tracks.find(({ arrivalMs }) => arrivalMs > nowMs) ?? tracks.at(-1);
   return { tracks, summary: next ? summarizeTrack(next, nowMs) : null, isOverdue: overdue !== undefined };
+}
+
+/** Returns the temporary corrections of `log` that the stockhouse charges at `nowMs`, for a recipe's instruction. */
+export function listRunningCorrections(log: CorrectionLog, nowMs: number): RunningCorrection[] {
+  return listRunningAt(listCorrectionTracks(log, nowMs), nowMs).map(({ correction }) => ({
+    cause: CORRECTION_LABELS[correction.kind],
+    weights: correction.weights,
+  }));
 }

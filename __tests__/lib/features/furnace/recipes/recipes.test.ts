@@ -1,3 +1,4 @@
+import { createCorrectionDevice } from '@/__tests__/support/correctionRecords';
 import { createMaterial, createStartingBurden } from '@/lib/features/furnace/burden/createBurden';
 import { evaluateBurden } from '@/lib/features/furnace/burden/evaluateBurden';
 import { proposeFlux } from '@/lib/features/furnace/flux/proposeFlux';
@@ -7,6 +8,7 @@ import {
   formatStockhouseInstruction,
 } from '@/lib/features/furnace/recipes/stockhouseInstruction';
 import { createFurnace } from '@/lib/features/furnace/setup/createFurnace';
+import { listRunningCorrections } from '@/lib/features/operations/corrections/describeCorrection';
 
 const original = createStartingBurden(createFurnace({ innerVolumeM3: 2200 }));
 const recipe = createRecipe(original, 'Monday').value;
@@ -31,19 +33,34 @@ it('swaps old and new when the target is the recipe', () => {
   expect(formatInstruction('recipe')).toContain('Dolomite: 340 → 600 (+260)');
 });
 
-it('lists a change of injection in the instruction', () => {
-  const inputs = { ...original.burden.inputs, coalKgPerThm: 165 };
+it.each([
+  [{ coalKgPerThm: 165 }, 'Injected coal: 150.0 → 165.0 kg/t (+15.0)'],
+  [{ naturalGasKgPerThm: 20 }, 'Natural gas: 0.0 → 20.0 kg/t (+20.0)'],
+])('lists the injection %j in the instruction', (rates, expectedLine) => {
+  const inputs = { ...original.burden.inputs, ...rates };
   const changed = { ...original, burden: { ...original.burden, inputs } };
 
   const instruction = buildStockhouseInstruction(changed, recipe, 'current').value;
 
-  expect(formatStockhouseInstruction(instruction, 'BF 2', new Date())).toMatch(
-    /coal: 150\.0 → 165\.0 kg\/t \(\+15\.0\)/,
-  );
+  expect(formatStockhouseInstruction(instruction, 'BF 2', new Date())).toContain(expectedLine);
 });
 
 it('omits an unchanged injection from the instruction', () => {
   expect(formatInstruction('current')).not.toContain('injection');
+});
+
+it('states the weight that includes a running correction', async () => {
+  const device = await createCorrectionDevice();
+  await device.applyRequest({ kind: 'injectionLoss' });
+  const { furnaceBurden, log, nowMs } = await device.readContext('11:00');
+  const savedRecipe = createRecipe(furnaceBurden, 'Monday').value;
+  const running = listRunningCorrections(log, nowMs);
+
+  const instruction = buildStockhouseInstruction(furnaceBurden, savedRecipe, 'recipe', running).value;
+
+  expect(formatStockhouseInstruction(instruction, 'BF 2', new Date())).toMatch(
+    /“Injection lost or cut” runs, charge Coke 21,660\skg/,
+  );
 });
 
 it('recalculates the slag from the rounded weights', () => {

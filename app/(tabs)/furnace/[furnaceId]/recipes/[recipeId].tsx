@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { RecipeScreen } from '@/components/furnace/recipes/RecipeScreen';
 import { FurnaceRoute } from '@/components/furnace/setup/FurnaceRoute';
+import { CorrectedRecipeScreen } from '@/components/operations/corrections/CorrectedRecipeScreen';
 
 export default function RecipeRoute(): ReactElement {
-  return <FurnaceRoute title="Recipe" screen={RecipeScreen} />;
+  return <FurnaceRoute title="Recipe" screen={CorrectedRecipeScreen} />;
 }
