@@ -196,6 +196,10 @@ test('hearth wear', async ({ page }) => {
   await pressButton(page, 'Back');
   await setClock(page, '10:00', 11);
   await selectUsUnits(page);
+  await page
+    .getByText(/Highest.*°F/)
+    .first()
+    .waitFor();
   await page.getByText(/^Least carbon/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'hearth-wear/overdue-us');
   await pressButton(page, /^Level 2, 0°/);
