@@ -92,13 +92,16 @@ function listInjectionLines(oldInputs: NamedBurdenInputs, newInputs: NamedBurden
 function describeRunningCorrections(
   materials: readonly NamedMaterial[],
   running: readonly RunningCorrection[],
+  scaleStepKg: number,
 ): string | null {
   const correctedWeights = running.flatMap(({ weights }) => weights);
   const weightTexts = materials.flatMap(({ id, name, chargeKg }) => {
     const addedKg = sumBy(correctedWeights, ({ materialId, oldKg, newKg }) =>
       materialId === id ? newKg - oldKg : 0,
     );
-    return addedKg === 0 ? [] : `${name} ${formatQuantity(Math.max(0, chargeKg + addedKg), 0, 'kg')}`;
+    return addedKg === 0
+      ? []
+      : `${name} ${formatQuantity(roundToStep(Math.max(0, chargeKg + addedKg), scaleStepKg), 0, 'kg')}`;
   });
   if (weightTexts.length === 0) return null;
   const causes = running.map(({ cause }) => `“${cause}”`).join(' and ');
@@ -139,7 +142,7 @@ export function buildStockhouseInstruction(
     scaleStepKg,
     changes: listWeightChanges(oldInputs.materials, newInputs.materials),
     injectionLines: listInjectionLines(oldInputs, newInputs),
-    correctionNote: describeRunningCorrections(newInputs.materials, running),
+    correctionNote: describeRunningCorrections(newInputs.materials, running, scaleStepKg),
     oldResult: oldBalance.value,
     result: newBalance.value,
     checks: buildSlagChecks(calculateSlagProperties(newBalance.value.slagPct), resolveSlagBands(current)),

@@ -63,6 +63,17 @@ it('states the weight that includes a running correction', async () => {
   );
 });
 
+it('rounds the weight with a running correction to the scale step', () => {
+  const coke = original.materials.find(({ type }) => type === 'coke');
+  const running = [
+    { cause: 'Cold furnace', weights: [{ materialId: coke.id, oldKg: 16_000, newKg: 16_268 }] },
+  ];
+
+  const { correctionNote } = buildStockhouseInstruction(original, recipe, 'recipe', running).value;
+
+  expect(correctionNote).toContain('Coke 16,270');
+});
+
 it('recalculates the slag from the rounded weights', () => {
   const coarseScale = { ...corrected, burden: { ...corrected.burden, scaleStepKg: 500 } };
   const roundedMaterials = original.materials.map((material) =>
