@@ -35,6 +35,7 @@ async function setWeight(page: Page, furnacePath: string, text: string): Promise
 
 test('empty and refused', async ({ page }) => {
   await page.goto('/receive');
+  await getButton(page, 'Open a received file').waitFor();
   await captureScreen(page, 'sharing/receive-empty');
   await openReceivedFile(page, Buffer.from('Material,Fe'));
   await captureScreen(page, 'sharing/refused');
