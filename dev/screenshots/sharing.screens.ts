@@ -109,6 +109,7 @@ test('a handover between two shifts', async ({ page, browser }) => {
   await pressButton(page, 'Accept handover');
   await page.getByRole('switch').click();
   await captureScreen(page, 'sharing/accepted');
+  await pressButton(page, 'Open the furnace');
   await setClock(page, '19:00');
   await openReceivedFile(page, file);
   await getButton(page, 'Accept handover').waitFor();
@@ -119,6 +120,8 @@ test('a furnace of the same name with a locked plan', async ({ page, browser }) 
   const name = 'Blast Furnace No. 5, North Works expansion';
   const sender = await openProfile(browser, 'Shift in-charge, north cast house');
   await unlockPremium(sender);
+  await sender.goto('/');
+  await getButton(sender, 'Explore a sample furnace').waitFor();
   await createSharedFurnace(sender, name);
   await sender.goto('/furnace');
   await startPlan(sender, 'Blow-down');
