@@ -4,6 +4,7 @@ import { useNow } from '@/components/ui/useNow';
 import { MS_PER_MINUTE } from '@/lib/core/constants';
 import { floorToMinute } from '@/lib/display/clockTime';
 import type { Database } from '@/lib/storage/database';
+import { readUntilUnchanged } from '@/lib/storage/readUntilUnchanged';
 import { useDatabase } from './DatabaseProvider';
 import { DATABASE_QUERY_KEY, useFocusOptions, type LoadState } from './useDatabaseQuery';
 /** A result that was read longer ago than this, as after the app was in the background, does not tell the state now. */
@@ -28,9 +29,12 @@ export function useMinuteQueries<Value>(queries: readonly MinuteQuery<Value>[]):
   const results = useQueries({
     queries: queries.map(({ queryKey, readValue }) => ({
       queryKey: [DATABASE_QUERY_KEY, ...queryKey],
-      async queryFn() {
+      async queryFn({ signal }: { signal: AbortSignal }) {
         const readAtMs = floorToMinute(Date.now());
-        return { readAtMs, value: await readValue(database, readAtMs) };
+        return {
+          readAtMs,
+          value: await readUntilUnchanged(database, () => readValue(database, readAtMs), signal),
+        };
       },
       ...focusOptions,
     })),

@@ -42,7 +42,7 @@ it('selects the duplicate of a furnace', async () => {
 
   await pressButton('Duplicate furnace');
 
-  expect(await screen.findByRole('radio', { name: 'BF 2 copy' })).toBeChecked();
+  expect(await screen.findByRole('button', { name: 'Change furnace, now BF 2 copy' })).toBeOnTheScreen();
 });
 
 it('displays the empty state after the only furnace is deleted', async () => {
@@ -59,6 +59,7 @@ it('marks the burden of a new furnace as typical', async () => {
   await fillField('Furnace name', 'BF 3');
 
   await pressButton('Create furnace');
+  await pressButton('Process', 'radio');
 
-  expect(await screen.findByText('Typical')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Burden and charge.*Typical/ })).toBeOnTheScreen();
 });
