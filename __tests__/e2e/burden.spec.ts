@@ -32,7 +32,7 @@ test('a typed weight survives a restart', async ({ page }) => {
   await getField(page, 'Sinter weight').clear();
   await getField(page, 'Sinter weight').pressSequentially('60,500');
   await pressButton(page, 'Back');
-  await page.getByText(/B2 (?!1\.08)[\d.]+ · slag/).waitFor();
+  await page.getByRole('button', { name: /^Burden and charge.*B2 (?!1\.08)[\d.]+/ }).waitFor();
 
   await page.reload();
   await openTool(page, 'Burden and charge');

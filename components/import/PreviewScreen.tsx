@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { navigateBack } from '@/components/navigation/navigateBack';
+import { useDatabase } from '@/components/storage/DatabaseProvider';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -42,8 +43,10 @@ interface PreviewScreenProps<Item> {
 export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenProps<Item>): ReactElement {
   const { targetTitle, itemName, outcomeCard, questions, editor, rows, changedCount, conflict } = props;
   const { haptics } = useServices();
+  const database = useDatabase();
   const showToast = useToast();
   const [applied, setApplied] = useState<{ undo: () => void } | null>(null);
+  const [isStoring, setIsStoring] = useState(false);
   const isApplied = useRef(false);
   const { answers } = editor.choices;
   const openCount = questions.filter((question) => !isAnswered(question, answers)).length;
@@ -55,6 +58,9 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
     isApplied.current = true;
     setApplied({ undo: props.onApply() });
     editor.saveMapping();
+    // The database runs operations in order, so this one ends after the queued edits are stored.
+    setIsStoring(true);
+    void database.read(async () => setIsStoring(false));
     haptics.playFeedback('success');
   }
 
@@ -80,7 +86,7 @@ export function PreviewScreen<Item extends { id: string }>(props: PreviewScreenP
         footer={
           <>
             <Button label="Undo" icon={Undo} variant="secondary" onPress={undoImport} />
-            <Button label="Done" shouldFill onPress={navigateBack} />
+            <Button label="Done" isBusy={isStoring} shouldFill onPress={navigateBack} />
           </>
         }
       >

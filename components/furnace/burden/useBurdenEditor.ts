@@ -63,10 +63,13 @@ export function useBurdenEditor(furnaceBurden: FurnaceBurden): BurdenEditor {
     ...getProximateDefaults(material.type),
   });
 
-  const bindMaterial: BurdenEditor['bindMaterial'] = (
-    material,
-    onPatch = (patch) => patchMaterial(material.id, patch),
-  ) => bindInputs(FULL_MATERIAL_INPUTS, material, getFieldDefaults(material), onPatch);
+  const bindMaterial: BurdenEditor['bindMaterial'] = (material, onPatch) =>
+    bindInputs(
+      FULL_MATERIAL_INPUTS,
+      material,
+      getFieldDefaults(material),
+      onPatch ?? ((patch) => patchMaterial(material.id, patch)),
+    );
 
   const { defaults, values } = resolveBurden(furnaceBurden);
   const fields = bindInputs(BURDEN_INPUTS, burden.inputs, defaults, (patch) => patchSection('inputs', patch));

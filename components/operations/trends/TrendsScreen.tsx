@@ -79,6 +79,9 @@ function useTrendPeriod(
   );
 }
 
+/** The days by which two months can differ. */
+const MAX_MONTH_LENGTH_CHANGE = 3;
+
 interface TrendsContentProps extends FurnaceProps {
   period: LogPeriod;
   /** The range that `period` was read for. It follows `range` once the read ends. */
@@ -101,6 +104,9 @@ function TrendsContent({
   const [isByCast, setIsByCast] = useState(false);
   const [sheet, setSheet] = useState<'figure' | 'other' | LoggedCast | null>(null);
   const days = selectDays(period.days, convertToDayRange(loadedRange));
+  // A week's totals must not stand under the dates of a year while that loads.
+  const isOtherLengthLoaded =
+    Math.abs(countTrendDays(range) - countTrendDays(loadedRange)) > MAX_MONTH_LENGTH_CHANGE;
   const keys = listRecordedFigures(period, days);
   const key =
     selectedKey ??
@@ -129,7 +135,7 @@ function TrendsContent({
         {keys.length > 0 && (
           <>
             <Card>
-              <HeadlineFigures figures={listPeriodHeadlines(period, days)} />
+              <HeadlineFigures figures={listPeriodHeadlines(period, isOtherLengthLoaded ? [] : days)} />
               <Divider />
               {sampleKey && (
                 <SegmentedControl

@@ -13,8 +13,6 @@ import { buildLogWorkbook } from '@/lib/features/operations/trends/buildLogWorkb
 import { renderReportHtml } from '@/lib/reports/renderReportHtml';
 import { INCIDENTS_TABLE } from '@/lib/storage/tables/operations/incidents';
 
-import '@/__tests__/support/displayUnits';
-
 let log;
 
 const readReport = () =>
