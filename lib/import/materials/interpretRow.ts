@@ -78,7 +78,7 @@ export function findTableBasis(
   };
 }
 
-function deselect(material: ImportedMaterial, finding: Advice): ImportedMaterial {
+function deselectMaterial(material: ImportedMaterial, finding: Advice): ImportedMaterial {
   return { ...material, isSuggested: false, findings: [...material.findings, finding] };
 }
 
@@ -87,7 +87,7 @@ function applyBasis(
   convert: (readings: RowReadings) => BasisResult,
 ): ImportedMaterial {
   const result = convert(material.readings);
-  if (!result.isOk) return deselect(material, { tone: 'amber', text: result.error });
+  if (!result.isOk) return deselectMaterial(material, { tone: 'amber', text: result.error });
   const { readings, note } = result.value;
   return {
     ...material,
@@ -119,7 +119,7 @@ function removeMissingAnalysis(material: ImportedMaterial, weightKey: string): I
   } as const;
   return hasWeight
     ? { ...material, readings, findings: [...material.findings, finding] }
-    : deselect({ ...material, readings }, finding);
+    : deselectMaterial({ ...material, readings }, finding);
 }
 
 /** Returns `material` with its readings as the fields of `schema` store them, or null for a placeholder row. */

@@ -116,7 +116,7 @@ export function matchMaterials(
   const freeMaterials = new Set(materials.filter(({ id }) => !takenIds.has(id)));
   const groups = groupRows(rows, target);
 
-  function assign(group: NamedRows, assigned: BlendMaterial[]): void {
+  function assignRows(group: NamedRows, assigned: BlendMaterial[]): void {
     matches.materialsByName.set(group.key, assigned);
     if (group.isSuggested) for (const material of assigned) freeMaterials.delete(material);
   }
@@ -150,7 +150,7 @@ export function matchMaterials(
       const question = askForRow(material, offered);
       matches.questions.push(question);
       const chosen = offered.find(({ key }) => answers[question.id] === `row:${key}`);
-      if (chosen) assign(chosen, [material]);
+      if (chosen) assignRows(chosen, [material]);
     }
   }
 
@@ -163,7 +163,7 @@ export function matchMaterials(
     );
     if (type.isSingle) {
       for (const group of unmatched)
-        assign(
+        assignRows(
           group,
           materials.filter((material) => material.type === type.value),
         );
@@ -172,13 +172,13 @@ export function matchMaterials(
     const candidates = listCandidates(type);
     const rivals = unmatched.filter((group) => group.isSuggested);
     if (candidates.length === 1) {
-      for (const group of unmatched) if (group.isGeneric && !group.isSuggested) assign(group, candidates);
+      for (const group of unmatched) if (group.isGeneric && !group.isSuggested) assignRows(group, candidates);
     }
     const isObvious =
       candidates.length === 1 &&
       rivals.length === 1 &&
       (rivals[0].isGeneric || isGenericName(candidates[0].name));
-    if (isObvious) assign(rivals[0], candidates);
+    if (isObvious) assignRows(rivals[0], candidates);
     else askForRows(candidates, rivals);
   }
 
@@ -187,7 +187,7 @@ export function matchMaterials(
     const remembered = materials.filter(({ id }) => id === destinations[group.key]);
     const named =
       remembered.length > 0 ? remembered : materials.filter((_, index) => storedNames[index] === group.key);
-    if (named.length > 0) assign(group, named);
+    if (named.length > 0) assignRows(group, named);
   }
   types.forEach(matchType);
   return matches;

@@ -39,12 +39,12 @@ function findDuplicate(
   const targetIds = new Set<string>();
   for (const { targets, rowIndexes } of series) {
     for (const { itemKey, channel } of targets) {
-      const subject = (): string =>
+      const describeSubject = (): string =>
         `${items.find(({ key }) => key === itemKey)?.name}: ${definitions[channel].label.toLowerCase()}`;
       if (targetIds.has(`${itemKey} ${channel}`))
-        return `${subject()} is in the table twice. Remove one, and import it again.`;
+        return `${describeSubject()} is in the table twice. Remove one, and import it again.`;
       if (!isDated && rowIndexes.length > 1)
-        return `${subject()} has several rows and no dates. Add a date column, or keep one row.`;
+        return `${describeSubject()} has several rows and no dates. Add a date column, or keep one row.`;
       targetIds.add(`${itemKey} ${channel}`);
     }
   }

@@ -126,25 +126,25 @@ export function answerHotFurnace(
     cutKgPerThm: coefficients[fuel === 'coke' ? 'cokeCutKgPerThm' : 'injectionCutKgPerThm'],
   };
   const inputs = resolveRequestInputs(request, defaults);
-  const refuse = (title: string, text: string): CorrectionAnswer => ({
+  const buildRefusedAnswer = (title: string, text: string): CorrectionAnswer => ({
     request,
     defaults,
     outcome: createRefusal('red', title, text),
   });
 
   if (thermal.thermal?.state === 'cold' || thermal.thermal?.state === 'chilled')
-    return refuse(
+    return buildRefusedAnswer(
       'The last analysis is cold',
       'Do not take fuel off. If a later cast is hot, enter its analysis first.',
     );
   if (tracks.some(({ correction, isRunning }) => isRunning && isOutageKind(correction.kind)))
-    return refuse(
+    return buildRefusedAnswer(
       'Injection is already cut',
       'A correction for lost injection or oxygen is running. End it before you take fuel off.',
     );
 
   if (tracks.some(({ correction, endMs }) => correction.kind === 'shortStop' && endMs === null))
-    return refuse('A stop is near', 'A stop burden is ordered, so leave the fuel as it is.');
+    return buildRefusedAnswer('A stop is near', 'A stop burden is ordered, so leave the fuel as it is.');
 
   const fields = { inputs, isLasting: true };
   const cutKg = convertRateToWetWeight(inputs.cutKgPerThm, normalResult.hmPerChargeT, coke.moisture);

@@ -112,33 +112,33 @@ export function describeWearEvent(
 ): { title: string; details: string } {
   const listNames = (keys: readonly string[]): string =>
     abridgeNames(points.filter(({ key }) => keys.includes(key)).map(({ name }) => name));
-  const describe = (title: string, ...details: string[]): { title: string; details: string } => ({
+  const describeEntry = (title: string, ...details: string[]): { title: string; details: string } => ({
     title,
     details: [...details, event.note].filter(Boolean).join('. '),
   });
   switch (event.kind) {
     case 'blowIn':
-      return describe('Blow-in of this lining');
+      return describeEntry('Blow-in of this lining');
     case 'measurement':
-      return describe(
+      return describeEntry(
         `Measured ${formatEnteredQuantity(event.carbonMm, MEASURED_CARBON_INPUT)}`,
         listNames(event.pointKeys),
       );
     case 'repair':
-      return describe(
+      return describeEntry(
         event.carbonMm === null
           ? 'Rebuilt'
           : `Repaired to ${formatEnteredQuantity(event.carbonMm, MEASURED_CARBON_INPUT)}`,
         listNames(event.pointKeys),
       );
     case 'exclusion':
-      return describe(
+      return describeEntry(
         `${{ all: 'Readings', hot: 'Hot sensor', cold: 'Cold sensor' }[event.sensors]} excluded`,
         `Until ${formatDateTime(event.until)}`,
         listNames(event.pointKeys),
       );
     case 'setupCorrection':
-      return describe('Lining or sensor corrected', describeCarbonRises(event.rises, points));
+      return describeEntry('Lining or sensor corrected', describeCarbonRises(event.rises, points));
     case 'correction': {
       const formatReplaced = (point: WearPoint): string[] => {
         const values = event.replacedReadings[point.key];
@@ -151,13 +151,13 @@ export function describeWearEvent(
             ]
           : [];
       };
-      return describe(
+      return describeEntry(
         `Round of ${formatDayTime(event.roundAt)} corrected`,
         abridgeNames(points.flatMap(formatReplaced)),
       );
     }
     case 'signs':
-      return describe(
+      return describeEntry(
         event.signs.map((sign) => DANGER_SIGN_LABELS[sign]).join(', ') || 'Danger signs cleared',
       );
   }

@@ -82,10 +82,10 @@ function createCastFinder(casts: readonly Cast[]): (entry: CastEntry, times: Cas
   }
   return ({ castNo }, { tapholeNo, openedMs, closedMs }) => {
     const nearby = [-1, 0, 1].flatMap((offset) => castsByPeriod.get(getPeriod(openedMs) + offset) ?? []);
-    const overlaps = ({ openedAt, closedAt }: Cast): boolean =>
+    const isOverlapping = ({ openedAt, closedAt }: Cast): boolean =>
       Date.parse(openedAt) < closedMs && (closedAt === null || openedMs < Date.parse(closedAt));
     return (
-      nearby.find((cast) => cast.tapholeNo === tapholeNo && overlaps(cast)) ??
+      nearby.find((cast) => cast.tapholeNo === tapholeNo && isOverlapping(cast)) ??
       nearby.find(
         (cast) =>
           castNo !== null &&

@@ -130,11 +130,11 @@ export function listActualBlastAdvice(plan: BlowInPlan, { ratedBlastNm3min }: Fu
   return listActualBlast(plan).flatMap((value, hour) => {
     const amberMax = MAX_BLAST_RATIO * ratedBlastNm3min;
     const { greenMax } = getPlausibleBand(plannedNm3min[hour] || ratedBlastNm3min);
-    const format = (blastNm3min: number): string => formatQuantity(blastNm3min, 0, 'Nm³/min');
+    const formatBlast = (blastNm3min: number): string => formatQuantity(blastNm3min, 0, 'Nm³/min');
     return adviseOnCheck(
       { value: value ?? 0, decimals: 0, band: { greenMax: Math.min(greenMax, amberMax), amberMax } },
       {
-        high: `Hour ${hour}: the actual blast of ${format(value ?? 0)} is far above the plan, and rated blast is ${format(ratedBlastNm3min)}. The forecast follows it, so check it.`,
+        high: `Hour ${hour}: the actual blast of ${formatBlast(value ?? 0)} is far above the plan, and rated blast is ${formatBlast(ratedBlastNm3min)}. The forecast follows it, so check it.`,
       },
     );
   });

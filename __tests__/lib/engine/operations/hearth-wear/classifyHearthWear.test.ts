@@ -277,12 +277,12 @@ describe('properties', () => {
         pointArbitrary,
         fc.uniqueArray(anyReading, { selector: ({ atMs }) => atMs, minLength: 5, maxLength: 40 }),
         (point, readings) => {
-          const extend = (history, added) => extendWearHistory(point, history, added, Infinity);
+          const extendHistory = (history, added) => extendWearHistory(point, history, added, Infinity);
           readings.sort((first, second) => first.atMs - second.atMs);
 
           expect(
-            readings.reduce((history, reading) => extend(history, [reading]), EMPTY_WEAR_HISTORY),
-          ).toEqual(extend(EMPTY_WEAR_HISTORY, readings));
+            readings.reduce((history, reading) => extendHistory(history, [reading]), EMPTY_WEAR_HISTORY),
+          ).toEqual(extendHistory(EMPTY_WEAR_HISTORY, readings));
         },
       ),
       PROPERTY_OPTIONS,
