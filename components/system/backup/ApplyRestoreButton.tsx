@@ -30,7 +30,7 @@ export function ApplyRestoreButton({ prepared }: { prepared: PreparedRestore }):
       <Button
         label="Restore"
         shouldFill
-        isBusy={restore.isPending}
+        isBusy={restore.isPending || localContents === undefined}
         onPress={isPhoneEmpty ? startRestore : () => setIsConfirming(true)}
       />
       {isConfirming && (

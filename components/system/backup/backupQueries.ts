@@ -10,9 +10,13 @@ export function useBackupMeta(): UseQueryResult<BackupMeta | null> {
   return useDatabaseQuery(['backupMeta'], findBackupMeta);
 }
 
-export function useLocalContents(): ContentSummary | undefined {
+/** Returns the counts of this phone's records: undefined while they load, and null when the read failed. */
+export function useLocalContents(): ContentSummary | null | undefined {
   const tables = useTables();
-  return useDatabaseQuery(['contentSummary'], (connection) => summarizeContents(connection, tables)).data;
+  const { data, isError } = useDatabaseQuery(['contentSummary'], (connection) =>
+    summarizeContents(connection, tables),
+  );
+  return isError ? null : data;
 }
 
 /** Returns this phone's recovery code, or null while it loads or does not exist. */
